@@ -1,0 +1,69 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescript = require('typescript-eslint');
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const APP = ['index.ts', 'App.tsx', 'src/**'];
+
+// Node has these and Hermes doesn't, so a test would pass where a phone crashes.
+const message = 'Hermes lacks this.';
+const MISSING_FROM_HERMES = [
+  { property: 'toSorted', message },
+  { object: 'crypto', property: 'randomUUID', message },
+  ...['Segmenter', 'RelativeTimeFormat', 'PluralRules', 'ListFormat'].map((property) => ({
+    object: 'Intl',
+    property,
+    message,
+  })),
+];
+
+const mayNotImport = (files, folders) => ({
+  files,
+  ignores: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^(\\./|(\\.\\./)+|@plumlet/)(${folders.join('|')})(/|$)`,
+            message: 'See "What may import what" in docs/architecture.md.',
+          },
+        ],
+      },
+    ],
+  },
+});
+
+module.exports = defineConfig([
+  globalIgnores(['**/.expo', '**/.data', '**/dist', 'test-results']),
+  expo,
+  {
+    // TypeScript checks imports already, and these rules parse every dependency again.
+    rules: {
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { project: './tsconfig.json' } },
+  },
+  {
+    files: [...APP, 'core/**'],
+    ignores: TESTS,
+    rules: {
+      'no-console': 'error',
+      'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
+      'no-restricted-globals': ['error', 'WebAssembly', 'TextDecoder', 'Buffer'],
+    },
+  },
+  mayNotImport(['core/**'], ['src', 'server', 'dev', 'bench', 'e2e']),
+  mayNotImport(APP, ['server', 'dev', 'bench', 'e2e']),
+  mayNotImport(['server/**'], ['src', 'dev', 'bench', 'e2e']),
+]);
