@@ -1,0 +1,55 @@
+import type { Space } from '../records/kinds';
+import type { User } from './account';
+
+export const MAX_CHANGES_PER_PUSH = 500;
+
+/** A record's fields, or null for a tombstone. */
+export type ChangeData = Record<string, unknown> | null;
+
+export interface PushedChange {
+  kind: string;
+  id: string;
+  /** ISO 8601, to the millisecond. */
+  updatedAt: string;
+  /** The stamp of the server's version that this change was made from. */
+  baseUpdatedAt?: string | null;
+  /** The family that the change was written in. */
+  familyId?: string | null;
+  data: ChangeData;
+}
+
+export interface PulledChange {
+  kind: string;
+  id: string;
+  space: Space;
+  /** Null once the author has deleted their account. */
+  authorId: string | null;
+  updatedAt: string;
+  data: ChangeData;
+}
+
+export type PushResult =
+  | { id: string; status: 'applied'; space: Space }
+  | { id: string; status: 'stale'; current: PulledChange }
+  | { id: string; status: 'rejected'; code: string; message: string };
+
+export interface PushReply {
+  /** One for each change, in the same order. */
+  results: PushResult[];
+}
+
+export interface Family {
+  id: string;
+  ownerId: string;
+  members: { id: string; displayName: string }[];
+}
+
+export interface PullReply {
+  changes: PulledChange[];
+  cursor: string;
+  hasMore: boolean;
+  user: User;
+  family: Family | null;
+  /** The cursor dates from before a restore from backup, so this page starts from the beginning. */
+  restored?: boolean;
+}

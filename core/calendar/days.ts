@@ -1,0 +1,58 @@
+import {
+  addDays,
+  addMonths,
+  differenceInCalendarDays,
+  differenceInCalendarMonths,
+  format,
+  isValid,
+  lightFormat,
+  parseISO,
+} from 'date-fns';
+
+/** A calendar day, `YYYY-MM-DD`. Days compare and sort as plain strings. */
+export type Day = string;
+
+/** A moment with the UTC offset of the place where it happened: `2026-11-03T23:30:00+01:00`. */
+export type Instant = string;
+
+const DAY_PATTERN = /^[12]\d{3}-\d\d-\d\d$/;
+const INSTANT_PATTERN =
+  /^[12]\d{3}-\d\d-\d\dT([01]\d|2[0-3]):\d\d:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
+
+export const isDay = (text: string) => DAY_PATTERN.test(text) && isValid(parseISO(text));
+
+export const isInstant = (text: string) => INSTANT_PATTERN.test(text) && isValid(parseISO(text));
+
+/** The day that `date` falls on in this device's time zone. */
+export const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
+
+/** `date` with this device's UTC offset. */
+export const toInstant = (date: Date): Instant => format(date, "yyyy-MM-dd'T'HH:mm:ssxxx");
+
+export const today = (): Day => toDay(new Date());
+
+export const now = (): Instant => toInstant(new Date());
+
+/** The day where it happened, whatever the reader's time zone. */
+export const dayOf = (instant: Instant): Day => instant.slice(0, 10);
+
+/** The time on the clock where it happened, `HH:mm`. */
+export const timeOf = (instant: Instant): string => instant.slice(11, 16);
+
+export const plusDays = (day: Day, count: number): Day => toDay(addDays(parseISO(day), count));
+
+/** Month ends clamp: 31 January plus one month is 28 February. */
+export const plusMonths = (day: Day, count: number): Day => toDay(addMonths(parseISO(day), count));
+
+export const daysBetween = (from: Day, to: Day): number =>
+  differenceInCalendarDays(parseISO(to), parseISO(from));
+
+/** Whole months, counted as `plusMonths` counts them. */
+export function monthsBetween(from: Day, to: Day): number {
+  const months = differenceInCalendarMonths(parseISO(to), parseISO(from));
+  return plusMonths(from, months) > to ? months - 1 : months;
+}
+
+/** Elapsed time, which a change of clocks doesn't alter. */
+export const millisecondsBetween = (from: Instant, to: Instant): number =>
+  Date.parse(to) - Date.parse(from);

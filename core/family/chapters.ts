@@ -1,0 +1,97 @@
+import { dayOf, plusDays, plusMonths, type Day } from '../calendar/days';
+import { dateRange, fullDate } from '../calendar/wording';
+import type { Memory } from '../records/memory';
+import * as outlines from './chapterOutlines';
+import { firstDayOfWeek } from './pregnancyWeek';
+import { currentPregnancy, endedPregnancies, type FamilyDates } from './stage';
+
+/** The first chapter has no beginning and the last no end. */
+export const EARLIEST_DAY: Day = '0001-01-01';
+export const LATEST_DAY: Day = '9999-12-31';
+
+export interface Chapter extends outlines.ChapterOutline {
+  id: string;
+  from: Day;
+  /** The chapter's last day. */
+  to: Day;
+}
+
+type ChapterStart = Omit<Chapter, 'to'>;
+
+function starting(outline: outlines.ChapterOutline, from: Day, pregnancyNumber = 1): ChapterStart {
+  // A later pregnancy has its own ids, so that it inherits no title or memory from an earlier one.
+  const id = pregnancyNumber === 1 ? outline.topic : `${outline.topic}:${pregnancyNumber}`;
+  return { ...outline, id, from };
+}
+
+const laterOf = (a: Day, b: Day) => (a > b ? a : b);
+
+function startsBeforeBirth(dates: FamilyDates): ChapterStart[] {
+  const starts = [starting(outlines.TRYING, EARLIEST_DAY)];
+  const ended = endedPregnancies(dates);
+  let firstFreeDay = EARLIEST_DAY;
+
+  ended.forEach(({ dueDate, endedOn }, index) => {
+    const from = laterOf(firstFreeDay, firstDayOfWeek(dueDate, 1));
+    firstFreeDay = laterOf(from, plusDays(endedOn, 1));
+    starts.push(
+      starting(outlines.ENDED_PREGNANCY, from, index + 1),
+      starting(outlines.IN_BETWEEN, firstFreeDay, index + 1),
+    );
+  });
+
+  const dueDate = currentPregnancy(dates)?.dueDate ?? dates.birthDate;
+  if (!dueDate) return starts;
+  const trimesters = outlines.TRIMESTERS.map(({ outline, firstWeek }) =>
+    starting(outline, laterOf(firstFreeDay, firstDayOfWeek(dueDate, firstWeek)), ended.length + 1),
+  );
+  return [...starts, ...trimesters];
+}
+
+function startsFromBirth(birthDate: Day): ChapterStart[] {
+  const atMonths = (age: number) =>
+    age === 0 ? plusDays(birthDate, 1) : plusMonths(birthDate, age);
+  return [
+    starting(outlines.BIRTH, birthDate),
+    ...outlines.MONTHS.map((outline, index) => starting(outline, atMonths(index))),
+    ...outlines.QUARTERS.map((outline, index) => starting(outline, atMonths(12 + index * 3))),
+    starting(outlines.LATER, atMonths(36)),
+  ];
+}
+
+/** A family's chapters in order, those still to come included. Every day falls in exactly one. */
+export function chaptersOf(dates: FamilyDates): Chapter[] {
+  const starts = [
+    ...startsBeforeBirth(dates),
+    ...(dates.birthDate ? startsFromBirth(dates.birthDate) : []),
+  ];
+
+  // Walking backwards lets an early birth shorten or drop the chapters before it.
+  const chapters: Chapter[] = [];
+  for (const start of starts.reverse()) {
+    const [next] = chapters;
+    if (!next) chapters.unshift({ ...start, to: LATEST_DAY });
+    else if (start.from < next.from) chapters.unshift({ ...start, to: plusDays(next.from, -1) });
+  }
+  return chapters;
+}
+
+export function chapterOn(chapters: Chapter[], day: Day): Chapter {
+  const chapter = chapters.find(({ from, to }) => from <= day && day <= to);
+  if (!chapter) throw new RangeError('A day is written YYYY-MM-DD');
+  return chapter;
+}
+
+/** The chapter chosen by hand while the family has it, and otherwise the one that the date gives. */
+export function chapterOfMemory(
+  chapters: Chapter[],
+  { chapterId, occurredAt }: Pick<Memory, 'chapterId' | 'occurredAt'>,
+): Chapter {
+  return chapters.find(({ id }) => id === chapterId) ?? chapterOn(chapters, dayOf(occurredAt));
+}
+
+/** "15 March – 13 April 2026", or "" for a journal's only chapter. */
+export function chapterDates({ from, to }: Chapter): string {
+  if (from === EARLIEST_DAY) return to === LATEST_DAY ? '' : `Until ${fullDate(to)}`;
+  return to === LATEST_DAY ? `From ${fullDate(from)}` : dateRange(from, to);
+}

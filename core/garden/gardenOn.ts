@@ -1,0 +1,42 @@
+import type { Day } from '../calendar/days';
+import { babyAge } from '../family/ageLabel';
+import { isAnyDayNow, pregnancyWeek } from '../family/pregnancyWeek';
+import { currentPregnancy, restingPregnancy, type FamilyDates } from '../family/stage';
+
+export type GardenStage = 'soil' | 'shoots' | 'leaves' | 'bloom' | 'fruit';
+
+export interface Garden {
+  stage: GardenStage;
+  /** Under an evening sky, after a pregnancy has ended. */
+  resting: boolean;
+  caption: string;
+}
+
+function growthInWeek(week: number): { stage: GardenStage; words: string } {
+  if (week >= 28) return { stage: 'bloom', words: 'in bloom' };
+  if (week >= 14) return { stage: 'leaves', words: 'in full leaf' };
+  return { stage: 'shoots', words: 'first shoots' };
+}
+
+/** The garden depends on the family's dates alone, so no quiet spell can set it back. */
+export function gardenOn(dates: FamilyDates, day: Day): Garden {
+  if (dates.birthDate) {
+    return { stage: 'fruit', resting: false, caption: babyAge(dates.birthDate, day) };
+  }
+
+  const pregnancy = currentPregnancy(dates);
+  if (pregnancy) {
+    const week = pregnancyWeek(pregnancy.dueDate, day);
+    const { stage, words } = growthInWeek(week);
+    const caption = isAnyDayNow(pregnancy.dueDate, day) ? 'Any day now' : `Week ${week}, ${words}`;
+    return { stage, resting: false, caption };
+  }
+
+  const ended = restingPregnancy(dates);
+  if (ended) {
+    const { stage } = growthInWeek(pregnancyWeek(ended.dueDate, ended.endedOn));
+    return { stage, resting: true, caption: 'Resting for now' };
+  }
+
+  return { stage: 'soil', resting: false, caption: 'Seeds in warm soil' };
+}

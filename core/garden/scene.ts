@@ -1,0 +1,70 @@
+import type { GardenStage } from './gardenOn';
+import { PLANTS } from './plants';
+import { disc, flower, sleepingFace } from './shapes';
+
+// The garden as layers of SVG: Home animates them one by one, and the book prints them together.
+
+export const SCENE = { width: 350, height: 240 };
+
+export const SKY_COLOR = '#E9FAF8';
+export const EVENING_SKY_COLOR = '#CFC7EC';
+
+export const SUN =
+  disc(300, 46, 32, '#FFF4D1') + disc(300, 46, 22, '#FFC211') + sleepingFace({ x: 300, y: 46 });
+
+export const MOON =
+  disc(300, 46, 32, '#DCD6F0') + disc(300, 46, 22, '#FFF4D1') + sleepingFace({ x: 300, y: 46 });
+
+export const CLOUDS =
+  '<rect x="22" y="44" width="70" height="20" rx="10" fill="#FFFFFF"/>' +
+  disc(52, 44, 15, '#FFFFFF') +
+  '<rect x="268" y="110" width="54" height="15" rx="7.5" fill="#FFFFFF"/>';
+
+export const STARS = [
+  { x: 30, y: 38 },
+  { x: 72, y: 66 },
+  { x: 104, y: 26 },
+  { x: 44, y: 112 },
+  { x: 236, y: 28 },
+  { x: 318, y: 118 },
+]
+  .map(({ x, y }) => disc(x, y, 2.2, '#FFFFFF'))
+  .join('');
+
+export const LAND =
+  '<ellipse cx="40" cy="226" rx="170" ry="70" fill="#BFEDEA"/>' +
+  '<ellipse cx="320" cy="236" rx="170" ry="72" fill="#96D2D3"/>' +
+  '<ellipse cx="175" cy="272" rx="280" ry="78" fill="#D3DE86"/>' +
+  '<path d="M100 224q8 -32 75 -32t75 32q-75 10 -150 0Z" fill="#A67B62"/>' +
+  disc(128, 216, 2, '#8A6350') +
+  disc(160, 220, 2.5, '#8A6350') +
+  disc(222, 217, 2, '#8A6350');
+
+/** Where flowers stand, in the order that they come up. */
+export const FLOWER_BED = [
+  { x: 66, y: 228, color: '#F08EB7' },
+  { x: 284, y: 228, color: '#FFFFFF' },
+  { x: 38, y: 234, color: '#A99DD9' },
+  { x: 312, y: 235, color: '#FF9244' },
+  { x: 88, y: 238, color: '#FFFFFF' },
+  { x: 262, y: 238, color: '#F08EB7' },
+  { x: 16, y: 230, color: '#FF9244' },
+  { x: 334, y: 230, color: '#A99DD9' },
+];
+
+const FLOWER_COUNTS: Record<GardenStage, number> = {
+  soil: 1,
+  shoots: 2,
+  leaves: 4,
+  bloom: 6,
+  fruit: 8,
+};
+
+export const wildflowers = (stage: GardenStage) =>
+  FLOWER_BED.slice(0, FLOWER_COUNTS[stage])
+    .map(({ color, ...at }) => flower(at, color))
+    .join('');
+
+/** The whole garden by day, without its sky. */
+export const gardenMarkup = (stage: GardenStage) =>
+  SUN + CLOUDS + LAND + PLANTS[stage] + wildflowers(stage);

@@ -1,0 +1,40 @@
+import { array, boolean, object, type InferType } from 'yup';
+
+import { day, instant, RANGES, text, TEXT_LIMITS, uuid, within } from './fields';
+import { MAX_PHOTOS, photoSchema } from './memory';
+
+// The name, the birth date and each pregnancy are separate records, so that a stale edit of the
+// name can't undo a birth.
+export const babyNameSchema = object({ name: text(TEXT_LIMITS.name).defined() });
+
+export const birthDateSchema = object({ date: day().required('Choose a date') });
+
+export const pregnancySchema = object({
+  dueDate: day().required('Choose a date'),
+  /** Set when the pregnancy ended without a birth. */
+  endedOn: day().nullable(),
+  /** After an ended pregnancy the garden rests, until a parent chooses to try again. */
+  tryingAgain: boolean(),
+});
+
+/** What the parents changed about a chapter. */
+export const chapterDetailsSchema = object({
+  title: text(TEXT_LIMITS.title),
+  opening: text(TEXT_LIMITS.note),
+  /** Shown only while a memory that the reader may see lists this photo. */
+  coverPhotoId: uuid().nullable(),
+});
+
+export const birthStorySchema = object({
+  bornAt: instant().required('Choose a date and time'),
+  placeType: text(TEXT_LIMITS.name).defined(),
+  weightG: within(RANGES.babyWeightG).integer().nullable(),
+  lengthCm: within(RANGES.lengthCm).nullable(),
+  text: text(TEXT_LIMITS.story).defined(),
+  mediaIds: array(uuid().required()).max(MAX_PHOTOS).required(),
+  photos: array(photoSchema).max(MAX_PHOTOS),
+});
+
+export type Pregnancy = InferType<typeof pregnancySchema>;
+export type ChapterDetails = InferType<typeof chapterDetailsSchema>;
+export type BirthStory = InferType<typeof birthStorySchema>;

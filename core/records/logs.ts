@@ -1,0 +1,38 @@
+import { boolean, object, string, type InferType } from 'yup';
+
+import { day, endInstant, instant, RANGES, text, TEXT_LIMITS, within } from './fields';
+
+export const CARE_KINDS = ['feed', 'diaper', 'sleep', 'nap'] as const;
+export const FEED_TYPES = ['breastL', 'breastR', 'bottle', 'solids'] as const;
+export const DIAPER_TYPES = ['wet', 'dirty', 'both'] as const;
+
+const timeSpan = { start: instant().required('Choose a date and time'), end: endInstant() };
+
+export const careEntrySchema = object({
+  ...timeSpan,
+  kind: string().oneOf(CARE_KINDS).required(),
+  feedType: string().oneOf(FEED_TYPES).nullable(),
+  ml: within(RANGES.bottleMl).integer().nullable(),
+  diaper: string().oneOf(DIAPER_TYPES).nullable(),
+  note: text(TEXT_LIMITS.note),
+  private: boolean(),
+});
+
+export const growthEntrySchema = object({
+  date: day().required('Choose a date'),
+  weightG: within(RANGES.babyWeightG).integer().nullable(),
+  lengthCm: within(RANGES.lengthCm).nullable(),
+  headCm: within(RANGES.headCm).nullable(),
+});
+
+export const kickSessionSchema = object({
+  ...timeSpan,
+  kicks: within(RANGES.kicks).integer().required(),
+});
+
+export const contractionSchema = object(timeSpan);
+
+export type CareEntry = InferType<typeof careEntrySchema>;
+export type GrowthEntry = InferType<typeof growthEntrySchema>;
+export type KickSession = InferType<typeof kickSessionSchema>;
+export type Contraction = InferType<typeof contractionSchema>;

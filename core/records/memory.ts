@@ -1,0 +1,75 @@
+import { array, boolean, number, object, string, type InferType } from 'yup';
+
+import { instant, text, TEXT_LIMITS, uuid } from './fields';
+
+export const MEMORY_TYPES = ['photo', 'voice', 'letter', 'moment'] as const;
+export const MAX_PHOTOS = 10;
+export const MAX_RECORDING_MS = 5 * 60_000;
+export const DAYS_KEPT_AFTER_DELETION = 30;
+
+export const photoSchema = object({
+  id: uuid().required(),
+  width: number().integer().positive().required(),
+  height: number().integer().positive().required(),
+  caption: text(TEXT_LIMITS.caption),
+  /** Identifies the original in the phone's library, so that it isn't imported twice. */
+  fingerprint: string().max(200),
+});
+
+const recordingSchema = object({
+  id: uuid().required(),
+  durationMs: number().min(0).max(MAX_RECORDING_MS).required(),
+  /** Loudness from start to end, each from 0 to 1. */
+  waveform: array(number().min(0).max(1).required()).max(200).required(),
+});
+
+export const memorySchema = object({
+  type: string().oneOf(MEMORY_TYPES).required(),
+  title: text(TEXT_LIMITS.title).defined(),
+  text: text(TEXT_LIMITS.story).defined(),
+  /** Every file of the memory: its photos in order, and its recording. */
+  mediaIds: array(uuid().required())
+    .max(MAX_PHOTOS + 1)
+    .required(),
+  /** Set only when chosen by hand. */
+  chapterId: string().max(100).nullable(),
+  private: boolean().required(),
+  special: boolean().required(),
+  occurredAt: instant().required('Choose a date'),
+  photos: array(photoSchema).max(MAX_PHOTOS),
+  recording: recordingSchema.nullable().optional().default(undefined),
+  greeting: text(TEXT_LIMITS.title),
+  signOff: text(TEXT_LIMITS.title),
+  deletedAt: instant().nullable(),
+  /** On the private copy that keeps the text of an edit that crossed a later one. */
+  keptFromId: string().max(100),
+}).test(
+  'photo-count',
+  `A memory holds up to ${MAX_PHOTOS} photos`,
+  ({ mediaIds, recording }) =>
+    !Array.isArray(mediaIds) || mediaIds.length <= MAX_PHOTOS || Boolean(recording),
+);
+
+export type MemoryType = (typeof MEMORY_TYPES)[number];
+export type Memory = InferType<typeof memorySchema>;
+export type Photo = InferType<typeof photoSchema>;
+export type Recording = InferType<typeof recordingSchema>;
+
+type WithMedia = Pick<Memory, 'mediaIds' | 'photos' | 'recording'> & { type?: MemoryType };
+
+// The HTTP contract requires only `mediaIds`, so a file may come with no details beside it.
+const ASSUMED_PHOTO_SIZE = { width: 1600, height: 1200 };
+
+export function recordingOf({ type, mediaIds, photos, recording }: WithMedia): Recording | null {
+  if (recording) return recording;
+  const [id] = mediaIds;
+  return type === 'voice' && id && !photos ? { id, durationMs: 0, waveform: [] } : null;
+}
+
+/** The photos of a memory or of the birth story, in order. */
+export function photosOf(record: WithMedia): Photo[] {
+  const recordingId = recordingOf(record)?.id;
+  return record.mediaIds
+    .filter((id) => id !== recordingId)
+    .map((id) => record.photos?.find((photo) => photo.id === id) ?? { id, ...ASSUMED_PHOTO_SIZE });
+}
