@@ -1,7 +1,11 @@
+// These ship only as ES modules, which Jest runs once Babel has transformed them.
+const ES_MODULES = '@noble|linebreak|unicode-trie|unicode-properties|fontkit|brotli|dfa|png-js';
+
 const onNode = (displayName, testMatch, settings) => ({
   displayName,
   testEnvironment: 'node',
   testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
+  transformIgnorePatterns: [`/node_modules/(?!(.*/node_modules/)?(${ES_MODULES})/)`],
   ...settings,
 });
 

@@ -20,7 +20,7 @@ export const bookDraftSchema = object({
   leftOutIds: ids(),
   addedPrivateIds: ids(),
   fullPagePhotoIds: ids(),
-  /** How many times "try another arrangement" was chosen for a memory. */
+  /** Which of a memory’s arrangements was chosen with "try another arrangement". */
   arrangements: array(
     object({ id: string().max(100).required(), variant: number().integer().min(0).required() }),
   ),

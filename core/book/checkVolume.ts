@@ -1,0 +1,53 @@
+import { PRINT } from './printProfile';
+import { unprintableIn } from './text/characters';
+import type { PhotoItem, Sheet, Volume } from './types';
+
+/** A page's number, or the cover. */
+export type Place = number | 'cover';
+
+export interface PlacedPhoto extends Pick<PhotoItem, 'photoId' | 'memoryId' | 'pixelsPerInch'> {
+  page: Place;
+}
+
+export interface VolumeCheck {
+  softPhotos: PlacedPhoto[];
+  /** Characters that none of the book's fonts has. They are left blank. */
+  unprintable: { page: Place; characters: string[] }[];
+  /** Added to reach a count that can be bound. */
+  ruledPages: number;
+}
+
+export const photosOn = ({ items }: Sheet) => items.filter((item) => item.kind === 'photo');
+
+const sheetsOf = ({ cover, pages }: Volume): { page: Place; sheet: Sheet }[] => [
+  { page: 'cover', sheet: cover },
+  ...pages.map((sheet) => ({ page: sheet.number, sheet })),
+];
+
+/** Every photo with its page, for finding those whose files aren't on the server yet. */
+export const placedPhotos = (volume: Volume): PlacedPhoto[] =>
+  sheetsOf(volume).flatMap(({ page, sheet }) =>
+    photosOn(sheet).map(({ photoId, memoryId, pixelsPerInch }) => ({
+      page,
+      photoId,
+      memoryId,
+      pixelsPerInch,
+    })),
+  );
+
+/** What a parent is told before ordering. */
+export function checkVolume(volume: Volume): VolumeCheck {
+  const unprintable = sheetsOf(volume).flatMap(({ page, sheet }) => {
+    const found = sheet.items.flatMap((item) =>
+      item.kind === 'text' ? unprintableIn(item.text, item.face) : [],
+    );
+    return found.length > 0 ? [{ page, characters: [...new Set(found)] }] : [];
+  });
+  return {
+    softPhotos: placedPhotos(volume).filter(
+      ({ pixelsPerInch }) => pixelsPerInch < PRINT.softBelowPixelsPerInch,
+    ),
+    unprintable,
+    ruledPages: volume.pages.filter(({ kind }) => kind === 'ruled').length,
+  };
+}

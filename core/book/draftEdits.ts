@@ -1,0 +1,35 @@
+import type { BookDraft } from '../records/bookDraft';
+import type { PlacedMemory, Point } from './types';
+
+// What the preview's choices do to the draft. Each returns a new one.
+
+type IdList = 'leftOutIds' | 'addedPrivateIds' | 'fullPagePhotoIds';
+
+const without = <Choice extends { id: string }>(id: string, choices: Choice[] = []) =>
+  choices.filter((choice) => choice.id !== id);
+
+export function withListed(draft: BookDraft, list: IdList, id: string, listed: boolean): BookDraft {
+  const others = (draft[list] ?? []).filter((other) => other !== id);
+  return { ...draft, [list]: listed ? [...others, id] : others };
+}
+
+export const withChapter = (draft: BookDraft, id: string, included: boolean): BookDraft => ({
+  ...draft,
+  chapters: [...without(id, draft.chapters), { id, included }],
+});
+
+export const withCropFocus = (draft: BookDraft, photoId: string, { x, y }: Point): BookDraft => ({
+  ...draft,
+  crops: [...without(photoId, draft.crops), { id: photoId, x, y }],
+});
+
+export const withAutomaticArrangement = (draft: BookDraft, memoryId: string): BookDraft => ({
+  ...draft,
+  arrangements: without(memoryId, draft.arrangements),
+});
+
+export function withNextArrangement(draft: BookDraft, placed: PlacedMemory): BookDraft {
+  const { memoryId: id, nextVariant: variant } = placed;
+  if (variant === null) return draft;
+  return { ...draft, arrangements: [...without(id, draft.arrangements), { id, variant }] };
+}

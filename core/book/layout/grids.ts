@@ -1,0 +1,110 @@
+import { MAX_PHOTOS } from '../../records/memory';
+import type { Box } from '../types';
+
+export const PHOTO_GAP = 8;
+
+/** A photo's number, or smaller grids side by side or one above another. */
+export type Grid = number | { across: boolean; parts: Grid[] };
+
+const row = (...parts: Grid[]): Grid => ({ across: true, parts });
+const column = (...parts: Grid[]): Grid => ({ across: false, parts });
+
+const MAX_BANDS = 3;
+const MAX_IN_BAND = 5;
+
+/** The ways to set `count` photos across the page, beginning with photo `a`. */
+function bands(count: number, a: number): Grid[] {
+  const [b, c, d, e] = [a + 1, a + 2, a + 3, a + 4];
+  const byCount = [
+    [a],
+    [row(a, b)],
+    [row(a, b, c), row(a, column(b, c)), row(column(a, b), c)],
+    [row(a, b, c, d), row(a, column(b, c, d)), row(column(a, c), column(b, d))],
+    [row(a, column(row(b, c), row(d, e))), row(column(a, d), column(b, c, e))],
+  ];
+  return byCount[count - 1] ?? [];
+}
+
+function bandStacks(count: number, first: number, bandsLeft: number): Grid[][] {
+  if (count === 0) return [[]];
+  if (bandsLeft === 0) return [];
+  const sizes = Array.from({ length: Math.min(count, MAX_IN_BAND) }, (_, index) => index + 1);
+  return sizes.flatMap((size) =>
+    bandStacks(count - size, first + size, bandsLeft - 1).flatMap((below) =>
+      bands(size, first).map((band) => [band, ...below]),
+    ),
+  );
+}
+
+const isNested = (band: Grid) =>
+  typeof band !== 'number' && band.parts.some((part) => typeof part !== 'number');
+
+const isCalm = (stack: Grid[]) => stack.length < MAX_BANDS || stack.filter(isNested).length <= 1;
+
+const GRIDS = Array.from({ length: MAX_PHOTOS + 1 }, (_, count) =>
+  bandStacks(count, 0, MAX_BANDS)
+    .filter(isCalm)
+    .map((stack) => column(...stack)),
+);
+
+export const gridsFor = (photoCount: number) => GRIDS[photoCount] ?? [];
+
+/**
+ * Height as a function of width: `slope * width + extra`. For one photo, `slope` comes from its
+ * shape and `extra` is the room for its caption. Rows and columns of such things are linear too,
+ * so a whole grid is solved without trial and error.
+ */
+export interface Proportion {
+  slope: number;
+  extra: number;
+}
+
+export type SolvedGrid = Proportion &
+  ({ photo: number } | { across: boolean; parts: SolvedGrid[] });
+
+export const heightAt = ({ slope, extra }: Proportion, width: number) => slope * width + extra;
+
+export const widthAt = ({ slope, extra }: Proportion, height: number) => (height - extra) / slope;
+
+export function solve(grid: Grid, proportionOf: (photo: number) => Proportion): SolvedGrid {
+  if (typeof grid === 'number') {
+    const { slope, extra } = proportionOf(grid);
+    return { slope, extra, photo: grid };
+  }
+  const parts = grid.parts.map((part) => solve(part, proportionOf));
+  const gaps = PHOTO_GAP * (parts.length - 1);
+  const total = (term: (part: SolvedGrid) => number) =>
+    parts.reduce((subtotal, part) => subtotal + term(part), 0);
+  if (!grid.across) {
+    const extra = total((part) => part.extra) + gaps;
+    return { slope: total((part) => part.slope), extra, across: false, parts };
+  }
+
+  // Photos side by side end level, whichever of them has a caption.
+  const photos = parts.filter((part) => 'photo' in part);
+  const captionRoom = Math.max(...photos.map((part) => part.extra));
+  for (const part of photos) part.extra = captionRoom;
+
+  const slope = 1 / total((part) => 1 / part.slope);
+  const extra = (total((part) => part.extra / part.slope) - gaps) * slope;
+  return { slope, extra, across: true, parts };
+}
+
+/** Each photo's frame, by its number, when the grid is `width` wide. */
+export function framesOf(grid: SolvedGrid, width: number): Box[] {
+  const frames: Box[] = [];
+  function place(part: SolvedGrid, x: number, y: number, partWidth: number) {
+    if ('photo' in part) {
+      frames[part.photo] = { x, y, width: partWidth, height: part.slope * partWidth };
+      return;
+    }
+    for (const inner of part.parts) {
+      const innerWidth = part.across ? widthAt(inner, heightAt(part, partWidth)) : partWidth;
+      place(inner, x, y, innerWidth);
+      if (part.across) x += innerWidth + PHOTO_GAP;
+      else y += heightAt(inner, innerWidth) + PHOTO_GAP;
+    }
+  }
+  place(grid, 0, 0, width);
+  return frames;
+}

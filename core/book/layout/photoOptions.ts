@@ -1,0 +1,130 @@
+import type { BookPhoto } from '../entries';
+import { TYPE } from '../text/styles';
+import type { Arrangement } from '../types';
+import { bleedOptions, isPanorama } from './bleeds';
+import { FRAME, type Block } from './blocks';
+import { collageMaker, type Collage, type Tile } from './collage';
+import { MEMORY_GAP, whimOf, type Option } from './options';
+import { textBlock } from './textBlocks';
+import { withCaption, type Words } from './words';
+
+export const HALF_PAGE = (FRAME.size - MEMORY_GAP) / 2;
+const THIRD_OF_PAGE = (FRAME.size - 2 * MEMORY_GAP) / 3;
+/** Leaves room for one short moment. */
+const MOST_OF_PAGE = 372;
+
+export const GAP_UNDER_PHOTOS = 18;
+const GAP_BESIDE_PHOTOS = 24;
+const WIDEST_COLUMN = 300;
+const LOWEST_PHOTO = 90;
+
+const ROOMS_BESIDE = [
+  { width: 276, height: HALF_PAGE },
+  { width: 322, height: FRAME.size },
+  { width: 290, height: MOST_OF_PAGE },
+  { width: 200, height: THIRD_OF_PAGE },
+];
+
+/** The cost of leaving `width` of the frame blank for `height`. */
+const blankCost = (width: number, height: number) =>
+  (22 * width * height) / FRAME.size / FRAME.size;
+
+/** `weight` is how much it matters that the photos are large. */
+export function above(
+  arrangement: Arrangement,
+  collage: Collage,
+  words: Words,
+  weight: number,
+): Option {
+  const spare = FRAME.size - collage.width;
+  const under = words.under(spare > 1);
+  const footing = under.height > 0 ? GAP_UNDER_PHOTOS + under.height : 0;
+  return {
+    arrangement,
+    height: collage.height + footing,
+    stretch: collage.stretch,
+    cost: weight * collage.smallness + blankCost(spare, collage.height),
+    draw: ({ x, y, height }) => [
+      ...collage.draw(x + spare / 2, y, height - footing),
+      ...under.draw(x, y + height - under.height),
+    ],
+  };
+}
+
+function beside(collage: Collage, column: Block, columnWidth: number, cost: number): Option {
+  const height = Math.max(collage.height, column.height);
+  return {
+    arrangement: 'photoBeside',
+    height,
+    stretch: Math.max(0, collage.height + collage.stretch - height),
+    cost,
+    draw(slot) {
+      const photoHeight = Math.min(slot.height, collage.height + collage.stretch);
+      const width = collage.width + GAP_BESIDE_PHOTOS + columnWidth;
+      const left = slot.x + (FRAME.size - width) / 2;
+      const [photoX, columnX] = slot.photoOnRight
+        ? [left + width - collage.width, left]
+        : [left, left + width - columnWidth];
+      // Words stand at the foot of a tall photo, and level with the middle of a short one.
+      const drop = (slot.height - column.height) * (slot.height > MOST_OF_PAGE + 1 ? 1 : 0.5);
+      return [
+        ...collage.draw(photoX, slot.y + (slot.height - photoHeight) / 2, photoHeight),
+        ...column.draw(columnX, slot.y + drop),
+      ];
+    },
+  };
+}
+
+export const tilesOf = (photos: BookPhoto[]): Tile[] =>
+  photos.map((photo) =>
+    photo.caption && photos.length > 1
+      ? { photo, caption: (setting) => textBlock(photo.caption, TYPE.caption, setting) }
+      : { photo },
+  );
+
+/** Small photos come out alike in rooms of several sizes. */
+const distinct = (collages: Collage[]) =>
+  collages.filter(
+    ({ smallness }, index) =>
+      collages.findIndex((other) => Math.abs(other.smallness / smallness - 1) < 0.01) === index,
+  );
+
+/** Every way to set `photos` on one page with `memoryWords`. */
+export function photoOptions(photos: BookPhoto[], memoryWords: Words, special: boolean): Option[] {
+  const [first] = photos;
+  if (!first) return [];
+  const isLone = photos.length === 1;
+  const words = isLone ? withCaption(memoryWords, first.caption) : memoryWords;
+  const whim = whimOf(first.id);
+  const weight = special || isPanorama(first) ? 6 : 1.2 + 2 * whim;
+  const collagesIn = collageMaker(tilesOf(photos));
+
+  const wordsHeight = words.under(false).height;
+  const footing = wordsHeight > 0 ? wordsHeight + GAP_UNDER_PHOTOS : 0;
+  const wide = [FRAME.size, MOST_OF_PAGE, FRAME.size - THIRD_OF_PAGE - 2 * MEMORY_GAP, HALF_PAGE]
+    .filter((height) => height - footing >= LOWEST_PHOTO)
+    .flatMap((height) =>
+      collagesIn({ width: FRAME.size, height: height - footing }, height === FRAME.size ? 3 : 1),
+    );
+  const [best] = wide;
+  const stacked = distinct(wide).map((collage) => {
+    // Even grids have the larger small photos, but mustn't win by that over a livelier one.
+    const smallness =
+      collage === best ? best.smallness : Math.max(collage.smallness, (best?.smallness ?? 0) + 1);
+    return above(isLone ? 'photoAbove' : 'collage', { ...collage, smallness }, words, weight);
+  });
+
+  const narrow = words.beside ? ROOMS_BESIDE.flatMap((room) => collagesIn(room)) : [];
+  const sideBySide = distinct(narrow).flatMap((collage) => {
+    const width = Math.min(WIDEST_COLUMN, FRAME.size - collage.width - GAP_BESIDE_PHOTOS);
+    const column = words.beside?.(width);
+    const photoHeight = collage.height + collage.stretch;
+    if (!column || column.height > Math.min(Math.max(photoHeight, THIRD_OF_PAGE), 1.8 * width))
+      return [];
+    const blank = blankCost(width, photoHeight - column.height) * (words.slight ? 1.4 : 0.7);
+    return [beside(collage, column, width, weight * collage.smallness + blank)];
+  });
+
+  const bleedCost = special || isPanorama(first) || whim > 0.7 ? 1 : 12;
+  return [...stacked, ...sideBySide, ...(isLone ? bleedOptions(first, words, bleedCost) : [])];
+}

@@ -1,0 +1,64 @@
+import type { BookPhoto } from '../entries';
+import { POINTS_PER_INCH } from '../printProfile';
+import type { Box, PhotoItem, Size } from '../types';
+import { rounded } from './blocks';
+
+/** The layout keeps near this or above, well clear of what prints soft. */
+const CRISP_PIXELS_PER_INCH = 200;
+/** However few its pixels, a photo is drawn large enough to be seen. */
+const SMALLEST_LONG_SIDE = 96;
+const THINNEST_SIDE = 0.01;
+
+export const aspectOf = ({ width, height }: Size) => width / height;
+
+/** The share of a photo that is left when it is cropped to fill `frame`. */
+export function shareKept(photo: Size, frame: Size): number {
+  const ratio = aspectOf(photo) / aspectOf(frame);
+  return Math.min(ratio, 1 / ratio);
+}
+
+const pixelsPerInch = (photo: Size, frame: Size) =>
+  POINTS_PER_INCH * Math.min(photo.width / frame.width, photo.height / frame.height);
+
+export const staysCrisp = (photo: Size, frame: Size) =>
+  pixelsPerInch(photo, frame) >= CRISP_PIXELS_PER_INCH;
+
+/** The widest that the layout draws a whole photo of its own accord. */
+export const widestFrame = (photo: Size) =>
+  Math.max(
+    (photo.width * POINTS_PER_INCH) / CRISP_PIXELS_PER_INCH,
+    SMALLEST_LONG_SIDE * Math.min(1, aspectOf(photo)),
+  );
+
+/** The size of the whole photo in `room`. */
+export function uncropped(photo: Size, room: Size): Size {
+  const width = Math.min(room.width, room.height * aspectOf(photo));
+  return { width, height: width / aspectOf(photo) };
+}
+
+export function photoItem(photo: BookPhoto, at: Box): PhotoItem {
+  const frame = {
+    ...at,
+    width: Math.max(at.width, THINNEST_SIDE),
+    height: Math.max(at.height, THINNEST_SIDE),
+  };
+  const ratio = aspectOf(frame) / aspectOf(photo);
+  const fraction = (value: number) => rounded(value, 100_000);
+  const width = fraction(Math.min(1, ratio));
+  const height = fraction(Math.min(1, 1 / ratio));
+  const { focus } = photo;
+  return {
+    kind: 'photo',
+    box: frame,
+    memoryId: photo.memoryId,
+    photoId: photo.id,
+    crop: {
+      x: fraction((1 - width) * focus.x),
+      y: fraction((1 - height) * focus.y),
+      width,
+      height,
+    },
+    focus,
+    pixelsPerInch: Math.round(pixelsPerInch(photo, frame)),
+  };
+}

@@ -1,0 +1,86 @@
+import { breakLines, type Line } from '../text/lines';
+import { accented, resized, TYPE, type TextStyle } from '../text/styles';
+import type { Theme } from '../themes';
+import type { Align, TextItem } from '../types';
+import { box, rounded, type Block } from './blocks';
+
+/** How much of a line's spare width lies to its left. */
+export const SPARE_ON_LEFT: Record<Align, number> = { left: 0, center: 0.5, right: 1 };
+
+const MIRRORED: Record<Align, Align> = { left: 'right', center: 'center', right: 'left' };
+const BASELINE_BELOW_MIDDLE = 0.33;
+
+export interface TextBlock extends Block {
+  draw: (x: number, y: number) => TextItem[];
+}
+
+export function linesBlock(
+  lines: Line[],
+  style: TextStyle,
+  width: number,
+  align: Align,
+): TextBlock {
+  const lineAt = (line: Line, x: number, y: number): TextItem => {
+    const edge = line.rightToLeft ? MIRRORED[align] : align;
+    return {
+      kind: 'text',
+      box: box(x + (width - line.width) * SPARE_ON_LEFT[edge], y, line.width, style.leading),
+      role: style.role,
+      text: line.text,
+      face: style.face,
+      size: rounded(style.size),
+      tracking: rounded(style.tracking),
+      color: style.color,
+      baseline: rounded(y + style.leading / 2 + style.size * BASELINE_BELOW_MIDDLE),
+      align: edge,
+      rightToLeft: line.rightToLeft,
+    };
+  };
+  return {
+    height: lines.length * style.leading,
+    draw: (x, y) =>
+      lines.flatMap((line, row) => (line.text ? [lineAt(line, x, y + row * style.leading)] : [])),
+  };
+}
+
+/** The same number of lines, as even as they can be, so that no word is left alone on the last. */
+function balanced(lines: Line[], text: string, style: TextStyle, width: number): Line[] {
+  if (lines.length < 2) return lines;
+  const wordCount = (some: Line[]) => some.flatMap((line) => line.text.split(' ')).length;
+  let evenest = lines;
+  for (const share of [0.9, 0.8, 0.7, 0.6]) {
+    const narrower = breakLines(text, style, width * share);
+    if (narrower.length > lines.length || wordCount(narrower) > wordCount(lines)) break;
+    evenest = narrower;
+  }
+  return evenest;
+}
+
+export interface Setting {
+  width: number;
+  align?: Align;
+  /** Text that would be taller is set smaller. It is never cut. */
+  maxHeight?: number;
+}
+
+export function textBlock(text: string, style: TextStyle, setting: Setting): TextBlock {
+  const { width, align = 'left', maxHeight = Infinity } = setting;
+  const lines = breakLines(text, style, width);
+  if (lines.length * style.leading > maxHeight || lines.some((line) => line.width > width)) {
+    return textBlock(text, resized(style, style.size * 0.9), setting);
+  }
+  const isDisplayed = align === 'center' || style.role === 'heading';
+  return linesBlock(isDisplayed ? balanced(lines, text, style, width) : lines, style, width, align);
+}
+
+export const joined = (parts: (string | null)[]) => parts.filter(Boolean).join(' · ');
+
+/** Small spaced capitals: "23 MARCH · 9 DAYS OLD", or a line for each part where that is too wide. */
+export function labelBlock(parts: string[], theme: Theme, setting: Setting, base = TYPE.label) {
+  const style = accented(base, theme);
+  const capitals = parts.filter(Boolean).map((part) => part.toUpperCase());
+  const together = textBlock(joined(capitals), style, setting);
+  return together.height > style.leading
+    ? textBlock(capitals.join('\n'), style, setting)
+    : together;
+}

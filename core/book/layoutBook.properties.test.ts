@@ -1,0 +1,133 @@
+import fc from 'fast-check';
+
+import { dayOf } from '../calendar/days';
+import { dayAndMonth } from '../calendar/wording';
+import { ageLabel } from '../family/ageLabel';
+import { SEEDED } from '../test/builders';
+import { layoutBook } from './layoutBook';
+import { gutterFor, PRINT } from './printProfile';
+import { anyJournal, WORD } from './test/journals';
+import { fullnessOf, isInside, itemsOf, memoryIdsOn, overlap, textOn } from './test/reading';
+
+// Laid out once, and then held to each rule in turn.
+const books = fc.sample(anyJournal, { ...SEEDED, numRuns: 80 }).map(({ input, chosen }) => {
+  const [volume] = layoutBook(input).volumes;
+  return { input, chosen, volume, pages: volume.pages };
+});
+const allPages = books.flatMap(({ pages }) => pages);
+
+describe('a book laid out from any journal', () => {
+  it('prints every chosen word once, and no other', () => {
+    for (const { chosen, pages } of books) {
+      expect((textOn(pages).match(WORD) ?? []).sort()).toEqual([...chosen.words].sort());
+    }
+  });
+
+  it('prints every chosen photo once, and no other', () => {
+    for (const { chosen, pages } of books) {
+      const printed = itemsOf('photo', pages).map(({ photoId }) => photoId);
+
+      expect(printed.sort()).toEqual([...chosen.photoIds].sort());
+    }
+  });
+
+  it('names the chosen memories on their pages, and no other', () => {
+    for (const { chosen, pages } of books) {
+      expect(memoryIdsOn(pages).sort()).toEqual([...chosen.memoryIds].sort());
+    }
+  });
+
+  it('gives each memory its date and the week or age', () => {
+    for (const { input, chosen, pages } of books) {
+      const labels = itemsOf('text', pages).filter(({ role }) => role === 'label');
+      for (const { id, data } of input.memories.filter(({ id }) => chosen.memoryIds.includes(id))) {
+        const label = textOn({ items: labels.filter(({ memoryId }) => memoryId === id) });
+        const day = dayOf(data.occurredAt);
+
+        expect(label).toContain(dayAndMonth(day).toUpperCase());
+        expect(label).toContain(ageLabel(input.dates, day).toUpperCase());
+      }
+    }
+  });
+
+  it('puts nothing on top of anything but a tint', () => {
+    const clashes = allPages.flatMap((page) => {
+      const items = page.items.filter(({ kind }) => kind !== 'shape');
+      return items.filter((item, index) =>
+        items.slice(0, index).some(({ box }) => overlap(box, item.box)),
+      );
+    });
+
+    expect(clashes).toEqual([]);
+  });
+
+  it('keeps text and codes inside the safe area', () => {
+    const strays = books.flatMap(({ pages }) =>
+      pages.flatMap((page) => {
+        const [near, far] = [PRINT.safeMargin, PRINT.pageSize - PRINT.safeMargin];
+        const gutter = gutterFor(pages.length);
+        const sides =
+          page.number % 2
+            ? { left: near + gutter, right: far }
+            : { left: near, right: far - gutter };
+        return [...itemsOf('text', page), ...itemsOf('code', page)].filter(
+          ({ box }) => !isInside(box, { ...sides, top: near, bottom: far }),
+        );
+      }),
+    );
+
+    expect(strays).toEqual([]);
+  });
+
+  it('keeps 80% of every photo, or 65% at full bleed', () => {
+    const overCropped = allPages.flatMap((page) => {
+      const least = page.memories[0]?.arrangement === 'fullBleed' ? 0.65 : 0.8;
+      return itemsOf('photo', page).filter(({ crop }) => crop.width * crop.height < least);
+    });
+
+    expect(overCropped).toEqual([]);
+  });
+
+  it('never makes a photo soft, unless it is tiny or the parent gave it a page', () => {
+    const softened = books.flatMap(({ input, pages }) => {
+      const photos = input.memories.flatMap(({ data }) => data.photos);
+      const tiny = photos.filter(({ width, height }) => Math.max(width, height) < 250);
+      const excused = [...tiny.map(({ id }) => id), ...input.draft.fullPagePhotoIds];
+      return itemsOf('photo', pages).filter(
+        ({ photoId, pixelsPerInch }) => pixelsPerInch < 150 && !excused.includes(photoId),
+      );
+    });
+
+    expect(softened).toEqual([]);
+  });
+
+  it('fills over half of nearly every page inside a chapter', () => {
+    const inside = allPages.filter(
+      ({ kind }, index) => kind === 'memories' && allPages[index + 1].kind === 'memories',
+    );
+
+    const full = inside.filter((page) => fullnessOf(page) > 0.5);
+
+    expect(full.length / inside.length).toBeGreaterThanOrEqual(0.98);
+  });
+
+  it('has an even number of pages, from 24 to 300', () => {
+    const counts = books.map(({ pages }) => pages.length);
+
+    expect(counts.filter((count) => count % 2 === 1 || count < 24 || count > 300)).toEqual([]);
+  });
+
+  it('is the same whatever order the memories come in', () => {
+    for (const { input, volume } of books.slice(0, 10)) {
+      const reversed = { ...input, memories: [...input.memories].reverse() };
+
+      expect(layoutBook(reversed).volumes).toEqual([volume]);
+    }
+  });
+
+  it('is plain JSON', () => {
+    for (const { volume } of books.slice(0, 10)) {
+      expect(JSON.parse(JSON.stringify(volume))).toStrictEqual(volume);
+    }
+  });
+});

@@ -1,0 +1,42 @@
+import { FRAME } from '../layout/blocks';
+import { layoutBook } from '../layoutBook';
+
+export const volumeOf = (input) => layoutBook(input).volumes[0];
+
+export const pagesOf = (input) => layoutBook(input).volumes.flatMap(({ pages }) => pages);
+
+export const memoryPagesOf = (input) => pagesOf(input).filter(({ kind }) => kind === 'memories');
+
+export const itemsOf = (kind, sheets) =>
+  [sheets].flat().flatMap(({ items }) => items.filter((item) => item.kind === kind));
+
+export const linesOn = (sheets) => itemsOf('text', sheets).map(({ text }) => text);
+
+export const textOn = (sheets) => linesOn(sheets).join(' ');
+
+export const memoryIdsOn = (pages) => [
+  ...new Set(pages.flatMap(({ memories }) => memories.map(({ memoryId }) => memoryId))),
+];
+
+export const arrangementsOn = (pages) =>
+  pages.flatMap(({ memories }) => memories.map(({ arrangement }) => arrangement));
+
+const ROUNDING = 0.03;
+
+export const overlap = (a, b) =>
+  Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x) > ROUNDING &&
+  Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y) > ROUNDING;
+
+export const isInside = (inner, { left, top, right, bottom }) =>
+  inner.x >= left - ROUNDING &&
+  inner.y >= top - ROUNDING &&
+  inner.x + inner.width <= right + ROUNDING &&
+  inner.y + inner.height <= bottom + ROUNDING;
+
+/** The share of the frame's height at which a memory has something. Ornaments don't count. */
+export function fullnessOf({ items }) {
+  const boxes = items.filter(({ memoryId }) => memoryId).map(({ box }) => box);
+  const rows = Array.from({ length: FRAME.size }, (_, row) => FRAME.top + row + 0.5);
+  const taken = rows.filter((row) => boxes.some(({ y, height }) => y <= row && row <= y + height));
+  return taken.length / rows.length;
+}

@@ -1,0 +1,161 @@
+import type { FamilyDates } from '../family/stage';
+import type { BookDraft } from '../records/bookDraft';
+import type { BirthStory, ChapterDetails } from '../records/family';
+import type { Memory } from '../records/memory';
+import type { ArtName } from './draw/art';
+
+export interface BookMemory {
+  id: string;
+  authorId: string | null;
+  data: Memory;
+}
+
+/** All that a book is made from. Nothing else in the journal can reach a page. */
+export interface BookInput {
+  /** The parent whose book this is: only their own private memories can be added to it. */
+  makerId: string;
+  dates: FamilyDates;
+  babyName: string;
+  /** By chapter id. */
+  chapterDetails: Record<string, ChapterDetails>;
+  memories: BookMemory[];
+  birthStory: BirthStory | null;
+  draft: BookDraft;
+  /** Addresses by memory id, printed as QR codes when the draft asks for voices in print. */
+  listeningLinks: Record<string, string>;
+}
+
+/** Stands for the birth story wherever a memory's id would. */
+export const BIRTH_STORY_ID = 'birthStory';
+
+/** In points (72 to the inch), from the top left corner of the trimmed sheet. */
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export type Size = Pick<Box, 'width' | 'height'>;
+export type Point = Pick<Box, 'x' | 'y'>;
+export type Face = 'text' | 'italic' | 'heading' | 'label';
+export type Align = 'left' | 'center' | 'right';
+
+interface Placed {
+  box: Box;
+  memoryId?: string;
+}
+
+/** One line. Its box is as wide as the line measures. */
+export interface TextItem extends Placed {
+  kind: 'text';
+  role: 'label' | 'heading' | 'body' | 'caption' | 'folio';
+  text: string;
+  face: Face;
+  size: number;
+  /** Added after each letter. */
+  tracking: number;
+  color: string;
+  baseline: number;
+  /** The edge that the line keeps to when it is drawn narrower than it measured. */
+  align: Align;
+  rightToLeft: boolean;
+  /** On the spine: turned a quarter clockwise about the centre of its box. */
+  turned?: boolean;
+}
+
+export interface PhotoItem extends Placed {
+  kind: 'photo';
+  memoryId: string;
+  photoId: string;
+  /** The part that shows, in fractions of the upright photo. */
+  crop: Box;
+  /** Where the crop sits in the room it has to move: 0.5 is centred. */
+  focus: Point;
+  pixelsPerInch: number;
+}
+
+export interface ShapeItem extends Placed {
+  kind: 'shape';
+  color: string;
+  radius: number;
+}
+
+export interface ArtItem extends Placed {
+  kind: 'art';
+  name: ArtName;
+  /** Cut to the circle that fits its box. */
+  round: boolean;
+}
+
+export interface CodeItem extends Placed {
+  kind: 'code';
+  url: string;
+}
+
+export type Item = TextItem | PhotoItem | ShapeItem | ArtItem | CodeItem;
+
+/** A page or a cover. Items are drawn in order. */
+export interface Sheet extends Size {
+  /** How far the paper reaches beyond each edge, to be trimmed off or wrapped round the boards. */
+  bleed: number;
+  items: Item[];
+}
+
+export type Arrangement =
+  | 'fullBleed'
+  | 'wholePage'
+  | 'edgeToEdge'
+  | 'panorama'
+  | 'photoAbove'
+  | 'photoBeside'
+  | 'collage'
+  | 'album'
+  | 'moment'
+  | 'panel'
+  | 'letter'
+  | 'story'
+  | 'voiceCard';
+
+export interface PlacedMemory {
+  memoryId: string;
+  arrangement: Arrangement;
+  /** What "try another arrangement" stores in the draft, or null when there is no other. */
+  nextVariant: number | null;
+}
+
+export type PageKind =
+  | 'title'
+  | 'frontispiece'
+  | 'dedication'
+  | 'contents'
+  | 'opening'
+  | 'memories'
+  | 'ruled'
+  | 'closing';
+
+export interface Page extends Sheet {
+  /** From 1. Odd pages are on the right. */
+  number: number;
+  kind: PageKind;
+  chapterId: string | null;
+  memories: PlacedMemory[];
+}
+
+/** The back, the spine and the front, side by side. */
+export interface Cover extends Sheet {
+  front: Box;
+}
+
+export interface Volume {
+  /** From 1. */
+  number: number;
+  title: string;
+  cover: Cover;
+  pages: Page[];
+}
+
+export interface Book {
+  /** At least one. */
+  volumes: Volume[];
+}

@@ -1,0 +1,50 @@
+import { readFile } from 'node:fs/promises';
+
+import { ART } from '@plumlet/core/book/draw/art';
+import { qrDrawing } from '@plumlet/core/book/draw/qrCode';
+import type { PhotoItem, Sheet } from '@plumlet/core/book/types';
+
+import { drawVectors } from './drawing';
+import { drawLine } from './drawLine';
+
+export type CropOf = (photo: PhotoItem) => Promise<string>;
+
+const KANA = /[\u3041-\u30FA]/;
+
+function addPage(pdf: PDFKit.PDFDocument, { width, height, bleed }: Sheet) {
+  const size = [width + 2 * bleed, height + 2 * bleed];
+  pdf.addPage({ size, margin: 0 }).translate(bleed, bleed);
+  Object.assign(pdf.page.dictionary.data, {
+    BleedBox: [0, 0, ...size],
+    TrimBox: [bleed, bleed, bleed + width, bleed + height],
+  });
+}
+
+export async function drawSheet(pdf: PDFKit.PDFDocument, sheet: Sheet, cropOf: CropOf) {
+  const japanese = sheet.items.some((item) => item.kind === 'text' && KANA.test(item.text));
+  addPage(pdf, sheet);
+
+  for (const item of sheet.items) {
+    const { x, y, width, height } = item.box;
+    switch (item.kind) {
+      case 'text':
+        drawLine(pdf, item, japanese);
+        break;
+      case 'shape':
+        pdf.roundedRect(x, y, width, height, item.radius).fill(item.color);
+        break;
+      case 'photo':
+        pdf.image(await readFile(await cropOf(item)), x, y, { width, height });
+        break;
+      case 'code':
+        drawVectors(pdf, qrDrawing(item.url), item.box);
+        break;
+      case 'art':
+        pdf.save();
+        if (item.round) pdf.circle(x + width / 2, y + height / 2, width / 2).clip();
+        drawVectors(pdf, ART[item.name], item.box);
+        pdf.restore();
+        break;
+    }
+  }
+}

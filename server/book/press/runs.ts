@@ -1,0 +1,81 @@
+import { isEmoji, isInvisible, isPlain } from '@plumlet/core/book/text/characters';
+import { bidi } from '@plumlet/core/book/text/lines';
+import { FONT_NAMES } from '@plumlet/core/book/text/styles';
+import type { TextItem } from '@plumlet/core/book/types';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+import { fontFor, openFont } from './fonts';
+
+/** A stretch of a line in one font and one direction, an emoji, or a character that no font has. */
+export type Run = { text: string } & (
+  { kind: 'letters'; font: string } | { kind: 'emoji' | 'blank' }
+);
+
+const JOINER = /\u200C|\u200D/;
+
+/** Each with where it starts in the line. */
+function runsAsTyped({ text, face }: TextItem, levels: Uint8Array, japanese: boolean) {
+  const runs: (Run & { start: number })[] = [];
+  let start = 0;
+
+  function addCharacter(character: string) {
+    const last = runs.at(-1);
+    if (isInvisible(character)) {
+      // Persian and Hindi spell with joiners, which their fonts must see.
+      const isSpelling =
+        last?.kind === 'letters' && last.font !== FONT_NAMES[face] && JOINER.test(character);
+      if (isSpelling) last.text += character;
+      return;
+    }
+    const font = fontFor(character, face, japanese);
+    if (last?.kind === 'letters' && last.font === font && levels[last.start] === levels[start]) {
+      last.text += character;
+    } else {
+      runs.push({
+        text: character,
+        start,
+        ...(font ? { kind: 'letters', font } : { kind: 'blank' }),
+      });
+    }
+  }
+
+  for (const grapheme of splitGraphemes(text)) {
+    if (isEmoji(grapheme)) {
+      runs.push({ kind: 'emoji', text: grapheme, start });
+      start += grapheme.length;
+      continue;
+    }
+    for (const character of grapheme) {
+      addCharacter(character);
+      start += character.length;
+    }
+  }
+  return runs;
+}
+
+/**
+ * fontkit takes a run's direction from its script. That is wrong for punctuation among Hebrew
+ * words and for Arabic digits, so those are turned round beforehand.
+ */
+function facing(run: Run, rightToLeft: boolean): Run {
+  if (run.kind !== 'letters') return run;
+  const isShapedRightToLeft = openFont(run.font).layout(run.text).direction === 'rtl';
+  if (isShapedRightToLeft === rightToLeft) return run;
+  const mirrored = (sign: string) => (rightToLeft && bidi.getMirroredCharacter(sign)) || sign;
+  return { ...run, text: [...splitGraphemes(run.text)].reverse().map(mirrored).join('') };
+}
+
+/** A line's runs from left to right. */
+export function runsOf(line: TextItem, japanese: boolean): Run[] {
+  const { text, face, rightToLeft } = line;
+  if (isPlain(text) && !rightToLeft) return [{ kind: 'letters', font: FONT_NAMES[face], text }];
+
+  const embedding = bidi.getEmbeddingLevels(text, rightToLeft ? 'rtl' : 'ltr');
+  const runs = runsAsTyped(line, embedding.levels, japanese);
+  if (embedding.levels.every((level) => level === 0)) return runs;
+
+  const order = bidi.getReorderedIndices(text, embedding);
+  return runs
+    .sort((a, b) => order.indexOf(a.start) - order.indexOf(b.start))
+    .map((run) => facing(run, (embedding.levels[run.start] ?? 0) % 2 === 1));
+}
