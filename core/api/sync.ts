@@ -13,6 +13,8 @@ export interface PushedChange {
   updatedAt: string;
   /** The stamp of the server's version that this change was made from. */
   baseUpdatedAt?: string | null;
+  /** Shared by a run of edits on one phone, so that a lost reply doesn't make them look crossed. */
+  editId?: string | null;
   /** The family that the change was written in. */
   familyId?: string | null;
   data: ChangeData;
@@ -28,8 +30,9 @@ export interface PulledChange {
   data: ChangeData;
 }
 
+/** `current` is the server's own row, for the phone to take in place of what it sent. */
 export type PushResult =
-  | { id: string; status: 'applied'; space: Space }
+  | { id: string; status: 'applied'; current?: PulledChange }
   | { id: string; status: 'stale'; current: PulledChange }
   | { id: string; status: 'rejected'; code: string; message: string };
 
@@ -50,6 +53,4 @@ export interface PullReply {
   hasMore: boolean;
   user: User;
   family: Family | null;
-  /** The cursor dates from before a restore from backup, so this page starts from the beginning. */
-  restored?: boolean;
 }

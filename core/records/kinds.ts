@@ -38,7 +38,21 @@ export type RecordData<K extends Kind> = InferType<(typeof RECORD_SCHEMAS)[K]>;
 /** A family has one shared space, and each user a personal one. */
 export type Space = 'shared' | 'personal';
 
-const ALWAYS_PERSONAL: readonly Kind[] = ['cycleDay', 'weightEntry', 'settings', 'bookDraft'];
+export const ALWAYS_PERSONAL: readonly Kind[] = [
+  'cycleDay',
+  'weightEntry',
+  'settings',
+  'bookDraft',
+];
+
+/** Memories and care entries by choice; the other logs when kept from a former family. */
+export const MAY_BE_PRIVATE: readonly Kind[] = [
+  'memory',
+  'careEntry',
+  'growthEntry',
+  'kickSession',
+  'contraction',
+];
 
 /** A space holds one record of each of these kinds, whose id is the kind's name. */
 const ONE_OF_A_KIND: readonly Kind[] = [
@@ -58,8 +72,8 @@ export const chapterDetailsId = (chapterId: string) => `chapter:${chapterId}`;
 export function spaceFor(kind: Kind, data: object): Space {
   const isPrivate = 'private' in data && data.private === true;
   const isDeleted = 'deletedAt' in data && Boolean(data.deletedAt);
-  if (kind === 'memory' && (isPrivate || isDeleted)) return 'personal';
-  if (kind === 'careEntry' && isPrivate) return 'personal';
+  if (isPrivate && MAY_BE_PRIVATE.includes(kind)) return 'personal';
+  if (isDeleted && kind === 'memory') return 'personal';
   return ALWAYS_PERSONAL.includes(kind) ? 'personal' : 'shared';
 }
 

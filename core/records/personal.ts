@@ -29,6 +29,7 @@ export const weightEntrySchema = object({
 export const settingsSchema = object({
   units: string().oneOf(UNIT_SYSTEMS),
   notifications: boolean(),
+  hasReadNotice: boolean(),
 });
 
 export type CycleDay = InferType<typeof cycleDaySchema>;

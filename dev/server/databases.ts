@@ -1,0 +1,49 @@
+import { userInfo } from 'node:os';
+
+import { Client, escapeIdentifier } from 'pg';
+
+import { SetupError } from '../../server/settings';
+
+const NO_SUCH_DATABASE = '3D000';
+
+export const DEV_DATABASE_URL =
+  process.env.DATABASE_URL ??
+  `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/plumlet_dev`;
+
+/** Another database on the same PostgreSQL server. */
+export function databaseUrlFor(name: string): string {
+  const url = new URL(DEV_DATABASE_URL);
+  url.pathname = name;
+  return url.href;
+}
+
+const quotedNameIn = (url: string) =>
+  escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+
+async function runOn(url: string, sql: string) {
+  const client = new Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
+  try {
+    await client.connect();
+    await client.query(sql);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabaseIfMissing(url: string) {
+  try {
+    await runOn(url, 'SELECT 1').catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== NO_SUCH_DATABASE) throw error;
+      return runOn(databaseUrlFor('postgres'), `CREATE DATABASE ${quotedNameIn(url)}`);
+    });
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new SetupError(
+      `Can’t use PostgreSQL at ${new URL(url).host} (${message || code}). Start it, or set ` +
+        'DATABASE_URL to postgres://user:password@host:5432/plumlet_dev',
+    );
+  }
+}
+
+export const dropDatabase = (url: string) =>
+  runOn(databaseUrlFor('postgres'), `DROP DATABASE ${quotedNameIn(url)} WITH (FORCE)`);

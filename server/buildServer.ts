@@ -1,0 +1,43 @@
+import compress from '@fastify/compress';
+import Fastify, { type FastifyInstance } from 'fastify';
+
+import { accountRoutes, signInRoutes } from './accounts/routes';
+import { requireSession } from './accounts/sessions';
+import type { Dependencies } from './dependencies';
+import { familyRoutes } from './family/routes';
+import { privateLogging, type LogOptions } from './http/logging';
+import { replyWithRefusals } from './http/refusals';
+import { mediaRoutes } from './media/routes';
+import { syncRoutes } from './sync/routes';
+
+export function buildServer(dependencies: Dependencies, log?: LogOptions): FastifyInstance {
+  const app = Fastify({
+    logger: { ...privateLogging, ...log },
+    bodyLimit: 64 * 1024,
+    // Refusing these keys would let one odd record block a whole push.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+  });
+  replyWithRefusals(app);
+  app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 } });
+
+  app.register((open, _options, done) => {
+    open.get('/health', async () => {
+      await dependencies.pool.query('SELECT 1');
+      return { status: 'ok' };
+    });
+    signInRoutes(open, dependencies);
+    done();
+  });
+
+  app.register((signedIn, _options, done) => {
+    requireSession(signedIn, dependencies);
+    accountRoutes(signedIn, dependencies);
+    familyRoutes(signedIn, dependencies);
+    syncRoutes(signedIn, dependencies);
+    mediaRoutes(signedIn, dependencies);
+    done();
+  });
+
+  return app;
+}

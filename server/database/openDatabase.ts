@@ -1,0 +1,46 @@
+import path from 'node:path';
+
+import { runner as migrate } from 'node-pg-migrate';
+import { Pool, type PoolClient } from 'pg';
+
+import { SetupError } from '../settings';
+
+const MIGRATION_LOCK = 1;
+
+/** Connects, checks that row-level security can do its job, and brings the tables up to date. */
+export async function openDatabase(databaseUrl: string): Promise<Pool> {
+  const pool = new Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  // A dropped connection fails its own query and is replaced. Unheard, it would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new SetupError(`PostgreSQL refused DATABASE_URL: ${error.message || error.code}.`);
+  });
+  try {
+    await checkOwnership(client);
+    // Instances that start together wait here, where the migrator's own lock would refuse them.
+    await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate({
+      dbClient: client,
+      dir: path.join(__dirname, '../migrations'),
+      migrationsTable: 'migrations',
+      direction: 'up',
+      singleTransaction: true,
+      noLock: true,
+      log: () => {},
+    });
+  } finally {
+    // Closing the connection gives up the lock.
+    client.release(true);
+  }
+  return pool;
+}
+
+async function checkOwnership(client: PoolClient) {
+  const { rowCount } = await client.query(
+    `SELECT WHERE pg_has_role('pg_database_owner', 'member')`,
+  );
+  if (!rowCount)
+    throw new SetupError('DATABASE_URL must name the database’s owner or a superuser.');
+}

@@ -1,0 +1,9 @@
+import type { Pool } from 'pg';
+
+import type { Settings } from './settings';
+
+/** What routes and jobs are handed. */
+export interface Dependencies {
+  settings: Settings;
+  pool: Pool;
+}

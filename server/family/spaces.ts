@@ -1,0 +1,38 @@
+import type { Space } from '@plumlet/core/records/kinds';
+
+import type { Transaction } from '../database/transactions';
+
+/** A user's spaces: their own, and their family's if they have one. */
+export interface SpaceIds {
+  personal: string;
+  shared: string | null;
+}
+
+/** Does nothing if the user already owns a space of this type. */
+export async function createSpace(
+  transaction: Transaction,
+  { id, type, ownerId }: { id: string; type: Space; ownerId: string },
+) {
+  await transaction.query(
+    `WITH space AS (
+       INSERT INTO spaces (id, type, owner_id) VALUES ($1, $2, $3)
+       ON CONFLICT (owner_id, type) DO NOTHING RETURNING *
+     )
+     INSERT INTO members (user_id, space_id, space_type) SELECT owner_id, id, type FROM space`,
+    [id, type, ownerId],
+  );
+}
+
+/**
+ * Holds a user's spaces until the transaction ends, so that revisions commit in order. Every writer
+ * takes the family's first, which keeps two parents from deadlocking.
+ */
+export async function lockSpaces(transaction: Transaction, userId: string): Promise<SpaceIds> {
+  const { rows } = await transaction.query<{ id: string; type: Space }>(
+    `SELECT id, type FROM spaces
+     WHERE id IN (SELECT space_id FROM members WHERE user_id = $1)
+     ORDER BY type = 'personal' FOR NO KEY UPDATE`,
+    [userId],
+  );
+  return { personal: userId, shared: rows.find(({ type }) => type === 'shared')?.id ?? null };
+}

@@ -1,0 +1,30 @@
+import { aMemory } from '@plumlet/core/test/builders';
+
+import { aChange } from '../test/Caller';
+import { testServer } from '../test/testServer';
+
+let log = '';
+const server = testServer({}, { log: { stream: { write: (line) => (log += line) } } });
+
+it('logs a sign-up without its address or token', async () => {
+  const user = await server.aUser();
+  await user.pull();
+
+  expect(log).toContain('/auth/register');
+  expect(log).not.toContain(user.email);
+  expect(log).not.toContain(user.token);
+});
+
+it('logs a database error without the row that it quotes', async () => {
+  const owner = await server.anOwner();
+  await server.dependencies.pool.query(
+    `ALTER TABLE records ADD CHECK ((data ->> 'title')::integer > 0)`,
+  );
+
+  await owner.post('/sync/push', {
+    changes: [aChange('memory', aMemory({ title: 'Our secret' }))],
+  });
+
+  expect(log).toContain('DatabaseError');
+  expect(log).not.toContain('Our secret');
+});

@@ -1,0 +1,38 @@
+import type { ErrorReply } from '@plumlet/core/api/account';
+import type { FastifyError, FastifyInstance } from 'fastify';
+import { ValidationError } from 'yup';
+
+/** Thrown by a route to answer with `{ code, message }`. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Also the answer for what exists but isn't the caller's to see. */
+export const notFound = () => new Refusal(404, 'not_found', 'We couldn’t find that.');
+
+function refusalFor(error: FastifyError): Refusal {
+  const status = error.statusCode ?? 500;
+  if (error instanceof Refusal) return error;
+  if (ValidationError.isError(error)) return new Refusal(400, 'invalid', error.message);
+  if (status === 413) return new Refusal(413, 'too_large', 'That is too much to send at once.');
+  if (status < 500) return new Refusal(status, 'invalid', error.message);
+  return new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again.');
+}
+
+export function replyWithRefusals(app: FastifyInstance) {
+  app.setErrorHandler((error: FastifyError, request, reply): ErrorReply => {
+    const { status, code, message } = refusalFor(error);
+    if (status >= 500) request.log.error({ err: error }, 'request failed');
+    reply.status(status);
+    return { code, message };
+  });
+  app.setNotFoundHandler(() => {
+    throw notFound();
+  });
+}

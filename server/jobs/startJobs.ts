@@ -1,0 +1,33 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { Logger, run, type Task } from 'graphile-worker';
+
+import type { Dependencies } from '../dependencies';
+import { clearAbandonedUploads } from '../media/clearAbandonedUploads';
+import type { Job } from './job';
+
+const JOBS: Job<never>[] = [clearAbandonedUploads];
+
+export function startJobs(dependencies: Dependencies, log: FastifyBaseLogger) {
+  function taskFor(job: Job<never>): Task {
+    return async (payload, helpers) => {
+      try {
+        await job.run(payload as never, dependencies, helpers);
+      } catch (error) {
+        log.error({ err: error, job: job.name }, 'job failed');
+        // The queue stores the message, and the real one could quote a journal.
+        throw new Error('See the server’s log.');
+      }
+    };
+  }
+
+  return run({
+    pgPool: dependencies.pool,
+    taskList: Object.fromEntries(JOBS.map((job) => [job.name, taskFor(job)])),
+    crontab: JOBS.flatMap(({ name, schedule }) => (schedule ? `${schedule} ${name}` : [])).join(
+      '\n',
+    ),
+    concurrency: 3,
+    noHandleSignals: true,
+    logger: new Logger(() => () => {}),
+  });
+}

@@ -1,0 +1,22 @@
+import { mkdir, readdir, stat } from 'node:fs/promises';
+import path from 'node:path';
+
+import { subDays } from 'date-fns';
+
+import type { Job } from '../jobs/job';
+import { incomingFolder, removeFolder } from './storage';
+
+/** Removes what a server that was killed in the middle of its work left behind. */
+export const clearAbandonedUploads: Job = {
+  name: 'clearAbandonedUploads',
+  schedule: '17 * * * *',
+  async run(_payload, { settings }) {
+    const incoming = incomingFolder(settings.mediaDir);
+    await mkdir(incoming, { recursive: true, mode: 0o700 });
+    for (const name of await readdir(incoming)) {
+      const folder = path.join(incoming, name);
+      const { mtime } = await stat(folder);
+      if (mtime < subDays(new Date(), 1)) await removeFolder(folder);
+    }
+  },
+};

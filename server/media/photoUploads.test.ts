@@ -1,0 +1,82 @@
+import sharp from 'sharp';
+
+import { aGeotaggedJpeg, aJpeg, aPicture } from '../test/pictures';
+import { testServer } from '../test/testServer';
+
+const server = testServer();
+
+let owner;
+beforeAll(async () => {
+  owner = await server.anOwner();
+});
+
+const metadataOf = async (id, query = '') =>
+  sharp((await owner.get(`/media/${id}${query}`)).body).metadata();
+
+it('strips a photo’s location', async () => {
+  const { id } = await owner.upload(await aGeotaggedJpeg());
+
+  expect((await metadataOf(id)).exif).toBeUndefined();
+});
+
+it('stores a sideways photo upright', async () => {
+  const sideways = await aPicture(120, 80).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+
+  const { id } = await owner.upload(sideways);
+
+  expect(await metadataOf(id)).toMatchObject({ width: 80, height: 120 });
+});
+
+it('serves a small copy as the thumbnail', async () => {
+  const { id } = await owner.upload(await aJpeg(1600, 1200));
+
+  expect(await metadataOf(id, '?size=thumb')).toMatchObject({ width: 800, height: 600 });
+});
+
+it('keeps the first copy when an upload is repeated', async () => {
+  const first = await owner.upload(await aJpeg(120, 80));
+
+  const repeat = await owner.upload(await aJpeg(50, 50), { id: first.id });
+
+  expect(repeat.body).toEqual(first.body);
+  expect(await metadataOf(first.id)).toMatchObject({ width: 120 });
+});
+
+it('serves a range of bytes', async () => {
+  const id = await owner.uploadPhoto();
+
+  const { status, body } = await owner.get(`/media/${id}`, { range: 'bytes=0-9' });
+
+  expect([status, body.length]).toEqual([206, 10]);
+});
+
+it('names a format that it doesn’t take', async () => {
+  const reply = await owner.upload(await aPicture().gif().toBuffer());
+
+  expect(reply).toMatchObject({ status: 415, body: { message: expect.stringContaining('GIF') } });
+});
+
+it('refuses a photo that was cut off', async () => {
+  const whole = await aJpeg(1600, 1200);
+
+  const reply = await owner.upload(whole.subarray(0, whole.length / 2));
+
+  expect(reply).toMatchObject({ status: 415, body: { code: 'unreadable' } });
+});
+
+it('refuses a file over 30 MB', async () => {
+  const reply = await owner.upload(Buffer.alloc(30 * 1024 * 1024 + 1));
+
+  expect(reply).toMatchObject({ status: 413, body: { message: 'A file can be up to 30 MB.' } });
+});
+
+it('refuses a photo over 100 megapixels', async () => {
+  const jpeg = await aJpeg();
+  const frameHeader = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
+  jpeg.writeUInt16BE(10_001, frameHeader + 5);
+  jpeg.writeUInt16BE(10_000, frameHeader + 7);
+
+  const { body } = await owner.upload(jpeg);
+
+  expect(body.message).toBe('A photo can have up to 100 megapixels.');
+});

@@ -1,0 +1,38 @@
+import multipart from '@fastify/multipart';
+import { CONTENT_TYPES, MAX_UPLOAD_MEGABYTES, MEDIA_SIZES } from '@plumlet/core/api/media';
+import { isUuid } from '@plumlet/core/records/fields';
+import type { FastifyInstance } from 'fastify';
+import { object, string } from 'yup';
+
+import { asUser } from '../database/transactions';
+import type { Dependencies } from '../dependencies';
+import { notFound } from '../http/refusals';
+import { kindOfStoredFile } from './fileRows';
+import { receiveUpload } from './receiveUpload';
+import { sendFile } from './sendFile';
+import { pathOfFile, storageKeyOf } from './storage';
+
+const downloadQuery = object({ size: string().oneOf(MEDIA_SIZES).default('full') });
+
+export function mediaRoutes(app: FastifyInstance, dependencies: Dependencies) {
+  const { pool, settings } = dependencies;
+
+  app.register(multipart, {
+    limits: { fileSize: MAX_UPLOAD_MEGABYTES * 1024 * 1024, files: 1, fields: 8, fieldSize: 200 },
+  });
+
+  app.post('/media', async (request) => ({
+    storageKey: storageKeyOf(await receiveUpload(request, dependencies)),
+  }));
+
+  app.get<{ Params: { id: string } }>('/media/:id', async (request, reply) => {
+    const { id } = request.params;
+    const { size } = downloadQuery.validateSync(request.query);
+    if (!isUuid(id)) throw notFound();
+    const kind = await asUser(pool, request.user.id, (transaction) =>
+      kindOfStoredFile(transaction, id),
+    );
+    if (!kind) throw notFound();
+    return sendFile(reply, pathOfFile(settings.mediaDir, id, size), CONTENT_TYPES[kind]);
+  });
+}

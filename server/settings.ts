@@ -1,0 +1,58 @@
+import path from 'node:path';
+
+import { number, object, string, ValidationError } from 'yup';
+
+/** A fault in how the server was set up. Its message tells the operator what to change. */
+export class SetupError extends Error {}
+
+const required = () => string().required('Set ${path}.');
+const WEB_ADDRESS = /^https?:\/\/\S+$/;
+const NOT_A_WEB_ADDRESS = {
+  message: '${path} must start with https://.',
+  excludeEmptyString: true,
+};
+
+const environmentSchema = object({
+  DATABASE_URL: required(),
+  PORT: number()
+    .integer()
+    .min(0)
+    .max(65_535)
+    .typeError('PORT must be a number.')
+    .required('Set PORT.'),
+  PUBLIC_URL: required().matches(WEB_ADDRESS, NOT_A_WEB_ADDRESS),
+  MEDIA_DIR: required(),
+  SMTP_URL: required(),
+  MAIL_FROM: required(),
+  PRINT_CHECKOUT_URL: string().matches(WEB_ADDRESS, NOT_A_WEB_ADDRESS),
+  PRINT_SHOP_SECRET: string().when('PRINT_CHECKOUT_URL', { is: Boolean, then: required }),
+});
+
+export interface Settings {
+  databaseUrl: string;
+  port: number;
+  publicUrl: string;
+  mediaDir: string;
+  smtpUrl: string;
+  mailFrom: string;
+  printShop: { checkoutUrl: string; secret: string } | null;
+}
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  try {
+    const values = environmentSchema.validateSync({ ...environment }, { abortEarly: false });
+    const { PRINT_CHECKOUT_URL: checkoutUrl, PRINT_SHOP_SECRET: secret } = values;
+    return {
+      databaseUrl: values.DATABASE_URL,
+      port: values.PORT,
+      publicUrl: values.PUBLIC_URL.replace(/\/$/, ''),
+      mediaDir: path.resolve(values.MEDIA_DIR),
+      smtpUrl: values.SMTP_URL,
+      mailFrom: values.MAIL_FROM,
+      printShop: checkoutUrl && secret ? { checkoutUrl, secret } : null,
+    };
+  } catch (error) {
+    if (error instanceof ValidationError) throw new SetupError(error.errors.join(' '));
+    throw error;
+  }
+}

@@ -1,0 +1,34 @@
+import type { FastifyInstance } from 'fastify';
+
+import { buildServer } from './buildServer';
+import { openDatabase } from './database/openDatabase';
+import type { Dependencies } from './dependencies';
+import type { LogOptions } from './http/logging';
+import { startJobs } from './jobs/startJobs';
+import type { Settings } from './settings';
+
+/** What development and tests hand in. Production takes the defaults. */
+export interface StartOptions {
+  host?: string;
+  log?: LogOptions;
+  beforeListening?: (app: FastifyInstance) => void;
+}
+
+export async function startServer(settings: Settings, options: StartOptions = {}) {
+  const pool = await openDatabase(settings.databaseUrl);
+  const dependencies: Dependencies = { settings, pool };
+
+  const app = buildServer(dependencies, options.log);
+  options.beforeListening?.(app);
+  const jobs = await startJobs(dependencies, app.log);
+  const url = await app.listen({ host: options.host ?? '0.0.0.0', port: settings.port });
+
+  async function stop() {
+    await Promise.all([app.close(), jobs.stop()]);
+    await pool.end();
+  }
+
+  return { url, app, dependencies, stop };
+}
+
+export type RunningServer = Awaited<ReturnType<typeof startServer>>;

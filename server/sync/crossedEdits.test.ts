@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+
+import { aBirthStory, aMemory } from '@plumlet/core/test/builders';
+
+import { anEdit, at } from '../test/Caller';
+import { testServer } from '../test/testServer';
+
+const server = testServer();
+
+let owner, partner, memory;
+beforeEach(async () => {
+  ({ owner, partner } = await server.aFamily());
+  memory = await owner.write('memory', aMemory());
+});
+
+const copiesOf = async (user) =>
+  (await user.sees('memory')).filter(({ data }) => data.keptFromId).map(({ data }) => data);
+
+describe.each(['first', 'second'])('when the later of two crossed edits arrives %s', (order) => {
+  const inOrder = (earlier, later) => (order === 'first' ? [later, earlier] : [earlier, later]);
+  const crossed = (earlier, later) =>
+    inOrder(anEdit(memory, earlier, at(1)), anEdit(memory, later, at(2)));
+
+  it('shows the later one', async () => {
+    await owner.push(...crossed({ text: 'Earlier' }, { text: 'Later' }));
+
+    expect(await partner.sees('memory')).toMatchObject([{ data: { text: 'Later' } }]);
+  });
+
+  it('keeps the other’s text once, as a private memory, however often it is sent', async () => {
+    const edits = crossed({ text: 'Earlier' }, { text: 'Later' });
+
+    await owner.push(...edits);
+    await owner.push(...edits);
+
+    expect(await copiesOf(owner)).toMatchObject([{ text: 'Earlier', private: true }]);
+  });
+
+  it('keeps a photo that only the other added', async () => {
+    const mediaIds = [randomUUID()];
+
+    await owner.push(...crossed({ mediaIds }, { special: true }));
+
+    expect(await copiesOf(owner)).toMatchObject([{ mediaIds }]);
+  });
+
+  it('keeps no copy when the words are the same', async () => {
+    await owner.push(...crossed({ special: true }, { chapterId: 'birth' }));
+
+    expect(await copiesOf(owner)).toEqual([]);
+  });
+
+  it('gives a birth story’s other text to the parent who wrote it', async () => {
+    const story = await owner.write('birthStory', aBirthStory());
+    const pushes = inOrder(
+      () => partner.push(anEdit(story, { text: 'Robin’s telling' }, at(1))),
+      () => owner.push(anEdit(story, { text: 'Sam’s telling' }, at(2))),
+    );
+
+    for (const send of pushes) await send();
+
+    expect(await copiesOf(partner)).toMatchObject([{ text: 'Robin’s telling' }]);
+    expect(await copiesOf(owner)).toEqual([]);
+  });
+});
+
+it('keeps no copy for an edit of the latest version', async () => {
+  await owner.push(anEdit(memory, { text: 'Reworded' }));
+
+  expect(await copiesOf(owner)).toEqual([]);
+});
+
+it('keeps no copy when an old push arrives again', async () => {
+  await owner.push(anEdit(memory, { text: 'Reworded' }));
+
+  await owner.push(memory);
+
+  expect(await copiesOf(owner)).toEqual([]);
+});
+
+it('keeps no copy when a phone goes on editing after a lost reply', async () => {
+  const editId = randomUUID();
+  await owner.push({ ...anEdit(memory, { text: 'Half a thought' }, at(1)), editId });
+
+  await owner.push({ ...anEdit(memory, { text: 'A whole thought' }, at(2)), editId });
+
+  expect(await copiesOf(owner)).toEqual([]);
+});

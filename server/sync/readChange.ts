@@ -1,0 +1,99 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { ChangeData, PushResult } from '@plumlet/core/api/sync';
+import { instant, uuid } from '@plumlet/core/records/fields';
+import {
+  isKind,
+  problemWithRecord,
+  spaceFor,
+  type Kind,
+  type Space,
+} from '@plumlet/core/records/kinds';
+import { mixed, object, string, ValidationError } from 'yup';
+
+import { storableText } from '../database/storableText';
+
+const MAX_RECORD_BYTES = 1024 * 1024;
+const MAX_NESTING = 16;
+
+/** A pushed change that is valid, and safe to hand to PostgreSQL. */
+export interface Change {
+  kind: Kind;
+  id: string;
+  space: Space;
+  updatedAt: string;
+  baseUpdatedAt: string | null;
+  editId: string | null;
+  familyId: string | null;
+  data: ChangeData;
+  /** The data is no longer what the phone sent. */
+  amended: boolean;
+}
+
+export type Rejection = Extract<PushResult, { status: 'rejected' }>;
+
+export const rejection = (id: string, code: string, message: string): Rejection => ({
+  id,
+  status: 'rejected',
+  code,
+  message,
+});
+
+const envelopeSchema = object({
+  kind: string().required(),
+  id: string().required(),
+  updatedAt: instant().required(),
+  baseUpdatedAt: instant().nullable(),
+  editId: uuid().nullable(),
+  familyId: uuid().nullable(),
+  data: mixed<Record<string, unknown>>().nullable().defined(),
+}).required();
+
+/** Never throws for what a phone sent: a bad item gets a verdict, and the batch goes on. */
+export function readChange(sent: unknown): Change | Rejection {
+  try {
+    return validChange(sent);
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    const { id } = (sent ?? {}) as { id?: unknown };
+    return rejection(typeof id === 'string' ? id : '', 'invalid', error.message.slice(0, 200));
+  }
+}
+
+function validChange(sent: unknown): Change {
+  const cleaned = storable(sent, 0);
+  if (Buffer.byteLength(JSON.stringify(cleaned)) > MAX_RECORD_BYTES) {
+    throw new ValidationError('This is over the 1 MB that one entry can hold');
+  }
+  const envelope = envelopeSchema.validateSync(cleaned, { strict: true });
+  const { kind, id, data } = envelope;
+  if (!isKind(kind)) throw new ValidationError('The server doesn’t know this kind of entry');
+  const problem = problemWithRecord(kind, id, data);
+  if (problem) throw new ValidationError(problem);
+
+  return {
+    kind,
+    id,
+    data,
+    // Something deleted before it was ever sent may have been private, so its tombstone is.
+    space: spaceFor(kind, data ?? { private: true }),
+    updatedAt: inUtc(envelope.updatedAt),
+    baseUpdatedAt: envelope.baseUpdatedAt ? inUtc(envelope.baseUpdatedAt) : null,
+    editId: envelope.editId ?? null,
+    familyId: envelope.familyId ?? null,
+    amended: !isDeepStrictEqual(cleaned, sent),
+  };
+}
+
+// Stamps in this one form compare as plain strings.
+const inUtc = (stamp: string) => new Date(stamp).toISOString();
+
+function storable(value: unknown, depth: number): unknown {
+  if (typeof value === 'string') return storableText(value);
+  if (typeof value !== 'object' || value === null) return value;
+  if (depth > MAX_NESTING) throw new ValidationError(`This is nested over ${MAX_NESTING} deep`);
+  if (Array.isArray(value)) return value.map((item) => storable(item, depth + 1));
+  return Object.fromEntries(
+    Object.entries(value).map(([key, item]) => [storableText(key), storable(item, depth + 1)]),
+  );
+}

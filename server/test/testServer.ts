@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+
+import { startThrowawayServer } from '../../dev/server/throwawayServer';
+import { Caller } from './Caller';
+
+export const PASSWORD = 'plum blossom 2026';
+
+/** Runs the real server for one test file, and makes the people who call it. */
+export function testServer(settings = {}, options = {}) {
+  const server = {
+    signedOut: () => new Caller(server.url),
+
+    async aUser(displayName = 'Sam') {
+      const email = `${randomUUID()}@example.com`;
+      const { body } = await server
+        .signedOut()
+        .post('/auth/register', { email, password: PASSWORD, displayName });
+      return new Caller(server.url, body);
+    },
+
+    async anOwner() {
+      const owner = await server.aUser('Sam');
+      owner.familyId = (await owner.post('/family')).body.id;
+      return owner;
+    },
+
+    async aFamily() {
+      const [owner, partner] = await Promise.all([server.anOwner(), server.aUser('Robin')]);
+      await server.dependencies.pool.query(`INSERT INTO members VALUES ($1, $2, 'shared')`, [
+        partner.id,
+        owner.familyId,
+      ]);
+      partner.familyId = owner.familyId;
+      return { owner, partner };
+    },
+  };
+
+  beforeAll(async () => {
+    Object.assign(server, await startThrowawayServer(settings, options));
+  });
+  afterAll(() => server.stop());
+  return server;
+}
