@@ -53,16 +53,19 @@ module.exports = defineConfig([
     ignores: TESTS,
     extends: [typescript.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { project: './tsconfig.json' } },
+    // An adapter is async so that a library's sudden throw becomes a rejection.
+    rules: { '@typescript-eslint/require-await': 'off' },
   },
   {
     files: [...APP, 'core/**'],
     ignores: TESTS,
     rules: {
-      'no-console': 'error',
+      'no-console': ['error', { allow: ['warn'] }],
       'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
       'no-restricted-globals': ['error', 'WebAssembly', 'TextDecoder', 'Buffer'],
     },
   },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   mayNotImport(['core/**'], ['src', 'server', 'dev', 'bench', 'e2e']),
   mayNotImport(APP, ['server', 'dev', 'bench', 'e2e']),
   mayNotImport(['server/**'], ['src', 'dev', 'bench', 'e2e']),

@@ -29,6 +29,9 @@ export const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
 /** `date` with this device's UTC offset. */
 export const toInstant = (date: Date): Instant => format(date, "yyyy-MM-dd'T'HH:mm:ssxxx");
 
+/** A day and a clock time, `HH:mm` or `HH:mm:ss`, in this device's time zone. */
+export const instantAt = (day: Day, time: string): Instant => toInstant(parseISO(`${day}T${time}`));
+
 export const today = (): Day => toDay(new Date());
 
 export const now = (): Instant => toInstant(new Date());

@@ -76,17 +76,17 @@ export function chaptersOf(dates: FamilyDates): Chapter[] {
   return chapters;
 }
 
-export function chapterOn(chapters: Chapter[], day: Day): Chapter {
+export function chapterOn<C extends Chapter>(chapters: C[], day: Day): C {
   const chapter = chapters.find(({ from, to }) => from <= day && day <= to);
   if (!chapter) throw new RangeError('A day is written YYYY-MM-DD');
   return chapter;
 }
 
 /** The chapter chosen by hand while the family has it, and otherwise the one that the date gives. */
-export function chapterOfMemory(
-  chapters: Chapter[],
+export function chapterOfMemory<C extends Chapter>(
+  chapters: C[],
   { chapterId, occurredAt }: Pick<Memory, 'chapterId' | 'occurredAt'>,
-): Chapter {
+): C {
   return chapters.find(({ id }) => id === chapterId) ?? chapterOn(chapters, dayOf(occurredAt));
 }
 

@@ -1,0 +1,34 @@
+import { createWriteStream, existsSync, mkdirSync, openAsBlob } from 'node:fs';
+import { rename, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
+import axios, { type AxiosAdapter } from 'axios';
+
+import type { MediaFolder } from '../../src/services/device/mediaFolder';
+
+/** A phone's media folder on this computer's disk. Its URIs are plain paths. */
+export function mediaFolderAt(folder: string, adapter: AxiosAdapter): MediaFolder {
+  mkdirSync(folder, { recursive: true });
+  const pathOf = (name: string) => path.join(folder, name);
+
+  async function adopt(source: string, name: string) {
+    await rename(source, pathOf(name));
+    return (await stat(pathOf(name))).size;
+  }
+
+  return {
+    adopt,
+    uriOf: async (name) => (existsSync(pathOf(name)) ? pathOf(name) : null),
+    async download({ url, headers }, name) {
+      const { data } = await axios.get<Readable>(url, { adapter, headers, responseType: 'stream' });
+      const partial = pathOf(`${name}.partial`);
+      await pipeline(data, createWriteStream(partial));
+      await adopt(partial, name);
+    },
+    formPart: async (name, type) => openAsBlob(pathOf(name), { type }),
+    remove: (name) => rm(pathOf(name), { force: true }),
+    removeAll: () => rm(folder, { recursive: true, force: true }),
+  };
+}

@@ -1,0 +1,31 @@
+import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
+import type { TextInputProps } from 'react-native';
+
+import type { Connectivity } from './device/connectivity';
+import type { Databases } from './device/databases';
+import type { DatePickerProps } from './device/DatePicker';
+import type { MediaFolder } from './device/mediaFolder';
+import type { PhotoSource } from './device/photoSource';
+import type { Secrets } from './device/secrets';
+import type { Sharing } from './device/sharing';
+
+/** What an account needs to store and sync, with or without a screen. */
+export interface StorageServices {
+  apiUrl: string;
+  httpAdapter: AxiosAdapter;
+  secrets: Secrets;
+  databases: Databases;
+  mediaFolderOf: (userId: string) => MediaFolder;
+  /** A random UUID from a secure source. */
+  newId: () => string;
+}
+
+/** Everything outside the app. An entry point builds these and hands them to `App`. */
+export interface Services extends StorageServices {
+  connectivity: Connectivity;
+  DatePicker: ComponentType<DatePickerProps>;
+  photos: PhotoSource;
+  sharing: Sharing;
+  SheetTextInput: ComponentType<TextInputProps>;
+}

@@ -1,0 +1,57 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { colors } from '../../styles/tokens';
+
+/** The picker is open for as long as it is mounted. */
+export interface DatePickerProps {
+  title: string;
+  mode: 'date' | 'time';
+  value: Date;
+  maximumDate?: Date;
+  onPick: (value: Date) => void;
+  onCancel: () => void;
+}
+
+function AndroidDialog({ mode, value, maximumDate, onPick, onCancel }: DatePickerProps) {
+  const pick = useEffectEvent(onPick);
+  const cancel = useEffectEvent(onCancel);
+  // Opening it again on a re-render would throw away what the parent had chosen so far.
+  const [opening] = useState({ mode, value, maximumDate });
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...opening,
+      is24Hour: true,
+      onValueChange: (_event, picked) => pick(picked),
+      onDismiss: () => cancel(),
+    });
+  }, [opening]);
+  return null;
+}
+
+function IosSheet({ title, mode, value, maximumDate, onPick, onCancel }: DatePickerProps) {
+  const [chosen, setChosen] = useState(value);
+  return (
+    <Sheet title={title} onClose={onCancel}>
+      <DateTimePicker
+        mode={mode}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        value={chosen}
+        maximumDate={maximumDate}
+        accentColor={colors.action}
+        themeVariant="light"
+        onValueChange={(_event, picked) => setChosen(picked)}
+        style={styles.picker}
+      />
+      <Button label="Done" onPress={() => onPick(chosen)} />
+    </Sheet>
+  );
+}
+
+export const DatePicker = Platform.OS === 'android' ? AndroidDialog : IosSheet;
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

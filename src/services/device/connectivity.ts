@@ -1,0 +1,15 @@
+import { addNetworkStateListener } from 'expo-network';
+
+export interface Connectivity {
+  /** Returns the function that stops listening. */
+  onReconnect: (listener: () => void) => () => void;
+}
+
+export const connectivity: Connectivity = {
+  onReconnect(listener) {
+    const subscription = addNetworkStateListener(({ isConnected }) => {
+      if (isConnected) listener();
+    });
+    return () => subscription.remove();
+  },
+};

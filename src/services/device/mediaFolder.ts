@@ -1,0 +1,51 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+export interface Download {
+  url: string;
+  headers: Record<string, string>;
+}
+
+/** One account's photos and recordings. Files go by name, since iOS moves the folder on update. */
+export interface MediaFolder {
+  /** Where the file is today, or null if this phone doesn't have it. */
+  uriOf: (name: string) => Promise<string | null>;
+  /** Moves a file in from wherever the system left it, and returns its size in bytes. */
+  adopt: (sourceUri: string, name: string) => Promise<number>;
+  /** The file appears whole or not at all. */
+  download: (from: Download, name: string) => Promise<void>;
+  /** The file as a part of a multipart form. */
+  formPart: (name: string, contentType: string) => Promise<Blob>;
+  remove: (name: string) => Promise<void>;
+  removeAll: () => Promise<void>;
+}
+
+export function mediaFolderOf(userId: string): MediaFolder {
+  const folder = new Directory(Paths.document, 'media', userId);
+  folder.create({ intermediates: true, idempotent: true });
+  const fileNamed = (name: string) => new File(folder, name);
+
+  async function adopt(sourceUri: string, name: string) {
+    await new File(sourceUri).move(fileNamed(name), { overwrite: true });
+    return fileNamed(name).size;
+  }
+
+  return {
+    adopt,
+    async uriOf(name) {
+      const file = fileNamed(name);
+      return file.exists ? file.uri : null;
+    },
+    async download({ url, headers }, name) {
+      const partial = new File(Paths.cache, `${name}.partial`);
+      await File.downloadFileAsync(url, partial, { headers, idempotent: true });
+      await adopt(partial.uri, name);
+    },
+    // React Native takes this shape in place of a Blob, and reads the file outside JavaScript.
+    formPart: async (name, type) => ({ uri: fileNamed(name).uri, name, type }) as unknown as Blob,
+    async remove(name) {
+      const file = fileNamed(name);
+      if (file.exists) file.delete();
+    },
+    removeAll: async () => folder.delete(),
+  };
+}

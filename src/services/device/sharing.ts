@@ -1,0 +1,52 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { Download } from './mediaFolder';
+
+export interface SharedFile {
+  uri: string;
+  /** The file name that the receiver sees. */
+  name: string;
+  contentType: string;
+}
+
+export interface Transfer {
+  onProgress?: (bytesSoFar: number) => void;
+  signal?: AbortSignal;
+}
+
+export interface Sharing {
+  /** Opens the system's share sheet. */
+  share: (file: SharedFile) => Promise<void>;
+  /** Streams a file of any size to the phone's cache, ready to share, and returns its URI. */
+  download: (from: Download, name: string, transfer?: Transfer) => Promise<string>;
+  /** Deletes the copies made for sharing. The receiving app may still be reading a recent one. */
+  clear: () => Promise<void>;
+}
+
+function outbox() {
+  const folder = new Directory(Paths.cache, 'outbox');
+  folder.create({ idempotent: true });
+  return folder;
+}
+
+export const sharing: Sharing = {
+  async share({ uri, name, contentType }) {
+    const named = new File(outbox(), name);
+    if (uri !== named.uri) await new File(uri).copy(named, { overwrite: true });
+    await shareAsync(named.uri, { mimeType: contentType });
+  },
+
+  async download({ url, headers }, name, { onProgress, signal } = {}) {
+    const file = new File(outbox(), name);
+    await File.downloadFileAsync(url, file, {
+      headers,
+      signal,
+      idempotent: true,
+      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+    });
+    return file.uri;
+  },
+
+  clear: async () => outbox().delete(),
+};

@@ -1,0 +1,71 @@
+import { chaptersOf, type Chapter } from '@plumlet/core/family/chapters';
+import { stageOf, type FamilyDates, type Stage } from '@plumlet/core/family/stage';
+import type { ChapterDetails } from '@plumlet/core/records/family';
+import { chapterDetailsId } from '@plumlet/core/records/kinds';
+import type { Settings } from '@plumlet/core/records/personal';
+
+import type { Account } from '../session/account';
+import type { Topic } from '../store/Database';
+import { membership, type Membership } from '../store/membership';
+
+/** A chapter with the parents' own title, opening and cover, where they gave any. */
+export type FamilyChapter = Chapter & Omit<ChapterDetails, 'title'>;
+
+/** The few facts that nearly every screen needs. */
+export interface FamilyProfile extends Omit<Membership, 'hasJournal'> {
+  isOwner: boolean;
+  /** Empty until the parents give one. */
+  babyName: string;
+  dates: FamilyDates;
+  stage: Stage;
+  chapters: FamilyChapter[];
+  settings: Settings;
+}
+
+export const FAMILY_PROFILE_TOPICS: Topic[] = [
+  membership.topic,
+  'babyName',
+  'birthDate',
+  'pregnancy',
+  'chapterDetails',
+  'settings',
+];
+
+/** Null until this phone has pulled the journal once. */
+export async function readFamilyProfile(account: Account): Promise<FamilyProfile | null> {
+  const { database, records } = account;
+  const member = await membership.read(database);
+  if (!member?.hasJournal) return null;
+
+  const { user, family } = member;
+  const dates = await readFamilyDates(account);
+  return {
+    user,
+    family,
+    isOwner: family?.ownerId === user.id,
+    babyName: (await records.get('babyName', 'babyName'))?.data.name ?? '',
+    dates,
+    stage: stageOf(dates),
+    chapters: await readChapters(account, dates),
+    settings: (await records.get('settings', 'settings'))?.data ?? {},
+  };
+}
+
+async function readFamilyDates({ records }: Account): Promise<FamilyDates> {
+  const birth = await records.get('birthDate', 'birthDate');
+  // A pregnancy in the personal space was kept from a former family.
+  const pregnancies = (await records.latest('pregnancy')).filter(({ space }) => space === 'shared');
+  return {
+    birthDate: birth?.data.date ?? null,
+    pregnancies: pregnancies.map(({ id, data }) => ({ ...data, id })),
+  };
+}
+
+async function readChapters({ records }: Account, dates: FamilyDates): Promise<FamilyChapter[]> {
+  const allDetails = await records.latest('chapterDetails');
+  return chaptersOf(dates).map((chapter) => {
+    const details = allDetails.find(({ id }) => id === chapterDetailsId(chapter.id))?.data ?? {};
+    const { title, opening, coverPhotoId } = details;
+    return { ...chapter, title: title || chapter.title, opening, coverPhotoId };
+  });
+}

@@ -1,0 +1,52 @@
+import { createApi, type Api } from '../api/client';
+import { MediaLibrary } from '../media/MediaLibrary';
+import { UploadQueue } from '../media/UploadQueue';
+import type { StorageServices } from '../Services';
+import type { Database } from '../store/Database';
+import { openDatabase } from '../store/openDatabase';
+import { RecordStore } from '../store/RecordStore';
+import { Sync } from '../sync/Sync';
+
+export interface SavedSession {
+  token: string;
+  userId: string;
+}
+
+/** One user's journal on this phone, and their line to the server. */
+export interface Account {
+  userId: string;
+  newId: () => string;
+  api: Api;
+  database: Database;
+  records: RecordStore;
+  media: MediaLibrary;
+  uploads: UploadQueue;
+  sync: Sync;
+  close: () => Promise<void>;
+}
+
+/** Needs no network. */
+export async function openAccount(
+  services: StorageServices,
+  { token, userId }: SavedSession,
+  onSignedOut: () => void,
+): Promise<Account> {
+  const { newId } = services;
+  const api = createApi(services, { token, onSignedOut });
+  const database = await openDatabase(services, userId);
+  const records = new RecordStore(database, { userId, newId });
+
+  const mediaParts = { database, api, newId, folder: services.mediaFolderOf(userId) };
+  const media = new MediaLibrary(mediaParts);
+  const uploads = new UploadQueue(mediaParts);
+  await media.releaseStrayFiles();
+
+  const sync = new Sync({ database, api, media, uploads });
+
+  function close() {
+    sync.stop();
+    return database.close();
+  }
+
+  return { userId, newId, api, database, records, media, uploads, sync, close };
+}

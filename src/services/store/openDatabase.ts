@@ -1,0 +1,44 @@
+import type { SqlConnection } from '../device/databases';
+import type { StorageServices } from '../Services';
+import { Database } from './Database';
+import { records } from './migrations/1-records';
+import { files } from './migrations/2-files';
+
+/** A released migration never changes. Add the next one at the end. */
+const MIGRATIONS = [records, files];
+
+const databaseName = (userId: string) => `plumlet-${userId}.db`;
+const keyName = (userId: string) => `database-key.${userId}`;
+
+export async function openDatabase(services: StorageServices, userId: string): Promise<Database> {
+  const connection = await services.databases.open(
+    databaseName(userId),
+    await keyOf(services, userId),
+  );
+  await connection.execute('PRAGMA busy_timeout = 10000; PRAGMA journal_mode = WAL');
+  await migrate(connection).catch(async (error: unknown) => {
+    await connection.close();
+    throw error;
+  });
+  return new Database(connection);
+}
+
+async function keyOf({ secrets, databases, newId }: StorageServices, userId: string) {
+  const known = await secrets.get(keyName(userId));
+  if (known) return known;
+
+  // A database that came from a backup without its key can't be read. It starts afresh and syncs.
+  await databases.remove(databaseName(userId));
+  const key = (newId() + newId()).replaceAll('-', '');
+  await secrets.set(keyName(userId), key);
+  return key;
+}
+
+async function migrate(connection: SqlConnection) {
+  const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version', []);
+  for (let version = row?.user_version ?? 0; version < MIGRATIONS.length; version++) {
+    await connection.execute(
+      `BEGIN; ${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1}; COMMIT`,
+    );
+  }
+}

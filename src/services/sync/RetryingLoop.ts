@@ -1,0 +1,56 @@
+const FIRST_RETRY_MS = 2_000;
+const LONGEST_RETRY_MS = 60_000;
+
+/** Repeats some work while started, one run at a time, and backs off while it fails. */
+export class RetryingLoop {
+  private isStarted = false;
+  private failures = 0;
+  private timer?: ReturnType<typeof setTimeout>;
+  private lastRun: Promise<void> = Promise.resolve();
+  private waitingRun: Promise<void> | null = null;
+
+  constructor(
+    private readonly work: () => Promise<void>,
+    private readonly intervalMs: number,
+  ) {}
+
+  start() {
+    this.isStarted = true;
+    this.failures = 0;
+    this.runSoon();
+  }
+
+  /** A run that is under way finishes. */
+  stop() {
+    this.isStarted = false;
+    clearTimeout(this.timer);
+  }
+
+  /** Runs without waiting for the interval, unless the loop is stopped or backing off. */
+  runSoon() {
+    if (this.isStarted && this.failures === 0) void this.run();
+  }
+
+  /** Settles with a run that began after this call. Calls during a run share the next one. */
+  run(): Promise<void> {
+    if (this.waitingRun) return this.waitingRun;
+    const run = this.lastRun.then(() => {
+      this.waitingRun = null;
+      clearTimeout(this.timer);
+      return this.work();
+    });
+    this.waitingRun = run;
+    this.lastRun = run.then(
+      () => this.scheduleAfter(0),
+      () => this.scheduleAfter(this.failures + 1),
+    );
+    return run;
+  }
+
+  private scheduleAfter(failures: number) {
+    this.failures = failures;
+    if (!this.isStarted) return;
+    const retryMs = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
+    this.timer = setTimeout(() => void this.run(), failures > 0 ? retryMs : this.intervalMs);
+  }
+}

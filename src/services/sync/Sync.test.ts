@@ -1,0 +1,178 @@
+import { aCareEntry, aMemory } from '@plumlet/core/test/builders';
+
+import { testServer } from '../../../server/test/testServer';
+import { onlyOnThisPhone } from '../session/onlyOnThisPhone';
+import { answering, losingReplies, offline, onlyFor, TestPhone } from '../test/TestPhone';
+
+const server = testServer();
+
+let phone, tablet;
+beforeEach(async () => {
+  phone = await new TestPhone(server.url).startGarden();
+  tablet = await phone.anotherPhone();
+});
+afterEach(() => jest.restoreAllMocks());
+
+async function syncBoth() {
+  for (const device of [phone, tablet, phone]) await device.sync();
+}
+
+async function aMemoryOnBoth(fields) {
+  const id = await phone.save('memory', aMemory(fields));
+  await syncBoth();
+  return id;
+}
+
+const edit = (device, id, fields) => device.account.records.update('memory', id, fields);
+const textsOn = async (device) => (await device.all('memory')).map(({ text }) => text).sort();
+const during = (route, action) =>
+  onlyFor(route, async (_request, send) => {
+    const reply = await send();
+    await action();
+    return reply;
+  });
+
+it('sends what was saved offline after a restart', async () => {
+  await phone.save('memory', aMemory({ text: 'In the tunnel' }));
+  await phone.trySync(offline);
+
+  await phone.restart();
+  await syncBoth();
+
+  expect(await textsOn(tablet)).toEqual(['In the tunnel']);
+});
+
+it.each([400, 408, 429, 503])(
+  'keeps the queue when a whole push is answered with %i',
+  async (status) => {
+    await phone.save('memory', aMemory());
+
+    await phone.trySync(answering(status));
+    await syncBoth();
+
+    expect(await tablet.all('memory')).toHaveLength(1);
+  },
+);
+
+it('splits a batch that is too large', async () => {
+  for (const ml of [10, 20, 30]) await phone.save('careEntry', aCareEntry({ ml }));
+  const takesOneAtATime = (request, send) =>
+    JSON.parse(request.data).changes.length > 1 ? answering(413)(request) : send();
+
+  await phone.trySync(onlyFor('/sync/push', takesOneAtATime));
+
+  expect(await onlyOnThisPhone(phone.account)).toMatchObject({ entries: 0 });
+});
+
+it('sends an edit made while the push was in flight', async () => {
+  const id = await phone.save('memory', aMemory({ text: 'First' }));
+  const editOnce = jest.fn().mockImplementationOnce(() => edit(phone, id, { text: 'Second' }));
+
+  await phone.trySync(during('/sync/push', editOnce));
+  await tablet.sync();
+
+  expect(await textsOn(tablet)).toEqual(['Second']);
+});
+
+it('doesn’t let a pull overwrite an unsent edit', async () => {
+  const id = await aMemoryOnBoth();
+  await edit(tablet, id, { text: 'From the tablet' });
+  await tablet.sync();
+
+  await phone.trySync(during('/sync/pull', () => edit(phone, id, { text: 'From the phone' })));
+
+  expect(await textsOn(phone)).toEqual(['From the phone']);
+});
+
+it('makes no second copy when a reply is lost and the edit goes on', async () => {
+  const id = await phone.save('memory', aMemory({ text: 'Half a thought' }));
+  await phone.trySync(losingReplies);
+
+  await edit(phone, id, { text: 'A whole thought' });
+  await syncBoth();
+
+  expect(await textsOn(tablet)).toEqual(['A whole thought']);
+});
+
+it('applies an edit from a phone whose clock is a day behind', async () => {
+  const id = await aMemoryOnBoth();
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 24 * 60 * 60_000);
+  await edit(tablet, id, { text: 'Reworded' });
+  jest.restoreAllMocks();
+
+  await syncBoth();
+
+  expect(await textsOn(phone)).toEqual(['Reworded']);
+});
+
+it('keeps both texts when two phones edit a memory apart', async () => {
+  const id = await aMemoryOnBoth();
+  await edit(phone, id, { text: 'From the phone' });
+  await edit(tablet, id, { text: 'From the tablet' });
+
+  await syncBoth();
+
+  expect(await textsOn(phone)).toEqual(['From the phone', 'From the tablet']);
+});
+
+it('keeps both texts when a sync arrives under an open editor', async () => {
+  const id = await aMemoryOnBoth();
+  const opened = await phone.account.records.get('memory', id);
+  await edit(tablet, id, { text: 'From the tablet' });
+  await syncBoth();
+
+  const data = { ...opened.data, text: 'From the editor' };
+  await phone.account.records.save({ kind: 'memory', id, data, madeFrom: opened.updatedAt });
+  await phone.sync();
+
+  expect(await textsOn(phone)).toEqual(['From the editor', 'From the tablet']);
+});
+
+it('keeps a memory that turned private on its author’s other phone', async () => {
+  const id = await aMemoryOnBoth();
+
+  await edit(phone, id, { private: true });
+  await syncBoth();
+
+  expect(await tablet.account.records.get('memory', id)).toMatchObject({ space: 'personal' });
+});
+
+it('sends back untouched the fields that a newer app wrote', async () => {
+  const id = await aMemoryOnBoth({ mood: 'sleepy' });
+
+  await tablet.save('memory', aMemory({ text: 'Reworded' }), id);
+  await syncBoth();
+
+  expect(await phone.all('memory')).toMatchObject([{ text: 'Reworded', mood: 'sleepy' }]);
+});
+
+it('keeps a kind that only a newer app knows', async () => {
+  const id = await phone.save('memory', aMemory());
+  await phone.sync();
+  await server.dependencies.pool.query(`UPDATE records SET kind = 'video' WHERE id = $1`, [id]);
+
+  await tablet.sync();
+
+  expect(await tablet.all('video')).toHaveLength(1);
+});
+
+describe('an item that the server rejects', () => {
+  const tooDeep = JSON.parse('['.repeat(40) + ']'.repeat(40));
+
+  it('stays on the phone with its reason', async () => {
+    const id = await aMemoryOnBoth({ tooDeep });
+
+    const { rejection } = await phone.account.records.get('memory', id);
+
+    expect(rejection).toBe('This is nested over 16 deep');
+  });
+
+  it('is sent again once it is edited', async () => {
+    const id = await aMemoryOnBoth({ tooDeep });
+
+    await edit(phone, id, { tooDeep: null });
+    await syncBoth();
+
+    expect(await tablet.all('memory')).toHaveLength(1);
+  });
+});

@@ -1,0 +1,90 @@
+import { failedAs } from '../api/ApiFailure';
+import type { Api } from '../api/client';
+import type { MediaLibrary } from '../media/MediaLibrary';
+import { fetchWantedThumbnails } from '../media/thumbnails';
+import type { UploadQueue } from '../media/UploadQueue';
+import { Observable } from '../Observable';
+import type { Database } from '../store/Database';
+import { pullChanges } from './pullChanges';
+import { pushChanges } from './pushChanges';
+import { RetryingLoop } from './RetryingLoop';
+
+const RECORDS_INTERVAL_MS = 5_000;
+const FILES_INTERVAL_MS = 30_000;
+
+/** How the last exchange with the server went. */
+export type Connection = 'connecting' | 'online' | 'offline' | 'failing';
+
+interface SyncParts {
+  database: Database;
+  api: Api;
+  media: MediaLibrary;
+  uploads: UploadQueue;
+}
+
+/** Keeps the phone and the server in step. Files have their own loops, so words never wait on them. */
+export class Sync {
+  readonly connection = new Observable<Connection>('connecting');
+
+  private readonly recordsLoop = new RetryingLoop(
+    () => this.exchangeRecords(),
+    RECORDS_INTERVAL_MS,
+  );
+  private readonly uploadsLoop = new RetryingLoop(
+    () => this.parts.uploads.sendAll(),
+    FILES_INTERVAL_MS,
+  );
+  private readonly thumbnailsLoop = new RetryingLoop(
+    () => fetchWantedThumbnails(this.parts),
+    FILES_INTERVAL_MS,
+  );
+  private readonly loops = [this.recordsLoop, this.uploadsLoop, this.thumbnailsLoop];
+
+  constructor(private readonly parts: SyncParts) {
+    parts.database.onChange((topics) => {
+      if (topics.has('queue')) this.recordsLoop.runSoon();
+    });
+  }
+
+  /** Syncs now, after each write and every few seconds, until stopped. Also ends any backoff. */
+  start() {
+    this.loops.forEach((loop) => loop.start());
+  }
+
+  stop() {
+    this.loops.forEach((loop) => loop.stop());
+  }
+
+  /** Sends and fetches records now. Rejects if the server can't be reached. */
+  records(): Promise<void> {
+    return this.recordsLoop.run();
+  }
+
+  /** Records, then the files that only this phone has. */
+  async backUp(): Promise<void> {
+    await this.recordsLoop.run();
+    await this.uploadsLoop.run();
+  }
+
+  /** Backs up, then fetches the thumbnails that this phone lacks. */
+  async everything(): Promise<void> {
+    await this.backUp();
+    await this.thumbnailsLoop.run();
+  }
+
+  private async exchangeRecords() {
+    const { database, api, media } = this.parts;
+    try {
+      await pushChanges(database, api);
+      await pullChanges(database, api);
+    } catch (error) {
+      this.connection.set(failedAs(error, 'unreachable') ? 'offline' : 'failing');
+      throw error;
+    }
+    this.connection.set('online');
+    // Only after a whole pull: a later page may hold the record that still lists a file.
+    await media.dropReleasedFiles();
+    this.uploadsLoop.runSoon();
+    this.thumbnailsLoop.runSoon();
+  }
+}

@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import axios, { AxiosError } from 'axios';
+
+import { nodeServices } from '../../../dev/node/nodeServices';
+import { aPicture } from '../../../server/test/pictures';
+import { startGarden } from '../journal/startGarden';
+import { Session } from '../session/Session';
+
+const sendOverHttp = axios.getAdapter('http');
+const phones = [];
+
+afterEach(async () => {
+  for (const phone of phones.splice(0)) {
+    await phone.session.account?.close();
+    rmSync(phone.folder, { recursive: true, force: true, maxRetries: 3 });
+  }
+});
+
+/** Networks for `phone.network`. Each takes the request, and a function that really sends it. */
+export const online = (_request, send) => send();
+export const offline = (request) =>
+  Promise.reject(new AxiosError('Offline', 'ERR_NETWORK', request));
+export const losingReplies = (request, send) => send().then(() => offline(request));
+export const answering = (status) => (request) =>
+  Promise.reject(new AxiosError('Refused', 'ERR_BAD_RESPONSE', request, null, { status }));
+export const onlyFor = (route, network) => (request, send) =>
+  request.url === route ? network(request, send) : send();
+
+/** The app's real store and sync, on real SQLite, with a network that a test can break. */
+export class TestPhone {
+  network = online;
+  folder = mkdtempSync(path.join(tmpdir(), 'plumlet-phone-'));
+  credentials = { email: `${randomUUID()}@example.com`, password: 'plum blossom 2026' };
+
+  constructor(apiUrl) {
+    const adapter = (request) => this.network(request, () => sendOverHttp(request));
+    this.services = nodeServices(apiUrl, this.folder, adapter);
+    this.session = new Session(this.services);
+    phones.push(this);
+  }
+
+  get account() {
+    return this.session.account;
+  }
+
+  async register(displayName = 'Sam') {
+    await this.session.register({ ...this.credentials, displayName });
+    await this.account.records.update('settings', 'settings', { hasReadNotice: true });
+    await this.sync();
+    return this;
+  }
+
+  async startGarden(garden = {}) {
+    await this.register();
+    await startGarden(this.account, { stage: 'baby', date: '2026-03-14', babyName: '', ...garden });
+    return this;
+  }
+
+  /** The same user on another phone. */
+  async anotherPhone() {
+    const other = new this.constructor(this.services.apiUrl);
+    other.credentials = this.credentials;
+    await other.session.signIn(this.credentials);
+    await other.sync();
+    return other;
+  }
+
+  sync() {
+    return this.account.sync.everything();
+  }
+
+  /** Syncs once over a faulty network, whatever comes of it. */
+  async trySync(network) {
+    const usual = this.network;
+    this.network = network;
+    await this.sync().catch(() => {});
+    this.network = usual;
+  }
+
+  async restart() {
+    await this.account?.close();
+    this.session = new Session(this.services);
+    await this.session.resume();
+  }
+
+  /** Saves a new record and returns its id. */
+  async save(kind, data, id = randomUUID()) {
+    await this.account.records.save({ kind, id, data });
+    return id;
+  }
+
+  /** The data of every live record of a kind, newest first. */
+  async all(kind) {
+    return (await this.account.records.latest(kind)).map(({ data }) => data);
+  }
+
+  /** A drawn photo, as the picker leaves one in the cache. */
+  async preparePhoto(width = 120, height = 80) {
+    const [uri, thumbUri] = [1, 2].map(() => path.join(this.folder, `${randomUUID()}.jpg`));
+    await Promise.all([uri, thumbUri].map((file) => aPicture(width, height).toFile(file)));
+    return { uri, thumbUri, width, height };
+  }
+
+  async addPhoto() {
+    return this.account.media.addPhoto(await this.preparePhoto());
+  }
+
+  mediaFiles() {
+    return readdirSync(path.join(this.folder, 'media', this.account.userId));
+  }
+}
