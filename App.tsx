@@ -1,0 +1,50 @@
+import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ICON_FONT_FILES } from './src/components/Icon';
+import { ServicesContext } from './src/contexts/ServicesContext';
+import { SessionProvider } from './src/contexts/SessionContext';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { TroubleScreen } from './src/screens/account/TroubleScreen';
+import type { Services } from './src/services/Services';
+import { paperTheme } from './src/styles/theme';
+import { FONT_FILES } from './src/styles/typography';
+
+// The splash stays until the root navigator knows which screen comes first.
+void preventAutoHideAsync();
+
+export function App({ services }: { services: Services }) {
+  const [hasFonts, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT_FILES });
+  if (!hasFonts && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <PaperProvider theme={paperTheme}>
+            <StatusBar style="dark" />
+            <NavigationBar style="dark" />
+            <ServicesContext value={services}>
+              <SessionProvider>
+                <ErrorBoundary
+                  fallbackRender={({ resetErrorBoundary }) => (
+                    <TroubleScreen onRetry={resetErrorBoundary} />
+                  )}
+                >
+                  <RootNavigator />
+                </ErrorBoundary>
+              </SessionProvider>
+            </ServicesContext>
+          </PaperProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,132 @@
+import {
+  dayOf,
+  instantAt,
+  timeOf,
+  toDay,
+  today,
+  type Day,
+  type Instant,
+} from '@plumlet/core/calendar/days';
+import { fullDate } from '@plumlet/core/calendar/wording';
+import { lightFormat, parseISO } from 'date-fns';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useServices } from '../contexts/ServicesContext';
+import type { DatePickerProps } from '../services/device/DatePicker';
+import { colors, space } from '../styles/tokens';
+import { AppText } from './AppText';
+import { Field, fieldBox, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+
+interface DayFieldProps extends FieldProps {
+  value: Day | null;
+  onChange: (day: Day) => void;
+  /** The last day on offer. Today, unless given. */
+  latest?: Day;
+}
+
+export function DayField({ value, onChange, latest = today(), ...field }: DayFieldProps) {
+  return (
+    <Field {...field}>
+      <DayBox
+        label={field.label}
+        error={field.error}
+        value={value}
+        latest={latest}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}
+
+interface InstantFieldProps extends FieldProps {
+  value: Instant;
+  onChange: (instant: Instant) => void;
+}
+
+/** A date and a time, as the clock showed them where it happened. */
+export function InstantField({ value, onChange, ...field }: InstantFieldProps) {
+  const [day, time] = [dayOf(value), timeOf(value)];
+  return (
+    <Field {...field}>
+      <View style={styles.pair}>
+        <DayBox
+          label={`${field.label} date`}
+          error={field.error}
+          value={day}
+          onChange={(picked) => onChange(instantAt(picked, time))}
+        />
+        <PickerBox
+          mode="time"
+          title={`${field.label} time`}
+          text={time}
+          error={field.error}
+          value={parseISO(`${day}T${time}`)}
+          onPick={(picked) => onChange(instantAt(day, lightFormat(picked, 'HH:mm')))}
+        />
+      </View>
+    </Field>
+  );
+}
+
+function DayBox({ label, error, value, latest = today(), onChange }: DayFieldProps) {
+  return (
+    <PickerBox
+      mode="date"
+      title={label}
+      text={value ? fullDate(value) : 'Choose a date'}
+      error={error}
+      value={parseISO(value ?? today())}
+      maximumDate={parseISO(`${latest}T23:59`)}
+      onPick={(picked) => onChange(toDay(picked))}
+    />
+  );
+}
+
+interface PickerBoxProps extends Omit<DatePickerProps, 'onCancel'> {
+  text: string;
+  error?: string;
+}
+
+function PickerBox({ text, error, onPick, ...picker }: PickerBoxProps) {
+  const { DatePicker } = useServices();
+  const [isOpen, setOpen] = useState(false);
+
+  function open() {
+    Keyboard.dismiss();
+    setOpen(true);
+  }
+
+  function pick(picked: Date) {
+    setOpen(false);
+    onPick(picked);
+  }
+
+  return (
+    <>
+      <Tappable
+        aria-label={`${picker.title}: ${text}`}
+        onPress={open}
+        style={[fieldBox({ error }), styles.box]}
+      >
+        <Icon
+          name={picker.mode === 'date' ? 'calendar-outline' : 'time-outline'}
+          size={20}
+          color={colors.secondary}
+        />
+        <AppText variant="lead" style={styles.text}>
+          {text}
+        </AppText>
+      </Tappable>
+      {isOpen && <DatePicker {...picker} onPick={pick} onCancel={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  box: { flexGrow: 1, maxWidth: '100%', gap: space.sm, paddingHorizontal: space.md },
+  text: { flexShrink: 1 },
+});

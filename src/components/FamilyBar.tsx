@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { useFamily } from '../contexts/FamilyContext';
+import { colors, radius, space, tints, TOUCH_SIZE } from '../styles/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PlumletMark } from './PlumletMark';
+import { Tappable } from './Tappable';
+import { Bar, BAR_TEXT_SCALE } from './TopBar';
+
+/** The bar over each tab. */
+export function FamilyBar() {
+  const navigation = useNavigation();
+  const { babyName, stage } = useFamily();
+  // While trying, and after a loss, there is no one to name yet.
+  const name = stage === 'trying' ? 'Our garden' : babyName || 'Little one';
+  return (
+    <Bar>
+      <View style={styles.pill}>
+        <PlumletMark size={26} />
+        <AppText
+          variant="strong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+      </View>
+      <Tappable
+        aria-label="Family"
+        onPress={() => navigation.navigate('Family')}
+        style={styles.target}
+      >
+        <View style={styles.disc}>
+          <Icon name="people" size={18} color={colors.white} />
+        </View>
+      </Tappable>
+    </Bar>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginLeft: space.md,
+    paddingVertical: space.xs + 1,
+    paddingLeft: space.sm,
+    paddingRight: space.lg,
+    borderRadius: radius.round,
+    backgroundColor: tints.violet.fill,
+  },
+  name: { flexShrink: 1 },
+  target: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space.md },
+  disc: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.white,
+    backgroundColor: colors.action,
+  },
+});

@@ -1,0 +1,52 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { Form } from '../hooks/useForm';
+import { ConfirmSheet } from './ConfirmSheet';
+import { ProblemNotice } from './ProblemNotice';
+import { Screen } from './Screen';
+import { FormBar } from './TopBar';
+
+interface Props {
+  title: string;
+  form: Pick<Form<never>, 'isChanged' | 'isSubmitting' | 'problem' | 'submit'>;
+  children: ReactNode;
+}
+
+/** A form with Cancel and Save in its bar. It asks before what was typed is thrown away. */
+export function FormScreen({ title, form, children }: Props) {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(form.isChanged && !form.isSubmitting, ({ data }) => {
+    Keyboard.dismiss();
+    setLeaving(data.action);
+  });
+
+  return (
+    <Screen
+      bar={
+        <FormBar
+          title={title}
+          onCancel={() => navigation.goBack()}
+          onSave={form.submit}
+          isSaving={form.isSubmitting}
+        />
+      }
+    >
+      <ProblemNotice problem={form.problem} />
+      {children}
+      {leaving && (
+        <ConfirmSheet
+          title="Leave without saving?"
+          message="What you changed here won’t be kept."
+          confirmLabel="Leave"
+          cancelLabel="Keep editing"
+          onConfirm={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { colors, space } from '../styles/tokens';
+import { EmptyState } from './EmptyState';
+
+interface Props<Data> {
+  query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data, and its loading and failed states until then. */
+export function Loaded<Data>({ query, children }: Props<Data>) {
+  if (query.data !== undefined) return children(query.data);
+  if (!query.isError) {
+    return <ActivityIndicator aria-label="Loading" color={colors.action} style={styles.spinner} />;
+  }
+  return (
+    <EmptyState
+      icon="refresh-outline"
+      message="We couldn’t open this just now. Nothing is lost."
+      action={{ label: 'Try again', onPress: () => void query.refetch() }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: space.xl } });

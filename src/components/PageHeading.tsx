@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, space } from '../styles/tokens';
+import { AppText } from './AppText';
+
+interface Props {
+  eyebrow: string;
+  title: string;
+  /** A sentence or two beneath the title. */
+  children?: string;
+}
+
+export function PageHeading({ eyebrow, title, children }: Props) {
+  return (
+    <View>
+      <AppText variant="eyebrow">{eyebrow}</AppText>
+      <AppText variant="title">{title}</AppText>
+      {children ? (
+        <AppText color={colors.secondary} style={styles.words}>
+          {children}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ words: { marginVertical: space.xs } });

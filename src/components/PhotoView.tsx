@@ -1,0 +1,49 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useMediaUri } from '../hooks/useMediaUri';
+import { tileColors, tints } from '../styles/tokens';
+import { Icon } from './Icon';
+
+interface Props {
+  id: string;
+  /** Leave out where the words beside the photo already describe it. */
+  label?: string;
+  /** Shows the thumbnail until the full photo is on the phone. */
+  full?: boolean;
+  fit?: ImageContentFit;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PhotoView({ id, label, full, fit = 'cover', style }: Props) {
+  const thumbUri = useMediaUri(id, 'thumb').data;
+  const fullUri = useMediaUri(full ? id : null, 'photo').data;
+  const uri = fullUri ?? thumbUri;
+  return (
+    <View style={[styles.frame, style]}>
+      {uri ? (
+        <Image
+          source={{ uri }}
+          contentFit={fit}
+          recyclingKey={id}
+          // The disk cache would keep a copy after the photo is deleted or turns private.
+          cachePolicy="memory"
+          accessible={Boolean(label)}
+          accessibilityLabel={label}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="image-outline" color={tileColors.lilac} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: tints.violet.fill,
+  },
+});

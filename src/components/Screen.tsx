@@ -1,0 +1,45 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, space } from '../styles/tokens';
+
+interface Props {
+  bar: ReactNode;
+  children: ReactNode;
+  /** False when the children scroll by themselves, as a list does. They then get no padding. */
+  scrolls?: boolean;
+  /** Stays at the bottom, within a thumb's reach. */
+  footer?: ReactNode;
+}
+
+/** A bar over a white page that keeps clear of the keyboard and the home bar. */
+export function Screen({ bar, children, scrolls = true, footer }: Props) {
+  const { bottom } = useSafeAreaInsets();
+  const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  return (
+    <View style={[styles.screen, { paddingBottom: isAboveTabs ? 0 : bottom }]}>
+      {bar}
+      {scrolls ? (
+        <KeyboardAwareScrollView
+          bottomOffset={space.xxl + space.lg}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.page}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.screen}>{children}</View>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.white },
+  page: { flexGrow: 1, paddingHorizontal: space.gutter, paddingVertical: space.lg, gap: space.md },
+  footer: { paddingHorizontal: space.gutter, paddingVertical: space.md, gap: space.sm },
+});

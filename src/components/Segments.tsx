@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, space, tints, TOUCH_SIZE } from '../styles/tokens';
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface Props<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+/** One choice among a few, all in view. */
+export function Segments<Value>({ label, options, value, onChange }: Props<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Tappable
+            key={option.label}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isChosen && styles.chosen]}>
+              <AppText variant="label" color={isChosen ? colors.white : colors.ink}>
+                {option.label}
+              </AppText>
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.sheet,
+    backgroundColor: tints.teal.fill,
+  },
+  target: { flexGrow: 1, minHeight: TOUCH_SIZE, paddingVertical: space.xs },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.card,
+  },
+  chosen: { backgroundColor: colors.action },
+});

@@ -1,0 +1,71 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '../hooks/useAndroidBack';
+import { colors, radius, space } from '../styles/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export const InSheetContext = createContext(false);
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short task over the screen. It is open while mounted: `{isOpen && <Sheet … />}`. */
+export function Sheet({ title, onClose, children }: Props) {
+  const sheet = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => sheet.current?.present(), []);
+  useAndroidBack(onClose);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      // The library also calls this after an unmount, when another sheet may have taken its place.
+      onDismiss={() => sheet.current && onClose()}
+      // Otherwise a screen reader takes the whole sheet for one control.
+      accessible={false}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      topInset={insets.top + space.lg}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View aria-modal style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}>
+          <View style={styles.head}>
+            <AppText variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" color={colors.secondary} onPress={onClose} />
+          </View>
+          <InSheetContext value>{children}</InSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.4} />;
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: radius.sheet },
+  handle: { backgroundColor: colors.muted },
+  content: { paddingHorizontal: space.gutter, gap: space.md },
+  head: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { colors } from '../styles/tokens';
+import { Row, type RowProps } from './Row';
+import { Tappable } from './Tappable';
+
+interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'tint'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, so that it is one large target with one label. */
+export function SwitchRow({ value, onChange, disabled, ...row }: Props) {
+  const picture = (
+    <View aria-hidden style={styles.picture}>
+      <Switch
+        value={value}
+        thumbColor={colors.white}
+        trackColor={{ false: colors.muted, true: colors.action }}
+        ios_backgroundColor={colors.muted}
+      />
+    </View>
+  );
+  return (
+    <Tappable
+      role="switch"
+      aria-label={row.title}
+      aria-checked={value}
+      accessibilityHint={row.detail}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+    >
+      <Row {...row} trailing={picture} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });

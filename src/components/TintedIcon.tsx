@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
+import { tints, type Tint } from '../styles/tokens';
+import { Icon, type IconName } from './Icon';
+
+export const TINTED_ICON_SIZE = 40;
+
+interface Props {
+  name: IconName;
+  tint?: Tint;
+  size?: number;
+}
+
+export function TintedIcon({ name, tint = 'teal', size = TINTED_ICON_SIZE }: Props) {
+  const { fill, text } = tints[tint];
+  const square = { width: size, height: size, borderRadius: size * 0.3, backgroundColor: fill };
+  return (
+    <View style={[styles.centred, square]}>
+      <Icon name={name} size={size / 2} color={text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ centred: { alignItems: 'center', justifyContent: 'center' } });

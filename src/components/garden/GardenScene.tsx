@@ -1,0 +1,54 @@
+import type { Garden, GardenStage } from '@plumlet/core/garden/gardenOn';
+import { PLANTS } from '@plumlet/core/garden/plants';
+import * as scene from '@plumlet/core/garden/scene';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { SceneLayer } from './SceneLayer';
+import { useBreeze } from './useBreeze';
+
+const DESCRIPTIONS: Record<GardenStage, string> = {
+  soil: 'Seeds asleep in the soil',
+  shoots: 'Green shoots coming up',
+  leaves: 'A young plum tree full of leaves',
+  bloom: 'A plum tree in bloom',
+  fruit: 'A plum tree bearing fruit',
+};
+
+export function GardenScene({ stage, resting }: Pick<Garden, 'stage' | 'resting'>) {
+  const breeze = useBreeze();
+  const floating = useAnimatedStyle(() => ({ transform: [{ translateY: breeze.get() * 2 }] }));
+  const drifting = useAnimatedStyle(() => ({ transform: [{ translateX: breeze.get() * 7 }] }));
+  const swaying = useAnimatedStyle(() => ({ transform: [{ rotate: `${breeze.get() * 1.2}deg` }] }));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={DESCRIPTIONS[stage] + (resting ? ', under an evening sky' : '')}
+      style={[styles.scene, resting && styles.evening]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, floating]}>
+        <SceneLayer markup={resting ? scene.MOON : scene.SUN} />
+      </Animated.View>
+      <Animated.View style={[StyleSheet.absoluteFill, drifting]}>
+        <SceneLayer markup={resting ? scene.STARS : scene.CLOUDS} />
+      </Animated.View>
+      <SceneLayer markup={scene.LAND + scene.wildflowers(stage)} />
+      <Animated.View style={[StyleSheet.absoluteFill, styles.rooted, swaying]}>
+        <SceneLayer markup={PLANTS[stage]} />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: {
+    width: '100%',
+    aspectRatio: scene.SCENE.width / scene.SCENE.height,
+    overflow: 'hidden',
+    backgroundColor: scene.SKY_COLOR,
+  },
+  evening: { backgroundColor: scene.EVENING_SKY_COLOR },
+  rooted: { transformOrigin: '50% 86%' },
+});

@@ -1,0 +1,56 @@
+import { createContext, useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { problemText } from '../services/problemText';
+import { radius } from '../styles/tokens';
+import { useProvided } from './useProvided';
+
+const SHOWN_FOR_MS = 7_000;
+const ABOVE_TABS = 76;
+
+interface Message {
+  number: number;
+  text: string;
+  undo?: () => Promise<unknown>;
+}
+
+type ShowSnackbar = (text: string, undo?: Message['undo']) => void;
+
+const SnackbarContext = createContext<ShowSnackbar | null>(null);
+
+/** Confirms a one-tap entry or a deletion, and offers Undo when given a way to undo it. */
+export const useSnackbar = () => useProvided(SnackbarContext);
+
+export function SnackbarProvider({ children }: { children: ReactNode }) {
+  const [message, setMessage] = useState<Message | null>(null);
+  const show = useCallback<ShowSnackbar>((text, undo) => {
+    setMessage((last) => ({ number: (last?.number ?? 0) + 1, text, undo }));
+  }, []);
+
+  const undo = () => void message?.undo?.().catch((error: unknown) => show(problemText(error)));
+
+  return (
+    <SnackbarContext value={show}>
+      {children}
+      {message && (
+        <Snackbar
+          key={message.number}
+          visible
+          duration={SHOWN_FOR_MS}
+          action={message.undo && { label: 'Undo', onPress: undo }}
+          onDismiss={() => setMessage(null)}
+          wrapperStyle={styles.wrapper}
+          style={styles.snackbar}
+        >
+          {message.text}
+        </Snackbar>
+      )}
+    </SnackbarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: ABOVE_TABS },
+  snackbar: { borderRadius: radius.button },
+});

@@ -1,0 +1,44 @@
+import { FamilyProvider } from '../contexts/FamilyContext';
+import { useStoreQuery } from '../hooks/useStoreQuery';
+import { FirstSyncScreen } from '../screens/account/FirstSyncScreen';
+import { NoticeScreen } from '../screens/account/NoticeScreen';
+import { StageSetupScreen } from '../screens/account/StageSetupScreen';
+import { TroubleScreen } from '../screens/account/TroubleScreen';
+import {
+  FAMILY_PROFILE_TOPICS,
+  readFamilyProfile,
+  type FamilyProfile,
+} from '../services/journal/familyProfile';
+import { gardenScreens } from './gardenScreens';
+import { NavigationFrame } from './NavigationFrame';
+import { Stack, useStackOptions } from './stack';
+
+export function SignedInNavigator() {
+  const options = useStackOptions();
+  const {
+    data: profile,
+    isError,
+    refetch,
+  } = useStoreQuery({
+    key: ['familyProfile'],
+    topics: FAMILY_PROFILE_TOPICS,
+    read: readFamilyProfile,
+  });
+
+  if (profile === undefined)
+    return isError ? <TroubleScreen onRetry={() => void refetch()} /> : null;
+  if (profile === null) return <FirstSyncScreen />;
+  return (
+    <FamilyProvider profile={profile}>
+      <NavigationFrame>
+        <Stack.Navigator screenOptions={options}>{screensFor(profile)}</Stack.Navigator>
+      </NavigationFrame>
+    </FamilyProvider>
+  );
+}
+
+function screensFor({ settings, family }: FamilyProfile) {
+  if (!settings.hasReadNotice) return <Stack.Screen name="Notice" component={NoticeScreen} />;
+  if (!family) return <Stack.Screen name="StageSetup" component={StageSetupScreen} />;
+  return gardenScreens;
+}

@@ -1,0 +1,17 @@
+import { CreateAccountScreen } from '../screens/account/CreateAccountScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { WelcomeScreen } from '../screens/account/WelcomeScreen';
+import { NavigationFrame } from './NavigationFrame';
+import { Stack, useStackOptions } from './stack';
+
+export function SignedOutNavigator() {
+  return (
+    <NavigationFrame>
+      <Stack.Navigator screenOptions={useStackOptions()}>
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      </Stack.Navigator>
+    </NavigationFrame>
+  );
+}

@@ -1,0 +1,39 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStackNavigator } from '@react-navigation/stack';
+
+import { GardenScreen } from '../screens/garden/GardenScreen';
+import { LogScreen } from '../screens/log/LogScreen';
+import { ChapterScreen } from '../screens/memories/ChapterScreen';
+import { ShelfScreen } from '../screens/memories/ShelfScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TimelineScreen } from '../screens/timeline/TimelineScreen';
+import type { MemoriesTabRoutes, TabRoutes } from './routes';
+import { useStackOptions } from './stack';
+import { TabDiscs } from './TabDiscs';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+const MemoriesStack = createStackNavigator<MemoriesTabRoutes>();
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabDiscs {...props} />}
+    >
+      <Tabs.Screen name="Home" component={GardenScreen} />
+      <Tabs.Screen name="Log" component={LogScreen} />
+      <Tabs.Screen name="Timeline" component={TimelineScreen} />
+      <Tabs.Screen name="Memories" component={MemoriesTab} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+function MemoriesTab() {
+  return (
+    <MemoriesStack.Navigator screenOptions={useStackOptions()}>
+      <MemoriesStack.Screen name="Shelf" component={ShelfScreen} />
+      <MemoriesStack.Screen name="Chapter" component={ChapterScreen} />
+    </MemoriesStack.Navigator>
+  );
+}

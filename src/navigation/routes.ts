@@ -1,0 +1,55 @@
+import type { MemoryType } from '@plumlet/core/records/memory';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type MemoriesTabRoutes = {
+  Shelf: undefined;
+  Chapter: { id: string };
+};
+
+export type TabRoutes = {
+  Home: undefined;
+  Log: undefined;
+  Timeline: undefined;
+  Memories: NavigatorScreenParams<MemoriesTabRoutes> | undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  // Signed out
+  Welcome: undefined;
+  CreateAccount: undefined;
+  SignIn: undefined;
+
+  // Getting started
+  Notice: undefined;
+  StageSetup: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  // Writing
+  MemoryEditor: { id?: string; type?: MemoryType; chapterId?: string };
+
+  // Reading
+  Memory: { id: string };
+
+  // The book
+
+  // Cycle and pregnancy
+
+  // Baby logs
+
+  // Settings
+
+  // Family
+  Family: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how the library types useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- likewise
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,41 @@
+import { registrationSchema } from '@plumlet/core/api/account';
+
+import { Button } from '../../components/Button';
+import { EmailField } from '../../components/EmailField';
+import { PageHeading } from '../../components/PageHeading';
+import { PasswordField } from '../../components/PasswordField';
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { TopBar } from '../../components/TopBar';
+import { useSession } from '../../contexts/SessionContext';
+import { useForm } from '../../hooks/useForm';
+
+export function CreateAccountScreen() {
+  const session = useSession();
+  const form = useForm({
+    initialValues: { displayName: '', email: '', password: '' },
+    schema: registrationSchema,
+    onSubmit: (registration) => session.register(registration),
+  });
+
+  return (
+    <Screen bar={<TopBar title="New account" />}>
+      <PageHeading eyebrow="Welcome" title="Let’s begin">
+        An account keeps your journal safe if you lose or change your phone.
+      </PageHeading>
+      <TextField label="Your name" autoComplete="given-name" {...form.textField('displayName')} />
+      <EmailField {...form.textField('email')} />
+      <PasswordField
+        isNew
+        label="Password"
+        hint="At least 8 characters"
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+        {...form.textField('password')}
+      />
+      <ProblemNotice problem={form.problem} />
+      <Button label="Create account" busy={form.isSubmitting} onPress={form.submit} />
+    </Screen>
+  );
+}

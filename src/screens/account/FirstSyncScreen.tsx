@@ -1,0 +1,49 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { PlumletMark } from '../../components/PlumletMark';
+import { useAccount } from '../../contexts/AccountContext';
+import { useSession } from '../../contexts/SessionContext';
+import { useObservable } from '../../hooks/useObservable';
+import { colors, space } from '../../styles/tokens';
+
+/** Shown once on each phone, between signing in and having the journal's words. */
+export function FirstSyncScreen() {
+  const session = useSession();
+  const { sync } = useAccount();
+  const connection = useObservable(sync.connection);
+  const isStuck = connection === 'offline' || connection === 'failing';
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <PlumletMark size={96} />
+      <AppText variant="heading" align="center">
+        {isStuck ? 'We can’t reach your garden yet' : 'Opening your garden'}
+      </AppText>
+      {isStuck ? (
+        <>
+          <AppText align="center">
+            This phone needs a connection once. After that it works anywhere.
+          </AppText>
+          <Button label="Try again" onPress={() => sync.start()} />
+          <Button tone="soft" label="Sign out" onPress={() => void session.signOut()} />
+        </>
+      ) : (
+        <ActivityIndicator color={colors.ink} />
+      )}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    padding: space.xl,
+    backgroundColor: colors.bar,
+  },
+});

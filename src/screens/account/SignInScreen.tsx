@@ -1,0 +1,35 @@
+import { credentialsSchema } from '@plumlet/core/api/account';
+
+import { Button } from '../../components/Button';
+import { EmailField } from '../../components/EmailField';
+import { PageHeading } from '../../components/PageHeading';
+import { PasswordField } from '../../components/PasswordField';
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { useSession } from '../../contexts/SessionContext';
+import { useForm } from '../../hooks/useForm';
+
+export function SignInScreen() {
+  const session = useSession();
+  const form = useForm({
+    initialValues: { email: '', password: '' },
+    schema: credentialsSchema,
+    onSubmit: (credentials) => session.signIn(credentials),
+  });
+
+  return (
+    <Screen bar={<TopBar title="Your account" />}>
+      <PageHeading eyebrow="Welcome back" title="Your garden is here" />
+      <EmailField {...form.textField('email')} />
+      <PasswordField
+        label="Password"
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+        {...form.textField('password')}
+      />
+      <ProblemNotice problem={form.problem} />
+      <Button label="Sign in" busy={form.isSubmitting} onPress={form.submit} />
+    </Screen>
+  );
+}

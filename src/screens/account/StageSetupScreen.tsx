@@ -1,0 +1,57 @@
+import { plusDays } from '@plumlet/core/calendar/days';
+import type { Stage } from '@plumlet/core/family/stage';
+
+import { Button } from '../../components/Button';
+import { DayField } from '../../components/DateFields';
+import { PageHeading } from '../../components/PageHeading';
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { TextField } from '../../components/TextField';
+import { TopBar } from '../../components/TopBar';
+import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useForm } from '../../hooks/useForm';
+import { startGarden, type GardenStart } from '../../services/journal/startGarden';
+import { SignOutButton } from '../settings/SignOutButton';
+import { gardenStartSchema, STAGE_DATES, STAGE_OPTIONS } from './stageQuestions';
+
+export function StageSetupScreen() {
+  const account = useAccount();
+  const { today } = useFamily();
+  const form = useForm<GardenStart>({
+    initialValues: { stage: 'pregnant', date: null, babyName: '' },
+    schema: gardenStartSchema,
+    onSubmit: (start) => startGarden(account, start),
+  });
+  const { stage } = form.values;
+  const { label, hint, daysAhead } = STAGE_DATES[stage];
+
+  function chooseStage(chosen: Stage) {
+    if (chosen !== stage) form.change({ stage: chosen, date: null });
+  }
+
+  return (
+    <Screen bar={<TopBar title="Your garden" left={null} />}>
+      <PageHeading eyebrow="Start a garden" title="Where are you now?">
+        The one who is trying or expecting starts the garden, and can invite a partner afterwards.
+      </PageHeading>
+      <Segments label="Stage" options={STAGE_OPTIONS} value={stage} onChange={chooseStage} />
+      <DayField
+        label={label}
+        hint={hint}
+        latest={plusDays(today, daysAhead)}
+        {...form.field('date')}
+      />
+      <TextField
+        label="Baby’s name or nickname"
+        hint="Optional"
+        autoCapitalize="words"
+        {...form.textField('babyName')}
+      />
+      <ProblemNotice problem={form.problem} />
+      <Button label="Plant our garden" busy={form.isSubmitting} onPress={form.submit} />
+      <SignOutButton />
+    </Screen>
+  );
+}

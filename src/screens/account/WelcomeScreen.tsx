@@ -1,0 +1,59 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { GardenScene } from '../../components/garden/GardenScene';
+import { Notice } from '../../components/Notice';
+import { PlumletMark } from '../../components/PlumletMark';
+import { useSession } from '../../contexts/SessionContext';
+import { useObservable } from '../../hooks/useObservable';
+import type { ScreenProps } from '../../navigation/routes';
+import { colors, space } from '../../styles/tokens';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const state = useObservable(useSession().state);
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.page}>
+        <View style={styles.brand}>
+          <PlumletMark size={72} />
+          <AppText variant="title" style={styles.name}>
+            Plumlet
+          </AppText>
+        </View>
+        <Card padding="none">
+          <GardenScene stage="bloom" resting={false} />
+          <View style={styles.promise}>
+            <AppText variant="eyebrow">Private, and yours</AppText>
+            <AppText variant="heading">From the first hope to the third birthday</AppText>
+            <AppText color={colors.secondary}>
+              A family journal for photos, voices and letters. Free, with no ads and no tracking.
+            </AppText>
+          </View>
+        </Card>
+      </ScrollView>
+      <View style={styles.actions}>
+        {state.status === 'signedOut' && state.wasExpired && (
+          <Notice>Please sign in again. Everything you wrote is still here.</Notice>
+        )}
+        <Button label="Create an account" onPress={() => navigation.navigate('CreateAccount')} />
+        <Button
+          tone="soft"
+          label="I have an account"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.bar },
+  page: { flexGrow: 1, justifyContent: 'center', gap: space.gutter, padding: space.gutter },
+  brand: { alignItems: 'center' },
+  name: { fontSize: 32, lineHeight: 42 },
+  promise: { padding: space.lg, gap: space.xs },
+  actions: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },
+});

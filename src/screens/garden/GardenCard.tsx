@@ -1,0 +1,48 @@
+import { chapterOn } from '@plumlet/core/family/chapters';
+import { gardenOn } from '@plumlet/core/garden/gardenOn';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { GardenScene } from '../../components/garden/GardenScene';
+import { Icon } from '../../components/Icon';
+import { PageHeading } from '../../components/PageHeading';
+import { Tappable } from '../../components/Tappable';
+import { useFamily } from '../../contexts/FamilyContext';
+import { colors, space } from '../../styles/tokens';
+
+export function GardenCard() {
+  const navigation = useNavigation();
+  const { dates, chapters, today } = useFamily();
+  const { stage, resting, caption } = gardenOn(dates, today);
+
+  function openChapter() {
+    const params = { id: chapterOn(chapters, today).id };
+    navigation.navigate('Tabs', {
+      screen: 'Memories',
+      params: { screen: 'Chapter', params, initial: false },
+    });
+  }
+
+  return (
+    <Card padding="none">
+      <GardenScene stage={stage} resting={resting} />
+      <Tappable onPress={openChapter} style={styles.caption}>
+        <View style={styles.words}>
+          <PageHeading eyebrow="Your garden" title={caption} />
+        </View>
+        <Icon name="chevron-forward" size={18} color={colors.secondary} />
+      </Tappable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1 },
+});

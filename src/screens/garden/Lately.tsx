@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { EntryRow } from '../../components/entries/EntryRow';
+import { Loaded } from '../../components/Loaded';
+import { Row } from '../../components/Row';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { readTimeline, TIMELINE_KINDS } from '../../services/journal/timeline';
+
+export function Lately() {
+  const navigation = useNavigation();
+  const latest = useStoreQuery({
+    key: ['lately'],
+    topics: TIMELINE_KINDS,
+    read: ({ database }) => readTimeline(database, { limit: 3 }),
+  });
+
+  const invitation = (
+    <Row
+      icon="sunny-outline"
+      tint="yellow"
+      title="Keep a first memory"
+      detail="A photo or a line is plenty, whenever you like."
+      onPress={() => navigation.navigate('MemoryEditor', {})}
+    />
+  );
+  return (
+    <>
+      <AppText variant="heading">Lately</AppText>
+      <Card padding="rows">
+        <Loaded query={latest}>
+          {(entries) =>
+            entries.length === 0
+              ? invitation
+              : entries.map((entry) => <EntryRow key={entry.id} entry={entry} />)
+          }
+        </Loaded>
+      </Card>
+    </>
+  );
+}
