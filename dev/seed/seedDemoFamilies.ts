@@ -1,0 +1,52 @@
+import { plusDays, today } from '@plumlet/core/calendar/days';
+
+import { withScratchFolder } from '../../server/media/storage';
+import type { RunningServer } from '../../server/startServer';
+import { startGarden } from '../../src/services/journal/startGarden';
+import type { Account } from '../../src/services/session/account';
+import { Session } from '../../src/services/session/Session';
+import { nodeServices } from '../node/nodeServices';
+import { DEMO_PASSWORD, DEMO_PEOPLE, type DemoPerson } from './demoPeople';
+
+/** Fills an empty database through the app's own store and sync, as phones would. */
+export async function seedDemoFamilies(server: RunningServer) {
+  const { pool, settings } = server.dependencies;
+  const { rowCount } = await pool.query('SELECT FROM users LIMIT 1');
+  if (rowCount) return;
+
+  console.log('Planting the demo gardens…');
+  await withScratchFolder(settings.mediaDir, async (folder) => {
+    const signUp = (person: DemoPerson) => signUpOnNewPhone(person, server.url, folder);
+
+    const sam = await signUp(DEMO_PEOPLE.sam);
+    await startGarden(sam, { stage: 'baby', date: plusDays(today(), -372), babyName: 'Juno' });
+    const robin = await signUp(DEMO_PEOPLE.robin);
+    await pool.query(
+      `INSERT INTO members SELECT $1, id, type FROM spaces WHERE owner_id = $2 AND type = 'shared'`,
+      [robin.userId, sam.userId],
+    );
+    await robin.sync.records();
+
+    const alex = await signUp(DEMO_PEOPLE.alex);
+    await startGarden(alex, { stage: 'pregnant', date: plusDays(today(), 100), babyName: '' });
+
+    const kim = await signUp(DEMO_PEOPLE.kim);
+    await startGarden(kim, { stage: 'trying', date: plusDays(today(), -8), babyName: '' });
+
+    for (const account of [sam, robin, alex, kim]) {
+      await account.sync.backUp();
+      await account.close();
+    }
+  });
+}
+
+async function signUpOnNewPhone(
+  person: DemoPerson,
+  apiUrl: string,
+  folder: string,
+): Promise<Account> {
+  const session = new Session(nodeServices(apiUrl, folder));
+  const account = await session.register({ ...person, password: DEMO_PASSWORD });
+  await account.records.update('settings', 'settings', { hasReadNotice: true });
+  return account;
+}
