@@ -1,21 +1,38 @@
-// These ship only as ES modules, which Jest runs once Babel has transformed them.
-const ES_MODULES = '@noble|linebreak|unicode-trie|unicode-properties|fontkit|brotli|dfa|png-js';
+const inRoot = (patterns) => patterns.map((pattern) => `<rootDir>/${pattern}`);
 
-const onNode = (displayName, testMatch, settings) => ({
+const onNode = (displayName, testMatch) => ({
   displayName,
   testEnvironment: 'node',
-  testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
-  transformIgnorePatterns: [`/node_modules/(?!(.*/node_modules/)?(${ES_MODULES})/)`],
-  ...settings,
+  testMatch: inRoot(testMatch),
+});
+
+const onPhone = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: inRoot(testMatch),
+  resolver: 'react-native-worklets/jest/resolver',
+  globalSetup: '<rootDir>/e2e/support/startBackend.ts',
+  globalTeardown: '<rootDir>/e2e/support/stopBackend.ts',
+  setupFilesAfterEnv: ['<rootDir>/e2e/support/nativeLibraries.ts'],
+  moduleNameMapper: {
+    // The preset would pick the build for XMLHttpRequest, which Node lacks.
+    '^axios$': require.resolve('axios'),
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|@shopify)',
+    '/node_modules/@react-native/babel-preset/',
+  ],
 });
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     onNode('core', ['core/**/*.test.ts']),
-
     onNode('server', ['server/**/*.test.ts']),
-
-    onNode('services', ['src/**/*.test.ts']),
+    onNode('services', ['{src,dev}/**/*.test.ts']),
+    onNode('build', ['{e2e/build,plugins}/**/*.test.ts']),
+    onPhone('ios', ['{src,e2e}/**/*.test.tsx']),
+    onPhone('android', ['e2e/acceptance/*.test.tsx', 'src/services/device/**/*.test.tsx']),
   ],
 };

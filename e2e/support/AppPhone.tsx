@@ -1,0 +1,78 @@
+import { act, cleanupAsync, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { parse } from 'date-fns';
+import { TextInput } from 'react-native';
+
+import { App } from '../../App';
+import { online, TestPhone } from '../../src/services/test/TestPhone';
+
+function DatePicker({ mode, value, onPick }) {
+  const pick = (text) => onPick(parse(text, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm', value));
+  return <TextInput aria-label="Picker" onChangeText={pick} />;
+}
+
+/** The whole app on a test phone, against the real server. `account` is a test's way in behind it. */
+export class AppPhone extends TestPhone {
+  /** What the next trip to the photo library picks: `{ width, height }` for each photo. */
+  library = [];
+  /** The files that reached the share sheet. */
+  shared = [];
+  reconnectListeners = new Set();
+
+  /** Stand-ins for the phone's hardware. A test may replace one before `open`. */
+  hardware = {
+    connectivity: {
+      onReconnect: (listener) => {
+        this.reconnectListeners.add(listener);
+        return () => this.reconnectListeners.delete(listener);
+      },
+    },
+    DatePicker,
+    photos: {
+      pickFromLibrary: async () => this.library,
+      prepare: ({ width, height }) => this.preparePhoto(width, height),
+    },
+    sharing: {
+      share: async (file) => void this.shared.push(file),
+      download: async (from, name) => {
+        const outbox = this.services.mediaFolderOf('outbox');
+        await outbox.download(from, name);
+        return outbox.uriOf(name);
+      },
+      clear: async () => {},
+    },
+    SheetTextInput: TextInput,
+  };
+
+  constructor() {
+    super(process.env.TEST_API_URL);
+  }
+
+  /** Launches the app. Called again, it kills the app that is running and launches afresh. */
+  async open() {
+    await cleanupAsync();
+    await renderAsync(<App services={{ ...this.services, ...this.hardware }} />);
+    return this;
+  }
+
+  async reconnect() {
+    this.network = online;
+    await act(async () => this.reconnectListeners.forEach((listener) => listener()));
+  }
+}
+
+/** Presses the button, or the control of another role, that has this name. */
+export async function tap(name, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function type(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Sets a date (`YYYY-MM-DD`) or time (`HH:mm`) field. */
+export async function pick(label, text) {
+  await tap(new RegExp(`^${label}:`));
+  await type('Picker', text);
+}

@@ -1,0 +1,33 @@
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+
+// Jest has no native views. These are the stand-ins that the libraries themselves provide for it.
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Nothing is laid out either, so a list is told how large it and its rows are.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(60),
+  };
+});
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// The app talks to a real database and server, so its updates arrive outside any `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+const LIBRARY_NOISE = /InteractionManager has been deprecated|scrollable node handle id/;
+const { warn } = console;
+console.warn = (...details) => LIBRARY_NOISE.test(details[0]) || warn(...details);

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+
+import { test } from '@playwright/test';
+
+import { DEMO_PASSWORD } from '../../dev/seed/demoPeople';
+
+export const SERVER_URL = `http://localhost:${process.env.PORT}`;
+
+export const openPreview = (page) => page.goto(`http://localhost:${process.env.EXPO_PORT}`);
+
+/** Presses the control whose name is this text, or matches this pattern. */
+export const tap = (page, name, role = 'button') =>
+  page.getByRole(role, { name, exact: true }).last().click();
+
+export const type = (page, label, text) =>
+  page.getByLabel(label, { exact: true }).last().fill(text);
+
+/** Sets a date (`YYYY-MM-DD`) or time (`HH:mm`) field. */
+export async function pick(page, label, text) {
+  await tap(page, new RegExp(`^${label}:`));
+  await page.getByLabel(/^Pick a /).fill(text);
+  await tap(page, 'Done');
+}
+
+export async function signIn(page, { email }) {
+  await openPreview(page);
+  await tap(page, 'I have an account');
+  await type(page, 'Email', email);
+  await type(page, 'Password', DEMO_PASSWORD);
+  await tap(page, 'Sign in');
+  await page.getByRole('tab', { name: 'Home' }).waitFor();
+}
+
+/** Goes from Welcome to Stage setup as someone new. */
+export async function createAccount(page) {
+  const email = `${randomUUID().slice(0, 8)}@example.com`;
+  await openPreview(page);
+  await tap(page, 'Create an account');
+  await type(page, 'Your name', 'Noor');
+  await type(page, 'Email', email);
+  await type(page, 'Password', DEMO_PASSWORD);
+  await tap(page, 'Create account');
+  await tap(page, 'I understand');
+  return { email };
+}
+
+const DATE_LABELS = {
+  Trying: 'First day of your last period',
+  Pregnant: 'Due date',
+  'Baby born': 'Birth date',
+};
+
+/** Goes from Welcome to an empty garden as someone new. */
+export async function startGarden(page, stage, date) {
+  const person = await createAccount(page);
+  await tap(page, stage, 'radio');
+  await pick(page, DATE_LABELS[stage], date);
+  await tap(page, 'Plant our garden');
+  await page.getByRole('tab', { name: 'Home' }).waitFor();
+  return person;
+}
+
+/** Saves a screenshot for `npm run screenshots`, once the screen has slid into place. */
+export async function shoot(page, name) {
+  await page.waitForTimeout(700);
+  const file = path.join(process.env.SCREENSHOT_DIR, test.info().project.name, `${name}.png`);
+  await page.screenshot({ path: file });
+}
