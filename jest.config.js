@@ -1,9 +1,17 @@
 const inRoot = (patterns) => patterns.map((pattern) => `<rootDir>/${pattern}`);
 
+// These ship only as ES modules, which Jest runs once Babel has transformed them.
+const ES_MODULES = '@noble|linebreak|unicode-trie|unicode-properties|fontkit|brotli|dfa|png-js';
+const NATIVE_MODULES =
+  '@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|@shopify';
+
+const allPackagesBut = (names) => `/node_modules/(?!(.*/node_modules/)?(${names}))`;
+
 const onNode = (displayName, testMatch) => ({
   displayName,
   testEnvironment: 'node',
   testMatch: inRoot(testMatch),
+  transformIgnorePatterns: [allPackagesBut(ES_MODULES)],
 });
 
 const onPhone = (platform, testMatch) => ({
@@ -20,7 +28,7 @@ const onPhone = (platform, testMatch) => ({
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|@shopify)',
+    allPackagesBut(`${ES_MODULES}|${NATIVE_MODULES}`),
     '/node_modules/@react-native/babel-preset/',
   ],
 });
