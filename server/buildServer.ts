@@ -14,6 +14,7 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
   const app = Fastify({
     logger: { ...privateLogging, ...log },
     bodyLimit: 64 * 1024,
+    trustProxy: dependencies.settings.trustedProxies,
     // Refusing these keys would let one odd record block a whole push.
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import ipaddr from 'ipaddr.js';
 import { number, object, string, ValidationError } from 'yup';
 
 /** A fault in how the server was set up. Its message tells the operator what to change. */
@@ -11,6 +12,12 @@ const NOT_A_WEB_ADDRESS = {
   message: '${path} must start with https://.',
   excludeEmptyString: true,
 };
+
+const listIn = (text: string) => text.split(',').map((item) => item.trim());
+
+// The library would also take "1", which an operator means as a count of hops, for an address.
+const isAddressOrRange = (text: string) =>
+  /[.:]/.test(text) && (ipaddr.isValid(text) || ipaddr.isValidCIDR(text));
 
 const environmentSchema = object({
   DATABASE_URL: required(),
@@ -26,6 +33,11 @@ const environmentSchema = object({
   MAIL_FROM: required(),
   PRINT_CHECKOUT_URL: string().matches(WEB_ADDRESS, NOT_A_WEB_ADDRESS),
   PRINT_SHOP_SECRET: string().when('PRINT_CHECKOUT_URL', { is: Boolean, then: required }),
+  TRUSTED_PROXIES: string().test(
+    'addresses',
+    'TRUSTED_PROXIES must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8.',
+    (text) => !text || listIn(text).every(isAddressOrRange),
+  ),
 });
 
 export interface Settings {
@@ -36,6 +48,8 @@ export interface Settings {
   smtpUrl: string;
   mailFrom: string;
   printShop: { checkoutUrl: string; secret: string } | null;
+  /** The proxies whose X-Forwarded-For is believed. Nobody else's is. */
+  trustedProxies?: string[];
 }
 
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
@@ -50,6 +64,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
       smtpUrl: values.SMTP_URL,
       mailFrom: values.MAIL_FROM,
       printShop: checkoutUrl && secret ? { checkoutUrl, secret } : null,
+      trustedProxies: values.TRUSTED_PROXIES ? listIn(values.TRUSTED_PROXIES) : undefined,
     };
   } catch (error) {
     if (error instanceof ValidationError) throw new SetupError(error.errors.join(' '));

@@ -8,6 +8,7 @@ export class Refusal extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
+    readonly headers: Record<string, string | number> = {},
   ) {
     super(message);
   }
@@ -27,9 +28,9 @@ function refusalFor(error: FastifyError): Refusal {
 
 export function replyWithRefusals(app: FastifyInstance) {
   app.setErrorHandler((error: FastifyError, request, reply): ErrorReply => {
-    const { status, code, message } = refusalFor(error);
+    const { status, code, message, headers } = refusalFor(error);
     if (status >= 500) request.log.error({ err: error }, 'request failed');
-    reply.status(status);
+    reply.status(status).headers(headers);
     return { code, message };
   });
   app.setNotFoundHandler(() => {

@@ -2,10 +2,11 @@ import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type Task } from 'graphile-worker';
 
 import type { Dependencies } from '../dependencies';
+import { clearExpiredRateLimits } from '../http/rateLimits';
 import { clearAbandonedUploads } from '../media/clearAbandonedUploads';
 import type { Job } from './job';
 
-const JOBS: Job<never>[] = [clearAbandonedUploads];
+const JOBS: Job<never>[] = [clearAbandonedUploads, clearExpiredRateLimits];
 
 export function startJobs(dependencies: Dependencies, log: FastifyBaseLogger) {
   function taskFor(job: Job<never>): Task {
