@@ -39,6 +39,7 @@ export type Routes = {
   // Baby logs
 
   // Settings
+  Export: undefined;
 
   // Family
   Family: undefined;

@@ -1,0 +1,102 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+
+import { colors, radius, space, TOUCH_SIZE } from '../styles/tokens';
+import { fonts } from '../styles/typography';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Field, fieldBox, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Tappable } from './Tappable';
+
+interface Props<Value extends string> extends FieldProps {
+  value: Value;
+  options: readonly { value: Value; label: string }[];
+  onChange: (value: Value) => void;
+}
+
+/** One choice from a short list: a menu on Android, and a wheel in a sheet on iOS. */
+export function PickerField<Value extends string>(props: Props<Value>) {
+  const { label, hint, error } = props;
+  return (
+    <Field label={label} hint={hint} error={error}>
+      {Platform.OS === 'ios' ? (
+        <WheelInSheet {...props} />
+      ) : (
+        <View style={fieldBox({ error })}>
+          <Choices {...props} />
+        </View>
+      )}
+    </Field>
+  );
+}
+
+function WheelInSheet<Value extends string>(props: Props<Value>) {
+  const { label, error, value, options } = props;
+  const [isOpen, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value)?.label ?? value;
+
+  function open() {
+    Keyboard.dismiss();
+    setOpen(true);
+  }
+
+  return (
+    <>
+      <Tappable
+        aria-label={`${label}: ${chosen}`}
+        onPress={open}
+        style={[fieldBox({ error, isFocused: isOpen }), styles.box]}
+      >
+        <AppText variant="lead" style={styles.chosen}>
+          {chosen}
+        </AppText>
+        <Icon name="chevron-down" size={18} color={colors.secondary} />
+      </Tappable>
+      {isOpen && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <Choices {...props} />
+          <Button label="Done" onPress={() => setOpen(false)} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function Choices<Value extends string>({ label, value, options, onChange }: Props<Value>) {
+  return (
+    <Picker
+      accessibilityLabel={label}
+      mode="dropdown"
+      selectedValue={value}
+      onValueChange={(chosen) => onChange(chosen)}
+      dropdownIconColor={colors.secondary}
+      style={Platform.OS !== 'ios' && styles.menu}
+      itemStyle={styles.wheelItem}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: space.md, gap: space.sm },
+  chosen: { flex: 1 },
+  menu: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    marginHorizontal: space.sm,
+    borderWidth: 0,
+    borderRadius: radius.field,
+    backgroundColor: colors.field,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.ink,
+  },
+  wheelItem: { fontFamily: fonts.medium, fontSize: 18, color: colors.ink },
+});
