@@ -7,33 +7,40 @@ import { fonts } from '../styles/typography';
 import { Field, fieldBox, type FieldProps } from './Field';
 import { InSheetContext } from './Sheet';
 
-export interface TextFieldProps extends FieldProps, TextInputProps {
+interface TextBoxProps extends TextInputProps {
+  error?: string;
   /** Sits inside the box, after the text. */
   trailing?: ReactNode;
 }
 
-export function TextField({ label, hint, error, trailing, style, ...input }: TextFieldProps) {
+export type TextFieldProps = FieldProps & TextBoxProps;
+
+export function TextField({ label, hint, error, ...box }: TextFieldProps) {
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <TextBox aria-label={label} accessibilityHint={error ?? hint} error={error} {...box} />
+    </Field>
+  );
+}
+
+export function TextBox({ error, trailing, style, ...input }: TextBoxProps) {
   const { SheetTextInput } = useServices();
   // A sheet lifts itself above the keyboard only for its own kind of input.
   const Input = use(InSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setFocused] = useState(false);
 
   return (
-    <Field label={label} hint={hint} error={error}>
-      <View style={fieldBox({ error, isFocused })}>
-        <Input
-          aria-label={label}
-          accessibilityHint={error ?? hint}
-          placeholderTextColor={colors.secondary}
-          cursorColor={colors.action}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          style={[styles.input, input.multiline && styles.multiline, style]}
-          {...input}
-        />
-        {trailing}
-      </View>
-    </Field>
+    <View style={fieldBox({ error, isFocused })}>
+      <Input
+        placeholderTextColor={colors.secondary}
+        cursorColor={colors.action}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.input, input.multiline && styles.multiline, style]}
+        {...input}
+      />
+      {trailing}
+    </View>
   );
 }
 
