@@ -1,0 +1,11 @@
+import type { Memory } from '@plumlet/core/records/memory';
+
+import type { Picture } from './pictures/drawPicture';
+
+export interface DemoMemory extends Partial<Memory> {
+  /** Days from the birth or the due date. */
+  day: number;
+  time?: string;
+  byPartner?: boolean;
+  pictures?: Picture[];
+}
