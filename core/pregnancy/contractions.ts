@@ -1,0 +1,75 @@
+import { millisecondsBetween, type Instant } from '../calendar/days';
+import { durationText } from '../calendar/wording';
+import type { Contraction } from '../records/logs';
+
+const HOUR_MS = 60 * 60_000;
+/** A start this soon after one that is still open is the other parent timing the same contraction. */
+const SAME_CONTRACTION_MS = 2 * 60_000;
+
+export interface TimedContraction {
+  /** More than one when both parents timed it before their phones could sync. */
+  ids: [string, ...string[]];
+  start: Instant;
+  end: Instant | null;
+  /** From the start of the one before. */
+  intervalMs: number | null;
+}
+
+interface ContractionRecord {
+  id: string;
+  data: Contraction;
+}
+
+const endTime = ({ end }: Contraction) => (end ? Date.parse(end) : Number.MAX_SAFE_INTEGER);
+
+const inTimeOrder = ({ data: a }: ContractionRecord, { data: b }: ContractionRecord) =>
+  millisecondsBetween(b.start, a.start) || endTime(a) - endTime(b);
+
+const isUnderWayAt = ({ start, end }: TimedContraction, moment: Instant) =>
+  end
+    ? millisecondsBetween(moment, end) > 0
+    : millisecondsBetween(start, moment) < SAME_CONTRACTION_MS;
+
+/** Newest first, with records that overlap counted as one contraction. */
+export function timeContractions(records: ContractionRecord[]): TimedContraction[] {
+  const timed: TimedContraction[] = [];
+  for (const { id, data } of [...records].sort(inTimeOrder)) {
+    const { start, end = null } = data;
+    const last = timed.at(-1);
+    if (last && isUnderWayAt(last, start)) {
+      last.ids.push(id);
+      if (end && (!last.end || millisecondsBetween(last.end, end) > 0)) last.end = end;
+    } else {
+      const intervalMs = last ? millisecondsBetween(last.start, start) : null;
+      timed.push({ ids: [id], start, end, intervalMs });
+    }
+  }
+  return timed.reverse();
+}
+
+/** Only the newest can be open. An older one without an end was simply never stopped. */
+export const openContraction = ([newest]: TimedContraction[]) =>
+  newest && !newest.end ? newest : null;
+
+/** Of the contractions that started in the hour before `now`. An average of nothing is null. */
+export function lastHourAverages(contractions: TimedContraction[], now: number) {
+  const recent = contractions.filter(({ start }) => now - Date.parse(start) <= HOUR_MS);
+  const durations = recent.flatMap(({ start, end }) =>
+    end ? [millisecondsBetween(start, end)] : [],
+  );
+  // The oldest one's interval reaches back to a contraction outside the hour.
+  const intervals = recent.slice(0, -1).flatMap(({ intervalMs }) => intervalMs ?? []);
+  return { count: recent.length, durationMs: mean(durations), intervalMs: mean(intervals) };
+}
+
+const mean = (values: number[]) =>
+  values.length > 0 ? values.reduce((sum, value) => sum + value) / values.length : null;
+
+/** "45 s", "1 min 10 s" or "5 min". From an hour on, seconds no longer matter. */
+export function minutesAndSeconds(milliseconds: number): string {
+  const seconds = Math.round(milliseconds / 1000);
+  const needsBoth = seconds > 60 && seconds < 3600 && seconds % 60 > 0;
+  return needsBoth
+    ? `${Math.floor(seconds / 60)} min ${seconds % 60} s`
+    : durationText(milliseconds);
+}

@@ -1,0 +1,16 @@
+import { millisecondsBetween, type Day } from '../calendar/days';
+import { countOf, durationText } from '../calendar/wording';
+import { daysAlong } from '../family/pregnancyWeek';
+import type { KickSession } from '../records/logs';
+
+/** A midwife counts what is complete: "25 weeks, 5 days" falls in week 26. */
+export function weeksAndDays(dueDate: Day, day: Day): string {
+  const days = Math.max(0, daysAlong(dueDate, day));
+  return `${countOf(Math.floor(days / 7), 'week')}, ${countOf(days % 7, 'day')}`;
+}
+
+/** "12 kicks in 18 min", or "12 kicks" for a session with no end. */
+export function kickSessionText({ kicks, start, end }: KickSession): string {
+  const count = countOf(kicks, 'kick');
+  return end ? `${count} in ${durationText(millisecondsBetween(start, end))}` : count;
+}
