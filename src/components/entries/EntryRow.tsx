@@ -2,15 +2,17 @@ import { dayOf, timeOf } from '@plumlet/core/calendar/days';
 import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFamily } from '../../contexts/FamilyContext';
 import type { TimelineEntry } from '../../services/journal/timeline';
-import { colors, radius, tints } from '../../styles/tokens';
-import { Icon } from '../Icon';
+import { radius } from '../../styles/tokens';
 import { PhotoView } from '../PhotoView';
+import { RetryBadge } from '../RetryBadge';
 import { Row } from '../Row';
 import { TINTED_ICON_SIZE } from '../TintedIcon';
+import { bylineOf, factLine, rejectionText } from './byline';
+import { EntryMarks } from './EntryMarks';
 import { summarize } from './summarize';
 
 interface Props {
@@ -21,36 +23,30 @@ interface Props {
 
 export function EntryRow({ entry, showsDay = true }: Props) {
   const navigation = useNavigation();
-  const { dates, today } = useFamily();
-  const { photoId, special, open, ...summary } = summarize(entry);
-  const happenedAt = entry.happenedAt ?? today;
+  const family = useFamily();
+  const { photoId, special, note, open, ...summary } = summarize(entry, family.units);
+  const happenedAt = entry.happenedAt ?? family.today;
+  const day = dayOf(happenedAt);
   const isPrivate = entry.space === 'personal';
 
-  const facts = [
-    showsDay && friendlyDate(dayOf(happenedAt), today),
-    showsDay && entry.kind === 'memory' ? ageLabel(dates, dayOf(happenedAt)) : timeOf(happenedAt),
-    isPrivate && 'Only you',
-  ];
+  const facts = factLine(
+    showsDay && friendlyDate(day, family.today),
+    showsDay && entry.kind === 'memory' ? ageLabel(family.dates, day) : timeOf(happenedAt),
+    (isPrivate || entry.authorId !== family.user.id) && bylineOf(entry, family),
+    note?.trim(),
+  );
   return (
-    <Row
-      {...summary}
-      detail={
-        entry.rejection
-          ? `Only on this phone: ${entry.rejection}`
-          : facts.filter(Boolean).join(' · ')
-      }
-      lines={2}
-      leading={photoId ? <PhotoView id={photoId} style={styles.photo} /> : undefined}
-      trailing={
-        <>
-          {special && <Icon name="sparkles" label="Special" size={18} color={tints.yellow.text} />}
-          {isPrivate && (
-            <Icon name="lock-closed" label="Private" size={16} color={colors.secondary} />
-          )}
-        </>
-      }
-      onPress={() => open(navigation)}
-    />
+    <View>
+      <Row
+        {...summary}
+        detail={entry.rejection ? rejectionText(entry.rejection) : facts}
+        lines={2}
+        leading={photoId ? <PhotoView id={photoId} style={styles.photo} /> : undefined}
+        trailing={<EntryMarks isSpecial={special} isPrivate={isPrivate} />}
+        onPress={() => open(navigation)}
+      />
+      {'mediaIds' in entry.data && <RetryBadge mediaIds={entry.data.mediaIds} />}
+    </View>
   );
 }
 

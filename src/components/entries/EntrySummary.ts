@@ -9,6 +9,8 @@ export interface EntrySummary {
   icon: IconName;
   tint: Tint;
   title: string;
+  /** What the parent wrote beside it. */
+  note?: string;
   /** Shown in place of the icon. */
   photoId?: string;
   special?: boolean;

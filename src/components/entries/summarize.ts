@@ -1,10 +1,18 @@
-import type { TimelineEntry } from '../../services/journal/timeline';
+import type { UnitSystem } from '@plumlet/core/records/personal';
+
+import type { TimelineKind } from '../../services/journal/timeline';
+import type { StoredRecord } from '../../services/store/storedRecord';
 import type { EntrySummary } from './EntrySummary';
 import { summarizeMemory } from './summarizeMemory';
 
-export function summarize(entry: TimelineEntry): EntrySummary {
-  switch (entry.kind) {
-    case 'memory':
-      return summarizeMemory(entry);
-  }
+type Summarizers = {
+  [K in TimelineKind]: (entry: StoredRecord<K>, units: UnitSystem) => EntrySummary;
+};
+
+const SUMMARIZERS: Summarizers = {
+  memory: summarizeMemory,
+};
+
+export function summarize<K extends TimelineKind>(entry: StoredRecord<K>, units: UnitSystem) {
+  return SUMMARIZERS[entry.kind](entry, units);
 }

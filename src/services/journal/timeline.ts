@@ -1,24 +1,54 @@
-import type { Queryable } from '../store/Database';
-import { selectRecords, type StoredRecord } from '../store/storedRecord';
+import type { Day } from '@plumlet/core/calendar/days';
+import { LATEST_DAY } from '@plumlet/core/family/chapters';
+import { CARE_KINDS } from '@plumlet/core/records/logs';
+import { MEMORY_TYPES } from '@plumlet/core/records/memory';
 
+import type { Queryable } from '../store/Database';
+import { NEWEST_FIRST, selectMerged, type Page } from '../store/pages';
+import { endOf } from '../store/RecordStore';
+import type { StoredRecord } from '../store/storedRecord';
+
+/** Cycle days and a parent's weight are never among them. */
 export const TIMELINE_KINDS = ['memory'] as const;
 
+/** The values of the `entry_type` column, for each kind that has one. */
+const ENTRY_TYPES = {
+  memory: MEMORY_TYPES,
+  birthStory: ['birthStory'],
+  careEntry: CARE_KINDS,
+  growthEntry: ['growthEntry'],
+  kickSession: ['kickSession'],
+  contraction: ['contraction'],
+} as const;
+
+export type EntryType = (typeof ENTRY_TYPES)[keyof typeof ENTRY_TYPES][number];
 export type TimelineKind = (typeof TIMELINE_KINDS)[number];
 export type TimelineEntry = StoredRecord<TimelineKind>;
 
-interface TimelinePage {
-  limit: number;
-  /** The last entry of the page before. */
-  after?: Pick<TimelineEntry, 'happenedAt' | 'id'>;
+const EVERY_TYPE = TIMELINE_KINDS.flatMap<EntryType>((kind) => ENTRY_TYPES[kind]);
+
+interface TimelinePage extends Page {
+  /** Every type, if left out. */
+  types?: readonly EntryType[];
+  /** The day that the first page starts from. */
+  lastDay?: Day;
 }
 
-/** A page of memories and entries, newest first. It costs the same however long the journal is. */
-export function readTimeline(database: Queryable, { limit, after }: TimelinePage) {
-  return selectRecords<TimelineKind>(
-    database,
-    `WHERE kind IN (${TIMELINE_KINDS.map(() => '?').join()}) AND data IS NOT NULL
-       AND (happened_at, id) < (?, ?) AND data ->> 'deletedAt' IS NULL
-     ORDER BY happened_at DESC, id DESC LIMIT ?`,
-    [...TIMELINE_KINDS, after?.happenedAt ?? '9999', after?.id ?? '', limit],
+/** A page of memories and entries, newest first. */
+export function readTimeline(database: Queryable, page: TimelinePage) {
+  const { limit, after, types = EVERY_TYPE, lastDay = LATEST_DAY } = page;
+  const ranges = types.map((type) => ({
+    from: 'records WHERE entry_type = ? AND (happened_at, id) < (?, ?)',
+    values: [type, after?.happenedAt ?? endOf(lastDay), after?.id ?? ''],
+  }));
+  return selectMerged<TimelineKind>(database, ranges, NEWEST_FIRST, limit);
+}
+
+/** The types that this journal has at least one of. */
+export async function readTypesInUse(database: Queryable): Promise<EntryType[]> {
+  const rows = await database.query<{ value: EntryType }>(
+    `SELECT value FROM json_each(?) WHERE EXISTS (SELECT 1 FROM records WHERE entry_type = value)`,
+    [JSON.stringify(EVERY_TYPE)],
   );
+  return rows.map(({ value }) => value);
 }

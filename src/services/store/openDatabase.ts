@@ -3,9 +3,10 @@ import type { StorageServices } from '../Services';
 import { Database } from './Database';
 import { records } from './migrations/1-records';
 import { files } from './migrations/2-files';
+import { reading } from './migrations/3-reading';
 
 /** A released migration never changes. Add the next one at the end. */
-const MIGRATIONS = [records, files];
+const MIGRATIONS = [records, files, reading];
 
 const databaseName = (userId: string) => `plumlet-${userId}.db`;
 const keyName = (userId: string) => `database-key.${userId}`;

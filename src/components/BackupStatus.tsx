@@ -1,0 +1,132 @@
+import { countOf } from '@plumlet/core/calendar/wording';
+import type { Kind } from '@plumlet/core/records/kinds';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount } from '../contexts/AccountContext';
+import { useAction } from '../hooks/useAction';
+import { useFailedUploads } from '../hooks/useFailedUploads';
+import { useObservable } from '../hooks/useObservable';
+import { useStoreQuery } from '../hooks/useStoreQuery';
+import type { TabRoutes } from '../navigation/routes';
+import {
+  backUpAgain,
+  readBackup,
+  type Backup,
+  type RejectedChange,
+} from '../services/journal/backup';
+import type { Connection } from '../services/sync/Sync';
+import { space } from '../styles/tokens';
+import { Button } from './Button';
+import { Card } from './Card';
+import { EntryRow } from './entries/EntryRow';
+import { Loaded } from './Loaded';
+import { ProblemNotice } from './ProblemNotice';
+import { Row, type RowProps } from './Row';
+
+const WHEN_BACKED_UP: Record<Connection, string> = {
+  connecting: 'Your words, photos and voice notes are all safe.',
+  online: 'Your words, photos and voice notes are all safe.',
+  offline: 'You’re offline. Anything new will be sent when you’re back.',
+  failing: 'The server isn’t answering. Anything new will wait on this phone.',
+};
+
+const WHILE_WAITING: Record<Connection, string> = {
+  connecting: 'Backing up now.',
+  online: 'Backing up now.',
+  offline: 'You’re offline. Backup carries on when you’re back.',
+  failing: 'The server isn’t answering. We’ll keep trying.',
+};
+
+/** Where a parent changes the records that aren't in the timeline. */
+const PLACES: Partial<Record<Kind, { name: string; tab: keyof TabRoutes }>> = {
+  memory: { name: 'A deleted memory', tab: 'Memories' },
+  chapterDetails: { name: 'A chapter’s title or cover', tab: 'Memories' },
+  bookDraft: { name: 'Your keepsake book', tab: 'Memories' },
+  babyName: { name: 'The baby’s name', tab: 'Settings' },
+  birthDate: { name: 'The birth date', tab: 'Settings' },
+  pregnancy: { name: 'The due date', tab: 'Settings' },
+  settings: { name: 'Your settings', tab: 'Settings' },
+};
+
+/** A card that says whether everything is backed up, and if not, what isn't and why. */
+export function BackupStatus() {
+  const backup = useStoreQuery({ key: ['backup'], topics: ['queue', 'uploads'], read: readBackup });
+  return (
+    <Card padding="rows">
+      <Loaded query={backup}>{(data) => <BackupRows backup={data} />}</Loaded>
+    </Card>
+  );
+}
+
+function BackupRows({ backup }: { backup: Backup }) {
+  const account = useAccount();
+  const connection = useObservable(account.sync.connection);
+  const failed = useFailedUploads();
+  const retry = useAction(() => backUpAgain(account));
+  const { rejectedEntries, otherRejections } = backup;
+
+  if (backup.entries + backup.files === 0) {
+    const detail = WHEN_BACKED_UP[connection];
+    return <Row icon="cloud-done-outline" title="Everything is backed up" detail={detail} />;
+  }
+
+  const isCutOff = connection === 'offline' || connection === 'failing';
+  const isHeldUp = !isCutOff && failed.length + rejectedEntries.length + otherRejections.length > 0;
+  return (
+    <>
+      <Row
+        icon={isCutOff ? 'cloud-offline-outline' : 'cloud-upload-outline'}
+        tint="yellow"
+        title={`${amountOf(backup)} only on this phone`}
+        detail={
+          isHeldUp ? 'Nothing is lost. Here is what’s in the way.' : WHILE_WAITING[connection]
+        }
+      />
+      {rejectedEntries.map((entry) => (
+        <EntryRow key={entry.id} entry={entry} />
+      ))}
+      {otherRejections.map((change) => (
+        <RejectedRow key={change.id} change={change} />
+      ))}
+      {failed.length > 0 && (
+        <TroubleRow
+          title={`${countOf(failed.length, 'file')} couldn’t be uploaded`}
+          detail={[...new Set(failed.map(({ problem }) => problem))].join(' ')}
+        />
+      )}
+      {(failed.length > 0 || isCutOff) && (
+        <View style={styles.retry}>
+          <ProblemNotice problem={retry.problem} />
+          <Button tone="soft" label="Retry backup" busy={retry.isBusy} onPress={retry.run} />
+        </View>
+      )}
+    </>
+  );
+}
+
+function RejectedRow({ change }: { change: RejectedChange }) {
+  const navigation = useNavigation();
+  const { name, tab } = PLACES[change.kind] ?? { name: 'An entry in your log', tab: 'Log' };
+  return (
+    <TroubleRow
+      title={name}
+      detail={change.rejection}
+      onPress={() => navigation.navigate('Tabs', { screen: tab })}
+    />
+  );
+}
+
+const TroubleRow = (row: RowProps) => <Row icon="alert-circle-outline" tint="pink" {...row} />;
+
+/** "2 changes and 3 files (7.4 MB)". */
+function amountOf({ entries, files, bytes }: Backup): string {
+  const megabytes = Math.max(0.1, bytes / 1_000_000).toFixed(1);
+  const amounts = [
+    entries > 0 && countOf(entries, 'change'),
+    files > 0 && `${countOf(files, 'file')} (${megabytes} MB)`,
+  ];
+  return amounts.filter(Boolean).join(' and ');
+}
+
+const styles = StyleSheet.create({ retry: { gap: space.sm, paddingVertical: space.sm } });

@@ -1,0 +1,19 @@
+import type { FamilyProfile } from '../../services/journal/familyProfile';
+import type { StoredRecord } from '../../services/store/storedRecord';
+
+/** Joins the facts that apply into one line: "9 days old · by Robin". */
+export const factLine = (...facts: (string | false | null | undefined)[]) =>
+  facts.filter(Boolean).join(' · ');
+
+/** "by you", "by Robin" or "Only you". Null once the author has left the family. */
+export function bylineOf(
+  { space, authorId }: Pick<StoredRecord, 'space' | 'authorId'>,
+  { user, family }: Pick<FamilyProfile, 'user' | 'family'>,
+): string | null {
+  if (space === 'personal') return 'Only you';
+  if (authorId === user.id) return 'by you';
+  const author = family?.members.find(({ id }) => id === authorId);
+  return author ? `by ${author.displayName}` : null;
+}
+
+export const rejectionText = (reason: string) => `Only on this phone: ${reason}`;
