@@ -7,6 +7,7 @@ import type { Account } from '../../src/services/session/account';
 import { Session } from '../../src/services/session/Session';
 import { nodeServices } from '../node/nodeServices';
 import { DEMO_PASSWORD, DEMO_PEOPLE, type DemoPerson } from './demoPeople';
+import { seedFirstYear, seedPregnancy } from './seedJournal';
 
 /** Fills an empty database through the app's own store and sync, as phones would. */
 export async function seedDemoFamilies(server: RunningServer) {
@@ -19,16 +20,20 @@ export async function seedDemoFamilies(server: RunningServer) {
     const signUp = (person: DemoPerson) => signUpOnNewPhone(person, server.url, folder);
 
     const sam = await signUp(DEMO_PEOPLE.sam);
-    await startGarden(sam, { stage: 'baby', date: plusDays(today(), -372), babyName: 'Juno' });
+    const birthDate = plusDays(today(), -372);
+    await startGarden(sam, { stage: 'baby', date: birthDate, babyName: 'Juno' });
     const robin = await signUp(DEMO_PEOPLE.robin);
     await pool.query(
       `INSERT INTO members SELECT $1, id, type FROM spaces WHERE owner_id = $2 AND type = 'shared'`,
       [robin.userId, sam.userId],
     );
     await robin.sync.records();
+    await seedFirstYear({ owner: sam, partner: robin, folder }, birthDate);
 
     const alex = await signUp(DEMO_PEOPLE.alex);
-    await startGarden(alex, { stage: 'pregnant', date: plusDays(today(), 100), babyName: '' });
+    const dueDate = plusDays(today(), 100);
+    await startGarden(alex, { stage: 'pregnant', date: dueDate, babyName: '' });
+    await seedPregnancy({ owner: alex, folder }, dueDate);
 
     const kim = await signUp(DEMO_PEOPLE.kim);
     await startGarden(kim, { stage: 'trying', date: plusDays(today(), -8), babyName: '' });

@@ -21,7 +21,8 @@ interface Writers {
 }
 
 /** What a family would have written by today, on the way to `dueDate`. */
-export const seedPregnancy = (writers: Writers, dueDate: Day) => writeAll(writers, dueDate, WAITING_MEMORIES);
+export const seedPregnancy = (writers: Writers, dueDate: Day) =>
+  writeAll(writers, dueDate, WAITING_MEMORIES);
 
 export async function seedFirstYear(writers: Writers, birthDate: Day) {
   const { owner, folder } = writers;
@@ -40,12 +41,20 @@ export async function seedFirstYear(writers: Writers, birthDate: Day) {
   const opening = 'Tiny vests, cold tea, and three people learning each other by heart.';
   await owner.records.save(
     { kind: 'birthStory', id: 'birthStory', data: story },
-    { kind: 'pregnancy', id: randomUUID(), data: { dueDate: plusDays(birthDate, 3), endedOn: null } },
+    {
+      kind: 'pregnancy',
+      id: randomUUID(),
+      data: { dueDate: plusDays(birthDate, 3), endedOn: null },
+    },
     { kind: 'chapterDetails', id: chapterDetailsId('month-1'), data: { opening } },
   );
 }
 
-async function writeAll({ owner, partner = owner, folder }: Writers, dayZero: Day, memories: DemoMemory[]) {
+async function writeAll(
+  { owner, partner = owner, folder }: Writers,
+  dayZero: Day,
+  memories: DemoMemory[],
+) {
   for (const { day, time = '11:20', byPartner, pictures = [], ...fields } of memories) {
     const date = plusDays(dayZero, day);
     if (date > today()) continue;

@@ -17,7 +17,10 @@ const SIZES = {
 export type Picture = [scene: SceneName, shape?: keyof typeof SIZES, caption?: string];
 
 /** Draws a scene into `folder`, as the photo picker would leave a photo. */
-export async function drawPicture([scene, shape = 'wide']: Picture, folder: string): Promise<PreparedPhoto> {
+export async function drawPicture(
+  [scene, shape = 'wide']: Picture,
+  folder: string,
+): Promise<PreparedPhoto> {
   const { width, height } = SIZES[shape];
 
   async function draw(scale: number) {
