@@ -2,6 +2,7 @@ import { plusDays, today } from '@plumlet/core/calendar/days';
 
 import { withScratchFolder } from '../../server/media/storage';
 import type { RunningServer } from '../../server/startServer';
+import { createInvite, joinFamily } from '../../src/services/family/invites';
 import { startGarden } from '../../src/services/journal/startGarden';
 import type { Account } from '../../src/services/session/account';
 import { Session } from '../../src/services/session/Session';
@@ -23,11 +24,7 @@ export async function seedDemoFamilies(server: RunningServer) {
     const birthDate = plusDays(today(), -372);
     await startGarden(sam, { stage: 'baby', date: birthDate, babyName: 'Juno' });
     const robin = await signUp(DEMO_PEOPLE.robin);
-    await pool.query(
-      `INSERT INTO members SELECT $1, id, type FROM spaces WHERE owner_id = $2 AND type = 'shared'`,
-      [robin.userId, sam.userId],
-    );
-    await robin.sync.records();
+    await joinFamily(robin, (await createInvite(sam)).code);
     await seedFirstYear({ owner: sam, partner: robin, folder }, birthDate);
 
     const alex = await signUp(DEMO_PEOPLE.alex);

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Family } from '@plumlet/core/api/sync';
 import type { Pool } from 'pg';
 
-import { inTransaction, type Queryable } from '../database/transactions';
-import { createSpace } from './spaces';
+import { inTransaction, type Queryable, type Transaction } from '../database/transactions';
+import { createSpace, holdUsers } from './spaces';
 
 export async function familyOf(database: Queryable, userId: string): Promise<Family | null> {
   const { rows } = await database.query<Family>(
@@ -19,10 +19,25 @@ export async function familyOf(database: Queryable, userId: string): Promise<Fam
   return rows[0] ?? null;
 }
 
+/** The id of the member who isn't the owner. */
+export const partnerOf = ({ members, ownerId }: Family) =>
+  members.find(({ id }) => id !== ownerId)?.id ?? null;
+
+/** The user's family, in which nobody can write, join or leave until the transaction ends. */
+export async function holdFamily(transaction: Transaction, userId: string): Promise<Family | null> {
+  const idsIn = (family: Family | null) => family?.members.map(({ id }) => id) ?? [userId];
+  const held = idsIn(await familyOf(transaction, userId));
+  await holdUsers(transaction, held);
+
+  const family = await familyOf(transaction, userId);
+  const someoneJoinedMeanwhile = idsIn(family).some((id) => !held.includes(id));
+  return someoneJoinedMeanwhile ? holdFamily(transaction, userId) : family;
+}
+
 /** Safe to repeat: a user who has a family gets that one. */
 export function startFamily(pool: Pool, userId: string) {
   return inTransaction(pool, async (transaction) => {
-    const existing = await familyOf(transaction, userId);
+    const existing = await holdFamily(transaction, userId);
     if (existing) return existing;
     await createSpace(transaction, { id: randomUUID(), type: 'shared', ownerId: userId });
     return familyOf(transaction, userId);

@@ -1,8 +1,40 @@
+import { inviteCodeSchema } from '@plumlet/core/api/family';
 import type { FastifyInstance } from 'fastify';
 
+import { inTransaction } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
-import { startFamily } from './families';
+import { clientAddress, countTry, type RateLimit } from '../http/rateLimits';
+import { familyOf, startFamily } from './families';
+import { cancelInvite, createInvite, liveInviteOf, spendInvite } from './invites';
+import { joinFamily } from './joinFamily';
+
+const INVITES_PER_USER: RateLimit = { name: 'invites', tries: 30, minutes: 60 };
+const CODES_PER_USER: RateLimit = { name: 'invite-codes', tries: 10, minutes: 15 };
+const CODES_PER_ADDRESS: RateLimit = { name: 'invite-codes-address', tries: 300, minutes: 15 };
 
 export function familyRoutes(app: FastifyInstance, { pool }: Dependencies) {
   app.post('/family', (request) => startFamily(pool, request.user.id));
+
+  app.post('/invites', async ({ user }) => {
+    await countTry(pool, INVITES_PER_USER, user.id);
+    return inTransaction(pool, (transaction) => createInvite(transaction, user.id));
+  });
+
+  app.get('/invites', async ({ user }) => ({ invite: await liveInviteOf(pool, user.id) }));
+
+  app.delete('/invites', async ({ user }) => {
+    await cancelInvite(pool, user.id);
+    return {};
+  });
+
+  app.post('/invites/redeem', async (request) => {
+    const userId = request.user.id;
+    const { code } = inviteCodeSchema.validateSync(request.body);
+    await countTry(pool, CODES_PER_USER, userId);
+    await countTry(pool, CODES_PER_ADDRESS, clientAddress(request));
+    return inTransaction(pool, async (transaction) => {
+      await joinFamily(transaction, userId, await spendInvite(transaction, userId, code));
+      return familyOf(transaction, userId);
+    });
+  });
 }

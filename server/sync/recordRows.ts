@@ -28,12 +28,13 @@ export function asPulled(row: PulledChange): PulledChange {
   return { kind, id, space, authorId, updatedAt, data };
 }
 
-export async function readRows(transaction: Transaction, spaces: SpaceIds, ids: string[]) {
-  const { rows } = await transaction.query<RecordRow>(
-    `SELECT ${ROW_COLUMNS} FROM records WHERE space_id = ANY($1) AND id = ANY($2)`,
-    [[spaces.personal, spaces.shared], ids],
-  );
-  return rows;
+export async function selectRows(transaction: Transaction, condition: string, values: unknown[]) {
+  const query = `SELECT ${ROW_COLUMNS} FROM records WHERE ${condition}`;
+  return (await transaction.query<RecordRow>(query, values)).rows;
+}
+
+export function readRows(transaction: Transaction, { personal, shared }: SpaceIds, ids: string[]) {
+  return selectRows(transaction, 'space_id = ANY($1) AND id = ANY($2)', [[personal, shared], ids]);
 }
 
 /** Stores rows under new revisions. The spaces must be locked, and no row may be given twice. */

@@ -26,11 +26,8 @@ export function testServer(settings = {}, options = {}) {
 
     async aFamily() {
       const [owner, partner] = await Promise.all([server.anOwner(), server.aUser('Robin')]);
-      await server.dependencies.pool.query(`INSERT INTO members VALUES ($1, $2, 'shared')`, [
-        partner.id,
-        owner.familyId,
-      ]);
-      partner.familyId = owner.familyId;
+      const { code } = (await owner.post('/invites')).body;
+      partner.familyId = (await partner.post('/invites/redeem', { code })).body.id;
       return { owner, partner };
     },
   };

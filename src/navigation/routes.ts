@@ -43,6 +43,8 @@ export type Routes = {
 
   // Family
   Family: undefined;
+  JoinGarden: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;

@@ -7,6 +7,7 @@ import axios, { AxiosError } from 'axios';
 
 import { nodeServices } from '../../../dev/node/nodeServices';
 import { aPicture } from '../../../server/test/pictures';
+import { createInvite, joinFamily } from '../family/invites';
 import { startGarden } from '../journal/startGarden';
 import { Session } from '../session/Session';
 
@@ -58,6 +59,19 @@ export class TestPhone {
     await this.register();
     await startGarden(this.account, { stage: 'baby', date: '2026-03-14', babyName: '', ...garden });
     return this;
+  }
+
+  /** Invites a new user into this garden, and returns their phone. Both phones end up synced. */
+  async addPartner(displayName = 'Robin') {
+    const partner = await new this.constructor(this.services.apiUrl).register(displayName);
+    await partner.join(this);
+    return partner;
+  }
+
+  async join(ownersPhone) {
+    await joinFamily(this.account, (await createInvite(ownersPhone.account)).code);
+    await ownersPhone.sync();
+    await this.sync();
   }
 
   /** The same user on another phone. */
