@@ -22,3 +22,21 @@ it('asks for the shop’s secret once there is a checkout address', () => {
 
   expect(() => readSettings(environment)).toThrow('Set PRINT_SHOP_SECRET.');
 });
+
+it('trusts no proxy unless told to', () => {
+  expect(readSettings(COMPLETE).trustedProxies).toBeUndefined();
+});
+
+it('reads a list of proxies', () => {
+  const environment = { ...COMPLETE, TRUSTED_PROXIES: '127.0.0.1, 10.0.0.0/8,::1' };
+
+  expect(readSettings(environment).trustedProxies).toEqual(['127.0.0.1', '10.0.0.0/8', '::1']);
+});
+
+it.each(['true', '1', 'localhost'])('refuses %s for a proxy’s address', (TRUSTED_PROXIES) => {
+  expect(() => readSettings({ ...COMPLETE, TRUSTED_PROXIES })).toThrow('must list addresses');
+});
+
+it('refuses a mail server without its scheme', () => {
+  expect(() => readSettings({ ...COMPLETE, SMTP_URL: 'mail.example.com' })).toThrow('smtps://');
+});

@@ -29,7 +29,10 @@ const environmentSchema = object({
     .required('Set PORT.'),
   PUBLIC_URL: required().matches(WEB_ADDRESS, NOT_A_WEB_ADDRESS),
   MEDIA_DIR: required(),
-  SMTP_URL: required(),
+  SMTP_URL: required().matches(/^smtps?:\/\//, {
+    message: 'SMTP_URL must start with smtps:// or smtp://.',
+    excludeEmptyString: true,
+  }),
   MAIL_FROM: required(),
   PRINT_CHECKOUT_URL: string().matches(WEB_ADDRESS, NOT_A_WEB_ADDRESS),
   PRINT_SHOP_SECRET: string().when('PRINT_CHECKOUT_URL', { is: Boolean, then: required }),

@@ -25,6 +25,8 @@ export const registrationSchema = object({
   password: newPasswordField(),
 });
 
+export const nameChangeSchema = object({ displayName: displayNameField() });
+
 export type Credentials = InferType<typeof credentialsSchema>;
 export type Registration = InferType<typeof registrationSchema>;
 

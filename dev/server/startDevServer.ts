@@ -5,6 +5,7 @@ import cors from '@fastify/cors';
 import type { Settings } from '../../server/settings';
 import { startServer } from '../../server/startServer';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
+import { printMail, startMailCatcher } from './mailCatcher';
 
 /** The real server, with stand-ins for what lies outside it. */
 export async function startDevServer(port: number) {
@@ -16,7 +17,7 @@ export async function startDevServer(port: number) {
     publicUrl: `http://localhost:${port}`,
     printShop: null,
     mailFrom: 'Plumlet <hello@example.com>',
-    smtpUrl: 'smtp://127.0.0.1:2525',
+    smtpUrl: (await startMailCatcher(printMail)).smtpUrl,
   };
 
   return startServer(settings, {

@@ -1,31 +1,69 @@
 import {
   credentialsSchema,
+  nameChangeSchema,
   registrationSchema,
   type SessionReply,
 } from '@plumlet/core/api/account';
+import {
+  codeRequestSchema,
+  passwordChangeSchema,
+  passwordResetSchema,
+} from '@plumlet/core/api/passwords';
 import type { FastifyInstance } from 'fastify';
 
+import { inTransaction } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
-import { Refusal } from '../http/refusals';
-import { endSession, startSession } from './sessions';
-import { createUser, userWithCredentials } from './users';
+import { clientAddress, countTry } from '../http/rateLimits';
+import { confirmPassword } from './confirmPassword';
+import { LIMITS } from './limits';
+import { requestCode, resetPassword } from './passwordReset';
+import { hashSecret } from './secrets';
+import { endSession, startSession, tokenHashOf } from './sessions';
+import { signIn } from './signIn';
+import { createUser, renameUser, replacePassword } from './users';
 
 export function signInRoutes(app: FastifyInstance, { pool }: Dependencies) {
   app.post('/auth/register', async (request): Promise<SessionReply> => {
-    const user = await createUser(pool, registrationSchema.validateSync(request.body));
+    const registration = registrationSchema.validateSync(request.body);
+    await countTry(pool, LIMITS.signUpsByNetwork, clientAddress(request));
+    const user = await createUser(pool, registration);
     return { token: await startSession(pool, user.id), user };
   });
 
-  app.post('/auth/login', async (request): Promise<SessionReply> => {
-    const user = await userWithCredentials(pool, credentialsSchema.validateSync(request.body));
-    if (!user) throw new Refusal(401, 'wrong_credentials', 'That email and password don’t match.');
-    return { token: await startSession(pool, user.id), user };
-  });
+  app.post('/auth/login', (request) =>
+    signIn(pool, credentialsSchema.validateSync(request.body), clientAddress(request)),
+  );
+
+  app.post('/auth/reset-code', (request) =>
+    requestCode(pool, codeRequestSchema.validateSync(request.body).email, clientAddress(request)),
+  );
+
+  app.post('/auth/reset', (request) =>
+    resetPassword(pool, passwordResetSchema.validateSync(request.body), clientAddress(request)),
+  );
 }
 
 export function accountRoutes(app: FastifyInstance, { pool }: Dependencies) {
   app.post('/auth/logout', async (request) => {
     await endSession(pool, request);
+    return {};
+  });
+
+  app.post('/account/name', async (request) => {
+    const { displayName } = nameChangeSchema.validateSync(request.body);
+    await renameUser(pool, request.user.id, displayName);
+    return {};
+  });
+
+  app.post('/account/password', async (request) => {
+    const { currentPassword, newPassword } = passwordChangeSchema.validateSync(request.body);
+    await confirmPassword(pool, request.user, currentPassword);
+    const change = {
+      userId: request.user.id,
+      passwordHash: await hashSecret(newPassword),
+      keptTokenHash: tokenHashOf(request),
+    };
+    await inTransaction(pool, (transaction) => replacePassword(transaction, change));
     return {};
   });
 }

@@ -1,25 +1,21 @@
-import { hash, verify } from '@node-rs/argon2';
 import type { Credentials, Registration, User } from '@plumlet/core/api/account';
 import type { Pool } from 'pg';
 
 import { storableText } from '../database/storableText';
-import { inTransaction, type Queryable } from '../database/transactions';
+import { inTransaction, type Queryable, type Transaction } from '../database/transactions';
 import { createSpace } from '../family/spaces';
-import { Refusal } from '../http/refusals';
+import { notFound, Refusal } from '../http/refusals';
+import { hashSecret, matchesSecret } from './secrets';
 
-// Keyboards differ in how they compose an accented letter.
-const normalized = (password: string) => password.normalize('NFKC');
-
-/** Argon2id, the library's default. */
-export const hashPassword = (password: string) => hash(normalized(password));
+const USER_COLUMNS = 'id, email, display_name AS "displayName"';
 
 export async function createUser(pool: Pool, registration: Registration): Promise<User> {
-  const passwordHash = await hashPassword(registration.password);
+  const passwordHash = await hashSecret(registration.password);
   return inTransaction(pool, async (transaction) => {
     const { rows } = await transaction.query<User>(
       `INSERT INTO users (email, password_hash, display_name) VALUES ($1, $2, $3)
        ON CONFLICT (email) DO NOTHING
-       RETURNING id, email, display_name AS "displayName"`,
+       RETURNING ${USER_COLUMNS}`,
       [registration.email, passwordHash, storableText(registration.displayName)],
     );
     const [user] = rows;
@@ -29,20 +25,47 @@ export async function createUser(pool: Pool, registration: Registration): Promis
   });
 }
 
-export async function userWithCredentials(
-  database: Queryable,
-  { email, password }: Credentials,
-): Promise<User | null> {
+/** The user, and the hash that their password matched. Null unless it did. */
+export async function checkCredentials(database: Queryable, { email, password }: Credentials) {
   const { rows } = await database.query<User & { passwordHash: string }>(
-    `SELECT id, email, display_name AS "displayName", password_hash AS "passwordHash"
-     FROM users WHERE email = $1`,
+    `SELECT ${USER_COLUMNS}, password_hash AS "passwordHash" FROM users WHERE email = $1`,
     [email],
   );
-  if (!rows[0]) {
-    // An unknown address takes as long to refuse as a wrong password.
-    await hashPassword(password);
-    return null;
-  }
-  const { passwordHash, ...user } = rows[0];
-  return (await verify(passwordHash, normalized(password))) ? user : null;
+  const [row] = rows;
+  const isRight = await matchesSecret(row?.passwordHash, password);
+  if (!row || !isRight) return null;
+  const { passwordHash, ...user } = row;
+  return { user, passwordHash };
+}
+
+export async function renameUser(database: Queryable, userId: string, displayName: string) {
+  await database.query('UPDATE users SET display_name = $2 WHERE id = $1', [
+    userId,
+    storableText(displayName),
+  ]);
+}
+
+interface NewPassword {
+  userId: string;
+  passwordHash: string;
+  /** The one session that stays signed in. */
+  keptTokenHash?: Buffer;
+}
+
+/** Also ends whatever the old password led to: other sessions, and codes that are still out. */
+export async function replacePassword(
+  transaction: Transaction,
+  { userId, passwordHash, keptTokenHash }: NewPassword,
+): Promise<User> {
+  const { rows } = await transaction.query<User>(
+    `UPDATE users SET password_hash = $2 WHERE id = $1 RETURNING ${USER_COLUMNS}`,
+    [userId, passwordHash],
+  );
+  if (!rows[0]) throw notFound();
+  await transaction.query(
+    'DELETE FROM sessions WHERE user_id = $1 AND token_hash IS DISTINCT FROM $2',
+    [userId, keptTokenHash],
+  );
+  await transaction.query('DELETE FROM password_resets WHERE user_id = $1', [userId]);
+  return rows[0];
 }

@@ -1,0 +1,87 @@
+import { PASSWORD, testServer } from '../test/testServer';
+
+const HOME = '192.0.2.1';
+const ELSEWHERE = '198.51.100.7';
+
+const times = (length, call) => Promise.all(Array.from({ length }, (_, index) => call(index)));
+
+const callerAt = (server, address) => (route, body) =>
+  server.signedOut().call('POST', route, body, { 'x-forwarded-for': address });
+
+const mistypeTenTimes = (post, email) =>
+  times(10, () => post('/auth/login', { email, password: 'not this one' }));
+
+describe('behind the operator’s proxy', () => {
+  const server = testServer({ trustedProxies: ['127.0.0.1'] });
+  const [fromHome, fromElsewhere] = [HOME, ELSEWHERE].map((address) => callerAt(server, address));
+
+  it('pauses sign-in after ten wrong passwords, and says for how long', async () => {
+    const { email } = await server.aUser();
+    await mistypeTenTimes(fromHome, email);
+
+    const reply = await fromHome('/auth/login', { email, password: PASSWORD });
+
+    expect(reply.status).toBe(429);
+    expect(Number(reply.headers.get('retry-after'))).toBeCloseTo(600, -2);
+  });
+
+  it('lets a parent in while someone elsewhere is paused', async () => {
+    const { email } = await server.aUser();
+    await mistypeTenTimes(fromElsewhere, email);
+
+    expect((await fromHome('/auth/login', { email, password: PASSWORD })).status).toBe(200);
+  });
+
+  it('lets a parent in while a neighbour on the same network is paused', async () => {
+    const { email } = await server.aUser();
+    await mistypeTenTimes(fromHome, 'neighbour@example.com');
+
+    expect((await fromHome('/auth/login', { email, password: PASSWORD })).status).toBe(200);
+  });
+
+  it('believes only the address that the proxy added', async () => {
+    const { email } = await server.aUser();
+    await mistypeTenTimes(fromHome, email);
+
+    const claimingAnother = callerAt(server, `${ELSEWHERE}, ${HOME}`);
+
+    expect((await claimingAnother('/auth/login', { email, password: PASSWORD })).status).toBe(429);
+  });
+
+  it('sends one network three codes for an address, and no more', async () => {
+    const replies = await times(4, () => fromHome('/auth/reset-code', { email: 'a@example.com' }));
+
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, 429]);
+  });
+
+  it('sends an address ten codes, however many networks ask', async () => {
+    const replies = await times(12, (index) =>
+      callerAt(server, `203.0.113.${index}`)('/auth/reset-code', { email: 'b@example.com' }),
+    );
+
+    expect(replies.filter(({ status }) => status === 200)).toHaveLength(10);
+  });
+});
+
+describe('with no proxy', () => {
+  const server = testServer();
+
+  it('ignores a forwarded address', async () => {
+    const { email } = await server.aUser();
+    await mistypeTenTimes(callerAt(server, HOME), email);
+
+    const reply = await callerAt(server, ELSEWHERE)('/auth/login', { email, password: PASSWORD });
+
+    expect(reply.status).toBe(429);
+  });
+
+  it('pauses a signed-in phone that keeps mistyping the current password', async () => {
+    const user = await server.aUser();
+    const change = (currentPassword) =>
+      user.post('/account/password', { currentPassword, newPassword: 'a ripe plum' });
+
+    await times(10, () => change('not this one'));
+
+    expect((await change(PASSWORD)).status).toBe(429);
+  });
+});
