@@ -8,6 +8,7 @@ import { familyRoutes } from './family/routes';
 import { privateLogging, type LogOptions } from './http/logging';
 import { replyWithRefusals } from './http/refusals';
 import { mediaRoutes } from './media/routes';
+import { notificationRoutes } from './notifications/routes';
 import { syncRoutes } from './sync/routes';
 
 export function buildServer(dependencies: Dependencies, log?: LogOptions): FastifyInstance {
@@ -37,6 +38,7 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
     familyRoutes(signedIn, dependencies);
     syncRoutes(signedIn, dependencies);
     mediaRoutes(signedIn, dependencies);
+    notificationRoutes(signedIn, dependencies);
     done();
   });
 

@@ -5,18 +5,22 @@ import { openDatabase } from './database/openDatabase';
 import type { Dependencies } from './dependencies';
 import type { LogOptions } from './http/logging';
 import { startJobs } from './jobs/startJobs';
+import { outboxGateway } from './notifications/outbox';
+import type { PushGateway } from './notifications/PushGateway';
 import type { Settings } from './settings';
 
 /** What development and tests hand in. Production takes the defaults. */
 export interface StartOptions {
   host?: string;
   log?: LogOptions;
+  pushGateway?: PushGateway;
   beforeListening?: (app: FastifyInstance) => void;
 }
 
 export async function startServer(settings: Settings, options: StartOptions = {}) {
   const pool = await openDatabase(settings.databaseUrl);
-  const dependencies: Dependencies = { settings, pool };
+  const pushGateway = options.pushGateway ?? outboxGateway(pool);
+  const dependencies: Dependencies = { settings, pool, pushGateway };
 
   const app = buildServer(dependencies, options.log);
   options.beforeListening?.(app);

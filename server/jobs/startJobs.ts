@@ -1,12 +1,21 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type Task } from 'graphile-worker';
 
+import { clearExpiredCodes, mailResetCode } from '../accounts/passwordReset';
 import type { Dependencies } from '../dependencies';
 import { clearExpiredRateLimits } from '../http/rateLimits';
 import { clearAbandonedUploads } from '../media/clearAbandonedUploads';
+import { announceSpecialMoments, sendLeftOverMoments } from '../notifications/specialMoments';
 import type { Job } from './job';
 
-const JOBS: Job<never>[] = [clearAbandonedUploads, clearExpiredRateLimits];
+const JOBS: Job<never>[] = [
+  clearAbandonedUploads,
+  clearExpiredRateLimits,
+  mailResetCode,
+  clearExpiredCodes,
+  announceSpecialMoments,
+  sendLeftOverMoments,
+];
 
 export function startJobs(dependencies: Dependencies, log: FastifyBaseLogger) {
   function taskFor(job: Job<never>): Task {
@@ -29,6 +38,8 @@ export function startJobs(dependencies: Dependencies, log: FastifyBaseLogger) {
     ),
     concurrency: 3,
     noHandleSignals: true,
+    // Stopping waits for a job's outcome to be written only when outcomes are batched.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => () => {}),
   });
 }

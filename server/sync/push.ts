@@ -4,6 +4,7 @@ import type { Pool } from 'pg';
 import { asUser } from '../database/transactions';
 import { lockSpaces } from '../family/spaces';
 import { fileIdsOf, reserveFiles, type FileOwners } from '../media/fileRows';
+import { queueSpecialMoments } from '../notifications/specialMoments';
 import { Batch } from './Batch';
 import { keptFromFormerFamily } from './formerFamily';
 import { copyToKeep, keepCopy } from './keptCopies';
@@ -40,6 +41,8 @@ export function push(pool: Pool, userId: string, sent: unknown[]): Promise<PushR
 
     await writeRows(transaction, spaces, state.batch.changedRows());
     for (const copy of state.copies) await keepCopy(transaction, copy, userId);
+    const changed = { before: stored, after: state.batch.changedRows() };
+    await queueSpecialMoments(transaction, userId, changed);
     return results;
   });
 }

@@ -1,0 +1,33 @@
+import type { PushMessage } from '@plumlet/core/api/notifications';
+
+import type { Queryable } from '../database/transactions';
+import type { PushGateway } from './PushGateway';
+
+/** Push with no vendor: a message waits for each of the user's phones until that phone collects it. */
+export const outboxGateway = (database: Queryable): PushGateway => ({
+  async register(token) {
+    await database.query(
+      `INSERT INTO push_phones SELECT token_hash FROM sessions WHERE token_hash = decode($1, 'hex')
+       ON CONFLICT DO NOTHING`,
+      [token],
+    );
+  },
+
+  async send(userId, { memoryIds }) {
+    await database.query(
+      `INSERT INTO push_outbox (token_hash, memory_ids)
+       SELECT token_hash, $2 FROM push_phones JOIN sessions USING (token_hash) WHERE user_id = $1`,
+      [userId, memoryIds],
+    );
+  },
+});
+
+/** Empties one phone's outbox, oldest first. */
+export async function takeFromOutbox(database: Queryable, token: string): Promise<PushMessage[]> {
+  const { rows } = await database.query<PushMessage>(
+    `WITH taken AS (DELETE FROM push_outbox WHERE token_hash = decode($1, 'hex') RETURNING *)
+     SELECT memory_ids AS "memoryIds" FROM taken ORDER BY id`,
+    [token],
+  );
+  return rows;
+}

@@ -1,0 +1,61 @@
+import {
+  NOTIFICATIONS_PER_DAY,
+  type CollectReply,
+  type PushMessage,
+} from '@plumlet/core/api/notifications';
+import type { FastifyInstance } from 'fastify';
+import type { Pool } from 'pg';
+import { object, string } from 'yup';
+
+import { tokenHashOf } from '../accounts/sessions';
+import { asUser } from '../database/transactions';
+import type { Dependencies } from '../dependencies';
+import { takeFromOutbox } from './outbox';
+import { stillWanted } from './stillWanted';
+
+const collectBody = object({ timeZone: string().max(100) });
+
+export function notificationRoutes(app: FastifyInstance, { pool, pushGateway }: Dependencies) {
+  app.post('/notifications/collect', async (request): Promise<CollectReply> => {
+    const { timeZone } = collectBody.validateSync(request.body);
+    const token = tokenHashOf(request).toString('hex');
+    await pushGateway.register(token);
+    // A phone can know a zone that this server doesn't yet, and it still gets its messages.
+    if (timeZone && isKnownTimeZone(timeZone)) await saveTimeZone(pool, request.user.id, timeZone);
+
+    const taken = await takeFromOutbox(pool, token);
+    return { messages: folded(await withoutWithdrawn(pool, request.user.id, taken)) };
+  });
+}
+
+function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    new Date().toLocaleString('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+async function saveTimeZone(pool: Pool, userId: string, timeZone: string) {
+  await pool.query('UPDATE users SET time_zone = $2 WHERE id = $1 AND time_zone <> $2', [
+    userId,
+    timeZone,
+  ]);
+}
+
+const idsIn = (messages: PushMessage[]) => messages.flatMap(({ memoryIds }) => memoryIds);
+
+async function withoutWithdrawn(pool: Pool, userId: string, messages: PushMessage[]) {
+  if (messages.length === 0) return [];
+  const wanted = await asUser(pool, userId, (transaction) =>
+    stillWanted(transaction, idsIn(messages)),
+  );
+  return messages
+    .map(({ memoryIds }) => ({ memoryIds: memoryIds.filter((id) => wanted.has(id)) }))
+    .filter(({ memoryIds }) => memoryIds.length > 0);
+}
+
+/** A phone that was off for days gets one message, not a pile. */
+const folded = (messages: PushMessage[]) =>
+  messages.length > NOTIFICATIONS_PER_DAY ? [{ memoryIds: idsIn(messages) }] : messages;
