@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const AQUA = '#96D2D3';
 
+const microphonePermission = 'Plumlet uses the microphone when you record a voice note.';
+
 const config: ExpoConfig = {
   name: 'Plumlet',
   slug: 'plumlet',
@@ -26,8 +28,10 @@ const config: ExpoConfig = {
       {
         photosPermission: 'Plumlet adds the photos that you choose to your journal.',
         cameraPermission: 'Plumlet uses the camera when you take a photo for your journal.',
+        microphonePermission,
       },
     ],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
   ],
 };
 

@@ -4,10 +4,14 @@ import { TextInput } from 'react-native';
 
 import { connectivity } from '../../src/services/device/connectivity';
 import { databases } from '../../src/services/device/databases';
-import { photoSource } from '../../src/services/device/photoSource';
+import { haptics } from '../../src/services/device/haptics';
+import { microphoneFor } from '../../src/services/device/microphone';
+import { speaker } from '../../src/services/device/speaker';
 import type { Services } from '../../src/services/Services';
+import { Playback } from '../../src/services/voice/Playback';
 import { DatePicker } from './DatePicker';
 import { mediaFolderOf } from './mediaFolder';
+import { photoSource } from './photoSource';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
 import './preview.css';
@@ -18,10 +22,14 @@ export const browserServices = (apiUrl: string): Services => ({
   connectivity,
   databases,
   DatePicker,
+  haptics,
   httpAdapter: axios.getAdapter('xhr'),
   mediaFolderOf,
+  microphone: microphoneFor({ mimeType: 'audio/mp4' }),
   newId: randomUUID,
+  openSettings: async () => console.info('A phone would open its settings here.'),
   photos: photoSource,
+  playback: new Playback(speaker),
   secrets,
   sharing,
   SheetTextInput: TextInput,

@@ -3,7 +3,10 @@ import { parse } from 'date-fns';
 import { TextInput } from 'react-native';
 
 import { App } from '../../App';
+import { TestMicrophone, TestSpeaker } from '../../src/services/test/audioStandIns';
+import { photoStandIn } from '../../src/services/test/photoStandIn';
 import { online, TestPhone } from '../../src/services/test/TestPhone';
+import { Playback } from '../../src/services/voice/Playback';
 
 function DatePicker({ mode, value, onPick }) {
   const pick = (text) => onPick(parse(text, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm', value));
@@ -12,8 +15,10 @@ function DatePicker({ mode, value, onPick }) {
 
 /** The whole app on a test phone, against the real server. `account` is a test's way in behind it. */
 export class AppPhone extends TestPhone {
-  /** What the next trip to the photo library picks: `{ width, height }` for each photo. */
+  /** What the next trip to the photo library picks: the fields of `aLibraryPhoto` for each. */
   library = [];
+  microphone = new TestMicrophone(this.folder);
+  speaker = new TestSpeaker();
   /** The files that reached the share sheet. */
   shared = [];
   reconnectListeners = new Set();
@@ -27,10 +32,11 @@ export class AppPhone extends TestPhone {
       },
     },
     DatePicker,
-    photos: {
-      pickFromLibrary: async () => this.library,
-      prepare: ({ width, height }) => this.preparePhoto(width, height),
-    },
+    haptics: { tap: () => {}, success: () => {} },
+    microphone: this.microphone,
+    openSettings: jest.fn(async () => {}),
+    photos: photoStandIn(this),
+    playback: new Playback(this.speaker),
     sharing: {
       share: async (file) => void this.shared.push(file),
       download: async (from, name) => {

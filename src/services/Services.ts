@@ -5,10 +5,13 @@ import type { TextInputProps } from 'react-native';
 import type { Connectivity } from './device/connectivity';
 import type { Databases } from './device/databases';
 import type { DatePickerProps } from './device/DatePicker';
+import type { Haptics } from './device/haptics';
 import type { MediaFolder } from './device/mediaFolder';
+import type { Microphone } from './device/microphone';
 import type { PhotoSource } from './device/photoSource';
 import type { Secrets } from './device/secrets';
 import type { Sharing } from './device/sharing';
+import type { Playback } from './voice/Playback';
 
 /** What an account needs to store and sync, with or without a screen. */
 export interface StorageServices {
@@ -25,7 +28,12 @@ export interface StorageServices {
 export interface Services extends StorageServices {
   connectivity: Connectivity;
   DatePicker: ComponentType<DatePickerProps>;
+  haptics: Haptics;
+  microphone: Microphone;
+  /** Opens Plumlet's page in the system's settings. */
+  openSettings: () => Promise<void>;
   photos: PhotoSource;
+  playback: Playback;
   sharing: Sharing;
   SheetTextInput: ComponentType<TextInputProps>;
 }

@@ -48,7 +48,8 @@ export function MemoryEditorScreen({ navigation, route }: ScreenProps<'MemoryEdi
   const addPhotos = useAction(async () => {
     const added = [];
     for (const picked of await source.pickFromLibrary(MAX_PHOTOS - photos.length)) {
-      added.push(await media.addPhoto(await source.prepare(picked)));
+      const prepared = await source.prepare(picked);
+      if (prepared) added.push(await media.addPhoto(prepared));
     }
     form.change({ photos: [...photos, ...added] });
   });

@@ -1,25 +1,34 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
 
 import type { Services } from '../Services';
+import { Playback } from '../voice/Playback';
 import { connectivity } from './connectivity';
 import { databases } from './databases';
 import { DatePicker } from './DatePicker';
+import { haptics } from './haptics';
 import { mediaFolderOf } from './mediaFolder';
+import { microphone } from './microphone';
 import { photoSource } from './photoSource';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
+import { speaker } from './speaker';
 
 export const phoneServices = (apiUrl: string): Services => ({
   apiUrl,
   connectivity,
   databases,
   DatePicker,
+  haptics,
   httpAdapter: axios.getAdapter('xhr'),
   mediaFolderOf,
+  microphone,
   newId: randomUUID,
+  openSettings: () => Linking.openSettings(),
   photos: photoSource,
+  playback: new Playback(speaker),
   secrets,
   sharing,
   SheetTextInput: BottomSheetTextInput,

@@ -1,10 +1,15 @@
 import { PHOTO_EDGES } from '@plumlet/core/api/media';
+import { now } from '@plumlet/core/calendar/days';
+import { pickedPhoto, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
-
-export interface PickedPhoto {
-  uri: string;
-}
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
 
 /** Upright JPEGs with no metadata, still in the system's cache. */
 export interface PreparedPhoto {
@@ -15,33 +20,65 @@ export interface PreparedPhoto {
 }
 
 export interface PhotoSource {
-  /** Empty when the parent cancels. */
-  pickFromLibrary: (limit: number) => Promise<PickedPhoto[]>;
-  prepare: (photo: PickedPhoto) => Promise<PreparedPhoto>;
+  /** Empty when the parent cancels. The system's picker needs no permission. */
+  pickFromLibrary: (limit?: number) => Promise<PickedPhoto[]>;
+  takePhoto: () => Promise<PickedPhoto[] | 'denied'>;
+  /** What was picked while Android had killed the app to make room for the picker. */
+  recoverPicked: () => Promise<PickedPhoto[]>;
+  /** Null for a file that can't be decoded. */
+  prepare: (photo: PickedPhoto) => Promise<PreparedPhoto | null>;
+  /** Deletes the picker's copy. The original stays in the library. */
+  discard: (photo: PickedPhoto) => Promise<void>;
 }
 
+const UNLIMITED = 0;
+
 export const photoSource: PhotoSource = {
-  async pickFromLibrary(limit) {
+  async pickFromLibrary(limit = UNLIMITED) {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',
+      exif: true,
       allowsMultipleSelection: true,
       orderedSelection: true,
       selectionLimit: limit,
+      // iOS then copies each file, and decodes none.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     });
-    return assets ?? [];
+    return (assets ?? []).map(pickedPhoto);
+  },
+
+  async takePhoto() {
+    const { granted } = await requestCameraPermissionsAsync();
+    if (!granted) return 'denied';
+    const { assets } = await launchCameraAsync({ mediaTypes: 'images', exif: true });
+    return (assets ?? []).map((asset) => ({
+      ...pickedPhoto(asset),
+      date: { takenAt: now(), source: 'photo' },
+    }));
+  },
+
+  async recoverPicked() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? (result.assets ?? []).map(pickedPhoto) : [];
   },
 
   async prepare(photo) {
     const loading = ImageManipulator.manipulate(photo.uri);
-    const upright = await loading.renderAsync();
+    const upright = await loading.renderAsync().catch(() => null);
     try {
+      if (!upright) return null;
       const { uri, width, height } = await saveWithin(upright, PHOTO_EDGES.full, 0.92);
       const thumb = await saveWithin(upright, PHOTO_EDGES.thumb, 0.78);
       return { uri, thumbUri: thumb.uri, width, height };
     } finally {
-      upright.release();
+      upright?.release();
       loading.release();
     }
+  },
+
+  async discard({ uri }) {
+    const copy = new File(uri);
+    if (copy.exists) copy.delete();
   },
 };
 

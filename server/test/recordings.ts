@@ -1,0 +1,35 @@
+import {
+  BufferTarget,
+  EncodedAudioPacketSource,
+  EncodedPacket,
+  Mp4OutputFormat,
+  Output,
+} from 'mediabunny';
+
+const SAMPLE_RATE = 8_000;
+const FRAME_SECONDS = 1024 / SAMPLE_RATE;
+const SILENT_FRAME = Uint8Array.of(0x01, 0x18, 0x20, 0x07);
+const decoderConfig = {
+  codec: 'mp4a.40.2',
+  sampleRate: SAMPLE_RATE,
+  numberOfChannels: 1,
+  description: Uint8Array.of(0x15, 0x88),
+};
+
+/** Silence, as AAC in an M4A. A phone writes the index last, which is `fastStart: false`. */
+export async function anM4a({ seconds = 2, tags = {}, fastStart = false } = {}) {
+  const output = new Output({
+    format: new Mp4OutputFormat({ fastStart }),
+    target: new BufferTarget(),
+  });
+  const source = new EncodedAudioPacketSource('aac');
+  output.addAudioTrack(source);
+  output.setMetadataTags(tags);
+  await output.start();
+  for (let frame = 0; frame * FRAME_SECONDS < seconds; frame++) {
+    const packet = new EncodedPacket(SILENT_FRAME, 'key', frame * FRAME_SECONDS, FRAME_SECONDS);
+    await source.add(packet, { decoderConfig });
+  }
+  await output.finalize();
+  return Buffer.from(output.target.buffer);
+}

@@ -1,0 +1,19 @@
+import { useObservable } from '../hooks/useObservable';
+import type { Draft } from '../services/store/Draft';
+import { AppText } from './AppText';
+import { ProblemNotice } from './ProblemNotice';
+
+/** Says whether what was typed is safe. */
+export function DraftNote({ draft }: { draft: Pick<Draft<unknown>, 'state'> }) {
+  const state = useObservable(draft.state);
+  if (state === 'failed') {
+    return (
+      <ProblemNotice problem="The draft couldn’t be kept, so your latest changes are only on this screen. If your phone is full, make some room, then save." />
+    );
+  }
+  return (
+    <AppText variant="caption" align="center">
+      {state === 'kept' ? 'Draft kept on this phone' : 'A draft is kept as you write'}
+    </AppText>
+  );
+}

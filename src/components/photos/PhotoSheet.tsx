@@ -1,0 +1,66 @@
+import { TEXT_LIMITS } from '@plumlet/core/records/fields';
+import type { Photo } from '@plumlet/core/records/memory';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { radius, space } from '../../styles/tokens';
+import { Button } from '../Button';
+import { PhotoView } from '../PhotoView';
+import { Sheet } from '../Sheet';
+import { TextField } from '../TextField';
+
+interface Props {
+  photo: Photo;
+  photos: Photo[];
+  onChange: (photos: Photo[]) => void;
+  onClose: () => void;
+}
+
+/** Captions, moves or removes one of a field's photos. */
+export function PhotoSheet({ photo, photos, onChange, onClose }: Props) {
+  const { height } = useWindowDimensions();
+  const index = photos.indexOf(photo);
+  const others = photos.filter((other) => other !== photo);
+  const place = (placed: Photo, at: number) =>
+    onChange([...others.slice(0, at), placed, ...others.slice(at)]);
+
+  return (
+    <Sheet title={`Photo ${index + 1} of ${photos.length}`} onClose={onClose}>
+      <PhotoView id={photo.id} fit="contain" style={[styles.photo, { height: height * 0.28 }]} />
+      <TextField
+        label="Caption"
+        defaultValue={photo.caption}
+        maxLength={TEXT_LIMITS.caption}
+        returnKeyType="done"
+        onChangeText={(caption) => place({ ...photo, caption }, index)}
+      />
+      {others.length > 0 && (
+        <View style={styles.pair}>
+          <Button
+            tone="soft"
+            label="Move left"
+            disabled={index === 0}
+            onPress={() => place(photo, index - 1)}
+            style={styles.half}
+          />
+          <Button
+            tone="soft"
+            label="Move right"
+            disabled={index === others.length}
+            onPress={() => place(photo, index + 1)}
+            style={styles.half}
+          />
+        </View>
+      )}
+      <View style={styles.pair}>
+        <Button tone="danger" label="Remove" onPress={() => onChange(others)} style={styles.half} />
+        <Button label="Done" onPress={onClose} style={styles.half} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { borderRadius: radius.tile },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexGrow: 1, minWidth: '48%' },
+});

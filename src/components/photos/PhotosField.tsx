@@ -1,0 +1,113 @@
+import { MAX_PHOTOS } from '@plumlet/core/records/memory';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { space } from '../../styles/tokens';
+import { Button } from '../Button';
+import { DeniedNotice } from '../DeniedNotice';
+import { ProblemNotice } from '../ProblemNotice';
+import { Sheet } from '../Sheet';
+import { PhotoSheet } from './PhotoSheet';
+import { AddTile, ArrivingTile, PhotoGrid, PhotoTile, Square } from './PhotoTiles';
+import { useAddPhotos, type PhotosFieldProps } from './useAddPhotos';
+
+/** Up to ten photos from the library or the camera. Tapping one captions, moves or removes it. */
+export function PhotosField(props: PhotosFieldProps) {
+  const { value: photos, onChange } = props;
+  const adding = useAddPhotos(props);
+  /** `sources`, or the id of a photo. */
+  const [sheet, setSheet] = useState<string | null>(null);
+  const openPhoto = photos.find(({ id }) => id === sheet);
+  const count = photos.length + adding.onTheirWay;
+  const closeSheet = () => setSheet(null);
+
+  function openSheet(name: string) {
+    Keyboard.dismiss();
+    setSheet(name);
+  }
+
+  const sources = [
+    {
+      icon: 'images-outline',
+      text: 'Choose photos',
+      disabled: adding.isBusy,
+      onPress: adding.fromLibrary,
+    },
+    {
+      icon: 'camera-outline',
+      text: 'Take a photo',
+      disabled: adding.isBusy || adding.isCameraDenied,
+      onPress: adding.fromCamera,
+    },
+  ] as const;
+
+  return (
+    <>
+      {count === 0 ? (
+        <View style={styles.sources}>
+          {sources.map((source) => (
+            <AddTile key={source.text} {...source} />
+          ))}
+        </View>
+      ) : (
+        <PhotoGrid>
+          {photos.map((photo, index) => (
+            <Square key={photo.id}>
+              <PhotoTile
+                photo={photo}
+                label={`Photo ${index + 1}`}
+                onPress={() => openSheet(photo.id)}
+              />
+            </Square>
+          ))}
+          {Array.from({ length: adding.onTheirWay }, (_, index) => (
+            <Square key={index}>
+              <ArrivingTile />
+            </Square>
+          ))}
+          {count < MAX_PHOTOS && (
+            <Square>
+              <AddTile
+                icon="add"
+                label="Add photos"
+                text={`${count} of ${MAX_PHOTOS}`}
+                disabled={adding.isBusy}
+                onPress={() => openSheet('sources')}
+              />
+            </Square>
+          )}
+        </PhotoGrid>
+      )}
+      <ProblemNotice problem={adding.problem} />
+      {adding.isCameraDenied && (
+        <DeniedNotice onOpenSettings={adding.offerCameraAgain}>
+          The camera is switched off for Plumlet. You can allow it in your phone’s settings, or
+          choose photos from your library.
+        </DeniedNotice>
+      )}
+      {sheet === 'sources' && (
+        <Sheet title="Add photos" onClose={closeSheet}>
+          {sources.map(({ text, onPress, ...button }) => (
+            <Button
+              key={text}
+              tone="soft"
+              label={text}
+              {...button}
+              onPress={() => {
+                closeSheet();
+                onPress();
+              }}
+            />
+          ))}
+        </Sheet>
+      )}
+      {openPhoto && (
+        <PhotoSheet photo={openPhoto} photos={photos} onChange={onChange} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sources: { minHeight: 111, flexDirection: 'row', gap: space.sm },
+});

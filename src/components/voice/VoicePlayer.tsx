@@ -1,0 +1,83 @@
+import { stopwatchText } from '@plumlet/core/calendar/wording';
+import type { Recording } from '@plumlet/core/records/memory';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useAccount } from '../../contexts/AccountContext';
+import { useServices } from '../../contexts/ServicesContext';
+import type { NowPlaying } from '../../services/voice/Playback';
+import { colors, radius, space, TOUCH_SIZE } from '../../styles/tokens';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
+import { SeekBar } from './SeekBar';
+
+const PROBLEMS: Partial<Record<NowPlaying['phase'], string>> = {
+  unavailable: 'This recording hasn’t reached this phone yet. Try again when you’re online.',
+  failed: 'This recording wouldn’t play just now. Please try once more.',
+};
+
+/** Holds no player or file of its own, so a list can recycle it freely. */
+export function VoicePlayer({ recording }: { recording: Recording }) {
+  const { id, waveform } = recording;
+  const { media } = useAccount();
+  const { playback } = useServices();
+  const mine = useSyncExternalStore(playback.now.subscribe, () => {
+    const playing = playback.now.get();
+    return playing?.id === id ? playing : null;
+  });
+  useFocusEffect(useCallback(() => () => playback.stop(id), [playback, id]));
+
+  const isPlaying = mine?.phase === 'playing';
+  const positionMs = mine?.positionMs ?? 0;
+  const durationMs = recording.durationMs || mine?.durationMs || 0;
+  const problem = mine && PROBLEMS[mine.phase];
+  const play = (fromMs?: number) => void playback.play(id, () => media.uriOf(id, 'audio'), fromMs);
+
+  return (
+    <View style={styles.player}>
+      <View style={styles.controls}>
+        <Tappable
+          aria-label={isPlaying ? 'Pause' : 'Play'}
+          onPress={() => (isPlaying ? playback.pause() : play())}
+          style={styles.button}
+        >
+          {mine?.phase === 'loading' ? (
+            <ActivityIndicator color={colors.white} />
+          ) : (
+            <Icon name={isPlaying ? 'pause' : 'play'} color={colors.white} />
+          )}
+        </Tappable>
+        <SeekBar
+          waveform={waveform}
+          positionMs={positionMs}
+          durationMs={durationMs}
+          onSeek={play}
+        />
+        <AppText variant="caption" align="right" style={styles.time}>
+          {stopwatchText(positionMs || durationMs)}
+        </AppText>
+      </View>
+      {problem ? (
+        <AppText variant="caption" aria-live="polite" color={colors.danger}>
+          {problem}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { gap: space.xs },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  button: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.action,
+  },
+  time: { minWidth: space.xxl, fontVariant: ['tabular-nums'] },
+});
