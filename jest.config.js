@@ -12,6 +12,8 @@ const onNode = (displayName, testMatch) => ({
   testEnvironment: 'node',
   testMatch: inRoot(testMatch),
   transformIgnorePatterns: [allPackagesBut(ES_MODULES)],
+  // fontkit's Unicode data: its Node loader needs `import.meta`, which Jest lacks.
+  moduleNameMapper: { '^#binary-trie$': './binaryTrie.browser.js' },
 });
 
 const onPhone = (platform, testMatch) => ({

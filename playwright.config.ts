@@ -1,10 +1,6 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
-const chromium =
-  process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim();
+import { CHROMIUM_PATH } from './e2e/support/chromiumPath';
 
 const atSize = (width: number, height: number) => ({ viewport: { width, height } });
 
@@ -16,7 +12,7 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: chromium },
+    launchOptions: { executablePath: CHROMIUM_PATH },
     actionTimeout: 30_000,
     locale: 'en-GB',
     hasTouch: true,

@@ -4,7 +4,9 @@ import { ageLabel } from '../family/ageLabel';
 import { EARLIEST_DAY, LATEST_DAY, type Chapter } from '../family/chapters';
 import type { BirthStory } from '../records/family';
 import { photosOf, recordingOf, type Memory, type Recording } from '../records/memory';
-import { oneLine, paragraphsOf } from './text/lines';
+import type { Measure } from '../units/measures';
+import { measurementText } from '../units/wording';
+import { oneLine, tidied } from './text/lines';
 import { BIRTH_STORY_ID, type BookInput, type Point, type Size } from './types';
 
 export interface BookPhoto extends Size {
@@ -45,24 +47,22 @@ export interface Entry {
 
 /** Faces are more often above the middle of a photo than below it. */
 const USUAL_FOCUS: Point = { x: 0.5, y: 0.4 };
-const GRAMS_PER_OUNCE = 28.349523125;
-const CM_PER_INCH = 2.54;
 
-// In both systems, since a book has readers beyond the parent who chose the app's units.
+/** In both systems, since a book has readers beyond the parent who chose the app's units. */
+const measured = (name: string, measure: Measure, stored: number): Fact => ({
+  name,
+  value: measurementText(measure, stored, 'metric'),
+  aside: measurementText(measure, stored, 'imperial'),
+});
+
 function factsOf({ bornAt, weightG, lengthCm, placeType }: BirthStory): Fact[] {
-  const facts = [{ name: 'Born at', value: timeOf(bornAt), aside: '' }];
-  if (weightG) {
-    const ounces = Math.round(weightG / GRAMS_PER_OUNCE);
-    const aside = `${Math.floor(ounces / 16)} lb ${ounces % 16} oz`;
-    facts.push({ name: 'Weight', value: `${weightG / 1000} kg`, aside });
-  }
-  if (lengthCm) {
-    const tenths = (length: number) => Math.round(length * 10) / 10;
-    const aside = `${tenths(lengthCm / CM_PER_INCH)} in`;
-    facts.push({ name: 'Length', value: `${tenths(lengthCm)} cm`, aside });
-  }
   const place = oneLine(placeType).replace(/^[a-z]/, (initial) => initial.toUpperCase());
-  return place ? [...facts, { name: 'Place', value: place, aside: '' }] : facts;
+  return [
+    { name: 'Born at', value: timeOf(bornAt), aside: '' },
+    ...(weightG ? [measured('Weight', 'babyWeightG', weightG)] : []),
+    ...(lengthCm ? [measured('Length', 'lengthCm', lengthCm)] : []),
+    ...(place ? [{ name: 'Place', value: place, aside: '' }] : []),
+  ];
 }
 
 /** The year is left out where the chapter's opening has given it. */
@@ -101,7 +101,7 @@ export function entryMaker({ dates, draft, birthStory, listeningLinks }: BookInp
       age: ageLabel(dates, day) ?? '',
       title: oneLine(memory.title),
       greeting,
-      text: paragraphsOf(memory.text).join('\n'),
+      text: tidied(memory.text),
       signOff,
       facts: story ? factsOf(story) : [],
       photos: photosFor(id, memory),

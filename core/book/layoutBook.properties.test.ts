@@ -5,9 +5,8 @@ import { dayAndMonth } from '../calendar/wording';
 import { ageLabel } from '../family/ageLabel';
 import { SEEDED } from '../test/builders';
 import { layoutBook } from './layoutBook';
-import { gutterFor, PRINT } from './printProfile';
 import { anyJournal, WORD } from './test/journals';
-import { fullnessOf, isInside, itemsOf, memoryIdsOn, overlap, textOn } from './test/reading';
+import { clashesOn, fullnessOf, itemsOf, memoryIdsOn, straysIn, textOn } from './test/reading';
 
 // Laid out once, and then held to each rule in turn.
 const books = fc.sample(anyJournal, { ...SEEDED, numRuns: 80 }).map(({ input, chosen }) => {
@@ -51,32 +50,11 @@ describe('a book laid out from any journal', () => {
   });
 
   it('puts nothing on top of anything but a tint', () => {
-    const clashes = allPages.flatMap((page) => {
-      const items = page.items.filter(({ kind }) => kind !== 'shape');
-      return items.filter((item, index) =>
-        items.slice(0, index).some(({ box }) => overlap(box, item.box)),
-      );
-    });
-
-    expect(clashes).toEqual([]);
+    expect(allPages.flatMap(clashesOn)).toEqual([]);
   });
 
   it('keeps text and codes inside the safe area', () => {
-    const strays = books.flatMap(({ pages }) =>
-      pages.flatMap((page) => {
-        const [near, far] = [PRINT.safeMargin, PRINT.pageSize - PRINT.safeMargin];
-        const gutter = gutterFor(pages.length);
-        const sides =
-          page.number % 2
-            ? { left: near + gutter, right: far }
-            : { left: near, right: far - gutter };
-        return [...itemsOf('text', page), ...itemsOf('code', page)].filter(
-          ({ box }) => !isInside(box, { ...sides, top: near, bottom: far }),
-        );
-      }),
-    );
-
-    expect(strays).toEqual([]);
+    expect(books.flatMap(({ pages }) => straysIn(pages))).toEqual([]);
   });
 
   it('keeps 80% of every photo, or 65% at full bleed', () => {

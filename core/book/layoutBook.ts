@@ -3,7 +3,7 @@ import { chapterLeaves } from './pages/chapterPages';
 import { coverOf } from './pages/cover';
 import type { Titling } from './pages/frontMatter';
 import { selectContents } from './selection';
-import { oneLine, paragraphsOf } from './text/lines';
+import { oneLine, tidied } from './text/lines';
 import { THEMES } from './themes';
 import type { Book, BookInput } from './types';
 import { splitIntoVolumes, type Section } from './volumes';
@@ -23,7 +23,7 @@ function titlingOf({ draft, babyName }: BookInput, sections: Section[], volume: 
   return {
     title,
     babyName: title.includes(name) ? '' : name,
-    dedication: paragraphsOf(draft.dedication ?? '').join('\n') || DEFAULT_DEDICATION,
+    dedication: tidied(draft.dedication ?? '') || DEFAULT_DEDICATION,
     volume,
     years: yearsOf(sections),
     garden: sections.at(-1)?.chapter.garden ?? 'shoots',

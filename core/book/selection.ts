@@ -3,7 +3,7 @@ import { chapterOfMemory, chaptersOf, type Chapter } from '../family/chapters';
 import type { BookDraft } from '../records/bookDraft';
 import type { BirthStory } from '../records/family';
 import { entryMaker, isWordless, type BookPhoto, type Entry } from './entries';
-import { oneLine, paragraphsOf } from './text/lines';
+import { oneLine, tidied } from './text/lines';
 import { BIRTH_STORY_ID, type BookInput, type BookMemory } from './types';
 
 export interface BookChapter extends Chapter {
@@ -73,7 +73,7 @@ export function selectContents(input: BookInput): Selection {
     return {
       ...chapter,
       title: oneLine(title) || chapter.title,
-      opening: paragraphsOf(opening).join('\n'),
+      opening: tidied(opening),
       coverPhoto: printedPhoto(coverPhotoId),
       entries,
     };

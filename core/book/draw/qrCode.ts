@@ -1,20 +1,18 @@
 import { create } from 'qrcode';
 
-import type { Drawing } from './art';
-
 /** Black, which a press lays down more sharply than a mixed ink. */
-const CODE_COLOR = '#000000';
+export const CODE_COLOR = '#000000';
 
-export function qrDrawing(url: string): Drawing {
-  const { modules } = create(url, { errorCorrectionLevel: 'M' });
-  let path = '';
-  for (let row = 0; row < modules.size; row++) {
-    for (let column = 0; column < modules.size; column++) {
-      if (modules.get(row, column)) path += `M${column} ${row}h1v1h-1z`;
-    }
-  }
-  return {
-    view: { x: 0, y: 0, width: modules.size, height: modules.size },
-    markup: `<path d="${path}" fill="${CODE_COLOR}"/>`,
-  };
+/** A QR code's dark squares as an SVG path, in a square of `size` units. */
+export function qrOutline(url: string): { size: number; path: string } {
+  const { size, data } = create(url, { errorCorrectionLevel: 'M' }).modules;
+  const rows = Array.from({ length: size }, (_, row) =>
+    data.subarray(row * size, (row + 1) * size),
+  );
+  const bars = rows.flatMap((squares, row) =>
+    [...squares.join('').matchAll(/1+/g)].map(
+      ({ 0: { length }, index }) => `M${index} ${row}h${length}v1h-${length}z`,
+    ),
+  );
+  return { size, path: bars.join('') };
 }

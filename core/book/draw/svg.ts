@@ -2,9 +2,9 @@ import { svgDocument } from '../../garden/shapes';
 import { box, grown, rounded } from '../layout/blocks';
 import { SPARE_ON_LEFT } from '../layout/textBlocks';
 import { FONT_NAMES } from '../text/styles';
-import type { Box, Item, PhotoItem, Sheet, TextItem } from '../types';
+import type { Box, CodeItem, Item, PhotoItem, Sheet, TextItem } from '../types';
 import { ART, type Drawing } from './art';
-import { qrDrawing } from './qrCode';
+import { CODE_COLOR, qrOutline } from './qrCode';
 
 // Keeps to what both react-native-svg and a browser draw. The former's parser decodes no entities,
 // so text goes in CDATA and addresses are percent-encoded.
@@ -48,6 +48,12 @@ function drawingMarkup({ view, markup }: Drawing, at: Box): string {
   return `<g transform="${move} translate(${-view.x} ${-view.y})">${markup}</g>`;
 }
 
+function codeMarkup({ url, box: at }: CodeItem): string {
+  const { size, path } = qrOutline(url);
+  const markup = `<path d="${path}" fill="${CODE_COLOR}"/>`;
+  return drawingMarkup({ view: box(0, 0, size, size), markup }, at);
+}
+
 function textMarkup(line: TextItem, target: Target): string {
   const { x, y, width, height } = line.box;
   // react-native-svg draws letter by letter, unless an inline size hands the line to the system.
@@ -85,7 +91,7 @@ function itemMarkup(item: Item, { photoUri }: SvgOptions, target: Target): strin
     case 'photo':
       return photoMarkup(item, photoUri(item), clipId(item));
     case 'code':
-      return drawingMarkup(qrDrawing(item.url), item.box);
+      return codeMarkup(item);
     case 'art': {
       const markup = drawingMarkup(ART[item.name], item.box);
       return item.round ? clipped(clipId(item), item.box, item.box.width / 2, markup) : markup;

@@ -91,5 +91,8 @@ export function stack(...parts: (Block | number)[]): Block {
 export const inMiddleOfPage = (block: Block, left: number) =>
   block.draw(left, FRAME.top + (FRAME.size - block.height) * 0.45);
 
-export const belongingTo = (memoryId: string, items: Item[]): Item[] =>
-  items.map((item) => ({ ...item, memoryId }));
+/** Marks items that have just been drawn. */
+export function belongingTo(memoryId: string, items: Item[]): Item[] {
+  for (const item of items) item.memoryId = memoryId;
+  return items;
+}

@@ -1,7 +1,7 @@
 import type { BookPhoto } from '../entries';
 import type { Box, Item, Size } from '../types';
 import { belongingTo, box, FRAME, sum, type Block } from './blocks';
-import { framesOf, gridsFor, heightAt, solve, widthAt, type Grid, type Proportion } from './grids';
+import { framesOf, gridsFor, heightAt, solve, widthAt, type Grid, type SolvedGrid } from './grids';
 import { aspectOf, photoItem, widestFrame } from './photos';
 import type { Setting } from './textBlocks';
 
@@ -23,15 +23,17 @@ export interface Collage extends Size {
 const SHORTEST = 0.84;
 const TALLEST = 1.13;
 
-const SMALLEST_SIDE = 56;
+const FRAME_AREA = FRAME.size * FRAME.size;
+const SMALLEST_SIDE = 52;
 const COMFORTABLE_SIDE = 112;
 const CAPTION_GAP = 5;
 const USUAL_CAPTION_ROOM = 22;
 const MOST_CAPTION_ROOM = 66;
 
 /** What can be told of a grid before any caption is set, which is enough to rank it. */
-interface Sketch extends Proportion {
+interface Sketch {
   grid: Grid;
+  solved: SolvedGrid;
   /** Any wider and one of its photos would run short of pixels. */
   maxWidth: number;
   /** As a share of the grid's width. */
@@ -50,11 +52,8 @@ const solveWith = (grid: Grid, tiles: Tile[], tallness: number, captionRooms: nu
     return { slope: tile ? tallness / aspectOf(tile.photo) : 1, extra: captionRooms[index] ?? 0 };
   });
 
-const usualRooms = (tiles: Tile[]) =>
-  tiles.map(({ caption }) => (caption ? USUAL_CAPTION_ROOM : 0));
-
 function sketchesOf(tiles: Tile[]): Sketch[] {
-  const rooms = usualRooms(tiles);
+  const rooms = tiles.map(({ caption }) => (caption ? USUAL_CAPTION_ROOM : 0));
   const widest = tiles.map(({ photo }) => widestFrame(photo));
   return gridsFor(tiles.length).map((grid) => {
     const solved = solveWith(grid, tiles, 1, rooms);
@@ -63,8 +62,7 @@ function sketchesOf(tiles: Tile[]): Sketch[] {
     const headroom = Math.min(...frames.map(({ width }, index) => (widest[index] ?? 0) / width));
     return {
       grid,
-      slope: solved.slope,
-      extra: solved.extra,
+      solved,
       maxWidth: FRAME.size * headroom,
       smallestSide: smallestSideOf(frames) / FRAME.size,
       leadsWithFirst: first > 1.5 * Math.max(...others),
@@ -72,10 +70,13 @@ function sketchesOf(tiles: Tile[]): Sketch[] {
   });
 }
 
+const roughWidth = ({ solved, maxWidth }: Sketch, room: Size) =>
+  Math.min(room.width, maxWidth, widthAt(solved, room.height) / SHORTEST);
+
 /** Higher for a grid that fills `room` with little cropping, one leading photo and no tiny ones. */
 function merit(sketch: Sketch, room: Size): number {
-  const width = Math.min(room.width, sketch.maxWidth, widthAt(sketch, room.height) / SHORTEST);
-  const ownHeight = heightAt(sketch, width);
+  const width = roughWidth(sketch, room);
+  const ownHeight = heightAt(sketch.solved, width);
   const height = Math.min(room.height, ownHeight * TALLEST);
   const cropped = 1 - Math.min(height / ownHeight, ownHeight / height);
   const cramped = Math.max(0, 1 - (sketch.smallestSide * width) / COMFORTABLE_SIDE);
@@ -83,46 +84,51 @@ function merit(sketch: Sketch, room: Size): number {
   return (width * height) / areaOf(room) - 0.4 * cropped - 0.8 * cramped + bonus;
 }
 
-function fitted({ grid, maxWidth }: Sketch, tiles: Tile[], room: Size): Collage | null {
-  const widthWith = (rooms: number[]) =>
-    Math.min(room.width, maxWidth, widthAt(solveWith(grid, tiles, SHORTEST, rooms), room.height));
+const isTooSmall = (frames: Box[]) => frames.length > 1 && smallestSideOf(frames) < SMALLEST_SIDE;
 
-  const usual = usualRooms(tiles);
-  const roughFrames = framesOf(solveWith(grid, tiles, 1, usual), widthWith(usual));
-  const isTooSmall = (frames: Box[]) => tiles.length > 1 && smallestSideOf(frames) < SMALLEST_SIDE;
-  if (isTooSmall(roughFrames)) return null;
+/** The height that each tile's caption needs, or null if the frames are too narrow for them. */
+function captionRooms(sketch: Sketch, tiles: Tile[], room: Size): number[] | null {
+  if (!tiles.some(({ caption }) => caption)) return [];
+  const frames = framesOf(sketch.solved, roughWidth(sketch, room));
+  if (isTooSmall(frames)) return null;
   // Measured a little narrow, because making room for the captions narrows the frames.
-  const rooms = roughFrames.map(({ width }, index) => {
+  const rooms = frames.map(({ width }, index) => {
     const caption = tiles[index]?.caption?.({ width: width * 0.92 });
     return caption ? caption.height + 2 * CAPTION_GAP : 0;
   });
-  if (Math.max(...rooms) > MOST_CAPTION_ROOM) return null;
+  return Math.max(...rooms) > MOST_CAPTION_ROOM ? null : rooms;
+}
 
-  const width = widthWith(rooms);
-  const at = (tallness: number) => solveWith(grid, tiles, tallness, rooms);
-  // A taller frame magnifies its photo, which one that is short of pixels can't afford.
-  const tallest = Math.min(TALLEST, maxWidth / width);
-  const height = heightAt(at(SHORTEST), width);
-  const fullStretch = heightAt(at(tallest), width) - height;
-  const framesAt = (drawnHeight: number) =>
-    framesOf(at(SHORTEST + ((tallest - SHORTEST) * (drawnHeight - height)) / fullStretch), width);
-  const stretch = Math.max(0, Math.min(fullStretch, room.height - height));
-  const frames = framesAt(height + stretch);
+function fitted(sketch: Sketch, tiles: Tile[], room: Size): Collage | null {
+  const { grid, maxWidth } = sketch;
+  const rooms = captionRooms(sketch, tiles, room);
+  if (!rooms) return null;
+
+  const shortest = solveWith(grid, tiles, SHORTEST, rooms);
+  const width = Math.min(room.width, maxWidth, widthAt(shortest, room.height));
+  const frames = framesOf(shortest, width);
   if (isTooSmall(frames)) return null;
 
+  // A taller frame magnifies its photo, which one that is short of pixels can't afford.
+  const tallest = Math.min(TALLEST, maxWidth / width);
+  const height = heightAt(shortest, width);
+  const fullStretch = heightAt(solveWith(grid, tiles, tallest, rooms), width) - height;
+  const stretch = Math.max(0, Math.min(fullStretch, room.height - height));
+  const smallness =
+    sum(frames.map((frame) => FRAME_AREA / areaOf(frame))) / Math.sqrt(frames.length);
   return {
     width,
     height,
     stretch,
-    smallness:
-      sum(frames.map((frame) => (FRAME.size * FRAME.size) / areaOf(frame))) /
-      Math.sqrt(frames.length),
-    draw: (x, y, drawnHeight) =>
-      framesAt(drawnHeight).flatMap((frame, index) => {
+    smallness: (smallness * height) / (height + stretch),
+    draw(x, y, drawnHeight) {
+      const tallness = SHORTEST + ((tallest - SHORTEST) * (drawnHeight - height)) / fullStretch;
+      return framesOf(solveWith(grid, tiles, tallness, rooms), width).flatMap((frame, index) => {
         const tile = tiles[index];
         const placed = box(x + frame.x, y + frame.y, frame.width, frame.height);
         return tile ? drawTile(tile, placed, rooms[index] ?? 0) : [];
-      }),
+      });
+    },
   };
 }
 
@@ -132,10 +138,12 @@ function drawTile({ photo, caption }: Tile, frame: Box, captionRoom: number): It
   return [photoItem(photo, frame), ...belongingTo(photo.memoryId, lines)];
 }
 
-/** Prepares `tiles` once, and returns a function that gives their best collages for any room. */
-export function collageMaker(tiles: Tile[]) {
+/** Up to `count` collages that fit `room`, best first. */
+export type CollagesIn = (room: Size, count?: number) => Collage[];
+
+export function collageMaker(tiles: Tile[]): CollagesIn {
   const sketches = sketchesOf(tiles);
-  return (room: Size, count = 1): Collage[] =>
+  return (room, count = 1) =>
     sketches
       .map((sketch, order) => ({ sketch, order, merit: merit(sketch, room) }))
       .sort((a, b) => b.merit - a.merit || a.order - b.order)

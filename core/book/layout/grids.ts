@@ -44,7 +44,7 @@ const isCalm = (stack: Grid[]) => stack.length < MAX_BANDS || stack.filter(isNes
 const GRIDS = Array.from({ length: MAX_PHOTOS + 1 }, (_, count) =>
   bandStacks(count, 0, MAX_BANDS)
     .filter(isCalm)
-    .map((stack) => column(...stack)),
+    .flatMap((stack) => (stack.length === 1 ? stack : column(...stack))),
 );
 
 export const gridsFor = (photoCount: number) => GRIDS[photoCount] ?? [];
@@ -66,6 +66,9 @@ export const heightAt = ({ slope, extra }: Proportion, width: number) => slope *
 
 export const widthAt = ({ slope, extra }: Proportion, height: number) => (height - extra) / slope;
 
+const total = (parts: SolvedGrid[], term: (part: SolvedGrid) => number) =>
+  parts.reduce((subtotal, part) => subtotal + term(part), 0);
+
 export function solve(grid: Grid, proportionOf: (photo: number) => Proportion): SolvedGrid {
   if (typeof grid === 'number') {
     const { slope, extra } = proportionOf(grid);
@@ -73,11 +76,9 @@ export function solve(grid: Grid, proportionOf: (photo: number) => Proportion): 
   }
   const parts = grid.parts.map((part) => solve(part, proportionOf));
   const gaps = PHOTO_GAP * (parts.length - 1);
-  const total = (term: (part: SolvedGrid) => number) =>
-    parts.reduce((subtotal, part) => subtotal + term(part), 0);
   if (!grid.across) {
-    const extra = total((part) => part.extra) + gaps;
-    return { slope: total((part) => part.slope), extra, across: false, parts };
+    const extra = total(parts, (part) => part.extra) + gaps;
+    return { slope: total(parts, (part) => part.slope), extra, across: false, parts };
   }
 
   // Photos side by side end level, whichever of them has a caption.
@@ -85,26 +86,24 @@ export function solve(grid: Grid, proportionOf: (photo: number) => Proportion): 
   const captionRoom = Math.max(...photos.map((part) => part.extra));
   for (const part of photos) part.extra = captionRoom;
 
-  const slope = 1 / total((part) => 1 / part.slope);
-  const extra = (total((part) => part.extra / part.slope) - gaps) * slope;
+  const slope = 1 / total(parts, (part) => 1 / part.slope);
+  const extra = (total(parts, (part) => part.extra / part.slope) - gaps) * slope;
   return { slope, extra, across: true, parts };
 }
 
-/** Each photo's frame, by its number, when the grid is `width` wide. */
-export function framesOf(grid: SolvedGrid, width: number): Box[] {
-  const frames: Box[] = [];
-  function place(part: SolvedGrid, x: number, y: number, partWidth: number) {
-    if ('photo' in part) {
-      frames[part.photo] = { x, y, width: partWidth, height: part.slope * partWidth };
-      return;
-    }
-    for (const inner of part.parts) {
-      const innerWidth = part.across ? widthAt(inner, heightAt(part, partWidth)) : partWidth;
-      place(inner, x, y, innerWidth);
-      if (part.across) x += innerWidth + PHOTO_GAP;
-      else y += heightAt(inner, innerWidth) + PHOTO_GAP;
-    }
+function place(grid: SolvedGrid, x: number, y: number, width: number, frames: Box[]): Box[] {
+  if ('photo' in grid) {
+    frames[grid.photo] = { x, y, width, height: grid.slope * width };
+    return frames;
   }
-  place(grid, 0, 0, width);
+  for (const part of grid.parts) {
+    const partWidth = grid.across ? widthAt(part, heightAt(grid, width)) : width;
+    place(part, x, y, partWidth, frames);
+    if (grid.across) x += partWidth + PHOTO_GAP;
+    else y += heightAt(part, partWidth) + PHOTO_GAP;
+  }
   return frames;
 }
+
+/** Each photo's frame, by its number, when the grid is `width` wide. */
+export const framesOf = (grid: SolvedGrid, width: number) => place(grid, 0, 0, width, []);

@@ -1,3 +1,4 @@
+import type { Entry } from '../entries';
 import type { Arrangement, Item, PlacedMemory } from '../types';
 import type { Block } from './blocks';
 
@@ -54,6 +55,14 @@ export const rigid = (arrangement: Arrangement, block: Block, cost = 0): Option 
   cost,
   draw: ({ x, y }) => block.draw(x, y),
 });
+
+export function showing(entries: Entry[], option: Option, nextVariant: number | null): Choice {
+  const { arrangement } = option;
+  return {
+    ...option,
+    memories: entries.map(({ id }) => ({ memoryId: id, arrangement, nextVariant })),
+  };
+}
 
 /** A number from 0 to 1 that varies the book's rhythm, and is always the same for one memory. */
 export function whimOf(id: string): number {

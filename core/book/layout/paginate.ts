@@ -120,7 +120,8 @@ export function paginate(pieces: Piece[], firstPage: number): Row[][] {
       for (const side of [0, 1]) {
         const isOnRight = (side + platesBefore) % 2 === 1;
         const hidesPlate = (isOnRight ? platesAfter : platesBefore) > 0;
-        const next = plans[page.end]?.[(side + platesBefore + 1 + platesAfter) % 2] ?? done;
+        const next = plans[page.end]?.[(side + platesBefore + 1 + platesAfter) % 2];
+        if (!next) throw new Error('A piece of the book has no arrangement');
         const cost = pageCost + (hidesPlate ? COSTS.plateOutOfSight : 0) + next.cost;
         if (cost < (best[side]?.cost ?? Infinity)) best[side] = { cost, page, next };
       }

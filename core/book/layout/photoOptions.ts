@@ -3,7 +3,7 @@ import { TYPE } from '../text/styles';
 import type { Arrangement } from '../types';
 import { bleedOptions, isPanorama } from './bleeds';
 import { FRAME, type Block } from './blocks';
-import { collageMaker, type Collage, type Tile } from './collage';
+import { collageMaker, type Collage, type CollagesIn, type Tile } from './collage';
 import { MEMORY_GAP, whimOf, type Option } from './options';
 import { textBlock } from './textBlocks';
 import { withCaption, type Words } from './words';
@@ -16,8 +16,12 @@ const MOST_OF_PAGE = 372;
 export const GAP_UNDER_PHOTOS = 18;
 const GAP_BESIDE_PHOTOS = 24;
 const WIDEST_COLUMN = 300;
+/** Its height as a multiple of its width. */
+const LANKIEST_COLUMN = 1.8;
 const LOWEST_PHOTO = 90;
+const GRIDS_TO_OFFER = 3;
 
+const HEIGHTS_ABOVE = [FRAME.size, MOST_OF_PAGE, 2 * THIRD_OF_PAGE, HALF_PAGE];
 const ROOMS_BESIDE = [
   { width: 276, height: HALF_PAGE },
   { width: 322, height: FRAME.size },
@@ -29,6 +33,8 @@ const ROOMS_BESIDE = [
 const blankCost = (width: number, height: number) =>
   (22 * width * height) / FRAME.size / FRAME.size;
 
+const footingOf = (under: Block) => (under.height > 0 ? GAP_UNDER_PHOTOS + under.height : 0);
+
 /** `weight` is how much it matters that the photos are large. */
 export function above(
   arrangement: Arrangement,
@@ -38,7 +44,7 @@ export function above(
 ): Option {
   const spare = FRAME.size - collage.width;
   const under = words.under(spare > 1);
-  const footing = under.height > 0 ? GAP_UNDER_PHOTOS + under.height : 0;
+  const footing = footingOf(under);
   return {
     arrangement,
     height: collage.height + footing,
@@ -89,42 +95,54 @@ const distinct = (collages: Collage[]) =>
       collages.findIndex((other) => Math.abs(other.smallness / smallness - 1) < 0.01) === index,
   );
 
-/** Every way to set `photos` on one page with `memoryWords`. */
-export function photoOptions(photos: BookPhoto[], memoryWords: Words, special: boolean): Option[] {
-  const [first] = photos;
-  if (!first) return [];
-  const isLone = photos.length === 1;
-  const words = isLone ? withCaption(memoryWords, first.caption) : memoryWords;
-  const whim = whimOf(first.id);
-  const weight = special || isPanorama(first) ? 6 : 1.2 + 2 * whim;
-  const collagesIn = collageMaker(tilesOf(photos));
+function optionsAbove(
+  arrangement: Arrangement,
+  collagesIn: CollagesIn,
+  words: Words,
+  weight: number,
+): Option[] {
+  const footing = footingOf(words.under(false));
+  const collages = HEIGHTS_ABOVE.filter((height) => height - footing >= LOWEST_PHOTO).flatMap(
+    (height) =>
+      collagesIn(
+        { width: FRAME.size, height: height - footing },
+        height === FRAME.size ? GRIDS_TO_OFFER : 1,
+      ),
+  );
+  const options = distinct(collages).map((collage) => above(arrangement, collage, words, weight));
+  // An even grid has the larger small photos, but mustn't win by that over the best of the page.
+  const least = options[0]?.cost ?? 0;
+  return options.map((option, rank) => ({ ...option, cost: Math.max(option.cost, least + rank) }));
+}
 
-  const wordsHeight = words.under(false).height;
-  const footing = wordsHeight > 0 ? wordsHeight + GAP_UNDER_PHOTOS : 0;
-  const wide = [FRAME.size, MOST_OF_PAGE, FRAME.size - THIRD_OF_PAGE - 2 * MEMORY_GAP, HALF_PAGE]
-    .filter((height) => height - footing >= LOWEST_PHOTO)
-    .flatMap((height) =>
-      collagesIn({ width: FRAME.size, height: height - footing }, height === FRAME.size ? 3 : 1),
-    );
-  const [best] = wide;
-  const stacked = distinct(wide).map((collage) => {
-    // Even grids have the larger small photos, but mustn't win by that over a livelier one.
-    const smallness =
-      collage === best ? best.smallness : Math.max(collage.smallness, (best?.smallness ?? 0) + 1);
-    return above(isLone ? 'photoAbove' : 'collage', { ...collage, smallness }, words, weight);
-  });
-
-  const narrow = words.beside ? ROOMS_BESIDE.flatMap((room) => collagesIn(room)) : [];
-  const sideBySide = distinct(narrow).flatMap((collage) => {
+function optionsBeside(collagesIn: CollagesIn, words: Words, weight: number): Option[] {
+  const columnOf = words.beside;
+  if (!columnOf) return [];
+  return distinct(ROOMS_BESIDE.flatMap((room) => collagesIn(room))).flatMap((collage) => {
     const width = Math.min(WIDEST_COLUMN, FRAME.size - collage.width - GAP_BESIDE_PHOTOS);
-    const column = words.beside?.(width);
+    const column = columnOf(width);
     const photoHeight = collage.height + collage.stretch;
-    if (!column || column.height > Math.min(Math.max(photoHeight, THIRD_OF_PAGE), 1.8 * width))
-      return [];
+    const isLanky = column.height > LANKIEST_COLUMN * width;
+    if (isLanky || column.height > Math.max(photoHeight, THIRD_OF_PAGE)) return [];
     const blank = blankCost(width, photoHeight - column.height) * (words.slight ? 1.4 : 0.7);
     return [beside(collage, column, width, weight * collage.smallness + blank)];
   });
+}
 
-  const bleedCost = special || isPanorama(first) || whim > 0.7 ? 1 : 12;
-  return [...stacked, ...sideBySide, ...(isLone ? bleedOptions(first, words, bleedCost) : [])];
+/** Every way to set `photos` on one page with `memoryWords`. */
+export function photoOptions(photos: BookPhoto[], memoryWords: Words, special: boolean): Option[] {
+  const [first, second] = photos;
+  if (!first) return [];
+  const words = second ? memoryWords : withCaption(memoryWords, first.caption);
+  const collagesIn = collageMaker(tilesOf(photos));
+
+  // Some everyday photos are given more room than others, so that the pages vary.
+  const whim = whimOf(first.id);
+  const wantsRoom = special || isPanorama(first);
+  const weight = wantsRoom ? 6 : 0.9 + 2 * whim;
+  return [
+    ...optionsAbove(second ? 'collage' : 'photoAbove', collagesIn, words, weight),
+    ...optionsBeside(collagesIn, words, weight),
+    ...(second ? [] : bleedOptions(first, words, wantsRoom || whim > 0.75 ? 1 : 12)),
+  ];
 }

@@ -2,7 +2,7 @@ import { breakLines, type Line } from '../text/lines';
 import { accented, resized, TYPE, type TextStyle } from '../text/styles';
 import type { Theme } from '../themes';
 import type { Align, TextItem } from '../types';
-import { box, rounded, type Block } from './blocks';
+import { box, rounded, stack, type Block } from './blocks';
 
 /** How much of a line's spare width lies to its left. */
 export const SPARE_ON_LEFT: Record<Align, number> = { left: 0, center: 0.5, right: 1 };
@@ -70,7 +70,13 @@ export function textBlock(text: string, style: TextStyle, setting: Setting): Tex
     return textBlock(text, resized(style, style.size * 0.9), setting);
   }
   const isDisplayed = align === 'center' || style.role === 'heading';
-  return linesBlock(isDisplayed ? balanced(lines, text, style, width) : lines, style, width, align);
+  return {
+    height: lines.length * style.leading,
+    draw(x, y) {
+      const evened = isDisplayed ? balanced(lines, text, style, width) : lines;
+      return linesBlock(evened, style, width, align).draw(x, y);
+    },
+  };
 }
 
 export const joined = (parts: (string | null)[]) => parts.filter(Boolean).join(' · ');
@@ -83,4 +89,19 @@ export function labelBlock(parts: string[], theme: Theme, setting: Setting, base
   return together.height > style.leading
     ? textBlock(capitals.join('\n'), style, setting)
     : together;
+}
+
+export function datedCaption(
+  label: string[],
+  caption: string,
+  theme: Theme,
+  setting: Setting,
+): Block {
+  const { maxHeight = Infinity } = setting;
+  const share = caption ? maxHeight - TYPE.caption.size : maxHeight;
+  const date = labelBlock(label, theme, { ...setting, maxHeight: share }, TYPE.smallLabel);
+  return stack(
+    date,
+    textBlock(caption, TYPE.caption, { ...setting, maxHeight: maxHeight - date.height }),
+  );
 }

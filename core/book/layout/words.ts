@@ -39,12 +39,13 @@ function noteWords(entry: Entry, theme: Theme, lineCount: number): Words {
       textBlock(entry.text, TYPE.body, setting),
     );
   const flushLeft = note(TYPE.title, { width: MEASURE });
-  const centred = () =>
-    lineCount > MOST_LINES_CENTRED
-      ? flushLeft
-      : note(TYPE.title, { width: MEASURE, align: 'center' });
+  const align = lineCount > MOST_LINES_CENTRED ? 'left' : 'center';
+  const centred: Block = {
+    height: flushLeft.height,
+    draw: (x, y) => note(TYPE.title, { width: MEASURE, align }).draw(x + MEASURE_INSET, y),
+  };
   return {
-    under: (isCentred) => (isCentred ? indented(MEASURE_INSET, centred()) : flushLeft),
+    under: (isCentred) => (isCentred ? centred : flushLeft),
     beside: (width) => note(TYPE.smallTitle, { width }),
     alone: () => momentOptions(entry, theme),
     rest: [],

@@ -1,5 +1,6 @@
 import { FRAME } from '../layout/blocks';
 import { layoutBook } from '../layoutBook';
+import { gutterFor, PRINT } from '../printProfile';
 
 export const volumeOf = (input) => layoutBook(input).volumes[0];
 
@@ -23,15 +24,35 @@ export const arrangementsOn = (pages) =>
 
 const ROUNDING = 0.03;
 
-export const overlap = (a, b) =>
+const overlap = (a, b) =>
   Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x) > ROUNDING &&
   Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y) > ROUNDING;
 
-export const isInside = (inner, { left, top, right, bottom }) =>
+const isInside = (inner, { left, top, right, bottom }) =>
   inner.x >= left - ROUNDING &&
   inner.y >= top - ROUNDING &&
   inner.x + inner.width <= right + ROUNDING &&
   inner.y + inner.height <= bottom + ROUNDING;
+
+/** Items that lie on something other than a tint. */
+export function clashesOn(page) {
+  const items = page.items.filter(({ kind }) => kind !== 'shape');
+  return items.filter((item, index) =>
+    items.slice(0, index).some(({ box }) => overlap(box, item.box)),
+  );
+}
+
+/** Text and codes outside the safe area, in all the pages of a volume. */
+export function straysIn(pages) {
+  const [near, far] = [PRINT.safeMargin, PRINT.pageSize - PRINT.safeMargin];
+  const gutter = gutterFor(pages.length);
+  return pages.flatMap((page) => {
+    const [left, right] = page.number % 2 ? [near + gutter, far] : [near, far - gutter];
+    return [...itemsOf('text', page), ...itemsOf('code', page)].filter(
+      ({ box }) => !isInside(box, { left, right, top: near, bottom: far }),
+    );
+  });
+}
 
 /** The share of the frame's height at which a memory has something. Ornaments don't count. */
 export function fullnessOf({ items }) {

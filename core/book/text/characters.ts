@@ -11,16 +11,19 @@ const IDEOGRAPH_WIDTH = UNITS_PER_EM;
 /** An emoji with the air at its sides, as a multiple of the type size. */
 export const EMOJI_ADVANCE = 1.25;
 
+/** By code point. */
+type Widths = Map<number, number>;
+
 /** Each run of the table is a code point, then its width and the widths of those that follow it. */
-function widthsIn(runs: number[][]): Map<number, number> {
-  const widths = new Map<number, number>();
+function widthsIn(runs: number[][]): Widths {
+  const widths: Widths = new Map();
   for (const [first = 0, ...run] of runs) {
     run.forEach((width, index) => widths.set(first + index, width));
   }
   return widths;
 }
 
-const FACE_WIDTHS: Record<Face, Map<number, number>> = {
+const FACE_WIDTHS: Record<Face, Widths> = {
   text: widthsIn(table.text),
   italic: widthsIn(table.italic),
   heading: widthsIn(table.heading),

@@ -27,56 +27,72 @@ export const oneLine = (text: string) =>
     .replace(/\u202F/g, '\u00A0')
     .trim();
 
-/** The paragraphs of `text`, with one empty string wherever the writer left blank lines. */
-export function paragraphsOf(text: string): string[] {
-  const paragraphs = text
+/** `text` with a line for each paragraph, and never two blank lines together. */
+export const tidied = (text: string) =>
+  text
     .split(LINE_ENDS)
     .map(oneLine)
-    .filter((paragraph, index, all) => paragraph || all[index - 1]);
-  return paragraphs.at(-1) === '' ? paragraphs.slice(0, -1) : paragraphs;
-}
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
 
 const readsRightToLeft = (paragraph: string) =>
   !isPlain(paragraph) && bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level === 1;
 
-/** Breaks a paragraph where Unicode allows, and a word that is wider than a line anywhere. */
+/** With the space after it. French puts a space inside « » and before ! ? : ; that mustn't break. */
+const WORD = /(« )?[^ ]+( [!?:;,.»)][^ ]*)* ?/g;
+/** Hyphens, slashes and dashes, emoji, and the scripts that are written without spaces. */
+const MAY_BREAK_INSIDE = /[-/\u200B-\u2014…\u2190-\uFFFD]/;
+
+// Unicode's line breaking is slow, so it is asked only about words that may have a break in them.
+const partsOfWord = (word: string) =>
+  MAY_BREAK_INSIDE.test(word) ? [...new LineBreaker(word)].map(({ substring }) => substring) : word;
+
+function unbreakablePartsOf(paragraph: string): string[] {
+  const words = paragraph.match(WORD) ?? [];
+  const parts: string[] = MAY_BREAK_INSIDE.test(paragraph) ? words.flatMap(partsOfWord) : words;
+  // A short last word is kept with the one before it, so that it never has a line to itself.
+  if ((parts.at(-1) ?? '').length <= SHORT_WORD) parts.push(parts.splice(-2).join(''));
+  return parts;
+}
+
+const withoutSpace = (text: string) => (text.endsWith(' ') ? text.slice(0, -1) : text);
+
+/** Breaks a paragraph between words, and a word that is wider than a line anywhere. */
 export function breakParagraph(paragraph: string, style: TextStyle, maxWidth: number): Line[] {
   const rightToLeft = readsRightToLeft(paragraph);
   const wholeWidth = widthOf(paragraph, style);
   if (wholeWidth <= maxWidth) return [{ text: paragraph, width: wholeWidth, rightToLeft }];
 
   const spaceWidth = widthOf(' ', style);
-  const trailingSpace = (text: string) => (text.endsWith(' ') ? spaceWidth : 0);
   const lines: Line[] = [];
-  const append = (text: string, width: number) => {
+  let spaceBefore = 0;
+  function append(text: string, width: number) {
     const line = lines.at(-1);
-    if (line && line.width + width - trailingSpace(text) <= maxWidth) {
+    if (line && line.width + spaceBefore + width <= maxWidth) {
       line.text += text;
-      line.width += width;
+      line.width += spaceBefore + width;
     } else {
       lines.push({ text, width, rightToLeft });
     }
-  };
-
-  // A short last word is kept with the one before it, so that it never has a line to itself.
-  const lastWordAt = paragraph.lastIndexOf(' ') + 1;
-  const shortEndingAt = paragraph.length - lastWordAt <= SHORT_WORD ? lastWordAt : null;
-  const breaker = new LineBreaker(paragraph);
-  let start = 0;
-  for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) {
-    if (next.position === shortEndingAt) continue;
-    const word = paragraph.slice(start, next.position);
-    const width = widthOf(word, style);
-    start = next.position;
-    if (width - trailingSpace(word) <= maxWidth) append(word, width);
-    else for (const grapheme of splitGraphemes(word)) append(grapheme, widthOf(grapheme, style));
+    spaceBefore = text.endsWith(' ') ? spaceWidth : 0;
   }
-  return lines.map(({ text, width }) => ({
-    text: text.trimEnd(),
-    width: width - trailingSpace(text),
-    rightToLeft,
-  }));
+
+  for (const part of unbreakablePartsOf(paragraph)) {
+    const width = widthOf(withoutSpace(part), style);
+    if (width <= maxWidth) {
+      append(part, width);
+    } else {
+      for (const letter of splitGraphemes(part))
+        append(letter, widthOf(withoutSpace(letter), style));
+    }
+  }
+  for (const line of lines) line.text = withoutSpace(line.text);
+  return lines;
 }
 
-export const breakLines = (text: string, style: TextStyle, maxWidth: number): Line[] =>
-  text ? paragraphsOf(text).flatMap((paragraph) => breakParagraph(paragraph, style, maxWidth)) : [];
+/** `text` has been through `oneLine` or `tidied`. */
+export function breakLines(text: string, style: TextStyle, maxWidth: number): Line[] {
+  if (!text.includes('\n')) return text ? breakParagraph(text, style, maxWidth) : [];
+  return text.split('\n').flatMap((paragraph) => breakParagraph(paragraph, style, maxWidth));
+}

@@ -19,8 +19,8 @@ const atLeastOne = (pixels: number) => Math.max(1, Math.round(pixels));
 const printPixels = (points: number) =>
   atLeastOne((points * PRINT.pixelsPerInch) / POINTS_PER_INCH);
 
-const cropName = ({ photoId, box, crop }: PhotoItem) =>
-  `${[photoId, printPixels(box.width), printPixels(box.height), crop.x, crop.y].join('_')}.jpg`;
+export const cropName = ({ photoId, box, focus }: PhotoItem) =>
+  `${[photoId, printPixels(box.width), printPixels(box.height), focus.x, focus.y].join('_')}.jpg`;
 
 /** Works from the file's own size, so a photo whose record is wrong about it isn't distorted. */
 function cutFor({ box, focus }: PhotoItem, original: Size) {

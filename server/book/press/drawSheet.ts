@@ -1,13 +1,11 @@
-import { readFile } from 'node:fs/promises';
-
 import { ART } from '@plumlet/core/book/draw/art';
-import { qrDrawing } from '@plumlet/core/book/draw/qrCode';
-import type { PhotoItem, Sheet } from '@plumlet/core/book/types';
+import { CODE_COLOR, qrOutline } from '@plumlet/core/book/draw/qrCode';
+import type { CodeItem, PhotoItem, Sheet } from '@plumlet/core/book/types';
 
 import { drawVectors } from './drawing';
 import { drawLine } from './drawLine';
 
-export type CropOf = (photo: PhotoItem) => Promise<string>;
+type CropOf = (photo: PhotoItem) => Promise<string>;
 
 const KANA = /[\u3041-\u30FA]/;
 
@@ -18,6 +16,15 @@ function addPage(pdf: PDFKit.PDFDocument, { width, height, bleed }: Sheet) {
     BleedBox: [0, 0, ...size],
     TrimBox: [bleed, bleed, bleed + width, bleed + height],
   });
+}
+
+function drawCode(pdf: PDFKit.PDFDocument, { url, box }: CodeItem) {
+  const { size, path } = qrOutline(url);
+  pdf
+    .save()
+    .translate(box.x, box.y)
+    .scale(box.width / size);
+  pdf.fillColor(CODE_COLOR).path(path).fill().restore();
 }
 
 export async function drawSheet(pdf: PDFKit.PDFDocument, sheet: Sheet, cropOf: CropOf) {
@@ -31,13 +38,13 @@ export async function drawSheet(pdf: PDFKit.PDFDocument, sheet: Sheet, cropOf: C
         drawLine(pdf, item, japanese);
         break;
       case 'shape':
-        pdf.roundedRect(x, y, width, height, item.radius).fill(item.color);
+        pdf.fillColor(item.color).roundedRect(x, y, width, height, item.radius).fill();
         break;
       case 'photo':
-        pdf.image(await readFile(await cropOf(item)), x, y, { width, height });
+        pdf.image(await cropOf(item), x, y, { width, height });
         break;
       case 'code':
-        drawVectors(pdf, qrDrawing(item.url), item.box);
+        drawCode(pdf, item);
         break;
       case 'art':
         pdf.save();

@@ -32,13 +32,16 @@ export const ideographFonts = (face: Face, japanese: boolean) =>
       : ['NotoSerifSC', 'NotoSerifKR', 'NotoSerifJP'],
   );
 
+export function fontPath(name: string): string {
+  const [family = '', ...style] = name.split('_');
+  return require.resolve(`@expo-google-fonts/${PACKAGES[family]}/${style.join('_')}/${name}.ttf`);
+}
+
 const opened = new Map<string, Font>();
 
 /** Read on first use, since the East Asian fonts are large and most books need none. */
 export function openFont(name: string): Font {
-  const [family = '', ...style] = name.split('_');
-  const file = `@expo-google-fonts/${PACKAGES[family]}/${style.join('_')}/${name}.ttf`;
-  const font = opened.get(name) ?? (create(readFileSync(require.resolve(file))) as Font);
+  const font = opened.get(name) ?? (create(readFileSync(fontPath(name))) as Font);
   opened.set(name, font);
   return font;
 }

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { constants, getPriority, setPriority } from 'node:os';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 
 import { placedPhotos } from '@plumlet/core/book/checkVolume';
 
@@ -37,7 +36,10 @@ export async function pressInChildProcess(run: PressRun): Promise<void> {
   signal?.throwIfAborted();
   const order = orderFor(run);
   const child = fork(path.join(__dirname, 'pressProcess.ts'), {
-    execArgv: ['--import', pathToFileURL(require.resolve('tsx')).href],
+    // Starts sooner than `--import tsx`, which needs a thread for its loader.
+    execArgv: ['--require', require.resolve('tsx/cjs')],
+    // With an arena for each of sharp's threads, glibc holds on to a third more memory.
+    env: { ...process.env, MALLOC_ARENA_MAX: '2' },
   });
   if (child.pid) {
     setPriority(child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));

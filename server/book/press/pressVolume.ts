@@ -1,5 +1,7 @@
+import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { photosOn } from '@plumlet/core/book/checkVolume';
 import type { Sheet } from '@plumlet/core/book/types';
@@ -10,6 +12,28 @@ import { drawSheet } from './drawSheet';
 import type { PressRun } from './types';
 import { writeWhole } from './writeWhole';
 
+const BYTES_AHEAD_OF_DISK = 8 * 1024 * 1024;
+
+type DrawSheet = (pdf: PDFKit.PDFDocument, sheet: Sheet) => Promise<void>;
+
+/** Sheets are drawn only as fast as the disk takes them, so memory stays level. */
+async function writePdf(file: string, title: string, sheets: Sheet[], draw: DrawSheet) {
+  const info = { Title: title, Creator: 'Plumlet' };
+  const pdf = new PDFDocument({ autoFirstPage: false, font: '', info });
+  const output = createWriteStream(file, { highWaterMark: BYTES_AHEAD_OF_DISK });
+
+  async function drawAll() {
+    for (const sheet of sheets) {
+      await draw(pdf, sheet);
+      await nextTurn();
+      while (output.writableNeedDrain) await once(output, 'drain');
+    }
+    pdf.end();
+  }
+  await once(output, 'open');
+  await Promise.all([pipeline(pdf, output), drawAll()]).finally(() => output.destroy());
+}
+
 /** Writes a volume's interior and cover PDFs. A server uses `pressInChildProcess` instead. */
 export async function pressVolume(run: PressRun): Promise<void> {
   const { volume, onProgress, signal } = run;
@@ -18,20 +42,12 @@ export async function pressVolume(run: PressRun): Promise<void> {
   const cropping = startCropping(allSheets.flatMap(photosOn), run);
   let done = 0;
 
-  // A sheet is drawn only when the disk has taken the one before, so memory stays level.
-  async function* bytesOf(sheets: Sheet[]) {
-    const info = { Title: volume.title, Creator: 'Plumlet' };
-    const pdf = new PDFDocument({ autoFirstPage: false, font: '', info });
-    for (const sheet of sheets) {
-      await drawSheet(pdf, sheet, cropping.cropOf);
-      while (pdf.readableLength > 0) yield pdf.read();
-      onProgress?.({ done: ++done, total: allSheets.length });
-    }
-    pdf.end();
-    yield* pdf;
-  }
   const write = (sheets: Sheet[], file: string) =>
-    pipeline(bytesOf(sheets), createWriteStream(file), { signal });
+    writePdf(file, volume.title, sheets, async (pdf, sheet) => {
+      signal?.throwIfAborted();
+      await drawSheet(pdf, sheet, cropping.cropOf);
+      onProgress?.({ done: ++done, total: allSheets.length });
+    });
 
   try {
     // Nested, so that neither file takes its name until both are written.

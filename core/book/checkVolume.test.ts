@@ -1,0 +1,49 @@
+import { checkVolume } from './checkVolume';
+import { aBookMemory, aJournal, aPhoto } from './test/journals';
+import { volumeOf } from './test/reading';
+
+const checkOf = (fields, draft = {}) =>
+  checkVolume(volumeOf(aJournal([aBookMemory(fields)], { draft })));
+
+describe('the check before ordering', () => {
+  it('names a tiny photo and its page', () => {
+    const photo = aPhoto({ width: 100, height: 68 });
+
+    expect(checkOf({ photos: [photo] }).softPhotos).toMatchObject([{ page: 5, photoId: photo.id }]);
+  });
+
+  it('names a small photo only once the parent gives it a whole page', () => {
+    const photos = [aPhoto({ width: 640, height: 480 })];
+
+    expect(checkOf({ photos }).softPhotos).toHaveLength(0);
+    expect(checkOf({ photos }, { fullPagePhotoIds: [photos[0].id] }).softPhotos).toHaveLength(1);
+  });
+
+  it('names characters that can’t print, with their page', () => {
+    expect(checkOf({ text: 'Hello กขก' }).unprintable).toEqual([
+      { page: 5, characters: ['ก', 'ข'] },
+    ]);
+  });
+
+  it('looks at the cover too', () => {
+    expect(checkOf({}, { title: 'ก' }).unprintable[0]).toEqual({
+      page: 'cover',
+      characters: ['ก'],
+    });
+  });
+
+  it.each([
+    'Zoe\u0308, Łucja, Tiếng Việt',
+    'Καλημέρα, Таня',
+    '👶🏽 ❤️ 👩🏿‍🍼 🇩🇪 1️⃣ 🏴󠁧󠁢󠁷󠁬󠁳󠁿',
+    '亲爱的寶寶、赤ちゃん 아가야',
+    'حبيبتي שלום बिटिया',
+    'pasted\u200E\u00AD\uFEFF\ttext\uFFFC\r\n5\u202Fkg',
+  ])('finds nothing wrong with %s', (text) => {
+    expect(checkOf({ title: text, text }).unprintable).toEqual([]);
+  });
+
+  it('counts the ruled pages that were added', () => {
+    expect(checkOf({}).ruledPages).toBe(18);
+  });
+});

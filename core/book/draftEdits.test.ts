@@ -1,0 +1,67 @@
+import {
+  withAutomaticArrangement,
+  withChapter,
+  withCropFocus,
+  withListed,
+  withNextArrangement,
+} from './draftEdits';
+import { aBookMemory, aJournal, aPhoto, somePhotos } from './test/journals';
+import { itemsOf, memoryPagesOf } from './test/reading';
+
+const pagesWith = (memory, draft) => memoryPagesOf(aJournal([memory], { draft }));
+
+describe('choices made in the preview', () => {
+  it.each([0, 1, 4])(
+    'shows something new at each try of another arrangement, with %i photos',
+    (count) => {
+      const memory = aBookMemory({ photos: somePhotos(count) });
+      let draft = {};
+
+      for (let tries = 0; tries < 12; tries++) {
+        const [before] = pagesWith(memory, draft);
+        draft = withNextArrangement(draft, before.memories[0]);
+
+        expect(pagesWith(memory, draft)[0].items).not.toEqual(before.items);
+      }
+    },
+  );
+
+  it('goes back to the book’s own arrangement', () => {
+    const memory = aBookMemory({ photos: somePhotos(3) });
+    const original = pagesWith(memory, {});
+    const changed = withNextArrangement({}, original[0].memories[0]);
+
+    expect(pagesWith(memory, withAutomaticArrangement(changed, memory.id))).toEqual(original);
+  });
+
+  it('gives one photo of a collage a page to itself', () => {
+    const photos = somePhotos(4);
+    const draft = withListed({}, 'fullPagePhotoIds', photos[2].id, true);
+
+    const pages = pagesWith(aBookMemory({ photos }), draft);
+
+    const plate = pages.find(({ memories }) => memories[0].arrangement === 'fullBleed');
+    expect(plate.items).toMatchObject([{ photoId: photos[2].id }]);
+  });
+
+  it('moves a crop to the edge of its photo', () => {
+    const photo = aPhoto({ width: 4000, height: 3000 });
+    const draft = withCropFocus({ fullPagePhotoIds: [photo.id] }, photo.id, { x: 1, y: 0.5 });
+
+    const [placed] = itemsOf('photo', pagesWith(aBookMemory({ photos: [photo] }), draft));
+
+    expect(placed.crop).toEqual({ x: 0.25, y: 0, width: 0.75, height: 1 });
+  });
+
+  it('puts back what was left out', () => {
+    expect(withListed({ leftOutIds: ['a', 'b'] }, 'leftOutIds', 'a', false).leftOutIds).toEqual([
+      'b',
+    ]);
+  });
+
+  it('keeps only the latest choice for a chapter', () => {
+    const draft = withChapter(withChapter({}, 'birth', false), 'birth', true);
+
+    expect(draft.chapters).toEqual([{ id: 'birth', included: true }]);
+  });
+});

@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+
+import { SEEDED } from '../../test/builders';
+import { aBookMemory, aJournal, aPhoto, aRecording, onDay, somePhotos } from '../test/journals';
+import { arrangementsOn, itemsOf, linesOn, memoryPagesOf } from '../test/reading';
+
+const pagesFor = (...memories) => memoryPagesOf(aJournal(memories.map(aBookMemory)));
+
+describe('photos', () => {
+  it('gives a special photo a full bleed that faces its words', () => {
+    const pages = pagesFor(
+      { photos: [aPhoto()] },
+      { id: 'special', photos: [aPhoto()], special: true },
+    );
+
+    const [left, right] = pages.filter(({ memories }) => memories[0].memoryId === 'special');
+
+    expect([left.number % 2, right.number - left.number]).toEqual([0, 1]);
+    expect(itemsOf('photo', left)[0].box).toEqual({ x: -9, y: -9, width: 630, height: 630 });
+  });
+
+  it.each([2, 3, 4, 5, 6, 7, 8, 9, 10])('sets %i photos together on one page', (count) => {
+    const photos = somePhotos(count).map((photo, index) =>
+      index % 2 ? { ...photo, width: photo.height, height: photo.width } : photo,
+    );
+
+    expect(itemsOf('photo', pagesFor({ photos })[0])).toHaveLength(count);
+  });
+
+  it('runs a panorama from edge to edge, uncropped', () => {
+    const [photo] = itemsOf('photo', pagesFor({ photos: [aPhoto({ width: 4608, height: 1976 })] }));
+
+    expect(photo.box.width).toBe(630);
+    expect(photo.crop.width * photo.crop.height).toBeCloseTo(1);
+  });
+
+  it('gives a small photo a small frame, even when it is special', () => {
+    const pages = pagesFor({ photos: [aPhoto({ width: 640, height: 480 })], special: true });
+
+    expect(itemsOf('photo', pages)[0].box.width).toBeLessThan(240);
+  });
+
+  it('gathers imported photos onto shared pages', () => {
+    const imported = somePhotos(24, { width: 3024, height: 4032 }).map((photo, day) => ({
+      title: '',
+      text: '',
+      photos: [photo],
+      occurredAt: onDay(day + 1),
+    }));
+
+    const pages = pagesFor(...imported);
+
+    expect(arrangementsOn(pages)).toContain('album');
+    expect(pages.length).toBeLessThan(18);
+  });
+});
+
+describe('words', () => {
+  it('lets short moments share a page', () => {
+    expect(pagesFor({}, {}, {})).toHaveLength(1);
+  });
+
+  it('draws a voice note’s waveform loudest where the recording is', () => {
+    const recording = { ...aRecording(), waveform: [0.1, 0.1, 0.9] };
+
+    const [, ...bars] = itemsOf(
+      'shape',
+      pagesFor({ type: 'voice', recording, photos: [aPhoto()] }),
+    );
+
+    expect(bars.at(-1).box.height).toBeGreaterThan(5 * bars[0].box.height);
+  });
+
+  it('breaks a word that is wider than the page over lines', () => {
+    const word = `Wh${'e'.repeat(300)}`;
+
+    const lines = linesOn(pagesFor({ title: '', text: word })).filter((line) =>
+      line.includes('ee'),
+    );
+
+    expect(lines.length).toBeGreaterThan(3);
+    expect(lines.join('')).toBe(word);
+  });
+});
+
+describe('a letter that flows over pages', () => {
+  const anyLetterPages = fc
+    .tuple(fc.array(fc.integer({ min: 30, max: 200 }), { minLength: 4, maxLength: 12 }), fc.nat(3))
+    .map(([lengths, momentsBefore]) => {
+      const text = lengths.map((words, number) => `para${number} `.repeat(words)).join('\n\n');
+      const letter = { id: 'letter', type: 'letter', text, signOff: 'With love' };
+      return pagesFor(...Array(momentsBefore).fill({}), letter)
+        .map((page) =>
+          linesOn({ items: page.items.filter(({ memoryId }) => memoryId === 'letter') }),
+        )
+        .filter((lines) => lines.length > 0);
+    });
+  const paragraphsIn = (lines) => lines.flatMap((line) => line.match(/^para\d+/) ?? []);
+  const forEveryPage = (holds) =>
+    fc.assert(
+      fc.property(anyLetterPages, (pages) => pages.every(holds)),
+      { ...SEEDED, numRuns: 60 },
+    );
+
+  it('never leaves one line of a paragraph alone on a page', () => {
+    forEveryPage((lines) =>
+      paragraphsIn(lines).every((name, _, all) => all.indexOf(name) !== all.lastIndexOf(name)),
+    );
+  });
+
+  it('never leaves its heading or its sign-off on a page without its text', () => {
+    forEveryPage((lines) => paragraphsIn(lines).length >= 2);
+  });
+});

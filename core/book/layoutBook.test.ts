@@ -1,0 +1,142 @@
+import { aBirthStory } from '../test/builders';
+import { layoutBook } from './layoutBook';
+import {
+  aBookMemory,
+  aJournal,
+  aJournalOfPages,
+  aRecording,
+  onDay,
+  somePhotos,
+} from './test/journals';
+import { clashesOn, itemsOf, linesOn, pagesOf, straysIn, textOn, volumeOf } from './test/reading';
+
+describe('a volume', () => {
+  it('runs from the title page to a closing page, made up to 24 with ruled pages', () => {
+    const kinds = pagesOf(aJournal([aBookMemory()])).map(({ kind }) => kind);
+
+    expect(kinds).toEqual([
+      'title',
+      'dedication',
+      'contents',
+      'opening',
+      'memories',
+      ...Array(18).fill('ruled'),
+      'closing',
+    ]);
+  });
+
+  it('can be made from an empty journal', () => {
+    expect(pagesOf(aJournal())).toHaveLength(24);
+  });
+
+  it('carries the parent’s title and dedication, outside and in', () => {
+    const draft = { title: 'The year you came', dedication: 'For Oma' };
+
+    const { cover, pages } = volumeOf(aJournal([], { draft }));
+
+    expect(linesOn(cover)).toEqual(expect.arrayContaining(Object.values(draft)));
+    expect(linesOn(pages)).toEqual(expect.arrayContaining(Object.values(draft)));
+  });
+
+  it('opens a chapter with the title and words that the parents gave it', () => {
+    const chapterDetails = { 'month-1': { title: 'The blur', opening: 'Nobody slept.' } };
+
+    const pages = pagesOf(aJournal([aBookMemory()], { chapterDetails }));
+
+    expect(linesOn(pages.find(({ kind }) => kind === 'opening'))).toEqual([
+      'MONTH 1 · 15 MARCH – 13 APRIL 2026',
+      'The blur',
+      'Nobody slept.',
+    ]);
+  });
+
+  it('keeps text out of the wide gutter of a thick book', () => {
+    expect(straysIn(pagesOf(aJournalOfPages(160, 30)))).toEqual([]);
+  });
+
+  it.each([
+    [20, 0.25, false],
+    [100, 0.5, true],
+    [280, 0.938, true],
+  ])('of %i photo pages has a spine of %d in, lettered: %s', (count, inches, isLettered) => {
+    const { cover } = volumeOf(aJournalOfPages(count, 20));
+
+    expect((cover.width + 2 * cover.bleed) / 72).toBeCloseTo(18.75 + inches, 3);
+    expect(itemsOf('text', cover).some(({ turned }) => turned)).toBe(isLettered);
+  });
+});
+
+describe('a long journal', () => {
+  const { volumes } = layoutBook(aJournalOfPages(401, 900));
+  const chaptersIn = ({ pages }) => new Set(pages.flatMap(({ chapterId }) => chapterId ?? []));
+
+  it('is split into volumes of like thickness', () => {
+    const [first, second, ...others] = volumes.map(({ pages }) => pages.length);
+
+    expect(others).toEqual([]);
+    expect(Math.abs(first - second)).toBeLessThan(40);
+  });
+
+  it('is split between chapters', () => {
+    const [first, second] = volumes.map(chaptersIn);
+
+    expect([...first].filter((id) => second.has(id))).toEqual([]);
+  });
+
+  it('lists in each volume’s contents the pages that its chapters open on', () => {
+    for (const { pages } of volumes) {
+      const ofKind = (wanted) => pages.filter(({ kind }) => kind === wanted);
+      const listed = linesOn(ofKind('contents')).map(Number).filter(Boolean);
+
+      expect(listed).toEqual(ofKind('opening').map(({ number }) => number));
+    }
+  });
+
+  it('is split inside a chapter only when no volume could hold it', () => {
+    const book = layoutBook(aJournalOfPages(320, 20));
+
+    expect(book.volumes.map(({ pages }) => itemsOf('photo', pages).length)).toEqual([160, 160]);
+  });
+});
+
+describe('a journal with every field at its longest', () => {
+  const wide = (length) => '宝'.repeat(length);
+  const photos = (count) => somePhotos(count, { caption: wide(500) });
+  const storyPhotos = photos(1);
+  const journal = aJournal(
+    [
+      { text: wide(230), photos: photos(1) },
+      { text: wide(230), photos: photos(10), special: true },
+      { text: wide(230) },
+      { text: wide(230), photos: photos(2), recording: aRecording() },
+      { text: wide(100), greeting: wide(200), signOff: wide(200), photos: photos(1) },
+      { text: wide(100_000) },
+    ].map((fields) => aBookMemory({ title: wide(200), occurredAt: onDay(9), ...fields })),
+    {
+      babyName: '贝'.repeat(80),
+      draft: { title: wide(80), dedication: `${wide(1)}\n`.repeat(250) },
+      chapterDetails: { 'month-1': { title: wide(200), opening: wide(5000) } },
+      birthStory: aBirthStory({
+        placeType: wide(80),
+        photos: storyPhotos,
+        mediaIds: [storyPhotos[0].id],
+      }),
+    },
+  );
+  const pages = pagesOf(journal);
+
+  it('loses no letter', () => {
+    const countIn = (text) => text.split('宝').length;
+    const withoutContents = pages.filter(({ kind }) => kind !== 'contents');
+
+    expect(countIn(textOn(withoutContents))).toBe(countIn(JSON.stringify(journal)));
+  });
+
+  it('stays inside the safe area', () => {
+    expect(straysIn(pages)).toEqual([]);
+  });
+
+  it('overlaps nowhere', () => {
+    expect(pages.flatMap(clashesOn)).toEqual([]);
+  });
+});

@@ -1,0 +1,41 @@
+import { widthOf } from './characters';
+import { breakLines, tidied } from './lines';
+import { TYPE } from './styles';
+
+/** Breaks `text` at the width of `sample`. */
+const broken = (text, sample) =>
+  breakLines(text, TYPE.body, widthOf(sample, TYPE.body) + 0.1).map((line) => line.text);
+
+describe('breaking lines', () => {
+  it('breaks after a hyphen', () => {
+    expect(broken('great-grandmother', 'grandmother')).toEqual(['great-', 'grandmother']);
+  });
+
+  it('keeps French punctuation with its word', () => {
+    expect(broken('Tu es là ! Enfin arrivée', 'Tu es là')).toContain('là !');
+  });
+
+  it('never starts a line with a Chinese comma', () => {
+    expect(broken('我们爱你，小宝宝', '我们爱你')[0]).toBe('我们爱');
+  });
+
+  it('never splits an emoji from its skin tone', () => {
+    expect(broken('👶🏽👶🏽👶🏽', '👶🏽')).toEqual(['👶🏽', '👶🏽', '👶🏽']);
+  });
+
+  it('gives a short last word company', () => {
+    expect(broken('the birds woke up.', 'the birds woke')).toEqual(['the birds', 'woke up.']);
+  });
+
+  it('takes each paragraph’s direction from its first letter', () => {
+    const lines = breakLines('12 שלום Zoë\nZoë שלום', TYPE.body, 400);
+
+    expect(lines.map(({ rightToLeft }) => rightToLeft)).toEqual([true, false]);
+  });
+});
+
+describe('tidying text', () => {
+  it('keeps paragraphs but not runs of blank lines or spaces', () => {
+    expect(tidied('\n One\t two \r\n\r\n \r\n\r\nThree\nFour\n\n')).toBe('One two\n\nThree\nFour');
+  });
+});

@@ -1,0 +1,168 @@
+import { readdirSync, rmSync } from 'node:fs';
+
+import { aPhoto, aRecording } from '@plumlet/core/book/test/journals';
+import { itemsOf } from '@plumlet/core/book/test/reading';
+import jsQR from 'jsqr';
+import sharp from 'sharp';
+
+import { pressVolume } from './pressVolume';
+import { aPicture, aPressRun, MEMORY_PAGE } from './test/pressing';
+import { colorAt, dictionariesOf, imagesOf, openPdf, renderPage, textOfPage } from './test/readPdf';
+
+const LINK = 'https://plumlet.example/listen/Qm9va3MgYXJlIGZvciBrZWVwaW5nIGZvcmV2ZXI';
+const MEDIUM_SKIN_TONE = [0xd5, 0xab, 0x88];
+
+describe('the press files', () => {
+  const lines = ['Zoë Таня 👶🏽 🫧', 'Καλημέρα', '亲爱的宝宝', '아가야', 'שלום', 'سمر', 'कमल'];
+  const run = aPressRun(
+    { id: 'voice', type: 'voice', title: '<b>&"', text: lines.join('\n'), recording: aRecording() },
+    { draft: { title: 'The year you came', voicesInPrint: true }, listeningLinks: { voice: LINK } },
+  );
+
+  beforeAll(() => pressVolume(run));
+
+  it('have a page of 8.75 in for each page, trimmed to 8.5 in', async () => {
+    const pages = (await openPdf(run.interiorPath)).getPages();
+
+    const boxes = pages.map((page) => [page.getMediaBox(), page.getBleedBox(), page.getTrimBox()]);
+
+    const whole = { x: 0, y: 0, width: 630, height: 630 };
+    expect(boxes).toEqual(Array(24).fill([whole, whole, { x: 9, y: 9, width: 612, height: 612 }]));
+  });
+
+  it('have a cover of one sheet, 19 by 10.25 in', async () => {
+    const pages = (await openPdf(run.coverPath)).getPages();
+
+    expect(pages.map((page) => page.getSize())).toEqual([{ width: 19 * 72, height: 10.25 * 72 }]);
+  });
+
+  it('have the title on the cover', async () => {
+    expect(await textOfPage(run.coverPath, 1)).toContain('The year you came');
+  });
+
+  it('embed every font that they use', async () => {
+    const all = await dictionariesOf(run.interiorPath);
+    const named = (key, dictionaries) =>
+      new Set(dictionaries.join().match(new RegExp(`(?<=/${key} )\\S+`, 'g')));
+
+    const embedded = named(
+      'FontName',
+      all.filter((entries) => entries.includes('/FontFile')),
+    );
+
+    expect(embedded.size).toBe(9);
+    expect(named('BaseFont', all)).toEqual(embedded);
+  });
+
+  it('hold no transparency', async () => {
+    const all = [
+      ...(await dictionariesOf(run.interiorPath)),
+      ...(await dictionariesOf(run.coverPath)),
+    ];
+
+    expect(all.filter((entries) => /\/SMask|\/Transparency|\/ca 0/i.test(entries))).toEqual([]);
+  });
+
+  it.each(['<b>&"', 'Zoë Таня', ...lines.slice(1)])('print %s as typed', async (words) => {
+    expect(await textOfPage(run.interiorPath, MEMORY_PAGE)).toContain(words);
+  });
+
+  it('print an emoji in its skin tone', async () => {
+    const { data } = await renderPage(run.interiorPath, MEMORY_PAGE);
+
+    expect(Buffer.from(data).includes(Buffer.from(MEDIUM_SKIN_TONE))).toBe(true);
+  });
+
+  it('print a code that scans at 150 dpi', async () => {
+    const { data, width, height } = await renderPage(run.interiorPath, MEMORY_PAGE);
+
+    expect(jsQR(new Uint8ClampedArray(data), width, height).data).toBe(LINK);
+  });
+
+  it('credit the emoji on the last page', async () => {
+    expect(await textOfPage(run.interiorPath, 24)).toMatch(/Twemoji.*CC BY 4\.0/);
+  });
+});
+
+describe('a photo in the press files', () => {
+  async function pressed(size, picture = aPicture(size).jpeg(), draftFor = () => ({})) {
+    const photo = aPhoto(size);
+    const run = aPressRun({ photos: [photo] }, { draft: draftFor(photo.id) });
+    await picture.toFile(run.photoPath(photo.id));
+    await pressVolume(run);
+    const [image] = await imagesOf(run.interiorPath);
+    return { run, photo, image: sharp(image), box: itemsOf('photo', run.volume.pages)[0].box };
+  }
+  const SMALL = { width: 640, height: 480 };
+  const strongestOf = (color) => ['red', 'green', 'blue'][color.indexOf(Math.max(...color))];
+
+  it('is scaled to 300 ppi', async () => {
+    const { image, box } = await pressed({ width: 3200, height: 2400 });
+
+    expect(((await image.metadata()).width / box.width) * 72).toBeCloseTo(300, 0);
+  });
+
+  it('is never enlarged', async () => {
+    const { image } = await pressed(SMALL);
+
+    expect(await image.metadata()).toMatchObject(SMALL);
+  });
+
+  it('loses its location and other metadata', async () => {
+    const geotagged = aPicture(SMALL)
+      .withExif({ IFD3: { GPSLatitude: '51/1 30/1 0/1' } })
+      .jpeg();
+
+    const { image } = await pressed(SMALL, geotagged);
+
+    expect(await image.metadata()).not.toHaveProperty('exif');
+  });
+
+  it('is converted from Display P3 to sRGB', async () => {
+    const { image } = await pressed(SMALL, aPicture(SMALL).withIccProfile('p3').jpeg());
+
+    const [red, green] = await image.raw().toBuffer();
+
+    expect(red - green).toBeGreaterThan(240);
+  });
+
+  it('stands upright when its file is stored on its side', async () => {
+    const onItsSide = aPicture(SMALL).withMetadata({ orientation: 6 }).jpeg();
+
+    const { run, box } = await pressed({ width: 480, height: 640 }, onItsSide);
+
+    const page = await renderPage(run.interiorPath, MEMORY_PAGE);
+    const topAndBottom = [10, box.height - 10].map((down) =>
+      colorAt(page, box.x + 10, box.y + down),
+    );
+    expect(topAndBottom.map(strongestOf)).toEqual(['red', 'blue']);
+  });
+
+  it('is cropped where the parent chose', async () => {
+    const draftFor = (id) => ({ fullPagePhotoIds: [id], crops: [{ id, x: 0, y: 0.5 }] });
+
+    const { image } = await pressed(SMALL, undefined, draftFor);
+
+    const [red] = (await image.stats()).channels;
+    expect(red.mean / 255).toBeCloseTo(320 / 480, 1);
+  });
+
+  it('keeps its proportions when its record has the wrong size', async () => {
+    const { image, box } = await pressed(SMALL, aPicture({ width: 600, height: 900 }).jpeg());
+
+    const { width, height } = await image.metadata();
+
+    expect(width / height).toBeCloseTo(box.width / box.height, 1);
+  });
+
+  it('comes from its cached crop in a rebuild', async () => {
+    const { run, photo } = await pressed(SMALL);
+    rmSync(run.photoPath(photo.id));
+    rmSync(run.interiorPath);
+
+    await pressVolume(run);
+
+    expect(readdirSync(run.cropFolder(photo.id))).toHaveLength(1);
+    expect(await imagesOf(run.interiorPath)).toHaveLength(1);
+  });
+});

@@ -1,0 +1,34 @@
+import { runsOf } from './runs';
+
+const runsFor = (text, { rightToLeft = false, japanese = false } = {}) =>
+  runsOf({ text, face: 'text', rightToLeft }, japanese);
+
+const leftToRight = (text) => runsFor(text, { rightToLeft: true }).map((run) => run.text);
+
+describe('the runs of a line', () => {
+  it('go from the right in Hebrew, with numbers the right way round', () => {
+    expect(leftToRight('בת 12 ימים')).toEqual(['ימים', ' ', '12', ' ', 'בת']);
+  });
+
+  it('mirror brackets among right-to-left words', () => {
+    expect(leftToRight('(שלום)!')).toEqual(['!(', 'שלום', ')']);
+  });
+
+  it('turn Arabic digits round, since shaping will turn them back', () => {
+    expect(leftToRight('١٢')).toEqual(['٢١']);
+  });
+
+  it('keep the joiner that a Persian word is spelt with', () => {
+    expect(leftToRight('می\u200Cخندی')).toEqual(['می\u200Cخندی']);
+  });
+
+  it('use Japanese letterforms on a Japanese page', () => {
+    const fonts = [true, false].map((japanese) => runsFor('直', { japanese })[0].font);
+
+    expect(fonts).toEqual(['NotoSerifJP_400Regular', 'NotoSerifSC_400Regular']);
+  });
+
+  it('leave a blank, never a box, for a character that no font has', () => {
+    expect(runsFor('aก👶🏽').map(({ kind }) => kind)).toEqual(['letters', 'blank', 'emoji']);
+  });
+});

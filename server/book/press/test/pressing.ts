@@ -1,0 +1,37 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { aBookMemory, aJournal } from '@plumlet/core/book/test/journals';
+import { volumeOf } from '@plumlet/core/book/test/reading';
+import sharp from 'sharp';
+
+/** The page that a one-memory book has it on. */
+export const MEMORY_PAGE = 5;
+
+const root = mkdtempSync(path.join(tmpdir(), 'plumlet-press-'));
+
+afterAll(() => rmSync(root, { recursive: true }));
+
+/** A run of the press for a book of one memory, in a folder of its own. */
+export function aPressRun(memoryFields = {}, journalFields = {}) {
+  const folder = mkdtempSync(path.join(root, 'run-'));
+  return {
+    folder,
+    volume: volumeOf(aJournal([aBookMemory(memoryFields)], journalFields)),
+    photoPath: (id) => path.join(folder, `${id}.photo`),
+    cropFolder: (id) => path.join(folder, `${id}.crops`),
+    interiorPath: path.join(folder, 'interior.pdf'),
+    coverPath: path.join(folder, 'cover.pdf'),
+  };
+}
+
+/** Red on its left half and blue on its right. */
+export const aPicture = ({ width, height }) =>
+  sharp(
+    Buffer.from(
+      `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+        <rect width="100%" height="100%" fill="blue"/><rect width="50%" height="100%" fill="red"/>
+      </svg>`,
+    ),
+  );
