@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { accountRoutes, signInRoutes } from './accounts/routes';
 import { requireSession } from './accounts/sessions';
 import type { Dependencies } from './dependencies';
+import { exportRoutes } from './export/routes';
 import { familyRoutes } from './family/routes';
 import { privateLogging, type LogOptions } from './http/logging';
 import { replyWithRefusals } from './http/refusals';
@@ -39,6 +40,7 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
     syncRoutes(signedIn, dependencies);
     mediaRoutes(signedIn, dependencies);
     notificationRoutes(signedIn, dependencies);
+    exportRoutes(signedIn, dependencies);
     done();
   });
 

@@ -1,0 +1,28 @@
+import fc from 'fast-check';
+
+import { SEEDED } from '../test/builders';
+import { mediaPath } from './names';
+
+const id = '0b0e6a52-7c1d-4c55-9d0e-3f6a1b2c4d5e';
+const pathFor = (title) => mediaPath({ id, kind: 'photo', day: '2026-03-23', title });
+
+it.each([
+  ['First bath', 'first-bath-'],
+  ['../../<b>&"', 'b-'],
+  ['Zoë, Таня & 宝宝 👶🏽', 'zoë-таня-宝宝-'],
+  ['❤️', ''],
+])('names a photo titled %s with “%s”', (title, words) => {
+  expect(pathFor(title)).toBe(`media/2026-03-23-${words}${id}.jpg`);
+});
+
+it('gives any title a name that a disk takes, inside the media folder', () => {
+  const anyTitle = fc.string({ unit: 'binary', maxLength: 200, size: 'max' });
+
+  fc.assert(
+    fc.property(anyTitle, (title) => {
+      expect(pathFor(title)).toMatch(/^media\/[^\s./\\:*?"<>|#%]+\.jpg$/);
+      expect(Buffer.byteLength(pathFor(title))).toBeLessThan(255);
+    }),
+    SEEDED,
+  );
+});

@@ -1,0 +1,55 @@
+import { dayOf } from '@plumlet/core/calendar/days';
+import { fullDate } from '@plumlet/core/calendar/wording';
+import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { photosOf, recordingOf, type Memory, type Photo } from '@plumlet/core/records/memory';
+import escape from 'escape-html';
+
+import type { Journal } from './readJournal';
+
+export type JournalMemory = Memory & { authorId: string | null; facts: string[] };
+
+/** An element that holds someone's words as text, or nothing when there are none. */
+export const words = (tag: string, className: string, text: string | undefined) =>
+  text ? `<${tag} class="${className}" dir="auto">${escape(text)}</${tag}>` : '';
+
+export const pathInZip = (id: string, { files }: Journal) => files.get(id)?.entry?.name;
+
+export function memoryHtml(memory: JournalMemory, journal: Journal): string {
+  const photos = photosOf(memory).map((photo) => photoHtml(photo, memory, journal));
+  const recording = recordingOf(memory);
+  return [
+    `<article class="${memory.type}${memory.special ? ' special' : ''}">`,
+    words('p', 'eyebrow', byline(memory, journal)),
+    words('h2', 'title', memory.title),
+    words('p', 'note', memory.facts.join(' · ')),
+    photos.length > 0 ? `<div class="photos">${photos.join('')}</div>` : '',
+    recording ? recordingHtml(recording.id, journal) : '',
+    ...[memory.greeting, memory.text, memory.signOff].map((text) => words('p', 'prose', text)),
+    '</article>\n',
+  ].join('');
+}
+
+function byline(memory: JournalMemory, { dates, parents }: Journal): string {
+  const day = dayOf(memory.occurredAt);
+  const author = parents.find(({ id }) => id === memory.authorId);
+  return [fullDate(day), ageLabel(dates, day), author?.displayName, memory.private && 'Private']
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function photoHtml({ id, width, height, caption }: Photo, { title }: Memory, journal: Journal) {
+  const path = pathInZip(id, journal);
+  const address = escape(`../${path}`);
+  const picture = path
+    ? `<a href="${address}"><img src="${address}" alt="${escape(caption || title || 'A photo')}" ` +
+      `width="${width}" height="${height}" loading="lazy"></a>`
+    : words('p', 'absent', 'This photo hadn’t reached the server.');
+  return `<figure>${picture}${words('figcaption', 'note', caption)}</figure>`;
+}
+
+function recordingHtml(id: string, journal: Journal): string {
+  const path = pathInZip(id, journal);
+  return path
+    ? `<audio controls preload="none" src="${escape(`../${path}`)}"></audio>`
+    : words('p', 'absent', 'This recording hadn’t reached the server.');
+}

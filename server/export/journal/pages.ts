@@ -1,0 +1,105 @@
+import { today } from '@plumlet/core/calendar/days';
+import { countOf, fullDate } from '@plumlet/core/calendar/wording';
+import { chapterDates } from '@plumlet/core/family/chapters';
+import { gardenOn, type GardenStage } from '@plumlet/core/garden/gardenOn';
+import { gardenMarkup, SCENE } from '@plumlet/core/garden/scene';
+import { svgDocument } from '@plumlet/core/garden/shapes';
+import escape from 'escape-html';
+
+import { pathInZip, words } from './memoryHtml';
+import type { Journal, JournalChapter } from './readJournal';
+import { STYLES } from './styles';
+
+export interface WrittenChapter {
+  chapter: JournalChapter;
+  /** Inside the zip. */
+  path: string;
+  count: number;
+  photoIds: string[];
+}
+
+const journalTitle = ({ babyName }: Journal) =>
+  babyName ? `${babyName}’s journal` : 'Our journal';
+
+const pageStart = (title: string) => `<!DOCTYPE html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta http-equiv="Content-Security-Policy" content="script-src 'none'">
+<title>${escape(title)}</title>
+<style>${STYLES}</style>
+</head>
+<body>
+`;
+
+const PAGE_END = '</main>\n</body>\n</html>\n';
+
+const gardenPicture = (stage: GardenStage) =>
+  `<div class="picture" aria-hidden="true">${svgDocument(`0 0 ${SCENE.width} ${SCENE.height}`, gardenMarkup(stage))}</div>`;
+
+export function chapterStart(chapter: JournalChapter, journal: Journal): string {
+  return [
+    pageStart(chapter.title),
+    `<nav class="bar"><a href="../index.html">‹ ${escape(journalTitle(journal))}</a></nav>`,
+    '<main><header>',
+    words('p', 'eyebrow', [chapter.label, chapterDates(chapter)].filter(Boolean).join(' · ')),
+    words('h1', 'title', chapter.title),
+    words('p', 'prose opening', chapter.opening),
+    '</header>\n',
+  ].join('');
+}
+
+export function chapterEnd(previous?: WrittenChapter, next?: WrittenChapter): string {
+  const link = (direction: string, { path, chapter }: WrittenChapter) =>
+    `<a href="../${path}">${words('p', 'eyebrow', direction)}${words('p', 'title', chapter.title)}</a>`;
+  const links = [previous && link('Before', previous), next && link('Next', next)];
+  return `<nav class="turn">${links.join('')}</nav>\n${PAGE_END}`;
+}
+
+export function contentsPage(pages: WrittenChapter[], journal: Journal): string {
+  const parents = journal.parents.map(({ displayName }) => displayName).join(' and ');
+  return [
+    pageStart(journalTitle(journal)),
+    '<header class="cover">',
+    gardenPicture(gardenOn(journal.dates, today()).stage),
+    words('h1', 'title', journalTitle(journal)),
+    words('p', 'keepers', parents && `Kept by ${parents}`),
+    '</header><main>',
+    pages.length > 0
+      ? `<nav class="shelf">${pages.map((page) => chapterCard(page, journal)).join('\n')}</nav>`
+      : words('p', 'prose', 'There are no memories in this journal yet.'),
+    absentFiles(journal),
+    `<p class="note">Exported from Plumlet on ${fullDate(today())}. The photos and recordings are in
+     the media folder. The data folder has every entry, logs included, as JSON.</p>`,
+    PAGE_END,
+  ].join('\n');
+}
+
+function chapterCard({ chapter, path, count, photoIds }: WrittenChapter, journal: Journal): string {
+  const present = photoIds.filter((id) => pathInZip(id, journal));
+  const coverId = present.find((id) => id === chapter.coverPhotoId) ?? present[0];
+  return [
+    `<a href="${path}">`,
+    coverId
+      ? `<img class="picture" src="${escape(pathInZip(coverId, journal))}" alt="" loading="lazy">`
+      : gardenPicture(chapter.garden),
+    words('p', 'eyebrow', chapter.label),
+    words('p', 'title', chapter.title),
+    words('p', 'note', countOf(count, 'memory', 'memories')),
+    '</a>',
+  ].join('');
+}
+
+function absentFiles({ files }: Journal): string {
+  const absent = [...files.values()].filter(({ entry }) => !entry);
+  if (absent.length === 0) return '';
+  const lines = absent.map(({ id, day, title }) =>
+    words('li', 'note', [day && fullDate(day), title, id].filter(Boolean).join(' · ')),
+  );
+  return `<details class="absent">
+    <summary>${countOf(absent.length, 'file')} hadn’t reached the server</summary>
+    <p>The phone that added a file still has it. An export made on that phone includes it.</p>
+    <ul>${lines.join('\n')}</ul>
+  </details>`;
+}

@@ -1,0 +1,54 @@
+import { stat } from 'node:fs/promises';
+
+import type { MediaKind } from '@plumlet/core/api/media';
+import { mediaPath } from '@plumlet/core/export/names';
+
+import type { Transaction } from '../database/transactions';
+import { pathOfFile } from '../media/storage';
+import type { ZipEntry } from './zipStream';
+
+export interface ExportedFile {
+  id: string;
+  /** The day and title of the memory that lists it. */
+  day: string | null;
+  title: string | null;
+  /** Null when the server doesn't have the file. */
+  entry: ZipEntry | null;
+}
+
+// What the acting user's records list, and their own uploads that nothing lists.
+const FILES = `
+  WITH wanted AS (
+    SELECT file_id::uuid AS id, data ->> 'title' AS title,
+      left(data ->> 'occurredAt', 10) AS day
+    FROM records, jsonb_array_elements_text(data -> 'mediaIds') AS file_id
+    WHERE space_id = ANY(ARRAY(SELECT space_id FROM members)) AND kind = 'memory'
+    UNION ALL
+    SELECT file_id::uuid, 'The birth story', left(data ->> 'bornAt', 10)
+    FROM records, jsonb_array_elements_text(data -> 'mediaIds') AS file_id
+    WHERE space_id = ANY(ARRAY(SELECT space_id FROM members)) AND records.id = 'birthStory'
+    UNION ALL
+    SELECT id, NULL, NULL FROM files WHERE owner_id = acting_user() AND stored_at IS NOT NULL
+  )
+  SELECT DISTINCT ON (id) id, title, day,
+    (SELECT kind FROM files WHERE files.id = wanted.id AND stored_at IS NOT NULL)
+  FROM wanted ORDER BY id, day`;
+
+type FileRow = Omit<ExportedFile, 'entry'> & { kind: MediaKind | null };
+
+export async function listMedia(transaction: Transaction, mediaDir: string) {
+  const { rows } = await transaction.query<FileRow>(FILES);
+  return Promise.all(rows.map((row) => findOnDisk(row, mediaDir)));
+}
+
+async function findOnDisk({ kind, ...file }: FileRow, mediaDir: string): Promise<ExportedFile> {
+  if (!kind) return { ...file, entry: null };
+  const source = pathOfFile(mediaDir, file.id, 'full');
+  try {
+    const { size } = await stat(source);
+    return { ...file, entry: { name: mediaPath({ ...file, kind }), source, size } };
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+    return { ...file, entry: null };
+  }
+}

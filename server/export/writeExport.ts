@@ -1,0 +1,63 @@
+import { isKind, RECORD_SCHEMAS, type Kind } from '@plumlet/core/records/kinds';
+
+import { actAs, inTransaction, type Transaction } from '../database/transactions';
+import type { Dependencies } from '../dependencies';
+import { familyOf } from '../family/families';
+import { ExportFolder } from './ExportFolder';
+import { writeJournal } from './journal/writeJournal';
+import { listMedia } from './listMedia';
+import { recordPages } from './records';
+import type { ZipEntry } from './zipStream';
+
+/** Writes all that a user may see, as of one moment, and lists the files of their zip. */
+export function writeExport(
+  { pool, settings }: Dependencies,
+  userId: string,
+  scratchFolder: string,
+): Promise<ZipEntry[]> {
+  const folder = new ExportFolder(scratchFolder);
+  const writeJson = (name: string, value: unknown) =>
+    folder.append(`data/${name}.json`, `${JSON.stringify(value, null, 2)}\n`);
+
+  return inTransaction(pool, async (transaction) => {
+    await transaction.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+    const family = await familyOf(transaction, userId);
+    await writeJson('family', family);
+    await writeJson('user', await readUser(transaction, userId));
+
+    await actAs(transaction, userId);
+    const media = await listMedia(transaction, settings.mediaDir);
+    await writeJson(
+      'media',
+      media.map(({ entry, ...file }) => ({ ...file, path: entry?.name ?? null })),
+    );
+    for (const kind of Object.keys(RECORD_SCHEMAS).filter(isKind)) {
+      await writeRecords(transaction, folder, kind);
+    }
+    await writeJournal(transaction, folder, { family, media });
+
+    return [...folder.entries(), ...media.flatMap(({ entry }) => entry ?? [])];
+  });
+}
+
+async function readUser(transaction: Transaction, userId: string) {
+  const { rows } = await transaction.query<object>(
+    `SELECT id, email, display_name AS "displayName", time_zone AS "timeZone",
+       created_at AS "createdAt"
+     FROM users WHERE id = $1`,
+    [userId],
+  );
+  return rows[0];
+}
+
+/** A JSON array with a record on each line. */
+async function writeRecords(transaction: Transaction, folder: ExportFolder, kind: Kind) {
+  const name = `data/${kind}.json`;
+  let separator = '\n';
+  await folder.append(name, '[');
+  for await (const page of recordPages(transaction, kind)) {
+    await folder.append(name, separator + page.map((record) => JSON.stringify(record)).join(',\n'));
+    separator = ',\n';
+  }
+  await folder.append(name, '\n]\n');
+}
