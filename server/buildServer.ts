@@ -3,6 +3,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 
 import { accountRoutes, signInRoutes } from './accounts/routes';
 import { requireSession } from './accounts/sessions';
+import { deletedAccountRoutes, deletionRoutes } from './deletion/routes';
 import type { Dependencies } from './dependencies';
 import { exportRoutes } from './export/routes';
 import { familyRoutes } from './family/routes';
@@ -30,12 +31,14 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
       return { status: 'ok' };
     });
     signInRoutes(open, dependencies);
+    deletedAccountRoutes(open, dependencies);
     done();
   });
 
   app.register((signedIn, _options, done) => {
     requireSession(signedIn, dependencies);
     accountRoutes(signedIn, dependencies);
+    deletionRoutes(signedIn, dependencies);
     familyRoutes(signedIn, dependencies);
     syncRoutes(signedIn, dependencies);
     mediaRoutes(signedIn, dependencies);

@@ -1,5 +1,7 @@
 import { object, string } from 'yup';
 
+import { passwordField } from './account';
+
 export const INVITE_DAYS = 7;
 export const INVITE_CODE_LENGTH = 8;
 
@@ -27,3 +29,8 @@ export const inviteCodeSchema = object({
 
 /** In two halves, to read aloud. */
 export const spacedCode = (code: string) => `${code.slice(0, 4)} ${code.slice(4)}`;
+
+/** How a partner came to be without a family. `closed` is the owner deleting their account. */
+export type Parting = 'left' | 'removed' | 'closed';
+
+export const deletionSchema = object({ password: passwordField() });

@@ -1,7 +1,9 @@
 import type { Space } from '../records/kinds';
 import type { User } from './account';
+import type { Parting } from './family';
 
 export const MAX_CHANGES_PER_PUSH = 500;
+export const MAX_FILES_PER_OFFER = 1000;
 
 /** A record's fields, or null for a tombstone. */
 export type ChangeData = Record<string, unknown> | null;
@@ -17,6 +19,10 @@ export interface PushedChange {
   editId?: string | null;
   /** The family that the change was written in. */
   familyId?: string | null;
+  /** Set when this is no edit, but a row sent again after a restore: the space that it was in. */
+  resentFrom?: Space | null;
+  /** Who began the record. It counts only for a family's record that a restore lost. */
+  firstAuthorId?: string | null;
   data: ChangeData;
 }
 
@@ -53,4 +59,13 @@ export interface PullReply {
   hasMore: boolean;
   user: User;
   family: Family | null;
+  /** Why `family` is null, for someone who was a partner. */
+  parting: Parting | null;
+  /** The cursor dates from before a restore from backup, so this page starts from the beginning. */
+  restored: boolean;
+}
+
+/** The files that a phone offers after a restore and, in reply, those that the server wants. */
+export interface FileIds {
+  ids: string[];
 }

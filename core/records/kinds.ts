@@ -87,12 +87,18 @@ function idSuitsKind(kind: Kind, id: string): boolean {
 /** Why a record can't be stored, or null if it can. `data` is null for a tombstone. */
 export function problemWithRecord(kind: Kind, id: string, data: unknown): string | null {
   if (!idSuitsKind(kind, id)) return `This id can’t belong to a ${kind}`;
+  const problem = problemWithData(kind, data);
+  if (problem || kind !== 'cycleDay' || data === null) return problem;
+  const { date } = data as RecordData<'cycleDay'>;
+  return id === cycleDayId(date) ? null : 'A cycle day’s id must match its date';
+}
+
+export function problemWithData(kind: Kind, data: unknown): string | null {
   if (data === null) return null;
   try {
     // Strict, so that what is checked is exactly what is stored, unknown fields included.
-    const valid = RECORD_SCHEMAS[kind].required().validateSync(data, { strict: true });
-    const isMisfiled = kind === 'cycleDay' && 'date' in valid && id !== cycleDayId(valid.date);
-    return isMisfiled ? 'A cycle day’s id must match its date' : null;
+    RECORD_SCHEMAS[kind].required().validateSync(data, { strict: true });
+    return null;
   } catch (error) {
     if (error instanceof ValidationError) return error.message;
     throw error;

@@ -1,10 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Family } from '@plumlet/core/api/sync';
-import type { Pool } from 'pg';
 
-import { inTransaction, type Queryable, type Transaction } from '../database/transactions';
-import { createSpace, holdUsers } from './spaces';
+import type { Queryable, Transaction } from '../database/transactions';
+import { holdUsers } from './spaces';
 
 export async function familyOf(database: Queryable, userId: string): Promise<Family | null> {
   const { rows } = await database.query<Family>(
@@ -32,14 +29,4 @@ export async function holdFamily(transaction: Transaction, userId: string): Prom
   const family = await familyOf(transaction, userId);
   const someoneJoinedMeanwhile = idsIn(family).some((id) => !held.includes(id));
   return someoneJoinedMeanwhile ? holdFamily(transaction, userId) : family;
-}
-
-/** Safe to repeat: a user who has a family gets that one. */
-export function startFamily(pool: Pool, userId: string) {
-  return inTransaction(pool, async (transaction) => {
-    const existing = await holdFamily(transaction, userId);
-    if (existing) return existing;
-    await createSpace(transaction, { id: randomUUID(), type: 'shared', ownerId: userId });
-    return familyOf(transaction, userId);
-  });
 }

@@ -1,28 +1,74 @@
 import type { Transaction } from '../database/transactions';
 import { keptFromFormerFamily } from '../sync/formerFamily';
+import { idDerivedFrom } from '../sync/keptCopies';
 import { selectRows, writeRows, type RecordRow } from '../sync/recordRows';
+import { editedByServer, withdrawn } from '../sync/settle';
 import { familyOf } from './families';
+import type { Member } from './spaces';
 
 /** Makes a user the family's partner. Both parents must be held. */
-export async function joinFamily(transaction: Transaction, userId: string, familyId: string) {
+export async function joinFamily(transaction: Transaction, member: Member) {
+  const { userId, familyId } = member;
   const ownGarden = await familyOf(transaction, userId);
-  if (ownGarden) await closeOwnGarden(transaction, userId, ownGarden.id);
+  if (ownGarden) await closeOwnGarden(transaction, { userId, familyId: ownGarden.id });
   await transaction.query(
     `INSERT INTO members (user_id, space_id, space_type) VALUES ($1, $2, 'shared')`,
     [userId, familyId],
   );
+  await renameOwnVersions(transaction, member);
 }
 
 /** Someone who began alone keeps all of that garden, as private. */
-async function closeOwnGarden(transaction: Transaction, userId: string, gardenId: string) {
-  const rows = await selectRows(transaction, 'space_id = $1 AND data IS NOT NULL', [gardenId]);
+async function closeOwnGarden(transaction: Transaction, owner: Member) {
+  const { userId, familyId } = owner;
+  const rows = await selectRows(transaction, 'space_id = $1 AND data IS NOT NULL', [familyId]);
   const kept = rows.map((row): RecordRow => ({
     ...row,
-    ...keptFromFormerFamily(row, gardenId),
+    ...keptFromFormerFamily(row, owner),
     space: 'personal',
     authorId: userId,
     editorId: userId,
   }));
   await writeRows(transaction, { personal: userId, shared: null }, kept);
-  await transaction.query('DELETE FROM spaces WHERE id = $1', [gardenId]);
+  // A former partner's photos in the birth story stay in sight.
+  await transaction.query(
+    `UPDATE record_files SET is_shared = true WHERE space_id = $2 AND file_id IN (
+       SELECT id FROM record_files JOIN files ON id = file_id WHERE space_id = $1 AND owner_id <> $2
+     )`,
+    [familyId, userId],
+  );
+  await transaction.query('DELETE FROM spaces WHERE id = $1', [familyId]);
+}
+
+/**
+ * A former partner's unsent edit of a family's entry is kept as private, under that entry's id. If
+ * they return it takes a new id, since a phone holds one record for each.
+ */
+async function renameOwnVersions(transaction: Transaction, { userId, familyId }: Member) {
+  const clashing = await selectRows(
+    transaction,
+    `space_id = $1 AND NOT withdrawn AND id IN (
+       SELECT id FROM records WHERE space_id = $2 AND (NOT withdrawn OR author_id <> $1)
+     )`,
+    [userId, familyId],
+  );
+  const renamed = clashing
+    .filter(({ data }) => data)
+    .map((row) => ({ ...row, id: idDerivedFrom(userId, row.id, row.updatedAt) }));
+  await writeRows(transaction, { personal: userId, shared: null }, [
+    ...renamed,
+    ...clashing.map(withdrawn),
+  ]);
+}
+
+/** Keeps a phone that slept through a partner's time away from sharing their memories again. */
+export async function outdateEarlierEdits(transaction: Transaction, { userId, familyId }: Member) {
+  const takenAway = await selectRows(
+    transaction,
+    `space_id = $1 AND data IS NOT NULL AND (id, updated_at) IN (
+       SELECT id, updated_at FROM records WHERE space_id = $2 AND withdrawn
+     )`,
+    [userId, familyId],
+  );
+  await writeRows(transaction, { personal: userId, shared: null }, takenAway.map(editedByServer));
 }

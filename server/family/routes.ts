@@ -4,16 +4,25 @@ import type { FastifyInstance } from 'fastify';
 import { inTransaction } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { clientAddress, countTry, type RateLimit } from '../http/rateLimits';
-import { familyOf, startFamily } from './families';
-import { cancelInvite, createInvite, liveInviteOf, spendInvite } from './invites';
-import { joinFamily } from './joinFamily';
+import { withFollowUps } from '../jobs/followUps';
+import { cancelInvite, createInvite, liveInviteOf } from './invites';
+import { endPartnership, redeemInvite, startFamily } from './membership';
 
 const INVITES_PER_USER: RateLimit = { name: 'invites', tries: 30, minutes: 60 };
 const CODES_PER_USER: RateLimit = { name: 'invite-codes', tries: 10, minutes: 15 };
 const CODES_PER_ADDRESS: RateLimit = { name: 'invite-codes-address', tries: 300, minutes: 15 };
 
-export function familyRoutes(app: FastifyInstance, { pool }: Dependencies) {
-  app.post('/family', (request) => startFamily(pool, request.user.id));
+export function familyRoutes(app: FastifyInstance, dependencies: Dependencies) {
+  const { pool } = dependencies;
+
+  app.post('/family', ({ user }) =>
+    withFollowUps(dependencies, (operation) => startFamily(operation, user.id)),
+  );
+
+  app.delete('/family/partner', async ({ user }) => {
+    await withFollowUps(dependencies, (operation) => endPartnership(operation, user.id));
+    return {};
+  });
 
   app.post('/invites', async ({ user }) => {
     await countTry(pool, INVITES_PER_USER, user.id);
@@ -32,9 +41,6 @@ export function familyRoutes(app: FastifyInstance, { pool }: Dependencies) {
     const { code } = inviteCodeSchema.validateSync(request.body);
     await countTry(pool, CODES_PER_USER, userId);
     await countTry(pool, CODES_PER_ADDRESS, clientAddress(request));
-    return inTransaction(pool, async (transaction) => {
-      await joinFamily(transaction, userId, await spendInvite(transaction, userId, code));
-      return familyOf(transaction, userId);
-    });
+    return withFollowUps(dependencies, (operation) => redeemInvite(operation, userId, code));
   });
 }

@@ -8,6 +8,11 @@ export interface SpaceIds {
   shared: string | null;
 }
 
+export interface Member {
+  userId: string;
+  familyId: string;
+}
+
 /** Does nothing if the user already owns a space of this type. */
 export async function createSpace(
   transaction: Transaction,

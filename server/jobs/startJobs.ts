@@ -2,14 +2,20 @@ import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type Task } from 'graphile-worker';
 
 import { clearExpiredCodes, mailResetCode } from '../accounts/passwordReset';
+import { eraseAccountFiles } from '../deletion/eraseFiles';
 import type { Dependencies } from '../dependencies';
 import { clearExpiredRateLimits } from '../http/rateLimits';
 import { clearAbandonedUploads } from '../media/clearAbandonedUploads';
 import { announceSpecialMoments, sendLeftOverMoments } from '../notifications/specialMoments';
+import { writeLedgerEntry } from '../restore/ledger';
+import { eraseUnclaimedFiles } from '../restore/reconcileFiles';
 import type { Job } from './job';
 
 const JOBS: Job<never>[] = [
   clearAbandonedUploads,
+  writeLedgerEntry,
+  eraseAccountFiles,
+  eraseUnclaimedFiles,
   clearExpiredRateLimits,
   mailResetCode,
   clearExpiredCodes,

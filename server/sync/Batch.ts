@@ -14,14 +14,19 @@ export class Batch {
     this.rows = new Map(stored.map((row) => [keyOf(row.space, row.id), row]));
   }
 
+  inSpace(space: Space, id: string): RecordRow | undefined {
+    return this.rows.get(keyOf(space, id));
+  }
+
   /** A record that has moved has a row in each space. This is the one that speaks for it. */
-  current(id: string, spaces: Space[] = ['personal', 'shared']): RecordRow | undefined {
-    const rows = spaces.flatMap((space) => this.rows.get(keyOf(space, id)) ?? []);
-    return rows.find(({ data }) => data) ?? rows.find((row) => !row.withdrawn) ?? rows[0];
+  current(id: string): RecordRow | undefined {
+    const [personal, shared] = [this.inSpace('personal', id), this.inSpace('shared', id)];
+    const rows = [personal, shared].filter((row) => row && !row.withdrawn);
+    return rows.find((row) => row?.data) ?? rows[0] ?? shared ?? personal;
   }
 
   replace(previous: RecordRow | undefined, next: RecordRow) {
-    if (previous && previous.space !== next.space) {
+    if (previous && !previous.withdrawn && previous.space !== next.space) {
       this.put(withdrawn({ ...previous, updatedAt: next.updatedAt }));
     }
     this.put(next);

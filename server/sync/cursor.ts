@@ -1,20 +1,33 @@
+import { isUuid } from '@plumlet/core/records/fields';
+
 import { Refusal } from '../http/refusals';
 
-/** The last revision that a phone has of each space, by the space's id. */
-export type Cursor = Map<string, number>;
+export interface Cursor {
+  /** Revisions from one epoch mean nothing in another. */
+  epoch: string;
+  /** The last revision that a phone has of each space, by the id of the user's membership of it. */
+  revisions: Map<string, number>;
+}
 
 const POSITION = /^([0-9a-f-]{36})\.(\d{1,15})$/;
 
-export const writeCursor = (cursor: Cursor) =>
-  [...cursor].map(([spaceId, revision]) => `${spaceId}.${revision}`).join('_');
+const notACursor = () =>
+  new Refusal(400, 'invalid', 'since must be the cursor of an earlier pull.');
 
-export function readCursor(text: string): Cursor {
-  const cursor: Cursor = new Map();
-  if (text === '' || text === '0') return cursor;
-  for (const position of text.split('_')) {
-    const [, spaceId, revision] = POSITION.exec(position) ?? [];
-    if (!spaceId) throw new Refusal(400, 'invalid', 'since must be the cursor of an earlier pull.');
-    cursor.set(spaceId, Number(revision));
+export const writeCursor = ({ epoch, revisions }: Cursor) =>
+  [epoch, ...[...revisions].map((position) => position.join('.'))].join('_');
+
+/** Null for a phone's first pull. */
+export function readCursor(text: string): Cursor | null {
+  if (text === '' || text === '0') return null;
+  const [epoch = '', ...positions] = text.split('_');
+  if (!isUuid(epoch)) throw notACursor();
+
+  const revisions = new Map<string, number>();
+  for (const position of positions) {
+    const [, membershipId, revision] = POSITION.exec(position) ?? [];
+    if (!membershipId) throw notACursor();
+    revisions.set(membershipId, Number(revision));
   }
-  return cursor;
+  return { epoch, revisions };
 }

@@ -8,13 +8,13 @@ type Written = Pick<RecordRow, 'kind' | 'id' | 'data'>;
 /** What a record becomes when its writer is no longer in the family that it was written in. */
 export function keptFromFormerFamily(
   { kind, id, data }: Written,
-  familyId: string | null,
+  { userId, familyId }: { userId: string; familyId: string | null },
 ): Written {
   if (ALWAYS_PERSONAL.includes(kind)) return { kind, id, data };
   if (MAY_BE_PRIVATE.includes(kind)) return { kind, id, data: data && { ...data, private: true } };
 
   // Every family uses the same ids for these, so the kept one needs an id of its own.
-  const ownId = idDerivedFrom(familyId, id);
+  const ownId = idDerivedFrom(userId, familyId, id);
   if (kind === 'birthStory') return { kind: 'memory', id: ownId, data: asMemory({ kind, data }) };
   return { kind, id: ownId, data };
 }

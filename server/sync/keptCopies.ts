@@ -77,6 +77,7 @@ export function copyToKeep(
     editId: null,
     withdrawn: false,
     recentVersions: [],
+    inheritedAt: null,
   };
 }
 

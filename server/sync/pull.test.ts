@@ -19,9 +19,10 @@ it('gives the partner a shared memory with its author and space', async () => {
 
 it('gives a stranger nothing', async () => {
   const [owner, stranger] = [await server.anOwner(), await server.anOwner()];
+  const { cursor } = await owner.pull();
   await owner.write('memory', aMemory());
 
-  const { changes } = await stranger.pull(`${owner.familyId}.0`);
+  const { changes } = await stranger.pull(cursor);
 
   expect(changes).toEqual([]);
 });

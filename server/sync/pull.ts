@@ -1,9 +1,11 @@
 import type { User } from '@plumlet/core/api/account';
+import type { Parting } from '@plumlet/core/api/family';
 import type { PulledChange, PullReply } from '@plumlet/core/api/sync';
 import type { Pool } from 'pg';
 
 import { asUser } from '../database/transactions';
 import { familyOf } from '../family/families';
+import { notFound } from '../http/refusals';
 import { readCursor, writeCursor } from './cursor';
 import { asPulled, PULLED_COLUMNS } from './recordRows';
 
@@ -30,23 +32,62 @@ const PAGE = `
   WHERE bytes_before < ${PAGE_BYTES}
   ORDER BY page.revision`;
 
+interface Standing {
+  epoch: string;
+  parting: Parting | null;
+  memberships: { membershipId: string; spaceId: string; revision: number }[];
+}
+
+const STANDING = `
+  SELECT (SELECT id FROM epoch) AS epoch, parting, (
+    SELECT json_agg(
+      json_build_object('membershipId', membership_id, 'spaceId', space_id, 'revision', revision)
+    )
+    FROM members JOIN spaces ON spaces.id = space_id WHERE user_id = users.id
+  ) AS memberships
+  FROM users WHERE id = $1`;
+
 export async function pull(pool: Pool, user: User, since: string): Promise<PullReply> {
   const known = readCursor(since);
   const family = await familyOf(pool, user.id);
-  const spaceIds = family ? [user.id, family.id] : [user.id];
-  const cursor = new Map(spaceIds.map((id) => [id, known.get(id) ?? 0]));
+  const [standing] = (await pool.query<Standing>(STANDING, [user.id])).rows;
+  if (!standing) throw notFound();
+  const { epoch, parting, memberships } = standing;
 
-  const { rows } = await asUser(pool, user.id, (transaction) =>
-    transaction.query<PageRow>(PAGE, [[...cursor.keys()], [...cursor.values()]]),
+  const restored = known !== null && known.epoch !== epoch;
+  const positions = memberships
+    // A family joined since it was read above waits for the next pull.
+    .filter(({ spaceId }) => spaceId === user.id || spaceId === family?.id)
+    .map((each) => ({
+      ...each,
+      since: restored ? 0 : (known?.revisions.get(each.membershipId) ?? 0),
+    }));
+  const rows = positions.some(({ revision, since }) => revision > since)
+    ? await readPage(pool, user.id, positions)
+    : [];
+
+  const lastRows = new Map(rows.map((row) => [row.spaceId, row]));
+  const revisions = new Map(
+    positions.map(({ membershipId, spaceId, since }) => [
+      membershipId,
+      Number(lastRows.get(spaceId)?.revision ?? since),
+    ]),
   );
-
-  const lastOfEachSpace = [...new Map(rows.map((row) => [row.spaceId, row])).values()];
-  for (const { spaceId, revision } of lastOfEachSpace) cursor.set(spaceId, Number(revision));
   return {
     changes: rows.map(asPulled),
-    cursor: writeCursor(cursor),
-    hasMore: lastOfEachSpace.some(({ revision, spaceRevision }) => revision !== spaceRevision),
+    cursor: writeCursor({ epoch, revisions }),
+    hasMore: [...lastRows.values()].some((row) => row.revision !== row.spaceRevision),
     user,
     family,
+    parting: family ? null : parting,
+    restored,
   };
+}
+
+async function readPage(pool: Pool, userId: string, from: { spaceId: string; since: number }[]) {
+  const values = [from.map(({ spaceId }) => spaceId), from.map(({ since }) => since)];
+  const { rows } = await asUser(pool, userId, (transaction) =>
+    transaction.query<PageRow>(PAGE, values),
+  );
+  return rows;
 }

@@ -1,36 +1,35 @@
 import type { PushResult } from '@plumlet/core/api/sync';
-import type { Pool } from 'pg';
 
-import { asUser } from '../database/transactions';
-import { lockSpaces } from '../family/spaces';
-import { fileIdsOf, reserveFiles, type FileOwners } from '../media/fileRows';
+import { actAs, actAsServer } from '../database/transactions';
+import { familyOf } from '../family/families';
+import { lockSpaces, type SpaceIds } from '../family/spaces';
+import { withFollowUps, type Operation, type Storage } from '../jobs/followUps';
+import { fileIdsOf, reserveFiles } from '../media/fileRows';
 import { queueSpecialMoments } from '../notifications/specialMoments';
+import { addToLedger } from '../restore/ledger';
+import { predatesRestore } from './afterRestore';
 import { Batch } from './Batch';
-import { keptFromFormerFamily } from './formerFamily';
-import { copyToKeep, keepCopy } from './keptCopies';
-import { readChange, rejection, type Change } from './readChange';
-import { asPulled, readRows, writeRows, type RecordRow } from './recordRows';
-import { settle } from './settle';
-
-interface Push {
-  userId: string;
-  familyId: string | null;
-  batch: Batch;
-  fileOwners: FileOwners;
-  copies: RecordRow[];
-}
+import { keepCopy } from './keptCopies';
+import { readChange } from './readChange';
+import { idsTouchedBy, receive, type Push } from './receive';
+import { readRows, writeRows, type RecordRow } from './recordRows';
 
 /** Applies a phone's changes in one transaction, and gives a verdict on each. */
-export function push(pool: Pool, userId: string, sent: unknown[]): Promise<PushResult[]> {
+export function push(storage: Storage, userId: string, sent: unknown[]): Promise<PushResult[]> {
   const items = sent.map(readChange);
   const changes = items.filter((item) => 'kind' in item);
 
-  return asUser(pool, userId, async (transaction) => {
+  return withFollowUps(storage, async (operation) => {
+    const { transaction } = operation;
     const spaces = await lockSpaces(transaction, userId);
-    const ids = changes.flatMap((change) => [change.id, asKept(change).id]);
+    const family = await familyOf(transaction, userId);
+    await actAs(transaction, userId);
+
+    const ids = changes.flatMap((change) => idsTouchedBy(change, userId));
     const stored = await readRows(transaction, spaces, ids);
     const state: Push = {
       userId,
+      memberIds: family?.members.map(({ id }) => id) ?? [],
       familyId: spaces.shared,
       batch: new Batch(stored),
       fileOwners: await reserveFiles(transaction, [...changes, ...stored].flatMap(fileIdsOf)),
@@ -39,45 +38,22 @@ export function push(pool: Pool, userId: string, sent: unknown[]): Promise<PushR
 
     const results = items.map((item) => ('kind' in item ? receive(item, state) : item));
 
-    await writeRows(transaction, spaces, state.batch.changedRows());
+    const written = state.batch.changedRows();
+    await writeRows(transaction, spaces, written);
     for (const copy of state.copies) await keepCopy(transaction, copy, userId);
-    const changed = { before: stored, after: state.batch.changedRows() };
-    await queueSpecialMoments(transaction, userId, changed);
+    const news = written.filter((row) => !predatesRestore(row));
+    await queueSpecialMoments(transaction, userId, { before: stored, after: news });
+    await noteWithdrawals(operation, spaces, written);
     return results;
   });
 }
 
-function receive(change: Change, state: Push): PushResult {
-  const writtenIn = change.familyId ?? state.familyId;
-  if (!state.familyId || writtenIn !== state.familyId) return keepPrivately(change, state);
-
-  if (change.space === 'shared' && fileIdsOf(change).some((id) => !state.fileOwners.has(id))) {
-    return rejection(change.id, 'file_not_shared', 'One of its photos is no longer yours to share');
-  }
-  return apply(change, state.batch.current(change.id), state);
-}
-
-function apply(change: Change, current: RecordRow | undefined, state: Push): PushResult {
-  const { result, row, crossing } = settle(change, current, state.userId);
-  if (row) state.batch.replace(current, row);
-  const copy = crossing && copyToKeep(crossing.winner, crossing.loser, state.fileOwners);
-  if (copy) state.copies.push(copy);
-  return result;
-}
-
-function asKept(change: Change): Change {
-  const kept = keptFromFormerFamily(change, change.familyId);
-  const amended = change.amended || change.space === 'shared';
-  return { ...change, ...kept, space: 'personal', amended };
-}
-
-function keepPrivately(change: Change, state: Push): PushResult {
-  const kept = asKept(change);
-  const result = apply(kept, state.batch.current(kept.id, ['personal']), state);
-  if (kept.id === change.id) return result;
-
-  // It is kept under a new id, so the phone's row under the old one gives way to the new family's.
-  const gone = { ...change, space: 'shared', authorId: state.userId, data: null } as const;
-  const current = asPulled(state.batch.current(change.id) ?? gone);
-  return { id: change.id, status: 'applied', current };
+async function noteWithdrawals(operation: Operation, spaces: SpaceIds, rows: RecordRow[]) {
+  const { personal: userId, shared: familyId } = spaces;
+  const records = rows
+    .filter(({ space, withdrawn }) => space === 'shared' && withdrawn)
+    .map(({ kind, id, updatedAt }) => ({ kind, id, updatedAt }));
+  if (!familyId || records.length === 0) return;
+  await actAsServer(operation.transaction);
+  await addToLedger(operation, { type: 'withdrew', userId, familyId, records });
 }

@@ -1,9 +1,11 @@
+import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { ChangeData, PushResult } from '@plumlet/core/api/sync';
-import { instant, uuid } from '@plumlet/core/records/fields';
+import { instant, isUuid, uuid } from '@plumlet/core/records/fields';
 import {
   isKind,
+  problemWithData,
   problemWithRecord,
   spaceFor,
   type Kind,
@@ -25,7 +27,11 @@ export interface Change {
   baseUpdatedAt: string | null;
   editId: string | null;
   familyId: string | null;
+  resentFrom: Space | null;
+  firstAuthorId: string | null | undefined;
   data: ChangeData;
+  /** The same whenever the phone repeats this change. */
+  digest: string;
   /** The data is no longer what the phone sent. */
   amended: boolean;
 }
@@ -46,6 +52,8 @@ const envelopeSchema = object({
   baseUpdatedAt: instant().nullable(),
   editId: uuid().nullable(),
   familyId: uuid().nullable(),
+  resentFrom: string<Space>().oneOf(['personal', 'shared']).nullable(),
+  firstAuthorId: uuid().nullable(),
   data: mixed<Record<string, unknown>>().nullable().defined(),
 }).required();
 
@@ -66,21 +74,28 @@ function validChange(sent: unknown): Change {
     throw new ValidationError('This is over the 1 MB that one entry can hold');
   }
   const envelope = envelopeSchema.validateSync(cleaned, { strict: true });
-  const { kind, id, data } = envelope;
+  const { kind, id, data, resentFrom = null } = envelope;
   if (!isKind(kind)) throw new ValidationError('The server doesn’t know this kind of entry');
-  const problem = problemWithRecord(kind, id, data);
+  // Something deleted before it was ever sent may have been private, so its tombstone is.
+  const usualSpace = spaceFor(kind, data ?? { private: resentFrom !== 'shared' });
+  // A name or a date kept from a former family has an id that the server gave it.
+  const isKept = resentFrom === 'personal' && usualSpace === 'shared' && isUuid(id);
+  const problem = isKept ? problemWithData(kind, data) : problemWithRecord(kind, id, data);
   if (problem) throw new ValidationError(problem);
 
+  const updatedAt = inUtc(envelope.updatedAt);
   return {
     kind,
     id,
     data,
-    // Something deleted before it was ever sent may have been private, so its tombstone is.
-    space: spaceFor(kind, data ?? { private: true }),
-    updatedAt: inUtc(envelope.updatedAt),
+    space: isKept ? 'personal' : usualSpace,
+    updatedAt,
     baseUpdatedAt: envelope.baseUpdatedAt ? inUtc(envelope.baseUpdatedAt) : null,
     editId: envelope.editId ?? null,
     familyId: envelope.familyId ?? null,
+    resentFrom,
+    firstAuthorId: envelope.firstAuthorId,
+    digest: hash('sha256', updatedAt + JSON.stringify(data), 'base64url').slice(0, 12),
     amended: !isDeepStrictEqual(cleaned, sent),
   };
 }

@@ -14,14 +14,23 @@ export interface RecordRow extends PulledChange {
   withdrawn: boolean;
   /** Digests of the latest versions, to tell a repeated push from a new edit. */
   recentVersions: string[];
+  /** The stamp of the newest version from before the last restore that this one is or came from. */
+  inheritedAt: string | null;
 }
+
+const asStamp = (sql: string) =>
+  `to_char(${sql} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+const INHERITED_AT =
+  'CASE WHEN epoch_id = (SELECT id FROM epoch) THEN inherited_at ELSE updated_at END';
 
 export const PULLED_COLUMNS = `
   id, kind, space_type AS space, author_id AS "authorId", data,
-  to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"`;
+  ${asStamp('updated_at')} AS "updatedAt"`;
 
 export const ROW_COLUMNS = `${PULLED_COLUMNS},
-  editor_id AS "editorId", edit_id AS "editId", withdrawn, recent_versions AS "recentVersions"`;
+  editor_id AS "editorId", edit_id AS "editId", withdrawn, recent_versions AS "recentVersions",
+  ${asStamp(INHERITED_AT)} AS "inheritedAt"`;
 
 export function asPulled(row: PulledChange): PulledChange {
   const { kind, id, space, authorId, updatedAt, data } = row;
@@ -56,14 +65,16 @@ const UPSERT = `
   )
   INSERT INTO records (
     space_id, space_type, revision, id, kind, author_id, editor_id, updated_at, data, edit_id,
-    withdrawn, recent_versions
+    withdrawn, recent_versions, inherited_at, epoch_id
   )
-  SELECT space.id, space.type, previous_revision + row_number() OVER (), incoming.*
+  SELECT space.id, space.type, previous_revision + row_number() OVER (), incoming.*,
+    (SELECT id FROM epoch)
   FROM space, jsonb_to_recordset($2) AS incoming (
     id text, kind text, "authorId" uuid, "editorId" uuid, "updatedAt" timestamptz, data jsonb,
-    "editId" uuid, withdrawn boolean, "recentVersions" text[]
+    "editId" uuid, withdrawn boolean, "recentVersions" text[], "inheritedAt" timestamptz
   )
   ON CONFLICT (space_id, id) DO UPDATE SET
     revision = excluded.revision, author_id = excluded.author_id, editor_id = excluded.editor_id,
     updated_at = excluded.updated_at, data = excluded.data, edit_id = excluded.edit_id,
-    withdrawn = excluded.withdrawn, recent_versions = excluded.recent_versions`;
+    withdrawn = excluded.withdrawn, recent_versions = excluded.recent_versions,
+    inherited_at = excluded.inherited_at, epoch_id = excluded.epoch_id`;

@@ -1,9 +1,16 @@
-import { MAX_CHANGES_PER_PUSH, type PushReply } from '@plumlet/core/api/sync';
+import {
+  MAX_CHANGES_PER_PUSH,
+  MAX_FILES_PER_OFFER,
+  type FileIds,
+  type PushReply,
+} from '@plumlet/core/api/sync';
+import { uuid } from '@plumlet/core/records/fields';
 import type { FastifyInstance } from 'fastify';
 import { array, object, string } from 'yup';
 
 import type { Dependencies } from '../dependencies';
 import { Refusal } from '../http/refusals';
+import { claimMissingFiles } from './missingFiles';
 import { pull } from './pull';
 import { push } from './push';
 
@@ -11,17 +18,24 @@ const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 
 const pushBody = object({ changes: array().typeError('changes must be a list').required() });
 const pullQuery = object({ since: string().default('') });
+const filesBody = object({ ids: array(uuid().required()).max(MAX_FILES_PER_OFFER).required() });
 
-export function syncRoutes(app: FastifyInstance, { pool }: Dependencies) {
+export function syncRoutes(app: FastifyInstance, dependencies: Dependencies) {
+  const { pool } = dependencies;
+
   app.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES }, async (request): Promise<PushReply> => {
     const { changes } = pushBody.required().validateSync(request.body, { strict: true });
     if (changes.length > MAX_CHANGES_PER_PUSH) {
       throw new Refusal(413, 'too_large', `Send at most ${MAX_CHANGES_PER_PUSH} changes at once.`);
     }
-    return { results: await push(pool, request.user.id, changes) };
+    return { results: await push(dependencies, request.user.id, changes) };
   });
 
   app.get('/sync/pull', (request) =>
     pull(pool, request.user, pullQuery.validateSync(request.query).since),
   );
+
+  app.post('/sync/files', async ({ user, body }): Promise<FileIds> => {
+    return { ids: await claimMissingFiles(pool, user.id, filesBody.validateSync(body).ids) };
+  });
 }

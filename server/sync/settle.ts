@@ -1,11 +1,16 @@
-import { hash } from 'node:crypto';
-
 import type { PushResult } from '@plumlet/core/api/sync';
 
+import { inheritedBy, sharesHistory } from './afterRestore';
 import { rejection, type Change, type Rejection } from './readChange';
 import { asPulled, type RecordRow } from './recordRows';
 
 const VERSIONS_REMEMBERED = 20;
+
+export interface Sender {
+  userId: string;
+  /** Everyone in the sender's family. */
+  memberIds: string[];
+}
 
 export interface Settlement {
   result: PushResult;
@@ -16,18 +21,21 @@ export interface Settlement {
 }
 
 /** Decides what one change does to the record that the server has. */
-export function settle(change: Change, current: RecordRow | undefined, userId: string): Settlement {
-  const incoming = rowFor(change, current, userId);
+export function settle(change: Change, current: RecordRow | undefined, sender: Sender): Settlement {
+  const incoming = rowFor(change, current, sender);
   if (!current) return applied(incoming, change.amended);
 
-  const refusal = refusalOf(incoming, current, userId);
+  const refusal = refusalOf(incoming, current, sender.userId);
   if (refusal) return { result: refusal };
-  const isRepeat = current.recentVersions.includes(digestOf(change));
-  if (isRepeat || current.withdrawn) return stale(current);
+  if (current.recentVersions.includes(change.digest)) return stale(current);
+  // The record has moved out of the sender's reach. Only its author may begin it again.
+  if (current.withdrawn) {
+    return current.authorId === sender.userId ? applied(incoming, change.amended) : stale(current);
+  }
 
   const wins = outranks(incoming, current);
   const outcome = wins ? applied(incoming, change.amended) : stale(current);
-  if (descendsFrom(change, current)) return outcome;
+  if (descendsFrom(change, current) || sharesHistory(change, current)) return outcome;
 
   const [winner, loser] = wins ? [incoming, current] : [current, incoming];
   const crossing = { winner, loser };
@@ -39,7 +47,7 @@ export function settle(change: Change, current: RecordRow | undefined, userId: s
   return { ...stale(row), row, crossing };
 }
 
-export const madePrivate = (row: RecordRow): RecordRow => ({
+export const madePrivate = <Version extends RecordRow | Change>(row: Version): Version => ({
   ...row,
   space: 'personal',
   data: { ...row.data, private: true },
@@ -73,25 +81,28 @@ const stale = (current: RecordRow): Settlement => ({
   result: { id: current.id, status: 'stale', current: asPulled(current) },
 });
 
-const digestOf = ({ updatedAt, data }: Change) =>
-  hash('sha256', updatedAt + JSON.stringify(data), 'base64url').slice(0, 12);
-
-function rowFor(change: Change, current: RecordRow | undefined, userId: string): RecordRow {
-  const { kind, id, updatedAt, data, editId } = change;
+function rowFor(change: Change, current: RecordRow | undefined, sender: Sender): RecordRow {
+  const { kind, id, updatedAt, data, editId, digest } = change;
   return {
     kind,
     id,
     updatedAt,
     data,
     editId,
-    space: current && !data ? current.space : change.space,
-    authorId: current ? current.authorId : userId,
-    editorId: userId,
+    space: current && !current.withdrawn && !data ? current.space : change.space,
+    authorId: current ? current.authorId : authorOfNewRow(change, sender),
+    editorId: sender.userId,
     withdrawn: false,
-    recentVersions: [...(current?.recentVersions ?? []), digestOf(change)].slice(
-      -VERSIONS_REMEMBERED,
-    ),
+    recentVersions: [...(current?.recentVersions ?? []), digest].slice(-VERSIONS_REMEMBERED),
+    inheritedAt: inheritedBy(change, current),
   };
+}
+
+/** The sender, unless they bring back a record of the family's that a restore lost. */
+function authorOfNewRow(change: Change, { userId, memberIds }: Sender): string | null {
+  const { kind, space, baseUpdatedAt, firstAuthorId = userId } = change;
+  if (kind === 'memory' || space === 'personal' || !baseUpdatedAt) return userId;
+  return memberIds.find((id) => id === firstAuthorId) ?? null;
 }
 
 function refusalOf(incoming: RecordRow, current: RecordRow, userId: string): Rejection | null {
@@ -99,7 +110,7 @@ function refusalOf(incoming: RecordRow, current: RecordRow, userId: string): Rej
   if (kind !== current.kind) return rejection(id, 'invalid', 'Another entry already has this id');
   if (current.authorId === userId || current.space === 'personal') return null;
   if (kind === 'memory') return rejection(id, 'not_author', 'Only its author can change a memory');
-  if (incoming.space === 'personal') {
+  if (incoming.space === 'personal' && !current.withdrawn) {
     return rejection(id, 'not_author', 'Only its author can make an entry private');
   }
   return null;

@@ -37,11 +37,12 @@ export async function readFamilyProfile(account: Account): Promise<FamilyProfile
   const member = await membership.read(database);
   if (!member?.hasJournal) return null;
 
-  const { user, family } = member;
+  const { user, family, parting } = member;
   const dates = await readFamilyDates(account);
   return {
     user,
     family,
+    parting,
     isOwner: family?.ownerId === user.id,
     babyName: (await records.get('babyName', 'babyName'))?.data.name ?? '',
     dates,

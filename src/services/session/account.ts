@@ -41,7 +41,7 @@ export async function openAccount(
   const uploads = new UploadQueue(mediaParts);
   await media.releaseStrayFiles();
 
-  const sync = new Sync({ database, api, media, uploads });
+  const sync = new Sync({ ...mediaParts, media, uploads });
 
   function close() {
     sync.stop();

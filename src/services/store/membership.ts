@@ -1,4 +1,5 @@
 import type { User } from '@plumlet/core/api/account';
+import type { Parting } from '@plumlet/core/api/family';
 import type { Family } from '@plumlet/core/api/sync';
 
 import { PhoneValue } from './PhoneValue';
@@ -7,7 +8,8 @@ import { PhoneValue } from './PhoneValue';
 export interface Membership {
   user: User;
   family: Family | null;
-  /** False until this phone has pulled the whole journal once. */
+  parting: Parting | null;
+  /** False until this phone has pulled this family's whole journal once. */
   hasJournal: boolean;
 }
 

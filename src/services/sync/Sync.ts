@@ -1,10 +1,9 @@
 import { failedAs } from '../api/ApiFailure';
-import type { Api } from '../api/client';
-import type { MediaLibrary } from '../media/MediaLibrary';
+import type { MediaLibrary, MediaParts } from '../media/MediaLibrary';
 import { fetchWantedThumbnails } from '../media/thumbnails';
 import type { UploadQueue } from '../media/UploadQueue';
 import { Observable } from '../Observable';
-import type { Database } from '../store/Database';
+import { queueMissingFiles } from './afterRestore';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import { RetryingLoop } from './RetryingLoop';
@@ -15,9 +14,7 @@ const FILES_INTERVAL_MS = 30_000;
 /** How the last exchange with the server went. */
 export type Connection = 'connecting' | 'online' | 'offline' | 'failing';
 
-interface SyncParts {
-  database: Database;
-  api: Api;
+interface SyncParts extends MediaParts {
   media: MediaLibrary;
   uploads: UploadQueue;
 }
@@ -73,18 +70,23 @@ export class Sync {
   }
 
   private async exchangeRecords() {
-    const { database, api, media } = this.parts;
     try {
-      await pushChanges(database, api);
-      await pullChanges(database, api);
+      await this.pushAndPull();
+      await queueMissingFiles(this.parts);
     } catch (error) {
       this.connection.set(failedAs(error, 'unreachable') ? 'offline' : 'failing');
       throw error;
     }
     this.connection.set('online');
     // Only after a whole pull: a later page may hold the record that still lists a file.
-    await media.dropReleasedFiles();
+    await this.parts.media.dropReleasedFiles();
     this.uploadsLoop.runSoon();
     this.thumbnailsLoop.runSoon();
+  }
+
+  private async pushAndPull() {
+    await pushChanges(this.parts.database, this.parts.api);
+    const { startedAfresh } = await pullChanges(this.parts);
+    if (startedAfresh) await this.pushAndPull();
   }
 }

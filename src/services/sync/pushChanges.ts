@@ -30,7 +30,8 @@ export async function pushChanges(database: Database, api: Api) {
 async function nextBatch(database: Database): Promise<PushedChange[]> {
   const rows = await database.query<Omit<PushedChange, 'data'> & { data: string | null }>(
     `SELECT kind, id, updated_at AS updatedAt, base_updated_at AS baseUpdatedAt,
-       edit_id AS editId, family_id AS familyId, data
+       edit_id AS editId, family_id AS familyId, author_id AS firstAuthorId, data,
+       iif(base_updated_at = updated_at, space, NULL) AS resentFrom
      FROM records WHERE edit_id IS NOT NULL AND rejection IS NULL
      ORDER BY updated_at LIMIT ${MAX_CHANGES_PER_PUSH}`,
   );

@@ -1,0 +1,22 @@
+import path from 'node:path';
+
+import type { FollowUp, Storage } from '../jobs/followUps';
+import { folderOfFile, removeFolder } from '../media/storage';
+
+/** A file's thumbnail and crops are in its folder, and go with it. */
+export async function eraseFilesWithoutRows({ pool, settings }: Storage, fileIds: string[]) {
+  const { rows } = await pool.query<{ id: string }>(
+    `SELECT id FROM unnest($1::uuid[]) AS given (id)
+     WHERE NOT EXISTS (SELECT FROM files WHERE id = given.id)`,
+    [fileIds],
+  );
+  for (const { id } of rows) await removeFolder(folderOfFile(settings.mediaDir, id));
+}
+
+export const eraseAccountFiles: FollowUp<{ userId: string; fileIds: string[] }> = {
+  name: 'eraseAccountFiles',
+  async run({ userId, fileIds }, storage) {
+    await eraseFilesWithoutRows(storage, fileIds);
+    await removeFolder(path.join(storage.settings.mediaDir, 'books', userId));
+  },
+};

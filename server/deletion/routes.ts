@@ -1,0 +1,27 @@
+import { deletionSchema } from '@plumlet/core/api/family';
+import type { FastifyInstance } from 'fastify';
+
+import { confirmPassword } from '../accounts/confirmPassword';
+import type { Dependencies } from '../dependencies';
+import { withFollowUps } from '../jobs/followUps';
+import { addToLedger } from '../restore/ledger';
+import { deleteAccount, wasDeleted } from './deleteAccount';
+
+export function deletionRoutes(app: FastifyInstance, dependencies: Dependencies) {
+  app.delete('/account', async ({ user, body }) => {
+    await confirmPassword(dependencies.pool, user, deletionSchema.validateSync(body).password);
+    await withFollowUps(dependencies, async (operation) => {
+      await deleteAccount(operation, user.id);
+      await addToLedger(operation, { type: 'deletedAccount', userId: user.id });
+    });
+    return {};
+  });
+}
+
+/** Needs no session, since the phones of a deleted account have none. */
+export function deletedAccountRoutes(app: FastifyInstance, { pool }: Dependencies) {
+  app.get<{ Params: { id: string } }>('/deleted-accounts/:id', async ({ params }, reply) => {
+    reply.header('Cache-Control', 'no-store');
+    return { isDeleted: await wasDeleted(pool, params.id) };
+  });
+}

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+
+import { notFound } from '../http/refusals';
+import type { Operation } from '../jobs/followUps';
+import { addToLedger } from '../restore/ledger';
+import { familyOf, holdFamily, partnerOf } from './families';
+import { spendInvite } from './invites';
+import { joinFamily, outdateEarlierEdits } from './joinFamily';
+import { partFromFamily } from './partFromFamily';
+import { createSpace } from './spaces';
+
+/** Safe to repeat: a user who has a family gets that one. */
+export async function startFamily(operation: Operation, userId: string) {
+  const { transaction } = operation;
+  const existing = await holdFamily(transaction, userId);
+  if (existing) return existing;
+
+  const familyId = randomUUID();
+  await createSpace(transaction, { id: familyId, type: 'shared', ownerId: userId });
+  await addToLedger(operation, { type: 'started', userId, familyId });
+  return familyOf(transaction, userId);
+}
+
+export async function redeemInvite(operation: Operation, userId: string, code: string) {
+  const { transaction } = operation;
+  const member = { userId, familyId: await spendInvite(transaction, userId, code) };
+  await joinFamily(transaction, member);
+  await outdateEarlierEdits(transaction, member);
+  await addToLedger(operation, { type: 'joined', ...member });
+  return familyOf(transaction, userId);
+}
+
+/** The owner removes the partner, or the partner leaves. */
+export async function endPartnership(operation: Operation, callerId: string) {
+  const family = await holdFamily(operation.transaction, callerId);
+  const partnerId = family && partnerOf(family);
+  if (!partnerId) throw notFound();
+
+  const partner = { userId: partnerId, familyId: family.id };
+  const parting = callerId === partnerId ? 'left' : 'removed';
+  await partFromFamily(operation.transaction, partner, parting);
+  await addToLedger(operation, { type: 'parted', ...partner, parting });
+}

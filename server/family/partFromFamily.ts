@@ -1,0 +1,37 @@
+import type { Parting } from '@plumlet/core/api/family';
+
+import type { Transaction } from '../database/transactions';
+import { selectRows, writeRows } from '../sync/recordRows';
+import { madePrivate, withdrawn } from '../sync/settle';
+import type { Member } from './spaces';
+
+/** Ends a partner's access, and sends their memories with them. Both parents must be held. */
+export async function partFromFamily(transaction: Transaction, partner: Member, parting: Parting) {
+  const { userId, familyId } = partner;
+  await takeOwnMemories(transaction, partner);
+  // The birth story keeps its photos. No other record may hold on to a file of theirs.
+  await transaction.query(
+    `DELETE FROM record_files USING files
+     WHERE space_id = $1 AND record_id <> 'birthStory' AND file_id = files.id AND owner_id = $2`,
+    [familyId, userId],
+  );
+  await transaction.query('DELETE FROM members WHERE space_id = $1 AND user_id = $2', [
+    familyId,
+    userId,
+  ]);
+  await transaction.query('UPDATE users SET parting = $2 WHERE id = $1', [userId, parting]);
+}
+
+/** Stamps stay as they are, so an edit that is waiting on a phone still follows on from its base. */
+async function takeOwnMemories(transaction: Transaction, { userId, familyId }: Member) {
+  // Recently deleted ones turn private too, or bringing one back would share it with a later family.
+  const memories = await selectRows(
+    transaction,
+    `space_id IN ($1, $2) AND author_id = $2 AND kind = 'memory' AND data -> 'private' = 'false'`,
+    [familyId, userId],
+  );
+  await writeRows(transaction, { personal: userId, shared: familyId }, [
+    ...memories.map(madePrivate),
+    ...memories.filter(({ space }) => space === 'shared').map(withdrawn),
+  ]);
+}

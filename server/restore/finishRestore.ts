@@ -1,0 +1,42 @@
+import { existsSync } from 'node:fs';
+
+import { inTransaction, type Transaction } from '../database/transactions';
+import { withFollowUps, type Storage } from '../jobs/followUps';
+import { SetupError } from '../settings';
+import { entriesToReplay, ledgerFolder, markReplayed } from './ledger';
+import { eraseUnclaimedFiles, matchRowsToDisk } from './reconcileFiles';
+import { replay } from './replay';
+
+const DAYS_TO_CLAIM_FILES = 30;
+
+/** Readies a database that came from a backup, while no server is running. Safe to repeat. */
+export async function finishRestore(storage: Storage) {
+  const ledger = ledgerFolder(storage.settings.mediaDir);
+  if (!existsSync(ledger)) {
+    throw new SetupError(`There is no ledger at ${ledger}. Put the media folder back first.`);
+  }
+
+  let replayedCount = 0;
+  for await (const { name, event } of entriesToReplay(storage)) {
+    await withFollowUps(storage, async (operation) => {
+      await markReplayed(operation.transaction, name);
+      await replay(operation, event);
+    });
+    replayedCount++;
+  }
+  const missingFileCount = await matchRowsToDisk(storage);
+  // Last, so that the rows which the replay wrote also count as older than the restore.
+  await inTransaction(storage.pool, beginEpoch);
+  return { replayedCount, missingFileCount };
+}
+
+async function beginEpoch(transaction: Transaction) {
+  await transaction.query('UPDATE epoch SET id = gen_random_uuid()');
+  // The backup has brought back sessions that had ended and invites that were used.
+  await transaction.query('DELETE FROM sessions');
+  await transaction.query('DELETE FROM invites');
+  await transaction.query(
+    `SELECT graphile_worker.add_job($1, job_key => $1, run_at => now() + make_interval(days => $2))`,
+    [eraseUnclaimedFiles.name, DAYS_TO_CLAIM_FILES],
+  );
+}

@@ -1,0 +1,73 @@
+import type { PushResult } from '@plumlet/core/api/sync';
+
+import { fileIdsOf, type FileOwners } from '../media/fileRows';
+import { precedesWithdrawal } from './afterRestore';
+import type { Batch } from './Batch';
+import { keptFromFormerFamily } from './formerFamily';
+import { copyToKeep } from './keptCopies';
+import { rejection, type Change } from './readChange';
+import { asPulled, type RecordRow } from './recordRows';
+import { madePrivate, settle, type Sender } from './settle';
+
+export interface Push extends Sender {
+  familyId: string | null;
+  batch: Batch;
+  fileOwners: FileOwners;
+  copies: RecordRow[];
+}
+
+/** Gives the verdict on one change, and leaves what it does in the batch. */
+export function receive(change: Change, push: Push): PushResult {
+  const { familyId, batch } = push;
+  if (change.resentFrom === 'personal') return apply(change, push);
+  if (!familyId || (change.familyId ?? familyId) !== familyId) return keepPrivately(change, push);
+
+  const wouldShare = change.data !== null && change.space === 'shared';
+  if (wouldShare && precedesWithdrawal(change, batch.inSpace('shared', change.id))) {
+    return apply({ ...madePrivate(change), amended: true }, push);
+  }
+  return apply(change, push);
+}
+
+/** The ids whose rows `receive` may need for this change. */
+export const idsTouchedBy = (change: Change, userId: string) => [
+  change.id,
+  keptFromFormerFamily(change, { userId, familyId: change.familyId }).id,
+];
+
+function apply(change: Change, push: Push): PushResult {
+  const current = push.batch.current(change.id);
+  const { result, row, crossing } = settle(change, current, push);
+  if (row?.space === 'shared' && fileIdsOf(row).some((id) => !push.fileOwners.has(id))) {
+    return rejection(change.id, 'file_not_shared', 'One of its photos is no longer yours to share');
+  }
+
+  if (row) push.batch.replace(current, row);
+  const copy = crossing && copyToKeep(crossing.winner, crossing.loser, push.fileOwners);
+  if (copy) push.copies.push(copy);
+  return result;
+}
+
+function keepPrivately(change: Change, push: Push): PushResult {
+  // What was sent before a restore has stayed with that family, unless it went with its author.
+  if (change.resentFrom && change.kind !== 'memory') return givingWay(change, push);
+
+  const kept = asKept(change, push);
+  const result = apply(kept, push);
+  return kept.id === change.id ? result : givingWay(change, push);
+}
+
+function asKept(change: Change, { userId, fileOwners }: Push): Change {
+  const kept = keptFromFormerFamily(change, { userId, familyId: change.familyId });
+  if (change.kind === 'birthStory' && kept.data) {
+    kept.data.mediaIds = fileIdsOf(kept).filter((id) => fileOwners.has(id));
+  }
+  const amended = change.amended || kept.data !== change.data;
+  return { ...change, ...kept, space: 'personal', amended };
+}
+
+/** Has the phone drop its row for the present family's under that id, if there is one. */
+function givingWay(change: Change, { userId, batch }: Push): PushResult {
+  const gone = { ...change, space: 'shared', authorId: userId, data: null } as const;
+  return { id: change.id, status: 'applied', current: asPulled(batch.current(change.id) ?? gone) };
+}
