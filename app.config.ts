@@ -17,10 +17,29 @@ const config: ExpoConfig = {
   android: {
     package: 'app.plumlet.journal',
     allowBackup: false,
+    permissions: [
+      'android.permission.health.READ_MENSTRUATION',
+      'android.permission.health.READ_CERVICAL_MUCUS',
+      'android.permission.health.READ_OVULATION_TEST',
+      'android.permission.health.READ_BASAL_BODY_TEMPERATURE',
+      'android.permission.health.READ_HEALTH_DATA_HISTORY',
+    ],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: AQUA },
   },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: AQUA }],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription:
+          'Plumlet can copy your cycle data from Health into your cycle log, which only you see.',
+        NSHealthUpdateUsageDescription: 'Plumlet only reads from Health, and never writes to it.',
+      },
+    ],
+    'react-native-health-connect',
+    // Health Connect needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     [

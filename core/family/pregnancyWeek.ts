@@ -1,6 +1,6 @@
 import { daysBetween, plusDays, type Day } from '../calendar/days';
 
-const PREGNANCY_DAYS = 280;
+export const PREGNANCY_DAYS = 280;
 export const LAST_WEEK = 42;
 
 export const firstDayOfWeek = (dueDate: Day, week: number): Day =>

@@ -1,6 +1,6 @@
 import { millisecondsBetween, type Day } from '../calendar/days';
 import { countOf, durationText } from '../calendar/wording';
-import { daysAlong } from '../family/pregnancyWeek';
+import { daysAlong, isAnyDayNow, pregnancyWeek } from '../family/pregnancyWeek';
 import type { KickSession } from '../records/logs';
 
 /** A midwife counts what is complete: "25 weeks, 5 days" falls in week 26. */
@@ -14,3 +14,6 @@ export function kickSessionText({ kicks, start, end }: KickSession): string {
   const count = countOf(kicks, 'kick');
   return end ? `${count} in ${durationText(millisecondsBetween(start, end))}` : count;
 }
+
+export const weekTitle = (dueDate: Day, day: Day) =>
+  isAnyDayNow(dueDate, day) ? 'Any day now' : `Week ${pregnancyWeek(dueDate, day)}`;

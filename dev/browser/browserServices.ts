@@ -5,10 +5,12 @@ import { TextInput } from 'react-native';
 import { connectivity } from '../../src/services/device/connectivity';
 import { databases } from '../../src/services/device/databases';
 import { haptics } from '../../src/services/device/haptics';
+import { keepAwake } from '../../src/services/device/keepAwake';
 import { microphoneFor } from '../../src/services/device/microphone';
 import { speaker } from '../../src/services/device/speaker';
 import type { Services } from '../../src/services/Services';
 import { Playback } from '../../src/services/voice/Playback';
+import { FakeHealthSource, sampleReadings } from '../fakeHealthSource';
 import { DatePicker } from './DatePicker';
 import { mediaFolderOf } from './mediaFolder';
 import { photoSource } from './photoSource';
@@ -28,6 +30,8 @@ export const browserServices = (apiUrl: string): Services => ({
   microphone: microphoneFor({ mimeType: 'audio/mp4' }),
   newId: randomUUID,
   openSettings: async () => console.info('A phone would open its settings here.'),
+  health: new FakeHealthSource(sampleReadings()),
+  keepAwake,
   photos: photoSource,
   playback: new Playback(speaker),
   secrets,

@@ -8,6 +8,7 @@ import type { Account } from '../../src/services/session/account';
 import { Session } from '../../src/services/session/Session';
 import { nodeServices } from '../node/nodeServices';
 import { DEMO_PASSWORD, DEMO_PEOPLE, type DemoPerson } from './demoPeople';
+import { seedContractions, seedCycles, seedPregnancyLogs } from './seedEarlyLogs';
 import { seedFirstYear, seedPregnancy } from './seedJournal';
 
 /** Fills an empty database through the app's own store and sync, as phones would. */
@@ -26,14 +27,19 @@ export async function seedDemoFamilies(server: RunningServer) {
     const robin = await signUp(DEMO_PEOPLE.robin);
     await joinFamily(robin, (await createInvite(sam)).code);
     await seedFirstYear({ owner: sam, partner: robin, folder }, birthDate);
+    await seedCycles(sam, plusDays(birthDate, -280));
+    await seedPregnancyLogs(sam, birthDate, birthDate);
+    await seedContractions(robin, birthDate);
 
     const alex = await signUp(DEMO_PEOPLE.alex);
     const dueDate = plusDays(today(), 100);
     await startGarden(alex, { stage: 'pregnant', date: dueDate, babyName: '' });
     await seedPregnancy({ owner: alex, folder }, dueDate);
+    await seedPregnancyLogs(alex, dueDate, today());
 
     const kim = await signUp(DEMO_PEOPLE.kim);
     await startGarden(kim, { stage: 'trying', date: plusDays(today(), -8), babyName: '' });
+    await seedCycles(kim, plusDays(today(), -8));
 
     for (const account of [sam, robin, alex, kim]) {
       await account.sync.backUp();

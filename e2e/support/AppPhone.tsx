@@ -3,6 +3,7 @@ import { parse } from 'date-fns';
 import { TextInput } from 'react-native';
 
 import { App } from '../../App';
+import { FakeHealthSource } from '../../dev/fakeHealthSource';
 import { TestMicrophone, TestSpeaker } from '../../src/services/test/audioStandIns';
 import { photoStandIn } from '../../src/services/test/photoStandIn';
 import { online, TestPhone } from '../../src/services/test/TestPhone';
@@ -21,6 +22,7 @@ export class AppPhone extends TestPhone {
   speaker = new TestSpeaker();
   /** The files that reached the share sheet. */
   shared = [];
+  isKeptAwake = false;
   reconnectListeners = new Set();
 
   /** Stand-ins for the phone's hardware. A test may replace one before `open`. */
@@ -35,6 +37,11 @@ export class AppPhone extends TestPhone {
     haptics: { tap: () => {}, success: () => {} },
     microphone: this.microphone,
     openSettings: jest.fn(async () => {}),
+    health: new FakeHealthSource(),
+    keepAwake: () => {
+      this.isKeptAwake = true;
+      return () => void (this.isKeptAwake = false);
+    },
     photos: photoStandIn(this),
     playback: new Playback(this.speaker),
     sharing: {

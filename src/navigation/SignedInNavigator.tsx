@@ -11,6 +11,7 @@ import {
 } from '../services/journal/familyProfile';
 import { gardenScreens } from './gardenScreens';
 import { NavigationFrame } from './NavigationFrame';
+import { ownerScreens } from './ownerScreens';
 import { Stack, useStackOptions } from './stack';
 
 export function SignedInNavigator() {
@@ -37,8 +38,13 @@ export function SignedInNavigator() {
   );
 }
 
-function screensFor({ settings, family }: FamilyProfile) {
+function screensFor({ settings, family, isOwner }: FamilyProfile) {
   if (!settings.hasReadNotice) return <Stack.Screen name="Notice" component={NoticeScreen} />;
   if (!family) return <Stack.Screen name="StageSetup" component={StageSetupScreen} />;
-  return gardenScreens;
+  return (
+    <>
+      {gardenScreens}
+      {isOwner && ownerScreens}
+    </>
+  );
 }

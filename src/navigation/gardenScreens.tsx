@@ -1,6 +1,12 @@
+import { BirthStoryEditorScreen } from '../screens/birth/BirthStoryEditorScreen';
+import { BirthStoryScreen } from '../screens/birth/BirthStoryScreen';
 import { MemoryEditorScreen } from '../screens/editor/MemoryEditorScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { MemoryScreen } from '../screens/memories/MemoryScreen';
+import { ContractionTimerScreen } from '../screens/pregnancy/ContractionTimerScreen';
+import { KickCounterScreen } from '../screens/pregnancy/KickCounterScreen';
+import { PregnancyWeekScreen } from '../screens/pregnancy/PregnancyWeekScreen';
+import { NameAndDatesScreen } from '../screens/stages/NameAndDatesScreen';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -18,6 +24,12 @@ export const gardenScreens = (
     {/* The book */}
 
     {/* Cycle and pregnancy */}
+    <Stack.Screen name="PregnancyWeek" component={PregnancyWeekScreen} />
+    <Stack.Screen name="KickCounter" component={KickCounterScreen} />
+    <Stack.Screen name="ContractionTimer" component={ContractionTimerScreen} />
+    <Stack.Screen name="BirthStory" component={BirthStoryScreen} />
+    <Stack.Screen name="BirthStoryEditor" component={BirthStoryEditorScreen} />
+    <Stack.Screen name="NameAndDates" component={NameAndDatesScreen} />
 
     {/* Baby logs */}
 

@@ -35,6 +35,14 @@ export type Routes = {
   // The book
 
   // Cycle and pregnancy
+  Cycle: undefined;
+  Weight: undefined;
+  PregnancyWeek: undefined;
+  KickCounter: undefined;
+  ContractionTimer: undefined;
+  BirthStory: undefined;
+  BirthStoryEditor: undefined;
+  NameAndDates: undefined;
 
   // Baby logs
 

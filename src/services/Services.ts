@@ -6,6 +6,8 @@ import type { Connectivity } from './device/connectivity';
 import type { Databases } from './device/databases';
 import type { DatePickerProps } from './device/DatePicker';
 import type { Haptics } from './device/haptics';
+import type { HealthSource } from './device/health/HealthSource';
+import type { KeepAwake } from './device/keepAwake';
 import type { MediaFolder } from './device/mediaFolder';
 import type { Microphone } from './device/microphone';
 import type { PhotoSource } from './device/photoSource';
@@ -32,6 +34,8 @@ export interface Services extends StorageServices {
   microphone: Microphone;
   /** Opens Plumlet's page in the system's settings. */
   openSettings: () => Promise<void>;
+  health: HealthSource;
+  keepAwake: KeepAwake;
   photos: PhotoSource;
   playback: Playback;
   sharing: Sharing;

@@ -3,6 +3,9 @@ import type { UnitSystem } from '@plumlet/core/records/personal';
 import type { TimelineKind } from '../../services/journal/timeline';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import type { EntrySummary } from './EntrySummary';
+import { summarizeBirthStory } from './summarizeBirthStory';
+import { summarizeContraction } from './summarizeContraction';
+import { summarizeKickSession } from './summarizeKickSession';
 import { summarizeMemory } from './summarizeMemory';
 
 type Summarizers = {
@@ -11,6 +14,9 @@ type Summarizers = {
 
 const SUMMARIZERS: Summarizers = {
   memory: summarizeMemory,
+  birthStory: summarizeBirthStory,
+  kickSession: summarizeKickSession,
+  contraction: summarizeContraction,
 };
 
 export function summarize<K extends TimelineKind>(entry: StoredRecord<K>, units: UnitSystem) {

@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { Services } from '../Services';
 import { Playback } from '../voice/Playback';
@@ -9,6 +9,9 @@ import { connectivity } from './connectivity';
 import { databases } from './databases';
 import { DatePicker } from './DatePicker';
 import { haptics } from './haptics';
+import { healthConnect } from './health/healthConnect';
+import { healthKit } from './health/healthKit';
+import { keepAwake } from './keepAwake';
 import { mediaFolderOf } from './mediaFolder';
 import { microphone } from './microphone';
 import { photoSource } from './photoSource';
@@ -27,6 +30,8 @@ export const phoneServices = (apiUrl: string): Services => ({
   microphone,
   newId: randomUUID,
   openSettings: () => Linking.openSettings(),
+  health: Platform.OS === 'ios' ? healthKit : healthConnect,
+  keepAwake,
   photos: photoSource,
   playback: new Playback(speaker),
   secrets,

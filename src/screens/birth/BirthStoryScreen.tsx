@@ -1,0 +1,115 @@
+import { dayOf } from '@plumlet/core/calendar/days';
+import { fullDate } from '@plumlet/core/calendar/wording';
+import type { BirthStory } from '@plumlet/core/records/family';
+import { photosOf } from '@plumlet/core/records/memory';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Loaded } from '../../components/Loaded';
+import { PageHeading } from '../../components/PageHeading';
+import { PhotoView } from '../../components/PhotoView';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useRecord } from '../../hooks/useRecord';
+import type { StoredRecord } from '../../services/store/storedRecord';
+import { radius } from '../../styles/tokens';
+import { birthFacts } from './birthFacts';
+import { BirthStoryEditorScreen } from './BirthStoryEditorScreen';
+
+/** The story to read or, until there is one, the page to write it on. */
+export function BirthStoryScreen() {
+  const story = useRecord('birthStory', 'birthStory');
+  return <Loaded query={story}>{(record) => <ReadOrWrite record={record} />}</Loaded>;
+}
+
+function ReadOrWrite({ record }: { record: StoredRecord<'birthStory'> | null }) {
+  const navigation = useNavigation();
+  // Decided once, so that the other parent's story can't take the page away in mid-sentence.
+  const [isNew] = useState(record === null);
+  if (isNew) return <BirthStoryEditorScreen />;
+
+  const edit = (
+    <IconButton
+      icon="create-outline"
+      label="Edit"
+      onPress={() => navigation.navigate('BirthStoryEditor')}
+    />
+  );
+  return (
+    <Screen bar={<TopBar title="Birth story" right={edit} />}>
+      {record ? (
+        <Story story={record.data} />
+      ) : (
+        <EmptyState icon="sunny-outline" message="The birth story was deleted." />
+      )}
+    </Screen>
+  );
+}
+
+function Story({ story }: { story: BirthStory }) {
+  const navigation = useNavigation();
+  const { records } = useAccount();
+  const { babyName, units } = useFamily();
+  const [isDeleting, setDeleting] = useState(false);
+
+  async function remove() {
+    await records.save({ kind: 'birthStory', id: 'birthStory', data: null });
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <PageHeading
+        eyebrow={fullDate(dayOf(story.bornAt))}
+        title={`Welcome, ${babyName || 'little one'}`}
+      >
+        {birthFacts(story, units)}
+      </PageHeading>
+      {story.text ? (
+        <AppText variant="letter" selectable>
+          {story.text}
+        </AppText>
+      ) : (
+        <EmptyState
+          icon="sunny-outline"
+          tint="yellow"
+          message="There is room here for the story, whenever you feel like telling it."
+          action={{
+            label: 'Write the story',
+            onPress: () => navigation.navigate('BirthStoryEditor'),
+          }}
+        />
+      )}
+      {photosOf(story).map(({ id, width, height, caption }, index) => (
+        <PhotoView
+          key={id}
+          id={id}
+          full
+          label={caption || `Photo ${index + 1}`}
+          style={[styles.photo, { aspectRatio: width / height }]}
+        />
+      ))}
+      <Button tone="quiet" label="Delete the birth story" onPress={() => setDeleting(true)} />
+      {isDeleting && (
+        <ConfirmSheet
+          title="Delete the birth story?"
+          message="Its words and photos will be gone for good, for everyone in your garden. The birth date stays."
+          confirmLabel="Delete for good"
+          cancelLabel="Keep it"
+          onConfirm={remove}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { borderRadius: radius.tile } });

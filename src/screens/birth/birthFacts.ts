@@ -1,0 +1,20 @@
+import { timeOf } from '@plumlet/core/calendar/days';
+import type { BirthStory } from '@plumlet/core/records/family';
+import type { UnitSystem } from '@plumlet/core/records/personal';
+import { measurementText } from '@plumlet/core/units/wording';
+
+import { PLACE_OPTIONS } from './birthStoryForm';
+
+/** "Born at 04:12 · Home · 3.45 kg · 51 cm", without whatever wasn't noted. */
+export function birthFacts(
+  { bornAt, placeType, weightG, lengthCm }: BirthStory,
+  units: UnitSystem,
+) {
+  const facts = [
+    `Born at ${timeOf(bornAt)}`,
+    placeType && (PLACE_OPTIONS.find(({ value }) => value === placeType)?.label ?? placeType),
+    weightG && measurementText('babyWeightG', weightG, units),
+    lengthCm && measurementText('lengthCm', lengthCm, units),
+  ];
+  return facts.filter(Boolean).join(' · ');
+}

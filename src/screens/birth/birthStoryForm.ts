@@ -1,0 +1,58 @@
+import { instantAt, now, today, type Day } from '@plumlet/core/calendar/days';
+import { pastInstant } from '@plumlet/core/family/dateRules';
+import type { BirthStory } from '@plumlet/core/records/family';
+import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
+import { photosOf } from '@plumlet/core/records/memory';
+import type { UnitSystem } from '@plumlet/core/records/personal';
+import { measurement, measurementInput, storedValue } from '@plumlet/core/units/measurementInput';
+import { object } from 'yup';
+
+import type { StoredRecord } from '../../services/store/storedRecord';
+
+/** A place is stored as the words that the book prints. */
+export const PLACE_OPTIONS = [
+  { value: '', label: 'Not noted' },
+  { value: 'hospital', label: 'Hospital' },
+  { value: 'birth centre', label: 'Birth centre' },
+  { value: 'home', label: 'Home' },
+  { value: 'on the way', label: 'On the way' },
+  { value: 'somewhere else', label: 'Somewhere else' },
+];
+
+export const birthStoryFormSchema = object({
+  bornAt: pastInstant(),
+  weightG: measurement(),
+  lengthCm: measurement(),
+  text: text(TEXT_LIMITS.story),
+});
+
+export function birthStoryValues(
+  record: StoredRecord<'birthStory'> | null,
+  birthDate: Day | null,
+  units: UnitSystem,
+) {
+  const story = record?.data;
+  const suggested = birthDate && birthDate < today() ? instantAt(birthDate, '12:00') : now();
+  return {
+    // Kept in the draft, which may outlive the version that it was made from.
+    madeFrom: record?.updatedAt ?? null,
+    bornAt: story?.bornAt ?? suggested,
+    placeType: story?.placeType ?? '',
+    weightG: measurementInput('babyWeightG', story?.weightG, units),
+    lengthCm: measurementInput('lengthCm', story?.lengthCm, units),
+    text: story?.text ?? '',
+    photos: story ? photosOf(story) : [],
+  };
+}
+
+export type BirthStoryValues = ReturnType<typeof birthStoryValues>;
+
+export const birthStoryFrom = (values: BirthStoryValues): BirthStory => ({
+  bornAt: values.bornAt,
+  placeType: values.placeType,
+  weightG: storedValue(values.weightG),
+  lengthCm: storedValue(values.lengthCm),
+  text: values.text,
+  photos: values.photos,
+  mediaIds: values.photos.map(({ id }) => id),
+});

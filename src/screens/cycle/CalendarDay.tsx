@@ -1,0 +1,123 @@
+import type { Day } from '@plumlet/core/calendar/days';
+import { dayAndMonth } from '@plumlet/core/calendar/wording';
+import { hasNotes } from '@plumlet/core/cycle/blankDay';
+import type { FertileWindow } from '@plumlet/core/cycle/fertileWindow';
+import type { CycleDay } from '@plumlet/core/records/personal';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Tappable } from '../../components/Tappable';
+import { colors, radius, space, tileColors, tints, TOUCH_SIZE } from '../../styles/tokens';
+
+const DISC_SIZE = 36;
+/** The most that a day's number can grow and stay inside its disc. */
+const NUMBER_SCALE = 1.5;
+
+interface Props {
+  date: Day;
+  today: Day;
+  logged?: CycleDay;
+  /** The window that holds this day, if one does. */
+  fertile?: FertileWindow;
+  onPress: () => void;
+}
+
+export function CalendarDay({ date, today, logged, fertile, onPress }: Props) {
+  const hasFlow = logged !== undefined && logged.flow !== 'none';
+  const isNoted = logged !== undefined && hasNotes(logged);
+  const facts = [
+    dayAndMonth(date),
+    date === today && 'today',
+    hasFlow && `${logged.flow} flow`,
+    fertile && 'may be fertile',
+    isNoted && 'has notes',
+  ];
+  const label = facts.filter(Boolean).join(', ');
+
+  const face = (
+    <View
+      style={[
+        styles.lane,
+        fertile && styles.band,
+        fertile?.from === date && styles.bandStart,
+        fertile?.to === date && styles.bandEnd,
+      ]}
+    >
+      <View
+        style={[
+          styles.disc,
+          hasFlow && styles.flow,
+          logged?.flow === 'light' && styles.lightFlow,
+          date === today && styles.today,
+        ]}
+      >
+        <AppText variant={date > today ? 'body' : 'label'} maxFontSizeMultiplier={NUMBER_SCALE}>
+          {Number(date.slice(-2))}
+        </AppText>
+        {isNoted && <View style={[styles.dot, styles.underNumber]} />}
+      </View>
+    </View>
+  );
+
+  // A day still to come can't be logged, but it is read out with its estimate.
+  if (date > today) {
+    return (
+      <View accessible role="img" aria-label={label} style={styles.day}>
+        {face}
+      </View>
+    );
+  }
+  return (
+    <Tappable aria-label={label} onPress={onPress} style={styles.day}>
+      {face}
+    </Tappable>
+  );
+}
+
+export function CalendarKey() {
+  const marks = [
+    { meaning: 'Flow', look: [styles.swatch, styles.flow] },
+    { meaning: 'May be fertile', look: [styles.swatch, styles.wideSwatch, styles.band] },
+    { meaning: 'Notes', look: styles.dot },
+  ];
+  return (
+    <View aria-hidden style={styles.key}>
+      {marks.map(({ meaning, look }) => (
+        <View key={meaning} style={styles.mark}>
+          <View style={look} />
+          <AppText variant="caption">{meaning}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { height: TOUCH_SIZE, justifyContent: 'center' },
+  lane: { alignItems: 'center' },
+  band: { backgroundColor: tints.teal.border },
+  bandStart: { borderTopStartRadius: radius.round, borderBottomStartRadius: radius.round },
+  bandEnd: { borderTopEndRadius: radius.round, borderBottomEndRadius: radius.round },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  flow: { backgroundColor: tileColors.pink },
+  lightFlow: { backgroundColor: tints.pink.border },
+  today: { borderWidth: 2, borderColor: colors.action },
+  dot: { width: 4, height: 4, borderRadius: radius.round, backgroundColor: colors.ink },
+  underNumber: { position: 'absolute', bottom: 3 },
+  key: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.lg,
+    paddingVertical: space.sm,
+  },
+  mark: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  swatch: { width: space.md, height: space.md, borderRadius: radius.round },
+  wideSwatch: { width: space.xl },
+});

@@ -1,0 +1,36 @@
+import { dayAndMonth } from '@plumlet/core/calendar/wording';
+import { dayOfCycle } from '@plumlet/core/cycle/cycles';
+
+import { PageHeading } from '../../components/PageHeading';
+import { useFamily } from '../../contexts/FamilyContext';
+import type { EstimatedCycle } from '../../services/cycle/cycleMonth';
+
+const EYEBROW = 'Only you see this';
+
+export function CycleHeading({ cycle }: { cycle: EstimatedCycle | undefined }) {
+  const { stage, today } = useFamily();
+  if (!cycle) {
+    return (
+      <PageHeading eyebrow={EYEBROW} title="Your cycle">
+        {stage === 'pregnant'
+          ? 'There are no estimates during a pregnancy. Everything you noted is still here.'
+          : 'Tap a day to note it. Once a period is logged, an estimate appears here.'}
+      </PageHeading>
+    );
+  }
+
+  const basis = {
+    temperature: 'your temperatures',
+    test: 'your ovulation test',
+    length: `a cycle of ${cycle.length} days`,
+  }[cycle.fertile.basis];
+  const { from, to } = cycle.fertile;
+  const dates = `${dayAndMonth(from)} to ${dayAndMonth(to)}`;
+  const cycleDays = `days ${dayOfCycle(cycle, from)}–${dayOfCycle(cycle, to)}`;
+  const mayBe = to < today ? 'may have been' : 'may be';
+  return (
+    <PageHeading eyebrow={EYEBROW} title={`Cycle day ${dayOfCycle(cycle, today)}`}>
+      {`Going by ${basis}, your more fertile days ${mayBe} ${dates} (${cycleDays}).`}
+    </PageHeading>
+  );
+}

@@ -1,0 +1,67 @@
+import { restingPregnancy } from '@plumlet/core/family/stage';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Row } from '../../components/Row';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useNewestRecord } from '../../hooks/useNewestRecord';
+import { DueDateSheet } from '../stages/DueDateSheet';
+import { NameAndDatesRow } from '../stages/NameAndDatesRow';
+import { RestingChoices } from '../stages/RestingChoices';
+import { ToolSection } from '../stages/ToolSection';
+
+/** The Log tab's section for the time before a pregnancy, and for the rest after one has ended. */
+export function TryingTools() {
+  const { dates, stage, isOwner } = useFamily();
+  const hasHistory = Boolean(useNewestRecord('cycleDay')) && isOwner;
+  const resting = restingPregnancy(dates);
+
+  if (stage === 'trying' && !resting) {
+    return (
+      <ToolSection title="While you’re trying">
+        {isOwner && <CycleRow detail="Periods, signs and fertile days · only you" />}
+        <PregnantRow />
+        <NameAndDatesRow />
+      </ToolSection>
+    );
+  }
+  return (
+    <>
+      {resting && <RestingChoices pregnancyId={resting.id} />}
+      {(hasHistory || (resting && isOwner)) && (
+        <ToolSection title="Your cycle">
+          <CycleRow detail="Your calendar and notes · only you" />
+        </ToolSection>
+      )}
+    </>
+  );
+}
+
+function CycleRow({ detail }: { detail: string }) {
+  const navigation = useNavigation();
+  return (
+    <Row
+      title="Cycle log"
+      detail={detail}
+      icon="calendar-outline"
+      tint="pink"
+      onPress={() => navigation.navigate('Cycle')}
+    />
+  );
+}
+
+function PregnantRow() {
+  const { isOwner } = useFamily();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Row
+        title={isOwner ? 'I’m pregnant' : 'We’re expecting'}
+        detail="Add a due date"
+        icon="leaf-outline"
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <DueDateSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { countOf } from '@plumlet/core/calendar/wording';
+import { RANGES } from '@plumlet/core/records/fields';
+import type { KickSession } from '@plumlet/core/records/logs';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Stopwatch } from '../../components/Stopwatch';
+import { Tappable } from '../../components/Tappable';
+import { useAccount } from '../../contexts/AccountContext';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { countKick } from '../../services/pregnancy/timers';
+import { problemText } from '../../services/problemText';
+import { radius, space, tileColors, tints } from '../../styles/tokens';
+
+const PAD_SIZE = 184;
+
+/** The running count, as one large target. */
+export function KickPad({ session: { kicks, start } }: { session: KickSession }) {
+  const account = useAccount();
+  const showSnackbar = useSnackbar();
+  const isFull = kicks >= RANGES.kicks.max;
+
+  // `useAction` would drop a tap that comes while the last one is still being saved.
+  function count(step: 1 | -1) {
+    countKick(account, step).catch((error: unknown) => showSnackbar(problemText(error)));
+  }
+
+  return (
+    <Card tint="pink" style={styles.card}>
+      <Stopwatch since={start} />
+      <Tappable
+        aria-label="Count a kick"
+        aria-valuetext={countOf(kicks, 'kick')}
+        disabled={isFull}
+        onPress={() => count(1)}
+        style={styles.pad}
+      >
+        <AppText variant="strong" maxFontSizeMultiplier={1.2} style={styles.count}>
+          {kicks}
+        </AppText>
+        <AppText variant="label" align="center" maxFontSizeMultiplier={1.4}>
+          {isFull ? 'This session is full' : 'Tap for each kick'}
+        </AppText>
+      </Tappable>
+      <Button tone="quiet" label="Take one back" disabled={kicks === 0} onPress={() => count(-1)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingBottom: space.xs },
+  pad: {
+    width: PAD_SIZE,
+    height: PAD_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: space.sm,
+    borderColor: tints.pink.border,
+    backgroundColor: tileColors.pink,
+  },
+  count: { fontSize: 56, lineHeight: 64 },
+});

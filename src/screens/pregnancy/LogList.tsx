@@ -1,0 +1,43 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Row, type RowProps } from '../../components/Row';
+import { space } from '../../styles/tokens';
+
+interface Props<Item> {
+  /** The heading over the rows, once there are any. */
+  title: string;
+  items: Item[];
+  keyOf: (item: Item) => string;
+  rowOf: (item: Item) => RowProps;
+  onEndReached: () => void;
+  /** What stands above the rows, and scrolls with them. */
+  children: ReactNode;
+}
+
+export function LogList<Item>({ title, items, keyOf, rowOf, onEndReached, children }: Props<Item>) {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <Row {...rowOf(item)} />}
+      onEndReached={onEndReached}
+      // Otherwise each new row would push the timer above it out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <View style={styles.head}>
+          {children}
+          {items.length > 0 && <AppText variant="heading">{title}</AppText>}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.gutter, paddingVertical: space.lg },
+  head: { gap: space.md, paddingBottom: space.xs },
+});

@@ -1,0 +1,82 @@
+import type { Day } from '@plumlet/core/calendar/days';
+import { currentPregnancy } from '@plumlet/core/family/stage';
+import { weeksAndDays, weekTitle } from '@plumlet/core/pregnancy/wording';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useNewestRecord } from '../../hooks/useNewestRecord';
+import { NameAndDatesRow } from '../stages/NameAndDatesRow';
+import { PregnancyEndedSheet } from '../stages/PregnancyEndedSheet';
+import { ToolSection } from '../stages/ToolSection';
+import { usePregnancyLogs } from './usePregnancyLogs';
+
+/** The Log tab's section for a pregnancy: its tools while it lasts, and afterwards what they hold. */
+export function PregnancyTools() {
+  const { dates, stage } = useFamily();
+  const pregnancy = currentPregnancy(dates);
+  return stage === 'pregnant' && pregnancy ? (
+    <CurrentTools dueDate={pregnancy.dueDate} />
+  ) : (
+    <History />
+  );
+}
+
+function CurrentTools({ dueDate }: { dueDate: Day }) {
+  const navigation = useNavigation();
+  const { today } = useFamily();
+  const logs = usePregnancyLogs();
+  const [isEnding, setEnding] = useState(false);
+  return (
+    <>
+      <ToolSection title="Pregnancy">
+        <Row
+          title={weekTitle(dueDate, today)}
+          detail={`${weeksAndDays(dueDate, today)} · this week’s story`}
+          icon="leaf-outline"
+          onPress={() => navigation.navigate('PregnancyWeek')}
+        />
+        {logs.map(({ row }) => (
+          <Row key={row.title} {...row} />
+        ))}
+      </ToolSection>
+      <ToolSection title="When things change">
+        <Row
+          title="Baby is here"
+          detail="Begin the birth story"
+          icon="sunny-outline"
+          tint="yellow"
+          onPress={() => navigation.navigate('BirthStory')}
+        />
+        <NameAndDatesRow />
+      </ToolSection>
+      <Button tone="quiet" label="This pregnancy has ended" onPress={() => setEnding(true)} />
+      {isEnding && <PregnancyEndedSheet onClose={() => setEnding(false)} />}
+    </>
+  );
+}
+
+function History() {
+  const navigation = useNavigation();
+  const { stage } = useFamily();
+  const logs = usePregnancyLogs().filter(({ hasEntries }) => hasEntries);
+  const hasStory = Boolean(useNewestRecord('birthStory')) && stage === 'baby';
+  if (logs.length === 0 && !hasStory) return null;
+  return (
+    <ToolSection title={stage === 'baby' ? 'Pregnancy and birth' : 'Kept from before'}>
+      {hasStory && (
+        <Row
+          title="Birth story"
+          icon="sunny-outline"
+          tint="yellow"
+          onPress={() => navigation.navigate('BirthStory')}
+        />
+      )}
+      {logs.map(({ row }) => (
+        <Row key={row.title} {...row} />
+      ))}
+    </ToolSection>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { RowProps } from '../../components/Row';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useNewestRecord } from '../../hooks/useNewestRecord';
+
+const ROWS = {
+  KickCounter: {
+    title: 'Kick counter',
+    detail: 'A tap for each movement',
+    icon: 'footsteps-outline',
+    tint: 'pink',
+  },
+  Weight: { title: 'Weight', detail: 'Only you see this', icon: 'scale-outline', tint: 'yellow' },
+  ContractionTimer: {
+    title: 'Contraction timer',
+    detail: 'With a circle to breathe by',
+    icon: 'stopwatch-outline',
+    tint: 'violet',
+  },
+} satisfies Record<string, RowProps>;
+
+/** A row for each pregnancy log that this parent may open. */
+export function usePregnancyLogs(): { row: RowProps; hasEntries: boolean }[] {
+  const navigation = useNavigation();
+  const { isOwner, stage } = useFamily();
+  const kicks = useNewestRecord('kickSession');
+  const weight = useNewestRecord('weightEntry');
+  const contraction = useNewestRecord('contraction');
+
+  const log = (route: keyof typeof ROWS, newest: unknown) => ({
+    hasEntries: Boolean(newest),
+    row: {
+      ...ROWS[route],
+      detail: stage === 'pregnant' ? ROWS[route].detail : undefined,
+      onPress: () => navigation.navigate(route),
+    },
+  });
+  return [
+    log('KickCounter', kicks),
+    ...(isOwner ? [log('Weight', weight)] : []),
+    log('ContractionTimer', contraction),
+  ];
+}

@@ -1,0 +1,76 @@
+import { plusDays, type Day } from '@plumlet/core/calendar/days';
+import { fullDate } from '@plumlet/core/calendar/wording';
+import { dueDay, MAX_DAYS_TO_DUE_DATE, pastDay } from '@plumlet/core/family/dateRules';
+import { PREGNANCY_DAYS } from '@plumlet/core/family/pregnancyWeek';
+import { object, string } from 'yup';
+
+import { DayField } from '../../components/DateFields';
+import { FormSheet } from '../../components/FormSheet';
+import { Segments } from '../../components/Segments';
+import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useForm } from '../../hooks/useForm';
+import { startPregnancy } from '../../services/pregnancy/stages';
+
+const KNOWN_DATES = [
+  { value: 'dueDate', label: 'Due date' },
+  { value: 'lastPeriod', label: 'Last period' },
+] as const;
+
+interface Values {
+  known: (typeof KNOWN_DATES)[number]['value'];
+  date: Day | null;
+}
+
+const schema = object({
+  date: string().when('known', ([known]) => (known === 'dueDate' ? dueDay() : pastDay())),
+});
+
+const dueDateOf = ({ known, date }: Values) =>
+  date && known === 'lastPeriod' ? plusDays(date, PREGNANCY_DAYS) : date;
+
+export function DueDateSheet({ onClose }: { onClose: () => void }) {
+  const account = useAccount();
+  const { today, isOwner } = useFamily();
+  const form = useForm<Values>({
+    initialValues: { known: 'dueDate', date: null },
+    schema,
+    async onSubmit(values) {
+      const dueDate = dueDateOf(values);
+      if (dueDate) await startPregnancy(account, dueDate);
+      onClose();
+    },
+  });
+  const dueDate = dueDateOf(form.values);
+
+  return (
+    <FormSheet title="A new beginning" form={form} onClose={onClose}>
+      {isOwner && (
+        <Segments
+          label="The date that you know"
+          options={KNOWN_DATES}
+          value={form.values.known}
+          onChange={(known) => form.change({ known, date: null })}
+        />
+      )}
+      {form.values.known === 'dueDate' ? (
+        <DayField
+          label="Due date"
+          hint="A best guess is fine. You can change it later."
+          latest={plusDays(today, MAX_DAYS_TO_DUE_DATE)}
+          {...form.field('date')}
+        />
+      ) : (
+        <DayField
+          label="First day of your last period"
+          hint={
+            dueDate
+              ? `That gives a due date of ${fullDate(dueDate)}`
+              : 'We count 40 weeks from this day'
+          }
+          {...form.field('date')}
+        />
+      )}
+    </FormSheet>
+  );
+}

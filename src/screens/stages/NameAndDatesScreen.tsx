@@ -1,0 +1,67 @@
+import { plusDays } from '@plumlet/core/calendar/days';
+import { dueDay, MAX_DAYS_TO_DUE_DATE, pastDay } from '@plumlet/core/family/dateRules';
+import { currentPregnancy } from '@plumlet/core/family/stage';
+import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
+import { useState } from 'react';
+import { object } from 'yup';
+
+import { DayField } from '../../components/DateFields';
+import { FormScreen } from '../../components/FormScreen';
+import { TextField } from '../../components/TextField';
+import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { correctNameAndDates, type NameAndDates } from '../../services/pregnancy/stages';
+import { RemoveStageButton } from './RemoveStageButton';
+
+const schema = object({
+  babyName: text(TEXT_LIMITS.name),
+  dueDate: dueDay().notRequired(),
+  birthDate: pastDay().notRequired(),
+});
+
+export function NameAndDatesScreen({ navigation }: ScreenProps<'NameAndDates'>) {
+  const account = useAccount();
+  const { babyName, dates, stage, today } = useFamily();
+  const [before] = useState<NameAndDates>({
+    babyName,
+    dueDate: currentPregnancy(dates)?.dueDate ?? null,
+    birthDate: dates.birthDate,
+  });
+  const form = useForm({
+    initialValues: before,
+    schema,
+    async onSubmit(after) {
+      await correctNameAndDates(account, dates, before, after);
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen title="Name and dates" form={form}>
+      <TextField
+        label="Name or nickname"
+        hint="Optional. It appears at the top of your garden."
+        autoCapitalize="words"
+        {...form.textField('babyName')}
+      />
+      {stage === 'baby' && (
+        <DayField
+          label="Birth date"
+          hint="Chapters and the birth story follow this date"
+          {...form.field('birthDate')}
+        />
+      )}
+      {stage !== 'trying' && (
+        <DayField
+          label="Due date"
+          hint="The pregnancy’s weeks and chapters follow this date"
+          latest={plusDays(today, MAX_DAYS_TO_DUE_DATE)}
+          {...form.field('dueDate')}
+        />
+      )}
+      {!form.isChanged && <RemoveStageButton onRemoved={() => navigation.popTo('Tabs')} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useRecord } from '../../hooks/useRecord';
+import { removePregnancy } from '../../services/pregnancy/stages';
+
+/** Takes back a due date or a birth date that was entered by mistake. */
+export function RemoveStageButton({ onRemoved }: { onRemoved: () => void }) {
+  const account = useAccount();
+  const { dates, stage } = useFamily();
+  const story = useRecord('birthStory', 'birthStory').data;
+  const [isAsking, setAsking] = useState(false);
+
+  // A birth story needs its birth date, so the story has to be deleted first.
+  if (stage === 'trying' || (stage === 'baby' && story !== null)) return null;
+  const date = stage === 'baby' ? 'birth date' : 'due date';
+
+  async function remove() {
+    if (stage === 'baby')
+      await account.records.save({ kind: 'birthDate', id: 'birthDate', data: null });
+    else await removePregnancy(account, dates);
+    onRemoved();
+  }
+
+  return (
+    <>
+      <Button tone="quiet" label={`Remove the ${date}`} onPress={() => setAsking(true)} />
+      {isAsking && (
+        <ConfirmSheet
+          title={`Remove the ${date}?`}
+          message="This is for a date that was entered by mistake. The garden goes back a stage, and every memory and entry stays."
+          confirmLabel="Remove"
+          onConfirm={remove}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

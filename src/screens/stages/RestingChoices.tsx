@@ -1,0 +1,44 @@
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { Row } from '../../components/Row';
+import { useAccount } from '../../contexts/AccountContext';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useAction } from '../../hooks/useAction';
+import { setTryingAgain, undoPregnancyEnd } from '../../services/pregnancy/stages';
+import { ToolSection } from './ToolSection';
+
+/** What can come after a pregnancy has ended. Choosing nothing is fine too. */
+export function RestingChoices({ pregnancyId }: { pregnancyId: string }) {
+  const account = useAccount();
+  const showSnackbar = useSnackbar();
+  const undo = useAction(() => undoPregnancyEnd(account, pregnancyId));
+  const tryAgain = useAction(async () => {
+    await setTryingAgain(account, pregnancyId, true);
+    showSnackbar('There are seeds in the soil again', () =>
+      setTryingAgain(account, pregnancyId, false),
+    );
+  });
+
+  return (
+    <>
+      <ToolSection
+        title="Your garden is resting"
+        words="It can stay this way for as long as you like. Your memories are safe in a chapter of their own."
+      >
+        <Row
+          title="Try again"
+          detail="Only if and when you want to"
+          icon="leaf-outline"
+          onPress={tryAgain.run}
+        />
+        <Row
+          title="Undo: it hasn’t ended"
+          detail="Puts everything back as it was"
+          icon="arrow-undo-outline"
+          tint="violet"
+          onPress={undo.run}
+        />
+      </ToolSection>
+      <ProblemNotice problem={undo.problem ?? tryAgain.problem} />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { toDay, type Day } from '@plumlet/core/calendar/days';
+import type { HealthReading } from '@plumlet/core/cycle/healthReadings';
+import { eachDayOfInterval, max, subMilliseconds } from 'date-fns';
+
+/** `nothingFound` comes from a store that reports a refusal as having no data. */
+export type HealthAccess = 'granted' | 'denied' | 'nothingFound' | 'unavailable';
+
+/** The cycle data in the phone's health store. Plumlet only ever reads it. */
+export interface HealthSource {
+  /** What the phone calls its store. */
+  name: string;
+  /** May show the system's own question. */
+  requestAccess: () => Promise<HealthAccess>;
+  /** Whether access that was given still stands. Asks nothing. */
+  checkAccess: () => Promise<HealthAccess>;
+  /** The readings of each sign come oldest first. */
+  read: (since: Date) => Promise<HealthReading[]>;
+}
+
+/** The days that a sample covers. One that ends at midnight doesn't reach into the next day. */
+export const daysCovered = (start: Date, end: Date): Day[] =>
+  eachDayOfInterval({ start, end: max([start, subMilliseconds(end, 1)]) }).map(toDay);
+
+/** Both stores number these alike. 4 is "watery", for which egg white is our nearest word. */
+export const MUCUS_BY_CODE: Record<number, HealthReading['mucus']> = {
+  1: 'dry',
+  2: 'sticky',
+  3: 'creamy',
+  4: 'eggwhite',
+  5: 'eggwhite',
+};

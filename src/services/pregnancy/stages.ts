@@ -1,0 +1,74 @@
+import { dayOf, type Day } from '@plumlet/core/calendar/days';
+import { currentPregnancy, stageOf, type FamilyDates } from '@plumlet/core/family/stage';
+import type { BirthStory } from '@plumlet/core/records/family';
+
+import type { Account } from '../session/account';
+import type { Write } from '../store/RecordStore';
+
+/** Both parents may have entered the same pregnancy before their phones synced. */
+const withoutOpenPregnancies = ({ pregnancies }: FamilyDates): Write[] =>
+  pregnancies
+    .filter(({ endedOn }) => !endedOn)
+    .map(({ id }) => ({ kind: 'pregnancy', id, data: null }));
+
+export const startPregnancy = ({ records, newId }: Account, dueDate: Day) =>
+  records.save({ kind: 'pregnancy', id: newId(), data: { dueDate, endedOn: null } });
+
+/** For one that was entered by mistake. It leaves no chapter behind. */
+export const removePregnancy = ({ records }: Account, dates: FamilyDates) =>
+  records.save(...withoutOpenPregnancies(dates));
+
+export async function endPregnancy({ records }: Account, dates: FamilyDates, endedOn: Day) {
+  const pregnancy = currentPregnancy(dates);
+  if (!pregnancy) return;
+  const { id, dueDate } = pregnancy;
+  const repeats = withoutOpenPregnancies(dates).filter((write) => write.id !== id);
+  await records.save(...repeats, { kind: 'pregnancy', id, data: { dueDate, endedOn } });
+}
+
+export const undoPregnancyEnd = ({ records }: Account, id: string) =>
+  records.update('pregnancy', id, { endedOn: null, tryingAgain: false });
+
+export const setTryingAgain = ({ records }: Account, id: string, tryingAgain: boolean) =>
+  records.update('pregnancy', id, { tryingAgain });
+
+/** The story and the birth date are always written together, so that they never disagree. */
+export const birthWrites = (story: BirthStory, madeFrom: string | null): Write[] => [
+  { kind: 'birthStory', id: 'birthStory', data: story, madeFrom },
+  { kind: 'birthDate', id: 'birthDate', data: { date: dayOf(story.bornAt) } },
+];
+
+export interface NameAndDates {
+  babyName: string;
+  dueDate: Day | null;
+  birthDate: Day | null;
+}
+
+/** Writes only what differs from `before`, so that the other parent's corrections stand. */
+export async function correctNameAndDates(
+  account: Account,
+  dates: FamilyDates,
+  before: NameAndDates,
+  after: NameAndDates,
+) {
+  const { babyName, dueDate, birthDate } = after;
+  const writes: Write[] = [];
+  if (babyName !== before.babyName) {
+    writes.push({ kind: 'babyName', id: 'babyName', data: { name: babyName.trim() } });
+  }
+  // The other parent may have ended the pregnancy while the form was open.
+  if (dueDate && dueDate !== before.dueDate && stageOf(dates) !== 'trying') {
+    const id = currentPregnancy(dates)?.id ?? account.newId();
+    writes.push({ kind: 'pregnancy', id, data: { dueDate, endedOn: null } });
+  }
+  if (birthDate && birthDate !== before.birthDate)
+    writes.push(...(await birthMovedTo(account, birthDate)));
+  await account.records.save(...writes);
+}
+
+async function birthMovedTo({ records }: Account, date: Day): Promise<Write[]> {
+  const story = await records.get('birthStory', 'birthStory');
+  if (!story) return [{ kind: 'birthDate', id: 'birthDate', data: { date } }];
+  const bornAt = story.data.bornAt.replace(dayOf(story.data.bornAt), date);
+  return birthWrites({ ...story.data, bornAt }, story.updatedAt);
+}

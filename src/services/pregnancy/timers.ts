@@ -1,0 +1,85 @@
+import { millisecondsBetween, now, type Instant } from '@plumlet/core/calendar/days';
+import { openContraction, timeContractions } from '@plumlet/core/pregnancy/contractions';
+import { RANGES } from '@plumlet/core/records/fields';
+import type { KickSession } from '@plumlet/core/records/logs';
+
+import type { Account } from '../session/account';
+import type { Queryable } from '../store/Database';
+import { selectRecords } from '../store/storedRecord';
+
+// A running timer is a record without an end. Each step reads and writes in one transaction, so
+// quick taps are all counted and never start a second timer.
+
+/** Far more than the records that one contraction can have. */
+const RECENT_CONTRACTIONS = 20;
+
+/** Now, unless the clock that set `earliest` ran ahead of this one. */
+const nowOrAfter = (earliest: Instant | null | undefined) =>
+  earliest && millisecondsBetween(earliest, now()) < 0 ? earliest : now();
+
+/** A count belongs to the parent who started it, so that two phones never overwrite its taps. */
+export async function readRunningKickSession(database: Queryable, userId: string) {
+  const [session] = await selectRecords<'kickSession'>(
+    database,
+    `WHERE kind = 'kickSession' AND data IS NOT NULL AND data ->> 'end' IS NULL AND author_id = ?
+     ORDER BY happened_at DESC LIMIT 1`,
+    [userId],
+  );
+  return session ?? null;
+}
+
+export function startKickSession({ database, records, userId, newId }: Account) {
+  return database.write(async (transaction) => {
+    if (await readRunningKickSession(transaction, userId)) return;
+    const data = { start: now(), end: null, kicks: 0 };
+    await records.saveIn(transaction, { kind: 'kickSession', id: newId(), data });
+  });
+}
+
+export const countKick = (account: Account, step: 1 | -1) =>
+  changeRunningKickSession(account, ({ kicks }) => ({
+    kicks: Math.min(Math.max(kicks + step, RANGES.kicks.min), RANGES.kicks.max),
+  }));
+
+export const stopKickSession = (account: Account) =>
+  changeRunningKickSession(account, ({ start }) => ({ end: nowOrAfter(start) }));
+
+function changeRunningKickSession(
+  { database, records, userId }: Account,
+  change: (session: KickSession) => Partial<KickSession>,
+) {
+  return database.write(async (transaction) => {
+    const session = await readRunningKickSession(transaction, userId);
+    if (!session) return;
+    const data = { ...session.data, ...change(session.data) };
+    await records.saveIn(transaction, { kind: 'kickSession', id: session.id, data });
+  });
+}
+
+async function readRecentContractions(database: Queryable) {
+  const records = await selectRecords<'contraction'>(
+    database,
+    `WHERE kind = 'contraction' AND data IS NOT NULL ORDER BY unixepoch(happened_at) DESC LIMIT ?`,
+    [RECENT_CONTRACTIONS],
+  );
+  return timeContractions(records);
+}
+
+export function startContraction({ database, records, newId }: Account) {
+  return database.write(async (transaction) => {
+    const recent = await readRecentContractions(transaction);
+    if (openContraction(recent)) return;
+    const data = { start: nowOrAfter(recent[0]?.end), end: null };
+    await records.saveIn(transaction, { kind: 'contraction', id: newId(), data });
+  });
+}
+
+/** Stops it for both parents, whoever started it. */
+export function stopContraction({ database, records }: Account) {
+  return database.write(async (transaction) => {
+    const open = openContraction(await readRecentContractions(transaction));
+    if (!open) return;
+    const data = { start: open.start, end: nowOrAfter(open.start) };
+    for (const id of open.ids) await records.saveIn(transaction, { kind: 'contraction', id, data });
+  });
+}
