@@ -51,6 +51,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    './plugins/withSiriIntents',
+    './plugins/withAssistantShortcuts',
   ],
 };
 

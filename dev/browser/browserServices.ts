@@ -11,6 +11,7 @@ import { speaker } from '../../src/services/device/speaker';
 import type { Services } from '../../src/services/Services';
 import { Playback } from '../../src/services/voice/Playback';
 import { FakeHealthSource, sampleReadings } from '../fakeHealthSource';
+import { VoiceInboxInMemory } from '../voiceInbox';
 import { DatePicker } from './DatePicker';
 import { mediaFolderOf } from './mediaFolder';
 import { photoSource } from './photoSource';
@@ -37,4 +38,5 @@ export const browserServices = (apiUrl: string): Services => ({
   secrets,
   sharing,
   SheetTextInput: TextInput,
+  voiceInbox: new VoiceInboxInMemory(),
 });

@@ -8,6 +8,7 @@ import type { Account } from '../../src/services/session/account';
 import { Session } from '../../src/services/session/Session';
 import { nodeServices } from '../node/nodeServices';
 import { DEMO_PASSWORD, DEMO_PEOPLE, type DemoPerson } from './demoPeople';
+import { seedBabyLogs } from './seedBabyLogs';
 import { seedContractions, seedCycles, seedPregnancyLogs } from './seedEarlyLogs';
 import { seedFirstYear, seedPregnancy } from './seedJournal';
 
@@ -30,6 +31,7 @@ export async function seedDemoFamilies(server: RunningServer) {
     await seedCycles(sam, plusDays(birthDate, -280));
     await seedPregnancyLogs(sam, birthDate, birthDate);
     await seedContractions(robin, birthDate);
+    await seedBabyLogs(sam, robin, birthDate);
 
     const alex = await signUp(DEMO_PEOPLE.alex);
     const dueDate = plusDays(today(), 100);

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 
 import { App } from '../../App';
 import { FakeHealthSource } from '../../dev/fakeHealthSource';
+import { VoiceInboxInMemory } from '../../dev/voiceInbox';
 import { TestMicrophone, TestSpeaker } from '../../src/services/test/audioStandIns';
 import { photoStandIn } from '../../src/services/test/photoStandIn';
 import { online, TestPhone } from '../../src/services/test/TestPhone';
@@ -54,6 +55,7 @@ export class AppPhone extends TestPhone {
       clear: async () => {},
     },
     SheetTextInput: TextInput,
+    voiceInbox: new VoiceInboxInMemory(),
   };
 
   constructor() {

@@ -1,10 +1,27 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
 import { colors } from '../styles/tokens';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** What Ionicons lacks. Paper bundles the font that these come from anyway. */
+const MATERIAL_NAMES = [
+  'alpha-l-circle-outline',
+  'alpha-r-circle-outline',
+  'baby-bottle-outline',
+  'bowl-mix-outline',
+  'diaper-outline',
+  'emoticon-poop-outline',
+  'ruler',
+] as const;
 
-export const ICON_FONT_FILES = Ionicons.font;
+type MaterialName = (typeof MATERIAL_NAMES)[number];
+
+export type IconName = keyof typeof Ionicons.glyphMap | MaterialName;
+
+export const ICON_FONT_FILES = { ...Ionicons.font, ...MaterialCommunityIcons.font };
+
+const isMaterial = (name: IconName): name is MaterialName =>
+  MATERIAL_NAMES.some((material) => material === name);
 
 interface Props {
   name: IconName;
@@ -15,14 +32,13 @@ interface Props {
 }
 
 export function Icon({ name, size = 22, color = colors.ink, label }: Props) {
-  return (
-    <Ionicons
-      name={name}
-      size={size}
-      color={color}
-      role={label ? 'img' : undefined}
-      aria-label={label}
-      aria-hidden={!label}
-    />
-  );
+  const props = {
+    size,
+    color,
+    role: label ? ('img' as const) : undefined,
+    'aria-label': label,
+    'aria-hidden': !label,
+  };
+  if (isMaterial(name)) return <MaterialCommunityIcons name={name} {...props} />;
+  return <Ionicons name={name} {...props} />;
 }

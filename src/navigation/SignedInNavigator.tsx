@@ -4,6 +4,7 @@ import { FirstSyncScreen } from '../screens/account/FirstSyncScreen';
 import { NoticeScreen } from '../screens/account/NoticeScreen';
 import { StageSetupScreen } from '../screens/account/StageSetupScreen';
 import { TroubleScreen } from '../screens/account/TroubleScreen';
+import { SpokenEntries } from '../screens/baby/SpokenEntries';
 import {
   FAMILY_PROFILE_TOPICS,
   readFamilyProfile,
@@ -33,6 +34,7 @@ export function SignedInNavigator() {
     <FamilyProvider profile={profile}>
       <NavigationFrame>
         <Stack.Navigator screenOptions={options}>{screensFor(profile)}</Stack.Navigator>
+        <SpokenEntries />
       </NavigationFrame>
     </FamilyProvider>
   );

@@ -1,3 +1,4 @@
+import { useVoiceListener } from '../hooks/useVoiceListener';
 import { CreateAccountScreen } from '../screens/account/CreateAccountScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
@@ -5,6 +6,7 @@ import { NavigationFrame } from './NavigationFrame';
 import { Stack, useStackOptions } from './stack';
 
 export function SignedOutNavigator() {
+  useVoiceListener(null);
   return (
     <NavigationFrame>
       <Stack.Navigator screenOptions={useStackOptions()}>

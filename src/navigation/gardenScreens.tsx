@@ -1,3 +1,7 @@
+import { CareEditorScreen } from '../screens/baby/CareEditorScreen';
+import { CareLogScreen } from '../screens/baby/CareLogScreen';
+import { GrowthEditorScreen } from '../screens/baby/GrowthEditorScreen';
+import { GrowthLogScreen } from '../screens/baby/GrowthLogScreen';
 import { BirthStoryEditorScreen } from '../screens/birth/BirthStoryEditorScreen';
 import { BirthStoryScreen } from '../screens/birth/BirthStoryScreen';
 import { MemoryEditorScreen } from '../screens/editor/MemoryEditorScreen';
@@ -32,6 +36,10 @@ export const gardenScreens = (
     <Stack.Screen name="NameAndDates" component={NameAndDatesScreen} />
 
     {/* Baby logs */}
+    <Stack.Screen name="CareLog" component={CareLogScreen} />
+    <Stack.Screen name="CareEditor" component={CareEditorScreen} />
+    <Stack.Screen name="GrowthLog" component={GrowthLogScreen} />
+    <Stack.Screen name="GrowthEditor" component={GrowthEditorScreen} />
 
     {/* Settings */}
 

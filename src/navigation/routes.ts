@@ -45,6 +45,10 @@ export type Routes = {
   NameAndDates: undefined;
 
   // Baby logs
+  CareLog: undefined;
+  CareEditor: { id?: string; day?: string };
+  GrowthLog: undefined;
+  GrowthEditor: { id?: string };
 
   // Settings
   Export: undefined;

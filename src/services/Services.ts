@@ -13,6 +13,7 @@ import type { Microphone } from './device/microphone';
 import type { PhotoSource } from './device/photoSource';
 import type { Secrets } from './device/secrets';
 import type { Sharing } from './device/sharing';
+import type { VoiceInbox } from './device/voiceInbox';
 import type { Playback } from './voice/Playback';
 
 /** What an account needs to store and sync, with or without a screen. */
@@ -40,4 +41,5 @@ export interface Services extends StorageServices {
   playback: Playback;
   sharing: Sharing;
   SheetTextInput: ComponentType<TextInputProps>;
+  voiceInbox: VoiceInbox;
 }

@@ -4,7 +4,9 @@ import type { TimelineKind } from '../../services/journal/timeline';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import type { EntrySummary } from './EntrySummary';
 import { summarizeBirthStory } from './summarizeBirthStory';
+import { summarizeCare } from './summarizeCare';
 import { summarizeContraction } from './summarizeContraction';
+import { summarizeGrowth } from './summarizeGrowth';
 import { summarizeKickSession } from './summarizeKickSession';
 import { summarizeMemory } from './summarizeMemory';
 
@@ -17,6 +19,8 @@ const SUMMARIZERS: Summarizers = {
   birthStory: summarizeBirthStory,
   kickSession: summarizeKickSession,
   contraction: summarizeContraction,
+  careEntry: summarizeCare,
+  growthEntry: summarizeGrowth,
 };
 
 export function summarize<K extends TimelineKind>(entry: StoredRecord<K>, units: UnitSystem) {

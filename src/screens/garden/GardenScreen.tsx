@@ -1,13 +1,17 @@
 import { FamilyBar } from '../../components/FamilyBar';
 import { Screen } from '../../components/Screen';
+import { useFamily } from '../../contexts/FamilyContext';
+import { CareCard } from '../baby/CareCard';
 import { GardenCard } from './GardenCard';
 import { Lately } from './Lately';
 import { QuickTiles } from './QuickTiles';
 
 export function GardenScreen() {
+  const { stage } = useFamily();
   return (
     <Screen bar={<FamilyBar />}>
       <GardenCard />
+      {stage === 'baby' && <CareCard />}
       <QuickTiles />
       <Lately />
     </Screen>

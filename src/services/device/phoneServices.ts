@@ -18,6 +18,7 @@ import { photoSource } from './photoSource';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
 import { speaker } from './speaker';
+import { voiceInbox } from './voiceInbox';
 
 export const phoneServices = (apiUrl: string): Services => ({
   apiUrl,
@@ -37,4 +38,5 @@ export const phoneServices = (apiUrl: string): Services => ({
   secrets,
   sharing,
   SheetTextInput: BottomSheetTextInput,
+  voiceInbox,
 });

@@ -9,7 +9,14 @@ import { endOf } from '../store/RecordStore';
 import type { StoredRecord } from '../store/storedRecord';
 
 /** Cycle days and a parent's weight are never among them. */
-export const TIMELINE_KINDS = ['memory', 'birthStory', 'kickSession', 'contraction'] as const;
+export const TIMELINE_KINDS = [
+  'memory',
+  'careEntry',
+  'growthEntry',
+  'birthStory',
+  'kickSession',
+  'contraction',
+] as const;
 
 /** The values of the `entry_type` column, for each kind that has one. */
 const ENTRY_TYPES = {

@@ -4,9 +4,10 @@ import { Database } from './Database';
 import { records } from './migrations/1-records';
 import { files } from './migrations/2-files';
 import { reading } from './migrations/3-reading';
+import { care } from './migrations/4-care';
 
 /** A released migration never changes. Add the next one at the end. */
-const MIGRATIONS = [records, files, reading];
+const MIGRATIONS = [records, files, reading, care];
 
 const databaseName = (userId: string) => `plumlet-${userId}.db`;
 const keyName = (userId: string) => `database-key.${userId}`;

@@ -1,0 +1,16 @@
+import { addHours } from 'date-fns';
+
+import { dayOf, millisecondsBetween, timeOf, toInstant, type Instant } from '../calendar/days';
+
+const readAlike = (a: Instant, b: Instant) => dayOf(a) === dayOf(b) && timeOf(a) === timeOf(b);
+
+/**
+ * The end that a parent means by a picked time. A picker knows no seconds, and gives the first of
+ * the two moments that a time stands for on the night that clocks go back.
+ */
+export function pickedEnd(start: Instant, picked: Instant, onLocalClock = toInstant): Instant {
+  if (millisecondsBetween(start, picked) >= 0) return picked;
+  if (readAlike(start, picked)) return start;
+  const anHourLater = onLocalClock(addHours(picked, 1));
+  return readAlike(anHourLater, picked) ? anHourLater : picked;
+}

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+
+import { useServices } from '../contexts/ServicesContext';
+
+/** Tells the voice assistant whose log it writes to, which holds after the app has closed. */
+export function useVoiceListener(userId: string | null) {
+  const { voiceInbox } = useServices();
+  useEffect(() => {
+    voiceInbox.listenFor(userId).catch((error: unknown) => console.warn(error));
+  }, [voiceInbox, userId]);
+}

@@ -1,0 +1,45 @@
+import { babyAge } from '@plumlet/core/family/ageLabel';
+import { useNavigation } from '@react-navigation/native';
+import { Platform } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { PageHeading } from '../../components/PageHeading';
+import { Row } from '../../components/Row';
+import { useFamily } from '../../contexts/FamilyContext';
+import { CareCard } from './CareCard';
+
+const HANDS_FREE_HINT =
+  Platform.OS === 'android'
+    ? 'Ask your assistant to “open wet diaper in Plumlet”, or hold the app’s icon.'
+    : 'Ask Siri to “log a wet diaper in Plumlet”, or a feed, a sleep or a nap.';
+
+/** The Log tab's section for a baby who is here. */
+export function BabyTools() {
+  const navigation = useNavigation();
+  const { dates, today } = useFamily();
+  if (!dates.birthDate) return null;
+
+  return (
+    <>
+      <PageHeading eyebrow={babyAge(dates.birthDate, today)} title="Everyday care" />
+      <CareCard />
+      <Card padding="rows">
+        <Row
+          icon="list-outline"
+          tint="violet"
+          title="Baby log"
+          detail="Look back, or add an earlier entry"
+          onPress={() => navigation.navigate('CareLog')}
+        />
+        <Row
+          icon="ruler"
+          tint="yellow"
+          title="Growth"
+          detail="Weight, length and head"
+          onPress={() => navigation.navigate('GrowthLog')}
+        />
+        <Row icon="mic-outline" title="Hands full?" detail={HANDS_FREE_HINT} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Instant } from '@plumlet/core/calendar/days';
+import type { CareVariety } from '@plumlet/core/care/wording';
+import { useRef } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { CARE_LOOKS } from '../../components/entries/summarizeCare';
+import { Icon } from '../../components/Icon';
+import { Stopwatch } from '../../components/Stopwatch';
+import { Tappable } from '../../components/Tappable';
+import { colors, radius, space, tints, TOUCH_SIZE } from '../../styles/tokens';
+import { fonts } from '../../styles/typography';
+
+const DOUBLE_TAP_MS = 500;
+
+/** A button's least width, which grows with the size of text. */
+export const useCareButtonWidth = () => TOUCH_SIZE * Math.max(1, useWindowDimensions().fontScale);
+
+interface CareButtonProps {
+  label: string;
+  variety: CareVariety;
+  onPress: () => void;
+}
+
+export function CareButton({ label, variety, onPress }: CareButtonProps) {
+  const { icon, tint } = CARE_LOOKS[variety];
+  const { fill, border, text } = tints[tint];
+  const flexBasis = useCareButtonWidth();
+  const pressedAt = useRef(-Infinity);
+
+  // A tired thumb that lands twice means one entry.
+  function pressOnce() {
+    if (performance.now() - pressedAt.current < DOUBLE_TAP_MS) return;
+    pressedAt.current = performance.now();
+    onPress();
+  }
+
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={pressOnce}
+      style={[styles.button, { flexBasis, backgroundColor: fill, borderColor: border }]}
+    >
+      <Icon name={icon} color={text} />
+      <AppText variant="caption" color={colors.ink} style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+interface StopButtonProps {
+  label: string;
+  since: Instant;
+  onPress: () => void;
+}
+
+/** Takes the place of the button that started the timer, so that nothing moves under the thumb. */
+export function StopButton({ label, since, onPress }: StopButtonProps) {
+  const flexBasis = useCareButtonWidth();
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, styles.running, { flexBasis }]}
+    >
+      <Icon name="stop-circle" color={colors.white} />
+      <Stopwatch
+        since={since}
+        variant="caption"
+        color={colors.white}
+        numberOfLines={1}
+        style={styles.label}
+      />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    minHeight: TOUCH_SIZE + space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderRadius: radius.button,
+  },
+  running: { backgroundColor: colors.action, borderColor: colors.action },
+  label: { fontFamily: fonts.semiBold },
+});

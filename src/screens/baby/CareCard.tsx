@@ -1,0 +1,130 @@
+import { isRunning } from '@plumlet/core/care/timers';
+import { statusText } from '@plumlet/core/care/wording';
+import type { CareEntry } from '@plumlet/core/records/logs';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Loaded } from '../../components/Loaded';
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useAction } from '../../hooks/useAction';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { readCareStatus, type CareStatus } from '../../services/care/careStatus';
+import { colors, space } from '../../styles/tokens';
+import { fonts } from '../../styles/typography';
+import { BottleSheet } from './BottleSheet';
+import { CareButton, StopButton, useCareButtonWidth } from './CareButton';
+import { useQuickLog } from './useQuickLog';
+
+const BUTTON_GAP = space.xs + 2;
+
+const SIDES = [
+  { action: 'left', label: 'Left', variety: 'breastL' },
+  { action: 'right', label: 'Right', variety: 'breastR' },
+] as const;
+
+/** One tap for each kind of care, under a line that tells of the last one. */
+export function CareCard() {
+  const status = useStoreQuery({
+    key: ['careStatus'],
+    topics: ['careEntry'],
+    read: ({ database }) => readCareStatus(database),
+  });
+  return (
+    <Card style={styles.card}>
+      <Loaded query={status}>{(loaded) => <CareButtons {...loaded} />}</Loaded>
+    </Card>
+  );
+}
+
+function CareButtons({ feed, diaper, sleep, lastBottleMl }: CareStatus) {
+  const { run: log, problem } = useAction(useQuickLog());
+  const [isAskingAmount, setAskingAmount] = useState(false);
+
+  return (
+    <>
+      <Topic entry={feed} otherwise="Feed">
+        {SIDES.map(({ action, ...side }) =>
+          feed && isRunning(feed) && feed.feedType === side.variety ? (
+            <StopButton
+              key={action}
+              label="Stop the feed"
+              since={feed.start}
+              onPress={() => log('stopFeed')}
+            />
+          ) : (
+            <CareButton key={action} {...side} onPress={() => log(action)} />
+          ),
+        )}
+        <CareButton label="Bottle" variety="bottle" onPress={() => setAskingAmount(true)} />
+        <CareButton label="Solids" variety="solids" onPress={() => log('solids')} />
+      </Topic>
+
+      <View style={styles.pair}>
+        <Topic entry={diaper} otherwise="Diaper" buttons={3}>
+          <CareButton label="Wet" variety="wet" onPress={() => log('wet')} />
+          <CareButton label="Dirty" variety="dirty" onPress={() => log('dirty')} />
+          <CareButton label="Both" variety="both" onPress={() => log('both')} />
+        </Topic>
+        <Topic entry={sleep} otherwise="Rest" buttons={2}>
+          {sleep && isRunning(sleep) ? (
+            <StopButton
+              label={`Stop the ${sleep.kind}`}
+              since={sleep.start}
+              onPress={() => log('stopSleep')}
+            />
+          ) : (
+            <>
+              <CareButton label="Sleep" variety="sleep" onPress={() => log('sleep')} />
+              <CareButton label="Nap" variety="nap" onPress={() => log('nap')} />
+            </>
+          )}
+        </Topic>
+      </View>
+
+      <ProblemNotice problem={problem} />
+      {isAskingAmount && (
+        <BottleSheet lastMl={lastBottleMl} onClose={() => setAskingAmount(false)} />
+      )}
+    </>
+  );
+}
+
+interface TopicProps {
+  entry: CareEntry | null;
+  /** The line to show before the first entry. */
+  otherwise: string;
+  /** How many buttons it makes room for, when it shares a row. */
+  buttons?: number;
+  children: ReactNode;
+}
+
+function Topic({ entry, otherwise, buttons, children }: TopicProps) {
+  const { units, today } = useFamily();
+  const buttonWidth = useCareButtonWidth();
+  const share = buttons
+    ? {
+        flexGrow: buttons,
+        flexShrink: 1,
+        flexBasis: buttons * (buttonWidth + BUTTON_GAP) - BUTTON_GAP,
+      }
+    : null;
+  return (
+    <View style={[styles.topic, share]}>
+      <AppText variant="caption" color={colors.ink} style={styles.status}>
+        {entry ? statusText(entry, units, today) : otherwise}
+      </AppText>
+      <View style={styles.buttons}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md, gap: space.md },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  topic: { justifyContent: 'flex-end', gap: BUTTON_GAP },
+  status: { fontFamily: fonts.semiBold, paddingLeft: space.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP },
+});

@@ -1,0 +1,117 @@
+import { millisecondsBetween, type Day } from '@plumlet/core/calendar/days';
+import { durationText } from '@plumlet/core/calendar/wording';
+import { pickedEnd } from '@plumlet/core/care/pickedEnd';
+import { isTimed } from '@plumlet/core/care/timers';
+import { useNavigation } from '@react-navigation/native';
+
+import { Card } from '../../components/Card';
+import { InstantField } from '../../components/DateFields';
+import { MeasurementField } from '../../components/MeasurementField';
+import { Segments } from '../../components/Segments';
+import { SwitchRow } from '../../components/SwitchRow';
+import { TextField } from '../../components/TextField';
+import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { saveEntry } from '../../services/care/entryEdits';
+import type { StoredRecord } from '../../services/store/storedRecord';
+import { careEntryFrom, careSchema, careValues, hasEnd, isBottle } from './careForm';
+import { EntryFormScreen } from './EntryFormScreen';
+import { OpenedEntry } from './OpenedEntry';
+
+const KINDS = [
+  { value: 'feed', label: 'Feed' },
+  { value: 'diaper', label: 'Diaper' },
+  { value: 'sleep', label: 'Sleep' },
+  { value: 'nap', label: 'Nap' },
+] as const;
+
+const FEEDS = [
+  { value: 'breastL', label: 'Left' },
+  { value: 'breastR', label: 'Right' },
+  { value: 'bottle', label: 'Bottle' },
+  { value: 'solids', label: 'Solids' },
+] as const;
+
+const DIAPERS = [
+  { value: 'wet', label: 'Wet' },
+  { value: 'dirty', label: 'Dirty' },
+  { value: 'both', label: 'Both' },
+] as const;
+
+export function CareEditorScreen({ route }: ScreenProps<'CareEditor'>) {
+  return (
+    <OpenedEntry kind="careEntry" id={route.params.id}>
+      {(entry) => <CareEditor entry={entry} day={route.params.day} />}
+    </OpenedEntry>
+  );
+}
+
+function CareEditor({ entry, day }: { entry: StoredRecord<'careEntry'> | null; day?: Day }) {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const { units, today } = useFamily();
+  const form = useForm({
+    initialValues: careValues(entry?.data, day ?? today, units),
+    schema: careSchema(entry?.data),
+    async onSubmit(values) {
+      await saveEntry(account, 'careEntry', entry, careEntryFrom(values));
+      navigation.goBack();
+    },
+  });
+  const { values } = form;
+  const duration = millisecondsBetween(values.start, values.end);
+  const isOwn = !entry || entry.authorId === account.userId;
+
+  return (
+    <EntryFormScreen title={entry ? 'Edit entry' : 'New entry'} form={form} entry={entry}>
+      <Segments label="Kind of entry" options={KINDS} {...form.field('kind')} />
+      {values.kind === 'feed' && (
+        <Segments label="Kind of feed" options={FEEDS} {...form.field('feedType')} />
+      )}
+      {values.kind === 'diaper' && (
+        <Segments label="Kind of diaper" options={DIAPERS} {...form.field('diaper')} />
+      )}
+      {isBottle(values) && <MeasurementField label="Amount" {...form.field('amount')} />}
+
+      <InstantField
+        label={isTimed(values) ? 'Start' : 'When'}
+        {...form.field('start')}
+        onChange={(start) => form.change({ start, end: pickedEnd(start, values.end) })}
+      />
+      {hasEnd(values) && (
+        <InstantField
+          label="End"
+          hint={duration > 0 ? `${durationText(duration)} in all` : undefined}
+          {...form.field('end')}
+          onChange={(end) => form.change({ end: pickedEnd(values.start, end) })}
+        />
+      )}
+      {isTimed(values) && (
+        <Card padding="rows">
+          <SwitchRow
+            icon="timer-outline"
+            tint="violet"
+            title="Still going"
+            detail="The timer keeps running"
+            {...form.field('isStillGoing')}
+          />
+        </Card>
+      )}
+
+      <TextField label="Note" multiline {...form.textField('note')} />
+      {isOwn && (
+        <Card padding="rows">
+          <SwitchRow
+            icon="lock-closed-outline"
+            tint="pink"
+            title="Private"
+            detail="Only you can see it"
+            {...form.field('private')}
+          />
+        </Card>
+      )}
+    </EntryFormScreen>
+  );
+}

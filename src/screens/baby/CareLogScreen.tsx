@@ -1,0 +1,80 @@
+import { plusDays } from '@plumlet/core/calendar/days';
+import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { format, parseISO } from 'date-fns';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DayField } from '../../components/DateFields';
+import { EmptyState } from '../../components/EmptyState';
+import { factLine } from '../../components/entries/byline';
+import { EntryRow } from '../../components/entries/EntryRow';
+import { IconButton } from '../../components/IconButton';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import type { ScreenProps } from '../../navigation/routes';
+import { readCareOnDay } from '../../services/care/careOnDay';
+import { space } from '../../styles/tokens';
+
+export function CareLogScreen({ navigation }: ScreenProps<'CareLog'>) {
+  const { today, dates } = useFamily();
+  const [day, setDay] = useState(today);
+  const care = useStoreQuery({
+    key: ['careOnDay', day],
+    topics: ['careEntry'],
+    read: (account) => readCareOnDay(account, day),
+    keepsPrevious: true,
+  });
+  const dayName = day === today ? 'Today' : format(parseISO(day), 'EEEE');
+  const add = () => navigation.navigate('CareEditor', { day });
+
+  return (
+    <Screen
+      bar={<TopBar title="Baby log" />}
+      footer={<Button icon="add" label="Add an entry" onPress={add} />}
+    >
+      <View style={styles.days}>
+        <View style={styles.day}>
+          <DayField label={factLine(dayName, ageLabel(dates, day))} value={day} onChange={setDay} />
+        </View>
+        <IconButton
+          icon="chevron-back"
+          label="The day before"
+          onPress={() => setDay(plusDays(day, -1))}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label="The day after"
+          disabled={day >= today}
+          onPress={() => setDay(plusDays(day, 1))}
+        />
+      </View>
+      <Loaded query={care}>
+        {(entries) =>
+          entries.length === 0 ? (
+            <EmptyState
+              icon="baby-bottle-outline"
+              tint="pink"
+              message="A quiet page. Note as much or as little as helps."
+            />
+          ) : (
+            <Card padding="rows">
+              {entries.map((entry) => (
+                <EntryRow key={entry.id} entry={entry} showsDay={false} />
+              ))}
+            </Card>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { flexDirection: 'row', alignItems: 'flex-end', marginRight: -space.md },
+  day: { flex: 1 },
+});

@@ -1,0 +1,67 @@
+import { friendlyDate } from '@plumlet/core/calendar/wording';
+import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { factLine, rejectionText } from '../../components/entries/byline';
+import { summarizeGrowth } from '../../components/entries/summarizeGrowth';
+import { Loaded } from '../../components/Loaded';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import type { ScreenProps } from '../../navigation/routes';
+import { readGrowthLog } from '../../services/care/growthLog';
+import type { StoredRecord } from '../../services/store/storedRecord';
+import { space } from '../../styles/tokens';
+import { GrowthCard } from './GrowthCard';
+
+export function GrowthLogScreen({ navigation }: ScreenProps<'GrowthLog'>) {
+  const growth = useStoreQuery({
+    key: ['growthLog'],
+    topics: ['growthEntry', 'birthStory'],
+    read: readGrowthLog,
+  });
+  const add = () => navigation.navigate('GrowthEditor', {});
+
+  return (
+    <Screen
+      bar={<TopBar title="Growth" />}
+      scrolls={false}
+      footer={<Button icon="add" label="Add a measurement" onPress={add} />}
+    >
+      <Loaded query={growth}>
+        {({ entries, measured }) => (
+          <FlashList
+            data={entries}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <GrowthRow entry={item} />}
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={<GrowthCard entries={measured} />}
+            contentContainerStyle={styles.list}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function GrowthRow({ entry }: { entry: StoredRecord<'growthEntry'> }) {
+  const navigation = useNavigation();
+  const { units, dates, today } = useFamily();
+  const { icon, tint, title, open } = summarizeGrowth(entry, units);
+  const { date } = entry.data;
+  const detail = entry.rejection
+    ? rejectionText(entry.rejection)
+    : factLine(friendlyDate(date, today), ageLabel(dates, date));
+  return (
+    <Row icon={icon} tint={tint} title={title} detail={detail} onPress={() => open(navigation)} />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.gutter, paddingVertical: space.lg },
+});

@@ -1,0 +1,36 @@
+import { useId, type ReactNode } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import type { BabyLogKind } from '../../services/care/entryEdits';
+import type { StoredRecord } from '../../services/store/storedRecord';
+
+interface Props<K extends BabyLogKind> {
+  kind: K;
+  /** Left out for a new entry, whose form is given null. */
+  id: string | undefined;
+  children: (entry: StoredRecord<K> | null) => ReactNode;
+}
+
+/** Reads an entry once for its form, so that a sync never takes away what is being typed. */
+export function OpenedEntry<K extends BabyLogKind>({ kind, id, children }: Props<K>) {
+  const opening = useId();
+  const entry = useStoreQuery({
+    key: ['openedEntry', opening, kind, id],
+    topics: [],
+    read: async ({ records }) => (id ? records.get(kind, id) : null),
+  });
+
+  if (!id) return children(null);
+  if (entry.data) return children(entry.data);
+  return (
+    <Screen bar={<TopBar title="" />}>
+      <Loaded query={entry}>
+        {() => <EmptyState icon="leaf-outline" message="This entry is no longer here." />}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { loggedText } from '@plumlet/core/care/wording';
+import type { UnitSystem } from '@plumlet/core/records/personal';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useVoiceListener } from '../../hooks/useVoiceListener';
+import { fileSpokenEntries } from '../../services/care/fileSpokenEntries';
+import { undoCare, type LoggedCare } from '../../services/care/logCare';
+import { problemText } from '../../services/problemText';
+
+const UNCLEAR = 'Something you said to your assistant couldn’t be read';
+
+/** Files what was said to the voice assistant whenever the app comes into view, and offers Undo. */
+export function SpokenEntries() {
+  const account = useAccount();
+  const { stage, units } = useFamily();
+  const { voiceInbox } = useServices();
+  const showSnackbar = useSnackbar();
+  useVoiceListener(stage === 'baby' ? account.userId : null);
+
+  async function file() {
+    const { logged, unclear } = await fileSpokenEntries(account, voiceInbox);
+    const text = [filedText(logged, units), unclear > 0 && UNCLEAR].filter(Boolean).join('. ');
+    const undo = logged.length > 0 ? () => undoCare(account, logged) : undefined;
+    if (text) showSnackbar(text, undo);
+  }
+
+  const fileInView = useEffectEvent(() => {
+    if (AppState.currentState === 'background') return;
+    file().catch((error: unknown) => showSnackbar(problemText(error)));
+  });
+
+  useEffect(() => {
+    fileInView();
+    const subscription = AppState.addEventListener('change', () => fileInView());
+    return () => subscription.remove();
+  }, []);
+
+  return null;
+}
+
+function filedText(logged: LoggedCare[], units: UnitSystem) {
+  if (logged.length > 1) return `Saved ${logged.length} things that you said`;
+  return logged[0] && loggedText(logged[0].entry, units);
+}

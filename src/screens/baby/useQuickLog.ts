@@ -1,0 +1,21 @@
+import { now } from '@plumlet/core/calendar/days';
+import type { CareAction } from '@plumlet/core/care/actions';
+import { loggedText } from '@plumlet/core/care/wording';
+
+import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { logCare, undoCare } from '../../services/care/logCare';
+
+/** Logs something as happening now, and offers Undo. */
+export function useQuickLog() {
+  const account = useAccount();
+  const { units } = useFamily();
+  const showSnackbar = useSnackbar();
+
+  return async (action: CareAction, ml?: number | null) => {
+    const logged = await logCare(account, { action, at: now(), ml });
+    if (!logged) return;
+    showSnackbar(loggedText(logged.entry, units), () => undoCare(account, [logged]));
+  };
+}

@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+
+import { VoiceInboxInMemory } from '../../../dev/voiceInbox';
+import { testServer } from '../../../server/test/testServer';
+import { TestPhone } from '../test/TestPhone';
+import { fileSpokenEntries } from './fileSpokenEntries';
+import { logCare, undoCare } from './logCare';
+
+const server = testServer();
+
+let phone, inbox;
+beforeEach(async () => {
+  phone = await new TestPhone(server.url).startGarden();
+  inbox = new VoiceInboxInMemory();
+  await inbox.listenFor(phone.account.userId);
+});
+
+const at = (time) => `2026-03-23T${time}:00+01:00`;
+const file = (device = phone) => fileSpokenEntries(device.account, inbox);
+const deliverAgain = (spoken) => inbox.say(spoken.action, spoken);
+
+it('files an entry at the time it was spoken', async () => {
+  inbox.say('bottle', { ml: 120, spokenAt: at('02:10') });
+
+  await file();
+
+  expect(await phone.all('careEntry')).toMatchObject([{ ml: 120, start: at('02:10') }]);
+  expect(await inbox.notes()).toEqual([]);
+});
+
+it('makes one nap of a start and a stop, in whichever order they are listed', async () => {
+  inbox.say('stopSleep', { spokenAt: at('13:50') });
+  inbox.say('nap', { spokenAt: at('13:00') });
+
+  await file();
+
+  expect(await phone.all('careEntry')).toMatchObject([{ start: at('13:00'), end: at('13:50') }]);
+});
+
+it('doesn’t stop a timer that began after the words were spoken', async () => {
+  inbox.say('stopSleep', { spokenAt: at('13:50') });
+  await logCare(phone.account, { action: 'sleep', at: at('19:30') });
+
+  await file();
+
+  expect(await phone.all('careEntry')).toMatchObject([{ end: null }]);
+});
+
+it('files once when the app dies before the note is removed', async () => {
+  inbox.say('wet');
+  jest.spyOn(inbox, 'remove').mockRejectedValueOnce(new Error('Killed'));
+  await expect(file()).rejects.toThrow('Killed');
+  await phone.restart();
+
+  const { logged } = await file();
+
+  expect(logged).toEqual([]);
+  expect(await phone.all('careEntry')).toHaveLength(1);
+});
+
+it('files an entry on the next try when it couldn’t be saved', async () => {
+  inbox.say('wet');
+  jest.spyOn(phone.account.records, 'saveIn').mockRejectedValueOnce(new Error('Disk full'));
+  await expect(file()).rejects.toThrow('Disk full');
+
+  await file();
+
+  expect(await phone.all('careEntry')).toHaveLength(1);
+});
+
+it('files once when two filings overlap', async () => {
+  inbox.say('wet');
+
+  const filings = await Promise.all([file(), file()]);
+
+  expect(filings.flatMap(({ logged }) => logged)).toHaveLength(1);
+});
+
+it('doesn’t bring back an undone entry that is delivered again', async () => {
+  const spoken = inbox.say('wet');
+  await undoCare(phone.account, (await file()).logged);
+
+  deliverAgain(spoken);
+  await file();
+
+  expect(await phone.all('careEntry')).toEqual([]);
+});
+
+it('doesn’t repeat an undone stop that is delivered again', async () => {
+  await logCare(phone.account, { action: 'sleep', at: at('19:30') });
+  const spoken = inbox.say('stopSleep', { spokenAt: at('20:00') });
+  await undoCare(phone.account, (await file()).logged);
+
+  deliverAgain(spoken);
+  await file();
+
+  expect(await phone.all('careEntry')).toMatchObject([{ end: null }]);
+});
+
+it('doesn’t file a note again that a backup brought to a new phone', async () => {
+  const spoken = inbox.say('wet');
+  await file();
+  await phone.sync();
+  const newPhone = await phone.anotherPhone();
+
+  deliverAgain(spoken);
+
+  expect((await file(newPhone)).logged).toEqual([]);
+});
+
+it('leaves what another account said for that account', async () => {
+  inbox.say('wet', { userId: randomUUID() });
+
+  await file();
+
+  expect(await phone.all('careEntry')).toEqual([]);
+  expect(await inbox.notes()).toHaveLength(1);
+});
+
+it.each([
+  ['a bottle of 500 ml', { action: 'bottle', ml: 500 }],
+  ['an unknown action', { action: 'constructor' }],
+  ['a time with no offset', { spokenAt: '2026-03-23T02:10:00' }],
+])('reports %s as unclear and files the rest', async (_name, fields) => {
+  inbox.say('dirty', fields);
+  inbox.say('wet');
+
+  const { unclear } = await file();
+
+  expect(unclear).toBe(1);
+  expect(await phone.all('careEntry')).toMatchObject([{ diaper: 'wet' }]);
+});

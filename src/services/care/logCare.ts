@@ -1,0 +1,65 @@
+import { entryAddedBy, topicStoppedBy, type CareRequest } from '@plumlet/core/care/actions';
+import { currentEntry, stoppedAt, topicOf } from '@plumlet/core/care/timers';
+import type { CareEntry } from '@plumlet/core/records/logs';
+
+import type { Account } from '../session/account';
+import type { Transaction } from '../store/Database';
+import type { StoredRecord } from '../store/storedRecord';
+import { readRunningTimers } from './careStatus';
+import { readEntry } from './entryEdits';
+
+export interface LoggedCare {
+  /** What was added, or else the timer that was stopped. */
+  entry: CareEntry;
+  addedId: string | null;
+  stoppedIds: string[];
+}
+
+/** Does what a tap asks. Null when that was to stop a timer which has stopped already. */
+export function logCare(account: Account, request: CareRequest): Promise<LoggedCare | null> {
+  return account.database.write(async (transaction) => {
+    const timers = await readRunningTimers(transaction);
+    return logCareIn(transaction, account, { ...request, id: account.newId() }, timers);
+  });
+}
+
+export async function logCareIn(
+  transaction: Transaction,
+  { records }: Account,
+  request: CareRequest & { id: string },
+  timers: StoredRecord<'careEntry'>[],
+): Promise<LoggedCare | null> {
+  const save = (id: string, data: CareEntry) =>
+    records.saveIn(transaction, { kind: 'careEntry', id, data });
+
+  // There are two when both parents started one while offline.
+  const topic = topicStoppedBy(request.action);
+  const stopping = timers.filter(({ data }) => topicOf(data) === topic);
+  for (const { id, data } of stopping) await save(id, stoppedAt(data, request.at));
+  const stoppedIds = stopping.map(({ id }) => id);
+
+  const added = entryAddedBy(request);
+  if (added) {
+    await save(request.id, added);
+    return { entry: added, addedId: request.id, stoppedIds };
+  }
+  const entries = stopping.map(({ data }) => data);
+  const shown = topic && currentEntry(topic, entries);
+  return shown ? { entry: stoppedAt(shown, request.at), addedId: null, stoppedIds } : null;
+}
+
+/** Removes what was added and restarts what was stopped, last first. */
+export function undoCare({ database, records }: Account, logged: LoggedCare[]): Promise<void> {
+  return database.write(async (transaction) => {
+    const save = (id: string, data: CareEntry | null) =>
+      records.saveIn(transaction, { kind: 'careEntry', id, data });
+
+    for (const { addedId, stoppedIds } of [...logged].reverse()) {
+      if (addedId) await save(addedId, null);
+      for (const id of stoppedIds) {
+        const entry = await readEntry(transaction, 'careEntry', id);
+        if (entry) await save(id, { ...entry.data, end: null });
+      }
+    }
+  });
+}
