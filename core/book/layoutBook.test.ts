@@ -67,7 +67,7 @@ describe('a volume', () => {
 });
 
 describe('a long journal', () => {
-  const { volumes } = layoutBook(aJournalOfPages(401, 900));
+  const { volumes } = layoutBook(aJournalOfPages(520, 900));
   const chaptersIn = ({ pages }) => new Set(pages.flatMap(({ chapterId }) => chapterId ?? []));
 
   it('is split into volumes of like thickness', () => {
@@ -81,6 +81,13 @@ describe('a long journal', () => {
     const [first, second] = volumes.map(chaptersIn);
 
     expect([...first].filter((id) => second.has(id))).toEqual([]);
+  });
+
+  it('keeps a later volume’s pages on their sides, with a frontispiece where needed', () => {
+    const [first, second] = volumes.map(({ pages }) => pages.filter(({ chapterId }) => chapterId));
+
+    expect(second[0].number % 2).not.toBe(first.at(-1).number % 2);
+    expect(volumes[1].pages[1].kind).toBe('frontispiece');
   });
 
   it('lists in each volume’s contents the pages that its chapters open on', () => {

@@ -14,7 +14,7 @@ interface Passage {
 }
 
 /** A letter no taller than this stays on one page. */
-const TALLEST_UNBROKEN = 300;
+const TALLEST_UNBROKEN = { alone: 300, underPhotos: 240 };
 const BLANK_LINE = 12;
 /** Shows where a paragraph of several lines ends when the writer left no blank line after it. */
 const PARAGRAPH_GAP = 6;
@@ -108,7 +108,8 @@ export function proseOf(entry: Entry, arrangement: Arrangement, theme: Theme) {
   const passages = passagesOf(entry.text);
   passages.push(together([...passages.splice(-1), { gapAbove: 14, block: signOff }]));
   const heading = headingOf(entry, theme);
-  const isShort = heading.height + together(passages).block.height <= TALLEST_UNBROKEN;
+  const tallest = TALLEST_UNBROKEN[entry.photos.length > 0 ? 'underPhotos' : 'alone'];
+  const isShort = heading.height + together(passages).block.height <= tallest;
   const head = stack(heading, 8, together(passages.splice(0, isShort ? passages.length : 1)).block);
   return { head: indented(MEASURE_INSET, head), rest: asPieces(passages, arrangement) };
 }

@@ -17,11 +17,14 @@ let iconSet: IconSet | undefined;
 const nameOf = (emoji: string) =>
   NAMES[[...emoji].map((part) => part.codePointAt(0)?.toString(16).padStart(4, '0')).join('-')];
 
-/** A press file may hold no transparency. Faint shading is dropped, and the rest is made solid. */
+/**
+ * A press file may hold no transparency. Faint shading is dropped, and the rest is made solid.
+ * Clips go too: they only trace an emoji's square, and svg-to-pdfkit draws them as soft masks.
+ */
 const opaque = (markup: string) =>
   markup
     .replace(/<[^<>]* (fill-)?opacity="0?\.[0-2]\d*"[^<>]*\/>/g, '')
-    .replace(/ (fill-|stroke-)?opacity="[^"]*"/g, '');
+    .replace(/ ((fill-|stroke-)?opacity|clip-path)="[^"]*"/g, '');
 
 /** As vectors, because a PDF can't embed a colour emoji font. */
 export function emojiDrawing(emoji: string): Drawing {
