@@ -7,14 +7,14 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
-interface Props {
+export interface TileProps {
   label: string;
   icon: IconName;
   color: keyof typeof tileColors;
   onPress: () => void;
 }
 
-export function Tile({ label, icon, color, onPress }: Props) {
+export function Tile({ label, icon, color, onPress }: TileProps) {
   // Four fit across the narrowest phone. With larger text they wrap.
   const flexBasis = 62 * useWindowDimensions().fontScale;
   return (

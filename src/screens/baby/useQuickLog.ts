@@ -4,6 +4,7 @@ import { loggedText } from '@plumlet/core/care/wording';
 
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { logCare, undoCare } from '../../services/care/logCare';
 
@@ -11,11 +12,13 @@ import { logCare, undoCare } from '../../services/care/logCare';
 export function useQuickLog() {
   const account = useAccount();
   const { units } = useFamily();
+  const { haptics } = useServices();
   const showSnackbar = useSnackbar();
 
   return async (action: CareAction, ml?: number | null) => {
     const logged = await logCare(account, { action, at: now(), ml });
     if (!logged) return;
+    haptics.tap();
     showSnackbar(loggedText(logged.entry, units), () => undoCare(account, [logged]));
   };
 }

@@ -1,16 +1,61 @@
+import { pregnancyWeek } from '@plumlet/core/family/pregnancyWeek';
+import { currentPregnancy, restingPregnancy } from '@plumlet/core/family/stage';
 import type { MemoryType } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 
-import { Tile, TileRow } from '../../components/Tile';
+import { Tile, TileRow, type TileProps } from '../../components/Tile';
+import { useFamily } from '../../contexts/FamilyContext';
+
+/** Before this week, the contraction timer waits in the Log tab. */
+const FIRST_WEEK_WITH_TIMER = 36;
+
+type TileName = keyof ReturnType<typeof useTiles>;
 
 export function QuickTiles() {
+  const tiles = useTiles();
+  return rowsFor(useFamily()).map((row) => (
+    <TileRow key={row[0]}>
+      {row.map((name) => (
+        <Tile key={name} label={name} {...tiles[name]} />
+      ))}
+    </TileRow>
+  ));
+}
+
+function rowsFor({ stage, dates, isOwner, today }: ReturnType<typeof useFamily>): TileName[][] {
+  if (stage === 'baby') return [['Memory', 'Voice', 'Growth', 'Letter']];
+
+  const pregnancy = currentPregnancy(dates);
+  if (pregnancy) {
+    const everyday: TileName[] = ['Memory', 'Kicks', isOwner ? 'Weight' : 'Week', 'Letter'];
+    const isNear = pregnancyWeek(pregnancy.dueDate, today) >= FIRST_WEEK_WITH_TIMER;
+    return isNear ? [everyday, ['Time contractions']] : [everyday];
+  }
+
+  const offersCycle = isOwner && !restingPregnancy(dates);
+  return [['Memory', offersCycle ? 'Cycle' : 'Voice', 'Moment', 'Letter']];
+}
+
+type Tool = 'Cycle' | 'KickCounter' | 'Weight' | 'PregnancyWeek' | 'ContractionTimer' | 'GrowthLog';
+
+function useTiles() {
   const navigation = useNavigation();
   const write = (type: MemoryType) => () => navigation.navigate('MemoryEditor', { type });
-  return (
-    <TileRow>
-      <Tile label="Memory" icon="camera-outline" color="lilac" onPress={write('photo')} />
-      <Tile label="Moment" icon="sunny-outline" color="yellow" onPress={write('moment')} />
-      <Tile label="Letter" icon="mail-outline" color="teal" onPress={write('letter')} />
-    </TileRow>
-  );
+  const open = (tool: Tool) => () => navigation.navigate(tool);
+  return {
+    Memory: { icon: 'camera-outline', color: 'lilac', onPress: write('photo') },
+    Voice: { icon: 'mic-outline', color: 'pink', onPress: write('voice') },
+    Moment: { icon: 'sunny-outline', color: 'yellow', onPress: write('moment') },
+    Letter: { icon: 'mail-outline', color: 'teal', onPress: write('letter') },
+    Cycle: { icon: 'calendar-outline', color: 'pink', onPress: open('Cycle') },
+    Kicks: { icon: 'footsteps-outline', color: 'pink', onPress: open('KickCounter') },
+    Weight: { icon: 'scale-outline', color: 'yellow', onPress: open('Weight') },
+    Week: { icon: 'leaf-outline', color: 'yellow', onPress: open('PregnancyWeek') },
+    'Time contractions': {
+      icon: 'timer-outline',
+      color: 'lime',
+      onPress: open('ContractionTimer'),
+    },
+    Growth: { icon: 'ruler', color: 'yellow', onPress: open('GrowthLog') },
+  } satisfies Record<string, Omit<TileProps, 'label'>>;
 }

@@ -1,15 +1,27 @@
 import { FamilyBar } from '../../components/FamilyBar';
-import { PageHeading } from '../../components/PageHeading';
 import { Screen } from '../../components/Screen';
+import { useFamily } from '../../contexts/FamilyContext';
 import { BabyTools } from '../baby/BabyTools';
-import { QuickTiles } from '../garden/QuickTiles';
+import { TryingTools } from '../cycle/TryingTools';
+import { PregnancyTools } from '../pregnancy/PregnancyTools';
 
+/** The current stage's tools come first, and what earlier stages left behind follows. */
 export function LogScreen() {
+  const { stage } = useFamily();
   return (
     <Screen bar={<FamilyBar />}>
-      <BabyTools />
-      <PageHeading eyebrow="Log" title="Note it down" />
-      <QuickTiles />
+      {stage === 'trying' ? (
+        <>
+          <TryingTools />
+          <PregnancyTools />
+        </>
+      ) : (
+        <>
+          <BabyTools />
+          <PregnancyTools />
+          <TryingTools />
+        </>
+      )}
     </Screen>
   );
 }
