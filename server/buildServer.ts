@@ -4,6 +4,9 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { accountRoutes, signInRoutes } from './accounts/routes';
 import { requireSession } from './accounts/sessions';
 import { deletedAccountRoutes, deletionRoutes } from './deletion/routes';
+import { listeningRoutes } from './book/listening/routes';
+import { shopRoutes } from './book/orders/shopRoutes';
+import { bookRoutes } from './book/routes';
 import type { Dependencies } from './dependencies';
 import { exportRoutes } from './export/routes';
 import { familyRoutes } from './family/routes';
@@ -32,6 +35,8 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
     });
     signInRoutes(open, dependencies);
     deletedAccountRoutes(open, dependencies);
+    shopRoutes(open, dependencies);
+    listeningRoutes(open, dependencies);
     done();
   });
 
@@ -40,6 +45,7 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
     accountRoutes(signedIn, dependencies);
     deletionRoutes(signedIn, dependencies);
     familyRoutes(signedIn, dependencies);
+    bookRoutes(signedIn, dependencies);
     syncRoutes(signedIn, dependencies);
     mediaRoutes(signedIn, dependencies);
     notificationRoutes(signedIn, dependencies);

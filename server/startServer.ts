@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
+import { startBuilder } from './book/builds/startBuilder';
 import { buildServer } from './buildServer';
 import { openDatabase } from './database/openDatabase';
 import type { Dependencies } from './dependencies';
@@ -26,13 +27,14 @@ export async function startServer(settings: Settings, options: StartOptions = {}
   options.beforeListening?.(app);
   const jobs = await startJobs(dependencies, app.log);
   const url = await app.listen({ host: options.host ?? '0.0.0.0', port: settings.port });
+  const builder = startBuilder(dependencies, app.log);
 
   async function stop() {
-    await Promise.all([app.close(), jobs.stop()]);
+    await Promise.all([app.close(), jobs.stop(), builder.stop()]);
     await pool.end();
   }
 
-  return { url, app, dependencies, stop };
+  return { url, app, dependencies, builder, stop };
 }
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;

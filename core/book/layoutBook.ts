@@ -35,13 +35,13 @@ function titlingOf({ draft, babyName }: BookInput, sections: Section[], volume: 
  * journal, since nothing here reads a clock, a locale or a font, and the arithmetic keeps to the
  * operations that every JavaScript engine must round alike.
  */
-export function layoutBook(input: BookInput): Book {
+export function layoutBook(input: BookInput, leavesOf = chapterLeaves): Book {
   const theme = THEMES[input.draft.theme ?? 'garden'];
   const { chapters, coverPhoto } = selectContents(input);
 
   let page = firstChapterPage(chapters.length);
   const sections = chapters.map((chapter): Section => {
-    const leaves = chapterLeaves(chapter, page, theme);
+    const leaves = leavesOf(chapter, page, theme);
     const startsOnRight = page % 2 === 1;
     page += leaves.length;
     return { chapter, leaves, startsOnRight };

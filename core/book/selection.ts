@@ -21,7 +21,7 @@ export const isChapterTicked = (draft: BookDraft, chapter: Pick<Chapter, 'id' | 
   draft.chapters?.find(({ id }) => id === chapter.id)?.included ??
   chapter.topic !== ENDED_PREGNANCY.topic;
 
-const asMemory = ({ bornAt, text, mediaIds, photos }: BirthStory): BookMemory => ({
+export const asMemory = ({ bornAt, text, mediaIds, photos }: BirthStory): BookMemory => ({
   id: BIRTH_STORY_ID,
   authorId: null,
   data: {

@@ -4,6 +4,8 @@ import cors from '@fastify/cors';
 
 import type { Settings } from '../../server/settings';
 import { startServer } from '../../server/startServer';
+import { DEV_SHOP, devShop } from '../shop/devShop';
+import { handOffWith } from '../shop/handOff';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
 import { printMail, startMailCatcher } from './mailCatcher';
 
@@ -15,7 +17,7 @@ export async function startDevServer(port: number) {
     databaseUrl: DEV_DATABASE_URL,
     mediaDir: path.resolve(process.env.MEDIA_DIR ?? '.data/media'),
     publicUrl: `http://localhost:${port}`,
-    printShop: null,
+    printShop: { checkoutUrl: `http://localhost:${port}${DEV_SHOP.path}`, secret: DEV_SHOP.secret },
     mailFrom: 'Plumlet <hello@example.com>',
     smtpUrl: (await startMailCatcher(printMail)).smtpUrl,
   };
@@ -23,6 +25,8 @@ export async function startDevServer(port: number) {
   return startServer(settings, {
     log: { level: 'warn' },
     beforeListening(app) {
+      // Sharing the server's port, the shop is in reach of whatever can reach the server.
+      app.register(devShop, { plumlet: handOffWith(`http://127.0.0.1:${port}`, DEV_SHOP.secret) });
       // Only the browser preview needs this. A phone has no origin.
       app.register(cors, {
         origin: true,

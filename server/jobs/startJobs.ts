@@ -3,6 +3,7 @@ import { Logger, run, type Task } from 'graphile-worker';
 
 import { clearExpiredCodes, mailResetCode } from '../accounts/passwordReset';
 import { eraseAccountFiles } from '../deletion/eraseFiles';
+import { clearBookFiles } from '../book/clearBookFiles';
 import type { Dependencies } from '../dependencies';
 import { clearExpiredRateLimits } from '../http/rateLimits';
 import { clearAbandonedUploads } from '../media/clearAbandonedUploads';
@@ -16,6 +17,7 @@ const JOBS: Job<never>[] = [
   writeLedgerEntry,
   eraseAccountFiles,
   eraseUnclaimedFiles,
+  clearBookFiles,
   clearExpiredRateLimits,
   mailResetCode,
   clearExpiredCodes,

@@ -1,0 +1,59 @@
+import { boolean, number, object, string, type InferType } from 'yup';
+
+import { uuid } from '../records/fields';
+
+export const PRESS_FILES = ['interior', 'cover'] as const;
+export type PressFile = (typeof PRESS_FILES)[number];
+
+/** Names the pages that the parent saw. The server lays them out itself, and compares. */
+export const buildRequestSchema = object({
+  volume: number().integer().min(1).required(),
+  fingerprint: string().length(64).required(),
+});
+
+export type BuildRequest = InferType<typeof buildRequestSchema>;
+
+/** The making of one volume's press files. */
+export interface Build {
+  id: string;
+  status: 'building' | 'ready' | 'failed';
+  /** From 0 to 1. */
+  progress: number;
+}
+
+export const SHOP_STATUSES = ['paid', 'printing', 'shipped', 'cancelled'] as const;
+
+/** An order only ever moves forward through these. */
+export const ORDER_STATUSES = ['unpaid', 'abandoned', ...SHOP_STATUSES] as const;
+
+export type ShopStatus = (typeof SHOP_STATUSES)[number];
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+export const orderRequestSchema = object({ buildId: uuid().required() });
+
+export interface Order {
+  id: string;
+  status: OrderStatus;
+  title: string;
+  volume: number;
+  pageCount: number;
+  createdAt: string;
+  /** Set while the order can be paid for. */
+  checkoutUrl: string | null;
+}
+
+export interface OrdersReply {
+  hasShop: boolean;
+  orders: Order[];
+}
+
+export const linkChangeSchema = object({ isOn: boolean().required() });
+
+/** What a QR code in a book leads to. */
+export interface ListeningLink {
+  id: string;
+  /** The voice note's. */
+  title: string;
+  createdAt: string;
+  isOn: boolean;
+}

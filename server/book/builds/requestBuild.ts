@@ -1,0 +1,74 @@
+import { hash } from 'node:crypto';
+
+import type { Build, BuildRequest } from '@plumlet/core/api/book';
+import { codedRecordings, neededFiles } from '@plumlet/core/book/neededFiles';
+import type { Volume } from '@plumlet/core/book/types';
+
+import { actAsServer, asUser, type Transaction } from '../../database/transactions';
+import type { Dependencies } from '../../dependencies';
+import { lockSpaces } from '../../family/spaces';
+import { countTry, type RateLimit } from '../../http/rateLimits';
+import { notFound, Refusal } from '../../http/refusals';
+import { linksTo, withLinks } from '../listening/links';
+import { readBookInput } from '../readBookInput';
+import { previewedVolume } from './previewedVolume';
+import { requireStoredFiles } from './storedFiles';
+
+const REQUESTS_BY_USER: RateLimit = { name: 'book-build', tries: 30, minutes: 60 };
+const MOST_BUILDING_AT_ONCE = 3;
+
+interface Maker {
+  userId: string;
+  familyId: string;
+}
+
+/** Freezes the pages that the parent previewed. Asking again for the same pages finds their build. */
+export async function requestBuild(
+  { pool, settings }: Dependencies,
+  userId: string,
+  request: BuildRequest,
+): Promise<Build> {
+  await countTry(pool, REQUESTS_BY_USER, userId);
+  const input = await readBookInput(pool, userId);
+  const volume = await previewedVolume({ input, request });
+  if (!volume) {
+    throw new Refusal(409, 'pages_differ', 'The journal has changed. Please take another look.');
+  }
+
+  return asUser(pool, userId, async (transaction) => {
+    const { shared: familyId } = await lockSpaces(transaction, userId);
+    if (!familyId) throw notFound();
+    const fileIds = neededFiles(volume, input).map(({ fileId }) => fileId);
+    await requireStoredFiles(transaction, fileIds);
+    const tokens = await linksTo(transaction, familyId, codedRecordings(volume, input));
+
+    await actAsServer(transaction);
+    return buildOf(transaction, { userId, familyId }, withLinks(volume, tokens, settings));
+  });
+}
+
+async function buildOf(transaction: Transaction, { userId, familyId }: Maker, volume: Volume) {
+  const layout = JSON.stringify(volume);
+  const key = [userId, familyId, hash('sha256', layout)];
+  const existing = await transaction.query<Build>(
+    `UPDATE book_builds SET wanted_at = now()
+     WHERE (user_id, family_id, fingerprint) = ($1, $2, $3) AND status <> 'failed'
+     RETURNING id, status, progress`,
+    key,
+  );
+  if (existing.rows[0]) return existing.rows[0];
+
+  const queued = await transaction.query<Build>(
+    `INSERT INTO book_builds (user_id, family_id, fingerprint, title, volume, page_count, layout)
+     SELECT $1, $2, $3, $4, $5, $6, $7
+     WHERE (SELECT count(*) FROM book_builds WHERE user_id = $1 AND status = 'building') < $8
+     RETURNING id, status, progress`,
+    [...key, volume.title, volume.number, volume.pages.length, layout, MOST_BUILDING_AT_ONCE],
+  );
+  if (queued.rows[0]) return queued.rows[0];
+  throw new Refusal(
+    429,
+    'too_many_builds',
+    `${MOST_BUILDING_AT_ONCE} of your books are being made already. Please try again in a few minutes.`,
+  );
+}

@@ -1,0 +1,111 @@
+import { randomBytes } from 'node:crypto';
+
+import type { ListeningLink } from '@plumlet/core/api/book';
+import type { NeededFile } from '@plumlet/core/book/neededFiles';
+import type { Item, Volume } from '@plumlet/core/book/types';
+import { isUuid } from '@plumlet/core/records/fields';
+import type { Pool } from 'pg';
+
+import { asUser, type Transaction } from '../../database/transactions';
+import { notFound } from '../../http/refusals';
+import type { Settings } from '../../settings';
+
+const TOKEN_BYTES = 18;
+const TOKEN_PATTERN = /^[\w-]+$/;
+
+/** SQL: the links whose memory is still shared, and still holds the recording that was printed. */
+const LIVE_LINKS = `listening_links AS links
+  JOIN records ON (records.space_id, records.id) = (family_id, memory_id)
+    AND data -> 'mediaIds' ? recording_id::text
+  JOIN files ON files.id = recording_id AND files.kind = 'audio'`;
+
+/**
+ * The acting user's token for each recording, by its memory's id. A link that was switched off
+ * stays off, and the new book gets a new one.
+ */
+export async function linksTo(
+  transaction: Transaction,
+  familyId: string,
+  recordings: NeededFile[],
+): Promise<Map<string, string>> {
+  const tokens = new Map<string, string>();
+  for (const recording of recordings) {
+    tokens.set(recording.memoryId, await tokenFor(transaction, familyId, recording));
+  }
+  return tokens;
+}
+
+async function tokenFor(transaction: Transaction, familyId: string, recording: NeededFile) {
+  const { memoryId, fileId } = recording;
+  const { rows } = await transaction.query<{ token: string }>(
+    `SELECT token FROM listening_links
+     WHERE user_id = acting_user() AND memory_id = $1 AND recording_id = $2 AND is_on
+     ORDER BY created_at DESC`,
+    [memoryId, fileId],
+  );
+  if (rows[0]) return rows[0].token;
+
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await transaction.query(
+    `INSERT INTO listening_links (token, user_id, family_id, memory_id, recording_id)
+     VALUES ($1, acting_user(), $2, $3, $4)`,
+    [token, familyId, memoryId, fileId],
+  );
+  return token;
+}
+
+/** The same pages, with each code leading to its voice note. */
+export function withLinks(volume: Volume, tokens: Map<string, string>, settings: Settings): Volume {
+  function linked(item: Item): Item {
+    const token = tokens.get(item.memoryId ?? '');
+    if (item.kind !== 'code' || !token) return item;
+    return { ...item, url: `${settings.publicUrl}/listen/${token}` };
+  }
+  const pages = volume.pages.map((page) => ({ ...page, items: page.items.map(linked) }));
+  return { ...volume, pages };
+}
+
+/** The links that either parent made, in the journal's order. */
+export async function familyLinks(transaction: Transaction): Promise<ListeningLink[]> {
+  const { rows } = await transaction.query<ListeningLink>(
+    `SELECT links.id, data ->> 'title' AS title, created_at AS "createdAt", is_on AS "isOn"
+     FROM ${LIVE_LINKS} ORDER BY data ->> 'occurredAt', created_at, links.id`,
+  );
+  return rows;
+}
+
+export async function switchLink(transaction: Transaction, id: string, isOn: boolean) {
+  if (!isUuid(id)) throw notFound();
+  const { rowCount } = await transaction.query(
+    'UPDATE listening_links SET is_on = $2 WHERE id = $1',
+    [id, isOn],
+  );
+  if (!rowCount) throw notFound();
+}
+
+export interface VoiceNote {
+  recordingId: string;
+  title: string;
+  occurredAt: string;
+}
+
+/** What a link plays now. It is read as the link's maker, so it reaches no further than they can. */
+export async function voiceNoteAt(pool: Pool, token: string): Promise<VoiceNote | null> {
+  if (!TOKEN_PATTERN.test(token)) return null;
+  const makers = await pool.query<{ id: string }>(
+    'SELECT user_id AS id FROM listening_links WHERE token = $1 AND is_on',
+    [token],
+  );
+  const [maker] = makers.rows;
+  if (!maker) return null;
+
+  const { rows } = await asUser(pool, maker.id, (transaction) =>
+    transaction.query<VoiceNote>(
+      `SELECT recording_id AS "recordingId", data ->> 'title' AS title,
+         data ->> 'occurredAt' AS "occurredAt"
+       FROM ${LIVE_LINKS} WHERE token = $1`,
+      [token],
+    ),
+  );
+  return rows[0] ?? null;
+}

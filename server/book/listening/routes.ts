@@ -1,0 +1,37 @@
+import { CONTENT_TYPES } from '@plumlet/core/api/media';
+import type { FastifyInstance } from 'fastify';
+
+import type { Dependencies } from '../../dependencies';
+import { notFound } from '../../http/refusals';
+import { sendFile } from '../../media/sendFile';
+import { pathOfFile } from '../../media/storage';
+import { voiceNoteAt } from './links';
+import { listeningPage, SILENT_PAGE } from './pages';
+
+const PRIVATE_PAGE = {
+  'Cache-Control': 'no-store',
+  'Content-Security-Policy':
+    "default-src 'none'; media-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'",
+  'Referrer-Policy': 'no-referrer',
+  'X-Robots-Tag': 'noindex',
+};
+
+type ByToken = { Params: { token: string } };
+
+/** What a printed code opens. Holding the link is the only key. */
+export function listeningRoutes(app: FastifyInstance, { pool, settings }: Dependencies) {
+  app.get<ByToken>('/listen/:token', async ({ params: { token } }, reply) => {
+    const note = await voiceNoteAt(pool, token);
+    reply.headers(PRIVATE_PAGE).type('text/html; charset=utf-8');
+    reply.status(note ? 200 : 404);
+    return note ? listeningPage(token, note) : SILENT_PAGE;
+  });
+
+  app.get<ByToken>('/listen/:token/audio', async ({ params: { token } }, reply) => {
+    const note = await voiceNoteAt(pool, token);
+    reply.headers(PRIVATE_PAGE);
+    if (!note) throw notFound();
+    const file = pathOfFile(settings.mediaDir, note.recordingId, 'full');
+    return sendFile(reply, file, CONTENT_TYPES.audio);
+  });
+}

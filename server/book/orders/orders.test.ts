@@ -1,0 +1,125 @@
+import { handOffWith } from '../../../dev/shop/handOff';
+import { testServer } from '../../test/testServer';
+import { anOrder, aQuickBuild, PRINT_SHOP } from '../test/books';
+
+const server = testServer({ printShop: PRINT_SHOP });
+
+let shop, owner;
+
+beforeEach(async () => {
+  shop = handOffWith(server.url, PRINT_SHOP.secret);
+  owner = await server.anOwner();
+});
+
+const ordersOf = async (parent) => (await parent.get('/book/orders')).body.orders;
+
+it('puts nothing but the order and its signature in the checkout address', async () => {
+  const { id, checkoutUrl } = await anOrder(server, owner);
+
+  const reference = Object.fromEntries(new URL(checkoutUrl).searchParams);
+
+  expect(reference).toEqual({ order: id, signature: expect.any(String) });
+  expect(shop.isGenuine(id, reference.signature)).toBe(true);
+});
+
+it('makes one order of a request that is sent twice', async () => {
+  const { id: buildId } = await aQuickBuild(server, owner);
+
+  await Promise.all([1, 2].map(() => owner.post('/book/orders', { buildId })));
+
+  expect(await ordersOf(owner)).toHaveLength(1);
+});
+
+it('lets nobody order another parent’s build', async () => {
+  const { id: buildId } = await aQuickBuild(server, await server.anOwner());
+
+  expect((await owner.post('/book/orders', { buildId })).status).toBe(404);
+});
+
+it('refuses more than 25 unpaid orders', async () => {
+  for (let count = 0; count < 25; count++) await anOrder(server, owner);
+
+  expect((await anOrder(server, owner)).code).toBe('too_many_orders');
+  expect(await ordersOf(owner)).toHaveLength(25);
+});
+
+it('tells the shop about the book and nothing about the parent', async () => {
+  const { id } = await anOrder(server, owner);
+
+  expect(await shop.order(id)).toEqual({
+    id,
+    status: 'unpaid',
+    title: 'Juno',
+    volume: 1,
+    pageCount: 24,
+    trimInches: 8.5,
+    spineInches: 0.25,
+    files: { interior: `/shop/orders/${id}/interior.pdf`, cover: `/shop/orders/${id}/cover.pdf` },
+  });
+});
+
+it('gives the shop the frozen files', async () => {
+  const { files } = await shop.order((await anOrder(server, owner)).id);
+
+  expect(String(await shop.file(files.cover))).toBe('%PDF-cover');
+});
+
+it.each([
+  ['the parent’s session', (path) => owner.get(path)],
+  ['another secret', (path) => handOffWith(server.url, 'another').call('GET', path)],
+  ['an hour-old signature', (path) => shop.call('GET', path, Math.floor(Date.now() / 1000) - 3600)],
+])('refuses a call for the files with %s', async (_, call) => {
+  const { id } = await anOrder(server, owner);
+
+  expect((await call(`/shop/orders/${id}/interior.pdf`)).status).toBe(401);
+});
+
+it.each([
+  [['paid', 'paid'], 'paid'],
+  [['shipped', 'paid', 'printing'], 'shipped'],
+  [['cancelled', 'paid'], 'cancelled'],
+])('takes the reports %j to mean %s', async (reports, status) => {
+  const { id } = await anOrder(server, owner);
+
+  for (const report of reports) await shop.report(id, report);
+
+  expect(await ordersOf(owner)).toMatchObject([{ status, checkoutUrl: null }]);
+});
+
+it('refuses a status that is not the shop’s to report', async () => {
+  const { id } = await anOrder(server, owner);
+
+  expect((await shop.call('PUT', `/shop/orders/${id}/status/abandoned`)).status).toBe(400);
+});
+
+it('cancels an unpaid order when its maker leaves the family, even if payment follows', async () => {
+  const { partner } = await server.aFamily();
+  const { id } = await anOrder(server, partner);
+
+  await partner.delete('/family/partner');
+
+  expect(await shop.report(id, 'paid')).toMatchObject({ status: 'cancelled', files: null });
+});
+
+it('still prints a book that was paid for before its maker left', async () => {
+  const { partner } = await server.aFamily();
+  const { files } = await shop.report((await anOrder(server, partner)).id, 'paid');
+
+  await partner.delete('/family/partner');
+
+  expect(String(await shop.file(files.interior))).toBe('%PDF-interior');
+});
+
+describe('with no shop', () => {
+  const shopless = testServer();
+
+  it('says so', async () => {
+    const parent = await shopless.anOwner();
+
+    expect((await parent.get('/book/orders')).body).toEqual({ hasShop: false, orders: [] });
+  });
+
+  it('takes no order', async () => {
+    expect((await anOrder(shopless, await shopless.anOwner())).code).toBe('no_shop');
+  });
+});

@@ -1,0 +1,62 @@
+import { PRESS_FILES, SHOP_STATUSES } from '@plumlet/core/api/book';
+import { POINTS_PER_INCH, PRINT, spineFor } from '@plumlet/core/book/printProfile';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { string } from 'yup';
+
+import type { Dependencies } from '../../dependencies';
+import { notFound, Refusal } from '../../http/refusals';
+import { sendPressFile } from '../storage';
+import { advanceOrder, findOrder, type OrderRow } from './orders';
+import { isSignedBy } from './signatures';
+
+const statusSchema = string().label('status').oneOf(SHOP_STATUSES).required();
+
+const printableBuild = ({ status, build }: OrderRow) =>
+  status === 'abandoned' || status === 'cancelled' ? null : build;
+
+function forShop(order: OrderRow) {
+  const { id, status, title, volume, pageCount } = order;
+  const paths = PRESS_FILES.map((file) => [file, `/shop/orders/${id}/${file}.pdf`] as const);
+  return {
+    id,
+    status,
+    title,
+    volume,
+    pageCount,
+    trimInches: PRINT.pageSize / POINTS_PER_INCH,
+    spineInches: spineFor(pageCount) / POINTS_PER_INCH,
+    files: printableBuild(order) && Object.fromEntries(paths),
+  };
+}
+
+/** The print shop's side of the hand-off in docs/print-shop.md. */
+export function shopRoutes(app: FastifyInstance, { pool, settings }: Dependencies) {
+  async function onRequest(request: FastifyRequest, reply: FastifyReply) {
+    if (!settings.printShop) throw notFound();
+    if (!isSignedBy(settings.printShop, request)) {
+      throw new Refusal(401, 'bad_signature', 'The signature is missing, wrong or too old.');
+    }
+    reply.header('Cache-Control', 'no-store');
+  }
+
+  app.get<{ Params: { id: string } }>('/shop/orders/:id', { onRequest }, async ({ params }) =>
+    forShop(await findOrder(pool, params.id)),
+  );
+
+  app.get<{ Params: { id: string; file: string } }>(
+    '/shop/orders/:id/:file',
+    { onRequest },
+    async ({ params }, reply) => {
+      const build = printableBuild(await findOrder(pool, params.id));
+      if (!build) throw notFound();
+      return sendPressFile(reply, settings.mediaDir, build, params.file);
+    },
+  );
+
+  app.put<{ Params: { id: string; status: string } }>(
+    '/shop/orders/:id/status/:status',
+    { onRequest },
+    async ({ params }) =>
+      forShop(await advanceOrder(pool, params.id, statusSchema.validateSync(params.status))),
+  );
+}

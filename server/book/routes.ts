@@ -1,0 +1,64 @@
+import {
+  buildRequestSchema,
+  linkChangeSchema,
+  orderRequestSchema,
+  type OrdersReply,
+} from '@plumlet/core/api/book';
+import type { FastifyInstance } from 'fastify';
+
+import { asUser } from '../database/transactions';
+import type { Dependencies } from '../dependencies';
+import { notFound } from '../http/refusals';
+import { findBuild } from './builds/buildRows';
+import { requestBuild } from './builds/requestBuild';
+import { awaitedFileIds } from './builds/storedFiles';
+import { familyLinks, switchLink } from './listening/links';
+import { ordersOf, placeOrder } from './orders/orders';
+import { sendPressFile } from './storage';
+
+type ById = { Params: { id: string } };
+
+/** What a signed-in parent calls. */
+export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
+  const { pool, settings } = dependencies;
+
+  app.get('/book/awaited-files', async ({ user }) => ({
+    ids: await asUser(pool, user.id, awaitedFileIds),
+  }));
+
+  app.post('/book/builds', ({ user, body }) =>
+    requestBuild(dependencies, user.id, buildRequestSchema.validateSync(body)),
+  );
+
+  app.get<ById>('/book/builds/:id', ({ user, params }) =>
+    findBuild(pool, { id: params.id, userId: user.id }),
+  );
+
+  app.get<{ Params: { id: string; file: string } }>(
+    '/book/builds/:id/:file',
+    async ({ user, params }, reply) => {
+      const build = { id: params.id, userId: user.id };
+      const { status } = await findBuild(pool, build);
+      if (status !== 'ready') throw notFound();
+      return sendPressFile(reply, settings.mediaDir, build, params.file);
+    },
+  );
+
+  app.post('/book/orders', ({ user, body }) => {
+    const { buildId } = orderRequestSchema.validateSync(body);
+    return placeOrder(dependencies, { id: buildId, userId: user.id });
+  });
+
+  app.get('/book/orders', async ({ user }): Promise<OrdersReply> => ({
+    hasShop: settings.printShop !== null,
+    orders: await ordersOf(dependencies, user.id),
+  }));
+
+  app.get('/book/links', async ({ user }) => ({ links: await asUser(pool, user.id, familyLinks) }));
+
+  app.put<ById>('/book/links/:id', async ({ user, params, body }) => {
+    const { isOn } = linkChangeSchema.validateSync(body);
+    await asUser(pool, user.id, (transaction) => switchLink(transaction, params.id, isOn));
+    return { isOn };
+  });
+}
