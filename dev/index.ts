@@ -17,7 +17,17 @@ async function devServices(): Promise<Services> {
   }
   const { phoneServices } = await import('../src/services/device/phoneServices');
   // The server runs on the computer that the phone already reached for this bundle.
-  return phoneServices(apiUrlOn(new URL(`http://${Constants.expoConfig?.hostUri}`).hostname));
+  const apiUrl = apiUrlOn(new URL(`http://${Constants.expoConfig?.hostUri}`).hostname);
+  const services = phoneServices(apiUrl);
+  return {
+    ...services,
+    // So does the stand-in shop, which knows itself only as localhost.
+    CheckoutView: ({ url, ...props }) =>
+      createElement(services.CheckoutView, {
+        ...props,
+        url: url.replace(apiUrlOn('localhost'), apiUrl),
+      }),
+  };
 }
 
 registerRootComponent(

@@ -12,9 +12,11 @@ import type { Services } from '../../src/services/Services';
 import { Playback } from '../../src/services/voice/Playback';
 import { FakeHealthSource, sampleReadings } from '../fakeHealthSource';
 import { VoiceInboxInMemory } from '../voiceInbox';
+import { CheckoutView } from './CheckoutView';
 import { DatePicker } from './DatePicker';
 import { mediaFolderOf } from './mediaFolder';
 import { photoSource } from './photoSource';
+import { printer } from './printer';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
 import './preview.css';
@@ -22,6 +24,7 @@ import './preview.css';
 /** The real adapter where its library runs in a browser, and a stand-in where it doesn't. */
 export const browserServices = (apiUrl: string): Services => ({
   apiUrl,
+  CheckoutView,
   connectivity,
   databases,
   DatePicker,
@@ -35,6 +38,7 @@ export const browserServices = (apiUrl: string): Services => ({
   keepAwake,
   photos: photoSource,
   playback: new Playback(speaker),
+  printer,
   secrets,
   sharing,
   SheetTextInput: TextInput,

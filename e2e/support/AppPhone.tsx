@@ -9,6 +9,7 @@ import { TestMicrophone, TestSpeaker } from '../../src/services/test/audioStandI
 import { photoStandIn } from '../../src/services/test/photoStandIn';
 import { online, TestPhone } from '../../src/services/test/TestPhone';
 import { Playback } from '../../src/services/voice/Playback';
+import { aPrinter, CheckoutView } from './bookStandIns';
 
 function DatePicker({ mode, value, onPick }) {
   const pick = (text) => onPick(parse(text, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm', value));
@@ -28,6 +29,7 @@ export class AppPhone extends TestPhone {
 
   /** Stand-ins for the phone's hardware. A test may replace one before `open`. */
   hardware = {
+    CheckoutView,
     connectivity: {
       onReconnect: (listener) => {
         this.reconnectListeners.add(listener);
@@ -45,6 +47,7 @@ export class AppPhone extends TestPhone {
     },
     photos: photoStandIn(this),
     playback: new Playback(this.speaker),
+    printer: aPrinter(),
     sharing: {
       share: async (file) => void this.shared.push(file),
       download: async (from, name) => {

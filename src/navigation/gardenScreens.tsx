@@ -4,6 +4,14 @@ import { GrowthEditorScreen } from '../screens/baby/GrowthEditorScreen';
 import { GrowthLogScreen } from '../screens/baby/GrowthLogScreen';
 import { BirthStoryEditorScreen } from '../screens/birth/BirthStoryEditorScreen';
 import { BirthStoryScreen } from '../screens/birth/BirthStoryScreen';
+import { BookScreen } from '../screens/book/BookScreen';
+import { BookChapterScreen } from '../screens/book/choices/BookChapterScreen';
+import { BookCoverPhotoScreen } from '../screens/book/choices/BookCoverPhotoScreen';
+import { BookWordsScreen } from '../screens/book/choices/BookWordsScreen';
+import { BookOrdersScreen } from '../screens/book/ordering/BookOrdersScreen';
+import { CheckoutScreen } from '../screens/book/ordering/CheckoutScreen';
+import { ListeningCodesScreen } from '../screens/book/ordering/ListeningCodesScreen';
+import { BookCropScreen } from '../screens/book/preview/BookCropScreen';
 import { MemoryEditorScreen } from '../screens/editor/MemoryEditorScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { MemoryScreen } from '../screens/memories/MemoryScreen';
@@ -26,6 +34,14 @@ export const gardenScreens = (
     <Stack.Screen name="Memory" component={MemoryScreen} />
 
     {/* The book */}
+    <Stack.Screen name="Book" component={BookScreen} />
+    <Stack.Screen name="BookChapter" component={BookChapterScreen} />
+    <Stack.Screen name="BookCoverPhoto" component={BookCoverPhotoScreen} />
+    <Stack.Screen name="BookWords" component={BookWordsScreen} />
+    <Stack.Screen name="BookOrders" component={BookOrdersScreen} />
+    <Stack.Screen name="Checkout" component={CheckoutScreen} />
+    <Stack.Screen name="ListeningCodes" component={ListeningCodesScreen} />
+    <Stack.Screen name="BookCrop" component={BookCropScreen} />
 
     {/* Cycle and pregnancy */}
     <Stack.Screen name="PregnancyWeek" component={PregnancyWeekScreen} />

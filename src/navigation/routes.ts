@@ -1,3 +1,4 @@
+import type { PhotoItem } from '@plumlet/core/book/types';
 import type { MemoryType } from '@plumlet/core/records/memory';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
@@ -33,6 +34,14 @@ export type Routes = {
   Memory: { id: string };
 
   // The book
+  Book: undefined;
+  BookChapter: { id: string };
+  BookWords: undefined;
+  BookCoverPhoto: undefined;
+  BookCrop: { photo: PhotoItem };
+  BookOrders: undefined;
+  Checkout: { orderId: string; url: string };
+  ListeningCodes: undefined;
 
   // Cycle and pregnancy
   Cycle: undefined;

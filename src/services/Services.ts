@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 
+import type { CheckoutViewProps } from './device/CheckoutView';
 import type { Connectivity } from './device/connectivity';
 import type { Databases } from './device/databases';
 import type { DatePickerProps } from './device/DatePicker';
@@ -11,6 +12,7 @@ import type { KeepAwake } from './device/keepAwake';
 import type { MediaFolder } from './device/mediaFolder';
 import type { Microphone } from './device/microphone';
 import type { PhotoSource } from './device/photoSource';
+import type { Printer } from './device/printer';
 import type { Secrets } from './device/secrets';
 import type { Sharing } from './device/sharing';
 import type { VoiceInbox } from './device/voiceInbox';
@@ -29,6 +31,7 @@ export interface StorageServices {
 
 /** Everything outside the app. An entry point builds these and hands them to `App`. */
 export interface Services extends StorageServices {
+  CheckoutView: ComponentType<CheckoutViewProps>;
   connectivity: Connectivity;
   DatePicker: ComponentType<DatePickerProps>;
   haptics: Haptics;
@@ -39,6 +42,7 @@ export interface Services extends StorageServices {
   keepAwake: KeepAwake;
   photos: PhotoSource;
   playback: Playback;
+  printer: Printer;
   sharing: Sharing;
   SheetTextInput: ComponentType<TextInputProps>;
   voiceInbox: VoiceInbox;

@@ -5,6 +5,7 @@ import { Linking, Platform } from 'react-native';
 
 import type { Services } from '../Services';
 import { Playback } from '../voice/Playback';
+import { CheckoutView } from './CheckoutView';
 import { connectivity } from './connectivity';
 import { databases } from './databases';
 import { DatePicker } from './DatePicker';
@@ -15,6 +16,7 @@ import { keepAwake } from './keepAwake';
 import { mediaFolderOf } from './mediaFolder';
 import { microphone } from './microphone';
 import { photoSource } from './photoSource';
+import { printer } from './printer';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
 import { speaker } from './speaker';
@@ -22,6 +24,7 @@ import { voiceInbox } from './voiceInbox';
 
 export const phoneServices = (apiUrl: string): Services => ({
   apiUrl,
+  CheckoutView,
   connectivity,
   databases,
   DatePicker,
@@ -35,6 +38,7 @@ export const phoneServices = (apiUrl: string): Services => ({
   keepAwake,
   photos: photoSource,
   playback: new Playback(speaker),
+  printer,
   secrets,
   sharing,
   SheetTextInput: BottomSheetTextInput,

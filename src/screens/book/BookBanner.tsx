@@ -1,0 +1,57 @@
+import { countOf } from '@plumlet/core/calendar/wording';
+import { gardenOn } from '@plumlet/core/garden/gardenOn';
+import { gardenMarkup, SCENE, SKY_COLOR } from '@plumlet/core/garden/scene';
+import { svgDocument } from '@plumlet/core/garden/shapes';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { countSharedMemories } from '../../services/book/journal';
+import { colors, space } from '../../styles/tokens';
+
+const COVER_SIZE = 60;
+const AROUND_TREE = `${(SCENE.width - SCENE.height) / 2} 0 ${SCENE.height} ${SCENE.height}`;
+
+/** Counts memories and not pages, which would mean laying the book out to show the shelf. */
+export function BookBanner() {
+  const navigation = useNavigation();
+  const { dates, today } = useFamily();
+  const { data: count } = useStoreQuery({
+    key: ['sharedMemoryCount'],
+    topics: ['memory'],
+    read: countSharedMemories,
+  });
+
+  const garden = svgDocument(AROUND_TREE, gardenMarkup(gardenOn(dates, today).stage));
+  const detail = count
+    ? `${countOf(count, 'memory', 'memories')} so far, ready to leaf through`
+    : 'It makes itself as you add memories';
+  return (
+    <Card tint="violet" padding="rows">
+      <Row
+        title="Your keepsake book"
+        detail={count === undefined ? ' ' : detail}
+        leading={
+          <View aria-hidden style={styles.book}>
+            <SvgXml xml={garden} width={COVER_SIZE} height={COVER_SIZE} />
+          </View>
+        }
+        onPress={() => navigation.navigate('Book')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  book: {
+    overflow: 'hidden',
+    borderLeftWidth: 5,
+    borderLeftColor: colors.action,
+    borderRadius: space.xs,
+    backgroundColor: SKY_COLOR,
+  },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { TopBar } from '../../components/TopBar';
+import { space } from '../../styles/tokens';
+
+const TABS = [
+  { value: 'chapters', label: 'Chapters' },
+  { value: 'cover', label: 'Cover' },
+  { value: 'preview', label: 'Preview' },
+] as const;
+
+export type BookTab = (typeof TABS)[number]['value'];
+
+interface Props {
+  tab: BookTab;
+  onTab: (tab: BookTab) => void;
+  menu: ReactNode;
+  /** Reaches both edges of the screen, above the children. */
+  stage?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function BookFrame({ tab, onTab, menu, stage, footer, children }: Props) {
+  return (
+    <Screen bar={<TopBar title="Keepsake book" right={menu} />} scrolls={false} footer={footer}>
+      <View style={styles.tabs}>
+        <Segments label="Part of the book" options={TABS} value={tab} onChange={onTab} />
+      </View>
+      <ScrollView key={tab} contentContainerStyle={styles.scrolled}>
+        {stage}
+        <View style={styles.page}>{children}</View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: space.gutter, paddingVertical: space.md },
+  scrolled: { flexGrow: 1, gap: space.md },
+  page: { flexGrow: 1, paddingHorizontal: space.gutter, paddingBottom: space.lg, gap: space.md },
+});

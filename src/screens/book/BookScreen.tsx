@@ -1,0 +1,54 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Loaded } from '../../components/Loaded';
+import { openAt, type Bookmark } from '../../services/book/spreads';
+import { BookFrame, type BookTab } from './BookFrame';
+import { BookMenu } from './BookMenu';
+import { ChapterChoices } from './choices/ChapterChoices';
+import { CoverChoices, FrontCover } from './choices/CoverChoices';
+import { Preview } from './preview/Preview';
+import { useBookInput, useLaidOutBook } from './useBook';
+
+export function BookScreen() {
+  const [tab, setTab] = useState<BookTab>('preview');
+  const [bookmark, setBookmark] = useState<Bookmark>({ volume: 1, page: 'cover' });
+  const { data: input, isError, refetch } = useBookInput();
+  // Ticking chapters and memories shows no page, so it never waits for a layout.
+  const showsPages = useIsFocused() && tab !== 'chapters';
+  const laidOut = useLaidOutBook(showsPages ? input : undefined);
+  const place = laidOut && openAt(laidOut.book, bookmark);
+  const frame = { tab, onTab: setTab, menu: <BookMenu place={tab === 'preview' ? place : null} /> };
+
+  if (tab === 'chapters' && input) {
+    return (
+      <BookFrame {...frame}>
+        <ChapterChoices input={input} />
+      </BookFrame>
+    );
+  }
+  if (!input || !laidOut || !place) {
+    return (
+      <BookFrame {...frame}>
+        <Loaded query={{ data: undefined, isError, refetch }}>{() => null}</Loaded>
+      </BookFrame>
+    );
+  }
+  if (tab === 'cover') {
+    return (
+      <BookFrame {...frame} stage={<FrontCover volume={place.volume} />}>
+        <CoverChoices volume={place.volume} draft={input.draft} />
+      </BookFrame>
+    );
+  }
+  return (
+    <Preview
+      {...laidOut}
+      frame={frame}
+      isCurrent={laidOut.input === input}
+      place={place}
+      subject={bookmark.subject}
+      onTurn={setBookmark}
+    />
+  );
+}

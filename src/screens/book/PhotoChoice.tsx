@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PhotoView } from '../../components/PhotoView';
+import { Tappable } from '../../components/Tappable';
+import { radius, space } from '../../styles/tokens';
+import { TickMark } from './TickMark';
+
+interface Props {
+  id: string;
+  role: 'radio' | 'checkbox';
+  label: string;
+  isChosen: boolean;
+  onPress: () => void;
+  size?: number;
+}
+
+export function PhotoChoice({ id, role, label, isChosen, onPress, size = 60 }: Props) {
+  const isLeftOut = role === 'checkbox' && !isChosen;
+  return (
+    <Tappable role={role} aria-label={label} aria-checked={isChosen} onPress={() => onPress()}>
+      <PhotoView
+        id={id}
+        style={[styles.photo, { width: size, height: size }, isLeftOut && styles.leftOut]}
+      />
+      {(isChosen || isLeftOut) && (
+        <View style={styles.corner}>
+          <TickMark isTicked={isChosen} size={20} />
+        </View>
+      )}
+    </Tappable>
+  );
+}
+
+export function PhotoChoices({ children }: { children: ReactNode }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  photo: { borderRadius: radius.field },
+  leftOut: { opacity: 0.35 },
+  corner: { position: 'absolute', top: space.xs, left: space.xs },
+});

@@ -1,0 +1,62 @@
+import { photosOn } from '@plumlet/core/book/checkVolume';
+import { sheetSvg } from '@plumlet/core/book/draw/svg';
+import type { Box, Sheet } from '@plumlet/core/book/types';
+import { useQueries } from '@tanstack/react-query';
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { parse, SvgAst, Text, TSpan, type TextProps, type XmlAST } from 'react-native-svg';
+
+import { useAccount } from '../../contexts/AccountContext';
+
+interface Props {
+  sheet: Sheet;
+  /** The part to show, such as a cover's front. */
+  view?: Box;
+  width: number;
+}
+
+/** A page or a cover. A photo that isn't on the phone yet is a tinted frame until it arrives. */
+export const SheetPicture = memo(function SheetPicture({ sheet, view, width }: Props) {
+  const { media } = useAccount();
+  const ids = [...new Set(photosOn(sheet).map(({ photoId }) => photoId))];
+  const thumbs = useQueries({
+    queries: ids.map((id) => ({
+      queryKey: ['media', id, 'thumb'],
+      queryFn: () => media.uriOf(id, 'thumb'),
+      retry: true,
+    })),
+  });
+
+  const xml = sheetSvg(sheet, {
+    view,
+    photoUri: ({ photoId }) => thumbs[ids.indexOf(photoId)]?.data,
+  });
+  const drawing = useMemo(() => parse(xml, withShapedLines), [xml]);
+  const shown = view ?? sheet;
+  const size = { width, height: (width * shown.height) / shown.width };
+  return (
+    <View aria-hidden style={[size, styles.picture]}>
+      <SvgAst ast={drawing} override={size} />
+    </View>
+  );
+});
+
+// An inline size has the system shape a line, which Arabic and Devanagari need. The native views
+// heed it only on the span that holds the text, and markup alone can't put it there.
+function ShapedLine({ inlineSize, children, ...line }: TextProps) {
+  return (
+    <Text {...line}>
+      <TSpan inlineSize={inlineSize}>{(children as string[]).join('')}</TSpan>
+    </Text>
+  );
+}
+
+function withShapedLines(svg: XmlAST): XmlAST {
+  for (const child of svg.children) {
+    if (typeof child !== 'string' && child.props.inlineSize)
+      child.Tag = ShapedLine as XmlAST['Tag'];
+  }
+  return svg;
+}
+
+const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });

@@ -1,0 +1,122 @@
+import { withChapter, withListed } from '@plumlet/core/book/draftEdits';
+import type { BookInput, BookMemory } from '@plumlet/core/book/types';
+import { dayOf } from '@plumlet/core/calendar/days';
+import { fullDate } from '@plumlet/core/calendar/wording';
+import type { BookDraft } from '@plumlet/core/records/bookDraft';
+import { photosOf } from '@plumlet/core/records/memory';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { headlineOf, MEMORY_LOOKS } from '../../../components/entries/summarizeMemory';
+import { Icon } from '../../../components/Icon';
+import { Loaded } from '../../../components/Loaded';
+import { Notice } from '../../../components/Notice';
+import { PageHeading } from '../../../components/PageHeading';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { Tappable } from '../../../components/Tappable';
+import { TopBar } from '../../../components/TopBar';
+import { useFamily } from '../../../contexts/FamilyContext';
+import type { ScreenProps } from '../../../navigation/routes';
+import { chapterChoices, isMemoryChosen, withMemory } from '../../../services/book/choices';
+import { colors, space } from '../../../styles/tokens';
+import { PhotoChoice, PhotoChoices } from '../PhotoChoice';
+import { TickMark } from '../TickMark';
+import { useBookInput, useEditDraft } from '../useBook';
+
+export function BookChapterScreen({ route }: ScreenProps<'BookChapter'>) {
+  return (
+    <Screen bar={<TopBar title="In the book" />} scrolls={false}>
+      <Loaded query={useBookInput()}>
+        {(input) => <MemoryChoices chapterId={route.params.id} input={input} />}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function MemoryChoices({ chapterId, input }: { chapterId: string; input: BookInput }) {
+  const editDraft = useEditDraft();
+  const choices = chapterChoices(input, useFamily().chapters);
+  const choice = choices.find(({ chapter }) => chapter.id === chapterId);
+  if (!choice)
+    return <EmptyState icon="book-outline" message="This chapter has no memories now." />;
+
+  const { chapter, isTicked, memories } = choice;
+  const tickChapter = () => editDraft((draft) => withChapter(draft, chapterId, true));
+  const heading = (
+    <View style={styles.heading}>
+      <PageHeading eyebrow={chapter.label} title={chapter.title}>
+        Whatever you untick stays in your journal.
+      </PageHeading>
+      {!isTicked && (
+        <Notice tint="yellow" action={{ label: 'Put it in the book', onPress: tickChapter }}>
+          This whole chapter is left out.
+        </Notice>
+      )}
+    </View>
+  );
+  return (
+    <FlashList
+      data={memories}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <MemoryChoice memory={item} draft={input.draft} />}
+      ListHeaderComponent={heading}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft }) {
+  const editDraft = useEditDraft();
+  const { data } = memory;
+  const title = headlineOf(data);
+  const isChosen = isMemoryChosen(draft, memory);
+  const photos = isChosen ? photosOf(data) : [];
+  const privacy = isChosen ? ' · private, and in the book' : ' · private';
+  const icon = data.private ? 'lock-closed' : MEMORY_LOOKS[data.type].icon;
+
+  return (
+    <View style={styles.memory}>
+      <Tappable
+        role="checkbox"
+        aria-checked={isChosen}
+        onPress={() => editDraft((latest) => withMemory(latest, memory, !isChosen))}
+      >
+        <Row
+          leading={<TickMark isTicked={isChosen} />}
+          title={title}
+          detail={fullDate(dayOf(data.occurredAt)) + (data.private ? privacy : '')}
+          lines={2}
+          trailing={<Icon name={icon} size={18} color={colors.secondary} />}
+        />
+      </Tappable>
+      {photos.length > 0 && (
+        <View style={styles.photos}>
+          <PhotoChoices>
+            {photos.map(({ id }, index) => {
+              const isIn = !draft.leftOutIds?.includes(id);
+              return (
+                <PhotoChoice
+                  key={id}
+                  id={id}
+                  role="checkbox"
+                  label={`Photo ${index + 1} of ${title}`}
+                  isChosen={isIn}
+                  onPress={() => editDraft((latest) => withListed(latest, 'leftOutIds', id, isIn))}
+                />
+              );
+            })}
+          </PhotoChoices>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.gutter, paddingVertical: space.lg },
+  heading: { gap: space.sm, paddingBottom: space.md },
+  memory: { paddingVertical: space.xs, borderTopWidth: 1, borderTopColor: colors.hairline },
+  photos: { paddingLeft: space.xxl + 6, paddingBottom: space.sm },
+});

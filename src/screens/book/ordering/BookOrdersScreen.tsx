@@ -1,0 +1,61 @@
+import type { Order } from '@plumlet/core/api/book';
+import { toDay } from '@plumlet/core/calendar/days';
+import { fullDate } from '@plumlet/core/calendar/wording';
+import { useNavigation } from '@react-navigation/native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { TopBar } from '../../../components/TopBar';
+import type { ScreenProps } from '../../../navigation/routes';
+import { tints } from '../../../styles/tokens';
+import { FromServer } from './FromServer';
+import { ORDER_LOOKS } from './orderLooks';
+import { useOrders } from './useOrders';
+
+export function BookOrdersScreen({ navigation }: ScreenProps<'BookOrders'>) {
+  const empty = (
+    <EmptyState
+      icon="bag-handle-outline"
+      message="When you order a printed book, you can follow it here."
+      action={{ label: 'Back to the book', onPress: () => navigation.goBack() }}
+    />
+  );
+  return (
+    <Screen bar={<TopBar title="Your orders" />}>
+      <FromServer query={useOrders()}>
+        {({ orders }) =>
+          orders.length > 0 ? orders.map((order) => <OrderCard key={order.id} {...order} />) : empty
+        }
+      </FromServer>
+    </Screen>
+  );
+}
+
+function OrderCard({ id, status, title, volume, pageCount, createdAt, checkoutUrl }: Order) {
+  const navigation = useNavigation();
+  const { name, icon, tint } = ORDER_LOOKS[status];
+  return (
+    <Card>
+      <AppText variant="eyebrow" color={tints[tint].text}>
+        {name}
+      </AppText>
+      <Row
+        icon={icon}
+        tint={tint}
+        title={volume > 1 ? `${title}, volume ${volume}` : title}
+        detail={`${pageCount} pages · ${fullDate(toDay(new Date(createdAt)))}`}
+      />
+      {checkoutUrl && (
+        <Button
+          tone="soft"
+          label="Continue to checkout"
+          onPress={() => navigation.navigate('Checkout', { orderId: id, url: checkoutUrl })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { toDay } from '@plumlet/core/calendar/days';
+import { fullDate } from '@plumlet/core/calendar/wording';
+import { useQuery } from '@tanstack/react-query';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { MEMORY_LOOKS } from '../../../components/entries/summarizeMemory';
+import { Screen } from '../../../components/Screen';
+import { ProblemNotice } from '../../../components/ProblemNotice';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { TopBar } from '../../../components/TopBar';
+import { useAccount } from '../../../contexts/AccountContext';
+import { useAction } from '../../../hooks/useAction';
+import type { ScreenProps } from '../../../navigation/routes';
+import { fetchLinks, switchLink } from '../../../services/book/bookApi';
+import { colors } from '../../../styles/tokens';
+import { FromServer } from './FromServer';
+
+export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes'>) {
+  const account = useAccount();
+  const query = useQuery({ queryKey: ['listeningLinks'], queryFn: () => fetchLinks(account) });
+  const change = useAction(async (id: string, isOn: boolean) => {
+    await switchLink(account, id, isOn);
+    await query.refetch({ throwOnError: true });
+  });
+
+  const empty = (
+    <EmptyState
+      icon="qr-code-outline"
+      tint="pink"
+      message="Codes appear here once a book is saved or ordered with Voices in print."
+      action={{ label: 'Back to the book', onPress: () => navigation.goBack() }}
+    />
+  );
+  return (
+    <Screen
+      bar={<TopBar title="Listening codes" />}
+      footer={change.problem ? <ProblemNotice problem={change.problem} /> : null}
+    >
+      <FromServer query={query}>
+        {(links) =>
+          links.length === 0 ? (
+            empty
+          ) : (
+            <>
+              <AppText color={colors.secondary}>
+                Anyone who scans a code in your book hears its voice note. Switch one off, and it
+                plays nothing until you switch it on again.
+              </AppText>
+              <Card padding="rows">
+                {links.map(({ id, title, createdAt, isOn }) => (
+                  <SwitchRow
+                    key={id}
+                    {...MEMORY_LOOKS.voice}
+                    title={title.trim() || MEMORY_LOOKS.voice.title}
+                    detail={`Code made on ${fullDate(toDay(new Date(createdAt)))}`}
+                    value={isOn}
+                    disabled={change.isBusy}
+                    onChange={(next) => change.run(id, next)}
+                  />
+                ))}
+              </Card>
+            </>
+          )
+        }
+      </FromServer>
+    </Screen>
+  );
+}

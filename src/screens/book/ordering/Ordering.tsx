@@ -1,0 +1,83 @@
+import type { Build } from '@plumlet/core/api/book';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { ProblemNotice } from '../../../components/ProblemNotice';
+import { useAccount } from '../../../contexts/AccountContext';
+import { useAction } from '../../../hooks/useAction';
+import { placeOrder } from '../../../services/book/bookApi';
+import { FormatCard } from '../preview/Format';
+import { FromServer } from './FromServer';
+import { PressFiles } from './PressFiles';
+import { Pressing, type PressingProps } from './Pressing';
+import { useOrders } from './useOrders';
+
+interface Props extends Omit<PressingProps, 'children'> {
+  /** Called as the checkout opens. */
+  onLeave: () => void;
+  /** What the check found, shown before the parent goes on. */
+  children: ReactNode;
+}
+
+export function Ordering({ onLeave, children, ...pressing }: Props) {
+  const orders = useOrders();
+  const [hasAgreed, setAgreed] = useState(false);
+  const { volume, input } = pressing.previewed;
+
+  if (hasAgreed) {
+    return (
+      <Pressing {...pressing}>
+        {(build) =>
+          orders.data?.hasShop ? (
+            <ToCheckout build={build} onLeave={onLeave} />
+          ) : (
+            <PressFiles volume={volume} build={build} />
+          )
+        }
+      </Pressing>
+    );
+  }
+
+  const hasCodes = volume.pages.some(({ items }) => items.some(({ kind }) => kind === 'code'));
+  const codes = hasCodes ? ', with their listening codes' : '';
+  return (
+    <FromServer query={orders}>
+      {({ hasShop }) => (
+        <>
+          <FormatCard volume={volume} input={input} />
+          {children}
+          <Notice icon={hasShop ? 'eye-outline' : 'print-outline'}>
+            {hasShop
+              ? `The printer will see these pages${codes}, and nothing else from your journal. You choose copies and pay on their own page.`
+              : 'There is no print shop to order from here. We can make the press files, free, for you to take to any printer.'}
+          </Notice>
+          <Button
+            label={hasShop ? 'Continue to checkout' : 'Make the press files'}
+            onPress={() => setAgreed(true)}
+          />
+        </>
+      )}
+    </FromServer>
+  );
+}
+
+function ToCheckout({ build, onLeave }: { build: Build; onLeave: () => void }) {
+  const account = useAccount();
+  const navigation = useNavigation();
+  const open = useAction(async () => {
+    const { id, checkoutUrl } = await placeOrder(account, build);
+    onLeave();
+    if (checkoutUrl) navigation.navigate('Checkout', { orderId: id, url: checkoutUrl });
+  });
+  const openAtOnce = useEffectEvent(open.run);
+  useEffect(() => openAtOnce(), []);
+
+  return (
+    <>
+      <ProblemNotice problem={open.problem} />
+      <Button label="Open the checkout" busy={open.isBusy} onPress={open.run} />
+    </>
+  );
+}

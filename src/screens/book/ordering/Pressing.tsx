@@ -1,0 +1,103 @@
+import type { Build } from '@plumlet/core/api/book';
+import { useQuery } from '@tanstack/react-query';
+import { useId, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { ProblemNotice } from '../../../components/ProblemNotice';
+import { useAccount } from '../../../contexts/AccountContext';
+import {
+  makePressFiles,
+  PagesChanged,
+  type PressStep,
+  type Previewed,
+} from '../../../services/book/pressFiles';
+import { problemText } from '../../../services/problemText';
+import { colors, radius, space, tints } from '../../../styles/tokens';
+
+const STEP_NAMES: Record<PressStep['name'], string> = {
+  syncing: 'Checking your pages…',
+  uploading: 'Sending your photos…',
+  building: 'Making your book…',
+  reconnecting: 'Waiting for a connection…',
+};
+
+export interface PressingProps {
+  previewed: Previewed;
+  onLookAgain: () => void;
+  children: (build: Build) => ReactNode;
+}
+
+/** Makes the press files while it is mounted, and shows its children once they are ready. */
+export function Pressing({ previewed, onLookAgain, children }: PressingProps) {
+  const account = useAccount();
+  const [step, onStep] = useState<PressStep>({ name: 'syncing', progress: 0 });
+  const {
+    data: build,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['pressFiles', useId()],
+    queryFn: ({ signal }) => makePressFiles(account, previewed, { onStep, signal }),
+  });
+
+  if (build) return children(build);
+  if (error instanceof PagesChanged) {
+    return (
+      <>
+        <Notice tint="yellow" icon="sparkles-outline">
+          {error.message}
+        </Notice>
+        <Button label="Look again" onPress={onLookAgain} />
+      </>
+    );
+  }
+  if (error) {
+    return (
+      <>
+        <ProblemNotice problem={problemText(error)} />
+        <Button label="Try again" onPress={() => void refetch()} />
+      </>
+    );
+  }
+
+  const percent = Math.round(step.progress * 100);
+  return (
+    <>
+      <View style={styles.line}>
+        <AppText variant="strong" aria-live="polite" style={styles.name}>
+          {STEP_NAMES[step.name]}
+        </AppText>
+        {percent > 0 && <AppText color={colors.secondary}>{percent}%</AppText>}
+      </View>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Pages made"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
+        <View style={[styles.done, { width: `${percent}%` }]} />
+      </View>
+      <AppText color={colors.secondary}>
+        A long book takes a minute or two. You can close this and come back to it.
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: space.sm },
+  name: { flex: 1 },
+  track: { borderRadius: radius.round, backgroundColor: tints.violet.border },
+  done: {
+    height: space.sm,
+    minWidth: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.action,
+  },
+});

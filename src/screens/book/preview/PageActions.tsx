@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon, type IconName } from '../../../components/Icon';
+import { Tappable } from '../../../components/Tappable';
+import { colors, radius, space, tints, type Tint } from '../../../styles/tokens';
+
+export interface PageAction {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+/** A row of small tiles, so that the page that they change stays in view above them. */
+export function PageActions({ actions, tint }: { actions: PageAction[]; tint: Tint }) {
+  const { fill, text } = tints[tint];
+  return (
+    <View style={styles.row}>
+      {actions.map(({ icon, label, onPress, disabled }) => (
+        <Tappable
+          key={label}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={[styles.action, { backgroundColor: fill }]}
+        >
+          <Icon name={icon} color={text} />
+          <AppText variant="caption" color={colors.ink} align="center">
+            {label}
+          </AppText>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+    borderRadius: radius.tile,
+  },
+});

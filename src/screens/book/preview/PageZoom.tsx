@@ -1,0 +1,102 @@
+import type { Place } from '@plumlet/core/book/checkVolume';
+import type { Sheet } from '@plumlet/core/book/types';
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/Screen';
+import { TopBar } from '../../../components/TopBar';
+import { placeName, type OpenPlace } from '../../../services/book/spreads';
+import { colors, space, tints } from '../../../styles/tokens';
+import { BOOK_SHADOW } from '../bookLook';
+import { SheetPicture } from '../SheetPicture';
+
+// A phone draws an SVG once, at the size of its view, and a pinch only stretches that picture. So
+// a page is drawn this many pixels wide, and shrunk to fit.
+const SHARP_PIXELS = 2000;
+const MOST_ZOOM = 3;
+
+interface Props extends OpenPlace {
+  onTurn: (page: Place) => void;
+  onClose: () => void;
+}
+
+const wordsOn = ({ items }: Sheet) =>
+  items.flatMap((item) => (item.kind === 'text' ? item.text : [])).join(' ');
+
+/** One page at a time, over the whole screen. */
+export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Props) {
+  const gallery = useRef<GalleryRefType>(null);
+  const screen = useWindowDimensions();
+  const size = screen.width - 2 * space.sm;
+  const drawnSize = Math.max(size, SHARP_PIXELS / screen.scale);
+  const index = page === 'cover' ? 0 : page;
+  usePreventRemove(true, onClose);
+
+  const renderSheet = (sheet: Sheet, at: number) => (
+    <View
+      accessible
+      role="img"
+      aria-label={wordsOn(sheet) || 'A page of pictures'}
+      aria-hidden={at !== index}
+      style={[styles.paper, { width: size, height: size }]}
+    >
+      <View style={{ transform: [{ scale: size / drawnSize }] }}>
+        <SheetPicture sheet={sheet} view={at === 0 ? cover.front : undefined} width={drawnSize} />
+      </View>
+    </View>
+  );
+
+  const controls = (
+    <View style={styles.controls}>
+      <IconButton
+        icon="chevron-back"
+        label="Earlier page"
+        color={colors.action}
+        disabled={index === 0}
+        onPress={() => gallery.current?.setIndex(index - 1)}
+      />
+      <AppText variant="caption" align="center" style={styles.hint}>
+        Pinch to zoom. Photos print sharper than they show here.
+      </AppText>
+      <IconButton
+        icon="chevron-forward"
+        label="Next page"
+        color={colors.action}
+        disabled={index === pages.length}
+        onPress={() => gallery.current?.setIndex(index + 1)}
+      />
+    </View>
+  );
+
+  const closeButton = <IconButton icon="close" label="Close" onPress={onClose} />;
+  return (
+    <Screen
+      bar={<TopBar title={placeName(page)} left={closeButton} />}
+      scrolls={false}
+      footer={controls}
+    >
+      <View style={styles.table}>
+        <Gallery
+          ref={gallery}
+          data={[cover, ...pages]}
+          renderItem={renderSheet}
+          initialIndex={index}
+          windowSize={3}
+          maxScale={MOST_ZOOM}
+          onIndexChange={(next) => onTurn(next === 0 ? 'cover' : next)}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flex: 1, backgroundColor: tints.violet.fill },
+  paper: { alignItems: 'center', justifyContent: 'center', boxShadow: BOOK_SHADOW },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  hint: { flex: 1 },
+});

@@ -1,0 +1,123 @@
+import type { Place } from '@plumlet/core/book/checkVolume';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import {
+  firstPlaceOf,
+  spreadCount,
+  spreadName,
+  spreadOf,
+  type OpenPlace,
+} from '../../../services/book/spreads';
+import { colors, space, tints } from '../../../styles/tokens';
+import { Scrubber } from '../Scrubber';
+import { Spread } from './Spread';
+
+interface Props extends OpenPlace {
+  onTurn: (page: Place) => void;
+  onPress: (page: Place) => void;
+  onZoom: () => void;
+  /** Sits above the book. */
+  children: ReactNode;
+}
+
+export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }: Props) {
+  const { width } = useWindowDimensions();
+  const spread = spreadOf(page);
+  const last = spreadCount(volume) - 1;
+  const [firstSpread] = useState(spread);
+  const list = useRef<FlatList<number>>(null);
+  const swipedTo = useRef(spread);
+
+  // A swipe is already on its way to its spread. Anything else that turns the page jumps there.
+  useEffect(() => {
+    if (swipedTo.current === spread) return;
+    swipedTo.current = spread;
+    list.current?.scrollToIndex({ index: spread, animated: false });
+  }, [spread]);
+
+  const turnTo = (next: number) => onTurn(firstPlaceOf(next));
+
+  function followSwipe(offset: number) {
+    const nearest = Math.max(0, Math.min(last, Math.round(offset / width)));
+    if (nearest === swipedTo.current) return;
+    swipedTo.current = nearest;
+    turnTo(nearest);
+  }
+
+  const [scrubbedTo, setScrubbedTo] = useState<number | null>(null);
+  const named = scrubbedTo ?? spread;
+  const caption =
+    named === 0
+      ? 'The cover · swipe to open'
+      : `${spreadName(volume, named)} of ${volume.pages.length} · tap a page to change it`;
+
+  return (
+    <View style={styles.table}>
+      {children}
+      <FlatList
+        ref={list}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={Array.from({ length: last + 1 }, (_, index) => index)}
+        keyExtractor={String}
+        getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
+        initialScrollIndex={Math.min(firstSpread, last)}
+        initialNumToRender={1}
+        windowSize={3}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => followSwipe(nativeEvent.contentOffset.x)}
+        renderItem={({ item }) => (
+          <View aria-hidden={item !== spread} style={[styles.place, { width }]}>
+            <Spread volume={volume} spread={item} width={width - 2 * space.md} onPress={onPress} />
+          </View>
+        )}
+      />
+      <AppText variant="caption" align="center" aria-live="polite" style={styles.caption}>
+        {caption}
+      </AppText>
+      <View style={styles.controls}>
+        <IconButton
+          icon="chevron-back"
+          label="Earlier pages"
+          color={colors.action}
+          disabled={spread === 0}
+          onPress={() => turnTo(spread - 1)}
+        />
+        <Scrubber
+          label="Place in the book"
+          last={last}
+          value={spread}
+          onValueChange={setScrubbedTo}
+          onSlidingComplete={(next) => {
+            setScrubbedTo(null);
+            turnTo(next);
+          }}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label="Next pages"
+          color={colors.action}
+          disabled={spread === last}
+          onPress={() => turnTo(spread + 1)}
+        />
+        <IconButton icon="expand-outline" label="Zoom in" color={colors.action} onPress={onZoom} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { backgroundColor: tints.violet.fill },
+  place: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: space.xl,
+    paddingBottom: space.lg,
+  },
+  caption: { paddingHorizontal: space.md },
+  controls: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
+});

@@ -1,0 +1,46 @@
+import { BOOK_KINDS } from '@plumlet/core/book/bookInput';
+import type { Book, BookInput } from '@plumlet/core/book/types';
+import { useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+
+import { useAccount } from '../../contexts/AccountContext';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { editDraft, readBookInput, type DraftEdit } from '../../services/book/journal';
+import { Typesetter } from '../../services/book/Typesetter';
+import { problemText } from '../../services/problemText';
+
+export const useBookInput = () =>
+  useStoreQuery({ key: ['bookInput'], topics: BOOK_KINDS, read: readBookInput });
+
+/** Saves a choice at once, and says so if that fails. */
+export function useEditDraft() {
+  const account = useAccount();
+  const showSnackbar = useSnackbar();
+  return (edit: DraftEdit) =>
+    void editDraft(account, edit).catch((error: unknown) => showSnackbar(problemText(error)));
+}
+
+export interface LaidOut {
+  book: Book;
+  input: BookInput;
+}
+
+/** The latest book that has been laid out. It stays while the next one is, or while given no input. */
+export function useLaidOutBook(input: BookInput | undefined): LaidOut | null {
+  const { showBoundary } = useErrorBoundary();
+  const [typesetter] = useState(() => new Typesetter());
+  const [laidOut, setLaidOut] = useState<LaidOut | null>(null);
+  const isCurrent = laidOut?.input === input;
+
+  useEffect(() => {
+    if (!input || isCurrent) return;
+    const superseded = new AbortController();
+    typesetter
+      .layOut(input, superseded.signal)
+      .then((book) => book && setLaidOut({ book, input }), showBoundary);
+    return () => superseded.abort();
+  }, [input, isCurrent, showBoundary, typesetter]);
+
+  return laidOut;
+}

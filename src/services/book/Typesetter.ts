@@ -1,0 +1,53 @@
+import { firstChapterPage } from '@plumlet/core/book/binding';
+import { layoutBook } from '@plumlet/core/book/layoutBook';
+import { chapterLeaves } from '@plumlet/core/book/pages/chapterPages';
+import type { Leaf } from '@plumlet/core/book/pages/leaf';
+import { selectContents } from '@plumlet/core/book/selection';
+import { THEMES } from '@plumlet/core/book/themes';
+import type { Book, BookInput } from '@plumlet/core/book/types';
+
+import { pause } from './pause';
+
+const LONGEST_STRETCH_MS = 50;
+
+interface SetChapter {
+  madeFrom: string;
+  leaves: Leaf[];
+}
+
+/**
+ * `layoutBook` for a phone, where a long journal takes seconds. It lets the screen respond between
+ * chapters, and after an edit lays out only the chapters that changed.
+ */
+export class Typesetter {
+  private readonly chapters = new Map<string, SetChapter>();
+
+  /** Null if it was cancelled. */
+  async layOut(input: BookInput, signal?: AbortSignal): Promise<Book | null> {
+    const { chapters } = selectContents(input);
+    const theme = THEMES[input.draft.theme ?? 'garden'];
+    let page = firstChapterPage(chapters.length);
+    let pausedAt = 0;
+    for (const chapter of chapters) {
+      if (Date.now() - pausedAt > LONGEST_STRETCH_MS) {
+        await pause(1);
+        pausedAt = Date.now();
+      }
+      if (signal?.aborted) return null;
+      page += this.leavesOf(chapter, page, theme).length;
+    }
+    return layoutBook(input, this.leavesOf);
+  }
+
+  private readonly leavesOf: typeof chapterLeaves = (chapter, firstPage, theme) => {
+    // Only the side that a chapter starts on bears on its pages.
+    const key = `${chapter.id} ${firstPage % 2}`;
+    const madeFrom = JSON.stringify([chapter, theme]);
+    const known = this.chapters.get(key);
+    if (known?.madeFrom === madeFrom) return known.leaves;
+
+    const leaves = chapterLeaves(chapter, firstPage, theme);
+    this.chapters.set(key, { madeFrom, leaves });
+    return leaves;
+  };
+}

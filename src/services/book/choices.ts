@@ -1,0 +1,46 @@
+import { withListed } from '@plumlet/core/book/draftEdits';
+import { asMemory, isChapterTicked } from '@plumlet/core/book/selection';
+import type { BookInput, BookMemory } from '@plumlet/core/book/types';
+import { chapterOfMemory } from '@plumlet/core/family/chapters';
+import type { BookDraft } from '@plumlet/core/records/bookDraft';
+
+import type { FamilyChapter } from '../journal/familyProfile';
+
+export interface ChapterChoice {
+  chapter: FamilyChapter;
+  isTicked: boolean;
+  /** All that the parent could print, in the book's order. */
+  memories: BookMemory[];
+}
+
+const byTime = (a: BookMemory, b: BookMemory) => (a.data.occurredAt < b.data.occurredAt ? -1 : 1);
+
+/** The chapters that have anything to print. */
+export function chapterChoices(input: BookInput, chapters: FamilyChapter[]): ChapterChoice[] {
+  const { birthStory, draft } = input;
+  const story = birthStory ? [asMemory(birthStory)] : [];
+  const kept = input.memories.filter(({ data }) => !data.deletedAt).sort(byTime);
+
+  const byChapter = new Map(chapters.map((chapter) => [chapter, [] as BookMemory[]]));
+  for (const memory of [...story, ...kept]) {
+    byChapter.get(chapterOfMemory(chapters, memory.data))?.push(memory);
+  }
+  return [...byChapter]
+    .filter(([chapter, memories]) => memories.length > 0 || chapter.opening)
+    .map(([chapter, memories]) => ({
+      chapter,
+      memories,
+      isTicked: isChapterTicked(draft, chapter),
+    }));
+}
+
+/** A shared memory is in until it is left out, and a private one is out until it is added. */
+export function isMemoryChosen(draft: BookDraft, { id, data }: BookMemory): boolean {
+  const { leftOutIds = [], addedPrivateIds = [] } = draft;
+  return !leftOutIds.includes(id) && (!data.private || addedPrivateIds.includes(id));
+}
+
+export function withMemory(draft: BookDraft, { id, data }: BookMemory, isChosen: boolean) {
+  const added = withListed(draft, 'addedPrivateIds', id, isChosen && data.private);
+  return withListed(added, 'leftOutIds', id, !isChosen);
+}

@@ -1,0 +1,127 @@
+import type { Build, BuildRequest, PressFile } from '@plumlet/core/api/book';
+import { fingerprintOf } from '@plumlet/core/book/fingerprint';
+import { neededFiles } from '@plumlet/core/book/neededFiles';
+import type { BookInput, Volume } from '@plumlet/core/book/types';
+
+import { ApiFailure, failedAs } from '../api/ApiFailure';
+import { downloadOf } from '../api/client';
+import type { Sharing, Transfer } from '../device/sharing';
+import { Problem } from '../problemText';
+import type { Account } from '../session/account';
+import { filesOnlyOnThisPhone, sharedJournalStamp } from './journal';
+import { pause } from './pause';
+
+const ASK_EVERY_MS = 500;
+
+/** The pages that the parent looked at, and the journal as it was when they began to. */
+export interface Previewed {
+  volume: Volume;
+  input: BookInput;
+  journalStamp: string;
+}
+
+export interface PressStep {
+  name: 'syncing' | 'uploading' | 'building' | 'reconnecting';
+  /** From 0 to 1. */
+  progress: number;
+}
+
+interface Watcher {
+  onStep?: (step: PressStep) => void;
+  /** Stops following. A build that has begun carries on, and asking again finds it. */
+  signal?: AbortSignal;
+}
+
+/** Nothing was made, and the parent is asked to look at the book again. */
+export class PagesChanged extends Problem {}
+
+/** Has the server make press files of exactly the previewed pages. Null if no longer followed. */
+export async function makePressFiles(
+  account: Account,
+  previewed: Previewed,
+  watcher: Watcher = {},
+): Promise<Build | null> {
+  watcher.onStep?.({ name: 'syncing', progress: 0 });
+  await syncUnchanged(account, previewed);
+
+  const unsent = new Set(await filesOnlyOnThisPhone(account));
+  if (neededFiles(previewed.volume, previewed.input).some(({ fileId }) => unsent.has(fileId))) {
+    watcher.onStep?.({ name: 'uploading', progress: 0 });
+    await account.uploads.retryAll();
+    await account.sync.backUp();
+  }
+  if (watcher.signal?.aborted) return null;
+  return followBuild(account, await requestBuild(account, previewed), watcher);
+}
+
+async function syncUnchanged(account: Account, { journalStamp }: Previewed) {
+  await account.sync.records();
+  if ((await sharedJournalStamp(account)) === journalStamp) return;
+  throw new PagesChanged(
+    'The journal changed while you were looking, so some pages may be different now.',
+  );
+}
+
+async function requestBuild(account: Account, previewed: Previewed): Promise<Build> {
+  const { volume } = previewed;
+  const request: BuildRequest = { volume: volume.number, fingerprint: fingerprintOf(volume) };
+  try {
+    return (await account.api.post<Build>('/book/builds', request)).data;
+  } catch (error) {
+    if (!(error instanceof ApiFailure && error.code === 'pages_differ')) throw error;
+    await syncUnchanged(account, previewed);
+    throw new PagesChanged(
+      'These pages differ from the ones that we would print. If that happens again, ' +
+        'update Plumlet, and check for a memory that is only on this phone.',
+    );
+  }
+}
+
+async function followBuild({ api }: Account, requested: Build, { onStep, signal }: Watcher) {
+  let build = requested;
+  onStep?.({ name: 'building', progress: build.progress });
+  while (build.status === 'building' && !signal?.aborted) {
+    await pause(ASK_EVERY_MS);
+    try {
+      build = (await api.get<Build>(`/book/builds/${build.id}`)).data;
+      onStep?.({ name: 'building', progress: build.progress });
+    } catch (error) {
+      // The build outlasts a restart of the server or a tunnel, and so does the wait for it.
+      if (!failedAs(error, 'unreachable', 'unavailable')) throw error;
+      onStep?.({ name: 'reconnecting', progress: build.progress });
+    }
+  }
+  if (build.status === 'failed') {
+    throw new Problem('We couldn’t make the book this time. Nothing is lost, so please try again.');
+  }
+  return signal?.aborted ? null : build;
+}
+
+/** "The story of you - cover.pdf", in characters that every file system takes. */
+export function pdfName({ title, number }: Volume, part: string): string {
+  const words = title.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ');
+  const name = [...words].slice(0, 50).join('').trim() || 'Keepsake book';
+  return `${name}${number > 1 ? ` ${number}` : ''} - ${part}.pdf`;
+}
+
+interface FileToShare {
+  volume: Volume;
+  build: Build;
+  file: PressFile;
+}
+
+export async function sharePressFile(
+  { api }: Account,
+  sharing: Sharing,
+  { volume, build, file }: FileToShare,
+  transfer?: Transfer,
+) {
+  const name = pdfName(volume, file === 'interior' ? 'pages' : file);
+  const from = downloadOf(api, `/book/builds/${build.id}/${file}.pdf`);
+  const uri = await sharing.download(from, name, transfer).catch(() => {
+    throw new Problem(
+      'The file didn’t arrive. Check your connection and the room on your phone, then try again.',
+    );
+  });
+  await sharing.share({ uri, name, contentType: 'application/pdf' });
+}
