@@ -1,13 +1,109 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { MAX_UPLOAD_MEGABYTES } from '@plumlet/core/api/media';
+import { MAX_RECORDING_MS } from '@plumlet/core/records/memory';
+import {
+  BufferSource,
+  BufferTarget,
+  EncodedAudioPacketSource,
+  EncodedPacketSink,
+  Input,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+  type EncodedPacket,
+  type InputAudioTrack,
+} from 'mediabunny';
+
 import { Refusal } from '../http/refusals';
 
-/** Checks that an upload is an MP4 file, and writes it into `folder`. */
+// An encoder pads both ends, and a busy phone stops a moment after it is told to.
+const LONGEST_SECONDS = MAX_RECORDING_MS / 1000 + 10;
+// These bound the work for a broken index. AAC at 48 kHz has 47 packets a second.
+const MOST_PACKETS = LONGEST_SECONDS * 100;
+const MOST_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
+
+const BOX_HEADER = 8;
+const SIZE_RUNS_TO_END = 0;
+const SIZE_FOLLOWS_HEADER = 1;
+
+const notM4a = () =>
+  new Refusal(
+    415,
+    'unsupported_format',
+    'Send a recording as an M4A file with one track of sound.',
+  );
+const damaged = () => new Refusal(415, 'unreadable', 'This recording is cut off or damaged.');
+const tooLong = () =>
+  new Refusal(413, 'too_large', `A recording can last up to ${MAX_RECORDING_MS / 60_000} minutes.`);
+
+/** Parses an upload, and writes its sound alone into `folder`. No tag comes along, so no location. */
 export async function prepareAudio(upload: string, folder: string) {
-  const bytes = await readFile(upload);
-  if (bytes.toString('latin1', 4, 8) !== 'ftyp') {
-    throw new Refusal(415, 'unsupported_format', 'Send a recording as an M4A file.');
-  }
+  const file = await readFile(upload);
+  const input = new Input({ source: new BufferSource(file), formats: [MP4] });
+  await input.getFormat().catch(() => Promise.reject(notM4a()));
+  if (!isWhole(file)) throw damaged();
+  const bytes = await soundTrackOf(input)
+    .then(copyIntoNewFile)
+    .catch((error: unknown) => Promise.reject(error instanceof Refusal ? error : damaged()));
   await writeFile(path.join(folder, 'full'), bytes);
+}
+
+/** An MP4 is a row of boxes that state their sizes. The parser would quietly take what is left. */
+function isWhole(file: Buffer): boolean {
+  let end = 0;
+  while (end + BOX_HEADER <= file.length) {
+    const size = file.readUInt32BE(end);
+    if (size === SIZE_RUNS_TO_END) return true;
+    const isWide = size === SIZE_FOLLOWS_HEADER && end + 2 * BOX_HEADER <= file.length;
+    end += Math.max(BOX_HEADER, isWide ? Number(file.readBigUInt64BE(end + BOX_HEADER)) : size);
+  }
+  return end <= file.length;
+}
+
+async function soundTrackOf(input: Input): Promise<InputAudioTrack> {
+  const [track, ...others] = await input.getTracks();
+  // A recorder writes the list of tracks last.
+  if (!track) throw damaged();
+  if (!track.isAudioTrack() || others.length > 0) throw notM4a();
+  return track;
+}
+
+async function packetsOf(track: InputAudioTrack): Promise<EncodedPacket[]> {
+  if ((await track.computeDuration()) > LONGEST_SECONDS) throw tooLong();
+
+  const packets = [];
+  let bytes = 0;
+  for await (const packet of new EncodedPacketSink(track).packets()) {
+    packets.push(packet);
+    bytes += packet.byteLength;
+    if (packets.length > MOST_PACKETS || bytes > MOST_BYTES) throw damaged();
+  }
+  if (packets.length === 0) throw damaged();
+  return packets;
+}
+
+async function copyIntoNewFile(track: InputAudioTrack): Promise<Uint8Array> {
+  const [codec, decoderConfig] = [await track.getCodec(), await track.getDecoderConfig()];
+  if (!decoderConfig || (codec !== 'aac' && codec !== 'opus')) throw notM4a();
+  const packets = await packetsOf(track);
+
+  // With the index first, a player can start before the rest has arrived.
+  const format = new Mp4OutputFormat({ fastStart: 'in-memory' });
+  const output = new Output({ format, target: new BufferTarget() });
+  const sound = new EncodedAudioPacketSource(codec);
+  output.addAudioTrack(sound);
+  await output.start();
+
+  // An encoder's lead-in is stamped before zero.
+  const start = await track.getFirstTimestamp();
+  for (const packet of packets) {
+    await sound.add(packet.clone({ timestamp: packet.timestamp - start }), { decoderConfig });
+  }
+  await output.finalize();
+
+  const { buffer } = output.target;
+  if (!buffer) throw damaged();
+  return new Uint8Array(buffer);
 }
