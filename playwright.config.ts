@@ -12,7 +12,7 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: CHROMIUM_PATH },
+    launchOptions: { executablePath: CHROMIUM_PATH, args: ['--use-fake-device-for-media-stream'] },
     actionTimeout: 30_000,
     locale: 'en-GB',
     hasTouch: true,

@@ -1,4 +1,4 @@
-import { instantAt, isInstant, type Instant } from '../calendar/days';
+import { instantAt, isDay, isInstant, now, today, type Day, type Instant } from '../calendar/days';
 
 /** The tags that say when a photo was taken. Cameras leave any of them out, or blank. */
 export interface ExifDates {
@@ -35,6 +35,9 @@ export function photoDate(exif: ExifDates, fileName: string): PhotoDate | null {
   return named ? { takenAt: named, source: 'fileName' } : null;
 }
 
+/** For a photo of which only the day is known. Today's midday may not have come yet. */
+export const someTimeOn = (day: Day): Instant => (day === today() ? now() : instantAt(day, MIDDAY));
+
 function fromTags(dateTime = '', offset = ''): Instant | null {
   const [, year, month, day, time] = EXIF_DATE.exec(dateTime) ?? [];
   return time ? believable(`${year}-${month}-${day}`, time, offset) : null;
@@ -44,8 +47,9 @@ function fromFileName(fileName: string): Instant | null {
   const [, year, , month, day, rest = ''] = DAY_IN_NAME.exec(fileName) ?? [];
   if (!year || RANDOM_NAME.test(fileName)) return null;
   const date = `${year}-${month}-${day}`;
-  // A photo from this morning is older than midday.
-  return believable(date, timeIn(rest)) ?? believable(date, MIDDAY) ?? believable(date, '00:00:00');
+  return (
+    believable(date, timeIn(rest)) ?? (isDay(date) && date <= today() ? someTimeOn(date) : null)
+  );
 }
 
 function timeIn(restOfName: string): string {

@@ -3,13 +3,14 @@ import type { Draft } from '../services/store/Draft';
 import { AppText } from './AppText';
 import { ProblemNotice } from './ProblemNotice';
 
+export const DRAFT_PROBLEM =
+  'The draft couldn’t be kept, so your latest changes are only on this screen. If your phone is full, make some room, then save.';
+
 /** Says whether what was typed is safe. */
 export function DraftNote({ draft }: { draft: Pick<Draft<unknown>, 'state'> }) {
   const state = useObservable(draft.state);
   if (state === 'failed') {
-    return (
-      <ProblemNotice problem="The draft couldn’t be kept, so your latest changes are only on this screen. If your phone is full, make some room, then save." />
-    );
+    return <ProblemNotice problem={DRAFT_PROBLEM} />;
   }
   return (
     <AppText variant="caption" align="center">

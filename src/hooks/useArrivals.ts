@@ -41,5 +41,5 @@ export function useArrivals() {
 
   usePreventRemove(isWaiting, ({ data }) => afterArrivals(() => navigation.dispatch(data.action)));
 
-  return { waitFor, afterArrivals };
+  return { isWaiting, waitFor, afterArrivals };
 }

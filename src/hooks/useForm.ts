@@ -36,9 +36,10 @@ export function useForm<Values extends FormikValues>(options: FormOptions<Values
   }
 
   /** Changes several fields, and keeps whatever was typed since this render. */
-  function change(fields: Partial<Values>) {
+  function change(fields: Partial<Values> | ((latest: Values) => Values)) {
     formik.setFormikState((state) => {
-      const values = { ...state.values, ...fields };
+      const values =
+        typeof fields === 'function' ? fields(state.values) : { ...state.values, ...fields };
       return { ...state, values, errors: state.submitCount > 0 ? errorsIn(schema, values) : {} };
     });
   }

@@ -12,6 +12,7 @@ import { BookOrdersScreen } from '../screens/book/ordering/BookOrdersScreen';
 import { CheckoutScreen } from '../screens/book/ordering/CheckoutScreen';
 import { ListeningCodesScreen } from '../screens/book/ordering/ListeningCodesScreen';
 import { BookCropScreen } from '../screens/book/preview/BookCropScreen';
+import { CatchUpScreen } from '../screens/catchUp/CatchUpScreen';
 import { MemoryEditorScreen } from '../screens/editor/MemoryEditorScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { MemoryScreen } from '../screens/memories/MemoryScreen';
@@ -29,6 +30,7 @@ export const gardenScreens = (
 
     {/* Writing */}
     <Stack.Screen name="MemoryEditor" component={MemoryEditorScreen} />
+    <Stack.Screen name="CatchUp" component={CatchUpScreen} />
 
     {/* Reading */}
     <Stack.Screen name="Memory" component={MemoryScreen} />

@@ -29,6 +29,7 @@ export type Routes = {
 
   // Writing
   MemoryEditor: { id?: string; type?: MemoryType; chapterId?: string };
+  CatchUp: undefined;
 
   // Reading
   Memory: { id: string };

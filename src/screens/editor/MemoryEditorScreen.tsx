@@ -1,91 +1,44 @@
-import { now } from '@plumlet/core/calendar/days';
-import { pastInstant } from '@plumlet/core/family/dateRules';
-import { MAX_PHOTOS, memorySchema, type Photo } from '@plumlet/core/records/memory';
+import { useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { InstantField } from '../../components/DateFields';
-import { PhotoView } from '../../components/PhotoView';
-import { ProblemNotice } from '../../components/ProblemNotice';
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { SwitchRow } from '../../components/SwitchRow';
-import { TextField } from '../../components/TextField';
-import { FormBar } from '../../components/TopBar';
-import { useAccount } from '../../contexts/AccountContext';
-import { useServices } from '../../contexts/ServicesContext';
-import { useAction } from '../../hooks/useAction';
-import { useForm } from '../../hooks/useForm';
+import { TopBar } from '../../components/TopBar';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
 import type { ScreenProps } from '../../navigation/routes';
+import { openBlankMemory, openNewMemory, openSavedMemory } from '../../services/writing/openMemory';
+import { MemoryEditor } from './MemoryEditor';
 
-const schema = memorySchema.pick(['title', 'text']).shape({ occurredAt: pastInstant() });
-
-export function MemoryEditorScreen({ navigation, route }: ScreenProps<'MemoryEditor'>) {
-  const { records, media, newId } = useAccount();
-  const source = useServices().photos;
-  const form = useForm({
-    initialValues: {
-      title: '',
-      text: '',
-      occurredAt: now(),
-      private: false,
-      photos: [] as Photo[],
-    },
-    schema,
-    async onSubmit(values) {
-      const mediaIds = values.photos.map(({ id }) => id);
-      const data = {
-        ...values,
-        type: route.params.type ?? 'photo',
-        mediaIds,
-        chapterId: null,
-        special: false,
-      };
-      await records.save({ kind: 'memory', id: newId(), data });
-      navigation.goBack();
+export function MemoryEditorScreen({ route }: ScreenProps<'MemoryEditor'>) {
+  const { id, type, chapterId } = route.params;
+  const [startsAfresh, setStartsAfresh] = useState(false);
+  // It follows no topic: a sync mustn't change the page under the parent's hands.
+  const opening = useStoreQuery({
+    key: ['memoryEditor', route.key, id, startsAfresh],
+    topics: [],
+    read(account) {
+      if (id) return openSavedMemory(account, id);
+      return startsAfresh ? openBlankMemory(account) : openNewMemory(account, type ?? null);
     },
   });
-  const { photos } = form.values;
+  const title = id ? 'Edit memory' : 'New memory';
 
-  const addPhotos = useAction(async () => {
-    const added = [];
-    for (const picked of await source.pickFromLibrary(MAX_PHOTOS - photos.length)) {
-      const prepared = await source.prepare(picked);
-      if (prepared) added.push(await media.addPhoto(prepared));
-    }
-    form.change({ photos: [...photos, ...added] });
-  });
-
+  if (!opening.data) {
+    return (
+      <Screen bar={<TopBar title={title} />}>
+        <Loaded query={opening}>
+          {() => <EmptyState icon="leaf-outline" message="This memory isn’t here to edit." />}
+        </Loaded>
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      bar={
-        <FormBar
-          title="New memory"
-          onCancel={() => navigation.goBack()}
-          onSave={form.submit}
-          isSaving={form.isSubmitting}
-        />
-      }
-    >
-      <ProblemNotice problem={form.problem ?? addPhotos.problem} />
-      <TextField label="Title" {...form.textField('title')} />
-      <TextField label="What happened?" multiline {...form.textField('text')} />
-      <InstantField label="When" {...form.field('occurredAt')} />
-      <SwitchRow
-        icon="lock-closed-outline"
-        tint="pink"
-        title="Private"
-        detail="Only you can see it"
-        {...form.field('private')}
-      />
-      <Button
-        tone="soft"
-        label="Add photos"
-        busy={addPhotos.isBusy}
-        disabled={photos.length >= MAX_PHOTOS}
-        onPress={addPhotos.run}
-      />
-      {photos.map(({ id, width, height }) => (
-        <PhotoView key={id} id={id} style={{ aspectRatio: width / height }} />
-      ))}
-    </Screen>
+    <MemoryEditor
+      key={opening.data.id}
+      title={title}
+      opened={opening.data}
+      start={{ type, chapterId }}
+      onStartAfresh={() => setStartsAfresh(true)}
+    />
   );
 }

@@ -1,0 +1,143 @@
+import { dayOf, now, today, type Instant } from '../calendar/days';
+import { chapterOn, type Chapter } from '../family/chapters';
+import type { PhotoDate } from '../photos/photoDate';
+import {
+  photosOf,
+  recordingOf,
+  type Memory,
+  type MemoryType,
+  type Photo,
+  type Recording,
+} from '../records/memory';
+
+/** Where a memory's date came from. While it is `unknown`, the editor asks. */
+export type DateSource = PhotoDate['source'] | 'clock' | 'hand' | 'unknown';
+
+/** A memory while it is being written. It has the parts of every type, so switching loses none. */
+export interface MemoryValues extends Pick<
+  Memory,
+  'type' | 'title' | 'text' | 'occurredAt' | 'private' | 'special'
+> {
+  photos: Photo[];
+  recording: Recording | null;
+  /** Null while the suggested one stands, and likewise the sign-off. */
+  greeting: string | null;
+  signOff: string | null;
+  dateSource: DateSource;
+  chapterId: string | null;
+  /** The `updatedAt` of the saved memory that this started from. */
+  madeFrom: string | null;
+}
+
+export interface LetterFrame {
+  greeting: string;
+  signOff: string;
+}
+
+export const suggestedFrame = (babyName: string, writerName: string): LetterFrame => ({
+  greeting: `Dear ${babyName || 'little one'},`,
+  signOff: `With love, ${writerName}`,
+});
+
+/** `chapter` is the one that the editor was opened from, if any. */
+export function blankValues(type: MemoryType, chapter?: Chapter): MemoryValues {
+  const isAnotherTime = chapter && (today() < chapter.from || today() > chapter.to);
+  return {
+    type,
+    title: '',
+    text: '',
+    photos: [],
+    recording: null,
+    greeting: null,
+    signOff: null,
+    occurredAt: now(),
+    dateSource: isAnotherTime ? 'unknown' : 'clock',
+    chapterId: isAnotherTime ? chapter.id : null,
+    private: false,
+    special: false,
+    madeFrom: null,
+  };
+}
+
+export function valuesOf(memory: Memory, updatedAt: string): MemoryValues {
+  const unwritten = memory.type === 'letter' ? '' : null;
+  return {
+    type: memory.type,
+    title: memory.title,
+    text: memory.text,
+    photos: photosOf(memory),
+    recording: recordingOf(memory),
+    greeting: memory.greeting ?? unwritten,
+    signOff: memory.signOff ?? unwritten,
+    occurredAt: memory.occurredAt,
+    dateSource: 'hand',
+    chapterId: memory.chapterId ?? null,
+    private: memory.private,
+    special: memory.special,
+    madeFrom: updatedAt,
+  };
+}
+
+export const mediaIdsOf = ({ photos, recording }: MemoryValues) =>
+  [...photos, ...(recording ? [recording] : [])].map(({ id }) => id);
+
+export function isBlank(values: MemoryValues): boolean {
+  const words = [values.title, values.text, values.greeting, values.signOff];
+  return mediaIdsOf(values).length === 0 && !words.some((typed) => typed?.trim());
+}
+
+/** A chapter chosen by hand is let go once the date alone leads there. */
+export function withDate(
+  values: MemoryValues,
+  chapters: Chapter[],
+  occurredAt: Instant,
+  dateSource: DateSource,
+): MemoryValues {
+  const isImplied = chapterOn(chapters, dayOf(occurredAt)).id === values.chapterId;
+  return { ...values, occurredAt, dateSource, chapterId: isImplied ? null : values.chapterId };
+}
+
+/** The first photo that knows its date gives the memory's, unless the parent chose one. */
+export function withPhotoDate(
+  values: MemoryValues,
+  chapters: Chapter[],
+  date: PhotoDate | null,
+): MemoryValues {
+  if (values.dateSource !== 'clock' && values.dateSource !== 'unknown') return values;
+  return date
+    ? withDate(values, chapters, date.takenAt, date.source)
+    : { ...values, dateSource: 'unknown' };
+}
+
+/** A date that came from the photos goes with the last of them. */
+export function withPhotos(values: MemoryValues, photos: Photo[]): MemoryValues {
+  const losesDate = photos.length === 0 && values.dateSource !== 'hand';
+  return losesDate
+    ? { ...values, photos, occurredAt: now(), dateSource: 'clock' }
+    : { ...values, photos };
+}
+
+/** A photo memory with no photo, or a voice note with no voice, is saved as what it does hold. */
+function settledType({ type, photos, recording }: MemoryValues): MemoryType {
+  if (type === 'letter' || type === 'moment') return type;
+  if (recording && (type === 'voice' || photos.length === 0)) return 'voice';
+  return photos.length > 0 ? 'photo' : 'moment';
+}
+
+export function memoryOf(values: MemoryValues, frame: LetterFrame): Memory {
+  const suggested = values.type === 'letter' ? frame : null;
+  return {
+    type: settledType(values),
+    title: values.title.trim(),
+    text: values.text.trimEnd(),
+    mediaIds: mediaIdsOf(values),
+    photos: values.photos,
+    recording: values.recording,
+    greeting: values.greeting?.trim() ?? suggested?.greeting,
+    signOff: values.signOff?.trim() ?? suggested?.signOff,
+    occurredAt: values.occurredAt,
+    chapterId: values.chapterId,
+    private: values.private,
+    special: values.special,
+  };
+}

@@ -1,0 +1,116 @@
+import { countOf } from '@plumlet/core/calendar/wording';
+import { photoCountOf } from '@plumlet/core/photos/planCatchUp';
+import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { Screen } from '../../components/Screen';
+import { useAccount } from '../../contexts/AccountContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { catchUp, NO_PROGRESS } from '../../services/photos/catchUp';
+import { unreadableText } from '../../services/photos/keepPhoto';
+import { problemText } from '../../services/problemText';
+import { colors, radius, space, tints } from '../../styles/tokens';
+import { PhotoFan } from './PhotoFan';
+import type { Review } from './useReview';
+
+/** Adds the chosen memories as soon as it shows, then says how it went. */
+export function AddingPage({ bar, review }: { bar: ReactNode; review: Review }) {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const source = useServices().photos;
+  const [stopper] = useState(() => new AbortController());
+  const [progress, setProgress] = useState(NO_PROGRESS);
+  const [problem, setProblem] = useState<string | null>(null);
+  const [hasEnded, setEnded] = useState(false);
+
+  const start = useEffectEvent(() =>
+    catchUp(account, source, {
+      memories: review.chosen,
+      isPrivate: review.isPrivate,
+      signal: stopper.signal,
+      onProgress: setProgress,
+    })
+      .catch((error: unknown) => setProblem(problemText(error)))
+      .finally(() => setEnded(true)),
+  );
+  useEffect(() => {
+    void start();
+    return () => stopper.abort();
+  }, [stopper]);
+  // Going back stops it first, so that the parent sees how far it got.
+  usePreventRemove(!hasEnded, () => stopper.abort());
+
+  const { photosTried, photosKept, memoriesKept, unreadable } = progress;
+  const total = photoCountOf(review.chosen);
+  if (!hasEnded) {
+    return (
+      <Screen
+        bar={bar}
+        footer={<Button tone="soft" label="Stop here" onPress={() => stopper.abort()} />}
+      >
+        <UnderWay done={photosTried} total={total} />
+      </Screen>
+    );
+  }
+
+  const isUnfinished = photosKept + unreadable.length < total;
+  return (
+    <Screen bar={bar} footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
+      <View style={styles.middle}>
+        <PhotoFan isDone={memoriesKept > 0} />
+        <AppText variant="title" align="center" aria-live="polite">
+          {memoriesKept > 0
+            ? `${countOf(memoriesKept, 'memory', 'memories')} added`
+            : 'Nothing added yet'}
+        </AppText>
+        {photosKept > 0 && (
+          <AppText align="center" color={colors.secondary}>
+            Your chapters have {countOf(photosKept, 'new photo')}. Open any memory to add a few
+            words.
+          </AppText>
+        )}
+        <ProblemNotice problem={problem} />
+        {unreadable.length > 0 && <Notice tint="yellow">{unreadableText(unreadable)}</Notice>}
+        {isUnfinished && (
+          <Notice>
+            To carry on, choose the same photos again. The ones already here are skipped.
+          </Notice>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+function UnderWay({ done, total }: { done: number; total: number }) {
+  useFocusEffect(useServices().keepAwake);
+  return (
+    <View style={styles.middle}>
+      <PhotoFan />
+      <AppText variant="title" align="center">
+        {done} of {countOf(total, 'photo')}
+      </AppText>
+      <View>
+        <ProgressBar
+          aria-label="Adding photos"
+          animatedValue={done / total}
+          color={colors.action}
+          style={styles.track}
+        />
+      </View>
+      <AppText align="center" color={colors.secondary}>
+        Keep Plumlet open for this. If you stop, every finished memory stays.
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+  track: { height: 10, borderRadius: radius.round, backgroundColor: tints.violet.border },
+});

@@ -1,0 +1,99 @@
+import { dayOf } from '@plumlet/core/calendar/days';
+import { countOf, fullDate } from '@plumlet/core/calendar/wording';
+import { ageLabel } from '@plumlet/core/family/ageLabel';
+import type { PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
+import type { PlannedMemory } from '@plumlet/core/photos/planCatchUp';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { DayField } from '../../components/DateFields';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Tappable } from '../../components/Tappable';
+import { useFamily } from '../../contexts/FamilyContext';
+import { colors, radius, space, tints } from '../../styles/tokens';
+import type { Review } from './useReview';
+
+export function PlannedRow({ memory, review }: { memory: PlannedMemory; review: Review }) {
+  const { dates } = useFamily();
+  const day = dayOf(memory.occurredAt);
+  const count = countOf(memory.photos.length, 'photo');
+  const isChosen = review.isChosen(memory);
+  return (
+    <Tappable
+      role="checkbox"
+      aria-label={`${fullDate(day)}, ${count}`}
+      aria-checked={isChosen}
+      onPress={() => review.toggle(memory)}
+      style={styles.row}
+    >
+      <Card padding="rows">
+        <Row
+          title={fullDate(day)}
+          detail={isChosen ? [ageLabel(dates, day), count].filter(Boolean).join(' · ') : 'Left out'}
+          trailing={
+            <Icon
+              name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
+              size={26}
+              color={isChosen ? colors.action : colors.muted}
+            />
+          }
+        />
+        <View style={[styles.strip, !isChosen && styles.leftOut]}>
+          {memory.photos.map((photo, index) => (
+            <View key={index} style={styles.fifth}>
+              <Preview photo={photo} />
+            </View>
+          ))}
+        </View>
+      </Card>
+    </Tappable>
+  );
+}
+
+export function UndatedRow({ photo, review }: { photo: PickedPhoto; review: Review }) {
+  return (
+    <View style={[styles.row, styles.undated]}>
+      <View style={styles.beside}>
+        <Preview photo={photo} />
+      </View>
+      <View style={styles.field}>
+        <DayField
+          label={photo.name}
+          value={null}
+          onChange={(day) => review.giveDate([photo], day)}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Decoded at the size that it is shown, and never cached, since there may be hundreds. */
+function Preview({ photo: { uri } }: { photo: PickedPhoto }) {
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={uri}
+      cachePolicy="none"
+      enforceEarlyResizing
+      style={styles.preview}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginTop: space.md },
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -2,
+    paddingBottom: space.xs + 2,
+  },
+  leftOut: { opacity: 0.35 },
+  fifth: { width: '20%', padding: 2 },
+  undated: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
+  beside: { width: 74 },
+  field: { flex: 1 },
+  preview: { aspectRatio: 1, borderRadius: radius.field, backgroundColor: tints.violet.fill },
+});

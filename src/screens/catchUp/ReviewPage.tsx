@@ -1,0 +1,72 @@
+import { countOf } from '@plumlet/core/calendar/wording';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { useFamily } from '../../contexts/FamilyContext';
+import { space } from '../../styles/tokens';
+import { PlannedRow, UndatedRow } from './PhotoRows';
+import { reviewRows, type ReviewRow } from './reviewRows';
+import { ReviewSummary } from './ReviewSummary';
+import type { Review } from './useReview';
+
+interface Props {
+  bar: ReactNode;
+  review: Review;
+  onAdd: () => void;
+}
+
+export function ReviewPage({ bar, review, onAdd }: Props) {
+  const { chapters } = useFamily();
+  const { plan, chosen } = review;
+  const rows = useMemo(() => reviewRows(plan, chapters), [plan, chapters]);
+
+  function renderRow({ item }: { item: ReviewRow }) {
+    if (item.kind === 'undated') return <UndatedRow photo={item.photo} review={review} />;
+    if (item.kind === 'memory') return <PlannedRow memory={item.memory} review={review} />;
+    return (
+      <View style={styles.chapter}>
+        <AppText variant="eyebrow">{item.chapter.label}</AppText>
+        <AppText variant="heading">{item.chapter.title}</AppText>
+      </View>
+    );
+  }
+
+  const footer = chosen.length > 0 && (
+    <>
+      <Button
+        label={`Add ${countOf(chosen.length, 'memory', 'memories')}`}
+        disabled={review.isPicking}
+        onPress={onAdd}
+      />
+      {plan.undated.length > 0 && (
+        <AppText variant="caption" align="center">
+          Leaves out {countOf(plan.undated.length, 'photo')} with no date
+        </AppText>
+      )}
+    </>
+  );
+
+  return (
+    <Screen bar={bar} scrolls={false} footer={footer}>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        // It would follow a photo that has just been dated down to its chapter.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<ReviewSummary review={review} />}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.gutter, paddingVertical: space.lg },
+  chapter: { paddingTop: space.xl },
+});

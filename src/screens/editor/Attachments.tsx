@@ -1,0 +1,25 @@
+import { withPhotoDate, withPhotos } from '@plumlet/core/writing/memoryValues';
+
+import { PhotosField } from '../../components/photos/PhotosField';
+import { useFamily } from '../../contexts/FamilyContext';
+import type { MemoryForm } from './useMemoryForm';
+import { VoiceField } from './VoiceField';
+
+/** The photos and the recording. Once added, each stays in view whatever the memory's type. */
+export function Attachments({ form }: { form: MemoryForm }) {
+  const { chapters } = useFamily();
+  const { type, photos, recording } = form.values;
+  return (
+    <>
+      {(type === 'voice' || recording) && <VoiceField form={form} />}
+      {(type === 'photo' || photos.length > 0) && (
+        <PhotosField
+          value={photos}
+          onChange={(changed) => form.change((values) => withPhotos(values, changed))}
+          onAdded={({ date }) => form.change((values) => withPhotoDate(values, chapters, date))}
+          waitFor={form.waitFor}
+        />
+      )}
+    </>
+  );
+}

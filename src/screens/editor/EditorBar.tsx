@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { DRAFT_PROBLEM } from '../../components/DraftNote';
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { FormBar } from '../../components/TopBar';
+import { useObservable } from '../../hooks/useObservable';
+import { space } from '../../styles/tokens';
+import type { MemoryForm } from './useMemoryForm';
+
+interface Props {
+  title: string;
+  form: MemoryForm;
+  onCancel: () => void;
+}
+
+/** Cancel and Save, and under them any problem, in view however far the page has scrolled. */
+export function EditorBar({ title, form, onCancel }: Props) {
+  const hasDraftFailed = useObservable(form.draft.state) === 'failed';
+  const problem =
+    form.problem ?? form.field('occurredAt').error ?? (hasDraftFailed && DRAFT_PROBLEM);
+  return (
+    <>
+      <FormBar
+        title={title}
+        onCancel={onCancel}
+        onSave={form.submit}
+        isSaving={form.isSubmitting}
+      />
+      {problem ? (
+        <View style={styles.problem}>
+          <ProblemNotice problem={problem} />
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  problem: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.xs },
+});

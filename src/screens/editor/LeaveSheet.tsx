@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DRAFT_PROBLEM } from '../../components/DraftNote';
+import { useObservable } from '../../hooks/useObservable';
+import type { OpenedMemory } from '../../services/writing/openMemory';
+
+export function LeaveSheet({ opened, onClose }: { opened: OpenedMemory; onClose: () => void }) {
+  const navigation = useNavigation();
+  const hasDraftFailed = useObservable(opened.draft.state) === 'failed';
+
+  function keep() {
+    onClose();
+    navigation.goBack();
+  }
+
+  async function discard() {
+    await opened.draft.close();
+    navigation.goBack();
+  }
+
+  return (
+    <ConfirmSheet
+      title="Finish this another time?"
+      message={
+        hasDraftFailed
+          ? DRAFT_PROBLEM
+          : 'A draft stays on this phone, and opens when you come back.'
+      }
+      confirmLabel={opened.saved ? 'Discard changes' : 'Discard'}
+      cancelLabel="Carry on writing"
+      onConfirm={discard}
+      onClose={onClose}
+    >
+      {!hasDraftFailed && <Button label="Keep draft" onPress={keep} />}
+    </ConfirmSheet>
+  );
+}

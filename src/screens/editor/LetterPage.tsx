@@ -1,0 +1,124 @@
+import { TEXT_LIMITS } from '@plumlet/core/records/fields';
+import { useState } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../../components/Button';
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { colors, space } from '../../styles/tokens';
+import { fonts, textStyles } from '../../styles/typography';
+import { LetterDetails } from './LetterDetails';
+import type { PageProps } from './NotePage';
+import { PromptOffer } from './PromptOffer';
+
+/** A sheet of paper. While its body is being typed, everything else steps aside. */
+export function LetterPage({ form, bar, children }: PageProps) {
+  const { bottom } = useSafeAreaInsets();
+  const hasKeyboard = useKeyboardState(({ isVisible }) => isVisible);
+  const [isInBody, setInBody] = useState(false);
+  const stepsAside = hasKeyboard && isInBody && styles.hidden;
+  const { title, text, greeting, signOff } = form.values;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.paper}>
+      {bar}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+        <View style={[styles.head, stepsAside]}>
+          {children}
+          <Ink
+            aria-label="Title"
+            placeholder="A title, if you like"
+            maxLength={TEXT_LIMITS.title}
+            defaultValue={title}
+            onChangeText={(typed) => form.change({ title: typed })}
+            style={styles.title}
+          />
+        </View>
+        <Ink
+          aria-label="Greeting"
+          placeholder="Your greeting"
+          maxLength={TEXT_LIMITS.title}
+          defaultValue={greeting ?? form.frame.greeting}
+          onChangeText={(typed) => form.change({ greeting: typed })}
+          style={[styles.frame, stepsAside]}
+        />
+        <Ink
+          aria-label="Your letter"
+          placeholder="Today I want to tell you…"
+          multiline
+          defaultValue={text}
+          onChangeText={(typed) => form.change({ text: typed })}
+          onFocus={() => setInBody(true)}
+          onBlur={() => setInBody(false)}
+          style={styles.body}
+        />
+        <ProblemNotice problem={form.field('text').error} />
+        <View style={[styles.foot, stepsAside]}>
+          <Ink
+            aria-label="Sign-off"
+            placeholder="Your sign-off"
+            maxLength={TEXT_LIMITS.title}
+            defaultValue={signOff ?? form.frame.signOff}
+            onChangeText={(typed) => form.change({ signOff: typed })}
+            style={styles.frame}
+          />
+          <PromptOffer chapter={form.chapter} />
+        </View>
+      </ScrollView>
+      {hasKeyboard && (
+        <Button
+          tone="quiet"
+          icon="chevron-down"
+          label="Hide keyboard"
+          onPress={() => Keyboard.dismiss()}
+        />
+      )}
+      <View style={[{ paddingBottom: bottom }, hasKeyboard && styles.hidden]}>
+        <LetterDetails form={form} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The native field owns its text, so a keystroke doesn't send the whole letter back to it. */
+function Ink({ defaultValue, style, ...input }: TextInputProps) {
+  const [opening] = useState(defaultValue);
+  return (
+    <TextInput
+      defaultValue={opening}
+      placeholderTextColor={colors.secondary}
+      cursorColor={colors.action}
+      style={[styles.ink, style]}
+      {...input}
+    />
+  );
+}
+
+const { lineHeight, ...serif } = textStyles.letter;
+
+const styles = StyleSheet.create({
+  paper: { flex: 1, backgroundColor: colors.paper },
+  page: { flexGrow: 1, paddingHorizontal: space.gutter },
+  head: { gap: space.md, paddingTop: space.lg },
+  foot: { gap: space.md, paddingBottom: space.lg },
+  hidden: { display: 'none' },
+  ink: { ...serif, paddingHorizontal: space.xs, paddingVertical: space.md },
+  title: { fontFamily: fonts.serifBold, fontSize: textStyles.title.fontSize },
+  frame: { fontFamily: fonts.serifItalic },
+  // With a height of its own it scrolls inside, and layout never measures a long letter.
+  body: {
+    height: 120,
+    flexGrow: 1,
+    lineHeight,
+    paddingVertical: space.xs,
+    textAlignVertical: 'top',
+  },
+});

@@ -1,0 +1,81 @@
+import { dayOf, timeOf } from '@plumlet/core/calendar/days';
+import { friendlyDate } from '@plumlet/core/calendar/wording';
+import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { withDate, type DateSource } from '@plumlet/core/writing/memoryValues';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { InstantField } from '../../components/DateFields';
+import { Row } from '../../components/Row';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useFamily } from '../../contexts/FamilyContext';
+import { space } from '../../styles/tokens';
+import { ChapterSheet } from './ChapterSheet';
+import type { MemoryForm } from './useMemoryForm';
+
+const DATE_SOURCES: Partial<Record<DateSource, string>> = {
+  photo: 'From the photo',
+  fileName: 'From the photo’s name',
+};
+
+/** What every type of memory has: a date, a chapter and the two flags. */
+export function MemoryDetails({ form }: { form: MemoryForm }) {
+  const { chapters, dates, family, today } = useFamily();
+  const [isDateOpen, setDateOpen] = useState(false);
+  const [isChoosingChapter, setChoosingChapter] = useState(false);
+  const { occurredAt, dateSource, chapterId } = form.values;
+  const day = dayOf(occurredAt);
+  const tellsPartner = family?.members.length === 2 && !form.values.private;
+
+  function chooseChapter() {
+    Keyboard.dismiss();
+    setChoosingChapter(true);
+  }
+
+  return (
+    <Card padding="rows">
+      <Row
+        icon="calendar-outline"
+        title={`${friendlyDate(day, today)}, ${timeOf(occurredAt)}`}
+        detail={[DATE_SOURCES[dateSource], ageLabel(dates, day)].filter(Boolean).join(' · ')}
+        onPress={() => setDateOpen(!isDateOpen)}
+      />
+      {isDateOpen && (
+        <View style={styles.date}>
+          <InstantField
+            label="When"
+            value={occurredAt}
+            onChange={(picked) =>
+              form.change((values) => withDate(values, chapters, picked, 'hand'))
+            }
+          />
+        </View>
+      )}
+      <Row
+        icon="book-outline"
+        tint="violet"
+        title={form.chapter.label}
+        detail={form.chapter.id === chapterId ? 'Chosen by you' : 'Suggested by the date'}
+        onPress={chooseChapter}
+      />
+      <SwitchRow
+        icon="sparkles-outline"
+        tint="yellow"
+        title="Special moment"
+        detail={tellsPartner ? 'Your partner gets a quiet note' : 'It flowers in your garden'}
+        {...form.field('special')}
+      />
+      <SwitchRow
+        icon="lock-closed-outline"
+        tint="pink"
+        title="Private"
+        detail="Only you can see it"
+        {...form.field('private')}
+      />
+      {isChoosingChapter && <ChapterSheet form={form} onClose={() => setChoosingChapter(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ date: { paddingBottom: space.sm } });

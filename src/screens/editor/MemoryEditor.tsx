@@ -1,0 +1,65 @@
+import type { MemoryType } from '@plumlet/core/records/memory';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Notice } from '../../components/Notice';
+import { Segments, type Option } from '../../components/Segments';
+import type { OpenedMemory } from '../../services/writing/openMemory';
+import { EditorBar } from './EditorBar';
+import { LeaveSheet } from './LeaveSheet';
+import { LetterPage } from './LetterPage';
+import { NotePage } from './NotePage';
+import { useMemoryForm, type Start } from './useMemoryForm';
+
+const TYPES: Option<MemoryType>[] = [
+  { value: 'photo', label: 'Photo' },
+  { value: 'voice', label: 'Voice' },
+  { value: 'letter', label: 'Letter' },
+  { value: 'moment', label: 'Moment' },
+];
+
+interface Props {
+  title: string;
+  opened: OpenedMemory;
+  start: Start;
+  /** Opens a blank memory, and leaves this draft for another time. */
+  onStartAfresh: () => void;
+}
+
+export function MemoryEditor({ title, opened, start, onStartAfresh }: Props) {
+  const navigation = useNavigation();
+  const form = useMemoryForm(opened, start);
+  const [isLeaving, setLeaving] = useState(false);
+  const Page = form.values.type === 'letter' ? LetterPage : NotePage;
+
+  function cancel() {
+    Keyboard.dismiss();
+    if (form.hasDraft || form.isWaiting) setLeaving(true);
+    else navigation.goBack();
+  }
+
+  const setAside = {
+    label: 'Keep it, and start another',
+    onPress: () => form.afterArrivals(onStartAfresh),
+  };
+
+  return (
+    <>
+      <Page form={form} bar={<EditorBar title={title} form={form} onCancel={cancel} />}>
+        <Segments
+          label="Kind of memory"
+          options={TYPES}
+          value={form.values.type}
+          onChange={(type) => form.afterArrivals(() => form.change({ type }))}
+        />
+        {opened.draft.restored && (
+          <Notice icon="bookmark-outline" action={opened.saved ? undefined : setAside}>
+            Your draft is back, as you left it.
+          </Notice>
+        )}
+      </Page>
+      {isLeaving && <LeaveSheet opened={opened} onClose={() => setLeaving(false)} />}
+    </>
+  );
+}

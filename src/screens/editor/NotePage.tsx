@@ -1,0 +1,53 @@
+import { TEXT_LIMITS } from '@plumlet/core/records/fields';
+import type { ReactNode } from 'react';
+
+import { DraftNote } from '../../components/DraftNote';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { Attachments } from './Attachments';
+import { DateQuestion } from './DateQuestion';
+import { FirstChips } from './FirstChips';
+import { MemoryDetails } from './MemoryDetails';
+import { PromptOffer } from './PromptOffer';
+import type { MemoryForm } from './useMemoryForm';
+
+export interface PageProps {
+  form: MemoryForm;
+  bar: ReactNode;
+  /** Stands at the top of the page. */
+  children: ReactNode;
+}
+
+/** The page for a photo, a voice note or a moment. */
+export function NotePage({ form, bar, children }: PageProps) {
+  const { type, text } = form.values;
+  const isMoment = type === 'moment';
+  const titleField = (
+    <TextField label="Title" maxLength={TEXT_LIMITS.title} {...form.textField('title')} />
+  );
+
+  return (
+    <Screen bar={bar}>
+      {children}
+      <Attachments form={form} />
+      <DateQuestion form={form} />
+      {!isMoment && titleField}
+      <TextField
+        label={type === 'voice' ? 'What are we hearing?' : 'What happened?'}
+        multiline
+        autoFocus={isMoment && !text}
+        placeholder={isMoment ? 'A line or two is plenty' : undefined}
+        {...form.textField('text')}
+      />
+      {isMoment && (
+        <>
+          {titleField}
+          <FirstChips form={form} />
+        </>
+      )}
+      <PromptOffer chapter={form.chapter} />
+      <MemoryDetails form={form} />
+      <DraftNote draft={form.draft} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Chapter } from '@plumlet/core/family/chapters';
+import { promptsFor } from '@plumlet/core/writing/prompts';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
+import { space, tints, TOUCH_SIZE } from '../../styles/tokens';
+import { fonts } from '../../styles/typography';
+
+/** Something to write about, shown only when asked for. */
+export function PromptOffer({ chapter }: { chapter: Chapter }) {
+  const prompts = promptsFor(chapter);
+  const [turn, setTurn] = useState<number | null>(null);
+
+  if (turn === null) {
+    const ask = () => setTurn(Math.floor(Math.random() * prompts.length));
+    return <Link icon="bulb-outline" label="Give me something to write about" onPress={ask} />;
+  }
+  return (
+    <Card tint="yellow" style={styles.card}>
+      <AppText variant="lead" aria-live="polite" style={styles.prompt}>
+        {prompts[turn % prompts.length]}
+      </AppText>
+      <View style={styles.links}>
+        <Link icon="refresh" label="Another idea" onPress={() => setTurn(turn + 1)} />
+        <Link icon="close" label="Hide" onPress={() => setTurn(null)} />
+      </View>
+    </Card>
+  );
+}
+
+function Link({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
+  return (
+    <Tappable aria-label={label} onPress={onPress} style={styles.link}>
+      <Icon name={icon} size={18} color={tints.yellow.text} />
+      <AppText variant="label" color={tints.yellow.text} style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+  prompt: { fontFamily: fonts.serifItalic },
+  links: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
+  link: {
+    flexShrink: 1,
+    minHeight: TOUCH_SIZE,
+    marginVertical: -space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs + 2,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,81 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { DeniedNotice } from '../../components/DeniedNotice';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { Tappable } from '../../components/Tappable';
+import { useObservable } from '../../hooks/useObservable';
+import { colors, radius, shadows, space } from '../../styles/tokens';
+import { KeptTake } from './KeptTake';
+import { RECORDER_HEIGHT, TakeUnderWay } from './TakeUnderWay';
+import type { MemoryForm } from './useMemoryForm';
+import { useRecording } from './useRecording';
+
+export function VoiceField({ form }: { form: MemoryForm }) {
+  const { recorder, start, isBusy, problem, outcome, clearOutcome } = useRecording(form);
+  const live = useObservable(recorder.live);
+  const { recording } = form.values;
+
+  function remove() {
+    clearOutcome();
+    form.change({ recording: null });
+  }
+
+  return (
+    <>
+      {live && <TakeUnderWay live={live} recorder={recorder} />}
+      {!live && recording && (
+        <KeptTake recording={recording} onRecordAgain={start} onRemove={remove} />
+      )}
+      {!live && !recording && (
+        <Card tint="violet" style={styles.ready}>
+          <Tappable
+            aria-label="Record"
+            disabled={isBusy || outcome === 'denied'}
+            onPress={() => start()}
+            style={styles.button}
+          >
+            <Icon name="mic" size={36} color={colors.white} />
+          </Tappable>
+          <AppText variant="strong">Tap to record</AppText>
+          <AppText variant="caption" align="center">
+            A song, a giggle or your own voice, for up to 5 minutes
+          </AppText>
+        </Card>
+      )}
+      <ProblemNotice problem={problem} />
+      {outcome === 'interrupted' && (
+        <Notice>The recording was interrupted. Everything up to then is kept.</Notice>
+      )}
+      {outcome === 'full' && <Notice>That’s the full five minutes, and all of it is kept.</Notice>}
+      {outcome === 'denied' && (
+        <DeniedNotice onOpenSettings={clearOutcome}>
+          The microphone is switched off for Plumlet, and a voice note needs it. You can allow it in
+          your phone’s settings.
+        </DeniedNotice>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  ready: {
+    minHeight: RECORDER_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+  button: {
+    width: 80,
+    height: 80,
+    marginBottom: space.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.action,
+    boxShadow: shadows.raised,
+  },
+});

@@ -1,0 +1,65 @@
+import { chapterOfMemory } from '@plumlet/core/family/chapters';
+import { pastInstant } from '@plumlet/core/family/dateRules';
+import { memorySchema, type MemoryType } from '@plumlet/core/records/memory';
+import {
+  blankValues,
+  isBlank,
+  mediaIdsOf,
+  memoryOf,
+  suggestedFrame,
+} from '@plumlet/core/writing/memoryValues';
+import { useNavigation } from '@react-navigation/native';
+
+import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { Problem } from '../../services/problemText';
+import type { OpenedMemory } from '../../services/writing/openMemory';
+
+const schema = memorySchema.pick(['title', 'text']).shape({ occurredAt: pastInstant() });
+
+const WHEN_BLANK: Record<MemoryType, string> = {
+  photo: 'Add a photo or a few words, then save.',
+  voice: 'Record something or write a few words, then save.',
+  letter: 'Write a line of your letter, then save.',
+  moment: 'Write a few words, then save.',
+};
+
+/** How a new memory begins. */
+export interface Start {
+  type?: MemoryType;
+  chapterId?: string;
+}
+
+export function useMemoryForm({ id, saved, draft }: OpenedMemory, start: Start) {
+  const navigation = useNavigation();
+  const { records } = useAccount();
+  const { haptics } = useServices();
+  const { chapters, babyName, user } = useFamily();
+  const showSnackbar = useSnackbar();
+  const frame = suggestedFrame(babyName, user.displayName);
+  const startChapter = chapters.find((chapter) => chapter.id === start.chapterId);
+
+  const form = useDraftForm({
+    draft,
+    initialValues: saved ?? blankValues(start.type ?? 'photo', startChapter),
+    schema,
+    mediaIdsOf,
+    isBlank,
+    async save(transaction, values) {
+      if (isBlank(values)) throw new Problem(WHEN_BLANK[values.type]);
+      const data = memoryOf(values, frame);
+      await records.saveIn(transaction, { kind: 'memory', id, data, madeFrom: values.madeFrom });
+    },
+    onSaved(values) {
+      haptics.success();
+      showSnackbar(`Kept in “${chapterOfMemory(chapters, values).title}”`);
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+  return { ...form, draft, frame, chapter: chapterOfMemory(chapters, form.values) };
+}
+
+export type MemoryForm = ReturnType<typeof useMemoryForm>;

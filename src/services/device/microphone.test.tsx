@@ -1,0 +1,71 @@
+import { AudioModule, requestRecordingPermissionsAsync } from 'expo-audio';
+
+import { microphone } from './microphone';
+
+jest.mock('expo-audio', () => ({
+  AudioModule: { AudioRecorder: jest.fn() },
+  RecordingPresets: { HIGH_QUALITY: {} },
+  requestRecordingPermissionsAsync: jest.fn(),
+  setAudioModeAsync: async () => {},
+}));
+
+let recorder;
+beforeEach(() => {
+  recorder = {
+    uri: 'file:///documents/take.m4a',
+    isRecording: true,
+    prepareToRecordAsync: jest.fn(),
+    record: jest.fn(),
+    stop: jest.fn(),
+    release: jest.fn(),
+    getStatus: () => ({ isRecording: true, durationMillis: 130_000 }),
+    addListener(_event, listener) {
+      recorder.emit = listener;
+      return { remove: () => {} };
+    },
+  };
+  AudioModule.AudioRecorder.mockImplementation(() => recorder);
+  requestRecordingPermissionsAsync.mockResolvedValue({ granted: true });
+});
+
+it('says when the microphone is denied', async () => {
+  requestRecordingPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await microphone.start()).toBe('denied');
+});
+
+it('records outside the cache, which the system empties', async () => {
+  await microphone.start();
+
+  expect(AudioModule.AudioRecorder.mock.lastCall).toMatchObject([{ directory: 'document' }]);
+});
+
+it('notices a call that the recorder’s status hasn’t', async () => {
+  const take = await microphone.start();
+
+  recorder.isRecording = false;
+
+  expect(take.read()).toMatchObject({ isRecording: false, durationMs: 130_000 });
+});
+
+it('hands over the file when it is stopped', async () => {
+  const take = await microphone.start();
+
+  expect(await take.stop()).toBe('file:///documents/take.m4a');
+});
+
+it('hands over no file after the encoder failed', async () => {
+  const take = await microphone.start();
+
+  recorder.emit({ isFinished: true, hasError: true });
+
+  expect(await take.stop()).toBeNull();
+});
+
+it('releases a recorder that couldn’t start', async () => {
+  recorder.prepareToRecordAsync.mockRejectedValue(new Error('In a call'));
+
+  await expect(microphone.start()).rejects.toThrow('In a call');
+
+  expect(recorder.release).toHaveBeenCalled();
+});

@@ -1,0 +1,84 @@
+import type { PlannedMemory } from '@plumlet/core/photos/planCatchUp';
+import type { Photo } from '@plumlet/core/records/memory';
+
+import type { PhotoSource } from '../device/photoSource';
+import type { Account } from '../session/account';
+import { keepPhoto } from './keepPhoto';
+
+/** Identifies every photo in the journal. One that was deleted can be brought in again. */
+export async function fingerprintsInJournal({ database }: Account): Promise<Set<string>> {
+  const rows = await database.query<{ fingerprint: string }>(
+    `SELECT photo.value ->> 'fingerprint' AS fingerprint
+     FROM records, json_each(data, '$.photos') AS photo
+     WHERE kind IN ('memory', 'birthStory') AND data IS NOT NULL
+       AND data ->> 'deletedAt' IS NULL AND fingerprint IS NOT NULL`,
+  );
+  return new Set(rows.map(({ fingerprint }) => fingerprint));
+}
+
+export interface CatchUpProgress {
+  photosTried: number;
+  photosKept: number;
+  memoriesKept: number;
+  /** The names of the files that couldn't be decoded. */
+  unreadable: string[];
+}
+
+export const NO_PROGRESS: CatchUpProgress = {
+  photosTried: 0,
+  photosKept: 0,
+  memoriesKept: 0,
+  unreadable: [],
+};
+
+interface CatchUp {
+  memories: PlannedMemory[];
+  isPrivate: boolean;
+  signal: AbortSignal;
+  onProgress: (progress: CatchUpProgress) => void;
+}
+
+/**
+ * Decodes one photo at a time, and saves each memory as soon as it is whole. Stopping, a failure
+ * or a killed app therefore costs only the memory that was under way.
+ */
+export async function catchUp(
+  account: Account,
+  source: PhotoSource,
+  { memories, isPrivate, signal, onProgress }: CatchUp,
+) {
+  const progress = { ...NO_PROGRESS };
+
+  for (const memory of memories) {
+    const photos: Photo[] = [];
+    for (const picked of memory.photos) {
+      if (signal.aborted) return;
+      const photo = await keepPhoto(source, account.media, picked);
+      if (photo) photos.push(photo);
+      else progress.unreadable = [...progress.unreadable, picked.name];
+      progress.photosTried++;
+      onProgress({ ...progress });
+    }
+    if (photos.length === 0) continue;
+
+    await account.records.save({
+      kind: 'memory',
+      id: account.newId(),
+      data: {
+        type: 'photo',
+        title: '',
+        text: '',
+        photos,
+        mediaIds: photos.map(({ id }) => id),
+        occurredAt: memory.occurredAt,
+        chapterId: null,
+        private: isPrivate,
+        special: false,
+      },
+    });
+    progress.photosKept += photos.length;
+    progress.memoriesKept++;
+    onProgress({ ...progress });
+    await Promise.allSettled(memory.photos.map(source.discard));
+  }
+}
