@@ -124,7 +124,7 @@ function optionsBeside(collagesIn: CollagesIn, words: Words, weight: number): Op
     const photoHeight = collage.height + collage.stretch;
     const isLanky = column.height > LANKIEST_COLUMN * width;
     if (isLanky || column.height > Math.max(photoHeight, THIRD_OF_PAGE)) return [];
-    const blank = blankCost(width, photoHeight - column.height) * (words.slight ? 1.4 : 0.7);
+    const blank = blankCost(width, photoHeight - column.height) * (words.slight ? 3 : 0.7);
     return [beside(collage, column, width, weight * collage.smallness + blank)];
   });
 }

@@ -19,7 +19,7 @@ const nameOf = (emoji: string) =>
 
 /**
  * A press file may hold no transparency. Faint shading is dropped, and the rest is made solid.
- * Clips go too: they only trace an emoji's square, and svg-to-pdfkit draws them as soft masks.
+ * Clips go too: they hide nothing that matters, and svg-to-pdfkit draws them as soft masks.
  */
 const opaque = (markup: string) =>
   markup

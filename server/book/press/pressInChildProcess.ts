@@ -36,8 +36,9 @@ export async function pressInChildProcess(run: PressRun): Promise<void> {
   signal?.throwIfAborted();
   const order = orderFor(run);
   const child = fork(path.join(__dirname, 'pressProcess.ts'), {
-    // Starts sooner than `--import tsx`, which needs a thread for its loader.
-    execArgv: ['--require', require.resolve('tsx/cjs')],
+    // pdfkit loads first so that Node runs its ES modules as they are, which is faster than tsx's
+    // translation of them.
+    execArgv: ['--require', require.resolve('pdfkit'), '--require', require.resolve('tsx/cjs')],
     // With an arena for each of sharp's threads, glibc holds on to a third more memory.
     env: { ...process.env, MALLOC_ARENA_MAX: '2' },
   });
