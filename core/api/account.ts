@@ -1,6 +1,6 @@
 import { object, string, type InferType } from 'yup';
 
-import { text, TEXT_LIMITS } from '../records/fields';
+import { text, TEXT_LIMITS, uuid } from '../records/fields';
 
 export const emailField = () =>
   string()
@@ -23,6 +23,8 @@ export const registrationSchema = object({
   displayName: displayNameField(),
   email: emailField(),
   password: newPasswordField(),
+  /** A secret of one phone's, from which the account's id is made. */
+  phoneKey: uuid(),
 });
 
 export const nameChangeSchema = object({ displayName: displayNameField() });

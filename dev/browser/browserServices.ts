@@ -8,6 +8,7 @@ import { haptics } from '../../src/services/device/haptics';
 import { keepAwake } from '../../src/services/device/keepAwake';
 import { microphoneFor } from '../../src/services/device/microphone';
 import { speaker } from '../../src/services/device/speaker';
+import { textSharing } from '../../src/services/device/textSharing';
 import type { Services } from '../../src/services/Services';
 import { Playback } from '../../src/services/voice/Playback';
 import { FakeHealthSource, sampleReadings } from '../fakeHealthSource';
@@ -43,4 +44,6 @@ export const browserServices = (apiUrl: string): Services => ({
   sharing,
   SheetTextInput: TextInput,
   voiceInbox: new VoiceInboxInMemory(),
+  // A desktop browser has no share sheet.
+  textSharing: { ...textSharing, share: textSharing.copy },
 });

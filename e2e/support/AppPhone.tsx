@@ -24,6 +24,8 @@ export class AppPhone extends TestPhone {
   speaker = new TestSpeaker();
   /** The files that reached the share sheet. */
   shared = [];
+  /** The text that was shared or copied. */
+  sentText = [];
   isKeptAwake = false;
   reconnectListeners = new Set();
 
@@ -59,6 +61,10 @@ export class AppPhone extends TestPhone {
     },
     SheetTextInput: TextInput,
     voiceInbox: new VoiceInboxInMemory(),
+    textSharing: {
+      share: async (message) => void this.sentText.push(message),
+      copy: async (text) => void this.sentText.push(text),
+    },
   };
 
   constructor() {

@@ -5,6 +5,7 @@ import { storableText } from '../database/storableText';
 import { inTransaction, type Queryable, type Transaction } from '../database/transactions';
 import { createSpace } from '../family/spaces';
 import { notFound, Refusal } from '../http/refusals';
+import { idForAccount, takeHeldPlace } from '../restore/lostAccounts';
 import { hashSecret, matchesSecret } from './secrets';
 
 const USER_COLUMNS = 'id, email, display_name AS "displayName"';
@@ -12,14 +13,21 @@ const USER_COLUMNS = 'id, email, display_name AS "displayName"';
 export async function createUser(pool: Pool, registration: Registration): Promise<User> {
   const passwordHash = await hashSecret(registration.password);
   return inTransaction(pool, async (transaction) => {
-    const { rows } = await transaction.query<User>(
-      `INSERT INTO users (email, password_hash, display_name) VALUES ($1, $2, $3)
-       ON CONFLICT (email) DO NOTHING
-       RETURNING ${USER_COLUMNS}`,
-      [registration.email, passwordHash, storableText(registration.displayName)],
+    const id = await idForAccount(transaction, registration);
+    const user = {
+      id,
+      email: registration.email,
+      displayName: storableText(registration.displayName),
+    };
+    if (await takeHeldPlace(transaction, user, passwordHash)) return user;
+
+    const { rowCount } = await transaction.query(
+      `INSERT INTO users (id, email, password_hash, display_name) VALUES ($1, $2, $3, $4)
+       ON CONFLICT DO NOTHING`,
+      [id, user.email, passwordHash, user.displayName],
     );
-    const [user] = rows;
-    if (!user) throw new Refusal(409, 'email_taken', 'This email address already has an account.');
+    if (!rowCount)
+      throw new Refusal(409, 'email_taken', 'This email address already has an account.');
     await createSpace(transaction, { id: user.id, type: 'personal', ownerId: user.id });
     return user;
   });

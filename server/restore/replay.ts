@@ -1,6 +1,6 @@
 import type { Transaction } from '../database/transactions';
-import { deleteAccount } from '../deletion/deleteAccount';
-import { familyOf } from '../family/families';
+import { deleteAccount, wasDeleted } from '../deletion/deleteAccount';
+import { familyOf, partnerOf } from '../family/families';
 import { joinFamily } from '../family/joinFamily';
 import { partFromFamily } from '../family/partFromFamily';
 import { createSpace, type Member } from '../family/spaces';
@@ -8,28 +8,35 @@ import type { Operation } from '../jobs/followUps';
 import { selectRows, writeRows, type RecordRow } from '../sync/recordRows';
 import { madePrivate } from '../sync/settle';
 import type { LedgerEvent, Withdrawal } from './ledger';
+import { holdPlaceOf } from './lostAccounts';
 
-/** Does again what happened after the backup, for the people and families that the backup has. */
+/** Does again what happened after the backup. */
 export async function replay(operation: Operation, event: LedgerEvent) {
   const { transaction } = operation;
   if (event.type === 'deletedAccount') return deleteAccount(operation, event.userId);
 
   const { userId, familyId } = event;
-  if (!(await spaceExists(transaction, userId))) return;
-  if (event.type === 'started') {
-    return createSpace(transaction, { id: familyId, type: 'shared', ownerId: userId });
-  }
-  if (event.type === 'joined' && (await spaceExists(transaction, familyId))) {
-    return joinFamily(transaction, event);
-  }
+  if (await wasDeleted(transaction, userId)) return;
+  await holdPlaceOf(transaction, userId);
+  const family = await familyOf(transaction, userId);
 
-  if ((await familyOf(transaction, userId))?.id !== familyId) return;
-  if (event.type === 'parted') return partFromFamily(transaction, event, event.parting);
-  if (event.type === 'withdrew') return withdrawAgain(transaction, event, event.records);
+  // Each step checks that it still makes sense, in case the entry before it never reached the disk.
+  if (event.type === 'started' && !family) {
+    await createSpace(transaction, { id: familyId, type: 'shared', ownerId: userId });
+  } else if (event.type === 'joined' && !(family && partnerOf(family))) {
+    if (await hasRoom(transaction, familyId)) await joinFamily(transaction, event);
+  } else if (event.type === 'parted' && family?.id === familyId) {
+    await partFromFamily(transaction, event, event.parting);
+  } else if (event.type === 'withdrew' && family?.id === familyId) {
+    await withdrawAgain(transaction, event, event.records);
+  }
 }
 
-async function spaceExists(transaction: Transaction, id: string) {
-  return (await transaction.query('SELECT FROM spaces WHERE id = $1', [id])).rowCount === 1;
+async function hasRoom(transaction: Transaction, familyId: string) {
+  const { rowCount } = await transaction.query('SELECT FROM members WHERE space_id = $1', [
+    familyId,
+  ]);
+  return rowCount === 1;
 }
 
 /** The tombstones also cover records newer than the backup, which a stale phone may send again. */

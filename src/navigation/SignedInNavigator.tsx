@@ -5,6 +5,8 @@ import { NoticeScreen } from '../screens/account/NoticeScreen';
 import { StageSetupScreen } from '../screens/account/StageSetupScreen';
 import { TroubleScreen } from '../screens/account/TroubleScreen';
 import { SpokenEntries } from '../screens/baby/SpokenEntries';
+import { DeleteAccountScreen } from '../screens/family/DeleteAccountScreen';
+import { JoinGardenScreen } from '../screens/family/JoinGardenScreen';
 import {
   FAMILY_PROFILE_TOPICS,
   readFamilyProfile,
@@ -32,7 +34,8 @@ export function SignedInNavigator() {
   if (profile === null) return <FirstSyncScreen />;
   return (
     <FamilyProvider profile={profile}>
-      <NavigationFrame>
+      {/* No screen or sheet outlives the family that it was opened in. */}
+      <NavigationFrame key={profile.family?.id}>
         <Stack.Navigator screenOptions={options}>{screensFor(profile)}</Stack.Navigator>
         <SpokenEntries />
       </NavigationFrame>
@@ -42,11 +45,14 @@ export function SignedInNavigator() {
 
 function screensFor({ settings, family, isOwner }: FamilyProfile) {
   if (!settings.hasReadNotice) return <Stack.Screen name="Notice" component={NoticeScreen} />;
-  if (!family) return <Stack.Screen name="StageSetup" component={StageSetupScreen} />;
   return (
     <>
-      {gardenScreens}
+      {family ? gardenScreens : <Stack.Screen name="StageSetup" component={StageSetupScreen} />}
       {isOwner && ownerScreens}
+
+      {/* With or without a garden */}
+      <Stack.Screen name="JoinGarden" component={JoinGardenScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </>
   );
 }

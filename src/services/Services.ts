@@ -16,6 +16,7 @@ import type { Printer } from './device/printer';
 import type { Secrets } from './device/secrets';
 import type { Sharing } from './device/sharing';
 import type { VoiceInbox } from './device/voiceInbox';
+import type { TextSharing } from './device/textSharing';
 import type { Playback } from './voice/Playback';
 
 /** What an account needs to store and sync, with or without a screen. */
@@ -46,4 +47,5 @@ export interface Services extends StorageServices {
   sharing: Sharing;
   SheetTextInput: ComponentType<TextInputProps>;
   voiceInbox: VoiceInbox;
+  textSharing: TextSharing;
 }

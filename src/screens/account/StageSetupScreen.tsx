@@ -12,13 +12,16 @@ import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../navigation/routes';
 import { startGarden, type GardenStart } from '../../services/journal/startGarden';
+import { AccountMenu } from '../family/AccountMenu';
+import { PartingNote } from '../family/PartingNote';
 import { SignOutButton } from '../settings/SignOutButton';
 import { gardenStartSchema, STAGE_DATES, STAGE_OPTIONS } from './stageQuestions';
 
-export function StageSetupScreen() {
+export function StageSetupScreen({ navigation }: ScreenProps<'StageSetup'>) {
   const account = useAccount();
-  const { today } = useFamily();
+  const { today, parting } = useFamily();
   const form = useForm<GardenStart>({
     initialValues: { stage: 'pregnant', date: null, babyName: '' },
     schema: gardenStartSchema,
@@ -32,10 +35,17 @@ export function StageSetupScreen() {
   }
 
   return (
-    <Screen bar={<TopBar title="Your garden" left={null} />}>
+    <Screen bar={<TopBar title="Your garden" left={null} right={<AccountMenu />} />}>
+      {parting && <PartingNote parting={parting} />}
       <PageHeading eyebrow="Start a garden" title="Where are you now?">
         The one who is trying or expecting starts the garden, and can invite a partner afterwards.
       </PageHeading>
+      <Button
+        tone="soft"
+        icon="mail-open-outline"
+        label="I have an invite code"
+        onPress={() => navigation.navigate('JoinGarden')}
+      />
       <Segments label="Stage" options={STAGE_OPTIONS} value={stage} onChange={chooseStage} />
       <DayField
         label={label}

@@ -38,6 +38,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         {state.status === 'signedOut' && state.wasExpired && (
           <Notice>Please sign in again. Everything you wrote is still here.</Notice>
         )}
+        {state.status === 'signedOut' && state.wasDeleted && (
+          <Notice>Your account is deleted, and its journal is gone from this phone.</Notice>
+        )}
         <Button label="Create an account" onPress={() => navigation.navigate('CreateAccount')} />
         <Button
           tone="soft"

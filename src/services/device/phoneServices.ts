@@ -19,6 +19,7 @@ import { photoSource } from './photoSource';
 import { printer } from './printer';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
+import { textSharing } from './textSharing';
 import { speaker } from './speaker';
 import { voiceInbox } from './voiceInbox';
 
@@ -43,4 +44,5 @@ export const phoneServices = (apiUrl: string): Services => ({
   sharing,
   SheetTextInput: BottomSheetTextInput,
   voiceInbox,
+  textSharing,
 });

@@ -2,15 +2,15 @@ import type { Credentials, Registration, SessionReply } from '@plumlet/core/api/
 
 import { createApi, type Api } from '../api/client';
 import { Observable } from '../Observable';
-import type { StorageServices } from '../Services';
 import { openAccount, type Account, type SavedSession } from './account';
+import { AccountsOnPhone, type SessionServices } from './AccountsOnPhone';
 
 const SECRET_NAME = 'session';
 
 export type SessionState =
   | { status: 'opening' }
   | { status: 'failed' }
-  | { status: 'signedOut'; wasExpired: boolean }
+  | { status: 'signedOut'; wasExpired: boolean; wasDeleted?: boolean }
   | { status: 'signedIn'; account: Account };
 
 /** Who is signed in on this phone. Signing out, by choice or not, deletes none of their journal. */
@@ -18,9 +18,13 @@ export class Session {
   readonly state = new Observable<SessionState>({ status: 'opening' });
   /** For the calls that need no account. */
   readonly api: Api;
+  private readonly onPhone: AccountsOnPhone;
+  /** Closing and wiping take turns, since an open database can't be deleted. */
+  private tidying = Promise.resolve();
 
-  constructor(private readonly services: StorageServices) {
+  constructor(private readonly services: SessionServices) {
     this.api = createApi(services);
+    this.onPhone = new AccountsOnPhone(services, this.api);
   }
 
   /** Opens the account that was signed in last, without asking the server. */
@@ -29,13 +33,15 @@ export class Session {
       const saved = await this.services.secrets.get(SECRET_NAME);
       if (saved) await this.open(JSON.parse(saved) as SavedSession);
       else this.state.set({ status: 'signedOut', wasExpired: false });
+      void this.wipeDeletedAccounts();
     } catch {
       this.state.set({ status: 'failed' });
     }
   }
 
   async register(registration: Registration) {
-    return this.begin((await this.api.post<SessionReply>('/auth/register', registration)).data);
+    const body = { ...registration, phoneKey: await this.onPhone.phoneKey() };
+    return this.begin((await this.api.post<SessionReply>('/auth/register', body)).data);
   }
 
   async signIn(credentials: Credentials) {
@@ -44,6 +50,7 @@ export class Session {
 
   async begin({ token, user }: SessionReply) {
     const saved = { token, userId: user.id };
+    await this.onPhone.add(user.id);
     await this.services.secrets.set(SECRET_NAME, JSON.stringify(saved));
     return this.open(saved);
   }
@@ -54,6 +61,33 @@ export class Session {
     await this.end({ wasExpired: false });
   }
 
+  /** Deletes the account on the server, and then all that this phone has of it. */
+  async deleteAccount(password: string) {
+    if (!this.account) return;
+    const { api, userId } = this.account;
+    await api.delete('/account', { data: { password } }).catch(async (error: unknown) => {
+      // It may be only the reply that was lost.
+      if (!(await this.onPhone.isDeleted(userId))) throw error;
+    });
+    await this.end({ wasExpired: false, wasDeleted: true });
+    await this.wipeDeletedAccounts(userId);
+  }
+
+  /** Wipes the signed-out accounts that were deleted, here or elsewhere. Every launch tries again. */
+  wipeDeletedAccounts(knownId?: string): Promise<void> {
+    const wipeAll = async () => {
+      for (const userId of await this.onPhone.ids()) {
+        if (userId === this.account?.userId) continue;
+        if (userId !== knownId && !(await this.onPhone.isDeleted(userId))) continue;
+        await this.onPhone.wipe(userId);
+        if (!this.account)
+          this.state.set({ status: 'signedOut', wasExpired: false, wasDeleted: true });
+      }
+    };
+    this.tidying = this.tidying.then(wipeAll).catch(console.warn);
+    return this.tidying;
+  }
+
   get account(): Account | null {
     const state = this.state.get();
     return state.status === 'signedIn' ? state.account : null;
@@ -62,15 +96,19 @@ export class Session {
   private async open(saved: SavedSession) {
     const account: Account = await openAccount(this.services, saved, () => {
       // A slow refusal of an earlier session mustn't end the one that followed it.
-      if (this.account === account) void this.end({ wasExpired: true });
+      if (this.account !== account) return;
+      void this.end({ wasExpired: true });
+      void this.wipeDeletedAccounts();
     });
     this.state.set({ status: 'signedIn', account });
     return account;
   }
 
-  private async end({ wasExpired }: { wasExpired: boolean }) {
+  private async end(how: { wasExpired: boolean; wasDeleted?: boolean }) {
     const { account } = this;
-    this.state.set({ status: 'signedOut', wasExpired });
-    await Promise.all([this.services.secrets.remove(SECRET_NAME), account?.close()]);
+    this.state.set({ status: 'signedOut', ...how });
+    const closing = Promise.all([this.services.secrets.remove(SECRET_NAME), account?.close()]);
+    this.tidying = Promise.allSettled([this.tidying, closing]).then(() => {});
+    await closing;
   }
 }

@@ -25,6 +25,12 @@ export async function openDatabase(services: StorageServices, userId: string): P
   return new Database(connection);
 }
 
+/** The key goes first, which makes whatever is left of the file unreadable. */
+export async function removeDatabase({ secrets, databases }: StorageServices, userId: string) {
+  await secrets.remove(keyName(userId));
+  await databases.remove(databaseName(userId));
+}
+
 async function keyOf({ secrets, databases, newId }: StorageServices, userId: string) {
   const known = await secrets.get(keyName(userId));
   if (known) return known;

@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { PlumletMark } from '../../components/PlumletMark';
+import { useFamily } from '../../contexts/FamilyContext';
+import { colors, radius, space, tileColors, tints } from '../../styles/tokens';
+
+const DISC_SIZE = 60;
+const OWNER = { part: 'Started the garden', color: tileColors.lilac };
+const PARTNER = { part: 'Partner', color: tileColors.yellow };
+
+/** The two places in a garden, with the user's first. */
+export function Parents({ otherName }: { otherName?: string }) {
+  const { user, isOwner } = useFamily();
+  return (
+    <Card tint="teal" style={styles.card}>
+      <Parent name={`${user.displayName} (you)`} {...(isOwner ? OWNER : PARTNER)} />
+      <View style={styles.plum}>
+        <PlumletMark size={44} />
+      </View>
+      {otherName ? <Parent name={otherName} {...(isOwner ? PARTNER : OWNER)} /> : <OpenPlace />}
+    </Card>
+  );
+}
+
+function Parent({ name, part, color }: { name: string; part: string; color: string }) {
+  const [initial] = name.toUpperCase();
+  return (
+    <View style={styles.place}>
+      <View aria-hidden style={[styles.disc, { backgroundColor: color }]}>
+        <AppText variant="title" allowFontScaling={false}>
+          {initial}
+        </AppText>
+      </View>
+      <AppText variant="strong" align="center" numberOfLines={3}>
+        {name}
+      </AppText>
+      <AppText variant="caption" align="center">
+        {part}
+      </AppText>
+    </View>
+  );
+}
+
+function OpenPlace() {
+  return (
+    <View style={styles.place}>
+      <View style={[styles.disc, styles.open]}>
+        <Icon name="person-outline" color={tints.teal.text} />
+      </View>
+      <AppText variant="strong" align="center">
+        A partner
+      </AppText>
+      <AppText variant="caption" align="center">
+        If you like
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 0, paddingHorizontal: space.sm },
+  place: { flex: 1 },
+  plum: { height: DISC_SIZE, justifyContent: 'flex-end' },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: space.sm,
+    borderRadius: radius.round,
+  },
+  open: {
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: tints.teal.text,
+    backgroundColor: colors.white,
+  },
+});

@@ -1,0 +1,13 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Share } from 'react-native';
+
+export interface TextSharing {
+  /** Opens the system's share sheet. Closing it without sharing is no failure. */
+  share: (message: string) => Promise<void>;
+  copy: (text: string) => Promise<void>;
+}
+
+export const textSharing: TextSharing = {
+  share: async (message) => void (await Share.share({ message })),
+  copy: async (text) => void (await setStringAsync(text)),
+};

@@ -1,0 +1,55 @@
+import type { Api } from '../api/client';
+import type { Services, StorageServices } from '../Services';
+import { removeDatabase } from '../store/openDatabase';
+
+const ACCOUNT_IDS = 'account-ids';
+const PHONE_KEY = 'phone-key';
+
+/** Background work has no share sheet. */
+export type SessionServices = StorageServices & Partial<Pick<Services, 'sharing'>>;
+
+/** The accounts that have a journal on this phone, signed in or not. */
+export class AccountsOnPhone {
+  constructor(
+    private readonly services: SessionServices,
+    private readonly api: Api,
+  ) {}
+
+  async ids(): Promise<string[]> {
+    return JSON.parse((await this.services.secrets.get(ACCOUNT_IDS)) ?? '[]') as string[];
+  }
+
+  async add(userId: string) {
+    const ids = await this.ids();
+    if (!ids.includes(userId)) await this.setIds([...ids, userId]);
+  }
+
+  /** Sent with a registration, so that an account which the server lost can be made again. */
+  async phoneKey(): Promise<string> {
+    const { secrets, newId } = this.services;
+    const key = (await secrets.get(PHONE_KEY)) ?? newId();
+    await secrets.set(PHONE_KEY, key);
+    return key;
+  }
+
+  /** True only when the server says so in as many words. */
+  async isDeleted(userId: string): Promise<boolean> {
+    const asking = this.api.get<{ isDeleted?: boolean }>(`/deleted-accounts/${userId}`);
+    return asking.then(
+      ({ data }) => data.isDeleted === true,
+      () => false,
+    );
+  }
+
+  /** The account stays listed until the end, so a wipe that is cut short runs again. */
+  async wipe(userId: string) {
+    await this.services.mediaFolderOf(userId).removeAll();
+    await this.services.sharing?.clear();
+    await removeDatabase(this.services, userId);
+    await this.setIds((await this.ids()).filter((id) => id !== userId));
+  }
+
+  private setIds(ids: string[]) {
+    return this.services.secrets.set(ACCOUNT_IDS, JSON.stringify(ids));
+  }
+}
