@@ -4,6 +4,8 @@ const AQUA = '#96D2D3';
 
 const microphonePermission = 'Plumlet uses the microphone when you record a voice note.';
 
+const faceIDPermission = 'Plumlet uses Face ID to unlock your journal, if you turn app lock on.';
+
 const config: ExpoConfig = {
   name: 'Plumlet',
   slug: 'plumlet',
@@ -41,7 +43,11 @@ const config: ExpoConfig = {
     // Health Connect needs Android 8.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ['expo-sqlite', { useSQLCipher: true }],
-    ['expo-secure-store', { configureAndroidBackup: false }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission }],
+    ['expo-local-authentication', { faceIDPermission }],
+    './plugins/withoutPushEntitlement',
+    ['expo-notifications', { icon: './assets/mark.png', color: '#6B5CA5' }],
+    'expo-background-task',
     [
       'expo-image-picker',
       {

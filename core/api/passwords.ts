@@ -1,4 +1,4 @@
-import { object, string } from 'yup';
+import { object, string, type InferType } from 'yup';
 
 import { uuid } from '../records/fields';
 import { emailField, newPasswordField, passwordField } from './account';
@@ -29,6 +29,8 @@ export const passwordResetSchema = object({
   code: resetCodeField(),
   newPassword: newPasswordField(),
 });
+
+export type PasswordReset = InferType<typeof passwordResetSchema>;
 
 export const passwordChangeSchema = object({
   currentPassword: passwordField(),

@@ -16,8 +16,11 @@ import { VoiceInboxInMemory } from '../voiceInbox';
 import { CheckoutView } from './CheckoutView';
 import { DatePicker } from './DatePicker';
 import { mediaFolderOf } from './mediaFolder';
+import { backgroundTask, notifications } from './notifications';
+import { packing } from './packing';
 import { photoSource } from './photoSource';
 import { printer } from './printer';
+import { biometrics, privacyCover } from './privacyStandIns';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
 import './preview.css';
@@ -26,6 +29,8 @@ import './preview.css';
 export const browserServices = (apiUrl: string): Services => ({
   apiUrl,
   CheckoutView,
+  backgroundTask,
+  biometrics,
   connectivity,
   databases,
   DatePicker,
@@ -34,12 +39,15 @@ export const browserServices = (apiUrl: string): Services => ({
   mediaFolderOf,
   microphone: microphoneFor({ mimeType: 'audio/mp4' }),
   newId: randomUUID,
+  notifications,
   openSettings: async () => console.info('A phone would open its settings here.'),
   health: new FakeHealthSource(sampleReadings()),
   keepAwake,
+  packing,
   photos: photoSource,
   playback: new Playback(speaker),
   printer,
+  privacyCover,
   secrets,
   sharing,
   SheetTextInput: TextInput,

@@ -3,3 +3,20 @@ input,
 textarea {
   outline: none;
 }
+
+#notifications {
+  position: fixed;
+  inset: 8px 8px auto;
+  display: grid;
+  gap: 8px;
+}
+
+#notifications button {
+  padding: 12px 16px;
+  border: 0;
+  border-radius: 16px;
+  background: #24323f;
+  color: white;
+  font: 14px/1.4 system-ui;
+  text-align: left;
+}

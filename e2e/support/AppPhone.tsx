@@ -7,6 +7,7 @@ import { FakeHealthSource } from '../../dev/fakeHealthSource';
 import { VoiceInboxInMemory } from '../../dev/voiceInbox';
 import { TestMicrophone, TestSpeaker } from '../../src/services/test/audioStandIns';
 import { photoStandIn } from '../../src/services/test/photoStandIn';
+import { privacyStandIns } from '../../src/services/test/privacyStandIns';
 import { online, TestPhone } from '../../src/services/test/TestPhone';
 import { Playback } from '../../src/services/voice/Playback';
 import { aPrinter, CheckoutView } from './bookStandIns';
@@ -32,6 +33,7 @@ export class AppPhone extends TestPhone {
   /** Stand-ins for the phone's hardware. A test may replace one before `open`. */
   hardware = {
     CheckoutView,
+    ...privacyStandIns(this.folder),
     connectivity: {
       onReconnect: (listener) => {
         this.reconnectListeners.add(listener);

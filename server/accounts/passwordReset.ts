@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import type { SessionReply } from '@plumlet/core/api/account';
-import { RESET_CODE, type CodeRequestReply } from '@plumlet/core/api/passwords';
+import { RESET_CODE, type CodeRequestReply, type PasswordReset } from '@plumlet/core/api/passwords';
 import { minutesToMilliseconds } from 'date-fns';
 import type { Pool } from 'pg';
 
@@ -83,7 +83,7 @@ const wrongCode = () =>
 /** Sets the new password, ends every session, and starts one for the phone that asked. */
 export async function resetPassword(
   pool: Pool,
-  { resetId, code, newPassword }: { resetId: string; code: string; newPassword: string },
+  { resetId, code, newPassword }: PasswordReset,
   network: string,
 ): Promise<SessionReply> {
   await countTry(pool, LIMITS.resetsByNetwork, network);

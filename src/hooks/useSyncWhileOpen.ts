@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import type { Sync } from '../services/sync/Sync';
 
-export function useSyncWhileOpen(sync: Sync) {
+export function useSyncWhileOpen(sync: Pick<Sync, 'start' | 'stop'>) {
   const { connectivity } = useServices();
 
   useEffect(() => {

@@ -2,19 +2,32 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { AccountProvider } from '../contexts/AccountContext';
+import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
 import { useObservable } from '../hooks/useObservable';
 import { TroubleScreen } from '../screens/account/TroubleScreen';
+import { BehindLock } from '../screens/lock/BehindLock';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
 export function RootNavigator() {
   const session = useSession();
+  const { sharing, notifications, backgroundTask } = useServices();
   const state = useObservable(session.state);
 
   useEffect(() => {
     if (state.status !== 'opening') hideSplash();
   }, [state.status]);
+
+  // A shared copy can't go when the share sheet closes, since another app may still be reading it.
+  useEffect(() => {
+    if (state.status === 'opening') sharing.clear().catch(console.warn);
+    if (state.status === 'signedOut') {
+      Promise.all([sharing.clear(), notifications.dismissAll(), backgroundTask.cancel()]).catch(
+        console.warn,
+      );
+    }
+  }, [state.status, sharing, notifications, backgroundTask]);
 
   switch (state.status) {
     case 'opening':
@@ -26,7 +39,9 @@ export function RootNavigator() {
     case 'signedIn':
       return (
         <AccountProvider key={state.account.userId} account={state.account}>
-          <SignedInNavigator />
+          <BehindLock>
+            <SignedInNavigator />
+          </BehindLock>
         </AccountProvider>
       );
   }

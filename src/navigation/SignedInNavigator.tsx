@@ -7,6 +7,7 @@ import { TroubleScreen } from '../screens/account/TroubleScreen';
 import { SpokenEntries } from '../screens/baby/SpokenEntries';
 import { DeleteAccountScreen } from '../screens/family/DeleteAccountScreen';
 import { JoinGardenScreen } from '../screens/family/JoinGardenScreen';
+import { SpecialMoments } from '../screens/settings/SpecialMoments';
 import {
   FAMILY_PROFILE_TOPICS,
   readFamilyProfile,
@@ -38,6 +39,7 @@ export function SignedInNavigator() {
       <NavigationFrame key={profile.family?.id}>
         <Stack.Navigator screenOptions={options}>{screensFor(profile)}</Stack.Navigator>
         <SpokenEntries />
+        {profile.family && profile.settings.hasReadNotice && <SpecialMoments />}
       </NavigationFrame>
     </FamilyProvider>
   );

@@ -1,5 +1,7 @@
 import { useVoiceListener } from '../hooks/useVoiceListener';
+import { AskForCodeScreen } from '../screens/account/AskForCodeScreen';
 import { CreateAccountScreen } from '../screens/account/CreateAccountScreen';
+import { EnterCodeScreen } from '../screens/account/EnterCodeScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import { NavigationFrame } from './NavigationFrame';
@@ -13,6 +15,8 @@ export function SignedOutNavigator() {
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="AskForCode" component={AskForCodeScreen} />
+        <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
       </Stack.Navigator>
     </NavigationFrame>
   );

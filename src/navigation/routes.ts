@@ -21,6 +21,8 @@ export type Routes = {
   Welcome: undefined;
   CreateAccount: undefined;
   SignIn: undefined;
+  AskForCode: { email: string };
+  EnterCode: { email: string; resetId: string };
 
   // Getting started
   Notice: undefined;
@@ -62,6 +64,9 @@ export type Routes = {
 
   // Settings
   Export: undefined;
+  Privacy: undefined;
+  ChangeName: undefined;
+  ChangePassword: undefined;
 
   // Family
   Family: undefined;

@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import type { CheckoutViewProps } from './device/CheckoutView';
+import type { BackgroundTask } from './device/backgroundTask';
+import type { Biometrics } from './device/biometrics';
 import type { Connectivity } from './device/connectivity';
 import type { Databases } from './device/databases';
 import type { DatePickerProps } from './device/DatePicker';
@@ -11,8 +13,11 @@ import type { HealthSource } from './device/health/HealthSource';
 import type { KeepAwake } from './device/keepAwake';
 import type { MediaFolder } from './device/mediaFolder';
 import type { Microphone } from './device/microphone';
+import type { Notifications } from './device/notifications';
+import type { Packing } from './device/packing';
 import type { PhotoSource } from './device/photoSource';
 import type { Printer } from './device/printer';
+import type { PrivacyCover } from './device/privacyCover';
 import type { Secrets } from './device/secrets';
 import type { Sharing } from './device/sharing';
 import type { VoiceInbox } from './device/voiceInbox';
@@ -33,17 +38,22 @@ export interface StorageServices {
 /** Everything outside the app. An entry point builds these and hands them to `App`. */
 export interface Services extends StorageServices {
   CheckoutView: ComponentType<CheckoutViewProps>;
+  backgroundTask: BackgroundTask;
+  biometrics: Biometrics;
   connectivity: Connectivity;
   DatePicker: ComponentType<DatePickerProps>;
   haptics: Haptics;
   microphone: Microphone;
+  notifications: Notifications;
   /** Opens Plumlet's page in the system's settings. */
   openSettings: () => Promise<void>;
   health: HealthSource;
   keepAwake: KeepAwake;
+  packing: Packing;
   photos: PhotoSource;
   playback: Playback;
   printer: Printer;
+  privacyCover: PrivacyCover;
   sharing: Sharing;
   SheetTextInput: ComponentType<TextInputProps>;
   voiceInbox: VoiceInbox;

@@ -9,8 +9,9 @@ import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useSession } from '../../contexts/SessionContext';
 import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const session = useSession();
   const form = useForm({
     initialValues: { email: '', password: '' },
@@ -30,6 +31,11 @@ export function SignInScreen() {
       />
       <ProblemNotice problem={form.problem} />
       <Button label="Sign in" busy={form.isSubmitting} onPress={form.submit} />
+      <Button
+        tone="quiet"
+        label="I can’t remember my password"
+        onPress={() => navigation.navigate('AskForCode', { email: form.values.email })}
+      />
     </Screen>
   );
 }

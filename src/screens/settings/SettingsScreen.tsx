@@ -1,18 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { BackupStatus } from '../../components/BackupStatus';
 import { Card } from '../../components/Card';
 import { FamilyBar } from '../../components/FamilyBar';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useFamily } from '../../contexts/FamilyContext';
+import { space } from '../../styles/tokens';
+import { HealthImportRow } from '../cycle/HealthImportRow';
+import { AppLockRow } from './AppLockRow';
+import { NotificationsRow } from './NotificationsRow';
 import { SignOutButton } from './SignOutButton';
+import { UnitsField } from './UnitsField';
 
 export function SettingsScreen() {
-  const { user } = useFamily();
+  const navigation = useNavigation();
+  const { user, family } = useFamily();
+  const partner = family?.members.find(({ id }) => id !== user.id);
+
   return (
     <Screen bar={<FamilyBar />}>
-      <Card padding="rows">
-        <Row icon="person-outline" title={user.displayName} detail={user.email} />
-      </Card>
+      <BackupStatus />
+
+      <Section title="Your garden">
+        <Row
+          icon="people-outline"
+          tint="violet"
+          title="Family"
+          detail={partner ? `You and ${partner.displayName}` : 'Invite your partner'}
+          onPress={() => navigation.navigate('Family')}
+        />
+        <Row
+          icon="calendar-outline"
+          title="Name and dates"
+          detail="The baby’s name, due date and birthday"
+          onPress={() => navigation.navigate('NameAndDates')}
+        />
+        <NotificationsRow />
+        <UnitsField />
+      </Section>
+
+      <Section title="Private, and yours">
+        <AppLockRow />
+        <HealthImportRow />
+        <Row
+          icon="shield-checkmark-outline"
+          title="Who can read what"
+          detail="What is stored, and where"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <Row
+          icon="download-outline"
+          tint="yellow"
+          title="Export all"
+          detail="A copy of everything, to keep"
+          onPress={() => navigation.navigate('Export')}
+        />
+      </Section>
+
+      <Section title="Your account">
+        <Row
+          icon="person-outline"
+          title={user.displayName}
+          detail={user.email}
+          onPress={() => navigation.navigate('ChangeName')}
+        />
+        <Row
+          icon="key-outline"
+          tint="violet"
+          title="Change password"
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <Row
+          icon="close-circle-outline"
+          tint="pink"
+          title="Delete account"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Section>
       <SignOutButton />
     </Screen>
   );
 }
+
+function Section({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <>
+      <AppText variant="heading" style={styles.heading}>
+        {title}
+      </AppText>
+      <Card padding="rows">{children}</Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { marginTop: space.xs } });

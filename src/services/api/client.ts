@@ -11,7 +11,10 @@ interface Bearer {
   onSignedOut: () => void;
 }
 
-export function createApi({ apiUrl, httpAdapter }: StorageServices, bearer?: Bearer): Api {
+export function createApi(
+  { apiUrl, httpAdapter }: Pick<StorageServices, 'apiUrl' | 'httpAdapter'>,
+  bearer?: Bearer,
+): Api {
   const api = axios.create({ baseURL: apiUrl, adapter: httpAdapter, timeout: 30_000 });
   if (bearer) api.defaults.headers.common.Authorization = `Bearer ${bearer.token}`;
 

@@ -9,6 +9,8 @@ import {
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
+import { onSystemScreen } from './systemScreens';
+
 /** One recording, under way. */
 export interface Take {
   /** `isRecording` is false while paused, and once the system has taken the microphone away. */
@@ -36,7 +38,7 @@ const TIME_LIMIT = { forDuration: MAX_RECORDING_MS / 1000 };
 /** The library's hook would release its recorder on unmount, which cuts the file off unplayable. */
 export const microphoneFor = (format: RecordingOptions['ios' | 'android' | 'web']): Microphone => ({
   async start() {
-    const { granted } = await requestRecordingPermissionsAsync();
+    const { granted } = await onSystemScreen(requestRecordingPermissionsAsync());
     if (!granted) return 'denied';
 
     await setAudioModeAsync({

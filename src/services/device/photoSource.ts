@@ -11,6 +11,8 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 
+import { onSystemScreen } from './systemScreens';
+
 /** Upright JPEGs with no metadata, still in the system's cache. */
 export interface PreparedPhoto {
   uri: string;
@@ -35,22 +37,26 @@ const UNLIMITED = 0;
 
 export const photoSource: PhotoSource = {
   async pickFromLibrary(limit = UNLIMITED) {
-    const { assets } = await launchImageLibraryAsync({
-      mediaTypes: 'images',
-      exif: true,
-      allowsMultipleSelection: true,
-      orderedSelection: true,
-      selectionLimit: limit,
-      // iOS then copies each file, and decodes none.
-      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
-    });
+    const { assets } = await onSystemScreen(
+      launchImageLibraryAsync({
+        mediaTypes: 'images',
+        exif: true,
+        allowsMultipleSelection: true,
+        orderedSelection: true,
+        selectionLimit: limit,
+        // iOS then copies each file, and decodes none.
+        preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+      }),
+    );
     return (assets ?? []).map(pickedPhoto);
   },
 
   async takePhoto() {
-    const { granted } = await requestCameraPermissionsAsync();
+    const { granted } = await onSystemScreen(requestCameraPermissionsAsync());
     if (!granted) return 'denied';
-    const { assets } = await launchCameraAsync({ mediaTypes: 'images', exif: true });
+    const { assets } = await onSystemScreen(
+      launchCameraAsync({ mediaTypes: 'images', exif: true }),
+    );
     return (assets ?? []).map((asset) => ({
       ...pickedPhoto(asset),
       date: { takenAt: now(), source: 'photo' },

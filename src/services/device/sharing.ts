@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { Download } from './mediaFolder';
+import { onSystemScreen } from './systemScreens';
 
 export interface SharedFile {
   uri: string;
@@ -11,7 +12,7 @@ export interface SharedFile {
 }
 
 export interface Transfer {
-  onProgress?: (bytesSoFar: number) => void;
+  onProgress?: (bytesSoFar: number, totalBytes: number) => void;
   signal?: AbortSignal;
 }
 
@@ -24,7 +25,7 @@ export interface Sharing {
   clear: () => Promise<void>;
 }
 
-function outbox() {
+export function outbox() {
   const folder = new Directory(Paths.cache, 'outbox');
   folder.create({ idempotent: true });
   return folder;
@@ -34,7 +35,7 @@ export const sharing: Sharing = {
   async share({ uri, name, contentType }) {
     const named = new File(outbox(), name);
     if (uri !== named.uri) await new File(uri).copy(named, { overwrite: true });
-    await shareAsync(named.uri, { mimeType: contentType });
+    await onSystemScreen(shareAsync(named.uri, { mimeType: contentType }));
   },
 
   async download({ url, headers }, name, { onProgress, signal } = {}) {
@@ -43,7 +44,11 @@ export const sharing: Sharing = {
       headers,
       signal,
       idempotent: true,
-      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+      onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(bytesWritten, totalBytes),
+    }).catch((error: unknown) => {
+      // Android leaves what it got, which may be what filled the phone.
+      if (file.exists) file.delete();
+      throw error;
     });
     return file.uri;
   },

@@ -1,11 +1,18 @@
 import type { Credentials, Registration, SessionReply } from '@plumlet/core/api/account';
+import type { CodeRequestReply, PasswordReset } from '@plumlet/core/api/passwords';
 
 import { createApi, type Api } from '../api/client';
+import type { Secrets } from '../device/secrets';
 import { Observable } from '../Observable';
 import { openAccount, type Account, type SavedSession } from './account';
 import { AccountsOnPhone, type SessionServices } from './AccountsOnPhone';
 
 const SECRET_NAME = 'session';
+
+export async function readSavedSession(secrets: Secrets): Promise<SavedSession | null> {
+  const saved = await secrets.get(SECRET_NAME);
+  return saved ? (JSON.parse(saved) as SavedSession) : null;
+}
 
 export type SessionState =
   | { status: 'opening' }
@@ -30,8 +37,8 @@ export class Session {
   /** Opens the account that was signed in last, without asking the server. */
   async resume() {
     try {
-      const saved = await this.services.secrets.get(SECRET_NAME);
-      if (saved) await this.open(JSON.parse(saved) as SavedSession);
+      const saved = await readSavedSession(this.services.secrets);
+      if (saved) await this.open(saved);
       else this.state.set({ status: 'signedOut', wasExpired: false });
       void this.wipeDeletedAccounts();
     } catch {
@@ -46,6 +53,15 @@ export class Session {
 
   async signIn(credentials: Credentials) {
     return this.begin((await this.api.post<SessionReply>('/auth/login', credentials)).data);
+  }
+
+  /** Has a code emailed, and returns the id that goes with it. */
+  async askForCode(email: string) {
+    return (await this.api.post<CodeRequestReply>('/auth/reset-code', { email })).data.resetId;
+  }
+
+  async resetPassword(reset: PasswordReset) {
+    return this.begin((await this.api.post<SessionReply>('/auth/reset', reset)).data);
   }
 
   async begin({ token, user }: SessionReply) {

@@ -11,6 +11,7 @@ import {
   type RecordResult,
 } from 'react-native-health-connect';
 
+import { onSystemScreen } from '../systemScreens';
 import { daysCovered, MUCUS_BY_CODE, type HealthAccess, type HealthSource } from './HealthSource';
 
 const CYCLE_TYPES = [
@@ -105,11 +106,13 @@ export const healthConnect: HealthSource = {
   name: 'Health Connect',
   async requestAccess() {
     if (!(await connect())) return 'unavailable';
-    await requestPermission([
-      ...CYCLE_TYPES.map((recordType) => ({ accessType: 'read' as const, recordType })),
-      // Without this, only the last 30 days can be read.
-      { accessType: 'read', recordType: 'ReadHealthDataHistory' },
-    ]);
+    await onSystemScreen(
+      requestPermission([
+        ...CYCLE_TYPES.map((recordType) => ({ accessType: 'read' as const, recordType })),
+        // Without this, only the last 30 days can be read.
+        { accessType: 'read', recordType: 'ReadHealthDataHistory' },
+      ]),
+    );
     return checkAccess();
   },
   checkAccess,

@@ -1,0 +1,122 @@
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { PageHeading } from '../../components/PageHeading';
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { Row, type RowProps } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import type { SharedFile } from '../../services/device/sharing';
+import type { ExportFiles } from '../../services/export/exportAll';
+import { colors } from '../../styles/tokens';
+import { ExportUnderWay } from './ExportUnderWay';
+import { useExport } from './useExport';
+
+const NOT_DOWNLOADED =
+  'We couldn’t download your journal. Check your connection and the room on this phone, then try again.';
+
+export function ExportScreen() {
+  const { sharing } = useServices();
+  // The share sheet takes one file at a time.
+  const share = useAction(async (...files: SharedFile[]) => {
+    for (const file of files) await sharing.share(file);
+  });
+  const { state, start, cancel } = useExport(({ fromServer, fromPhone }) => {
+    if (fromServer) share.run(fromServer, ...fromPhone);
+  });
+
+  function footer() {
+    if (state.status === 'idle')
+      return <Button label="Export all" icon="download-outline" onPress={start} />;
+    if (state.status === 'working')
+      return <ExportUnderWay progress={state.progress} onCancel={cancel} />;
+    const { fromServer, fromPhone } = state.files;
+    if (!fromServer) return <Button label="Try again" onPress={start} />;
+    return (
+      <Button
+        label="Save or share"
+        icon="share-outline"
+        onPress={() => share.run(fromServer, ...fromPhone)}
+      />
+    );
+  }
+
+  return (
+    <Screen bar={<TopBar title="Export" />} footer={footer()}>
+      <ProblemNotice problem={state.status === 'idle' ? state.problem : share.problem} />
+      {state.status === 'done' ? <Outcome files={state.files} onShare={share.run} /> : <Contents />}
+      <Notice tint="violet" icon="lock-open-outline">
+        An export holds your private items too, and has no password. Keep it somewhere you trust.
+      </Notice>
+    </Screen>
+  );
+}
+
+function Contents() {
+  return (
+    <>
+      <PageHeading eyebrow="Yours to keep" title="Take everything with you" />
+      <Card padding="rows">
+        <Row
+          icon="book-outline"
+          tint="violet"
+          title="A journal to read"
+          detail="Chapter by chapter, in any browser, without Plumlet"
+        />
+        <Row
+          icon="images-outline"
+          tint="pink"
+          title="Photos and voice notes"
+          detail="In full, named by day and title"
+        />
+        <Row
+          icon="code-slash-outline"
+          title="Every entry and log"
+          detail="As JSON, for other programs"
+        />
+      </Card>
+    </>
+  );
+}
+
+function Outcome({ files, onShare }: { files: ExportFiles; onShare: (file: SharedFile) => void }) {
+  const { fromServer, fromPhone } = files;
+  const rowFor = (file: SharedFile, row: RowProps) => (
+    <Card key={file.name} padding="rows">
+      <Row
+        {...row}
+        detail={file.name}
+        trailing={<Icon name="share-outline" color={colors.action} />}
+        onPress={() => onShare(file)}
+      />
+    </Card>
+  );
+
+  return (
+    <>
+      {fromServer ? (
+        <>
+          <PageHeading eyebrow="Yours to keep" title="Your export is ready" />
+          {rowFor(fromServer, { title: 'Your journal', icon: 'book-outline', tint: 'violet' })}
+        </>
+      ) : (
+        <ProblemNotice problem={NOT_DOWNLOADED} />
+      )}
+      {fromPhone.length > 0 && (
+        <Notice tint="yellow">
+          Drafts, and anything not backed up yet, come in a zip of their own. Save that too.
+        </Notice>
+      )}
+      {fromPhone.map((file) =>
+        rowFor(file, {
+          title: 'Only on this phone',
+          icon: 'phone-portrait-outline',
+          tint: 'yellow',
+        }),
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { useServices } from '../../contexts/ServicesContext';
+import type { ExportProgress } from '../../services/export/exportAll';
+import { colors, radius, space, tints } from '../../styles/tokens';
+
+const STEPS: Record<ExportProgress['step'], string> = {
+  syncing: 'Backing up first…',
+  gathering: 'Gathering your journal…',
+  downloading: 'Downloading…',
+  packing: 'Adding what’s only on this phone…',
+};
+
+const sizeText = (bytes: number) =>
+  bytes < 1e9 ? `${Math.ceil(bytes / 1e6)} MB` : `${(bytes / 1e9).toFixed(1)} GB`;
+
+export function ExportUnderWay({
+  progress,
+  onCancel,
+}: {
+  progress: ExportProgress;
+  onCancel: () => void;
+}) {
+  useFocusEffect(useServices().keepAwake);
+  const measured = progress.step === 'downloading' && progress.totalBytes > 0 ? progress : null;
+
+  return (
+    <>
+      <Card tint="violet">
+        <AppText variant="strong" aria-live="polite">
+          {STEPS[progress.step]}
+        </AppText>
+        <View style={styles.track}>
+          <ProgressBar
+            aria-label="Export"
+            indeterminate={!measured}
+            progress={measured ? measured.bytes / measured.totalBytes : 0}
+            color={colors.action}
+            style={styles.track}
+          />
+        </View>
+        <AppText variant="caption">
+          {measured && `${sizeText(measured.bytes)} of ${sizeText(measured.totalBytes)}. `}
+          Keep Plumlet open until it’s done.
+        </AppText>
+      </Card>
+      <Button tone="quiet" label="Cancel" onPress={onCancel} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: space.sm, borderRadius: radius.round, backgroundColor: tints.violet.border },
+});

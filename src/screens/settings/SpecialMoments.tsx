@@ -1,0 +1,51 @@
+import type { PushMessage } from '@plumlet/core/api/notifications';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useAccount } from '../../contexts/AccountContext';
+import { useAppLock } from '../../contexts/AppLockContext';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useObservable } from '../../hooks/useObservable';
+import { useSyncWhileOpen } from '../../hooks/useSyncWhileOpen';
+import { collectNotifications } from '../../services/notifications/collectNotifications';
+import { askPermissionOnce, expectsNotifications } from '../../services/notifications/permission';
+import { RetryingLoop } from '../../services/sync/RetryingLoop';
+
+const COLLECT_EVERY_MS = 15_000;
+
+/** Draws nothing. It collects the partner's special moments, and opens the one that is tapped. */
+export function SpecialMoments() {
+  const { api, database, records, sync } = useAccount();
+  const { notifications, backgroundTask } = useServices();
+  const navigation = useNavigation();
+  const isExpecting = expectsNotifications(useFamily());
+  const lockState = useObservable(useAppLock().state);
+  const mayAsk = isExpecting && (lockState === 'off' || lockState === 'open');
+
+  const [collecting] = useState(
+    () => new RetryingLoop(() => collectNotifications(api, notifications), COLLECT_EVERY_MS),
+  );
+  useSyncWhileOpen(collecting);
+
+  useEffect(() => {
+    (isExpecting ? backgroundTask.schedule() : backgroundTask.cancel()).catch(console.warn);
+  }, [isExpecting, backgroundTask]);
+
+  useEffect(() => {
+    // If this fails, Settings still shows that notifications aren't allowed.
+    if (mayAsk) askPermissionOnce(database, notifications).catch(() => {});
+  }, [mayAsk, database, notifications]);
+
+  const open = useEffectEvent(async ({ memoryIds: [id, ...others] }: PushMessage) => {
+    if (!id || others.length > 0) {
+      return navigation.navigate('Tabs', { screen: 'Timeline' }, { pop: true });
+    }
+    // A notification that was collected in the background arrives ahead of its memory.
+    if (!(await records.get('memory', id))) await sync.records().catch(() => {});
+    navigation.navigate('Memory', { id });
+  });
+  useEffect(() => notifications.onTap((message) => void open(message)), [notifications]);
+
+  return null;
+}

@@ -1,0 +1,66 @@
+import { today } from '@plumlet/core/calendar/days';
+import { exportName } from '@plumlet/core/export/names';
+
+import { downloadOf } from '../api/client';
+import type { SharedFile } from '../device/sharing';
+import type { Services } from '../Services';
+import type { Account } from '../session/account';
+import { packPhoneOnly } from './packPhoneOnly';
+import { readPhoneOnly } from './phoneOnly';
+
+export type ExportProgress =
+  | { step: 'syncing' | 'gathering' | 'packing' }
+  | { step: 'downloading'; bytes: number; totalBytes: number };
+
+export interface ExportFiles {
+  /** Null when it couldn't be downloaded. */
+  fromServer: SharedFile | null;
+  /** What has never left this phone. */
+  fromPhone: SharedFile[];
+}
+
+interface Watcher {
+  onProgress: (progress: ExportProgress) => void;
+  signal: AbortSignal;
+}
+
+type ExportServices = Pick<Services, 'sharing' | 'packing' | 'mediaFolderOf'>;
+
+const contentType = 'application/zip';
+
+/** Syncs, then gathers all that the user has. Offline, it still gathers what only this phone has. */
+export async function exportAll(
+  account: Account,
+  services: ExportServices,
+  watcher: Watcher,
+): Promise<ExportFiles> {
+  watcher.onProgress({ step: 'syncing' });
+  // Whatever this fails to send is packed on the phone.
+  await account.sync.backUp().catch(() => {});
+
+  // Read first, so that a change that syncs meanwhile is in both zips and not in neither.
+  const phoneOnly = await readPhoneOnly(account);
+  watcher.onProgress({ step: 'gathering' });
+  const fromServer = await download(account, services, watcher);
+
+  watcher.onProgress({ step: 'packing' });
+  const zips = await packPhoneOnly(phoneOnly, {
+    packing: services.packing,
+    folder: services.mediaFolderOf(account.userId),
+    signal: watcher.signal,
+  });
+  return { fromServer, fromPhone: zips.map((zip) => ({ ...zip, contentType })) };
+}
+
+function download({ api }: Account, { sharing }: ExportServices, { onProgress, signal }: Watcher) {
+  const name = exportName(today());
+  return sharing
+    .download(downloadOf(api, '/export'), name, {
+      signal,
+      onProgress: (bytes, totalBytes) => onProgress({ step: 'downloading', bytes, totalBytes }),
+    })
+    .then(
+      (uri) => ({ uri, name, contentType }),
+      () => null,
+    );
+}
