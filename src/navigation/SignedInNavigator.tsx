@@ -7,6 +7,7 @@ import { TroubleScreen } from '../screens/account/TroubleScreen';
 import { SpokenEntries } from '../screens/baby/SpokenEntries';
 import { DeleteAccountScreen } from '../screens/family/DeleteAccountScreen';
 import { JoinGardenScreen } from '../screens/family/JoinGardenScreen';
+import { ExportScreen } from '../screens/settings/ExportScreen';
 import { SpecialMoments } from '../screens/settings/SpecialMoments';
 import {
   FAMILY_PROFILE_TOPICS,
@@ -54,6 +55,7 @@ function screensFor({ settings, family, isOwner }: FamilyProfile) {
 
       {/* With or without a garden */}
       <Stack.Screen name="JoinGarden" component={JoinGardenScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </>
   );

@@ -21,7 +21,6 @@ import { KickCounterScreen } from '../screens/pregnancy/KickCounterScreen';
 import { PregnancyWeekScreen } from '../screens/pregnancy/PregnancyWeekScreen';
 import { ChangeNameScreen } from '../screens/settings/ChangeNameScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
-import { ExportScreen } from '../screens/settings/ExportScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { NameAndDatesScreen } from '../screens/stages/NameAndDatesScreen';
 import { Stack } from './stack';
@@ -64,7 +63,6 @@ export const gardenScreens = (
     <Stack.Screen name="GrowthEditor" component={GrowthEditorScreen} />
 
     {/* Settings */}
-    <Stack.Screen name="Export" component={ExportScreen} />
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="ChangeName" component={ChangeNameScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
