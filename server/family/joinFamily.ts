@@ -24,7 +24,7 @@ async function closeOwnGarden(transaction: Transaction, owner: Member) {
   const rows = await selectRows(transaction, 'space_id = $1 AND data IS NOT NULL', [familyId]);
   const kept = rows.map((row): RecordRow => ({
     ...row,
-    ...keptFromFormerFamily(row, owner),
+    ...keptFromFormerFamily(row, { ...owner, version: row.updatedAt }),
     space: 'personal',
     authorId: userId,
     editorId: userId,

@@ -32,8 +32,15 @@ export function receive(change: Change, push: Push): PushResult {
 /** The ids whose rows `receive` may need for this change. */
 export const idsTouchedBy = (change: Change, userId: string) => [
   change.id,
-  keptFromFormerFamily(change, { userId, familyId: change.familyId }).id,
+  keptFormOf(change, userId).id,
 ];
+
+const keptFormOf = (change: Change, userId: string) =>
+  keptFromFormerFamily(change, {
+    userId,
+    familyId: change.familyId,
+    version: change.baseUpdatedAt,
+  });
 
 function apply(change: Change, push: Push): PushResult {
   const current = push.batch.current(change.id);
@@ -58,7 +65,7 @@ function keepPrivately(change: Change, push: Push): PushResult {
 }
 
 function asKept(change: Change, { userId, fileOwners }: Push): Change {
-  const kept = keptFromFormerFamily(change, { userId, familyId: change.familyId });
+  const kept = keptFormOf(change, userId);
   if (change.kind === 'birthStory' && kept.data) {
     kept.data.mediaIds = fileIdsOf(kept).filter((id) => fileOwners.has(id));
   }

@@ -1,0 +1,163 @@
+import { existsSync } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { aBirthStory, aCareEntry, aCycleDay, aMemory } from '@plumlet/core/test/builders';
+
+import { withFollowUps } from '../jobs/followUps';
+import { folderOfFile } from '../media/storage';
+import { PASSWORD, testServer } from '../test/testServer';
+import { deleteAccount } from './deleteAccount';
+
+const server = testServer();
+
+let owner, partner;
+beforeEach(async () => {
+  ({ owner, partner } = await server.aFamily());
+});
+
+const query = (sql, values) => server.dependencies.pool.query(sql, values);
+const deleteAccountOf = (user, password = PASSWORD) => user.delete('/account', { password });
+const isOnDisk = (id) => existsSync(folderOfFile(server.dependencies.settings.mediaDir, id));
+
+async function writeWithPhoto(user, kind, build) {
+  const photoId = await user.uploadPhoto();
+  await user.write(kind, build({ mediaIds: [photoId] }));
+  return photoId;
+}
+
+async function tablesThatMention({ id, email }) {
+  const tables = await query(`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`);
+  const mentioning = [];
+  for (const { tablename } of [...tables.rows, { tablename: 'graphile_worker._private_jobs' }]) {
+    const found = await query(`SELECT FROM ${tablename} t WHERE t::text ~ $1`, [`${id}|${email}`]);
+    if (found.rowCount > 0) mentioning.push(tablename);
+  }
+  return mentioning;
+}
+
+it('refuses a wrong password without signing the user out', async () => {
+  const { status } = await deleteAccountOf(owner, 'not my password');
+
+  expect([status, (await owner.pull()).user.id]).toEqual([403, owner.id]);
+});
+
+it('stops someone who keeps guessing the password', async () => {
+  for (let guess = 0; guess < 10; guess++) await deleteAccountOf(owner, 'a guess');
+
+  expect((await deleteAccountOf(owner)).status).toBe(429);
+});
+
+it.each(['owner', 'partner'])('leaves no row that names the %s', async (role) => {
+  const user = { owner, partner }[role];
+  await writeWithPhoto(user, 'memory', aMemory);
+  await writeWithPhoto(user, 'birthStory', aBirthStory);
+  await user.write('cycleDay', aCycleDay(), { id: 'cycleDay:2025-05-01' });
+
+  await deleteAccountOf(user);
+
+  expect(await tablesThatMention(user)).toEqual([]);
+});
+
+it('removes their photos and book files from the disk', async () => {
+  const [listed, unlisted] = [
+    await writeWithPhoto(owner, 'memory', aMemory),
+    await owner.uploadPhoto(),
+  ];
+  const books = path.join(server.dependencies.settings.mediaDir, 'books', owner.id);
+  await mkdir(books, { recursive: true });
+
+  await deleteAccountOf(owner);
+
+  expect([isOnDisk(listed), isOnDisk(unlisted), existsSync(books)]).toEqual([false, false, false]);
+});
+
+it('has the job queue remove the files when the server fails after the commit', async () => {
+  const photoId = await owner.uploadPhoto();
+  const withoutDisk = { ...server.dependencies, settings: null };
+  await withFollowUps(withoutDisk, (operation) => deleteAccount(operation, owner.id));
+  const wasLeftBehind = isOnDisk(photoId);
+
+  const erasures = `SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'eraseAccountFiles'`;
+  await query(`SELECT graphile_worker.reschedule_jobs(array(${erasures}), run_at => now())`);
+  while ((await query(erasures)).rowCount > 0) await sleep(50);
+
+  expect([wasLeftBehind, isOnDisk(photoId)]).toEqual([true, false]);
+});
+
+it('tells a phone with no session which account was deleted', async () => {
+  await deleteAccountOf(partner);
+
+  const ask = async ({ id }) => (await server.signedOut().get(`/deleted-accounts/${id}`)).body;
+
+  expect([await ask(partner), await ask(owner)]).toEqual([
+    { isDeleted: true },
+    { isDeleted: false },
+  ]);
+});
+
+describe('when the owner deletes', () => {
+  it('gives the partner their own memories, and nothing else', async () => {
+    await owner.write('memory', aMemory());
+    await partner.write('careEntry', aCareEntry());
+    const photoId = await writeWithPhoto(partner, 'memory', aMemory);
+
+    await deleteAccountOf(owner);
+
+    expect(await partner.pull()).toMatchObject({
+      parting: 'closed',
+      changes: [{ space: 'personal', data: { mediaIds: [photoId] } }],
+    });
+    expect(isOnDisk(photoId)).toBe(true);
+  });
+
+  it('gives the partner their own photos from the birth story, without its words', async () => {
+    const theirs = await partner.uploadPhoto();
+    const owners = await writeWithPhoto(owner, 'memory', aMemory);
+    await partner.write('birthStory', aBirthStory({ mediaIds: [owners, theirs] }));
+
+    await deleteAccountOf(owner);
+
+    expect(await partner.sees('memory')).toMatchObject([
+      { data: { text: '', mediaIds: [theirs] } },
+    ]);
+  });
+});
+
+describe('when the partner deletes', () => {
+  it('removes their memories and photos from the family', async () => {
+    const photoId = await writeWithPhoto(partner, 'memory', aMemory);
+
+    await deleteAccountOf(partner);
+
+    expect([await owner.sees('memory'), isOnDisk(photoId)]).toEqual([[], false]);
+  });
+
+  it('tells the owner’s phone that what stays has no author', async () => {
+    const story = await partner.write('birthStory', aBirthStory());
+    const { cursor } = await owner.pull();
+
+    await deleteAccountOf(partner);
+
+    expect((await owner.pull(cursor)).changes).toMatchObject([{ ...story, authorId: null }]);
+  });
+
+  it('keeps their photos in the birth story, even long after they left', async () => {
+    const photoId = await writeWithPhoto(partner, 'birthStory', aBirthStory);
+    await partner.delete('/family/partner');
+
+    await deleteAccountOf(partner);
+
+    expect((await owner.get(`/media/${photoId}`)).status).toBe(200);
+  });
+
+  it('removes those photos once the owner deletes as well', async () => {
+    const photoId = await writeWithPhoto(partner, 'birthStory', aBirthStory);
+    await deleteAccountOf(partner);
+
+    await deleteAccountOf(owner);
+
+    expect(isOnDisk(photoId)).toBe(false);
+  });
+});

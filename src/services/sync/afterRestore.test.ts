@@ -1,0 +1,201 @@
+import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { utimes } from 'node:fs/promises';
+import { promisify } from 'node:util';
+
+import { aBirthStory, aCareEntry, aMemory } from '@plumlet/core/test/builders';
+
+import { folderOfFile, removeFolder } from '../../../server/media/storage';
+import { finishRestore } from '../../../server/restore/finishRestore';
+import { eraseUnclaimedFiles } from '../../../server/restore/reconcileFiles';
+import { restorableServer } from '../../../server/restore/test/restorableServer';
+import { endPartnership, presentFamily } from '../family/changeFamily';
+import { TestPhone } from '../test/TestPhone';
+
+const server = restorableServer();
+
+let owner, partner;
+beforeEach(async () => {
+  owner = await new TestPhone(server.url).startGarden();
+  partner = await owner.addPartner();
+});
+
+const folderOf = (id) => folderOfFile(server.environment.MEDIA_DIR, id);
+const edit = (phone, id, fields) => phone.account.records.update('memory', id, fields);
+const textsOn = async (phone) => (await phone.all('memory')).map(({ text }) => text).sort();
+
+async function sync(...phones) {
+  for (const phone of phones) await phone.sync();
+}
+
+async function signInAgain(...phones) {
+  for (const phone of phones) {
+    await phone.session.signOut();
+    await phone.session.signIn(phone.credentials);
+    await phone.sync();
+  }
+}
+
+async function aSyncedMemory(phone, fields) {
+  const id = await phone.save('memory', aMemory(fields));
+  await phone.sync();
+  return id;
+}
+
+it('signs everyone out when the operator runs the restore step', async () => {
+  await server.backUp();
+  const env = { ...process.env, ...server.environment };
+
+  await server.restore(() =>
+    promisify(execFile)('npm', ['run', 'restore', '-w', 'server'], { env }),
+  );
+
+  await expect(owner.sync()).rejects.toMatchObject({ kind: 'signedOut' });
+});
+
+it('stops when the media folder has no ledger', async () => {
+  const wrongFolder = { ...server.dependencies, settings: { mediaDir: owner.folder } };
+
+  await expect(finishRestore(wrongFolder)).rejects.toThrow('There is no ledger');
+});
+
+it('gets back what was written, edited and deleted since the backup, once each', async () => {
+  const edited = await aSyncedMemory(owner, { text: 'Draft' });
+  const deleted = await aSyncedMemory(owner, { text: 'Deleted' });
+  await server.backUp();
+  await edit(owner, edited, { text: 'Edited' });
+  await owner.save('memory', null, deleted);
+  await aSyncedMemory(owner, { text: 'New' });
+
+  await server.restore();
+  await signInAgain(owner, partner);
+
+  expect([await textsOn(owner), await textsOn(partner)]).toEqual(Array(2).fill(['Edited', 'New']));
+});
+
+it('keeps both texts when an edit made after the restore crosses one that it lost', async () => {
+  const id = await aSyncedMemory(owner, { text: 'Draft' });
+  await server.backUp();
+  await edit(owner, id, { text: 'Before' });
+  await owner.sync();
+  await server.restore();
+  const tablet = await owner.anotherPhone();
+  await edit(tablet, id, { text: 'After' });
+  await tablet.sync();
+
+  await signInAgain(owner);
+
+  expect(await textsOn(owner)).toEqual(['After', 'Before']);
+});
+
+it('keeps the author of an entry that the other parent’s phone brings back', async () => {
+  await server.backUp();
+  const id = await owner.save('careEntry', aCareEntry());
+  await sync(owner, partner);
+
+  await server.restore();
+  await signInAgain(partner);
+
+  expect((await partner.account.records.get('careEntry', id)).authorId).toBe(owner.account.userId);
+});
+
+it('hides a memory turned private since the backup, before its author is back', async () => {
+  const id = await aSyncedMemory(owner);
+  await server.backUp();
+  await edit(owner, id, { private: true });
+  await owner.sync();
+
+  await server.restore();
+  await signInAgain(partner);
+
+  expect(await partner.all('memory')).toEqual([]);
+});
+
+it('gets back both parents’ photos that were uploaded since the backup', async () => {
+  await server.backUp();
+  const mediaIds = [];
+  for (const phone of [owner, partner]) {
+    mediaIds.push((await phone.addPhoto()).id);
+    await phone.save('birthStory', aBirthStory({ mediaIds }), 'birthStory');
+    await sync(phone, owner, partner);
+  }
+
+  await server.restore();
+  await signInAgain(owner, partner);
+
+  expect((await owner.anotherPhone()).mediaFiles()).toHaveLength(2);
+});
+
+it('gets back a photo that is missing from the media folder', async () => {
+  const { id } = await owner.addPhoto();
+  await aSyncedMemory(owner, { mediaIds: [id] });
+  await server.backUp();
+  await removeFolder(folderOf(id));
+
+  await server.restore();
+  await signInAgain(owner, partner);
+
+  expect(partner.mediaFiles()).toHaveLength(1);
+});
+
+it('later erases only the files that no phone claimed', async () => {
+  await server.backUp();
+  const [claimed, unclaimed] = [(await owner.addPhoto()).id, (await partner.addPhoto()).id];
+  await aSyncedMemory(owner, { mediaIds: [claimed] });
+  await aSyncedMemory(partner, { mediaIds: [unclaimed] });
+  await server.restore();
+  await signInAgain(owner);
+  const folders = [claimed, unclaimed].map(folderOf);
+  for (const folder of folders) await utimes(folder, 0, 0);
+
+  await eraseUnclaimedFiles.run(undefined, server.dependencies);
+
+  expect(folders.map(existsSync)).toEqual([true, false]);
+});
+
+it('repeats a removal made since the backup', async () => {
+  await aSyncedMemory(owner, { text: 'The owner’s' });
+  await aSyncedMemory(partner, { text: 'The partner’s' });
+  await server.backUp();
+  await endPartnership(owner.account);
+
+  await server.restore();
+  await signInAgain(partner, owner);
+
+  expect([await textsOn(owner), await textsOn(partner)]).toEqual([
+    ['The owner’s'],
+    ['The partner’s'],
+  ]);
+});
+
+it('doesn’t repeat a removal that was made up before the backup', async () => {
+  await endPartnership(partner.account);
+  await partner.join(owner);
+  await server.backUp();
+
+  await server.restore();
+  await signInAgain(partner);
+
+  expect((await presentFamily(partner.account)).members).toHaveLength(2);
+});
+
+it('repeats an account deletion made since the backup', async () => {
+  await server.backUp();
+  await partner.session.deleteAccount(partner.credentials.password);
+
+  await server.restore();
+
+  await expect(partner.session.signIn(partner.credentials)).rejects.toThrow('don’t match');
+});
+
+it('gives an account newer than the backup its garden again when its phone creates it anew', async () => {
+  await server.backUp();
+  const newcomer = await new TestPhone(server.url).startGarden();
+  await aSyncedMemory(newcomer, { text: 'Our first day' });
+  await server.restore();
+  await newcomer.session.signOut();
+
+  await newcomer.register();
+
+  expect(await textsOn(await newcomer.addPartner())).toEqual(['Our first day']);
+});
