@@ -16,7 +16,7 @@ export interface PhotoDate {
 
 const EXIF_DATE = /^(\d{4})[:/-](\d\d)[:/-](\d\d)[ T](\d\d:\d\d:\d\d)/;
 
-// IMG-20260103-WA0007, PXL_20260103_181502123, "Screenshot 2026-01-03 at 6.15.02 PM" and the like.
+// IMG-20260103-WA0007, IMG_20260103_181502, "Screenshot 2026-01-03 at 6.15.02 PM" and the like.
 const DAY_IN_NAME = /(?:^|\D)(20\d\d)([-_.]?)(\d\d)\2(\d\d)(\D.*|\d{6}(?:\d{3})?(?:\D.*)?)?$/;
 const TIME_AFTER_DAY =
   /^(?:[-_T ]| at )?(\d\d?)([-_.:]?)([0-5]\d)\2([0-5]\d)(?:\d{3})?(?!\d)\s?([AP]M)?/i;

@@ -6,7 +6,6 @@ import { connectivity } from '../../src/services/device/connectivity';
 import { databases } from '../../src/services/device/databases';
 import { haptics } from '../../src/services/device/haptics';
 import { keepAwake } from '../../src/services/device/keepAwake';
-import { microphoneFor } from '../../src/services/device/microphone';
 import { speaker } from '../../src/services/device/speaker';
 import { textSharing } from '../../src/services/device/textSharing';
 import type { Services } from '../../src/services/Services';
@@ -16,6 +15,7 @@ import { VoiceInboxInMemory } from '../voiceInbox';
 import { CheckoutView } from './CheckoutView';
 import { DatePicker } from './DatePicker';
 import { mediaFolderOf } from './mediaFolder';
+import { microphone } from './microphone';
 import { backgroundTask, notifications } from './notifications';
 import { packing } from './packing';
 import { photoSource } from './photoSource';
@@ -37,7 +37,7 @@ export const browserServices = (apiUrl: string): Services => ({
   haptics,
   httpAdapter: axios.getAdapter('xhr'),
   mediaFolderOf,
-  microphone: microphoneFor({ mimeType: 'audio/mp4' }),
+  microphone,
   newId: randomUUID,
   notifications,
   openSettings: async () => console.info('A phone would open its settings here.'),

@@ -11,6 +11,7 @@ export function useArrivals() {
   const navigation = useNavigation();
   const [arrivals, setArrivals] = useState<Arrival[]>([]);
   const heldBack = useRef<(() => void) | null>(null);
+  const [isHoldingBack, setHoldingBack] = useState(false);
   const isWaiting = arrivals.length > 0;
 
   useEffect(() => {
@@ -30,16 +31,18 @@ export function useArrivals() {
       throw error;
     } finally {
       setArrivals((all) => all.filter((other) => other !== arrival));
+      setHoldingBack(false);
     }
   }
 
   function afterArrivals(action: () => void) {
     if (!isWaiting) return action();
     heldBack.current = action;
+    setHoldingBack(true);
     arrivals.forEach(({ hurry }) => hurry?.());
   }
 
   usePreventRemove(isWaiting, ({ data }) => afterArrivals(() => navigation.dispatch(data.action)));
 
-  return { isWaiting, waitFor, afterArrivals };
+  return { isWaiting, isHoldingBack, waitFor, afterArrivals };
 }

@@ -49,7 +49,13 @@ export function useDraftForm<Values extends FormikValues>(options: Options<Value
   useEffect(() => void keep(form.values), [form.values]);
 
   const arrivals = useArrivals();
-  return { ...form, ...arrivals, hasDraft, submit: () => arrivals.afterArrivals(form.submit) };
+  return {
+    ...form,
+    ...arrivals,
+    hasDraft,
+    isSubmitting: form.isSubmitting || arrivals.isHoldingBack,
+    submit: () => arrivals.afterArrivals(form.submit),
+  };
 }
 
 export type DraftForm<Values extends FormikValues> = ReturnType<typeof useDraftForm<Values>>;

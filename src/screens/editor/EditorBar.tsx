@@ -16,8 +16,8 @@ interface Props {
 /** Cancel and Save, and under them any problem, in view however far the page has scrolled. */
 export function EditorBar({ title, form, onCancel }: Props) {
   const hasDraftFailed = useObservable(form.draft.state) === 'failed';
-  const problem =
-    form.problem ?? form.field('occurredAt').error ?? (hasDraftFailed && DRAFT_PROBLEM);
+  const error = form.field('type').error ?? form.field('occurredAt').error;
+  const problem = form.problem ?? error ?? (hasDraftFailed && DRAFT_PROBLEM);
   return (
     <>
       <FormBar

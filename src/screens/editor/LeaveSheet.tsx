@@ -15,10 +15,8 @@ export function LeaveSheet({ opened, onClose }: { opened: OpenedMemory; onClose:
     navigation.goBack();
   }
 
-  async function discard() {
-    await opened.draft.close();
-    navigation.goBack();
-  }
+  // On a full disk even clearing the draft can fail, and that mustn't shut the parent in.
+  const discard = () => opened.draft.close().finally(() => navigation.goBack());
 
   return (
     <ConfirmSheet

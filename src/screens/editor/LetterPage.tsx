@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { ProblemNotice } from '../../components/ProblemNotice';
-import { colors, space } from '../../styles/tokens';
+import { colors, space, TOUCH_SIZE } from '../../styles/tokens';
 import { fonts, textStyles } from '../../styles/typography';
 import { LetterDetails } from './LetterDetails';
 import type { PageProps } from './NotePage';
@@ -39,7 +39,7 @@ export function LetterPage({ form, bar, children }: PageProps) {
             maxLength={TEXT_LIMITS.title}
             defaultValue={title}
             onChangeText={(typed) => form.change({ title: typed })}
-            style={styles.title}
+            style={title ? styles.title : styles.noTitle}
           />
         </View>
         <Ink
@@ -110,8 +110,9 @@ const styles = StyleSheet.create({
   head: { gap: space.md, paddingTop: space.lg },
   foot: { gap: space.md, paddingBottom: space.lg },
   hidden: { display: 'none' },
-  ink: { ...serif, paddingHorizontal: space.xs, paddingVertical: space.md },
+  ink: { ...serif, minHeight: TOUCH_SIZE, paddingHorizontal: space.xs, paddingVertical: space.md },
   title: { fontFamily: fonts.serifBold, fontSize: textStyles.title.fontSize },
+  noTitle: { fontFamily: fonts.medium, fontSize: textStyles.body.fontSize },
   frame: { fontFamily: fonts.serifItalic },
   // With a height of its own it scrolls inside, and layout never measures a long letter.
   body: {

@@ -35,7 +35,7 @@ export function MemoryEditor({ title, opened, start, onStartAfresh }: Props) {
 
   function cancel() {
     Keyboard.dismiss();
-    if (form.hasDraft || form.isWaiting) setLeaving(true);
+    if (form.hasDraft || form.isWaiting) form.afterArrivals(() => setLeaving(true));
     else navigation.goBack();
   }
 

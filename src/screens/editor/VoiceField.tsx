@@ -42,7 +42,7 @@ export function VoiceField({ form }: { form: MemoryForm }) {
           </Tappable>
           <AppText variant="strong">Tap to record</AppText>
           <AppText variant="caption" align="center">
-            A song, a giggle or your own voice, for up to 5 minutes
+            Up to 5 minutes of anyone’s voice
           </AppText>
         </Card>
       )}

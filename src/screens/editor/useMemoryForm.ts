@@ -7,18 +7,17 @@ import {
   mediaIdsOf,
   memoryOf,
   suggestedFrame,
+  type MemoryValues,
 } from '@plumlet/core/writing/memoryValues';
 import { useNavigation } from '@react-navigation/native';
+import { string } from 'yup';
 
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { Problem } from '../../services/problemText';
 import type { OpenedMemory } from '../../services/writing/openMemory';
-
-const schema = memorySchema.pick(['title', 'text']).shape({ occurredAt: pastInstant() });
 
 const WHEN_BLANK: Record<MemoryType, string> = {
   photo: 'Add a photo or a few words, then save.',
@@ -26,6 +25,14 @@ const WHEN_BLANK: Record<MemoryType, string> = {
   letter: 'Write a line of your letter, then save.',
   moment: 'Write a few words, then save.',
 };
+
+const schema = memorySchema.pick(['title', 'text']).shape({
+  occurredAt: pastInstant(),
+  type: string().test('not-blank', (_type, context) => {
+    const values = context.parent as MemoryValues;
+    return !isBlank(values) || context.createError({ message: WHEN_BLANK[values.type] });
+  }),
+});
 
 /** How a new memory begins. */
 export interface Start {
@@ -49,7 +56,6 @@ export function useMemoryForm({ id, saved, draft }: OpenedMemory, start: Start) 
     mediaIdsOf,
     isBlank,
     async save(transaction, values) {
-      if (isBlank(values)) throw new Problem(WHEN_BLANK[values.type]);
       const data = memoryOf(values, frame);
       await records.saveIn(transaction, { kind: 'memory', id, data, madeFrom: values.madeFrom });
     },

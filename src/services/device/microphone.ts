@@ -35,8 +35,9 @@ const OPTIONS: RecordingOptions = {
 
 const TIME_LIMIT = { forDuration: MAX_RECORDING_MS / 1000 };
 
-/** The library's hook would release its recorder on unmount, which cuts the file off unplayable. */
-export const microphoneFor = (format: RecordingOptions['ios' | 'android' | 'web']): Microphone => ({
+export const microphoneOn = (
+  newRecorder: (options: RecordingOptions) => AudioRecorder,
+): Microphone => ({
   async start() {
     const { granted } = await onSystemScreen(requestRecordingPermissionsAsync());
     if (!granted) return 'denied';
@@ -46,7 +47,7 @@ export const microphoneFor = (format: RecordingOptions['ios' | 'android' | 'web'
       playsInSilentMode: true,
       interruptionMode: 'doNotMix',
     });
-    const recorder = new AudioModule.AudioRecorder({ ...OPTIONS, ...format });
+    const recorder = newRecorder(OPTIONS);
     try {
       await recorder.prepareToRecordAsync();
       recorder.record(TIME_LIMIT);
@@ -58,7 +59,11 @@ export const microphoneFor = (format: RecordingOptions['ios' | 'android' | 'web'
   },
 });
 
-export const microphone = microphoneFor(Platform.OS === 'ios' ? OPTIONS.ios : OPTIONS.android);
+// `useAudioRecorder` would release its recorder on unmount, which leaves the file unplayable.
+export const microphone = microphoneOn((options) => {
+  const format = Platform.OS === 'ios' ? options.ios : options.android;
+  return new AudioModule.AudioRecorder({ ...options, ...format });
+});
 
 function takeOn(recorder: AudioRecorder): Take {
   let hasFailed = false;
