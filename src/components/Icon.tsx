@@ -35,6 +35,8 @@ export function Icon({ name, size = 22, color = colors.ink, label }: Props) {
   const props = {
     size,
     color,
+    // The two fonts differ in their own line heights.
+    style: { lineHeight: size },
     role: label ? ('img' as const) : undefined,
     'aria-label': label,
     'aria-hidden': !label,

@@ -1,10 +1,8 @@
 import { measurement, measurementInput, storedValue } from '@plumlet/core/units/measurementInput';
 import { object } from 'yup';
 
-import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/FormSheet';
 import { MeasurementField } from '../../components/MeasurementField';
-import { ProblemNotice } from '../../components/ProblemNotice';
-import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useForm } from '../../hooks/useForm';
 import { useQuickLog } from './useQuickLog';
@@ -24,15 +22,13 @@ export function BottleSheet({ lastMl, onClose }: { lastMl: number | null; onClos
   });
 
   return (
-    <Sheet title="Bottle" onClose={onClose}>
+    <FormSheet title="Bottle" form={form} onClose={onClose}>
       <MeasurementField
         label="Amount"
         hint={lastMl && !form.isChanged ? 'The same as last time' : undefined}
         autoFocus={!lastMl}
         {...form.field('amount')}
       />
-      <ProblemNotice problem={form.problem} />
-      <Button label="Save" busy={form.isSubmitting} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,5 @@
 import type { Instant } from '@plumlet/core/calendar/days';
 import type { CareVariety } from '@plumlet/core/care/wording';
-import { useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -10,8 +9,6 @@ import { Stopwatch } from '../../components/Stopwatch';
 import { Tappable } from '../../components/Tappable';
 import { colors, radius, space, tints, TOUCH_SIZE } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
-
-const DOUBLE_TAP_MS = 500;
 
 /** A button's least width, which grows with the size of text. */
 export const useCareButtonWidth = () => TOUCH_SIZE * Math.max(1, useWindowDimensions().fontScale);
@@ -26,19 +23,10 @@ export function CareButton({ label, variety, onPress }: CareButtonProps) {
   const { icon, tint } = CARE_LOOKS[variety];
   const { fill, border, text } = tints[tint];
   const flexBasis = useCareButtonWidth();
-  const pressedAt = useRef(-Infinity);
-
-  // A tired thumb that lands twice means one entry.
-  function pressOnce() {
-    if (performance.now() - pressedAt.current < DOUBLE_TAP_MS) return;
-    pressedAt.current = performance.now();
-    onPress();
-  }
-
   return (
     <Tappable
       aria-label={label}
-      onPress={pressOnce}
+      onPress={() => onPress()}
       style={[styles.button, { flexBasis, backgroundColor: fill, borderColor: border }]}
     >
       <Icon name={icon} color={text} />

@@ -7,16 +7,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
-import { ProblemNotice } from '../../components/ProblemNotice';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useAction } from '../../hooks/useAction';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { readCareStatus, type CareStatus } from '../../services/care/careStatus';
 import { colors, space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 import { BottleSheet } from './BottleSheet';
 import { CareButton, StopButton, useCareButtonWidth } from './CareButton';
-import { useQuickLog } from './useQuickLog';
+import { useTapToLog } from './useQuickLog';
 
 const BUTTON_GAP = space.xs + 2;
 
@@ -40,7 +38,7 @@ export function CareCard() {
 }
 
 function CareButtons({ feed, diaper, sleep, lastBottleMl }: CareStatus) {
-  const { run: log, problem } = useAction(useQuickLog());
+  const log = useTapToLog();
   const [isAskingAmount, setAskingAmount] = useState(false);
 
   return (
@@ -84,7 +82,6 @@ function CareButtons({ feed, diaper, sleep, lastBottleMl }: CareStatus) {
         </Topic>
       </View>
 
-      <ProblemNotice problem={problem} />
       {isAskingAmount && (
         <BottleSheet lastMl={lastBottleMl} onClose={() => setAskingAmount(false)} />
       )}

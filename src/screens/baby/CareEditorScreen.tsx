@@ -1,6 +1,6 @@
-import { millisecondsBetween, type Day } from '@plumlet/core/calendar/days';
+import { millisecondsBetween, type Day, type Instant } from '@plumlet/core/calendar/days';
 import { durationText } from '@plumlet/core/calendar/wording';
-import { pickedEnd } from '@plumlet/core/care/pickedEnd';
+import { onClockOf, pickedEnd } from '@plumlet/core/care/pickedTimes';
 import { isTimed } from '@plumlet/core/care/timers';
 import { useNavigation } from '@react-navigation/native';
 
@@ -63,6 +63,8 @@ function CareEditor({ entry, day }: { entry: StoredRecord<'careEntry'> | null; d
   const { values } = form;
   const duration = millisecondsBetween(values.start, values.end);
   const isOwn = !entry || entry.authorId === account.userId;
+  const setTimes = (start: Instant, end: Instant) =>
+    form.change({ start, end: pickedEnd(start, end) });
 
   return (
     <EntryFormScreen title={entry ? 'Edit entry' : 'New entry'} form={form} entry={entry}>
@@ -78,14 +80,14 @@ function CareEditor({ entry, day }: { entry: StoredRecord<'careEntry'> | null; d
       <InstantField
         label={isTimed(values) ? 'Start' : 'When'}
         {...form.field('start')}
-        onChange={(start) => form.change({ start, end: pickedEnd(start, values.end) })}
+        onChange={(start) => setTimes(onClockOf(values.start, start), values.end)}
       />
       {hasEnd(values) && (
         <InstantField
           label="End"
           hint={duration > 0 ? `${durationText(duration)} in all` : undefined}
           {...form.field('end')}
-          onChange={(end) => form.change({ end: pickedEnd(values.start, end) })}
+          onChange={(end) => setTimes(values.start, onClockOf(values.end, end))}
         />
       )}
       {isTimed(values) && (

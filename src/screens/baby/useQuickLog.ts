@@ -1,12 +1,16 @@
 import { now } from '@plumlet/core/calendar/days';
-import type { CareAction } from '@plumlet/core/care/actions';
+import { topicStoppedBy, type CareAction } from '@plumlet/core/care/actions';
 import { loggedText } from '@plumlet/core/care/wording';
+import { useRef } from 'react';
 
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { logCare, undoCare } from '../../services/care/logCare';
+import { problemText } from '../../services/problemText';
+
+const DOUBLE_TAP_MS = 400;
 
 /** Logs something as happening now, and offers Undo. */
 export function useQuickLog() {
@@ -20,5 +24,21 @@ export function useQuickLog() {
     if (!logged) return;
     haptics.tap();
     showSnackbar(loggedText(logged.entry, units), () => undoCare(account, [logged]));
+  };
+}
+
+/** Logs each tap, even while an earlier one is being saved. A thumb that lands twice counts once. */
+export function useTapToLog() {
+  const log = useQuickLog();
+  const showSnackbar = useSnackbar();
+  const lastTap = useRef({ place: '', at: 0 });
+
+  return (action: CareAction) => {
+    // A timer's Stop appears where its start was.
+    const place = topicStoppedBy(action) ?? action;
+    const at = performance.now();
+    if (place === lastTap.current.place && at - lastTap.current.at < DOUBLE_TAP_MS) return;
+    lastTap.current = { place, at };
+    log(action).catch((error: unknown) => showSnackbar(problemText(error)));
   };
 }

@@ -2,6 +2,8 @@ import { addHours } from 'date-fns';
 
 import { dayOf, millisecondsBetween, timeOf, toInstant, type Instant } from '../calendar/days';
 
+const OFFSET = /Z|[+-]\d\d:\d\d$/;
+
 const readAlike = (a: Instant, b: Instant) => dayOf(a) === dayOf(b) && timeOf(a) === timeOf(b);
 
 /**
@@ -13,4 +15,10 @@ export function pickedEnd(start: Instant, picked: Instant, onLocalClock = toInst
   if (readAlike(start, picked)) return start;
   const anHourLater = onLocalClock(addHours(picked, 1));
   return readAlike(anHourLater, picked) ? anHourLater : picked;
+}
+
+/** A picker answers in the phone's time zone, but a time logged elsewhere stays on that clock. */
+export function onClockOf(previous: Instant, picked: Instant, onLocalClock = toInstant): Instant {
+  const wasLoggedHere = readAlike(previous, onLocalClock(new Date(previous)));
+  return wasLoggedHere ? picked : picked.replace(OFFSET, OFFSET.exec(previous)?.[0] ?? 'Z');
 }

@@ -1,0 +1,53 @@
+import { test } from '@playwright/test';
+import { plusDays, today } from '@plumlet/core/calendar/days';
+
+import { DEMO_PEOPLE } from '../../dev/seed/demoPeople';
+import { shoot, signIn, startGarden, tap, type } from '../support/preview';
+
+test('a first day of baby logs', async ({ page }) => {
+  await startGarden(page, 'Baby born', plusDays(today(), -9));
+  await shoot(page, 'baby-home-empty');
+  await tap(page, 'Log', 'tab');
+  await tap(page, /Baby log/);
+  await shoot(page, 'baby-log-empty');
+  await tap(page, 'Back');
+  await tap(page, /Weight, length/);
+  await shoot(page, 'baby-growth-empty');
+  await tap(page, 'Add a measurement');
+  await type(page, /^Length in/, '510');
+  await tap(page, 'Save');
+  await shoot(page, 'baby-growth-form-error');
+  await type(page, /^Length in/, '51 cm');
+  await tap(page, 'Save');
+  await tap(page, 'Length', 'radio');
+  await shoot(page, 'baby-growth-first');
+  await tap(page, 'Back');
+  await tap(page, 'Home', 'tab');
+  await tap(page, 'Bottle');
+  await type(page, /^Amount in/, '500');
+  await tap(page, 'Save');
+  await shoot(page, 'baby-bottle-error');
+  await type(page, /^Amount in/, '118 ml');
+  await tap(page, 'Save');
+  for (const button of ['Wet', 'Nap', 'Left']) await tap(page, button);
+  await page.getByLabel('Stop the feed').first().waitFor();
+  await shoot(page, 'baby-home-timers');
+});
+
+test('a year of baby logs', async ({ page }) => {
+  await signIn(page, DEMO_PEOPLE.sam);
+  await shoot(page, 'baby-home');
+  await tap(page, 'Growth');
+  await shoot(page, 'baby-growth');
+  await tap(page, 'Back');
+  await tap(page, 'Log', 'tab');
+  await shoot(page, 'baby-tab');
+  await tap(page, /Baby log/);
+  await tap(page, 'The day before');
+  await shoot(page, 'baby-log');
+  await tap(page, /Left breast/);
+  await shoot(page, 'baby-entry');
+  await tap(page, 'Cancel');
+  await tap(page, /Bottle, /);
+  await shoot(page, 'baby-entry-by-partner');
+});

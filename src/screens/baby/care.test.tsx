@@ -1,0 +1,209 @@
+import { toInstant } from '@plumlet/core/calendar/days';
+import { aCareEntry } from '@plumlet/core/test/builders';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addMinutes } from 'date-fns';
+
+import { pick, tap, type } from '../../../e2e/support/AppPhone';
+import { inUnits, phoneWithBaby } from './test/phoneWithBaby';
+
+let phone;
+beforeEach(async () => {
+  phone = await phoneWithBaby();
+});
+
+const minutesFromNow = (minutes) => toInstant(addMinutes(new Date(), minutes));
+const aNap = (fields) => aCareEntry({ kind: 'nap', feedType: null, ml: null, ...fields });
+const expectEntries = (entries) =>
+  waitFor(async () => expect(await phone.all('careEntry')).toMatchObject(entries));
+
+async function openAsPartner() {
+  await phone.sync();
+  const partner = await inUnits(await phone.addPartner());
+  return partner.open();
+}
+
+describe('Home', () => {
+  async function tapAtOnce(...names) {
+    await phone.open();
+    await screen.findByLabelText('Wet');
+    const buttons = names.map((name) => screen.getByLabelText(name));
+    await act(async () => buttons.forEach((button) => fireEvent.press(button)));
+  }
+
+  it('logs a diaper with one tap and shows it as the last', async () => {
+    await phone.open();
+
+    await tap('Wet');
+
+    expect(await screen.findByText(/^Changed .*\d\d:\d\d, wet$/)).toBeOnTheScreen();
+  });
+
+  it('logs a tap that lands while another is being saved', async () => {
+    await tapAtOnce('Wet', 'Nap');
+
+    expect(await screen.findByText('Nap, still going')).toBeOnTheScreen();
+    expect(screen.getByText('Wet diaper')).toBeOnTheScreen();
+  });
+
+  it('takes a double tap for one entry', async () => {
+    await tapAtOnce('Wet', 'Wet');
+
+    await screen.findByText('Saved: Wet diaper');
+
+    expect(await phone.all('careEntry')).toHaveLength(1);
+  });
+
+  it('takes an entry back with Undo', async () => {
+    await phone.open();
+    await tap('Solids');
+
+    await tap('Undo');
+
+    await expectEntries([]);
+  });
+
+  it('runs a timer from its stored start', async () => {
+    await phone.save('careEntry', aNap({ start: minutesFromNow(-65) }));
+
+    await phone.open();
+
+    expect(await screen.findByText(/^1:0\d:\d\d$/)).toBeOnTheScreen();
+  });
+
+  it('lets the partner stop a timer that the owner started', async () => {
+    await phone.save('careEntry', aNap({ start: minutesFromNow(-50) }));
+    await openAsPartner();
+
+    await tap('Stop the nap');
+
+    expect(await screen.findByText(/^Nap, 5\d min$/)).toBeOnTheScreen();
+  });
+
+  it('offers the last bottle’s amount again', async () => {
+    await phone.save('careEntry', aCareEntry({ ml: 90 }));
+    await phone.open();
+
+    await tap('Bottle');
+    await tap('Save');
+
+    await expectEntries([{ ml: 90 }, { ml: 90 }]);
+  });
+});
+
+describe('an entry’s form', () => {
+  async function openBottle(fields) {
+    await phone.save('careEntry', aCareEntry(fields));
+    await phone.open();
+    await tap(/Bottle, /);
+  }
+
+  async function addSleep(endDay) {
+    await phone.open();
+    await tap('Log', 'tab');
+    await tap(/Baby log/);
+    await tap('Add an entry');
+    await tap('Sleep', 'radio');
+    await pick('Start date', '2026-03-22');
+    await pick('Start time', '23:30');
+    await pick('End date', endDay);
+    await pick('End time', '00:20');
+    await tap('Save');
+  }
+
+  it('adds a sleep across midnight as one entry on the day it began', async () => {
+    await addSleep('2026-03-23');
+
+    await pick('Today.*', '2026-03-22');
+
+    expect(await screen.findByText('Sleep, 50 min')).toBeOnTheScreen();
+    expect(await phone.all('careEntry')).toHaveLength(1);
+  });
+
+  it('refuses an end before the start', async () => {
+    await addSleep('2026-03-22');
+
+    expect(await screen.findByText('The end can’t be before the start')).toBeOnTheScreen();
+  });
+
+  it('refuses a time that hasn’t come', async () => {
+    await addSleep('2999-01-01');
+
+    expect(await screen.findByText('That time hasn’t come yet')).toBeOnTheScreen();
+  });
+
+  it('corrects an amount on an entry from a phone whose clock is ahead', async () => {
+    await openBottle({ start: minutesFromNow(10) });
+
+    await type('Amount in ml', '90');
+    await tap('Save');
+
+    await expectEntries([{ ml: 90 }]);
+  });
+
+  it('keeps the millilitres when only the note changes in imperial units', async () => {
+    await inUnits(phone, 'imperial');
+    await openBottle({ ml: 400 });
+
+    await type('Note', 'All of it');
+    await tap('Save');
+
+    await expectEntries([{ ml: 400, note: 'All of it' }]);
+  });
+
+  it('lets the author make an entry private', async () => {
+    await openBottle();
+
+    await tap('Private', 'switch');
+    await tap('Save');
+
+    await expectEntries([{ private: true }]);
+  });
+
+  it('offers the other parent no way to make it private', async () => {
+    await phone.save('careEntry', aCareEntry());
+    await openAsPartner();
+
+    await tap(/Bottle, /);
+
+    expect(await screen.findByLabelText('Amount in ml')).toBeOnTheScreen();
+    expect(screen.queryByRole('switch', { name: 'Private' })).toBeNull();
+  });
+
+  it('deletes an entry without asking about unsaved changes', async () => {
+    await openBottle();
+    await type('Note', 'Logged twice');
+
+    await tap('Delete');
+
+    expect(await screen.findByRole('button', { name: 'Wet' })).toBeOnTheScreen();
+    await expectEntries([]);
+  });
+});
+
+describe('the voice assistant', () => {
+  it('has its entry shown with Undo when the app opens', async () => {
+    const { voiceInbox } = phone.hardware;
+    await voiceInbox.listenFor(phone.account.userId);
+    voiceInbox.say('dirty');
+
+    await phone.open();
+
+    expect(await screen.findByText('Saved: Dirty diaper')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
+  it('listens for the parent who is signed in', async () => {
+    await phone.open();
+
+    await waitFor(() => expect(phone.hardware.voiceInbox.listener).toBe(phone.account.userId));
+  });
+
+  it('listens for nobody once they have signed out', async () => {
+    await phone.hardware.voiceInbox.listenFor(phone.account.userId);
+    await phone.session.signOut();
+
+    await phone.open();
+
+    await waitFor(() => expect(phone.hardware.voiceInbox.listener).toBeNull());
+  });
+});
