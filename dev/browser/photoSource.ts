@@ -1,8 +1,19 @@
 import { pickedPhoto, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
 import ExifReader from 'exifreader';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { photoSource as onPhone, type PhotoSource } from '../../src/services/device/photoSource';
+
+function chooseFiles(): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*',
+    multiple: true,
+  });
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
+    input.click();
+  });
+}
 
 async function exifOf(file: File) {
   const { exif = {} } = await ExifReader.load(file, { expanded: true });
@@ -10,18 +21,25 @@ async function exifOf(file: File) {
   return Object.fromEntries(tags.map(([name, tag]) => [name, tag.description]));
 }
 
-/** In a browser the picker reads no EXIF, so this reads it from each file. */
+/** Zero by zero for a file that the browser can't decode. */
+function sizeOf(uri: string): Promise<{ width: number; height: number }> {
+  const image = Object.assign(new Image(), { src: uri });
+  return new Promise((resolve) => {
+    image.onload = image.onerror = () =>
+      resolve({ width: image.naturalWidth, height: image.naturalHeight });
+  });
+}
+
+/** In a browser the library's picker reads no EXIF, and one file of an unknown type fails them all. */
 export const photoSource: PhotoSource = {
   ...onPhone,
   async pickFromLibrary() {
-    const { assets } = await launchImageLibraryAsync({
-      mediaTypes: 'images',
-      allowsMultipleSelection: true,
-    });
     const picked: PickedPhoto[] = [];
-    for (const asset of assets ?? []) {
-      const exif = asset.file && (await exifOf(asset.file).catch(() => null));
-      picked.push(pickedPhoto({ ...asset, exif }));
+    for (const file of await chooseFiles()) {
+      const uri = URL.createObjectURL(file);
+      const exif = await exifOf(file).catch(() => null);
+      const size = await sizeOf(uri);
+      picked.push(pickedPhoto({ uri, ...size, exif, fileName: file.name, fileSize: file.size }));
     }
     return picked;
   },

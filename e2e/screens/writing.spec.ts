@@ -70,7 +70,7 @@ test('the four types of memory', async ({ page }) => {
 
 test('catching up', async ({ page }) => {
   await tap(page, 'Memories', 'tab');
-  await tap(page, /Catch up/);
+  await tap(page, /Bring in earlier photos/);
   await shoot(page, 'writing-15-catch-up');
   const dated = Array.from({ length: 40 }, (_, index) => atAge((index % 6) * 9, 10 + index));
   await choosePhotos(page, [...dated, aCameraFile(), aCameraFile()]);
