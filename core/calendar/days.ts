@@ -1,13 +1,13 @@
 import {
   addDays,
   addMonths,
-  differenceInCalendarDays,
   differenceInCalendarMonths,
   format,
   isValid,
   lightFormat,
   parseISO,
 } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 
 /** A calendar day, `YYYY-MM-DD`. Days compare and sort as plain strings. */
 export type Day = string;
@@ -47,8 +47,9 @@ export const plusDays = (day: Day, count: number): Day => toDay(addDays(parseISO
 /** Month ends clamp: 31 January plus one month is 28 February. */
 export const plusMonths = (day: Day, count: number): Day => toDay(addMonths(parseISO(day), count));
 
+// A plain date parses as midnight in UTC, where every day is as long as the next.
 export const daysBetween = (from: Day, to: Day): number =>
-  differenceInCalendarDays(parseISO(to), parseISO(from));
+  (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 
 /** Whole months, counted as `plusMonths` counts them. */
 export function monthsBetween(from: Day, to: Day): number {
