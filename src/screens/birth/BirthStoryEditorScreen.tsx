@@ -1,47 +1,104 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { InstantField } from '../../components/DateFields';
-import { FormScreen } from '../../components/FormScreen';
+import { DraftNote } from '../../components/DraftNote';
 import { Loaded } from '../../components/Loaded';
 import { MeasurementField } from '../../components/MeasurementField';
+import { Notice } from '../../components/Notice';
 import { PageHeading } from '../../components/PageHeading';
+import { PhotosField } from '../../components/photos/PhotosField';
 import { PickerField } from '../../components/PickerField';
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
+import { FormBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useForm } from '../../hooks/useForm';
+import { useDraft, useDraftForm } from '../../hooks/useDraftForm';
 import { useRecord } from '../../hooks/useRecord';
 import { birthWrites } from '../../services/pregnancy/stages';
+import { Draft } from '../../services/store/Draft';
 import type { StoredRecord } from '../../services/store/storedRecord';
+import { LeaveSheet } from '../editor/LeaveSheet';
 import {
   birthStoryFormSchema,
   birthStoryFrom,
   birthStoryValues,
   PLACE_OPTIONS,
+  type BirthStoryValues,
 } from './birthStoryForm';
 
 export function BirthStoryEditorScreen() {
   const story = useRecord('birthStory', 'birthStory');
-  return <Loaded query={story}>{(record) => <Editor record={record} />}</Loaded>;
+  const opening = useDraft<BirthStoryValues>('birthStory');
+  return (
+    <Loaded query={story}>
+      {(saved) => (
+        <Loaded query={opening}>{(draft) => <Editor saved={saved} draft={draft} />}</Loaded>
+      )}
+    </Loaded>
+  );
 }
 
-function Editor({ record }: { record: StoredRecord<'birthStory'> | null }) {
+interface Props {
+  saved: StoredRecord<'birthStory'> | null;
+  draft: Draft<BirthStoryValues>;
+}
+
+function Editor({ saved, draft }: Props) {
   const navigation = useNavigation();
   const { records } = useAccount();
   const { dates, stage, units } = useFamily();
-  const form = useForm({
-    initialValues: birthStoryValues(record, dates.birthDate, units),
+  const [isArrival] = useState(stage !== 'baby');
+  const [isLeaving, setLeaving] = useState(false);
+
+  const form = useDraftForm({
+    draft,
+    initialValues: birthStoryValues(saved, dates.birthDate, units),
     schema: birthStoryFormSchema,
-    async onSubmit(values) {
-      await records.save(...birthWrites(birthStoryFrom(values), values.madeFrom));
-      if (stage === 'baby') navigation.goBack();
-      else navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+    mediaIdsOf: ({ photos }) => photos.map(({ id }) => id),
+    async save(transaction, values) {
+      for (const write of birthWrites(birthStoryFrom(values), values.madeFrom)) {
+        await records.saveIn(transaction, write);
+      }
     },
+    onSaved: () =>
+      navigation.dispatch(
+        isArrival ? StackActions.popTo('Tabs', { screen: 'Home' }) : StackActions.pop(),
+      ),
   });
 
+  function cancel() {
+    Keyboard.dismiss();
+    if (form.hasDraft || form.isWaiting) setLeaving(true);
+    else navigation.goBack();
+  }
+
+  // Repeated at the foot, since a long story scrolls these fields out of sight.
+  const problem =
+    form.problem ??
+    form.field('bornAt').error ??
+    form.field('weightG').error ??
+    form.field('lengthCm').error;
+
   return (
-    <FormScreen title="Birth story" form={form}>
-      {stage !== 'baby' && (
+    <Screen
+      bar={
+        <FormBar
+          title="Birth story"
+          onCancel={cancel}
+          onSave={form.submit}
+          isSaving={form.isSubmitting}
+        />
+      }
+      footer={problem ? <ProblemNotice problem={problem} /> : null}
+    >
+      {draft.restored && (
+        <Notice icon="bookmark-outline">Your draft is back, as you left it.</Notice>
+      )}
+      {isArrival && (
         <PageHeading eyebrow="Baby is here" title="Welcome, little one">
           The date and time are enough for now. The rest can wait until you have a hand free.
         </PageHeading>
@@ -56,6 +113,9 @@ function Editor({ record }: { record: StoredRecord<'birthStory'> | null }) {
         multiline
         {...form.textField('text')}
       />
-    </FormScreen>
+      <PhotosField waitFor={form.waitFor} {...form.field('photos')} />
+      <DraftNote draft={draft} />
+      {isLeaving && <LeaveSheet opened={{ draft, saved }} onClose={() => setLeaving(false)} />}
+    </Screen>
   );
 }

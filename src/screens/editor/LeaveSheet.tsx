@@ -4,9 +4,14 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { DRAFT_PROBLEM } from '../../components/DraftNote';
 import { useObservable } from '../../hooks/useObservable';
-import type { OpenedMemory } from '../../services/writing/openMemory';
+import type { Draft } from '../../services/store/Draft';
 
-export function LeaveSheet({ opened, onClose }: { opened: OpenedMemory; onClose: () => void }) {
+interface Opened {
+  draft: Pick<Draft<unknown>, 'state' | 'close'>;
+  saved: object | null;
+}
+
+export function LeaveSheet({ opened, onClose }: { opened: Opened; onClose: () => void }) {
   const navigation = useNavigation();
   const hasDraftFailed = useObservable(opened.draft.state) === 'failed';
 

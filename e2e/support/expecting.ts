@@ -1,0 +1,24 @@
+import { plusDays, today, toInstant } from '@plumlet/core/calendar/days';
+
+import { AppPhone, tap } from './AppPhone';
+
+export const secondsAgo = (seconds, now = Date.now()) => toInstant(new Date(now - seconds * 1000));
+
+async function metricPhone(garden) {
+  const phone = await new AppPhone().startGarden(garden);
+  await phone.account.records.update('settings', 'settings', { units: 'metric' });
+  return phone;
+}
+
+export const tryingPhone = (lastPeriod = null) =>
+  metricPhone({ stage: 'trying', date: lastPeriod });
+
+export const pregnantPhone = (daysToGo = 100) =>
+  metricPhone({ stage: 'pregnant', date: plusDays(today(), daysToGo) });
+
+/** Launches the app and opens one row of the Log tab. */
+export async function openFromLog(phone, row) {
+  await phone.open();
+  await tap('Log', 'tab');
+  await tap(row);
+}

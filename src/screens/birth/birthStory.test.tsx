@@ -1,0 +1,68 @@
+import { aBirthStory } from '@plumlet/core/test/builders';
+import { screen } from '@testing-library/react-native';
+
+import { AppPhone, pick, tap, type } from '../../../e2e/support/AppPhone';
+import { openFromLog, pregnantPhone } from '../../../e2e/support/expecting';
+
+describe('a new birth story', () => {
+  it('is back as a draft after the app was killed', async () => {
+    const phone = await pregnantPhone(2);
+    await openFromLog(phone, /Baby is here/);
+    await type('The story', 'It began in the bakery queue.');
+    await screen.findByText('Draft kept on this phone');
+
+    await openFromLog(phone, /Baby is here/);
+
+    expect(await screen.findByDisplayValue('It began in the bakery queue.')).toBeOnTheScreen();
+  });
+
+  it('is saved with its measurements and photos', async () => {
+    const phone = await pregnantPhone(2);
+    phone.library = [{ width: 120, height: 80 }];
+    await openFromLog(phone, /Baby is here/);
+
+    await type('Weight in kg', '3,45');
+    await type('Length in cm', '51');
+    await tap('Choose photos');
+    await tap('Save');
+
+    await screen.findByRole('img', { name: /bearing fruit/ });
+    expect(await phone.all('birthStory')).toMatchObject([
+      { weightG: 3450, lengthCm: 51, mediaIds: [expect.any(String)] },
+    ]);
+  });
+});
+
+describe('editing the birth story', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await new AppPhone().startGarden({ stage: 'baby', date: '2026-03-14' });
+    await phone.save('birthStory', aBirthStory(), 'birthStory');
+    await openFromLog(phone, /Birth story/);
+    await tap('Edit');
+  });
+
+  it('moves the birth date with it', async () => {
+    await pick('Born date', '2026-03-13');
+    await tap('Save');
+
+    await screen.findByText(/^Born at 04:12/);
+    expect(await phone.all('birthDate')).toEqual([{ date: '2026-03-13' }]);
+  });
+
+  it('loses no words that the other parent saved meanwhile', async () => {
+    const partner = await phone.addPartner();
+    await type('The story', 'As I remember it.');
+    await partner.save('birthStory', aBirthStory({ text: 'As Robin remembers it.' }), 'birthStory');
+    await partner.sync();
+    await phone.sync();
+
+    await tap('Save');
+    await screen.findByText('As I remember it.');
+    await phone.sync();
+    await partner.sync();
+
+    expect(await partner.all('memory')).toMatchObject([{ text: 'As Robin remembers it.' }]);
+  });
+});
