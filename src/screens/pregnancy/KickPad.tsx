@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { Stopwatch } from '../../components/Stopwatch';
 import { Tappable } from '../../components/Tappable';
 import { useAccount } from '../../contexts/AccountContext';
+import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { countKick } from '../../services/pregnancy/timers';
 import { problemText } from '../../services/problemText';
@@ -19,11 +20,13 @@ const PAD_SIZE = 184;
 /** The running count, as one large target. */
 export function KickPad({ session: { kicks, start } }: { session: KickSession }) {
   const account = useAccount();
+  const { haptics } = useServices();
   const showSnackbar = useSnackbar();
   const isFull = kicks >= RANGES.kicks.max;
 
   // `useAction` would drop a tap that comes while the last one is still being saved.
   function count(step: 1 | -1) {
+    haptics.tap();
     countKick(account, step).catch((error: unknown) => showSnackbar(problemText(error)));
   }
 

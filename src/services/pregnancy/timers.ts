@@ -10,8 +10,8 @@ import { selectRecords } from '../store/storedRecord';
 // A running timer is a record without an end. Each step reads and writes in one transaction, so
 // quick taps are all counted and never start a second timer.
 
-/** Far more than the records that one contraction can have. */
-const RECENT_CONTRACTIONS = 20;
+/** Records sort by the clock, so this has to cover the hour that repeats when clocks go back. */
+const RECENT_CONTRACTIONS = 100;
 
 /** Now, unless the clock that set `earliest` ran ahead of this one. */
 const nowOrAfter = (earliest: Instant | null | undefined) =>
@@ -59,7 +59,7 @@ function changeRunningKickSession(
 async function readRecentContractions(database: Queryable) {
   const records = await selectRecords<'contraction'>(
     database,
-    `WHERE kind = 'contraction' AND data IS NOT NULL ORDER BY unixepoch(happened_at) DESC LIMIT ?`,
+    `WHERE kind = 'contraction' AND data IS NOT NULL ORDER BY happened_at DESC LIMIT ?`,
     [RECENT_CONTRACTIONS],
   );
   return timeContractions(records);

@@ -1,0 +1,79 @@
+import { aBirthStory } from '@plumlet/core/test/builders';
+
+import { testServer } from '../../../server/test/testServer';
+import { readFamilyProfile } from '../journal/familyProfile';
+import { TestPhone } from '../test/TestPhone';
+import {
+  birthWrites,
+  correctNameAndDates,
+  endPregnancy,
+  removePregnancy,
+  startPregnancy,
+} from './stages';
+
+const server = testServer();
+const opened = { babyName: '', dueDate: '2026-03-20', birthDate: null };
+let phone;
+
+const profile = () => readFamilyProfile(phone.account);
+const dates = async () => (await profile()).dates;
+const correct = async (fields) =>
+  correctNameAndDates(phone.account, await dates(), opened, { ...opened, ...fields });
+
+beforeEach(async () => {
+  phone = await new TestPhone(server.url).startGarden({ stage: 'pregnant', date: opened.dueDate });
+});
+
+it('ends a pregnancy that both parents had entered', async () => {
+  await startPregnancy(phone.account, '2026-03-21');
+
+  await endPregnancy(phone.account, await dates(), '2025-09-01');
+
+  expect((await dates()).pregnancies).toMatchObject([{ endedOn: '2025-09-01' }]);
+});
+
+it('keeps an ended pregnancy when a later one is removed as a mistake', async () => {
+  await endPregnancy(phone.account, await dates(), '2025-09-01');
+  await startPregnancy(phone.account, '2026-10-01');
+
+  await removePregnancy(phone.account, await dates());
+
+  expect((await dates()).pregnancies).toMatchObject([{ dueDate: opened.dueDate }]);
+});
+
+it('starts no pregnancy from a due date corrected after a loss', async () => {
+  await endPregnancy(phone.account, await dates(), '2025-09-01');
+
+  await correct({ dueDate: '2026-03-25' });
+
+  expect((await profile()).stage).toBe('trying');
+});
+
+it('saves no birth date when the story can’t be saved', async () => {
+  const saving = phone.account.records.save(...birthWrites(aBirthStory({ weightG: 5 }), null));
+
+  await expect(saving).rejects.toThrow('0.3 to 30 kg');
+  expect((await profile()).stage).toBe('pregnant');
+});
+
+it('moves the birth story with a corrected birth date, at the same time of day', async () => {
+  await phone.account.records.save(...birthWrites(aBirthStory(), null));
+
+  await correct({ birthDate: '2026-03-13' });
+
+  expect(await phone.all('birthDate')).toEqual([{ date: '2026-03-13' }]);
+  expect(await phone.all('birthStory')).toEqual([
+    aBirthStory({ bornAt: '2026-03-13T04:12:00+01:00' }),
+  ]);
+});
+
+it('leaves the other parent’s due date standing when only the name was changed', async () => {
+  await correct({ dueDate: '2026-03-25' });
+
+  await correct({ babyName: ' Bean ' });
+
+  expect(await profile()).toMatchObject({
+    babyName: 'Bean',
+    dates: { pregnancies: [{ dueDate: '2026-03-25' }] },
+  });
+});

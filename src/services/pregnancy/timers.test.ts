@@ -1,0 +1,84 @@
+import { plusDays, today, toInstant } from '@plumlet/core/calendar/days';
+
+import { testServer } from '../../../server/test/testServer';
+import { TestPhone } from '../test/TestPhone';
+import {
+  countKick,
+  startContraction,
+  startKickSession,
+  stopContraction,
+  stopKickSession,
+} from './timers';
+
+const server = testServer();
+const secondsAgo = (seconds) => toInstant(new Date(Date.now() - seconds * 1000));
+let phone;
+
+beforeEach(async () => {
+  phone = await new TestPhone(server.url).startGarden({
+    stage: 'pregnant',
+    date: plusDays(today(), 5),
+  });
+});
+
+describe('a kick session', () => {
+  it('counts every one of a burst of taps', async () => {
+    await startKickSession(phone.account);
+
+    await Promise.all(Array.from({ length: 12 }, () => countKick(phone.account, 1)));
+
+    expect(await phone.all('kickSession')).toMatchObject([{ kicks: 12, end: null }]);
+  });
+
+  it.each([
+    [999, 1],
+    [0, -1],
+  ])('stays at %i after a step of %i', async (kicks, step) => {
+    await phone.save('kickSession', { start: secondsAgo(60), end: null, kicks });
+
+    await countKick(phone.account, step);
+
+    expect(await phone.all('kickSession')).toMatchObject([{ kicks }]);
+  });
+
+  it('takes no tap after it has stopped', async () => {
+    await startKickSession(phone.account);
+    await stopKickSession(phone.account);
+
+    await countKick(phone.account, 1);
+
+    expect(await phone.all('kickSession')).toMatchObject([{ kicks: 0, end: expect.any(String) }]);
+  });
+});
+
+describe('a contraction', () => {
+  it('starts once on a double tap', async () => {
+    await Promise.all([startContraction(phone.account), startContraction(phone.account)]);
+
+    expect(await phone.all('contraction')).toHaveLength(1);
+  });
+
+  it('that both parents started offline ends for both with one Stop', async () => {
+    const partner = await phone.addPartner();
+    await startContraction(phone.account);
+    await startContraction(partner.account);
+    await phone.sync();
+    await partner.sync();
+
+    await stopContraction(partner.account);
+    await partner.sync();
+    await phone.sync();
+
+    const stopped = { end: expect.any(String) };
+    expect(await phone.all('contraction')).toMatchObject([stopped, stopped]);
+  });
+
+  it('stops though it was started by a clock that runs ahead', async () => {
+    const start = secondsAgo(-90);
+    await phone.save('contraction', { start, end: null });
+
+    await stopContraction(phone.account);
+
+    expect(await phone.all('contraction')).toEqual([{ start, end: start }]);
+  });
+});
