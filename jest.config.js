@@ -41,7 +41,7 @@ module.exports = {
     onNode('core', ['core/**/*.test.ts']),
     onNode('server', ['server/**/*.test.ts']),
     onNode('services', ['{src,dev}/**/*.test.ts']),
-    onNode('build', ['{e2e/build,plugins}/**/*.test.ts']),
+    onNode('build', ['{e2e/build,modules,plugins}/**/*.test.ts']),
     onPhone('ios', ['{src,e2e}/**/*.test.tsx']),
     onPhone('android', ['e2e/acceptance/*.test.tsx', 'src/services/device/**/*.test.tsx']),
   ],

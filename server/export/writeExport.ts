@@ -24,6 +24,7 @@ export function writeExport(
     const family = await familyOf(transaction, userId);
     await writeJson('family', family);
     await writeJson('user', await readUser(transaction, userId));
+    await writeJson('bookOrder', await readBookOrders(transaction, userId));
 
     await actAs(transaction, userId);
     const media = await listMedia(transaction, settings.mediaDir);
@@ -48,6 +49,15 @@ async function readUser(transaction: Transaction, userId: string) {
     [userId],
   );
   return rows[0];
+}
+
+async function readBookOrders(transaction: Transaction, userId: string) {
+  const { rows } = await transaction.query<object>(
+    `SELECT id, title, volume, page_count AS "pageCount", status, created_at AS "createdAt"
+     FROM book_orders WHERE user_id = $1 ORDER BY created_at`,
+    [userId],
+  );
+  return rows;
 }
 
 /** A JSON array with a record on each line. */

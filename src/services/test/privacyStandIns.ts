@@ -5,7 +5,8 @@ import path from 'node:path';
 export class TestNotifications {
   allowed = true;
   shown = [];
-  listeners = new Set();
+  /** The notification whose tap launches the app. */
+  launchedBy = null;
 
   isAllowed = async () => this.allowed;
   askPermission = jest.fn(this.isAllowed);
@@ -13,13 +14,9 @@ export class TestNotifications {
   dismissAll = async () => void this.shown.splice(0);
 
   onTap = (listener) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+    if (this.launchedBy) listener(this.launchedBy);
+    return () => {};
   };
-
-  tap({ memoryIds }) {
-    this.listeners.forEach((listener) => listener({ memoryIds }));
-  }
 }
 
 export const packingIn = (folder) => ({

@@ -1,0 +1,43 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { AppPhone, tap, type } from '../../../e2e/support/AppPhone';
+
+/** Asks for a code on a new phone, and returns a way to read the codes that were mailed. */
+async function askForCode() {
+  const { credentials, session } = await new AppPhone().startGarden({ babyName: 'Juno' });
+  await new AppPhone().open();
+  await tap('I have an account');
+  await type('Email', credentials.email);
+  await tap('I can’t remember my password');
+  await tap('Email me a code');
+
+  return (index) =>
+    waitFor(async () => {
+      const { data: mail } = await session.api.get('/caught-mail');
+      return mail.filter(({ to }) => to === credentials.email)[index].body.match(/\d{8}/)[0];
+    });
+}
+
+async function enter(code) {
+  await type('Code', code);
+  await type('New password', 'a ripe plum');
+  await tap('Save and sign in');
+}
+
+it('takes a parent back to their garden with the emailed code', async () => {
+  const mailedCode = await askForCode();
+
+  await enter(await mailedCode(0));
+
+  expect(await screen.findByText('Juno')).toBeOnTheScreen();
+});
+
+it('takes the second code after a new one is sent', async () => {
+  const mailedCode = await askForCode();
+  await mailedCode(0);
+
+  await tap('Send a new code');
+  await enter(await mailedCode(1));
+
+  expect(await screen.findByText('Juno')).toBeOnTheScreen();
+});
