@@ -16,6 +16,7 @@ test('the cycle log', async ({ page }) => {
   await tap(page, /Cycle log/);
   await shoot(page, 'cycle-3-new');
   await tap(page, 'Import from health store', 'switch');
+  await scrollTo(page, 'a cycle of 29 days');
   await tap(page, 'Previous month');
   await shoot(page, 'cycle-4-imported');
   await tap(page, 'Log today');
@@ -69,7 +70,11 @@ test('the pregnancy tools, through to the birth', async ({ page }) => {
   await scrollTo(page, 'Draft kept on this phone');
   await shoot(page, 'birth-2-draft');
   await tap(page, 'Save');
+  await page.getByRole('img', { name: /bearing fruit/ }).waitFor();
   await shoot(page, 'birth-3-home');
+  await tap(page, /^Your garden/);
+  await scrollTo(page, 'It began in the bakery queue.');
+  await shoot(page, 'birth-3-in-chapter');
 });
 
 test('a pregnancy that ends', async ({ page }) => {
@@ -78,9 +83,10 @@ test('a pregnancy that ends', async ({ page }) => {
   await tap(page, /Name and dates/);
   await shoot(page, 'stages-1-name-and-dates');
   await tap(page, 'Cancel');
-  await tap(page, 'This pregnancy has ended');
+  await tap(page, /This pregnancy has ended/);
   await shoot(page, 'stages-2-ended');
   await tap(page, 'Let the garden rest');
+  await scrollTo(page, 'Your garden is resting');
   await shoot(page, 'stages-3-resting');
   await tap(page, 'Home', 'tab');
   await shoot(page, 'stages-4-resting-home');
@@ -94,6 +100,7 @@ test('history, as a partner sees it after the birth', async ({ page }) => {
   await scrollTo(page, 'Contraction timer');
   await shoot(page, 'birth-4-history');
   await tap(page, 'Birth story');
+  await scrollTo(page, 'Welcome, Juno');
   await shoot(page, 'birth-5-story');
   await tap(page, 'Back');
   await tap(page, 'Contraction timer');

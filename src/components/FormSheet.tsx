@@ -10,6 +10,8 @@ import { Sheet } from './Sheet';
 interface Props {
   title: string;
   form: Pick<Form<never>, 'isChanged' | 'isSubmitting' | 'problem' | 'submit'>;
+  /** Puts Save beside the title, for a form whose end is out of sight. */
+  isLong?: boolean;
   /** Adds a Delete button. The sheet closes when this succeeds. */
   onDelete?: () => Promise<unknown>;
   onClose: () => void;
@@ -17,7 +19,7 @@ interface Props {
 }
 
 /** A short form in a sheet. It asks before what was typed is thrown away. */
-export function FormSheet({ title, form, onDelete, onClose, children }: Props) {
+export function FormSheet({ title, form, isLong, onDelete, onClose, children }: Props) {
   const [isLeaving, setLeaving] = useState(false);
   const deletion = useAction(async () => {
     await onDelete?.();
@@ -36,11 +38,17 @@ export function FormSheet({ title, form, onDelete, onClose, children }: Props) {
       />
     );
   }
+
+  const save = <Button label="Save" busy={form.isSubmitting} onPress={form.submit} />;
   return (
-    <Sheet title={title} onClose={form.isChanged ? () => setLeaving(true) : onClose}>
-      {children}
+    <Sheet
+      title={title}
+      action={isLong && save}
+      onClose={form.isChanged ? () => setLeaving(true) : onClose}
+    >
       <ProblemNotice problem={form.problem ?? deletion.problem} />
-      <Button label="Save" busy={form.isSubmitting} onPress={form.submit} />
+      {children}
+      {!isLong && save}
       {onDelete && (
         <Button tone="danger" label="Delete" busy={deletion.isBusy} onPress={deletion.run} />
       )}

@@ -17,12 +17,14 @@ export const InSheetContext = createContext(false);
 
 interface Props {
   title: string;
+  /** Sits beside the title. */
+  action?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A short task over the screen. It is open while mounted: `{isOpen && <Sheet … />}`. */
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, action, onClose, children }: Props) {
   const sheet = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
 
@@ -49,6 +51,7 @@ export function Sheet({ title, onClose, children }: Props) {
             <AppText variant="heading" style={styles.title}>
               {title}
             </AppText>
+            {action}
             <IconButton icon="close" label="Close" color={colors.secondary} onPress={onClose} />
           </View>
           <InSheetContext value>{children}</InSheetContext>

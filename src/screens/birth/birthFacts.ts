@@ -3,6 +3,7 @@ import type { BirthStory } from '@plumlet/core/records/family';
 import type { UnitSystem } from '@plumlet/core/records/personal';
 import { measurementText } from '@plumlet/core/units/wording';
 
+import { factLine } from '../../components/entries/byline';
 import { PLACE_OPTIONS } from './birthStoryForm';
 
 /** "Born at 04:12 · Home · 3.45 kg · 51 cm", without whatever wasn't noted. */
@@ -10,11 +11,10 @@ export function birthFacts(
   { bornAt, placeType, weightG, lengthCm }: BirthStory,
   units: UnitSystem,
 ) {
-  const facts = [
+  return factLine(
     `Born at ${timeOf(bornAt)}`,
     placeType && (PLACE_OPTIONS.find(({ value }) => value === placeType)?.label ?? placeType),
     weightG && measurementText('babyWeightG', weightG, units),
     lengthCm && measurementText('lengthCm', lengthCm, units),
-  ];
-  return facts.filter(Boolean).join(' · ');
+  );
 }

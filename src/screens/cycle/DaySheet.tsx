@@ -1,5 +1,5 @@
 import type { Day } from '@plumlet/core/calendar/days';
-import { fullDate } from '@plumlet/core/calendar/wording';
+import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { blankDay } from '@plumlet/core/cycle/blankDay';
 import { cycleDayId } from '@plumlet/core/records/kinds';
 import { cycleDaySchema, type CycleDay } from '@plumlet/core/records/personal';
@@ -38,7 +38,7 @@ export function DaySheet({ date, onClose }: Props) {
 
 function DayForm({ date, logged, onClose }: Props & { logged?: CycleDay }) {
   const { records } = useAccount();
-  const { units } = useFamily();
+  const { today, units } = useFamily();
   const showSnackbar = useSnackbar();
 
   // Whatever the owner saves or brings back is their own, and no import touches it again.
@@ -69,7 +69,13 @@ function DayForm({ date, logged, onClose }: Props & { logged?: CycleDay }) {
   }
 
   return (
-    <FormSheet title={fullDate(date)} form={form} onDelete={logged && remove} onClose={onClose}>
+    <FormSheet
+      title={friendlyDate(date, today)}
+      form={form}
+      isLong
+      onDelete={logged && remove}
+      onClose={onClose}
+    >
       {day.source === 'health' && (
         <AppText variant="caption">From your health store. Changes here stay in Plumlet.</AppText>
       )}

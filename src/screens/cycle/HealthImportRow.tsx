@@ -53,8 +53,8 @@ export function HealthImportRow() {
 
   useFocusEffect(
     useCallback(() => {
-      if (isOwner) follow(refreshHealthImport(account, health));
-    }, [account, follow, health, isOwner]),
+      if (isOwner && isOn) follow(refreshHealthImport(account, health));
+    }, [account, follow, health, isOn, isOwner]),
   );
 
   if (!isOwner) return null;

@@ -6,7 +6,6 @@ import { Row } from '../../components/Row';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useNewestRecord } from '../../hooks/useNewestRecord';
 import { DueDateSheet } from '../stages/DueDateSheet';
-import { NameAndDatesRow } from '../stages/NameAndDatesRow';
 import { RestingChoices } from '../stages/RestingChoices';
 import { ToolSection } from '../stages/ToolSection';
 
@@ -19,9 +18,8 @@ export function TryingTools() {
   if (stage === 'trying' && !resting) {
     return (
       <ToolSection title="While you’re trying">
-        {isOwner && <CycleRow detail="Periods, signs and fertile days · only you" />}
+        {isOwner && <CycleRow />}
         <PregnantRow />
-        <NameAndDatesRow />
       </ToolSection>
     );
   }
@@ -30,19 +28,19 @@ export function TryingTools() {
       {resting && <RestingChoices pregnancyId={resting.id} />}
       {(hasHistory || (resting && isOwner)) && (
         <ToolSection title="Your cycle">
-          <CycleRow detail="Your calendar and notes · only you" />
+          <CycleRow />
         </ToolSection>
       )}
     </>
   );
 }
 
-function CycleRow({ detail }: { detail: string }) {
+function CycleRow() {
   const navigation = useNavigation();
   return (
     <Row
       title="Cycle log"
-      detail={detail}
+      detail="Only you see this"
       icon="calendar-outline"
       tint="pink"
       onPress={() => navigation.navigate('Cycle')}

@@ -89,6 +89,6 @@ function wordsFor({ start, end, intervalMs }: TimedContraction, today: Day) {
   const when = `${friendlyDate(dayOf(start), today)}, ${timeOf(start)}`;
   return {
     title: end ? `Lasted ${minutesAndSeconds(millisecondsBetween(start, end))}` : 'No end noted',
-    detail: intervalMs === null ? when : `${when} · ${minutesAndSeconds(intervalMs)} apart`,
+    detail: intervalMs === null ? when : `${minutesAndSeconds(intervalMs)} apart · ${when}`,
   };
 }

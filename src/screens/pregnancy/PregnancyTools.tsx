@@ -4,7 +4,6 @@ import { weeksAndDays, weekTitle } from '@plumlet/core/pregnancy/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useNewestRecord } from '../../hooks/useNewestRecord';
@@ -51,8 +50,14 @@ function CurrentTools({ dueDate }: { dueDate: Day }) {
           onPress={() => navigation.navigate('BirthStory')}
         />
         <NameAndDatesRow />
+        <Row
+          title="This pregnancy has ended"
+          detail="If it does, the garden can rest"
+          icon="moon-outline"
+          tint="violet"
+          onPress={() => setEnding(true)}
+        />
       </ToolSection>
-      <Button tone="quiet" label="This pregnancy has ended" onPress={() => setEnding(true)} />
       {isEnding && <PregnancyEndedSheet onClose={() => setEnding(false)} />}
     </>
   );

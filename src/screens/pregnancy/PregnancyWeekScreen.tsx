@@ -48,7 +48,6 @@ function Weeks({ dueDate }: { dueDate: Day }) {
     <>
       <View style={styles.head}>
         <View style={styles.heading}>
-          {' '}
           <PageHeading
             eyebrow={`Due ${fullDate(dueDate)}`}
             title={week === thisWeek ? weekTitle(dueDate, today) : `Week ${week}`}

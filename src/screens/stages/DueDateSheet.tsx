@@ -2,11 +2,13 @@ import { plusDays, type Day } from '@plumlet/core/calendar/days';
 import { fullDate } from '@plumlet/core/calendar/wording';
 import { dueDay, MAX_DAYS_TO_DUE_DATE, pastDay } from '@plumlet/core/family/dateRules';
 import { PREGNANCY_DAYS } from '@plumlet/core/family/pregnancyWeek';
+import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
 import { object, string } from 'yup';
 
 import { DayField } from '../../components/DateFields';
 import { FormSheet } from '../../components/FormSheet';
 import { Segments } from '../../components/Segments';
+import { TextField } from '../../components/TextField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useForm } from '../../hooks/useForm';
@@ -20,9 +22,11 @@ const KNOWN_DATES = [
 interface Values {
   known: (typeof KNOWN_DATES)[number]['value'];
   date: Day | null;
+  babyName: string;
 }
 
 const schema = object({
+  babyName: text(TEXT_LIMITS.name),
   date: string().when('known', ([known]) => (known === 'dueDate' ? dueDay() : pastDay())),
 });
 
@@ -31,13 +35,13 @@ const dueDateOf = ({ known, date }: Values) =>
 
 export function DueDateSheet({ onClose }: { onClose: () => void }) {
   const account = useAccount();
-  const { today, isOwner } = useFamily();
+  const { today, isOwner, babyName } = useFamily();
   const form = useForm<Values>({
-    initialValues: { known: 'dueDate', date: null },
+    initialValues: { known: 'dueDate', date: null, babyName },
     schema,
     async onSubmit(values) {
       const dueDate = dueDateOf(values);
-      if (dueDate) await startPregnancy(account, dueDate);
+      if (dueDate) await startPregnancy(account, dueDate, values.babyName);
       onClose();
     },
   });
@@ -71,6 +75,12 @@ export function DueDateSheet({ onClose }: { onClose: () => void }) {
           {...form.field('date')}
         />
       )}
+      <TextField
+        label="Name or nickname"
+        hint={babyName ? 'Kept from before. You can change or clear it.' : 'Optional'}
+        autoCapitalize="words"
+        {...form.textField('babyName')}
+      />
     </FormSheet>
   );
 }

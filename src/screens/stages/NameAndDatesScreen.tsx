@@ -7,6 +7,7 @@ import { object } from 'yup';
 
 import { DayField } from '../../components/DateFields';
 import { FormScreen } from '../../components/FormScreen';
+import { PageHeading } from '../../components/PageHeading';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
@@ -39,10 +40,11 @@ export function NameAndDatesScreen({ navigation }: ScreenProps<'NameAndDates'>) 
   });
 
   return (
-    <FormScreen title="Name and dates" form={form}>
+    <FormScreen title="Details" form={form}>
+      <PageHeading eyebrow="Your garden" title="Name and dates" />
       <TextField
         label="Name or nickname"
-        hint="Optional. It appears at the top of your garden."
+        hint="Optional"
         autoCapitalize="words"
         {...form.textField('babyName')}
       />

@@ -25,7 +25,7 @@ it('recounts the weeks from a corrected due date', async () => {
 
 describe('after a pregnancy has ended', () => {
   beforeEach(async () => {
-    await openFromLog(await pregnantPhone(100), 'This pregnancy has ended');
+    await openFromLog(await pregnantPhone(100), /This pregnancy has ended/);
     await tap('Let the garden rest');
     await screen.findByText('Your garden is resting');
   });

@@ -11,8 +11,17 @@ const withoutOpenPregnancies = ({ pregnancies }: FamilyDates): Write[] =>
     .filter(({ endedOn }) => !endedOn)
     .map(({ id }) => ({ kind: 'pregnancy', id, data: null }));
 
-export const startPregnancy = ({ records, newId }: Account, dueDate: Day) =>
-  records.save({ kind: 'pregnancy', id: newId(), data: { dueDate, endedOn: null } });
+const nameWrite = (name: string): Write => ({
+  kind: 'babyName',
+  id: 'babyName',
+  data: { name: name.trim() },
+});
+
+export const startPregnancy = ({ records, newId }: Account, dueDate: Day, babyName = '') =>
+  records.save(
+    { kind: 'pregnancy', id: newId(), data: { dueDate, endedOn: null } },
+    nameWrite(babyName),
+  );
 
 /** For one that was entered by mistake. It leaves no chapter behind. */
 export const removePregnancy = ({ records }: Account, dates: FamilyDates) =>
@@ -53,9 +62,7 @@ export async function correctNameAndDates(
 ) {
   const { babyName, dueDate, birthDate } = after;
   const writes: Write[] = [];
-  if (babyName !== before.babyName) {
-    writes.push({ kind: 'babyName', id: 'babyName', data: { name: babyName.trim() } });
-  }
+  if (babyName !== before.babyName) writes.push(nameWrite(babyName));
   // The other parent may have ended the pregnancy while the form was open.
   if (dueDate && dueDate !== before.dueDate && stageOf(dates) !== 'trying') {
     const id = currentPregnancy(dates)?.id ?? account.newId();
