@@ -4,9 +4,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
 import { useAccount } from '../../contexts/AccountContext';
+import { useAppLock } from '../../contexts/AppLockContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useObservable } from '../../hooks/useObservable';
 import { useVoiceListener } from '../../hooks/useVoiceListener';
 import { fileSpokenEntries } from '../../services/care/fileSpokenEntries';
 import { undoCare, type LoggedCare } from '../../services/care/logCare';
@@ -20,6 +22,8 @@ export function SpokenEntries() {
   const { stage, units } = useFamily();
   const { voiceInbox } = useServices();
   const showSnackbar = useSnackbar();
+  const lockState = useObservable(useAppLock().state);
+  const isUnlocked = lockState === 'off' || lockState === 'open';
   useVoiceListener(stage === 'baby' ? account.userId : null);
 
   async function file() {
@@ -35,10 +39,12 @@ export function SpokenEntries() {
   });
 
   useEffect(() => {
+    // Behind the lock, Undo would come and go unseen.
+    if (!isUnlocked) return;
     fileInView();
     const subscription = AppState.addEventListener('change', () => fileInView());
     return () => subscription.remove();
-  }, []);
+  }, [isUnlocked]);
 
   return null;
 }

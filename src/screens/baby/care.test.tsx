@@ -192,6 +192,19 @@ describe('the voice assistant', () => {
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
 
+  it('has its entry wait while the journal is locked', async () => {
+    const { voiceInbox, biometrics } = phone.hardware;
+    await phone.services.secrets.set('app-lock', 'on');
+    biometrics.confirmOwner.mockResolvedValue('notConfirmed');
+    await voiceInbox.listenFor(phone.account.userId);
+    voiceInbox.say('dirty');
+
+    await phone.open();
+
+    await screen.findByLabelText('Wet', { includeHiddenElements: true });
+    expect(await voiceInbox.notes()).toHaveLength(1);
+  });
+
   it('listens for the parent who is signed in', async () => {
     await phone.open();
 
