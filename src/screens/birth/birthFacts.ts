@@ -14,7 +14,7 @@ export function birthFacts(
   return factLine(
     `Born at ${timeOf(bornAt)}`,
     placeType && (PLACE_OPTIONS.find(({ value }) => value === placeType)?.label ?? placeType),
-    weightG && measurementText('babyWeightG', weightG, units),
-    lengthCm && measurementText('lengthCm', lengthCm, units),
+    weightG != null && measurementText('babyWeightG', weightG, units),
+    lengthCm != null && measurementText('lengthCm', lengthCm, units),
   );
 }
