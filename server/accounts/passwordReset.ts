@@ -5,9 +5,9 @@ import { RESET_CODE, type CodeRequestReply, type PasswordReset } from '@plumlet/
 import { minutesToMilliseconds } from 'date-fns';
 import type { Pool } from 'pg';
 
-import { inTransaction } from '../database/transactions';
 import { countTry } from '../http/rateLimits';
 import { Refusal } from '../http/refusals';
+import { withFollowUps, type Storage } from '../jobs/followUps';
 import { enqueue, type Job } from '../jobs/job';
 import { sendMail } from '../mail/sendMail';
 import { LIMITS } from './limits';
@@ -82,10 +82,11 @@ const wrongCode = () =>
 
 /** Sets the new password, ends every session, and starts one for the phone that asked. */
 export async function resetPassword(
-  pool: Pool,
+  storage: Storage,
   { resetId, code, newPassword }: PasswordReset,
   network: string,
 ): Promise<SessionReply> {
+  const { pool } = storage;
   await countTry(pool, LIMITS.resetsByNetwork, network);
 
   // One statement both checks and counts, so guesses sent together get no extra tries.
@@ -99,10 +100,11 @@ export async function resetPassword(
   if (!reset || !isRight) throw wrongCode();
 
   const passwordHash = await hashSecret(newPassword);
-  return inTransaction(pool, async (transaction) => {
+  return withFollowUps(storage, async (operation) => {
+    const { transaction } = operation;
     const spent = await transaction.query('DELETE FROM password_resets WHERE id = $1', [resetId]);
     if (!spent.rowCount) throw wrongCode();
-    const user = await replacePassword(transaction, { userId: reset.userId, passwordHash });
+    const user = await replacePassword(operation, { userId: reset.userId, passwordHash });
     return { token: await startSession(transaction, user.id), user };
   });
 }

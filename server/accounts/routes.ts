@@ -11,9 +11,9 @@ import {
 } from '@plumlet/core/api/passwords';
 import type { FastifyInstance } from 'fastify';
 
-import { inTransaction } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { clientAddress, countTry } from '../http/rateLimits';
+import { withFollowUps } from '../jobs/followUps';
 import { confirmPassword } from './confirmPassword';
 import { LIMITS } from './limits';
 import { requestCode, resetPassword } from './passwordReset';
@@ -22,7 +22,9 @@ import { endSession, startSession, tokenHashOf } from './sessions';
 import { signIn } from './signIn';
 import { createUser, renameUser, replacePassword } from './users';
 
-export function signInRoutes(app: FastifyInstance, { pool }: Dependencies) {
+export function signInRoutes(app: FastifyInstance, dependencies: Dependencies) {
+  const { pool } = dependencies;
+
   app.post('/auth/register', async (request): Promise<SessionReply> => {
     const registration = registrationSchema.validateSync(request.body);
     await countTry(pool, LIMITS.signUpsByNetwork, clientAddress(request));
@@ -39,11 +41,17 @@ export function signInRoutes(app: FastifyInstance, { pool }: Dependencies) {
   );
 
   app.post('/auth/reset', (request) =>
-    resetPassword(pool, passwordResetSchema.validateSync(request.body), clientAddress(request)),
+    resetPassword(
+      dependencies,
+      passwordResetSchema.validateSync(request.body),
+      clientAddress(request),
+    ),
   );
 }
 
-export function accountRoutes(app: FastifyInstance, { pool }: Dependencies) {
+export function accountRoutes(app: FastifyInstance, dependencies: Dependencies) {
+  const { pool } = dependencies;
+
   app.post('/auth/logout', async (request) => {
     await endSession(pool, request);
     return {};
@@ -63,7 +71,7 @@ export function accountRoutes(app: FastifyInstance, { pool }: Dependencies) {
       passwordHash: await hashSecret(newPassword),
       keptTokenHash: tokenHashOf(request),
     };
-    await inTransaction(pool, (transaction) => replacePassword(transaction, change));
+    await withFollowUps(dependencies, (operation) => replacePassword(operation, change));
     return {};
   });
 }

@@ -2,9 +2,11 @@ import type { Credentials, Registration, User } from '@plumlet/core/api/account'
 import type { Pool } from 'pg';
 
 import { storableText } from '../database/storableText';
-import { inTransaction, type Queryable, type Transaction } from '../database/transactions';
+import { inTransaction, type Queryable } from '../database/transactions';
 import { createSpace } from '../family/spaces';
 import { notFound, Refusal } from '../http/refusals';
+import type { Operation } from '../jobs/followUps';
+import { addToLedger } from '../restore/ledger';
 import { idForAccount, takeHeldPlace } from '../restore/lostAccounts';
 import { hashSecret, matchesSecret } from './secrets';
 
@@ -62,9 +64,10 @@ interface NewPassword {
 
 /** Also ends whatever the old password led to: other sessions, and codes that are still out. */
 export async function replacePassword(
-  transaction: Transaction,
+  operation: Operation,
   { userId, passwordHash, keptTokenHash }: NewPassword,
 ): Promise<User> {
+  const { transaction } = operation;
   const { rows } = await transaction.query<User>(
     `UPDATE users SET password_hash = $2 WHERE id = $1 RETURNING ${USER_COLUMNS}`,
     [userId, passwordHash],
@@ -75,5 +78,6 @@ export async function replacePassword(
     [userId, keptTokenHash],
   );
   await transaction.query('DELETE FROM password_resets WHERE user_id = $1', [userId]);
+  await addToLedger(operation, { type: 'changedPassword', userId });
   return rows[0];
 }

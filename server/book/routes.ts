@@ -6,9 +6,11 @@ import {
 } from '@plumlet/core/api/book';
 import type { FastifyInstance } from 'fastify';
 
-import { asUser } from '../database/transactions';
+import { actAs, actAsServer, asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { notFound } from '../http/refusals';
+import { withFollowUps } from '../jobs/followUps';
+import { addToLedger } from '../restore/ledger';
 import { findBuild } from './builds/buildRows';
 import { requestBuild } from './builds/requestBuild';
 import { awaitedFileIds } from './builds/storedFiles';
@@ -58,7 +60,12 @@ export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
 
   app.put<ById>('/book/links/:id', async ({ user, params, body }) => {
     const { isOn } = linkChangeSchema.validateSync(body);
-    await asUser(pool, user.id, (transaction) => switchLink(transaction, params.id, isOn));
+    await withFollowUps(dependencies, async (operation) => {
+      await actAs(operation.transaction, user.id);
+      await switchLink(operation.transaction, params.id, isOn);
+      await actAsServer(operation.transaction);
+      await addToLedger(operation, { type: 'switchedLink', linkId: params.id, isOn });
+    });
     return { isOn };
   });
 }

@@ -1,16 +1,16 @@
 import { existsSync } from 'node:fs';
-import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { aBirthStory, aCareEntry, aCycleDay, aMemory } from '@plumlet/core/test/builders';
 
+import { anOrder, bookFilesOf, PRINT_SHOP } from '../book/test/books';
 import { withFollowUps } from '../jobs/followUps';
 import { folderOfFile } from '../media/storage';
+import { aListeningLink } from '../test/listeningLinks';
 import { PASSWORD, testServer } from '../test/testServer';
 import { deleteAccount } from './deleteAccount';
 
-const server = testServer();
+const server = testServer({ printShop: PRINT_SHOP });
 
 let owner, partner;
 beforeEach(async () => {
@@ -54,6 +54,8 @@ it.each(['owner', 'partner'])('leaves no row that names the %s', async (role) =>
   await writeWithPhoto(user, 'memory', aMemory);
   await writeWithPhoto(user, 'birthStory', aBirthStory);
   await user.write('cycleDay', aCycleDay(), { id: 'cycleDay:2025-05-01' });
+  await anOrder(server, user);
+  await aListeningLink(server, user);
 
   await deleteAccountOf(user);
 
@@ -65,12 +67,12 @@ it('removes their photos and book files from the disk', async () => {
     await writeWithPhoto(owner, 'memory', aMemory),
     await owner.uploadPhoto(),
   ];
-  const books = path.join(server.dependencies.settings.mediaDir, 'books', owner.id);
-  await mkdir(books, { recursive: true });
+  await anOrder(server, owner);
 
   await deleteAccountOf(owner);
 
-  expect([isOnDisk(listed), isOnDisk(unlisted), existsSync(books)]).toEqual([false, false, false]);
+  expect([listed, unlisted].filter(isOnDisk)).toEqual([]);
+  expect(await bookFilesOf(server.dependencies.settings, owner)).toEqual([]);
 });
 
 it('has the job queue remove the files when the server fails after the commit', async () => {

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { booksFolder } from '../book/storage';
 import type { FollowUp, Storage } from '../jobs/followUps';
 import { folderOfFile, removeFolder } from '../media/storage';
 
@@ -17,6 +18,6 @@ export const eraseAccountFiles: FollowUp<{ userId: string; fileIds: string[] }> 
   name: 'eraseAccountFiles',
   async run({ userId, fileIds }, storage) {
     await eraseFilesWithoutRows(storage, fileIds);
-    await removeFolder(path.join(storage.settings.mediaDir, 'books', userId));
+    await removeFolder(path.join(booksFolder(storage.settings.mediaDir), userId));
   },
 };

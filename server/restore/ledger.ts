@@ -16,7 +16,9 @@ export type LedgerEvent =
   | { type: 'started' | 'joined'; userId: string; familyId: string }
   | { type: 'parted'; userId: string; familyId: string; parting: Parting }
   | { type: 'withdrew'; userId: string; familyId: string; records: Withdrawal[] }
-  | { type: 'deletedAccount'; userId: string };
+  | { type: 'deletedAccount'; userId: string }
+  | { type: 'changedPassword'; userId: string }
+  | { type: 'switchedLink'; linkId: string; isOn: boolean };
 
 export interface LedgerEntry {
   /** Sorts by when it happened. */

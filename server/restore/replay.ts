@@ -13,8 +13,25 @@ import { holdPlaceOf } from './lostAccounts';
 /** Does again what happened after the backup. */
 export async function replay(operation: Operation, event: LedgerEvent) {
   const { transaction } = operation;
-  if (event.type === 'deletedAccount') return deleteAccount(operation, event.userId);
+  switch (event.type) {
+    case 'deletedAccount':
+      return deleteAccount(operation, event.userId);
+    case 'changedPassword':
+      // The new one is lost, and the old one mustn't work again. An emailed code sets another.
+      await transaction.query(`UPDATE users SET password_hash = '' WHERE id = $1`, [event.userId]);
+      return;
+    case 'switchedLink':
+      await transaction.query('UPDATE listening_links SET is_on = $2 WHERE id = $1', [
+        event.linkId,
+        event.isOn,
+      ]);
+      return;
+    default:
+      return replayInFamily(transaction, event);
+  }
+}
 
+async function replayInFamily(transaction: Transaction, event: Extract<LedgerEvent, Member>) {
   const { userId, familyId } = event;
   if (await wasDeleted(transaction, userId)) return;
   await holdPlaceOf(transaction, userId);

@@ -9,7 +9,7 @@ import { notFound } from '../http/refusals';
 import { readCursor, writeCursor } from './cursor';
 import { asPulled, PULLED_COLUMNS } from './recordRows';
 
-const PAGE_ROWS = 2000;
+const PAGE_ROWS = 5000;
 const PAGE_BYTES = 4 * 1024 * 1024;
 
 interface PageRow extends PulledChange {

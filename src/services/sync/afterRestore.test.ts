@@ -9,6 +9,8 @@ import { folderOfFile, removeFolder } from '../../../server/media/storage';
 import { finishRestore } from '../../../server/restore/finishRestore';
 import { eraseUnclaimedFiles } from '../../../server/restore/reconcileFiles';
 import { restorableServer } from '../../../server/restore/test/restorableServer';
+import { Caller } from '../../../server/test/Caller';
+import { aListeningLink } from '../../../server/test/listeningLinks';
 import { endPartnership, presentFamily } from '../family/changeFamily';
 import { TestPhone } from '../test/TestPhone';
 
@@ -186,6 +188,30 @@ it('repeats an account deletion made since the backup', async () => {
   await server.restore();
 
   await expect(partner.session.signIn(partner.credentials)).rejects.toThrow('don’t match');
+});
+
+it('doesn’t let a password work again that was changed since the backup', async () => {
+  await server.backUp();
+  const change = { currentPassword: owner.credentials.password, newPassword: 'only I know this' };
+  await owner.account.api.post('/account/password', change);
+
+  await server.restore();
+
+  await expect(owner.anotherPhone()).rejects.toThrow('don’t match');
+});
+
+it('keeps a listening link off that was switched off since the backup', async () => {
+  const maker = new Caller(
+    server.url,
+    (await owner.session.api.post('/auth/login', owner.credentials)).data,
+  );
+  const link = await aListeningLink(server, maker);
+  await server.backUp();
+  await maker.call('PUT', `/book/links/${link.id}`, { isOn: false });
+
+  await server.restore();
+
+  expect((await maker.get(`/listen/${link.token}`)).status).toBe(404);
 });
 
 it('gives an account newer than the backup its garden again when its phone creates it anew', async () => {
