@@ -1,6 +1,7 @@
 import {
   MAX_CHANGES_PER_PUSH,
   type ChangeData,
+  type PulledChange,
   type PushedChange,
   type PushReply,
   type PushResult,
@@ -17,13 +18,7 @@ export async function pushChanges(database: Database, api: Api) {
   for (let batch = await nextBatch(database); batch.length > 0; batch = await nextBatch(database)) {
     const changes = batch;
     const results = await send(api, changes);
-    await database.write(async (transaction) => {
-      for (const [index, change] of changes.entries()) {
-        const result = results[index];
-        if (result?.id !== change.id) throw new Error('The server answered another push');
-        await recordResult(transaction, change, result);
-      }
-    });
+    await database.write((transaction) => recordResults(transaction, changes, results));
   }
 }
 
@@ -55,25 +50,39 @@ async function send(api: Api, changes: PushedChange[]): Promise<PushResult[]> {
   }
 }
 
-async function recordResult(transaction: Transaction, change: PushedChange, result: PushResult) {
-  // A row edited since it was sent has a later stamp, so it doesn't match and stays in the queue.
-  const asSent = [change.id, change.updatedAt];
-  transaction.announce('queue');
+// A row edited since it was sent has a later stamp, so it doesn't match and stays in the queue.
+const AS_SENT = `FROM json_each(?) AS sent
+  WHERE records.id = sent.value ->> 'id' AND updated_at = sent.value ->> 'updatedAt'`;
 
-  if (result.status === 'rejected') {
-    await transaction.query('UPDATE records SET rejection = ? WHERE id = ? AND updated_at = ?', [
-      result.message,
-      ...asSent,
-    ]);
-    if (isKind(change.kind)) transaction.announce(change.kind);
-    return;
+const MARK_SENT = `
+  UPDATE records SET edit_id = NULL, base_updated_at = NULL, family_id = NULL,
+    space = coalesce(sent.value ->> 'space', space)
+  ${AS_SENT}`;
+
+const MARK_REJECTED = `UPDATE records SET rejection = sent.value ->> 'message' ${AS_SENT}`;
+
+async function recordResults(
+  transaction: Transaction,
+  changes: PushedChange[],
+  results: PushResult[],
+) {
+  const taken: object[] = [];
+  const rejected: object[] = [];
+  const serverRows: PulledChange[] = [];
+  for (const [index, { kind, id, updatedAt }] of changes.entries()) {
+    const result = results[index];
+    if (result?.id !== id) throw new Error('The server answered another push');
+    if (result.status === 'rejected') {
+      rejected.push({ id, updatedAt, message: result.message });
+      if (isKind(kind)) transaction.announce(kind);
+    } else {
+      taken.push({ id, updatedAt, space: result.current?.space });
+      if (result.current) serverRows.push(result.current);
+    }
   }
 
-  await transaction.query(
-    `UPDATE records
-     SET edit_id = NULL, base_updated_at = NULL, family_id = NULL, space = coalesce(?, space)
-     WHERE id = ? AND updated_at = ?`,
-    [result.current?.space ?? null, ...asSent],
-  );
-  if (result.current) await storeServerRows(transaction, [result.current]);
+  await transaction.query(MARK_SENT, [JSON.stringify(taken)]);
+  await transaction.query(MARK_REJECTED, [JSON.stringify(rejected)]);
+  await storeServerRows(transaction, serverRows);
+  transaction.announce('queue');
 }
