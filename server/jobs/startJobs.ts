@@ -10,10 +10,14 @@ import { clearAbandonedUploads } from '../media/clearAbandonedUploads';
 import { announceSpecialMoments, sendLeftOverMoments } from '../notifications/specialMoments';
 import { writeLedgerEntry } from '../restore/ledger';
 import { eraseUnclaimedFiles } from '../restore/reconcileFiles';
+import { purgeDeletedMemories } from '../purge/purgeDeletedMemories';
+import { removeUnlistedFiles } from '../purge/removeUnlistedFiles';
 import type { Job } from './job';
 
 const JOBS: Job<never>[] = [
   clearAbandonedUploads,
+  purgeDeletedMemories,
+  removeUnlistedFiles,
   writeLedgerEntry,
   eraseAccountFiles,
   eraseUnclaimedFiles,
