@@ -1,7 +1,7 @@
 import { array, boolean, object, type InferType } from 'yup';
 
 import { day, instant, RANGES, text, TEXT_LIMITS, uuid, within } from './fields';
-import { MAX_PHOTOS, photoSchema } from './memory';
+import { MAX_PHOTOS, photoSchema, type Memory } from './memory';
 
 // The name, the birth date and each pregnancy are separate records, so that a stale edit of the
 // name can't undo a birth.
@@ -38,3 +38,15 @@ export const birthStorySchema = object({
 export type Pregnancy = InferType<typeof pregnancySchema>;
 export type ChapterDetails = InferType<typeof chapterDetailsSchema>;
 export type BirthStory = InferType<typeof birthStorySchema>;
+
+export const birthStoryAsMemory = ({ bornAt, text, mediaIds, photos }: BirthStory): Memory => ({
+  type: mediaIds.length > 0 ? 'photo' : 'moment',
+  title: 'The birth story',
+  text,
+  mediaIds,
+  photos,
+  chapterId: null,
+  private: false,
+  special: false,
+  occurredAt: bornAt,
+});

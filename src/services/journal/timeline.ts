@@ -34,6 +34,8 @@ export type TimelineEntry = StoredRecord<TimelineKind>;
 
 const EVERY_TYPE = TIMELINE_KINDS.flatMap<EntryType>((kind) => ENTRY_TYPES[kind]);
 
+export const TIMELINE_PAGE_SIZE = 40;
+
 interface TimelinePage extends Page {
   /** Every type, if left out. */
   types?: readonly EntryType[];

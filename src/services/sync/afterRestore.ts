@@ -6,7 +6,7 @@ import type { Transaction } from '../store/Database';
 import { membership } from '../store/membership';
 import { PhoneValue } from '../store/PhoneValue';
 
-const mustOfferFiles = new PhoneValue<true>('mustOfferFiles');
+export const mustOfferFiles = new PhoneValue<true>('mustOfferFiles');
 
 interface Resending {
   userId: string;

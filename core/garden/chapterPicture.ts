@@ -1,0 +1,45 @@
+import { MONTHS, QUARTERS, type ChapterOutline } from '../family/chapterOutlines';
+import {
+  CLOUDS,
+  EVENING_SKY_COLOR,
+  gardenMarkup,
+  MOON,
+  SCENE,
+  SKY_COLOR,
+  STARS,
+  SUN,
+} from './scene';
+import { flower, plumlet, svgDocument } from './shapes';
+
+const AFTER_BIRTH = [...MONTHS, ...QUARTERS].map(({ topic }) => topic);
+
+// Five, so that no two neighbours match on a shelf that is two across.
+const SETTINGS = [
+  { sky: EVENING_SKY_COLOR, above: MOON + STARS, hill: '#96D2D3', petals: '#FFFFFF' },
+  { sky: '#FFD6E8', above: CLOUDS, hill: '#D3DE86', petals: '#FFFFFF' },
+  { sky: SKY_COLOR, above: SUN + CLOUDS, hill: '#D3DE86', petals: '#F08EB7' },
+  { sky: '#FFF4D1', above: CLOUDS, hill: '#BFEDEA', petals: '#FF9244' },
+  { sky: '#F1EEFA', above: SUN + CLOUDS, hill: '#96D2D3', petals: '#F08EB7' },
+];
+
+const picture = (sky: string, markup: string) =>
+  svgDocument(
+    `0 0 ${SCENE.width} ${SCENE.height}`,
+    `<rect width="${SCENE.width}" height="${SCENE.height}" fill="${sky}"/>${markup}`,
+  );
+
+/** The garden as it stood then, or from the first month on, a plum that grows with each chapter. */
+export function chapterPicture({ topic, garden }: ChapterOutline): string {
+  const position = AFTER_BIRTH.indexOf(topic);
+  const setting = SETTINGS[position % SETTINGS.length];
+  if (!setting) return picture(SKY_COLOR, gardenMarkup(garden));
+
+  return picture(
+    setting.sky,
+    setting.above +
+      `<ellipse cx="175" cy="268" rx="260" ry="92" fill="${setting.hill}"/>` +
+      flower({ x: 72, y: 202, scale: 2.2 }, setting.petals) +
+      flower({ x: 276, y: 208, scale: 1.7 }, setting.petals) +
+      plumlet({ x: 175, y: 152 - position, scale: 3.8 + position / 10 }),
+  );
+}

@@ -1,0 +1,69 @@
+import { fold } from './fold';
+
+export interface Piece {
+  text: string;
+  isMatch: boolean;
+}
+
+// In characters.
+const LEAD_IN = 24;
+const EXCERPT_LENGTH = 200;
+
+// On Android each `normalize` is a call into Java, too slow to make for every letter of a letter.
+const foldedCharacters = new Map<string, string>();
+
+function foldCharacter(character: string): string {
+  const folded = foldedCharacters.get(character) ?? fold(character);
+  foldedCharacters.set(character, folded);
+  return folded;
+}
+
+/** The positions of the characters that are part of a match. */
+function matchedPositions(characters: string[], terms: string[]): Set<number> {
+  const folded = characters.map(foldCharacter);
+  const haystack = folded.join('');
+  const inMatch = new Uint8Array(haystack.length);
+  for (const term of terms) {
+    for (let at = haystack.indexOf(term); at >= 0; at = haystack.indexOf(term, at + term.length)) {
+      inMatch.fill(1, at, at + term.length);
+    }
+  }
+
+  // Folding changes lengths: ß becomes two letters, and a lone accent none.
+  const positions = new Set<number>();
+  let start = 0;
+  folded.forEach(({ length }, position) => {
+    const end = start + length;
+    if (inMatch[end - 1] || (length > 1 && inMatch.subarray(start, end).includes(1))) {
+      positions.add(position);
+    }
+    start = end;
+  });
+  return positions;
+}
+
+/** A little before the match, and at the beginning of a word where the script has spaces. */
+function startOfExcerpt(characters: string[], firstMatch: number): number {
+  if (firstMatch <= LEAD_IN) return 0;
+  const earliest = firstMatch - LEAD_IN;
+  const space = characters.slice(earliest, firstMatch).indexOf(' ');
+  return space >= 0 ? earliest + space + 1 : firstMatch - LEAD_IN / 2;
+}
+
+/** The text around its first match, as it was typed and on one line. Null if nothing matches. */
+export function excerptOf(text: string, terms: string[]): Piece[] | null {
+  const characters = [...text.trim().replace(/\s+/g, ' ')];
+  const matched = matchedPositions(characters, terms);
+  const [firstMatch] = matched;
+  if (firstMatch === undefined) return null;
+
+  const start = startOfExcerpt(characters, firstMatch);
+  const pieces: Piece[] = start > 0 ? [{ text: '…', isMatch: false }] : [];
+  characters.slice(start, start + EXCERPT_LENGTH).forEach((character, offset) => {
+    const isMatch = matched.has(start + offset);
+    const last = pieces.at(-1);
+    if (last?.isMatch === isMatch) last.text += character;
+    else pieces.push({ text: character, isMatch });
+  });
+  return pieces;
+}

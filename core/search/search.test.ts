@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+
+import { SEEDED } from '../test/builders';
+import { excerptOf } from './excerpt';
+import { fold, termsOf } from './fold';
+
+const marked = (text, query) =>
+  excerptOf(text, termsOf(query))
+    ?.map((piece) => (piece.isMatch ? `[${piece.text}]` : piece.text))
+    .join('');
+
+describe('folding', () => {
+  it.each([
+    ['Zoë', 'zoe'],
+    ['Zoe\u0308', 'ZOË'],
+    ['Straße', 'STRASSE'],
+    ['Søren', 'soren'],
+    ['İpek ılık', 'ipek ILIK'],
+    ['Łódź', 'lodz'],
+    ['didn’t', "didn't"],
+    ['ΝΊΚΟΣ', 'νικος'],
+    ['Алёна', 'алена'],
+    ['ＢＡＢＹ', 'baby'],
+    ['❤️', '❤'],
+  ])('takes %s for %s', (written, typed) => {
+    expect(fold(written)).toBe(fold(typed));
+  });
+
+  it('keeps the marks that spell a different word', () => {
+    expect(fold('दिन')).not.toBe(fold('दान'));
+  });
+});
+
+describe('an excerpt', () => {
+  it.each([
+    ['Zoë met ZOE', 'zoe', '[Zoë] met [ZOE]'],
+    ['Zoe\u0308 laughed', 'zoe', '[Zoe\u0308] laughed'],
+    ['Große Füße im Bad', 'bad fusse', 'Große [Füße] im [Bad]'],
+    ['👶🏽 亲爱的宝宝', '宝宝', '👶🏽 亲爱的[宝宝]'],
+    ['우리 아기 첫 목욕', '목욕', '우리 아기 첫 [목욕]'],
+    ['one\n\ntwo', 'two', 'one [two]'],
+  ])('of “%s” marks “%s” as it was written', (text, query, expected) => {
+    expect(marked(text, query)).toBe(expected);
+  });
+
+  it('begins on a whole word just before a match deep in a letter', () => {
+    const letter = `${'Nothing much happened today. '.repeat(500)}Then a heron landed.`;
+
+    expect(marked(letter, 'heron')).toBe('…happened today. Then a [heron] landed.');
+  });
+
+  it('exists exactly when the folded text holds the term', () => {
+    const text = fc.string({ unit: fc.constantFrom(...'aeëßSİıςΣ’宝각👶 \u0301') });
+
+    fc.assert(
+      fc.property(text, text, (written, typed) => {
+        const terms = termsOf(typed);
+        const isFound = terms.some((term) => fold(written).includes(term));
+        expect(excerptOf(written, terms) !== null).toBe(isFound);
+      }),
+      SEEDED,
+    );
+  });
+});

@@ -1,0 +1,149 @@
+import { randomUUID } from 'node:crypto';
+
+import { chapterOfMemory, chaptersOf } from '@plumlet/core/family/chapters';
+import { aBirthStory, aMemory, anyDay, bornOn, SEEDED } from '@plumlet/core/test/builders';
+import fc from 'fast-check';
+
+import { testServer } from '../../../server/test/testServer';
+import { TestPhone } from '../test/TestPhone';
+import { readChapter, readCoverChoices, readShelf } from './chapterContents';
+import { readFamilyProfile } from './familyProfile';
+
+const server = testServer();
+const chapters = chaptersOf(bornOn('2026-03-14'));
+const monthOne = chapters.find(({ id }) => id === 'month-1');
+
+let phone;
+beforeEach(async () => {
+  phone = await new TestPhone(server.url).startGarden();
+});
+
+async function shelved(chapterId, { account } = phone) {
+  const shelf = await readShelf(account.database, (await readFamilyProfile(account)).chapters);
+  return shelf.find(({ chapter }) => chapter.id === chapterId);
+}
+
+async function savePhotos(fields = {}) {
+  const mediaIds = [randomUUID(), randomUUID()];
+  const id = await phone.save('memory', aMemory({ type: 'photo', mediaIds, ...fields }));
+  return { id, mediaIds };
+}
+
+const chooseCover = (coverPhotoId) =>
+  phone.save('chapterDetails', { coverPhotoId }, 'chapter:month-1');
+
+describe('with memories of any date, some placed by hand', () => {
+  const anyMemory = fc.record({
+    occurredAt: fc
+      .tuple(anyDay, fc.constantFrom('T00:00:00+14:00', 'T23:59:59-11:00'))
+      .map((parts) => parts.join('')),
+    chapterId: fc.constantFrom(null, null, 'month-1', 'trying', 'later', 'pregnancy:2'),
+  });
+  const writes = fc
+    .sample(anyMemory, SEEDED)
+    .map((fields) => ({ kind: 'memory', id: randomUUID(), data: aMemory(fields) }));
+  const datesIn = (chapter) =>
+    writes
+      .filter(({ data }) => chapterOfMemory(chapters, data) === chapter)
+      .map(({ data }) => data.occurredAt)
+      .sort();
+
+  async function readInPages(chapter, after?) {
+    const page = await readChapter(phone.account.database, chapters, chapter, { limit: 3, after });
+    return page.length === 0 ? [] : [...page, ...(await readInPages(chapter, page.at(-1)))];
+  }
+
+  beforeEach(() => phone.account.records.save(...writes));
+
+  it('a chapter’s pages hold exactly its memories, in order', async () => {
+    const read = await Promise.all(chapters.map((chapter) => readInPages(chapter)));
+
+    expect(read.map((stories) => stories.map(({ happenedAt }) => happenedAt))).toEqual(
+      chapters.map(datesIn),
+    );
+  });
+
+  it('the shelf counts each in its chapter', async () => {
+    const shelf = await readShelf(phone.account.database, chapters);
+
+    expect(shelf.map(({ count }) => count)).toEqual(chapters.map((each) => datesIn(each).length));
+  });
+});
+
+it('puts the birth story, with its photo, in the Birth chapter', async () => {
+  const photoId = randomUUID();
+  await phone.save('birthStory', aBirthStory({ mediaIds: [photoId] }), 'birthStory');
+
+  expect(await shelved('birth')).toMatchObject({ count: 1, photoId });
+});
+
+it('leaves a deleted memory off the shelf', async () => {
+  const { id, mediaIds } = await savePhotos();
+  await chooseCover(mediaIds[1]);
+
+  await phone.account.records.update('memory', id, { deletedAt: '2026-04-01T10:00:00Z' });
+
+  expect(await shelved('month-1')).toMatchObject({ count: 0, photoId: null });
+});
+
+describe('a cover', () => {
+  it('is the chapter’s first photo', async () => {
+    await savePhotos({ occurredAt: '2026-03-21T10:00:00Z' });
+    const first = await savePhotos({ occurredAt: '2026-03-20T10:00:00Z' });
+    await phone.save('memory', aMemory({ occurredAt: '2026-03-25T10:00:00Z' }));
+
+    expect((await shelved('month-1')).photoId).toBe(first.mediaIds[0]);
+  });
+
+  it('comes from a special memory when there is one', async () => {
+    await savePhotos({ occurredAt: '2026-03-20T10:00:00Z' });
+    const special = await savePhotos({ special: true });
+
+    expect((await shelved('month-1')).photoId).toBe(special.mediaIds[0]);
+  });
+
+  it('is never a recording', async () => {
+    await phone.save('memory', aMemory({ type: 'voice', mediaIds: [randomUUID()] }));
+
+    expect((await shelved('month-1')).photoId).toBeNull();
+  });
+
+  it('is the photo that a parent chose', async () => {
+    const { mediaIds } = await savePhotos();
+
+    await chooseCover(mediaIds[1]);
+
+    expect((await shelved('month-1')).photoId).toBe(mediaIds[1]);
+  });
+
+  it('gives way when its memory turns private', async () => {
+    const [hidden, shared] = [await savePhotos({ special: true }), await savePhotos()];
+    await chooseCover(hidden.mediaIds[1]);
+
+    await phone.account.records.update('memory', hidden.id, { private: true });
+
+    expect((await shelved('month-1')).photoId).toBe(shared.mediaIds[0]);
+  });
+
+  it('is chosen among shared photos only', async () => {
+    const shared = await savePhotos();
+    await savePhotos({ private: true });
+
+    const choices = await readCoverChoices(phone.account.database, chapters, monthOne);
+
+    expect(choices.map(({ photoId }) => photoId)).toEqual(shared.mediaIds);
+  });
+});
+
+it('shows the partner neither the count nor the cover of a memory that turned private', async () => {
+  const { id, mediaIds } = await savePhotos();
+  await chooseCover(mediaIds[0]);
+  await phone.sync();
+  const partner = await phone.addPartner();
+
+  await phone.account.records.update('memory', id, { private: true });
+  await phone.sync();
+  await partner.sync();
+
+  expect(await shelved('month-1', partner)).toMatchObject({ count: 0, photoId: null });
+});

@@ -1,0 +1,95 @@
+import type { Chapter } from '@plumlet/core/family/chapters';
+import { photosOf } from '@plumlet/core/records/memory';
+
+import type { Queryable } from '../store/Database';
+import { OLDEST_FIRST, selectMerged, type Page } from '../store/pages';
+import { endOf } from '../store/RecordStore';
+import type { FamilyChapter } from './familyProfile';
+import { memoryOf, type StoryKind } from './stories';
+
+/** A screenful of cards. */
+export const CHAPTER_PAGE_SIZE = 4;
+
+// These queries follow `chapterOfMemory`: a chapter chosen by hand holds while the family has it.
+
+/** A page of a chapter's memories, in the order that they happened. */
+export function readChapter(
+  database: Queryable,
+  chapters: Chapter[],
+  chapter: Chapter,
+  { limit, after }: Page,
+) {
+  const cursor = [after?.happenedAt ?? '', after?.id ?? ''];
+  const cursorInChapter = (after?.happenedAt ?? '') < chapter.from ? [chapter.from, ''] : cursor;
+  const placedByHand = {
+    from: 'stories WHERE chosen_chapter = ? AND (happened_at, id) > (?, ?)',
+    values: [chapter.id, ...cursor],
+  };
+  const placedByDate = {
+    from: `stories WHERE (happened_at, id) > (?, ?) AND happened_at < ?
+      AND (chosen_chapter IS NULL OR chosen_chapter NOT IN (SELECT value FROM json_each(?)))`,
+    values: [...cursorInChapter, endOf(chapter.to), JSON.stringify(chapters.map(({ id }) => id))],
+  };
+  return selectMerged<StoryKind>(database, [placedByHand, placedByDate], OLDEST_FIRST, limit);
+}
+
+/** The photos that a chapter's cover can be. Both parents see the cover, so none is private. */
+export async function readCoverChoices(database: Queryable, chapters: Chapter[], chapter: Chapter) {
+  const stories = await readChapter(database, chapters, chapter, { limit: -1 });
+  const shared = stories.filter(({ space }) => space === 'shared').map(memoryOf);
+  // Two memories can list one photo.
+  const memoriesByPhoto = new Map(
+    shared.flatMap((memory) => photosOf(memory).map(({ id }) => [id, memory] as const)),
+  );
+  return [...memoriesByPhoto].map(([photoId, memory]) => ({ photoId, memory }));
+}
+
+export interface ShelvedChapter {
+  chapter: FamilyChapter;
+  count: number;
+  /** The chosen cover while it is shared, or else the first special photo, or else the first. */
+  photoId: string | null;
+}
+
+// With one `min` in a query, SQLite takes the other columns from the row that has the minimum.
+const SHELF = `
+  WITH chapters AS MATERIALIZED (
+    SELECT value ->> 0 AS chapter_id, value ->> 1 AS starts_at, value ->> 2 AS ends_at,
+      value ->> 3 AS chosen_cover
+    FROM json_each(?)
+  ), placed AS (
+    SELECT chapter_id, chosen_cover, happened_at, special, cover_photo_id
+    FROM chapters CROSS JOIN stories ON chosen_chapter = chapter_id
+    UNION ALL
+    SELECT chapter_id, chosen_cover, happened_at, special, cover_photo_id
+    FROM chapters CROSS JOIN stories ON happened_at BETWEEN starts_at AND ends_at
+    WHERE chosen_chapter IS NULL OR chosen_chapter NOT IN (SELECT chapter_id FROM chapters)
+  )
+  SELECT chapter_id AS id, count(*) AS count,
+    min(iif(cover_photo_id IS NULL, NULL, (NOT special) || happened_at)),
+    coalesce(
+      (SELECT file_id FROM file_holders JOIN records ON records.id = holder
+       WHERE file_id = chosen_cover AND space = 'shared'),
+      cover_photo_id
+    ) AS photoId
+  FROM placed GROUP BY chapter_id`;
+
+/** Every chapter with its count and cover. */
+export async function readShelf(
+  database: Queryable,
+  chapters: FamilyChapter[],
+): Promise<ShelvedChapter[]> {
+  const spans = chapters.map(({ id, from, to, coverPhotoId }) => [
+    id,
+    from,
+    endOf(to),
+    coverPhotoId,
+  ]);
+  const rows = await database.query<{ id: string; count: number; photoId: string | null }>(SHELF, [
+    JSON.stringify(spans),
+  ]);
+  return chapters.map((chapter) => {
+    const row = rows.find(({ id }) => id === chapter.id);
+    return { chapter, count: row?.count ?? 0, photoId: row?.photoId ?? null };
+  });
+}

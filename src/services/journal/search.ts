@@ -1,0 +1,73 @@
+import { photosOf, type Memory, type MemoryType } from '@plumlet/core/records/memory';
+import { fold } from '@plumlet/core/search/fold';
+
+import type { Database, Transaction } from '../store/Database';
+import { NEWEST_FIRST, selectMerged, type Page } from '../store/pages';
+import { selectRecords } from '../store/storedRecord';
+import { memoryOf, type StoryKind } from './stories';
+
+export const SEARCH_PAGE_SIZE = 20;
+
+export interface SearchFilters {
+  type: MemoryType | null;
+  authorId: string | null;
+  specialOnly: boolean;
+}
+
+export const NO_FILTERS: SearchFilters = { type: null, authorId: null, specialOnly: false };
+
+export interface Passage {
+  text: string;
+  /** Set for a caption. */
+  photoId?: string;
+}
+
+/** Everything that is written in a memory beneath its title. */
+export const passagesOf = (memory: Memory): Passage[] => [
+  { text: [memory.greeting, memory.text, memory.signOff].join('\n') },
+  ...photosOf(memory).map(({ id, caption = '' }) => ({ text: caption, photoId: id })),
+];
+
+/** A page of the memories that hold every term, newest first. Terms come from `termsOf`. */
+export async function searchStories(
+  database: Database,
+  { terms, type, authorId, specialOnly }: SearchFilters & { terms: string[] },
+  { limit, after }: Page,
+) {
+  if (terms.length > 0) await prepareSearch(database);
+  // Unlike LIKE, `instr` gives no character a meaning of its own.
+  const matching = {
+    from: `stories WHERE (happened_at, id) < (?, ?)
+      AND type = coalesce(?, type) AND author_id IS coalesce(?, author_id) AND special >= ?
+      ${'AND instr(search_text, ?) '.repeat(terms.length)}`,
+    values: [
+      after?.happenedAt ?? '9999',
+      after?.id ?? '',
+      type,
+      authorId,
+      Number(specialOnly),
+      ...terms,
+    ],
+  };
+  return selectMerged<StoryKind>(database, [matching], NEWEST_FIRST, limit);
+}
+
+const UNFOLDED = 'SELECT id FROM stories WHERE search_text IS NULL LIMIT 200';
+
+/** Folds the words that are new since the last search. Doing it here keeps sync and saving quick. */
+export async function prepareSearch(database: Database) {
+  while ((await database.query(UNFOLDED)).length > 0) await database.write(foldNextStories);
+}
+
+async function foldNextStories(transaction: Transaction) {
+  const stories = await selectRecords<StoryKind>(transaction, `WHERE id IN (${UNFOLDED})`);
+  const folded = stories.map((story) => [story.id, searchTextOf(memoryOf(story))]);
+  await transaction.query(
+    `UPDATE stories SET search_text = folded.value ->> 1
+     FROM json_each(?) AS folded WHERE stories.id = folded.value ->> 0`,
+    [JSON.stringify(folded)],
+  );
+}
+
+const searchTextOf = (memory: Memory) =>
+  fold([memory.title, ...passagesOf(memory).map(({ text }) => text)].join('\n'));
