@@ -4,7 +4,9 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { GardenScreen } from '../screens/garden/GardenScreen';
 import { LogScreen } from '../screens/log/LogScreen';
 import { ChapterScreen } from '../screens/memories/ChapterScreen';
+import { RecentlyDeletedScreen } from '../screens/memories/RecentlyDeletedScreen';
 import { ShelfScreen } from '../screens/memories/ShelfScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen';
 import type { MemoriesTabRoutes, TabRoutes } from './routes';
@@ -34,6 +36,8 @@ function MemoriesTab() {
     <MemoriesStack.Navigator screenOptions={useStackOptions()}>
       <MemoriesStack.Screen name="Shelf" component={ShelfScreen} />
       <MemoriesStack.Screen name="Chapter" component={ChapterScreen} />
+      <MemoriesStack.Screen name="Search" component={SearchScreen} />
+      <MemoriesStack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
     </MemoriesStack.Navigator>
   );
 }

@@ -15,7 +15,9 @@ import { BookCropScreen } from '../screens/book/preview/BookCropScreen';
 import { CatchUpScreen } from '../screens/catchUp/CatchUpScreen';
 import { MemoryEditorScreen } from '../screens/editor/MemoryEditorScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
+import { ChapterEditorScreen } from '../screens/memories/ChapterEditorScreen';
 import { MemoryScreen } from '../screens/memories/MemoryScreen';
+import { PhotosScreen } from '../screens/memories/PhotosScreen';
 import { ContractionTimerScreen } from '../screens/pregnancy/ContractionTimerScreen';
 import { KickCounterScreen } from '../screens/pregnancy/KickCounterScreen';
 import { PregnancyWeekScreen } from '../screens/pregnancy/PregnancyWeekScreen';
@@ -37,6 +39,12 @@ export const gardenScreens = (
 
     {/* Reading */}
     <Stack.Screen name="Memory" component={MemoryScreen} />
+    <Stack.Screen
+      name="Photos"
+      component={PhotosScreen}
+      options={{ animation: 'fade', gestureEnabled: false }}
+    />
+    <Stack.Screen name="ChapterEditor" component={ChapterEditorScreen} />
 
     {/* The book */}
     <Stack.Screen name="Book" component={BookScreen} />

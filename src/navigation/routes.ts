@@ -1,11 +1,13 @@
 import type { PhotoItem } from '@plumlet/core/book/types';
 import type { MemoryType } from '@plumlet/core/records/memory';
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 export type MemoriesTabRoutes = {
   Shelf: undefined;
   Chapter: { id: string };
+  Search: undefined;
+  RecentlyDeleted: undefined;
 };
 
 export type TabRoutes = {
@@ -35,6 +37,8 @@ export type Routes = {
 
   // Reading
   Memory: { id: string };
+  Photos: { id: string; photoId: string };
+  ChapterEditor: { id: string };
 
   // The book
   Book: undefined;
@@ -75,6 +79,11 @@ export type Routes = {
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+export type MemoriesTabProps<Name extends keyof MemoriesTabRoutes> = CompositeScreenProps<
+  StackScreenProps<MemoriesTabRoutes, Name>,
+  ScreenProps<'Tabs'>
+>;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- how the library types useNavigation

@@ -10,6 +10,8 @@ export const colors = {
   field: '#FAFBFC',
   /** The ground of a letter. */
   paper: '#FFFBF0',
+  /** Behind a photo that fills the screen. */
+  night: '#11181F',
   danger: '#B02A65',
 };
 

@@ -2,17 +2,15 @@ import { dayOf, timeOf } from '@plumlet/core/calendar/days';
 import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFamily } from '../../contexts/FamilyContext';
 import type { TimelineEntry } from '../../services/journal/timeline';
-import { radius } from '../../styles/tokens';
-import { PhotoView } from '../PhotoView';
 import { RetryBadge } from '../RetryBadge';
 import { Row } from '../Row';
-import { TINTED_ICON_SIZE } from '../TintedIcon';
 import { bylineOf, factLine, rejectionText } from './byline';
 import { EntryMarks } from './EntryMarks';
+import { EntryPicture } from './EntryPicture';
 import { summarize } from './summarize';
 
 interface Props {
@@ -24,7 +22,7 @@ interface Props {
 export function EntryRow({ entry, showsDay = true }: Props) {
   const navigation = useNavigation();
   const family = useFamily();
-  const { photoId, special, note, open, ...summary } = summarize(entry, family.units);
+  const { title, special, note, open, ...picture } = summarize(entry, family.units);
   const happenedAt = entry.happenedAt ?? family.today;
   const day = dayOf(happenedAt);
   const isPrivate = entry.space === 'personal';
@@ -38,10 +36,10 @@ export function EntryRow({ entry, showsDay = true }: Props) {
   return (
     <View>
       <Row
-        {...summary}
+        title={title}
         detail={entry.rejection ? rejectionText(entry.rejection) : facts}
         lines={2}
-        leading={photoId ? <PhotoView id={photoId} style={styles.photo} /> : undefined}
+        leading={<EntryPicture {...picture} />}
         trailing={<EntryMarks isSpecial={special} isPrivate={isPrivate} />}
         onPress={() => open(navigation)}
       />
@@ -49,7 +47,3 @@ export function EntryRow({ entry, showsDay = true }: Props) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { width: TINTED_ICON_SIZE, height: TINTED_ICON_SIZE, borderRadius: radius.field },
-});

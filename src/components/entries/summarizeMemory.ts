@@ -10,6 +10,13 @@ export const MEMORY_LOOKS: Record<MemoryType, Pick<EntrySummary, 'icon' | 'tint'
   moment: { icon: 'sunny-outline', tint: 'yellow', title: 'A moment' },
 };
 
+export const MEMORY_PLURALS: Record<MemoryType, string> = {
+  photo: 'Photos',
+  voice: 'Voice notes',
+  letter: 'Letters',
+  moment: 'Moments',
+};
+
 /** A memory's title, or failing that its first words, or failing those its type. */
 export const headlineOf = ({ title, text, type }: Memory) =>
   title.trim() || text.trim().split('\n', 1)[0]?.slice(0, 120) || MEMORY_LOOKS[type].title;

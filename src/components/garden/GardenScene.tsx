@@ -4,6 +4,8 @@ import * as scene from '@plumlet/core/garden/scene';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import type { StoredRecord } from '../../services/store/storedRecord';
+import { MemoryFlowers } from './MemoryFlowers';
 import { SceneLayer } from './SceneLayer';
 import { useBreeze } from './useBreeze';
 
@@ -15,29 +17,36 @@ const DESCRIPTIONS: Record<GardenStage, string> = {
   fruit: 'A plum tree bearing fruit',
 };
 
-export function GardenScene({ stage, resting }: Pick<Garden, 'stage' | 'resting'>) {
+interface Props extends Pick<Garden, 'stage' | 'resting'> {
+  specialMemories?: StoredRecord<'memory'>[];
+}
+
+export function GardenScene({ stage, resting, specialMemories = [] }: Props) {
   const breeze = useBreeze();
   const floating = useAnimatedStyle(() => ({ transform: [{ translateY: breeze.get() * 2 }] }));
   const drifting = useAnimatedStyle(() => ({ transform: [{ translateX: breeze.get() * 7 }] }));
   const swaying = useAnimatedStyle(() => ({ transform: [{ rotate: `${breeze.get() * 1.2}deg` }] }));
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={DESCRIPTIONS[stage] + (resting ? ', under an evening sky' : '')}
-      style={[styles.scene, resting && styles.evening]}
-    >
-      <Animated.View style={[StyleSheet.absoluteFill, floating]}>
-        <SceneLayer markup={resting ? scene.MOON : scene.SUN} />
-      </Animated.View>
-      <Animated.View style={[StyleSheet.absoluteFill, drifting]}>
-        <SceneLayer markup={resting ? scene.STARS : scene.CLOUDS} />
-      </Animated.View>
-      <SceneLayer markup={scene.LAND + scene.wildflowers(stage)} />
-      <Animated.View style={[StyleSheet.absoluteFill, styles.rooted, swaying]}>
-        <SceneLayer markup={PLANTS[stage]} />
-      </Animated.View>
+    <View>
+      <View
+        accessible
+        role="img"
+        aria-label={DESCRIPTIONS[stage] + (resting ? ', under an evening sky' : '')}
+        style={[styles.scene, resting && styles.evening]}
+      >
+        <Animated.View style={[StyleSheet.absoluteFill, floating]}>
+          <SceneLayer markup={resting ? scene.MOON : scene.SUN} />
+        </Animated.View>
+        <Animated.View style={[StyleSheet.absoluteFill, drifting]}>
+          <SceneLayer markup={resting ? scene.STARS : scene.CLOUDS} />
+        </Animated.View>
+        <SceneLayer markup={scene.LAND + scene.wildflowers(stage)} />
+        <Animated.View style={[StyleSheet.absoluteFill, styles.rooted, swaying]}>
+          <SceneLayer markup={PLANTS[stage]} />
+        </Animated.View>
+      </View>
+      <MemoryFlowers memories={specialMemories} showsPhotos={!resting} breeze={breeze} />
     </View>
   );
 }

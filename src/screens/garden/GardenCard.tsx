@@ -5,28 +5,32 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { GardenScene } from '../../components/garden/GardenScene';
+import { FLOWER_COUNT } from '../../components/garden/MemoryFlowers';
 import { Icon } from '../../components/Icon';
 import { PageHeading } from '../../components/PageHeading';
 import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { chapterRoute } from '../../navigation/chapterRoute';
+import { readLatestSpecial } from '../../services/journal/stories';
 import { colors, space } from '../../styles/tokens';
 
 export function GardenCard() {
   const navigation = useNavigation();
   const { dates, chapters, today } = useFamily();
   const { stage, resting, caption } = gardenOn(dates, today);
+  const special = useStoreQuery({
+    key: ['latestSpecial'],
+    topics: ['memory'],
+    read: ({ database }) => readLatestSpecial(database, FLOWER_COUNT),
+  });
 
-  function openChapter() {
-    const params = { id: chapterOn(chapters, today).id };
-    navigation.navigate('Tabs', {
-      screen: 'Memories',
-      params: { screen: 'Chapter', params, initial: false },
-    });
-  }
+  const openChapter = () =>
+    navigation.navigate('Tabs', chapterRoute(chapterOn(chapters, today).id));
 
   return (
     <Card padding="none">
-      <GardenScene stage={stage} resting={resting} />
+      <GardenScene stage={stage} resting={resting} specialMemories={special.data} />
       <Tappable onPress={openChapter} style={styles.caption}>
         <View style={styles.words}>
           <PageHeading eyebrow="Your garden" title={caption} />

@@ -1,35 +1,126 @@
-import { dayOf } from '@plumlet/core/calendar/days';
+import { dayOf, timeOf } from '@plumlet/core/calendar/days';
 import { fullDate } from '@plumlet/core/calendar/wording';
-import { photosOf } from '@plumlet/core/records/memory';
+import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { chapterOfMemory } from '@plumlet/core/family/chapters';
+import { photosOf, recordingOf } from '@plumlet/core/records/memory';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { bylineOf, factLine } from '../../components/entries/byline';
+import { EntryMarks } from '../../components/entries/EntryMarks';
+import { MEMORY_LOOKS } from '../../components/entries/summarizeMemory';
+import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
 import { PageHeading } from '../../components/PageHeading';
-import { PhotoView } from '../../components/PhotoView';
+import { RetryBadge } from '../../components/RetryBadge';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
+import { VoicePlayer } from '../../components/voice/VoicePlayer';
+import { useFamily } from '../../contexts/FamilyContext';
 import { useRecord } from '../../hooks/useRecord';
+import { chapterRoute } from '../../navigation/chapterRoute';
 import type { ScreenProps } from '../../navigation/routes';
+import type { StoredRecord } from '../../services/store/storedRecord';
+import { space } from '../../styles/tokens';
+import { DeletedActions } from './DeletedActions';
+import { DeleteRow } from './DeleteRow';
+import { Gone } from './Gone';
+import { MemoryNotices } from './MemoryNotices';
+import { MemoryPhoto } from './MemoryPhoto';
+import { MemoryWords } from './MemoryWords';
 
-export function MemoryScreen({ route }: ScreenProps<'Memory'>) {
+type Props = ScreenProps<'Memory'>;
+
+export function MemoryScreen({ route, navigation }: Props) {
+  const query = useRecord('memory', route.params.id);
+  if (query.data) return <MemoryPage record={query.data} navigation={navigation} />;
+  if (query.data === null) return <Gone what="Memory" />;
   return (
-    <Screen bar={<TopBar title="Memory" />}>
-      <Loaded query={useRecord('memory', route.params.id)}>
-        {(memory) =>
-          memory && (
-            <>
-              <PageHeading
-                eyebrow={fullDate(dayOf(memory.data.occurredAt))}
-                title={memory.data.title}
-              >
-                {memory.data.text}
-              </PageHeading>
-              {photosOf(memory.data).map(({ id, width, height }) => (
-                <PhotoView key={id} id={id} full style={{ aspectRatio: width / height }} />
-              ))}
-            </>
-          )
-        }
-      </Loaded>
+    <Screen bar={<TopBar title="" />}>
+      <Loaded query={query}>{() => null}</Loaded>
     </Screen>
   );
 }
+
+function MemoryPage({
+  record,
+  navigation,
+}: { record: StoredRecord<'memory'> } & Pick<Props, 'navigation'>) {
+  const family = useFamily();
+  const { id, data: memory } = record;
+  const day = dayOf(memory.occurredAt);
+  const chapter = chapterOfMemory(family.chapters, memory);
+  const recording = recordingOf(memory);
+  const canChange = record.authorId === family.user.id && !memory.deletedAt;
+
+  const [leadPhoto, ...morePhotos] = photosOf(memory).map((photo, index, { length }) => (
+    <MemoryPhoto
+      key={photo.id}
+      photo={photo}
+      label={`Photo ${index + 1} of ${length}`}
+      bleeds={index === 0}
+      onPress={() => navigation.navigate('Photos', { id, photoId: photo.id })}
+    />
+  ));
+  const edit = () => navigation.navigate('MemoryEditor', { id });
+  const editButton = canChange && <IconButton icon="create-outline" label="Edit" onPress={edit} />;
+
+  return (
+    <Screen
+      bar={<TopBar title={fullDate(day)} right={editButton} />}
+      scrolls={false}
+      footer={
+        memory.deletedAt ? <DeletedActions id={id} onGone={() => navigation.goBack()} /> : null
+      }
+    >
+      <ScrollView>
+        {leadPhoto}
+        <View style={styles.page}>
+          <MemoryNotices record={record} />
+          <View style={styles.head}>
+            <View style={styles.titles}>
+              <PageHeading
+                eyebrow={ageLabel(family.dates, day) ?? chapter.label}
+                title={memory.title.trim() || MEMORY_LOOKS[memory.type].title}
+              />
+              <AppText variant="caption">
+                {factLine(timeOf(memory.occurredAt), bylineOf(record, family))}
+              </AppText>
+            </View>
+            <EntryMarks isSpecial={memory.special} isPrivate={memory.private} />
+          </View>
+          <RetryBadge mediaIds={memory.mediaIds} />
+          {recording && (
+            <Card>
+              <VoicePlayer recording={recording} />
+            </Card>
+          )}
+          <MemoryWords memory={memory} />
+          {morePhotos}
+          {!memory.deletedAt && (
+            <Card padding="rows" style={styles.more}>
+              <Row
+                icon="book-outline"
+                tint="violet"
+                title={chapter.title}
+                detail={chapter.label}
+                lines={2}
+                onPress={() => navigation.popTo('Tabs', chapterRoute(chapter.id))}
+              />
+              {canChange && <DeleteRow id={id} onDeleted={() => navigation.goBack()} />}
+            </Card>
+          )}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: space.lg, padding: space.gutter },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  titles: { flex: 1, gap: 2 },
+  more: { marginTop: space.sm },
+});

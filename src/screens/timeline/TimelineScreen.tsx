@@ -1,49 +1,116 @@
-import { FlashList } from '@shopify/flash-list';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { EntryRow } from '../../components/entries/EntryRow';
 import { FamilyBar } from '../../components/FamilyBar';
+import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { useAccount } from '../../contexts/AccountContext';
-import { readTimeline, TIMELINE_KINDS, type TimelineEntry } from '../../services/journal/timeline';
-import { space } from '../../styles/tokens';
-
-const PAGE_SIZE = 50;
+import { useFamily } from '../../contexts/FamilyContext';
+import { usePagedRecords } from '../../hooks/usePagedRecords';
+import { readTimeline, TIMELINE_KINDS, TIMELINE_PAGE_SIZE } from '../../services/journal/timeline';
+import { colors, space, tints } from '../../styles/tokens';
+import { DayList } from './DayList';
+import { JumpSheet } from './JumpSheet';
+import { TypeChips, type TypeFilter } from './TypeChips';
 
 export function TimelineScreen() {
-  const { database } = useAccount();
-  const timeline = useInfiniteQuery({
-    queryKey: ['timeline'],
-    meta: { topics: TIMELINE_KINDS },
-    queryFn: ({ pageParam }) => readTimeline(database, { limit: PAGE_SIZE, after: pageParam }),
-    initialPageParam: undefined as TimelineEntry | undefined,
-    getNextPageParam: (page) => page[PAGE_SIZE - 1],
+  const { chapters, today } = useFamily();
+  const [filter, setFilter] = useState<TypeFilter | null>(null);
+  const [chapterId, setChapterId] = useState<string | null>(null);
+  const [isJumping, setJumping] = useState(false);
+  // Jumping to the present chapter is going back to today.
+  const pastChapter = chapters.find(({ id, to }) => id === chapterId && to < today);
+
+  const view = { types: filter?.types, lastDay: pastChapter?.to };
+  const timeline = usePagedRecords({
+    key: ['timeline', view],
+    topics: TIMELINE_KINDS,
+    firstPageSize: TIMELINE_PAGE_SIZE,
+    read: ({ database }, page) => readTimeline(database, { ...page, ...view }),
   });
 
+  if (timeline.data?.length === 0 && !filter && !pastChapter) return <NothingYet />;
   return (
     <Screen bar={<FamilyBar />} scrolls={false}>
-      <Loaded query={timeline}>
-        {({ pages }) => (
-          <FlashList
-            data={pages.flat()}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <EntryRow entry={item} />}
-            onEndReached={() => void timeline.fetchNextPage({ cancelRefetch: false })}
-            contentContainerStyle={styles.list}
-            ListEmptyComponent={
-              <EmptyState
-                icon="time-outline"
-                message="What you keep will gather here, day by day."
-              />
-            }
+      <View style={styles.tools}>
+        <View style={styles.fills}>
+          <TypeChips chosen={filter} onChoose={setFilter} />
+        </View>
+        <IconButton
+          icon="calendar-outline"
+          label="Jump to a chapter"
+          color={colors.action}
+          onPress={() => setJumping(true)}
+          style={styles.jump}
+        />
+      </View>
+      {pastChapter && (
+        <View style={styles.place}>
+          <AppText variant="strong" style={styles.fills}>
+            {pastChapter.label} and before
+          </AppText>
+          <Button
+            tone="quiet"
+            label="Back to today"
+            onPress={() => setChapterId(null)}
+            style={styles.back}
           />
-        )}
+        </View>
+      )}
+      <Loaded query={timeline}>
+        {(entries) =>
+          entries.length > 0 ? (
+            <DayList
+              key={`${filter?.label} ${chapterId}`}
+              entries={entries}
+              onEndReached={timeline.readMore}
+            />
+          ) : (
+            <EmptyState
+              icon="time-outline"
+              message="It’s quiet here. Try another chapter or type."
+            />
+          )
+        }
       </Loaded>
+      {isJumping && <JumpSheet onJump={setChapterId} onClose={() => setJumping(false)} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ list: { padding: space.gutter } });
+function NothingYet() {
+  const navigation = useNavigation();
+  return (
+    <Screen bar={<FamilyBar />}>
+      <EmptyState
+        icon="time-outline"
+        message="What you keep will gather here, day by day."
+        action={{ label: 'Keep a memory', onPress: () => navigation.navigate('MemoryEditor', {}) }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  fills: { flex: 1 },
+  jump: { width: 64, borderLeftWidth: 1, borderRadius: 0, borderColor: colors.hairline },
+  place: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.gutter,
+    paddingRight: space.xs,
+    backgroundColor: tints.violet.fill,
+  },
+  back: { maxWidth: '50%' },
+});

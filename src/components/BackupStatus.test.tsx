@@ -1,0 +1,70 @@
+import { aMemory } from '@plumlet/core/test/builders';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { AppPhone, tap } from '../../e2e/support/AppPhone';
+import { answering, offline, onlyFor } from '../services/test/TestPhone';
+
+let phone;
+beforeEach(async () => {
+  phone = await new AppPhone().startGarden();
+  const photo = await phone.addPhoto();
+  await phone.save('memory', aMemory({ type: 'photo', photos: [photo], mediaIds: [photo.id] }));
+});
+
+async function openSettings() {
+  await phone.open();
+  await tap('Settings', 'tab');
+}
+
+async function failThreeUploads() {
+  for (let attempt = 0; attempt < 3; attempt++) {
+    await phone.account.database.query('UPDATE uploads SET retry_at = 0');
+    await phone.trySync(onlyFor('/media', answering(500)));
+  }
+}
+
+it('says how much is only on this phone while it is offline', async () => {
+  phone.network = offline;
+
+  await openSettings();
+
+  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+  expect(screen.getByText('1 change and 1 file (0.1 MB) only on this phone')).toBeOnTheScreen();
+});
+
+it('says that everything is backed up once the phone is online again', async () => {
+  phone.network = offline;
+  await openSettings();
+
+  await phone.reconnect();
+
+  expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
+});
+
+it('opens a rejected memory from its reason', async () => {
+  await phone.trySync(onlyFor('/sync/push', answering(413)));
+  await openSettings();
+
+  await tap(/too long to send/);
+
+  expect(await screen.findByRole('heading', { name: 'First bath' })).toBeOnTheScreen();
+  expect(screen.getByText(/too long to send/)).toBeOnTheScreen();
+});
+
+it('retries a failed upload from Settings', async () => {
+  await failThreeUploads();
+  await openSettings();
+
+  await tap('Retry backup');
+
+  expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
+});
+
+it('retries a failed upload from the badge on its memory', async () => {
+  await failThreeUploads();
+  await phone.open();
+
+  await tap(/Not backed up yet/);
+
+  await waitFor(async () => expect((await phone.account.uploads.waiting()).count).toBe(0));
+});

@@ -1,0 +1,24 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { space } from '../styles/tokens';
+
+// Holding its place would leave a newly saved first item out of sight, above the top edge.
+const FOLLOWS_THE_TOP = { disabled: true };
+
+/** A FlashList within the page's gutters, which asks for more two screens ahead. */
+export function PagedList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+  return (
+    <FlashList
+      maintainVisibleContentPosition={FOLLOWS_THE_TOP}
+      onEndReachedThreshold={2}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingBottom: space.lg },
+});

@@ -1,0 +1,102 @@
+import { dayOf, timeOf } from '@plumlet/core/calendar/days';
+import { dayAndMonth } from '@plumlet/core/calendar/wording';
+import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { photosOf, recordingOf, type Memory } from '@plumlet/core/records/memory';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { useFamily } from '../../contexts/FamilyContext';
+import { memoryOf, type Story } from '../../services/journal/stories';
+import { colors, space, tints } from '../../styles/tokens';
+import { fonts } from '../../styles/typography';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { RetryBadge } from '../RetryBadge';
+import { Tappable } from '../Tappable';
+import { VoicePlayer } from '../voice/VoicePlayer';
+import { bylineOf, factLine, rejectionText } from './byline';
+import { Collage } from './Collage';
+import { EntryMarks } from './EntryMarks';
+import { summarize } from './summarize';
+import { MEMORY_LOOKS } from './summarizeMemory';
+
+interface Props {
+  story: Story;
+  /** False under a heading that already names the day and the age. */
+  showsDay?: boolean;
+}
+
+/** A memory as a card that suits its type. */
+export function StoryCard({ story, showsDay = true }: Props) {
+  const navigation = useNavigation();
+  const family = useFamily();
+  const memory = memoryOf(story);
+  const recording = recordingOf(memory);
+  const day = dayOf(memory.occurredAt);
+  const title = memory.title.trim();
+  const opening = openingOf(memory);
+  const when = showsDay
+    ? factLine(title && dayAndMonth(day), ageLabel(family.dates, day))
+    : timeOf(memory.occurredAt);
+
+  return (
+    <Card padding="none" style={STORY_GROUNDS[memory.type]}>
+      <Tappable onPress={() => summarize(story, family.units).open(navigation)}>
+        <Collage photos={photosOf(memory)} />
+        <View style={styles.words}>
+          <View style={styles.head}>
+            <View style={styles.titles}>
+              <AppText variant="button" numberOfLines={3}>
+                {title || (showsDay ? dayAndMonth(day) : MEMORY_LOOKS[memory.type].title)}
+              </AppText>
+              <AppText variant="caption">{factLine(when, bylineOf(story, family))}</AppText>
+            </View>
+            <EntryMarks isSpecial={memory.special} isPrivate={story.space === 'personal'} />
+          </View>
+          {opening ? (
+            <AppText numberOfLines={4} style={voices[memory.type]}>
+              {opening}
+            </AppText>
+          ) : null}
+          {story.rejection ? (
+            <AppText variant="caption" color={colors.danger}>
+              {rejectionText(story.rejection)}
+            </AppText>
+          ) : null}
+        </View>
+      </Tappable>
+      <View style={[styles.controls, recording && styles.player]}>
+        {recording && <VoicePlayer recording={recording} />}
+        <RetryBadge mediaIds={memory.mediaIds} />
+      </View>
+    </Card>
+  );
+}
+
+/** Enough to fill a card, so that a list never lays out a whole letter. */
+function openingOf({ greeting, text }: Memory): string {
+  const firstWords = text.trimStart().slice(0, 500).replace(/\s+/g, ' ');
+  return [greeting, firstWords].join('\n').trim();
+}
+
+export const STORY_GROUNDS = StyleSheet.create({
+  photo: {},
+  voice: {},
+  letter: { backgroundColor: colors.paper, borderColor: tints.yellow.border },
+  moment: { backgroundColor: tints.teal.fill, borderColor: tints.teal.border },
+});
+
+const voices = StyleSheet.create({
+  photo: {},
+  voice: {},
+  letter: { fontFamily: fonts.serifItalic, fontSize: 16, lineHeight: 25 },
+  moment: { fontFamily: fonts.serif, fontSize: 18, lineHeight: 27 },
+});
+
+const styles = StyleSheet.create({
+  words: { gap: space.sm, padding: space.lg, paddingBottom: space.xs },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  titles: { flex: 1, gap: 2 },
+  controls: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  player: { paddingTop: space.sm, paddingBottom: space.lg },
+});

@@ -1,0 +1,31 @@
+import type { Chapter } from '@plumlet/core/family/chapters';
+import { chapterPicture } from '@plumlet/core/garden/chapterPicture';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+import { PhotoView } from '../PhotoView';
+
+interface Props {
+  chapter: Chapter;
+  photoId?: string | null;
+  style: StyleProp<ViewStyle>;
+}
+
+/** A chapter's cover photo, or else a drawing from the garden. */
+export function ChapterPicture({ chapter, photoId, style }: Props) {
+  if (photoId) return <PhotoView id={photoId} style={style} />;
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      <View style={StyleSheet.absoluteFill}>
+        <SvgXml
+          xml={chapterPicture(chapter)}
+          width="100%"
+          height="100%"
+          preserveAspectRatio="xMidYMid slice"
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

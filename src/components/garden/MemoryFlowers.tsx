@@ -1,0 +1,86 @@
+import { SCENE } from '@plumlet/core/garden/scene';
+import * as shapes from '@plumlet/core/garden/shapes';
+import { photosOf } from '@plumlet/core/records/memory';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { SvgXml } from 'react-native-svg';
+
+import type { StoredRecord } from '../../services/store/storedRecord';
+import { colors, radius, tileColors, tints, TOUCH_SIZE } from '../../styles/tokens';
+import { headlineOf } from '../entries/summarizeMemory';
+import { PhotoView } from '../PhotoView';
+import { Tappable } from '../Tappable';
+
+/** In the scene's units, and far enough apart for a thumb on the narrowest phone. */
+const PLACES = [
+  { x: 88, bottom: 6, petals: tileColors.pink },
+  { x: 262, bottom: 4, petals: colors.white },
+  { x: 28, bottom: 14, petals: tileColors.lilac },
+  { x: 322, bottom: 12, petals: tileColors.yellow },
+];
+
+export const FLOWER_COUNT = PLACES.length;
+
+const HEIGHT = 66;
+const HEAD = { x: TOUCH_SIZE / 2, y: 22 };
+const HEART_RADIUS = 12;
+
+function flowerPicture(petals: string): string {
+  const ring = [0, 45, 90, 135, 180, 225, 270, 315].map((turn) =>
+    shapes.placed({ ...HEAD, turn }, shapes.disc(0, -14, 6.5, petals)),
+  );
+  return shapes.svgDocument(
+    `0 0 ${TOUCH_SIZE} ${HEIGHT}`,
+    shapes.stroke(`M${HEAD.x} ${HEAD.y}V${HEIGHT - 2}`, shapes.STEM_GREEN, 3) +
+      shapes.leaf({ x: HEAD.x, y: HEIGHT - 7, turn: 55, scale: 0.42 }, shapes.STEM_GREEN) +
+      ring.join('') +
+      shapes.disc(HEAD.x, HEAD.y, HEART_RADIUS + 1, tints.yellow.fill) +
+      shapes.sleepingFace({ x: HEAD.x, y: HEAD.y - 1, scale: 0.85 }),
+  );
+}
+
+interface Props {
+  memories: StoredRecord<'memory'>[];
+  /** Whether a flower holds its memory's photo, in place of a sleeping face. */
+  showsPhotos: boolean;
+  breeze: SharedValue<number>;
+}
+
+/** Special memories as flowers under the tree. Tapping one opens it. */
+export function MemoryFlowers({ memories, showsPhotos, breeze }: Props) {
+  const navigation = useNavigation();
+  const swaying = useAnimatedStyle(() => ({ transform: [{ rotate: `${breeze.get() * 3}deg` }] }));
+
+  return PLACES.map(({ x, bottom, petals }, index) => {
+    const memory = memories[index];
+    if (!memory) return null;
+    const [photo] = photosOf(memory.data);
+    return (
+      <Tappable
+        key={memory.id}
+        aria-label={`A flower for ${headlineOf(memory.data)}`}
+        onPress={() => navigation.navigate('Memory', { id: memory.id })}
+        style={[styles.place, { left: `${(100 * x) / SCENE.width}%`, bottom }]}
+      >
+        <Animated.View style={[styles.flower, swaying]}>
+          <SvgXml xml={flowerPicture(petals)} width={TOUCH_SIZE} height={HEIGHT} />
+          {showsPhotos && photo && <PhotoView id={photo.id} style={styles.heart} />}
+        </Animated.View>
+      </Tappable>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', marginLeft: -HEAD.x },
+  flower: { width: TOUCH_SIZE, height: HEIGHT, transformOrigin: '50% 100%' },
+  heart: {
+    position: 'absolute',
+    left: HEAD.x - HEART_RADIUS,
+    top: HEAD.y - HEART_RADIUS,
+    width: HEART_RADIUS * 2,
+    height: HEART_RADIUS * 2,
+    borderRadius: radius.round,
+  },
+});

@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useAccount } from '../contexts/AccountContext';
+import type { Account } from '../services/session/account';
+import type { Topic } from '../services/store/Database';
+import type { Page } from '../services/store/pages';
+import type { StoredRecord } from '../services/store/storedRecord';
+
+const LATER_PAGE_SIZE = 40;
+
+interface PagedQuery<Item> {
+  /** A name, then every value that `read` depends on. */
+  key: QueryKey;
+  topics: readonly Topic[];
+  firstPageSize: number;
+  read: (account: Account, page: Page) => Promise<Item[]>;
+  /** Shows the last key's records while the next load, as a search does between letters. */
+  keepsPrevious?: boolean;
+}
+
+/** `useStoreQuery` for a list that reads on as it is scrolled. */
+export function usePagedRecords<Item extends StoredRecord>(options: PagedQuery<Item>) {
+  const { key, topics, firstPageSize, read, keepsPrevious } = options;
+  const account = useAccount();
+  const firstPage: Page = { limit: firstPageSize };
+  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: key,
+    meta: { topics },
+    queryFn: ({ pageParam }) => read(account, pageParam),
+    initialPageParam: firstPage,
+    getNextPageParam: (page, _pages, { limit }): Page | null =>
+      page.length < limit ? null : { limit: LATER_PAGE_SIZE, after: page.at(-1) },
+    placeholderData: keepsPrevious ? keepPreviousData : undefined,
+    // A long list that is out of sight isn't read again at every save, but once on coming back.
+    enabled: useIsFocused(),
+  });
+
+  return {
+    data: useMemo(() => data?.pages.flat(), [data]),
+    isError,
+    refetch,
+    hasMore: hasNextPage,
+    readMore: () => {
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { useFamily } from '../contexts/FamilyContext';
+import { readShelf } from '../services/journal/chapterContents';
+import { STORY_KINDS } from '../services/journal/stories';
+import { useStoreQuery } from './useStoreQuery';
+
+/** The chapters that have begun or that hold something, newest first. */
+export function useShelf() {
+  const { chapters, today } = useFamily();
+  return useStoreQuery({
+    key: ['shelf', chapters, today],
+    topics: STORY_KINDS,
+    keepsPrevious: true,
+    read: async ({ database }) => {
+      const shelf = await readShelf(database, chapters);
+      return shelf.filter(({ chapter, count }) => chapter.from <= today || count > 0).reverse();
+    },
+  });
+}

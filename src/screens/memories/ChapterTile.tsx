@@ -1,0 +1,76 @@
+import { countOf } from '@plumlet/core/calendar/wording';
+import { briefChapterDates } from '@plumlet/core/family/briefChapterDates';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { factLine } from '../../components/entries/byline';
+import { ChapterPicture } from '../../components/garden/ChapterPicture';
+import { Tappable } from '../../components/Tappable';
+import { useFamily } from '../../contexts/FamilyContext';
+import type { ShelvedChapter } from '../../services/journal/chapterContents';
+import { colors, radius, space } from '../../styles/tokens';
+import { fonts } from '../../styles/typography';
+
+export const TILE_MARGIN = space.md / 2;
+
+/** Text larger than this needs the whole width. */
+const TWO_ACROSS_UP_TO = 1.35;
+
+interface Props extends ShelvedChapter {
+  /** Takes a whole row, so that an odd number of tiles leaves no gap. */
+  isWide: boolean;
+  onPress: () => void;
+}
+
+export function ChapterTile({ chapter, count, photoId, isWide, onPress }: Props) {
+  const { today } = useFamily();
+  const fillsRow = useWindowDimensions().fontScale > TWO_ACROSS_UP_TO || isWide;
+  const isNow = chapter.from <= today && today <= chapter.to;
+  const dates = briefChapterDates(chapter);
+
+  return (
+    <Tappable onPress={onPress} style={[styles.tile, { width: fillsRow ? '100%' : '50%' }]}>
+      <Card padding="none" style={styles.card}>
+        <ChapterPicture
+          chapter={chapter}
+          photoId={photoId}
+          style={{ aspectRatio: fillsRow ? 1.7 : 1.35 }}
+        />
+        <View style={[styles.tag, isNow && styles.nowTag]}>
+          <AppText variant="caption" color={isNow ? colors.white : colors.ink} style={styles.label}>
+            {chapter.label}
+          </AppText>
+        </View>
+        <View style={styles.words}>
+          <AppText variant="strong" numberOfLines={2}>
+            {chapter.title}
+          </AppText>
+          {dates ? <AppText variant="caption">{dates}</AppText> : null}
+          {(isNow || count > 0) && (
+            <AppText variant="caption">
+              {factLine(isNow && 'Now', count > 0 && countOf(count, 'memory', 'memories'))}
+            </AppText>
+          )}
+        </View>
+      </Card>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { padding: TILE_MARGIN },
+  card: { flexGrow: 1 },
+  tag: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.white,
+  },
+  nowTag: { backgroundColor: colors.action },
+  label: { fontFamily: fonts.bold },
+  words: { gap: 2, padding: space.md },
+});

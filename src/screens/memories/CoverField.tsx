@@ -1,0 +1,124 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { headlineOf } from '../../components/entries/summarizeMemory';
+import { Field } from '../../components/Field';
+import { ChapterPicture } from '../../components/garden/ChapterPicture';
+import { Icon } from '../../components/Icon';
+import { Loaded } from '../../components/Loaded';
+import { PhotoView } from '../../components/PhotoView';
+import { Tappable } from '../../components/Tappable';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { readCoverChoices } from '../../services/journal/chapterContents';
+import type { FamilyChapter } from '../../services/journal/familyProfile';
+import { STORY_KINDS } from '../../services/journal/stories';
+import { colors, radius, space } from '../../styles/tokens';
+
+interface Props {
+  chapter: FamilyChapter;
+  value: string | null;
+  onChange: (photoId: string | null) => void;
+}
+
+export function CoverField({ chapter, value, onChange }: Props) {
+  const { chapters } = useFamily();
+  const query = useStoreQuery({
+    key: ['coverChoices', chapter, chapters],
+    topics: STORY_KINDS,
+    keepsPrevious: true,
+    read: ({ database }) => readCoverChoices(database, chapters, chapter),
+  });
+
+  return (
+    <Loaded query={query}>
+      {(choices) =>
+        choices.length === 0 ? (
+          <Field
+            label="Cover"
+            hint="Any photo in this chapter that isn’t private can be its cover."
+          >
+            <ChapterPicture chapter={chapter} style={styles.photo} />
+          </Field>
+        ) : (
+          <Field
+            label="Cover"
+            hint={
+              choices.some(({ photoId }) => photoId === value)
+                ? 'Tap it again to leave the choice to us.'
+                : 'Tap a photo to choose it. Private photos aren’t offered.'
+            }
+          >
+            <View style={styles.strip}>
+              <FlashList
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                contentContainerStyle={styles.choices}
+                data={choices}
+                keyExtractor={({ photoId }) => photoId}
+                renderItem={({ item: { photoId, memory }, index }) => (
+                  <Choice
+                    photoId={photoId}
+                    label={`Photo ${index + 1}, from ${headlineOf(memory)}`}
+                    isChosen={photoId === value}
+                    onPress={() => onChange(photoId === value ? null : photoId)}
+                  />
+                )}
+              />
+            </View>
+          </Field>
+        )
+      }
+    </Loaded>
+  );
+}
+
+interface ChoiceProps {
+  photoId: string;
+  label: string;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+function Choice({ photoId, label, isChosen, onPress }: ChoiceProps) {
+  return (
+    <Tappable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={[styles.choice, isChosen && styles.chosen]}
+    >
+      <PhotoView id={photoId} style={styles.photo} />
+      {isChosen && (
+        <View style={styles.tick}>
+          <Icon name="checkmark" size={16} color={colors.white} />
+        </View>
+      )}
+    </Tappable>
+  );
+}
+
+const PHOTO_SIZE = 124;
+const RING = 5;
+
+const styles = StyleSheet.create({
+  strip: { height: PHOTO_SIZE + 2 * RING, marginHorizontal: -space.gutter },
+  choices: { paddingHorizontal: space.gutter - RING },
+  choice: {
+    padding: 2,
+    borderWidth: RING - 2,
+    borderColor: 'transparent',
+    borderRadius: radius.tile + RING,
+  },
+  chosen: { borderColor: colors.action },
+  photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radius.tile },
+  tick: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    padding: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.action,
+  },
+});

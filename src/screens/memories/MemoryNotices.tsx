@@ -1,0 +1,46 @@
+import { fullDate } from '@plumlet/core/calendar/wording';
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { rejectionText } from '../../components/entries/byline';
+import { Notice } from '../../components/Notice';
+import { keptUntil } from '../../services/journal/recentlyDeleted';
+import type { StoredRecord } from '../../services/store/storedRecord';
+import { useStory } from './useStory';
+
+/** Explains a memory that was deleted, refused by the server, or kept from a crossed edit. */
+export function MemoryNotices({ record }: { record: StoredRecord<'memory'> }) {
+  const { deletedAt, keptFromId } = record.data;
+  return (
+    <>
+      {deletedAt ? (
+        <Notice tint="yellow" icon="trash-outline">
+          {`You deleted this. It’s kept for you until ${fullDate(keptUntil(deletedAt))}.`}
+        </Notice>
+      ) : null}
+      {record.rejection ? (
+        <Notice tint="pink" icon="cloud-offline-outline">
+          {rejectionText(record.rejection)}
+        </Notice>
+      ) : null}
+      {keptFromId && record.space === 'personal' ? <KeptCopyNotice otherId={keptFromId} /> : null}
+    </>
+  );
+}
+
+function KeptCopyNotice({ otherId }: { otherId: string }) {
+  const navigation = useNavigation();
+  const other = useStory(otherId).data;
+  const openOther = () =>
+    other?.kind === 'birthStory'
+      ? navigation.navigate('BirthStory')
+      : navigation.dispatch(StackActions.push('Memory', { id: otherId }));
+  return (
+    <Notice
+      icon="copy-outline"
+      action={other ? { label: 'See the other version', onPress: openOther } : undefined}
+    >
+      This was changed on two phones at once, so we kept this version too, just for you. No words
+      were lost.
+    </Notice>
+  );
+}

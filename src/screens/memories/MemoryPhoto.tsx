@@ -1,0 +1,41 @@
+import type { Photo } from '@plumlet/core/records/memory';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { shapeOf } from '../../components/entries/Collage';
+import { PhotoView } from '../../components/PhotoView';
+import { Tappable } from '../../components/Tappable';
+import { colors, radius, space } from '../../styles/tokens';
+import { fonts } from '../../styles/typography';
+
+interface Props {
+  photo: Photo;
+  label: string;
+  /** Reaches the edges of the screen. */
+  bleeds: boolean;
+  onPress: () => void;
+}
+
+export function MemoryPhoto({ photo, label, bleeds, onPress }: Props) {
+  return (
+    <View>
+      <Tappable aria-label={label} accessibilityHint="Fills the screen with it" onPress={onPress}>
+        <PhotoView
+          id={photo.id}
+          full={bleeds}
+          style={[{ aspectRatio: shapeOf(photo) }, !bleeds && styles.rounded]}
+        />
+      </Tappable>
+      {photo.caption ? (
+        <AppText color={colors.secondary} align="center" style={styles.caption}>
+          {photo.caption}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rounded: { borderRadius: radius.tile },
+  caption: { fontFamily: fonts.serifItalic, marginTop: space.sm, marginHorizontal: space.gutter },
+});

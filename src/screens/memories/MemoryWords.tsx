@@ -1,0 +1,46 @@
+import type { Memory } from '@plumlet/core/records/memory';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { STORY_GROUNDS } from '../../components/entries/StoryCard';
+import { space } from '../../styles/tokens';
+import { fonts } from '../../styles/typography';
+
+/** What was written, in the book's serif. A letter lies on its paper and a moment on its tint. */
+export function MemoryWords({ memory }: { memory: Memory }) {
+  const { type, greeting, signOff } = memory;
+  // One view for each paragraph: iOS draws nothing of a text that is taller than a layer can be.
+  const paragraphs = memory.text
+    .trim()
+    .split(/\n\s*\n/)
+    .filter(Boolean);
+  if (!greeting && !signOff && paragraphs.length === 0) return null;
+
+  const words = (
+    <>
+      {greeting ? (
+        <AppText variant="letter" style={styles.flourish}>
+          {greeting}
+        </AppText>
+      ) : null}
+      {paragraphs.map((paragraph, index) => (
+        <AppText key={index} variant="letter" selectable>
+          {paragraph}
+        </AppText>
+      ))}
+      {signOff ? (
+        <AppText variant="letter" align="right" style={styles.flourish}>
+          {signOff}
+        </AppText>
+      ) : null}
+    </>
+  );
+  if (type === 'photo' || type === 'voice') return words;
+  return <Card style={[styles.sheet, STORY_GROUNDS[type]]}>{words}</Card>;
+}
+
+const styles = StyleSheet.create({
+  sheet: { gap: space.lg, padding: space.gutter },
+  flourish: { fontFamily: fonts.serifItalic },
+});

@@ -1,0 +1,169 @@
+import { CONTENT_TYPES } from '@plumlet/core/api/media';
+import { dayOf, type Day } from '@plumlet/core/calendar/days';
+import { photosOf, type Photo } from '@plumlet/core/records/memory';
+import { StatusBar } from 'expo-status-bar';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { PhotoView } from '../../components/PhotoView';
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { useAccount } from '../../contexts/AccountContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import { useMediaUri } from '../../hooks/useMediaUri';
+import type { ScreenProps } from '../../navigation/routes';
+import { memoryOf } from '../../services/journal/stories';
+import { Problem } from '../../services/problemText';
+import { colors, space } from '../../styles/tokens';
+import { fonts } from '../../styles/typography';
+import { Gone } from './Gone';
+import { useStory } from './useStory';
+
+/** A memory's photos, filling the screen: swipe between them, pinch to zoom, swipe down to close. */
+export function PhotosScreen({ route, navigation }: ScreenProps<'Photos'>) {
+  // The memory's own screen lies beneath this one, so the story is loaded already.
+  const story = useStory(route.params.id).data;
+  const photos = story ? photosOf(memoryOf(story)) : [];
+  if (!story || photos.length === 0) return <Gone what="Photo" />;
+
+  const ids = photos.map(({ id }) => id);
+  return (
+    <Viewer
+      // The gallery counts by position, so it starts afresh if a sync changes the photos.
+      key={ids.join()}
+      photos={photos}
+      day={dayOf(memoryOf(story).occurredAt)}
+      firstIndex={Math.max(0, ids.indexOf(route.params.photoId))}
+      onClose={() => navigation.goBack()}
+    />
+  );
+}
+
+interface ViewerProps {
+  photos: Photo[];
+  day: Day;
+  firstIndex: number;
+  onClose: () => void;
+}
+
+function Viewer({ photos, day, firstIndex, onClose }: ViewerProps) {
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const gallery = useRef<GalleryRefType>(null);
+  const [index, setIndex] = useState(firstIndex);
+  const [showsControls, setShowsControls] = useState(true);
+  const share = useSharePhoto(day);
+  const photo = photos[index];
+
+  const stepButton = (step: -1 | 1) =>
+    photos.length > 1 && (
+      <IconButton
+        icon={step < 0 ? 'chevron-back' : 'chevron-forward'}
+        label={step < 0 ? 'Previous photo' : 'Next photo'}
+        color={colors.white}
+        disabled={!photos[index + step]}
+        onPress={() => gallery.current?.setIndex(index + step)}
+      />
+    );
+
+  return (
+    <View style={styles.viewer} onAccessibilityEscape={onClose}>
+      <StatusBar style="light" />
+      <Gallery
+        ref={gallery}
+        data={photos}
+        keyExtractor={({ id }) => id}
+        renderItem={({ id, width, height }) => (
+          <PhotoView
+            id={id}
+            full
+            fit="contain"
+            style={[styles.photo, fitContainer(width / height, window)]}
+          />
+        )}
+        initialIndex={firstIndex}
+        windowSize={3}
+        gap={space.lg}
+        tapOnEdgeToItem={false}
+        onIndexChange={setIndex}
+        onTap={() => setShowsControls((shows) => !shows)}
+        onSwipe={(direction) => direction === 'down' && onClose()}
+      />
+      {showsControls && photo && (
+        <>
+          <View style={[styles.band, styles.line, { top: 0, paddingTop: insets.top + space.xs }]}>
+            <IconButton icon="close" label="Close" color={colors.white} onPress={onClose} />
+            <AppText variant="label" color={colors.white} aria-live="polite">
+              {photos.length > 1 && `${index + 1} of ${photos.length}`}
+            </AppText>
+            <IconButton
+              icon="share-outline"
+              label="Share this photo"
+              color={colors.white}
+              disabled={share.isBusy}
+              onPress={() => share.run(photo)}
+            />
+          </View>
+          <View style={[styles.band, { bottom: 0, paddingBottom: insets.bottom + space.sm }]}>
+            <ProblemNotice problem={share.problem} />
+            <View style={styles.line}>
+              {stepButton(-1)}
+              <Caption photo={photo} />
+              {stepButton(1)}
+            </View>
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+function Caption({ photo }: { photo: Photo }) {
+  const full = useMediaUri(photo.id, 'photo');
+  return (
+    <ScrollView style={styles.words}>
+      {photo.caption ? (
+        <AppText variant="lead" color={colors.white} align="center" style={styles.caption}>
+          {photo.caption}
+        </AppText>
+      ) : null}
+      {full.failureCount > 0 && (
+        <AppText variant="caption" color={colors.hairline} align="center">
+          The full-size photo hasn’t reached this phone yet.
+        </AppText>
+      )}
+    </ScrollView>
+  );
+}
+
+function useSharePhoto(day: Day) {
+  const { media } = useAccount();
+  const { sharing } = useServices();
+  return useAction(async ({ id }: Photo) => {
+    const uri = await media.uriOf(id, 'photo').catch(() => {
+      throw new Problem('You can share this photo once it has reached this phone in full.');
+    });
+    const name = `Plumlet ${day} ${id.slice(0, 4)}.jpg`;
+    await sharing.share({ uri, name, contentType: CONTENT_TYPES.photo });
+  });
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: colors.night },
+  photo: { backgroundColor: colors.night },
+  band: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    gap: space.sm,
+    padding: space.sm,
+    backgroundColor: `${colors.night}B3`,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  words: { flex: 1, maxHeight: 144, marginHorizontal: space.sm },
+  caption: { fontFamily: fonts.serifItalic },
+});

@@ -1,0 +1,79 @@
+import { dayAndMonth } from '@plumlet/core/calendar/wording';
+import { DAYS_KEPT_AFTER_DELETION } from '@plumlet/core/records/memory';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { EntryPicture } from '../../components/entries/EntryPicture';
+import { summarizeMemory } from '../../components/entries/summarizeMemory';
+import { Loaded } from '../../components/Loaded';
+import { PagedList } from '../../components/PagedList';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { keptUntil, readRecentlyDeleted } from '../../services/journal/recentlyDeleted';
+import type { StoredRecord } from '../../services/store/storedRecord';
+import { colors, space } from '../../styles/tokens';
+import { DeletedActions } from './DeletedActions';
+
+const PROMISE = `A memory that you delete waits here for ${DAYS_KEPT_AFTER_DELETION} days, where only you can see it.`;
+
+export function RecentlyDeletedScreen() {
+  const deleted = useStoreQuery({
+    key: ['recentlyDeleted'],
+    topics: ['memory'],
+    read: readRecentlyDeleted,
+  });
+
+  return (
+    <Screen bar={<TopBar title="Recently deleted" />} scrolls={false}>
+      <Loaded query={deleted}>
+        {(memories) =>
+          memories.length === 0 ? (
+            <EmptyState icon="trash-outline" message={`Nothing here. ${PROMISE}`} />
+          ) : (
+            <PagedList
+              data={memories}
+              keyExtractor={({ id }) => id}
+              // The key keeps a recycled row from carrying an open question over to another memory.
+              renderItem={({ item }) => <DeletedMemory key={item.id} memory={item} />}
+              ListHeaderComponent={
+                <AppText color={colors.secondary} style={styles.promise}>
+                  {PROMISE}
+                </AppText>
+              }
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+function DeletedMemory({ memory }: { memory: StoredRecord<'memory'> }) {
+  const navigation = useNavigation();
+  const summary = summarizeMemory(memory);
+  const { deletedAt } = memory.data;
+  return (
+    <View style={styles.item}>
+      <Card>
+        <Row
+          leading={<EntryPicture {...summary} />}
+          title={summary.title}
+          detail={deletedAt ? `Kept until ${dayAndMonth(keptUntil(deletedAt))}` : undefined}
+          lines={2}
+          onPress={() => summary.open(navigation)}
+        />
+        <DeletedActions id={memory.id} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  promise: { paddingVertical: space.lg },
+  item: { paddingBottom: space.md },
+});

@@ -1,0 +1,90 @@
+import { aMemory } from '@plumlet/core/test/builders';
+import { screen } from '@testing-library/react-native';
+
+import { AppPhone, tap, type } from '../../../e2e/support/AppPhone';
+
+let phone;
+beforeEach(async () => {
+  phone = await new AppPhone().startGarden({ date: '2026-03-14' });
+});
+
+async function openChapter(title) {
+  await phone.open();
+  await tap('Memories', 'tab');
+  await tap(new RegExp(title));
+}
+
+it('shows a memory on the day where it happened, whatever the reader’s time zone', async () => {
+  await phone.save('memory', aMemory({ occurredAt: '2026-03-23T00:10:00+14:00' }));
+
+  await openChapter('Getting to know you');
+
+  expect(await screen.findByText('23 March · 9 days old · by you')).toBeOnTheScreen();
+});
+
+it('gives an empty chapter no count of nothing', async () => {
+  await phone.open();
+
+  await tap('Memories', 'tab');
+
+  expect(await screen.findByText('Getting to know you')).toBeOnTheScreen();
+  expect(screen.queryByText(/\b0 memories/)).toBeNull();
+});
+
+it('reads on into the next chapter', async () => {
+  await phone.save('memory', aMemory({ title: 'A smile', occurredAt: '2026-04-20T09:00:00Z' }));
+  await openChapter('Getting to know you');
+
+  await tap(/Next · Month 2/);
+
+  expect(await screen.findByText('A smile')).toBeOnTheScreen();
+});
+
+it('saves a chapter’s title, opening and cover', async () => {
+  const photo = await phone.addPhoto();
+  await phone.save('memory', aMemory({ type: 'photo', photos: [photo], mediaIds: [photo.id] }));
+  await openChapter('Getting to know you');
+
+  await tap('Edit this chapter');
+  await type('Title', ' The blur ');
+  await type('Opening words', 'Cold tea, mostly.');
+  await tap('Photo 1, from First bath', 'checkbox');
+  await tap('Save');
+
+  expect(await screen.findByRole('heading', { name: 'The blur' })).toBeOnTheScreen();
+  expect(await phone.all('chapterDetails')).toEqual([
+    { title: 'The blur', opening: 'Cold tea, mostly.', coverPhotoId: photo.id },
+  ]);
+});
+
+it('keeps an opening that arrived while the title was being changed', async () => {
+  await openChapter('Getting to know you');
+  await tap('Edit this chapter');
+  await type('Title', 'The blur');
+
+  await phone.save('chapterDetails', { opening: 'Cold tea, mostly.' }, 'chapter:month-1');
+  await tap('Save');
+
+  expect(await screen.findByRole('heading', { name: 'The blur' })).toBeOnTheScreen();
+  expect(screen.getByText('Cold tea, mostly.')).toBeOnTheScreen();
+});
+
+it('explains a chapter that went away while it was open', async () => {
+  await openChapter('Getting to know you');
+
+  await phone.save('birthDate', null, 'birthDate');
+
+  expect(await screen.findByText(/Your dates have changed/)).toBeOnTheScreen();
+});
+
+it('finds a memory as its words are typed, and shows where', async () => {
+  await phone.save('memory', aMemory({ title: 'Visitors', text: 'Then Zoë came by.' }));
+  await phone.open();
+  await tap('Memories', 'tab');
+  await tap('Search your memories');
+
+  await type('Search your memories', 'zoe');
+
+  expect(await screen.findByText('Zoë')).toBeOnTheScreen();
+  expect(screen.getByText('Then Zoë came by.')).toBeOnTheScreen();
+});

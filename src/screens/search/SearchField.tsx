@@ -1,0 +1,83 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { fieldBox } from '../../components/Field';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Tappable } from '../../components/Tappable';
+import { BAR_TEXT_SCALE } from '../../components/TopBar';
+import { colors, radius, space, TOUCH_SIZE } from '../../styles/tokens';
+import { fonts } from '../../styles/typography';
+
+const INVITATION = 'Search your memories';
+
+/** Looks like the field, and opens the screen that has it. */
+export function SearchButton({ onPress }: { onPress: () => void }) {
+  return (
+    <Tappable aria-label={INVITATION} onPress={onPress} style={[fieldBox({}), styles.contents]}>
+      <Icon name="search-outline" size={20} color={colors.secondary} />
+      <AppText variant="lead" color={colors.secondary} style={styles.invitation}>
+        {INVITATION}
+      </AppText>
+    </Tappable>
+  );
+}
+
+export function SearchField({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (text: string) => void;
+}) {
+  return (
+    <View style={[styles.field, styles.contents]}>
+      <Icon name="search-outline" size={20} color={colors.secondary} />
+      <TextInput
+        role="searchbox"
+        aria-label={INVITATION}
+        placeholder={INVITATION}
+        placeholderTextColor={colors.secondary}
+        cursorColor={colors.action}
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={200}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        value={value}
+        onChangeText={onChange}
+        style={styles.input}
+      />
+      {value ? (
+        <IconButton
+          icon="close-circle"
+          label="Clear"
+          color={colors.muted}
+          onPress={() => onChange('')}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  contents: { gap: space.sm, paddingLeft: space.md },
+  invitation: { flex: 1 },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: space.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.white,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.ink,
+  },
+});

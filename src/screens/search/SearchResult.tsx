@@ -1,0 +1,89 @@
+import { dayOf } from '@plumlet/core/calendar/days';
+import { friendlyDate } from '@plumlet/core/calendar/wording';
+import { ageLabel } from '@plumlet/core/family/ageLabel';
+import type { Memory } from '@plumlet/core/records/memory';
+import { excerptOf, type Piece } from '@plumlet/core/search/excerpt';
+import { useNavigation } from '@react-navigation/native';
+import { Keyboard, StyleSheet, Text, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { factLine } from '../../components/entries/byline';
+import { EntryMarks } from '../../components/entries/EntryMarks';
+import { EntryPicture } from '../../components/entries/EntryPicture';
+import { summarize } from '../../components/entries/summarize';
+import { MEMORY_LOOKS } from '../../components/entries/summarizeMemory';
+import { Tappable } from '../../components/Tappable';
+import { useFamily } from '../../contexts/FamilyContext';
+import { passagesOf } from '../../services/journal/search';
+import { memoryOf, type Story } from '../../services/journal/stories';
+import { colors, space, tints } from '../../styles/tokens';
+
+export function SearchResult({ story, terms }: { story: Story; terms: string[] }) {
+  const navigation = useNavigation();
+  const { dates, today, units } = useFamily();
+  const memory = memoryOf(story);
+  const summary = summarize(story, units);
+  const day = dayOf(memory.occurredAt);
+  const match = firstMatchIn(memory, terms);
+  // An untitled memory's first words aren't repeated above an excerpt of them.
+  const title = match ? memory.title.trim() || MEMORY_LOOKS[memory.type].title : summary.title;
+  const titlePieces = excerptOf(memory.title, terms) ?? [{ text: title, isMatch: false }];
+
+  function open() {
+    Keyboard.dismiss();
+    summary.open(navigation);
+  }
+
+  return (
+    <Tappable onPress={open} style={styles.result}>
+      <EntryPicture {...summary} photoId={match?.photoId ?? summary.photoId} size={56} />
+      <View style={styles.words}>
+        <AppText variant="strong" numberOfLines={2}>
+          <Marked pieces={titlePieces} />
+        </AppText>
+        {match && (
+          <AppText numberOfLines={2}>
+            <Marked pieces={match.pieces} />
+          </AppText>
+        )}
+        <AppText variant="caption">
+          {factLine(friendlyDate(day, today), ageLabel(dates, day))}
+        </AppText>
+      </View>
+      <EntryMarks isSpecial={memory.special} isPrivate={story.space === 'personal'} />
+    </Tappable>
+  );
+}
+
+function firstMatchIn(memory: Memory, terms: string[]) {
+  for (const { text, photoId } of passagesOf(memory)) {
+    const pieces = excerptOf(text, terms);
+    if (pieces) return { pieces, photoId };
+  }
+  return null;
+}
+
+function Marked({ pieces }: { pieces: Piece[] }) {
+  return pieces.map(({ text, isMatch }, index) =>
+    isMatch ? (
+      <Text key={index} style={styles.match}>
+        {text}
+      </Text>
+    ) : (
+      text
+    ),
+  );
+}
+
+const styles = StyleSheet.create({
+  result: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  words: { flex: 1, gap: 2 },
+  match: { backgroundColor: tints.yellow.border },
+});

@@ -1,0 +1,96 @@
+import { dayOf, type Day } from '@plumlet/core/calendar/days';
+import { friendlyDate } from '@plumlet/core/calendar/wording';
+import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { EntryRow } from '../../components/entries/EntryRow';
+import { StoryCard } from '../../components/entries/StoryCard';
+import { PagedList } from '../../components/PagedList';
+import { useFamily } from '../../contexts/FamilyContext';
+import { isStory, memoryOf } from '../../services/journal/stories';
+import type { TimelineEntry } from '../../services/journal/timeline';
+import { colors, space } from '../../styles/tokens';
+
+/** A day's heading, or one of the entries beneath it. */
+type Line = { kind: 'day'; id: Day } | TimelineEntry;
+
+interface Props {
+  entries: TimelineEntry[];
+  onEndReached: () => void;
+}
+
+export function DayList({ entries, onEndReached }: Props) {
+  const list = useRef<FlashListRef<Line>>(null);
+  useScrollToTop(list);
+  const { lines, headingIndices } = useMemo(() => underDayHeadings(entries), [entries]);
+
+  return (
+    <PagedList
+      ref={list}
+      data={lines}
+      keyExtractor={({ id }) => id}
+      getItemType={(line) =>
+        line.kind !== 'day' && isStory(line) ? memoryOf(line).type : line.kind
+      }
+      renderItem={renderLine}
+      stickyHeaderIndices={headingIndices}
+      onEndReached={onEndReached}
+    />
+  );
+}
+
+function underDayHeadings(entries: TimelineEntry[]) {
+  const lines: Line[] = [];
+  const headingIndices: number[] = [];
+  let lastDay: Day | undefined;
+  for (const entry of entries) {
+    const day = dayOf(entry.happenedAt ?? entry.updatedAt);
+    if (day !== lastDay) {
+      headingIndices.push(lines.length);
+      lines.push({ kind: 'day', id: day });
+    }
+    lines.push(entry);
+    lastDay = day;
+  }
+  return { lines, headingIndices };
+}
+
+function renderLine({ item, target }: ListRenderItemInfo<Line>) {
+  if (item.kind === 'day') return <DayHeading day={item.id} isStuck={target === 'StickyHeader'} />;
+  if (!isStory(item)) return <EntryRow entry={item} showsDay={false} />;
+  return (
+    <View style={styles.card}>
+      <StoryCard story={item} showsDay={false} />
+    </View>
+  );
+}
+
+function DayHeading({ day, isStuck }: { day: Day; isStuck: boolean }) {
+  const { dates, today } = useFamily();
+  return (
+    // The list draws a second copy at its top, outside its own gutters.
+    <View aria-hidden={isStuck} style={[styles.heading, isStuck && styles.stuck]}>
+      <AppText variant="heading">{friendlyDate(day, today)}</AppText>
+      <AppText variant="eyebrow">{ageLabel(dates, day)}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.xs + 2 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingTop: space.md,
+    paddingBottom: space.xs + 2,
+    backgroundColor: colors.white,
+  },
+  stuck: { paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,53 @@
+import { MEMORY_TYPES } from '@plumlet/core/records/memory';
+
+import { Chip } from '../../components/Chip';
+import { ChipStrip } from '../../components/ChipStrip';
+import { MEMORY_PLURALS } from '../../components/entries/summarizeMemory';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { readTypesInUse, TIMELINE_KINDS, type EntryType } from '../../services/journal/timeline';
+
+export interface TypeFilter {
+  label: string;
+  types: EntryType[];
+}
+
+const FILTERS: TypeFilter[] = [
+  { label: 'Memories', types: [...MEMORY_TYPES, 'birthStory'] },
+  { label: 'Feeds', types: ['feed'] },
+  { label: 'Sleep', types: ['sleep', 'nap'] },
+  { label: 'Diapers', types: ['diaper'] },
+  ...MEMORY_TYPES.map((type) => ({ label: MEMORY_PLURALS[type], types: [type] })),
+  { label: 'Growth', types: ['growthEntry'] },
+  { label: 'Kicks', types: ['kickSession'] },
+  { label: 'Contractions', types: ['contraction'] },
+];
+
+interface Props {
+  chosen: TypeFilter | null;
+  onChoose: (filter: TypeFilter | null) => void;
+}
+
+/** Offers only the types that this journal holds. */
+export function TypeChips({ chosen, onChoose }: Props) {
+  const { data: inUse = [] } = useStoreQuery({
+    key: ['typesInUse'],
+    topics: TIMELINE_KINDS,
+    read: ({ database }) => readTypesInUse(database),
+  });
+  const offered = FILTERS.filter(
+    (filter) => filter === chosen || filter.types.some((type) => inUse.includes(type)),
+  );
+  return (
+    <ChipStrip>
+      <Chip label="All" selected={!chosen} onPress={() => onChoose(null)} />
+      {offered.map((filter) => (
+        <Chip
+          key={filter.label}
+          label={filter.label}
+          selected={filter === chosen}
+          onPress={() => onChoose(filter === chosen ? null : filter)}
+        />
+      ))}
+    </ChipStrip>
+  );
+}

@@ -1,0 +1,44 @@
+import { aCareEntry, aMemory } from '@plumlet/core/test/builders';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { AppPhone, tap } from '../../../e2e/support/AppPhone';
+
+beforeEach(async () => {
+  const phone = await new AppPhone().startGarden({ date: '2026-03-14' });
+  await phone.save('careEntry', aCareEntry({ start: '2026-03-23T02:10:00+01:00' }));
+  await phone.save(
+    'memory',
+    aMemory({ title: 'A smile', private: true, occurredAt: '2026-04-20T09:00:00+02:00' }),
+  );
+  await phone.open();
+  await tap('Timeline', 'tab');
+  await screen.findByText('A smile');
+});
+
+it('shows a lock on what is private', async () => {
+  expect(screen.getAllByLabelText('Private')).toHaveLength(1);
+});
+
+it('narrows to one type', async () => {
+  await tap('Feeds', 'checkbox');
+
+  expect(await screen.findByText(/Bottle/)).toBeOnTheScreen();
+  expect(screen.queryByText('A smile')).toBeNull();
+});
+
+it('jumps back to a chapter', async () => {
+  await tap('Jump to a chapter');
+  await tap(/Getting to know you/);
+
+  expect(await screen.findByText(/Bottle/)).toBeOnTheScreen();
+  expect(screen.queryByText('A smile')).toBeNull();
+});
+
+it('shows a change on coming back to it', async () => {
+  await tap(/A smile/);
+
+  await tap(/^Delete/);
+
+  expect(await screen.findByText(/Bottle/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('A smile')).toBeNull());
+});
