@@ -29,9 +29,18 @@ test('a first day of baby logs', async ({ page }) => {
   await shoot(page, 'baby-bottle-error');
   await type(page, /^Amount in/, '118 ml');
   await tap(page, 'Save');
-  for (const button of ['Wet', 'Nap', 'Left']) await tap(page, button);
+  for (const button of ['Nap', 'Left']) await tap(page, button);
   await page.getByLabel('Stop the feed').first().waitFor();
   await shoot(page, 'baby-home-timers');
+  await tap(page, 'Settings', 'tab');
+  await page.getByLabel('Units').selectOption('imperial');
+  await tap(page, 'Home', 'tab');
+  await page.getByText('Bottle, 4 fl oz').waitFor({ state: 'attached' });
+  await tap(page, 'Growth');
+  await tap(page, 'Add a measurement');
+  await type(page, 'Weight in lb', '7');
+  await type(page, 'Weight in oz', '8');
+  await shoot(page, 'baby-growth-form-imperial');
 });
 
 test('a year of baby logs', async ({ page }) => {
@@ -50,4 +59,11 @@ test('a year of baby logs', async ({ page }) => {
   await tap(page, 'Cancel');
   await tap(page, /Bottle, /);
   await shoot(page, 'baby-entry-by-partner');
+});
+
+test('Home and the Log tab in the last weeks before a birth', async ({ page }) => {
+  await startGarden(page, 'Pregnant', plusDays(today(), 20));
+  await shoot(page, 'tiles-near-birth');
+  await tap(page, 'Log', 'tab');
+  await shoot(page, 'log-tab-pregnant');
 });

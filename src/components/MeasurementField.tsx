@@ -12,14 +12,13 @@ const MAX_CHARACTERS = 30;
 interface Props extends FieldProps {
   value: MeasurementInput;
   onChange: (value: MeasurementInput) => void;
-  autoFocus?: boolean;
 }
 
 /**
  * A number in the parent's units. Start its form with `measurementInput`, check it with
  * `measurement()`, and save `storedValue` of it.
  */
-export function MeasurementField({ value, onChange, autoFocus, ...field }: Props) {
+export function MeasurementField({ value, onChange, ...field }: Props) {
   const units = fieldUnits(value.measure, value.units);
 
   function type(box: number, text: string) {
@@ -38,7 +37,6 @@ export function MeasurementField({ value, onChange, autoFocus, ...field }: Props
               inputMode="decimal"
               maxLength={MAX_CHARACTERS}
               selectTextOnFocus
-              autoFocus={autoFocus && box === 0}
               value={value.typed[box]}
               onChangeText={(text) => type(box, text)}
               trailing={

@@ -26,7 +26,6 @@ export function BottleSheet({ lastMl, onClose }: { lastMl: number | null; onClos
       <MeasurementField
         label="Amount"
         hint={lastMl && !form.isChanged ? 'The same as last time' : undefined}
-        autoFocus={!lastMl}
         {...form.field('amount')}
       />
     </FormSheet>
