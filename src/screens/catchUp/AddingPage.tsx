@@ -19,8 +19,14 @@ import { colors, radius, space, tints } from '../../styles/tokens';
 import { PhotoFan } from './PhotoFan';
 import type { Review } from './useReview';
 
+interface Props {
+  bar: ReactNode;
+  review: Review;
+  onReviewRest: () => void;
+}
+
 /** Adds the chosen memories as soon as it shows, then says how it went. */
-export function AddingPage({ bar, review }: { bar: ReactNode; review: Review }) {
+export function AddingPage({ bar, review, onReviewRest }: Props) {
   const navigation = useNavigation();
   const account = useAccount();
   const source = useServices().photos;
@@ -59,7 +65,7 @@ export function AddingPage({ bar, review }: { bar: ReactNode; review: Review }) 
     );
   }
 
-  const isUnfinished = photosKept + unreadable.length < total;
+  const isUnfinished = photosKept + unreadable.length < total + review.plan.undated.length;
   return (
     <Screen bar={bar} footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
       <View style={styles.middle}>
@@ -78,9 +84,7 @@ export function AddingPage({ bar, review }: { bar: ReactNode; review: Review }) 
         <ProblemNotice problem={problem} />
         {unreadable.length > 0 && <Notice tint="yellow">{unreadableText(unreadable)}</Notice>}
         {isUnfinished && (
-          <Notice>
-            To carry on, choose the same photos again. The ones already here are skipped.
-          </Notice>
+          <Button tone="soft" label="Carry on with the rest" onPress={onReviewRest} />
         )}
       </View>
     </Screen>

@@ -11,7 +11,12 @@ export function CatchUpScreen() {
   const [isAdding, setAdding] = useState(false);
   const bar = <TopBar title="Catch up" />;
 
-  if (isAdding) return <AddingPage bar={bar} review={review} />;
+  function reviewRest() {
+    review.refresh();
+    setAdding(false);
+  }
+
+  if (isAdding) return <AddingPage bar={bar} review={review} onReviewRest={reviewRest} />;
   if (review.hasPicked)
     return <ReviewPage bar={bar} review={review} onAdd={() => setAdding(true)} />;
   return <InvitationPage bar={bar} review={review} />;

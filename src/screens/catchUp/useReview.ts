@@ -22,7 +22,7 @@ export function useReview() {
 
   const picking = useAction(async (pick: () => Promise<PickedPhoto[]>) => {
     const more = await pick();
-    if (more.length === 0) return;
+    if (more.length === 0 && picked.length === 0) return;
     setKept(await fingerprintsInJournal(account));
     setPicked((earlier) => [...earlier, ...more]);
   });
@@ -55,6 +55,8 @@ export function useReview() {
   return {
     hasPicked: picked.length > 0,
     pick: () => picking.run(source.pickFromLibrary),
+    /** Drops from the plan what has reached the journal since. */
+    refresh: () => picking.run(async () => []),
     isPicking: picking.isBusy,
     problem: picking.problem,
     plan,

@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import { AppPhone, pick, tap } from '../../../e2e/support/AppPhone';
+import { Problem } from '../../services/problemText';
+
+const onMarch = (day, file = {}) => ({ taken: `2026:03:${day} 10:00:00`, ...file });
+
+async function reviewing(...library) {
+  const phone = await new AppPhone().startGarden();
+  phone.library = library;
+  await phone.open();
+  await tap('Memories', 'tab');
+  await tap(/Bring in earlier photos/);
+  await tap('Choose photos');
+  return phone;
+}
+
+async function add(phone) {
+  await tap(/^Add \d+ memor/);
+  await screen.findByText(/added$/);
+  return phone.all('memory');
+}
+
+const daysOf = (memories) => memories.map(({ occurredAt }) => occurredAt.slice(0, 10));
+
+it('shows each day under its chapter before anything is added', async () => {
+  await reviewing(onMarch(14), onMarch(23), onMarch(23));
+
+  expect(await screen.findByText('Getting to know you')).toBeOnTheScreen();
+  expect(screen.getByText('9 days old · 2 photos')).toBeOnTheScreen();
+});
+
+it('leaves out a day that was unticked', async () => {
+  const phone = await reviewing(onMarch(20), onMarch(21));
+
+  await tap('20 March 2026, 1 photo', 'checkbox');
+
+  expect(daysOf(await add(phone))).toEqual(['2026-03-21']);
+});
+
+it('adds an undated photo on the day that the parent gives it', async () => {
+  const phone = await reviewing({ fileName: 'scan.jpg' });
+
+  await pick('scan.jpg', '2026-04-02');
+
+  expect(daysOf(await add(phone))).toEqual(['2026-04-02']);
+});
+
+it('keeps them all private when asked', async () => {
+  const phone = await reviewing(onMarch(20));
+
+  await tap('Private', 'switch');
+
+  expect(await add(phone)).toMatchObject([{ private: true }]);
+});
+
+it('names a file that it can’t open, and adds the rest', async () => {
+  const phone = await reviewing(onMarch(20, { fileName: 'scan.raw' }), onMarch(21));
+
+  const memories = await add(phone);
+
+  expect(screen.getByText(/We couldn’t open scan.raw/)).toBeOnTheScreen();
+  expect(daysOf(memories)).toEqual(['2026-03-21']);
+});
+
+it('carries on with the rest once a full disk has room again', async () => {
+  const phone = await reviewing(onMarch(20), onMarch(21));
+  const first = await phone.preparePhoto();
+  jest
+    .spyOn(phone, 'preparePhoto')
+    .mockResolvedValueOnce(first)
+    .mockRejectedValueOnce(new Problem('The disk is full.'));
+  await add(phone);
+
+  await tap('Carry on with the rest');
+
+  expect(daysOf(await add(phone))).toEqual(['2026-03-21', '2026-03-20']);
+});
