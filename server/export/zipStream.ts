@@ -3,6 +3,8 @@ import type { PassThrough } from 'node:stream';
 
 import { ZipFile } from 'yazl';
 
+const CHUNK_BYTES = 512 * 1024;
+
 export interface ZipEntry {
   /** Its path inside the zip. */
   name: string;
@@ -25,7 +27,9 @@ export async function zipStream(entries: ZipEntry[]) {
   for (const { name, source, size } of entries) {
     zip.addReadStreamLazy(name, { size, compress: false }, (provide) => {
       if (stream.destroyed) return;
-      reading = createReadStream(source).on('error', (error) => stream.destroy(error));
+      reading = createReadStream(source, { highWaterMark: CHUNK_BYTES }).on('error', (error) =>
+        stream.destroy(error),
+      );
       provide(null, reading);
     });
   }

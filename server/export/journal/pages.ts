@@ -1,17 +1,18 @@
 import { today } from '@plumlet/core/calendar/days';
 import { countOf, fullDate } from '@plumlet/core/calendar/wording';
 import { chapterDates } from '@plumlet/core/family/chapters';
+import type { FamilyChapter } from '@plumlet/core/family/familyChapters';
 import { gardenOn, type GardenStage } from '@plumlet/core/garden/gardenOn';
 import { gardenMarkup, SCENE } from '@plumlet/core/garden/scene';
 import { svgDocument } from '@plumlet/core/garden/shapes';
 import escape from 'escape-html';
 
 import { pathInZip, words } from './memoryHtml';
-import type { Journal, JournalChapter } from './readJournal';
+import type { Journal } from './readJournal';
 import { STYLES } from './styles';
 
 export interface WrittenChapter {
-  chapter: JournalChapter;
+  chapter: FamilyChapter;
   /** Inside the zip. */
   path: string;
   count: number;
@@ -38,7 +39,7 @@ const PAGE_END = '</main>\n</body>\n</html>\n';
 const gardenPicture = (stage: GardenStage) =>
   `<div class="picture" aria-hidden="true">${svgDocument(`0 0 ${SCENE.width} ${SCENE.height}`, gardenMarkup(stage))}</div>`;
 
-export function chapterStart(chapter: JournalChapter, journal: Journal): string {
+export function chapterStart(chapter: FamilyChapter, journal: Journal): string {
   return [
     pageStart(chapter.title),
     `<nav class="bar"><a href="../index.html">‹ ${escape(journalTitle(journal))}</a></nav>`,

@@ -1,14 +1,11 @@
 import type { Family } from '@plumlet/core/api/sync';
-import { chaptersOf, type Chapter } from '@plumlet/core/family/chapters';
+import { familyChapters, type FamilyChapter } from '@plumlet/core/family/familyChapters';
 import type { FamilyDates } from '@plumlet/core/family/stage';
-import type { ChapterDetails } from '@plumlet/core/records/family';
-import { chapterDetailsId, type Kind } from '@plumlet/core/records/kinds';
+import type { Kind } from '@plumlet/core/records/kinds';
 
 import type { Transaction } from '../../database/transactions';
 import type { ExportedFile } from '../listMedia';
 import { allRecords } from '../records';
-
-export type JournalChapter = Chapter & Omit<ChapterDetails, 'title'>;
 
 export interface JournalSources {
   family: Family | null;
@@ -20,7 +17,7 @@ export interface Journal {
   babyName: string;
   parents: Family['members'];
   dates: FamilyDates;
-  chapters: JournalChapter[];
+  chapters: FamilyChapter[];
   files: Map<string, ExportedFile>;
 }
 
@@ -38,20 +35,13 @@ export async function readJournal(
   const [birth] = await ofThisFamily('birthDate');
   const pregnancies = (await ofThisFamily('pregnancy')).map(({ id, data }) => ({ ...data, id }));
   const dates = { birthDate: birth?.data.date ?? null, pregnancies };
-
-  const allDetails = await ofThisFamily('chapterDetails');
-  function withDetails(chapter: Chapter): JournalChapter {
-    if (!family) return { ...chapter, ...WITHOUT_A_FAMILY };
-    const details = allDetails.find(({ id }) => id === chapterDetailsId(chapter.id));
-    const { title, opening, coverPhotoId } = details?.data ?? {};
-    return { ...chapter, title: title || chapter.title, opening, coverPhotoId };
-  }
+  const chapters = familyChapters(dates, await ofThisFamily('chapterDetails'));
 
   return {
     babyName: name?.data.name ?? '',
     parents: family?.members ?? [],
     dates,
-    chapters: chaptersOf(dates).map(withDetails),
+    chapters: family ? chapters : chapters.map((chapter) => ({ ...chapter, ...WITHOUT_A_FAMILY })),
     files: new Map(media.map((file) => [file.id, file])),
   };
 }

@@ -12,7 +12,7 @@ main { display: grid; gap: 24px; max-width: 760px; margin: auto; padding: 32px 2
 .bar, .cover { background: #96D2D3; }
 .bar a { display: block; max-width: 760px; margin: auto; padding: 16px 20px; font-weight: 700; }
 .cover { padding: 40px 20px 32px; text-align: center; }
-.cover .picture { max-width: 360px; margin: 0 auto 20px; border-radius: 20px; }
+.cover .picture { max-width: 360px; margin: 0 auto 24px; border-radius: 20px; box-shadow: 0 0 0 6px #FFFFFF; }
 .picture { aspect-ratio: 35 / 24; object-fit: cover; overflow: hidden; background: #E9FAF8; }
 
 h1 { font-size: 32px; }

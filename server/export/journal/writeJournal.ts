@@ -1,6 +1,7 @@
 import { timeOf } from '@plumlet/core/calendar/days';
 import { slugOf } from '@plumlet/core/export/names';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
+import type { FamilyChapter } from '@plumlet/core/family/familyChapters';
 import type { BirthStory } from '@plumlet/core/records/family';
 import { photosOf } from '@plumlet/core/records/memory';
 import type { Measure } from '@plumlet/core/units/measures';
@@ -11,7 +12,7 @@ import type { ExportFolder } from '../ExportFolder';
 import { recordPages } from '../records';
 import { memoryHtml, type JournalMemory } from './memoryHtml';
 import { chapterEnd, chapterStart, contentsPage, type WrittenChapter } from './pages';
-import { readJournal, type JournalChapter, type JournalSources } from './readJournal';
+import { readJournal, type JournalSources } from './readJournal';
 
 /** Writes `index.html`, and a page for each chapter that has a memory. */
 export async function writeJournal(
@@ -20,9 +21,9 @@ export async function writeJournal(
   sources: JournalSources,
 ) {
   const journal = await readJournal(transaction, sources);
-  const started = new Map<JournalChapter, WrittenChapter>();
+  const started = new Map<FamilyChapter, WrittenChapter>();
 
-  async function startPage(chapter: JournalChapter): Promise<WrittenChapter> {
+  async function startPage(chapter: FamilyChapter): Promise<WrittenChapter> {
     const number = String(journal.chapters.indexOf(chapter) + 1).padStart(2, '0');
     const page = {
       chapter,

@@ -1,15 +1,12 @@
-import { chaptersOf, type Chapter } from '@plumlet/core/family/chapters';
+import { familyChapters, type FamilyChapter } from '@plumlet/core/family/familyChapters';
 import { stageOf, type FamilyDates, type Stage } from '@plumlet/core/family/stage';
-import type { ChapterDetails } from '@plumlet/core/records/family';
-import { chapterDetailsId } from '@plumlet/core/records/kinds';
 import type { Settings } from '@plumlet/core/records/personal';
 
 import type { Account } from '../session/account';
 import type { Topic } from '../store/Database';
 import { membership, type Membership } from '../store/membership';
 
-/** A chapter with the parents' own title, opening and cover, where they gave any. */
-export type FamilyChapter = Chapter & Omit<ChapterDetails, 'title'>;
+export type { FamilyChapter };
 
 /** The few facts that nearly every screen needs. */
 export interface FamilyProfile extends Omit<Membership, 'hasJournal'> {
@@ -47,7 +44,7 @@ export async function readFamilyProfile(account: Account): Promise<FamilyProfile
     babyName: (await records.get('babyName', 'babyName'))?.data.name ?? '',
     dates,
     stage: stageOf(dates),
-    chapters: await readChapters(account, dates),
+    chapters: familyChapters(dates, await records.latest('chapterDetails')),
     settings: (await records.get('settings', 'settings'))?.data ?? {},
   };
 }
@@ -60,13 +57,4 @@ async function readFamilyDates({ records }: Account): Promise<FamilyDates> {
     birthDate: birth?.data.date ?? null,
     pregnancies: pregnancies.map(({ id, data }) => ({ ...data, id })),
   };
-}
-
-async function readChapters({ records }: Account, dates: FamilyDates): Promise<FamilyChapter[]> {
-  const allDetails = await records.latest('chapterDetails');
-  return chaptersOf(dates).map((chapter) => {
-    const details = allDetails.find(({ id }) => id === chapterDetailsId(chapter.id))?.data ?? {};
-    const { title, opening, coverPhotoId } = details;
-    return { ...chapter, title: title || chapter.title, opening, coverPhotoId };
-  });
 }
