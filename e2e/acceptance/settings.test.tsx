@@ -33,7 +33,7 @@ it('acceptance 10: Export all offers the share sheet a zip of JSON and media', a
 
   await tap('Settings', 'tab');
   await tap(/^Export all/);
-  await screen.findByText('Take everything with you');
+  await screen.findByText('A copy of everything');
   await tap('Export all');
 
   await waitFor(() => expect(phone.shared).toMatchObject([{ contentType: 'application/zip' }]));

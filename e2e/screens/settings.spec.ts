@@ -28,6 +28,7 @@ test('a forgotten password', async ({ page }) => {
 test('a partner’s settings and export', async ({ page }) => {
   await signIn(page, DEMO_PEOPLE.robin);
   await tap(page, 'Settings', 'tab');
+  await page.getByText('Everything is backed up').waitFor();
   await shoot(page, 'settings-1-partner');
   await tap(page, /^Who can read what/);
   await shoot(page, 'settings-4-privacy');

@@ -56,3 +56,19 @@ it('keeps what was being typed', async () => {
 
   expect(await screen.findByDisplayValue('Sami')).toBeOnTheScreen();
 });
+
+it('opens no share sheet for an export that finishes while locked', async () => {
+  const phone = await inSettingsWithLockOn();
+  let finishDownload;
+  phone.hardware.sharing.download = () => new Promise((resolve) => (finishDownload = resolve));
+  await tap(/^Export all/);
+  await screen.findByText('A copy of everything');
+  await tap('Export all');
+  await screen.findByText('Gathering your journal…');
+
+  await leaveTheApp();
+  finishDownload('export.zip');
+
+  await screen.findByText('Your export is ready', { includeHiddenElements: true });
+  expect(phone.shared).toEqual([]);
+});

@@ -7,6 +7,7 @@ import { ProblemNotice } from '../../components/ProblemNotice';
 import { Row, type RowProps } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
+import { useAppLock } from '../../contexts/AppLockContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import type { SharedFile } from '../../services/device/sharing';
@@ -20,9 +21,12 @@ const NOT_DOWNLOADED =
 
 export function ExportScreen() {
   const { sharing } = useServices();
-  // The share sheet takes one file at a time.
+  const lock = useAppLock();
+  // The share sheet takes one file at a time, and would open on top of the lock screen.
   const share = useAction(async (...files: SharedFile[]) => {
-    for (const file of files) await sharing.share(file);
+    for (const file of files) {
+      if (lock.state.get() !== 'locked') await sharing.share(file);
+    }
   });
   const { state, start, cancel } = useExport(({ fromServer, fromPhone }) => {
     if (fromServer) share.run(fromServer, ...fromPhone);
@@ -48,9 +52,11 @@ export function ExportScreen() {
     <Screen bar={<TopBar title="Export" />} footer={footer()}>
       <ProblemNotice problem={state.status === 'idle' ? state.problem : share.problem} />
       {state.status === 'done' ? <Outcome files={state.files} onShare={share.run} /> : <Contents />}
-      <Notice tint="violet" icon="lock-open-outline">
-        An export holds your private items too, and has no password. Keep it somewhere you trust.
-      </Notice>
+      {state.status === 'idle' && (
+        <Notice tint="violet" icon="lock-open-outline">
+          An export holds your private items too, and has no password. Keep it somewhere you trust.
+        </Notice>
+      )}
     </Screen>
   );
 }
@@ -58,7 +64,7 @@ export function ExportScreen() {
 function Contents() {
   return (
     <>
-      <PageHeading eyebrow="Yours to keep" title="Take everything with you" />
+      <PageHeading eyebrow="Yours to keep" title="A copy of everything" />
       <Card padding="rows">
         <Row
           icon="book-outline"
@@ -99,11 +105,16 @@ function Outcome({ files, onShare }: { files: ExportFiles; onShare: (file: Share
     <>
       {fromServer ? (
         <>
-          <PageHeading eyebrow="Yours to keep" title="Your export is ready" />
+          <PageHeading eyebrow="Yours to keep" title="Your export is ready">
+            To read it, unzip it on a computer and open index.html.
+          </PageHeading>
           {rowFor(fromServer, { title: 'Your journal', icon: 'book-outline', tint: 'violet' })}
         </>
       ) : (
-        <ProblemNotice problem={NOT_DOWNLOADED} />
+        <>
+          <PageHeading eyebrow="Yours to keep" title="Not this time" />
+          <ProblemNotice problem={NOT_DOWNLOADED} />
+        </>
       )}
       {fromPhone.length > 0 && (
         <Notice tint="yellow">

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
+import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -27,6 +28,7 @@ export function ExportUnderWay({
   onCancel: () => void;
 }) {
   useFocusEffect(useServices().keepAwake);
+  const isMotionReduced = useReducedMotion();
   const measured = progress.step === 'downloading' && progress.totalBytes > 0 ? progress : null;
 
   return (
@@ -38,7 +40,7 @@ export function ExportUnderWay({
         <View style={styles.track}>
           <ProgressBar
             aria-label="Export"
-            indeterminate={!measured}
+            indeterminate={!measured && !isMotionReduced}
             progress={measured ? measured.bytes / measured.totalBytes : 0}
             color={colors.action}
             style={styles.track}

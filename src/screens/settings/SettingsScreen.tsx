@@ -36,7 +36,7 @@ export function SettingsScreen() {
         <Row
           icon="calendar-outline"
           title="Name and dates"
-          detail="The baby’s name, due date and birthday"
+          detail="Baby’s name, due date, birthday"
           onPress={() => navigation.navigate('NameAndDates')}
         />
         <NotificationsRow />
@@ -56,7 +56,7 @@ export function SettingsScreen() {
           icon="download-outline"
           tint="yellow"
           title="Export all"
-          detail="A copy of everything, to keep"
+          detail="Your journal, photos and logs in a zip"
           onPress={() => navigation.navigate('Export')}
         />
       </Section>

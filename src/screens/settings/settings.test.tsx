@@ -15,7 +15,7 @@ async function inSettings(phone) {
 
 async function exportAll() {
   await tap(/^Export all/);
-  await screen.findByText('Take everything with you');
+  await screen.findByText('A copy of everything');
   await tap('Export all');
 }
 

@@ -60,6 +60,14 @@ it('stays locked when the prompt breaks', async () => {
   expect(lock.state.get()).toBe('locked');
 });
 
+it('stays locked when the app is left before the answer comes', async () => {
+  const { lock } = await launch();
+
+  await Promise.all([lock.unlock(), lock.follow('background')]);
+
+  expect(lock.state.get()).toBe('locked');
+});
+
 it('doesn’t ask again when its own prompt is dismissed', async () => {
   const { lock, prompt } = await launch({ verdict: 'notConfirmed' });
 

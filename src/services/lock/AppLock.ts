@@ -44,7 +44,9 @@ export class AppLock {
 
   async unlock() {
     this.hasAsked = true;
-    if (await this.isOwnerHere('Open your journal')) this.state.set('open');
+    const isOwner = await this.isOwnerHere('Open your journal');
+    // Leaving the app while the phone was still deciding voids the answer.
+    if (isOwner && this.hasAsked) this.state.set('open');
   }
 
   /** `isTrip` says that the app is only behind a picker or a dialog that it opened itself. */
