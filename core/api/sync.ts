@@ -36,10 +36,13 @@ export interface PulledChange {
   data: ChangeData;
 }
 
-/** `current` is the server's own row, for the phone to take in place of what it sent. */
+/**
+ * `current` is the server's own row, for the phone to take in place of what it sent. In a tie it is
+ * a different version with the same stamp, as two slow clocks give edits of one base.
+ */
 export type PushResult =
   | { id: string; status: 'applied'; current?: PulledChange }
-  | { id: string; status: 'stale'; current: PulledChange }
+  | { id: string; status: 'stale'; current: PulledChange; isTie?: boolean }
   | { id: string; status: 'rejected'; code: string; message: string };
 
 export interface PushReply {

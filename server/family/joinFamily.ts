@@ -1,6 +1,5 @@
 import type { Transaction } from '../database/transactions';
-import { keptFromFormerFamily } from '../sync/formerFamily';
-import { idDerivedFrom } from '../sync/keptCopies';
+import { idOfOwnVersion, keptFromFormerFamily } from '../sync/formerFamily';
 import { selectRows, writeRows, type RecordRow } from '../sync/recordRows';
 import { editedByServer, withdrawn } from '../sync/settle';
 import { familyOf } from './families';
@@ -54,7 +53,7 @@ async function renameOwnVersions(transaction: Transaction, { userId, familyId }:
   );
   const renamed = clashing
     .filter(({ data }) => data)
-    .map((row) => ({ ...row, id: idDerivedFrom(userId, row.id, row.updatedAt) }));
+    .map((row) => ({ ...row, id: idOfOwnVersion(userId, row) }));
   await writeRows(transaction, { personal: userId, shared: null }, [
     ...renamed,
     ...clashing.map(withdrawn),

@@ -164,6 +164,18 @@ describe('a partner who returns', () => {
     const ids = (await partner.sees('careEntry')).map(({ id }) => id);
     expect(new Set(ids).size).toBe(2);
   });
+
+  it('keeps an edit of that version from a phone that knows only its old id', async () => {
+    const entry = await owner.write('careEntry', aCareEntry(), inFamily());
+    await part();
+    const own = anEdit(entry, { private: true });
+    await partner.push(own);
+    await join(partner, owner);
+
+    await partner.push(anEdit(own, { note: 'Still mine' }, at(2)));
+
+    expect((await partner.sees('careEntry')).map(({ data }) => data.note)).toContain('Still mine');
+  });
 });
 
 describe('someone who joins after starting a garden alone', () => {

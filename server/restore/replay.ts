@@ -5,7 +5,8 @@ import { joinFamily } from '../family/joinFamily';
 import { partFromFamily } from '../family/partFromFamily';
 import { createSpace, type Member } from '../family/spaces';
 import type { Operation } from '../jobs/followUps';
-import { selectRows, writeRows, type RecordRow } from '../sync/recordRows';
+import { tombstoneOf } from '../sync/afterRestore';
+import { selectRows, writeRows } from '../sync/recordRows';
 import { madePrivate } from '../sync/settle';
 import type { LedgerEvent, Withdrawal } from './ledger';
 import { holdPlaceOf } from './lostAccounts';
@@ -64,19 +65,8 @@ async function withdrawAgain(transaction: Transaction, member: Member, records: 
     'space_id = $1 AND id = ANY($2) AND data IS NOT NULL',
     [familyId, records.map(({ id }) => id)],
   );
-  const tombstones = records.map((record): RecordRow => ({
-    ...record,
-    space: 'shared',
-    authorId: userId,
-    editorId: userId,
-    data: null,
-    editId: null,
-    withdrawn: true,
-    recentVersions: [],
-    inheritedAt: null,
-  }));
   await writeRows(transaction, { personal: userId, shared: familyId }, [
     ...shared.map(madePrivate),
-    ...tombstones,
+    ...records.map((record) => tombstoneOf(record, userId)),
   ]);
 }

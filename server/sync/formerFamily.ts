@@ -5,6 +5,12 @@ import type { RecordRow } from './recordRows';
 
 type Written = Pick<RecordRow, 'kind' | 'id' | 'data'>;
 
+/** The id for a returning partner's own version of an entry that the family also has. */
+export const idOfOwnVersion = (
+  userId: string,
+  { id, updatedAt }: { id: string; updatedAt: string },
+) => idDerivedFrom(userId, id, updatedAt);
+
 interface Origin {
   userId: string;
   familyId: string | null;

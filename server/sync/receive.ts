@@ -3,7 +3,7 @@ import type { PushResult } from '@plumlet/core/api/sync';
 import { fileIdsOf, type FileOwners } from '../media/fileRows';
 import { precedesWithdrawal } from './afterRestore';
 import type { Batch } from './Batch';
-import { keptFromFormerFamily } from './formerFamily';
+import { idOfOwnVersion, keptFromFormerFamily } from './formerFamily';
 import { copyToKeep } from './keptCopies';
 import { rejection, type Change } from './readChange';
 import { asPulled, type RecordRow } from './recordRows';
@@ -19,6 +19,10 @@ export interface Push extends Sender {
 /** Gives the verdict on one change, and leaves what it does in the batch. */
 export function receive(change: Change, push: Push): PushResult {
   const { familyId, batch } = push;
+  if (isOfRenamedVersion(change, push)) {
+    apply({ ...change, id: idOfOwnVersion(push.userId, change) }, push);
+    return givingWay(change, push);
+  }
   if (change.resentFrom === 'personal') return apply(change, push);
   if (!familyId || (change.familyId ?? familyId) !== familyId) return keepPrivately(change, push);
 
@@ -33,6 +37,7 @@ export function receive(change: Change, push: Push): PushResult {
 export const idsTouchedBy = (change: Change, userId: string) => [
   change.id,
   keptFormOf(change, userId).id,
+  ...(change.space === 'personal' ? [idOfOwnVersion(userId, change)] : []),
 ];
 
 const keptFormOf = (change: Change, userId: string) =>
@@ -41,6 +46,13 @@ const keptFormOf = (change: Change, userId: string) =>
     familyId: change.familyId,
     version: change.baseUpdatedAt,
   });
+
+/** From a returning partner's phone that has yet to learn the new id of their own version. */
+function isOfRenamedVersion({ id, space, data }: Change, { userId, batch }: Push): boolean {
+  const wasRenamed =
+    batch.inSpace('personal', id)?.withdrawn && batch.current(id)?.authorId !== userId;
+  return space === 'personal' && data !== null && Boolean(wasRenamed);
+}
 
 function apply(change: Change, push: Push): PushResult {
   const current = push.batch.current(change.id);

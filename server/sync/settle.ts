@@ -41,7 +41,8 @@ export function settle(change: Change, current: RecordRow | undefined, sender: S
   const crossing = { winner, loser };
   // Whichever arrives first, an edit that never saw the record turn private can't share it.
   const wouldShare = winner.data && winner.space === 'shared' && loser.space === 'personal';
-  if (!wouldShare) return { ...outcome, crossing };
+  const isTie = incoming.updatedAt === current.updatedAt;
+  if (!wouldShare) return { ...(isTie ? stale(current, { isTie }) : outcome), crossing };
   if (wins) return { ...applied(madePrivate(incoming), true), crossing };
   const row = editedByServer(madePrivate(current));
   return { ...stale(row), row, crossing };
@@ -77,8 +78,8 @@ function applied(row: RecordRow, amended: boolean): Settlement {
   };
 }
 
-const stale = (current: RecordRow): Settlement => ({
-  result: { id: current.id, status: 'stale', current: asPulled(current) },
+const stale = (current: RecordRow, tie?: { isTie: boolean }): Settlement => ({
+  result: { id: current.id, status: 'stale', current: asPulled(current), ...tie },
 });
 
 function rowFor(change: Change, current: RecordRow | undefined, sender: Sender): RecordRow {

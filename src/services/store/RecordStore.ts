@@ -12,6 +12,7 @@ import { Problem } from '../problemText';
 import type { Database, Transaction } from './Database';
 import { membership } from './membership';
 import { selectRecords, type StoredRecord } from './storedRecord';
+import { tiedStampOf } from './tiedStamp';
 
 /** A whole record to store. Null data deletes it. */
 export type Write<K extends Kind = Kind> = {
@@ -97,6 +98,8 @@ export class RecordStore {
     const { madeFrom = previous?.updated_at ?? null } = write;
     const unsent = previous?.edit_id ? previous : null;
     const continued = unsent?.updated_at === madeFrom ? unsent : null;
+    const isBaseUnsure = write.madeFrom && madeFrom === (await tiedStampOf(id).read(transaction));
+    const base = isBaseUnsure ? null : madeFrom;
     await transaction.query(UPSERT, [
       id,
       kind,
@@ -104,7 +107,7 @@ export class RecordStore {
       this.writer.userId,
       stampAfter(previous?.updated_at),
       continued ? continued.edit_id : this.writer.newId(),
-      continued ? continued.base_updated_at : madeFrom,
+      continued ? continued.base_updated_at : base,
       unsent?.family_id ?? (await membership.read(transaction))?.family?.id ?? null,
       data && JSON.stringify(data),
     ]);

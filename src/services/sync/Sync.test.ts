@@ -176,3 +176,18 @@ describe('an item that the server rejects', () => {
     expect(await tablet.all('memory')).toHaveLength(1);
   });
 });
+
+it('keeps the other phone’s words when an open editor shows a version with the same stamp', async () => {
+  const id = await aMemoryOnBoth();
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 86_400_000);
+  await edit(phone, id, { text: 'From the phone' });
+  await edit(tablet, id, { text: 'From the tablet' });
+  const opened = await tablet.account.records.get('memory', id);
+  await syncBoth();
+
+  const data = { ...opened.data, text: 'From the tablet, again' };
+  await tablet.account.records.save({ kind: 'memory', id, data, madeFrom: opened.updatedAt });
+  await syncBoth();
+
+  expect(await textsOn(phone)).toContain('From the phone');
+});

@@ -113,6 +113,18 @@ it('hides a memory turned private since the backup, before its author is back', 
   expect(await partner.all('memory')).toEqual([]);
 });
 
+it('doesn’t let the partner’s phone bring back an entry that has turned private', async () => {
+  await server.backUp();
+  const id = await owner.save('careEntry', aCareEntry());
+  await sync(owner, partner);
+  await owner.account.records.update('careEntry', id, { private: true });
+
+  await server.restore();
+  await signInAgain(owner, partner);
+
+  expect(await partner.all('careEntry')).toEqual([]);
+});
+
 it('gets back both parents’ photos that were uploaded since the backup', async () => {
   await server.backUp();
   const mediaIds = [];

@@ -11,6 +11,7 @@ import { isKind } from '@plumlet/core/records/kinds';
 import { failedAs } from '../api/ApiFailure';
 import type { Api } from '../api/client';
 import type { Database, Transaction } from '../store/Database';
+import { tiedStampOf } from '../store/tiedStamp';
 import { storeServerRows } from './serverRows';
 
 /** Sends the queue until it is empty. A failure leaves what wasn't answered for next time. */
@@ -78,6 +79,7 @@ async function recordResults(
     } else {
       taken.push({ id, updatedAt, space: result.current?.space });
       if (result.current) serverRows.push(result.current);
+      if ('isTie' in result) await tiedStampOf(id).write(transaction, updatedAt);
     }
   }
 

@@ -1,0 +1,49 @@
+import { testServer } from '../../../server/test/testServer';
+import { World } from './test/World';
+
+const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
+const SEED_COUNT = Number(process.env.SIMULATION_SEEDS ?? 12);
+const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
+
+const server = testServer();
+
+async function serversRecordsFor({ caller }) {
+  const { changes } = await caller.pull();
+  return changes.filter(({ data }) => data).sort((a, b) => (a.id < b.id ? -1 : 1));
+}
+
+async function photosThatWontOpen(phone, records) {
+  // A restore loses a photo unless a phone that still lists it has it whole.
+  const isOwed = (id) => !phone.world.hasRestore || phone.mediaFiles().includes(`${id}.jpg`);
+  const ids = records.flatMap(({ data }) => data.mediaIds ?? []).filter(isOwed);
+  const replies = await Promise.all(ids.map((id) => phone.caller.get(`/media/${id}`)));
+  return ids.filter((_, index) => replies[index].status !== 200);
+}
+
+async function expectAllIsWell(world) {
+  const { phones, witness } = world;
+  const everyonesRecords = [];
+  for (const phone of phones) {
+    const records = await phone.records();
+    expect(records).toEqual(await serversRecordsFor(phone));
+    expect(await photosThatWontOpen(phone, records)).toEqual([]);
+    everyonesRecords.push(...records);
+  }
+  const inAuthorsReach = everyonesRecords.filter((each) => world.staysWith(each.authorId, each));
+  expect({
+    lost: witness.missingFrom(everyonesRecords),
+    leaked: witness.leaks,
+    stillShared: witness.exposedAmong(inAuthorsReach),
+  }).toEqual({ lost: [], leaked: [], stillShared: [] });
+}
+
+it.each(SEEDS)('leaves all phones alike, with nothing lost or leaked, on seed %i', async (seed) => {
+  const world = new World(server, seed);
+
+  await world.run();
+
+  await expectAllIsWell(world).catch((failure) => {
+    console.log([`What happened on seed ${seed}:`, ...world.story].join('\n'));
+    throw failure;
+  });
+});
