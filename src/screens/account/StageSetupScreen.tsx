@@ -37,15 +37,15 @@ export function StageSetupScreen({ navigation }: ScreenProps<'StageSetup'>) {
   return (
     <Screen bar={<TopBar title="Your garden" left={null} right={<AccountMenu />} />}>
       {parting && <PartingNote parting={parting} />}
-      <PageHeading eyebrow="Start a garden" title="Where are you now?">
-        The one who is trying or expecting starts the garden, and can invite a partner afterwards.
-      </PageHeading>
       <Button
         tone="soft"
         icon="mail-open-outline"
         label="I have an invite code"
         onPress={() => navigation.navigate('JoinGarden')}
       />
+      <PageHeading eyebrow="Start a garden" title="Where are you now?">
+        The one who is trying or expecting starts the garden, and can invite a partner afterwards.
+      </PageHeading>
       <Segments label="Stage" options={STAGE_OPTIONS} value={stage} onChange={chooseStage} />
       <DayField
         label={label}

@@ -34,12 +34,10 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
 
   return (
     <Screen bar={<TopBar title="Delete account" />}>
-      <PageHeading eyebrow="Before you go" title="This can’t be undone" />
-      <Facts
-        title="Deleted from our server and your phones"
-        tint="pink"
-        facts={isOwner ? [GARDEN, ...OWN] : OWN}
-      />
+      <PageHeading eyebrow="Before you go" title="This can’t be undone">
+        Your account goes from our server and from your phones.
+      </PageHeading>
+      <Facts title="What is deleted" tint="pink" facts={isOwner ? [GARDEN, ...OWN] : OWN} />
       {other && <Facts title={`${other.displayName} keeps`} tint="teal" facts={[kept]} />}
       <Button
         tone="soft"

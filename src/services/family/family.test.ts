@@ -119,6 +119,18 @@ describe('deleting the account', () => {
     expect(owner.services.sharing.clear).toHaveBeenCalled();
   });
 
+  it('removes what the user had said to the voice assistant, and nobody else’s', async () => {
+    const notes = [
+      { name: 'theirs', content: { userId } },
+      { name: 'another’s', content: { userId: partner.account.userId } },
+    ];
+    owner.services.voiceInbox = { notes: async () => notes, remove: jest.fn() };
+
+    await deleteAccountOn(owner);
+
+    expect(owner.services.voiceInbox.remove.mock.calls).toEqual([['theirs']]);
+  });
+
   it('finishes on the phone though the reply was lost', async () => {
     owner.network = onlyFor('/account', losingReplies);
 

@@ -5,8 +5,8 @@ import { removeDatabase } from '../store/openDatabase';
 const ACCOUNT_IDS = 'account-ids';
 const PHONE_KEY = 'phone-key';
 
-/** Background work has no share sheet. */
-export type SessionServices = StorageServices & Partial<Pick<Services, 'sharing'>>;
+/** A session without screens has neither of the last two. */
+export type SessionServices = StorageServices & Partial<Pick<Services, 'sharing' | 'voiceInbox'>>;
 
 /** The accounts that have a journal on this phone, signed in or not. */
 export class AccountsOnPhone {
@@ -45,8 +45,17 @@ export class AccountsOnPhone {
   async wipe(userId: string) {
     await this.services.mediaFolderOf(userId).removeAll();
     await this.services.sharing?.clear();
+    await this.removeSpokenNotes(userId);
     await removeDatabase(this.services, userId);
     await this.setIds((await this.ids()).filter((id) => id !== userId));
+  }
+
+  private async removeSpokenNotes(userId: string) {
+    const { voiceInbox } = this.services;
+    for (const { name, content } of (await voiceInbox?.notes()) ?? []) {
+      if ((content as { userId?: string } | null)?.userId === userId)
+        await voiceInbox?.remove(name);
+    }
   }
 
   private setIds(ids: string[]) {
