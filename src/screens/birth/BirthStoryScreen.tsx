@@ -4,23 +4,22 @@ import type { BirthStory } from '@plumlet/core/records/family';
 import { photosOf } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
 import { PageHeading } from '../../components/PageHeading';
-import { PhotoView } from '../../components/PhotoView';
+import { RetryBadge } from '../../components/RetryBadge';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useRecord } from '../../hooks/useRecord';
 import type { StoredRecord } from '../../services/store/storedRecord';
-import { radius } from '../../styles/tokens';
+import { MemoryPhoto } from '../memories/MemoryPhoto';
+import { MemoryWords } from '../memories/MemoryWords';
 import { birthFacts } from './birthFacts';
 import { BirthStoryEditorScreen } from './BirthStoryEditorScreen';
 
@@ -73,10 +72,9 @@ function Story({ story }: { story: BirthStory }) {
       >
         {birthFacts(story, units)}
       </PageHeading>
+      <RetryBadge mediaIds={story.mediaIds} />
       {story.text ? (
-        <AppText variant="letter" selectable>
-          {story.text}
-        </AppText>
+        <MemoryWords memory={{ type: 'photo', text: story.text }} />
       ) : (
         <EmptyState
           icon="sunny-outline"
@@ -88,13 +86,13 @@ function Story({ story }: { story: BirthStory }) {
           }}
         />
       )}
-      {photosOf(story).map(({ id, width, height, caption }, index) => (
-        <PhotoView
-          key={id}
-          id={id}
-          full
-          label={caption || `Photo ${index + 1}`}
-          style={[styles.photo, { aspectRatio: width / height }]}
+      {photosOf(story).map((photo, index, { length }) => (
+        <MemoryPhoto
+          key={photo.id}
+          photo={photo}
+          label={`Photo ${index + 1} of ${length}`}
+          bleeds={false}
+          onPress={() => navigation.navigate('Photos', { id: 'birthStory', photoId: photo.id })}
         />
       ))}
       <Button tone="quiet" label="Delete the birth story" onPress={() => setDeleting(true)} />
@@ -111,5 +109,3 @@ function Story({ story }: { story: BirthStory }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ photo: { borderRadius: radius.tile } });

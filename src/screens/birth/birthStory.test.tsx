@@ -1,4 +1,5 @@
-import { aBirthStory } from '@plumlet/core/test/builders';
+import { instantAt, now, today } from '@plumlet/core/calendar/days';
+import { aBirthStory, aMemory } from '@plumlet/core/test/builders';
 import { screen } from '@testing-library/react-native';
 
 import { AppPhone, pick, tap, type } from '../../../e2e/support/AppPhone';
@@ -64,5 +65,41 @@ describe('editing the birth story', () => {
     await partner.sync();
 
     expect(await partner.all('memory')).toMatchObject([{ text: 'As Robin remembers it.' }]);
+  });
+});
+
+describe('the Birth chapter', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await new AppPhone().startGarden({ stage: 'baby', date: today() });
+  });
+
+  it('invites the story until it is written', async () => {
+    await phone.open();
+    await tap(/Your garden/);
+
+    await tap(/Tell the birth story/);
+
+    expect(await screen.findByLabelText('The story')).toBeOnTheScreen();
+  });
+
+  it('puts the story above a memory from earlier that day', async () => {
+    await phone.save(
+      'memory',
+      aMemory({ text: 'The taxi came.', occurredAt: instantAt(today(), '00:00') }),
+    );
+    await phone.save(
+      'birthStory',
+      aBirthStory({ text: 'Then you came.', bornAt: now() }),
+      'birthStory',
+    );
+    await phone.open();
+
+    await tap(/Your garden/);
+
+    await screen.findByText('Then you came.');
+    const [first] = screen.getAllByText(/came\.$/);
+    expect(first).toHaveTextContent('Then you came.');
   });
 });

@@ -22,6 +22,7 @@ import type { FamilyChapter } from '../../services/journal/familyProfile';
 import { memoryOf, STORY_KINDS, type Story } from '../../services/journal/stories';
 import { colors, radius, space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
+import { BirthStoryCard } from '../birth/BirthStoryCard';
 import { ChapterRow } from './ChapterRow';
 import { Gone } from './Gone';
 
@@ -66,7 +67,7 @@ function Pages({ chapter, onTurnTo }: PagesProps) {
     <Loaded query={stories}>
       {(data) => (
         <PagedList
-          data={data}
+          data={data.filter(({ kind }) => kind !== 'birthStory')}
           keyExtractor={({ id }) => id}
           getItemType={(story) => memoryOf(story).type}
           renderItem={renderCard}
@@ -99,6 +100,7 @@ function Opening({ chapter }: { chapter: FamilyChapter }) {
           {chapter.opening}
         </AppText>
       ) : null}
+      {chapter.id === 'birth' && <BirthStoryCard />}
     </View>
   );
 }

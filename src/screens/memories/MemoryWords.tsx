@@ -7,8 +7,10 @@ import { STORY_GROUNDS } from '../../components/entries/StoryCard';
 import { space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 
+type Words = Pick<Memory, 'type' | 'text' | 'greeting' | 'signOff'>;
+
 /** What was written, in the book's serif. A letter lies on its paper and a moment on its tint. */
-export function MemoryWords({ memory }: { memory: Memory }) {
+export function MemoryWords({ memory }: { memory: Words }) {
   const { type, greeting, signOff } = memory;
   // One view for each paragraph: iOS draws nothing of a text that is taller than a layer can be.
   const paragraphs = memory.text

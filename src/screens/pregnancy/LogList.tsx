@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { PagedList } from '../../components/PagedList';
 import { Row, type RowProps } from '../../components/Row';
 import { space } from '../../styles/tokens';
 
@@ -19,14 +19,11 @@ interface Props<Item> {
 
 export function LogList<Item>({ title, items, keyOf, rowOf, onEndReached, children }: Props<Item>) {
   return (
-    <FlashList
+    <PagedList
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => <Row {...rowOf(item)} />}
       onEndReached={onEndReached}
-      // Otherwise each new row would push the timer above it out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={styles.head}>
           {children}
@@ -38,6 +35,5 @@ export function LogList<Item>({ title, items, keyOf, rowOf, onEndReached, childr
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.gutter, paddingVertical: space.lg },
-  head: { gap: space.md, paddingBottom: space.xs },
+  head: { gap: space.md, paddingTop: space.lg, paddingBottom: space.xs },
 });

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Card } from '../../components/Card';
+import { StoryCard } from '../../components/entries/StoryCard';
 import { Row } from '../../components/Row';
 import { useRecord } from '../../hooks/useRecord';
 
-/** Holds the birth story's place in the Birth chapter until it has been written. */
-export function BirthStoryInvitation() {
+/** Heads the Birth chapter: the story or, until it is written, an invitation to write it. */
+export function BirthStoryCard() {
   const navigation = useNavigation();
-  if (useRecord('birthStory', 'birthStory').data !== null) return null;
+  const story = useRecord('birthStory', 'birthStory').data;
+  if (story === undefined) return null;
+  if (story) return <StoryCard story={story} />;
   return (
     <Card padding="rows" tint="yellow">
       <Row
