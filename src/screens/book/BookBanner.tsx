@@ -10,11 +10,17 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { countSharedMemories } from '../../services/book/journal';
+import { countSharedMemories, MANY_MEMORIES } from '../../services/book/journal';
 import { colors, space } from '../../styles/tokens';
 
 const COVER_SIZE = 60;
 const AROUND_TREE = `${(SCENE.width - SCENE.height) / 2} 0 ${SCENE.height} ${SCENE.height}`;
+
+function detailFor(count: number): string {
+  if (count === 0) return 'It makes itself as you add memories';
+  if (count > MANY_MEMORIES) return 'Hundreds of memories, ready to leaf through';
+  return `${countOf(count, 'memory', 'memories')} so far, ready to leaf through`;
+}
 
 /** Counts memories and not pages, which would mean laying the book out to show the shelf. */
 export function BookBanner() {
@@ -27,14 +33,11 @@ export function BookBanner() {
   });
 
   const garden = svgDocument(AROUND_TREE, gardenMarkup(gardenOn(dates, today).stage));
-  const detail = count
-    ? `${countOf(count, 'memory', 'memories')} so far, ready to leaf through`
-    : 'It makes itself as you add memories';
   return (
     <Card tint="violet" padding="rows">
       <Row
         title="Your keepsake book"
-        detail={count === undefined ? ' ' : detail}
+        detail={count === undefined ? ' ' : detailFor(count)}
         leading={
           <View aria-hidden style={styles.book}>
             <SvgXml xml={garden} width={COVER_SIZE} height={COVER_SIZE} />

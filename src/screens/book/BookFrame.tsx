@@ -18,7 +18,7 @@ interface Props {
   tab: BookTab;
   onTab: (tab: BookTab) => void;
   menu: ReactNode;
-  /** Reaches both edges of the screen, above the children. */
+  /** Reaches both edges of the screen above the children, and takes any spare height. */
   stage?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
@@ -32,7 +32,7 @@ export function BookFrame({ tab, onTab, menu, stage, footer, children }: Props) 
       </View>
       <ScrollView key={tab} contentContainerStyle={styles.scrolled}>
         {stage}
-        <View style={styles.page}>{children}</View>
+        <View style={[styles.page, !stage && styles.alone]}>{children}</View>
       </ScrollView>
     </Screen>
   );
@@ -41,5 +41,6 @@ export function BookFrame({ tab, onTab, menu, stage, footer, children }: Props) 
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: space.gutter, paddingVertical: space.md },
   scrolled: { flexGrow: 1, gap: space.md },
-  page: { flexGrow: 1, paddingHorizontal: space.gutter, paddingBottom: space.lg, gap: space.md },
+  alone: { flexGrow: 1 },
+  page: { paddingHorizontal: space.gutter, paddingBottom: space.lg, gap: space.md },
 });

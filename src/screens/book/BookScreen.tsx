@@ -1,22 +1,26 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Loaded } from '../../components/Loaded';
 import { openAt, type Bookmark } from '../../services/book/spreads';
+import { space } from '../../styles/tokens';
 import { BookFrame, type BookTab } from './BookFrame';
 import { BookMenu } from './BookMenu';
 import { ChapterChoices } from './choices/ChapterChoices';
 import { CoverChoices, FrontCover } from './choices/CoverChoices';
 import { Preview } from './preview/Preview';
+import { Progress } from './Progress';
 import { useBookInput, useLaidOutBook } from './useBook';
 
 export function BookScreen() {
   const [tab, setTab] = useState<BookTab>('preview');
   const [bookmark, setBookmark] = useState<Bookmark>({ volume: 1, page: 'cover' });
-  const { data: input, isError, refetch } = useBookInput();
+  const query = useBookInput();
+  const input = query.data;
   // Ticking chapters and memories shows no page, so it never waits for a layout.
   const showsPages = useIsFocused() && tab !== 'chapters';
-  const laidOut = useLaidOutBook(showsPages ? input : undefined);
+  const { laidOut, progress } = useLaidOutBook(showsPages ? input : undefined);
   const place = laidOut && openAt(laidOut.book, bookmark);
   const frame = { tab, onTab: setTab, menu: <BookMenu place={tab === 'preview' ? place : null} /> };
 
@@ -30,7 +34,7 @@ export function BookScreen() {
   if (!input || !laidOut || !place) {
     return (
       <BookFrame {...frame}>
-        <Loaded query={{ data: undefined, isError, refetch }}>{() => null}</Loaded>
+        <Loaded query={query}>{() => <LayingOut progress={progress} />}</Loaded>
       </BookFrame>
     );
   }
@@ -52,3 +56,15 @@ export function BookScreen() {
     />
   );
 }
+
+function LayingOut({ progress }: { progress: number }) {
+  return (
+    <View style={styles.waiting}>
+      <Progress name="Laying out your pages…" progress={progress} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
+});

@@ -26,21 +26,26 @@ export interface LaidOut {
   input: BookInput;
 }
 
-/** The latest book that has been laid out. It stays while the next one is, or while given no input. */
-export function useLaidOutBook(input: BookInput | undefined): LaidOut | null {
+/**
+ * The latest book that has been laid out, and the progress towards the first. A book stays while the
+ * next is laid out, and while no input is given.
+ */
+export function useLaidOutBook(input: BookInput | undefined) {
   const { showBoundary } = useErrorBoundary();
   const [typesetter] = useState(() => new Typesetter());
   const [laidOut, setLaidOut] = useState<LaidOut | null>(null);
+  const [progress, setProgress] = useState(0);
   const isCurrent = laidOut?.input === input;
+  const onProgress = laidOut ? undefined : setProgress;
 
   useEffect(() => {
     if (!input || isCurrent) return;
     const superseded = new AbortController();
     typesetter
-      .layOut(input, superseded.signal)
+      .layOut(input, superseded.signal, onProgress)
       .then((book) => book && setLaidOut({ book, input }), showBoundary);
     return () => superseded.abort();
-  }, [input, isCurrent, showBoundary, typesetter]);
+  }, [input, isCurrent, onProgress, showBoundary, typesetter]);
 
-  return laidOut;
+  return { laidOut, progress };
 }

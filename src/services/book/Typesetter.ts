@@ -22,14 +22,19 @@ interface SetChapter {
 export class Typesetter {
   private readonly chapters = new Map<string, SetChapter>();
 
-  /** Null if it was cancelled. */
-  async layOut(input: BookInput, signal?: AbortSignal): Promise<Book | null> {
+  /** Null if it was cancelled. Progress is from 0 to 1. */
+  async layOut(
+    input: BookInput,
+    signal?: AbortSignal,
+    onProgress?: (progress: number) => void,
+  ): Promise<Book | null> {
     const { chapters } = selectContents(input);
     const theme = THEMES[input.draft.theme ?? 'garden'];
     let page = firstChapterPage(chapters.length);
     let pausedAt = 0;
-    for (const chapter of chapters) {
+    for (const [index, chapter] of chapters.entries()) {
       if (Date.now() - pausedAt > LONGEST_STRETCH_MS) {
+        onProgress?.(index / chapters.length);
         await pause(1);
         pausedAt = Date.now();
       }

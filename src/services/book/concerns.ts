@@ -47,7 +47,7 @@ export function concernsOf(volume: Volume, input: BookInput, awaitedIds: Set<str
       title: `${counted(awaitedCount, 'file isn’t', 'files aren’t')} uploaded yet`,
       findings: awaited.map(({ page, memoryId }) => ({
         page,
-        advice: 'still on the phone that added it',
+        advice: 'still only on a phone',
         subject: { memoryId },
       })),
     },

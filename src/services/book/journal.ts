@@ -34,10 +34,15 @@ export async function sharedJournalStamp({ database }: Account): Promise<string>
   return row?.stamp ?? '';
 }
 
+export const MANY_MEMORIES = 300;
+
+/** Stops one past `MANY_MEMORIES`, so that it costs no more in the third year than in the first. */
 export async function countSharedMemories({ database }: Account): Promise<number> {
   const [row] = await database.query<{ count: number }>(
-    `SELECT count(*) AS count FROM records
-     WHERE kind = 'memory' AND data IS NOT NULL AND space = 'shared'`,
+    `SELECT count(*) AS count FROM (
+       SELECT 1 FROM records WHERE kind = 'memory' AND data IS NOT NULL AND space = 'shared' LIMIT ?
+     )`,
+    [MANY_MEMORIES + 1],
   );
   return row?.count ?? 0;
 }

@@ -45,7 +45,7 @@ export function ChapterChoices({ input }: { input: BookInput }) {
           icon="qr-code-outline"
           tint="pink"
           title="Voices in print"
-          detail="A code beside each shared voice note plays it for anyone who scans it"
+          detail="Anyone who scans a voice note’s code can hear it"
           value={input.draft.voicesInPrint ?? false}
           onChange={(voicesInPrint) => editDraft((draft) => ({ ...draft, voicesInPrint }))}
         />

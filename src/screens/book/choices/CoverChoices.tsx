@@ -89,6 +89,8 @@ export function CoverChoices({ volume, draft }: { volume: Volume; draft: BookDra
 
 const styles = StyleSheet.create({
   table: {
+    flexGrow: 1,
+    justifyContent: 'center',
     alignItems: 'center',
     paddingVertical: space.gutter,
     backgroundColor: tints.violet.fill,

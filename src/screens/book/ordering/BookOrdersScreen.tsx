@@ -37,7 +37,7 @@ export function BookOrdersScreen({ navigation }: ScreenProps<'BookOrders'>) {
 
 function OrderCard({ id, status, title, volume, pageCount, createdAt, checkoutUrl }: Order) {
   const navigation = useNavigation();
-  const { name, icon, tint } = ORDER_LOOKS[status];
+  const { name, note, icon, tint } = ORDER_LOOKS[status];
   return (
     <Card>
       <AppText variant="eyebrow" color={tints[tint].text}>
@@ -49,6 +49,7 @@ function OrderCard({ id, status, title, volume, pageCount, createdAt, checkoutUr
         title={volume > 1 ? `${title}, volume ${volume}` : title}
         detail={`${pageCount} pages · ${fullDate(toDay(new Date(createdAt)))}`}
       />
+      <AppText>{note}</AppText>
       {checkoutUrl && (
         <Button
           tone="soft"

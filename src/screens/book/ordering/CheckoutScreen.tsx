@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -22,20 +24,29 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
   );
 
   return (
-    <Screen bar={<TopBar title="Checkout" right={reloadButton} />} scrolls={false} footer={done}>
-      {attempt.hasFailed ? (
-        <EmptyState
-          icon="cloud-offline-outline"
-          message="The shop’s page didn’t load. Your book is ready whenever you are."
-          action={{ label: 'Try again', onPress: reload }}
-        />
-      ) : (
-        <CheckoutView
-          key={attempt.number}
-          url={url}
-          onFailure={() => setAttempt({ ...attempt, hasFailed: true })}
-        />
-      )}
-    </Screen>
+    // An iOS web view makes room for the keyboard by itself.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={styles.screen}
+    >
+      <Screen bar={<TopBar title="Checkout" right={reloadButton} />} scrolls={false} footer={done}>
+        {attempt.hasFailed ? (
+          <EmptyState
+            icon="cloud-offline-outline"
+            message="The shop’s page didn’t load. Your book is ready whenever you are."
+            action={{ label: 'Try again', onPress: reload }}
+          />
+        ) : (
+          <CheckoutView
+            key={attempt.number}
+            url={url}
+            onFailure={() => setAttempt({ ...attempt, hasFailed: true })}
+          />
+        )}
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

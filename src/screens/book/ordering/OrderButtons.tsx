@@ -1,49 +1,49 @@
 import type { BookInput, Volume } from '@plumlet/core/book/types';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { Button } from '../../../components/Button';
+import { Loaded } from '../../../components/Loaded';
 import { Sheet } from '../../../components/Sheet';
-import { useStoreQuery } from '../../../hooks/useStoreQuery';
 import type { Concern } from '../../../services/book/concerns';
-import { sharedJournalStamp } from '../../../services/book/journal';
 import type { Previewed } from '../../../services/book/pressFiles';
 import { ConcernCards } from '../preview/Concerns';
 import { Ordering } from './Ordering';
 import { PressFiles } from './PressFiles';
 import { Pressing } from './Pressing';
 
+const TITLES = { order: 'Order a printed book', save: 'Your book as a PDF' };
+
 interface Props {
   volume: Volume;
   input: BookInput;
-  disabled: boolean;
+  /** False while a change is still being laid out. */
+  isCurrent: boolean;
+  seenJournal: UseQueryResult<string>;
   concerns: Concern[];
   onConcern: (concern: Concern) => void;
 }
 
-/** The journal as it was when the preview came into view. A sync doesn't move this on. */
-function useSeenJournal() {
-  const { data, refetch } = useStoreQuery({
-    key: ['seenJournal'],
-    topics: [],
-    read: sharedJournalStamp,
-  });
-  const lookAgain = useCallback(() => void refetch(), [refetch]);
-  useFocusEffect(lookAgain);
-  return { journalStamp: data, lookAgain };
-}
-
-export function OrderButtons({ volume, input, disabled, concerns, onConcern }: Props) {
-  const { journalStamp, lookAgain } = useSeenJournal();
-  const [task, setTask] = useState<{ name: 'order' | 'save'; previewed: Previewed } | null>(null);
+export function OrderButtons({
+  volume,
+  input,
+  isCurrent,
+  seenJournal,
+  concerns,
+  onConcern,
+}: Props) {
+  const [task, setTask] = useState<{ name: keyof typeof TITLES; previewed?: Previewed } | null>(
+    null,
+  );
   const close = () => setTask(null);
 
-  function begin(name: 'order' | 'save') {
-    if (journalStamp !== undefined) setTask({ name, previewed: { volume, input, journalStamp } });
+  // The pages are fixed once the parent's last change is laid out, and stay so whatever syncs in.
+  if (task && !task.previewed && isCurrent && seenJournal.isSuccess && !seenJournal.isFetching) {
+    setTask({ ...task, previewed: { volume, input, journalStamp: seenJournal.data } });
   }
 
-  function closeToLookAgain() {
-    lookAgain();
+  function lookAgain() {
+    void seenJournal.refetch();
     close();
   }
 
@@ -52,34 +52,35 @@ export function OrderButtons({ volume, input, disabled, concerns, onConcern }: P
     onConcern(concern);
   }
 
-  const isWaiting = disabled || journalStamp === undefined;
+  const ordering = (previewed: Previewed) => (
+    <Ordering previewed={previewed} onLookAgain={lookAgain} onLeave={close}>
+      <ConcernCards concerns={concerns} onPress={showConcern} />
+    </Ordering>
+  );
+  const saving = (previewed: Previewed) => (
+    <Pressing previewed={previewed} onLookAgain={lookAgain}>
+      {(build) => <PressFiles volume={previewed.volume} build={build} />}
+    </Pressing>
+  );
+
   return (
     <>
       <Button
         icon="bag-handle-outline"
         label="Order print"
-        disabled={isWaiting}
-        onPress={() => begin('order')}
+        onPress={() => setTask({ name: 'order' })}
       />
       <Button
         tone="soft"
         icon="download-outline"
         label="Save the PDF, free"
-        disabled={isWaiting}
-        onPress={() => begin('save')}
+        onPress={() => setTask({ name: 'save' })}
       />
-      {task?.name === 'order' && (
-        <Sheet title="Order a printed book" onClose={close}>
-          <Ordering previewed={task.previewed} onLookAgain={closeToLookAgain} onLeave={close}>
-            <ConcernCards concerns={concerns} onPress={showConcern} />
-          </Ordering>
-        </Sheet>
-      )}
-      {task?.name === 'save' && (
-        <Sheet title="Your book as a PDF" onClose={close}>
-          <Pressing previewed={task.previewed} onLookAgain={closeToLookAgain}>
-            {(build) => <PressFiles volume={task.previewed.volume} build={build} />}
-          </Pressing>
+      {task && (
+        <Sheet title={TITLES[task.name]} onClose={close}>
+          <Loaded query={{ ...seenJournal, data: task.previewed }}>
+            {task.name === 'order' ? ordering : saving}
+          </Loaded>
         </Sheet>
       )}
     </>

@@ -1,7 +1,6 @@
 import type { Build } from '@plumlet/core/api/book';
 import { useQuery } from '@tanstack/react-query';
 import { useId, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -15,7 +14,8 @@ import {
   type Previewed,
 } from '../../../services/book/pressFiles';
 import { problemText } from '../../../services/problemText';
-import { colors, radius, space, tints } from '../../../styles/tokens';
+import { colors } from '../../../styles/tokens';
+import { Progress } from '../Progress';
 
 const STEP_NAMES: Record<PressStep['name'], string> = {
   syncing: 'Checking your pages…',
@@ -63,41 +63,12 @@ export function Pressing({ previewed, onLookAgain, children }: PressingProps) {
     );
   }
 
-  const percent = Math.round(step.progress * 100);
   return (
     <>
-      <View style={styles.line}>
-        <AppText variant="strong" aria-live="polite" style={styles.name}>
-          {STEP_NAMES[step.name]}
-        </AppText>
-        {percent > 0 && <AppText color={colors.secondary}>{percent}%</AppText>}
-      </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Pages made"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.done, { width: `${percent}%` }]} />
-      </View>
+      <Progress name={STEP_NAMES[step.name]} progress={step.progress} />
       <AppText color={colors.secondary}>
         A long book takes a minute or two. You can close this and come back to it.
       </AppText>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: space.sm },
-  name: { flex: 1 },
-  track: { borderRadius: radius.round, backgroundColor: tints.violet.border },
-  done: {
-    height: space.sm,
-    minWidth: space.sm,
-    borderRadius: radius.round,
-    backgroundColor: colors.action,
-  },
-});

@@ -3,11 +3,48 @@ import type { OrderStatus } from '@plumlet/core/api/book';
 import type { IconName } from '../../../components/Icon';
 import type { Tint } from '../../../styles/tokens';
 
-export const ORDER_LOOKS: Record<OrderStatus, { name: string; icon: IconName; tint: Tint }> = {
-  unpaid: { name: 'Not paid yet', icon: 'bag-handle-outline', tint: 'yellow' },
-  abandoned: { name: 'Not ordered', icon: 'bag-handle-outline', tint: 'violet' },
-  paid: { name: 'Paid', icon: 'checkmark-circle-outline', tint: 'teal' },
-  printing: { name: 'Being printed', icon: 'print-outline', tint: 'teal' },
-  shipped: { name: 'Shipped', icon: 'gift-outline', tint: 'teal' },
-  cancelled: { name: 'Cancelled', icon: 'close-circle-outline', tint: 'pink' },
+interface OrderLook {
+  name: string;
+  note: string;
+  icon: IconName;
+  tint: Tint;
+}
+
+export const ORDER_LOOKS: Record<OrderStatus, OrderLook> = {
+  unpaid: {
+    name: 'Not paid yet',
+    note: 'It holds the pages as they were when you began the order.',
+    icon: 'bag-handle-outline',
+    tint: 'yellow',
+  },
+  abandoned: {
+    name: 'Not ordered',
+    note: 'The checkout wasn’t finished. You can order afresh from the book.',
+    icon: 'bag-handle-outline',
+    tint: 'violet',
+  },
+  paid: {
+    name: 'Paid',
+    note: 'The printer has your order.',
+    icon: 'checkmark-circle-outline',
+    tint: 'teal',
+  },
+  printing: {
+    name: 'Being printed',
+    note: 'Your pages are on the press.',
+    icon: 'print-outline',
+    tint: 'teal',
+  },
+  shipped: {
+    name: 'Shipped',
+    note: 'Your book has left the printer.',
+    icon: 'gift-outline',
+    tint: 'teal',
+  },
+  cancelled: {
+    name: 'Cancelled',
+    note: 'If you had paid, ask the shop about a refund.',
+    icon: 'close-circle-outline',
+    tint: 'pink',
+  },
 };

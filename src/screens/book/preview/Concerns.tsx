@@ -54,7 +54,7 @@ export function FindingsSheet({ concern, onPress, onClose }: SheetProps) {
             icon={ICONS[concern.kind]}
             tint="yellow"
             title={placeName(finding.page)}
-            detail={finding.advice}
+            detail={finding.advice.replace(/^[a-z]/, (initial) => initial.toUpperCase())}
             onPress={() => onPress(finding)}
           />
         ))}

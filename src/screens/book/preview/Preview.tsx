@@ -8,6 +8,7 @@ import type { Concern, Finding } from '../../../services/book/concerns';
 import type { Bookmark, OpenPlace, Subject } from '../../../services/book/spreads';
 import { BookFrame } from '../BookFrame';
 import { OrderButtons } from '../ordering/OrderButtons';
+import { useSeenJournal } from '../ordering/useSeenJournal';
 import type { LaidOut } from '../useBook';
 import { ConcernCards, FindingsSheet } from './Concerns';
 import { FormatCard, FormatSheet } from './Format';
@@ -33,6 +34,7 @@ export function Preview({ book, input, frame, isCurrent, place, subject, onTurn 
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const { volume } = place;
   const concerns = useConcerns(volume, input);
+  const seenJournal = useSeenJournal();
 
   const close = () => setOverlay(null);
   const pageAt = (page: Place) => (page === 'cover' ? undefined : volume.pages[page - 1]);
@@ -72,7 +74,8 @@ export function Preview({ book, input, frame, isCurrent, place, subject, onTurn 
     <OrderButtons
       volume={volume}
       input={input}
-      disabled={!isCurrent}
+      isCurrent={isCurrent}
+      seenJournal={seenJournal}
       concerns={concerns}
       onConcern={showConcern}
     />

@@ -28,6 +28,7 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
   const spread = spreadOf(page);
   const last = spreadCount(volume) - 1;
   const [firstSpread] = useState(spread);
+  const [scrubbedTo, setScrubbedTo] = useState<number | null>(null);
   const list = useRef<FlatList<number>>(null);
   const swipedTo = useRef(spread);
 
@@ -38,7 +39,10 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
     list.current?.scrollToIndex({ index: spread, animated: false });
   }, [spread]);
 
-  const turnTo = (next: number) => onTurn(firstPlaceOf(next));
+  function turnTo(next: number) {
+    setScrubbedTo(null);
+    onTurn(firstPlaceOf(next));
+  }
 
   function followSwipe(offset: number) {
     const nearest = Math.max(0, Math.min(last, Math.round(offset / width)));
@@ -47,7 +51,6 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
     turnTo(nearest);
   }
 
-  const [scrubbedTo, setScrubbedTo] = useState<number | null>(null);
   const named = scrubbedTo ?? spread;
   const caption =
     named === 0
@@ -68,6 +71,7 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
         initialScrollIndex={Math.min(firstSpread, last)}
         initialNumToRender={1}
         windowSize={3}
+        contentContainerStyle={styles.spreads}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => followSwipe(nativeEvent.contentOffset.x)}
         renderItem={({ item }) => (
@@ -92,10 +96,7 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
           last={last}
           value={spread}
           onValueChange={setScrubbedTo}
-          onSlidingComplete={(next) => {
-            setScrubbedTo(null);
-            turnTo(next);
-          }}
+          onSlidingComplete={turnTo}
         />
         <IconButton
           icon="chevron-forward"
@@ -111,13 +112,14 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
 }
 
 const styles = StyleSheet.create({
-  table: { backgroundColor: tints.violet.fill },
+  table: { flexGrow: 1, backgroundColor: tints.violet.fill },
   place: {
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: space.xl,
     paddingBottom: space.lg,
   },
+  spreads: { alignItems: 'center' },
   caption: { paddingHorizontal: space.md },
   controls: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
 });

@@ -16,6 +16,7 @@ export function VolumeChips({ book: { volumes }, chosen, onChoose }: Props) {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      style={styles.strip}
       contentContainerStyle={styles.row}
     >
       {volumes.map((volume) => (
@@ -31,5 +32,6 @@ export function VolumeChips({ book: { volumes }, chosen, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
+  strip: { flexGrow: 0 },
   row: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm },
 });

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import { AppText } from '../../components/AppText';
+import { colors, radius, space, tints } from '../../styles/tokens';
+
+/** `progress` is from 0 to 1. */
+export function Progress({ name, progress }: { name: string; progress: number }) {
+  const percent = Math.round(progress * 100);
+  return (
+    <View>
+      <View style={styles.line}>
+        <AppText variant="strong" aria-live="polite" style={styles.name}>
+          {name}
+        </AppText>
+        {percent > 0 && <AppText color={colors.secondary}>{percent}%</AppText>}
+      </View>
+      <View>
+        <ProgressBar
+          aria-label={name}
+          animatedValue={progress}
+          color={colors.action}
+          style={styles.track}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: space.sm, marginBottom: space.md },
+  name: { flex: 1 },
+  track: { height: space.sm, borderRadius: radius.round, backgroundColor: tints.violet.border },
+});
