@@ -18,6 +18,7 @@ export function Progress({ name, progress }: { name: string; progress: number })
       <View>
         <ProgressBar
           aria-label={name}
+          progress={progress}
           animatedValue={progress}
           color={colors.action}
           style={styles.track}

@@ -1,0 +1,55 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { tap, type } from '../../../../e2e/support/AppPhone';
+import { aPhoneWith, draftOn, openBook, savePhotoMemory } from '../test/openBook';
+
+it('empties the book when its only chapter is unticked', async () => {
+  await openBook(await aPhoneWith({}));
+
+  await tap('Chapters', 'radio');
+  await tap('Getting to know you', 'checkbox');
+  await tap('Preview', 'radio');
+
+  expect(await screen.findByText(/No memories are in the book yet/)).toBeOnTheScreen();
+  expect(screen.queryByText('Order print')).toBeNull();
+});
+
+it('prints only the private memory that its author ticks', async () => {
+  await openBook(await aPhoneWith({ title: 'At 4 a.m.', private: true }, { private: true }));
+
+  await tap('Chapters', 'radio');
+  await tap(/0 of 2 memories/);
+  await tap(/At 4 a\.m\./, 'checkbox');
+  await tap('Back');
+  await tap('Preview', 'radio');
+
+  expect(await screen.findByText(/with 1 private memory$/)).toBeOnTheScreen();
+});
+
+it('puts a new title on the cover', async () => {
+  await openBook(await aPhoneWith({}));
+
+  await tap('Cover', 'radio');
+  await tap(/^Title/);
+  await type('Title', ' <b>&" ');
+  await tap('Save');
+
+  expect(await screen.findByRole('img', { name: 'The cover, <b>&"' })).toBeOnTheScreen();
+});
+
+it('carries the cover’s colours and photo to the parent’s other phone', async () => {
+  const phone = await aPhoneWith();
+  const coverPhotoId = await savePhotoMemory(phone);
+  const other = await phone.anotherPhone();
+  await openBook(phone);
+
+  await tap('Cover', 'radio');
+  await tap('Sunshine', 'radio');
+  await tap(/^Picture/);
+  await tap('Photo 1 of First bath', 'radio');
+
+  await waitFor(async () => {
+    await other.sync();
+    expect(await draftOn(other)).toEqual({ theme: 'sunshine', coverPhotoId });
+  });
+});

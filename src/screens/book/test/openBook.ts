@@ -1,0 +1,26 @@
+import { aMemory } from '@plumlet/core/test/builders';
+import { screen } from '@testing-library/react-native';
+
+import { AppPhone, tap } from '../../../../e2e/support/AppPhone';
+
+export async function aPhoneWith(...memories) {
+  const phone = await new AppPhone().startGarden();
+  for (const fields of memories) await phone.save('memory', aMemory(fields));
+  return phone;
+}
+
+/** Its file is tiny, and its record gives the size that the layout goes by. */
+export async function savePhotoMemory(phone, size = { width: 4032, height: 3024 }) {
+  const photo = { ...(await phone.addPhoto()), ...size };
+  await phone.save('memory', aMemory({ type: 'photo', photos: [photo], mediaIds: [photo.id] }));
+  return photo.id;
+}
+
+export async function openBook(phone) {
+  await phone.open();
+  await tap('Memories', 'tab');
+  await tap(/^Your keepsake book/);
+  await screen.findByText('The cover · swipe to open');
+}
+
+export const draftOn = async (phone) => (await phone.all('bookDraft'))[0];

@@ -1,0 +1,34 @@
+import { withListed } from '@plumlet/core/book/draftEdits';
+import { fingerprintOf } from '@plumlet/core/book/fingerprint';
+import { layoutBook } from '@plumlet/core/book/layoutBook';
+import { aBookMemory, aJournal, anyJournal } from '@plumlet/core/book/test/journals';
+import { SEEDED } from '@plumlet/core/test/builders';
+import fc from 'fast-check';
+
+import { Typesetter } from './Typesetter';
+
+it('gives the pages of a fresh layout, whatever it laid out before', async () => {
+  const property = fc.asyncProperty(anyJournal, async ({ input: journal }) => {
+    const typesetter = new Typesetter();
+    const drafts = [
+      journal.draft,
+      withListed(journal.draft, 'leftOutIds', journal.memories[0]?.id, true),
+      { ...journal.draft, theme: 'plum' },
+    ];
+
+    for (const input of drafts.map((draft) => ({ ...journal, draft }))) {
+      expect(fingerprintOf(await typesetter.layOut(input))).toBe(fingerprintOf(layoutBook(input)));
+    }
+  });
+
+  await fc.assert(property, { ...SEEDED, numRuns: 10 });
+});
+
+it('gives up a layout that is cancelled', async () => {
+  const cancellation = new AbortController();
+  const laying = new Typesetter().layOut(aJournal([aBookMemory()]), cancellation.signal);
+
+  cancellation.abort();
+
+  expect(await laying).toBeNull();
+});

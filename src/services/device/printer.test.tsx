@@ -1,0 +1,66 @@
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { printer } from './printer';
+
+const mockDeleted = [];
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-file-system', () => {
+  class Entry {
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+    }
+    create() {}
+    async copy() {}
+    delete() {
+      mockDeleted.push(this.uri);
+    }
+  }
+  return { File: Entry, Directory: Entry, Paths: { cache: 'cache' } };
+});
+
+const failureWith = (code) => Object.assign(new Error(code), { code });
+
+beforeEach(() => {
+  mockDeleted.length = 0;
+  printToFileAsync.mockResolvedValue({ uri: 'cache/Print/made.pdf' });
+});
+
+it('prints on paper the size of the book', async () => {
+  printAsync.mockResolvedValue();
+
+  await printer.print('<html>');
+
+  expect(printAsync).toHaveBeenCalledWith({ html: '<html>', width: 612, height: 612 });
+});
+
+it('takes a closed print dialog as no failure', async () => {
+  printAsync.mockRejectedValue(failureWith('ERR_PRINT_INCOMPLETE'));
+
+  await expect(printer.print('<html>')).resolves.toBeUndefined();
+});
+
+it('reports a print job that failed', async () => {
+  printAsync.mockRejectedValue(failureWith('ERR_PRINTING_JOB_FAILED'));
+
+  await expect(printer.print('<html>')).rejects.toThrow('ERR_PRINTING_JOB_FAILED');
+});
+
+it('shares the pages as a PDF with the name given', async () => {
+  await printer.share('<html>', 'Juno.pdf');
+
+  expect(shareAsync.mock.lastCall).toMatchObject([
+    expect.stringMatching(/\/Juno\.pdf$/),
+    { mimeType: 'application/pdf' },
+  ]);
+});
+
+it('deletes its own copy of the PDF even when sharing fails', async () => {
+  shareAsync.mockRejectedValueOnce(new Error('No share sheet'));
+
+  await expect(printer.share('<html>', 'Juno.pdf')).rejects.toThrow('No share sheet');
+
+  expect(mockDeleted).toContain('cache/Print/made.pdf');
+});
