@@ -39,6 +39,18 @@ export function SettingsScreen() {
           detail="Baby’s name, due date, birthday"
           onPress={() => navigation.navigate('NameAndDates')}
         />
+        <Row
+          icon="trash-outline"
+          tint="pink"
+          title="Recently deleted"
+          detail="Bring a memory back"
+          onPress={() =>
+            navigation.navigate('Tabs', {
+              screen: 'Memories',
+              params: { screen: 'RecentlyDeleted', initial: false },
+            })
+          }
+        />
         <NotificationsRow />
         <UnitsField />
       </Section>
