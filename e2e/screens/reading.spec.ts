@@ -37,6 +37,7 @@ test('a full first year', async ({ page }) => {
 
   await tap(page, 'Search your memories');
   await search(page, 'bath');
+  await page.getByText('bath', { exact: true }).first().waitFor();
   await shoot(page, 'reading-08-search');
   await tap(page, /^First bath/);
   await shoot(page, 'reading-09-photo-memory');
@@ -50,6 +51,7 @@ test('a full first year', async ({ page }) => {
   await tap(page, 'Close');
   await tap(page, 'Back');
   await search(page, 'xylophone');
+  await page.getByText('No memory matches').waitFor();
   await shoot(page, 'reading-11-search-none');
   await tap(page, 'Clear');
   for (const type of ['Letters', 'Voice notes', 'Moments']) {
@@ -101,7 +103,7 @@ test('an empty journal, then a memory that fails to upload and is deleted', asyn
   await tap(page, 'Private', 'switch');
   await page.getByRole('button', { name: 'Photo 4' }).waitFor();
   await tap(page, 'Save');
-  await page.getByText('Not backed up yet').waitFor({ timeout: 60_000 });
+  await page.getByRole('button', { name: /Not backed up yet/ }).waitFor({ timeout: 60_000 });
   await shoot(page, 'reading-24-one-flower');
   await tap(page, 'Settings', 'tab');
   await shoot(page, 'reading-25-backup');
@@ -109,9 +111,11 @@ test('an empty journal, then a memory that fails to upload and is deleted', asyn
   await shoot(page, 'reading-26-retry-badge');
   await tap(page, /The afternoon/);
   await tap(page, /^Delete/);
+  await page.getByText('What you keep will gather').waitFor();
   await shoot(page, 'reading-27-undo');
   await tap(page, 'Memories', 'tab');
   await shoot(page, 'reading-28-deleted');
   await tap(page, /Kept until/);
+  await page.getByText('You deleted this').waitFor();
   await shoot(page, 'reading-29-deleted-memory');
 });

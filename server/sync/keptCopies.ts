@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import type { BirthStory } from '@plumlet/core/records/family';
+import { birthStoryAsMemory, type BirthStory } from '@plumlet/core/records/family';
 import type { Memory } from '@plumlet/core/records/memory';
 
 import { actAs, type Transaction } from '../database/transactions';
@@ -17,18 +17,7 @@ export function idDerivedFrom(...parts: unknown[]): string {
 export function asMemory({ kind, data }: Pick<RecordRow, 'kind' | 'data'>): Memory | null {
   if (data && kind === 'memory') return data as Memory;
   if (!data || kind !== 'birthStory') return null;
-  const { bornAt, text, mediaIds, photos } = data as BirthStory;
-  return {
-    type: mediaIds.length > 0 ? 'photo' : 'moment',
-    title: 'The birth story',
-    text,
-    mediaIds,
-    photos,
-    chapterId: null,
-    private: true,
-    special: false,
-    occurredAt: bornAt,
-  };
+  return { ...birthStoryAsMemory(data as BirthStory), private: true };
 }
 
 function wordsOf({ title, text, greeting, signOff, photos = [] }: Memory) {

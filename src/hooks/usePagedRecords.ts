@@ -9,6 +9,7 @@ import type { Page } from '../services/store/pages';
 import type { StoredRecord } from '../services/store/storedRecord';
 
 const LATER_PAGE_SIZE = 40;
+const PAGES_IN_A_SHORT_LIST = 3;
 
 interface PagedQuery<Item> {
   /** A name, then every value that `read` depends on. */
@@ -24,6 +25,7 @@ interface PagedQuery<Item> {
 export function usePagedRecords<Item extends StoredRecord>(options: PagedQuery<Item>) {
   const { key, topics, firstPageSize, read, keepsPrevious } = options;
   const account = useAccount();
+  const isFocused = useIsFocused();
   const firstPage: Page = { limit: firstPageSize };
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: key,
@@ -34,7 +36,7 @@ export function usePagedRecords<Item extends StoredRecord>(options: PagedQuery<I
       page.length < limit ? null : { limit: LATER_PAGE_SIZE, after: page.at(-1) },
     placeholderData: keepsPrevious ? keepPreviousData : undefined,
     // A long list that is out of sight isn't read again at every save, but once on coming back.
-    enabled: useIsFocused(),
+    enabled: ({ state }) => isFocused || (state.data?.pages.length ?? 0) <= PAGES_IN_A_SHORT_LIST,
   });
 
   return {

@@ -22,24 +22,32 @@ import { ChapterTile, TILE_MARGIN } from './ChapterTile';
 export function ShelfScreen({ navigation }: MemoriesTabProps<'Shelf'>) {
   const page = useRef<ScrollView>(null);
   useScrollToTop(page);
+  const query = useShelf();
+
+  // Until the journal has photos, catching up comes ahead of the chapters.
+  const hasPhotos = query.data?.some(({ photoId }) => photoId) ?? true;
+  const catchUp = (
+    <Row
+      icon="images-outline"
+      title="Bring in earlier photos"
+      detail="Each finds its own day and chapter"
+      onPress={() => navigation.navigate('CatchUp')}
+    />
+  );
 
   return (
     <Screen bar={<FamilyBar />} scrolls={false}>
       <ScrollView ref={page} contentContainerStyle={styles.page}>
         <SearchButton onPress={() => navigation.navigate('Search')} />
         <BookBanner />
-        <Loaded query={useShelf()}>
+        {!hasPhotos && <Card padding="rows">{catchUp}</Card>}
+        <Loaded query={query}>
           {(shelf) => (
             <Parts shelf={shelf} onOpen={(id) => navigation.navigate('Chapter', { id })} />
           )}
         </Loaded>
         <Card padding="rows">
-          <Row
-            icon="images-outline"
-            title="Bring in earlier photos"
-            detail="Each finds its own day and chapter"
-            onPress={() => navigation.navigate('CatchUp')}
-          />
+          {hasPhotos && catchUp}
           <Row
             icon="trash-outline"
             tint="violet"
