@@ -32,6 +32,7 @@ beforeEach(() => {
   jest.resetAllMocks();
   native.getSdkStatus.mockResolvedValue(3);
   native.initialize.mockResolvedValue(true);
+  native.requestPermission.mockResolvedValue([]);
   native.getGrantedPermissions.mockResolvedValue([]);
 });
 
