@@ -66,6 +66,12 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    // The server is installed without the app's packages, or any that are for development.
+    files: ['server/**', 'core/**'],
+    ignores: TESTS,
+    rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
+  },
   mayNotImport(['core/**'], ['src', 'server', 'dev', 'bench', 'e2e']),
   mayNotImport(APP, ['server', 'dev', 'bench', 'e2e']),
   mayNotImport(['server/**'], ['src', 'dev', 'bench', 'e2e']),

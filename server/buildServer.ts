@@ -10,8 +10,9 @@ import { bookRoutes } from './book/routes';
 import type { Dependencies } from './dependencies';
 import { exportRoutes } from './export/routes';
 import { familyRoutes } from './family/routes';
+import { TIMEOUTS } from './http/connections';
 import { privateLogging, type LogOptions } from './http/logging';
-import { replyWithRefusals } from './http/refusals';
+import { notFound, replyWithRefusal } from './http/refusals';
 import { mediaRoutes } from './media/routes';
 import { notificationRoutes } from './notifications/routes';
 import { syncRoutes } from './sync/routes';
@@ -20,13 +21,23 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
   const app = Fastify({
     logger: { ...privateLogging, ...log },
     bodyLimit: 64 * 1024,
+    ...TIMEOUTS,
+    return503OnClosing: false,
+    frameworkErrors: replyWithRefusal,
     trustProxy: dependencies.settings.trustedProxies,
     // Refusing these keys would let one odd record block a whole push.
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',
   });
-  replyWithRefusals(app);
-  app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 } });
+  app.setErrorHandler(replyWithRefusal);
+  app.setNotFoundHandler(() => {
+    throw notFound();
+  });
+  app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
 
   app.register((open, _options, done) => {
     open.get('/health', async () => {

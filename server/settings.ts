@@ -21,6 +21,7 @@ const isAddressOrRange = (text: string) =>
 
 const environmentSchema = object({
   DATABASE_URL: required(),
+  HOST: string(),
   PORT: number()
     .integer()
     .min(0)
@@ -45,6 +46,8 @@ const environmentSchema = object({
 
 export interface Settings {
   databaseUrl: string;
+  /** The address to listen on. Every IPv4 address if unset. */
+  host?: string;
   port: number;
   publicUrl: string;
   mediaDir: string;
@@ -61,6 +64,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     const { PRINT_CHECKOUT_URL: checkoutUrl, PRINT_SHOP_SECRET: secret } = values;
     return {
       databaseUrl: values.DATABASE_URL,
+      host: values.HOST || undefined,
       port: values.PORT,
       publicUrl: values.PUBLIC_URL.replace(/\/$/, ''),
       mediaDir: path.resolve(values.MEDIA_DIR),

@@ -1,6 +1,6 @@
 import { userInfo } from 'node:os';
 
-import { Client, escapeIdentifier } from 'pg';
+import { Client, escapeIdentifier, escapeLiteral } from 'pg';
 
 import { SetupError } from '../../server/settings';
 
@@ -17,8 +17,8 @@ export function databaseUrlFor(name: string): string {
   return url.href;
 }
 
-const quotedNameIn = (url: string) =>
-  escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+const nameIn = (url: string) => decodeURIComponent(new URL(url).pathname.slice(1));
+const quotedNameIn = (url: string) => escapeIdentifier(nameIn(url));
 
 async function runOn(url: string, sql: string) {
   const client = new Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
@@ -45,5 +45,12 @@ export async function createDatabaseIfMissing(url: string) {
   }
 }
 
-export const dropDatabase = (url: string) =>
-  runOn(databaseUrlFor('postgres'), `DROP DATABASE ${quotedNameIn(url)} WITH (FORCE)`);
+export async function dropDatabase(url: string) {
+  // WITH (FORCE) would also try to end a passing autovacuum, which an ordinary role may not.
+  await runOn(
+    databaseUrlFor('postgres'),
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = ${escapeLiteral(nameIn(url))} AND backend_type = 'client backend'`,
+  );
+  await runOn(databaseUrlFor('postgres'), `DROP DATABASE ${quotedNameIn(url)}`);
+}

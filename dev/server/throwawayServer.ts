@@ -9,11 +9,8 @@ import { startServer, type RunningServer, type StartOptions } from '../../server
 import { createDatabaseIfMissing, databaseUrlFor, dropDatabase } from './databases';
 import { startMailCatcher, type CaughtMail } from './mailCatcher';
 
-/** The real server on loopback, with a database and a media folder that go when it stops. */
-export async function startThrowawayServer(
-  overrides: Partial<Settings> = {},
-  options: StartOptions = {},
-): Promise<RunningServer & { mail: CaughtMail[] }> {
+/** An empty database, a media folder and a mail catcher, with the settings that name them. */
+export async function throwawaySurroundings(overrides: Partial<Settings> = {}) {
   const databaseUrl = databaseUrlFor(`plumlet_throwaway_${randomBytes(6).toString('hex')}`);
   await createDatabaseIfMissing(databaseUrl);
   const mediaDir = await mkdtemp(path.join(tmpdir(), 'plumlet-media-'));
@@ -22,6 +19,7 @@ export async function startThrowawayServer(
   const settings: Settings = {
     databaseUrl,
     mediaDir,
+    host: '127.0.0.1',
     port: 0,
     publicUrl: 'http://127.0.0.1',
     smtpUrl: catcher.smtpUrl,
@@ -29,15 +27,22 @@ export async function startThrowawayServer(
     printShop: null,
     ...overrides,
   };
-  const server = await startServer(settings, {
-    host: '127.0.0.1',
-    log: { level: 'error' },
-    ...options,
-  });
+  const remove = () =>
+    Promise.all([dropDatabase(databaseUrl), removeFolder(mediaDir), catcher.stop()]);
+  return { settings, mail, remove };
+}
+
+/** The real server on loopback, with a database and a media folder that go when it stops. */
+export async function startThrowawayServer(
+  overrides: Partial<Settings> = {},
+  options: StartOptions = {},
+): Promise<RunningServer & { mail: CaughtMail[] }> {
+  const { settings, mail, remove } = await throwawaySurroundings(overrides);
+  const server = await startServer(settings, { log: { level: 'error' }, ...options });
 
   async function stop() {
     await server.stop();
-    await Promise.all([dropDatabase(databaseUrl), removeFolder(mediaDir), catcher.stop()]);
+    await remove();
   }
 
   return { ...server, mail, stop };

@@ -1,15 +1,24 @@
 import path from 'node:path';
 
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as migrate } from 'node-pg-migrate';
 import { Pool, type PoolClient } from 'pg';
 
+import { silentLogger } from '../jobs/silentLogger';
 import { SetupError } from '../settings';
 
 const MIGRATION_LOCK = 1;
 
 /** Connects, checks that row-level security can do its job, and brings the tables up to date. */
 export async function openDatabase(databaseUrl: string): Promise<Pool> {
-  const pool = new Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // An instance that freezes or loses its network mustn't keep a family locked for the others.
+    idle_in_transaction_session_timeout: 60_000,
+  });
   // A dropped connection fails its own query and is replaced. Unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -30,6 +39,7 @@ export async function openDatabase(databaseUrl: string): Promise<Pool> {
       noLock: true,
       log: () => {},
     });
+    await migrateJobQueue({ pgPool: pool, logger: silentLogger });
   } finally {
     // Closing the connection gives up the lock.
     client.release(true);

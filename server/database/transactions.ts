@@ -14,7 +14,8 @@ export async function inTransaction<Result>(pool: Pool, work: Work<Result>): Pro
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    // This fails only on a lost connection, which the pool drops. The first error says why.
+    await client.query('ROLLBACK').catch(() => {});
     throw error;
   } finally {
     client.release();

@@ -15,6 +15,18 @@ it('logs a sign-up without its address or token', async () => {
   expect(log).not.toContain(user.token);
 });
 
+it.each(['/listen/OurToken', '/listen/OurToken/unknown', '/listen/OurToken%', '/health?OurToken'])(
+  'logs a call of %s without the secret in its address',
+  async (address) => {
+    log = '';
+
+    await server.signedOut().get(address);
+
+    expect(log).toContain('incoming request');
+    expect(log).not.toContain('OurToken');
+  },
+);
+
 it('logs a database error without the row that it quotes', async () => {
   const owner = await server.anOwner();
   await server.dependencies.pool.query(

@@ -4,7 +4,8 @@ export type LogOptions = Pick<FastifyLoggerOptions, 'level' | 'stream'>;
 
 /** An error without its message, which can quote a row, an address or what a parent typed. */
 export function describeError(error: Error & { code?: string }) {
-  const frames = (error.stack ?? '').replace(error.message, '').split('\n').slice(1);
+  const lines = (error.stack ?? '').replace(error.message, '').split('\n');
+  const frames = lines.filter((line) => line.startsWith('    at '));
   return { type: error.constructor.name, message: error.code ?? '', stack: frames.join('\n') };
 }
 

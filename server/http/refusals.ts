@@ -1,6 +1,8 @@
 import type { ErrorReply } from '@plumlet/core/api/account';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ValidationError } from 'yup';
+
+import { discardRestOf } from './connections';
 
 /** Thrown by a route to answer with `{ code, message }`. */
 export class Refusal extends Error {
@@ -26,14 +28,18 @@ function refusalFor(error: FastifyError): Refusal {
   return new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again.');
 }
 
-export function replyWithRefusals(app: FastifyInstance) {
-  app.setErrorHandler((error: FastifyError, request, reply): ErrorReply => {
-    const { status, code, message, headers } = refusalFor(error);
-    if (status >= 500) request.log.error({ err: error }, 'request failed');
-    reply.status(status).headers(headers);
-    return { code, message };
-  });
-  app.setNotFoundHandler(() => {
-    throw notFound();
-  });
+export function replyWithRefusal(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const { status, code, message, headers } = refusalFor(error);
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+
+  // Fastify hangs up on a body that it refuses, which a phone would take for a lost signal.
+  reply.removeHeader('Connection');
+  discardRestOf(request.raw);
+
+  const body: ErrorReply = { code, message };
+  void reply.status(status).headers(headers).send(body);
 }

@@ -1,4 +1,5 @@
-import { mkdir, readdir, stat } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { subDays } from 'date-fns';
@@ -15,8 +16,9 @@ export const clearAbandonedUploads: Job = {
     await mkdir(incoming, { recursive: true, mode: 0o700 });
     for (const name of await readdir(incoming)) {
       const folder = path.join(incoming, name);
-      const { mtime } = await stat(folder);
-      if (mtime < subDays(new Date(), 1)) await removeFolder(folder);
+      // An upload that has just finished takes its folder with it.
+      const stats = statSync(folder, { throwIfNoEntry: false });
+      if (stats && stats.mtime < subDays(new Date(), 1)) await removeFolder(folder);
     }
   },
 };

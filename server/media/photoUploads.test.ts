@@ -50,6 +50,12 @@ it('serves a range of bytes', async () => {
   expect([status, body.length]).toEqual([206, 10]);
 });
 
+it('refuses a range past the end in the usual shape', async () => {
+  const reply = await owner.get(`/media/${await owner.uploadPhoto()}`, { range: 'bytes=999999-' });
+
+  expect(reply).toMatchObject({ status: 416, body: { code: 'invalid' } });
+});
+
 it('names a format that it doesn’t take', async () => {
   const reply = await owner.upload(await aPicture().gif().toBuffer());
 

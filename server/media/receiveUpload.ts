@@ -1,19 +1,19 @@
-import { createWriteStream } from 'node:fs';
 import { mkdir, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
-import { MAX_UPLOAD_MEGABYTES, MEDIA_KINDS } from '@plumlet/core/api/media';
+import { MEDIA_KINDS } from '@plumlet/core/api/media';
 import { uuid } from '@plumlet/core/records/fields';
 import type { FastifyRequest } from 'fastify';
 import { object, string } from 'yup';
 
 import { asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
-import { notFound, Refusal } from '../http/refusals';
+import { readInput } from '../http/readInput';
+import { notFound } from '../http/refusals';
 import { kindOfStoredFile, reserveFiles } from './fileRows';
 import { prepareAudio } from './prepareAudio';
 import { preparePhoto } from './preparePhoto';
+import { saveForm } from './saveForm';
 import { folderOfFile, publishFolder, withScratchFolder } from './storage';
 
 const PREPARERS = { photo: preparePhoto, audio: prepareAudio };
@@ -27,7 +27,7 @@ const fieldsSchema = object({
 export function receiveUpload(request: FastifyRequest, { pool, settings }: Dependencies) {
   return withScratchFolder(settings.mediaDir, async (scratch) => {
     const [upload, prepared] = [path.join(scratch, 'upload'), path.join(scratch, 'prepared')];
-    const { id, kind } = await saveParts(request, upload);
+    const { id, kind } = readInput(fieldsSchema, await saveForm(request, upload));
     await mkdir(prepared);
     await PREPARERS[kind](upload, prepared);
     const { size } = await stat(path.join(prepared, 'full'));
@@ -44,22 +44,4 @@ export function receiveUpload(request: FastifyRequest, { pool, settings }: Depen
     });
     return id;
   });
-}
-
-async function saveParts(request: FastifyRequest, destination: string) {
-  const fields = new Map<string, unknown>();
-  let hasFile = false;
-  for await (const part of request.parts()) {
-    if (part.type === 'field') {
-      fields.set(part.fieldname, part.value);
-      continue;
-    }
-    await pipeline(part.file, createWriteStream(destination));
-    if (part.file.truncated) {
-      throw new Refusal(413, 'too_large', `A file can be up to ${MAX_UPLOAD_MEGABYTES} MB.`);
-    }
-    hasFile = true;
-  }
-  if (!hasFile) throw new Refusal(400, 'invalid', 'The upload has no file.');
-  return fieldsSchema.validateSync(Object.fromEntries(fields));
 }

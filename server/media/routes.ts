@@ -6,6 +6,7 @@ import { object, string } from 'yup';
 
 import { asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
+import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
 import { kindOfStoredFile } from './fileRows';
 import { receiveUpload } from './receiveUpload';
@@ -27,7 +28,7 @@ export function mediaRoutes(app: FastifyInstance, dependencies: Dependencies) {
 
   app.get<{ Params: { id: string } }>('/media/:id', async (request, reply) => {
     const { id } = request.params;
-    const { size } = downloadQuery.validateSync(request.query);
+    const { size } = readInput(downloadQuery, request.query);
     if (!isUuid(id)) throw notFound();
     const kind = await asUser(pool, request.user.id, (transaction) =>
       kindOfStoredFile(transaction, id),

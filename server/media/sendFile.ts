@@ -7,12 +7,17 @@ import { notFound } from '../http/refusals';
 
 /** Streams a file from disk, honouring Range as audio players need. */
 export async function sendFile(reply: FastifyReply, file: string, contentType: string) {
-  const { statusCode, headers, stream, type } = await send(reply.request.raw, path.basename(file), {
+  const result = await send(reply.request.raw, path.basename(file), {
     root: path.dirname(file),
     cacheControl: false,
   });
-  if (statusCode === 404) throw notFound();
-  reply.status(statusCode).headers(headers).header('X-Content-Type-Options', 'nosniff');
-  if (type === 'file') reply.type(contentType);
-  return reply.send(stream);
+  if (result.statusCode === 404) throw notFound();
+  if (result.statusCode === 416) reply.header('Content-Range', result.headers['Content-Range']);
+  if (result.type === 'error') throw result.metadata.error;
+  return reply
+    .status(result.statusCode)
+    .headers(result.headers)
+    .header('X-Content-Type-Options', 'nosniff')
+    .type(contentType)
+    .send(result.stream);
 }

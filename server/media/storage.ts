@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import type { MediaSize } from '@plumlet/core/api/media';
 
+import { SetupError } from '../settings';
+
 /** A file's folder inside the media folder. Everything made from the file lives and goes with it. */
 export const storageKeyOf = (id: string) => `files/${id.slice(0, 2)}/${id}`;
 
@@ -28,6 +30,14 @@ export async function withScratchFolder<Result>(
     await removeFolder(folder);
   }
 }
+
+/** Makes the media folder if it is new, and fails now rather than at a parent's first photo. */
+export const checkMediaFolder = (mediaDir: string) =>
+  withScratchFolder(mediaDir, flush).catch((error: NodeJS.ErrnoException) => {
+    // With a full disk there is still text to sync, and there are files to serve.
+    if (error.code === 'ENOSPC') return;
+    throw new SetupError(`Can’t write to MEDIA_DIR, ${mediaDir}: ${error.code}.`);
+  });
 
 /** Moves a finished folder into place whole, and waits until a power cut could not undo it. */
 export async function publishFolder(finished: string, destination: string) {

@@ -5,8 +5,8 @@ import { Caller } from './Caller';
 
 export const PASSWORD = 'plum blossom 2026';
 
-/** Runs the real server for one test file, and makes the people who call it. */
-export function testServer(settings = {}, options = {}) {
+/** Makes the people who call a server, once it has been given that server's `url`. */
+export function serverWithPeople() {
   const server = {
     signedOut: () => new Caller(server.url),
 
@@ -31,7 +31,12 @@ export function testServer(settings = {}, options = {}) {
       return { owner, partner };
     },
   };
+  return server;
+}
 
+/** Runs the real server for one test file. */
+export function testServer(settings = {}, options = {}) {
+  const server = serverWithPeople();
   beforeAll(async () => {
     Object.assign(server, await startThrowawayServer(settings, options));
   });

@@ -26,6 +26,7 @@ export function restorableServer() {
   const environment = {
     DATABASE_URL: databaseUrlFor(name),
     MEDIA_DIR: mkdtempSync(path.join(tmpdir(), 'plumlet-media-')),
+    HOST: '127.0.0.1',
     PORT: '0',
     PUBLIC_URL: 'http://127.0.0.1',
     SMTP_URL: 'smtp://127.0.0.1:2525',
@@ -34,7 +35,7 @@ export function restorableServer() {
   const settings = readSettings(environment);
 
   async function start() {
-    const options = { host: '127.0.0.1', log: { level: 'error' } };
+    const options = { log: { level: 'error' } };
     Object.assign(server, await startServer(settings, options));
     settings.port = server.app.server.address().port;
   }

@@ -1,0 +1,45 @@
+import type { IncomingMessage } from 'node:http';
+
+import { minutesToMilliseconds } from 'date-fns';
+import type { FastifyInstance } from 'fastify';
+
+import { SetupError, type Settings } from '../settings';
+
+const SHUTDOWN_GRACE_MS = 5_000;
+const MOST_DISCARDED_BYTES = 64 * 1024 * 1024;
+
+/** Fastify sets neither. Node itself allows a minute for the headers. */
+export const TIMEOUTS = {
+  /** With no byte in either direction. */
+  connectionTimeout: minutesToMilliseconds(2),
+  /** For a whole request to arrive. */
+  requestTimeout: minutesToMilliseconds(15),
+};
+
+export const listen = (app: FastifyInstance, { host = '0.0.0.0', port }: Settings) =>
+  app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    throw new SetupError(`Can’t listen on HOST ${host} and PORT ${port}: ${error.code}.`);
+  });
+
+/** Stops listening, gives the requests in flight a few seconds, and cuts off what is left. */
+export async function closeGracefully(app: FastifyInstance) {
+  // A connection would otherwise stay open after its last reply, waiting for another request.
+  app.server.keepAliveTimeout = 1;
+  const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close();
+  clearTimeout(cutOff);
+}
+
+/**
+ * Reads on through a refused body, since a phone looks at the reply only once it has sent
+ * everything. A sender that never ends is cut off.
+ */
+export function discardRestOf(request: IncomingMessage) {
+  let discardedBytes = 0;
+  request.unpipe();
+  request.on('data', (chunk: Buffer | string) => {
+    discardedBytes += Buffer.byteLength(chunk);
+    if (discardedBytes > MOST_DISCARDED_BYTES) request.destroy();
+  });
+  request.resume();
+}
