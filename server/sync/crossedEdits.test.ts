@@ -86,3 +86,15 @@ it('keeps no copy when a phone goes on editing after a lost reply', async () => 
 
   expect(await copiesOf(owner)).toEqual([]);
 });
+
+it('takes a birth story’s words without a photo that the other parent has taken out', async () => {
+  const mediaIds = [await partner.uploadPhoto()];
+  const story = await partner.write('birthStory', aBirthStory({ mediaIds }));
+  await partner.push(anEdit(story, { mediaIds: [] }));
+
+  await owner.push(anEdit(story, { text: 'At dawn' }, at(2)));
+
+  expect(await owner.sees('birthStory')).toMatchObject([
+    { data: { text: 'At dawn', mediaIds: [] } },
+  ]);
+});

@@ -1,26 +1,26 @@
 import type { Pool } from 'pg';
 
-import { actAsServer, asUser } from '../database/transactions';
+import { familyOf } from '../family/families';
 
-/** Of the files that a phone has, those that the server lacks and this user may upload. */
-export function claimMissingFiles(pool: Pool, userId: string, ids: string[]): Promise<string[]> {
-  return asUser(pool, userId, async (transaction) => {
-    const missing = await transaction.query<{ id: string }>(
-      'SELECT id FROM files WHERE id = ANY($1) AND stored_at IS NULL',
-      [ids],
-    );
-    // Whoever first sends the birth story again reserves all of its photos, the other parent's too.
-    await actAsServer(transaction);
-    const claimed = await transaction.query<{ id: string }>(
-      `UPDATE files SET owner_id = $2 WHERE id = ANY($1) AND stored_at IS NULL AND (
-         owner_id = $2 OR NOT EXISTS (
-           SELECT FROM record_files JOIN records USING (space_id)
-           WHERE file_id = files.id AND records.id = record_id
-             AND records.kind = 'memory' AND author_id <> $2
-         )
-       ) RETURNING id`,
-      [missing.rows.map(({ id }) => id), userId],
-    );
-    return claimed.rows.map(({ id }) => id);
-  });
+/** SQL: the file is in a memory that someone else wrote, and didn't get there from the birth story. */
+const IS_ANOTHERS_OWN = `EXISTS (
+  SELECT FROM record_files JOIN records USING (space_id)
+  WHERE file_id = files.id AND records.id = record_id AND records.kind = 'memory'
+    AND author_id <> $2 AND data ->> 'keptFromId' IS DISTINCT FROM 'birthStory'
+)`;
+
+/**
+ * Of the files that a phone has, those that the server lacks and this user may upload. Whoever first
+ * sends the birth story again reserves all of its photos, so the other parent may take those over.
+ */
+export async function claimMissingFiles(pool: Pool, userId: string, ids: string[]) {
+  const parentIds = (await familyOf(pool, userId))?.members.map(({ id }) => id) ?? [];
+  const { rows } = await pool.query<{ id: string }>(
+    `UPDATE files SET owner_id = $2
+     WHERE id = ANY($1) AND stored_at IS NULL
+       AND (owner_id = $2 OR (owner_id = ANY($3) AND NOT ${IS_ANOTHERS_OWN}))
+     RETURNING id`,
+    [ids, userId, parentIds],
+  );
+  return rows.map(({ id }) => id);
 }

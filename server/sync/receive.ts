@@ -30,7 +30,15 @@ export function receive(change: Change, push: Push): PushResult {
   if (wouldShare && precedesWithdrawal(change, batch.inSpace('shared', change.id))) {
     return apply({ ...madePrivate(change), amended: true }, push);
   }
-  return apply(change, push);
+  return apply(withoutLostPhotos(change, push), push);
+}
+
+/** The birth story can list a photo that the other parent has since taken out. The words still count. */
+function withoutLostPhotos(change: Change, { fileOwners }: Push): Change {
+  const listed = fileIdsOf(change);
+  const mediaIds = listed.filter((id) => fileOwners.has(id));
+  if (change.kind !== 'birthStory' || mediaIds.length === listed.length) return change;
+  return { ...change, data: { ...change.data, mediaIds }, amended: true };
 }
 
 /** The ids whose rows `receive` may need for this change. */
@@ -71,16 +79,13 @@ function keepPrivately(change: Change, push: Push): PushResult {
   // What was sent before a restore has stayed with that family, unless it went with its author.
   if (change.resentFrom && change.kind !== 'memory') return givingWay(change, push);
 
-  const kept = asKept(change, push);
+  const kept = asKept(withoutLostPhotos(change, push), push.userId);
   const result = apply(kept, push);
   return kept.id === change.id ? result : givingWay(change, push);
 }
 
-function asKept(change: Change, { userId, fileOwners }: Push): Change {
+function asKept(change: Change, userId: string): Change {
   const kept = keptFormOf(change, userId);
-  if (change.kind === 'birthStory' && kept.data) {
-    kept.data.mediaIds = fileIdsOf(kept).filter((id) => fileOwners.has(id));
-  }
   const amended = change.amended || kept.data !== change.data;
   return { ...change, ...kept, space: 'personal', amended };
 }

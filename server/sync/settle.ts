@@ -126,6 +126,8 @@ function outranks(incoming: RecordRow, current: RecordRow): boolean {
 }
 
 function descendsFrom(change: Change, current: RecordRow): boolean {
+  // A resent row gives its own stamp as its base, which says nothing about where it came from.
+  if (change.resentFrom) return false;
   const continuesOwnEdit = change.editId !== null && change.editId === current.editId;
   const deletesWhateverIsThere = !change.data && !change.baseUpdatedAt && !change.editId;
   return change.baseUpdatedAt === current.updatedAt || continuesOwnEdit || deletesWhateverIsThere;
