@@ -7,6 +7,7 @@ import {
   type Day,
   type Instant,
 } from '@plumlet/core/calendar/days';
+import { onClockOf } from '@plumlet/core/calendar/pickedTimes';
 import { fullDate } from '@plumlet/core/calendar/wording';
 import { lightFormat, parseISO } from 'date-fns';
 import { useState } from 'react';
@@ -49,6 +50,9 @@ interface InstantFieldProps extends FieldProps {
 /** A date and a time, as the clock showed them where it happened. */
 export function InstantField({ value, onChange, ...field }: InstantFieldProps) {
   const [day, time] = [dayOf(value), timeOf(value)];
+  const moveTo = (newDay: Day, newTime: string) =>
+    onChange(onClockOf(value, instantAt(newDay, newTime)));
+
   return (
     <Field {...field}>
       <View style={styles.pair}>
@@ -56,7 +60,7 @@ export function InstantField({ value, onChange, ...field }: InstantFieldProps) {
           label={`${field.label} date`}
           error={field.error}
           value={day}
-          onChange={(picked) => onChange(instantAt(picked, time))}
+          onChange={(picked) => moveTo(picked, time)}
         />
         <PickerBox
           mode="time"
@@ -64,7 +68,7 @@ export function InstantField({ value, onChange, ...field }: InstantFieldProps) {
           text={time}
           error={field.error}
           value={parseISO(`${day}T${time}`)}
-          onPick={(picked) => onChange(instantAt(day, lightFormat(picked, 'HH:mm')))}
+          onPick={(picked) => moveTo(day, lightFormat(picked, 'HH:mm'))}
         />
       </View>
     </Field>

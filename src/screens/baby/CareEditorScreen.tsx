@@ -1,6 +1,6 @@
 import { millisecondsBetween, type Day, type Instant } from '@plumlet/core/calendar/days';
 import { durationText } from '@plumlet/core/calendar/wording';
-import { onClockOf, pickedEnd } from '@plumlet/core/care/pickedTimes';
+import { pickedEnd } from '@plumlet/core/calendar/pickedTimes';
 import { isTimed } from '@plumlet/core/care/timers';
 import { useNavigation } from '@react-navigation/native';
 
@@ -80,14 +80,14 @@ function CareEditor({ entry, day }: { entry: StoredRecord<'careEntry'> | null; d
       <InstantField
         label={isTimed(values) ? 'Start' : 'When'}
         {...form.field('start')}
-        onChange={(start) => setTimes(onClockOf(values.start, start), values.end)}
+        onChange={(start) => setTimes(start, values.end)}
       />
       {hasEnd(values) && (
         <InstantField
           label="End"
           hint={duration > 0 ? `${durationText(duration)} in all` : undefined}
           {...form.field('end')}
-          onChange={(end) => setTimes(values.start, onClockOf(values.end, end))}
+          onChange={(end) => setTimes(values.start, end)}
         />
       )}
       {isTimed(values) && (

@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns';
 
-import { dayOf, millisecondsBetween, timeOf, toInstant, type Instant } from '../calendar/days';
+import { dayOf, millisecondsBetween, timeOf, toInstant, type Instant } from './days';
 
 const OFFSET = /Z|[+-]\d\d:\d\d$/;
 
