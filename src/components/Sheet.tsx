@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
@@ -19,16 +19,22 @@ interface Props {
   title: string;
   /** Sits beside the title. */
   action?: ReactNode;
+  /** A drag then turns the wheel, and only the handle pulls the sheet down. */
+  holdsWheel?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A short task over the screen. It is open while mounted: `{isOpen && <Sheet … />}`. */
-export function Sheet({ title, action, onClose, children }: Props) {
+export function Sheet({ title, action, holdsWheel, onClose, children }: Props) {
   const sheet = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
 
-  useEffect(() => sheet.current?.present(), []);
+  useEffect(() => {
+    // The sheet would open behind a keyboard that belongs to the screen.
+    Keyboard.dismiss();
+    sheet.current?.present();
+  }, []);
   useAndroidBack(onClose);
 
   return (
@@ -39,6 +45,7 @@ export function Sheet({ title, action, onClose, children }: Props) {
       // Otherwise a screen reader takes the whole sheet for one control.
       accessible={false}
       stackBehavior="push"
+      enableContentPanningGesture={!holdsWheel}
       keyboardBlurBehavior="restore"
       topInset={insets.top + space.lg}
       backdropComponent={Backdrop}

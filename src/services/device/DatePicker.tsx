@@ -16,7 +16,7 @@ export interface DatePickerProps {
   onCancel: () => void;
 }
 
-function AndroidDialog({ mode, value, maximumDate, onPick, onCancel }: DatePickerProps) {
+export function AndroidDialog({ mode, value, maximumDate, onPick, onCancel }: DatePickerProps) {
   const pick = useEffectEvent(onPick);
   const cancel = useEffectEvent(onCancel);
   // Opening it again on a re-render would throw away what the parent had chosen so far.
@@ -28,15 +28,16 @@ function AndroidDialog({ mode, value, maximumDate, onPick, onCancel }: DatePicke
       is24Hour: true,
       onValueChange: (_event, picked) => pick(picked),
       onDismiss: () => cancel(),
+      onError: () => cancel(),
     });
   }, [opening]);
   return null;
 }
 
-function IosSheet({ title, mode, value, maximumDate, onPick, onCancel }: DatePickerProps) {
+export function IosSheet({ title, mode, value, maximumDate, onPick, onCancel }: DatePickerProps) {
   const [chosen, setChosen] = useState(value);
   return (
-    <Sheet title={title} onClose={onCancel}>
+    <Sheet title={title} holdsWheel onClose={onCancel}>
       <DateTimePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}

@@ -21,6 +21,11 @@ export const databases: Databases = {
     const database = await openDatabaseAsync(name, { useNewConnection: true });
     // A raw key spares SQLCipher its slow derivation from a passphrase at every launch.
     await database.execAsync(`PRAGMA key = "x'${key}'"`);
+    // Plain SQLite ignores a key without a word, and would write the journal unencrypted.
+    if (!(await database.getFirstAsync('PRAGMA cipher_version'))) {
+      await database.closeAsync();
+      throw new Error('This build of the app has no SQLCipher');
+    }
     return {
       execute: (sql) => database.execAsync(sql),
       query: (sql, values) => database.getAllAsync(sql, values),

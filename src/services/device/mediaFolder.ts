@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, Paths, type DownloadOptions } from 'expo-file-system';
 
 export interface Download {
   url: string;
@@ -19,6 +19,20 @@ export interface MediaFolder {
   removeAll: () => Promise<void>;
 }
 
+/** Leaves no file when it fails. Android would keep what it got, which may have filled the phone. */
+export async function downloadTo(
+  file: File,
+  { url, headers }: Download,
+  options?: DownloadOptions,
+) {
+  try {
+    await File.downloadFileAsync(url, file, { ...options, headers, idempotent: true });
+  } catch (error) {
+    if (file.exists) file.delete();
+    throw error;
+  }
+}
+
 export function mediaFolderOf(userId: string): MediaFolder {
   const folder = new Directory(Paths.document, 'media', userId);
   folder.create({ intermediates: true, idempotent: true });
@@ -35,9 +49,9 @@ export function mediaFolderOf(userId: string): MediaFolder {
       const file = fileNamed(name);
       return file.exists ? file.uri : null;
     },
-    async download({ url, headers }, name) {
+    async download(from, name) {
       const partial = new File(Paths.cache, `${name}.partial`);
-      await File.downloadFileAsync(url, partial, { headers, idempotent: true });
+      await downloadTo(partial, from);
       await adopt(partial.uri, name);
     },
     // React Native takes this shape in place of a Blob, and reads the file outside JavaScript.

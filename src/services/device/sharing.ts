@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { Download } from './mediaFolder';
+import { downloadTo, type Download } from './mediaFolder';
 import { onSystemScreen } from './systemScreens';
 
 export interface SharedFile {
@@ -38,17 +38,11 @@ export const sharing: Sharing = {
     await onSystemScreen(shareAsync(named.uri, { mimeType: contentType }));
   },
 
-  async download({ url, headers }, name, { onProgress, signal } = {}) {
+  async download(from, name, { onProgress, signal } = {}) {
     const file = new File(outbox(), name);
-    await File.downloadFileAsync(url, file, {
-      headers,
+    await downloadTo(file, from, {
       signal,
-      idempotent: true,
       onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(bytesWritten, totalBytes),
-    }).catch((error: unknown) => {
-      // Android leaves what it got, which may be what filled the phone.
-      if (file.exists) file.delete();
-      throw error;
     });
     return file.uri;
   },

@@ -1,0 +1,38 @@
+import { addNetworkStateListener } from 'expo-network';
+
+import { connectivity } from './connectivity';
+
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
+
+function listening() {
+  const subscription = { remove: jest.fn() };
+  addNetworkStateListener.mockReturnValue(subscription);
+  const listener = jest.fn();
+  const stop = connectivity.onReconnect(listener);
+  const [report] = addNetworkStateListener.mock.lastCall;
+  return { listener, report, stop, subscription };
+}
+
+it('tells of a network that comes back', () => {
+  const { listener, report } = listening();
+
+  report({ isConnected: true });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it('says nothing of a network that goes away', () => {
+  const { listener, report } = listening();
+
+  report({ isConnected: false });
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+it('lets go of the system’s subscription', () => {
+  const { stop, subscription } = listening();
+
+  stop();
+
+  expect(subscription.remove).toHaveBeenCalled();
+});
