@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { NavigationBar } from 'expo-navigation-bar';
-import { preventAutoHideAsync } from 'expo-splash-screen';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -34,6 +34,7 @@ export function App({ services }: { services: Services }) {
             <ServicesContext value={services}>
               <SessionProvider>
                 <ErrorBoundary
+                  onError={() => hideSplash()}
                   fallbackRender={({ resetErrorBoundary }) => (
                     <TroubleScreen onRetry={resetErrorBoundary} />
                   )}

@@ -1,7 +1,7 @@
 import type { TextProps, TextStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { textStyles } from '../styles/typography';
+import { MAX_TEXT_SCALE, textStyles } from '../styles/typography';
 
 interface Props extends TextProps {
   variant?: keyof typeof textStyles;
@@ -14,6 +14,7 @@ export function AppText({ variant = 'body', color, align, style, children, ...pr
   return (
     <Text
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[base, { color: color ?? base.color, textAlign: align ?? 'auto' }, style]}
       {...props}
     >

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, radius, space, tints, TOUCH_SIZE } from '../styles/tokens';
 import { AppText } from './AppText';
 
@@ -12,13 +13,14 @@ export interface FieldProps {
 
 /** A control with its label above it, and its error or hint beneath. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error);
   const note = error ?? hint;
   return (
     <View style={styles.field}>
       <AppText variant="label">{label}</AppText>
       {children}
       {note ? (
-        <AppText variant="caption" aria-live="polite" color={error ? colors.danger : undefined}>
+        <AppText variant="caption" color={error ? colors.danger : undefined}>
           {note}
         </AppText>
       ) : null}

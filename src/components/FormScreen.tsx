@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { Form } from '../hooks/useForm';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -19,10 +18,7 @@ export function FormScreen({ title, form, children }: Props) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(form.isChanged && !form.isSubmitting, ({ data }) => {
-    Keyboard.dismiss();
-    setLeaving(data.action);
-  });
+  usePreventRemove(form.isChanged && !form.isSubmitting, ({ data }) => setLeaving(data.action));
 
   return (
     <Screen
@@ -34,8 +30,8 @@ export function FormScreen({ title, form, children }: Props) {
           isSaving={form.isSubmitting}
         />
       }
+      footer={form.problem ? <ProblemNotice problem={form.problem} /> : null}
     >
-      <ProblemNotice problem={form.problem} />
       {children}
       {leaving && (
         <ConfirmSheet

@@ -11,11 +11,12 @@ interface Props {
   label?: string;
   /** Shows the thumbnail until the full photo is on the phone. */
   full?: boolean;
+  zoomable?: boolean;
   fit?: ImageContentFit;
   style?: StyleProp<ViewStyle>;
 }
 
-export function PhotoView({ id, label, full, fit = 'cover', style }: Props) {
+export function PhotoView({ id, label, full, zoomable, fit = 'cover', style }: Props) {
   const thumbUri = useMediaUri(id, 'thumb').data;
   const fullUri = useMediaUri(full ? id : null, 'photo').data;
   const uri = fullUri ?? thumbUri;
@@ -26,6 +27,8 @@ export function PhotoView({ id, label, full, fit = 'cover', style }: Props) {
           source={{ uri }}
           contentFit={fit}
           recyclingKey={id}
+          // Decoded at the size of its frame, a photo would blur when pinched.
+          allowDownscaling={!zoomable}
           // The disk cache would keep a copy after the photo is deleted or turns private.
           cachePolicy="memory"
           accessible={Boolean(label)}

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { colors, radius, space, TOUCH_SIZE } from '../styles/tokens';
 import { fonts } from '../styles/typography';
@@ -38,16 +38,11 @@ function WheelInSheet<Value extends string>(props: Props<Value>) {
   const [isOpen, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value)?.label ?? value;
 
-  function open() {
-    Keyboard.dismiss();
-    setOpen(true);
-  }
-
   return (
     <>
       <Tappable
         aria-label={`${label}: ${chosen}`}
-        onPress={open}
+        onPress={() => setOpen(true)}
         style={[fieldBox({ error, isFocused: isOpen }), styles.box]}
       >
         <AppText variant="lead" style={styles.chosen}>
@@ -56,7 +51,7 @@ function WheelInSheet<Value extends string>(props: Props<Value>) {
         <Icon name="chevron-down" size={18} color={colors.secondary} />
       </Tappable>
       {isOpen && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
+        <Sheet title={label} holdsWheel onClose={() => setOpen(false)}>
           <Choices {...props} />
           <Button label="Done" onPress={() => setOpen(false)} />
         </Sheet>

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,7 +33,16 @@ export function Screen({ bar, children, scrolls = true, footer }: Props) {
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.footerFrame}
+          contentContainerStyle={styles.footer}
+        >
+          {footer}
+        </ScrollView>
+      )}
     </View>
   );
 }
@@ -41,5 +50,7 @@ export function Screen({ bar, children, scrolls = true, footer }: Props) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.white },
   page: { flexGrow: 1, paddingHorizontal: space.gutter, paddingVertical: space.lg, gap: space.md },
+  // With large text on a small phone, a footer would leave no room for the page.
+  footerFrame: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   footer: { paddingHorizontal: space.gutter, paddingVertical: space.md, gap: space.sm },
 });

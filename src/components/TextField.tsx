@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useServices } from '../contexts/ServicesContext';
 import { colors, space } from '../styles/tokens';
-import { fonts } from '../styles/typography';
+import { fonts, MAX_TEXT_SCALE } from '../styles/typography';
 import { Field, fieldBox, type FieldProps } from './Field';
 import { InSheetContext } from './Sheet';
 
@@ -34,6 +34,7 @@ export function TextBox({ error, trailing, style, ...input }: TextBoxProps) {
       <Input
         placeholderTextColor={colors.secondary}
         cursorColor={colors.action}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={[styles.input, input.multiline && styles.multiline, style]}

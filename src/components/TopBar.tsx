@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, space, TOUCH_SIZE } from '../styles/tokens';
@@ -55,6 +55,12 @@ interface FormBarProps {
 }
 
 export function FormBar({ title, onCancel, onSave, isSaving }: FormBarProps) {
+  function submit() {
+    // The keyboard would hide the reason for a save that fails.
+    Keyboard.dismiss();
+    onSave();
+  }
+
   const cancel = (
     <Tappable onPress={() => onCancel()} style={styles.target}>
       <AppText variant="label" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
@@ -63,7 +69,7 @@ export function FormBar({ title, onCancel, onSave, isSaving }: FormBarProps) {
     </Tappable>
   );
   const save = (
-    <Tappable aria-label="Save" disabled={isSaving} onPress={() => onSave()} style={styles.target}>
+    <Tappable aria-label="Save" disabled={isSaving} onPress={submit} style={styles.target}>
       <View style={styles.save}>
         {isSaving ? (
           <ActivityIndicator color={colors.white} />

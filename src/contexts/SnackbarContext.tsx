@@ -1,7 +1,8 @@
 import { createContext, useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { problemText } from '../services/problemText';
 import { radius } from '../styles/tokens';
 import { useProvided } from './useProvided';
@@ -27,6 +28,9 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   const show = useCallback<ShowSnackbar>((text, undo) => {
     setMessage((last) => ({ number: (last?.number ?? 0) + 1, text, undo }));
   }, []);
+
+  // Paper announces it on Android only.
+  useAnnouncement(Platform.OS === 'ios' ? message?.text : null);
 
   const undo = () => void message?.undo?.().catch((error: unknown) => show(problemText(error)));
 

@@ -29,6 +29,9 @@ export const fonts = {
   serifBold: 'Literata_600SemiBold',
 } satisfies Record<string, keyof typeof FONT_FILES>;
 
+/** Text follows the system's size up to this, which every layout holds. iOS would go on to 3.5. */
+export const MAX_TEXT_SCALE = 2;
+
 const style = (fontFamily: string, fontSize: number, lineHeight: number, color = colors.ink) => ({
   fontFamily,
   fontSize,

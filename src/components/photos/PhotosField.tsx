@@ -1,6 +1,6 @@
 import { MAX_PHOTOS } from '@plumlet/core/records/memory';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../styles/tokens';
 import { Button } from '../Button';
@@ -20,11 +20,6 @@ export function PhotosField(props: PhotosFieldProps) {
   const openPhoto = photos.find(({ id }) => id === sheet);
   const count = photos.length + adding.onTheirWay;
   const closeSheet = () => setSheet(null);
-
-  function openSheet(name: string) {
-    Keyboard.dismiss();
-    setSheet(name);
-  }
 
   const sources = [
     {
@@ -56,7 +51,7 @@ export function PhotosField(props: PhotosFieldProps) {
               <PhotoTile
                 photo={photo}
                 label={`Photo ${index + 1}`}
-                onPress={() => openSheet(photo.id)}
+                onPress={() => setSheet(photo.id)}
               />
             </Square>
           ))}
@@ -72,7 +67,7 @@ export function PhotosField(props: PhotosFieldProps) {
                 label="Add photos"
                 text={`${count} of ${MAX_PHOTOS}`}
                 disabled={adding.isBusy}
-                onPress={() => openSheet('sources')}
+                onPress={() => setSheet('sources')}
               />
             </Square>
           )}

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
@@ -18,32 +18,34 @@ export function FirstSyncScreen() {
 
   return (
     <SafeAreaView style={styles.screen}>
-      <PlumletMark size={96} />
-      <AppText variant="heading" align="center">
-        {isStuck ? 'We can’t reach your garden yet' : 'Opening your garden'}
-      </AppText>
-      {isStuck ? (
-        <>
-          <AppText align="center">
-            This phone needs a connection once. After that it works anywhere.
-          </AppText>
-          <Button label="Try again" onPress={() => sync.start()} />
-          <Button tone="soft" label="Sign out" onPress={() => void session.signOut()} />
-        </>
-      ) : (
-        <ActivityIndicator color={colors.ink} />
-      )}
+      <ScrollView contentContainerStyle={styles.page}>
+        <PlumletMark size={96} />
+        <AppText variant="heading" align="center">
+          {isStuck ? 'We can’t reach your garden yet' : 'Opening your garden'}
+        </AppText>
+        {isStuck ? (
+          <>
+            <AppText align="center">
+              This phone needs a connection once. After that it works anywhere.
+            </AppText>
+            <Button label="Try again" onPress={() => sync.start()} />
+            <Button tone="soft" label="Sign out" onPress={() => void session.signOut()} />
+          </>
+        ) : (
+          <ActivityIndicator color={colors.ink} />
+        )}
+      </ScrollView>
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {
-    flex: 1,
+  screen: { flex: 1, backgroundColor: colors.bar },
+  page: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.lg,
     padding: space.xl,
-    backgroundColor: colors.bar,
   },
 });

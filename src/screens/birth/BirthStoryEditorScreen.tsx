@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { InstantField } from '../../components/DateFields';
 import { DraftNote } from '../../components/DraftNote';
@@ -71,7 +70,6 @@ function Editor({ saved, draft }: Props) {
   });
 
   function cancel() {
-    Keyboard.dismiss();
     if (form.hasDraft || form.isWaiting) setLeaving(true);
     else navigation.goBack();
   }

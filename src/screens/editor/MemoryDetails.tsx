@@ -3,7 +3,7 @@ import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { withDate, type DateSource } from '@plumlet/core/writing/memoryValues';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { InstantField } from '../../components/DateFields';
@@ -27,11 +27,6 @@ export function MemoryDetails({ form }: { form: MemoryForm }) {
   const { occurredAt, dateSource, chapterId } = form.values;
   const day = dayOf(occurredAt);
   const tellsPartner = family?.members.length === 2 && !form.values.private;
-
-  function chooseChapter() {
-    Keyboard.dismiss();
-    setChoosingChapter(true);
-  }
 
   return (
     <Card padding="rows">
@@ -57,7 +52,7 @@ export function MemoryDetails({ form }: { form: MemoryForm }) {
         tint="violet"
         title={form.chapter.label}
         detail={form.chapter.id === chapterId ? 'Chosen by you' : 'Suggested by the date'}
-        onPress={chooseChapter}
+        onPress={() => setChoosingChapter(true)}
       />
       <SwitchRow
         icon="sparkles-outline"

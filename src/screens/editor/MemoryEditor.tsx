@@ -1,7 +1,6 @@
 import type { MemoryType } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { Notice } from '../../components/Notice';
 import { Segments, type Option } from '../../components/Segments';
@@ -34,7 +33,6 @@ export function MemoryEditor({ title, opened, start, onStartAfresh }: Props) {
   const Page = form.values.type === 'letter' ? LetterPage : NotePage;
 
   function cancel() {
-    Keyboard.dismiss();
     if (form.hasDraft || form.isWaiting) form.afterArrivals(() => setLeaving(true));
     else navigation.goBack();
   }

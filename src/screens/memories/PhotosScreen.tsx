@@ -81,6 +81,7 @@ function Viewer({ photos, day, firstIndex, onClose }: ViewerProps) {
           <PhotoView
             id={id}
             full
+            zoomable
             fit="contain"
             style={[styles.photo, fitContainer(width / height, window)]}
           />
