@@ -4,8 +4,9 @@ import { createElement } from 'react';
 import { App } from './App';
 import { phoneServices } from './src/services/device/phoneServices';
 
+// app.config.ts refuses to build a release without it, so only a development build can throw here.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl) throw new Error('Set EXPO_PUBLIC_API_URL to the server’s address when building.');
+if (!apiUrl) throw new Error('Start the app with `npm run dev`, or set EXPO_PUBLIC_API_URL.');
 
 const services = phoneServices(apiUrl);
 
