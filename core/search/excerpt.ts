@@ -8,6 +8,8 @@ export interface Piece {
 // In characters.
 const LEAD_IN = 24;
 const EXCERPT_LENGTH = 200;
+const STRETCH = 400;
+const OVERLAP = 100;
 
 // On Android each `normalize` is a call into Java, too slow to make for every letter of a letter.
 const foldedCharacters = new Map<string, string>();
@@ -50,9 +52,20 @@ function startOfExcerpt(characters: string[], firstMatch: number): number {
   return space >= 0 ? earliest + space + 1 : firstMatch - LEAD_IN / 2;
 }
 
+/** Folding a stretch at once is far quicker than by character, which a long letter can't afford. */
+function firstStretchWithMatch(text: string, terms: string[]): string {
+  for (let start = 0; start < text.length; start += STRETCH - OVERLAP) {
+    const folded = fold(text.slice(start, start + STRETCH));
+    if (terms.some((term) => folded.includes(term))) {
+      return text.slice(start, start + STRETCH + EXCERPT_LENGTH);
+    }
+  }
+  return '';
+}
+
 /** The text around its first match, as it was typed and on one line. Null if nothing matches. */
 export function excerptOf(text: string, terms: string[]): Piece[] | null {
-  const characters = [...text.trim().replace(/\s+/g, ' ')];
+  const characters = [...firstStretchWithMatch(text, terms).trim().replace(/\s+/g, ' ')];
   const matched = matchedPositions(characters, terms);
   const [firstMatch] = matched;
   if (firstMatch === undefined) return null;

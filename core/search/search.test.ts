@@ -49,6 +49,14 @@ describe('an excerpt', () => {
     expect(marked(letter, 'heron')).toBe('…happened today. Then a [heron] landed.');
   });
 
+  it('is the same however deep in a letter its match lies', () => {
+    const excerpts = Array.from({ length: 800 }, (_, depth) =>
+      marked(`${'z'.repeat(depth)} Nothing much happened today. Then a heron landed.`, 'heron'),
+    );
+
+    expect(new Set(excerpts)).toEqual(new Set(['…happened today. Then a [heron] landed.']));
+  });
+
   it('exists exactly when the folded text holds the term', () => {
     const text = fc.string({ unit: fc.constantFrom(...'aeëßSİıςΣ’宝각👶 \u0301') });
 
