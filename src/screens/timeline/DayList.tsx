@@ -3,7 +3,7 @@ import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -19,14 +19,24 @@ import { colors, space } from '../../styles/tokens';
 type Line = { kind: 'day'; id: Day } | TimelineEntry;
 
 interface Props {
-  entries: TimelineEntry[];
+  /** The list opens on the first of these. Newest first. */
+  earlier: TimelineEntry[];
+  /** After a jump, what lies above that place. Oldest first. */
+  later: TimelineEntry[];
+  onStartReached: () => void;
   onEndReached: () => void;
 }
 
-export function DayList({ entries, onEndReached }: Props) {
+export function DayList({ earlier, later, onStartReached, onEndReached }: Props) {
   const list = useRef<FlashListRef<Line>>(null);
   useScrollToTop(list);
-  const { lines, headingIndices } = useMemo(() => underDayHeadings(entries), [entries]);
+  const { lines, headingIndices } = useMemo(
+    () => underDayHeadings([...later].reverse().concat(earlier)),
+    [earlier, later],
+  );
+  const [firstLine] = useState(() =>
+    Math.min(underDayHeadings(later).lines.length, lines.length - 1),
+  );
 
   return (
     <PagedList
@@ -38,6 +48,10 @@ export function DayList({ entries, onEndReached }: Props) {
       }
       renderItem={renderLine}
       stickyHeaderIndices={headingIndices}
+      initialScrollIndex={firstLine || undefined}
+      maintainVisibleContentPosition={{ disabled: firstLine === 0 }}
+      onStartReached={onStartReached}
+      onStartReachedThreshold={1}
       onEndReached={onEndReached}
     />
   );

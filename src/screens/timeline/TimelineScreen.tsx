@@ -10,30 +10,25 @@ import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useFamily } from '../../contexts/FamilyContext';
-import { usePagedRecords } from '../../hooks/usePagedRecords';
-import { readTimeline, TIMELINE_KINDS, TIMELINE_PAGE_SIZE } from '../../services/journal/timeline';
 import { colors, space, tints } from '../../styles/tokens';
 import { DayList } from './DayList';
 import { JumpSheet } from './JumpSheet';
 import { TypeChips, type TypeFilter } from './TypeChips';
+import { useTimeline } from './useTimeline';
 
 export function TimelineScreen() {
   const { chapters, today } = useFamily();
   const [filter, setFilter] = useState<TypeFilter | null>(null);
-  const [chapterId, setChapterId] = useState<string | null>(null);
+  // Counted, so that a second jump to one chapter goes back there too.
+  const [jump, setJump] = useState<{ chapterId?: string; count: number }>({ count: 0 });
+  const jumpTo = (chapterId?: string) => setJump({ chapterId, count: jump.count + 1 });
   const [isJumping, setJumping] = useState(false);
   // Jumping to the present chapter is going back to today.
-  const pastChapter = chapters.find(({ id, to }) => id === chapterId && to < today);
+  const pastChapter = chapters.find(({ id, to }) => id === jump.chapterId && to < today);
 
-  const view = { types: filter?.types, lastDay: pastChapter?.to };
-  const timeline = usePagedRecords({
-    key: ['timeline', view],
-    topics: TIMELINE_KINDS,
-    firstPageSize: TIMELINE_PAGE_SIZE,
-    read: ({ database }, page) => readTimeline(database, { ...page, ...view }),
-  });
+  const timeline = useTimeline({ types: filter?.types, lastDay: pastChapter?.to });
 
-  if (timeline.data?.length === 0 && !filter && !pastChapter) return <NothingYet />;
+  if (timeline.data?.earlier.length === 0 && !filter && !pastChapter) return <NothingYet />;
   return (
     <Screen bar={<FamilyBar />} scrolls={false}>
       <View style={styles.tools}>
@@ -51,33 +46,27 @@ export function TimelineScreen() {
       {pastChapter && (
         <View style={styles.place}>
           <AppText variant="strong" style={styles.fills}>
-            {pastChapter.label} and before
+            {pastChapter.label}
           </AppText>
-          <Button
-            tone="quiet"
-            label="Back to today"
-            onPress={() => setChapterId(null)}
-            style={styles.back}
-          />
+          <Button tone="quiet" label="Back to today" onPress={() => jumpTo()} style={styles.back} />
         </View>
       )}
       <Loaded query={timeline}>
-        {(entries) =>
-          entries.length > 0 ? (
+        {({ earlier, later }) =>
+          earlier.length + later.length > 0 ? (
             <DayList
-              key={`${filter?.label} ${chapterId}`}
-              entries={entries}
-              onEndReached={timeline.readMore}
+              key={`${filter?.label} ${jump.count}`}
+              earlier={earlier}
+              later={later}
+              onStartReached={timeline.readLater}
+              onEndReached={timeline.readEarlier}
             />
           ) : (
-            <EmptyState
-              icon="time-outline"
-              message="It’s quiet here. Try another chapter or type."
-            />
+            <EmptyState icon="time-outline" message="It’s quiet here. Try another type." />
           )
         }
       </Loaded>
-      {isJumping && <JumpSheet onJump={setChapterId} onClose={() => setJumping(false)} />}
+      {isJumping && <JumpSheet onJump={jumpTo} onClose={() => setJumping(false)} />}
     </Screen>
   );
 }

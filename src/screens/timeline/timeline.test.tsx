@@ -26,12 +26,13 @@ it('narrows to one type', async () => {
   expect(screen.queryByText('A smile')).toBeNull();
 });
 
-it('jumps back to a chapter', async () => {
+it('keeps later days within reach after a jump back to a chapter', async () => {
   await tap('Jump to a chapter');
   await tap(/Getting to know you/);
 
+  await screen.findByText('Back to today');
   expect(await screen.findByText(/Bottle/)).toBeOnTheScreen();
-  expect(screen.queryByText('A smile')).toBeNull();
+  expect(await screen.findByText('A smile')).toBeOnTheScreen();
 });
 
 it('shows a change on coming back to it', async () => {

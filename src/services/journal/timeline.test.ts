@@ -3,7 +3,7 @@ import { aBirthStory, aCareEntry, aCycleDay, aMemory } from '@plumlet/core/test/
 
 import { testServer } from '../../../server/test/testServer';
 import { TestPhone } from '../test/TestPhone';
-import { readTimeline, readTypesInUse } from './timeline';
+import { readTimeline, readTimelineOnwards, readTypesInUse } from './timeline';
 
 const server = testServer();
 
@@ -54,6 +54,21 @@ it('starts from the last minute of a chosen day', async () => {
   await memoryAt('2026-04-14T00:00:00+01:00');
 
   expect(await idsIn({ lastDay: '2026-04-13' })).toEqual([lastMinute]);
+});
+
+it('reads on towards today from the first minute after a chosen day', async () => {
+  await memoryAt('2026-04-13T23:59:59-08:00');
+  const later = [
+    await memoryAt('2026-04-14T00:00:00+01:00'),
+    await memoryAt('2026-05-01T08:00:00Z'),
+  ];
+
+  const page = await readTimelineOnwards(phone.account.database, {
+    limit: 50,
+    lastDay: '2026-04-13',
+  });
+
+  expect(page.map(({ id }) => id)).toEqual(later);
 });
 
 it('keeps to the chosen types', async () => {

@@ -4,7 +4,7 @@ import { CARE_KINDS } from '@plumlet/core/records/logs';
 import { MEMORY_TYPES } from '@plumlet/core/records/memory';
 
 import type { Queryable } from '../store/Database';
-import { NEWEST_FIRST, selectMerged, type Page } from '../store/pages';
+import { NEWEST_FIRST, OLDEST_FIRST, selectMerged, type Page } from '../store/pages';
 import { endOf } from '../store/RecordStore';
 import type { StoredRecord } from '../store/storedRecord';
 
@@ -44,13 +44,19 @@ interface TimelinePage extends Page {
 }
 
 /** A page of memories and entries, newest first. */
-export function readTimeline(database: Queryable, page: TimelinePage) {
-  const { limit, after, types = EVERY_TYPE, lastDay = LATEST_DAY } = page;
-  const ranges = types.map((type) => ({
-    from: 'records WHERE entry_type = ? AND (happened_at, id) < (?, ?)',
+export const readTimeline = (database: Queryable, page: TimelinePage) =>
+  selectMerged<TimelineKind>(database, rangesOf(page, '<'), NEWEST_FIRST, page.limit);
+
+/** A page of what came after `lastDay`, oldest first. */
+export const readTimelineOnwards = (database: Queryable, page: TimelinePage) =>
+  selectMerged<TimelineKind>(database, rangesOf(page, '>'), OLDEST_FIRST, page.limit);
+
+function rangesOf(page: TimelinePage, side: '<' | '>') {
+  const { after, types = EVERY_TYPE, lastDay = LATEST_DAY } = page;
+  return types.map((type) => ({
+    from: `records WHERE entry_type = ? AND (happened_at, id) ${side} (?, ?)`,
     values: [type, after?.happenedAt ?? endOf(lastDay), after?.id ?? ''],
   }));
-  return selectMerged<TimelineKind>(database, ranges, NEWEST_FIRST, limit);
 }
 
 /** The types that this journal has at least one of. */
