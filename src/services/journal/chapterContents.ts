@@ -7,8 +7,8 @@ import { endOf } from '../store/RecordStore';
 import type { FamilyChapter } from './familyProfile';
 import { memoryOf, type StoryKind } from './stories';
 
-/** A screenful of cards. */
-export const CHAPTER_PAGE_SIZE = 4;
+/** Fills a tall phone even with the shortest cards. */
+export const CHAPTER_PAGE_SIZE = 12;
 
 // These queries follow `chapterOfMemory`: a chapter chosen by hand holds while the family has it.
 
