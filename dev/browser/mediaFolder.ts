@@ -27,6 +27,7 @@ export function mediaFolderOf(userId: string): MediaFolder {
       objectUrls.set(name, url);
       return url;
     },
+    sizeOf: async (name) => (await read(name))?.size ?? null,
     adopt: (url, name) => write({ url, headers: {} }, name),
     download: async (from, name) => void (await write(from, name)),
     async formPart(name) {

@@ -1,4 +1,4 @@
-import { createWriteStream, existsSync, mkdirSync, openAsBlob } from 'node:fs';
+import { createWriteStream, existsSync, mkdirSync, openAsBlob, statSync } from 'node:fs';
 import { rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
@@ -21,6 +21,7 @@ export function mediaFolderAt(folder: string, adapter: AxiosAdapter): MediaFolde
   return {
     adopt,
     uriOf: async (name) => (existsSync(pathOf(name)) ? pathOf(name) : null),
+    sizeOf: async (name) => statSync(pathOf(name), { throwIfNoEntry: false })?.size ?? null,
     async download({ url, headers }, name) {
       const { data } = await axios.get<Readable>(url, { adapter, headers, responseType: 'stream' });
       const partial = pathOf(`${name}.partial`);

@@ -9,6 +9,8 @@ export interface Download {
 export interface MediaFolder {
   /** Where the file is today, or null if this phone doesn't have it. */
   uriOf: (name: string) => Promise<string | null>;
+  /** In bytes, or null if this phone doesn't have the file. */
+  sizeOf: (name: string) => Promise<number | null>;
   /** Moves a file in from wherever the system left it, and returns its size in bytes. */
   adopt: (sourceUri: string, name: string) => Promise<number>;
   /** The file appears whole or not at all. */
@@ -56,6 +58,10 @@ export function mediaFolderOf(userId: string): MediaFolder {
     },
     // React Native takes this shape in place of a Blob, and reads the file outside JavaScript.
     formPart: async (name, type) => ({ uri: fileNamed(name).uri, name, type }) as unknown as Blob,
+    async sizeOf(name) {
+      const file = fileNamed(name);
+      return file.exists ? file.size : null;
+    },
     async remove(name) {
       const file = fileNamed(name);
       if (file.exists) file.delete();

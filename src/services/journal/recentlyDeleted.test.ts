@@ -2,7 +2,7 @@ import { aMemory } from '@plumlet/core/test/builders';
 
 import { purgeAfterDays } from '../../../server/purge/test/purgeAfterDays';
 import { testServer } from '../../../server/test/testServer';
-import { TestPhone } from '../test/TestPhone';
+import { offline, onlyFor, TestPhone } from '../test/TestPhone';
 import {
   deleteForGood,
   deleteMemory,
@@ -71,4 +71,13 @@ it('says so when Undo comes after deleting for good', async () => {
   await deleteForGood(phone.account, id);
 
   await expect(undoDeletion(phone.account, id)).rejects.toThrow('deleted for good');
+});
+
+it('knows the size of a photo that has to be uploaded again', async () => {
+  await restoreMemory(phone.account, id);
+  await purgeAfterDays(server, 30);
+
+  await phone.trySync(onlyFor('/media', offline));
+
+  expect((await phone.account.uploads.waiting()).bytes).toBeGreaterThan(0);
 });

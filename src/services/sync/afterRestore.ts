@@ -51,6 +51,7 @@ export async function queueMissingFiles(parts: MediaParts) {
 interface WholeFile {
   id: string;
   kind: MediaKind;
+  bytes: number;
 }
 
 async function wholeFilesOnPhone({ database, folder }: MediaParts): Promise<WholeFile[]> {
@@ -60,7 +61,8 @@ async function wholeFilesOnPhone({ database, folder }: MediaParts): Promise<Whol
   const files = [];
   for (const { id } of held) {
     for (const kind of MEDIA_KINDS) {
-      if (await folder.uriOf(fileNameOf(id, kind))) files.push({ id, kind });
+      const bytes = await folder.sizeOf(fileNameOf(id, kind));
+      if (bytes) files.push({ id, kind, bytes });
     }
   }
   return files;
@@ -71,10 +73,11 @@ async function offer(files: WholeFile[], { api, database }: MediaParts) {
     ids: files.map(({ id }) => id),
   });
   await database.write(async (transaction) => {
-    for (const { id, kind } of files.filter((file) => wanted.ids.includes(file.id))) {
-      await transaction.query('INSERT OR IGNORE INTO uploads (id, kind, bytes) VALUES (?, ?, 0)', [
+    for (const { id, kind, bytes } of files.filter((file) => wanted.ids.includes(file.id))) {
+      await transaction.query('INSERT OR IGNORE INTO uploads (id, kind, bytes) VALUES (?, ?, ?)', [
         id,
         kind,
+        bytes,
       ]);
     }
     transaction.announce('uploads');
