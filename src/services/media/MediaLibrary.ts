@@ -46,6 +46,8 @@ export class MediaLibrary {
     const uri = await this.parts.folder.uriOf(name);
     if (uri) return uri;
     await this.download(id, rendition === 'thumb' ? 'thumb' : 'full', name);
+    // Its memory may have been deleted or made private meanwhile. The next tidying checks.
+    await this.parts.database.query('INSERT INTO released_files VALUES (?)', [id]);
     return this.uriOf(id, rendition);
   }
 

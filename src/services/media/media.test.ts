@@ -1,8 +1,11 @@
+import { renameSync } from 'node:fs';
+
 import { aMemory } from '@plumlet/core/test/builders';
 
+import { nodeServices } from '../../../dev/node/nodeServices';
 import { testServer } from '../../../server/test/testServer';
 import { PhoneValue } from '../store/PhoneValue';
-import { answering, offline, onlyFor, TestPhone } from '../test/TestPhone';
+import { answering, offline, online, onlyFor, TestPhone } from '../test/TestPhone';
 
 const server = testServer();
 
@@ -31,9 +34,9 @@ async function tryUploading(times, network) {
 }
 
 describe('a new phone', () => {
-  let tablet;
+  let id, tablet;
   beforeEach(async () => {
-    await saveMemory();
+    id = await saveMemory();
     await phone.sync();
     tablet = await phone.anotherPhone();
   });
@@ -46,6 +49,22 @@ describe('a new phone', () => {
     await tablet.account.media.uriOf(photo.id, 'photo');
 
     expect(tablet.mediaFiles()).toContain(`${photo.id}.jpg`);
+  });
+
+  it('drops a photo whose memory went while it was being fetched', async () => {
+    tablet.network = async (_request, send) => {
+      tablet.network = online;
+      const reply = await send();
+      await phone.save('memory', null, id);
+      await phone.sync();
+      await tablet.sync();
+      return reply;
+    };
+    await tablet.account.media.uriOf(photo.id, 'photo');
+
+    await tablet.sync();
+
+    expect(tablet.mediaFiles()).toEqual([]);
   });
 });
 
@@ -72,6 +91,19 @@ describe('the retry badge', () => {
 
     expect(await phone.account.uploads.failed()).toHaveLength(1);
   });
+});
+
+it('uploads a photo that was saved before the documents folder moved', async () => {
+  await saveMemory();
+  const moved = `${phone.folder}-moved`;
+  renameSync(phone.folder, moved);
+  phone.folder = moved;
+  phone.services = { ...nodeServices(server.url, moved), secrets: phone.services.secrets };
+
+  await phone.restart();
+  await phone.sync();
+
+  expect((await phone.account.api.get(`/media/${photo.id}`)).status).toBe(200);
 });
 
 it('doesn’t upload a photo that only a draft holds', async () => {
