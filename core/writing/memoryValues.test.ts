@@ -85,3 +85,9 @@ it('stores no chapter once the date leads to the chosen one', () => {
 
   expect(dated.chapterId).toBeNull();
 });
+
+it('still asks for the date in a past chapter after the last photo is removed', () => {
+  const withOne = withPhotos(blankValues('photo', firstMonth), [photo]);
+
+  expect(withPhotos(withOne, []).dateSource).toBe('unknown');
+});

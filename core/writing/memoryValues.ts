@@ -111,10 +111,9 @@ export function withPhotoDate(
 
 /** A date that came from the photos goes with the last of them. */
 export function withPhotos(values: MemoryValues, photos: Photo[]): MemoryValues {
-  const losesDate = photos.length === 0 && values.dateSource !== 'hand';
-  return losesDate
-    ? { ...values, photos, occurredAt: now(), dateSource: 'clock' }
-    : { ...values, photos };
+  if (photos.length > 0 || values.dateSource === 'hand') return { ...values, photos };
+  const dateSource = values.chapterId ? 'unknown' : 'clock';
+  return { ...values, photos, occurredAt: now(), dateSource };
 }
 
 /** A photo memory with no photo, or a voice note with no voice, is saved as what it does hold. */

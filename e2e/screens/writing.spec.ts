@@ -38,6 +38,9 @@ test('the four types of memory', async ({ page }) => {
   await choosePhotos(page, [aCameraFile(), brokenFile]);
   await page.getByText('We couldn’t open').waitFor();
   await shoot(page, 'writing-07-undated');
+  await tap(page, '1 other draft');
+  await shoot(page, 'writing-07-other-drafts');
+  await tap(page, 'Close');
   await tap(page, 'Photo 1');
   await tap(page, 'Remove');
   await tap(page, 'Moment', 'radio');

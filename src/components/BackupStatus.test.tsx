@@ -2,6 +2,7 @@ import { aMemory } from '@plumlet/core/test/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { AppPhone, tap } from '../../e2e/support/AppPhone';
+import { Draft } from '../services/store/Draft';
 import { answering, offline, onlyFor } from '../services/test/TestPhone';
 
 let phone;
@@ -39,6 +40,24 @@ it('says that everything is backed up once the phone is online again', async () 
   await phone.reconnect();
 
   expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
+});
+
+describe('with a draft', () => {
+  beforeEach(async () => {
+    const draft = await Draft.open(phone.account.database, 'birthStory');
+    await draft.keep({ values: { text: 'It began in the bakery queue' }, mediaIds: [] });
+    await openSettings();
+  });
+
+  it('says that it is only on this phone', async () => {
+    expect(await screen.findByText('1 draft only on this phone')).toBeOnTheScreen();
+  });
+
+  it('warns before signing out', async () => {
+    await tap('Sign out');
+
+    expect(await screen.findByText('1 draft is only on this phone')).toBeOnTheScreen();
+  });
 });
 
 it('opens a rejected memory from its reason', async () => {

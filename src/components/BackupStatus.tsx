@@ -51,10 +51,21 @@ const PLACES: Partial<Record<Kind, { name: string; tab: keyof TabRoutes }>> = {
 
 /** A card that says whether everything is backed up, and if not, what isn't and why. */
 export function BackupStatus() {
-  const backup = useStoreQuery({ key: ['backup'], topics: ['queue', 'uploads'], read: readBackup });
+  const backup = useStoreQuery({
+    key: ['backup'],
+    topics: ['queue', 'uploads', 'drafts'],
+    read: readBackup,
+  });
   return (
     <Card padding="rows">
-      <Loaded query={backup}>{(data) => <BackupRows backup={data} />}</Loaded>
+      <Loaded query={backup}>
+        {(data) => (
+          <>
+            <BackupRows backup={data} />
+            {data.drafts > 0 && <DraftsRow count={data.drafts} />}
+          </>
+        )}
+      </Loaded>
     </Card>
   );
 }
@@ -67,8 +78,9 @@ function BackupRows({ backup }: { backup: Backup }) {
   const { rejectedEntries, otherRejections } = backup;
 
   if (backup.entries + backup.files === 0) {
-    const detail = WHEN_BACKED_UP[connection];
-    return <Row icon="cloud-done-outline" title="Everything is backed up" detail={detail} />;
+    const title =
+      backup.drafts > 0 ? 'All that you’ve saved is backed up' : 'Everything is backed up';
+    return <Row icon="cloud-done-outline" title={title} detail={WHEN_BACKED_UP[connection]} />;
   }
 
   const isCutOff = connection === 'offline' || connection === 'failing';
@@ -102,6 +114,17 @@ function BackupRows({ backup }: { backup: Backup }) {
         </View>
       )}
     </>
+  );
+}
+
+function DraftsRow({ count }: { count: number }) {
+  return (
+    <Row
+      icon="bookmark-outline"
+      tint="violet"
+      title={`${countOf(count, 'draft')} only on this phone`}
+      detail="A draft is backed up once you save it."
+    />
   );
 }
 

@@ -1,7 +1,8 @@
 import type { FormikValues } from 'formik';
-import { useEffect, useEffectEvent, useId } from 'react';
+import { useEffect, useEffectEvent, useId, useRef } from 'react';
 import type { AnyObjectSchema } from 'yup';
 
+import { useAccount } from '../contexts/AccountContext';
 import type { Transaction } from '../services/store/Database';
 import { Draft } from '../services/store/Draft';
 import { useArrivals } from './useArrivals';
@@ -48,10 +49,35 @@ export function useDraftForm<Values extends FormikValues>(options: Options<Value
   );
   useEffect(() => void keep(form.values), [form.values]);
 
+  // A session that ends, or a removal from the family, takes the form away without asking. A photo
+  // or a recording that was on its way then goes straight to the draft.
+  const leftBehind = useRef<Values | null>(null);
+  const lastValues = useEffectEvent(() => form.values);
+  useEffect(() => {
+    leftBehind.current = null;
+    return () => void (leftBehind.current = lastValues());
+  }, []);
+
+  const change: typeof form.change = (fields) => {
+    const before = leftBehind.current;
+    if (!before) return form.change(fields);
+    const values = typeof fields === 'function' ? fields(before) : { ...before, ...fields };
+    leftBehind.current = values;
+    void draft.keep({ values, mediaIds: mediaIdsOf(values) });
+  };
+
+  const { database } = useAccount();
   const arrivals = useArrivals();
+  const waitFor: typeof arrivals.waitFor = (work, hurry) => {
+    database.keepOpenFor(work);
+    return arrivals.waitFor(work, hurry);
+  };
+
   return {
     ...form,
     ...arrivals,
+    change,
+    waitFor,
     hasDraft,
     isSubmitting: form.isSubmitting || arrivals.isHoldingBack,
     submit: () => arrivals.afterArrivals(form.submit),

@@ -18,7 +18,7 @@ export const MEMORY_PLURALS: Record<MemoryType, string> = {
 };
 
 /** A memory's title, or failing that its first words, or failing those its type. */
-export const headlineOf = ({ title, text, type }: Memory) =>
+export const headlineOf = ({ title, text, type }: Pick<Memory, 'title' | 'text' | 'type'>) =>
   title.trim() || text.trim().split('\n', 1)[0]?.slice(0, 120) || MEMORY_LOOKS[type].title;
 
 export const summarizeMemory = ({ id, data }: StoredRecord<'memory'>): EntrySummary => ({

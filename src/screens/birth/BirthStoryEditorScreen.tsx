@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { InstantField } from '../../components/DateFields';
 import { DraftNote } from '../../components/DraftNote';
+import { LeaveSheet } from '../../components/LeaveSheet';
 import { Loaded } from '../../components/Loaded';
 import { MeasurementField } from '../../components/MeasurementField';
 import { Notice } from '../../components/Notice';
@@ -20,7 +21,6 @@ import { useRecord } from '../../hooks/useRecord';
 import { birthWrites } from '../../services/pregnancy/stages';
 import { Draft } from '../../services/store/Draft';
 import type { StoredRecord } from '../../services/store/storedRecord';
-import { LeaveSheet } from '../editor/LeaveSheet';
 import {
   birthStoryFormSchema,
   birthStoryFrom,
@@ -111,7 +111,11 @@ function Editor({ saved, draft }: Props) {
         multiline
         {...form.textField('text')}
       />
-      <PhotosField waitFor={form.waitFor} {...form.field('photos')} />
+      <PhotosField
+        value={form.values.photos}
+        onChange={(photos) => form.change({ photos })}
+        waitFor={form.waitFor}
+      />
       <DraftNote draft={draft} />
       {isLeaving && <LeaveSheet opened={{ draft, saved }} onClose={() => setLeaving(false)} />}
     </Screen>

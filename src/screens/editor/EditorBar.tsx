@@ -5,6 +5,7 @@ import { ProblemNotice } from '../../components/ProblemNotice';
 import { FormBar } from '../../components/TopBar';
 import { useObservable } from '../../hooks/useObservable';
 import { space } from '../../styles/tokens';
+import { DateQuestion } from './DateQuestion';
 import type { MemoryForm } from './useMemoryForm';
 
 interface Props {
@@ -13,7 +14,7 @@ interface Props {
   onCancel: () => void;
 }
 
-/** Cancel and Save, and under them any problem, in view however far the page has scrolled. */
+/** Cancel and Save, and under them whatever is in the way, however far the page has scrolled. */
 export function EditorBar({ title, form, onCancel }: Props) {
   const hasDraftFailed = useObservable(form.draft.state) === 'failed';
   const error = form.field('type').error ?? form.field('occurredAt').error;
@@ -26,9 +27,9 @@ export function EditorBar({ title, form, onCancel }: Props) {
         onSave={form.submit}
         isSaving={form.isSubmitting}
       />
-      {problem ? (
+      {problem || form.field('dateSource').error ? (
         <View style={styles.problem}>
-          <ProblemNotice problem={problem} />
+          {problem ? <ProblemNotice problem={problem} /> : <DateQuestion form={form} />}
         </View>
       ) : null}
     </>

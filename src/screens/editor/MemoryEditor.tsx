@@ -2,13 +2,15 @@ import type { MemoryType } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { LeaveSheet } from '../../components/LeaveSheet';
 import { Notice } from '../../components/Notice';
 import { Segments, type Option } from '../../components/Segments';
+import { useAccount } from '../../contexts/AccountContext';
 import type { OpenedMemory } from '../../services/writing/openMemory';
 import { EditorBar } from './EditorBar';
-import { LeaveSheet } from './LeaveSheet';
 import { LetterPage } from './LetterPage';
 import { NotePage } from './NotePage';
+import { OtherDrafts } from './OtherDrafts';
 import { useMemoryForm, type Start } from './useMemoryForm';
 
 const TYPES: Option<MemoryType>[] = [
@@ -22,12 +24,13 @@ interface Props {
   title: string;
   opened: OpenedMemory;
   start: Start;
-  /** Opens a blank memory, and leaves this draft for another time. */
-  onStartAfresh: () => void;
+  /** Opens another memory, and leaves this draft for another time. */
+  onTurnTo: (id: string) => void;
 }
 
-export function MemoryEditor({ title, opened, start, onStartAfresh }: Props) {
+export function MemoryEditor({ title, opened, start, onTurnTo }: Props) {
   const navigation = useNavigation();
+  const { newId } = useAccount();
   const form = useMemoryForm(opened, start);
   const [isLeaving, setLeaving] = useState(false);
   const Page = form.values.type === 'letter' ? LetterPage : NotePage;
@@ -37,10 +40,8 @@ export function MemoryEditor({ title, opened, start, onStartAfresh }: Props) {
     else navigation.goBack();
   }
 
-  const setAside = {
-    label: 'Keep it, and start another',
-    onPress: () => form.afterArrivals(onStartAfresh),
-  };
+  const turnTo = (id: string) => form.afterArrivals(() => onTurnTo(id));
+  const setAside = { label: 'Keep it, and start another', onPress: () => turnTo(newId()) };
 
   return (
     <>
@@ -56,6 +57,7 @@ export function MemoryEditor({ title, opened, start, onStartAfresh }: Props) {
             Your draft is back, as you left it.
           </Notice>
         )}
+        <OtherDrafts drafts={opened.otherDrafts} onOpen={turnTo} />
       </Page>
       {isLeaving && <LeaveSheet opened={opened} onClose={() => setLeaving(false)} />}
     </>

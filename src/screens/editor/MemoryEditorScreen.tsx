@@ -6,22 +6,22 @@ import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import type { ScreenProps } from '../../navigation/routes';
-import { openBlankMemory, openNewMemory, openSavedMemory } from '../../services/writing/openMemory';
+import { openMemory, openNewMemory, openSavedMemory } from '../../services/writing/openMemory';
 import { MemoryEditor } from './MemoryEditor';
 
 export function MemoryEditorScreen({ route }: ScreenProps<'MemoryEditor'>) {
   const { id, type, chapterId } = route.params;
-  const [startsAfresh, setStartsAfresh] = useState(false);
+  const [turnedTo, setTurnedTo] = useState<string | null>(null);
   // It follows no topic: a sync mustn't change the page under the parent's hands.
   const opening = useStoreQuery({
-    key: ['memoryEditor', route.key, id, startsAfresh],
+    key: ['memoryEditor', route.key, id, turnedTo],
     topics: [],
     read(account) {
       if (id) return openSavedMemory(account, id);
-      return startsAfresh ? openBlankMemory(account) : openNewMemory(account, type ?? null);
+      return turnedTo ? openMemory(account, turnedTo) : openNewMemory(account, type);
     },
   });
-  const title = id ? 'Edit memory' : 'New memory';
+  const title = id || opening.data?.saved ? 'Edit memory' : 'New memory';
 
   if (!opening.data) {
     return (
@@ -38,7 +38,7 @@ export function MemoryEditorScreen({ route }: ScreenProps<'MemoryEditor'>) {
       title={title}
       opened={opening.data}
       start={{ type, chapterId }}
-      onStartAfresh={() => setStartsAfresh(true)}
+      onTurnTo={setTurnedTo}
     />
   );
 }

@@ -30,7 +30,8 @@ export function NotePage({ form, bar, children }: PageProps) {
     <Screen bar={bar}>
       {children}
       <Attachments form={form} />
-      <DateQuestion form={form} />
+      {/* After a try to save, the bar asks. */}
+      {!form.field('dateSource').error && <DateQuestion form={form} />}
       {!isMoment && titleField}
       <TextField
         label={type === 'voice' ? 'What are we hearing?' : 'What happened?'}

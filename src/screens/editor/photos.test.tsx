@@ -1,7 +1,10 @@
+import { dayOf, today } from '@plumlet/core/calendar/days';
 import { act, screen } from '@testing-library/react-native';
 
 import { AppPhone, pick, tap, type } from '../../../e2e/support/AppPhone';
 import { inEditor, launchEditor, save } from './test/editor';
+
+const taken = '2026:03:23 18:05:00';
 
 async function withPhotos(...library) {
   const phone = await inEditor();
@@ -12,7 +15,7 @@ async function withPhotos(...library) {
 }
 
 it('dates a memory by its photo', async () => {
-  const phone = await withPhotos({ taken: '2026:03:23 18:05:00' });
+  const phone = await withPhotos({ taken });
 
   expect((await save(phone)).occurredAt).toMatch(/^2026-03-23T18:05/);
 });
@@ -25,8 +28,25 @@ it('asks when a photo with no date was taken', async () => {
   expect((await save(phone)).occurredAt).toMatch(/^2026-04-02/);
 });
 
+it('saves nothing until a photo with no date is given one', async () => {
+  const phone = await withPhotos({});
+
+  await tap('Save');
+
+  await screen.findByText(/Choose its day, then save/);
+  expect(await phone.all('memory')).toEqual([]);
+});
+
+it('takes one tap to say that a photo with no date is from today', async () => {
+  const phone = await withPhotos({});
+
+  await tap('It was today');
+
+  expect(dayOf((await save(phone)).occurredAt)).toBe(today());
+});
+
 it('moves a photo together with its caption', async () => {
-  const phone = await withPhotos({ width: 100 }, { width: 200 });
+  const phone = await withPhotos({ taken, width: 100 }, { width: 200 });
   await tap('Photo 2');
   await type('Caption', 'Outraged');
 
@@ -51,7 +71,7 @@ it('waits for a photo on its way before it saves', async () => {
   const prepared = await phone.preparePhoto();
   let finish;
   phone.hardware.photos.prepare = () => new Promise((resolve) => (finish = resolve));
-  phone.library = [{}];
+  phone.library = [{ taken }];
   await launchEditor(phone);
   await tap('Choose photos');
 
@@ -63,7 +83,7 @@ it('waits for a photo on its way before it saves', async () => {
 });
 
 it('adds to the draft a photo that was taken while the app was killed', async () => {
-  const phone = await withPhotos({});
+  const phone = await withPhotos({ taken });
   await screen.findByText('Draft kept on this phone');
   phone.pickedWhileKilled = [{}];
 

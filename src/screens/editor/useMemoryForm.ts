@@ -28,6 +28,7 @@ const WHEN_BLANK: Record<MemoryType, string> = {
 
 const schema = memorySchema.pick(['title', 'text']).shape({
   occurredAt: pastInstant(),
+  dateSource: string().notOneOf(['unknown'], 'Choose its day, then save. A guess is fine.'),
   type: string().test('not-blank', (_type, context) => {
     const values = context.parent as MemoryValues;
     return !isBlank(values) || context.createError({ message: WHEN_BLANK[values.type] });

@@ -38,6 +38,20 @@ it('keeps the take in the draft when the parent leaves in the middle of it', asy
   expect((await save(phone)).recording.durationMs).toBe(130_000);
 });
 
+it('keeps the take in the draft when the session ends in the middle of it', async () => {
+  const phone = await recordingFor2m10();
+
+  await phone.account.api.post('/auth/logout', {});
+  await phone.reconnect();
+
+  await tap('I have an account');
+  await type('Email', phone.credentials.email);
+  await type('Password', phone.credentials.password);
+  await tap('Sign in');
+  await tap('Memory');
+  expect((await save(phone)).recording.durationMs).toBe(130_000);
+});
+
 it('saves nothing and keeps the text when the recorder returns no bytes', async () => {
   const phone = await recordingFor2m10();
   phone.microphone.contents = '';

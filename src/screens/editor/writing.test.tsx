@@ -49,6 +49,21 @@ it('keeps a draft that was set aside for another memory', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Unfinished');
 });
 
+it('reaches an older draft while a newer one is unfinished', async () => {
+  const phone = await inEditor();
+  await type('Title', 'The older one');
+  await screen.findByText('Draft kept on this phone');
+  await launchEditor(phone);
+  await tap('Keep it, and start another');
+  await screen.findByText('A draft is kept as you write');
+  await type('Title', 'The newer one');
+
+  await tap('1 other draft');
+  await tap(/The older one/);
+
+  expect(await screen.findByDisplayValue('The older one')).toBeOnTheScreen();
+});
+
 it('turns a moment into a letter with a greeting and a sign-off', async () => {
   const phone = await inEditor('Moment');
   await type('What happened?', 'You took hold of my finger.');

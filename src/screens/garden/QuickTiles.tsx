@@ -40,10 +40,10 @@ type Tool = 'Cycle' | 'KickCounter' | 'Weight' | 'PregnancyWeek' | 'ContractionT
 
 function useTiles() {
   const navigation = useNavigation();
-  const write = (type: MemoryType) => () => navigation.navigate('MemoryEditor', { type });
+  const write = (type?: MemoryType) => () => navigation.navigate('MemoryEditor', { type });
   const open = (tool: Tool) => () => navigation.navigate(tool);
   return {
-    Memory: { icon: 'camera-outline', color: 'lilac', onPress: write('photo') },
+    Memory: { icon: 'camera-outline', color: 'lilac', onPress: write() },
     Voice: { icon: 'mic-outline', color: 'pink', onPress: write('voice') },
     Moment: { icon: 'sunny-outline', color: 'yellow', onPress: write('moment') },
     Letter: { icon: 'mail-outline', color: 'teal', onPress: write('letter') },

@@ -6,6 +6,7 @@ import type { Database } from '../store/Database';
 import { openDatabase } from '../store/openDatabase';
 import { RecordStore } from '../store/RecordStore';
 import { Sync } from '../sync/Sync';
+import { dropDraftsOfPurgedMemories } from '../writing/drafts';
 
 export interface SavedSession {
   token: string;
@@ -39,6 +40,7 @@ export async function openAccount(
   const mediaParts = { database, api, newId, folder: services.mediaFolderOf(userId) };
   const media = new MediaLibrary(mediaParts);
   const uploads = new UploadQueue(mediaParts);
+  await dropDraftsOfPurgedMemories(database);
   await media.releaseStrayFiles();
 
   const sync = new Sync({ ...mediaParts, media, uploads });

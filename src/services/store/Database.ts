@@ -2,8 +2,8 @@ import type { Kind } from '@plumlet/core/records/kinds';
 
 import type { SqlConnection, SqlValue } from '../device/databases';
 
-/** What a write changed: records of a kind, the unsent queue, uploads, or one phone value. */
-export type Topic = Kind | 'queue' | 'uploads' | `value:${string}`;
+/** What a write changed: records of a kind, the unsent queue, uploads, drafts, or one phone value. */
+export type Topic = Kind | 'queue' | 'uploads' | 'drafts' | `value:${string}`;
 
 export interface Queryable {
   query: <Row>(sql: string, values?: SqlValue[]) => Promise<Row[]>;
@@ -19,6 +19,7 @@ type Listener = (topics: ReadonlySet<Topic>) => void;
 /** An account's SQLite database. Work takes turns, since one connection has one transaction. */
 export class Database implements Queryable {
   private queue: Promise<unknown> = Promise.resolve();
+  private unfinished: Promise<unknown> = Promise.resolve();
   private readonly listeners = new Set<Listener>();
 
   constructor(private readonly connection: SqlConnection) {}
@@ -47,7 +48,13 @@ export class Database implements Queryable {
     return () => void this.listeners.delete(listener);
   }
 
-  close(): Promise<void> {
+  /** Makes `close` wait for work that has yet to write, such as a recording. */
+  keepOpenFor(work: Promise<unknown>) {
+    this.unfinished = Promise.allSettled([this.unfinished, work]);
+  }
+
+  async close(): Promise<void> {
+    await this.unfinished;
     return this.inTurn(() => this.connection.close());
   }
 

@@ -39,6 +39,7 @@ export class Draft<Values> {
         await (contents
           ? this.stored.write(transaction, contents)
           : this.stored.clear(transaction));
+        transaction.announce('drafts');
       });
       if (isWanted()) this.state.set(contents ? 'kept' : 'empty');
     } catch {
@@ -52,6 +53,7 @@ export class Draft<Values> {
       await this.database.write(async (transaction) => {
         await save?.(transaction);
         await this.stored.clear(transaction);
+        transaction.announce('drafts');
         this.isClosed = true;
       });
     } catch (error) {

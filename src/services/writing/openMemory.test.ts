@@ -2,8 +2,10 @@ import { aMemory } from '@plumlet/core/test/builders';
 import { blankValues } from '@plumlet/core/writing/memoryValues';
 
 import { testServer } from '../../../server/test/testServer';
+import { deleteMemory, restoreMemory } from '../journal/recentlyDeleted';
 import { TestPhone } from '../test/TestPhone';
-import { openBlankMemory, openNewMemory, openSavedMemory } from './openMemory';
+import { countDrafts } from './drafts';
+import { openMemory, openNewMemory, openSavedMemory } from './openMemory';
 
 const server = testServer();
 
@@ -13,7 +15,7 @@ beforeEach(async () => {
 });
 
 async function leaveDraft(type) {
-  const { id, draft } = await openBlankMemory(phone.account);
+  const { id, draft } = await openMemory(phone.account, phone.account.newId());
   await draft.keep({ values: blankValues(type), mediaIds: [] });
   return id;
 }
@@ -32,24 +34,49 @@ it('prefers the draft of the type that was asked for', async () => {
   expect((await openNewMemory(phone.account, 'letter')).id).toBe(letter);
 });
 
-it('falls back on the newest draft of any type', async () => {
+it('carries on with the newest draft when no type is asked for', async () => {
   await leaveDraft('letter');
   const newest = await leaveDraft('voice');
 
-  expect((await openNewMemory(phone.account, 'photo')).id).toBe(newest);
+  expect((await openNewMemory(phone.account)).id).toBe(newest);
+});
+
+it('starts a voice note at once, with an unfinished letter on offer', async () => {
+  const letter = await leaveDraft('letter');
+
+  expect(await openNewMemory(phone.account, 'voice')).toMatchObject({
+    draft: { restored: null },
+    otherDrafts: [{ id: letter }],
+  });
+});
+
+it('doesn’t count an unfinished edit of a deleted memory', async () => {
+  await deleteMemory(phone.account, await leaveEdit());
+
+  expect(await countDrafts(phone.account.database)).toBe(0);
+});
+
+it('offers an unfinished edit again once its memory is restored', async () => {
+  const id = await leaveEdit();
+  await deleteMemory(phone.account, id);
+  await phone.restart();
+
+  await restoreMemory(phone.account, id);
+
+  expect((await openNewMemory(phone.account)).otherDrafts).toMatchObject([{ id }]);
 });
 
 it('doesn’t offer an unfinished edit as a new memory', async () => {
   await leaveEdit();
 
-  expect((await openNewMemory(phone.account, null)).draft.restored).toBeNull();
+  expect((await openNewMemory(phone.account)).draft.restored).toBeNull();
 });
 
 it('lets go of the photos in an unfinished edit once its memory is purged', async () => {
   const id = await leaveEdit([(await phone.addPhoto()).id]);
   await phone.save('memory', null, id);
 
-  await openNewMemory(phone.account, null);
+  await phone.restart();
   await phone.sync();
 
   expect(phone.mediaFiles()).toEqual([]);

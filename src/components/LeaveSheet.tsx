@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { DRAFT_PROBLEM } from '../../components/DraftNote';
-import { useObservable } from '../../hooks/useObservable';
-import type { Draft } from '../../services/store/Draft';
+import { Button } from './Button';
+import { ConfirmSheet } from './ConfirmSheet';
+import { DRAFT_PROBLEM } from './DraftNote';
+import { useObservable } from '../hooks/useObservable';
+import type { Draft } from '../services/store/Draft';
 
 interface Opened {
   draft: Pick<Draft<unknown>, 'state' | 'close'>;

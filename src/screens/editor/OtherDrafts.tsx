@@ -1,0 +1,66 @@
+import { dayOf } from '@plumlet/core/calendar/days';
+import { countOf, friendlyDate } from '@plumlet/core/calendar/wording';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { factLine } from '../../components/entries/byline';
+import { EntryPicture } from '../../components/entries/EntryPicture';
+import { headlineOf, MEMORY_LOOKS } from '../../components/entries/summarizeMemory';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { useFamily } from '../../contexts/FamilyContext';
+import type { MemoryDraft } from '../../services/writing/drafts';
+import { space } from '../../styles/tokens';
+
+interface Props {
+  drafts: MemoryDraft[];
+  onOpen: (id: string) => void;
+}
+
+/** The way back to every draft but the one on the page. */
+export function OtherDrafts({ drafts, onOpen }: Props) {
+  const { today } = useFamily();
+  const [isOpen, setOpen] = useState(false);
+  if (drafts.length === 0) return null;
+
+  function choose(id: string) {
+    setOpen(false);
+    onOpen(id);
+  }
+
+  return (
+    <>
+      <Button
+        tone="quiet"
+        icon="bookmarks-outline"
+        label={countOf(drafts.length, 'other draft')}
+        onPress={() => setOpen(true)}
+        style={styles.link}
+      />
+      {isOpen && (
+        <Sheet title="Your drafts" onClose={() => setOpen(false)}>
+          <View>
+            {drafts.map(({ id, values }) => (
+              <Row
+                key={id}
+                leading={
+                  <EntryPicture {...MEMORY_LOOKS[values.type]} photoId={values.photos[0]?.id} />
+                }
+                title={headlineOf(values)}
+                detail={factLine(
+                  friendlyDate(dayOf(values.occurredAt), today),
+                  values.madeFrom !== null && 'Changes to a saved memory',
+                )}
+                lines={2}
+                onPress={() => choose(id)}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ link: { marginVertical: -space.sm } });
