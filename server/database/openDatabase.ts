@@ -18,6 +18,8 @@ export async function openDatabase(databaseUrl: string): Promise<Pool> {
     keepAliveInitialDelayMillis: 10_000,
     // An instance that freezes or loses its network mustn't keep a family locked for the others.
     idle_in_transaction_session_timeout: 60_000,
+    // PostgreSQL overrates queries into JSON, and would compile for longer than they run.
+    options: '-c jit=off',
   });
   // A dropped connection fails its own query and is replaced. Unheard, it would end the process.
   pool.on('error', () => {});
