@@ -1,6 +1,7 @@
 import { aMemory } from '@plumlet/core/test/builders';
 
 import { aChange } from '../test/Caller';
+import { until } from '../test/until';
 import { askForCode, testDeployment, WITH_A_CODE } from './test/deployment';
 
 const deployment = testDeployment();
@@ -19,23 +20,34 @@ async function dropOncePaused() {
   await deployment.dropConnections();
 }
 
-describe('a server that loses its database connections while idle', () => {
-  it('answers the next request', async () => {
-    await deployment.dropConnections();
+async function outage() {
+  await deployment.allowConnections(false);
+  await deployment.dropConnections();
+  await until(async () => (await owner.get('/health')).status === 500);
+  await deployment.allowConnections(true);
+}
 
-    expect((await owner.get('/sync/pull')).status).toBe(200);
+describe.each([
+  ['loses its database connections', deployment.dropConnections],
+  ['is refused by its database for a while', outage],
+])('an idle server that %s', (_, fault) => {
+  beforeEach(async () => {
+    await fault();
+    await until(async () => (await owner.get('/health')).status === 200);
   });
 
-  it('runs the next job', async () => {
-    await deployment.dropConnections();
+  it('goes on taking pushes', async () => {
+    expect(await owner.push(aChange('memory', aMemory()))).toMatchObject([{ status: 'applied' }]);
+  });
 
+  it('goes on running jobs', async () => {
     await askForCode(owner);
 
     expect(await deployment.firstMailTo(owner)).toMatchObject(WITH_A_CODE);
   });
 });
 
-describe('a server that loses them during a push', () => {
+describe('a server that loses its connections during a push', () => {
   async function interruptedPush(change) {
     await deployment.pauseWritesTo('records');
     const reply = owner.post('/sync/push', { changes: [change] });
@@ -58,13 +70,13 @@ describe('a server that loses them during a push', () => {
   });
 });
 
-it('goes on running jobs after losing them while it wrote a job’s outcome', async () => {
+it('goes on running jobs after losing its connections while it wrote a job’s outcome', async () => {
   await deployment.pauseWritesTo('password_resets');
   await askForCode(await server.aUser());
-  await deployment.untilPaused();
+  const { pid } = await deployment.untilPaused();
   await deployment.query('SELECT FROM graphile_worker._private_jobs FOR UPDATE');
-  // The first drop fails the job, and the second the note of that failure.
-  await dropOncePaused();
+  // This fails the job, and the note of its failure then waits for the row above.
+  await deployment.query('SELECT pg_terminate_backend($1, 10000)', [pid]);
   await dropOncePaused();
   await deployment.resume();
 

@@ -1,12 +1,13 @@
 import { Client } from 'pg';
 
+import { databaseUrlFor } from '../../../dev/server/databases';
 import { startServerProcess } from '../../../dev/server/serverProcess';
 import { throwawaySurroundings } from '../../../dev/server/throwawayServer';
 import { serverWithPeople } from '../../test/testServer';
 import { until } from '../../test/until';
 
 const WAITING_FOR_US =
-  'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))';
+  'SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))';
 
 /** A database and a media folder for one test file, on which it runs the production entry. */
 export function testDeployment() {
@@ -24,7 +25,8 @@ export function testDeployment() {
 
     /** Halts the server at its next write to this table, until `resume`. */
     pauseWritesTo: (table) => operator.query(`BEGIN; LOCK ${table} IN SHARE MODE`),
-    untilPaused: () => until(async () => (await operator.query(WAITING_FOR_US)).rowCount),
+    /** Resolves with the `pid` of the connection that is waiting. */
+    untilPaused: () => until(async () => (await operator.query(WAITING_FOR_US)).rows[0]),
     resume: () => operator.query('ROLLBACK'),
 
     /** Ends the server's connections to this one database, and waits until they have gone. */
@@ -35,6 +37,13 @@ export function testDeployment() {
          WHERE datname = current_database() AND backend_type = 'client backend'
            AND pid <> pg_backend_pid()`,
       );
+    },
+
+    async allowConnections(areAllowed) {
+      const outsider = new Client({ connectionString: databaseUrlFor('postgres') });
+      await outsider.connect();
+      await outsider.query(`ALTER DATABASE ${operator.database} ALLOW_CONNECTIONS ${areAllowed}`);
+      await outsider.end();
     },
 
     /** As if a minute had passed since each running job was taken. */
