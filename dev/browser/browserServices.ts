@@ -3,7 +3,6 @@ import { randomUUID } from 'expo-crypto';
 import { TextInput } from 'react-native';
 
 import { connectivity } from '../../src/services/device/connectivity';
-import { databases } from '../../src/services/device/databases';
 import { haptics } from '../../src/services/device/haptics';
 import { keepAwake } from '../../src/services/device/keepAwake';
 import { speaker } from '../../src/services/device/speaker';
@@ -13,6 +12,7 @@ import { Playback } from '../../src/services/voice/Playback';
 import { FakeHealthSource, sampleReadings } from '../fakeHealthSource';
 import { VoiceInboxInMemory } from '../voiceInbox';
 import { CheckoutView } from './CheckoutView';
+import { databases } from './databases';
 import { DatePicker } from './DatePicker';
 import { mediaFolderOf } from './mediaFolder';
 import { microphone } from './microphone';

@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 export type SqlValue = string | number | null;
 
@@ -16,6 +16,12 @@ export interface Databases {
   remove: (name: string) => Promise<void>;
 }
 
+export const connectionTo = (database: SQLiteDatabase): SqlConnection => ({
+  execute: (sql) => database.execAsync(sql),
+  query: (sql, values) => database.getAllAsync(sql, values),
+  close: () => database.closeAsync(),
+});
+
 export const databases: Databases = {
   async open(name, key) {
     const database = await openDatabaseAsync(name, { useNewConnection: true });
@@ -26,11 +32,7 @@ export const databases: Databases = {
       await database.closeAsync();
       throw new Error('This build of the app has no SQLCipher');
     }
-    return {
-      execute: (sql) => database.execAsync(sql),
-      query: (sql, values) => database.getAllAsync(sql, values),
-      close: () => database.closeAsync(),
-    };
+    return connectionTo(database);
   },
 
   async remove(name) {
