@@ -33,6 +33,9 @@ export const ENDED_PREGNANCY = waiting('pregnancy', 'A pregnancy', 'Held close',
 export const IN_BETWEEN = waiting('between', 'In between', 'The days between', 'soil');
 export const BIRTH = waiting('birth', 'Birth', 'The day you came', 'fruit');
 
+export const endedPregnancyOf = (name?: string): ChapterOutline =>
+  name ? { ...ENDED_PREGNANCY, title: `${name}, held close` } : ENDED_PREGNANCY;
+
 export const TRIMESTERS = [
   { firstWeek: 1, outline: waiting('weeks-1-13', 'Weeks 1–13', 'First shoots', 'shoots') },
   { firstWeek: 14, outline: waiting('weeks-14-27', 'Weeks 14–27', 'In full leaf', 'leaves') },

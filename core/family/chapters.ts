@@ -31,11 +31,11 @@ function startsBeforeBirth(dates: FamilyDates): ChapterStart[] {
   const ended = endedPregnancies(dates);
   let firstFreeDay = EARLIEST_DAY;
 
-  ended.forEach(({ dueDate, endedOn }, index) => {
+  ended.forEach(({ dueDate, endedOn, name }, index) => {
     const from = laterOf(firstFreeDay, firstDayOfWeek(dueDate, 1));
     firstFreeDay = laterOf(from, plusDays(endedOn, 1));
     starts.push(
-      starting(outlines.ENDED_PREGNANCY, from, index + 1),
+      starting(outlines.endedPregnancyOf(name), from, index + 1),
       starting(outlines.IN_BETWEEN, firstFreeDay, index + 1),
     );
   });

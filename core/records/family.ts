@@ -15,6 +15,8 @@ export const pregnancySchema = object({
   endedOn: day().nullable(),
   /** After an ended pregnancy the garden rests, until a parent chooses to try again. */
   tryingAgain: boolean(),
+  /** What its baby was called, kept here once the parents try again. */
+  name: text(TEXT_LIMITS.name),
 });
 
 /** What the parents changed about a chapter. */

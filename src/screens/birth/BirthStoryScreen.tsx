@@ -17,6 +17,7 @@ import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useRecord } from '../../hooks/useRecord';
+import { deleteEmptyBirthStory, holdsWordsOrPhotos } from '../../services/pregnancy/stages';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import { MemoryPhoto } from '../memories/MemoryPhoto';
 import { MemoryWords } from '../memories/MemoryWords';
@@ -55,12 +56,12 @@ function ReadOrWrite({ record }: { record: StoredRecord<'birthStory'> | null }) 
 
 function Story({ story }: { story: BirthStory }) {
   const navigation = useNavigation();
-  const { records } = useAccount();
+  const account = useAccount();
   const { babyName, units } = useFamily();
   const [isDeleting, setDeleting] = useState(false);
 
   async function remove() {
-    await records.save({ kind: 'birthStory', id: 'birthStory', data: null });
+    await deleteEmptyBirthStory(account);
     navigation.goBack();
   }
 
@@ -95,12 +96,14 @@ function Story({ story }: { story: BirthStory }) {
           onPress={() => navigation.navigate('Photos', { id: 'birthStory', photoId: photo.id })}
         />
       ))}
-      <Button tone="quiet" label="Delete the birth story" onPress={() => setDeleting(true)} />
+      {!holdsWordsOrPhotos(story) && (
+        <Button tone="quiet" label="Delete the birth story" onPress={() => setDeleting(true)} />
+      )}
       {isDeleting && (
         <ConfirmSheet
           title="Delete the birth story?"
-          message="Its words and photos will be gone for good, for everyone in your garden. The birth date stays."
-          confirmLabel="Delete for good"
+          message="It has no words or photos. Its time, place and measurements go, and the birth date stays."
+          confirmLabel="Delete"
           cancelLabel="Keep it"
           onConfirm={remove}
           onClose={() => setDeleting(false)}

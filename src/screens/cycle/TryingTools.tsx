@@ -25,7 +25,7 @@ export function TryingTools() {
   }
   return (
     <>
-      {resting && <RestingChoices pregnancyId={resting.id} />}
+      {resting && <RestingChoices pregnancy={resting} />}
       {(hasHistory || (resting && isOwner)) && (
         <ToolSection title="Your cycle">
           <CycleRow />

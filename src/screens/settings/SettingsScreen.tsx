@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { useFamily } from '../../contexts/FamilyContext';
 import { space } from '../../styles/tokens';
 import { HealthImportRow } from '../cycle/HealthImportRow';
+import { NameAndDatesRow } from '../stages/NameAndDatesRow';
 import { AppLockRow } from './AppLockRow';
 import { NotificationsRow } from './NotificationsRow';
 import { SignOutButton } from './SignOutButton';
@@ -33,12 +34,7 @@ export function SettingsScreen() {
           detail={partner ? `You and ${partner.displayName}` : 'Invite your partner'}
           onPress={() => navigation.navigate('Family')}
         />
-        <Row
-          icon="calendar-outline"
-          title="Name and dates"
-          detail="Baby’s name, due date, birthday"
-          onPress={() => navigation.navigate('NameAndDates')}
-        />
+        <NameAndDatesRow />
         <Row
           icon="trash-outline"
           tint="pink"

@@ -77,7 +77,7 @@ export function DueDateSheet({ onClose }: { onClose: () => void }) {
       )}
       <TextField
         label="Name or nickname"
-        hint={babyName ? 'Kept from before. You can change or clear it.' : 'Optional'}
+        hint="Optional"
         autoCapitalize="words"
         {...form.textField('babyName')}
       />

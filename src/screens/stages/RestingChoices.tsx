@@ -1,22 +1,23 @@
+import type { DatedPregnancy } from '@plumlet/core/family/stage';
+
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Row } from '../../components/Row';
 import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useAction } from '../../hooks/useAction';
-import { setTryingAgain, undoPregnancyEnd } from '../../services/pregnancy/stages';
+import { tryAgain, undoPregnancyEnd } from '../../services/pregnancy/stages';
 import { ToolSection } from './ToolSection';
 
 /** What can come after a pregnancy has ended. Choosing nothing is fine too. */
-export function RestingChoices({ pregnancyId }: { pregnancyId: string }) {
+export function RestingChoices({ pregnancy }: { pregnancy: DatedPregnancy }) {
   const account = useAccount();
+  const { babyName } = useFamily();
   const showSnackbar = useSnackbar();
-  const undo = useAction(() => undoPregnancyEnd(account, pregnancyId));
-  const tryAgain = useAction(async () => {
-    await setTryingAgain(account, pregnancyId, true);
-    showSnackbar('There are seeds in the soil again', () =>
-      setTryingAgain(account, pregnancyId, false),
-    );
-  });
+  const undo = useAction(() => undoPregnancyEnd(account, pregnancy.id));
+  const beginAgain = useAction(async () =>
+    showSnackbar('There are seeds in the soil again', await tryAgain(account, pregnancy, babyName)),
+  );
 
   return (
     <>
@@ -28,7 +29,7 @@ export function RestingChoices({ pregnancyId }: { pregnancyId: string }) {
           title="Try again"
           detail="Only if and when you want to"
           icon="leaf-outline"
-          onPress={tryAgain.run}
+          onPress={beginAgain.run}
         />
         <Row
           title="Undo: it hasn’t ended"
@@ -38,7 +39,7 @@ export function RestingChoices({ pregnancyId }: { pregnancyId: string }) {
           onPress={undo.run}
         />
       </ToolSection>
-      <ProblemNotice problem={undo.problem ?? tryAgain.problem} />
+      <ProblemNotice problem={undo.problem ?? beginAgain.problem} />
     </>
   );
 }

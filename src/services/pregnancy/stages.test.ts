@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { aBirthStory } from '@plumlet/core/test/builders';
 
 import { testServer } from '../../../server/test/testServer';
@@ -6,9 +8,11 @@ import { TestPhone } from '../test/TestPhone';
 import {
   birthWrites,
   correctNameAndDates,
+  deleteEmptyBirthStory,
   endPregnancy,
   removePregnancy,
   startPregnancy,
+  tryAgain,
 } from './stages';
 
 const server = testServer();
@@ -75,5 +79,65 @@ it('leaves the other parent’s due date standing when only the name was changed
   expect(await profile()).toMatchObject({
     babyName: 'Bean',
     dates: { pregnancies: [{ dueDate: '2026-03-25' }] },
+  });
+});
+
+describe('trying again after losing a baby who had a name', () => {
+  let undo;
+  beforeEach(async () => {
+    await correct({ babyName: 'Bean' });
+    await endPregnancy(phone.account, await dates(), '2025-09-01');
+    undo = await tryAgain(phone.account, (await dates()).pregnancies[0], 'Bean');
+  });
+
+  it('doesn’t pass the name on', async () => {
+    expect((await profile()).babyName).toBe('');
+  });
+
+  it('keeps the name in that pregnancy’s chapter', async () => {
+    await startPregnancy(phone.account, '2026-10-01', 'Pip');
+
+    expect((await profile()).chapters.map(({ title }) => title)).toContain('Bean, held close');
+  });
+
+  it('gives the name back with Undo', async () => {
+    await undo();
+
+    expect((await profile()).babyName).toBe('Bean');
+  });
+});
+
+describe('deleting the birth story', () => {
+  const saveStory = (device, fields) =>
+    device.save('birthStory', aBirthStory({ text: '', ...fields }), 'birthStory');
+
+  it('removes one that has no words or photos', async () => {
+    await saveStory(phone);
+
+    await deleteEmptyBirthStory(phone.account);
+
+    expect(await phone.all('birthStory')).toEqual([]);
+  });
+
+  it.each([
+    ['words', { text: 'At dawn' }],
+    ['a photo', { mediaIds: [randomUUID()] }],
+  ])('is refused when it has %s', async (_name, fields) => {
+    await saveStory(phone, fields);
+
+    await expect(deleteEmptyBirthStory(phone.account)).rejects.toThrow('so we kept it');
+  });
+
+  it('loses no words that hadn’t reached this phone yet', async () => {
+    await saveStory(phone);
+    const partner = await phone.addPartner();
+    await saveStory(partner, { text: 'At dawn' });
+    await partner.sync();
+
+    await deleteEmptyBirthStory(phone.account);
+    await phone.sync();
+    await partner.sync();
+
+    expect(await partner.all('memory')).toMatchObject([{ text: 'At dawn' }]);
   });
 });

@@ -1,7 +1,13 @@
 import { dayOf, type Day } from '@plumlet/core/calendar/days';
-import { currentPregnancy, stageOf, type FamilyDates } from '@plumlet/core/family/stage';
-import type { BirthStory } from '@plumlet/core/records/family';
+import {
+  currentPregnancy,
+  stageOf,
+  type DatedPregnancy,
+  type FamilyDates,
+} from '@plumlet/core/family/stage';
+import type { BirthStory, Pregnancy } from '@plumlet/core/records/family';
 
+import { Problem } from '../problemText';
 import type { Account } from '../session/account';
 import type { Write } from '../store/RecordStore';
 
@@ -38,14 +44,36 @@ export async function endPregnancy({ records }: Account, dates: FamilyDates, end
 export const undoPregnancyEnd = ({ records }: Account, id: string) =>
   records.update('pregnancy', id, { endedOn: null, tryingAgain: false });
 
-export const setTryingAgain = ({ records }: Account, id: string, tryingAgain: boolean) =>
-  records.update('pregnancy', id, { tryingAgain });
+/** The name stays with the pregnancy that ended, and isn't passed on. Returns the way to undo it. */
+export async function tryAgain(
+  { records }: Account,
+  { id, ...ended }: DatedPregnancy,
+  babyName: string,
+) {
+  const save = (data: Pregnancy, name: string) =>
+    records.save({ kind: 'pregnancy', id, data }, nameWrite(name));
+  await save({ ...ended, tryingAgain: true, name: babyName }, '');
+  return () => save(ended, babyName);
+}
 
 /** The story and the birth date are always written together, so that they never disagree. */
 export const birthWrites = (story: BirthStory, madeFrom: string | null): Write[] => [
   { kind: 'birthStory', id: 'birthStory', data: story, madeFrom },
   { kind: 'birthDate', id: 'birthDate', data: { date: dayOf(story.bornAt) } },
 ];
+
+export const holdsWordsOrPhotos = ({ text, mediaIds }: BirthStory) =>
+  text.trim() !== '' || mediaIds.length > 0;
+
+/** For a story that was begun by mistake. Words and photos are both parents', and never go this way. */
+export async function deleteEmptyBirthStory({ records }: Account) {
+  const story = await records.get('birthStory', 'birthStory');
+  if (!story) return;
+  if (holdsWordsOrPhotos(story.data)) {
+    throw new Problem('The story has words or photos in it now, so we kept it.');
+  }
+  await records.save({ ...story, data: null, madeFrom: story.updatedAt });
+}
 
 export interface NameAndDates {
   babyName: string;
