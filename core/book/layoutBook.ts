@@ -9,7 +9,7 @@ import type { Book, BookInput } from './types';
 import { splitIntoVolumes, type Section } from './volumes';
 
 export const DEFAULT_TITLE = 'The story of you';
-export const DEFAULT_DEDICATION = 'For you, so that you can see these days the way we saw them.';
+export const DEFAULT_DEDICATION = 'For you: these days, the way we saw them.';
 
 function yearsOf(sections: Section[]): string {
   const days = sections.flatMap(({ chapter }) => chapter.entries.map(({ day }) => day));

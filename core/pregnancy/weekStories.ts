@@ -64,7 +64,7 @@ export const WEEK_STORIES: WeekStory[] = [
   {
     week: 10,
     title: 'A face of their own',
-    text: 'There are eyelids now, an upper lip and the tip of a nose. The toes have separated, and the heart has its four chambers.',
+    text: 'There are eyelids now, an upper lip and the tip of a nose. The toes are separating, and the heart has its four chambers.',
     tip: 'If a nickname has crept in, Plumlet can use it. You will find it under Name and dates.',
   },
   {
@@ -155,7 +155,7 @@ export const WEEK_STORIES: WeekStory[] = [
     week: 25,
     title: 'A tree inside',
     text: 'In the lungs, airways go on branching like twigs. Their cells are starting to make the coating that will one day help them stay open.',
-    tip: 'If you have a choice of places for the birth, you can ask whether they welcome visitors.',
+    tip: 'If you have a choice of places for the birth, you can ask whether you may look around first.',
   },
   {
     week: 26,
@@ -172,7 +172,7 @@ export const WEEK_STORIES: WeekStory[] = [
   {
     week: 28,
     title: 'Blossom',
-    text: 'Your baby can blink now, and suck a thumb. A run of small, even taps is likely to be hiccups.',
+    text: 'Your baby can blink now, and suck a thumb. Hiccups can sometimes be felt, as a run of small, even taps.',
     tip: 'Your midwife or doctor will be glad to talk about getting to know your baby’s movements.',
   },
   {
@@ -233,7 +233,7 @@ export const WEEK_STORIES: WeekStory[] = [
     week: 38,
     title: 'Finishing touches',
     text: 'The brain and lungs are still busy maturing, and more fat is being laid by for warmth. Your baby may settle lower, now or not until labour.',
-    tip: 'You can open the contraction timer together, so that it is familiar when you want it.',
+    tip: 'You can have a look at the contraction timer, so that it is familiar when you want it.',
   },
   {
     week: 39,
@@ -243,7 +243,7 @@ export const WEEK_STORIES: WeekStory[] = [
   },
   {
     week: 40,
-    title: 'The last page but one',
+    title: 'A date with a circle round it',
     text: 'The due date comes as this week closes, though your baby has not seen the calendar. They go on sleeping, stretching and listening to you.',
     tip: 'A small, pleasant plan for each day can make the waiting lighter.',
   },

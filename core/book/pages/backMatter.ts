@@ -25,7 +25,7 @@ const INVITATIONS = [
   'The world this year',
   'Little things to keep',
   'Notes from visitors',
-  'In your own hand',
+  'One more thing to say',
 ];
 
 const RULES = { count: 15, step: 28, top: FRAME.top + 84 };
