@@ -34,9 +34,8 @@ export async function readCycleMonth(
 
 async function readFlowDays({ database }: Account): Promise<Day[]> {
   const rows = await database.query<{ day: Day }>(
-    `SELECT happened_at AS day FROM records
-     WHERE kind = 'cycleDay' AND data IS NOT NULL AND data ->> 'flow' <> 'none'
-     ORDER BY happened_at`,
+    `SELECT happened_at AS day FROM records INDEXED BY flow_days
+     WHERE kind = 'cycleDay' AND data ->> 'flow' <> 'none' ORDER BY happened_at`,
   );
   return rows.map(({ day }) => day);
 }

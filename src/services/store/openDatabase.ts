@@ -5,9 +5,10 @@ import { records } from './migrations/1-records';
 import { files } from './migrations/2-files';
 import { reading } from './migrations/3-reading';
 import { care } from './migrations/4-care';
+import { cycle } from './migrations/5-cycle';
 
 /** A released migration never changes. Add the next one at the end. */
-const MIGRATIONS = [records, files, reading, care];
+const MIGRATIONS = [records, files, reading, care, cycle];
 
 const databaseName = (userId: string) => `plumlet-${userId}.db`;
 const keyName = (userId: string) => `database-key.${userId}`;
