@@ -60,3 +60,7 @@ export function monthsBetween(from: Day, to: Day): number {
 /** Elapsed time, which a change of clocks doesn't alter. */
 export const millisecondsBetween = (from: Instant, to: Instant): number =>
   Date.parse(to) - Date.parse(from);
+
+/** `instant`, unless the clock that gave `earliest` ran ahead of it. */
+export const notBefore = (earliest: Instant, instant: Instant): Instant =>
+  millisecondsBetween(earliest, instant) < 0 ? earliest : instant;

@@ -1,4 +1,4 @@
-import { millisecondsBetween, type Instant } from '../calendar/days';
+import { millisecondsBetween, notBefore, type Instant } from '../calendar/days';
 import type { CareEntry } from '../records/logs';
 
 /** A sleep and a nap are one topic: a baby has only one of them at a time. */
@@ -15,11 +15,21 @@ export function isTimed({ kind, feedType }: Pick<CareEntry, 'kind' | 'feedType'>
 
 export const isRunning = (entry: CareEntry) => isTimed(entry) && !entry.end;
 
-/** The phone that started the timer may have a clock that is ahead of this one's. */
 export const stoppedAt = (entry: CareEntry, at: Instant): CareEntry => ({
   ...entry,
-  end: millisecondsBetween(entry.start, at) < 0 ? entry.start : at,
+  end: notBefore(entry.start, at),
 });
+
+/** Two running timers that began further apart may be a forgotten one and a real one. */
+const SAME_TIMER_MS = 30 * 60_000;
+
+/** Whether a later timer of the same topic only repeats the first, so that nothing goes with it. */
+export const repeats = (first: CareEntry, later: CareEntry) =>
+  millisecondsBetween(first.start, later.start) <= SAME_TIMER_MS &&
+  (later.kind !== 'feed' || later.feedType === first.feedType) &&
+  !later.note &&
+  !later.private &&
+  !first.private;
 
 /** A topic's running timer, or else its last entry. Of two timers, the one started first shows. */
 export function currentEntry(topic: CareTopic, entries: CareEntry[]): CareEntry | null {

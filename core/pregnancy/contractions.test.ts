@@ -42,12 +42,24 @@ describe('when both parents time the same contraction', () => {
   });
 
   it('is over once either has stopped it', () => {
-    expect(openContraction(timed([0], [3, 55]))).toBeNull();
+    expect(openContraction(timed([0], [3, 55]), '2026-03-14')).toBeNull();
   });
 });
 
 it('does not let a timer that was never stopped swallow later contractions', () => {
   expect(timed([0], [300, 350]).map(({ end }) => end)).toEqual([at(350), null]);
+});
+
+it('keeps a contraction open past midnight', () => {
+  expect(openContraction(timed([0]), '2026-03-15')).toMatchObject({ start: at(0) });
+});
+
+it('lets go of a contraction that was left open days ago', () => {
+  expect(openContraction(timed([0]), '2026-03-16')).toBeNull();
+});
+
+it('gives no interval back to a contraction a day or more before', () => {
+  expect(timed([0, 40], [86_400, 86_440])[0].intervalMs).toBeNull();
 });
 
 describe('the last hour’s averages', () => {

@@ -1,8 +1,10 @@
-import { millisecondsBetween, type Instant } from '../calendar/days';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
+import { dayOf, millisecondsBetween, type Day, type Instant } from '../calendar/days';
 import { durationText } from '../calendar/wording';
 import type { Contraction } from '../records/logs';
+import { firstDayOfRunningTimers } from './timers';
 
-const HOUR_MS = 60 * 60_000;
 /** A start this soon after one that is still open is the other parent timing the same contraction. */
 const SAME_CONTRACTION_MS = 2 * 60_000;
 
@@ -11,7 +13,7 @@ export interface TimedContraction {
   ids: [string, ...string[]];
   start: Instant;
   end: Instant | null;
-  /** From the start of the one before. */
+  /** From the start of the one before, if that was within a day. */
   intervalMs: number | null;
 }
 
@@ -40,20 +42,20 @@ export function timeContractions(records: ContractionRecord[]): TimedContraction
       last.ids.push(id);
       if (end && (!last.end || millisecondsBetween(last.end, end) > 0)) last.end = end;
     } else {
-      const intervalMs = last ? millisecondsBetween(last.start, start) : null;
-      timed.push({ ids: [id], start, end, intervalMs });
+      const gap = last ? millisecondsBetween(last.start, start) : Infinity;
+      timed.push({ ids: [id], start, end, intervalMs: gap < millisecondsInDay ? gap : null });
     }
   }
   return timed.reverse();
 }
 
 /** Only the newest can be open. An older one without an end was simply never stopped. */
-export const openContraction = ([newest]: TimedContraction[]) =>
-  newest && !newest.end ? newest : null;
+export const openContraction = ([newest]: TimedContraction[], today: Day) =>
+  newest && !newest.end && dayOf(newest.start) >= firstDayOfRunningTimers(today) ? newest : null;
 
 /** Of the contractions that started in the hour before `now`. An average of nothing is null. */
 export function lastHourAverages(contractions: TimedContraction[], now: number) {
-  const recent = contractions.filter(({ start }) => now - Date.parse(start) <= HOUR_MS);
+  const recent = contractions.filter(({ start }) => now - Date.parse(start) <= millisecondsInHour);
   const durations = recent.flatMap(({ start, end }) =>
     end ? [millisecondsBetween(start, end)] : [],
   );

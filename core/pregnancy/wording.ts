@@ -1,5 +1,5 @@
-import { millisecondsBetween, type Day } from '../calendar/days';
-import { countOf, durationText } from '../calendar/wording';
+import { dayOf, millisecondsBetween, timeOf, type Day, type Instant } from '../calendar/days';
+import { countOf, durationText, friendlyDate } from '../calendar/wording';
 import { daysAlong, isAnyDayNow, pregnancyWeek } from '../family/pregnancyWeek';
 import type { KickSession } from '../records/logs';
 
@@ -14,6 +14,10 @@ export function kickSessionText({ kicks, start, end }: KickSession): string {
   const count = countOf(kicks, 'kick');
   return end ? `${count} in ${durationText(millisecondsBetween(start, end))}` : count;
 }
+
+/** "Yesterday, 21:40". */
+export const startText = (start: Instant, today: Day) =>
+  `${friendlyDate(dayOf(start), today)}, ${timeOf(start)}`;
 
 export const weekTitle = (dueDate: Day, day: Day) =>
   isAnyDayNow(dueDate, day) ? 'Any day now' : `Week ${pregnancyWeek(dueDate, day)}`;

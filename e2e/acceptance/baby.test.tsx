@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { inUnits, phoneWithBaby } from '../../src/screens/baby/test/phoneWithBaby';
+import { phoneWithBaby } from '../../src/screens/baby/test/phoneWithBaby';
 import { offline } from '../../src/services/test/TestPhone';
 import { tap, type } from '../support/AppPhone';
+import { inUnits } from '../support/inUnits';
 
 async function logBottle(ml) {
   await tap('Bottle');

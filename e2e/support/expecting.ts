@@ -1,14 +1,11 @@
 import { plusDays, today, toInstant } from '@plumlet/core/calendar/days';
 
 import { AppPhone, tap } from './AppPhone';
+import { inUnits } from './inUnits';
 
 export const secondsAgo = (seconds, now = Date.now()) => toInstant(new Date(now - seconds * 1000));
 
-async function metricPhone(garden) {
-  const phone = await new AppPhone().startGarden(garden);
-  await phone.account.records.update('settings', 'settings', { units: 'metric' });
-  return phone;
-}
+const metricPhone = async (garden) => inUnits(await new AppPhone().startGarden(garden));
 
 export const tryingPhone = (lastPeriod = null) =>
   metricPhone({ stage: 'trying', date: lastPeriod });

@@ -22,7 +22,9 @@ interface PagedQuery<Item> {
 }
 
 /** `useStoreQuery` for a list that reads on as it is scrolled. */
-export function usePagedRecords<Item extends StoredRecord>(options: PagedQuery<Item>) {
+export function usePagedRecords<Item extends Pick<StoredRecord, 'happenedAt' | 'id'>>(
+  options: PagedQuery<Item>,
+) {
   const { key, topics, firstPageSize, read, keepsPrevious } = options;
   const account = useAccount();
   const isFocused = useIsFocused();

@@ -54,8 +54,8 @@ export type Routes = {
   Cycle: undefined;
   Weight: undefined;
   PregnancyWeek: undefined;
-  KickCounter: undefined;
-  ContractionTimer: undefined;
+  KickCounter: { id: string } | undefined;
+  ContractionTimer: { id: string } | undefined;
   BirthStory: undefined;
   BirthStoryEditor: undefined;
   NameAndDates: undefined;

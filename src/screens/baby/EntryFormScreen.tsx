@@ -4,10 +4,9 @@ import type { ComponentProps } from 'react';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { ProblemNotice } from '../../components/ProblemNotice';
-import { useAccount } from '../../contexts/AccountContext';
-import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useAction } from '../../hooks/useAction';
-import { deleteEntry, type BabyLogKind } from '../../services/care/entryEdits';
+import { useDeleteEntries } from '../../hooks/useDeleteEntries';
+import type { BabyLogKind } from '../../services/care/entryEdits';
 import type { StoredRecord } from '../../services/store/storedRecord';
 
 interface Props extends ComponentProps<typeof FormScreen> {
@@ -17,13 +16,11 @@ interface Props extends ComponentProps<typeof FormScreen> {
 /** A log entry's form. One that exists can be deleted from here, with Undo. */
 export function EntryFormScreen({ title, form, entry, children }: Props) {
   const navigation = useNavigation();
-  const account = useAccount();
-  const showSnackbar = useSnackbar();
+  const deleteEntries = useDeleteEntries();
 
   const deletion = useAction(async ({ kind, id }: StoredRecord<BabyLogKind>) => {
-    const restore = await deleteEntry(account, kind, id);
+    await deleteEntries(kind, [id]);
     navigation.goBack();
-    showSnackbar('Entry deleted', restore);
   });
 
   return (

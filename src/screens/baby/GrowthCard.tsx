@@ -45,4 +45,6 @@ export function GrowthCard({ entries }: { entries: GrowthEntry[] }) {
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: space.md, marginBottom: space.md } });
+const styles = StyleSheet.create({
+  section: { gap: space.md, marginTop: space.lg, marginBottom: space.md },
+});

@@ -1,13 +1,12 @@
 import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { factLine, rejectionText } from '../../components/entries/byline';
 import { summarizeGrowth } from '../../components/entries/summarizeGrowth';
 import { Loaded } from '../../components/Loaded';
+import { PagedList } from '../../components/PagedList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -16,7 +15,6 @@ import { useStoreQuery } from '../../hooks/useStoreQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { readGrowthLog } from '../../services/care/growthLog';
 import type { StoredRecord } from '../../services/store/storedRecord';
-import { space } from '../../styles/tokens';
 import { GrowthCard } from './GrowthCard';
 
 export function GrowthLogScreen({ navigation }: ScreenProps<'GrowthLog'>) {
@@ -35,13 +33,11 @@ export function GrowthLogScreen({ navigation }: ScreenProps<'GrowthLog'>) {
     >
       <Loaded query={growth}>
         {({ entries, measured }) => (
-          <FlashList
+          <PagedList
             data={entries}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <GrowthRow entry={item} />}
-            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={<GrowthCard entries={measured} />}
-            contentContainerStyle={styles.list}
           />
         )}
       </Loaded>
@@ -61,7 +57,3 @@ function GrowthRow({ entry }: { entry: StoredRecord<'growthEntry'> }) {
     <Row icon={icon} tint={tint} title={title} detail={detail} onPress={() => open(navigation)} />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.gutter, paddingVertical: space.lg },
-});

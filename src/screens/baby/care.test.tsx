@@ -4,7 +4,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns';
 
 import { pick, tap, type } from '../../../e2e/support/AppPhone';
-import { inUnits, phoneWithBaby } from './test/phoneWithBaby';
+import { inUnits } from '../../../e2e/support/inUnits';
+import { phoneWithBaby } from './test/phoneWithBaby';
 
 let phone;
 beforeEach(async () => {

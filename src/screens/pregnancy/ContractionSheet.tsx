@@ -6,6 +6,7 @@ import { FormSheet } from '../../components/FormSheet';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useForm } from '../../hooks/useForm';
+import { contractionWrites } from '../../services/pregnancy/timers';
 
 interface Props {
   contraction: TimedContraction;
@@ -19,11 +20,7 @@ export function ContractionSheet({ contraction, onDelete, onClose }: Props) {
     initialValues: spanInput(contraction, 'seconds'),
     schema: spanInputSchema,
     async onSubmit(span) {
-      const [id, ...repeats] = contraction.ids;
-      await records.save(
-        { kind: 'contraction', id, data: storedSpan(span) },
-        ...repeats.map((repeat) => ({ kind: 'contraction' as const, id: repeat, data: null })),
-      );
+      await records.save(...contractionWrites(contraction, storedSpan(span)));
       onClose();
     },
   });

@@ -1,11 +1,11 @@
-import { dayOf, millisecondsBetween, timeOf, type Day } from '@plumlet/core/calendar/days';
-import { friendlyDate } from '@plumlet/core/calendar/wording';
+import { millisecondsBetween, type Day } from '@plumlet/core/calendar/days';
 import {
   minutesAndSeconds,
   openContraction,
   timeContractions,
   type TimedContraction,
 } from '@plumlet/core/pregnancy/contractions';
+import { startText } from '@plumlet/core/pregnancy/wording';
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
@@ -15,6 +15,8 @@ import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useDeleteEntries } from '../../hooks/useDeleteEntries';
+import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import { startContraction, stopContraction } from '../../services/pregnancy/timers';
 import { BreathingCircle } from './BreathingCircle';
@@ -24,14 +26,16 @@ import { LogList } from './LogList';
 import { TimerFooter } from './TimerFooter';
 import { useLog } from './useLog';
 
-export function ContractionTimerScreen({ navigation }: ScreenProps<'ContractionTimer'>) {
+export function ContractionTimerScreen({ navigation, route }: ScreenProps<'ContractionTimer'>) {
   const account = useAccount();
   const { stage, today } = useFamily();
   const log = useLog('contraction');
-  const [editing, setEditing] = useState<TimedContraction | null>(null);
-  const contractions = timeContractions(log.query.data ?? []);
+  const deleteEntries = useDeleteEntries();
+  const contractions = timeContractions(log.data ?? []);
   const canTime = stage === 'pregnant';
-  const open = canTime ? openContraction(contractions) : null;
+  const open = canTime ? openContraction(contractions, today) : null;
+  const [editingId, setEditingId] = useState(route.params?.id);
+  const editing = useContraction(editingId, contractions);
 
   const footer = canTime && (
     <TimerFooter
@@ -42,7 +46,7 @@ export function ContractionTimerScreen({ navigation }: ScreenProps<'ContractionT
   );
   return (
     <Screen bar={<TopBar title="Contractions" />} scrolls={false} footer={footer}>
-      <Loaded query={log.query}>
+      <Loaded query={log}>
         {() => (
           <LogList
             title="Past contractions"
@@ -52,7 +56,7 @@ export function ContractionTimerScreen({ navigation }: ScreenProps<'ContractionT
               ...wordsFor(contraction, today),
               icon: 'stopwatch-outline',
               tint: 'violet',
-              onPress: () => setEditing(contraction),
+              onPress: () => setEditingId(contraction.ids[0]),
             })}
             onEndReached={log.readMore}
           >
@@ -74,19 +78,26 @@ export function ContractionTimerScreen({ navigation }: ScreenProps<'ContractionT
           </LogList>
         )}
       </Loaded>
-      {editing && (
+      {log.data && editing && (
         <ContractionSheet
           contraction={editing}
-          onDelete={() => log.deleteWithUndo(editing.ids, 'Contraction deleted')}
-          onClose={() => setEditing(null)}
+          onDelete={() => deleteEntries('contraction', editing.ids)}
+          onClose={() => setEditingId(undefined)}
         />
       )}
     </Screen>
   );
 }
 
+/** The timeline can open a contraction that is older than any that are listed so far. */
+function useContraction(id: string | undefined, listed: TimedContraction[]) {
+  const record = useRecord('contraction', id).data;
+  if (!record) return undefined;
+  return listed.find(({ ids }) => ids.includes(record.id)) ?? timeContractions([record])[0];
+}
+
 function wordsFor({ start, end, intervalMs }: TimedContraction, today: Day) {
-  const when = `${friendlyDate(dayOf(start), today)}, ${timeOf(start)}`;
+  const when = startText(start, today);
   return {
     title: end ? `Lasted ${minutesAndSeconds(millisecondsBetween(start, end))}` : 'No end noted',
     detail: intervalMs === null ? when : `${minutesAndSeconds(intervalMs)} apart · ${when}`,

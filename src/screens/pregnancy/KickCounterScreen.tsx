@@ -1,6 +1,4 @@
-import { dayOf, timeOf } from '@plumlet/core/calendar/days';
-import { friendlyDate } from '@plumlet/core/calendar/wording';
-import { kickSessionText } from '@plumlet/core/pregnancy/wording';
+import { kickSessionText, startText } from '@plumlet/core/pregnancy/wording';
 import { useState } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -9,26 +7,30 @@ import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useDeleteEntries } from '../../hooks/useDeleteEntries';
+import { useRecord } from '../../hooks/useRecord';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
+import type { ScreenProps } from '../../navigation/routes';
 import {
   readRunningKickSession,
   startKickSession,
   stopKickSession,
 } from '../../services/pregnancy/timers';
-import type { StoredRecord } from '../../services/store/storedRecord';
 import { KickPad } from './KickPad';
 import { KickSessionSheet } from './KickSessionSheet';
 import { LogList } from './LogList';
 import { TimerFooter } from './TimerFooter';
 import { useLog } from './useLog';
 
-export function KickCounterScreen() {
+export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
   const account = useAccount();
   const { stage, today } = useFamily();
   const log = useLog('kickSession');
-  const [editing, setEditing] = useState<StoredRecord<'kickSession'> | null>(null);
+  const deleteEntries = useDeleteEntries();
+  const [editingId, setEditingId] = useState(route.params?.id);
+  const editing = useRecord('kickSession', editingId).data;
   const { data: unfinished } = useStoreQuery({
-    key: ['runningKickSession'],
+    key: ['runningKickSession', today],
     topics: ['kickSession'],
     read: ({ database, userId }) => readRunningKickSession(database, userId),
   });
@@ -44,7 +46,7 @@ export function KickCounterScreen() {
   );
   return (
     <Screen bar={<TopBar title="Kick counter" />} scrolls={false} footer={footer}>
-      <Loaded query={log.query}>
+      <Loaded query={log}>
         {(sessions) => (
           <LogList
             title="Past sessions"
@@ -52,10 +54,10 @@ export function KickCounterScreen() {
             keyOf={({ id }) => id}
             rowOf={(session) => ({
               title: kickSessionText(session.data),
-              detail: `${friendlyDate(dayOf(session.data.start), today)}, ${timeOf(session.data.start)}`,
+              detail: startText(session.data.start, today),
               icon: 'footsteps-outline',
               tint: 'pink',
-              onPress: () => setEditing(session),
+              onPress: () => setEditingId(session.id),
             })}
             onEndReached={log.readMore}
           >
@@ -80,8 +82,8 @@ export function KickCounterScreen() {
       {editing && (
         <KickSessionSheet
           session={editing}
-          onDelete={() => log.deleteWithUndo([editing.id], 'Session deleted')}
-          onClose={() => setEditing(null)}
+          onDelete={() => deleteEntries('kickSession', [editing.id])}
+          onClose={() => setEditingId(undefined)}
         />
       )}
     </Screen>

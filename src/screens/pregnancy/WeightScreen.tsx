@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useDeleteEntries } from '../../hooks/useDeleteEntries';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import { LogList } from './LogList';
 import { useLog } from './useLog';
@@ -17,6 +18,7 @@ import { WeightSheet } from './WeightSheet';
 export function WeightScreen() {
   const { today, units } = useFamily();
   const log = useLog('weightEntry');
+  const deleteEntries = useDeleteEntries();
   const [isAdding, setAdding] = useState(false);
   const [editing, setEditing] = useState<StoredRecord<'weightEntry'> | null>(null);
 
@@ -26,7 +28,7 @@ export function WeightScreen() {
       scrolls={false}
       footer={<Button label="Add a weight" icon="add" onPress={() => setAdding(true)} />}
     >
-      <Loaded query={log.query}>
+      <Loaded query={log}>
         {(entries) => (
           <LogList
             title="Your weights"
@@ -58,7 +60,7 @@ export function WeightScreen() {
       {editing && (
         <WeightSheet
           entry={editing}
-          onDelete={() => log.deleteWithUndo([editing.id], 'Weight deleted')}
+          onDelete={() => deleteEntries('weightEntry', [editing.id])}
           onClose={() => setEditing(null)}
         />
       )}

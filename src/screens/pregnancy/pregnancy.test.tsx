@@ -84,3 +84,27 @@ it('stores a weight typed in pounds as kilograms', async () => {
   expect(await screen.findByText('150.5 lb')).toBeOnTheScreen();
   expect(await phone.all('weightEntry')).toMatchObject([{ kg: 68.27 }]);
 });
+
+describe('a row among the latest entries', () => {
+  const span = { start: '2026-03-01T21:00:00+01:00', end: '2026-03-01T21:00:45+01:00' };
+
+  it('opens its own kick session', async () => {
+    const phone = await pregnantPhone();
+    await phone.save('kickSession', { ...span, kicks: 9 });
+    await phone.open();
+
+    await tap(/9 kicks/);
+
+    expect(await screen.findByDisplayValue('9')).toBeOnTheScreen();
+  });
+
+  it('opens its own contraction', async () => {
+    const phone = await pregnantPhone();
+    await phone.save('contraction', span);
+    await phone.open();
+
+    await tap(/Contraction, 45 s/);
+
+    expect(await screen.findByDisplayValue('45')).toBeOnTheScreen();
+  });
+});

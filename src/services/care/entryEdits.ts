@@ -36,12 +36,3 @@ export function saveEntry<K extends BabyLogKind>(
     await records.saveIn(transaction, { kind, id: opened.id, data } as Write);
   });
 }
-
-/** Returns the function that brings the entry back. */
-export async function deleteEntry({ records }: Account, kind: BabyLogKind, id: string) {
-  const entry = await records.get(kind, id);
-  await records.save({ kind, id, data: null });
-  return async () => {
-    if (entry) await records.save(entry);
-  };
-}

@@ -1,10 +1,11 @@
 import { aCareEntry } from '@plumlet/core/test/builders';
 
 import { testServer } from '../../../server/test/testServer';
+import { deleteEntries } from '../journal/deleteEntries';
 import { TestPhone } from '../test/TestPhone';
 import { readCareOnDay } from './careOnDay';
 import { readCareStatus, readRunningTimers } from './careStatus';
-import { deleteEntry, saveEntry } from './entryEdits';
+import { saveEntry } from './entryEdits';
 import { logCare, undoCare } from './logCare';
 
 const server = testServer();
@@ -105,6 +106,37 @@ describe('when both parents start a sleep offline', () => {
     expect(await readRunningTimers(phone.account.database)).toEqual([]);
     expect(await readRunningTimers(partner.account.database)).toEqual([]);
   });
+
+  it('leaves one entry, from the earlier start', async () => {
+    await log(partner, 'stopSleep', '23:00');
+    await syncWith(partner);
+
+    expect(await phone.all('careEntry')).toMatchObject([{ start: at('19:30'), end: at('23:00') }]);
+  });
+
+  it('leaves one entry when both of them tap Stop', async () => {
+    await log(partner, 'stopSleep', '23:00');
+    await log(phone, 'stopSleep', '23:00');
+    await syncWith(partner);
+
+    expect(await partner.all('careEntry')).toMatchObject([{ start: at('19:30') }]);
+  });
+});
+
+it.each([
+  ['the later has a note', {}, { note: 'Fell asleep halfway' }],
+  ['the later is private', {}, { private: true }],
+  ['the earlier is private', { private: true }, {}],
+  ['they time different sides', {}, { feedType: 'breastR' }],
+  ['they began hours apart', {}, { start: at('05:00') }],
+])('keeps both of two running timers when %s', async (_name, earlier, later) => {
+  const aFeed = (fields) => aCareEntry({ feedType: 'breastL', ml: null, ...fields });
+  await phone.save('careEntry', aFeed({ start: at('02:10'), ...earlier }));
+  await phone.save('careEntry', aFeed({ start: at('02:12'), ...later }));
+
+  await log(phone, 'stopFeed', '05:20');
+
+  expect(await phone.all('careEntry')).toMatchObject([{ end: at('05:20') }, { end: at('05:20') }]);
 });
 
 describe('the last of each', () => {
@@ -155,7 +187,7 @@ describe('Undo', () => {
     const partner = await phone.addPartner();
     const id = await phone.save('careEntry', aCareEntry());
     await syncWith(partner);
-    const restore = await deleteEntry(partner.account, 'careEntry', id);
+    const restore = await deleteEntries(partner.account, 'careEntry', [id]);
     await syncWith(partner);
 
     await restore();

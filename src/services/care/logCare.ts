@@ -1,5 +1,6 @@
+import { millisecondsBetween } from '@plumlet/core/calendar/days';
 import { entryAddedBy, topicStoppedBy, type CareRequest } from '@plumlet/core/care/actions';
-import { currentEntry, stoppedAt, topicOf } from '@plumlet/core/care/timers';
+import { repeats, stoppedAt, topicOf } from '@plumlet/core/care/timers';
 import type { CareEntry } from '@plumlet/core/records/logs';
 
 import type { Account } from '../session/account';
@@ -29,13 +30,17 @@ export async function logCareIn(
   request: CareRequest & { id: string },
   timers: StoredRecord<'careEntry'>[],
 ): Promise<LoggedCare | null> {
-  const save = (id: string, data: CareEntry) =>
+  const save = (id: string, data: CareEntry | null) =>
     records.saveIn(transaction, { kind: 'careEntry', id, data });
 
   // There are two when both parents started one while offline.
   const topic = topicStoppedBy(request.action);
-  const stopping = timers.filter(({ data }) => topicOf(data) === topic);
-  for (const { id, data } of stopping) await save(id, stoppedAt(data, request.at));
+  const stopping = timers.filter(({ data }) => topicOf(data) === topic).sort(byStart);
+  const [first] = stopping;
+  for (const { id, data } of stopping) {
+    const isRepeat = first && id !== first.id && repeats(first.data, data);
+    await save(id, isRepeat ? null : stoppedAt(data, request.at));
+  }
   const stoppedIds = stopping.map(({ id }) => id);
 
   const added = entryAddedBy(request);
@@ -43,10 +48,12 @@ export async function logCareIn(
     await save(request.id, added);
     return { entry: added, addedId: request.id, stoppedIds };
   }
-  const entries = stopping.map(({ data }) => data);
-  const shown = topic && currentEntry(topic, entries);
-  return shown ? { entry: stoppedAt(shown, request.at), addedId: null, stoppedIds } : null;
+  return first ? { entry: stoppedAt(first.data, request.at), addedId: null, stoppedIds } : null;
 }
+
+// The id settles a tie, so that both parents' phones keep the same timer.
+const byStart = (a: StoredRecord<'careEntry'>, b: StoredRecord<'careEntry'>) =>
+  millisecondsBetween(b.data.start, a.data.start) || (a.id < b.id ? -1 : 1);
 
 /** Removes what was added and restarts what was stopped, last first. */
 export function undoCare({ database, records }: Account, logged: LoggedCare[]): Promise<void> {

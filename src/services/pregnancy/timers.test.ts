@@ -41,6 +41,15 @@ describe('a kick session', () => {
     expect(await phone.all('kickSession')).toMatchObject([{ kicks }]);
   });
 
+  it('starts afresh when the last was left unfinished months ago', async () => {
+    await phone.save('kickSession', { start: secondsAgo(200 * 86_400), end: null, kicks: 4 });
+
+    await startKickSession(phone.account);
+    await countKick(phone.account, 1);
+
+    expect(await phone.all('kickSession')).toMatchObject([{ kicks: 1 }, { kicks: 4 }]);
+  });
+
   it('takes no tap after it has stopped', async () => {
     await startKickSession(phone.account);
     await stopKickSession(phone.account);
@@ -58,7 +67,7 @@ describe('a contraction', () => {
     expect(await phone.all('contraction')).toHaveLength(1);
   });
 
-  it('that both parents started offline ends for both with one Stop', async () => {
+  it('that both parents started offline ends as one entry with one Stop', async () => {
     const partner = await phone.addPartner();
     await startContraction(phone.account);
     await startContraction(partner.account);
@@ -69,8 +78,7 @@ describe('a contraction', () => {
     await partner.sync();
     await phone.sync();
 
-    const stopped = { end: expect.any(String) };
-    expect(await phone.all('contraction')).toMatchObject([stopped, stopped]);
+    expect(await phone.all('contraction')).toMatchObject([{ end: expect.any(String) }]);
   });
 
   it('stops though it was started by a clock that runs ahead', async () => {

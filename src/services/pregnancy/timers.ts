@@ -1,29 +1,30 @@
-import { millisecondsBetween, now, type Instant } from '@plumlet/core/calendar/days';
-import { openContraction, timeContractions } from '@plumlet/core/pregnancy/contractions';
+import { notBefore, now, today } from '@plumlet/core/calendar/days';
+import {
+  openContraction,
+  timeContractions,
+  type TimedContraction,
+} from '@plumlet/core/pregnancy/contractions';
+import { firstDayOfRunningTimers } from '@plumlet/core/pregnancy/timers';
 import { RANGES } from '@plumlet/core/records/fields';
-import type { KickSession } from '@plumlet/core/records/logs';
+import type { Contraction, KickSession } from '@plumlet/core/records/logs';
 
 import type { Account } from '../session/account';
 import type { Queryable } from '../store/Database';
+import type { Write } from '../store/RecordStore';
 import { selectRecords } from '../store/storedRecord';
+import { readLogPage } from './logPages';
 
 // A running timer is a record without an end. Each step reads and writes in one transaction, so
 // quick taps are all counted and never start a second timer.
-
-/** Records sort by the clock, so this has to cover the hour that repeats when clocks go back. */
-const RECENT_CONTRACTIONS = 100;
-
-/** Now, unless the clock that set `earliest` ran ahead of this one. */
-const nowOrAfter = (earliest: Instant | null | undefined) =>
-  earliest && millisecondsBetween(earliest, now()) < 0 ? earliest : now();
 
 /** A count belongs to the parent who started it, so that two phones never overwrite its taps. */
 export async function readRunningKickSession(database: Queryable, userId: string) {
   const [session] = await selectRecords<'kickSession'>(
     database,
-    `WHERE kind = 'kickSession' AND data IS NOT NULL AND data ->> 'end' IS NULL AND author_id = ?
+    `WHERE kind = 'kickSession' AND data IS NOT NULL AND happened_at >= ?
+       AND data ->> 'end' IS NULL AND author_id = ?
      ORDER BY happened_at DESC LIMIT 1`,
-    [userId],
+    [firstDayOfRunningTimers(today()), userId],
   );
   return session ?? null;
 }
@@ -42,7 +43,7 @@ export const countKick = (account: Account, step: 1 | -1) =>
   }));
 
 export const stopKickSession = (account: Account) =>
-  changeRunningKickSession(account, ({ start }) => ({ end: nowOrAfter(start) }));
+  changeRunningKickSession(account, ({ start }) => ({ end: notBefore(start, now()) }));
 
 function changeRunningKickSession(
   { database, records, userId }: Account,
@@ -56,20 +57,23 @@ function changeRunningKickSession(
   });
 }
 
-async function readRecentContractions(database: Queryable) {
-  const records = await selectRecords<'contraction'>(
-    database,
-    `WHERE kind = 'contraction' AND data IS NOT NULL ORDER BY happened_at DESC LIMIT ?`,
-    [RECENT_CONTRACTIONS],
-  );
-  return timeContractions(records);
-}
+const readRecentContractions = async (database: Queryable) =>
+  timeContractions(await readLogPage(database, 'contraction'));
+
+/** Stores a contraction as one record, though both parents may have timed it. */
+export const contractionWrites = (
+  { ids: [id, ...repeatIds] }: TimedContraction,
+  data: Contraction,
+): Write<'contraction'>[] => [
+  { kind: 'contraction', id, data },
+  ...repeatIds.map((repeatId) => ({ kind: 'contraction' as const, id: repeatId, data: null })),
+];
 
 export function startContraction({ database, records, newId }: Account) {
   return database.write(async (transaction) => {
     const recent = await readRecentContractions(transaction);
-    if (openContraction(recent)) return;
-    const data = { start: nowOrAfter(recent[0]?.end), end: null };
+    if (openContraction(recent, today())) return;
+    const data = { start: notBefore(recent[0]?.end ?? now(), now()), end: null };
     await records.saveIn(transaction, { kind: 'contraction', id: newId(), data });
   });
 }
@@ -77,9 +81,9 @@ export function startContraction({ database, records, newId }: Account) {
 /** Stops it for both parents, whoever started it. */
 export function stopContraction({ database, records }: Account) {
   return database.write(async (transaction) => {
-    const open = openContraction(await readRecentContractions(transaction));
+    const open = openContraction(await readRecentContractions(transaction), today());
     if (!open) return;
-    const data = { start: open.start, end: nowOrAfter(open.start) };
-    for (const id of open.ids) await records.saveIn(transaction, { kind: 'contraction', id, data });
+    const data = { start: open.start, end: notBefore(open.start, now()) };
+    for (const write of contractionWrites(open, data)) await records.saveIn(transaction, write);
   });
 }

@@ -1,9 +1,4 @@
 import { AppPhone } from '../../../../e2e/support/AppPhone';
-
-/** The units are chosen, since Jest's phones would otherwise follow their American region. */
-export async function inUnits(phone, units = 'metric') {
-  await phone.account.records.update('settings', 'settings', { units });
-  return phone;
-}
+import { inUnits } from '../../../../e2e/support/inUnits';
 
 export const phoneWithBaby = async (units) => inUnits(await new AppPhone().startGarden(), units);

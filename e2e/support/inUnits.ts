@@ -1,0 +1,5 @@
+/** The units are chosen, since Jest's phones would otherwise follow their American region. */
+export async function inUnits(phone, units = 'metric') {
+  await phone.account.records.update('settings', 'settings', { units });
+  return phone;
+}
