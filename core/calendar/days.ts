@@ -1,5 +1,4 @@
 import {
-  addDays,
   addMonths,
   differenceInCalendarMonths,
   format,
@@ -42,12 +41,13 @@ export const dayOf = (instant: Instant): Day => instant.slice(0, 10);
 /** The time on the clock where it happened, `HH:mm`. */
 export const timeOf = (instant: Instant): string => instant.slice(11, 16);
 
-export const plusDays = (day: Day, count: number): Day => toDay(addDays(parseISO(day), count));
+// A plain date parses as midnight in UTC, where every day is as long as the next.
+export const plusDays = (day: Day, count: number): Day =>
+  dayOf(new Date(Date.parse(day) + count * millisecondsInDay).toISOString());
 
 /** Month ends clamp: 31 January plus one month is 28 February. */
 export const plusMonths = (day: Day, count: number): Day => toDay(addMonths(parseISO(day), count));
 
-// A plain date parses as midnight in UTC, where every day is as long as the next.
 export const daysBetween = (from: Day, to: Day): number =>
   (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 

@@ -32,12 +32,13 @@ export async function readCycleMonth(
   return { firstDay, days: await readDays(account, month), cycles };
 }
 
+/** Oldest first. They come as one row, which costs far less than a row for each. */
 async function readFlowDays({ database }: Account): Promise<Day[]> {
-  const rows = await database.query<{ day: Day }>(
-    `SELECT happened_at AS day FROM records INDEXED BY flow_days
-     WHERE kind = 'cycleDay' AND data ->> 'flow' <> 'none' ORDER BY happened_at`,
+  const [row] = await database.query<{ days: string | null }>(
+    `SELECT group_concat(happened_at) AS days FROM records INDEXED BY flow_days
+     WHERE kind = 'cycleDay' AND data ->> 'flow' <> 'none'`,
   );
-  return rows.map(({ day }) => day);
+  return row?.days?.split(',').sort() ?? [];
 }
 
 async function readDays({ records }: Account, { from, to }: { from: Day; to: Day }) {

@@ -57,7 +57,7 @@ function changeRunningKickSession(
   });
 }
 
-const readRecentContractions = async (database: Queryable) =>
+export const readRecentContractions = async (database: Queryable) =>
   timeContractions(await readLogPage(database, 'contraction'));
 
 /** Stores a contraction as one record, though both parents may have timed it. */
