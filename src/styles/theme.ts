@@ -1,16 +1,16 @@
-import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as NavigationDefaults, type Theme } from '@react-navigation/native';
+import { configureFonts, DefaultTheme as PaperDefaults, type MD3Theme } from 'react-native-paper';
 
 import { colors, tints } from './tokens';
 import { fonts } from './typography';
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...PaperDefaults,
   fonts: configureFonts({
     config: { fontFamily: fonts.medium, fontWeight: '400', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaults.colors,
     primary: colors.action,
     error: colors.danger,
     background: colors.white,
@@ -26,6 +26,6 @@ export const paperTheme: MD3Theme = {
 };
 
 export const navigationTheme: Theme = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colors.action, background: colors.white },
+  ...NavigationDefaults,
+  colors: { ...NavigationDefaults.colors, primary: colors.action, background: colors.white },
 };
