@@ -1,0 +1,85 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { getConfig } from 'expo/config';
+import { XML } from 'expo/config-plugins';
+
+import { expo, nativeLibraries, ROOT } from './expo';
+
+let generated;
+
+beforeAll(async () => {
+  const introspection = JSON.parse(await expo(['config', '--type', 'introspect', '--json']));
+  generated = introspection._internal.modResults;
+});
+
+describe('the iOS app', () => {
+  const reasons = () =>
+    Object.entries(generated.ios.infoPlist).filter(
+      // A build step of the development launcher takes its own request out of a release.
+      ([key, reason]) => key.endsWith('UsageDescription') && !reason.includes('Expo Dev Launcher'),
+    );
+
+  it('asks only for what it uses', () => {
+    const asked = reasons().map(([key]) => key.replace('UsageDescription', ''));
+
+    expect(asked.sort()).toEqual([
+      'NSCamera',
+      'NSFaceID',
+      'NSHealthShare',
+      'NSHealthUpdate',
+      'NSMicrophone',
+      'NSPhotoLibrary',
+      'NSPhotoLibraryAdd',
+    ]);
+  });
+
+  it('gives its own reason for each request', () => {
+    const stockReasons = reasons().filter(([, reason]) => !/^Plumlet .+\.$/.test(reason));
+
+    expect(stockReasons).toEqual([]);
+  });
+
+  it('claims HealthKit, and not Apple’s push service', () => {
+    expect(Object.keys(generated.ios.entitlements)).toEqual(['com.apple.developer.healthkit']);
+  });
+
+  it('runs in the background only for scheduled work', () => {
+    expect(generated.ios.infoPlist.UIBackgroundModes).toEqual(['fetch', 'processing']);
+  });
+
+  it('allows plain HTTP only on the local network', () => {
+    expect(generated.ios.infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+    });
+  });
+});
+
+describe('the Android app', () => {
+  /** As Gradle merges them: every manifest's permissions, less those that the app's removes. */
+  async function mergedPermissions() {
+    const files = (await nativeLibraries())
+      .map((folder) => path.join(folder, 'android/src/main/AndroidManifest.xml'))
+      .filter(existsSync);
+    const ofLibraries = await Promise.all(files.map((file) => XML.readXMLAsync({ path: file })));
+    const requests = [generated.android.manifest, ...ofLibraries].flatMap(
+      ({ manifest }) => manifest['uses-permission'] ?? [],
+    );
+    const nameOf = ({ $ }) => $['android:name'];
+    const removed = requests.filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
+    return new Set(requests.map(nameOf).filter((name) => !removed.includes(name)));
+  }
+
+  it('asks only for the permissions that its config gives a reason for', async () => {
+    const { permissions } = getConfig(ROOT, { skipPlugins: true }).exp.android;
+
+    expect(await mergedPermissions()).toEqual(new Set(permissions));
+  });
+
+  it('stays out of Google’s backups', () => {
+    const [application] = generated.android.manifest.manifest.application;
+
+    expect(application.$['android:allowBackup']).toBe('false');
+  });
+});
