@@ -6,16 +6,18 @@ import { placedPhotos } from '@plumlet/core/book/checkVolume';
 import { asUser, inTransaction } from '../../database/transactions';
 import type { Dependencies } from '../../dependencies';
 import { folderOfFile, pathOfFile, publishFolder, removeFolder } from '../../media/storage';
-import { pressInChildProcess } from '../press/pressInChildProcess';
+import type { Press } from '../press/Press';
 import { attemptsFolder, finishedFolder, pressFileIn } from '../storage';
 import { endBuild, renewLease, type LeasedBuild } from './leases';
 import { requireStoredFiles } from './storedFiles';
 
 const RENEW_EVERY_MS = 500;
 
+type Workshop = Pick<Dependencies, 'pool' | 'settings'> & { press: Press };
+
 /** One attempt at a build. Its files come into use together, and only if it still has the lease. */
-export async function runBuild(dependencies: Dependencies, build: LeasedBuild, stop: AbortSignal) {
-  const { pool, settings } = dependencies;
+export async function runBuild(workshop: Workshop, build: LeasedBuild, stop: AbortSignal) {
+  const { pool, settings } = workshop;
   const photoIds = placedPhotos(build.layout).map(({ photoId }) => photoId);
   // A photo may have turned private while the build waited its turn.
   await asUser(pool, build.userId, (transaction) => requireStoredFiles(transaction, photoIds));
@@ -25,7 +27,7 @@ export async function runBuild(dependencies: Dependencies, build: LeasedBuild, s
   await removeFolder(attempts);
   await mkdir(attemptFolder, { recursive: true, mode: 0o700 });
   try {
-    await pressWhileLeased(dependencies, build, attemptFolder, stop);
+    await pressWhileLeased(workshop, build, attemptFolder, stop);
     await inTransaction(pool, async (transaction) => {
       const isStillOurs = await endBuild(transaction, build, 'ready');
       if (isStillOurs) await publishFolder(attemptFolder, finishedFolder(settings.mediaDir, build));
@@ -36,7 +38,7 @@ export async function runBuild(dependencies: Dependencies, build: LeasedBuild, s
 }
 
 async function pressWhileLeased(
-  { pool, settings: { mediaDir } }: Dependencies,
+  { pool, press, settings: { mediaDir } }: Workshop,
   build: LeasedBuild,
   folder: string,
   stop: AbortSignal,
@@ -52,7 +54,7 @@ async function pressWhileLeased(
 
   const renewals = setInterval(() => void renew(), RENEW_EVERY_MS);
   try {
-    await pressInChildProcess({
+    await press.print({
       volume: build.layout,
       interiorPath: pressFileIn(folder, 'interior'),
       coverPath: pressFileIn(folder, 'cover'),

@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Dependencies } from '../../dependencies';
+import { Press } from '../press/Press';
 import {
   endBuild,
   leaseNextBuild,
@@ -16,15 +17,15 @@ const LOOK_EVERY_MS = 500;
 const MOST_ATTEMPTS = 3;
 
 /** Builds one book at a time, apart from the job queue so that mail never waits behind a book. */
-export function startBuilder(dependencies: Dependencies, log: FastifyBaseLogger) {
-  const { pool } = dependencies;
+export function startBuilder({ pool, settings }: Dependencies, log: FastifyBaseLogger) {
+  const press = new Press();
   const shutdown = new AbortController();
   const { signal } = shutdown;
   const rest = () => setTimeout(LOOK_EVERY_MS, undefined, { signal }).catch(() => {});
 
   async function attempt(build: LeasedBuild) {
     try {
-      await runBuild(dependencies, build, signal);
+      await runBuild({ pool, settings, press }, build, signal);
     } catch (error) {
       await (signal.aborted ? releaseUntried : releaseAfterFailure)(pool, build);
       if (!signal.aborted) throw error;
@@ -51,6 +52,7 @@ export function startBuilder(dependencies: Dependencies, log: FastifyBaseLogger)
     async stop() {
       shutdown.abort();
       await working;
+      await press.close();
     },
   };
 }

@@ -3,8 +3,8 @@ import sharp from 'sharp';
 import { pressVolume } from './pressVolume';
 import type { PressMessage, PressOrder } from './types';
 
-// The process that `pressInChildProcess` starts. It takes one order, and stops early if its channel
-// closes, whether the server cancelled the run or died.
+// The process that a `Press` starts. It lives as long as its channel: when that closes, whether the
+// server cancelled a run or died, it clears away any half-written files and ends.
 
 const cancellation = new AbortController();
 
@@ -20,14 +20,13 @@ async function fulfil({ photoPaths, cropFolders, ...order }: PressOrder) {
       onProgress: (progress) => void tell({ progress }),
       signal: cancellation.signal,
     });
-    process.exit(0);
+    await tell('finished');
   } catch (error) {
     await tell({ failure: error instanceof Error ? error.message : String(error) });
-    process.exit(1);
   }
 }
 
 // Each photo is read once, so libvips's cache would only hold on to memory.
 sharp.cache(false);
 process.once('disconnect', () => cancellation.abort());
-process.once('message', (order: PressOrder) => void fulfil(order));
+process.on('message', (order: PressOrder) => void fulfil(order));

@@ -34,7 +34,7 @@ async function writePdf(file: string, title: string, sheets: Sheet[], draw: Draw
   await Promise.all([pipeline(pdf, output), drawAll()]).finally(() => output.destroy());
 }
 
-/** Writes a volume's interior and cover PDFs. A server uses `pressInChildProcess` instead. */
+/** Writes a volume's interior and cover PDFs. A server calls it through a `Press`. */
 export async function pressVolume(run: PressRun): Promise<void> {
   const { volume, onProgress, signal } = run;
   signal?.throwIfAborted();

@@ -26,4 +26,4 @@ export interface PressOrder extends Pick<PressRun, 'volume' | 'interiorPath' | '
   cropFolders: Record<string, string>;
 }
 
-export type PressMessage = { progress: PressProgress } | { failure: string };
+export type PressMessage = { progress: PressProgress } | { failure: string } | 'finished';
