@@ -90,9 +90,10 @@ export function entryMaker({ dates, draft, birthStory, listeningLinks }: BookInp
   return function entryFor(id: string, memory: Memory, chapter: Chapter): Entry {
     const day = dayOf(memory.occurredAt);
     const story = id === BIRTH_STORY_ID ? birthStory : null;
-    const greeting = oneLine(memory.greeting ?? '');
-    const signOff = oneLine(memory.signOff ?? '');
-    const memoryForm = memory.type === 'letter' || greeting || signOff ? 'letter' : 'note';
+    const isLetter = memory.type === 'letter';
+    // A letter that became something else keeps these unseen, in case it is switched back.
+    const { greeting = '', signOff = '' } = isLetter ? memory : {};
+    const memoryForm = isLetter ? 'letter' : 'note';
     return {
       id,
       form: story ? 'story' : memoryForm,
@@ -100,9 +101,9 @@ export function entryMaker({ dates, draft, birthStory, listeningLinks }: BookInp
       date: dateIn(chapter, day),
       age: ageLabel(dates, day) ?? '',
       title: oneLine(memory.title),
-      greeting,
+      greeting: oneLine(greeting),
       text: tidied(memory.text),
-      signOff,
+      signOff: oneLine(signOff),
       facts: story ? factsOf(story) : [],
       photos: photosFor(id, memory),
       recording: recordingOf(memory),
