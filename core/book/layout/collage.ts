@@ -1,8 +1,18 @@
 import type { BookPhoto } from '../entries';
 import type { Box, Item, Size } from '../types';
 import { belongingTo, box, FRAME, sum, type Block } from './blocks';
-import { framesOf, gridsFor, heightAt, solve, widthAt, type Grid, type SolvedGrid } from './grids';
+import { framesOf, gridOf, heightAt, solve, widthAt, type Grid } from './grids';
 import { aspectOf, photoItem, widestFrame } from './photos';
+import {
+  areaOf,
+  bestSketches,
+  roughWidth,
+  SHORTEST,
+  sketchesOf,
+  smallestSideOf,
+  TALLEST,
+  type Sketch,
+} from './sketches';
 import type { Setting } from './textBlocks';
 
 export interface Tile {
@@ -19,32 +29,11 @@ export interface Collage extends Size {
   draw: (x: number, y: number, height: number) => Item[];
 }
 
-// How tall a frame may be, as a multiple of its photo's own height.
-const SHORTEST = 0.84;
-const TALLEST = 1.13;
-
 const FRAME_AREA = FRAME.size * FRAME.size;
 const SMALLEST_SIDE = 52;
-const COMFORTABLE_SIDE = 112;
 const CAPTION_GAP = 5;
 const USUAL_CAPTION_ROOM = 22;
 const MOST_CAPTION_ROOM = 66;
-
-/** What can be told of a grid before any caption is set, which is enough to rank it. */
-interface Sketch {
-  grid: Grid;
-  solved: SolvedGrid;
-  /** Any wider and one of its photos would run short of pixels. */
-  maxWidth: number;
-  /** As a share of the grid's width. */
-  smallestSide: number;
-  leadsWithFirst: boolean;
-}
-
-const areaOf = ({ width, height }: Size) => width * height;
-
-const smallestSideOf = (frames: Box[]) =>
-  Math.min(...frames.map(({ width, height }) => Math.min(width, height)));
 
 const solveWith = (grid: Grid, tiles: Tile[], tallness: number, captionRooms: number[]) =>
   solve(grid, (index) => {
@@ -52,44 +41,20 @@ const solveWith = (grid: Grid, tiles: Tile[], tallness: number, captionRooms: nu
     return { slope: tile ? tallness / aspectOf(tile.photo) : 1, extra: captionRooms[index] ?? 0 };
   });
 
-function sketchesOf(tiles: Tile[]): Sketch[] {
-  const rooms = tiles.map(({ caption }) => (caption ? USUAL_CAPTION_ROOM : 0));
-  const widest = tiles.map(({ photo }) => widestFrame(photo));
-  return gridsFor(tiles.length).map((grid) => {
-    const solved = solveWith(grid, tiles, 1, rooms);
-    const frames = framesOf(solved, FRAME.size);
-    const [first = 0, ...others] = frames.map(areaOf);
-    const headroom = Math.min(...frames.map(({ width }, index) => (widest[index] ?? 0) / width));
-    return {
-      grid,
-      solved,
-      maxWidth: FRAME.size * headroom,
-      smallestSide: smallestSideOf(frames) / FRAME.size,
-      leadsWithFirst: first > 1.5 * Math.max(...others),
-    };
-  });
-}
-
-const roughWidth = ({ solved, maxWidth }: Sketch, room: Size) =>
-  Math.min(room.width, maxWidth, widthAt(solved, room.height) / SHORTEST);
-
-/** Higher for a grid that fills `room` with little cropping, one leading photo and no tiny ones. */
-function merit(sketch: Sketch, room: Size): number {
-  const width = roughWidth(sketch, room);
-  const ownHeight = heightAt(sketch.solved, width);
-  const height = Math.min(room.height, ownHeight * TALLEST);
-  const cropped = 1 - Math.min(height / ownHeight, ownHeight / height);
-  const cramped = Math.max(0, 1 - (sketch.smallestSide * width) / COMFORTABLE_SIDE);
-  const bonus = (width === room.width ? 0.1 : 0) + (sketch.leadsWithFirst ? 0.08 : 0);
-  return (width * height) / areaOf(room) - 0.4 * cropped - 0.8 * cramped + bonus;
-}
+const solveRoughly = (grid: Grid, tiles: Tile[]) =>
+  solveWith(
+    grid,
+    tiles,
+    1,
+    tiles.map(({ caption }) => (caption ? USUAL_CAPTION_ROOM : 0)),
+  );
 
 const isTooSmall = (frames: Box[]) => frames.length > 1 && smallestSideOf(frames) < SMALLEST_SIDE;
 
 /** The height that each tile's caption needs, or null if the frames are too narrow for them. */
-function captionRooms(sketch: Sketch, tiles: Tile[], room: Size): number[] | null {
+function captionRooms(grid: Grid, tiles: Tile[], gridWidth: number): number[] | null {
   if (!tiles.some(({ caption }) => caption)) return [];
-  const frames = framesOf(sketch.solved, roughWidth(sketch, room));
+  const frames = framesOf(solveRoughly(grid, tiles), gridWidth);
   if (isTooSmall(frames)) return null;
   // Measured a little narrow, because making room for the captions narrows the frames.
   const rooms = frames.map(({ width }, index) => {
@@ -99,9 +64,10 @@ function captionRooms(sketch: Sketch, tiles: Tile[], room: Size): number[] | nul
   return Math.max(...rooms) > MOST_CAPTION_ROOM ? null : rooms;
 }
 
-function fitted(sketch: Sketch, tiles: Tile[], room: Size): Collage | null {
-  const { grid, maxWidth } = sketch;
-  const rooms = captionRooms(sketch, tiles, room);
+function fitted({ bands, measures }: Sketch, tiles: Tile[], room: Size): Collage | null {
+  const { maxWidth } = measures;
+  const grid = gridOf(bands);
+  const rooms = captionRooms(grid, tiles, roughWidth(measures, room));
   if (!rooms) return null;
 
   const shortest = solveWith(grid, tiles, SHORTEST, rooms);
@@ -142,11 +108,12 @@ function drawTile({ photo, caption }: Tile, frame: Box, captionRoom: number): It
 export type CollagesIn = (room: Size, count?: number) => Collage[];
 
 export function collageMaker(tiles: Tile[]): CollagesIn {
-  const sketches = sketchesOf(tiles);
+  const sketches = sketchesOf(
+    tiles.map(({ photo }) => widestFrame(photo)),
+    (band) => solveRoughly(band, tiles),
+  );
   return (room, count = 1) =>
-    sketches
-      .map((sketch, order) => ({ sketch, order, merit: merit(sketch, room) }))
-      .sort((a, b) => b.merit - a.merit || a.order - b.order)
-      .slice(0, count)
-      .flatMap(({ sketch }) => fitted(sketch, tiles, room) ?? []);
+    bestSketches(sketches, room, count)
+      .map((sketch) => fitted(sketch, tiles, room))
+      .filter((collage) => collage !== null);
 }

@@ -25,13 +25,18 @@ function bands(count: number, a: number): Grid[] {
   return byCount[count - 1] ?? [];
 }
 
+/** By first photo, then by count. Grids share these, so each need be measured only once. */
+const BANDS = Array.from({ length: MAX_PHOTOS }, (_, first) =>
+  Array.from({ length: MAX_IN_BAND + 1 }, (_, count) => bands(count, first)),
+);
+
 function bandStacks(count: number, first: number, bandsLeft: number): Grid[][] {
   if (count === 0) return [[]];
   if (bandsLeft === 0) return [];
   const sizes = Array.from({ length: Math.min(count, MAX_IN_BAND) }, (_, index) => index + 1);
   return sizes.flatMap((size) =>
     bandStacks(count - size, first + size, bandsLeft - 1).flatMap((below) =>
-      bands(size, first).map((band) => [band, ...below]),
+      (BANDS[first]?.[size] ?? []).map((band) => [band, ...below]),
     ),
   );
 }
@@ -41,13 +46,15 @@ const isNested = (band: Grid) =>
 
 const isCalm = (stack: Grid[]) => stack.length < MAX_BANDS || stack.filter(isNested).length <= 1;
 
-const GRIDS = Array.from({ length: MAX_PHOTOS + 1 }, (_, count) =>
-  bandStacks(count, 0, MAX_BANDS)
-    .filter(isCalm)
-    .flatMap((stack) => (stack.length === 1 ? stack : column(...stack))),
+const STACKS = Array.from({ length: MAX_PHOTOS }, (_, index) =>
+  bandStacks(index + 1, 0, MAX_BANDS).filter(isCalm),
 );
 
-export const gridsFor = (photoCount: number) => GRIDS[photoCount] ?? [];
+export const gridOf = (stack: Grid[]): Grid =>
+  stack.length === 1 && stack[0] !== undefined ? stack[0] : column(...stack);
+
+/** Every grid for that many photos, as its bands from top to bottom. */
+export const stacksFor = (photoCount: number) => STACKS[photoCount - 1] ?? [];
 
 /**
  * Height as a function of width: `slope * width + extra`. For one photo, `slope` comes from its
