@@ -14,11 +14,9 @@ const NUMBERED: PageKind[] = ['memories', 'ruled'];
 const FOLIO_TOP = PRINT.pageSize - PRINT.safeMargin - TYPE.folio.leading;
 const MARGINS = PRINT.pageSize - FRAME.size;
 
-/** The first chapter's page, after the title, the dedication and the contents. */
-export const firstChapterPage = (chapterCount: number) => 3 + contentsPageCount(chapterCount);
-
 function frontLeaves(sections: Section[], titling: Titling, theme: Theme): Leaf[] {
-  const usualPage = firstChapterPage(sections.length);
+  // The first chapter's, after the title, the dedication and the contents.
+  const usualPage = 3 + contentsPageCount(sections.length);
   const needsFrontispiece = sections[0]?.startsOnRight !== (usualPage % 2 === 1);
   let page = usualPage + (needsFrontispiece ? 1 : 0);
   const lines = sections.map(({ chapter: { label, title }, leaves }) => {

@@ -25,6 +25,16 @@ describe('a volume', () => {
     ]);
   });
 
+  it('sets two pages of contents facing each other', () => {
+    const memories = Array.from({ length: 36 }, (_, month) =>
+      aBookMemory({ occurredAt: onDay(30 * month) }),
+    );
+
+    const contents = pagesOf(aJournal(memories)).filter(({ kind }) => kind === 'contents');
+
+    expect(contents.map(({ number }) => number)).toEqual([4, 5]);
+  });
+
   it('can be made from an empty journal', () => {
     expect(pagesOf(aJournal())).toHaveLength(24);
   });
@@ -116,7 +126,13 @@ describe('a journal with every field at its longest', () => {
       { text: wide(230), photos: photos(10), special: true },
       { text: wide(230) },
       { text: wide(230), photos: photos(2), recording: aRecording() },
-      { text: wide(100), greeting: wide(200), signOff: wide(200), photos: photos(1) },
+      {
+        type: 'letter',
+        text: wide(100),
+        greeting: wide(200),
+        signOff: wide(200),
+        photos: photos(1),
+      },
       { text: wide(100_000) },
     ].map((fields) => aBookMemory({ title: wide(200), occurredAt: onDay(9), ...fields })),
     {

@@ -1,15 +1,18 @@
-import { bindPages, firstChapterPage } from './binding';
+import { bindPages } from './binding';
 import { chapterLeaves } from './pages/chapterPages';
 import { coverOf } from './pages/cover';
 import type { Titling } from './pages/frontMatter';
 import { selectContents } from './selection';
 import { oneLine, tidied } from './text/lines';
 import { THEMES } from './themes';
-import type { Book, BookInput } from './types';
+import type { Book, BookInput, Volume } from './types';
 import { splitIntoVolumes, type Section } from './volumes';
 
 export const DEFAULT_TITLE = 'The story of you';
 export const DEFAULT_DEDICATION = 'For you: these days, the way we saw them.';
+
+/** On the left, facing its first memory. Binding may move it, but never to the other side. */
+const FIRST_OPENING_PAGE = 4;
 
 function yearsOf(sections: Section[]): string {
   const days = sections.flatMap(({ chapter }) => chapter.entries.map(({ day }) => day));
@@ -30,29 +33,41 @@ function titlingOf({ draft, babyName }: BookInput, sections: Section[], volume: 
   };
 }
 
+/** `layoutBook` a chapter or a volume at a time. Before each, it yields its progress from 0 to 1. */
+export function* layoutSteps(input: BookInput, leavesOf = chapterLeaves): Generator<number, Book> {
+  const theme = THEMES[input.draft.theme ?? 'garden'];
+  const { chapters, coverPhoto } = selectContents(input);
+
+  const sections: Section[] = [];
+  let page = FIRST_OPENING_PAGE;
+  for (const chapter of chapters) {
+    yield sections.length / chapters.length;
+    const leaves = leavesOf(chapter, page, theme);
+    sections.push({ chapter, leaves, startsOnRight: page % 2 === 1 });
+    page += leaves.length;
+  }
+
+  const volumes: Volume[] = [];
+  const split = splitIntoVolumes(sections);
+  for (const contents of split) {
+    yield 1;
+    const number = volumes.length + 1;
+    const titling = titlingOf(input, contents, split.length > 1 ? `Volume ${number}` : '');
+    const pages = bindPages(contents, titling, number === split.length, theme);
+    const cover = coverOf(titling, coverPhoto, pages.length, theme);
+    volumes.push({ number, title: titling.title, cover, pages });
+  }
+  return { volumes };
+}
+
 /**
  * Makes every decision about the book. The phone and the server get the same pages from the same
  * journal, since nothing here reads a clock, a locale or a font, and the arithmetic keeps to the
  * operations that every JavaScript engine must round alike.
  */
-export function layoutBook(input: BookInput, leavesOf = chapterLeaves): Book {
-  const theme = THEMES[input.draft.theme ?? 'garden'];
-  const { chapters, coverPhoto } = selectContents(input);
-
-  let page = firstChapterPage(chapters.length);
-  const sections = chapters.map((chapter): Section => {
-    const leaves = leavesOf(chapter, page, theme);
-    const startsOnRight = page % 2 === 1;
-    page += leaves.length;
-    return { chapter, leaves, startsOnRight };
-  });
-
-  const volumes = splitIntoVolumes(sections).map((contents, index, all) => {
-    const number = index + 1;
-    const titling = titlingOf(input, contents, all.length > 1 ? `Volume ${number}` : '');
-    const pages = bindPages(contents, titling, number === all.length, theme);
-    const cover = coverOf(titling, coverPhoto, pages.length, theme);
-    return { number, title: titling.title, cover, pages };
-  });
-  return { volumes };
+export function layoutBook(input: BookInput): Book {
+  const steps = layoutSteps(input);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { SEEDED } from '../../test/builders';
 import { aBookMemory, aJournal, aPhoto, aRecording, onDay, somePhotos } from '../test/journals';
-import { arrangementsOn, itemsOf, linesOn, memoryPagesOf } from '../test/reading';
+import { arrangementsOn, isInMeadow, itemsOf, linesOn, memoryPagesOf } from '../test/reading';
 
 const pagesFor = (...memories) => memoryPagesOf(aJournal(memories.map(aBookMemory)));
 
@@ -110,5 +110,23 @@ describe('a letter that flows over pages', () => {
 
   it('never leaves its heading or its sign-off on a page without its text', () => {
     forEveryPage((lines) => paragraphsIn(lines).length >= 2);
+  });
+});
+
+describe('a letter that was switched to a moment', () => {
+  it('is printed without the greeting and sign-off that it keeps', () => {
+    const plain = { id: 'switched', type: 'moment' };
+
+    const pages = pagesFor({ ...plain, greeting: 'Dear Zoë,', signOff: 'With love' });
+
+    expect(pages).toEqual(pagesFor(plain));
+  });
+});
+
+describe('a page that nothing more fits on', () => {
+  it('sets a lone thumbnail in a meadow', () => {
+    const [page] = pagesFor({ photos: [aPhoto({ width: 100, height: 68 })] });
+
+    expect(isInMeadow(page)).toBe(true);
   });
 });

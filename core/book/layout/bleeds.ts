@@ -1,7 +1,9 @@
 import type { BookPhoto } from '../entries';
 import { PRINT } from '../printProfile';
+import type { Theme } from '../themes';
 import type { Size } from '../types';
-import { box, FRAME, inMiddleOfPage, stack, type Block } from './blocks';
+import { box, FRAME, inMiddleOfPage, SPARSE_BELOW, stack, type Block } from './blocks';
+import { onCardInMeadow } from './meadowPage';
 import type { Option, Plate } from './options';
 import { aspectOf, photoItem, shareKept, staysCrisp, uncropped } from './photos';
 import type { Words } from './words';
@@ -26,7 +28,7 @@ const suits = (photo: Size, frame: Size) =>
   shareKept(photo, frame) >= LEAST_KEPT.otherwise && staysCrisp(photo, frame);
 
 /** At full bleed, or whole where that would cut too much away. `footnote` is as wide as the frame. */
-export function plateOf(photo: BookPhoto, footnote: Block): Omit<Plate, 'date'> {
+export function plateOf(photo: BookPhoto, footnote: Block, theme: Theme): Omit<Plate, 'date'> {
   const footnoteTop = PRINT.pageSize - PRINT.safeMargin - footnote.height;
   const frame = box(EDGE, EDGE, SHEET, footnote.height > 0 ? footnoteTop - 14 - EDGE : SHEET);
   if (shareKept(photo, frame) >= LEAST_KEPT.fullBleed) {
@@ -47,9 +49,11 @@ export function plateOf(photo: BookPhoto, footnote: Block): Omit<Plate, 'date'> 
       photoItem(photo, box(spansSheet ? EDGE : x + (FRAME.size - width) / 2, y, width, height)),
     ],
   };
+  const all = stack(whole, 12, footnote);
   return {
     arrangement: 'wholePage',
-    draw: (left) => inMiddleOfPage(stack(whole, 12, footnote), left),
+    draw: (left) =>
+      all.height < SPARSE_BELOW ? onCardInMeadow(all, left, theme) : inMiddleOfPage(all, left),
   };
 }
 

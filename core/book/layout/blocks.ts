@@ -9,6 +9,9 @@ import type { ArtItem, Box, Item, ShapeItem } from '../types';
  */
 export const FRAME = { size: 492, top: 54 };
 
+/** Content lower than this leaves a page looking empty. */
+export const SPARSE_BELOW = 0.6 * FRAME.size;
+
 /** The width of running text: about 70 letters. */
 export const MEASURE = 408;
 export const MEASURE_INSET = (FRAME.size - MEASURE) / 2;
@@ -84,7 +87,14 @@ export function stack(...parts: (Block | number)[]): Block {
     placed.push({ block, top });
     height = top + block.height;
   });
-  return { height, draw: (x, y) => placed.flatMap(({ block, top }) => block.draw(x, y + top)) };
+  return {
+    height,
+    draw(x, y) {
+      const items: Item[] = [];
+      for (const { block, top } of placed) items.push(...block.draw(x, y + top));
+      return items;
+    },
+  };
 }
 
 /** A little above the middle of the frame, where the eye takes the middle to be. */

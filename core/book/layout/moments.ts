@@ -21,6 +21,8 @@ const MOTIFS: ArtName[] = ['plumlet', 'posy', 'sun', 'sprig'];
 const DATE_COLUMN = 96;
 const COLUMN_GAP = 20;
 const PANEL_PADDING = 24;
+/** These take another tint, so that two on a page don't look stamped out. */
+const LOWER_PANELS_FROM = FRAME.top + FRAME.size / 3;
 
 /** As in a diary: a large day of the month in the margin, and the words across a hairline. */
 function diaryEntry(entry: Entry, theme: Theme): Block {
@@ -73,7 +75,7 @@ const panel = (words: Block, theme: Theme, cost: number): Option => ({
   stretch: 2 * PANEL_PADDING,
   cost,
   draw: ({ x, y, height }) => [
-    shape(box(x, y, FRAME.size, height), theme.sky, 14),
+    shape(box(x, y, FRAME.size, height), y < LOWER_PANELS_FROM ? theme.sky : theme.card, 14),
     ...words.draw(x, y + (height - words.height) * 0.46),
   ],
 });

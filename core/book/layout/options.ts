@@ -57,11 +57,9 @@ export const rigid = (arrangement: Arrangement, block: Block, cost = 0): Option 
 });
 
 export function showing(entries: Entry[], option: Option, nextVariant: number | null): Choice {
-  const { arrangement } = option;
-  return {
-    ...option,
-    memories: entries.map(({ id }) => ({ memoryId: id, arrangement, nextVariant })),
-  };
+  const { arrangement, height, stretch, cost, plates, draw } = option;
+  const memories = entries.map(({ id }) => ({ memoryId: id, arrangement, nextVariant }));
+  return { arrangement, height, stretch, cost, plates, draw, memories };
 }
 
 /** A number from 0 to 1 that varies the book's rhythm, and is always the same for one memory. */

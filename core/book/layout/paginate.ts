@@ -1,4 +1,4 @@
-import { FRAME } from './blocks';
+import { FRAME, SPARSE_BELOW } from './blocks';
 import type { Choice, Piece } from './options';
 
 // Chooses an option for each piece and the places where pages end, all at once, so that the
@@ -18,7 +18,6 @@ const COSTS = {
   plateAwayFromMemory: 200,
 };
 
-const SPARSE_BELOW = 0.6;
 const MOST_MEMORIES_ON_PAGE = 4;
 const ROUNDING = 0.001;
 
@@ -95,7 +94,7 @@ function costOfPage(page: Filling, following: Piece | undefined): number {
   const filled = Math.min(FRAME.size, page.height + page.stretch);
   const empty = 1 - filled / FRAME.size;
   const emptiness = following?.part === 'lines' ? COSTS.emptinessMidText : COSTS.emptiness;
-  const isSparse = (filled - page.gaps) / FRAME.size < SPARSE_BELOW;
+  const isSparse = filled - page.gaps < SPARSE_BELOW;
   const sparseness = following ? COSTS.sparsePage : COSTS.sparseLastPage;
   return (
     COSTS.page +

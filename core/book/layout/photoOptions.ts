@@ -81,12 +81,23 @@ function beside(collage: Collage, column: Block, columnWidth: number, cost: numb
   };
 }
 
-export const tilesOf = (photos: BookPhoto[]): Tile[] =>
+const tilesOf = (photos: BookPhoto[]): Tile[] =>
   photos.map((photo) =>
     photo.caption && photos.length > 1
       ? { photo, caption: (setting) => textBlock(photo.caption, TYPE.caption, setting) }
       : { photo },
   );
+
+/** Photos that share a page. */
+export interface Group {
+  photos: BookPhoto[];
+  collagesIn: CollagesIn;
+}
+
+export const groupOf = (photos: BookPhoto[]): Group => ({
+  photos,
+  collagesIn: collageMaker(tilesOf(photos)),
+});
 
 /** Small photos come out alike in rooms of several sizes. */
 const distinct = (collages: Collage[]) =>
@@ -129,12 +140,15 @@ function optionsBeside(collagesIn: CollagesIn, words: Words, weight: number): Op
   });
 }
 
-/** Every way to set `photos` on one page with `memoryWords`. */
-export function photoOptions(photos: BookPhoto[], memoryWords: Words, special: boolean): Option[] {
+/** Every way to set a group on one page with `memoryWords`. */
+export function photoOptions(
+  { photos, collagesIn }: Group,
+  memoryWords: Words,
+  special: boolean,
+): Option[] {
   const [first, second] = photos;
   if (!first) return [];
   const words = second ? memoryWords : withCaption(memoryWords, first.caption);
-  const collagesIn = collageMaker(tilesOf(photos));
 
   // Some everyday photos are given more room than others, so that the pages vary.
   const whim = whimOf(first.id);

@@ -36,6 +36,8 @@ export function uncropped(photo: Size, room: Size): Size {
   return { width, height: width / aspectOf(photo) };
 }
 
+const fraction = (value: number) => rounded(value, 100_000);
+
 export function photoItem(photo: BookPhoto, at: Box): PhotoItem {
   const frame = {
     ...at,
@@ -43,7 +45,6 @@ export function photoItem(photo: BookPhoto, at: Box): PhotoItem {
     height: Math.max(at.height, THINNEST_SIDE),
   };
   const ratio = aspectOf(frame) / aspectOf(photo);
-  const fraction = (value: number) => rounded(value, 100_000);
   const width = fraction(Math.min(1, ratio));
   const height = fraction(Math.min(1, 1 / ratio));
   const { focus } = photo;

@@ -3,9 +3,8 @@ import type { Theme } from '../themes';
 import { albumChoices, MOST_IN_ALBUM } from './albums';
 import { plateOf, suitsFullBleed } from './bleeds';
 import { FRAME } from './blocks';
-import { collageMaker } from './collage';
 import { MEMORY_GAP, showing, type Option, type Piece } from './options';
-import { GAP_UNDER_PHOTOS, HALF_PAGE, photoOptions, tilesOf } from './photoOptions';
+import { GAP_UNDER_PHOTOS, groupOf, HALF_PAGE, photoOptions, type Group } from './photoOptions';
 import { widestFrame } from './photos';
 import { datedCaption } from './textBlocks';
 import { NO_WORDS, wordsOf, type Words } from './words';
@@ -15,15 +14,18 @@ const THUMBNAIL_WIDTH = 130;
 /** Of giving a special photo less than a full bleed. */
 const SPECIAL_COSTS = { edgeToEdge: 36, framed: 80 };
 
+const NO_PHOTOS = groupOf([]);
+
 /** Splits photos until each group makes a collage, the first of them within `height`. */
-function groupsOf(photos: BookPhoto[], height: number): BookPhoto[][] {
-  if (photos.length <= 1) return photos.length === 0 ? [] : [photos];
+function groupsOf(photos: BookPhoto[], height: number): Group[] {
+  if (photos.length <= 1) return photos.length === 0 ? [] : [groupOf(photos)];
   const thumbnails = photos.filter((photo) => widestFrame(photo) < THUMBNAIL_WIDTH);
   const others = photos.filter((photo) => !thumbnails.includes(photo));
   if (thumbnails.length > 0 && others.length > 0) {
     return [...groupsOf(others, height), ...groupsOf(thumbnails, FRAME.size)];
   }
-  if (collageMaker(tilesOf(photos))({ width: FRAME.size, height }).length > 0) return [photos];
+  const all = groupOf(photos);
+  if (all.collagesIn({ width: FRAME.size, height }).length > 0) return [all];
   const half = Math.floor(photos.length / 2);
   return [...groupsOf(photos.slice(0, half), height), ...groupsOf(photos.slice(half), FRAME.size)];
 }
@@ -32,16 +34,16 @@ function groupsOf(photos: BookPhoto[], height: number): BookPhoto[][] {
 function openings(
   entry: Entry,
   words: Words,
-  framed: BookPhoto[],
+  framed: Group,
   plated: BookPhoto[],
   theme: Theme,
 ): Option[] {
-  const onlyPlates = framed.length === 0 && isWordless(entry);
+  const onlyPlates = framed.photos.length === 0 && isWordless(entry);
   const plates = plated.map((photo, index) => {
     const label = onlyPlates && index === plated.length - 1 ? [entry.date, entry.age] : [];
     const setting = { width: FRAME.size, align: 'center', maxHeight: 120 } as const;
     return {
-      ...plateOf(photo, datedCaption(label, photo.caption, theme, setting)),
+      ...plateOf(photo, datedCaption(label, photo.caption, theme, setting), theme),
       date: entry.date,
     };
   });
@@ -51,7 +53,8 @@ function openings(
     const page = { arrangement: dated.arrangement, height: FRAME.size, stretch: 0, cost: 0 };
     return [{ ...page, plates, draw: ({ x }) => dated.draw(x) }];
   }
-  const options = framed.length > 0 ? photoOptions(framed, words, entry.special) : words.alone();
+  const options =
+    framed.photos.length > 0 ? photoOptions(framed, words, entry.special) : words.alone();
   return options.map((option) => ({ ...option, plates }));
 }
 
@@ -76,14 +79,14 @@ function piecesOfEntry(entry: Entry, theme: Theme): Piece[] {
   const plated = entry.photos.filter(({ wholePage }) => wholePage);
   const framed = entry.photos.filter(({ wholePage }) => !wholePage);
   const room = FRAME.size - words.under(false).height - GAP_UNDER_PHOTOS;
-  const [first = [], ...later] =
-    room >= HALF_PAGE ? groupsOf(framed, room) : [[], ...groupsOf(framed, FRAME.size)];
+  const [first = NO_PHOTOS, ...later] =
+    room >= HALF_PAGE ? groupsOf(framed, room) : [NO_PHOTOS, ...groupsOf(framed, FRAME.size)];
 
   const usual = openings(entry, words, first, plated, theme);
-  const [lead, ...others] = first;
+  const [lead, ...others] = first.photos;
   const options =
     entry.special && plated.length === 0 && lead && suitsFullBleed(lead)
-      ? favouring(openings(entry, words, others, [lead], theme), usual)
+      ? favouring(openings(entry, words, groupOf(others), [lead], theme), usual)
       : usual;
 
   const chosen = entry.variant === null ? null : entry.variant % options.length;

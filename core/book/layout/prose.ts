@@ -40,7 +40,7 @@ function passagesOf(text: string): Passage[] {
     }
     const lines = breakParagraph(paragraph, TYPE.body, MEASURE);
     unbreakableRuns(lines).forEach((run, index) => {
-      const block = linesBlock(run, TYPE.body, MEASURE, 'left');
+      const block = linesBlock(run, TYPE.body, MEASURE);
       passages.push({ gapAbove: index === 0 ? gap : 0, block });
     });
     gap = lines.length > 1 ? PARAGRAPH_GAP : 0;

@@ -1,7 +1,8 @@
+import { widthOf } from '../text/characters';
 import { breakLines, type Line } from '../text/lines';
 import { accented, resized, TYPE, type TextStyle } from '../text/styles';
 import type { Theme } from '../themes';
-import type { Align, TextItem } from '../types';
+import type { Align, Box, TextItem } from '../types';
 import { box, rounded, stack, type Block } from './blocks';
 
 /** How much of a line's spare width lies to its left. */
@@ -14,34 +15,35 @@ export interface TextBlock extends Block {
   draw: (x: number, y: number) => TextItem[];
 }
 
-export function linesBlock(
-  lines: Line[],
-  style: TextStyle,
-  width: number,
-  align: Align,
-): TextBlock {
-  const lineAt = (line: Line, x: number, y: number): TextItem => {
-    const edge = line.rightToLeft ? MIRRORED[align] : align;
-    return {
-      kind: 'text',
-      box: box(x + (width - line.width) * SPARE_ON_LEFT[edge], y, line.width, style.leading),
-      role: style.role,
-      text: line.text,
-      face: style.face,
-      size: rounded(style.size),
-      tracking: rounded(style.tracking),
-      color: style.color,
-      baseline: rounded(y + style.leading / 2 + style.size * BASELINE_BELOW_MIDDLE),
-      align: edge,
-      rightToLeft: line.rightToLeft,
-    };
-  };
-  return {
-    height: lines.length * style.leading,
-    draw: (x, y) =>
-      lines.flatMap((line, row) => (line.text ? [lineAt(line, x, y + row * style.leading)] : [])),
-  };
+function lineItems(lines: Line[], style: TextStyle, align: Align, at: Omit<Box, 'height'>) {
+  return lines
+    .map((line, row): TextItem => {
+      const edge = line.rightToLeft ? MIRRORED[align] : align;
+      const x = at.x + (at.width - line.width) * SPARE_ON_LEFT[edge];
+      const y = at.y + row * style.leading;
+      return {
+        kind: 'text',
+        box: box(x, y, line.width, style.leading),
+        role: style.role,
+        text: line.text,
+        face: style.face,
+        size: rounded(style.size),
+        tracking: rounded(style.tracking),
+        color: style.color,
+        baseline: rounded(y + style.leading / 2 + style.size * BASELINE_BELOW_MIDDLE),
+        align: edge,
+        rightToLeft: line.rightToLeft,
+      };
+    })
+    .filter(({ text }) => text);
 }
+
+export const linesBlock = (lines: Line[], style: TextStyle, width: number): TextBlock => ({
+  height: lines.length * style.leading,
+  draw(x, y) {
+    return lineItems(lines, style, 'left', { x, y, width });
+  },
+});
 
 /** The same number of lines, as even as they can be, so that no word is left alone on the last. */
 function balanced(lines: Line[], text: string, style: TextStyle, width: number): Line[] {
@@ -74,7 +76,7 @@ export function textBlock(text: string, style: TextStyle, setting: Setting): Tex
     height: lines.length * style.leading,
     draw(x, y) {
       const evened = isDisplayed ? balanced(lines, text, style, width) : lines;
-      return linesBlock(evened, style, width, align).draw(x, y);
+      return lineItems(evened, style, align, { x, y, width });
     },
   };
 }
@@ -85,10 +87,9 @@ export const joined = (parts: (string | null)[]) => parts.filter(Boolean).join('
 export function labelBlock(parts: string[], theme: Theme, setting: Setting, base = TYPE.label) {
   const style = accented(base, theme);
   const capitals = parts.filter(Boolean).map((part) => part.toUpperCase());
-  const together = textBlock(joined(capitals), style, setting);
-  return together.height > style.leading
-    ? textBlock(capitals.join('\n'), style, setting)
-    : together;
+  const together = joined(capitals);
+  const fits = widthOf(together, style) <= setting.width;
+  return textBlock(fits ? together : capitals.join('\n'), style, setting);
 }
 
 export function datedCaption(

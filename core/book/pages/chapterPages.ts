@@ -40,7 +40,7 @@ export function chapterLeaves(chapter: BookChapter, firstPage: number, theme: Th
   const runsOn = epigraph.height > MOST_LINES_ON_OPENING * epigraphStyle.leading;
 
   const words = stack(
-    labelBlock([chapter.label, chapterDates(chapter)], theme, centred, resized(TYPE.label, 8)),
+    labelBlock([chapter.label, chapterDates(chapter)], theme, centred, resized(TYPE.label, 9)),
     8,
     textBlock(chapter.title, resized(TYPE.display, 34), { ...centred, maxHeight: 100 }),
     12,
@@ -61,5 +61,5 @@ export function chapterLeaves(chapter: BookChapter, firstPage: number, theme: Th
     options: piece.options.map((option) => ({ ...option, memories: [] })),
   }));
   const pieces = [...preface, ...piecesOf(chapter.entries, theme)];
-  return [opening, ...memoryLeaves(pieces, firstPage + 1)];
+  return [opening, ...memoryLeaves(pieces, firstPage + 1, theme)];
 }

@@ -20,7 +20,8 @@ export interface ContentsLine {
   page: number;
 }
 
-const LINES_PER_PAGE = 17;
+/** From trying to just past the first birthday. */
+const LINES_PER_PAGE = 18;
 const HEADING_ROOM = 56;
 const LOOSEST_LINE = 36;
 const COLUMNS = { label: 104, page: 32 };

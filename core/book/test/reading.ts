@@ -22,6 +22,8 @@ export const memoryIdsOn = (pages) => [
 export const arrangementsOn = (pages) =>
   pages.flatMap(({ memories }) => memories.map(({ arrangement }) => arrangement));
 
+export const isInMeadow = (page) => itemsOf('art', page).some(({ name }) => name === 'meadow');
+
 const ROUNDING = 0.03;
 
 const overlap = (a, b) =>

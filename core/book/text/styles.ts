@@ -29,9 +29,9 @@ export const TYPE = {
   smallTitle: style('heading', 'heading', 17, 23),
   lead: style('body', 'italic', 15, 24),
   body: style('body', 'text', 12, 19),
-  caption: style('caption', 'italic', 9.5, 13.5),
-  label: style('label', 'label', 7.5, 13),
-  smallLabel: style('label', 'label', 6.5, 11),
+  caption: style('caption', 'italic', 10.5, 14),
+  label: style('label', 'label', 8.25, 13),
+  smallLabel: style('label', 'label', 7, 11),
   folio: style('folio', 'text', 8.5, 12),
 };
 

@@ -1,9 +1,6 @@
-import { firstChapterPage } from '@plumlet/core/book/binding';
-import { layoutBook } from '@plumlet/core/book/layoutBook';
+import { layoutSteps } from '@plumlet/core/book/layoutBook';
 import { chapterLeaves } from '@plumlet/core/book/pages/chapterPages';
 import type { Leaf } from '@plumlet/core/book/pages/leaf';
-import { selectContents } from '@plumlet/core/book/selection';
-import { THEMES } from '@plumlet/core/book/themes';
 import type { Book, BookInput } from '@plumlet/core/book/types';
 
 import { pause } from './pause';
@@ -28,20 +25,18 @@ export class Typesetter {
     signal?: AbortSignal,
     onProgress?: (progress: number) => void,
   ): Promise<Book | null> {
-    const { chapters } = selectContents(input);
-    const theme = THEMES[input.draft.theme ?? 'garden'];
-    let page = firstChapterPage(chapters.length);
+    const steps = layoutSteps(input, this.leavesOf);
     let pausedAt = 0;
-    for (const [index, chapter] of chapters.entries()) {
+    while (!signal?.aborted) {
+      const step = steps.next();
+      if (step.done) return step.value;
       if (Date.now() - pausedAt > LONGEST_STRETCH_MS) {
-        onProgress?.(index / chapters.length);
+        onProgress?.(step.value);
         await pause(1);
         pausedAt = Date.now();
       }
-      if (signal?.aborted) return null;
-      page += this.leavesOf(chapter, page, theme).length;
     }
-    return layoutBook(input, this.leavesOf);
+    return null;
   }
 
   private readonly leavesOf: typeof chapterLeaves = (chapter, firstPage, theme) => {
