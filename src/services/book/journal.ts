@@ -47,6 +47,11 @@ export async function countSharedMemories({ database }: Account): Promise<number
   return row?.count ?? 0;
 }
 
+export async function hasUnsentChanges({ database }: Account): Promise<boolean> {
+  const unsent = `SELECT id FROM records ${IN_BOOK} AND edit_id IS NOT NULL LIMIT 1`;
+  return (await database.query(unsent, [...BOOK_KINDS])).length > 0;
+}
+
 export async function filesOnlyOnThisPhone({ database }: Account): Promise<string[]> {
   return (await database.query<{ id: string }>('SELECT id FROM uploads')).map(({ id }) => id);
 }

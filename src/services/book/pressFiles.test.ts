@@ -112,6 +112,32 @@ it('asks for another look when the choices changed on the parent’s other phone
   await expect(makePressFiles(phone.account, previewed)).rejects.toThrow(PagesChanged);
 });
 
+it('asks for an update when the server lays the same journal out differently', async () => {
+  const phone = await aPhone();
+  phone.network = (request, send) => {
+    if (request.url === '/book/builds') {
+      request.data = JSON.stringify({ volume: 1, fingerprint: '0'.repeat(64) });
+    }
+    return send();
+  };
+
+  const making = makePressFiles(phone.account, await previewOn(phone));
+
+  await expect(making).rejects.toThrow('Update the app');
+});
+
+it('points to Backup when the book holds a memory that the server refused', async () => {
+  const phone = await aPhone();
+  await phone.save('memory', aMemory());
+  await phone.account.database.write((transaction) =>
+    transaction.query(`UPDATE records SET rejection = 'Refused' WHERE kind = 'memory'`),
+  );
+
+  const making = makePressFiles(phone.account, await previewOn(phone));
+
+  await expect(making).rejects.toThrow('Backup, in Settings');
+});
+
 it('says where a photo is when no phone has uploaded it', async () => {
   const phone = await aPhone();
   await phone.save('memory', aMemory({ type: 'photo', mediaIds: [randomUUID()] }));

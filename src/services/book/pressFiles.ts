@@ -8,8 +8,14 @@ import { downloadOf } from '../api/client';
 import type { Sharing, Transfer } from '../device/sharing';
 import { Problem } from '../problemText';
 import type { Account } from '../session/account';
-import { filesOnlyOnThisPhone, sharedJournalStamp } from './journal';
+import {
+  filesOnlyOnThisPhone,
+  hasUnsentChanges,
+  readBookInput,
+  sharedJournalStamp,
+} from './journal';
 import { pause } from './pause';
+import { Typesetter } from './Typesetter';
 
 const ASK_EVERY_MS = 500;
 
@@ -33,7 +39,11 @@ interface Watcher {
 }
 
 /** Nothing was made, and the parent is asked to look at the book again. */
-export class PagesChanged extends Problem {}
+export class PagesChanged extends Problem {
+  constructor() {
+    super('The journal changed while you were looking, so some pages may be different now.');
+  }
+}
 
 /** Has the server make press files of exactly the previewed pages. Null if no longer followed. */
 export async function makePressFiles(
@@ -56,10 +66,7 @@ export async function makePressFiles(
 
 async function syncUnchanged(account: Account, { journalStamp }: Previewed) {
   await account.sync.records();
-  if ((await sharedJournalStamp(account)) === journalStamp) return;
-  throw new PagesChanged(
-    'The journal changed while you were looking, so some pages may be different now.',
-  );
+  if ((await sharedJournalStamp(account)) !== journalStamp) throw new PagesChanged();
 }
 
 async function requestBuild(account: Account, previewed: Previewed): Promise<Build> {
@@ -70,11 +77,25 @@ async function requestBuild(account: Account, previewed: Previewed): Promise<Bui
   } catch (error) {
     if (!(error instanceof ApiFailure && error.code === 'pages_differ')) throw error;
     await syncUnchanged(account, previewed);
-    throw new PagesChanged(
-      'These pages differ from the ones that we would print. If that happens again, ' +
-        'update Plumlet, and check for a memory that is only on this phone.',
+    throw await whyPagesDiffer(account, request);
+  }
+}
+
+/** Asked after a sync, when the server has laid out other pages than the phone did. */
+async function whyPagesDiffer(account: Account, request: BuildRequest): Promise<Problem> {
+  const book = await new Typesetter().layOut(await readBookInput(account));
+  const volume = book?.volumes[request.volume - 1];
+  if (!volume || fingerprintOf(volume) !== request.fingerprint) return new PagesChanged();
+  if (await hasUnsentChanges(account)) {
+    return new Problem(
+      'Part of the journal is only on this phone. Backup, in Settings, shows what is waiting.',
     );
   }
+  // The journal is the same on both, so their layout code isn't.
+  return new Problem(
+    'This version of Plumlet lays out pages differently from our press. Update the app, or if it ' +
+      'is up to date, try again another day. Your choices are saved.',
+  );
 }
 
 async function followBuild({ api }: Account, requested: Build, { onStep, signal }: Watcher) {
