@@ -29,6 +29,12 @@ export async function actAs(transaction: Transaction, userId: string) {
   );
 }
 
+/**
+ * SQL for the acting user's spaces, as in `space_id = ANY(…)`. Row-level security only filters, so
+ * a query that names no space would read every family's rows on its way.
+ */
+export const OWN_SPACES = 'ARRAY(SELECT space_id FROM members)';
+
 /** Takes back the server's own rights, as enqueueing a job needs. */
 export async function actAsServer(transaction: Transaction) {
   await transaction.query('SET LOCAL ROLE NONE');

@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import type { MediaKind } from '@plumlet/core/api/media';
 import { mediaPath } from '@plumlet/core/export/names';
 
-import type { Transaction } from '../database/transactions';
+import { OWN_SPACES, type Transaction } from '../database/transactions';
 import { pathOfFile } from '../media/storage';
 import type { ZipEntry } from './zipStream';
 
@@ -22,11 +22,11 @@ const FILES = `
     SELECT file_id::uuid AS id, data ->> 'title' AS title,
       left(data ->> 'occurredAt', 10) AS day
     FROM records, jsonb_array_elements_text(data -> 'mediaIds') AS file_id
-    WHERE space_id = ANY(ARRAY(SELECT space_id FROM members)) AND kind = 'memory'
+    WHERE space_id = ANY(${OWN_SPACES}) AND kind = 'memory'
     UNION ALL
     SELECT file_id::uuid, 'The birth story', left(data ->> 'bornAt', 10)
     FROM records, jsonb_array_elements_text(data -> 'mediaIds') AS file_id
-    WHERE space_id = ANY(ARRAY(SELECT space_id FROM members)) AND records.id = 'birthStory'
+    WHERE space_id = ANY(${OWN_SPACES}) AND records.id = 'birthStory'
     UNION ALL
     SELECT id, NULL, NULL FROM files WHERE owner_id = acting_user() AND stored_at IS NOT NULL
   )

@@ -1,7 +1,7 @@
 import type { PulledChange } from '@plumlet/core/api/sync';
 import type { Kind, RecordData } from '@plumlet/core/records/kinds';
 
-import type { Transaction } from '../database/transactions';
+import { OWN_SPACES, type Transaction } from '../database/transactions';
 import { PULLED_COLUMNS } from '../sync/recordRows';
 
 const PAGE_ROWS = 200;
@@ -15,7 +15,7 @@ export async function* recordPages<K extends Kind>(transaction: Transaction, ...
   await transaction.query(
     `DECLARE exported NO SCROLL CURSOR FOR
      SELECT ${PULLED_COLUMNS} FROM records
-     WHERE space_id = ANY(ARRAY(SELECT space_id FROM members)) AND kind = ANY($1) AND data IS NOT NULL
+     WHERE space_id = ANY(${OWN_SPACES}) AND kind = ANY($1) AND data IS NOT NULL
      ORDER BY
        coalesce(data ->> 'occurredAt', data ->> 'start', data ->> 'bornAt', data ->> 'date') COLLATE "C",
        id`,

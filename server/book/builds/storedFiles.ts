@@ -1,4 +1,4 @@
-import type { Transaction } from '../../database/transactions';
+import { OWN_SPACES, type Transaction } from '../../database/transactions';
 import { Refusal } from '../../http/refusals';
 
 /** Refuses unless each file has been uploaded, and the acting user may see it. */
@@ -18,7 +18,8 @@ export async function requireStoredFiles(transaction: Transaction, ids: string[]
 /** The files that the acting user's journal lists, and that no phone has uploaded yet. */
 export async function awaitedFileIds(transaction: Transaction): Promise<string[]> {
   const { rows } = await transaction.query<{ id: string }>(
-    'SELECT DISTINCT id FROM record_files JOIN files ON id = file_id WHERE stored_at IS NULL',
+    `SELECT DISTINCT id FROM record_files JOIN files ON id = file_id
+     WHERE space_id = ANY(${OWN_SPACES}) AND stored_at IS NULL`,
   );
   return rows.map(({ id }) => id);
 }

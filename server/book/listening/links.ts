@@ -6,7 +6,7 @@ import type { Item, Volume } from '@plumlet/core/book/types';
 import { isUuid } from '@plumlet/core/records/fields';
 import type { Pool } from 'pg';
 
-import { asUser, type Transaction } from '../../database/transactions';
+import { asUser, OWN_SPACES, type Transaction } from '../../database/transactions';
 import { notFound } from '../../http/refusals';
 import type { Settings } from '../../settings';
 
@@ -69,7 +69,8 @@ export function withLinks(volume: Volume, tokens: Map<string, string>, settings:
 export async function familyLinks(transaction: Transaction): Promise<ListeningLink[]> {
   const { rows } = await transaction.query<ListeningLink>(
     `SELECT links.id, data ->> 'title' AS title, created_at AS "createdAt", is_on AS "isOn"
-     FROM ${LIVE_LINKS} ORDER BY data ->> 'occurredAt', created_at, links.id`,
+     FROM ${LIVE_LINKS} WHERE family_id = ANY(${OWN_SPACES})
+     ORDER BY data ->> 'occurredAt', created_at, links.id`,
   );
   return rows;
 }
