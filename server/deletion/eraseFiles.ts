@@ -1,8 +1,12 @@
 import path from 'node:path';
 
+import pLimit from 'p-limit';
+
 import { booksFolder } from '../book/storage';
 import type { FollowUp, Storage } from '../jobs/followUps';
 import { folderOfFile, removeFolder } from '../media/storage';
+
+const eightAtATime = pLimit(8);
 
 /** A file's thumbnail and crops are in its folder, and go with it. */
 export async function eraseFilesWithoutRows({ pool, settings }: Storage, fileIds: string[]) {
@@ -11,7 +15,8 @@ export async function eraseFilesWithoutRows({ pool, settings }: Storage, fileIds
      WHERE NOT EXISTS (SELECT FROM files WHERE id = given.id)`,
     [fileIds],
   );
-  for (const { id } of rows) await removeFolder(folderOfFile(settings.mediaDir, id));
+  const folders = rows.map(({ id }) => folderOfFile(settings.mediaDir, id));
+  await Promise.all(folders.map((folder) => eightAtATime(removeFolder, folder)));
 }
 
 export const eraseAccountFiles: FollowUp<{ userId: string; fileIds: string[] }> = {
