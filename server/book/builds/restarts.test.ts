@@ -1,7 +1,6 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
+import { startServerProcess } from '../../../dev/server/serverProcess';
 import { testServer } from '../../test/testServer';
 import { aQuickBuild, askForBuild, bookFilesOf, untilBuild, writePhotoMemory } from '../test/books';
 import { endBuild, leaseNextBuild } from './leases';
@@ -33,14 +32,10 @@ async function queueBuild() {
 
 it('finishes on another instance the build of one that was killed', async () => {
   const { settings } = server.dependencies;
-  const doomed = fork(require.resolve('../test/instanceProcess.ts'), {
-    execArgv: ['--import', 'tsx'],
-  });
-  doomed.send(settings);
+  const doomed = await startServerProcess(settings);
   const { owner, id } = await aHalfWrittenBuild();
 
-  doomed.kill('SIGKILL');
-  await once(doomed, 'exit');
+  await doomed.stop('SIGKILL');
   await letLeasesLapse();
   const survivor = aBuilder();
   await untilBuild(owner, id).finally(survivor.stop);
