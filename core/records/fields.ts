@@ -43,8 +43,8 @@ export const endInstant = () =>
   instant()
     .nullable()
     .test('after-start', 'The end can’t be before the start', (end, context) => {
-      const { start } = context.parent as { start?: string };
-      return !end || !start || millisecondsBetween(start, end) >= 0;
+      const { start } = context.parent as { start?: unknown };
+      return !end || typeof start !== 'string' || millisecondsBetween(start, end) >= 0;
     });
 
 export function within(range: Range) {

@@ -13,6 +13,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Dependencies } from '../dependencies';
 import { clientAddress, countTry } from '../http/rateLimits';
+import { readInput } from '../http/readInput';
 import { withFollowUps } from '../jobs/followUps';
 import { confirmPassword } from './confirmPassword';
 import { LIMITS } from './limits';
@@ -26,24 +27,24 @@ export function signInRoutes(app: FastifyInstance, dependencies: Dependencies) {
   const { pool } = dependencies;
 
   app.post('/auth/register', async (request): Promise<SessionReply> => {
-    const registration = registrationSchema.validateSync(request.body);
+    const registration = readInput(registrationSchema, request.body);
     await countTry(pool, LIMITS.signUpsByNetwork, clientAddress(request));
     const user = await createUser(pool, registration);
     return { token: await startSession(pool, user.id), user };
   });
 
   app.post('/auth/login', (request) =>
-    signIn(pool, credentialsSchema.validateSync(request.body), clientAddress(request)),
+    signIn(pool, readInput(credentialsSchema, request.body), clientAddress(request)),
   );
 
   app.post('/auth/reset-code', (request) =>
-    requestCode(pool, codeRequestSchema.validateSync(request.body).email, clientAddress(request)),
+    requestCode(pool, readInput(codeRequestSchema, request.body).email, clientAddress(request)),
   );
 
   app.post('/auth/reset', (request) =>
     resetPassword(
       dependencies,
-      passwordResetSchema.validateSync(request.body),
+      readInput(passwordResetSchema, request.body),
       clientAddress(request),
     ),
   );
@@ -58,13 +59,13 @@ export function accountRoutes(app: FastifyInstance, dependencies: Dependencies) 
   });
 
   app.post('/account/name', async (request) => {
-    const { displayName } = nameChangeSchema.validateSync(request.body);
+    const { displayName } = readInput(nameChangeSchema, request.body);
     await renameUser(pool, request.user.id, displayName);
     return {};
   });
 
   app.post('/account/password', async (request) => {
-    const { currentPassword, newPassword } = passwordChangeSchema.validateSync(request.body);
+    const { currentPassword, newPassword } = readInput(passwordChangeSchema, request.body);
     await confirmPassword(pool, request.user, currentPassword);
     const change = {
       userId: request.user.id,

@@ -8,6 +8,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { actAs, actAsServer, asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
+import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
 import { withFollowUps } from '../jobs/followUps';
 import { addToLedger } from '../restore/ledger';
@@ -29,7 +30,7 @@ export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
   }));
 
   app.post('/book/builds', ({ user, body }) =>
-    requestBuild(dependencies, user.id, buildRequestSchema.validateSync(body)),
+    requestBuild(dependencies, user.id, readInput(buildRequestSchema, body)),
   );
 
   app.get<ById>('/book/builds/:id', ({ user, params }) =>
@@ -47,7 +48,7 @@ export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
   );
 
   app.post('/book/orders', ({ user, body }) => {
-    const { buildId } = orderRequestSchema.validateSync(body);
+    const { buildId } = readInput(orderRequestSchema, body);
     return placeOrder(dependencies, { id: buildId, userId: user.id });
   });
 
@@ -59,7 +60,7 @@ export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
   app.get('/book/links', async ({ user }) => ({ links: await asUser(pool, user.id, familyLinks) }));
 
   app.put<ById>('/book/links/:id', async ({ user, params, body }) => {
-    const { isOn } = linkChangeSchema.validateSync(body);
+    const { isOn } = readInput(linkChangeSchema, body);
     await withFollowUps(dependencies, async (operation) => {
       await actAs(operation.transaction, user.id);
       await switchLink(operation.transaction, params.id, isOn);

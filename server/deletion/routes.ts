@@ -3,13 +3,14 @@ import type { FastifyInstance } from 'fastify';
 
 import { confirmPassword } from '../accounts/confirmPassword';
 import type { Dependencies } from '../dependencies';
+import { readInput } from '../http/readInput';
 import { withFollowUps } from '../jobs/followUps';
 import { addToLedger } from '../restore/ledger';
 import { deleteAccount, wasDeleted } from './deleteAccount';
 
 export function deletionRoutes(app: FastifyInstance, dependencies: Dependencies) {
   app.delete('/account', async ({ user, body }) => {
-    await confirmPassword(dependencies.pool, user, deletionSchema.validateSync(body).password);
+    await confirmPassword(dependencies.pool, user, readInput(deletionSchema, body).password);
     await withFollowUps(dependencies, async (operation) => {
       await deleteAccount(operation, user.id);
       await addToLedger(operation, { type: 'deletedAccount', userId: user.id });

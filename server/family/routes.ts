@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { inTransaction } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { clientAddress, countTry, type RateLimit } from '../http/rateLimits';
+import { readInput } from '../http/readInput';
 import { withFollowUps } from '../jobs/followUps';
 import { cancelInvite, createInvite, liveInviteOf } from './invites';
 import { endPartnership, redeemInvite, startFamily } from './membership';
@@ -38,7 +39,7 @@ export function familyRoutes(app: FastifyInstance, dependencies: Dependencies) {
 
   app.post('/invites/redeem', async (request) => {
     const userId = request.user.id;
-    const { code } = inviteCodeSchema.validateSync(request.body);
+    const { code } = readInput(inviteCodeSchema, request.body);
     await countTry(pool, CODES_PER_USER, userId);
     await countTry(pool, CODES_PER_ADDRESS, clientAddress(request));
     return withFollowUps(dependencies, (operation) => redeemInvite(operation, userId, code));

@@ -1,6 +1,5 @@
 import type { ErrorReply } from '@plumlet/core/api/account';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ValidationError } from 'yup';
 
 import { discardRestOf } from './connections';
 
@@ -22,7 +21,6 @@ export const notFound = () => new Refusal(404, 'not_found', 'We couldn’t find 
 function refusalFor(error: FastifyError): Refusal {
   const status = error.statusCode ?? 500;
   if (error instanceof Refusal) return error;
-  if (ValidationError.isError(error)) return new Refusal(400, 'invalid', error.message);
   if (status === 413) return new Refusal(413, 'too_large', 'That is too much to send at once.');
   if (status < 500) return new Refusal(status, 'invalid', error.message);
   return new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again.');

@@ -10,6 +10,7 @@ import { object, string } from 'yup';
 import { tokenHashOf } from '../accounts/sessions';
 import { asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
+import { readInput } from '../http/readInput';
 import { takeFromOutbox } from './outbox';
 import { stillWanted } from './stillWanted';
 
@@ -17,7 +18,7 @@ const collectBody = object({ timeZone: string().max(100) });
 
 export function notificationRoutes(app: FastifyInstance, { pool, pushGateway }: Dependencies) {
   app.post('/notifications/collect', async (request): Promise<CollectReply> => {
-    const { timeZone } = collectBody.validateSync(request.body);
+    const { timeZone } = readInput(collectBody, request.body);
     const token = tokenHashOf(request).toString('hex');
     await pushGateway.register(token);
     // A phone can know a zone that this server doesn't yet, and it still gets its messages.

@@ -45,6 +45,8 @@ export const rejection = (id: string, code: string, message: string): Rejection 
   message,
 });
 
+const isObject = (value: unknown): value is Record<string, unknown> => typeof value === 'object';
+
 const envelopeSchema = object({
   kind: string().required(),
   id: string().required(),
@@ -54,7 +56,7 @@ const envelopeSchema = object({
   familyId: uuid().nullable(),
   resentFrom: string<Space>().oneOf(['personal', 'shared']).nullable(),
   firstAuthorId: uuid().nullable(),
-  data: mixed<Record<string, unknown>>().nullable().defined(),
+  data: mixed(isObject).nullable().defined(),
 }).required();
 
 /** Never throws for what a phone sent: a bad item gets a verdict, and the batch goes on. */

@@ -9,6 +9,7 @@ import type { FastifyInstance } from 'fastify';
 import { array, object, string } from 'yup';
 
 import type { Dependencies } from '../dependencies';
+import { readInput } from '../http/readInput';
 import { Refusal } from '../http/refusals';
 import { claimMissingFiles } from './missingFiles';
 import { pull } from './pull';
@@ -24,7 +25,7 @@ export function syncRoutes(app: FastifyInstance, dependencies: Dependencies) {
   const { pool } = dependencies;
 
   app.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES }, async (request): Promise<PushReply> => {
-    const { changes } = pushBody.required().validateSync(request.body, { strict: true });
+    const { changes } = readInput(pushBody.required(), request.body, { strict: true });
     if (changes.length > MAX_CHANGES_PER_PUSH) {
       throw new Refusal(413, 'too_large', `Send at most ${MAX_CHANGES_PER_PUSH} changes at once.`);
     }
@@ -32,10 +33,10 @@ export function syncRoutes(app: FastifyInstance, dependencies: Dependencies) {
   });
 
   app.get('/sync/pull', (request) =>
-    pull(pool, request.user, pullQuery.validateSync(request.query).since),
+    pull(pool, request.user, readInput(pullQuery, request.query).since),
   );
 
   app.post('/sync/files', async ({ user, body }): Promise<FileIds> => {
-    return { ids: await claimMissingFiles(pool, user.id, filesBody.validateSync(body).ids) };
+    return { ids: await claimMissingFiles(pool, user.id, readInput(filesBody, body).ids) };
   });
 }

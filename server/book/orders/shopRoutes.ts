@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { string } from 'yup';
 
 import type { Dependencies } from '../../dependencies';
+import { readInput } from '../../http/readInput';
 import { notFound, Refusal } from '../../http/refusals';
 import { sendPressFile } from '../storage';
 import { advanceOrder, findOrder, type OrderRow } from './orders';
@@ -57,6 +58,6 @@ export function shopRoutes(app: FastifyInstance, { pool, settings }: Dependencie
     '/shop/orders/:id/status/:status',
     { onRequest },
     async ({ params }) =>
-      forShop(await advanceOrder(pool, params.id, statusSchema.validateSync(params.status))),
+      forShop(await advanceOrder(pool, params.id, readInput(statusSchema, params.status))),
   );
 }
