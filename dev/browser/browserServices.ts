@@ -8,6 +8,7 @@ import { keepAwake } from '../../src/services/device/keepAwake';
 import { speaker } from '../../src/services/device/speaker';
 import { textSharing } from '../../src/services/device/textSharing';
 import type { Services } from '../../src/services/Services';
+import { Session } from '../../src/services/session/Session';
 import { Playback } from '../../src/services/voice/Playback';
 import { FakeHealthSource, sampleReadings } from '../fakeHealthSource';
 import { VoiceInboxInMemory } from '../voiceInbox';
@@ -26,8 +27,7 @@ import { sharing } from './sharing';
 import './preview.css';
 
 /** The real adapter where its library runs in a browser, and a stand-in where it doesn't. */
-export const browserServices = (apiUrl: string): Services => ({
-  apiUrl,
+const adapters = {
   CheckoutView,
   backgroundTask,
   biometrics,
@@ -54,4 +54,10 @@ export const browserServices = (apiUrl: string): Services => ({
   voiceInbox: new VoiceInboxInMemory(),
   // A desktop browser has no share sheet.
   textSharing: { ...textSharing, share: textSharing.copy },
+};
+
+export const browserServices = (apiUrl: string): Services => ({
+  ...adapters,
+  apiUrl,
+  session: new Session({ ...adapters, apiUrl }),
 });

@@ -5,6 +5,7 @@ import { TextInput } from 'react-native';
 import { App } from '../../App';
 import { FakeHealthSource } from '../../dev/fakeHealthSource';
 import { VoiceInboxInMemory } from '../../dev/voiceInbox';
+import { Session } from '../../src/services/session/Session';
 import { TestMicrophone, TestSpeaker } from '../../src/services/test/audioStandIns';
 import { photoStandIn } from '../../src/services/test/photoStandIn';
 import { privacyStandIns } from '../../src/services/test/privacyStandIns';
@@ -76,7 +77,8 @@ export class AppPhone extends TestPhone {
   /** Launches the app. Called again, it kills the app that is running and launches afresh. */
   async open() {
     await cleanupAsync();
-    await renderAsync(<App services={{ ...this.services, ...this.hardware }} />);
+    const services = { ...this.services, ...this.hardware };
+    await renderAsync(<App services={{ ...services, session: new Session(services) }} />);
     return this;
   }
 

@@ -1,6 +1,6 @@
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useEffect, type ReactNode } from 'react';
 
-import { Session } from '../services/session/Session';
+import type { Session } from '../services/session/Session';
 import { useServices } from './ServicesContext';
 import { useProvided } from './useProvided';
 
@@ -9,12 +9,11 @@ const SessionContext = createContext<Session | null>(null);
 export const useSession = () => useProvided(SessionContext);
 
 export function SessionProvider({ children }: { children: ReactNode }) {
-  const services = useServices();
-  const [session] = useState(() => new Session(services));
+  const { session } = useServices();
 
   useEffect(() => {
-    void session.resume();
-    return () => void session.account?.close();
+    void session.hold();
+    return () => void session.release();
   }, [session]);
 
   return <SessionContext value={session}>{children}</SessionContext>;

@@ -20,8 +20,10 @@ export function RootNavigator() {
   }, [state.status]);
 
   // A shared copy can't go when the share sheet closes, since another app may still be reading it.
+  useEffect(() => void sharing.clear().catch(console.warn), [sharing]);
+
   useEffect(() => {
-    if (state.status === 'opening') sharing.clear().catch(console.warn);
+    if (state.status === 'signedIn') backgroundTask.schedule().catch(console.warn);
     if (state.status === 'signedOut') {
       Promise.all([sharing.clear(), notifications.dismissAll(), backgroundTask.cancel()]).catch(
         console.warn,

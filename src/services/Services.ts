@@ -22,6 +22,7 @@ import type { Secrets } from './device/secrets';
 import type { Sharing } from './device/sharing';
 import type { VoiceInbox } from './device/voiceInbox';
 import type { TextSharing } from './device/textSharing';
+import type { Session } from './session/Session';
 import type { Playback } from './voice/Playback';
 
 /** What an account needs to store and sync, with or without a screen. */
@@ -54,6 +55,7 @@ export interface Services extends StorageServices {
   playback: Playback;
   printer: Printer;
   privacyCover: PrivacyCover;
+  session: Session;
   sharing: Sharing;
   SheetTextInput: ComponentType<TextInputProps>;
   voiceInbox: VoiceInbox;

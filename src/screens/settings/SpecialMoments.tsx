@@ -17,7 +17,7 @@ const COLLECT_EVERY_MS = 15_000;
 /** Draws nothing. It collects the partner's special moments, and opens the one that is tapped. */
 export function SpecialMoments() {
   const { api, database, records, sync } = useAccount();
-  const { notifications, backgroundTask } = useServices();
+  const { notifications } = useServices();
   const navigation = useNavigation();
   const isExpecting = expectsNotifications(useFamily());
   const lockState = useObservable(useAppLock().state);
@@ -27,10 +27,6 @@ export function SpecialMoments() {
     () => new RetryingLoop(() => collectNotifications(api, notifications), COLLECT_EVERY_MS),
   );
   useSyncWhileOpen(collecting);
-
-  useEffect(() => {
-    (isExpecting ? backgroundTask.schedule() : backgroundTask.cancel()).catch(console.warn);
-  }, [isExpecting, backgroundTask]);
 
   useEffect(() => {
     // If this fails, Settings still shows that notifications aren't allowed.

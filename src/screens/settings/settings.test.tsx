@@ -63,6 +63,12 @@ it('clears shared copies and notifications on signing out', async () => {
   expect(hardware.notifications.shown).toEqual([]);
 });
 
+it('schedules the background task for a parent with no partner', async () => {
+  const { hardware } = await inSettings(await anOwner());
+
+  expect(hardware.backgroundTask.schedule).toHaveBeenCalled();
+});
+
 describe('notifications', () => {
   it('are turned off for the account', async () => {
     const phone = await inSettings(await anOwner());

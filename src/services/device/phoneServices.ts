@@ -3,8 +3,9 @@ import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
 
-import { collectInBackground } from '../notifications/collectNotifications';
 import type { Services } from '../Services';
+import { Session } from '../session/Session';
+import { workInBackground } from '../session/workInBackground';
 import { Playback } from '../voice/Playback';
 import { CheckoutView } from './CheckoutView';
 import { defineBackgroundTask } from './backgroundTask';
@@ -29,20 +30,14 @@ import { textSharing } from './textSharing';
 import { speaker } from './speaker';
 import { voiceInbox } from './voiceInbox';
 
-const httpAdapter = axios.getAdapter('xhr');
-
-export const phoneServices = (apiUrl: string): Services => ({
-  apiUrl,
+const adapters = {
   CheckoutView,
-  backgroundTask: defineBackgroundTask('special-moments', () =>
-    collectInBackground({ apiUrl, httpAdapter, notifications, secrets }),
-  ),
   biometrics,
   connectivity,
   databases,
   DatePicker,
   haptics,
-  httpAdapter,
+  httpAdapter: axios.getAdapter('xhr'),
   mediaFolderOf,
   microphone,
   newId: randomUUID,
@@ -60,4 +55,12 @@ export const phoneServices = (apiUrl: string): Services => ({
   SheetTextInput: BottomSheetTextInput,
   voiceInbox,
   textSharing,
-});
+};
+
+export function phoneServices(apiUrl: string): Services {
+  const session = new Session({ ...adapters, apiUrl });
+  const backgroundTask = defineBackgroundTask('background-sync', () =>
+    workInBackground(session, notifications),
+  );
+  return { ...adapters, apiUrl, session, backgroundTask };
+}

@@ -9,7 +9,7 @@ import { AccountsOnPhone, type SessionServices } from './AccountsOnPhone';
 
 const SECRET_NAME = 'session';
 
-export async function readSavedSession(secrets: Secrets): Promise<SavedSession | null> {
+async function readSavedSession(secrets: Secrets): Promise<SavedSession | null> {
   const saved = await secrets.get(SECRET_NAME);
   return saved ? (JSON.parse(saved) as SavedSession) : null;
 }
@@ -28,10 +28,31 @@ export class Session {
   private readonly onPhone: AccountsOnPhone;
   /** Closing and wiping take turns, since an open database can't be deleted. */
   private tidying = Promise.resolve();
+  private resuming = Promise.resolve();
+  private holderCount = 0;
 
   constructor(private readonly services: SessionServices) {
     this.api = createApi(services);
     this.onPhone = new AccountsOnPhone(services, this.api);
+  }
+
+  /**
+   * Keeps the account open until `release`. The screens and the background task share it, since a
+   * second sync on one database could store an older reply over a newer one.
+   */
+  hold(): Promise<void> {
+    if (this.holderCount === 0) this.resuming = this.resume();
+    this.holderCount += 1;
+    return this.resuming;
+  }
+
+  async release() {
+    await this.resuming;
+    this.holderCount -= 1;
+    if (this.holderCount > 0) return;
+    const { account } = this;
+    this.state.set({ status: 'opening' });
+    await account?.close();
   }
 
   /** Opens the account that was signed in last, without asking the server. */
