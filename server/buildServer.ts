@@ -11,6 +11,7 @@ import type { Dependencies } from './dependencies';
 import { exportRoutes } from './export/routes';
 import { familyRoutes } from './family/routes';
 import { TIMEOUTS } from './http/connections';
+import { ignoreTypeOfEmptyBody } from './http/emptyBodies';
 import { privateLogging, type LogOptions } from './http/logging';
 import { notFound, replyWithRefusal } from './http/refusals';
 import { mediaRoutes } from './media/routes';
@@ -33,6 +34,7 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
   app.setNotFoundHandler(() => {
     throw notFound();
   });
+  app.addHook('onRequest', ignoreTypeOfEmptyBody);
   app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },

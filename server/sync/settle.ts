@@ -1,6 +1,7 @@
 import type { PushResult } from '@plumlet/core/api/sync';
 
 import { inheritedBy, sharesHistory } from './afterRestore';
+import { idDerivedFrom } from './keptCopies';
 import { rejection, type Change, type Rejection } from './readChange';
 import { asPulled, type RecordRow } from './recordRows';
 
@@ -35,7 +36,7 @@ export function settle(change: Change, current: RecordRow | undefined, sender: S
 
   const wins = outranks(incoming, current);
   const outcome = wins ? applied(incoming, change.amended) : stale(current);
-  if (descendsFrom(change, current) || sharesHistory(change, current)) return outcome;
+  if (descendsFrom(change, current, sender) || sharesHistory(change, current)) return outcome;
 
   const [winner, loser] = wins ? [incoming, current] : [current, incoming];
   const crossing = { winner, loser };
@@ -83,13 +84,13 @@ const stale = (current: RecordRow, tie?: { isTie: boolean }): Settlement => ({
 });
 
 function rowFor(change: Change, current: RecordRow | undefined, sender: Sender): RecordRow {
-  const { kind, id, updatedAt, data, editId, digest } = change;
+  const { kind, id, updatedAt, data, digest } = change;
   return {
     kind,
     id,
     updatedAt,
     data,
-    editId,
+    editId: editIdOf(change, sender),
     space: current && !current.withdrawn && !data ? current.space : change.space,
     authorId: current ? current.authorId : authorOfNewRow(change, sender),
     editorId: sender.userId,
@@ -125,10 +126,15 @@ function outranks(incoming: RecordRow, current: RecordRow): boolean {
   return incoming.updatedAt > current.updatedAt;
 }
 
-function descendsFrom(change: Change, current: RecordRow): boolean {
+/** A user's changes to one record that name neither a base nor a run of edits make a run of their own. */
+function editIdOf({ id, editId, baseUpdatedAt }: Change, { userId }: Sender): string | null {
+  return editId ?? (baseUpdatedAt ? null : idDerivedFrom('edits', userId, id));
+}
+
+function descendsFrom(change: Change, current: RecordRow, sender: Sender): boolean {
   // A resent row gives its own stamp as its base, which says nothing about where it came from.
   if (change.resentFrom) return false;
-  const continuesOwnEdit = change.editId !== null && change.editId === current.editId;
+  const continuesOwnEdit = current.editId !== null && editIdOf(change, sender) === current.editId;
   const deletesWhateverIsThere = !change.data && !change.baseUpdatedAt && !change.editId;
   return change.baseUpdatedAt === current.updatedAt || continuesOwnEdit || deletesWhateverIsThere;
 }
