@@ -98,3 +98,15 @@ it('takes a birth story’s words without a photo that the other parent has take
     { data: { text: 'At dawn', mediaIds: [] } },
   ]);
 });
+
+it('keeps one parent’s birth photo when two of the other’s edits cross', async () => {
+  const story = await owner.write('birthStory', aBirthStory());
+  const mediaIds = [await partner.uploadPhoto()];
+  const withPhoto = anEdit(story, { mediaIds }, at(1));
+  await partner.push(withPhoto);
+  await owner.push(anEdit(withPhoto, { text: 'From the phone' }, at(2)));
+
+  await owner.push(anEdit(story, { text: 'From the tablet' }, at(3)));
+
+  expect(await copiesOf(partner)).toMatchObject([{ mediaIds, text: '' }]);
+});

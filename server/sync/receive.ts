@@ -4,7 +4,7 @@ import { fileIdsOf, type FileOwners } from '../media/fileRows';
 import { precedesWithdrawal } from './afterRestore';
 import type { Batch } from './Batch';
 import { idOfOwnVersion, keptFromFormerFamily } from './formerFamily';
-import { copyToKeep } from './keptCopies';
+import { copiesToKeep } from './keptCopies';
 import { rejection, type Change } from './readChange';
 import { asPulled, type RecordRow } from './recordRows';
 import { madePrivate, settle, type Sender } from './settle';
@@ -70,8 +70,7 @@ function apply(change: Change, push: Push): PushResult {
   }
 
   if (row) push.batch.replace(current, row);
-  const copy = crossing && copyToKeep(crossing.winner, crossing.loser, push.fileOwners);
-  if (copy) push.copies.push(copy);
+  if (crossing) push.copies.push(...copiesToKeep(crossing, push));
   return result;
 }
 

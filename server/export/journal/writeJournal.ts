@@ -2,7 +2,7 @@ import { timeOf } from '@plumlet/core/calendar/days';
 import { slugOf } from '@plumlet/core/export/names';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
 import type { FamilyChapter } from '@plumlet/core/family/familyChapters';
-import type { BirthStory } from '@plumlet/core/records/family';
+import { birthStoryAsMemory, type BirthStory } from '@plumlet/core/records/family';
 import { photosOf } from '@plumlet/core/records/memory';
 import type { Measure } from '@plumlet/core/units/measures';
 import { measurementText } from '@plumlet/core/units/wording';
@@ -54,7 +54,7 @@ export async function writeJournal(
 async function* journalMemories(transaction: Transaction): AsyncGenerator<JournalMemory> {
   for await (const page of recordPages(transaction, 'memory', 'birthStory')) {
     for (const { kind, authorId, data } of page) {
-      if (kind === 'birthStory') yield birthStoryAsMemory(data);
+      if (kind === 'birthStory') yield birthStoryWithFacts(data);
       else if (!data.deletedAt) yield { ...data, authorId, facts: [] };
     }
   }
@@ -67,14 +67,8 @@ const inBothUnits = (measure: Measure, value: number | null | undefined) =>
       ]
     : [];
 
-const birthStoryAsMemory = (story: BirthStory): JournalMemory => ({
-  type: 'photo',
-  title: 'The birth story',
-  text: story.text,
-  mediaIds: story.mediaIds,
-  photos: story.photos,
-  occurredAt: story.bornAt,
-  private: false,
+const birthStoryWithFacts = (story: BirthStory): JournalMemory => ({
+  ...birthStoryAsMemory(story),
   special: true,
   authorId: null,
   facts: [

@@ -32,9 +32,10 @@ async function expectAllIsWell(world) {
   const inAuthorsReach = everyonesRecords.filter((each) => world.staysWith(each.authorId, each));
   expect({
     lost: witness.missingFrom(everyonesRecords),
+    lostPhotos: world.hasRestore ? [] : witness.photosMissingFrom(everyonesRecords),
     leaked: witness.leaks,
     stillShared: witness.exposedAmong(inAuthorsReach),
-  }).toEqual({ lost: [], leaked: [], stillShared: [] });
+  }).toEqual({ lost: [], lostPhotos: [], leaked: [], stillShared: [] });
 }
 
 it.each(SEEDS)('leaves all phones alike, with nothing lost or leaked, on seed %i', async (seed) => {

@@ -4,6 +4,8 @@ const WORDS = /word-\d+-end/g;
 export class Witness {
   /** Words that nobody has knowingly written over or deleted. */
   standing = new Set();
+  /** Photos that nobody has knowingly taken out or deleted. */
+  standingPhotos = new Set();
   /** The writer of each word or photo that was never shared. */
   secrets = new Map();
   /** The author of each record that they turned private. */
@@ -36,10 +38,23 @@ export class Witness {
     if (kind === 'careEntry') {
       this.careSaves.set(id, [...(this.careSaves.get(id) ?? []), { updatedAt, data: after }]);
     } else if (kind === 'memory' || kind === 'birthStory') {
+      this.followPhotos(before?.mediaIds ?? [], after);
       if (after.text !== before?.text || after.deletedAt) this.standing.delete(before?.text);
       if (after.text === before?.text) return;
       this.standing.add(after.text);
     }
+  }
+
+  followPhotos(earlierIds, { mediaIds, deletedAt }) {
+    for (const id of mediaIds) if (!earlierIds.includes(id)) this.standingPhotos.add(id);
+    for (const id of earlierIds) {
+      if (deletedAt || !mediaIds.includes(id)) this.standingPhotos.delete(id);
+    }
+  }
+
+  photosMissingFrom(records) {
+    const listed = records.flatMap(({ data }) => data.mediaIds ?? []);
+    return [...this.standingPhotos].filter((id) => !listed.includes(id));
   }
 
   sawReply(userId, body) {
