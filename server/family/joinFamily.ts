@@ -3,6 +3,7 @@ import { idOfOwnVersion, keptFromFormerFamily } from '../sync/formerFamily';
 import { selectRows, writeRows, type RecordRow } from '../sync/recordRows';
 import { editedByServer, withdrawn } from '../sync/settle';
 import { familyOf } from './families';
+import { takeOwnMemories } from './partFromFamily';
 import type { Member } from './spaces';
 
 /** Makes a user the family's partner. Both parents must be held. */
@@ -20,6 +21,7 @@ export async function joinFamily(transaction: Transaction, member: Member) {
 /** Someone who began alone keeps all of that garden, as private. */
 async function closeOwnGarden(transaction: Transaction, owner: Member) {
   const { userId, familyId } = owner;
+  await takeOwnMemories(transaction, owner);
   const rows = await selectRows(transaction, 'space_id = $1 AND data IS NOT NULL', [familyId]);
   const kept = rows.map((row): RecordRow => ({
     ...row,

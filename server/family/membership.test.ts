@@ -195,6 +195,15 @@ describe('someone who joins after starting a garden alone', () => {
     expect((await owner.pull()).changes).toMatchObject([PRIVATE, PRIVATE, PRIVATE]);
   });
 
+  it('keeps what they had recently deleted as private too', async () => {
+    await part();
+    await owner.write('memory', aMemory({ deletedAt: at(0) }));
+
+    await join(owner, host);
+
+    expect(await owner.sees('memory')).toMatchObject([PRIVATE]);
+  });
+
   it('brings nothing into the new family', async () => {
     await part();
     await owner.write('memory', aMemory());

@@ -23,7 +23,7 @@ export async function partFromFamily(transaction: Transaction, partner: Member, 
 }
 
 /** Stamps stay as they are, so an edit that is waiting on a phone still follows on from its base. */
-async function takeOwnMemories(transaction: Transaction, { userId, familyId }: Member) {
+export async function takeOwnMemories(transaction: Transaction, { userId, familyId }: Member) {
   // Recently deleted ones turn private too, or bringing one back would share it with a later family.
   const memories = await selectRows(
     transaction,
