@@ -35,6 +35,9 @@ async function beginEpoch(transaction: Transaction) {
   // The backup has brought back sessions that had ended and invites that were used.
   await transaction.query('DELETE FROM sessions');
   await transaction.query('DELETE FROM invites');
+  // A memory or a file may have been taken back since. The purge waits anew for phones to say so.
+  await transaction.query('UPDATE records SET deleted_at = now() WHERE deleted_at IS NOT NULL');
+  await transaction.query('UPDATE files SET expires_at = NULL WHERE expires_at IS NOT NULL');
   await transaction.query(
     `SELECT graphile_worker.add_job($1, job_key => $1, run_at => now() + make_interval(days => $2))`,
     [eraseUnclaimedFiles.name, DAYS_TO_CLAIM_FILES],

@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { aBirthStory, aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
 import { folderOfFile, removeFolder } from '../../../server/media/storage';
+import { purgeAfterDays } from '../../../server/purge/test/purgeAfterDays';
 import { finishRestore } from '../../../server/restore/finishRestore';
 import { eraseUnclaimedFiles } from '../../../server/restore/reconcileFiles';
 import { restorableServer } from '../../../server/restore/test/restorableServer';
@@ -150,6 +151,18 @@ it('gets back a photo that is missing from the media folder', async () => {
   await signInAgain(owner, partner);
 
   expect(partner.mediaFiles()).toHaveLength(1);
+});
+
+it('gives a recently deleted memory’s photo its full wait again', async () => {
+  const { id } = await owner.addPhoto();
+  await aSyncedMemory(owner, { mediaIds: [id], deletedAt: new Date().toISOString() });
+  await purgeAfterDays(server, 29);
+  await server.backUp();
+  await server.restore();
+
+  await purgeAfterDays(server, 2);
+
+  expect(existsSync(folderOf(id))).toBe(true);
 });
 
 it('later erases only the files that no phone claimed', async () => {
