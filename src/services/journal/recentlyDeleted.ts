@@ -5,7 +5,6 @@ import { Problem } from '../problemText';
 import type { Account } from '../session/account';
 import type { Transaction } from '../store/Database';
 import { selectRecords } from '../store/storedRecord';
-import { mustOfferFiles } from '../sync/afterRestore';
 
 /** Most recently deleted first. The server ends their stay, by its own clock. */
 export const readRecentlyDeleted = ({ database }: Account) =>
@@ -23,12 +22,7 @@ export const deleteMemory = (account: Account, id: string) =>
 export const undoDeletion = (account: Account, id: string) =>
   account.database.write((transaction) => setDeletedAt(account, transaction, id, null));
 
-export const restoreMemory = (account: Account, id: string) =>
-  account.database.write(async (transaction) => {
-    await setDeletedAt(account, transaction, id, null);
-    // If this phone is offline, the server may purge the files before it hears of the restore.
-    await mustOfferFiles.write(transaction, true);
-  });
+export const restoreMemory = undoDeletion;
 
 export const deleteForGood = ({ records }: Account, id: string) =>
   records.save({ kind: 'memory', id, data: null });

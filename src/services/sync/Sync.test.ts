@@ -1,5 +1,6 @@
 import { aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
+import { purgeAfterDays } from '../../../server/purge/test/purgeAfterDays';
 import { testServer } from '../../../server/test/testServer';
 import { onlyOnThisPhone } from '../session/onlyOnThisPhone';
 import { answering, losingReplies, offline, onlyFor, TestPhone } from '../test/TestPhone';
@@ -190,4 +191,16 @@ it('keeps the other phone’s words when an open editor shows a version with the
   await syncBoth();
 
   expect(await textsOn(phone)).toContain('From the phone');
+});
+
+it('uploads a photo again when an offline edit brings back a memory that was purged', async () => {
+  const id = await aMemoryOnBoth({ mediaIds: [(await phone.addPhoto()).id] });
+  await edit(tablet, id, { deletedAt: new Date().toISOString() });
+  await tablet.sync();
+  await purgeAfterDays(server, 30);
+
+  await edit(phone, id, { text: 'Still wanted' });
+  await phone.sync();
+
+  expect((await phone.anotherPhone()).mediaFiles()).toHaveLength(1);
 });

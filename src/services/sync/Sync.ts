@@ -3,7 +3,7 @@ import type { MediaLibrary, MediaParts } from '../media/MediaLibrary';
 import { fetchWantedThumbnails } from '../media/thumbnails';
 import type { UploadQueue } from '../media/UploadQueue';
 import { Observable } from '../Observable';
-import { queueMissingFiles } from './afterRestore';
+import { queueMissingFiles } from './offerFiles';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import { RetryingLoop } from './RetryingLoop';

@@ -12,6 +12,7 @@ import { failedAs } from '../api/ApiFailure';
 import type { Api } from '../api/client';
 import type { Database, Transaction } from '../store/Database';
 import { tiedStampOf } from '../store/tiedStamp';
+import { noteFilesToOffer } from './offerFiles';
 import { storeServerRows } from './serverRows';
 
 /** Sends the queue until it is empty. A failure leaves what wasn't answered for next time. */
@@ -62,6 +63,12 @@ const MARK_SENT = `
 
 const MARK_REJECTED = `UPDATE records SET rejection = sent.value ->> 'message' ${AS_SENT}`;
 
+// CROSS JOIN has SQLite start from the few sent rows, and not from every file.
+const FILES_UPLOADED_EARLIER = `
+  SELECT file_id AS id FROM json_each(?) AS sent
+  CROSS JOIN file_holders ON holder = sent.value ->> 'id'
+  WHERE file_id NOT IN (SELECT id FROM uploads)`;
+
 async function recordResults(
   transaction: Transaction,
   changes: PushedChange[],
@@ -83,6 +90,10 @@ async function recordResults(
     }
   }
 
+  const files = await transaction.query<{ id: string }>(FILES_UPLOADED_EARLIER, [
+    JSON.stringify(taken),
+  ]);
+  await noteFilesToOffer(transaction, files);
   await transaction.query(MARK_SENT, [JSON.stringify(taken)]);
   await transaction.query(MARK_REJECTED, [JSON.stringify(rejected)]);
   await storeServerRows(transaction, serverRows);
