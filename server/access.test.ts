@@ -38,6 +38,13 @@ it('has a row for every route that the server registers', () => {
   expect(new Set(ACCESS_TABLE.map(({ route }) => route))).toEqual(registeredRoutes);
 });
 
+it.each(['GET /sync/pull', 'GET /export'])(
+  'can read private words in the reply to %s, as it must to notice a leak',
+  async (route) => {
+    expect(await textOf(await send({ route }, 'owner'))).toContain(PRIVATE_WORDS);
+  },
+);
+
 describe.each(ACCESS_TABLE.map((row) => [`${row.route} ${row.aim ?? ''}`, row]))('%s', (_, row) => {
   it.each(ROLES.map((role, index) => [role, row.statuses[index]]))(
     'answers the %s with %i, and with nothing that isn’t theirs',

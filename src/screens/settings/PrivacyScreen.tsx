@@ -14,6 +14,7 @@ const topicsFor = (server: string): (RowProps & { paragraphs: string[] })[] => [
     paragraphs: [
       'A partner sees the garden, shared memories, the birth story, kicks, contractions and the baby’s logs.',
       'They never see your cycle, your own weight, your drafts or anything that you mark private.',
+      'A memory that you turn private leaves their phone when it next connects. An export or a book that they made earlier still has it.',
     ],
   },
   {
@@ -31,7 +32,7 @@ const topicsFor = (server: string): (RowProps & { paragraphs: string[] })[] => [
     paragraphs: [
       `Everything that you save is also kept at ${server}, with your name, email address and time zone. That is how it reaches a new phone. Photos go without their location.`,
       'It isn’t end-to-end encrypted. Whoever runs that server could read all of it, private items and your cycle included.',
-      'Deleting your account removes your data from the server. Copies in its backups last until those are replaced.',
+      'Deleting your account removes your data from the server. What you added to the logs or birth story of someone else’s garden stays there, without your name. Copies in the server’s backups last until those are replaced.',
     ],
   },
   {
