@@ -24,6 +24,7 @@ const mayNotImport = (files, folders) => ({
     'no-restricted-imports': [
       'error',
       {
+        paths: [{ name: 'date-fns', message: 'Import each function alone: this loads all 250.' }],
         patterns: [
           {
             regex: `^(\\./|(\\.\\./)+|@plumlet/)(${folders.join('|')})(/|$)`,

@@ -1,11 +1,9 @@
-import {
-  addMonths,
-  differenceInCalendarMonths,
-  format,
-  isValid,
-  lightFormat,
-  parseISO,
-} from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { millisecondsInDay } from 'date-fns/constants';
 
 /** A calendar day, `YYYY-MM-DD`. Days compare and sort as plain strings. */

@@ -1,4 +1,6 @@
-import { format, isSameYear, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 
 import { EARLIEST_DAY, LATEST_DAY, type Chapter } from './chapters';
 

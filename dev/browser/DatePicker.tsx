@@ -1,4 +1,6 @@
-import { isValid, lightFormat, parse } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parse } from 'date-fns/parse';
 import { useState } from 'react';
 
 import { Button } from '../../src/components/Button';

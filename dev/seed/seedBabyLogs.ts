@@ -7,7 +7,8 @@ import {
   type Day,
 } from '@plumlet/core/calendar/days';
 import { entryAddedBy, type CareAction } from '@plumlet/core/care/actions';
-import { addMinutes, isFuture } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { isFuture } from 'date-fns/isFuture';
 
 import type { Account } from '../../src/services/session/account';
 

@@ -1,5 +1,5 @@
 import { act, cleanupAsync, fireEvent, renderAsync, screen } from '@testing-library/react-native';
-import { parse } from 'date-fns';
+import { parse } from 'date-fns/parse';
 import { TextInput } from 'react-native';
 
 import { App } from '../../App';

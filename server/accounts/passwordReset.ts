@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import type { SessionReply } from '@plumlet/core/api/account';
 import { RESET_CODE, type CodeRequestReply, type PasswordReset } from '@plumlet/core/api/passwords';
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { Pool } from 'pg';
 
 import { countTry } from '../http/rateLimits';

@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { FastifyInstance } from 'fastify';
 
 import { SetupError, type Settings } from '../settings';

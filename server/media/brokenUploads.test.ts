@@ -3,7 +3,7 @@ import { mkdir, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { aMemory } from '@plumlet/core/test/builders';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import sharp from 'sharp';
 
 import { aJpeg } from '../test/pictures';

@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import type { Job } from '../jobs/job';
 import { incomingFolder, removeFolder } from './storage';

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { eraseFilesWithoutRows } from '../deletion/eraseFiles';
 import type { Storage } from '../jobs/followUps';

@@ -9,7 +9,8 @@ import {
 } from '@plumlet/core/calendar/days';
 import { onClockOf } from '@plumlet/core/calendar/pickedTimes';
 import { fullDate } from '@plumlet/core/calendar/wording';
-import { lightFormat, parseISO } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 

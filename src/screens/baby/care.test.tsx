@@ -1,7 +1,7 @@
 import { toInstant } from '@plumlet/core/calendar/days';
 import { aCareEntry } from '@plumlet/core/test/builders';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { pick, tap, type } from '../../../e2e/support/AppPhone';
 import { inUnits } from '../../../e2e/support/inUnits';

@@ -1,7 +1,9 @@
 import { plusMonths, type Day } from '@plumlet/core/calendar/days';
 import { holds } from '@plumlet/core/cycle/cycles';
 import { firstOfMonth, weeksOfMonth } from '@plumlet/core/cycle/monthGrid';
-import { format, parseISO, type Day as Weekday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { type Day as Weekday } from 'date-fns/type';
 import { useCalendars } from 'expo-localization';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,5 +1,5 @@
 import { spacedCode, type Invite } from '@plumlet/core/api/family';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -2,7 +2,7 @@ import { plusDays, plusMonths, today, type Day } from '@plumlet/core/calendar/da
 import { daysToImport } from '@plumlet/core/cycle/healthReadings';
 import { cycleDayId } from '@plumlet/core/records/kinds';
 import type { CycleDay } from '@plumlet/core/records/personal';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { HealthAccess, HealthSource } from '../device/health/HealthSource';
 import type { Account } from '../session/account';

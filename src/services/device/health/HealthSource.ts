@@ -1,6 +1,8 @@
 import { toDay, type Day } from '@plumlet/core/calendar/days';
 import type { HealthReading } from '@plumlet/core/cycle/healthReadings';
-import { eachDayOfInterval, max, subMilliseconds } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { max } from 'date-fns/max';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 
 /** `nothingFound` comes from a store that reports a refusal as having no data. */
 export type HealthAccess = 'granted' | 'denied' | 'nothingFound' | 'unavailable';

@@ -1,6 +1,7 @@
 import { toDay, type Day } from '@plumlet/core/calendar/days';
 import type { HealthReading } from '@plumlet/core/cycle/healthReadings';
-import { addSeconds, parseISO } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
+import { parseISO } from 'date-fns/parseISO';
 import {
   getGrantedPermissions,
   getSdkStatus,
