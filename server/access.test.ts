@@ -41,7 +41,7 @@ it('has a row for every route that the server registers', () => {
 it.each(['GET /sync/pull', 'GET /export'])(
   'can read private words in the reply to %s, as it must to notice a leak',
   async (route) => {
-    expect(await textOf(await send({ route }, 'owner'))).toContain(PRIVATE_WORDS);
+    expect(await textOf(await send(scene, { route }, 'owner'))).toContain(PRIVATE_WORDS);
   },
 );
 
