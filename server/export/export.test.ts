@@ -128,6 +128,16 @@ describe('the journal', () => {
     ]);
   });
 
+  it('tells where the birth took place', async () => {
+    const owner = await server.anOwner();
+    await owner.write('birthDate', { date: '2026-03-14' }, { id: 'birthDate' });
+    await owner.write('birthStory', aBirthStory({ placeType: 'on the way' }));
+
+    const files = await exportOf(owner);
+
+    expect(chaptersIn(files)).toContain('Place: on the way');
+  });
+
   it('keeps markup as text wherever a parent typed it', async () => {
     const typed = '<b>&"';
     const owner = await server.anOwner();

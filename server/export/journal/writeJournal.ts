@@ -75,5 +75,6 @@ const birthStoryWithFacts = (story: BirthStory): JournalMemory => ({
     `Born at ${timeOf(story.bornAt)}`,
     ...inBothUnits('babyWeightG', story.weightG),
     ...inBothUnits('lengthCm', story.lengthCm),
+    ...(story.placeType ? [`Place: ${story.placeType}`] : []),
   ],
 });
