@@ -41,20 +41,15 @@ const solveWith = (grid: Grid, tiles: Tile[], tallness: number, captionRooms: nu
     return { slope: tile ? tallness / aspectOf(tile.photo) : 1, extra: captionRooms[index] ?? 0 };
   });
 
-const solveRoughly = (grid: Grid, tiles: Tile[]) =>
-  solveWith(
-    grid,
-    tiles,
-    1,
-    tiles.map(({ caption }) => (caption ? USUAL_CAPTION_ROOM : 0)),
-  );
+const usualRooms = (tiles: Tile[]) =>
+  tiles.map(({ caption }) => (caption ? USUAL_CAPTION_ROOM : 0));
 
 const isTooSmall = (frames: Box[]) => frames.length > 1 && smallestSideOf(frames) < SMALLEST_SIDE;
 
 /** The height that each tile's caption needs, or null if the frames are too narrow for them. */
 function captionRooms(grid: Grid, tiles: Tile[], gridWidth: number): number[] | null {
   if (!tiles.some(({ caption }) => caption)) return [];
-  const frames = framesOf(solveRoughly(grid, tiles), gridWidth);
+  const frames = framesOf(solveWith(grid, tiles, 1, usualRooms(tiles)), gridWidth);
   if (isTooSmall(frames)) return null;
   // Measured a little narrow, because making room for the captions narrows the frames.
   const rooms = frames.map(({ width }, index) => {
@@ -108,9 +103,10 @@ function drawTile({ photo, caption }: Tile, frame: Box, captionRoom: number): It
 export type CollagesIn = (room: Size, count?: number) => Collage[];
 
 export function collageMaker(tiles: Tile[]): CollagesIn {
+  const rooms = usualRooms(tiles);
   const sketches = sketchesOf(
     tiles.map(({ photo }) => widestFrame(photo)),
-    (band) => solveRoughly(band, tiles),
+    (band) => solveWith(band, tiles, 1, rooms),
   );
   return (room, count = 1) =>
     bestSketches(sketches, room, count)

@@ -77,11 +77,11 @@ function fillingsFrom(pieces: Piece[], start: number): Filling[] {
   function extend(above: Filling | null, index: number) {
     const piece = pieces[index];
     if (!piece) return;
+    if (above?.blocks === MOST_MEMORIES_ON_PAGE && piece.part !== 'lines') return;
+    const room = above ? FRAME.size + ROUNDING - above.height - piece.gapAbove : Infinity;
     for (const choice of piece.options) {
+      if (choice.height > room) continue;
       const filling = withRow(above, index, piece, choice);
-      const fits =
-        filling.height <= FRAME.size + ROUNDING && filling.blocks <= MOST_MEMORIES_ON_PAGE;
-      if (above && !fits) continue;
       fillings.push(filling);
       extend(filling, filling.end);
     }
