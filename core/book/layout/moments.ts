@@ -83,9 +83,11 @@ const panel = (words: Block, theme: Theme, cost: number): Option => ({
 /** A few words with no photo. */
 export function momentOptions(entry: Entry, theme: Theme): Option[] {
   const standsOut = entry.special || whimOf(entry.id) < 0.2;
+  // Two skies, so that a run of such pages isn't one page over again.
+  const sky = whimOf(entry.id) < 0.5 ? theme.sky : theme.card;
   return [
     rigid('moment', diaryEntry(entry, theme), standsOut ? 12 : 0),
     panel(displayed(entry, theme, 1), theme, standsOut ? 0 : 6),
-    ...meadowPage('panel', displayed(entry, theme, 1.45), entry.special, theme),
+    ...meadowPage('panel', displayed(entry, theme, 1.45), entry.special, { ...theme, sky }),
   ];
 }
