@@ -7,7 +7,9 @@ import { problemText } from '../services/problemText';
 import { radius } from '../styles/tokens';
 import { useProvided } from './useProvided';
 
-const SHOWN_FOR_MS = 7_000;
+// It covers a tab's add button, so it stays long only when there is something to undo.
+const SHOWN_FOR_MS = 4_000;
+const UNDO_FOR_MS = 7_000;
 const ABOVE_TABS = 76;
 
 interface Message {
@@ -41,7 +43,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
         <Snackbar
           key={message.number}
           visible
-          duration={SHOWN_FOR_MS}
+          duration={message.undo ? UNDO_FOR_MS : SHOWN_FOR_MS}
           action={message.undo && { label: 'Undo', onPress: undo }}
           onDismiss={() => setMessage(null)}
           wrapperStyle={styles.wrapper}

@@ -1,5 +1,6 @@
 import { countOf } from '@plumlet/core/calendar/wording';
 import { briefChapterDates } from '@plumlet/core/family/briefChapterDates';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -20,17 +21,22 @@ const TWO_ACROSS_UP_TO = 1.35;
 interface Props extends ShelvedChapter {
   /** Takes a whole row, so that an odd number of tiles leaves no gap. */
   isWide: boolean;
-  onPress: () => void;
+  onOpen: (chapterId: string) => void;
 }
 
-export function ChapterTile({ chapter, count, photoId, isWide, onPress }: Props) {
+/** Memoised, so that a save redraws one tile and not every drawing on the shelf. */
+export const ChapterTile = memo(function ChapterTile(props: Props) {
+  const { chapter, count, photoId, isWide, onOpen } = props;
   const { today } = useFamily();
   const fillsRow = useWindowDimensions().fontScale > TWO_ACROSS_UP_TO || isWide;
   const isNow = chapter.from <= today && today <= chapter.to;
   const dates = briefChapterDates(chapter);
 
   return (
-    <Tappable onPress={onPress} style={[styles.tile, { width: fillsRow ? '100%' : '50%' }]}>
+    <Tappable
+      onPress={() => onOpen(chapter.id)}
+      style={[styles.tile, { width: fillsRow ? '100%' : '50%' }]}
+    >
       <Card padding="none" style={styles.card}>
         <ChapterPicture
           chapter={chapter}
@@ -56,7 +62,7 @@ export function ChapterTile({ chapter, count, photoId, isWide, onPress }: Props)
       </Card>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { padding: TILE_MARGIN },

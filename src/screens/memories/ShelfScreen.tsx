@@ -1,6 +1,6 @@
 import { CHAPTER_PARTS } from '@plumlet/core/family/chapterOutlines';
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/AddButton';
@@ -23,9 +23,11 @@ export function ShelfScreen({ navigation }: MemoriesTabProps<'Shelf'>) {
   const page = useRef<ScrollView>(null);
   useScrollToTop(page);
   const query = useShelf();
+  const open = useCallback((id: string) => navigation.navigate('Chapter', { id }), [navigation]);
 
-  // Until the journal has photos, catching up comes ahead of the chapters.
-  const hasPhotos = query.data?.some(({ photoId }) => photoId) ?? true;
+  // While most chapters have no photo, catching up comes ahead of them.
+  const shelved = query.data ?? [];
+  const isSparse = shelved.filter(({ photoId }) => photoId).length < shelved.length / 2;
   const catchUp = (
     <Row
       icon="images-outline"
@@ -40,14 +42,10 @@ export function ShelfScreen({ navigation }: MemoriesTabProps<'Shelf'>) {
       <ScrollView ref={page} contentContainerStyle={styles.page}>
         <SearchButton onPress={() => navigation.navigate('Search')} />
         <BookBanner />
-        {!hasPhotos && <Card padding="rows">{catchUp}</Card>}
-        <Loaded query={query}>
-          {(shelf) => (
-            <Parts shelf={shelf} onOpen={(id) => navigation.navigate('Chapter', { id })} />
-          )}
-        </Loaded>
+        {isSparse && <Card padding="rows">{catchUp}</Card>}
+        <Loaded query={query}>{(shelf) => <Parts shelf={shelf} onOpen={open} />}</Loaded>
         <Card padding="rows">
-          {hasPhotos && catchUp}
+          {!isSparse && catchUp}
           <Row
             icon="trash-outline"
             tint="violet"
@@ -76,7 +74,7 @@ function Parts({ shelf, onOpen }: { shelf: ShelvedChapter[]; onOpen: (id: string
               key={shelved.chapter.id}
               {...shelved}
               isWide={index === 0 && length % 2 === 1}
-              onPress={() => onOpen(shelved.chapter.id)}
+              onOpen={onOpen}
             />
           ))}
       </View>
