@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { hashKey, keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useAccount } from '../contexts/AccountContext';
 import type { Account } from '../services/session/account';
@@ -29,7 +29,7 @@ export function usePagedRecords<Item extends Pick<StoredRecord, 'happenedAt' | '
   const account = useAccount();
   const isFocused = useIsFocused();
   const firstPage: Page = { limit: firstPageSize };
-  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, isError, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: key,
     meta: { topics },
     queryFn: ({ pageParam }) => read(account, pageParam),
@@ -41,13 +41,19 @@ export function usePagedRecords<Item extends Pick<StoredRecord, 'happenedAt' | '
     enabled: ({ state }) => isFocused || (state.data?.pages.length ?? 0) <= PAGES_IN_A_SHORT_LIST,
   });
 
+  // A list asks only once, and a save or a sync cancels a read, so the wish is kept until it is met.
+  const place = hashKey([key, data?.pages.length]);
+  const [askedAt, setAskedAt] = useState<string | null>(null);
+  const readsOn = askedAt === place && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (readsOn) void fetchNextPage({ cancelRefetch: false });
+  }, [readsOn, fetchNextPage]);
+
   return {
     data: useMemo(() => data?.pages.flat(), [data]),
     isError,
     refetch,
     hasMore: hasNextPage,
-    readMore: () => {
-      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
-    },
+    readMore: () => setAskedAt(place),
   };
 }

@@ -46,7 +46,7 @@ export function TimelineScreen() {
       {pastChapter && (
         <View style={styles.place}>
           <AppText variant="strong" style={styles.fills}>
-            {pastChapter.label}
+            Jumped to “{pastChapter.label}”
           </AppText>
           <Button tone="quiet" label="Back to today" onPress={() => jumpTo()} style={styles.back} />
         </View>
