@@ -24,7 +24,13 @@ const mayNotImport = (files, folders) => ({
     'no-restricted-imports': [
       'error',
       {
-        paths: [{ name: 'date-fns', message: 'Import each function alone: this loads all 250.' }],
+        paths: [
+          {
+            name: 'date-fns',
+            allowTypeImports: true,
+            message: 'Import each function alone: this loads all 250.',
+          },
+        ],
         patterns: [
           {
             regex: `^(\\./|(\\.\\./)+|@plumlet/)(${folders.join('|')})(/|$)`,

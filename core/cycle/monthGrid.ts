@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
-import { type Day as Weekday } from 'date-fns/type';
+import type { Day as Weekday } from 'date-fns';
 
 import { toDay, type Day } from '../calendar/days';
 

@@ -44,6 +44,15 @@ describe.each(['first', 'second'])('when the later of two crossed edits arrives 
     expect(await copiesOf(owner)).toMatchObject([{ mediaIds }]);
   });
 
+  it('doesn’t let a corrected due date undo the end of a pregnancy', async () => {
+    const pregnancy = await owner.write('pregnancy', { dueDate: '2026-10-08', endedOn: null });
+    const ended = anEdit(pregnancy, { endedOn: '2026-03-01' }, at(1));
+
+    await owner.push(...inOrder(ended, anEdit(pregnancy, { dueDate: '2026-10-10' }, at(2))));
+
+    expect(await partner.sees('pregnancy')).toMatchObject([{ data: { endedOn: '2026-03-01' } }]);
+  });
+
   it('keeps no copy when the words are the same', async () => {
     await owner.push(...crossed({ special: true }, { chapterId: 'birth' }));
 

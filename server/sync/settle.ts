@@ -40,13 +40,22 @@ export function settle(change: Change, current: RecordRow | undefined, sender: S
 
   const [winner, loser] = wins ? [incoming, current] : [current, incoming];
   const crossing = { winner, loser };
-  // Whichever arrives first, an edit that never saw the record turn private can't share it.
-  const wouldShare = winner.data && winner.space === 'shared' && loser.space === 'personal';
+  const corrected = withWhatItCannotUndo(winner, loser);
   const isTie = incoming.updatedAt === current.updatedAt;
-  if (!wouldShare) return { ...(isTie ? stale(current, { isTie }) : outcome), crossing };
-  if (wins) return { ...applied(madePrivate(incoming), true), crossing };
-  const row = editedByServer(madePrivate(current));
+  if (!corrected) return { ...(isTie ? stale(current, { isTie }) : outcome), crossing };
+  if (wins) return { ...applied(corrected, true), crossing };
+  const row = editedByServer(corrected);
   return { ...stale(row), row, crossing };
+}
+
+/** An edit that never saw a record turn private, or a pregnancy end, can't take that back. */
+function withWhatItCannotUndo(winner: RecordRow, loser: RecordRow): RecordRow | null {
+  if (!winner.data) return null;
+  if (winner.space === 'shared' && loser.space === 'personal') return madePrivate(winner);
+  if (winner.kind === 'pregnancy' && loser.data?.endedOn && !winner.data.endedOn) {
+    return { ...winner, data: { ...loser.data, dueDate: winner.data.dueDate } };
+  }
+  return null;
 }
 
 export const madePrivate = <Version extends RecordRow | Change>(row: Version): Version => ({

@@ -63,7 +63,7 @@ const cot = (sleeper: string) =>
 const atTable = (mood: Mood, dish: string) =>
   box(152, 120, 96, 110, '#C99A6B', 26) +
   babySitting({ x: 200, y: 228, scale: 1.35 }, mood, TEAL) +
-  box(80, 206, 240, 94, WHITE, 10) +
+  box(80, 206, 240, 94, '#E6E0F6', 10) +
   box(80, 262, 240, 10, PINK) +
   dish;
 

@@ -3,7 +3,7 @@ import { holds } from '@plumlet/core/cycle/cycles';
 import { firstOfMonth, weeksOfMonth } from '@plumlet/core/cycle/monthGrid';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { type Day as Weekday } from 'date-fns/type';
+import type { Day as Weekday } from 'date-fns';
 import { useCalendars } from 'expo-localization';
 import { StyleSheet, View } from 'react-native';
 
