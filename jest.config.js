@@ -7,6 +7,9 @@ const ES_MODULES = '@noble|linebreak|unicode-trie|unicode-properties|fontkit|bro
 const NATIVE_MODULES =
   '@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|@shopify';
 
+// These hold no Flow and no worklets, so SWC can take them, many times faster than Babel.
+const PLAIN_CODE = `/node_modules/(react-native-(paper|svg)|@react-navigation|@shopify|${ES_MODULES})/.*\\.[jt]sx?$`;
+
 const allPackagesBut = (names) => `/node_modules/(?!(.*/node_modules/)?(${names}))`;
 
 const onNode = (displayName, testMatch) => ({
@@ -23,6 +26,9 @@ const onPhone = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: inRoot(testMatch),
+  transform: {
+    [PLAIN_CODE]: ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }],
+  },
   resolver: 'react-native-worklets/jest/resolver',
   globalSetup: '<rootDir>/e2e/support/startBackend.ts',
   globalTeardown: '<rootDir>/e2e/support/stopBackend.ts',
