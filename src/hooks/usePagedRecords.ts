@@ -44,7 +44,7 @@ export function usePagedRecords<Item extends Pick<StoredRecord, 'happenedAt' | '
   // A list asks only once, and a save or a sync cancels a read, so the wish is kept until it is met.
   const place = hashKey([key, data?.pages.length]);
   const [askedAt, setAskedAt] = useState<string | null>(null);
-  const readsOn = askedAt === place && hasNextPage && !isFetching && !isError;
+  const readsOn = askedAt === place && isFocused && hasNextPage && !isFetching && !isError;
   useEffect(() => {
     if (readsOn) void fetchNextPage({ cancelRefetch: false });
   }, [readsOn, fetchNextPage]);
