@@ -20,3 +20,13 @@ textarea {
   font: 14px/1.4 system-ui;
   text-align: left;
 }
+
+/* On a phone a covered screen keeps its layout. Without one, a list loses its place. */
+div[style*='display: none']:has(> [aria-hidden='true']) {
+  display: flex !important;
+
+  &,
+  & * {
+    visibility: hidden !important;
+  }
+}
