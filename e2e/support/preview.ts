@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { DEMO_PASSWORD } from '../../dev/seed/demoPeople';
 
@@ -61,9 +61,11 @@ export async function startGarden(page, stage, date) {
   return person;
 }
 
-/** Saves a screenshot for `npm run screenshots`, once the screen has slid into place. */
+/** Saves a screenshot for `npm run screenshots`, once the screen has loaded and slid into place. */
 export async function shoot(page, name) {
-  await page.waitForTimeout(700);
+  await page.waitForTimeout(300);
+  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
+  await page.waitForTimeout(400);
   const file = path.join(process.env.SCREENSHOT_DIR, test.info().project.name, `${name}.png`);
   await page.screenshot({ path: file });
 }
