@@ -56,10 +56,11 @@ const keptFormOf = (change: Change, userId: string) =>
   });
 
 /** From a returning partner's phone that has yet to learn the new id of their own version. */
-function isOfRenamedVersion({ id, space, data }: Change, { userId, batch }: Push): boolean {
-  const wasRenamed =
-    batch.inSpace('personal', id)?.withdrawn && batch.current(id)?.authorId !== userId;
-  return space === 'personal' && data !== null && Boolean(wasRenamed);
+function isOfRenamedVersion({ id, space, data, resentFrom }: Change, { userId, batch }: Push) {
+  const current = batch.current(id);
+  if (space !== 'personal' || !data || !current || current.authorId === userId) return false;
+  // A restore can lose the row that the renaming left behind.
+  return resentFrom === 'personal' || batch.inSpace('personal', id)?.withdrawn === true;
 }
 
 function apply(change: Change, push: Push): PushResult {
