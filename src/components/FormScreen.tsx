@@ -10,11 +10,13 @@ import { FormBar } from './TopBar';
 interface Props {
   title: string;
   form: Pick<Form<never>, 'isChanged' | 'isSubmitting' | 'problem' | 'submit'>;
+  /** Runs when the parent chooses to leave without saving. */
+  onDiscard?: () => Promise<void>;
   children: ReactNode;
 }
 
 /** A form with Cancel and Save in its bar. It asks before what was typed is thrown away. */
-export function FormScreen({ title, form, children }: Props) {
+export function FormScreen({ title, form, onDiscard, children }: Props) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
@@ -39,7 +41,10 @@ export function FormScreen({ title, form, children }: Props) {
           message="What you changed here won’t be kept."
           confirmLabel="Leave"
           cancelLabel="Keep editing"
-          onConfirm={() => navigation.dispatch(leaving)}
+          onConfirm={async () => {
+            await onDiscard?.();
+            navigation.dispatch(leaving);
+          }}
           onClose={() => setLeaving(null)}
         />
       )}

@@ -5,7 +5,7 @@ import { Row } from '../../components/Row';
 import { useAccount } from '../../contexts/AccountContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useAction } from '../../hooks/useAction';
-import { deleteMemory, undoDeletion } from '../../services/journal/recentlyDeleted';
+import { deleteMemory, restoreMemory } from '../../services/journal/recentlyDeleted';
 
 export function DeleteRow({ id, onDeleted }: { id: string; onDeleted: () => void }) {
   const account = useAccount();
@@ -13,7 +13,7 @@ export function DeleteRow({ id, onDeleted }: { id: string; onDeleted: () => void
   const deletion = useAction(async () => {
     await deleteMemory(account, id);
     onDeleted();
-    showSnackbar('Moved to Recently deleted', () => undoDeletion(account, id));
+    showSnackbar('Moved to Recently deleted', () => restoreMemory(account, id));
   });
 
   return (

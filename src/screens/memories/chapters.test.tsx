@@ -57,6 +57,17 @@ it('saves a chapter’s title, opening and cover', async () => {
   ]);
 });
 
+it('brings a chapter’s opening words back after the app is killed', async () => {
+  await openChapter('Getting to know you');
+  await tap('Edit this chapter');
+  await type('Opening words', 'Cold tea, mostly.');
+
+  await openChapter('Getting to know you');
+  await tap('Edit this chapter');
+
+  expect(await screen.findByLabelText('Opening words')).toHaveDisplayValue('Cold tea, mostly.');
+});
+
 it('keeps an opening that arrived while the title was being changed', async () => {
   await openChapter('Getting to know you');
   await tap('Edit this chapter');

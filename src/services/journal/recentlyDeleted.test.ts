@@ -3,13 +3,7 @@ import { aMemory } from '@plumlet/core/test/builders';
 import { purgeAfterDays } from '../../../server/purge/test/purgeAfterDays';
 import { testServer } from '../../../server/test/testServer';
 import { offline, onlyFor, TestPhone } from '../test/TestPhone';
-import {
-  deleteForGood,
-  deleteMemory,
-  readRecentlyDeleted,
-  restoreMemory,
-  undoDeletion,
-} from './recentlyDeleted';
+import { deleteForGood, deleteMemory, readRecentlyDeleted, restoreMemory } from './recentlyDeleted';
 
 const server = testServer();
 
@@ -70,7 +64,7 @@ it('brings it back whole from a phone that was offline while the server purged i
 it('says so when Undo comes after deleting for good', async () => {
   await deleteForGood(phone.account, id);
 
-  await expect(undoDeletion(phone.account, id)).rejects.toThrow('deleted for good');
+  await expect(restoreMemory(phone.account, id)).rejects.toThrow('deleted for good');
 });
 
 it('knows the size of a photo that has to be uploaded again', async () => {

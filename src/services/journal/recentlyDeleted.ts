@@ -19,10 +19,8 @@ export const keptUntil = (deletedAt: Instant) =>
 export const deleteMemory = (account: Account, id: string) =>
   account.database.write((transaction) => setDeletedAt(account, transaction, id, now()));
 
-export const undoDeletion = (account: Account, id: string) =>
+export const restoreMemory = (account: Account, id: string) =>
   account.database.write((transaction) => setDeletedAt(account, transaction, id, null));
-
-export const restoreMemory = undoDeletion;
 
 export const deleteForGood = ({ records }: Account, id: string) =>
   records.save({ kind: 'memory', id, data: null });

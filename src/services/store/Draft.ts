@@ -24,9 +24,15 @@ export class Draft<Values> {
     readonly restored: Values | null,
   ) {}
 
-  static async open<Values>(database: Database, name: string): Promise<Draft<Values>> {
+  /** `revise` brings what was left up to date with what has happened since. */
+  static async open<Values>(
+    database: Database,
+    name: string,
+    revise = (values: Values) => values,
+  ): Promise<Draft<Values>> {
     const stored = new PhoneValue<Contents<Values>>(DRAFT_PREFIX + name);
-    return new Draft(database, stored, (await stored.read(database))?.values ?? null);
+    const left = await stored.read(database);
+    return new Draft(database, stored, left && revise(left.values));
   }
 
   /** Null empties the draft. A failure shows in `state`, and the next change tries again. */

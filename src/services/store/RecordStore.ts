@@ -79,10 +79,17 @@ export class RecordStore {
 
   /** Changes some fields of the record as it is now, or makes it from these fields alone. */
   update<K extends Kind>(kind: K, id: string, fields: Partial<RecordData<K>>): Promise<void> {
-    return this.database.write(async (transaction) => {
-      const [record] = await selectRecords<K>(transaction, LIVE_BY_ID, [id, kind]);
-      await this.saveIn(transaction, { kind, id, data: { ...record?.data, ...fields } } as Write);
-    });
+    return this.database.write((transaction) => this.updateIn(transaction, kind, id, fields));
+  }
+
+  async updateIn<K extends Kind>(
+    transaction: Transaction,
+    kind: K,
+    id: string,
+    fields: Partial<RecordData<K>>,
+  ) {
+    const [record] = await selectRecords<K>(transaction, LIVE_BY_ID, [id, kind]);
+    await this.saveIn(transaction, { kind, id, data: { ...record?.data, ...fields } } as Write);
   }
 
   /** For a save that must commit together with something else, such as clearing its draft. */

@@ -20,8 +20,12 @@ const itsMemory = (condition: string) =>
 // Such a draft waits out of sight, in case the memory is restored.
 const EDITS_DELETED_MEMORY = itsMemory('entry_type IS NULL');
 
-export const openMemoryDraft = (database: Database, id: string) =>
-  Draft.open<MemoryValues>(database, DRAFT_NAME + id);
+/** A draft from before its memory turned private, as on leaving a family, mustn't share it again. */
+export const openMemoryDraft = (database: Database, id: string, isPrivateNow = false) =>
+  Draft.open<MemoryValues>(database, DRAFT_NAME + id, (values) => ({
+    ...values,
+    private: values.private || isPrivateNow,
+  }));
 
 /** Unsaved memories and unfinished edits, the last begun first. */
 export async function readMemoryDrafts(database: Queryable): Promise<MemoryDraft[]> {
@@ -32,7 +36,7 @@ export async function readMemoryDrafts(database: Queryable): Promise<MemoryDraft
   return rows.map(({ id, json }) => ({ id, values: JSON.parse(json) as MemoryValues }));
 }
 
-/** Counts the birth story's too. */
+/** Counts those of the birth story and of chapters too. */
 export async function countDrafts(database: Queryable): Promise<number> {
   const [drafts] = await database.query<{ count: number }>(
     `SELECT count(*) AS count FROM phone_values

@@ -66,6 +66,15 @@ it('offers an unfinished edit again once its memory is restored', async () => {
   expect((await openNewMemory(phone.account)).otherDrafts).toMatchObject([{ id }]);
 });
 
+it('brings an unfinished edit back as private once its memory has turned private', async () => {
+  const id = await leaveEdit();
+  await phone.account.records.update('memory', id, { private: true });
+
+  const { draft } = await openSavedMemory(phone.account, id);
+
+  expect(draft.restored.private).toBe(true);
+});
+
 it('doesn’t offer an unfinished edit as a new memory', async () => {
   await leaveEdit();
 

@@ -21,7 +21,7 @@ export async function openMemory(account: Account, id: string): Promise<OpenedMe
   return {
     id,
     saved: record && valuesOf(record.data, record.updatedAt),
-    draft: await openMemoryDraft(database, id),
+    draft: await openMemoryDraft(database, id, record?.data.private),
     otherDrafts: (await readMemoryDrafts(database)).filter((other) => other.id !== id),
   };
 }
