@@ -9,18 +9,24 @@ const IS_ANOTHERS_OWN = `EXISTS (
     AND author_id <> $2 AND data ->> 'keptFromId' IS DISTINCT FROM 'birthStory'
 )`;
 
+/** SQL: the family's birth story lists the file, which a partner who has since left may have reserved. */
+const IS_IN_BIRTH_STORY = `EXISTS (
+  SELECT FROM record_files WHERE space_id = $4 AND record_id = 'birthStory' AND file_id = files.id
+)`;
+
 /**
  * Of the files that a phone has, those that the server lacks and this user may upload. Whoever first
  * sends the birth story again reserves all of its photos, so the other parent may take those over.
  */
 export async function claimMissingFiles(pool: Pool, userId: string, ids: string[]) {
-  const parentIds = (await familyOf(pool, userId))?.members.map(({ id }) => id) ?? [];
+  const family = await familyOf(pool, userId);
+  const parentIds = family?.members.map(({ id }) => id) ?? [];
   const { rows } = await pool.query<{ id: string }>(
     `UPDATE files SET owner_id = $2
      WHERE id = ANY($1) AND stored_at IS NULL
-       AND (owner_id = $2 OR (owner_id = ANY($3) AND NOT ${IS_ANOTHERS_OWN}))
+       AND (owner_id = $2 OR ((owner_id = ANY($3) OR ${IS_IN_BIRTH_STORY}) AND NOT ${IS_ANOTHERS_OWN}))
      RETURNING id`,
-    [ids, userId, parentIds],
+    [ids, userId, parentIds, family?.id],
   );
   return rows.map(({ id }) => id);
 }

@@ -141,6 +141,36 @@ it('gets back both parents’ photos that were uploaded since the backup', async
   expect((await owner.anotherPhone()).mediaFiles()).toHaveLength(2);
 });
 
+it('gets back a birth photo though the partner who sent the story again has left', async () => {
+  await server.backUp();
+  const mediaIds = [(await owner.addPhoto()).id];
+  await owner.save('birthStory', aBirthStory({ mediaIds }), 'birthStory');
+  await sync(owner, partner);
+  await server.restore();
+  await signInAgain(partner);
+  await endPartnership(partner.account);
+
+  await signInAgain(owner);
+
+  expect((await owner.anotherPhone()).mediaFiles()).toHaveLength(1);
+});
+
+it('gets back the version of an entry that a partner kept while away', async () => {
+  const id = await owner.save('careEntry', aCareEntry());
+  await sync(owner, partner);
+  await server.backUp();
+  await partner.account.records.update('careEntry', id, { note: 'Mine' });
+  await endPartnership(owner.account);
+  await partner.sync();
+  await (await partner.anotherPhone()).join(owner);
+
+  await server.restore();
+  await signInAgain(partner);
+
+  const onNewPhone = await (await partner.anotherPhone()).all('careEntry');
+  expect(onNewPhone).toContainEqual(expect.objectContaining({ note: 'Mine', private: true }));
+});
+
 it('gets back a photo that is missing from the media folder', async () => {
   const { id } = await owner.addPhoto();
   await aSyncedMemory(owner, { mediaIds: [id] });
