@@ -6,6 +6,7 @@ import type { BirthStory } from '../records/family';
 import { photosOf, recordingOf, type Memory, type Recording } from '../records/memory';
 import type { Measure } from '../units/measures';
 import { measurementText } from '../units/wording';
+import { remembered } from './remembered';
 import { oneLine, tidied } from './text/lines';
 import { BIRTH_STORY_ID, type BookInput, type Point, type Size } from './types';
 
@@ -65,13 +66,16 @@ function factsOf({ bornAt, weightG, lengthCm, placeType }: BirthStory): Fact[] {
   ];
 }
 
+const withoutYear = remembered(dayAndMonth);
+
 /** The year is left out where the chapter's opening has given it. */
 function dateIn({ from, to }: Chapter, day: Day): string {
   const yearIsKnown = from !== EARLIEST_DAY && to !== LATEST_DAY && from <= day && day <= to;
-  return yearIsKnown ? dayAndMonth(day) : fullDate(day);
+  return yearIsKnown ? withoutYear(day) : fullDate(day);
 }
 
 export function entryMaker({ dates, draft, birthStory, listeningLinks }: BookInput) {
+  const ageOn = remembered((day) => ageLabel(dates, day) ?? '');
   const wholePageIds = new Set(draft.fullPagePhotoIds);
   const focuses = new Map(draft.crops?.map(({ id, x, y }) => [id, { x, y }]));
   const variants = new Map(draft.arrangements?.map(({ id, variant }) => [id, variant]));
@@ -99,7 +103,7 @@ export function entryMaker({ dates, draft, birthStory, listeningLinks }: BookInp
       form: story ? 'story' : memoryForm,
       day,
       date: dateIn(chapter, day),
-      age: ageLabel(dates, day) ?? '',
+      age: ageOn(day),
       title: oneLine(memory.title),
       greeting: oneLine(greeting),
       text: tidied(memory.text),

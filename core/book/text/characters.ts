@@ -2,6 +2,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { Face } from '../types';
 import table from './fontWidths.json';
+import { remembered } from '../remembered';
 import type { TextStyle } from './styles';
 
 // Widths are whole thousandths of the type size, from a table that `npm run book:widths` writes.
@@ -72,19 +73,35 @@ function characterWidth(character: string, face: Face): number | undefined {
   return width ?? (isIdeograph(codePoint) ? IDEOGRAPH_WIDTH : undefined);
 }
 
-function unitsOf(text: string, face: Face): number {
+function unitsByGrapheme(word: string, face: Face): number {
   let units = 0;
-  if (isPlain(text)) {
-    const widths = FACE_WIDTHS[face];
-    for (let index = 0; index < text.length; index++)
-      units += widths.get(text.charCodeAt(index)) ?? 0;
-    return units;
-  }
-  for (const grapheme of splitGraphemes(text)) {
+  for (const grapheme of splitGraphemes(word)) {
     if (isEmoji(grapheme)) units += EMOJI_ADVANCE * UNITS_PER_EM;
     else for (const character of grapheme) units += characterWidth(character, face) ?? UNITS_PER_EM;
   }
   return units;
+}
+
+const rememberedIn = (face: Face) => remembered((word) => unitsByGrapheme(word, face));
+const UNITS_OF_WORD = {
+  text: rememberedIn('text'),
+  italic: rememberedIn('italic'),
+  heading: rememberedIn('heading'),
+  label: rememberedIn('label'),
+};
+
+function unitsOf(text: string, face: Face): number {
+  let units = 0;
+  if (isPlain(text)) {
+    const widths = FACE_WIDTHS[face];
+    for (let index = 0; index < text.length; index++) {
+      units += widths.get(text.charCodeAt(index)) ?? 0;
+    }
+    return units;
+  }
+  const words = text.split(' ');
+  for (const word of words) units += UNITS_OF_WORD[face](word);
+  return units + (words.length - 1) * unitsOf(' ', face);
 }
 
 /** In points. */

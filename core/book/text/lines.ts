@@ -2,7 +2,8 @@ import bidiFactory from 'bidi-js';
 import { LineBreaker } from 'linebreak';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { isPlain, widthOf } from './characters';
+import { widthOf } from './characters';
+import { remembered } from '../remembered';
 import type { TextStyle } from './styles';
 
 export interface Line {
@@ -36,8 +37,11 @@ export const tidied = (text: string) =>
     .replace(/\n{3,}/g, '\n\n')
     .trim();
 
+/** The blocks of the right-to-left scripts, and the right-to-left mark. */
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\u200F\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
 const readsRightToLeft = (paragraph: string) =>
-  !isPlain(paragraph) && bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level === 1;
+  RIGHT_TO_LEFT.test(paragraph) && bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level === 1;
 
 /** With the space after it. French puts a space inside « » and before ! ? : ; that mustn't break. */
 const WORD = /(« )?[^ ]+( [!?:;,.»)][^ ]*)* ?/g;
@@ -45,8 +49,9 @@ const WORD = /(« )?[^ ]+( [!?:;,.»)][^ ]*)* ?/g;
 const MAY_BREAK_INSIDE = /[-/\u200B-\u2014…\u2190-\uFFFD]/;
 
 // Unicode's line breaking is slow, so it is asked only about words that may have a break in them.
-const partsOfWord = (word: string) =>
-  MAY_BREAK_INSIDE.test(word) ? [...new LineBreaker(word)].map(({ substring }) => substring) : word;
+const partsOfWord = remembered((word) =>
+  MAY_BREAK_INSIDE.test(word) ? [...new LineBreaker(word)].map(({ substring }) => substring) : word,
+);
 
 function unbreakablePartsOf(paragraph: string): string[] {
   const words = paragraph.match(WORD) ?? [];
