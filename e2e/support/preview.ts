@@ -67,5 +67,5 @@ export async function shoot(page, name) {
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
   await page.waitForTimeout(400);
   const file = path.join(process.env.SCREENSHOT_DIR, test.info().project.name, `${name}.png`);
-  await page.screenshot({ path: file });
+  await page.screenshot({ path: file, style: '.__expo_fast_refresh { display: none !important }' });
 }
