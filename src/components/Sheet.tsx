@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { colors, radius, space } from '../styles/tokens';
 import { AppText } from './AppText';
+import { useCoverScreens } from './BehindSheets';
 import { IconButton } from './IconButton';
 
 export const InSheetContext = createContext(false);
@@ -36,6 +37,7 @@ export function Sheet({ title, action, holdsWheel, onClose, children }: Props) {
     sheet.current?.present();
   }, []);
   useAndroidBack(onClose);
+  useCoverScreens();
 
   return (
     <BottomSheetModal

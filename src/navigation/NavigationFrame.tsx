@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { BehindSheets } from '../components/BehindSheets';
 import { SnackbarProvider } from '../contexts/SnackbarContext';
 import { navigationTheme } from '../styles/theme';
 
@@ -10,7 +11,9 @@ export function NavigationFrame({ children }: { children: ReactNode }) {
   return (
     <NavigationContainer theme={navigationTheme}>
       <SnackbarProvider>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <BottomSheetModalProvider>
+          <BehindSheets>{children}</BehindSheets>
+        </BottomSheetModalProvider>
       </SnackbarProvider>
     </NavigationContainer>
   );
