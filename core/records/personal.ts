@@ -33,6 +33,5 @@ export const settingsSchema = object({
 });
 
 export type CycleDay = InferType<typeof cycleDaySchema>;
-export type WeightEntry = InferType<typeof weightEntrySchema>;
 export type Settings = InferType<typeof settingsSchema>;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];

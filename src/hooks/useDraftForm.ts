@@ -83,5 +83,3 @@ export function useDraftForm<Values extends FormikValues>(options: Options<Value
     submit: () => arrivals.afterArrivals(form.submit),
   };
 }
-
-export type DraftForm<Values extends FormikValues> = ReturnType<typeof useDraftForm<Values>>;
