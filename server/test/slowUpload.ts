@@ -20,9 +20,14 @@ export function openRequest(caller, route, headers) {
     async ([response]) => ({ status: response.statusCode, body: await json(response) }),
     () => null,
   );
+  // Node never calls back for a write made just as the connection breaks.
+  const closed = new Promise((resolve) => request.once('close', () => resolve(false)));
   /** Resolves with whether the connection took the bytes. */
   const send = (bytes) =>
-    new Promise((resolve) => request.write(bytes, (error) => resolve(!error)));
+    Promise.race([
+      closed,
+      new Promise((resolve) => request.write(bytes, (error) => resolve(!error))),
+    ]);
   return { request, reply, send };
 }
 
