@@ -1,0 +1,99 @@
+import { readShelf } from '../../src/services/journal/chapterContents';
+import { readFamilyProfile } from '../../src/services/journal/familyProfile';
+import { NO_FILTERS, searchStories } from '../../src/services/journal/search';
+import { readTimeline } from '../../src/services/journal/timeline';
+import { onlyOnThisPhone } from '../../src/services/session/onlyOnThisPhone';
+import { selectRecords } from '../../src/services/store/storedRecord';
+import { TestPhone } from '../../src/services/test/TestPhone';
+import { readMemoryDrafts } from '../../src/services/writing/drafts';
+import { DEMO_PASSWORD, DEMO_PEOPLE } from '../seed/demoPeople';
+import { isAboutChild, openStoredPhone, seen, startStoredServer } from './test/stored';
+
+const apartFromChild = (records) => records.filter((record) => !isAboutChild(record));
+
+describe('offline', () => {
+  let account;
+  beforeEach(async () => {
+    ({ account } = await openStoredPhone());
+  });
+
+  it('holds the same records as before', async () => {
+    const records = await selectRecords(account.database, 'WHERE data IS NOT NULL ORDER BY id');
+
+    expect(apartFromChild(records)).toMatchObject(apartFromChild(seen.phone.records));
+  });
+
+  it('has the child’s name and birth date', async () => {
+    expect(await readFamilyProfile(account)).toMatchObject({
+      babyName: 'Juno',
+      dates: { birthDate: '2026-03-14' },
+    });
+  });
+
+  it('shows the same chapters, with their titles, counts and covers', async () => {
+    const { chapters } = await readFamilyProfile(account);
+
+    const shelf = await readShelf(account.database, chapters);
+
+    expect(shelf.map(({ chapter, ...rest }) => ({ ...chapter, ...rest }))).toMatchObject(
+      seen.phone.shelf,
+    );
+  });
+
+  it('shows the same timeline', async () => {
+    const timeline = await readTimeline(account.database, { limit: 100 });
+
+    expect(timeline.map(({ id }) => id)).toEqual(seen.phone.timeline);
+  });
+
+  it('finds a memory by its words', async () => {
+    const search = { ...NO_FILTERS, terms: ['pond'] };
+
+    const found = await searchStories(account.database, search, { limit: 20 });
+
+    expect(found).toMatchObject([{ data: { title: 'The long walk' } }]);
+  });
+
+  it('still has its unsent changes, files and drafts to send', async () => {
+    expect(await onlyOnThisPhone(account)).toMatchObject({ entries: 5, files: 1, drafts: 4 });
+  });
+});
+
+describe('after a sync', () => {
+  let server, phone, partner;
+  beforeEach(async () => {
+    server = await startStoredServer();
+    phone = await openStoredPhone(new TestPhone(server.url));
+    await phone.sync();
+    partner = new TestPhone(server.url);
+    await partner.session.signIn({ email: DEMO_PEOPLE.robin.email, password: DEMO_PASSWORD });
+    await partner.sync();
+  });
+  afterEach(() => server.stop());
+
+  it('has given the partner its unsent words', async () => {
+    const texts = (await partner.all('memory')).map(({ text }) => text);
+
+    expect(texts).toEqual(
+      expect.arrayContaining(['Saved with no signal.', 'Three times round the pond.']),
+    );
+  });
+
+  it('has given the partner its unsent name for the child', async () => {
+    expect((await readFamilyProfile(partner.account)).babyName).toBe('Juno');
+  });
+
+  it('has uploaded its photo', async () => {
+    const memories = await partner.all('memory');
+    const [id] = memories.find(({ title }) => title === 'In the tunnel').mediaIds;
+
+    expect(partner.mediaFiles()).toContain(`${id}.thumb.jpg`);
+  });
+
+  it('still has the photo of a draft', async () => {
+    const drafts = await readMemoryDrafts(phone.account.database);
+    const [{ id }] = drafts.flatMap(({ values }) => values.photos);
+
+    expect(phone.mediaFiles()).toContain(`${id}.jpg`);
+  });
+});
