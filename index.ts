@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from './App';
-import { phoneServices } from './src/services/device/phoneServices';
+import { phoneServices } from './src/services/phoneServices';
 
 // app.config.ts refuses to build a release without it, so only a development build can throw here.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;

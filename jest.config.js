@@ -54,7 +54,7 @@ module.exports = {
     onNode('server', ['server/**/*.test.ts']),
     onNode('services', ['{src,dev}/**/*.test.ts']),
     onNode('build', ['{e2e/build,modules,plugins}/**/*.test.ts']),
-    onPhone('ios', ['{src,e2e}/**/!(*.android).test.tsx']),
+    onPhone('ios', ['{src,dev,e2e}/**/!(*.android).test.tsx']),
     onPhone('android', [
       'e2e/acceptance/*.test.tsx',
       'src/services/device/**/*.test.tsx',

@@ -15,7 +15,7 @@ async function devServices(): Promise<Services> {
     const { browserServices } = await import('./browser/browserServices');
     return browserServices(apiUrlOn(location.hostname));
   }
-  const { phoneServices } = await import('../src/services/device/phoneServices');
+  const { phoneServices } = await import('../src/services/phoneServices');
   // The server runs on the computer that the phone already reached for this bundle.
   const apiUrl = apiUrlOn(new URL(`http://${Constants.expoConfig?.hostUri}`).hostname);
   const services = phoneServices(apiUrl);

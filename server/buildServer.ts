@@ -10,6 +10,7 @@ import { bookRoutes } from './book/routes';
 import type { Dependencies } from './dependencies';
 import { exportRoutes } from './export/routes';
 import { familyRoutes } from './family/routes';
+import { refuseOutdatedApp } from './http/appFormat';
 import { TIMEOUTS } from './http/connections';
 import { ignoreTypeOfEmptyBody } from './http/emptyBodies';
 import { privateLogging, type LogOptions } from './http/logging';
@@ -35,6 +36,7 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
     throw notFound();
   });
   app.addHook('onRequest', ignoreTypeOfEmptyBody);
+  app.addHook('onRequest', refuseOutdatedApp);
   app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },

@@ -93,3 +93,11 @@ describe('edits that name no base', () => {
     expect(await textsOf(partner)).toEqual(['Robin’s telling']);
   });
 });
+
+it('lets a later change that names no base empty a field of the other parent’s entry', async () => {
+  const entry = await owner.write('careEntry', { kind: 'sleep', start: START, end: END });
+
+  await partner.push(withoutBase(anEdit(entry, { kind: 'diaper', diaper: 'wet', end: null })));
+
+  expect(await owner.sees('careEntry')).toMatchObject([{ data: { kind: 'diaper', end: null } }]);
+});

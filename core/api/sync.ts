@@ -1,3 +1,4 @@
+import type { AnyData } from '../records/KindRules';
 import type { Space } from '../records/kinds';
 import type { User } from './account';
 import type { Parting } from './family';
@@ -6,7 +7,7 @@ export const MAX_CHANGES_PER_PUSH = 500;
 export const MAX_FILES_PER_OFFER = 1000;
 
 /** A record's fields, or null for a tombstone. */
-export type ChangeData = Record<string, unknown> | null;
+export type ChangeData = AnyData | null;
 
 export interface PushedChange {
   kind: string;
@@ -15,7 +16,9 @@ export interface PushedChange {
   updatedAt: string;
   /** The stamp of the server's version that this change was made from. */
   baseUpdatedAt?: string | null;
-  /** Shared by a run of edits on one phone, so that a lost reply doesn't make them look crossed. */
+  /** The record as its editor saw it. Without it, the server looks `baseUpdatedAt` up. */
+  base?: AnyData | null;
+  /** Stays the same while an unanswered change is edited further, so the two don't look crossed. */
   editId?: string | null;
   /** The family that the change was written in. */
   familyId?: string | null;
@@ -24,6 +27,12 @@ export interface PushedChange {
   /** Who began the record. It counts only for a family's record that a restore lost. */
   firstAuthorId?: string | null;
   data: ChangeData;
+}
+
+export interface PushRequest {
+  changes: PushedChange[];
+  /** The cursor of the last pull. One from before a restore has the push refused with `pull_first`. */
+  since?: string;
 }
 
 export interface PulledChange {
@@ -36,13 +45,10 @@ export interface PulledChange {
   data: ChangeData;
 }
 
-/**
- * `current` is the server's own row, for the phone to take in place of what it sent. In a tie it is
- * a different version with the same stamp, as two slow clocks give edits of one base.
- */
+/** `current` is the server's own row, for the phone to take in place of what it sent. */
 export type PushResult =
   | { id: string; status: 'applied'; current?: PulledChange }
-  | { id: string; status: 'stale'; current: PulledChange; isTie?: boolean }
+  | { id: string; status: 'stale'; current: PulledChange }
   | { id: string; status: 'rejected'; code: string; message: string };
 
 export interface PushReply {

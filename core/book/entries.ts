@@ -104,7 +104,7 @@ export function entryMaker({ dates, draft, birthStory, listeningLinks }: BookInp
       day,
       date: dateIn(chapter, day),
       age: ageOn(day),
-      title: oneLine(memory.title),
+      title: story ? 'How you arrived' : oneLine(memory.title),
       greeting: oneLine(greeting),
       text: tidied(memory.text),
       signOff: oneLine(signOff),
@@ -112,7 +112,7 @@ export function entryMaker({ dates, draft, birthStory, listeningLinks }: BookInp
       photos: photosFor(id, memory),
       recording: recordingOf(memory),
       listeningLink: (draft.voicesInPrint && listeningLinks[id]) || null,
-      special: memory.special,
+      special: story !== null || memory.special,
       variant: variants.get(id) ?? null,
     };
   };

@@ -1,7 +1,8 @@
-import { BIRTH, ENDED_PREGNANCY } from '../family/chapterOutlines';
-import { chapterOfMemory, chaptersOf, type Chapter } from '../family/chapters';
+import { ENDED_PREGNANCY } from '../family/chapterOutlines';
+import { chapterOfMemory, type Chapter } from '../family/chapters';
+import type { FamilyChapter } from '../family/familyFacts';
 import type { BookDraft } from '../records/bookDraft';
-import type { BirthStory } from '../records/family';
+import { birthStoryAsMemory } from '../records/family';
 import { entryMaker, isWordless, type BookPhoto, type Entry } from './entries';
 import { oneLine, tidied } from './text/lines';
 import { BIRTH_STORY_ID, type BookInput, type BookMemory } from './types';
@@ -21,39 +22,30 @@ export const isChapterTicked = (draft: BookDraft, chapter: Pick<Chapter, 'id' | 
   draft.chapters?.find(({ id }) => id === chapter.id)?.included ??
   chapter.topic !== ENDED_PREGNANCY.topic;
 
-export const asMemory = ({ bornAt, text, mediaIds, photos }: BirthStory): BookMemory => ({
-  id: BIRTH_STORY_ID,
-  authorId: null,
-  data: {
-    type: 'moment',
-    title: 'How you arrived',
-    text,
-    mediaIds,
-    photos,
-    chapterId: BIRTH.topic,
-    private: false,
-    special: true,
-    occurredAt: bornAt,
-  },
-});
-
 // By the clock where each happened, which agrees with the dates printed beside them.
 const byTime = (a: BookMemory, b: BookMemory) =>
   `${a.data.occurredAt} ${a.id}` < `${b.data.occurredAt} ${b.id}` ? -1 : 1;
 
-/** In the order of the book, with the birth story ahead of its chapter's memories. */
-function chosenMemories({ makerId, memories, birthStory, draft }: BookInput): BookMemory[] {
-  const leftOut = new Set(draft.leftOutIds);
-  const added = new Set(draft.addedPrivateIds);
-  const mayPrint = ({ id, authorId, data }: BookMemory) =>
-    !data.deletedAt && (!data.private || (authorId === makerId && added.has(id)));
-  const story = birthStory ? [asMemory(birthStory)] : [];
-  return [...story, ...memories.filter(mayPrint).sort(byTime)].filter(({ id }) => !leftOut.has(id));
+/** All that could be printed, in the book's order: the birth story leads its chapter's memories. */
+export function printableMemories({ memories, birthStory }: BookInput): BookMemory[] {
+  const story = birthStory
+    ? [{ id: BIRTH_STORY_ID, authorId: null, data: birthStoryAsMemory(birthStory) }]
+    : [];
+  return [...story, ...memories.filter(({ data }) => !data.deletedAt).sort(byTime)];
+}
+
+function chosenMemories(input: BookInput): BookMemory[] {
+  const leftOut = new Set(input.draft.leftOutIds);
+  const added = new Set(input.draft.addedPrivateIds);
+  return printableMemories(input).filter(
+    ({ id, authorId, data }) =>
+      !leftOut.has(id) && (!data.private || (authorId === input.makerId && added.has(id))),
+  );
 }
 
 /** Decides what is in the book. Later steps see only what this lets through. */
 export function selectContents(input: BookInput): Selection {
-  const chapters = chaptersOf(input.dates);
+  const { chapters } = input;
   const ticked = chapters.filter((chapter) => isChapterTicked(input.draft, chapter));
   const entriesOf = new Map(ticked.map((chapter) => [chapter, [] as Entry[]]));
   const entryFor = entryMaker(input);
@@ -68,19 +60,16 @@ export function selectContents(input: BookInput): Selection {
 
   const photos = [...entriesOf.values()].flat().flatMap((entry) => entry.photos);
   const printedPhoto = (photoId?: string | null) => photos.find(({ id }) => id === photoId) ?? null;
-  const withDetails = ([chapter, entries]: [Chapter, Entry[]]): BookChapter => {
-    const { title = '', opening = '', coverPhotoId } = input.chapterDetails[chapter.id] ?? {};
-    return {
-      ...chapter,
-      title: oneLine(title) || chapter.title,
-      opening: tidied(opening),
-      coverPhoto: printedPhoto(coverPhotoId),
-      entries,
-    };
-  };
+  const withEntries = ([chapter, entries]: [FamilyChapter, Entry[]]): BookChapter => ({
+    ...chapter,
+    title: oneLine(chapter.title),
+    opening: tidied(chapter.opening ?? ''),
+    coverPhoto: printedPhoto(chapter.coverPhotoId),
+    entries,
+  });
   return {
     chapters: [...entriesOf]
-      .map(withDetails)
+      .map(withEntries)
       .filter(({ entries, opening }) => entries.length > 0 || opening),
     coverPhoto: printedPhoto(input.draft.coverPhotoId),
   };

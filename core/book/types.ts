@@ -1,6 +1,6 @@
-import type { FamilyDates } from '../family/stage';
+import type { FamilyFacts } from '../family/familyFacts';
 import type { BookDraft } from '../records/bookDraft';
-import type { BirthStory, ChapterDetails } from '../records/family';
+import type { BirthStory } from '../records/family';
 import type { Memory } from '../records/memory';
 import type { ArtName } from './draw/art';
 
@@ -11,13 +11,9 @@ export interface BookMemory {
 }
 
 /** All that a book is made from. Nothing else in the journal can reach a page. */
-export interface BookInput {
+export interface BookInput extends FamilyFacts {
   /** The parent whose book this is: only their own private memories can be added to it. */
   makerId: string;
-  dates: FamilyDates;
-  babyName: string;
-  /** By chapter id. */
-  chapterDetails: Record<string, ChapterDetails>;
   memories: BookMemory[];
   birthStory: BirthStory | null;
   draft: BookDraft;

@@ -3,11 +3,7 @@ import { array, boolean, object, type InferType } from 'yup';
 import { day, instant, RANGES, text, TEXT_LIMITS, uuid, within } from './fields';
 import { MAX_PHOTOS, photoSchema, type Memory } from './memory';
 
-// The name, the birth date and each pregnancy are separate records, so that a stale edit of the
-// name can't undo a birth.
-export const babyNameSchema = object({ name: text(TEXT_LIMITS.name).defined() });
-
-export const birthDateSchema = object({ date: day().required('Choose a date') });
+export const childSchema = object({ name: text(TEXT_LIMITS.name), birthDate: day().nullable() });
 
 export const pregnancySchema = object({
   dueDate: day().required('Choose a date'),
@@ -37,17 +33,19 @@ export const birthStorySchema = object({
   photos: array(photoSchema).max(MAX_PHOTOS),
 });
 
+export type Child = InferType<typeof childSchema>;
 export type Pregnancy = InferType<typeof pregnancySchema>;
 export type ChapterDetails = InferType<typeof chapterDetailsSchema>;
 export type BirthStory = InferType<typeof birthStorySchema>;
 
+/** How chapters, search, the book and the export show the story among the memories. */
 export const birthStoryAsMemory = ({ bornAt, text, mediaIds, photos }: BirthStory): Memory => ({
   type: mediaIds.length > 0 ? 'photo' : 'moment',
   title: 'The birth story',
   text,
   mediaIds,
   photos,
-  chapterId: null,
+  chapterId: 'birth',
   private: false,
   special: false,
   occurredAt: bornAt,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { aCareEntry, aCycleDay, aMemory } from '../test/builders';
-import { problemWithRecord, spaceFor } from './kinds';
+import { problemWithRecord, spaceFor } from './anyRecord';
 
 const problemWith = (kind, data) => problemWithRecord(kind, randomUUID(), data);
 
@@ -48,7 +48,7 @@ it('accepts an end that only reads earlier because the clocks went back', () => 
 it('refuses a cycle day filed under another date', () => {
   const problem = problemWithRecord('cycleDay', 'cycleDay:2025-05-02', aCycleDay());
 
-  expect(problem).toBe('A cycle day’s id must match its date');
+  expect(problem).toBe('This id can’t belong to this cycleDay');
 });
 
 it('refuses a memory that takes the birth story’s id', () => {

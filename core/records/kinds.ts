@@ -1,106 +1,153 @@
-import { ValidationError, type InferType } from 'yup';
+import type { InferType } from 'yup';
 
-import { isDay, type Day } from '../calendar/days';
 import { bookDraftSchema } from './bookDraft';
-import {
-  babyNameSchema,
-  birthDateSchema,
-  birthStorySchema,
-  chapterDetailsSchema,
-  pregnancySchema,
-} from './family';
+import { birthStorySchema, chapterDetailsSchema, childSchema, pregnancySchema } from './family';
 import { isUuid } from './fields';
+import { FIRST_CHILD_ID, isChapterDetailsId, isCycleDayId, isExactly } from './ids';
+import { defineKind, type KindRules } from './KindRules';
 import { careEntrySchema, contractionSchema, growthEntrySchema, kickSessionSchema } from './logs';
 import { memorySchema } from './memory';
 import { cycleDaySchema, settingsSchema, weightEntrySchema } from './personal';
+import { reconcileCare, reconcileFiles, reconcileMemory, reconcileTimes } from './reconcile';
 
-/** Everything that syncs, with the one schema that forms and the server both check. */
-export const RECORD_SCHEMAS = {
-  memory: memorySchema,
-  chapterDetails: chapterDetailsSchema,
-  babyName: babyNameSchema,
-  birthDate: birthDateSchema,
-  pregnancy: pregnancySchema,
-  birthStory: birthStorySchema,
-  careEntry: careEntrySchema,
-  growthEntry: growthEntrySchema,
-  kickSession: kickSessionSchema,
-  contraction: contractionSchema,
-  cycleDay: cycleDaySchema,
-  weightEntry: weightEntrySchema,
-  settings: settingsSchema,
-  bookDraft: bookDraftSchema,
+/** Everything that syncs. `KindRules` says what each rule means. */
+const KINDS = {
+  memory: defineKind({
+    schema: memorySchema,
+    space: 'sharedUnlessPrivate',
+    isId: isUuid,
+    onlyAuthorEdits: true,
+    hasFiles: true,
+    date: 'occurredAt',
+    entryType: ({ type, deletedAt }) => (deletedAt ? null : type),
+    merge: {
+      title: 'words',
+      greeting: 'words',
+      text: 'words',
+      signOff: 'words',
+      mediaIds: 'orderedList',
+      photos: 'list',
+      private: 'sticky',
+    },
+    reconcile: reconcileMemory,
+  }),
+  child: defineKind({
+    schema: childSchema,
+    space: 'shared',
+    isId: isExactly(FIRST_CHILD_ID),
+    merge: { name: 'words' },
+    keptAs: 'A name for the baby',
+  }),
+  pregnancy: defineKind({
+    schema: pregnancySchema,
+    space: 'shared',
+    isId: isUuid,
+    merge: { endedOn: 'sticky', name: 'words' },
+    keptAs: 'A name for the baby',
+  }),
+  chapterDetails: defineKind({
+    schema: chapterDetailsSchema,
+    space: 'shared',
+    isId: isChapterDetailsId,
+    merge: { title: 'words', opening: 'words' },
+    keptAs: 'Words for a chapter',
+  }),
+  birthStory: defineKind({
+    schema: birthStorySchema,
+    space: 'shared',
+    isId: isExactly('birthStory'),
+    hasFiles: true,
+    date: 'bornAt',
+    entryType: () => 'birthStory',
+    merge: { text: 'words', mediaIds: 'orderedList', photos: 'list' },
+    reconcile: reconcileFiles,
+    keptAs: 'From the birth story',
+  }),
+  careEntry: defineKind({
+    schema: careEntrySchema,
+    space: 'sharedUnlessPrivate',
+    isId: isUuid,
+    date: 'start',
+    entryType: ({ kind }) => kind,
+    merge: { note: 'words', end: 'stop', private: 'sticky' },
+    reconcile: reconcileCare,
+    keptAs: 'A note from the baby log',
+  }),
+  growthEntry: defineKind({
+    schema: growthEntrySchema,
+    space: 'sharedUnlessPrivate',
+    isId: isUuid,
+    date: 'date',
+    entryType: () => 'growthEntry',
+    merge: { private: 'sticky' },
+  }),
+  kickSession: defineKind({
+    schema: kickSessionSchema,
+    space: 'sharedUnlessPrivate',
+    isId: isUuid,
+    date: 'start',
+    entryType: () => 'kickSession',
+    merge: { end: 'stop', private: 'sticky' },
+    reconcile: reconcileTimes,
+  }),
+  contraction: defineKind({
+    schema: contractionSchema,
+    space: 'sharedUnlessPrivate',
+    isId: isUuid,
+    date: 'start',
+    entryType: () => 'contraction',
+    merge: { end: 'stop', private: 'sticky' },
+    reconcile: reconcileTimes,
+  }),
+  cycleDay: defineKind({
+    schema: cycleDaySchema,
+    space: 'personal',
+    isId: isCycleDayId,
+    date: 'date',
+    merge: { note: 'words', symptoms: 'list' },
+    isImported: ({ source }) => source === 'health',
+    keptAs: 'A note of your own',
+  }),
+  weightEntry: defineKind({
+    schema: weightEntrySchema,
+    space: 'personal',
+    isId: isUuid,
+    date: 'date',
+    merge: {},
+  }),
+  settings: defineKind({
+    schema: settingsSchema,
+    space: 'personal',
+    isId: isExactly('settings'),
+    merge: {},
+  }),
+  bookDraft: defineKind({
+    schema: bookDraftSchema,
+    space: 'personal',
+    isId: isExactly('bookDraft'),
+    merge: {
+      title: 'words',
+      dedication: 'words',
+      chapters: 'list',
+      leftOutIds: 'list',
+      addedPrivateIds: 'list',
+      fullPagePhotoIds: 'list',
+      arrangements: 'list',
+      crops: 'list',
+    },
+    keptAs: 'Words for the book',
+  }),
 };
 
-export type Kind = keyof typeof RECORD_SCHEMAS;
-export type RecordData<K extends Kind> = InferType<(typeof RECORD_SCHEMAS)[K]>;
+export type Kind = keyof typeof KINDS;
+export type RecordData<K extends Kind> = InferType<(typeof KINDS)[K]['schema']>;
 
 /** A family has one shared space, and each user a personal one. */
 export type Space = 'shared' | 'personal';
 
-export const ALWAYS_PERSONAL: readonly Kind[] = [
-  'cycleDay',
-  'weightEntry',
-  'settings',
-  'bookDraft',
-];
+export const isKind = (name: string): name is Kind => Object.hasOwn(KINDS, name);
 
-/** Memories and care entries by choice; the other logs when kept from a former family. */
-export const MAY_BE_PRIVATE: readonly Kind[] = [
-  'memory',
-  'careEntry',
-  'growthEntry',
-  'kickSession',
-  'contraction',
-];
+export const ALL_KINDS = Object.keys(KINDS).filter(isKind);
 
-/** A space holds one record of each of these kinds, whose id is the kind's name. */
-const ONE_OF_A_KIND: readonly Kind[] = [
-  'babyName',
-  'birthDate',
-  'birthStory',
-  'settings',
-  'bookDraft',
-];
-
-export const isKind = (name: string): name is Kind => Object.hasOwn(RECORD_SCHEMAS, name);
-
-export const cycleDayId = (date: Day) => `cycleDay:${date}`;
-
-export const chapterDetailsId = (chapterId: string) => `chapter:${chapterId}`;
-
-export function spaceFor(kind: Kind, data: object): Space {
-  const isPrivate = 'private' in data && data.private === true;
-  const isDeleted = 'deletedAt' in data && Boolean(data.deletedAt);
-  if (isPrivate && MAY_BE_PRIVATE.includes(kind)) return 'personal';
-  if (isDeleted && kind === 'memory') return 'personal';
-  return ALWAYS_PERSONAL.includes(kind) ? 'personal' : 'shared';
-}
-
-function idSuitsKind(kind: Kind, id: string): boolean {
-  if (ONE_OF_A_KIND.includes(kind)) return id === kind;
-  if (kind === 'cycleDay') return id === cycleDayId(id.slice(-10)) && isDay(id.slice(-10));
-  if (kind === 'chapterDetails') return /^chapter:[a-z0-9:-]{1,80}$/.test(id);
-  return isUuid(id);
-}
-
-/** Why a record can't be stored, or null if it can. `data` is null for a tombstone. */
-export function problemWithRecord(kind: Kind, id: string, data: unknown): string | null {
-  if (!idSuitsKind(kind, id)) return `This id can’t belong to a ${kind}`;
-  const problem = problemWithData(kind, data);
-  if (problem || kind !== 'cycleDay' || data === null) return problem;
-  const { date } = data as RecordData<'cycleDay'>;
-  return id === cycleDayId(date) ? null : 'A cycle day’s id must match its date';
-}
-
-export function problemWithData(kind: Kind, data: unknown): string | null {
-  if (data === null) return null;
-  try {
-    // Strict, so that what is checked is exactly what is stored, unknown fields included.
-    RECORD_SCHEMAS[kind].required().validateSync(data, { strict: true });
-    return null;
-  } catch (error) {
-    if (error instanceof ValidationError) return error.message;
-    throw error;
-  }
-}
+/** For code that treats every kind alike. It must hand the rules data that the schema accepts. */
+export const rulesOf = (kind: Kind) => KINDS[kind] as KindRules;

@@ -8,6 +8,9 @@ export const DIAPER_TYPES = ['wet', 'dirty', 'both'] as const;
 
 const timeSpan = { start: instant().required('Choose a date and time'), end: endInstant() };
 
+/** Chosen for a care entry. Any log is private once it has been kept from a former family. */
+const privacy = { private: boolean() };
+
 export const careEntrySchema = object({
   ...timeSpan,
   kind: string().oneOf(CARE_KINDS).required(),
@@ -15,7 +18,7 @@ export const careEntrySchema = object({
   ml: within(RANGES.bottleMl).integer().nullable(),
   diaper: string().oneOf(DIAPER_TYPES).nullable(),
   note: text(TEXT_LIMITS.note),
-  private: boolean(),
+  ...privacy,
 });
 
 export const growthEntrySchema = object({
@@ -23,14 +26,16 @@ export const growthEntrySchema = object({
   weightG: within(RANGES.babyWeightG).integer().nullable(),
   lengthCm: within(RANGES.lengthCm).nullable(),
   headCm: within(RANGES.headCm).nullable(),
+  ...privacy,
 });
 
 export const kickSessionSchema = object({
   ...timeSpan,
   kicks: within(RANGES.kicks).integer().required(),
+  ...privacy,
 });
 
-export const contractionSchema = object(timeSpan);
+export const contractionSchema = object({ ...timeSpan, ...privacy });
 
 export type CareEntry = InferType<typeof careEntrySchema>;
 export type GrowthEntry = InferType<typeof growthEntrySchema>;

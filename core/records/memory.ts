@@ -41,7 +41,7 @@ export const memorySchema = object({
   greeting: text(TEXT_LIMITS.title),
   signOff: text(TEXT_LIMITS.title),
   deletedAt: instant().nullable(),
-  /** On the private copy that keeps the text of an edit that crossed a later one. */
+  /** On a private memory that keeps words or files which lost a merge: the record they were for. */
   keptFromId: string().max(100),
 }).test(
   'photo-count',

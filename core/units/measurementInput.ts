@@ -42,7 +42,7 @@ export function measurementInput(
 export function storedValue({ measure, units, typed, original }: MeasurementInput): number | null {
   // What is shown is rounded, so reading it back could change a value that nobody touched.
   const shown = measurementInput(measure, original, units).typed;
-  if (typed.every((text, index) => text.trim() === shown[index])) return original;
+  if (typed.every((text = '', index) => text.trim() === shown[index])) return original;
 
   const { metric, imperial, others = [], storedDecimals } = SCALES[measure];
   const amounts = fieldUnits(measure, units).flatMap((unit, index) =>

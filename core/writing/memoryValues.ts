@@ -25,8 +25,6 @@ export interface MemoryValues extends Pick<
   signOff: string | null;
   dateSource: DateSource;
   chapterId: string | null;
-  /** The `updatedAt` of the saved memory that this started from. */
-  madeFrom: string | null;
 }
 
 export interface LetterFrame {
@@ -55,11 +53,10 @@ export function blankValues(type: MemoryType, chapter?: Chapter): MemoryValues {
     chapterId: isAnotherTime ? chapter.id : null,
     private: false,
     special: false,
-    madeFrom: null,
   };
 }
 
-export function valuesOf(memory: Memory, updatedAt: string): MemoryValues {
+export function valuesOf(memory: Memory): MemoryValues {
   const unwritten = memory.type === 'letter' ? '' : null;
   return {
     type: memory.type,
@@ -74,7 +71,6 @@ export function valuesOf(memory: Memory, updatedAt: string): MemoryValues {
     chapterId: memory.chapterId ?? null,
     private: memory.private,
     special: memory.special,
-    madeFrom: updatedAt,
   };
 }
 

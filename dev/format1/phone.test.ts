@@ -3,18 +3,22 @@ import { readFamilyProfile } from '../../src/services/journal/familyProfile';
 import { NO_FILTERS, searchStories } from '../../src/services/journal/search';
 import { readTimeline } from '../../src/services/journal/timeline';
 import { onlyOnThisPhone } from '../../src/services/session/onlyOnThisPhone';
+import { Draft } from '../../src/services/store/Draft';
 import { selectRecords } from '../../src/services/store/storedRecord';
 import { TestPhone } from '../../src/services/test/TestPhone';
-import { readMemoryDrafts } from '../../src/services/writing/drafts';
+import { readMemoryDrafts } from '../../src/services/store/memoryDrafts';
+import { openMemory } from '../../src/services/writing/openMemory';
 import { DEMO_PASSWORD, DEMO_PEOPLE } from '../seed/demoPeople';
-import { isAboutChild, openStoredPhone, seen, startStoredServer } from './test/stored';
+import { openStoredPhone } from './test/storedPhone';
+import { startStoredServer } from './test/storedServer';
+import { isAboutChild, seen } from './test/stored';
 
 const apartFromChild = (records) => records.filter((record) => !isAboutChild(record));
 
 describe('offline', () => {
   let account;
   beforeEach(async () => {
-    ({ account } = await openStoredPhone());
+    ({ account } = await openStoredPhone(new TestPhone()));
   });
 
   it('holds the same records as before', async () => {
@@ -54,6 +58,23 @@ describe('offline', () => {
     expect(found).toMatchObject([{ data: { title: 'The long walk' } }]);
   });
 
+  it('knows what its draft of a saved letter began from', async () => {
+    const { id } = (await readMemoryDrafts(account.database)).find((each) => each.isOfSavedMemory);
+
+    const { draft, saved } = await openMemory(account, id);
+
+    expect(draft.restored.base).toEqual(saved);
+  });
+
+  it('has its draft of a chapter’s opening, with what that began from', async () => {
+    const { restored } = await Draft.open(account.database, 'chapter:month-2');
+
+    expect(restored).toMatchObject({
+      base: { opening: '' },
+      values: { opening: 'The month of the first smile' },
+    });
+  });
+
   it('still has its unsent changes, files and drafts to send', async () => {
     expect(await onlyOnThisPhone(account)).toMatchObject({ entries: 5, files: 1, drafts: 4 });
   });
@@ -81,6 +102,12 @@ describe('after a sync', () => {
 
   it('has given the partner its unsent name for the child', async () => {
     expect((await readFamilyProfile(partner.account)).babyName).toBe('Juno');
+  });
+
+  it('has merged its note with the end that the partner gave the nap', async () => {
+    expect(await partner.all('careEntry')).toMatchObject([
+      { note: 'In the pram', end: '2026-06-04T13:00:00+02:00' },
+    ]);
   });
 
   it('has uploaded its photo', async () => {

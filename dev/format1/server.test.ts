@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { unzip } from '../../server/export/test/unzip';
-import { isAboutChild, seen, startStoredServer, storedPath } from './test/stored';
+import { startStoredServer } from './test/storedServer';
+import { isAboutChild, seen, storedPath } from './test/stored';
 
 let server, sam, robin;
 beforeAll(async () => {
@@ -13,7 +14,8 @@ afterAll(() => server.stop());
 const storedFile = (id) =>
   readFileSync(storedPath('server/media/files', id.slice(0, 2), id, 'full'));
 const titled = (title) => seen.pulls.sam.find(({ data }) => data?.title === title).data;
-const apartFromChild = (changes) => changes.filter((change) => !isAboutChild(change));
+const apartFromChild = (changes) =>
+  changes.filter((change) => !isAboutChild(change)).sort((a, b) => a.id.localeCompare(b.id));
 
 it.each(['sam', 'robin'])('gives %s the same records as before', async (name) => {
   const { changes } = await { sam, robin }[name].pull();

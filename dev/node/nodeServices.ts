@@ -4,7 +4,7 @@ import path from 'node:path';
 import axios, { type AxiosAdapter } from 'axios';
 
 import type { Secrets } from '../../src/services/device/secrets';
-import type { StorageServices } from '../../src/services/Services';
+import type { StorageServices } from '../../src/services/device/StorageServices';
 import { databasesIn } from './databases';
 import { mediaFolderAt } from './mediaFolder';
 

@@ -1,7 +1,7 @@
 import { instantAt, plusDays, today, toInstant, type Day } from '@plumlet/core/calendar/days';
 import { blankDay } from '@plumlet/core/cycle/blankDay';
 import { firstDayOfWeek } from '@plumlet/core/family/pregnancyWeek';
-import { cycleDayId } from '@plumlet/core/records/kinds';
+import { cycleDayId } from '@plumlet/core/records/ids';
 import type { CycleDay } from '@plumlet/core/records/personal';
 
 import type { Account } from '../../src/services/session/account';

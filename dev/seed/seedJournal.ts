@@ -3,7 +3,7 @@ import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { instantAt, plusDays, today, type Day } from '@plumlet/core/calendar/days';
-import { chapterDetailsId } from '@plumlet/core/records/kinds';
+import { chapterDetailsId } from '@plumlet/core/records/ids';
 import type { Memory, Photo, Recording } from '@plumlet/core/records/memory';
 
 import type { Account } from '../../src/services/session/account';

@@ -1,5 +1,5 @@
 import { plusDays, today } from '@plumlet/core/calendar/days';
-import { cycleDayId } from '@plumlet/core/records/kinds';
+import { cycleDayId } from '@plumlet/core/records/ids';
 import { aCycleDay, aMemory } from '@plumlet/core/test/builders';
 import { screen } from '@testing-library/react-native';
 
@@ -86,5 +86,5 @@ it('acceptance 7: saving the birth story brings the baby stage, and fruit', asyn
   await tap('Save');
 
   expect(await screen.findByRole('img', { name: /A plum tree bearing fruit/ })).toBeOnTheScreen();
-  expect(await phone.all('birthDate')).toEqual([{ date: today() }]);
+  expect(await phone.all('child')).toMatchObject([{ birthDate: today() }]);
 });

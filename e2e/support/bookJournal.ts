@@ -19,7 +19,7 @@ export async function aNewParent() {
   const parent = new Caller(SERVER_URL, body);
   await parent.post('/family');
   await parent.write('settings', { hasReadNotice: true }, { id: 'settings' });
-  await parent.write('birthDate', { date: '2026-03-14' }, { id: 'birthDate' });
+  await parent.write('child', { birthDate: '2026-03-14' }, { id: 'child' });
   return parent;
 }
 

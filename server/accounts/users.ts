@@ -3,10 +3,10 @@ import type { Pool } from 'pg';
 
 import { storableText } from '../database/storableText';
 import { inTransaction, type Queryable } from '../database/transactions';
-import { createSpace } from '../family/spaces';
+import { createSpace } from '../records/spaces';
 import { notFound, Refusal } from '../http/refusals';
 import type { Operation } from '../jobs/followUps';
-import { addToLedger } from '../restore/ledger';
+import { addToLedger } from '../ledger/ledger';
 import { idForAccount, takeHeldPlace } from '../restore/lostAccounts';
 import { hashSecret, matchesSecret } from './secrets';
 

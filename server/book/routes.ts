@@ -6,12 +6,12 @@ import {
 } from '@plumlet/core/api/book';
 import type { FastifyInstance } from 'fastify';
 
-import { actAs, actAsServer, asUser } from '../database/transactions';
+import { actAs, asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
 import { withFollowUps } from '../jobs/followUps';
-import { addToLedger } from '../restore/ledger';
+import { addToLedger } from '../ledger/ledger';
 import { findBuild } from './builds/buildRows';
 import { requestBuild } from './builds/requestBuild';
 import { awaitedFileIds } from './builds/storedFiles';
@@ -62,9 +62,8 @@ export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
   app.put<ById>('/book/links/:id', async ({ user, params, body }) => {
     const { isOn } = readInput(linkChangeSchema, body);
     await withFollowUps(dependencies, async (operation) => {
-      await actAs(operation.transaction, user.id);
-      await switchLink(operation.transaction, params.id, isOn);
-      await actAsServer(operation.transaction);
+      const { transaction } = operation;
+      await actAs(transaction, user.id, () => switchLink(transaction, params.id, isOn));
       await addToLedger(operation, { type: 'switchedLink', linkId: params.id, isOn });
     });
     return { isOn };

@@ -22,28 +22,35 @@ export async function inTransaction<Result>(pool: Pool, work: Work<Result>): Pro
   }
 }
 
-/** For the rest of the transaction, PostgreSQL shows only what this user may see. */
-export async function actAs(transaction: Transaction, userId: string) {
-  await transaction.query(
-    `SET LOCAL ROLE pg_database_owner; SET LOCAL plumlet.user_id = ${escapeLiteral(userId)}`,
-  );
-}
-
 /**
  * SQL for the acting user's spaces, as in `space_id = ANY(…)`. Row-level security only filters, so
  * a query that names no space would read every family's rows on its way.
  */
 export const OWN_SPACES = 'ARRAY(SELECT space_id FROM members)';
 
-/** Takes back the server's own rights, as enqueueing a job needs. */
-export async function actAsServer(transaction: Transaction) {
-  await transaction.query('SET LOCAL ROLE NONE');
-}
-
-/** The way that routes reach records and files. */
+/** A transaction in which PostgreSQL shows only what this user may see. */
 export function asUser<Result>(pool: Pool, userId: string, work: Work<Result>): Promise<Result> {
   return inTransaction(pool, async (transaction) => {
-    await actAs(transaction, userId);
+    await takeRightsOf(transaction, userId);
     return work(transaction);
   });
+}
+
+/** `asUser` for one part of a transaction that has the server's own rights before and after. */
+export async function actAs<Result>(
+  transaction: Transaction,
+  userId: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  await takeRightsOf(transaction, userId);
+  // A failure rolls the transaction back, and the user's rights go with it.
+  const result = await work();
+  await transaction.query('SET LOCAL ROLE NONE');
+  return result;
+}
+
+async function takeRightsOf(transaction: Transaction, userId: string) {
+  await transaction.query(
+    `SET LOCAL ROLE pg_database_owner; SET LOCAL plumlet.user_id = ${escapeLiteral(userId)}`,
+  );
 }

@@ -76,4 +76,9 @@ async function clearAuthor(transaction: Transaction, userId: string) {
      WHERE (records.space_id, records.id) = (written.space_id, written.id)`,
     [userId],
   );
+  await transaction.query(
+    `UPDATE records SET field_edits = replace(field_edits::text, to_json($1::text)::text, 'null')::jsonb
+     WHERE field_edits <> '{}' AND jsonb_path_query_array(field_edits, '$.*.by') ? $1`,
+    [userId],
+  );
 }

@@ -1,32 +1,27 @@
+import { fileIdsOf } from '@plumlet/core/records/anyRecord';
+
+import { idDerivedFrom } from '../database/derivedId';
 import type { Transaction } from '../database/transactions';
-import type { Member } from '../family/spaces';
-import { asMemory, birthPhotosAlone, idDerivedFrom } from '../sync/keptCopies';
-import { readRows, writeRows } from '../sync/recordRows';
+import { keptMemory } from '../records/keptMemory';
+import { readRows, writeRows } from '../records/recordRows';
+import type { Member } from '../records/spaces';
+import { firstVersion } from '../records/versions';
 
 /** The birth story goes with its owner, but the photos that the partner added are the partner's. */
 export async function keepOwnBirthPhotos(transaction: Transaction, { userId, familyId }: Member) {
   const spaces = { personal: userId, shared: familyId };
-  const [row] = await readRows(transaction, spaces, ['birthStory']);
-  const story = row && asMemory(row);
+  const [story] = await readRows(transaction, spaces, ['birthStory']);
   if (!story) return;
 
   const own = await transaction.query<{ id: string }>(
     'SELECT id FROM files WHERE id = ANY($1) AND owner_id = $2',
-    [story.mediaIds, userId],
+    [fileIdsOf(story), userId],
   );
-  const ownIds = own.rows.map(({ id }) => id);
-  const data = birthPhotosAlone(story, ownIds);
-  if (!data) return;
+  if (own.rows.length === 0) return;
 
+  const data = keptMemory(story, { words: [], fileIds: own.rows.map(({ id }) => id) });
+  const id = idDerivedFrom(familyId, 'birth photos');
   await writeRows(transaction, spaces, [
-    {
-      ...row,
-      kind: 'memory',
-      id: idDerivedFrom(familyId, 'birth photos'),
-      space: 'personal',
-      authorId: userId,
-      editorId: userId,
-      data,
-    },
+    firstVersion({ ...story, kind: 'memory', id, space: 'personal', data }, userId),
   ]);
 }

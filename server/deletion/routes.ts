@@ -5,7 +5,7 @@ import { confirmPassword } from '../accounts/confirmPassword';
 import type { Dependencies } from '../dependencies';
 import { readInput } from '../http/readInput';
 import { withFollowUps } from '../jobs/followUps';
-import { addToLedger } from '../restore/ledger';
+import { addToLedger } from '../ledger/ledger';
 import { deleteAccount, wasDeleted } from './deleteAccount';
 
 export function deletionRoutes(app: FastifyInstance, dependencies: Dependencies) {

@@ -116,7 +116,7 @@ describe('the media', () => {
 describe('the journal', () => {
   it('has a page for each chapter with a memory in it', async () => {
     const owner = await server.anOwner();
-    await owner.write('birthDate', { date: '2026-03-14' }, { id: 'birthDate' });
+    await owner.write('child', { birthDate: '2026-03-14' }, { id: 'child' });
     await owner.write('birthStory', aBirthStory());
     await owner.write('memory', aMemory());
 
@@ -130,7 +130,7 @@ describe('the journal', () => {
 
   it('tells where the birth took place', async () => {
     const owner = await server.anOwner();
-    await owner.write('birthDate', { date: '2026-03-14' }, { id: 'birthDate' });
+    await owner.write('child', { birthDate: '2026-03-14' }, { id: 'child' });
     await owner.write('birthStory', aBirthStory({ placeType: 'on the way' }));
 
     const files = await exportOf(owner);
@@ -144,7 +144,7 @@ describe('the journal', () => {
     const photo = { id: await owner.uploadPhoto(), width: 120, height: 80, caption: typed };
     const words = { title: typed, text: typed, greeting: typed, signOff: typed };
     await owner.post('/account/name', { displayName: typed });
-    await owner.write('babyName', { name: typed }, { id: 'babyName' });
+    await owner.write('child', { name: typed }, { id: 'child' });
     await owner.write('chapterDetails', { title: typed, opening: typed }, { id: 'chapter:trying' });
     await owner.write('memory', aMemory({ ...words, photos: [photo], mediaIds: [photo.id] }));
 

@@ -1,4 +1,4 @@
-import { isKind, RECORD_SCHEMAS, type Kind } from '@plumlet/core/records/kinds';
+import { ALL_KINDS, type Kind } from '@plumlet/core/records/kinds';
 
 import { actAs, inTransaction, type Transaction } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
@@ -26,18 +26,19 @@ export function writeExport(
     await writeJson('user', await readUser(transaction, userId));
     await writeJson('bookOrder', await readBookOrders(transaction, userId));
 
-    await actAs(transaction, userId);
-    const media = await listMedia(transaction, settings.mediaDir);
-    await writeJson(
-      'media',
-      media.map(({ entry, ...file }) => ({ ...file, path: entry?.name ?? null })),
-    );
-    for (const kind of Object.keys(RECORD_SCHEMAS).filter(isKind)) {
-      await writeRecords(transaction, folder, kind);
-    }
-    await writeJournal(transaction, folder, { family, media });
+    return actAs(transaction, userId, async () => {
+      const media = await listMedia(transaction, settings.mediaDir);
+      await writeJson(
+        'media',
+        media.map(({ entry, ...file }) => ({ ...file, path: entry?.name ?? null })),
+      );
+      for (const kind of ALL_KINDS) {
+        await writeRecords(transaction, folder, kind);
+      }
+      await writeJournal(transaction, folder, { family, media });
 
-    return [...folder.entries(), ...media.flatMap(({ entry }) => entry ?? [])];
+      return [...folder.entries(), ...media.flatMap(({ entry }) => entry ?? [])];
+    });
   });
 }
 

@@ -1,7 +1,7 @@
 import type { Family } from '@plumlet/core/api/sync';
 
 import type { Queryable, Transaction } from '../database/transactions';
-import { holdUsers } from './spaces';
+import { holdUsers } from '../records/spaces';
 
 export async function familyOf(database: Queryable, userId: string): Promise<Family | null> {
   const { rows } = await database.query<Family>(

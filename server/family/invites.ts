@@ -11,7 +11,7 @@ import { storableText } from '../database/storableText';
 import type { Queryable, Transaction } from '../database/transactions';
 import { notFound, Refusal } from '../http/refusals';
 import { familyOf, holdFamily, partnerOf } from './families';
-import { holdUsers } from './spaces';
+import { holdUsers } from '../records/spaces';
 
 const newCode = () =>
   Array.from({ length: INVITE_CODE_LENGTH }, () =>

@@ -1,10 +1,10 @@
 import type { Transaction } from '../database/transactions';
-import { idOfOwnVersion, keptFromFormerFamily } from '../sync/formerFamily';
-import { selectRows, writeRows, type RecordRow } from '../sync/recordRows';
-import { editedByServer, withdrawn } from '../sync/settle';
+import { idOfOwnVersion, keptRow } from '../records/formerFamily';
+import { selectRows, writeRows } from '../records/recordRows';
+import { withdrawn } from '../records/versions';
 import { familyOf } from './families';
 import { takeOwnMemories } from './partFromFamily';
-import type { Member } from './spaces';
+import type { Member } from '../records/spaces';
 
 /** Makes a user the family's partner. Both parents must be held. */
 export async function joinFamily(transaction: Transaction, member: Member) {
@@ -23,13 +23,7 @@ async function closeOwnGarden(transaction: Transaction, owner: Member) {
   const { userId, familyId } = owner;
   await takeOwnMemories(transaction, owner);
   const rows = await selectRows(transaction, 'space_id = $1 AND data IS NOT NULL', [familyId]);
-  const kept = rows.map((row): RecordRow => ({
-    ...row,
-    ...keptFromFormerFamily(row, { ...owner, version: row.updatedAt }),
-    space: 'personal',
-    authorId: userId,
-    editorId: userId,
-  }));
+  const kept = rows.map((row) => keptRow(row, owner));
   await writeRows(transaction, { personal: userId, shared: null }, kept);
   // A former partner's photos in the birth story stay in sight.
   await transaction.query(
@@ -58,18 +52,6 @@ async function renameOwnVersions(transaction: Transaction, { userId, familyId }:
     .map((row) => ({ ...row, id: idOfOwnVersion(userId, row) }));
   await writeRows(transaction, { personal: userId, shared: null }, [
     ...renamed,
-    ...clashing.map(withdrawn),
+    ...clashing.map((row) => withdrawn(row, row.updatedAt)),
   ]);
-}
-
-/** Keeps a phone that slept through a partner's time away from sharing their memories again. */
-export async function outdateEarlierEdits(transaction: Transaction, { userId, familyId }: Member) {
-  const takenAway = await selectRows(
-    transaction,
-    `space_id = $1 AND data IS NOT NULL AND (id, updated_at) IN (
-       SELECT id, updated_at FROM records WHERE space_id = $2 AND withdrawn
-     )`,
-    [userId, familyId],
-  );
-  await writeRows(transaction, { personal: userId, shared: null }, takenAway.map(editedByServer));
 }

@@ -207,7 +207,7 @@ describe('someone who joins after starting a garden alone', () => {
   it('brings nothing into the new family', async () => {
     await part();
     await owner.write('memory', aMemory());
-    await owner.write('babyName', { name: 'Otto' }, { id: 'babyName' });
+    await owner.write('child', { name: 'Otto' }, { id: 'child' });
 
     await join(owner, host);
 

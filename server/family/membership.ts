@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { notFound } from '../http/refusals';
 import type { Operation } from '../jobs/followUps';
-import { addToLedger } from '../restore/ledger';
+import { addToLedger } from '../ledger/ledger';
 import { familyOf, holdFamily, partnerOf } from './families';
 import { spendInvite } from './invites';
-import { joinFamily, outdateEarlierEdits } from './joinFamily';
+import { joinFamily } from './joinFamily';
 import { partFromFamily } from './partFromFamily';
-import { createSpace } from './spaces';
+import { createSpace } from '../records/spaces';
 
 /** Safe to repeat: a user who has a family gets that one. */
 export async function startFamily(operation: Operation, userId: string) {
@@ -25,7 +25,6 @@ export async function redeemInvite(operation: Operation, userId: string, code: s
   const { transaction } = operation;
   const member = { userId, familyId: await spendInvite(transaction, userId, code) };
   await joinFamily(transaction, member);
-  await outdateEarlierEdits(transaction, member);
   await addToLedger(operation, { type: 'joined', ...member });
   return familyOf(transaction, userId);
 }

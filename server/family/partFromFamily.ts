@@ -1,9 +1,9 @@
 import type { Parting } from '@plumlet/core/api/family';
 
 import type { Transaction } from '../database/transactions';
-import { selectRows, writeRows } from '../sync/recordRows';
-import { madePrivate, withdrawn } from '../sync/settle';
-import type { Member } from './spaces';
+import { selectRows, writeRows } from '../records/recordRows';
+import { madePrivate } from '../records/versions';
+import type { Member } from '../records/spaces';
 
 /** Ends a partner's access, and sends their memories with them. Both parents must be held. */
 export async function partFromFamily(transaction: Transaction, partner: Member, parting: Parting) {
@@ -22,7 +22,6 @@ export async function partFromFamily(transaction: Transaction, partner: Member, 
   await transaction.query('UPDATE users SET parting = $2 WHERE id = $1', [userId, parting]);
 }
 
-/** Stamps stay as they are, so an edit that is waiting on a phone still follows on from its base. */
 export async function takeOwnMemories(transaction: Transaction, { userId, familyId }: Member) {
   // Recently deleted ones turn private too, or bringing one back would share it with a later family.
   const memories = await selectRows(
@@ -30,8 +29,9 @@ export async function takeOwnMemories(transaction: Transaction, { userId, family
     `space_id IN ($1, $2) AND author_id = $2 AND kind = 'memory' AND data -> 'private' = 'false'`,
     [familyId, userId],
   );
-  await writeRows(transaction, { personal: userId, shared: familyId }, [
-    ...memories.map(madePrivate),
-    ...memories.filter(({ space }) => space === 'shared').map(withdrawn),
-  ]);
+  await writeRows(
+    transaction,
+    { personal: userId, shared: familyId },
+    memories.flatMap(madePrivate),
+  );
 }

@@ -11,7 +11,7 @@ import type { Dependencies } from '../dependencies';
 import { clearExpiredRateLimits } from '../http/rateLimits';
 import { clearAbandonedUploads } from '../media/clearAbandonedUploads';
 import { announceSpecialMoments, sendLeftOverMoments } from '../notifications/specialMoments';
-import { writeLedgerEntry } from '../restore/ledger';
+import { writeLedgerEntry } from '../ledger/ledger';
 import { eraseUnclaimedFiles } from '../restore/reconcileFiles';
 import { purgeDeletedMemories } from '../purge/purgeDeletedMemories';
 import { removeUnlistedFiles } from '../purge/removeUnlistedFiles';

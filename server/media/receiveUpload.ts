@@ -10,7 +10,7 @@ import { asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
-import { kindOfStoredFile, reserveFiles } from './fileRows';
+import { kindOfStoredFile, reserveFiles } from '../records/fileRows';
 import { prepareAudio } from './prepareAudio';
 import { preparePhoto } from './preparePhoto';
 import { saveForm } from './saveForm';

@@ -8,7 +8,7 @@ import { asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
-import { kindOfStoredFile } from './fileRows';
+import { kindOfStoredFile } from '../records/fileRows';
 import { receiveUpload } from './receiveUpload';
 import { sendFile } from './sendFile';
 import { pathOfFile, storageKeyOf } from './storage';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { PushMessage } from '@plumlet/core/api/notifications';
 
-import { actAs, actAsServer, inTransaction, type Transaction } from '../database/transactions';
+import { actAs, inTransaction, type Transaction } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { planMessages } from './planMessages';
 import { stillWanted } from './stillWanted';
@@ -62,9 +62,7 @@ async function waitingMoments(transaction: Transaction, userId: string) {
   );
   const ids = rows.map(({ memoryId }) => memoryId);
 
-  await actAs(transaction, userId);
-  const wanted = await stillWanted(transaction, ids);
-  await actAsServer(transaction);
+  const wanted = await actAs(transaction, userId, () => stillWanted(transaction, ids));
 
   await transaction.query(
     'DELETE FROM special_moments WHERE user_id = $1 AND memory_id = ANY($2)',

@@ -1,6 +1,6 @@
 import type { PulledChange } from '@plumlet/core/api/sync';
 
-import { actAs, actAsServer, type Transaction } from '../database/transactions';
+import type { Transaction } from '../database/transactions';
 import { familyOf } from '../family/families';
 import { enqueue, type Job } from '../jobs/job';
 import { sendWaitingMoments } from './sendWaitingMoments';
@@ -20,14 +20,12 @@ export async function queueSpecialMoments(
   const memoryIds = sharedSpecialIds(after).filter((id) => !alreadySpecial.has(id));
   if (memoryIds.length === 0) return;
 
-  await actAsServer(transaction);
   const partner = (await familyOf(transaction, authorId))?.members.find(
     ({ id }) => id !== authorId,
   );
   if (partner) {
     await enqueue(transaction, announceSpecialMoments, { userId: partner.id, authorId, memoryIds });
   }
-  await actAs(transaction, authorId);
 }
 
 interface Announcement {

@@ -1,10 +1,10 @@
 import { DAYS_KEPT_AFTER_DELETION } from '@plumlet/core/records/memory';
 
 import { asUser, type Transaction } from '../database/transactions';
-import { lockSpaces } from '../family/spaces';
+import { lockSpaces } from '../records/spaces';
 import type { Job } from '../jobs/job';
-import { ROW_COLUMNS, writeRows, type RecordRow } from '../sync/recordRows';
-import { editedByServer } from '../sync/settle';
+import { selectRows, writeRows } from '../records/recordRows';
+import { editedByServer } from '../records/versions';
 
 const IS_DUE = `deleted_at < now() - interval '${DAYS_KEPT_AFTER_DELETION} days'`;
 
@@ -23,11 +23,8 @@ export const purgeDeletedMemories: Job = {
 
 async function purge(transaction: Transaction, authorId: string) {
   const spaces = await lockSpaces(transaction, authorId);
-  const { rows } = await transaction.query<RecordRow>(
-    `SELECT ${ROW_COLUMNS} FROM records WHERE space_id = $1 AND ${IS_DUE}`,
-    [spaces.personal],
-  );
+  const rows = await selectRows(transaction, `space_id = $1 AND ${IS_DUE}`, [spaces.personal]);
   // Stamped just after the deletion, so that a restore made offline still outranks the tombstone.
-  const tombstones = rows.map((row) => editedByServer({ ...row, data: null }));
+  const tombstones = rows.map((row) => editedByServer(row, null));
   await writeRows(transaction, spaces, tombstones);
 }

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { inTransaction, type Transaction } from '../database/transactions';
 import { withFollowUps, type Storage } from '../jobs/followUps';
 import { SetupError } from '../settings';
-import { entriesToReplay, ledgerFolder, markReplayed } from './ledger';
+import { entriesToReplay, ledgerFolder, markReplayed } from '../ledger/ledger';
 import { eraseUnclaimedFiles, matchRowsToDisk } from './reconcileFiles';
 import { replay } from './replay';
 

@@ -4,8 +4,8 @@ import type { Registration, User } from '@plumlet/core/api/account';
 
 import type { Transaction } from '../database/transactions';
 import { wasDeleted } from '../deletion/deleteAccount';
-import { createSpace } from '../family/spaces';
-import { idDerivedFrom } from '../sync/keptCopies';
+import { createSpace } from '../records/spaces';
+import { idDerivedFrom } from '../database/derivedId';
 
 // An account made after a backup is gone with the restore, while its journal is still on its phone,
 // filed under its id. Creating the account again on that phone gives it the same id.

@@ -3,12 +3,11 @@ import { deleteAccount, wasDeleted } from '../deletion/deleteAccount';
 import { familyOf, partnerOf } from '../family/families';
 import { joinFamily } from '../family/joinFamily';
 import { partFromFamily } from '../family/partFromFamily';
-import { createSpace, type Member } from '../family/spaces';
+import { createSpace, type Member } from '../records/spaces';
 import type { Operation } from '../jobs/followUps';
-import { tombstoneOf } from '../sync/afterRestore';
-import { selectRows, writeRows } from '../sync/recordRows';
-import { madePrivate } from '../sync/settle';
-import type { LedgerEvent, Withdrawal } from './ledger';
+import { selectRows, writeRows } from '../records/recordRows';
+import { lostTombstone, madePrivate } from '../records/versions';
+import type { LedgerEvent, Withdrawal } from '../ledger/ledger';
 import { holdPlaceOf } from './lostAccounts';
 
 /** Does again what happened after the backup. */
@@ -66,7 +65,7 @@ async function withdrawAgain(transaction: Transaction, member: Member, records: 
     [familyId, records.map(({ id }) => id)],
   );
   await writeRows(transaction, { personal: userId, shared: familyId }, [
-    ...shared.map(madePrivate),
-    ...records.map((record) => tombstoneOf(record, userId)),
+    ...shared.flatMap(madePrivate).filter(({ space }) => space === 'personal'),
+    ...records.map((record) => lostTombstone(record, userId)),
   ]);
 }

@@ -1,17 +1,31 @@
 import type { Space } from '@plumlet/core/records/kinds';
 
-import type { RecordRow } from './recordRows';
-import { withdrawn } from './settle';
+import type { FileOwners } from '../records/fileRows';
+import type { RecordRow } from '../records/RecordRow';
+import { withdrawn } from '../records/versions';
+
+export interface Sender {
+  userId: string;
+  familyId: string | null;
+  /** Everyone in the sender's family. */
+  memberIds: string[];
+}
 
 const keyOf = (space: Space, id: string) => `${space}/${id}`;
 
-/** The rows that one push works on, in memory, so that it can name an id twice and write it once. */
+/** What one push works on, in memory, so that it can name an id twice and write it once. */
 export class Batch {
+  /** Private memories for the words and files that lost a merge. */
+  readonly keptCopies: { keeperId: string; row: RecordRow }[] = [];
   private readonly rows: Map<string, RecordRow>;
   private readonly changed = new Map<string, RecordRow>();
 
-  constructor(stored: RecordRow[]) {
-    this.rows = new Map(stored.map((row) => [keyOf(row.space, row.id), row]));
+  constructor(
+    readonly sender: Sender,
+    readonly storedRows: RecordRow[],
+    readonly fileOwners: FileOwners,
+  ) {
+    this.rows = new Map(storedRows.map((row) => [keyOf(row.space, row.id), row]));
   }
 
   inSpace(space: Space, id: string): RecordRow | undefined {
@@ -25,11 +39,13 @@ export class Batch {
     return rows.find((row) => row?.data) ?? rows[0] ?? shared ?? personal;
   }
 
-  replace(previous: RecordRow | undefined, next: RecordRow) {
-    if (previous && !previous.withdrawn && previous.space !== next.space) {
-      this.put(withdrawn({ ...previous, updatedAt: next.updatedAt }));
+  /** Replaces the record's row, and leaves a tombstone in any space that it moves out of. */
+  store(row: RecordRow) {
+    const previous = this.current(row.id);
+    if (previous && !previous.withdrawn && previous.space !== row.space) {
+      this.put(withdrawn(previous, row.updatedAt));
     }
-    this.put(next);
+    this.put(row);
   }
 
   changedRows(): RecordRow[] {

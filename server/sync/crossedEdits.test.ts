@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { aBirthStory, aMemory } from '@plumlet/core/test/builders';
+import { aBirthStory, aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
 import { anEdit, at } from '../test/Caller';
 import { testServer } from '../test/testServer';
@@ -41,7 +41,7 @@ describe.each(['first', 'second'])('when the later of two crossed edits arrives 
 
     await owner.push(...crossed({ mediaIds }, { special: true }));
 
-    expect(await copiesOf(owner)).toMatchObject([{ mediaIds }]);
+    expect(await owner.sees('memory')).toMatchObject([{ data: { mediaIds, special: true } }]);
   });
 
   it('doesn’t let a corrected due date undo the end of a pregnancy', async () => {
@@ -51,6 +51,22 @@ describe.each(['first', 'second'])('when the later of two crossed edits arrives 
     await owner.push(...inOrder(ended, anEdit(pregnancy, { dueDate: '2026-10-10' }, at(2))));
 
     expect(await partner.sees('pregnancy')).toMatchObject([{ data: { endedOn: '2026-03-01' } }]);
+  });
+
+  it('merges edits of different fields', async () => {
+    await owner.push(...crossed({ title: 'Splash' }, { text: 'Reworded' }));
+
+    expect(await owner.sees('memory')).toMatchObject([
+      { data: { title: 'Splash', text: 'Reworded' } },
+    ]);
+  });
+
+  it('keeps the photos that don’t fit beside the other’s in a private memory', async () => {
+    const sixPhotos = () => ({ mediaIds: Array.from({ length: 6 }, () => randomUUID()) });
+
+    await owner.push(...crossed(sixPhotos(), sixPhotos()));
+
+    expect(await copiesOf(owner)).toMatchObject([{ mediaIds: { length: 2 } }]);
   });
 
   it('keeps no copy when the words are the same', async () => {
@@ -117,5 +133,35 @@ it('keeps one parent’s birth photo when two of the other’s edits cross', asy
 
   await owner.push(anEdit(story, { text: 'From the tablet' }, at(3)));
 
-  expect(await copiesOf(partner)).toMatchObject([{ mediaIds, text: '' }]);
+  expect(await partner.sees('birthStory')).toMatchObject([{ data: { mediaIds } }]);
+});
+
+it('keeps words for their writer though the other parent has since edited another field', async () => {
+  const story = await owner.write('birthStory', aBirthStory());
+  const retold = anEdit(story, { text: 'Robin’s telling' }, at(1));
+  await partner.push(retold);
+  await owner.push(anEdit(retold, { weightG: 3500 }, at(2)));
+
+  await owner.push(anEdit(story, { text: 'Sam’s telling' }, at(3)));
+
+  expect(await copiesOf(partner)).toMatchObject([{ text: 'Robin’s telling' }]);
+});
+
+it('keeps a note for its writer when the entry has turned private', async () => {
+  const entry = await owner.write('careEntry', aCareEntry());
+  await owner.push(anEdit(entry, { private: true }, at(1)));
+
+  await partner.push(anEdit(entry, { note: 'Took it all' }, at(2)));
+
+  expect(await copiesOf(partner)).toMatchObject([{ text: 'Took it all' }]);
+});
+
+it('holds nothing of words that were edited away', async () => {
+  await owner.push(anEdit(memory, { text: 'Reworded' }));
+
+  const { rows } = await server.dependencies.pool.query('SELECT * FROM records WHERE id = $1', [
+    memory.id,
+  ]);
+
+  expect(JSON.stringify(rows)).not.toContain(memory.data.text);
 });

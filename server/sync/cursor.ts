@@ -1,5 +1,6 @@
 import { isUuid } from '@plumlet/core/records/fields';
 
+import type { Queryable } from '../database/transactions';
 import { Refusal } from '../http/refusals';
 
 export interface Cursor {
@@ -30,4 +31,12 @@ export function readCursor(text: string): Cursor | null {
     revisions.set(membershipId, Number(revision));
   }
   return { epoch, revisions };
+}
+
+/** A phone's edits must wait until it has sent again the versions that they were made from. */
+export async function refuseCursorFromBeforeRestore(database: Queryable, text: string) {
+  const cursor = readCursor(text);
+  if (!cursor) return;
+  const { rowCount } = await database.query('SELECT FROM epoch WHERE id = $1', [cursor.epoch]);
+  if (!rowCount) throw new Refusal(409, 'pull_first', 'The server was restored. Pull, then push.');
 }

@@ -1,99 +1,51 @@
-import { hash } from 'node:crypto';
+import type { ChangeData } from '@plumlet/core/api/sync';
+import type { Fields } from '@plumlet/core/merge/fields';
+import { lossesOf } from '@plumlet/core/merge/losses';
 
-import { birthStoryAsMemory, type BirthStory } from '@plumlet/core/records/family';
-import { photosOf, type Memory } from '@plumlet/core/records/memory';
-
+import { idDerivedFrom } from '../database/derivedId';
 import { actAs, type Transaction } from '../database/transactions';
-import type { FileOwners } from '../media/fileRows';
-import { readRows, writeRows, type RecordRow } from './recordRows';
+import { keptMemory } from '../records/keptMemory';
+import type { RecordRow } from '../records/RecordRow';
+import { readRows, writeRows } from '../records/recordRows';
+import { firstVersion, lastEditOf } from '../records/versions';
+import type { Batch } from './Batch';
+import type { Change } from './Change';
 
-/** The same UUID for the same parts, so that a repeated push makes nothing twice. */
-export function idDerivedFrom(...parts: unknown[]): string {
-  const digits = hash('sha256', JSON.stringify(parts), 'hex');
-  return digits.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+interface Merge {
+  current: RecordRow;
+  base: Fields;
+  merged: ChangeData;
 }
 
-/** A memory as it is, or the birth story as a private memory. */
-export function asMemory({ kind, data }: Pick<RecordRow, 'kind' | 'data'>): Memory | null {
-  if (data && kind === 'memory') return data as Memory;
-  if (!data || kind !== 'birthStory') return null;
-  return { ...birthStoryAsMemory(data as BirthStory), private: true };
-}
+/** Gives each parent a private memory of the words and files of theirs that a merge leaves out. */
+export function keepLosses(change: Change, merge: Merge, batch: Batch) {
+  const { userId } = batch.sender;
 
-/** Some of the birth story's photos, without its text and captions, which may be another's words. */
-export function birthPhotosAlone(story: Memory, photoIds: string[]): Memory | null {
-  const photos = photosOf(story)
-    .filter(({ id }) => photoIds.includes(id))
-    .map(({ id, width, height }) => ({ id, width, height }));
-  if (photos.length === 0) return null;
-  const mediaIds = photos.map(({ id }) => id);
-  return { ...story, title: 'Photos from the birth', text: '', mediaIds, photos };
-}
-
-function wordsOf({ title, text, greeting, signOff, photos = [] }: Memory) {
-  return [title, text, greeting, signOff, ...photos.map(({ caption }) => caption)].filter(Boolean);
-}
-
-/** Private memories holding the words and files that would go when `winner` replaces `loser`. */
-export function copiesToKeep(
-  { winner, loser }: { winner: RecordRow; loser: RecordRow },
-  { fileOwners, memberIds }: { fileOwners: FileOwners; memberIds: string[] },
-): RecordRow[] {
-  const [lost, kept] = [asMemory(loser), asMemory(winner)];
-  if (!lost || lost.deletedAt) return [];
-  const lostFilesOf = (userId: string | null) =>
-    lost.mediaIds.filter((id) => !kept?.mediaIds.includes(id) && fileOwners.get(id) === userId);
-
-  const writerId = loser.editorId ?? winner.editorId;
-  const memories = new Map([[writerId, writersPart(lost, kept, lostFilesOf(writerId))]]);
-  // One parent's version of the birth story can hold photos that the other had added.
-  if (loser.kind === 'birthStory') {
-    for (const id of memberIds.filter((each) => each !== writerId)) {
-      memories.set(id, birthPhotosAlone(lost, lostFilesOf(id)));
+  function keepFrom(version: Change | RecordRow, writerOf: (key: string) => string) {
+    const lost = lossesOf(version.kind, version.data, merge);
+    const ownerIds = lost.fileIds.flatMap((id) => batch.fileOwners.get(id) ?? []);
+    for (const keeperId of new Set([...lost.words.map(({ key }) => writerOf(key)), ...ownerIds])) {
+      const part = {
+        words: lost.words.filter(({ key }) => writerOf(key) === keeperId).map(({ text }) => text),
+        fileIds: lost.fileIds.filter((id) => batch.fileOwners.get(id) === keeperId),
+      };
+      const id = idDerivedFrom(version.id, keeperId, part);
+      const data = { ...keptMemory(version, part), keptFromId: version.id };
+      const copy = { ...version, kind: 'memory', id, space: 'personal', data } as const;
+      batch.keptCopies.push({ keeperId, row: firstVersion(copy, keeperId) });
     }
   }
-  return [...memories].flatMap(([userId, memory]) =>
-    memory ? copyRow(loser, userId, memory) : [],
-  );
+
+  keepFrom(change, () => userId);
+  keepFrom(merge.current, (key) => lastEditOf(merge.current, key).by ?? userId);
 }
 
-function writersPart(lost: Memory, kept: Memory | null, lostFileIds: string[]): Memory | null {
-  const keptWords = kept ? wordsOf(kept) : [];
-  const losesWords = wordsOf(lost).some((words) => !keptWords.includes(words));
-  if (!losesWords && lostFileIds.length === 0) return null;
-
-  const captioned = (lost.photos ?? []).filter(
-    ({ id, caption }) => caption && !keptWords.includes(caption) && !lostFileIds.includes(id),
-  );
-  const mediaIds = [...lostFileIds, ...captioned.map(({ id }) => id)];
-  return {
-    ...lost,
-    mediaIds,
-    photos: lost.photos?.filter(({ id }) => mediaIds.includes(id)),
-    recording: lost.recording && mediaIds.includes(lost.recording.id) ? lost.recording : undefined,
-  };
-}
-
-const copyRow = (loser: RecordRow, userId: string | null, memory: Memory): RecordRow => ({
-  kind: 'memory',
-  id: idDerivedFrom(loser.id, loser.updatedAt, userId, wordsOf(memory), loser.data?.mediaIds),
-  space: 'personal',
-  authorId: userId,
-  editorId: userId,
-  updatedAt: loser.updatedAt,
-  data: { ...memory, private: true, special: false, keptFromId: loser.id },
-  editId: null,
-  withdrawn: false,
-  recentVersions: [],
-  inheritedAt: null,
-});
-
-/** Files a copy in its writer's personal space. For a birth story that may be the other parent's. */
-export async function keepCopy(transaction: Transaction, copy: RecordRow, pusherId: string) {
-  const writerId = copy.authorId ?? pusherId;
-  const spaces = { personal: writerId, shared: null };
-  await actAs(transaction, writerId);
-  const [alreadyKept] = await readRows(transaction, spaces, [copy.id]);
-  if (!alreadyKept) await writeRows(transaction, spaces, [copy]);
-  await actAs(transaction, pusherId);
+export async function storeKeptCopies(transaction: Transaction, { keptCopies }: Batch) {
+  for (const { keeperId, row } of keptCopies) {
+    const spaces = { personal: keeperId, shared: null };
+    await actAs(transaction, keeperId, async () => {
+      const [alreadyKept] = await readRows(transaction, spaces, [row.id]);
+      if (!alreadyKept) await writeRows(transaction, spaces, [row]);
+    });
+  }
 }

@@ -105,10 +105,19 @@ describe('a change written in a former family', () => {
   });
 
   it('leaves the present family’s name for the baby alone', async () => {
-    await partner.write('babyName', { name: 'Juno' }, { id: 'babyName' });
+    await partner.write('child', { name: 'Juno' }, { id: 'child' });
 
-    await owner.write('babyName', { name: 'Otto' }, { id: 'babyName', familyId, updatedAt: at(1) });
+    await owner.write('child', { name: 'Otto' }, { id: 'child', familyId, updatedAt: at(1) });
 
-    expect(await partner.sees('babyName')).toMatchObject([{ data: { name: 'Juno' } }]);
+    expect(await partner.sees('child')).toMatchObject([{ data: { name: 'Juno' } }]);
   });
+});
+
+it('doesn’t share words added in private by an edit that never saw them', async () => {
+  const memory = await owner.write('memory', aMemory({ private: true }));
+  await owner.push(anEdit(memory, { text: 'For my eyes only' }, at(1)));
+
+  await owner.push(anEdit(memory, { private: false }, at(2)));
+
+  expect(await partner.sees('memory')).toEqual([]);
 });

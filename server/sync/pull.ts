@@ -7,7 +7,7 @@ import { asUser } from '../database/transactions';
 import { familyOf } from '../family/families';
 import { notFound } from '../http/refusals';
 import { readCursor, writeCursor } from './cursor';
-import { asPulled, PULLED_COLUMNS } from './recordRows';
+import { asPulled, PULLED_COLUMNS } from '../records/recordRows';
 
 const PAGE_ROWS = 5000;
 const PAGE_BYTES = 4 * 1024 * 1024;
@@ -32,13 +32,13 @@ const PAGE = `
   WHERE bytes_before < ${PAGE_BYTES}
   ORDER BY page.revision`;
 
-interface Standing {
+interface UserState {
   epoch: string;
   parting: Parting | null;
   memberships: { membershipId: string; spaceId: string; revision: number }[];
 }
 
-const STANDING = `
+const USER_STATE = `
   SELECT (SELECT id FROM epoch) AS epoch, parting, (
     SELECT json_agg(
       json_build_object('membershipId', membership_id, 'spaceId', space_id, 'revision', revision)
@@ -50,9 +50,9 @@ const STANDING = `
 export async function pull(pool: Pool, user: User, since: string): Promise<PullReply> {
   const known = readCursor(since);
   const family = await familyOf(pool, user.id);
-  const [standing] = (await pool.query<Standing>(STANDING, [user.id])).rows;
-  if (!standing) throw notFound();
-  const { epoch, parting, memberships } = standing;
+  const [state] = (await pool.query<UserState>(USER_STATE, [user.id])).rows;
+  if (!state) throw notFound();
+  const { epoch, parting, memberships } = state;
 
   const restored = known !== null && known.epoch !== epoch;
   const positions = memberships

@@ -1,65 +1,72 @@
 import type { PushResult } from '@plumlet/core/api/sync';
+import { fileIdsOf } from '@plumlet/core/records/anyRecord';
 
-import { actAs, actAsServer, type Transaction } from '../database/transactions';
+import { actAs, type Transaction } from '../database/transactions';
 import { familyOf } from '../family/families';
-import { lockSpaces, type SpaceIds } from '../family/spaces';
 import { withFollowUps, type Operation, type Storage } from '../jobs/followUps';
-import { fileIdsOf, reserveFiles } from '../media/fileRows';
+import { addToLedger } from '../ledger/ledger';
 import { queueSpecialMoments } from '../notifications/specialMoments';
-import { addToLedger } from '../restore/ledger';
-import { predatesRestore, tombstonesForLostLogs } from './afterRestore';
+import { reserveFiles } from '../records/fileRows';
+import type { RecordRow } from '../records/RecordRow';
+import { readRows, writeRows } from '../records/recordRows';
+import { lockSpaces, type SpaceIds } from '../records/spaces';
 import { Batch } from './Batch';
-import { keepCopy } from './keptCopies';
-import { readChange, type Change } from './readChange';
-import { idsTouchedBy, receive, type Push } from './receive';
-import { readRows, writeRows, type RecordRow } from './recordRows';
+import type { Change } from './Change';
+import { storeKeptCopies } from './keptCopies';
+import { applyEdit } from './origins/edit';
+import { applyFromFormerFamily, isFromFormerFamily, keptIdOf } from './origins/formerFamily';
+import { applyToRenamed, isOfRenamed, renamedIdOf } from './origins/renamed';
+import { applyFromBeforeRestore, isFromBeforeRestore } from './origins/restore';
+import { readChange } from './readChange';
+import { readLostTombstones } from './readLostTombstones';
 
 /** Applies a phone's changes in one transaction, and gives a verdict on each. */
 export function push(storage: Storage, userId: string, sent: unknown[]): Promise<PushResult[]> {
-  const items = sent.map(readChange);
+  const items = sent.map((item) => readChange(item, userId));
   const changes = items.filter((item) => 'kind' in item);
 
   return withFollowUps(storage, async (operation) => {
     const { transaction } = operation;
     const spaces = await lockSpaces(transaction, userId);
-    const { state, stored } = await readState(transaction, spaces, changes);
+    const batch = await readBatch(transaction, spaces, changes);
 
-    const results = items.map((item) => ('kind' in item ? receive(item, state) : item));
+    const results = items.map((item) => ('kind' in item ? applyByOrigin(item, batch) : item));
 
-    const written = state.batch.changedRows();
-    await writeRows(transaction, spaces, written);
-    for (const copy of state.copies) await keepCopy(transaction, copy, userId);
-    const news = written.filter((row) => !predatesRestore(row));
-    await queueSpecialMoments(transaction, userId, { before: stored, after: news });
+    const written = batch.changedRows();
+    await actAs(transaction, userId, () => writeRows(transaction, spaces, written));
+    await storeKeptCopies(transaction, batch);
+    const edited = written.filter((row) => !row.isFromBeforeRestore);
+    await queueSpecialMoments(transaction, userId, { before: batch.storedRows, after: edited });
     await noteWithdrawals(operation, spaces, written);
     return results;
   });
 }
 
-/** Reads all that the verdicts depend on. From here on the transaction acts as the user. */
-async function readState(transaction: Transaction, spaces: SpaceIds, changes: Change[]) {
+/** Each origin has one handler, in `origins/`. Nearly every change is an ordinary edit. */
+function applyByOrigin(change: Change, batch: Batch): PushResult {
+  if (isOfRenamed(change, batch)) return applyToRenamed(change, batch);
+  if (isFromFormerFamily(change, batch.sender)) return applyFromFormerFamily(change, batch);
+  if (isFromBeforeRestore(change, batch)) return applyFromBeforeRestore(change, batch);
+  return applyEdit(change, batch);
+}
+
+async function readBatch(transaction: Transaction, spaces: SpaceIds, changes: Change[]) {
   const { personal: userId, shared: familyId } = spaces;
   const memberIds = (await familyOf(transaction, userId))?.members.map(({ id }) => id) ?? [];
-  await actAs(transaction, userId);
+  const sender = { userId, familyId, memberIds };
+  const ids = changes.flatMap((change) => [
+    change.id,
+    ...(isFromFormerFamily(change, sender) ? [keptIdOf(change, userId)] : []),
+    ...(change.space === 'personal' ? [renamedIdOf(change, userId)] : []),
+  ]);
 
-  const ids = changes.flatMap((change) => idsTouchedBy(change, userId));
-  const stored = await readRows(transaction, spaces, ids);
-  const storedIds = new Set(stored.map(({ id }) => id));
-  const withoutRows = changes.filter(({ id }) => !storedIds.has(id));
-  for (const otherId of memberIds.filter((id) => id !== userId)) {
-    stored.push(...(await tombstonesForLostLogs(transaction, withoutRows, { userId, otherId })));
-  }
-
-  const fileOwners = await reserveFiles(transaction, [...changes, ...stored].flatMap(fileIdsOf));
-  const state: Push = {
-    userId,
-    memberIds,
-    familyId,
-    fileOwners,
-    batch: new Batch(stored),
-    copies: [],
-  };
-  return { state, stored };
+  const { rows, fileOwners } = await actAs(transaction, userId, async () => {
+    const rows = await readRows(transaction, spaces, ids);
+    const fileOwners = await reserveFiles(transaction, [...changes, ...rows].flatMap(fileIdsOf));
+    return { rows, fileOwners };
+  });
+  const lostTombstones = await readLostTombstones(transaction, sender, { changes, rows });
+  return new Batch(sender, [...rows, ...lostTombstones], fileOwners);
 }
 
 async function noteWithdrawals(operation: Operation, spaces: SpaceIds, rows: RecordRow[]) {
@@ -68,6 +75,5 @@ async function noteWithdrawals(operation: Operation, spaces: SpaceIds, rows: Rec
     .filter(({ space, withdrawn }) => space === 'shared' && withdrawn)
     .map(({ kind, id, updatedAt }) => ({ kind, id, updatedAt }));
   if (!familyId || records.length === 0) return;
-  await actAsServer(operation.transaction);
   await addToLedger(operation, { type: 'withdrew', userId, familyId, records });
 }

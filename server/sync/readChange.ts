@@ -1,108 +1,91 @@
-import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import type { ChangeData, PushResult } from '@plumlet/core/api/sync';
+import { problemWithData, problemWithRecord, spaceFor } from '@plumlet/core/records/anyRecord';
 import { instant, isUuid, uuid } from '@plumlet/core/records/fields';
-import {
-  isKind,
-  problemWithData,
-  problemWithRecord,
-  spaceFor,
-  type Kind,
-  type Space,
-} from '@plumlet/core/records/kinds';
+import type { AnyData } from '@plumlet/core/records/KindRules';
+import { isKind, type Space } from '@plumlet/core/records/kinds';
 import { mixed, object, string, ValidationError } from 'yup';
 
+import { idDerivedFrom } from '../database/derivedId';
 import { storableText } from '../database/storableText';
+import type { Change } from './Change';
+import { rejected, type Rejection } from './verdicts';
 
 const MAX_RECORD_BYTES = 1024 * 1024;
 const MAX_NESTING = 16;
 
-/** A pushed change that is valid, and safe to hand to PostgreSQL. */
-export interface Change {
-  kind: Kind;
-  id: string;
-  space: Space;
-  updatedAt: string;
-  baseUpdatedAt: string | null;
-  editId: string | null;
-  familyId: string | null;
-  resentFrom: Space | null;
-  firstAuthorId: string | null | undefined;
-  data: ChangeData;
-  /** The same whenever the phone repeats this change. */
-  digest: string;
-  /** The data is no longer what the phone sent. */
-  amended: boolean;
-}
+const isObject = (value: unknown): value is AnyData => typeof value === 'object';
 
-export type Rejection = Extract<PushResult, { status: 'rejected' }>;
+export const TOO_LARGE = 'This is over the 1 MB that one entry can hold';
 
-export const rejection = (id: string, code: string, message: string): Rejection => ({
-  id,
-  status: 'rejected',
-  code,
-  message,
-});
+export const fitsInRecord = (data: AnyData | null = null) =>
+  Buffer.byteLength(JSON.stringify(data)) <= MAX_RECORD_BYTES;
 
-const isObject = (value: unknown): value is Record<string, unknown> => typeof value === 'object';
+const recordData = () =>
+  mixed(isObject)
+    .nullable()
+    .test('size', TOO_LARGE, (data) => fitsInRecord(data));
 
 const envelopeSchema = object({
   kind: string().required(),
   id: string().required(),
   updatedAt: instant().required(),
+  base: recordData(),
   baseUpdatedAt: instant().nullable(),
   editId: uuid().nullable(),
   familyId: uuid().nullable(),
   resentFrom: string<Space>().oneOf(['personal', 'shared']).nullable(),
   firstAuthorId: uuid().nullable(),
-  data: mixed(isObject).nullable().defined(),
+  data: recordData().defined(),
 }).required();
 
 /** Never throws for what a phone sent: a bad item gets a verdict, and the batch goes on. */
-export function readChange(sent: unknown): Change | Rejection {
+export function readChange(sent: unknown, userId: string): Change | Rejection {
   try {
-    return validChange(sent);
+    return validChange(sent, userId);
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const { id } = (sent ?? {}) as { id?: unknown };
-    return rejection(typeof id === 'string' ? id : '', 'invalid', error.message.slice(0, 200));
+    return rejected(typeof id === 'string' ? id : '', 'invalid', error.message.slice(0, 200));
   }
 }
 
-function validChange(sent: unknown): Change {
+function validChange(sent: unknown, userId: string): Change {
   const cleaned = storable(sent, 0);
-  if (Buffer.byteLength(JSON.stringify(cleaned)) > MAX_RECORD_BYTES) {
-    throw new ValidationError('This is over the 1 MB that one entry can hold');
-  }
   const envelope = envelopeSchema.validateSync(cleaned, { strict: true });
-  const { kind, id, data, resentFrom = null } = envelope;
+  const { kind, id, data, editId, base = null, resentFrom = null } = envelope;
   if (!isKind(kind)) throw new ValidationError('The server doesn’t know this kind of entry');
+
   // Something deleted before it was ever sent may have been private, so its tombstone is.
   const usualSpace = spaceFor(kind, data ?? { private: resentFrom !== 'shared' });
-  // A name or a date kept from a former family has an id that the server gave it.
+  // A child or a chapter kept from a former family has an id that the server gave it.
   const isKept = resentFrom === 'personal' && usualSpace === 'shared' && isUuid(id);
   const problem = isKept ? problemWithData(kind, data) : problemWithRecord(kind, id, data);
   if (problem) throw new ValidationError(problem);
 
   const updatedAt = inUtc(envelope.updatedAt);
+  const baseUpdatedAt = envelope.baseUpdatedAt ? inUtc(envelope.baseUpdatedAt) : null;
+  const isBlind = !base && !baseUpdatedAt && !editId;
+  // One user's blind changes to a record follow on from each other.
+  const derivedEditId = () =>
+    isBlind ? idDerivedFrom('edits', userId, id) : idDerivedFrom(userId, updatedAt, data);
   return {
     kind,
     id,
     data,
     space: isKept ? 'personal' : usualSpace,
     updatedAt,
-    baseUpdatedAt: envelope.baseUpdatedAt ? inUtc(envelope.baseUpdatedAt) : null,
-    editId: envelope.editId ?? null,
+    base,
+    baseUpdatedAt,
+    isBlind,
+    editId: editId ?? derivedEditId(),
     familyId: envelope.familyId ?? null,
     resentFrom,
-    firstAuthorId: envelope.firstAuthorId,
-    digest: hash('sha256', updatedAt + JSON.stringify(data), 'base64url').slice(0, 12),
-    amended: !isDeepStrictEqual(cleaned, sent),
+    firstAuthorId: envelope.firstAuthorId === undefined ? userId : envelope.firstAuthorId,
+    isAmended: !isDeepStrictEqual(cleaned, sent),
   };
 }
 
-// Stamps in this one form compare as plain strings.
 const inUtc = (stamp: string) => new Date(stamp).toISOString();
 
 function storable(value: unknown, depth: number): unknown {

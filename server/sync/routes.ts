@@ -2,6 +2,7 @@ import {
   MAX_CHANGES_PER_PUSH,
   MAX_FILES_PER_OFFER,
   type FileIds,
+  type PullReply,
   type PushReply,
 } from '@plumlet/core/api/sync';
 import { uuid } from '@plumlet/core/records/fields';
@@ -9,15 +10,21 @@ import type { FastifyInstance } from 'fastify';
 import { array, object, string } from 'yup';
 
 import type { Dependencies } from '../dependencies';
+import { formatOf } from '../http/appFormat';
 import { readInput } from '../http/readInput';
 import { Refusal } from '../http/refusals';
+import { refuseCursorFromBeforeRestore } from './cursor';
+import { pushFromFormat1, withOldKinds } from './format1';
 import { claimMissingFiles } from './missingFiles';
 import { pull } from './pull';
 import { push } from './push';
 
 const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 
-const pushBody = object({ changes: array().typeError('changes must be a list').required() });
+const pushBody = object({
+  changes: array().typeError('changes must be a list').required(),
+  since: string(),
+});
 const pullQuery = object({ since: string().default('') });
 const filesBody = object({ ids: array(uuid().required()).max(MAX_FILES_PER_OFFER).required() });
 
@@ -25,16 +32,19 @@ export function syncRoutes(app: FastifyInstance, dependencies: Dependencies) {
   const { pool } = dependencies;
 
   app.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES }, async (request): Promise<PushReply> => {
-    const { changes } = readInput(pushBody.required(), request.body, { strict: true });
+    const { changes, since = '' } = readInput(pushBody.required(), request.body, { strict: true });
     if (changes.length > MAX_CHANGES_PER_PUSH) {
       throw new Refusal(413, 'too_large', `Send at most ${MAX_CHANGES_PER_PUSH} changes at once.`);
     }
-    return { results: await push(dependencies, request.user.id, changes) };
+    await refuseCursorFromBeforeRestore(pool, since);
+    const apply = formatOf(request) === 1 ? pushFromFormat1 : push;
+    return { results: await apply(dependencies, request.user.id, changes) };
   });
 
-  app.get('/sync/pull', (request) =>
-    pull(pool, request.user, readInput(pullQuery, request.query).since),
-  );
+  app.get('/sync/pull', async (request): Promise<PullReply> => {
+    const page = await pull(pool, request.user, readInput(pullQuery, request.query).since);
+    return formatOf(request) === 1 ? { ...page, changes: withOldKinds(page.changes) } : page;
+  });
 
   app.post('/sync/files', async ({ user, body }): Promise<FileIds> => {
     return { ids: await claimMissingFiles(pool, user.id, readInput(filesBody, body).ids) };

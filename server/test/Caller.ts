@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { FORMAT, FORMAT_HEADER } from '@plumlet/core/api/formats';
+
 import { aJpeg } from './pictures';
 
 /** A stamp `minutes` into an arbitrary day. */
@@ -23,6 +25,9 @@ export const anEdit = (base, fields, updatedAt = at(1)) => ({
 
 /** Someone who calls the HTTP API directly. */
 export class Caller {
+  /** Null for an app of format 1, which names none. */
+  format = FORMAT;
+
   constructor(url, session = {}) {
     Object.assign(this, { url, token: session.token }, session.user);
   }
@@ -35,6 +40,7 @@ export class Caller {
       headers: {
         ...(isJson && { 'content-type': 'application/json' }),
         ...(this.token && { authorization: `Bearer ${this.token}` }),
+        ...(this.format !== null && { [FORMAT_HEADER]: this.format }),
         ...headers,
       },
     });

@@ -9,12 +9,8 @@ import { useFailedUploads } from '../hooks/useFailedUploads';
 import { useObservable } from '../hooks/useObservable';
 import { useStoreQuery } from '../hooks/useStoreQuery';
 import type { TabRoutes } from '../navigation/routes';
-import {
-  backUpAgain,
-  readBackup,
-  type Backup,
-  type RejectedChange,
-} from '../services/journal/backup';
+import type { RejectedChange } from '../services/store/outbox';
+import { backUpAgain, readBackup, type Backup } from '../services/journal/backup';
 import type { Connection } from '../services/sync/Sync';
 import { space } from '../styles/tokens';
 import { Button } from './Button';
@@ -29,6 +25,7 @@ const WHEN_BACKED_UP: Record<Connection, string> = {
   online: 'Your words, photos and voice notes are all safe.',
   offline: 'You’re offline. Anything new will be sent when you’re back.',
   failing: 'The server isn’t answering. Anything new will wait on this phone.',
+  outdated: 'Please update Plumlet. Anything new will wait on this phone until you do.',
 };
 
 const WHILE_WAITING: Record<Connection, string> = {
@@ -36,6 +33,7 @@ const WHILE_WAITING: Record<Connection, string> = {
   online: 'Backing up now.',
   offline: 'You’re offline. Backup carries on when you’re back.',
   failing: 'The server isn’t answering. We’ll keep trying.',
+  outdated: 'Please update Plumlet. Backup carries on when you have.',
 };
 
 /** Where a parent changes the records that aren't in the timeline. */
@@ -43,8 +41,7 @@ const PLACES: Partial<Record<Kind, { name: string; tab: keyof TabRoutes }>> = {
   memory: { name: 'A deleted memory', tab: 'Memories' },
   chapterDetails: { name: 'A chapter’s title or cover', tab: 'Memories' },
   bookDraft: { name: 'Your keepsake book', tab: 'Memories' },
-  babyName: { name: 'The baby’s name', tab: 'Settings' },
-  birthDate: { name: 'The birth date', tab: 'Settings' },
+  child: { name: 'The baby’s name or birth date', tab: 'Settings' },
   pregnancy: { name: 'The due date', tab: 'Settings' },
   settings: { name: 'Your settings', tab: 'Settings' },
 };

@@ -7,7 +7,7 @@ export const DRAFT_PROBLEM =
   'The draft couldn’t be kept, so your latest changes are only on this screen. If your phone is full, make some room, then save.';
 
 /** Says whether what was typed is safe. */
-export function DraftNote({ draft }: { draft: Pick<Draft<unknown>, 'state'> }) {
+export function DraftNote({ draft }: { draft: Pick<Draft<object, object>, 'state'> }) {
   const state = useObservable(draft.state);
   if (state === 'failed') {
     return <ProblemNotice problem={DRAFT_PROBLEM} />;

@@ -1,7 +1,9 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import { useAction } from '../hooks/useAction';
 import type { Form } from '../hooks/useForm';
+import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 import { ProblemNotice } from './ProblemNotice';
 import { Screen } from './Screen';
@@ -12,15 +14,22 @@ interface Props {
   form: Pick<Form<never>, 'isChanged' | 'isSubmitting' | 'problem' | 'submit'>;
   /** Runs when the parent chooses to leave without saving. */
   onDiscard?: () => Promise<void>;
+  /** Adds a Delete button. The screen closes when this succeeds. */
+  onDelete?: () => Promise<unknown>;
   children: ReactNode;
 }
 
 /** A form with Cancel and Save in its bar. It asks before what was typed is thrown away. */
-export function FormScreen({ title, form, onDiscard, children }: Props) {
+export function FormScreen({ title, form, onDiscard, onDelete, children }: Props) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  const deletion = useAction(async () => {
+    await onDelete?.();
+    navigation.goBack();
+  });
 
-  usePreventRemove(form.isChanged && !form.isSubmitting, ({ data }) => setLeaving(data.action));
+  const isClosing = form.isSubmitting || deletion.isBusy;
+  usePreventRemove(form.isChanged && !isClosing, ({ data }) => setLeaving(data.action));
 
   return (
     <Screen
@@ -35,6 +44,10 @@ export function FormScreen({ title, form, onDiscard, children }: Props) {
       footer={form.problem ? <ProblemNotice problem={form.problem} /> : null}
     >
       {children}
+      <ProblemNotice problem={deletion.problem} />
+      {onDelete && (
+        <Button tone="danger" icon="trash-outline" label="Delete" onPress={deletion.run} />
+      )}
       {leaving && (
         <ConfirmSheet
           title="Leave without saving?"

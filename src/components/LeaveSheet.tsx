@@ -7,7 +7,7 @@ import { useObservable } from '../hooks/useObservable';
 import type { Draft } from '../services/store/Draft';
 
 interface Opened {
-  draft: Pick<Draft<unknown>, 'state' | 'close'>;
+  draft: Pick<Draft<object, object>, 'state' | 'close'>;
   saved: object | null;
 }
 

@@ -1,9 +1,10 @@
-import { QueryClient, QueryClientProvider, type QueryFilters } from '@tanstack/react-query';
+import { QueryClientProvider, type QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 
 import { useSyncWhileOpen } from '../hooks/useSyncWhileOpen';
 import type { Account } from '../services/session/account';
 import type { Topic } from '../services/store/Database';
+import { createQueryClient } from './queryClient';
 import { useProvided } from './useProvided';
 
 declare module '@tanstack/react-query' {
@@ -17,18 +18,8 @@ const AccountContext = createContext<Account | null>(null);
 
 export const useAccount = () => useProvided(AccountContext);
 
-// Queries read the phone's own database, so they work offline and go stale only when it changes.
-const QUERY_DEFAULTS = {
-  networkMode: 'always',
-  staleTime: Infinity,
-  gcTime: 0,
-  retry: false,
-} as const;
-
 export function AccountProvider({ account, children }: { account: Account; children: ReactNode }) {
-  const [queries] = useState(
-    () => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }),
-  );
+  const [queries] = useState(createQueryClient);
   useSyncWhileOpen(account.sync);
 
   useEffect(

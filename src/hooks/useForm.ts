@@ -1,5 +1,6 @@
-import { useFormik, yupToFormErrors, type FormikErrors, type FormikValues } from 'formik';
-import { ValidationError, type AnyObjectSchema } from 'yup';
+import { useFormik, type FormikValues } from 'formik';
+import { useEffect } from 'react';
+import type { AnyObjectSchema } from 'yup';
 
 import { useAction } from './useAction';
 
@@ -17,31 +18,34 @@ type TextNames<Values> = {
 /** Formik, with props ready to spread on our fields. Errors show from the first try to save. */
 export function useForm<Values extends FormikValues>(options: FormOptions<Values>) {
   const { initialValues, schema, onSubmit } = options;
-  // Formik's own `validationSchema` turns '' into undefined, and the records tell those apart.
   const formik = useFormik({
     initialValues,
     onSubmit,
-    validate: (values) => errorsIn(schema, values),
+    validationSchema: schema,
+    validateOnChange: false,
   });
   const submission = useAction(formik.submitForm);
 
+  const { values, submitCount, validateForm } = formik;
+  useEffect(() => {
+    if (submitCount > 0) void validateForm(values);
+  }, [values, submitCount, validateForm]);
+
   function field<Name extends keyof Values & string>(name: Name) {
-    const error: unknown = formik.submitCount > 0 ? formik.errors[name] : undefined;
+    const error: unknown = formik.errors[name];
     return {
-      value: formik.values[name],
+      value: values[name],
       error: typeof error === 'string' ? error : undefined,
-      onChange: (value: Values[Name]) =>
-        void formik.setFieldValue(name, value, formik.submitCount > 0),
+      onChange: (value: Values[Name]) => void formik.setFieldValue(name, value),
     };
   }
 
   /** Changes several fields, and keeps whatever was typed since this render. */
   function change(fields: Partial<Values> | ((latest: Values) => Values)) {
-    formik.setFormikState((state) => {
-      const values =
-        typeof fields === 'function' ? fields(state.values) : { ...state.values, ...fields };
-      return { ...state, values, errors: state.submitCount > 0 ? errorsIn(schema, values) : {} };
-    });
+    formik.setFormikState((state) => ({
+      ...state,
+      values: typeof fields === 'function' ? fields(state.values) : { ...state.values, ...fields },
+    }));
   }
 
   function textField(name: TextNames<Values> & string) {
@@ -50,7 +54,7 @@ export function useForm<Values extends FormikValues>(options: FormOptions<Values
   }
 
   return {
-    values: formik.values,
+    values,
     isChanged: formik.dirty,
     field,
     textField,
@@ -62,13 +66,3 @@ export function useForm<Values extends FormikValues>(options: FormOptions<Values
 }
 
 export type Form<Values extends FormikValues> = ReturnType<typeof useForm<Values>>;
-
-function errorsIn<Values>(schema: AnyObjectSchema, values: Values): FormikErrors<Values> {
-  try {
-    schema.validateSync(values, { abortEarly: false });
-    return {};
-  } catch (error) {
-    if (!(error instanceof ValidationError)) throw error;
-    return yupToFormErrors(error);
-  }
-}

@@ -1,4 +1,3 @@
-import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 
@@ -6,35 +5,22 @@ import type { CheckoutViewProps } from './device/CheckoutView';
 import type { BackgroundTask } from './device/backgroundTask';
 import type { Biometrics } from './device/biometrics';
 import type { Connectivity } from './device/connectivity';
-import type { Databases } from './device/databases';
 import type { DatePickerProps } from './device/DatePicker';
 import type { Haptics } from './device/haptics';
 import type { HealthSource } from './device/health/HealthSource';
 import type { KeepAwake } from './device/keepAwake';
-import type { MediaFolder } from './device/mediaFolder';
 import type { Microphone } from './device/microphone';
 import type { Notifications } from './device/notifications';
 import type { Packing } from './device/packing';
 import type { PhotoSource } from './device/photoSource';
 import type { Printer } from './device/printer';
 import type { PrivacyCover } from './device/privacyCover';
-import type { Secrets } from './device/secrets';
 import type { Sharing } from './device/sharing';
+import type { StorageServices } from './device/StorageServices';
 import type { VoiceInbox } from './device/voiceInbox';
 import type { TextSharing } from './device/textSharing';
 import type { Session } from './session/Session';
 import type { Playback } from './voice/Playback';
-
-/** What an account needs to store and sync, with or without a screen. */
-export interface StorageServices {
-  apiUrl: string;
-  httpAdapter: AxiosAdapter;
-  secrets: Secrets;
-  databases: Databases;
-  mediaFolderOf: (userId: string) => MediaFolder;
-  /** A random UUID from a secure source. */
-  newId: () => string;
-}
 
 /** Everything outside the app. An entry point builds these and hands them to `App`. */
 export interface Services extends StorageServices {

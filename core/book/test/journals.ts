@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
 import { plusDays } from '../../calendar/days';
+import { chaptersOf } from '../../family/chapters';
+import { withDetails } from '../../family/familyFacts';
 import { BOOK_THEMES } from '../../records/bookDraft';
 import { MEMORY_TYPES } from '../../records/memory';
 import { aMemory, bornOn } from '../../test/builders';
@@ -29,11 +31,15 @@ export function aBookMemory({ id = nextId(), authorId = MAKER, photos = [], ...f
   return { id, authorId, data: aMemory({ photos, mediaIds, ...fields }) };
 }
 
-export const aJournal = (memories = [], fields = {}) => ({
+/** `chapterDetails` are by chapter id. */
+export const aJournal = (
+  memories = [],
+  { dates = bornOn(BIRTH_DATE), chapterDetails = {}, ...fields } = {},
+) => ({
   makerId: MAKER,
-  dates: bornOn(BIRTH_DATE),
+  dates,
   babyName: 'Zoë',
-  chapterDetails: {},
+  chapters: chaptersOf(dates).map((chapter) => withDetails(chapter, chapterDetails[chapter.id])),
   memories,
   birthStory: null,
   draft: {},

@@ -1,55 +1,11 @@
-import { cpSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
-import { Client } from 'pg';
-
-import { PRINT_SHOP } from '../../../server/book/test/books';
-import { startServer } from '../../../server/startServer';
-import { Caller } from '../../../server/test/Caller';
-import { TestPhone } from '../../../src/services/test/TestPhone';
-import { DEMO_PASSWORD, DEMO_PEOPLE } from '../../seed/demoPeople';
-import { throwawaySurroundings } from '../../server/throwawayServer';
 
 export const storedPath = (...parts) => path.join(__dirname, '../stored', ...parts);
 
-const storedText = (name) => readFileSync(storedPath(name), 'utf8');
+export const storedText = (name) => readFileSync(storedPath(name), 'utf8');
 
 export const seen = JSON.parse(storedText('seen.json'));
 
 /** Format 1 kept the name and the birth date as records of their own. */
 export const isAboutChild = ({ kind }) => ['babyName', 'birthDate', 'child'].includes(kind);
-
-// The dump grows older with every run, and the hourly jobs would clear what has expired in it.
-const AS_IF_DUMPED_TODAY = `
-  UPDATE public.records SET deleted_at = now() WHERE deleted_at IS NOT NULL;
-  UPDATE public.book_builds SET wanted_at = now();
-  UPDATE public.book_orders SET status_at = now()`;
-
-/** Today's server, started on a copy of the stored database and media. */
-export async function startStoredServer() {
-  const { settings, remove } = await throwawaySurroundings({ printShop: PRINT_SHOP });
-  cpSync(storedPath('server/media'), settings.mediaDir, { recursive: true });
-  const client = new Client({ connectionString: settings.databaseUrl });
-  await client.connect();
-  await client.query(storedText('server/database.sql') + AS_IF_DUMPED_TODAY);
-  await client.end();
-  const server = await startServer(settings, { log: { level: 'error' } });
-
-  async function signIn(name) {
-    const credentials = { email: DEMO_PEOPLE[name].email, password: DEMO_PASSWORD };
-    const { body } = await new Caller(server.url).post('/auth/login', credentials);
-    return new Caller(server.url, body);
-  }
-
-  return { ...server, signIn, stop: () => server.stop().then(remove) };
-}
-
-/** Today's app, opened on a copy of the stored phone. */
-export async function openStoredPhone(phone = new TestPhone('http://127.0.0.1')) {
-  cpSync(storedPath('phone'), phone.folder, { recursive: true });
-  for (const [name, value] of Object.entries(JSON.parse(storedText('secrets.json')))) {
-    await phone.services.secrets.set(name, value);
-  }
-  await phone.session.resume();
-  return phone;
-}

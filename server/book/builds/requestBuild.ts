@@ -4,9 +4,9 @@ import type { Build, BuildRequest } from '@plumlet/core/api/book';
 import { codedRecordings, neededFiles } from '@plumlet/core/book/neededFiles';
 import type { Volume } from '@plumlet/core/book/types';
 
-import { actAsServer, asUser, type Transaction } from '../../database/transactions';
+import { actAs, inTransaction, type Transaction } from '../../database/transactions';
 import type { Dependencies } from '../../dependencies';
-import { lockSpaces } from '../../family/spaces';
+import { lockSpaces } from '../../records/spaces';
 import { countTry, type RateLimit } from '../../http/rateLimits';
 import { notFound, Refusal } from '../../http/refusals';
 import { linksTo, withLinks } from '../listening/links';
@@ -35,14 +35,14 @@ export async function requestBuild(
     throw new Refusal(409, 'pages_differ', 'The journal has changed. Please take another look.');
   }
 
-  return asUser(pool, userId, async (transaction) => {
+  return inTransaction(pool, async (transaction) => {
     const { shared: familyId } = await lockSpaces(transaction, userId);
     if (!familyId) throw notFound();
     const fileIds = neededFiles(volume, input).map(({ fileId }) => fileId);
-    await requireStoredFiles(transaction, fileIds);
-    const tokens = await linksTo(transaction, familyId, codedRecordings(volume, input));
-
-    await actAsServer(transaction);
+    const tokens = await actAs(transaction, userId, async () => {
+      await requireStoredFiles(transaction, fileIds);
+      return linksTo(transaction, familyId, codedRecordings(volume, input));
+    });
     return buildOf(transaction, { userId, familyId }, withLinks(volume, tokens, settings));
   });
 }

@@ -1,7 +1,7 @@
 import { today } from '@plumlet/core/calendar/days';
 import { countOf, fullDate } from '@plumlet/core/calendar/wording';
 import { chapterDates } from '@plumlet/core/family/chapters';
-import type { FamilyChapter } from '@plumlet/core/family/familyChapters';
+import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import { gardenOn, type GardenStage } from '@plumlet/core/garden/gardenOn';
 import { gardenMarkup, SCENE } from '@plumlet/core/garden/scene';
 import { svgDocument } from '@plumlet/core/garden/shapes';

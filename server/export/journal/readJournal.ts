@@ -1,7 +1,5 @@
 import type { Family } from '@plumlet/core/api/sync';
-import { familyChapters, type FamilyChapter } from '@plumlet/core/family/familyChapters';
-import type { FamilyDates } from '@plumlet/core/family/stage';
-import type { Kind } from '@plumlet/core/records/kinds';
+import { FAMILY_KINDS, familyFactsOf, type FamilyFacts } from '@plumlet/core/family/familyFacts';
 
 import type { Transaction } from '../../database/transactions';
 import type { ExportedFile } from '../listMedia';
@@ -13,11 +11,8 @@ export interface JournalSources {
 }
 
 /** What every page of the HTML journal draws on. */
-export interface Journal {
-  babyName: string;
+export interface Journal extends FamilyFacts {
   parents: Family['members'];
-  dates: FamilyDates;
-  chapters: FamilyChapter[];
   files: Map<string, ExportedFile>;
 }
 
@@ -27,20 +22,10 @@ export async function readJournal(
   transaction: Transaction,
   { family, media }: JournalSources,
 ): Promise<Journal> {
-  // Those in the personal space were kept from a former family.
-  const ofThisFamily = async <K extends Kind>(kind: K) =>
-    (await allRecords(transaction, kind)).filter(({ space }) => space === 'shared');
-
-  const [name] = await ofThisFamily('babyName');
-  const [birth] = await ofThisFamily('birthDate');
-  const pregnancies = (await ofThisFamily('pregnancy')).map(({ id, data }) => ({ ...data, id }));
-  const dates = { birthDate: birth?.data.date ?? null, pregnancies };
-  const chapters = familyChapters(dates, await ofThisFamily('chapterDetails'));
-
+  const { chapters, ...facts } = familyFactsOf(await allRecords(transaction, FAMILY_KINDS));
   return {
-    babyName: name?.data.name ?? '',
+    ...facts,
     parents: family?.members ?? [],
-    dates,
     chapters: family ? chapters : chapters.map((chapter) => ({ ...chapter, ...WITHOUT_A_FAMILY })),
     files: new Map(media.map((file) => [file.id, file])),
   };

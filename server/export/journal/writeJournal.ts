@@ -1,7 +1,7 @@
 import { timeOf } from '@plumlet/core/calendar/days';
 import { slugOf } from '@plumlet/core/export/names';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
-import type { FamilyChapter } from '@plumlet/core/family/familyChapters';
+import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import { birthStoryAsMemory, type BirthStory } from '@plumlet/core/records/family';
 import { photosOf } from '@plumlet/core/records/memory';
 import type { Measure } from '@plumlet/core/units/measures';

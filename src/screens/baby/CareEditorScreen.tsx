@@ -6,18 +6,18 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Card } from '../../components/Card';
 import { InstantField } from '../../components/DateFields';
+import { FormScreen } from '../../components/FormScreen';
+import { KeptCopyNotice } from '../../components/KeptCopyNotice';
 import { MeasurementField } from '../../components/MeasurementField';
 import { Segments } from '../../components/Segments';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useForm } from '../../hooks/useForm';
+import { useEntryEditor } from '../../hooks/useEntryEditor';
 import type { ScreenProps } from '../../navigation/routes';
-import { saveEntry } from '../../services/care/entryEdits';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import { careEntryFrom, careSchema, careValues, hasEnd, isBottle } from './careForm';
-import { EntryFormScreen } from './EntryFormScreen';
 import { OpenedEntry } from './OpenedEntry';
 
 const KINDS = [
@@ -52,13 +52,13 @@ function CareEditor({ entry, day }: { entry: StoredRecord<'careEntry'> | null; d
   const navigation = useNavigation();
   const account = useAccount();
   const { units, today } = useFamily();
-  const form = useForm({
-    initialValues: careValues(entry?.data, day ?? today, units),
+  const form = useEntryEditor({
+    kind: 'careEntry',
+    entry,
     schema: careSchema(entry?.data),
-    async onSubmit(values) {
-      await saveEntry(account, 'careEntry', entry, careEntryFrom(values));
-      navigation.goBack();
-    },
+    toValues: (data) => careValues(data, day ?? today, units),
+    toData: careEntryFrom,
+    onSaved: () => navigation.goBack(),
   });
   const { values } = form;
   const duration = millisecondsBetween(values.start, values.end);
@@ -67,7 +67,8 @@ function CareEditor({ entry, day }: { entry: StoredRecord<'careEntry'> | null; d
     form.change({ start, end: pickedEnd(start, end) });
 
   return (
-    <EntryFormScreen title={entry ? 'Edit entry' : 'New entry'} form={form} entry={entry}>
+    <FormScreen title={entry ? 'Edit entry' : 'New entry'} form={form} onDelete={form.remove}>
+      {entry && <KeptCopyNotice recordId={entry.id} />}
       <Segments label="Kind of entry" options={KINDS} {...form.field('kind')} />
       {values.kind === 'feed' && (
         <Segments label="Kind of feed" options={FEEDS} {...form.field('feedType')} />
@@ -114,6 +115,6 @@ function CareEditor({ entry, day }: { entry: StoredRecord<'careEntry'> | null; d
           />
         </Card>
       )}
-    </EntryFormScreen>
+    </FormScreen>
   );
 }

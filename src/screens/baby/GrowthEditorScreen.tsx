@@ -1,25 +1,33 @@
 import { GROWTH_MEASURES } from '@plumlet/core/care/growth';
 import { pastDay } from '@plumlet/core/family/dateRules';
-import { measurement, measurementInput, storedValue } from '@plumlet/core/units/measurementInput';
+import {
+  measurement,
+  measurementInput,
+  storedValue,
+  type MeasurementInput,
+} from '@plumlet/core/units/measurementInput';
 import { useNavigation } from '@react-navigation/native';
 import { object } from 'yup';
 
 import { AppText } from '../../components/AppText';
 import { DayField } from '../../components/DateFields';
+import { FormScreen } from '../../components/FormScreen';
 import { MeasurementField } from '../../components/MeasurementField';
-import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useForm } from '../../hooks/useForm';
+import { useEntryEditor } from '../../hooks/useEntryEditor';
 import type { ScreenProps } from '../../navigation/routes';
-import { saveEntry } from '../../services/care/entryEdits';
-import { Problem } from '../../services/problemText';
 import type { StoredRecord } from '../../services/store/storedRecord';
-import { EntryFormScreen } from './EntryFormScreen';
 import { OpenedEntry } from './OpenedEntry';
+
+const isTyped = ({ typed }: MeasurementInput) => typed.join('').trim() !== '';
 
 const schema = object({
   date: pastDay(),
-  weightG: measurement(),
+  weightG: measurement().test('any', 'Enter at least one measurement', (_, { parent }) =>
+    GROWTH_MEASURES.some(({ field }) =>
+      isTyped((parent as Record<typeof field, MeasurementInput>)[field]),
+    ),
+  ),
   lengthCm: measurement(),
   headCm: measurement(),
 });
@@ -34,28 +42,28 @@ export function GrowthEditorScreen({ route }: ScreenProps<'GrowthEditor'>) {
 
 function GrowthEditor({ entry }: { entry: StoredRecord<'growthEntry'> | null }) {
   const navigation = useNavigation();
-  const account = useAccount();
   const { units, today } = useFamily();
-  const form = useForm({
-    initialValues: {
-      date: entry?.data.date ?? today,
-      weightG: measurementInput('babyWeightG', entry?.data.weightG, units),
-      lengthCm: measurementInput('lengthCm', entry?.data.lengthCm, units),
-      headCm: measurementInput('headCm', entry?.data.headCm, units),
-    },
+  const form = useEntryEditor({
+    kind: 'growthEntry',
+    entry,
     schema,
-    async onSubmit({ date, ...typed }) {
+    toValues: (data) => ({
+      date: data?.date ?? today,
+      weightG: measurementInput('babyWeightG', data?.weightG, units),
+      lengthCm: measurementInput('lengthCm', data?.lengthCm, units),
+      headCm: measurementInput('headCm', data?.headCm, units),
+    }),
+    toData({ date, ...typed }) {
       const weightG = storedValue(typed.weightG);
       const lengthCm = storedValue(typed.lengthCm);
       const headCm = storedValue(typed.headCm);
-      if (!weightG && !lengthCm && !headCm) throw new Problem('Enter at least one measurement');
-      await saveEntry(account, 'growthEntry', entry, { date, weightG, lengthCm, headCm });
-      navigation.goBack();
+      return { date, weightG, lengthCm, headCm };
     },
+    onSaved: () => navigation.goBack(),
   });
 
   return (
-    <EntryFormScreen title="Growth" form={form} entry={entry}>
+    <FormScreen title="Growth" form={form} onDelete={form.remove}>
       <DayField label="Date" {...form.field('date')} />
       {GROWTH_MEASURES.map(({ field, label }) => (
         <MeasurementField key={field} label={label} {...form.field(field)} />
@@ -63,6 +71,6 @@ function GrowthEditor({ entry }: { entry: StoredRecord<'growthEntry'> | null }) 
       <AppText variant="caption">
         Any one of the three is enough. The head is measured all the way around.
       </AppText>
-    </EntryFormScreen>
+    </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import type { Kind } from '@plumlet/core/records/kinds';
 import { useId, type ReactNode } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -5,10 +6,9 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import type { BabyLogKind } from '../../services/care/entryEdits';
 import type { StoredRecord } from '../../services/store/storedRecord';
 
-interface Props<K extends BabyLogKind> {
+interface Props<K extends Kind> {
   kind: K;
   /** Left out for a new entry, whose form is given null. */
   id: string | undefined;
@@ -16,7 +16,7 @@ interface Props<K extends BabyLogKind> {
 }
 
 /** Reads an entry once for its form, so that a sync never takes away what is being typed. */
-export function OpenedEntry<K extends BabyLogKind>({ kind, id, children }: Props<K>) {
+export function OpenedEntry<K extends Kind>({ kind, id, children }: Props<K>) {
   const opening = useId();
   const entry = useStoreQuery({
     key: ['openedEntry', opening, kind, id],

@@ -1,12 +1,13 @@
+import type { BirthStory } from '@plumlet/core/records/family';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { InstantField } from '../../components/DateFields';
 import { DraftNote } from '../../components/DraftNote';
+import { DraftNotice } from '../../components/DraftNotice';
 import { LeaveSheet } from '../../components/LeaveSheet';
 import { Loaded } from '../../components/Loaded';
 import { MeasurementField } from '../../components/MeasurementField';
-import { Notice } from '../../components/Notice';
 import { PageHeading } from '../../components/PageHeading';
 import { PhotosField } from '../../components/photos/PhotosField';
 import { PickerField } from '../../components/PickerField';
@@ -18,20 +19,21 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useDraft, useDraftForm } from '../../hooks/useDraftForm';
 import { useRecord } from '../../hooks/useRecord';
-import { birthWrites } from '../../services/pregnancy/stages';
-import { Draft } from '../../services/store/Draft';
+import { saveBirthStory } from '../../services/pregnancy/birthStory';
+import type { Draft } from '../../services/store/Draft';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import {
   birthStoryFormSchema,
   birthStoryFrom,
   birthStoryValues,
+  blankBirthStory,
   PLACE_OPTIONS,
   type BirthStoryValues,
 } from './birthStoryForm';
 
 export function BirthStoryEditorScreen() {
   const story = useRecord('birthStory', 'birthStory');
-  const opening = useDraft<BirthStoryValues>('birthStory');
+  const opening = useDraft<BirthStory, BirthStoryValues>('birthStory');
   return (
     <Loaded query={story}>
       {(saved) => (
@@ -43,26 +45,25 @@ export function BirthStoryEditorScreen() {
 
 interface Props {
   saved: StoredRecord<'birthStory'> | null;
-  draft: Draft<BirthStoryValues>;
+  draft: Draft<BirthStory, BirthStoryValues>;
 }
 
 function Editor({ saved, draft }: Props) {
   const navigation = useNavigation();
-  const { records } = useAccount();
+  const account = useAccount();
   const { dates, stage, units } = useFamily();
   const [isArrival] = useState(stage !== 'baby');
   const [isLeaving, setLeaving] = useState(false);
 
+  const current = saved?.data ?? blankBirthStory(dates.birthDate, draft.restored?.base?.bornAt);
   const form = useDraftForm({
     draft,
-    initialValues: birthStoryValues(saved, dates.birthDate, units),
+    current,
+    toValues: (story) => birthStoryValues(story ?? current, units),
+    toData: birthStoryFrom,
     schema: birthStoryFormSchema,
     mediaIdsOf: ({ photos }) => photos.map(({ id }) => id),
-    async save(transaction, values) {
-      for (const write of birthWrites(birthStoryFrom(values), values.madeFrom)) {
-        await records.saveIn(transaction, write);
-      }
-    },
+    save: (transaction, edit) => saveBirthStory(account, transaction, edit),
     onSaved: () =>
       navigation.dispatch(
         isArrival ? StackActions.popTo('Tabs', { screen: 'Home' }) : StackActions.pop(),
@@ -93,9 +94,7 @@ function Editor({ saved, draft }: Props) {
       }
       footer={problem ? <ProblemNotice problem={problem} /> : null}
     >
-      {draft.restored && (
-        <Notice icon="bookmark-outline">Your draft is back, as you left it.</Notice>
-      )}
+      <DraftNotice resumed={form.resumed} />
       {isArrival && (
         <PageHeading eyebrow="Baby is here" title="Welcome, little one">
           The date and time are enough for now. The rest can wait until you have a hand free.

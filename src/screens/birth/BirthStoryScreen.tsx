@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { KeptCopyNotice } from '../../components/KeptCopyNotice';
 import { Loaded } from '../../components/Loaded';
 import { PageHeading } from '../../components/PageHeading';
 import { RetryBadge } from '../../components/RetryBadge';
@@ -17,7 +18,7 @@ import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useRecord } from '../../hooks/useRecord';
-import { deleteEmptyBirthStory, holdsWordsOrPhotos } from '../../services/pregnancy/stages';
+import { deleteEmptyBirthStory, holdsWordsOrPhotos } from '../../services/pregnancy/birthStory';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import { MemoryPhoto } from '../memories/MemoryPhoto';
 import { MemoryWords } from '../memories/MemoryWords';
@@ -73,6 +74,7 @@ function Story({ story }: { story: BirthStory }) {
       >
         {birthFacts(story, units)}
       </PageHeading>
+      <KeptCopyNotice recordId="birthStory" />
       <RetryBadge mediaIds={story.mediaIds} />
       {story.text ? (
         <MemoryWords memory={{ type: 'photo', text: story.text }} />

@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 
 import { AppPhone, pick, tap, type } from '../../../e2e/support/AppPhone';
 import { openFromLog, pregnantPhone } from '../../../e2e/support/expecting';
+import { correctNameAndDates } from '../../services/pregnancy/stages';
 
 describe('a new birth story', () => {
   it('is back as a draft after the app was killed', async () => {
@@ -49,7 +50,7 @@ describe('editing the birth story', () => {
     await tap('Save');
 
     await screen.findByText(/^Born at 04:12/);
-    expect(await phone.all('birthDate')).toEqual([{ date: '2026-03-13' }]);
+    expect(await phone.all('child')).toMatchObject([{ birthDate: '2026-03-13' }]);
   });
 
   it('loses no words that the other parent saved meanwhile', async () => {
@@ -65,6 +66,34 @@ describe('editing the birth story', () => {
     await partner.sync();
 
     expect(await partner.all('memory')).toMatchObject([{ text: 'As Robin remembers it.' }]);
+  });
+});
+
+describe('a draft kept while the birth date is corrected', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await new AppPhone().startGarden({ stage: 'baby', date: '2026-03-14' });
+    await phone.save('birthStory', aBirthStory(), 'birthStory');
+    await openFromLog(phone, /Birth story/);
+    await tap('Edit');
+    await type('The story', 'As I remember it.');
+    await screen.findByText('Draft kept on this phone');
+    const before = { babyName: '', birthDate: '2026-03-14' };
+    await correctNameAndDates(phone.account, {}, before, { ...before, birthDate: '2026-03-13' });
+    await openFromLog(phone, /Birth story/);
+    await tap('Edit');
+  });
+
+  it('says that the story has changed since', async () => {
+    expect(await screen.findByText(/has changed since you began your draft/)).toBeOnTheScreen();
+  });
+
+  it('leaves the corrected date standing when it is saved', async () => {
+    await tap('Save');
+
+    await screen.findByText('As I remember it.');
+    expect(await phone.all('child')).toMatchObject([{ birthDate: '2026-03-13' }]);
   });
 });
 

@@ -1,4 +1,4 @@
-import { instantAt, now, today, type Day } from '@plumlet/core/calendar/days';
+import { dayOf, instantAt, now, type Day } from '@plumlet/core/calendar/days';
 import { pastInstant } from '@plumlet/core/family/dateRules';
 import type { BirthStory } from '@plumlet/core/records/family';
 import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
@@ -6,8 +6,6 @@ import { photosOf } from '@plumlet/core/records/memory';
 import type { UnitSystem } from '@plumlet/core/records/personal';
 import { measurement, measurementInput, storedValue } from '@plumlet/core/units/measurementInput';
 import { object } from 'yup';
-
-import type { StoredRecord } from '../../services/store/storedRecord';
 
 /** A place is stored as the words that the book prints. */
 export const PLACE_OPTIONS = [
@@ -26,24 +24,21 @@ export const birthStoryFormSchema = object({
   text: text(TEXT_LIMITS.story),
 });
 
-export function birthStoryValues(
-  record: StoredRecord<'birthStory'> | null,
-  birthDate: Day | null,
-  units: UnitSystem,
-) {
-  const story = record?.data;
-  const suggested = birthDate && birthDate < today() ? instantAt(birthDate, '12:00') : now();
-  return {
-    // Kept in the draft, which may outlive the version that it was made from.
-    madeFrom: record?.updatedAt ?? null,
-    bornAt: story?.bornAt ?? suggested,
-    placeType: story?.placeType ?? '',
-    weightG: measurementInput('babyWeightG', story?.weightG, units),
-    lengthCm: measurementInput('lengthCm', story?.lengthCm, units),
-    text: story?.text ?? '',
-    photos: story ? photosOf(story) : [],
-  };
+/** What a story starts as. `suggestedBefore` is a draft's time, which holds while it fits the date. */
+export function blankBirthStory(birthDate: Day | null, suggestedBefore = now()): BirthStory {
+  const fits = !birthDate || dayOf(suggestedBefore) === birthDate;
+  const bornAt = fits ? suggestedBefore : instantAt(birthDate, '12:00');
+  return { bornAt, placeType: '', text: '', mediaIds: [] };
 }
+
+export const birthStoryValues = (story: BirthStory, units: UnitSystem) => ({
+  bornAt: story.bornAt,
+  placeType: story.placeType,
+  weightG: measurementInput('babyWeightG', story.weightG, units),
+  lengthCm: measurementInput('lengthCm', story.lengthCm, units),
+  text: story.text,
+  photos: photosOf(story),
+});
 
 export type BirthStoryValues = ReturnType<typeof birthStoryValues>;
 

@@ -1,8 +1,8 @@
 import type { Day } from '@plumlet/core/calendar/days';
 import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { blankDay } from '@plumlet/core/cycle/blankDay';
-import { cycleDayId } from '@plumlet/core/records/kinds';
-import { cycleDaySchema, type CycleDay } from '@plumlet/core/records/personal';
+import { cycleDayId } from '@plumlet/core/records/ids';
+import { cycleDaySchema } from '@plumlet/core/records/personal';
 import { measurement, measurementInput, storedValue } from '@plumlet/core/units/measurementInput';
 
 import { AppText } from '../../components/AppText';
@@ -12,11 +12,10 @@ import { Loaded } from '../../components/Loaded';
 import { MeasurementField } from '../../components/MeasurementField';
 import { Segments } from '../../components/Segments';
 import { TextField } from '../../components/TextField';
-import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useSnackbar } from '../../contexts/SnackbarContext';
-import { useForm } from '../../hooks/useForm';
+import { useEntryEditor } from '../../hooks/useEntryEditor';
 import { useRecord } from '../../hooks/useRecord';
+import type { StoredRecord } from '../../services/store/storedRecord';
 import { FLOW_OPTIONS, MUCUS_OPTIONS, OneOrNone, Symptoms, TEST_OPTIONS } from './dayChoices';
 import { NotBirthControl } from './NotBirthControl';
 
@@ -31,52 +30,40 @@ export function DaySheet({ date, onClose }: Props) {
   const record = useRecord('cycleDay', cycleDayId(date));
   return (
     <Loaded query={record}>
-      {(day) => <DayForm date={date} logged={day?.data} onClose={onClose} />}
+      {(day) => <DayForm date={date} logged={day} onClose={onClose} />}
     </Loaded>
   );
 }
 
-function DayForm({ date, logged, onClose }: Props & { logged?: CycleDay }) {
-  const { records } = useAccount();
+function DayForm({ date, logged, onClose }: Props & { logged: StoredRecord<'cycleDay'> | null }) {
   const { today, units } = useFamily();
-  const showSnackbar = useSnackbar();
-
-  // Whatever the owner saves or brings back is their own, and no import touches it again.
-  const store = (day: CycleDay | null) =>
-    records.save({
-      kind: 'cycleDay',
-      id: cycleDayId(date),
-      data: day && { ...day, source: 'manual' },
-    });
-
-  const day = logged ?? blankDay(date, 'manual');
-  const form = useForm({
-    initialValues: {
+  const blank = { id: cycleDayId(date), data: blankDay(date, 'manual') };
+  const form = useEntryEditor({
+    kind: 'cycleDay',
+    entry: logged,
+    blank,
+    // Whatever the owner saves is their own, and no import touches it again.
+    alwaysSaved: { source: 'manual' },
+    schema,
+    toValues: (day = blank.data) => ({
       ...day,
       note: day.note ?? '',
       bbtC: measurementInput('bbtC', day.bbtC, units),
-    },
-    schema,
-    async onSubmit(values) {
-      await store({ ...values, bbtC: storedValue(values.bbtC) });
-      onClose();
-    },
+    }),
+    toData: (values) => ({ ...values, bbtC: storedValue(values.bbtC) }),
+    deletedText: 'Day deleted',
+    onSaved: onClose,
   });
-
-  async function remove() {
-    await store(null);
-    showSnackbar('Day deleted', () => store(day));
-  }
 
   return (
     <FormSheet
       title={friendlyDate(date, today)}
       form={form}
       isLong
-      onDelete={logged && remove}
+      onDelete={form.remove}
       onClose={onClose}
     >
-      {day.source === 'health' && (
+      {logged?.data.source === 'health' && (
         <AppText variant="caption">From your health store. Changes here stay in Plumlet.</AppText>
       )}
       <Field label="Flow">

@@ -2,8 +2,8 @@ import type { MemoryType } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { DraftNotice } from '../../components/DraftNotice';
 import { LeaveSheet } from '../../components/LeaveSheet';
-import { Notice } from '../../components/Notice';
 import { Segments, type Option } from '../../components/Segments';
 import { useAccount } from '../../contexts/AccountContext';
 import type { OpenedMemory } from '../../services/writing/openMemory';
@@ -36,11 +36,11 @@ export function MemoryEditor({ title, opened, start, onTurnTo }: Props) {
   const Page = form.values.type === 'letter' ? LetterPage : NotePage;
 
   function cancel() {
-    if (form.hasDraft || form.isWaiting) form.afterArrivals(() => setLeaving(true));
+    if (form.hasDraft || form.isWaiting) form.afterMedia(() => setLeaving(true));
     else navigation.goBack();
   }
 
-  const turnTo = (id: string) => form.afterArrivals(() => onTurnTo(id));
+  const turnTo = (id: string) => form.afterMedia(() => onTurnTo(id));
   const setAside = { label: 'Keep it, and start another', onPress: () => turnTo(newId()) };
 
   return (
@@ -50,13 +50,9 @@ export function MemoryEditor({ title, opened, start, onTurnTo }: Props) {
           label="Kind of memory"
           options={TYPES}
           value={form.values.type}
-          onChange={(type) => form.afterArrivals(() => form.change({ type }))}
+          onChange={(type) => form.afterMedia(() => form.change({ type }))}
         />
-        {opened.draft.restored && (
-          <Notice icon="bookmark-outline" action={opened.saved ? undefined : setAside}>
-            Your draft is back, as you left it.
-          </Notice>
-        )}
+        <DraftNotice resumed={form.resumed} action={opened.saved ? undefined : setAside} />
         <OtherDrafts drafts={opened.otherDrafts} onOpen={turnTo} />
       </Page>
       {isLeaving && <LeaveSheet opened={opened} onClose={() => setLeaving(false)} />}

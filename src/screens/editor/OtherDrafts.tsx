@@ -10,7 +10,7 @@ import { headlineOf, MEMORY_LOOKS } from '../../components/entries/summarizeMemo
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../contexts/FamilyContext';
-import type { MemoryDraft } from '../../services/writing/drafts';
+import type { MemoryDraft } from '../../services/store/memoryDrafts';
 import { space } from '../../styles/tokens';
 
 interface Props {
@@ -41,7 +41,7 @@ export function OtherDrafts({ drafts, onOpen }: Props) {
       {isOpen && (
         <Sheet title="Your drafts" onClose={() => setOpen(false)}>
           <View>
-            {drafts.map(({ id, values }) => (
+            {drafts.map(({ id, isOfSavedMemory, values }) => (
               <Row
                 key={id}
                 leading={
@@ -50,7 +50,7 @@ export function OtherDrafts({ drafts, onOpen }: Props) {
                 title={headlineOf(values)}
                 detail={factLine(
                   friendlyDate(dayOf(values.occurredAt), today),
-                  values.madeFrom !== null && 'Changes to a saved memory',
+                  isOfSavedMemory && 'Changes to a saved memory',
                 )}
                 lines={2}
                 onPress={() => choose(id)}

@@ -1,16 +1,18 @@
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
 import { pastInstant } from '@plumlet/core/family/dateRules';
-import { memorySchema, type MemoryType } from '@plumlet/core/records/memory';
+import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
+import type { MemoryType } from '@plumlet/core/records/memory';
 import {
   blankValues,
   isBlank,
   mediaIdsOf,
   memoryOf,
   suggestedFrame,
+  valuesOf,
   type MemoryValues,
 } from '@plumlet/core/writing/memoryValues';
 import { useNavigation } from '@react-navigation/native';
-import { string } from 'yup';
+import { object, string } from 'yup';
 
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
@@ -26,7 +28,9 @@ const WHEN_BLANK: Record<MemoryType, string> = {
   moment: 'Write a few words, then save.',
 };
 
-const schema = memorySchema.pick(['title', 'text']).shape({
+const schema = object({
+  title: text(TEXT_LIMITS.title),
+  text: text(TEXT_LIMITS.story),
   occurredAt: pastInstant(),
   dateSource: string().notOneOf(['unknown'], 'Choose its day, then save. A guess is fine.'),
   type: string().test('not-blank', (_type, context) => {
@@ -52,14 +56,14 @@ export function useMemoryForm({ id, saved, draft }: OpenedMemory, start: Start) 
 
   const form = useDraftForm({
     draft,
-    initialValues: saved ?? blankValues(start.type ?? 'photo', startChapter),
+    current: saved,
+    toValues: (memory) =>
+      memory ? valuesOf(memory) : blankValues(start.type ?? 'photo', startChapter),
+    toData: (values) => memoryOf(values, frame),
     schema,
     mediaIdsOf,
     isBlank,
-    async save(transaction, values) {
-      const data = memoryOf(values, frame);
-      await records.saveIn(transaction, { kind: 'memory', id, data, madeFrom: values.madeFrom });
-    },
+    save: (transaction, edit) => records.saveIn(transaction, { kind: 'memory', id, ...edit }),
     onSaved(values) {
       haptics.success();
       showSnackbar(`Kept in “${chapterOfMemory(chapters, values).title}”`);

@@ -1,9 +1,10 @@
 import { chaptersOf } from '@plumlet/core/family/chapters';
 import { chapterDetailsSchema } from '@plumlet/core/records/family';
-import { chapterDetailsId } from '@plumlet/core/records/kinds';
+import { chapterDetailsId } from '@plumlet/core/records/ids';
 import { useState } from 'react';
 
 import { AppText } from '../../components/AppText';
+import { DraftNotice } from '../../components/DraftNotice';
 import { FormScreen } from '../../components/FormScreen';
 import { Loaded } from '../../components/Loaded';
 import { TextField } from '../../components/TextField';
@@ -11,7 +12,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useDraft, useDraftForm } from '../../hooks/useDraftForm';
 import type { ScreenProps } from '../../navigation/routes';
-import type { FamilyChapter } from '../../services/journal/familyProfile';
+import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import type { Draft } from '../../services/store/Draft';
 import { colors } from '../../styles/tokens';
 import { CoverField } from './CoverField';
@@ -21,7 +22,7 @@ export function ChapterEditorScreen({ route, navigation }: ScreenProps<'ChapterE
   const { chapters } = useFamily();
   // As it was on opening, so that a sync can't take the form away from under what is typed.
   const [chapter] = useState(() => chapters.find(({ id }) => id === route.params.id));
-  const opening = useDraft<ChapterValues>(chapterDetailsId(route.params.id));
+  const opening = useDraft<Details, Details>(chapterDetailsId(route.params.id));
   if (!chapter) return <Gone what="Chapter" />;
   return (
     <Loaded query={opening}>
@@ -38,12 +39,9 @@ interface Details {
   coverPhotoId: string | null;
 }
 
-/** `opened` is what the form began with. */
-type ChapterValues = Details & { opened: Details };
-
 interface Props {
   chapter: FamilyChapter;
-  draft: Draft<ChapterValues>;
+  draft: Draft<Details, Details>;
   onSaved: () => void;
 }
 
@@ -56,17 +54,22 @@ function ChapterForm({ chapter, draft, onSaved }: Props) {
     opening: chapter.opening ?? '',
     coverPhotoId: chapter.coverPhotoId ?? null,
   };
+  // The form shows our title until the parents give their own, but only theirs is stored.
+  const asStored = (shown: Partial<Details>) =>
+    shown.title === ourTitle ? { ...shown, title: '' } : shown;
   const form = useDraftForm({
     draft,
-    initialValues: { ...details, opened: details },
+    current: details,
+    toValues: (shown) => shown ?? details,
+    toData: (values) => ({ ...values, title: values.title.trim(), opening: values.opening.trim() }),
     schema: chapterDetailsSchema,
     mediaIdsOf: () => [],
-    // Only what changed here, since the other parent may have changed the rest meanwhile.
-    save: (transaction, { title, opening, coverPhotoId, opened }) =>
-      records.updateIn(transaction, 'chapterDetails', chapterDetailsId(chapter.id), {
-        ...(title !== opened.title && { title: title.trim() }),
-        ...(opening !== opened.opening && { opening: opening.trim() }),
-        ...(coverPhotoId !== opened.coverPhotoId && { coverPhotoId }),
+    save: (transaction, { base, data }) =>
+      records.saveIn(transaction, {
+        kind: 'chapterDetails',
+        id: chapterDetailsId(chapter.id),
+        base: asStored(base),
+        data: asStored(data),
       }),
     onSaved,
   });
@@ -77,6 +80,7 @@ function ChapterForm({ chapter, draft, onSaved }: Props) {
       form={{ ...form, isChanged: form.hasDraft }}
       onDiscard={() => draft.close()}
     >
+      <DraftNotice resumed={form.resumed} />
       <AppText color={colors.secondary}>
         These open the chapter, here and in your keepsake book.
       </AppText>

@@ -1,4 +1,5 @@
 import { chapterDates } from '@plumlet/core/family/chapters';
+import { chapterDetailsId } from '@plumlet/core/records/ids';
 import { SCENE } from '@plumlet/core/garden/scene';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { Card } from '../../components/Card';
 import { StoryCard } from '../../components/entries/StoryCard';
 import { ChapterPicture } from '../../components/garden/ChapterPicture';
 import { IconButton } from '../../components/IconButton';
+import { KeptCopyNotice } from '../../components/KeptCopyNotice';
 import { Loaded } from '../../components/Loaded';
 import { PagedList } from '../../components/PagedList';
 import { PageHeading } from '../../components/PageHeading';
@@ -18,7 +20,7 @@ import { usePagedRecords } from '../../hooks/usePagedRecords';
 import { useShelf } from '../../hooks/useShelf';
 import type { MemoriesTabProps } from '../../navigation/routes';
 import { CHAPTER_PAGE_SIZE, readChapter } from '../../services/journal/chapterContents';
-import type { FamilyChapter } from '../../services/journal/familyProfile';
+import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import { memoryOf, STORY_KINDS, type Story } from '../../services/journal/stories';
 import { colors, radius, space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
@@ -100,6 +102,7 @@ function Opening({ chapter }: { chapter: FamilyChapter }) {
           {chapter.opening}
         </AppText>
       ) : null}
+      <KeptCopyNotice recordId={chapterDetailsId(chapter.id)} />
       {chapter.id === 'birth' && <BirthStoryCard />}
     </View>
   );

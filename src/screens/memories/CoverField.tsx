@@ -11,7 +11,7 @@ import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { readCoverChoices } from '../../services/journal/chapterContents';
-import type { FamilyChapter } from '../../services/journal/familyProfile';
+import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import { STORY_KINDS } from '../../services/journal/stories';
 import { colors, radius, space } from '../../styles/tokens';
 

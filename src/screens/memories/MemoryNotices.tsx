@@ -2,6 +2,7 @@ import { fullDate } from '@plumlet/core/calendar/wording';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { rejectionText } from '../../components/entries/byline';
+import { KeptCopyNotice } from '../../components/KeptCopyNotice';
 import { Notice } from '../../components/Notice';
 import { keptUntil } from '../../services/journal/recentlyDeleted';
 import type { StoredRecord } from '../../services/store/storedRecord';
@@ -22,12 +23,13 @@ export function MemoryNotices({ record }: { record: StoredRecord<'memory'> }) {
           {rejectionText(record.rejection)}
         </Notice>
       ) : null}
-      {keptFromId && record.space === 'personal' ? <KeptCopyNotice otherId={keptFromId} /> : null}
+      {keptFromId && record.space === 'personal' ? <WhyItWasKept otherId={keptFromId} /> : null}
+      <KeptCopyNotice recordId={record.id} />
     </>
   );
 }
 
-function KeptCopyNotice({ otherId }: { otherId: string }) {
+function WhyItWasKept({ otherId }: { otherId: string }) {
   const navigation = useNavigation();
   const other = useStory(otherId).data;
   const openOther = () =>

@@ -4,29 +4,28 @@ import { spanInput, spanInputSchema, storedSpan } from '@plumlet/core/pregnancy/
 import { InstantField } from '../../components/DateFields';
 import { FormSheet } from '../../components/FormSheet';
 import { TextField } from '../../components/TextField';
-import { useAccount } from '../../contexts/AccountContext';
-import { useForm } from '../../hooks/useForm';
-import { contractionWrites } from '../../services/pregnancy/timers';
+import { useEntryEditor } from '../../hooks/useEntryEditor';
 
 interface Props {
   contraction: TimedContraction;
-  onDelete: () => Promise<unknown>;
   onClose: () => void;
 }
 
-export function ContractionSheet({ contraction, onDelete, onClose }: Props) {
-  const { records } = useAccount();
-  const form = useForm({
-    initialValues: spanInput(contraction, 'seconds'),
+export function ContractionSheet({ contraction, onClose }: Props) {
+  const [id, ...repeatIds] = contraction.ids;
+  const data = { start: contraction.start, end: contraction.end };
+  const form = useEntryEditor({
+    kind: 'contraction',
+    entry: { id, data },
+    repeatIds,
     schema: spanInputSchema,
-    async onSubmit(span) {
-      await records.save(...contractionWrites(contraction, storedSpan(span)));
-      onClose();
-    },
+    toValues: (span = data) => spanInput(span, 'seconds'),
+    toData: storedSpan,
+    onSaved: onClose,
   });
 
   return (
-    <FormSheet title="Contraction" form={form} onDelete={onDelete} onClose={onClose}>
+    <FormSheet title="Contraction" form={form} onDelete={form.remove} onClose={onClose}>
       <InstantField label="Start" {...form.field('start')} />
       <TextField label="Length in seconds" inputMode="numeric" {...form.textField('length')} />
     </FormSheet>

@@ -15,7 +15,6 @@ import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useDeleteEntries } from '../../hooks/useDeleteEntries';
 import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import { startContraction, stopContraction } from '../../services/pregnancy/timers';
@@ -30,7 +29,6 @@ export function ContractionTimerScreen({ navigation, route }: ScreenProps<'Contr
   const account = useAccount();
   const { stage, today } = useFamily();
   const log = useLog('contraction');
-  const deleteEntries = useDeleteEntries();
   const contractions = timeContractions(log.data ?? []);
   const canTime = stage === 'pregnant';
   const open = canTime ? openContraction(contractions, today) : null;
@@ -79,11 +77,7 @@ export function ContractionTimerScreen({ navigation, route }: ScreenProps<'Contr
         )}
       </Loaded>
       {log.data && editing && (
-        <ContractionSheet
-          contraction={editing}
-          onDelete={() => deleteEntries('contraction', editing.ids)}
-          onClose={() => setEditingId(undefined)}
-        />
+        <ContractionSheet contraction={editing} onClose={() => setEditingId(undefined)} />
       )}
     </Screen>
   );

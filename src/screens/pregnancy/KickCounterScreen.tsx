@@ -7,7 +7,6 @@ import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useDeleteEntries } from '../../hooks/useDeleteEntries';
 import { useRecord } from '../../hooks/useRecord';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import type { ScreenProps } from '../../navigation/routes';
@@ -26,7 +25,6 @@ export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
   const account = useAccount();
   const { stage, today } = useFamily();
   const log = useLog('kickSession');
-  const deleteEntries = useDeleteEntries();
   const [editingId, setEditingId] = useState(route.params?.id);
   const editing = useRecord('kickSession', editingId).data;
   const { data: unfinished } = useStoreQuery({
@@ -79,13 +77,7 @@ export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
           </LogList>
         )}
       </Loaded>
-      {editing && (
-        <KickSessionSheet
-          session={editing}
-          onDelete={() => deleteEntries('kickSession', [editing.id])}
-          onClose={() => setEditingId(undefined)}
-        />
-      )}
+      {editing && <KickSessionSheet session={editing} onClose={() => setEditingId(undefined)} />}
     </Screen>
   );
 }

@@ -9,7 +9,6 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useDeleteEntries } from '../../hooks/useDeleteEntries';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import { LogList } from './LogList';
 import { useLog } from './useLog';
@@ -18,7 +17,6 @@ import { WeightSheet } from './WeightSheet';
 export function WeightScreen() {
   const { today, units } = useFamily();
   const log = useLog('weightEntry');
-  const deleteEntries = useDeleteEntries();
   const [isAdding, setAdding] = useState(false);
   const [editing, setEditing] = useState<StoredRecord<'weightEntry'> | null>(null);
 
@@ -56,14 +54,8 @@ export function WeightScreen() {
           </LogList>
         )}
       </Loaded>
-      {isAdding && <WeightSheet onClose={() => setAdding(false)} />}
-      {editing && (
-        <WeightSheet
-          entry={editing}
-          onDelete={() => deleteEntries('weightEntry', [editing.id])}
-          onClose={() => setEditing(null)}
-        />
-      )}
+      {isAdding && <WeightSheet entry={null} onClose={() => setAdding(false)} />}
+      {editing && <WeightSheet entry={editing} onClose={() => setEditing(null)} />}
     </Screen>
   );
 }

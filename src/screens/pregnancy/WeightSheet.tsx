@@ -6,38 +6,34 @@ import { object } from 'yup';
 import { DayField } from '../../components/DateFields';
 import { FormSheet } from '../../components/FormSheet';
 import { MeasurementField } from '../../components/MeasurementField';
-import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useForm } from '../../hooks/useForm';
+import { useEntryEditor } from '../../hooks/useEntryEditor';
 import type { StoredRecord } from '../../services/store/storedRecord';
 
 const schema = object({ kg: measurement('Enter a weight'), date: pastDay() });
 
 interface Props {
-  /** Left out for a new one. */
-  entry?: StoredRecord<'weightEntry'>;
-  onDelete?: () => Promise<unknown>;
+  /** Null for a new one. */
+  entry: StoredRecord<'weightEntry'> | null;
   onClose: () => void;
 }
 
-export function WeightSheet({ entry, onDelete, onClose }: Props) {
-  const { records, newId } = useAccount();
+export function WeightSheet({ entry, onClose }: Props) {
   const { today, units } = useFamily();
-  const form = useForm({
-    initialValues: {
-      kg: measurementInput('adultWeightKg', entry?.data.kg, units),
-      date: entry?.data.date ?? today,
-    },
+  const form = useEntryEditor({
+    kind: 'weightEntry',
+    entry,
     schema,
-    async onSubmit({ kg, date }) {
-      const data = weightEntrySchema.cast({ date, kg: storedValue(kg) });
-      await records.save({ kind: 'weightEntry', id: entry?.id ?? newId(), data });
-      onClose();
-    },
+    toValues: (data) => ({
+      kg: measurementInput('adultWeightKg', data?.kg, units),
+      date: data?.date ?? today,
+    }),
+    toData: ({ kg, date }) => weightEntrySchema.cast({ date, kg: storedValue(kg) }),
+    onSaved: onClose,
   });
 
   return (
-    <FormSheet title="Your weight" form={form} onDelete={onDelete} onClose={onClose}>
+    <FormSheet title="Your weight" form={form} onDelete={form.remove} onClose={onClose}>
       <MeasurementField label="Weight" {...form.field('kg')} />
       <DayField label="Date" {...form.field('date')} />
     </FormSheet>

@@ -3,6 +3,7 @@ import { fullDate } from '@plumlet/core/calendar/wording';
 import { dueDay, MAX_DAYS_TO_DUE_DATE, pastDay } from '@plumlet/core/family/dateRules';
 import { PREGNANCY_DAYS } from '@plumlet/core/family/pregnancyWeek';
 import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
+import { useState } from 'react';
 import { object, string } from 'yup';
 
 import { DayField } from '../../components/DateFields';
@@ -36,12 +37,14 @@ const dueDateOf = ({ known, date }: Values) =>
 export function DueDateSheet({ onClose }: { onClose: () => void }) {
   const account = useAccount();
   const { today, isOwner, babyName } = useFamily();
+  const [shownName] = useState(babyName);
   const form = useForm<Values>({
     initialValues: { known: 'dueDate', date: null, babyName },
     schema,
     async onSubmit(values) {
       const dueDate = dueDateOf(values);
-      if (dueDate) await startPregnancy(account, dueDate, values.babyName);
+      if (dueDate)
+        await startPregnancy(account, dueDate, { shown: shownName, typed: values.babyName });
       onClose();
     },
   });

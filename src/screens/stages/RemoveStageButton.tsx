@@ -5,6 +5,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useRecord } from '../../hooks/useRecord';
+import { childWrite } from '../../services/journal/child';
 import { removePregnancy } from '../../services/pregnancy/stages';
 
 /** Takes back a due date or a birth date that was entered by mistake. */
@@ -19,8 +20,7 @@ export function RemoveStageButton({ onRemoved }: { onRemoved: () => void }) {
   const date = stage === 'baby' ? 'birth date' : 'due date';
 
   async function remove() {
-    if (stage === 'baby')
-      await account.records.save({ kind: 'birthDate', id: 'birthDate', data: null });
+    if (stage === 'baby') await account.records.save(childWrite({ birthDate: null }));
     else await removePregnancy(account, dates);
     onRemoved();
   }

@@ -2,7 +2,8 @@ import type { ErrorReply } from '@plumlet/core/api/account';
 import type { AxiosError } from 'axios';
 
 /** Only `refused` and `tooLarge` are verdicts on what was sent. The rest are worth another try. */
-export type FailureKind = 'unreachable' | 'unavailable' | 'signedOut' | 'tooLarge' | 'refused';
+export type FailureKind =
+  'unreachable' | 'unavailable' | 'signedOut' | 'outdated' | 'tooLarge' | 'refused';
 
 /** Every failed call rejects with one of these. Its message is fit to show to a parent. */
 export class ApiFailure extends Error {
@@ -17,6 +18,9 @@ export class ApiFailure extends Error {
 
 export const failedAs = (error: unknown, ...kinds: FailureKind[]): boolean =>
   error instanceof ApiFailure && kinds.includes(error.kind);
+
+export const failedWith = (error: unknown, code: string): boolean =>
+  error instanceof ApiFailure && error.code === code;
 
 export function toApiFailure({ response }: AxiosError<Partial<ErrorReply> | null>): ApiFailure {
   if (!response) {
@@ -34,5 +38,6 @@ export function toApiFailure({ response }: AxiosError<Partial<ErrorReply> | null
 function kindOf(status: number): FailureKind {
   if (status === 401) return 'signedOut';
   if (status === 413) return 'tooLarge';
+  if (status === 426) return 'outdated';
   return status >= 500 || status === 408 || status === 429 ? 'unavailable' : 'refused';
 }

@@ -1,7 +1,8 @@
+import { FORMAT, FORMAT_HEADER } from '@plumlet/core/api/formats';
 import axios, { isAxiosError, type AxiosInstance } from 'axios';
 
 import type { Download } from '../device/mediaFolder';
-import type { StorageServices } from '../Services';
+import type { StorageServices } from '../device/StorageServices';
 import { toApiFailure } from './ApiFailure';
 
 export type Api = AxiosInstance;
@@ -16,6 +17,7 @@ export function createApi(
   bearer?: Bearer,
 ): Api {
   const api = axios.create({ baseURL: apiUrl, adapter: httpAdapter, timeout: 30_000 });
+  api.defaults.headers.common[FORMAT_HEADER] = FORMAT;
   if (bearer) api.defaults.headers.common.Authorization = `Bearer ${bearer.token}`;
 
   api.interceptors.response.use(undefined, (error: unknown) => {

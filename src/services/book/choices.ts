@@ -1,10 +1,10 @@
 import { withListed } from '@plumlet/core/book/draftEdits';
-import { asMemory, isChapterTicked } from '@plumlet/core/book/selection';
+import { isChapterTicked, printableMemories } from '@plumlet/core/book/selection';
 import type { BookInput, BookMemory } from '@plumlet/core/book/types';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
 import type { BookDraft } from '@plumlet/core/records/bookDraft';
 
-import type { FamilyChapter } from '../journal/familyProfile';
+import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 
 export interface ChapterChoice {
   chapter: FamilyChapter;
@@ -13,16 +13,10 @@ export interface ChapterChoice {
   memories: BookMemory[];
 }
 
-const byTime = (a: BookMemory, b: BookMemory) => (a.data.occurredAt < b.data.occurredAt ? -1 : 1);
-
 /** The chapters that have anything to print. */
 export function chapterChoices(input: BookInput, chapters: FamilyChapter[]): ChapterChoice[] {
-  const { birthStory, draft } = input;
-  const story = birthStory ? [asMemory(birthStory)] : [];
-  const kept = input.memories.filter(({ data }) => !data.deletedAt).sort(byTime);
-
   const byChapter = new Map(chapters.map((chapter) => [chapter, [] as BookMemory[]]));
-  for (const memory of [...story, ...kept]) {
+  for (const memory of printableMemories(input)) {
     byChapter.get(chapterOfMemory(chapters, memory.data))?.push(memory);
   }
   return [...byChapter]
@@ -30,7 +24,7 @@ export function chapterChoices(input: BookInput, chapters: FamilyChapter[]): Cha
     .map(([chapter, memories]) => ({
       chapter,
       memories,
-      isTicked: isChapterTicked(draft, chapter),
+      isTicked: isChapterTicked(input.draft, chapter),
     }));
 }
 

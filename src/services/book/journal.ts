@@ -3,6 +3,8 @@ import type { BookInput } from '@plumlet/core/book/types';
 import type { BookDraft } from '@plumlet/core/records/bookDraft';
 
 import type { Account } from '../session/account';
+import { countUnsent } from '../store/outbox';
+import { readRecord } from '../store/RecordStore';
 import { selectRecords } from '../store/storedRecord';
 
 export type DraftEdit = (draft: BookDraft) => BookDraft;
@@ -16,10 +18,7 @@ export async function readBookInput({ database, userId }: Account): Promise<Book
 /** Changes the draft as it is now, so that quick taps don't undo each other. */
 export function editDraft({ database, records }: Account, edit: DraftEdit): Promise<void> {
   return database.write(async (transaction) => {
-    const [draft] = await selectRecords<'bookDraft'>(
-      transaction,
-      `WHERE id = 'bookDraft' AND data IS NOT NULL`,
-    );
+    const draft = await readRecord(transaction, 'bookDraft', 'bookDraft');
     const data = edit(draft?.data ?? {});
     await records.saveIn(transaction, { kind: 'bookDraft', id: 'bookDraft', data });
   });
@@ -48,8 +47,7 @@ export async function countSharedMemories({ database }: Account): Promise<number
 }
 
 export async function hasUnsentChanges({ database }: Account): Promise<boolean> {
-  const unsent = `SELECT id FROM records ${IN_BOOK} AND edit_id IS NOT NULL LIMIT 1`;
-  return (await database.query(unsent, [...BOOK_KINDS])).length > 0;
+  return (await countUnsent(database, BOOK_KINDS)) > 0;
 }
 
 export async function filesOnlyOnThisPhone({ database }: Account): Promise<string[]> {

@@ -3,7 +3,7 @@ import { fingerprintOf } from '@plumlet/core/book/fingerprint';
 import { neededFiles } from '@plumlet/core/book/neededFiles';
 import type { BookInput, Volume } from '@plumlet/core/book/types';
 
-import { ApiFailure, failedAs } from '../api/ApiFailure';
+import { failedAs, failedWith } from '../api/ApiFailure';
 import { downloadOf } from '../api/client';
 import type { Sharing, Transfer } from '../device/sharing';
 import { Problem } from '../problemText';
@@ -75,7 +75,7 @@ async function requestBuild(account: Account, previewed: Previewed): Promise<Bui
   try {
     return (await account.api.post<Build>('/book/builds', request)).data;
   } catch (error) {
-    if (!(error instanceof ApiFailure && error.code === 'pages_differ')) throw error;
+    if (!failedWith(error, 'pages_differ')) throw error;
     await syncUnchanged(account, previewed);
     throw await whyPagesDiffer(account, request);
   }

@@ -5,7 +5,6 @@ import { deleteEntries } from '../journal/deleteEntries';
 import { TestPhone } from '../test/TestPhone';
 import { readCareOnDay } from './careOnDay';
 import { readCareStatus, readRunningTimers } from './careStatus';
-import { saveEntry } from './entryEdits';
 import { logCare, undoCare } from './logCare';
 
 const server = testServer();
@@ -204,7 +203,7 @@ it('keeps a timer stopped when a form that opened before the Stop saves a note',
   );
   await log(phone, 'stopSleep', '06:00');
 
-  await saveEntry(phone.account, 'careEntry', opened, { ...opened.data, note: 'In the pram' });
+  await phone.account.records.save({ ...opened, base: opened.data, data: { note: 'In the pram' } });
 
   expect(await phone.all('careEntry')).toMatchObject([{ note: 'In the pram', end: at('06:00') }]);
 });
@@ -214,7 +213,11 @@ it('doesn’t share an entry that turned private while its form was open', async
   const opened = await phone.account.records.get('careEntry', id);
   await phone.account.records.update('careEntry', id, { private: true });
 
-  await saveEntry(phone.account, 'careEntry', opened, { ...opened.data, ml: 90, private: false });
+  await phone.account.records.save({
+    ...opened,
+    base: opened.data,
+    data: { ml: 90, private: false },
+  });
 
   expect(await phone.all('careEntry')).toMatchObject([{ ml: 90, private: true }]);
 });

@@ -5,9 +5,9 @@ import type { CareEntry } from '@plumlet/core/records/logs';
 
 import type { Account } from '../session/account';
 import type { Transaction } from '../store/Database';
+import { readRecord } from '../store/RecordStore';
 import type { StoredRecord } from '../store/storedRecord';
 import { readRunningTimers } from './careStatus';
-import { readEntry } from './entryEdits';
 
 export interface LoggedCare {
   /** What was added, or else the timer that was stopped. */
@@ -64,7 +64,7 @@ export function undoCare({ database, records }: Account, logged: LoggedCare[]): 
     for (const { addedId, stoppedIds } of [...logged].reverse()) {
       if (addedId) await save(addedId, null);
       for (const id of stoppedIds) {
-        const entry = await readEntry(transaction, 'careEntry', id);
+        const entry = await readRecord(transaction, 'careEntry', id);
         if (entry) await save(id, { ...entry.data, end: null });
       }
     }

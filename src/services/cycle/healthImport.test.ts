@@ -1,5 +1,5 @@
 import { plusDays, today } from '@plumlet/core/calendar/days';
-import { cycleDayId } from '@plumlet/core/records/kinds';
+import { cycleDayId } from '@plumlet/core/records/ids';
 import { aCycleDay } from '@plumlet/core/test/builders';
 
 import { FakeHealthSource } from '../../../dev/fakeHealthSource';

@@ -1,6 +1,6 @@
 import { plusDays, plusMonths, today, type Day } from '@plumlet/core/calendar/days';
 import { daysToImport } from '@plumlet/core/cycle/healthReadings';
-import { cycleDayId } from '@plumlet/core/records/kinds';
+import { cycleDayId } from '@plumlet/core/records/ids';
 import type { CycleDay } from '@plumlet/core/records/personal';
 import { parseISO } from 'date-fns/parseISO';
 

@@ -2,7 +2,8 @@ import type { MediaKind } from '@plumlet/core/api/media';
 
 import type { Account } from '../session/account';
 import { DRAFT_PREFIX } from '../store/Draft';
-import { selectRecords, type StoredRecord } from '../store/storedRecord';
+import { readUnsent } from '../store/outbox';
+import type { StoredRecord } from '../store/storedRecord';
 
 export interface PhoneOnlyFile {
   id: string;
@@ -21,9 +22,9 @@ export interface PhoneOnly {
 }
 
 export async function readPhoneOnly({ database }: Account): Promise<PhoneOnly> {
-  const records = await selectRecords(database, 'WHERE edit_id IS NOT NULL AND data IS NOT NULL');
+  const records = await readUnsent(database);
   const drafts = await database.query<{ name: string; value: string }>(
-    'SELECT name, value FROM phone_values WHERE name LIKE ?',
+    `SELECT name, value ->> 'values' AS value FROM phone_values WHERE name LIKE ?`,
     [`${DRAFT_PREFIX}%`],
   );
   const files = await database.query<PhoneOnlyFile>(
@@ -34,8 +35,8 @@ export async function readPhoneOnly({ database }: Account): Promise<PhoneOnly> {
   return {
     records,
     drafts: drafts.map(({ name, value }) => ({
-      ...(JSON.parse(value) as PhoneOnly['drafts'][number]),
       name,
+      values: JSON.parse(value) as Record<string, unknown>,
     })),
     files,
   };

@@ -30,7 +30,7 @@ describe('a former partner’s phone', () => {
     await endPartnership(owner.account);
     await partner.sync();
 
-    expect([await partner.all('memory'), await partner.all('babyName')]).toEqual([[], []]);
+    expect([await partner.all('memory'), await partner.all('child')]).toEqual([[], []]);
     expect(partner.mediaFiles()).toEqual([]);
   });
 
@@ -77,13 +77,13 @@ it('joins, in place of a garden started alone, though the reply was lost', async
 
   await guest.join(owner);
 
-  expect((await guest.account.records.get('babyName', 'babyName')).data.name).toBe('Juno');
+  expect((await guest.account.records.get('child', 'child')).data.name).toBe('Juno');
 });
 
 it('doesn’t take a hotel’s sign-in page for the end of the family', async () => {
   await partner.trySync(async () => ({ status: 200, data: '<html>Welcome</html>' }));
 
-  expect(await partner.all('babyName')).toHaveLength(1);
+  expect(await partner.all('child')).toHaveLength(1);
 });
 
 describe('deleting the account', () => {

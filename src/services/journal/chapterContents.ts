@@ -4,7 +4,7 @@ import { photosOf } from '@plumlet/core/records/memory';
 import type { Queryable } from '../store/Database';
 import { OLDEST_FIRST, selectMerged, type Page } from '../store/pages';
 import { endOf } from '../store/RecordStore';
-import type { FamilyChapter } from './familyProfile';
+import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import { memoryOf, type StoryKind } from './stories';
 
 /** Fills a tall phone even with the shortest cards. */

@@ -4,6 +4,7 @@ import { DAYS_KEPT_AFTER_DELETION } from '@plumlet/core/records/memory';
 import { Problem } from '../problemText';
 import type { Account } from '../session/account';
 import type { Transaction } from '../store/Database';
+import { readRecord } from '../store/RecordStore';
 import { selectRecords } from '../store/storedRecord';
 
 /** Most recently deleted first. The server ends their stay, by its own clock. */
@@ -31,9 +32,7 @@ async function setDeletedAt(
   id: string,
   deletedAt: Instant | null,
 ) {
-  const [memory] = await selectRecords<'memory'>(transaction, 'WHERE id = ? AND data IS NOT NULL', [
-    id,
-  ]);
+  const memory = await readRecord(transaction, 'memory', id);
   if (!memory) throw new Problem('That memory was deleted for good.');
-  await records.saveIn(transaction, { kind: 'memory', id, data: { ...memory.data, deletedAt } });
+  await records.saveIn(transaction, { kind: 'memory', id, data: { deletedAt } });
 }

@@ -1,9 +1,10 @@
 import type { Day } from '@plumlet/core/calendar/days';
 import type { Stage } from '@plumlet/core/family/stage';
-import { cycleDayId } from '@plumlet/core/records/kinds';
+import { cycleDayId } from '@plumlet/core/records/ids';
 
 import type { Account } from '../session/account';
 import type { Write } from '../store/RecordStore';
+import { childWrite } from './child';
 
 export interface GardenStart {
   stage: Stage;
@@ -19,9 +20,9 @@ export async function startGarden(account: Account, { stage, date, babyName }: G
 
   const writes: Write[] = [];
   const name = babyName.trim();
-  if (name) writes.push({ kind: 'babyName', id: 'babyName', data: { name } });
+  if (name) writes.push(childWrite({ name }));
   if (date && stage === 'trying') writes.push(await periodStart(account, date));
-  if (date && stage === 'baby') writes.push({ kind: 'birthDate', id: 'birthDate', data: { date } });
+  if (date && stage === 'baby') writes.push(childWrite({ birthDate: date }));
   if (date && stage === 'pregnant') {
     // Taking the family's id means that a second try replaces the first.
     writes.push({ kind: 'pregnancy', id: family.id, data: { dueDate: date, endedOn: null } });

@@ -1,4 +1,4 @@
-import { cycleDayId } from '@plumlet/core/records/kinds';
+import { cycleDayId } from '@plumlet/core/records/ids';
 import { aBirthStory, aCareEntry, aCycleDay, aMemory } from '@plumlet/core/test/builders';
 
 import { testServer } from '../../../server/test/testServer';

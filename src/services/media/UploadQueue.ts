@@ -64,7 +64,7 @@ export class UploadQueue {
     try {
       await this.send(upload);
     } catch (error) {
-      if (failedAs(error, 'signedOut')) throw error;
+      if (failedAs(error, 'signedOut', 'outdated')) throw error;
       // If the server answers this, it was the upload that broke and not the connection.
       if (failedAs(error, 'unreachable')) await this.parts.api.get('/health');
       return this.countFailure(upload, error);

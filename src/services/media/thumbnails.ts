@@ -1,4 +1,5 @@
 import type { PulledChange } from '@plumlet/core/api/sync';
+import { isKind, rulesOf } from '@plumlet/core/records/kinds';
 import { photosOf, type Memory } from '@plumlet/core/records/memory';
 
 import type { Api } from '../api/client';
@@ -11,7 +12,7 @@ const RETRY_MS = 60_000;
 /** Notes the photos of pulled records, so that their thumbnails are here before the phone is offline. */
 export async function wantThumbnailsOf(transaction: Transaction, rows: PulledChange[]) {
   const ids = rows
-    .filter(({ kind, data }) => data && (kind === 'memory' || kind === 'birthStory'))
+    .filter(({ kind, data }) => data && isKind(kind) && rulesOf(kind).hasFiles)
     .flatMap(({ data }) => photosOf(data as Memory).map(({ id }) => id));
   if (ids.length === 0) return;
   await transaction.query(

@@ -5,10 +5,9 @@ import { aBirthStory } from '@plumlet/core/test/builders';
 import { testServer } from '../../../server/test/testServer';
 import { readFamilyProfile } from '../journal/familyProfile';
 import { TestPhone } from '../test/TestPhone';
+import { deleteEmptyBirthStory, saveBirthStory } from './birthStory';
 import {
-  birthWrites,
   correctNameAndDates,
-  deleteEmptyBirthStory,
   endPregnancy,
   removePregnancy,
   startPregnancy,
@@ -23,6 +22,10 @@ const profile = () => readFamilyProfile(phone.account);
 const dates = async () => (await profile()).dates;
 const correct = async (fields) =>
   correctNameAndDates(phone.account, await dates(), opened, { ...opened, ...fields });
+const beginStory = (data) =>
+  phone.account.database.write((transaction) =>
+    saveBirthStory(phone.account, transaction, { base: {}, data }),
+  );
 
 beforeEach(async () => {
   phone = await new TestPhone(server.url).startGarden({ stage: 'pregnant', date: opened.dueDate });
@@ -54,18 +57,18 @@ it('starts no pregnancy from a due date corrected after a loss', async () => {
 });
 
 it('saves no birth date when the story can’t be saved', async () => {
-  const saving = phone.account.records.save(...birthWrites(aBirthStory({ weightG: 5 }), null));
+  const saving = beginStory(aBirthStory({ weightG: 5 }));
 
   await expect(saving).rejects.toThrow('0.3 to 30 kg');
   expect((await profile()).stage).toBe('pregnant');
 });
 
 it('moves the birth story with a corrected birth date, at the same time of day', async () => {
-  await phone.account.records.save(...birthWrites(aBirthStory(), null));
+  await beginStory(aBirthStory());
 
   await correct({ birthDate: '2026-03-13' });
 
-  expect(await phone.all('birthDate')).toEqual([{ date: '2026-03-13' }]);
+  expect(await phone.all('child')).toMatchObject([{ birthDate: '2026-03-13' }]);
   expect(await phone.all('birthStory')).toEqual([
     aBirthStory({ bornAt: '2026-03-13T04:12:00+01:00' }),
   ]);
@@ -95,7 +98,7 @@ describe('trying again after losing a baby who had a name', () => {
   });
 
   it('keeps the name in that pregnancy’s chapter', async () => {
-    await startPregnancy(phone.account, '2026-10-01', 'Pip');
+    await startPregnancy(phone.account, '2026-10-01', { shown: '', typed: 'Pip' });
 
     expect((await profile()).chapters.map(({ title }) => title)).toContain('Bean, held close');
   });

@@ -1,14 +1,16 @@
-import { dayOf, type Day } from '@plumlet/core/calendar/days';
+import type { Day } from '@plumlet/core/calendar/days';
 import {
   currentPregnancy,
   stageOf,
   type DatedPregnancy,
   type FamilyDates,
 } from '@plumlet/core/family/stage';
-import type { BirthStory, Pregnancy } from '@plumlet/core/records/family';
+import { changesBetween } from '@plumlet/core/merge/fields';
+import type { Pregnancy } from '@plumlet/core/records/family';
 
-import { Problem } from '../problemText';
+import { childWrite } from '../journal/child';
 import type { Account } from '../session/account';
+import { followBirthDate } from '../store/followBirthDate';
 import type { Write } from '../store/RecordStore';
 
 /** Both parents may have entered the same pregnancy before their phones synced. */
@@ -17,16 +19,19 @@ const withoutOpenPregnancies = ({ pregnancies }: FamilyDates): Write[] =>
     .filter(({ endedOn }) => !endedOn)
     .map(({ id }) => ({ kind: 'pregnancy', id, data: null }));
 
-const nameWrite = (name: string): Write => ({
-  kind: 'babyName',
-  id: 'babyName',
-  data: { name: name.trim() },
-});
+/** A name as a form showed it, and as the parent left it. */
+export interface NameEdit {
+  shown: string;
+  typed: string;
+}
 
-export const startPregnancy = ({ records, newId }: Account, dueDate: Day, babyName = '') =>
+const nameWrites = ({ shown, typed }: NameEdit): Write<'child'>[] =>
+  typed.trim() === shown ? [] : [{ ...childWrite({ name: typed.trim() }), base: { name: shown } }];
+
+export const startPregnancy = ({ records, newId }: Account, dueDate: Day, name?: NameEdit) =>
   records.save(
     { kind: 'pregnancy', id: newId(), data: { dueDate, endedOn: null } },
-    nameWrite(babyName),
+    ...(name ? nameWrites(name) : []),
   );
 
 /** For one that was entered by mistake. It leaves no chapter behind. */
@@ -46,33 +51,17 @@ export const undoPregnancyEnd = ({ records }: Account, id: string) =>
 
 /** The name stays with the pregnancy that ended, and isn't passed on. Returns the way to undo it. */
 export async function tryAgain(
-  { records }: Account,
-  { id, ...ended }: DatedPregnancy,
+  { database, records }: Account,
+  { id }: DatedPregnancy,
   babyName: string,
 ) {
-  const save = (data: Pregnancy, name: string) =>
-    records.save({ kind: 'pregnancy', id, data }, nameWrite(name));
-  await save({ ...ended, tryingAgain: true, name: babyName }, '');
-  return () => save(ended, babyName);
-}
-
-/** The story and the birth date are always written together, so that they never disagree. */
-export const birthWrites = (story: BirthStory, madeFrom: string | null): Write[] => [
-  { kind: 'birthStory', id: 'birthStory', data: story, madeFrom },
-  { kind: 'birthDate', id: 'birthDate', data: { date: dayOf(story.bornAt) } },
-];
-
-export const holdsWordsOrPhotos = ({ text, mediaIds }: BirthStory) =>
-  text.trim() !== '' || mediaIds.length > 0;
-
-/** For a story that was begun by mistake. Words and photos are both parents', and never go this way. */
-export async function deleteEmptyBirthStory({ records }: Account) {
-  const story = await records.get('birthStory', 'birthStory');
-  if (!story) return;
-  if (holdsWordsOrPhotos(story.data)) {
-    throw new Problem('The story has words or photos in it now, so we kept it.');
-  }
-  await records.save({ ...story, data: null, madeFrom: story.updatedAt });
+  const save = (data: Partial<Pregnancy>, name: string) =>
+    database.write(async (transaction) => {
+      await records.saveIn(transaction, { kind: 'pregnancy', id, data });
+      await records.saveIn(transaction, childWrite({ name }));
+    });
+  await save({ tryingAgain: true, name: babyName }, '');
+  return () => save({ tryingAgain: false, name: undefined }, babyName);
 }
 
 export interface NameAndDates {
@@ -82,28 +71,25 @@ export interface NameAndDates {
 }
 
 /** Writes only what differs from `before`, so that the other parent's corrections stand. */
-export async function correctNameAndDates(
-  account: Account,
+export function correctNameAndDates(
+  { database, records, newId }: Account,
   dates: FamilyDates,
   before: NameAndDates,
   after: NameAndDates,
 ) {
-  const { babyName, dueDate, birthDate } = after;
-  const writes: Write[] = [];
-  if (babyName !== before.babyName) writes.push(nameWrite(babyName));
-  // The other parent may have ended the pregnancy while the form was open.
-  if (dueDate && dueDate !== before.dueDate && stageOf(dates) !== 'trying') {
-    const id = currentPregnancy(dates)?.id ?? account.newId();
-    writes.push({ kind: 'pregnancy', id, data: { dueDate, endedOn: null } });
-  }
-  if (birthDate && birthDate !== before.birthDate)
-    writes.push(...(await birthMovedTo(account, birthDate)));
-  await account.records.save(...writes);
-}
-
-async function birthMovedTo({ records }: Account, date: Day): Promise<Write[]> {
-  const story = await records.get('birthStory', 'birthStory');
-  if (!story) return [{ kind: 'birthDate', id: 'birthDate', data: { date } }];
-  const bornAt = story.data.bornAt.replace(dayOf(story.data.bornAt), date);
-  return birthWrites({ ...story.data, bornAt }, story.updatedAt);
+  const { dueDate, birthDate } = changesBetween(before, after);
+  return database.write(async (transaction) => {
+    for (const write of nameWrites({ shown: before.babyName, typed: after.babyName })) {
+      await records.saveIn(transaction, write);
+    }
+    // The other parent may have ended the pregnancy while the form was open.
+    if (dueDate && stageOf(dates) !== 'trying') {
+      const id = currentPregnancy(dates)?.id ?? newId();
+      await records.saveIn(transaction, { kind: 'pregnancy', id, data: { dueDate } });
+    }
+    if (birthDate) {
+      await records.saveIn(transaction, childWrite({ birthDate }));
+      await followBirthDate(transaction, records);
+    }
+  });
 }

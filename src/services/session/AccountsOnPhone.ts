@@ -1,12 +1,14 @@
 import type { Api } from '../api/client';
-import type { Services, StorageServices } from '../Services';
+import type { Sharing } from '../device/sharing';
+import type { StorageServices } from '../device/StorageServices';
+import type { VoiceInbox } from '../device/voiceInbox';
 import { removeDatabase } from '../store/openDatabase';
 
 const ACCOUNT_IDS = 'account-ids';
 const PHONE_KEY = 'phone-key';
 
 /** A session without screens has neither of the last two. */
-export type SessionServices = StorageServices & Partial<Pick<Services, 'sharing' | 'voiceInbox'>>;
+export type SessionServices = StorageServices & { sharing?: Sharing; voiceInbox?: VoiceInbox };
 
 /** The accounts that have a journal on this phone, signed in or not. */
 export class AccountsOnPhone {

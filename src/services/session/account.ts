@@ -1,12 +1,12 @@
 import { createApi, type Api } from '../api/client';
 import { MediaLibrary } from '../media/MediaLibrary';
 import { UploadQueue } from '../media/UploadQueue';
-import type { StorageServices } from '../Services';
+import type { StorageServices } from '../device/StorageServices';
 import type { Database } from '../store/Database';
 import { openDatabase } from '../store/openDatabase';
 import { RecordStore } from '../store/RecordStore';
 import { Sync } from '../sync/Sync';
-import { dropDraftsOfPurgedMemories } from '../writing/drafts';
+import { dropDraftsOfPurgedMemories } from '../store/memoryDrafts';
 
 export interface SavedSession {
   token: string;
@@ -43,7 +43,7 @@ export async function openAccount(
   await dropDraftsOfPurgedMemories(database);
   await media.releaseStrayFiles();
 
-  const sync = new Sync({ ...mediaParts, media, uploads });
+  const sync = new Sync({ ...mediaParts, records, media, uploads });
 
   function close() {
     sync.stop();

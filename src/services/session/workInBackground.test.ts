@@ -67,7 +67,7 @@ it('leaves the journal open for screens that appear while it runs', async () => 
 
   await runTask();
 
-  expect(await session.account.records.latest('birthDate')).toHaveLength(1);
+  expect(await session.account.records.latest('child')).toHaveLength(1);
 });
 
 it('makes no call as a user who has signed out', async () => {

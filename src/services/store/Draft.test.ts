@@ -16,7 +16,7 @@ const words = (values, mediaIds = []) => ({ values, mediaIds });
 it('keeps the last of a burst of keystrokes', async () => {
   await Promise.all(['D', 'De', 'Dear'].map((typed) => draft.keep(words(typed))));
 
-  expect((await open()).restored).toBe('Dear');
+  expect((await open()).restored.values).toBe('Dear');
 });
 
 it('holds on to its photos through a restart', async () => {
@@ -43,7 +43,7 @@ it('stays when the save fails', async () => {
 
   await draft.close(() => Promise.reject(new Error('Disk full'))).catch(() => {});
 
-  expect((await open()).restored).toBe('Dear Juno');
+  expect((await open()).restored.values).toBe('Dear Juno');
 });
 
 it('doesn’t come back when a change lands behind the save', async () => {

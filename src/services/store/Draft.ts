@@ -1,3 +1,6 @@
+import { changesBetween } from '@plumlet/core/merge/fields';
+import { updatedDraft, type FormMapping, type FormState } from '@plumlet/core/merge/forms';
+
 import { Observable } from '../Observable';
 import type { Database, Transaction } from './Database';
 import { PhoneValue } from './PhoneValue';
@@ -5,38 +8,40 @@ import { PhoneValue } from './PhoneValue';
 /** Starts the name of every draft among the phone's values. */
 export const DRAFT_PREFIX = 'draft:';
 
-interface Contents<Values> {
-  values: Values;
+interface Contents<Data, Values> extends FormState<Data | null, Values> {
   /** Keeps these files on the phone. */
   mediaIds: string[];
 }
 
 /** A form's unsaved values, written to the phone on every change. */
-export class Draft<Values> {
+export class Draft<Data extends object, Values extends object> {
   readonly state = new Observable<'empty' | 'kept' | 'failed'>('empty');
-  private latest: Contents<Values> | null = null;
+  private latest: Contents<Data, Values> | null = null;
   private isClosed = false;
 
   private constructor(
     private readonly database: Database,
-    private readonly stored: PhoneValue<Contents<Values>>,
+    private readonly stored: PhoneValue<Contents<Data, Values>>,
     /** What an earlier visit left. */
-    readonly restored: Values | null,
+    readonly restored: Contents<Data, Values> | null,
   ) {}
 
-  /** `revise` brings what was left up to date with what has happened since. */
-  static async open<Values>(
-    database: Database,
-    name: string,
-    revise = (values: Values) => values,
-  ): Promise<Draft<Values>> {
-    const stored = new PhoneValue<Contents<Values>>(DRAFT_PREFIX + name);
-    const left = await stored.read(database);
-    return new Draft(database, stored, left && revise(left.values));
+  static async open<Data extends object, Values extends object>(database: Database, name: string) {
+    const stored = new PhoneValue<Contents<Data, Values>>(DRAFT_PREFIX + name);
+    return new Draft(database, stored, await stored.read(database));
+  }
+
+  /** What a form opens with, given the record as it is now. Null if no draft was left. */
+  resume(current: Data | null, mapping: FormMapping<Data, Values>) {
+    if (!this.restored) return null;
+    const { base, values } = this.restored;
+    if (!base || !current) return { base, values, isOutdated: current !== null };
+    const isOutdated = Object.keys(changesBetween(base, current)).length > 0;
+    return { ...updatedDraft({ base, values }, current, mapping), isOutdated };
   }
 
   /** Null empties the draft. A failure shows in `state`, and the next change tries again. */
-  async keep(contents: Contents<Values> | null) {
+  async keep(contents: Contents<Data, Values> | null) {
     this.latest = contents;
     const isWanted = () => contents === this.latest && !this.isClosed;
     try {

@@ -1,38 +1,32 @@
+import type { ChangeData } from '@plumlet/core/api/sync';
 import type { Day } from '@plumlet/core/calendar/days';
-import {
-  problemWithRecord,
-  RECORD_SCHEMAS,
-  spaceFor,
-  type Kind,
-  type RecordData,
-  type Space,
-} from '@plumlet/core/records/kinds';
+import { fieldsOf, isSameData } from '@plumlet/core/merge/fields';
+import { mergeEdit } from '@plumlet/core/merge/mergeEdit';
+import { problemWithRecord, spaceFor } from '@plumlet/core/records/anyRecord';
+import type { Kind, RecordData } from '@plumlet/core/records/kinds';
 
 import { Problem } from '../problemText';
-import type { Database, Transaction } from './Database';
-import { membership } from './membership';
+import type { Database, Queryable, Transaction } from './Database';
+import { indexColumnsOf } from './indexColumns';
+import { combineSaves, queueSave } from './outbox';
+import { fromJson, readRow, toJson } from './recordRow';
 import { selectRecords, type StoredRecord } from './storedRecord';
-import { tiedStampOf } from './tiedStamp';
 
-/** A whole record to store. Null data deletes it. */
-export type Write<K extends Kind = Kind> = {
-  [Each in K]: {
-    kind: Each;
-    id: string;
-    data: RecordData<Each> | null;
-    /** The `updatedAt` that an editor opened. If a sync has changed it since, both texts are kept. */
-    madeFrom?: string | null;
-  };
-}[K];
-
-interface PreviousRow {
-  space: Space;
-  updated_at: string;
-  edit_id: string | null;
-  base_updated_at: string | null;
-  family_id: string | null;
-  data: string | null;
+interface WriteOf<K extends Kind, Data> {
+  kind: K;
+  id: string;
+  /** Null deletes the record. Fields that are left out stay as they are. */
+  data: Data | null;
+  /** The record as a form showed it. Only what differs from this is written, so newer edits stand. */
+  base?: Partial<RecordData<K>>;
+  /** The app made this change by itself, so any parent's edit that crosses it wins. */
+  isAutomatic?: boolean;
 }
+
+/** A whole record to store. */
+export type Write<K extends Kind = Kind> = { [Each in K]: WriteOf<Each, RecordData<Each>> }[K];
+
+export type PartialWrite<K extends Kind> = WriteOf<K, Partial<RecordData<K>>>;
 
 interface Writer {
   userId: string;
@@ -46,9 +40,8 @@ export class RecordStore {
     private readonly writer: Writer,
   ) {}
 
-  async get<K extends Kind>(kind: K, id: string): Promise<StoredRecord<K> | null> {
-    const [record] = await selectRecords<K>(this.database, LIVE_BY_ID, [id, kind]);
-    return record ?? null;
+  get<K extends Kind>(kind: K, id: string): Promise<StoredRecord<K> | null> {
+    return readRecord(this.database, kind, id);
   }
 
   /** The latest records of a kind, newest first. Without a limit, all of them. */
@@ -73,74 +66,71 @@ export class RecordStore {
   /** Stores all of the writes or none. */
   save(...writes: Write[]): Promise<void> {
     return this.database.write(async (transaction) => {
-      for (const write of writes) await this.saveIn(transaction, write);
+      for (const write of writes) await this.saveIn<Kind>(transaction, write);
     });
   }
 
   /** Changes some fields of the record as it is now, or makes it from these fields alone. */
-  update<K extends Kind>(kind: K, id: string, fields: Partial<RecordData<K>>): Promise<void> {
-    return this.database.write((transaction) => this.updateIn(transaction, kind, id, fields));
-  }
-
-  async updateIn<K extends Kind>(
-    transaction: Transaction,
-    kind: K,
-    id: string,
-    fields: Partial<RecordData<K>>,
-  ) {
-    const [record] = await selectRecords<K>(transaction, LIVE_BY_ID, [id, kind]);
-    await this.saveIn(transaction, { kind, id, data: { ...record?.data, ...fields } } as Write);
+  update<K extends Kind>(kind: K, id: string, data: Partial<RecordData<K>>): Promise<void> {
+    return this.database.write((transaction) => this.saveIn(transaction, { kind, id, data }));
   }
 
   /** For a save that must commit together with something else, such as clearing its draft. */
-  async saveIn(transaction: Transaction, write: Write): Promise<void> {
+  async saveIn<K extends Kind>(transaction: Transaction, write: PartialWrite<K>): Promise<void> {
     const { kind, id } = write;
-    const [previous] = await transaction.query<PreviousRow>('SELECT * FROM records WHERE id = ?', [
-      id,
-    ]);
-    const data = write.data && { ...fieldsFromNewerApps(kind, previous), ...write.data };
+    const row = await readRow(transaction, id);
+    const current = fromJson(row?.data);
+    const base = write.base ?? current ?? {};
+    const data: ChangeData = write.data && { ...base, ...write.data };
     const problem = problemWithRecord(kind, id, data);
     if (problem) throw new Problem(problem);
+    if (current && !row?.rejection && isSameData(kind, base, data)) return;
 
-    const { madeFrom = previous?.updated_at ?? null } = write;
-    const unsent = previous?.edit_id ? previous : null;
-    const continued = unsent?.updated_at === madeFrom ? unsent : null;
-    const isBaseUnsure = write.madeFrom && madeFrom === (await tiedStampOf(id).read(transaction));
-    const base = isBaseUnsure ? null : madeFrom;
+    // The server merges it again, with what this phone has yet to hear, and keeps any words that lose.
+    const merged = mergeEdit(kind, current, {
+      base: fieldsOf(kind, base),
+      data,
+      isLater: () => true,
+    });
+    const { happenedAt, entryType } = indexColumnsOf({ kind, data: merged });
+    const updatedAt = stampAfter(row?.updated_at, write.isAutomatic ? 0 : Date.now());
     await transaction.query(UPSERT, [
       id,
       kind,
-      data ? spaceFor(kind, data) : (previous?.space ?? 'personal'),
+      merged ? spaceFor(kind, merged) : (row?.space ?? 'personal'),
       this.writer.userId,
-      stampAfter(previous?.updated_at),
-      continued ? continued.edit_id : this.writer.newId(),
-      continued ? continued.base_updated_at : base,
-      unsent?.family_id ?? (await membership.read(transaction))?.family?.id ?? null,
-      data && JSON.stringify(data),
+      updatedAt,
+      happenedAt,
+      entryType,
+      toJson(merged),
     ]);
-    transaction.announce(kind, 'queue');
+    await queueSave(
+      transaction,
+      { kind, id, editId: this.writer.newId(), updatedAt, base, data },
+      row,
+    );
+    if (row?.rejection) await combineSaves(transaction, id);
+    transaction.announce(kind);
   }
+}
+
+export async function readRecord<K extends Kind>(database: Queryable, kind: K, id: string) {
+  const where = 'WHERE id = ? AND kind = ? AND data IS NOT NULL';
+  const [record] = await selectRecords<K>(database, where, [id, kind]);
+  return record ?? null;
 }
 
 /** Sorts after every `happened_at` on that day. */
 export const endOf = (day: Day) => `${day}T24`;
 
-const LIVE_BY_ID = 'WHERE id = ? AND kind = ? AND data IS NOT NULL';
-
 const UPSERT = `
-  INSERT INTO records (id, kind, space, author_id, updated_at, edit_id, base_updated_at, family_id, data)
-  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
+  INSERT INTO records (id, kind, space, author_id, updated_at, is_indexed, happened_at, entry_type, data)
+  VALUES (?, ?, ?, ?, ?, true, ?, ?, ?)
   ON CONFLICT DO UPDATE SET
-    space = excluded.space, updated_at = excluded.updated_at, edit_id = excluded.edit_id,
-    base_updated_at = excluded.base_updated_at, family_id = excluded.family_id,
-    data = excluded.data, rejection = NULL`;
+    space = excluded.space, updated_at = excluded.updated_at, happened_at = excluded.happened_at,
+    entry_type = excluded.entry_type, data = excluded.data, rejection = NULL`;
 
-/** An edit always outranks the version that it replaces, even from a phone whose clock is behind. */
-function stampAfter(previous: string | undefined): string {
-  return new Date(Math.max(Date.now(), previous ? Date.parse(previous) + 1 : 0)).toISOString();
-}
-
-function fieldsFromNewerApps(kind: Kind, previous: PreviousRow | undefined) {
-  const stored = Object.entries(JSON.parse(previous?.data ?? '{}') as Record<string, unknown>);
-  return Object.fromEntries(stored.filter(([name]) => !(name in RECORD_SCHEMAS[kind].fields)));
+/** An edit is always later than the version that it replaces, even on a phone whose clock is behind. */
+function stampAfter(previous: string | undefined, now: number): string {
+  return new Date(Math.max(now, previous ? Date.parse(previous) + 1 : 0)).toISOString();
 }

@@ -1,14 +1,16 @@
 import type { SqlConnection } from '../device/databases';
-import type { StorageServices } from '../Services';
+import type { StorageServices } from '../device/StorageServices';
 import { Database } from './Database';
+import { indexNewKinds } from './indexColumns';
 import { records } from './migrations/1-records';
 import { files } from './migrations/2-files';
 import { reading } from './migrations/3-reading';
 import { care } from './migrations/4-care';
 import { cycle } from './migrations/5-cycle';
+import { outbox } from './migrations/6-outbox';
 
 /** A released migration never changes. Add the next one at the end. */
-const MIGRATIONS = [records, files, reading, care, cycle];
+const MIGRATIONS = [records, files, reading, care, cycle, outbox];
 
 const databaseName = (userId: string) => `plumlet-${userId}.db`;
 const keyName = (userId: string) => `database-key.${userId}`;
@@ -21,11 +23,15 @@ export async function openDatabase(services: StorageServices, userId: string): P
   await connection.execute('PRAGMA busy_timeout = 10000; PRAGMA journal_mode = WAL');
   // Up to 16 MB. With the default of 2, a large sync spends a third of its time rereading indexes.
   await connection.execute('PRAGMA cache_size = -16000');
-  await migrate(connection).catch(async (error: unknown) => {
-    await connection.close();
+  const database = new Database(connection);
+  try {
+    await migrate(connection);
+    await indexNewKinds(database);
+  } catch (error) {
+    await database.close();
     throw error;
-  });
-  return new Database(connection);
+  }
+  return database;
 }
 
 /** The key goes first, which makes whatever is left of the file unreadable. */

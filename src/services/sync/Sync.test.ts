@@ -1,7 +1,9 @@
+import { FORMAT_HEADER } from '@plumlet/core/api/formats';
 import { aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
 import { purgeAfterDays } from '../../../server/purge/test/purgeAfterDays';
 import { testServer } from '../../../server/test/testServer';
+import { readTimeline } from '../journal/timeline';
 import { onlyOnThisPhone } from '../session/onlyOnThisPhone';
 import { answering, losingReplies, offline, onlyFor, TestPhone } from '../test/TestPhone';
 
@@ -123,7 +125,7 @@ it('keeps both texts when a sync arrives under an open editor', async () => {
   await syncBoth();
 
   const data = { ...opened.data, text: 'From the editor' };
-  await phone.account.records.save({ kind: 'memory', id, data, madeFrom: opened.updatedAt });
+  await phone.account.records.save({ kind: 'memory', id, data, base: opened.data });
   await phone.sync();
 
   expect(await textsOn(phone)).toEqual(['From the editor', 'From the tablet']);
@@ -187,7 +189,7 @@ it('keeps the other phone’s words when an open editor shows a version with the
   await syncBoth();
 
   const data = { ...opened.data, text: 'From the tablet, again' };
-  await tablet.account.records.save({ kind: 'memory', id, data, madeFrom: opened.updatedAt });
+  await tablet.account.records.save({ kind: 'memory', id, data, base: opened.data });
   await syncBoth();
 
   expect(await textsOn(phone)).toContain('From the phone');
@@ -203,4 +205,43 @@ it('uploads a photo again when an offline edit brings back a memory that was pur
   await phone.sync();
 
   expect((await phone.anotherPhone()).mediaFiles()).toHaveLength(1);
+});
+
+it('never shares a memory that turned private before it was sent', async () => {
+  const partner = await phone.addPartner();
+  await edit(phone, await phone.save('memory', aMemory()), { private: true });
+
+  await phone.trySync(losingReplies);
+  await partner.sync();
+
+  expect(await partner.all('memory')).toEqual([]);
+});
+
+it('lists records that it pulled before an update taught it their kind', async () => {
+  await aMemoryOnBoth();
+  await tablet.account.database.query('UPDATE records SET is_indexed = false, entry_type = NULL');
+
+  await tablet.restart();
+
+  expect(await readTimeline(tablet.account.database, { limit: 9 })).toHaveLength(1);
+});
+
+describe('an app that is too old for the server', () => {
+  beforeEach(async () => {
+    await phone.save('memory', aMemory());
+    await phone.trySync((request, send) => {
+      request.headers.set(FORMAT_HEADER, 0);
+      return send();
+    });
+  });
+
+  it('learns that it must update', () => {
+    expect(phone.account.sync.connection.get()).toBe('outdated');
+  });
+
+  it('sends what it kept once it has', async () => {
+    await syncBoth();
+
+    expect(await tablet.all('memory')).toHaveLength(1);
+  });
 });

@@ -3,6 +3,8 @@ import type { MediaLibrary, MediaParts } from '../media/MediaLibrary';
 import { fetchWantedThumbnails } from '../media/thumbnails';
 import type { UploadQueue } from '../media/UploadQueue';
 import { Observable } from '../Observable';
+import { followBirthDate } from '../store/followBirthDate';
+import type { RecordStore } from '../store/RecordStore';
 import { queueMissingFiles } from './offerFiles';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
@@ -12,9 +14,10 @@ const RECORDS_INTERVAL_MS = 5_000;
 const FILES_INTERVAL_MS = 30_000;
 
 /** How the last exchange with the server went. */
-export type Connection = 'connecting' | 'online' | 'offline' | 'failing';
+export type Connection = 'connecting' | 'online' | 'offline' | 'failing' | 'outdated';
 
 interface SyncParts extends MediaParts {
+  records: RecordStore;
   media: MediaLibrary;
   uploads: UploadQueue;
 }
@@ -74,7 +77,7 @@ export class Sync {
       await this.pushAndPull();
       await queueMissingFiles(this.parts);
     } catch (error) {
-      this.connection.set(failedAs(error, 'unreachable') ? 'offline' : 'failing');
+      this.connection.set(connectionAfter(error));
       throw error;
     }
     this.connection.set('online');
@@ -84,9 +87,17 @@ export class Sync {
     this.thumbnailsLoop.runSoon();
   }
 
-  private async pushAndPull() {
-    await pushChanges(this.parts.database, this.parts.api);
+  private async pushAndPull(): Promise<void> {
+    const { database, api, records } = this.parts;
+    await pushChanges(database, api);
     const { startedAfresh } = await pullChanges(this.parts);
-    if (startedAfresh) await this.pushAndPull();
+    if (startedAfresh) return this.pushAndPull();
+    // One parent may have begun the story while the other corrected the date.
+    await database.write((transaction) => followBirthDate(transaction, records));
   }
+}
+
+function connectionAfter(error: unknown): Connection {
+  if (failedAs(error, 'unreachable')) return 'offline';
+  return failedAs(error, 'outdated') ? 'outdated' : 'failing';
 }

@@ -1,5 +1,10 @@
+import { spaceFor } from '@plumlet/core/records/anyRecord';
+import type { Kind } from '@plumlet/core/records/kinds';
+
 import type { Transaction } from '../store/Database';
 import { membership } from '../store/membership';
+import type { OutboxRow } from '../store/outbox';
+import { fromJson } from '../store/recordRow';
 import { noteFilesToOffer } from './offerFiles';
 
 interface Resending {
@@ -14,19 +19,40 @@ export async function queueOwnRows(transaction: Transaction, resending: Resendin
   const { userId, editId, trustsTombstones } = resending;
   const held = await transaction.query<{ id: string }>('SELECT file_id AS id FROM file_holders');
   await noteFilesToOffer(transaction, held);
+  await queueVersionsUnderEdits(transaction, editId);
+
+  const isSent = 'id NOT IN (SELECT record_id FROM outbox)';
   // Only its author can send a memory. The pull brings back those that the server has.
   await transaction.query(
-    `DELETE FROM records WHERE edit_id IS NULL AND kind = 'memory' AND author_id IS NOT ?`,
+    `DELETE FROM records WHERE ${isSent} AND kind = 'memory' AND author_id IS NOT ?`,
     [userId],
   );
-  if (!trustsTombstones) {
-    await transaction.query('DELETE FROM records WHERE edit_id IS NULL AND data IS NULL');
-  }
-  // A row that is its own base is being sent again. Editing it makes it an ordinary change.
+  if (!trustsTombstones)
+    await transaction.query(`DELETE FROM records WHERE ${isSent} AND data IS NULL`);
   await transaction.query(
-    `UPDATE records SET edit_id = ?, base_updated_at = updated_at, family_id = ?
-     WHERE edit_id IS NULL`,
+    `INSERT INTO outbox (record_id, edit_id, resent_from, family_id, updated_at, synced_at, data)
+     SELECT id, ?, space, ?, updated_at, updated_at, data FROM records WHERE ${isSent}`,
     [editId, (await membership.read(transaction))?.family?.id ?? null],
   );
   transaction.announce('queue');
+}
+
+/** An edit carries only its own fields, so the version that it was made from goes ahead of it. */
+async function queueVersionsUnderEdits(transaction: Transaction, editId: string) {
+  // With one `min` in a query, SQLite takes the other columns from the row that has the minimum.
+  const firstChanges = await transaction.query<OutboxRow & { kind: Kind }>(
+    `SELECT min(position) AS position, kind, resent_from, synced_data
+     FROM outbox JOIN records ON id = record_id GROUP BY id`,
+  );
+  for (const { position, kind, resent_from, synced_data } of firstChanges) {
+    const synced = fromJson(synced_data);
+    if (resent_from || !synced) continue;
+    await transaction.query(
+      `INSERT INTO outbox (position, record_id, edit_id, resent_from, family_id, updated_at, synced_at, data)
+       SELECT (SELECT min(position) - 1 FROM outbox), record_id, ?, ?, family_id, synced_at, synced_at,
+         synced_data
+       FROM outbox WHERE position = ?`,
+      [editId, spaceFor(kind, synced), position],
+    );
+  }
 }

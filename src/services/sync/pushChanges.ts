@@ -1,43 +1,51 @@
 import {
   MAX_CHANGES_PER_PUSH,
-  type ChangeData,
-  type PulledChange,
   type PushedChange,
   type PushReply,
+  type PushRequest,
   type PushResult,
 } from '@plumlet/core/api/sync';
-import { isKind } from '@plumlet/core/records/kinds';
 
-import { failedAs } from '../api/ApiFailure';
+import { failedAs, failedWith } from '../api/ApiFailure';
 import type { Api } from '../api/client';
-import type { Database, Transaction } from '../store/Database';
-import { tiedStampOf } from '../store/tiedStamp';
-import { noteFilesToOffer } from './offerFiles';
-import { storeServerRows } from './serverRows';
+import type { Database } from '../store/Database';
+import { fromJson } from '../store/recordRow';
+import { pullProgress } from './pullProgress';
+import { storeVerdicts } from './storeVerdicts';
 
-/** Sends the queue until it is empty. A failure leaves what wasn't answered for next time. */
+/** Sends the outbox until it is empty. A failure leaves what wasn't answered for next time. */
 export async function pushChanges(database: Database, api: Api) {
   for (let batch = await nextBatch(database); batch.length > 0; batch = await nextBatch(database)) {
-    const changes = batch;
-    const results = await send(api, changes);
-    await database.write((transaction) => recordResults(transaction, changes, results));
+    const request = { changes: batch, since: (await pullProgress.read(database))?.cursor };
+    try {
+      const results = await send(api, request);
+      await database.write((transaction) => storeVerdicts(transaction, request.changes, results));
+    } catch (error) {
+      // The pull that follows learns of the restore, and pushing then starts again.
+      if (failedWith(error, 'pull_first')) return;
+      throw error;
+    }
   }
 }
 
+// CROSS JOIN has SQLite start from the outbox, and not from every record.
+const FIRST_OF_EACH_RECORD = `
+  SELECT kind, id, author_id AS firstAuthorId, edit_id AS editId, resent_from AS resentFrom,
+    family_id AS familyId, outbox.updated_at AS updatedAt, synced_at AS baseUpdatedAt, base, outbox.data
+  FROM outbox CROSS JOIN records ON id = record_id
+  WHERE rejection IS NULL AND position = (SELECT min(position) FROM outbox WHERE record_id = id)
+  ORDER BY position LIMIT ${MAX_CHANGES_PER_PUSH}`;
+
+type QueuedChange = Omit<PushedChange, 'base' | 'data'> & Record<'base' | 'data', string | null>;
+
 async function nextBatch(database: Database): Promise<PushedChange[]> {
-  const rows = await database.query<Omit<PushedChange, 'data'> & { data: string | null }>(
-    `SELECT kind, id, updated_at AS updatedAt, base_updated_at AS baseUpdatedAt,
-       edit_id AS editId, family_id AS familyId, author_id AS firstAuthorId, data,
-       iif(base_updated_at = updated_at, space, NULL) AS resentFrom
-     FROM records WHERE edit_id IS NOT NULL AND rejection IS NULL
-     ORDER BY updated_at LIMIT ${MAX_CHANGES_PER_PUSH}`,
-  );
-  return rows.map((row) => ({ ...row, data: JSON.parse(row.data ?? 'null') as ChangeData }));
+  const rows = await database.query<QueuedChange>(FIRST_OF_EACH_RECORD);
+  return rows.map((row) => ({ ...row, base: fromJson(row.base), data: fromJson(row.data) }));
 }
 
-async function send(api: Api, changes: PushedChange[]): Promise<PushResult[]> {
+async function send(api: Api, { changes, since }: PushRequest): Promise<PushResult[]> {
   try {
-    return (await api.post<PushReply>('/sync/push', { changes })).data.results;
+    return (await api.post<PushReply>('/sync/push', { changes, since })).data.results;
   } catch (error) {
     if (!failedAs(error, 'tooLarge')) throw error;
     if (changes.length === 1) {
@@ -46,56 +54,8 @@ async function send(api: Api, changes: PushedChange[]): Promise<PushResult[]> {
     }
     const half = Math.ceil(changes.length / 2);
     return [
-      ...(await send(api, changes.slice(0, half))),
-      ...(await send(api, changes.slice(half))),
+      ...(await send(api, { changes: changes.slice(0, half), since })),
+      ...(await send(api, { changes: changes.slice(half), since })),
     ];
   }
-}
-
-// A row edited since it was sent has a later stamp, so it doesn't match and stays in the queue.
-const AS_SENT = `FROM json_each(?) AS sent
-  WHERE records.id = sent.value ->> 'id' AND updated_at = sent.value ->> 'updatedAt'`;
-
-const MARK_SENT = `
-  UPDATE records SET edit_id = NULL, base_updated_at = NULL, family_id = NULL,
-    space = coalesce(sent.value ->> 'space', space)
-  ${AS_SENT}`;
-
-const MARK_REJECTED = `UPDATE records SET rejection = sent.value ->> 'message' ${AS_SENT}`;
-
-// CROSS JOIN has SQLite start from the few sent rows, and not from every file.
-const FILES_UPLOADED_EARLIER = `
-  SELECT file_id AS id FROM json_each(?) AS sent
-  CROSS JOIN file_holders ON holder = sent.value ->> 'id'
-  WHERE file_id NOT IN (SELECT id FROM uploads)`;
-
-async function recordResults(
-  transaction: Transaction,
-  changes: PushedChange[],
-  results: PushResult[],
-) {
-  const taken: object[] = [];
-  const rejected: object[] = [];
-  const serverRows: PulledChange[] = [];
-  for (const [index, { kind, id, updatedAt }] of changes.entries()) {
-    const result = results[index];
-    if (result?.id !== id) throw new Error('The server answered another push');
-    if (result.status === 'rejected') {
-      rejected.push({ id, updatedAt, message: result.message });
-      if (isKind(kind)) transaction.announce(kind);
-    } else {
-      taken.push({ id, updatedAt, space: result.current?.space });
-      if (result.current) serverRows.push(result.current);
-      if ('isTie' in result) await tiedStampOf(id).write(transaction, updatedAt);
-    }
-  }
-
-  const files = await transaction.query<{ id: string }>(FILES_UPLOADED_EARLIER, [
-    JSON.stringify(taken),
-  ]);
-  await noteFilesToOffer(transaction, files);
-  await transaction.query(MARK_SENT, [JSON.stringify(taken)]);
-  await transaction.query(MARK_REJECTED, [JSON.stringify(rejected)]);
-  await storeServerRows(transaction, serverRows);
-  transaction.announce('queue');
 }

@@ -3,22 +3,31 @@ import { isKind } from '@plumlet/core/records/kinds';
 
 import { wantThumbnailsOf } from '../media/thumbnails';
 import type { Transaction } from '../store/Database';
+import { indexColumnsOf } from '../store/indexColumns';
 
 // A tombstone speaks only for its own space: a record that left one may live on in the other.
 const UPSERT = `
-  INSERT INTO records (id, kind, space, author_id, updated_at, data)
-  SELECT value ->> 'id', value ->> 'kind', value ->> 'space', value ->> 'authorId',
-    value ->> 'updatedAt', value ->> 'data'
+  INSERT INTO records (id, kind, space, author_id, updated_at, is_indexed, happened_at, entry_type, data)
+  SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6,
+    value ->> 7, value ->> 8
   FROM json_each(?) WHERE true
   ON CONFLICT DO UPDATE SET
     kind = excluded.kind, space = excluded.space, author_id = excluded.author_id,
-    updated_at = excluded.updated_at, data = excluded.data
-  WHERE edit_id IS NULL AND (excluded.data IS NOT NULL OR excluded.space = records.space)`;
+    updated_at = excluded.updated_at, is_indexed = excluded.is_indexed,
+    happened_at = excluded.happened_at, entry_type = excluded.entry_type, data = excluded.data
+  WHERE NOT EXISTS (SELECT 1 FROM outbox WHERE record_id = records.id)
+    AND (excluded.data IS NOT NULL OR excluded.space = records.space)`;
+
+function columnsOf(row: PulledChange) {
+  const { id, kind, space, authorId, updatedAt, data } = row;
+  const { isIndexed, happenedAt, entryType } = indexColumnsOf(row);
+  return [id, kind, space, authorId, updatedAt, isIndexed, happenedAt, entryType, data];
+}
 
 /** Stores the server's rows, of kinds that this app knows or not. An unsent row is left alone. */
 export async function storeServerRows(transaction: Transaction, rows: PulledChange[]) {
   if (rows.length === 0) return;
-  await transaction.query(UPSERT, [JSON.stringify(rows)]);
+  await transaction.query(UPSERT, [JSON.stringify(rows.map(columnsOf))]);
   await wantThumbnailsOf(transaction, rows);
   transaction.announce(...new Set(rows.map(({ kind }) => kind).filter(isKind)));
 }

@@ -1,10 +1,10 @@
 import { aMemory } from '@plumlet/core/test/builders';
-import { blankValues } from '@plumlet/core/writing/memoryValues';
+import { blankValues, memoryOf, valuesOf } from '@plumlet/core/writing/memoryValues';
 
 import { testServer } from '../../../server/test/testServer';
 import { deleteMemory, restoreMemory } from '../journal/recentlyDeleted';
 import { TestPhone } from '../test/TestPhone';
-import { countDrafts } from './drafts';
+import { countDrafts } from '../store/memoryDrafts';
 import { openMemory, openNewMemory, openSavedMemory } from './openMemory';
 
 const server = testServer();
@@ -16,14 +16,14 @@ beforeEach(async () => {
 
 async function leaveDraft(type) {
   const { id, draft } = await openMemory(phone.account, phone.account.newId());
-  await draft.keep({ values: blankValues(type), mediaIds: [] });
+  await draft.keep({ base: null, values: blankValues(type), mediaIds: [] });
   return id;
 }
 
 async function leaveEdit(mediaIds = []) {
   const id = await phone.save('memory', aMemory({ mediaIds }));
   const { saved, draft } = await openSavedMemory(phone.account, id);
-  await draft.keep({ values: saved, mediaIds });
+  await draft.keep({ base: saved, values: valuesOf(saved), mediaIds });
   return id;
 }
 
@@ -70,9 +70,10 @@ it('brings an unfinished edit back as private once its memory has turned private
   const id = await leaveEdit();
   await phone.account.records.update('memory', id, { private: true });
 
-  const { draft } = await openSavedMemory(phone.account, id);
+  const { draft, saved } = await openSavedMemory(phone.account, id);
+  const { values } = draft.resume(saved, { toValues: valuesOf, toData: memoryOf });
 
-  expect(draft.restored.private).toBe(true);
+  expect(values.private).toBe(true);
 });
 
 it('doesn’t offer an unfinished edit as a new memory', async () => {

@@ -1,16 +1,16 @@
-import type { MemoryType } from '@plumlet/core/records/memory';
-import { valuesOf, type MemoryValues } from '@plumlet/core/writing/memoryValues';
+import type { Memory, MemoryType } from '@plumlet/core/records/memory';
+import type { MemoryValues } from '@plumlet/core/writing/memoryValues';
 
 import type { Account } from '../session/account';
 import type { Draft } from '../store/Draft';
-import { openMemoryDraft, readMemoryDrafts, type MemoryDraft } from './drafts';
+import { openMemoryDraft, readMemoryDrafts, type MemoryDraft } from '../store/memoryDrafts';
 
 /** What the editor starts from. */
 export interface OpenedMemory {
   id: string;
   /** Null for a new memory. */
-  saved: MemoryValues | null;
-  draft: Draft<MemoryValues>;
+  saved: Memory | null;
+  draft: Draft<Memory, MemoryValues>;
   otherDrafts: MemoryDraft[];
 }
 
@@ -20,8 +20,8 @@ export async function openMemory(account: Account, id: string): Promise<OpenedMe
   const record = await records.get('memory', id);
   return {
     id,
-    saved: record && valuesOf(record.data, record.updatedAt),
-    draft: await openMemoryDraft(database, id, record?.data.private),
+    saved: record?.data ?? null,
+    draft: await openMemoryDraft(database, id),
     otherDrafts: (await readMemoryDrafts(database)).filter((other) => other.id !== id),
   };
 }
@@ -29,7 +29,7 @@ export async function openMemory(account: Account, id: string): Promise<OpenedMe
 /** Carries on with the newest unsaved memory, of this type if one is given, or starts one. */
 export async function openNewMemory(account: Account, type?: MemoryType): Promise<OpenedMemory> {
   const unsaved = (await readMemoryDrafts(account.database)).find(
-    ({ values }) => !values.madeFrom && (!type || values.type === type),
+    ({ isOfSavedMemory, values }) => !isOfSavedMemory && (!type || values.type === type),
   );
   return openMemory(account, unsaved?.id ?? account.newId());
 }

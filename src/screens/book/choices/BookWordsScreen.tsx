@@ -5,8 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FormScreen } from '../../../components/FormScreen';
 import { Loaded } from '../../../components/Loaded';
 import { TextField } from '../../../components/TextField';
-import { useAccount } from '../../../contexts/AccountContext';
-import { useForm } from '../../../hooks/useForm';
+import { useEntryEditor } from '../../../hooks/useEntryEditor';
 import { useBookInput } from '../useBook';
 
 const schema = bookDraftSchema.pick(['title', 'dedication']);
@@ -17,15 +16,13 @@ export function BookWordsScreen() {
 
 function WordsForm({ draft }: { draft: BookDraft }) {
   const navigation = useNavigation();
-  const { records } = useAccount();
-  const form = useForm({
-    initialValues: { title: draft.title ?? '', dedication: draft.dedication ?? '' },
+  const form = useEntryEditor({
+    kind: 'bookDraft',
+    entry: { id: 'bookDraft', data: draft },
     schema,
-    async onSubmit({ title, dedication }) {
-      const words = { title: title.trim(), dedication: dedication.trim() };
-      await records.update('bookDraft', 'bookDraft', words);
-      navigation.goBack();
-    },
+    toValues: (data) => ({ title: data?.title ?? '', dedication: data?.dedication ?? '' }),
+    toData: ({ title, dedication }) => ({ title: title.trim(), dedication: dedication.trim() }),
+    onSaved: () => navigation.goBack(),
   });
 
   return (

@@ -1,5 +1,5 @@
 /** Keeps `file_holders` in step with the `mediaIds` in a table's JSON column. */
-const holdFiles = (table: string, key: string, json: string) => {
+export const holdFiles = (table: string, key: string, json: string) => {
   const letGo = `DELETE FROM file_holders WHERE holder = old.${key};`;
   const hold = `
     INSERT INTO file_holders

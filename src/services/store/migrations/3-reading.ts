@@ -1,4 +1,4 @@
-const indexStory = `
+export const indexStory = `
   INSERT INTO stories (id, happened_at, type, author_id, special, chosen_chapter, cover_photo_id)
   SELECT new.id, new.happened_at, new.entry_type, new.author_id,
     coalesce(new.data ->> 'special', false),

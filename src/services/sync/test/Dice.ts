@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import { idDerivedFrom } from '../../../../server/sync/keptCopies';
+import { idDerivedFrom } from '../../../../server/database/derivedId';
 
 /** The same rolls for the same seed. */
 export class Dice {

@@ -1,8 +1,13 @@
-import { spaceFor } from '@plumlet/core/records/kinds';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { changesBetween } from '@plumlet/core/merge/fields';
 
 import { startSession } from '../../../../server/accounts/sessions';
 import { Caller } from '../../../../server/test/Caller';
+import { anM4a } from '../../../../server/test/recordings';
 import { ApiFailure } from '../../api/ApiFailure';
+import { readRow } from '../../store/recordRow';
 import { selectRecords } from '../../store/storedRecord';
 import { answering, losingReplies, offline, online, TestPhone } from '../../test/TestPhone';
 import { writeSomething } from './writes';
@@ -37,20 +42,24 @@ export class SimulatedPhone extends TestPhone {
     );
   }
 
-  /** Saves `data` over a record as the parent saw it, or as a new one given only `kind` and `id`. */
-  async write({ kind, id, data: before, updatedAt: madeFrom }, data) {
+  /** Saves `data` over a record as the parent saw it. */
+  async write({ kind, id, data: base }, data) {
     const { world, account } = this;
     const clock = jest.spyOn(Date, 'now').mockReturnValue(world.tick() + this.clockErrorMs);
-    await account.records.save({ kind, id, data, madeFrom }).finally(() => clock.mockRestore());
+    await account.records.save({ kind, id, data, base }).finally(() => clock.mockRestore());
 
-    const [{ updatedAt }] = await account.database.query(
-      'SELECT updated_at AS updatedAt FROM records WHERE id = ?',
-      [id],
-    );
-    const isPersonal = data !== null && spaceFor(kind, data) === 'personal';
-    world.witness.sawSave(this.userId, { kind, id, before, after: data, isPersonal, updatedAt });
-    const what = data ? `${data.text ?? data.note ?? data.name} ${spaceFor(kind, data)}` : 'gone';
-    this.tell(`saves ${kind} ${id.slice(0, 8)} as ${what} at ${updatedAt}, from ${madeFrom}`);
+    const updatedAt = (await readRow(account.database, id)).updated_at;
+    const save = { kind, id, before: base, after: data, updatedAt };
+    world.witness.sawSave(this.userId, save);
+    world.editLog.sawSave(this, save);
+    const what = data ? JSON.stringify(changesBetween(base, data)) : 'gone';
+    this.tell(`saves ${kind} ${id.slice(0, 8)} as ${what} at ${updatedAt}`);
+  }
+
+  async addRecording() {
+    const file = path.join(this.folder, 'take.m4a');
+    writeFileSync(file, await anM4a({ seconds: 0.5 }));
+    return { id: await this.account.media.addRecording(file), durationMs: 500, waveform: [] };
   }
 
   async syncOver(network) {

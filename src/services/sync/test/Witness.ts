@@ -1,60 +1,49 @@
+import { spaceFor } from '@plumlet/core/records/anyRecord';
+
 const WORDS = /word-\d+-end/g;
 
-/** Knows what each parent wrote and meant, apart from anything that sync does with it. */
+/** The words and the file ids in a record's data. */
+const partsOf = (data) => [
+  ...(JSON.stringify(data ?? null).match(WORDS) ?? []),
+  ...(data?.mediaIds ?? []),
+];
+
+/** Knows which words and files each parent added and meant to share, apart from anything sync does. */
 export class Witness {
-  /** Words that nobody has knowingly written over or deleted. */
-  standing = new Set();
-  /** Photos that nobody has knowingly taken out or deleted. */
-  standingPhotos = new Set();
-  /** The writer of each word or photo that was never shared. */
+  /** Words and files that nobody has knowingly removed or deleted. */
+  wanted = new Set();
+  /** The writer of each word or file that was never shared. */
   secrets = new Map();
-  /** The author of each record that they turned private. */
-  hidden = new Map();
+  /** The records that their author turned private. */
+  everHidden = new Set();
+  /** Of those, the ones that nobody has deleted since. */
+  hidden = new Set();
   /** The records that their author shared after they had been private or deleted. */
   sharedAgain = new Set();
-  /** Every save of each care entry. */
-  careSaves = new Map();
-  writtenOff = [];
   leaks = [];
   wordCount = 0;
 
   newWord = () => `word-${this.wordCount++}-end`;
 
   /** `before` is what the parent had in front of them, and `after` is what they saved. */
-  sawSave(userId, { kind, id, before, after, isPersonal, updatedAt }) {
-    const [old, present] = [before, after].map((data) => [
-      ...wordsIn(data),
-      ...(data?.mediaIds ?? []),
-    ]);
+  sawSave(userId, { kind, id, before, after }) {
+    const [old, present] = [partsOf(before), partsOf(after)];
+    const isPersonal = after !== null && spaceFor(kind, after) === 'personal';
     for (const part of present) {
+      if (!old.includes(part)) this.wanted.add(part);
       if (!isPersonal) this.secrets.delete(part);
       else if (!old.includes(part)) this.secrets.set(part, userId);
     }
+    for (const part of old)
+      if (after?.deletedAt || !present.includes(part)) this.wanted.delete(part);
+    if (after?.deletedAt) for (const part of present) this.wanted.delete(part);
 
-    if (before && after?.private && !before.private) this.hidden.set(id, userId);
+    if (after?.private && !before.private) {
+      this.everHidden.add(id);
+      this.hidden.add(id);
+    }
     if (!after) this.hidden.delete(id);
-    if (after && !isPersonal && (before?.private || before?.deletedAt)) this.sharedAgain.add(id);
-
-    if (kind === 'careEntry') {
-      this.careSaves.set(id, [...(this.careSaves.get(id) ?? []), { updatedAt, data: after }]);
-    } else if (kind === 'memory' || kind === 'birthStory') {
-      this.followPhotos(before?.mediaIds ?? [], after);
-      if (after.text !== before?.text || after.deletedAt) this.standing.delete(before?.text);
-      if (after.text === before?.text) return;
-      this.standing.add(after.text);
-    }
-  }
-
-  followPhotos(earlierIds, { mediaIds, deletedAt }) {
-    for (const id of mediaIds) if (!earlierIds.includes(id)) this.standingPhotos.add(id);
-    for (const id of earlierIds) {
-      if (deletedAt || !mediaIds.includes(id)) this.standingPhotos.delete(id);
-    }
-  }
-
-  photosMissingFrom(records) {
-    const listed = records.flatMap(({ data }) => data.mediaIds ?? []);
-    return [...this.standingPhotos].filter((id) => !listed.includes(id));
+    if (after && !isPersonal && (before.private || before.deletedAt)) this.sharedAgain.add(id);
   }
 
   sawReply(userId, body) {
@@ -64,25 +53,20 @@ export class Witness {
     }
   }
 
+  /** Stops expecting what is in a lost record and in no surviving version of it. */
   writeOff(lostRecords, survivors) {
     for (const { id, data } of lostRecords) {
-      const surviving = wordsIn(survivors.filter((record) => record.id === id));
-      this.writtenOff.push(...wordsIn(data).filter((word) => !surviving.includes(word)));
+      const surviving = survivors
+        .filter((each) => each.id === id)
+        .flatMap((each) => partsOf(each.data));
+      for (const part of partsOf(data)) if (!surviving.includes(part)) this.wanted.delete(part);
     }
   }
 
-  /** What ought to be among these records, and isn't. */
+  /** The words and files that ought to be among these records, and aren't. */
   missingFrom(records) {
-    const found = new Set([...wordsIn(records), ...this.writtenOff]);
-    // Of a care entry's versions only the latest is owed, and its author may take it away.
-    const latestNotes = [...this.careSaves]
-      .filter(([id, saves]) => !this.hidden.has(id) && saves.every(({ data }) => data))
-      .map(([, saves]) => saves.filter((a) => saves.every((b) => a.updatedAt >= b.updatedAt)))
-      .map((tied) => tied.map(({ data }) => data.note));
-    return [
-      ...[...this.standing].filter((word) => !found.has(word)),
-      ...latestNotes.filter((notes) => !notes.some((note) => found.has(note))).flat(),
-    ];
+    const found = new Set(records.flatMap(({ data }) => partsOf(data)));
+    return [...this.wanted].filter((part) => !found.has(part));
   }
 
   /** The records that are still shared, though their author's last word was "private". */
@@ -92,5 +76,3 @@ export class Witness {
     );
   }
 }
-
-const wordsIn = (value) => JSON.stringify(value ?? null).match(WORDS) ?? [];

@@ -1,8 +1,11 @@
+import { ALL_KINDS, rulesOf } from '@plumlet/core/records/kinds';
+
 import { inTransaction } from '../../../../server/database/transactions';
-import { createSpace } from '../../../../server/family/spaces';
+import { createSpace } from '../../../../server/records/spaces';
 import { removeFolder } from '../../../../server/media/storage';
 import { finishRestore } from '../../../../server/restore/finishRestore';
 import { Dice } from './Dice';
+import { EditLog } from './EditLog';
 import { SimulatedPhone } from './SimulatedPhone';
 import { Witness } from './Witness';
 import { writeSomething } from './writes';
@@ -14,6 +17,7 @@ const BACKED_UP = ['users', 'spaces', 'members', 'records', 'files', 'record_fil
 /** Two parents with three phones, and all that one seed does to them. */
 export class World {
   witness = new Witness();
+  editLog = new EditLog();
   /** What happened, for reading when a seed fails. */
   story = [];
   /** Pushes that are still somewhere in the network. */
@@ -26,6 +30,12 @@ export class World {
     // Of every four seeds, one has partings, one a restore, and one both.
     this.hasPartings = seed % 2 === 1;
     this.hasRestore = seed % 4 >= 2;
+    // Few kinds to a seed, so that edits often cross.
+    this.kinds = [
+      ['memory', 'birthStory', 'careEntry'][seed % 3],
+      ALL_KINDS[seed % ALL_KINDS.length],
+      this.dice.pick(ALL_KINDS),
+    ];
   }
 
   tick = () => (this.time += 60_000);
@@ -103,7 +113,8 @@ export class World {
 
   async deliverHeldUpPush() {
     if (this.heldUp.length > 0) this.story.push('a held-up push arrives');
-    await this.heldUp.shift()?.();
+    // One from a phone that hadn't heard of a restore is refused.
+    await this.heldUp.shift()?.().catch(({ status }) => expect(status).toBe(409));
   }
 
   /** Copies rows, since copying the database for each seed would take far longer than the seed. */
@@ -132,6 +143,18 @@ export class World {
     return !mayBeRemoved || kind === 'memory' || space === 'personal';
   }
 
+  /** Of one field's edits, those whose latest must show in this user's record. */
+  editsThatCount(edits, { userId }, { kind, id }) {
+    const isOwn = (edit) => edit.phone.userId === userId;
+    const relevant = rulesOf(kind).space === 'personal' ? edits.filter(isOwn) : edits;
+    // A version that is sent again doesn't say when each of its fields was edited.
+    if (this.hasRestore && relevant.length > 1) return [];
+    // An edit is kept aside if its record has left the editor's reach.
+    const mayBeOutOfReach = this.hasPartings || this.witness.everHidden.has(id);
+    const hasOneEditor = rulesOf(kind).space === 'personal' || rulesOf(kind).onlyAuthorEdits;
+    return mayBeOutOfReach && !hasOneEditor ? [] : relevant;
+  }
+
   async restore() {
     await this.writeOffWhatOnlyTheServerHas();
     await this.empty();
@@ -149,9 +172,9 @@ export class World {
     this.story.push('the operator restores');
   }
 
-  /** The network mends. The first round sends everything, and the second spreads it. */
+  /** The network mends. One round sends everything, one what a pull set off, and one spreads it. */
   async settle() {
-    for (const phone of [...this.phones, ...this.phones]) {
+    for (const phone of [...this.phones, ...this.phones, ...this.phones]) {
       await phone.syncOver((_request, send) => send());
     }
   }

@@ -1,58 +1,59 @@
-import { cycleDayId } from '@plumlet/core/records/kinds';
-import { aBirthStory, aCareEntry, aCycleDay, aMemory } from '@plumlet/core/test/builders';
+import { rulesOf } from '@plumlet/core/records/kinds';
 
 import { presentFamily } from '../../family/changeFamily';
+import { BLANKS, FIELD_EDITS } from './fieldEdits';
 
-/** Makes one of the saves that the app's screens allow. */
+const NEVER_DELETED = ['child', 'chapterDetails', 'settings', 'bookDraft'];
+
+/** Makes one save, or opens a form whose save comes later. */
 export async function writeSomething(phone) {
   if (!(await presentFamily(phone.account))) return;
-  const { dice, witness } = phone.world;
-  const [word, opened] = [witness.newWord(), phone.editing];
+  const { dice, kinds } = phone.world;
+  const opened = phone.editing;
   phone.editing = null;
-  if (opened) return phone.write(opened, { ...opened.data, text: word });
+  if (opened) return edit(phone, opened);
 
-  const records = await phone.records();
-  const ofKind = (...kinds) => records.filter(({ kind }) => kinds.includes(kind));
-  const own = (...kinds) => ofKind(...kinds).filter(({ authorId }) => authorId === phone.userId);
-  const fresh = (kind) => ({ kind, id: dice.id() });
-  const fixed = (kind, id = kind) => records.find((record) => record.id === id) ?? { kind, id };
-  const memories = own('memory').filter(({ data }) => !data.deletedAt);
-  const somePhotos = async () => (dice.oneIn(6) ? [(await phone.addPhoto()).id] : []);
-
-  function editOneOf(candidates, fieldsFor) {
-    const record = dice.pick(candidates);
-    const fields = record && fieldsFor(record.data);
-    return record && phone.write(record, fields && { ...record.data, ...fields });
-  }
-
-  async function addMemory() {
-    const fields = { text: word, private: dice.oneIn(3), mediaIds: await somePhotos() };
-    return phone.write(fresh('memory'), aMemory(fields));
-  }
-
-  async function writeBirthStory() {
-    const story = fixed('birthStory');
-    const kept = (story.data?.mediaIds ?? []).filter(() => !dice.oneIn(4));
-    const mediaIds = [...kept, ...(await somePhotos())];
-    return phone.write(story, aBirthStory({ text: word, mediaIds }));
-  }
-
-  const careEntry = () => aCareEntry({ note: word, private: dice.oneIn(4) });
-  const flipPrivate = (data) => ({ private: !data.private });
-  const flipDeleted = (data) => ({ deletedAt: data.deletedAt ? null : data.occurredAt });
-  const cycleDay = aCycleDay({ note: word });
-
+  const kind = dice.pick(kinds);
+  const record = dice.pick(
+    (await phone.records()).filter((each) => each.kind === kind && mayEdit(phone, each)),
+  );
+  if (!record) return create(phone, kind);
   return dice.weighted([
-    [3, addMemory],
-    [6, () => editOneOf(memories, () => ({ text: word }))],
-    [2, () => void (phone.editing = dice.pick([...memories, ...ofKind('birthStory')]))],
-    [4, () => editOneOf([...memories, ...own('careEntry')], flipPrivate)],
-    [2, () => editOneOf(own('memory'), flipDeleted)],
-    [3, writeBirthStory],
-    [2, () => phone.write(fresh('careEntry'), careEntry())],
-    [3, () => editOneOf(ofKind('careEntry'), () => ({ note: word }))],
-    [1, () => editOneOf(ofKind('careEntry'), () => null)],
-    [1, () => phone.write(fixed('babyName'), { name: word })],
-    [1, () => phone.write(fixed('cycleDay', cycleDayId(cycleDay.date)), cycleDay)],
+    [14, () => edit(phone, record)],
+    [3, () => void (phone.editing = record)],
+    [BLANKS[kind].id ? 0 : 2, () => create(phone, kind)],
+    [NEVER_DELETED.includes(kind) ? 0 : 1, () => phone.write(record, null)],
   ])();
+}
+
+function mayEdit({ userId }, { kind, space, authorId }) {
+  const rules = rulesOf(kind);
+  const isFromFormerFamily = rules.space === 'shared' && space === 'personal';
+  return !isFromFormerFamily && (!rules.onlyAuthorEdits || authorId === userId);
+}
+
+function create(phone, kind) {
+  const { id = phone.world.dice.id(), data } = BLANKS[kind];
+  return edit(phone, { kind, id, data, authorId: phone.userId });
+}
+
+async function edit(phone, record) {
+  const { dice } = phone.world;
+  const names = editableFields(phone, record);
+  let { data } = record;
+  do {
+    const name = dice.pick(names);
+    data = { ...data, ...(await FIELD_EDITS[record.kind][name](name, data, phone)) };
+  } while (dice.oneIn(3));
+  return phone.write(record, data);
+}
+
+/** Words, photos and privacy come up more often, since the most is at stake in them. */
+function editableFields({ userId }, { kind, data, authorId }) {
+  if (data.deletedAt) return ['deletedAt'];
+  return Object.keys(FIELD_EDITS[kind])
+    .filter((name) => FIELD_EDITS[kind][name] && (name !== 'private' || authorId === userId))
+    .flatMap((name) =>
+      ['text', 'note', 'mediaIds', 'private'].includes(name) ? [name, name, name] : name,
+    );
 }

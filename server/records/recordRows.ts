@@ -1,36 +1,23 @@
 import type { PulledChange } from '@plumlet/core/api/sync';
-import type { Kind } from '@plumlet/core/records/kinds';
 
 import type { Transaction } from '../database/transactions';
-import type { SpaceIds } from '../family/spaces';
-import { listFiles } from '../media/fileRows';
-
-export interface RecordRow extends PulledChange {
-  kind: Kind;
-  /** Who wrote this version. The author is who wrote the first. */
-  editorId: string | null;
-  editId: string | null;
-  /** A tombstone that a record left behind when it moved to another space. */
-  withdrawn: boolean;
-  /** Digests of the latest versions, to tell a repeated push from a new edit. */
-  recentVersions: string[];
-  /** The stamp of the newest version from before the last restore that this one is or came from. */
-  inheritedAt: string | null;
-}
+import type { SpaceIds } from './spaces';
+import { listFiles } from './fileRows';
+import type { RecordRow } from './RecordRow';
 
 const asStamp = (sql: string) =>
   `to_char(${sql} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-const INHERITED_AT =
-  'CASE WHEN epoch_id = (SELECT id FROM epoch) THEN inherited_at ELSE updated_at END';
+const IS_OF_THIS_EPOCH = 'epoch_id IS NOT DISTINCT FROM (SELECT id FROM epoch)';
+const RESTORED_VERSION = `CASE WHEN ${IS_OF_THIS_EPOCH} THEN restored_version ELSE updated_at END`;
 
 export const PULLED_COLUMNS = `
   id, kind, space_type AS space, author_id AS "authorId", data,
   ${asStamp('updated_at')} AS "updatedAt"`;
 
-export const ROW_COLUMNS = `${PULLED_COLUMNS},
-  editor_id AS "editorId", edit_id AS "editId", withdrawn, recent_versions AS "recentVersions",
-  ${asStamp(INHERITED_AT)} AS "inheritedAt"`;
+const ROW_COLUMNS = `${PULLED_COLUMNS},
+  editor_id AS "editorId", edit_id AS "editId", withdrawn, field_edits AS "fieldEdits", history,
+  NOT ${IS_OF_THIS_EPOCH} AS "isFromBeforeRestore", ${asStamp(RESTORED_VERSION)} AS "restoredVersion"`;
 
 export function asPulled(row: PulledChange): PulledChange {
   const { kind, id, space, authorId, updatedAt, data } = row;
@@ -65,16 +52,18 @@ const UPSERT = `
   )
   INSERT INTO records (
     space_id, space_type, revision, id, kind, author_id, editor_id, updated_at, data, edit_id,
-    withdrawn, recent_versions, inherited_at, epoch_id
+    withdrawn, field_edits, history, restored_version, epoch_id
   )
-  SELECT space.id, space.type, previous_revision + row_number() OVER (), incoming.*,
-    (SELECT id FROM epoch)
+  SELECT space.id, space.type, previous_revision + row_number() OVER (), incoming.id, kind,
+    "authorId", "editorId", "updatedAt", data, "editId", withdrawn, "fieldEdits", history,
+    "restoredVersion", CASE WHEN NOT "isFromBeforeRestore" THEN (SELECT id FROM epoch) END
   FROM space, jsonb_to_recordset($2) AS incoming (
     id text, kind text, "authorId" uuid, "editorId" uuid, "updatedAt" timestamptz, data jsonb,
-    "editId" uuid, withdrawn boolean, "recentVersions" text[], "inheritedAt" timestamptz
+    "editId" uuid, withdrawn boolean, "fieldEdits" jsonb, history jsonb,
+    "restoredVersion" timestamptz, "isFromBeforeRestore" boolean
   )
   ON CONFLICT (space_id, id) DO UPDATE SET
     revision = excluded.revision, author_id = excluded.author_id, editor_id = excluded.editor_id,
     updated_at = excluded.updated_at, data = excluded.data, edit_id = excluded.edit_id,
-    withdrawn = excluded.withdrawn, recent_versions = excluded.recent_versions,
-    inherited_at = excluded.inherited_at, epoch_id = excluded.epoch_id`;
+    withdrawn = excluded.withdrawn, field_edits = excluded.field_edits, history = excluded.history,
+    restored_version = excluded.restored_version, epoch_id = excluded.epoch_id`;

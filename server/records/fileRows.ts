@@ -1,17 +1,10 @@
 import type { MediaKind } from '@plumlet/core/api/media';
-import type { PulledChange } from '@plumlet/core/api/sync';
+import { rulesOf, type Kind } from '@plumlet/core/records/kinds';
 
 import type { Transaction } from '../database/transactions';
 
 /** The owner of each file that the acting user may see, by the file's id. */
 export type FileOwners = Map<string, string>;
-
-type Listing = Pick<PulledChange, 'kind' | 'data'>;
-
-const mayListFiles = ({ kind }: Listing) => kind === 'memory' || kind === 'birthStory';
-
-export const fileIdsOf = (record: Listing): string[] =>
-  record.data && mayListFiles(record) ? (record.data.mediaIds as string[]) : [];
 
 /**
  * Makes the acting user the owner of the ids that nobody has yet. Text syncs before its photos,
@@ -32,8 +25,12 @@ export async function reserveFiles(transaction: Transaction, ids: string[]): Pro
 }
 
 /** Notes which files these records list now, which is what decides who may see each file. */
-export async function listFiles(transaction: Transaction, spaceId: string, rows: PulledChange[]) {
-  const recordIds = rows.filter(mayListFiles).map(({ id }) => id);
+export async function listFiles(
+  transaction: Transaction,
+  spaceId: string,
+  rows: { kind: Kind; id: string }[],
+) {
+  const recordIds = rows.filter(({ kind }) => rulesOf(kind).hasFiles).map(({ id }) => id);
   if (recordIds.length === 0) return;
   await transaction.query(
     `WITH listed AS (

@@ -1,11 +1,13 @@
+import type { Memory } from '@plumlet/core/records/memory';
 import type { MemoryValues } from '@plumlet/core/writing/memoryValues';
 
-import type { Database, Queryable } from '../store/Database';
-import { Draft, DRAFT_PREFIX } from '../store/Draft';
+import type { Database, Queryable } from './Database';
+import { Draft, DRAFT_PREFIX } from './Draft';
 
 export interface MemoryDraft {
   /** The memory's id, which a new memory has before it is saved. */
   id: string;
+  isOfSavedMemory: boolean;
   values: MemoryValues;
 }
 
@@ -20,20 +22,20 @@ const itsMemory = (condition: string) =>
 // Such a draft waits out of sight, in case the memory is restored.
 const EDITS_DELETED_MEMORY = itsMemory('entry_type IS NULL');
 
-/** A draft from before its memory turned private, as on leaving a family, mustn't share it again. */
-export const openMemoryDraft = (database: Database, id: string, isPrivateNow = false) =>
-  Draft.open<MemoryValues>(database, DRAFT_NAME + id, (values) => ({
-    ...values,
-    private: values.private || isPrivateNow,
-  }));
+export const openMemoryDraft = (database: Database, id: string) =>
+  Draft.open<Memory, MemoryValues>(database, DRAFT_NAME + id);
 
 /** Unsaved memories and unfinished edits, the last begun first. */
 export async function readMemoryDrafts(database: Queryable): Promise<MemoryDraft[]> {
-  const rows = await database.query<{ id: string; json: string }>(
-    `SELECT ${MEMORY_ID} AS id, value ->> 'values' AS json FROM phone_values
-     WHERE ${IS_MEMORY_DRAFT} AND NOT ${EDITS_DELETED_MEMORY} ORDER BY rowid DESC`,
+  const rows = await database.query<{ id: string; isSaved: number; json: string }>(
+    `SELECT ${MEMORY_ID} AS id, ${itsMemory('true')} AS isSaved, value ->> 'values' AS json
+     FROM phone_values WHERE ${IS_MEMORY_DRAFT} AND NOT ${EDITS_DELETED_MEMORY} ORDER BY rowid DESC`,
   );
-  return rows.map(({ id, json }) => ({ id, values: JSON.parse(json) as MemoryValues }));
+  return rows.map(({ id, isSaved, json }) => ({
+    id,
+    isOfSavedMemory: Boolean(isSaved),
+    values: JSON.parse(json) as MemoryValues,
+  }));
 }
 
 /** Counts those of the birth story and of chapters too. */

@@ -2,14 +2,18 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Parting } from '@plumlet/core/api/family';
+import type { Kind } from '@plumlet/core/records/kinds';
 
 import type { Transaction } from '../database/transactions';
 import type { FollowUp, Operation, Storage } from '../jobs/followUps';
 import { publishFolder, withScratchFolder } from '../media/storage';
-import type { RecordRow } from '../sync/recordRows';
 
 /** A record that left the family's space, by turning private or being deleted. */
-export type Withdrawal = Pick<RecordRow, 'kind' | 'id' | 'updatedAt'>;
+export interface Withdrawal {
+  kind: Kind;
+  id: string;
+  updatedAt: string;
+}
 
 /** A change in who may see what, which a restore must not undo. It names things by id alone. */
 export type LedgerEvent =

@@ -1,0 +1,41 @@
+import { millisecondsBetween } from '../calendar/days';
+import type { CareEntry, Contraction } from './logs';
+import { MAX_PHOTOS, type Memory } from './memory';
+
+// Each edit is sound by itself, but fields taken from two of them may disagree.
+
+/** One edit may have moved the start past the other's end. */
+export function reconcileTimes<Span extends Contraction>(merged: Span, later: Span): Span {
+  const endsBeforeStart = merged.end && millisecondsBetween(merged.start, merged.end) < 0;
+  return endsBeforeStart ? { ...merged, start: later.start, end: later.end } : merged;
+}
+
+/** One edit may have made a feed into a diaper while the other changed its amount. */
+export function reconcileCare(merged: CareEntry, later: CareEntry): CareEntry {
+  const entry = { ...reconcileTimes(merged, later) };
+  if (entry.feedType && entry.kind !== 'feed') entry.feedType = null;
+  if (entry.ml && entry.feedType !== 'bottle') entry.ml = null;
+  if (entry.diaper && entry.kind !== 'diaper') entry.diaper = null;
+  return entry;
+}
+
+type Files = Pick<Memory, 'mediaIds' | 'photos' | 'recording'>;
+
+/** Together, two edits may have added a second recording or too many photos. */
+export function reconcileFiles<Data extends Files>(merged: Data, later: Data, earlier: Data): Data {
+  const recordingIds = [later.recording?.id, earlier.recording?.id];
+  const photoIds = merged.mediaIds.filter((id) => !recordingIds.includes(id)).slice(0, MAX_PHOTOS);
+  const { photos, recording } = merged;
+  return {
+    ...merged,
+    mediaIds: recording ? [...photoIds, recording.id] : photoIds,
+    photos: photos && photoIds.flatMap((id) => photos.filter((photo) => photo.id === id)),
+  };
+}
+
+/** An edit that is later than a deletion brings the memory back, though only for its author. */
+export function reconcileMemory(merged: Memory, later: Memory, earlier: Memory): Memory {
+  const memory = reconcileFiles(merged, later, earlier);
+  const comesBack = memory.deletedAt && !later.deletedAt;
+  return comesBack ? { ...memory, deletedAt: null, private: true } : memory;
+}

@@ -1,0 +1,49 @@
+import { isDay } from '@plumlet/core/calendar/days';
+import { dateOf, type AnyRecord } from '@plumlet/core/records/anyRecord';
+import { rulesOf } from '@plumlet/core/records/kinds';
+import { photosOf, type Memory } from '@plumlet/core/records/memory';
+
+/** One parent's words and files in a version of a record. */
+export interface Part {
+  words: string[];
+  fileIds: string[];
+}
+
+/** A private memory that holds that part, for a parent who would otherwise lose it. */
+export function keptMemory(version: AnyRecord & { updatedAt: string }, part: Part): Memory {
+  if (version.kind === 'memory') return copyOfMemory(version.data as Memory, part);
+
+  // The rest of a shared record, a photo's caption included, may be the other parent's.
+  const photos = (part.fileIds.length > 0 ? photosOf(version.data as Memory) : [])
+    .filter(({ id }) => part.fileIds.includes(id))
+    .map(({ id, width, height }) => ({ id, width, height }));
+  const date = dateOf(version) ?? version.updatedAt;
+  return {
+    type: photos.length > 0 ? 'photo' : 'moment',
+    title: rulesOf(version.kind).keptAs ?? '',
+    text: part.words.join('\n\n'),
+    mediaIds: photos.map(({ id }) => id),
+    photos,
+    occurredAt: isDay(date) ? `${date}T12:00:00Z` : date,
+    chapterId: null,
+    private: true,
+    special: false,
+  };
+}
+
+/** A memory is all one parent's, so its copy keeps every word, and only the files that need it. */
+function copyOfMemory(memory: Memory, { words, fileIds }: Part): Memory {
+  const captioned = (memory.photos ?? []).filter(({ caption = '' }) => words.includes(caption));
+  const mediaIds = memory.mediaIds.filter(
+    (id) => fileIds.includes(id) || captioned.some((photo) => photo.id === id),
+  );
+  return {
+    ...memory,
+    mediaIds,
+    photos: memory.photos?.filter(({ id }) => mediaIds.includes(id)),
+    recording: memory.recording && mediaIds.includes(memory.recording.id) ? memory.recording : null,
+    deletedAt: null,
+    private: true,
+    special: false,
+  };
+}

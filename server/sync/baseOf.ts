@@ -1,0 +1,43 @@
+import { changedKeys, fieldsOf, type Fields } from '@plumlet/core/merge/fields';
+import { isUuid } from '@plumlet/core/records/fields';
+
+import { digestOf, versionsOf } from '../records/history';
+import type { RecordRow } from '../records/RecordRow';
+import type { Change } from './Change';
+
+/** Stands for a value that neither the change nor the row has, which is all that a merge asks. */
+const ANOTHER_VALUE = '?';
+
+/** The record as the sender of a change last saw it. */
+export function baseOf(change: Change, current: RecordRow): Fields {
+  const { kind, editId, base, baseUpdatedAt } = change;
+  const wasSentBefore = [...current.history, current].some((version) => version.editId === editId);
+  if (base && !wasSentBefore) return fieldsOf(kind, base);
+
+  const [sent, stored] = [fieldsOf(kind, change.data), fieldsOf(kind, current.data)];
+  const versions = versionsOf(current);
+  // After a lost reply, an edit goes on from its own earlier form.
+  const earlierForm = versions.findLast((version) => version.editId === editId);
+  // Two slow clocks can give two versions one stamp, which then names neither.
+  const named = versions.filter(({ updatedAt }) => updatedAt === baseUpdatedAt);
+  const version = earlierForm ?? (named.length === 1 ? named[0] : undefined);
+
+  if (version) return fromDigests(version.digests, [sent, stored]);
+  if (change.isBlind && (isUuid(change.id) || !change.data))
+    return baseOfBlind(change, current, sent, stored);
+  // Both began the record, or its base is forgotten. Merging from nothing removes nothing.
+  return new Map();
+}
+
+function fromDigests(digests: Fields, candidates: Fields[]): Fields {
+  const valueOf = (key: string, digest: string) =>
+    candidates.map((fields) => fields.get(key)).find((text) => text && digestOf(text) === digest);
+  return new Map([...digests].map(([key, digest]) => [key, valueOf(key, digest) ?? ANOTHER_VALUE]));
+}
+
+/** It means the whole record, so the later of the two wins every field in which they differ. */
+function baseOfBlind(change: Change, current: RecordRow, sent: Fields, stored: Fields): Fields {
+  if (!change.data && change.updatedAt > current.updatedAt) return stored;
+  const differing = changedKeys(stored, sent).map((key) => [key, ANOTHER_VALUE] as const);
+  return new Map([...stored, ...differing]);
+}

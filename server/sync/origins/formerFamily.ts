@@ -1,0 +1,55 @@
+import type { PushResult } from '@plumlet/core/api/sync';
+import { problemWithData } from '@plumlet/core/records/anyRecord';
+import { rulesOf } from '@plumlet/core/records/kinds';
+
+import { keptRecord } from '../../records/formerFamily';
+import type { Batch, Sender } from '../Batch';
+import type { Change } from '../Change';
+import { withoutHiddenPhotos } from '../amendChange';
+import { appliedAs } from '../verdicts';
+import { applyEdit } from './edit';
+import { applyFromBeforeRestore } from './restore';
+
+/** It was written for a family that the sender has since left. */
+export function isFromFormerFamily(change: Change, { familyId }: Sender): boolean {
+  if (rulesOf(change.kind).space === 'personal' || change.resentFrom === 'personal') return false;
+  return !familyId || (change.familyId ?? familyId) !== familyId;
+}
+
+export const keptIdOf = (change: Change, userId: string) =>
+  keptRecord(change, { userId, familyId: change.familyId }).id;
+
+/** Stores it as private, for the sender alone. */
+export function applyFromFormerFamily(change: Change, batch: Batch): PushResult {
+  // What was sent before a restore has stayed with that family, unless it left with its author.
+  if (change.resentFrom && !rulesOf(change.kind).onlyAuthorEdits)
+    return storedElsewhere(change, batch);
+
+  const kept = asKept(change, batch);
+  const result = change.resentFrom ? applyFromBeforeRestore(kept, batch) : applyEdit(kept, batch);
+  return kept.id === change.id ? result : storedElsewhere(change, batch);
+}
+
+function asKept(change: Change, batch: Batch): Change {
+  const keeper = { userId: batch.sender.userId, familyId: change.familyId };
+  const data = withoutHiddenPhotos(change, batch);
+  const isWholeBase = !problemWithData(change.kind, change.base);
+  return {
+    ...change,
+    ...keptRecord({ ...change, data }, keeper),
+    base: isWholeBase ? keptRecord({ ...change, data: change.base }, keeper).data : {},
+    space: 'personal',
+    isAmended: true,
+  };
+}
+
+/** Has the phone drop its row, or take the present family's under that id. */
+export function storedElsewhere(change: Change, batch: Batch): PushResult {
+  const tombstone = {
+    ...change,
+    space: 'shared',
+    authorId: batch.sender.userId,
+    data: null,
+  } as const;
+  return appliedAs(batch.current(change.id) ?? tombstone);
+}

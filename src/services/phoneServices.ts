@@ -1,0 +1,66 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import axios from 'axios';
+import { randomUUID } from 'expo-crypto';
+import { Linking, Platform } from 'react-native';
+
+import type { Services } from './Services';
+import { Session } from './session/Session';
+import { workInBackground } from './session/workInBackground';
+import { Playback } from './voice/Playback';
+import { CheckoutView } from './device/CheckoutView';
+import { defineBackgroundTask } from './device/backgroundTask';
+import { biometrics } from './device/biometrics';
+import { connectivity } from './device/connectivity';
+import { databases } from './device/databases';
+import { DatePicker } from './device/DatePicker';
+import { haptics } from './device/haptics';
+import { healthConnect } from './device/health/healthConnect';
+import { healthKit } from './device/health/healthKit';
+import { keepAwake } from './device/keepAwake';
+import { mediaFolderOf } from './device/mediaFolder';
+import { microphone } from './device/microphone';
+import { notifications } from './device/notifications';
+import { packing } from './device/packing';
+import { photoSource } from './device/photoSource';
+import { printer } from './device/printer';
+import { privacyCover } from './device/privacyCover';
+import { secrets } from './device/secrets';
+import { sharing } from './device/sharing';
+import { textSharing } from './device/textSharing';
+import { speaker } from './device/speaker';
+import { voiceInbox } from './device/voiceInbox';
+
+const adapters = {
+  CheckoutView,
+  biometrics,
+  connectivity,
+  databases,
+  DatePicker,
+  haptics,
+  httpAdapter: axios.getAdapter('xhr'),
+  mediaFolderOf,
+  microphone,
+  newId: randomUUID,
+  notifications,
+  openSettings: () => Linking.openSettings(),
+  health: Platform.OS === 'ios' ? healthKit : healthConnect,
+  keepAwake,
+  packing,
+  photos: photoSource,
+  playback: new Playback(speaker),
+  printer,
+  privacyCover,
+  secrets,
+  sharing,
+  SheetTextInput: BottomSheetTextInput,
+  voiceInbox,
+  textSharing,
+};
+
+export function phoneServices(apiUrl: string): Services {
+  const session = new Session({ ...adapters, apiUrl });
+  const backgroundTask = defineBackgroundTask('background-sync', () =>
+    workInBackground(session, notifications),
+  );
+  return { ...adapters, apiUrl, session, backgroundTask };
+}

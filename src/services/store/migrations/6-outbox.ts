@@ -1,0 +1,114 @@
+import { holdFiles } from './2-files';
+import { indexStory } from './3-reading';
+
+const outboxTable = `
+  -- The changes that the server has yet to take. outbox.ts describes the columns.
+  CREATE TABLE outbox (
+    position INTEGER PRIMARY KEY,
+    record_id TEXT NOT NULL,
+    edit_id TEXT NOT NULL,
+    resent_from TEXT,
+    family_id TEXT,
+    updated_at TEXT NOT NULL,
+    synced_at TEXT,
+    synced_data TEXT,
+    base TEXT,
+    data TEXT
+  );
+  CREATE INDEX outbox_by_record ON outbox (record_id);
+  ${holdFiles('outbox', 'position', 'data')}
+
+  INSERT INTO outbox (record_id, edit_id, resent_from, family_id, updated_at, synced_at, data)
+  SELECT id, edit_id, iif(base_updated_at = updated_at, space, NULL), family_id, updated_at,
+    base_updated_at, data
+  FROM records WHERE edit_id IS NOT NULL ORDER BY updated_at;`;
+
+const asChild = (data: string) =>
+  `iif(${data} ->> 'date' IS NULL, ${data}, json_object('birthDate', ${data} ->> 'date'))`;
+
+// An unsent name or date becomes an edit of that one field, from a value that is no longer known.
+const firstChild = `
+  INSERT OR REPLACE INTO records (id, kind, space, author_id, updated_at, data)
+  SELECT 'child', 'child', 'shared', author_id, max(updated_at), json_object(
+    'name', coalesce((SELECT data ->> 'name' FROM records WHERE id = 'babyName'), ''),
+    'birthDate', (SELECT data ->> 'date' FROM records WHERE id = 'birthDate')
+  )
+  FROM records WHERE id IN ('babyName', 'birthDate') HAVING count(*) > 0;
+
+  UPDATE outbox SET record_id = 'child', data = child.data,
+    base = json_set(child.data, iif(record_id = 'babyName', '$.name', '$.birthDate'), '?')
+  FROM records AS child WHERE child.id = 'child' AND record_id IN ('babyName', 'birthDate');
+  DELETE FROM records WHERE id IN ('babyName', 'birthDate');
+
+  -- Those that are left were kept from a former family.
+  UPDATE outbox SET data = ${asChild('data')}
+  WHERE record_id IN (SELECT id FROM records WHERE kind = 'birthDate');
+  UPDATE records SET kind = 'child', data = ${asChild('data')} WHERE kind IN ('babyName', 'birthDate');`;
+
+// SQLite can't make a generated column a plain one, so the table is made anew, with all that hung on it.
+const recordsTable = `
+  CREATE TABLE new_records (
+    id TEXT PRIMARY KEY,
+    kind TEXT NOT NULL,
+    space TEXT NOT NULL,
+    author_id TEXT,
+    updated_at TEXT NOT NULL,
+    -- Why the server refused this phone's change.
+    rejection TEXT,
+    -- The app fills these in from the kind's rules, once it knows the kind.
+    is_indexed INTEGER NOT NULL,
+    happened_at TEXT,
+    entry_type TEXT,
+    data TEXT
+  );
+  INSERT INTO new_records
+  SELECT id, kind, space, author_id, updated_at, rejection, happened_at IS NOT NULL OR data IS NULL,
+    happened_at, entry_type, data
+  FROM records;
+  DROP TABLE records;
+  ALTER TABLE new_records RENAME TO records;
+
+  CREATE INDEX records_to_index ON records (kind) WHERE NOT is_indexed;
+  CREATE INDEX records_by_kind ON records (kind, happened_at, id) WHERE data IS NOT NULL;
+  CREATE INDEX timeline ON records (entry_type, happened_at, id) WHERE entry_type IS NOT NULL;
+  CREATE INDEX deleted_memories ON records (updated_at)
+    WHERE kind = 'memory' AND data ->> 'deletedAt' IS NOT NULL;
+  CREATE INDEX kept_copies ON records (data ->> 'keptFromId')
+    WHERE kind = 'memory' AND data ->> 'keptFromId' IS NOT NULL;
+  CREATE INDEX care_by_instant ON records (data ->> 'kind', unixepoch(happened_at), updated_at)
+    WHERE kind = 'careEntry';
+  CREATE INDEX bottles_by_instant ON records (unixepoch(happened_at), updated_at)
+    WHERE kind = 'careEntry' AND data ->> 'ml' IS NOT NULL;
+  CREATE INDEX running_care ON records (kind)
+    WHERE kind = 'careEntry' AND data ->> 'end' IS NULL
+      AND (data ->> 'kind' IN ('sleep', 'nap') OR data ->> 'feedType' IN ('breastL', 'breastR'));
+  CREATE INDEX flow_days ON records (happened_at)
+    WHERE kind = 'cycleDay' AND data ->> 'flow' <> 'none';
+
+  ${holdFiles('records', 'id', 'data')}
+  CREATE TRIGGER story_inserted AFTER INSERT ON records WHEN new.kind IN ('memory', 'birthStory') BEGIN
+    ${indexStory}
+  END;
+  CREATE TRIGGER story_updated AFTER UPDATE OF data, author_id ON records
+  WHEN new.kind IN ('memory', 'birthStory') BEGIN
+    DELETE FROM stories WHERE id = old.id;
+    ${indexStory}
+  END;
+  CREATE TRIGGER story_deleted AFTER DELETE ON records WHEN old.kind IN ('memory', 'birthStory') BEGIN
+    DELETE FROM stories WHERE id = old.id;
+  END;`;
+
+// A draft now holds the record that it began from. One that is no longer on the phone counts as none.
+const draftBases = `
+  UPDATE phone_values SET value = json_set(
+    json_remove(value, '$.values.madeFrom', '$.values.opened'),
+    '$.base',
+    json(coalesce(value -> '$.values.opened', (
+      SELECT data FROM records
+      WHERE id = replace(substr(name, 7), 'memory:', '') AND updated_at = value ->> '$.values.madeFrom'
+    )))
+  )
+  WHERE name GLOB 'draft:*';
+  DELETE FROM phone_values WHERE name GLOB 'tiedStamp:*';`;
+
+export const outbox = outboxTable + firstChild + recordsTable + draftBases;
