@@ -1,7 +1,5 @@
 import { useFonts } from 'expo-font';
-import { NavigationBar } from 'expo-navigation-bar';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -9,12 +7,13 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ICON_FONT_FILES } from './src/components/Icon';
+import { SystemBars } from './src/components/SystemBars';
 import { ServicesContext } from './src/contexts/ServicesContext';
 import { SessionProvider } from './src/contexts/SessionContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { TroubleScreen } from './src/screens/account/TroubleScreen';
 import type { Services } from './src/services/Services';
-import { paperTheme } from './src/styles/theme';
+import { lightTheme } from './src/styles/theme';
 import { FONT_FILES } from './src/styles/typography';
 
 // The splash stays until the root navigator knows which screen comes first.
@@ -28,9 +27,8 @@ export function App({ services }: { services: Services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <PaperProvider theme={paperTheme}>
-            <StatusBar style="dark" />
-            <NavigationBar style="dark" />
+          <PaperProvider theme={lightTheme}>
+            <SystemBars />
             <ServicesContext value={services}>
               <SessionProvider>
                 <ErrorBoundary

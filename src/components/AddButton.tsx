@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, shadows, space } from '../styles/tokens';
+import { shadows, type Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
+import { space } from '../styles/tokens';
 import { IconButton } from './IconButton';
 
 const SIZE = 56;
@@ -10,25 +12,21 @@ export const ADD_BUTTON_CLEARANCE = SIZE + space.xxl;
 
 /** Floats over the bottom corner of a tab. */
 export function AddButton({ label, onPress }: { label: string; onPress: () => void }) {
+  const styles = useStyles(themedStyles);
   return (
-    <IconButton
-      icon="add"
-      label={label}
-      color={colors.white}
-      onPress={onPress}
-      style={styles.button}
-    />
+    <IconButton icon="add" label={label} color="onAction" onPress={onPress} style={styles.button} />
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
-    position: 'absolute',
-    right: space.gutter,
-    bottom: space.lg,
-    width: SIZE,
-    height: SIZE,
-    backgroundColor: colors.action,
-    boxShadow: shadows.raised,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    button: {
+      position: 'absolute',
+      right: space.gutter,
+      bottom: space.lg,
+      width: SIZE,
+      height: SIZE,
+      backgroundColor: colors.action,
+      boxShadow: shadows(colors).raised,
+    },
+  });

@@ -1,21 +1,24 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radius, space, tints, TOUCH_SIZE } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
 
-const TONES = {
-  primary: { fill: colors.action, text: colors.white },
-  soft: tints.violet,
-  quiet: { fill: 'transparent', text: colors.action },
-  danger: tints.pink,
-};
+const LABEL_COLORS = {
+  primary: 'onAction',
+  soft: 'violetInk',
+  quiet: 'action',
+  danger: 'pinkInk',
+} as const;
 
 interface Props {
   label: string;
   onPress: () => void;
-  tone?: keyof typeof TONES;
+  tone?: keyof typeof LABEL_COLORS;
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
@@ -24,23 +27,20 @@ interface Props {
 }
 
 export function Button({ label, onPress, tone = 'primary', icon, busy, disabled, style }: Props) {
-  const { fill, text } = TONES[tone];
+  const styles = useStyles(themedStyles);
+  const color = LABEL_COLORS[tone];
   return (
     <Tappable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor: fill }, style]}
+      style={[styles.button, styles[tone], style]}
     >
-      {busy ? (
-        <ActivityIndicator color={text} />
-      ) : (
-        icon && <Icon name={icon} size={20} color={text} />
-      )}
+      {busy ? <Spinner color={color} /> : icon && <Icon name={icon} size={20} color={color} />}
       <AppText
         variant={tone === 'quiet' ? 'label' : 'button'}
-        color={text}
+        color={color}
         align="center"
         style={styles.label}
       >
@@ -50,16 +50,21 @@ export function Button({ label, onPress, tone = 'primary', icon, busy, disabled,
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
-    minHeight: TOUCH_SIZE + space.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderRadius: radius.button,
-  },
-  label: { flexShrink: 1 },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    button: {
+      minHeight: TOUCH_SIZE + space.xs,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: space.sm,
+      paddingHorizontal: space.lg,
+      paddingVertical: space.sm,
+      borderRadius: radius.button,
+    },
+    primary: { backgroundColor: colors.action },
+    soft: { backgroundColor: colors.violetFill },
+    quiet: {},
+    danger: { backgroundColor: colors.pinkFill },
+    label: { flexShrink: 1 },
+  });

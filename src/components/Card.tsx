@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radius, shadows, space, tints, type Tint } from '../styles/tokens';
+import { shadows, tintRoles, type Colors, type Tint } from '../styles/colors';
+import { useColors, useStyles } from '../styles/theme';
+import { radius, space } from '../styles/tokens';
 
 interface Props {
   children: ReactNode;
@@ -12,19 +14,26 @@ interface Props {
 }
 
 export function Card({ children, tint, padding = 'all', style }: Props) {
-  const tinted = tint && { backgroundColor: tints[tint].fill, borderColor: tints[tint].border };
+  const colors = useColors();
+  const styles = useStyles(themedStyles);
+  const roles = tint && tintRoles(tint);
+  const tinted = roles && {
+    backgroundColor: colors[roles.fill],
+    borderColor: colors[roles.border],
+  };
   return <View style={[styles.card, styles[padding], tinted, style]}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
-  card: {
-    backgroundColor: colors.white,
-    borderColor: colors.hairline,
-    borderWidth: 1,
-    borderRadius: radius.card,
-    boxShadow: shadows.card,
-  },
-  all: { padding: space.lg, gap: space.sm },
-  rows: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  none: { overflow: 'hidden' },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    card: {
+      backgroundColor: colors.surface,
+      borderColor: colors.hairline,
+      borderWidth: 1,
+      borderRadius: radius.card,
+      boxShadow: shadows(colors).card,
+    },
+    all: { padding: space.lg, gap: space.sm },
+    rows: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+    none: { overflow: 'hidden' },
+  });

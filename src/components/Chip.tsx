@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, space, tints, TOUCH_SIZE } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
@@ -13,6 +15,7 @@ interface Props {
 }
 
 export function Chip({ label, selected, onPress }: Props) {
+  const styles = useStyles(themedStyles);
   return (
     <Tappable
       role={selected === undefined ? 'button' : 'checkbox'}
@@ -21,7 +24,7 @@ export function Chip({ label, selected, onPress }: Props) {
       style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        <AppText variant="label" color={selected ? colors.white : colors.ink}>
+        <AppText variant="label" color={selected ? 'onAction' : 'ink'}>
           {label}
         </AppText>
       </View>
@@ -30,24 +33,26 @@ export function Chip({ label, selected, onPress }: Props) {
 }
 
 export function ChipRow({ children }: { children: ReactNode }) {
+  const styles = useStyles(themedStyles);
   return <View style={styles.row}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  target: {
-    minHeight: TOUCH_SIZE,
-    maxWidth: '100%',
-    justifyContent: 'center',
-    paddingVertical: space.xs,
-  },
-  chip: {
-    paddingHorizontal: space.md + 2,
-    paddingVertical: space.sm - 1,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: tints.teal.border,
-    backgroundColor: tints.teal.fill,
-  },
-  selected: { backgroundColor: colors.action, borderColor: colors.action },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+    target: {
+      minHeight: TOUCH_SIZE,
+      maxWidth: '100%',
+      justifyContent: 'center',
+      paddingVertical: space.xs,
+    },
+    chip: {
+      paddingHorizontal: space.md + 2,
+      paddingVertical: space.sm - 1,
+      borderRadius: radius.card,
+      borderWidth: 1,
+      borderColor: colors.tealBorder,
+      backgroundColor: colors.tealFill,
+    },
+    selected: { backgroundColor: colors.action, borderColor: colors.action },
+  });

@@ -16,9 +16,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../contexts/ServicesContext';
 import type { DatePickerProps } from '../services/device/DatePicker';
-import { colors, space } from '../styles/tokens';
+import { space } from '../styles/tokens';
 import { AppText } from './AppText';
-import { Field, fieldBox, type FieldProps } from './Field';
+import { Field, useFieldBox, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -98,6 +98,7 @@ interface PickerBoxProps extends Omit<DatePickerProps, 'onCancel'> {
 function PickerBox({ text, error, onPick, ...picker }: PickerBoxProps) {
   const { DatePicker } = useServices();
   const [isOpen, setOpen] = useState(false);
+  const fieldBox = useFieldBox({ error });
 
   function open() {
     Keyboard.dismiss();
@@ -114,12 +115,12 @@ function PickerBox({ text, error, onPick, ...picker }: PickerBoxProps) {
       <Tappable
         aria-label={`${picker.title}: ${text}`}
         onPress={open}
-        style={[fieldBox({ error }), styles.box]}
+        style={[fieldBox, styles.box]}
       >
         <Icon
           name={picker.mode === 'date' ? 'calendar-outline' : 'time-outline'}
           size={20}
-          color={colors.secondary}
+          color="secondaryInk"
         />
         <AppText variant="lead" style={styles.text}>
           {text}

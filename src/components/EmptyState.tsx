@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, space, type Tint } from '../styles/tokens';
+import type { Tint } from '../styles/colors';
+import { space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -17,7 +18,7 @@ export function EmptyState({ icon, tint = 'violet', message, action }: Props) {
   return (
     <View style={styles.empty}>
       <TintedIcon name={icon} tint={tint} size={56} />
-      <AppText align="center" color={colors.secondary}>
+      <AppText align="center" color="secondaryInk">
         {message}
       </AppText>
       {action && <Button tone="soft" {...action} />}

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useFamily } from '../contexts/FamilyContext';
-import { colors, radius, space, tints, TOUCH_SIZE } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PlumletMark } from './PlumletMark';
@@ -11,6 +13,7 @@ import { Bar, BAR_TEXT_SCALE } from './TopBar';
 
 /** The bar over each tab. */
 export function FamilyBar() {
+  const styles = useStyles(themedStyles);
   const navigation = useNavigation();
   const { babyName, stage } = useFamily();
   // While trying, and after a loss, there is no one to name yet.
@@ -34,36 +37,37 @@ export function FamilyBar() {
         style={styles.target}
       >
         <View style={styles.disc}>
-          <Icon name="people" size={18} color={colors.white} />
+          <Icon name="people" size={18} color="onAction" />
         </View>
       </Tappable>
     </Bar>
   );
 }
 
-const styles = StyleSheet.create({
-  pill: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    marginLeft: space.md,
-    paddingVertical: space.xs + 1,
-    paddingLeft: space.sm,
-    paddingRight: space.lg,
-    borderRadius: radius.round,
-    backgroundColor: tints.violet.fill,
-  },
-  name: { flexShrink: 1 },
-  target: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space.md },
-  disc: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    borderWidth: 2,
-    borderColor: colors.white,
-    backgroundColor: colors.action,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    pill: {
+      flexShrink: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.xs,
+      marginLeft: space.md,
+      paddingVertical: space.xs + 1,
+      paddingLeft: space.sm,
+      paddingRight: space.lg,
+      borderRadius: radius.round,
+      backgroundColor: colors.violetFill,
+    },
+    name: { flexShrink: 1 },
+    target: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space.md },
+    disc: {
+      width: 36,
+      height: 36,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.round,
+      borderWidth: 2,
+      borderColor: colors.surface,
+      backgroundColor: colors.action,
+    },
+  });

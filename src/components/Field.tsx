@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { colors, radius, space, tints, TOUCH_SIZE } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../styles/tokens';
 import { AppText } from './AppText';
 
 export interface FieldProps {
@@ -13,6 +15,7 @@ export interface FieldProps {
 
 /** A control with its label above it, and its error or hint beneath. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  const styles = useStyles(themedStyles);
   useAnnouncement(error);
   const note = error ?? hint;
   return (
@@ -20,7 +23,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
       <AppText variant="label">{label}</AppText>
       {children}
       {note ? (
-        <AppText variant="caption" color={error ? colors.danger : undefined}>
+        <AppText variant="caption" color={error ? 'danger' : undefined}>
           {note}
         </AppText>
       ) : null}
@@ -28,24 +31,24 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
   );
 }
 
-/** The box that a typed or picked value sits in. */
-export const fieldBox = ({ error, isFocused }: { error?: string; isFocused?: boolean }) => [
-  styles.box,
-  isFocused && styles.focused,
-  Boolean(error) && styles.invalid,
-];
+/** The style of the box that a typed or picked value sits in. */
+export function useFieldBox({ error, isFocused }: { error?: string; isFocused?: boolean } = {}) {
+  const styles = useStyles(themedStyles);
+  return [styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid];
+}
 
-const styles = StyleSheet.create({
-  field: { gap: space.xs + 2 },
-  box: {
-    minHeight: TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 2,
-    borderRadius: radius.field,
-    borderColor: tints.teal.border,
-    backgroundColor: colors.field,
-  },
-  focused: { borderColor: colors.action },
-  invalid: { borderColor: colors.danger },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    field: { gap: space.xs + 2 },
+    box: {
+      minHeight: TOUCH_SIZE,
+      flexDirection: 'row',
+      alignItems: 'center',
+      borderWidth: 2,
+      borderRadius: radius.field,
+      borderColor: colors.tealBorder,
+      backgroundColor: colors.field,
+    },
+    focused: { borderColor: colors.action },
+    invalid: { borderColor: colors.danger },
+  });

@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
-import { colors } from '../styles/tokens';
+import type { ColorRole } from '../styles/colors';
+import { useColors } from '../styles/theme';
 
 /** What Ionicons lacks. Paper bundles the font that these come from anyway. */
 const MATERIAL_NAMES = [
@@ -26,15 +27,16 @@ const isMaterial = (name: IconName): name is MaterialName =>
 interface Props {
   name: IconName;
   size?: number;
-  color?: string;
+  color?: ColorRole;
   /** Only for an icon that says something which no text beside it does. */
   label?: string;
 }
 
-export function Icon({ name, size = 22, color = colors.ink, label }: Props) {
+export function Icon({ name, size = 22, color = 'ink', label }: Props) {
+  const colors = useColors();
   const props = {
     size,
-    color,
+    color: colors[color],
     // The two fonts differ in their own line heights.
     style: { lineHeight: size },
     role: label ? ('img' as const) : undefined,

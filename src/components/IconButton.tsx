@@ -1,5 +1,6 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import type { ColorRole } from '../styles/colors';
 import { radius, TOUCH_SIZE } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -8,7 +9,7 @@ interface Props {
   icon: IconName;
   label: string;
   onPress: () => void;
-  color?: string;
+  color?: ColorRole;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { colors, space } from '../styles/tokens';
+import { space } from '../styles/tokens';
 import { EmptyState } from './EmptyState';
+import { Spinner } from './Spinner';
 
 interface Props<Data> {
   query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
@@ -13,7 +14,7 @@ interface Props<Data> {
 export function Loaded<Data>({ query, children }: Props<Data>) {
   if (query.data !== undefined) return children(query.data);
   if (!query.isError) {
-    return <ActivityIndicator aria-label="Loading" color={colors.action} style={styles.spinner} />;
+    return <Spinner aria-label="Loading" style={styles.spinner} />;
   }
   return (
     <EmptyState

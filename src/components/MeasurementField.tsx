@@ -2,7 +2,7 @@ import type { MeasurementInput } from '@plumlet/core/units/measurementInput';
 import { fieldUnits } from '@plumlet/core/units/measures';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, space } from '../styles/tokens';
+import { space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
 import { TextBox } from './TextField';
@@ -40,7 +40,7 @@ export function MeasurementField({ value, onChange, ...field }: Props) {
               value={value.typed[box]}
               onChangeText={(text) => type(box, text)}
               trailing={
-                <AppText aria-hidden variant="label" color={colors.secondary} style={styles.symbol}>
+                <AppText aria-hidden variant="label" color="secondaryInk" style={styles.symbol}>
                   {symbol}
                 </AppText>
               }

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, tints, type Tint } from '../styles/tokens';
+import { tintRoles, type Tint } from '../styles/colors';
+import { useColors } from '../styles/theme';
+import { radius, space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -19,11 +21,12 @@ export function Notice({
   icon = 'information-circle-outline',
   action,
 }: Props) {
-  const { fill, border, text } = tints[tint];
+  const colors = useColors();
+  const { fill, border, ink } = tintRoles(tint);
   return (
-    <View style={[styles.notice, { backgroundColor: fill, borderColor: border }]}>
+    <View style={[styles.notice, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
       <View style={styles.line}>
-        <Icon name={icon} size={20} color={text} />
+        <Icon name={icon} size={20} color={ink} />
         <AppText style={styles.words}>{children}</AppText>
       </View>
       {action && <Button tone="quiet" {...action} style={styles.action} />}

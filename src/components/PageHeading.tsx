@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, space } from '../styles/tokens';
+import { space } from '../styles/tokens';
 import { AppText } from './AppText';
 
 interface Props {
@@ -16,7 +16,7 @@ export function PageHeading({ eyebrow, title, children }: Props) {
       <AppText variant="eyebrow">{eyebrow}</AppText>
       <AppText variant="title">{title}</AppText>
       {children ? (
-        <AppText color={colors.secondary} style={styles.words}>
+        <AppText color="secondaryInk" style={styles.words}>
           {children}
         </AppText>
       ) : null}

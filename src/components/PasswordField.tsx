@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { colors } from '../styles/tokens';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -16,7 +15,7 @@ export function PasswordField({ isNew, ...field }: TextFieldProps & { isNew?: bo
         <IconButton
           icon={isShown ? 'eye-off-outline' : 'eye-outline'}
           label={isShown ? 'Hide what I typed' : 'Show what I typed'}
-          color={colors.secondary}
+          color="secondaryInk"
           onPress={() => setShown(!isShown)}
         />
       }

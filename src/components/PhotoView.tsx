@@ -2,7 +2,8 @@ import { Image, type ImageContentFit } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useMediaUri } from '../hooks/useMediaUri';
-import { tileColors, tints } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
 import { Icon } from './Icon';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 }
 
 export function PhotoView({ id, label, full, zoomable, fit = 'cover', style }: Props) {
+  const styles = useStyles(themedStyles);
   const thumbUri = useMediaUri(id, 'thumb').data;
   const fullUri = useMediaUri(full ? id : null, 'photo').data;
   const uri = fullUri ?? thumbUri;
@@ -36,17 +38,18 @@ export function PhotoView({ id, label, full, zoomable, fit = 'cover', style }: P
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon name="image-outline" color={tileColors.lilac} />
+        <Icon name="image-outline" color="lilacAccent" />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: tints.violet.fill,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    frame: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      backgroundColor: colors.violetFill,
+    },
+  });

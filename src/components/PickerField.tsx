@@ -2,11 +2,13 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { colors, radius, space, TOUCH_SIZE } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useColors, useStyles } from '../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../styles/tokens';
 import { fonts } from '../styles/typography';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Field, fieldBox, type FieldProps } from './Field';
+import { Field, useFieldBox, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
@@ -20,12 +22,13 @@ interface Props<Value extends string> extends FieldProps {
 /** One choice from a short list: a menu on Android, and a wheel in a sheet on iOS. */
 export function PickerField<Value extends string>(props: Props<Value>) {
   const { label, hint, error } = props;
+  const fieldBox = useFieldBox({ error });
   return (
     <Field label={label} hint={hint} error={error}>
       {Platform.OS === 'ios' ? (
         <WheelInSheet {...props} />
       ) : (
-        <View style={fieldBox({ error })}>
+        <View style={fieldBox}>
           <Choices {...props} />
         </View>
       )}
@@ -34,8 +37,10 @@ export function PickerField<Value extends string>(props: Props<Value>) {
 }
 
 function WheelInSheet<Value extends string>(props: Props<Value>) {
+  const styles = useStyles(themedStyles);
   const { label, error, value, options } = props;
   const [isOpen, setOpen] = useState(false);
+  const fieldBox = useFieldBox({ error, isFocused: isOpen });
   const chosen = options.find((option) => option.value === value)?.label ?? value;
 
   return (
@@ -43,12 +48,12 @@ function WheelInSheet<Value extends string>(props: Props<Value>) {
       <Tappable
         aria-label={`${label}: ${chosen}`}
         onPress={() => setOpen(true)}
-        style={[fieldBox({ error, isFocused: isOpen }), styles.box]}
+        style={[fieldBox, styles.box]}
       >
         <AppText variant="lead" style={styles.chosen}>
           {chosen}
         </AppText>
-        <Icon name="chevron-down" size={18} color={colors.secondary} />
+        <Icon name="chevron-down" size={18} color="secondaryInk" />
       </Tappable>
       {isOpen && (
         <Sheet title={label} holdsWheel onClose={() => setOpen(false)}>
@@ -61,13 +66,15 @@ function WheelInSheet<Value extends string>(props: Props<Value>) {
 }
 
 function Choices<Value extends string>({ label, value, options, onChange }: Props<Value>) {
+  const colors = useColors();
+  const styles = useStyles(themedStyles);
   return (
     <Picker
       accessibilityLabel={label}
       mode="dropdown"
       selectedValue={value}
       onValueChange={(chosen) => onChange(chosen)}
-      dropdownIconColor={colors.secondary}
+      dropdownIconColor={colors.secondaryInk}
       style={Platform.OS !== 'ios' && styles.menu}
       itemStyle={styles.wheelItem}
     >
@@ -78,20 +85,21 @@ function Choices<Value extends string>({ label, value, options, onChange }: Prop
   );
 }
 
-const styles = StyleSheet.create({
-  box: { paddingHorizontal: space.md, gap: space.sm },
-  chosen: { flex: 1 },
-  menu: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_SIZE,
-    marginHorizontal: space.sm,
-    borderWidth: 0,
-    borderRadius: radius.field,
-    backgroundColor: colors.field,
-    fontFamily: fonts.regular,
-    fontSize: 16,
-    color: colors.ink,
-  },
-  wheelItem: { fontFamily: fonts.medium, fontSize: 18, color: colors.ink },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    box: { paddingHorizontal: space.md, gap: space.sm },
+    chosen: { flex: 1 },
+    menu: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: TOUCH_SIZE,
+      marginHorizontal: space.sm,
+      borderWidth: 0,
+      borderRadius: radius.field,
+      backgroundColor: colors.field,
+      fontFamily: fonts.regular,
+      fontSize: 16,
+      color: colors.ink,
+    },
+    wheelItem: { fontFamily: fonts.medium, fontSize: 18, color: colors.ink },
+  });

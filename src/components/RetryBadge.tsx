@@ -5,13 +5,16 @@ import { useSnackbar } from '../contexts/SnackbarContext';
 import { useFailedUploads } from '../hooks/useFailedUploads';
 import { backUpAgain } from '../services/journal/backup';
 import { problemText } from '../services/problemText';
-import { radius, space, tints, TOUCH_SIZE } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
 /** Shows only while the upload of one of these files keeps failing. */
 export function RetryBadge({ mediaIds }: { mediaIds: string[] }) {
+  const styles = useStyles(themedStyles);
   const account = useAccount();
   const showSnackbar = useSnackbar();
   const failed = useFailedUploads();
@@ -25,8 +28,8 @@ export function RetryBadge({ mediaIds }: { mediaIds: string[] }) {
   return (
     <Tappable onPress={retry} style={styles.target}>
       <View style={styles.badge}>
-        <Icon name="refresh" size={16} color={tints.pink.text} />
-        <AppText variant="caption" color={tints.pink.text} style={styles.words}>
+        <Icon name="refresh" size={16} color="pinkInk" />
+        <AppText variant="caption" color="pinkInk" style={styles.words}>
           Not backed up yet · Retry
         </AppText>
       </View>
@@ -34,18 +37,19 @@ export function RetryBadge({ mediaIds }: { mediaIds: string[] }) {
   );
 }
 
-const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_SIZE, alignSelf: 'flex-start', justifyContent: 'center' },
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs + 2,
-    borderWidth: 1,
-    borderRadius: radius.card,
-    borderColor: tints.pink.border,
-    backgroundColor: tints.pink.fill,
-  },
-  words: { flexShrink: 1 },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    target: { minHeight: TOUCH_SIZE, alignSelf: 'flex-start', justifyContent: 'center' },
+    badge: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.xs,
+      paddingHorizontal: space.md,
+      paddingVertical: space.xs + 2,
+      borderWidth: 1,
+      borderRadius: radius.card,
+      borderColor: colors.pinkBorder,
+      backgroundColor: colors.pinkFill,
+    },
+    words: { flexShrink: 1 },
+  });

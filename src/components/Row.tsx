@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, space, TOUCH_SIZE, type Tint } from '../styles/tokens';
+import type { Tint } from '../styles/colors';
+import { space, TOUCH_SIZE } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -35,7 +36,7 @@ export function Row({ title, detail, icon, tint, leading, trailing, lines, onPre
           </AppText>
         ) : null}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color={colors.secondary} />)}
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="secondaryInk" />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -4,7 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, space } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
+import { space } from '../styles/tokens';
 
 interface Props {
   bar: ReactNode;
@@ -17,6 +19,7 @@ interface Props {
 
 /** A bar over a white page that keeps clear of the keyboard and the home bar. */
 export function Screen({ bar, children, scrolls = true, footer }: Props) {
+  const styles = useStyles(themedStyles);
   const { bottom } = useSafeAreaInsets();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
   return (
@@ -47,10 +50,16 @@ export function Screen({ bar, children, scrolls = true, footer }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.white },
-  page: { flexGrow: 1, paddingHorizontal: space.gutter, paddingVertical: space.lg, gap: space.md },
-  // With large text on a small phone, a footer would leave no room for the page.
-  footerFrame: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
-  footer: { paddingHorizontal: space.gutter, paddingVertical: space.md, gap: space.sm },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    page: {
+      flexGrow: 1,
+      paddingHorizontal: space.gutter,
+      paddingVertical: space.lg,
+      gap: space.md,
+    },
+    // With large text on a small phone, a footer would leave no room for the page.
+    footerFrame: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+    footer: { paddingHorizontal: space.gutter, paddingVertical: space.md, gap: space.sm },
+  });

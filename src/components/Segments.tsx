@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, space, tints, TOUCH_SIZE } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
@@ -18,6 +20,7 @@ interface Props<Value> {
 
 /** One choice among a few, all in view. */
 export function Segments<Value>({ label, options, value, onChange }: Props<Value>) {
+  const styles = useStyles(themedStyles);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -31,7 +34,7 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
             style={styles.target}
           >
             <View style={[styles.segment, isChosen && styles.chosen]}>
-              <AppText variant="label" color={isChosen ? colors.white : colors.ink}>
+              <AppText variant="label" color={isChosen ? 'onAction' : 'ink'}>
                 {option.label}
               </AppText>
             </View>
@@ -42,21 +45,22 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
   );
 }
 
-const styles = StyleSheet.create({
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingHorizontal: space.xs,
-    borderRadius: radius.sheet,
-    backgroundColor: tints.teal.fill,
-  },
-  target: { flexGrow: 1, minHeight: TOUCH_SIZE, paddingVertical: space.xs },
-  segment: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderRadius: radius.card,
-  },
-  chosen: { backgroundColor: colors.action },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    track: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      paddingHorizontal: space.xs,
+      borderRadius: radius.sheet,
+      backgroundColor: colors.tealFill,
+    },
+    target: { flexGrow: 1, minHeight: TOUCH_SIZE, paddingVertical: space.xs },
+    segment: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: space.sm,
+      borderRadius: radius.card,
+    },
+    chosen: { backgroundColor: colors.action },
+  });

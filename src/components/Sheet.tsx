@@ -9,7 +9,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
-import { colors, radius, space } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
+import { radius, space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { useCoverScreens } from './BehindSheets';
 import { IconButton } from './IconButton';
@@ -28,6 +30,7 @@ interface Props {
 
 /** A short task over the screen. It is open while mounted: `{isOpen && <Sheet … />}`. */
 export function Sheet({ title, action, holdsWheel, onClose, children }: Props) {
+  const styles = useStyles(themedStyles);
   const sheet = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
 
@@ -61,7 +64,7 @@ export function Sheet({ title, action, holdsWheel, onClose, children }: Props) {
               {title}
             </AppText>
             {action}
-            <IconButton icon="close" label="Close" color={colors.secondary} onPress={onClose} />
+            <IconButton icon="close" label="Close" color="secondaryInk" onPress={onClose} />
           </View>
           <InSheetContext value>{children}</InSheetContext>
         </View>
@@ -71,13 +74,24 @@ export function Sheet({ title, action, holdsWheel, onClose, children }: Props) {
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.4} />;
+  const styles = useStyles(themedStyles);
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.4}
+      style={[props.style, styles.backdrop]}
+    />
+  );
 }
 
-const styles = StyleSheet.create({
-  background: { borderRadius: radius.sheet },
-  handle: { backgroundColor: colors.muted },
-  content: { paddingHorizontal: space.gutter, gap: space.md },
-  head: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
-  title: { flex: 1 },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    backdrop: { backgroundColor: colors.sheetBackdrop },
+    background: { borderRadius: radius.sheet, backgroundColor: colors.surface },
+    handle: { backgroundColor: colors.muted },
+    content: { paddingHorizontal: space.gutter, gap: space.md },
+    head: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+    title: { flex: 1 },
+  });

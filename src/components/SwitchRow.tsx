@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { colors } from '../styles/tokens';
+import { useColors } from '../styles/theme';
 import { Row, type RowProps } from './Row';
 import { Tappable } from './Tappable';
 
@@ -13,11 +13,12 @@ interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'tint'> {
 
 /** The whole row is the switch, so that it is one large target with one label. */
 export function SwitchRow({ value, onChange, disabled, ...row }: Props) {
+  const colors = useColors();
   const picture = (
     <View aria-hidden style={styles.picture}>
       <Switch
         value={value}
-        thumbColor={colors.white}
+        thumbColor={colors.switchThumb}
         trackColor={{ false: colors.muted, true: colors.action }}
         ios_backgroundColor={colors.muted}
       />

@@ -2,9 +2,11 @@ import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useServices } from '../contexts/ServicesContext';
-import { colors, space } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useColors, useStyles } from '../styles/theme';
+import { space } from '../styles/tokens';
 import { fonts, MAX_TEXT_SCALE } from '../styles/typography';
-import { Field, fieldBox, type FieldProps } from './Field';
+import { Field, useFieldBox, type FieldProps } from './Field';
 import { InSheetContext } from './Sheet';
 
 interface TextBoxProps extends TextInputProps {
@@ -24,15 +26,18 @@ export function TextField({ label, hint, error, ...box }: TextFieldProps) {
 }
 
 export function TextBox({ error, trailing, style, ...input }: TextBoxProps) {
+  const colors = useColors();
+  const styles = useStyles(themedStyles);
   const { SheetTextInput } = useServices();
   // A sheet lifts itself above the keyboard only for its own kind of input.
   const Input = use(InSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setFocused] = useState(false);
+  const fieldBox = useFieldBox({ error, isFocused });
 
   return (
-    <View style={fieldBox({ error, isFocused })}>
+    <View style={fieldBox}>
       <Input
-        placeholderTextColor={colors.secondary}
+        placeholderTextColor={colors.secondaryInk}
         cursorColor={colors.action}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
         onFocus={() => setFocused(true)}
@@ -45,14 +50,15 @@ export function TextBox({ error, trailing, style, ...input }: TextBoxProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    padding: space.md,
-    fontFamily: fonts.regular,
-    fontSize: 16,
-    color: colors.ink,
-  },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    input: {
+      flex: 1,
+      minWidth: 0,
+      padding: space.md,
+      fontFamily: fonts.regular,
+      fontSize: 16,
+      color: colors.ink,
+    },
+    multiline: { minHeight: 104, textAlignVertical: 'top' },
+  });

@@ -1,7 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactNode } from 'react';
 
-import { colors, radius, space, tileColors } from '../styles/tokens';
+import type { ColorRole } from '../styles/colors';
+import { useColors } from '../styles/theme';
+import { radius, space } from '../styles/tokens';
 import { fonts } from '../styles/typography';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -10,21 +12,23 @@ import { Tappable } from './Tappable';
 export interface TileProps {
   label: string;
   icon: IconName;
-  color: keyof typeof tileColors;
+  /** One of the accents. */
+  color: ColorRole;
   onPress: () => void;
 }
 
 export function Tile({ label, icon, color, onPress }: TileProps) {
+  const colors = useColors();
   // Four fit across the narrowest phone. With larger text they wrap.
   const flexBasis = 62 * useWindowDimensions().fontScale;
   return (
     <Tappable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.tile, { flexBasis, backgroundColor: tileColors[color] }]}
+      style={[styles.tile, { flexBasis, backgroundColor: colors[color] }]}
     >
-      <Icon name={icon} size={24} />
-      <AppText variant="caption" color={colors.ink} align="center" style={styles.label}>
+      <Icon name={icon} size={24} color="onAccent" />
+      <AppText variant="caption" color="onAccent" align="center" style={styles.label}>
         {label}
       </AppText>
     </Tappable>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { tints, type Tint } from '../styles/tokens';
+import { tintRoles, type Tint } from '../styles/colors';
+import { useColors } from '../styles/theme';
 import { Icon, type IconName } from './Icon';
 
 export const TINTED_ICON_SIZE = 40;
@@ -12,11 +13,17 @@ interface Props {
 }
 
 export function TintedIcon({ name, tint = 'teal', size = TINTED_ICON_SIZE }: Props) {
-  const { fill, text } = tints[tint];
-  const square = { width: size, height: size, borderRadius: size * 0.3, backgroundColor: fill };
+  const colors = useColors();
+  const { fill, ink } = tintRoles(tint);
+  const square = {
+    width: size,
+    height: size,
+    borderRadius: size * 0.3,
+    backgroundColor: colors[fill],
+  };
   return (
     <View style={[styles.centred, square]}>
-      <Icon name={name} size={size / 2} color={text} />
+      <Icon name={name} size={size / 2} color={ink} />
     </View>
   );
 }

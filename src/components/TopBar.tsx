@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radius, space, TOUCH_SIZE } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../styles/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
 
 /** Like the system's own bars, ours grow less than the page does with large text. */
@@ -13,6 +16,7 @@ export const BAR_TEXT_SCALE = 1.3;
 
 /** The aqua band under the status bar. */
 export function Bar({ children }: { children?: ReactNode }) {
+  const styles = useStyles(themedStyles);
   const { top } = useSafeAreaInsets();
   return <View style={[styles.bar, { paddingTop: top + space.sm }]}>{children}</View>;
 }
@@ -25,6 +29,7 @@ interface TopBarProps {
 }
 
 export function TopBar({ title, left = <BackButton />, right }: TopBarProps) {
+  const styles = useStyles(themedStyles);
   return (
     <Bar>
       <View style={styles.side}>{left}</View>
@@ -55,6 +60,7 @@ interface FormBarProps {
 }
 
 export function FormBar({ title, onCancel, onSave, isSaving }: FormBarProps) {
+  const styles = useStyles(themedStyles);
   function submit() {
     // The keyboard would hide the reason for a save that fails.
     Keyboard.dismiss();
@@ -72,9 +78,9 @@ export function FormBar({ title, onCancel, onSave, isSaving }: FormBarProps) {
     <Tappable aria-label="Save" disabled={isSaving} onPress={submit} style={styles.target}>
       <View style={styles.save}>
         {isSaving ? (
-          <ActivityIndicator color={colors.white} />
+          <Spinner color="onAction" />
         ) : (
-          <AppText variant="strong" color={colors.white} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          <AppText variant="strong" color="onAction" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             Save
           </AppText>
         )}
@@ -84,24 +90,25 @@ export function FormBar({ title, onCancel, onSave, isSaving }: FormBarProps) {
   return <TopBar title={title} left={cancel} right={save} />;
 }
 
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: space.sm,
-    paddingBottom: space.sm,
-    backgroundColor: colors.bar,
-  },
-  side: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, flexDirection: 'row' },
-  right: { justifyContent: 'flex-end' },
-  title: { flex: 1, textAlign: 'center' },
-  target: { minWidth: 92, justifyContent: 'center', paddingHorizontal: space.md },
-  save: {
-    alignItems: 'center',
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderRadius: radius.button,
-    backgroundColor: colors.action,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      paddingHorizontal: space.sm,
+      paddingBottom: space.sm,
+      backgroundColor: colors.bar,
+    },
+    side: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, flexDirection: 'row' },
+    right: { justifyContent: 'flex-end' },
+    title: { flex: 1, textAlign: 'center' },
+    target: { minWidth: 92, justifyContent: 'center', paddingHorizontal: space.md },
+    save: {
+      alignItems: 'center',
+      paddingHorizontal: space.lg,
+      paddingVertical: space.sm,
+      borderRadius: radius.button,
+      backgroundColor: colors.action,
+    },
+  });

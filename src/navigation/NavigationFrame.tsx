@@ -1,13 +1,22 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { NavigationContainer } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { useTheme } from 'react-native-paper';
 
 import { BehindSheets } from '../components/BehindSheets';
 import { SnackbarProvider } from '../contexts/SnackbarContext';
-import { navigationTheme } from '../styles/theme';
 
 /** Sheets are drawn here, above every screen, so they see only the contexts around this frame. */
 export function NavigationFrame({ children }: { children: ReactNode }) {
+  const {
+    dark,
+    colors: { primary, background },
+  } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, primary, background } }),
+    [dark, primary, background],
+  );
+
   return (
     <NavigationContainer theme={navigationTheme}>
       <SnackbarProvider>

@@ -5,7 +5,9 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { BAR_TEXT_SCALE } from '../components/TopBar';
-import { colors, radius, space } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
+import { radius, space } from '../styles/tokens';
 import { fonts } from '../styles/typography';
 import type { TabRoutes } from './routes';
 
@@ -18,6 +20,7 @@ const ICONS = {
 } as const;
 
 export function TabDiscs({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles(themedStyles);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
       {state.routes.map(({ key, name }, index) => {
@@ -42,12 +45,12 @@ export function TabDiscs({ state, navigation, insets }: BottomTabBarProps) {
             <View style={[styles.disc, isChosen && styles.chosenDisc]}>
               <Icon
                 name={isChosen ? icon : `${icon}-outline`}
-                color={isChosen ? colors.white : colors.ink}
+                color={isChosen ? 'onAction' : 'ink'}
               />
             </View>
             <AppText
               variant="caption"
-              color={colors.ink}
+              color="ink"
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={BAR_TEXT_SCALE}
@@ -62,17 +65,18 @@ export function TabDiscs({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingTop: space.sm, backgroundColor: colors.bar },
-  tab: { flex: 1, alignItems: 'center', gap: 2 },
-  disc: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.white,
-  },
-  chosenDisc: { backgroundColor: colors.action },
-  chosenLabel: { fontFamily: fonts.bold },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    bar: { flexDirection: 'row', paddingTop: space.sm, backgroundColor: colors.bar },
+    tab: { flex: 1, alignItems: 'center', gap: 2 },
+    disc: {
+      width: 40,
+      height: 40,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.round,
+      backgroundColor: colors.surface,
+    },
+    chosenDisc: { backgroundColor: colors.action },
+    chosenLabel: { fontFamily: fonts.bold },
+  });

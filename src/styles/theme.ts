@@ -1,31 +1,42 @@
-import { DefaultTheme as NavigationDefaults, type Theme } from '@react-navigation/native';
-import { configureFonts, DefaultTheme as PaperDefaults, type MD3Theme } from 'react-native-paper';
+import { useMemo } from 'react';
+import { configureFonts, DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
-import { colors, tints } from './tokens';
+import { lightColors, type Colors } from './colors';
 import { fonts } from './typography';
 
-export const paperTheme: MD3Theme = {
-  ...PaperDefaults,
-  fonts: configureFonts({
-    config: { fontFamily: fonts.medium, fontWeight: '400', letterSpacing: 0 },
-  }),
-  colors: {
-    ...PaperDefaults.colors,
-    primary: colors.action,
-    error: colors.danger,
-    background: colors.white,
-    surface: colors.white,
-    surfaceVariant: tints.violet.border,
-    onSurface: colors.ink,
-    onSurfaceVariant: colors.secondary,
-    outlineVariant: colors.hairline,
-    inverseSurface: colors.ink,
-    inverseOnSurface: colors.white,
-    inversePrimary: colors.bar,
-  },
-};
+type AppTheme = MD3Theme & { colors: Colors };
 
-export const navigationTheme: Theme = {
-  ...NavigationDefaults,
-  colors: { ...NavigationDefaults.colors, primary: colors.action, background: colors.white },
-};
+function createTheme(colors: Colors, { isDark }: { isDark: boolean }): AppTheme {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    fonts: configureFonts({
+      config: { fontFamily: fonts.medium, fontWeight: '400', letterSpacing: 0 },
+    }),
+    colors: {
+      ...DefaultTheme.colors,
+      ...colors,
+      // The names by which Paper's own components know our roles.
+      primary: colors.action,
+      onPrimary: colors.onAction,
+      error: colors.danger,
+      surfaceVariant: colors.violetBorder,
+      onSurface: colors.ink,
+      onSurfaceVariant: colors.secondaryInk,
+      outlineVariant: colors.hairline,
+      inverseSurface: colors.snackbar,
+      inverseOnSurface: colors.onSnackbar,
+      inversePrimary: colors.snackbarAction,
+    },
+  };
+}
+
+export const lightTheme = createTheme(lightColors, { isDark: false });
+
+export const useColors = (): Colors => useTheme<AppTheme>().colors;
+
+/** A component's styles in the current theme's colours. */
+export function useStyles<Styles>(themedStyles: (colors: Colors) => Styles): Styles {
+  const colors = useColors();
+  return useMemo(() => themedStyles(colors), [themedStyles, colors]);
+}

@@ -7,8 +7,6 @@ import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBol
 import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import type { TextStyle } from 'react-native';
 
-import { colors, tints } from './tokens';
-
 export const FONT_FILES = {
   Literata_400Regular,
   Literata_400Regular_Italic,
@@ -32,11 +30,10 @@ export const fonts = {
 /** Text follows the system's size up to this, which every layout holds. iOS would go on to 3.5. */
 export const MAX_TEXT_SCALE = 2;
 
-const style = (fontFamily: string, fontSize: number, lineHeight: number, color = colors.ink) => ({
+const style = (fontFamily: string, fontSize: number, lineHeight: number) => ({
   fontFamily,
   fontSize,
   lineHeight,
-  color,
 });
 
 export const textStyles = {
@@ -47,9 +44,9 @@ export const textStyles = {
   strong: style(fonts.bold, 14, 20),
   label: style(fonts.semiBold, 14, 20),
   body: style(fonts.regular, 14, 21),
-  caption: style(fonts.medium, 12, 17, colors.secondary),
+  caption: style(fonts.medium, 12, 17),
   eyebrow: {
-    ...style(fonts.bold, 12, 16, tints.teal.text),
+    ...style(fonts.bold, 12, 16),
     letterSpacing: 0.7,
     textTransform: 'uppercase',
   },

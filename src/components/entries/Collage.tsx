@@ -1,7 +1,9 @@
 import type { Photo } from '@plumlet/core/records/memory';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, space } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { radius, space } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { PhotoView } from '../PhotoView';
 
@@ -10,6 +12,7 @@ export const shapeOf = ({ width, height }: Photo) => Math.min(2, Math.max(0.75, 
 
 /** The first three photos of a memory, with a count of the rest. */
 export function Collage({ photos }: { photos: Photo[] }) {
+  const styles = useStyles(themedStyles);
   const [first, second, third, ...rest] = photos;
   if (!first) return null;
   if (!second)
@@ -35,17 +38,18 @@ export function Collage({ photos }: { photos: Photo[] }) {
 
 const SEAM = 3;
 
-const styles = StyleSheet.create({
-  collage: { flexDirection: 'row', gap: SEAM, aspectRatio: 1.6 },
-  lead: { flex: 2 },
-  part: { flex: 1, gap: SEAM },
-  more: {
-    position: 'absolute',
-    right: space.sm,
-    bottom: space.sm,
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
-    borderRadius: radius.round,
-    backgroundColor: colors.white,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    collage: { flexDirection: 'row', gap: SEAM, aspectRatio: 1.6 },
+    lead: { flex: 2 },
+    part: { flex: 1, gap: SEAM },
+    more: {
+      position: 'absolute',
+      right: space.sm,
+      bottom: space.sm,
+      paddingHorizontal: space.sm,
+      paddingVertical: 2,
+      borderRadius: radius.round,
+      backgroundColor: colors.surface,
+    },
+  });

@@ -1,7 +1,7 @@
 import type { NavigationProp } from '@react-navigation/native';
 
 import type { Routes } from '../../navigation/routes';
-import type { Tint } from '../../styles/tokens';
+import type { Tint } from '../../styles/colors';
 import type { IconName } from '../Icon';
 
 /** A record as one line of the timeline. */

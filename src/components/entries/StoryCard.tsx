@@ -7,7 +7,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFamily } from '../../contexts/FamilyContext';
 import { memoryOf, type Story } from '../../services/journal/stories';
-import { colors, space, tints } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -28,6 +30,7 @@ interface Props {
 
 /** A memory as a card that suits its type. */
 export function StoryCard({ story, showsDay = true }: Props) {
+  const backgrounds = useStyles(storyBackgrounds);
   const navigation = useNavigation();
   const family = useFamily();
   const memory = memoryOf(story);
@@ -40,7 +43,7 @@ export function StoryCard({ story, showsDay = true }: Props) {
     : timeOf(memory.occurredAt);
 
   return (
-    <Card padding="none" style={STORY_GROUNDS[memory.type]}>
+    <Card padding="none" style={backgrounds[memory.type]}>
       <Tappable onPress={() => summarize(story, family.units).open(navigation)}>
         <Collage photos={photosOf(memory)} />
         <View style={styles.words}>
@@ -59,7 +62,7 @@ export function StoryCard({ story, showsDay = true }: Props) {
             </AppText>
           ) : null}
           {story.rejection ? (
-            <AppText variant="caption" color={colors.danger}>
+            <AppText variant="caption" color="danger">
               {rejectionText(story.rejection)}
             </AppText>
           ) : null}
@@ -79,12 +82,13 @@ function openingOf({ greeting, text }: Memory): string {
   return [greeting, firstWords].join('\n').trim();
 }
 
-export const STORY_GROUNDS = StyleSheet.create({
-  photo: {},
-  voice: {},
-  letter: { backgroundColor: colors.paper, borderColor: tints.yellow.border },
-  moment: { backgroundColor: tints.teal.fill, borderColor: tints.teal.border },
-});
+export const storyBackgrounds = (colors: Colors) =>
+  StyleSheet.create({
+    photo: {},
+    voice: {},
+    letter: { backgroundColor: colors.letter, borderColor: colors.yellowBorder },
+    moment: { backgroundColor: colors.tealFill, borderColor: colors.tealBorder },
+  });
 
 const voices = StyleSheet.create({
   photo: {},

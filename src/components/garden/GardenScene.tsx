@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { StoredRecord } from '../../services/store/storedRecord';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
 import { MemoryFlowers } from './MemoryFlowers';
 import { SceneLayer } from './SceneLayer';
 import { useBreeze } from './useBreeze';
@@ -22,6 +24,7 @@ interface Props extends Pick<Garden, 'stage' | 'resting'> {
 }
 
 export function GardenScene({ stage, resting, specialMemories = [] }: Props) {
+  const styles = useStyles(themedStyles);
   const breeze = useBreeze();
   const floating = useAnimatedStyle(() => ({ transform: [{ translateY: breeze.get() * 2 }] }));
   const drifting = useAnimatedStyle(() => ({ transform: [{ translateX: breeze.get() * 7 }] }));
@@ -51,13 +54,14 @@ export function GardenScene({ stage, resting, specialMemories = [] }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  scene: {
-    width: '100%',
-    aspectRatio: scene.SCENE.width / scene.SCENE.height,
-    overflow: 'hidden',
-    backgroundColor: scene.SKY_COLOR,
-  },
-  evening: { backgroundColor: scene.EVENING_SKY_COLOR },
-  rooted: { transformOrigin: '50% 86%' },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    scene: {
+      width: '100%',
+      aspectRatio: scene.SCENE.width / scene.SCENE.height,
+      overflow: 'hidden',
+      backgroundColor: colors.sky,
+    },
+    evening: { backgroundColor: colors.restingSky },
+    rooted: { transformOrigin: '50% 86%' },
+  });

@@ -7,18 +7,19 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { SvgXml } from 'react-native-svg';
 
 import type { StoredRecord } from '../../services/store/storedRecord';
-import { colors, radius, tileColors, tints, TOUCH_SIZE } from '../../styles/tokens';
+import { useColors } from '../../styles/theme';
+import { radius, TOUCH_SIZE } from '../../styles/tokens';
 import { headlineOf } from '../entries/summarizeMemory';
 import { PhotoView } from '../PhotoView';
 import { Tappable } from '../Tappable';
 
 /** In the scene's units, and far enough apart for a thumb on the narrowest phone. */
 const PLACES = [
-  { x: 88, bottom: 6, petals: tileColors.pink },
-  { x: 262, bottom: 4, petals: colors.white },
-  { x: 28, bottom: 14, petals: tileColors.lilac },
-  { x: 322, bottom: 12, petals: tileColors.yellow },
-];
+  { x: 88, bottom: 6, petals: 'pinkAccent' },
+  { x: 262, bottom: 4, petals: 'flowerPetal' },
+  { x: 28, bottom: 14, petals: 'lilacAccent' },
+  { x: 322, bottom: 12, petals: 'yellowAccent' },
+] as const;
 
 export const FLOWER_COUNT = PLACES.length;
 
@@ -26,7 +27,7 @@ const HEIGHT = 66;
 const HEAD = { x: TOUCH_SIZE / 2, y: 22 };
 const HEART_RADIUS = 12;
 
-function flowerPicture(petals: string): string {
+function flowerPicture(petals: string, centre: string): string {
   const ring = [0, 45, 90, 135, 180, 225, 270, 315].map((turn) =>
     shapes.placed({ ...HEAD, turn }, shapes.disc(0, -14, 6.5, petals)),
   );
@@ -35,7 +36,7 @@ function flowerPicture(petals: string): string {
     shapes.stroke(`M${HEAD.x} ${HEAD.y}V${HEIGHT - 2}`, shapes.STEM_GREEN, 3) +
       shapes.leaf({ x: HEAD.x, y: HEIGHT - 7, turn: 55, scale: 0.42 }, shapes.STEM_GREEN) +
       ring.join('') +
-      shapes.disc(HEAD.x, HEAD.y, HEART_RADIUS + 1, tints.yellow.fill) +
+      shapes.disc(HEAD.x, HEAD.y, HEART_RADIUS + 1, centre) +
       shapes.sleepingFace({ x: HEAD.x, y: HEAD.y - 1, scale: 0.85 }),
   );
 }
@@ -49,6 +50,7 @@ interface Props {
 
 /** Special memories as flowers under the tree. Tapping one opens it. */
 export function MemoryFlowers({ memories, showsPhotos, breeze }: Props) {
+  const colors = useColors();
   const navigation = useNavigation();
   const swaying = useAnimatedStyle(() => ({ transform: [{ rotate: `${breeze.get() * 3}deg` }] }));
 
@@ -64,7 +66,11 @@ export function MemoryFlowers({ memories, showsPhotos, breeze }: Props) {
         style={[styles.place, { left: `${(100 * x) / SCENE.width}%`, bottom }]}
       >
         <Animated.View style={[styles.flower, swaying]}>
-          <SvgXml xml={flowerPicture(petals)} width={TOUCH_SIZE} height={HEIGHT} />
+          <SvgXml
+            xml={flowerPicture(colors[petals], colors.flowerCentre)}
+            width={TOUCH_SIZE}
+            height={HEIGHT}
+          />
           {showsPhotos && photo && <PhotoView id={photo.id} style={styles.heart} />}
         </Animated.View>
       </Tappable>

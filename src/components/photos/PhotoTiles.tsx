@@ -1,19 +1,24 @@
 import type { Photo } from '@plumlet/core/records/memory';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, space, tints } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { radius, space } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { PhotoView } from '../PhotoView';
+import { Spinner } from '../Spinner';
 import { Tappable } from '../Tappable';
 
 /** Three squares to a row. */
 export function PhotoGrid({ children }: { children: ReactNode }) {
+  const styles = useStyles(themedStyles);
   return <View style={styles.grid}>{children}</View>;
 }
 
 export function Square({ children }: { children: ReactNode }) {
+  const styles = useStyles(themedStyles);
   return <View style={styles.square}>{children}</View>;
 }
 
@@ -24,6 +29,7 @@ interface PhotoTileProps {
 }
 
 export function PhotoTile({ photo, label, onPress }: PhotoTileProps) {
+  const styles = useStyles(themedStyles);
   return (
     <Tappable
       aria-label={photo.caption ? `${label}: ${photo.caption}` : label}
@@ -33,20 +39,17 @@ export function PhotoTile({ photo, label, onPress }: PhotoTileProps) {
     >
       <PhotoView id={photo.id} style={StyleSheet.absoluteFill} />
       <View style={styles.badge}>
-        <Icon
-          name={photo.caption ? 'chatbox-ellipses' : 'pencil'}
-          size={13}
-          color={colors.action}
-        />
+        <Icon name={photo.caption ? 'chatbox-ellipses' : 'pencil'} size={13} color="action" />
       </View>
     </Tappable>
   );
 }
 
 export function ArrivingTile() {
+  const styles = useStyles(themedStyles);
   return (
     <View style={[styles.tile, styles.arriving]}>
-      <ActivityIndicator aria-label="Adding a photo" color={colors.action} />
+      <Spinner aria-label="Adding a photo" />
     </View>
   );
 }
@@ -61,6 +64,7 @@ interface AddTileProps {
 }
 
 export function AddTile({ icon, text, label = text, disabled, onPress }: AddTileProps) {
+  const styles = useStyles(themedStyles);
   return (
     <Tappable
       aria-label={label}
@@ -68,41 +72,42 @@ export function AddTile({ icon, text, label = text, disabled, onPress }: AddTile
       onPress={() => onPress()}
       style={[styles.tile, styles.add]}
     >
-      <Icon name={icon} size={26} color={tints.teal.text} />
-      <AppText variant="label" align="center" color={tints.teal.text} maxFontSizeMultiplier={1.4}>
+      <Icon name={icon} size={26} color="tealInk" />
+      <AppText variant="label" align="center" color="tealInk" maxFontSizeMultiplier={1.4}>
         {text}
       </AppText>
     </Tappable>
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  square: { width: '33.33%', aspectRatio: 1, padding: space.xs },
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.tile,
-    overflow: 'hidden',
-  },
-  badge: {
-    position: 'absolute',
-    right: space.xs + 2,
-    bottom: space.xs + 2,
-    width: space.xl,
-    height: space.xl,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.white,
-  },
-  arriving: { backgroundColor: tints.violet.fill },
-  add: {
-    gap: space.xs,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: tints.teal.border,
-    backgroundColor: tints.teal.fill,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+    square: { width: '33.33%', aspectRatio: 1, padding: space.xs },
+    tile: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.tile,
+      overflow: 'hidden',
+    },
+    badge: {
+      position: 'absolute',
+      right: space.xs + 2,
+      bottom: space.xs + 2,
+      width: space.xl,
+      height: space.xl,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.round,
+      backgroundColor: colors.surface,
+    },
+    arriving: { backgroundColor: colors.violetFill },
+    add: {
+      gap: space.xs,
+      borderWidth: 2,
+      borderStyle: 'dashed',
+      borderColor: colors.tealBorder,
+      backgroundColor: colors.tealFill,
+    },
+  });

@@ -2,14 +2,17 @@ import { stopwatchText } from '@plumlet/core/calendar/wording';
 import type { Recording } from '@plumlet/core/records/memory';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import type { NowPlaying } from '../../services/voice/Playback';
-import { colors, radius, space, TOUCH_SIZE } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { Spinner } from '../Spinner';
 import { Tappable } from '../Tappable';
 import { SeekBar } from './SeekBar';
 
@@ -20,6 +23,7 @@ const PROBLEMS: Partial<Record<NowPlaying['phase'], string>> = {
 
 /** Holds no player or file of its own, so a list can recycle it freely. */
 export function VoicePlayer({ recording }: { recording: Recording }) {
+  const styles = useStyles(themedStyles);
   const { id, waveform } = recording;
   const { media } = useAccount();
   const { playback } = useServices();
@@ -44,9 +48,9 @@ export function VoicePlayer({ recording }: { recording: Recording }) {
           style={styles.button}
         >
           {mine?.phase === 'loading' ? (
-            <ActivityIndicator color={colors.white} />
+            <Spinner color="onAction" />
           ) : (
-            <Icon name={isPlaying ? 'pause' : 'play'} color={colors.white} />
+            <Icon name={isPlaying ? 'pause' : 'play'} color="onAction" />
           )}
         </Tappable>
         <SeekBar
@@ -60,7 +64,7 @@ export function VoicePlayer({ recording }: { recording: Recording }) {
         </AppText>
       </View>
       {problem ? (
-        <AppText variant="caption" aria-live="polite" color={colors.danger}>
+        <AppText variant="caption" aria-live="polite" color="danger">
           {problem}
         </AppText>
       ) : null}
@@ -68,16 +72,17 @@ export function VoicePlayer({ recording }: { recording: Recording }) {
   );
 }
 
-const styles = StyleSheet.create({
-  player: { gap: space.xs },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  button: {
-    width: TOUCH_SIZE,
-    height: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.action,
-  },
-  time: { minWidth: space.xxl, fontVariant: ['tabular-nums'] },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    player: { gap: space.xs },
+    controls: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    button: {
+      width: TOUCH_SIZE,
+      height: TOUCH_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.round,
+      backgroundColor: colors.action,
+    },
+    time: { minWidth: space.xxl, fontVariant: ['tabular-nums'] },
+  });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { colors, tints } from '../../styles/tokens';
+import { useColors } from '../../styles/theme';
 
 const BAR_WIDTH = 3;
 const BAR_STEP = 6;
@@ -17,6 +17,7 @@ interface Props {
 }
 
 export function Waveform({ bars, filled, height }: Props) {
+  const colors = useColors();
   const strokes = bars.map((bar, index) => {
     const length = Math.max(1, bar * (height - BAR_WIDTH));
     return `M${(index + 0.5) * BAR_STEP} ${(height - length) / 2}v${length}`;
@@ -27,7 +28,7 @@ export function Waveform({ bars, filled, height }: Props) {
     <View aria-hidden style={styles.picture}>
       <Svg width={bars.length * BAR_STEP} height={height}>
         <Path d={strokes.slice(0, split).join('')} stroke={colors.action} {...pen} />
-        <Path d={strokes.slice(split).join('')} stroke={tints.violet.border} {...pen} />
+        <Path d={strokes.slice(split).join('')} stroke={colors.violetBorder} {...pen} />
       </Svg>
     </View>
   );

@@ -1,16 +1,20 @@
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { PlumletMark } from '../../components/PlumletMark';
+import { Spinner } from '../../components/Spinner';
 import { useAccount } from '../../contexts/AccountContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useObservable } from '../../hooks/useObservable';
-import { colors, space } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 
 /** Shown once on each phone, between signing in and having the journal's words. */
 export function FirstSyncScreen() {
+  const styles = useStyles(themedStyles);
   const session = useSession();
   const { sync } = useAccount();
   const connection = useObservable(sync.connection);
@@ -32,20 +36,21 @@ export function FirstSyncScreen() {
             <Button tone="soft" label="Sign out" onPress={() => void session.signOut()} />
           </>
         ) : (
-          <ActivityIndicator color={colors.ink} />
+          <Spinner color="ink" />
         )}
       </ScrollView>
     </SafeAreaView>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.bar },
-  page: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.lg,
-    padding: space.xl,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.bar },
+    page: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: space.lg,
+      padding: space.xl,
+    },
+  });

@@ -10,9 +10,12 @@ import { PlumletMark } from '../../components/PlumletMark';
 import { useSession } from '../../contexts/SessionContext';
 import { useObservable } from '../../hooks/useObservable';
 import type { ScreenProps } from '../../navigation/routes';
-import { colors, space } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const styles = useStyles(themedStyles);
   const state = useObservable(useSession().state);
   return (
     <SafeAreaView style={styles.screen}>
@@ -28,7 +31,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <View style={styles.promise}>
             <AppText variant="eyebrow">Private, and yours</AppText>
             <AppText variant="heading">From the first hope to the third birthday</AppText>
-            <AppText color={colors.secondary}>
+            <AppText color="secondaryInk">
               A family journal for photos, voices and letters. Free, with no ads and no tracking.
             </AppText>
           </View>
@@ -52,11 +55,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.bar },
-  page: { flexGrow: 1, justifyContent: 'center', gap: space.gutter, padding: space.gutter },
-  brand: { alignItems: 'center' },
-  name: { fontSize: 32, lineHeight: 42 },
-  promise: { padding: space.lg, gap: space.xs },
-  actions: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.bar },
+    page: { flexGrow: 1, justifyContent: 'center', gap: space.gutter, padding: space.gutter },
+    brand: { alignItems: 'center' },
+    name: { fontSize: 32, lineHeight: 42 },
+    promise: { padding: space.lg, gap: space.xs },
+    actions: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },
+  });

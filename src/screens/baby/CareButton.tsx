@@ -7,7 +7,9 @@ import { CARE_LOOKS } from '../../components/entries/summarizeCare';
 import { Icon } from '../../components/Icon';
 import { Stopwatch } from '../../components/Stopwatch';
 import { Tappable } from '../../components/Tappable';
-import { colors, radius, space, tints, TOUCH_SIZE } from '../../styles/tokens';
+import { tintRoles, type Colors } from '../../styles/colors';
+import { useColors, useStyles } from '../../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 
 /** A button's least width, which grows with the size of text. */
@@ -20,17 +22,22 @@ interface CareButtonProps {
 }
 
 export function CareButton({ label, variety, onPress }: CareButtonProps) {
+  const colors = useColors();
+  const styles = useStyles(themedStyles);
   const { icon, tint } = CARE_LOOKS[variety];
-  const { fill, border, text } = tints[tint];
+  const { fill, border, ink } = tintRoles(tint);
   const flexBasis = useCareButtonWidth();
   return (
     <Tappable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.button, { flexBasis, backgroundColor: fill, borderColor: border }]}
+      style={[
+        styles.button,
+        { flexBasis, backgroundColor: colors[fill], borderColor: colors[border] },
+      ]}
     >
-      <Icon name={icon} color={text} />
-      <AppText variant="caption" color={colors.ink} style={styles.label}>
+      <Icon name={icon} color={ink} />
+      <AppText variant="caption" color="ink" style={styles.label}>
         {label}
       </AppText>
     </Tappable>
@@ -45,6 +52,7 @@ interface StopButtonProps {
 
 /** Takes the place of the button that started the timer, so that nothing moves under the thumb. */
 export function StopButton({ label, since, onPress }: StopButtonProps) {
+  const styles = useStyles(themedStyles);
   const flexBasis = useCareButtonWidth();
   return (
     <Tappable
@@ -52,11 +60,11 @@ export function StopButton({ label, since, onPress }: StopButtonProps) {
       onPress={() => onPress()}
       style={[styles.button, styles.running, { flexBasis }]}
     >
-      <Icon name="stop-circle" color={colors.white} />
+      <Icon name="stop-circle" color="onAction" />
       <Stopwatch
         since={since}
         variant="caption"
-        color={colors.white}
+        color="onAction"
         numberOfLines={1}
         style={styles.label}
       />
@@ -64,16 +72,17 @@ export function StopButton({ label, since, onPress }: StopButtonProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
-    flexGrow: 1,
-    minHeight: TOUCH_SIZE + space.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: space.xs,
-    borderWidth: 1,
-    borderRadius: radius.button,
-  },
-  running: { backgroundColor: colors.action, borderColor: colors.action },
-  label: { fontFamily: fonts.semiBold },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    button: {
+      flexGrow: 1,
+      minHeight: TOUCH_SIZE + space.sm,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingVertical: space.xs,
+      borderWidth: 1,
+      borderRadius: radius.button,
+    },
+    running: { backgroundColor: colors.action, borderColor: colors.action },
+    label: { fontFamily: fonts.semiBold },
+  });

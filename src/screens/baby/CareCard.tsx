@@ -10,7 +10,7 @@ import { Loaded } from '../../components/Loaded';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { readCareStatus, type CareStatus } from '../../services/care/careStatus';
-import { colors, space } from '../../styles/tokens';
+import { space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 import { BottleSheet } from './BottleSheet';
 import { CareButton, StopButton, useCareButtonWidth } from './CareButton';
@@ -110,7 +110,7 @@ function Topic({ entry, otherwise, buttons, children }: TopicProps) {
     : null;
   return (
     <View style={[styles.topic, share]}>
-      <AppText variant="caption" color={colors.ink} style={styles.status}>
+      <AppText variant="caption" color="ink" style={styles.status}>
         {entry ? statusText(entry, units, today) : otherwise}
       </AppText>
       <View style={styles.buttons}>{children}</View>

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
-import { colors, space, tints } from '../../styles/tokens';
+import { useColors } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 
 const HEIGHT = 160;
 const MARGIN = space.sm;
@@ -18,6 +19,7 @@ interface Props {
 
 /** The child's own values, between a rule at the least and a rule at the greatest. */
 export function GrowthLine({ points, textOf }: Props) {
+  const colors = useColors();
   const [width, setWidth] = useState(0);
   const x = (across: number) => MARGIN + across * (width - 2 * MARGIN);
   const y = (up: number) => MARGIN + (1 - up) * (HEIGHT - 2 * MARGIN);
@@ -49,7 +51,7 @@ export function GrowthLine({ points, textOf }: Props) {
               x2={width}
               y1={y(up)}
               y2={y(up)}
-              stroke={tints.violet.border}
+              stroke={colors.violetBorder}
               strokeDasharray="3 4"
             />
           ))}
@@ -66,7 +68,7 @@ export function GrowthLine({ points, textOf }: Props) {
               cx={x(across)}
               cy={y(up)}
               r={4}
-              fill={colors.white}
+              fill={colors.surface}
               stroke={colors.action}
               strokeWidth={2.5}
             />

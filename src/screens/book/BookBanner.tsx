@@ -1,6 +1,6 @@
 import { countOf } from '@plumlet/core/calendar/wording';
 import { gardenOn } from '@plumlet/core/garden/gardenOn';
-import { gardenMarkup, SCENE, SKY_COLOR } from '@plumlet/core/garden/scene';
+import { gardenMarkup, SCENE } from '@plumlet/core/garden/scene';
 import { svgDocument } from '@plumlet/core/garden/shapes';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +11,9 @@ import { Row } from '../../components/Row';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { countSharedMemories, MANY_MEMORIES } from '../../services/book/journal';
-import { colors, space } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 
 const COVER_SIZE = 60;
 const AROUND_TREE = `${(SCENE.width - SCENE.height) / 2} 0 ${SCENE.height} ${SCENE.height}`;
@@ -24,6 +26,7 @@ function detailFor(count: number): string {
 
 /** Counts memories and not pages, which would mean laying the book out to show the shelf. */
 export function BookBanner() {
+  const styles = useStyles(themedStyles);
   const navigation = useNavigation();
   const { dates, today } = useFamily();
   const { data: count } = useStoreQuery({
@@ -49,12 +52,13 @@ export function BookBanner() {
   );
 }
 
-const styles = StyleSheet.create({
-  book: {
-    overflow: 'hidden',
-    borderLeftWidth: 5,
-    borderLeftColor: colors.action,
-    borderRadius: space.xs,
-    backgroundColor: SKY_COLOR,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    book: {
+      overflow: 'hidden',
+      borderLeftWidth: 5,
+      borderLeftColor: colors.action,
+      borderRadius: space.xs,
+      backgroundColor: colors.bookCover,
+    },
+  });

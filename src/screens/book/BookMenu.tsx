@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
+import { Spinner } from '../../components/Spinner';
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { pdfName } from '../../services/book/pressFiles';
 import { previewHtml } from '../../services/book/previewHtml';
 import { pagesOf, spreadName, spreadOf, type OpenPlace } from '../../services/book/spreads';
-import { colors } from '../../styles/tokens';
 
 /** `place` is where the preview lies open, while it is in view. */
 export function BookMenu({ place }: { place: OpenPlace | null }) {
@@ -58,7 +58,7 @@ function PrintRows({ volume, page }: OpenPlace) {
   const html = () => previewHtml(account, printer, pagesOf(volume, spread));
   const print = useAction(async () => printer.print(await html()));
   const share = useAction(async () => printer.share(await html(), pdfName(volume, 'preview')));
-  const spinner = <ActivityIndicator color={colors.action} />;
+  const spinner = <Spinner />;
 
   return (
     <>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
 import { AppText } from '../../components/AppText';
-import { colors, radius, space, tints } from '../../styles/tokens';
+import { radius, space } from '../../styles/tokens';
 
 /** `progress` is from 0 to 1. */
 export function Progress({ name, progress }: { name: string; progress: number }) {
@@ -13,14 +13,13 @@ export function Progress({ name, progress }: { name: string; progress: number })
         <AppText variant="strong" aria-live="polite" style={styles.name}>
           {name}
         </AppText>
-        {percent > 0 && <AppText color={colors.secondary}>{percent}%</AppText>}
+        {percent > 0 && <AppText color="secondaryInk">{percent}%</AppText>}
       </View>
       <View>
         <ProgressBar
           aria-label={name}
           progress={progress}
           animatedValue={progress}
-          color={colors.action}
           style={styles.track}
         />
       </View>
@@ -31,5 +30,5 @@ export function Progress({ name, progress }: { name: string; progress: number })
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm, marginBottom: space.md },
   name: { flex: 1 },
-  track: { height: space.sm, borderRadius: radius.round, backgroundColor: tints.violet.border },
+  track: { height: space.sm, borderRadius: radius.round },
 });

@@ -1,7 +1,8 @@
 import Slider, { type SliderProps } from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
 
-import { colors, tileColors, TOUCH_SIZE } from '../../styles/tokens';
+import { useColors } from '../../styles/theme';
+import { TOUCH_SIZE } from '../../styles/tokens';
 
 interface Props extends Pick<SliderProps, 'value' | 'onValueChange' | 'onSlidingComplete'> {
   label: string;
@@ -10,6 +11,7 @@ interface Props extends Pick<SliderProps, 'value' | 'onValueChange' | 'onSliding
 }
 
 export function Scrubber({ label, last, ...slider }: Props) {
+  const colors = useColors();
   return (
     <Slider
       accessibilityLabel={label}
@@ -18,7 +20,7 @@ export function Scrubber({ label, last, ...slider }: Props) {
       tapToSeek
       thumbTintColor={colors.action}
       minimumTrackTintColor={colors.action}
-      maximumTrackTintColor={tileColors.lilac}
+      maximumTrackTintColor={colors.lilacAccent}
       style={styles.slider}
       {...slider}
     />

@@ -15,7 +15,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { catchUp, NO_PROGRESS } from '../../services/photos/catchUp';
 import { unreadableText } from '../../services/photos/keepPhoto';
 import { problemText } from '../../services/problemText';
-import { colors, radius, space, tints } from '../../styles/tokens';
+import { radius, space } from '../../styles/tokens';
 import { PhotoFan } from './PhotoFan';
 import type { Review } from './useReview';
 
@@ -76,7 +76,7 @@ export function AddingPage({ bar, review, onReviewRest }: Props) {
             : 'Nothing added yet'}
         </AppText>
         {photosKept > 0 && (
-          <AppText align="center" color={colors.secondary}>
+          <AppText align="center" color="secondaryInk">
             Your chapters have {countOf(photosKept, 'new photo')}. Open any memory to add a few
             words.
           </AppText>
@@ -100,14 +100,9 @@ function UnderWay({ done, total }: { done: number; total: number }) {
         {done} of {countOf(total, 'photo')}
       </AppText>
       <View>
-        <ProgressBar
-          aria-label="Adding photos"
-          animatedValue={done / total}
-          color={colors.action}
-          style={styles.track}
-        />
+        <ProgressBar aria-label="Adding photos" animatedValue={done / total} style={styles.track} />
       </View>
-      <AppText align="center" color={colors.secondary}>
+      <AppText align="center" color="secondaryInk">
         Keep Plumlet open for this. If you stop, every finished memory stays.
       </AppText>
     </View>
@@ -116,5 +111,5 @@ function UnderWay({ done, total }: { done: number; total: number }) {
 
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center', gap: space.md },
-  track: { height: 10, borderRadius: radius.round, backgroundColor: tints.violet.border },
+  track: { height: 10, borderRadius: radius.round },
 });

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TintedIcon } from '../../components/TintedIcon';
-import { colors, radius, shadows, space } from '../../styles/tokens';
+import { shadows, type Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { radius, space } from '../../styles/tokens';
 
 /** Three prints, fanned out. The one on top gets a tick once they are in the journal. */
 export function PhotoFan({ isDone }: { isDone?: boolean }) {
+  const styles = useStyles(themedStyles);
   return (
     <View aria-hidden style={styles.fan}>
       <View style={[styles.print, styles.left]}>
@@ -20,22 +23,23 @@ export function PhotoFan({ isDone }: { isDone?: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({
-  fan: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    paddingVertical: space.lg,
-  },
-  print: {
-    padding: space.xs,
-    borderRadius: radius.sheet + space.xs,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.white,
-    boxShadow: shadows.card,
-  },
-  left: { transform: [{ rotate: '-10deg' }] },
-  top: { zIndex: 1, marginHorizontal: -space.md, marginBottom: space.sm },
-  right: { transform: [{ rotate: '10deg' }] },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    fan: {
+      flexDirection: 'row',
+      alignItems: 'flex-end',
+      justifyContent: 'center',
+      paddingVertical: space.lg,
+    },
+    print: {
+      padding: space.xs,
+      borderRadius: radius.sheet + space.xs,
+      borderWidth: 1,
+      borderColor: colors.hairline,
+      backgroundColor: colors.surface,
+      boxShadow: shadows(colors).card,
+    },
+    left: { transform: [{ rotate: '-10deg' }] },
+    top: { zIndex: 1, marginHorizontal: -space.md, marginBottom: space.sm },
+    right: { transform: [{ rotate: '10deg' }] },
+  });

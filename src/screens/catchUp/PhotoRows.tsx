@@ -12,10 +12,13 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
-import { colors, radius, space, tints } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { radius, space } from '../../styles/tokens';
 import type { Review } from './useReview';
 
 export function PlannedRow({ memory, review }: { memory: PlannedMemory; review: Review }) {
+  const styles = useStyles(themedStyles);
   const { dates } = useFamily();
   const day = dayOf(memory.occurredAt);
   const count = countOf(memory.photos.length, 'photo');
@@ -36,7 +39,7 @@ export function PlannedRow({ memory, review }: { memory: PlannedMemory; review: 
             <Icon
               name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
               size={26}
-              color={isChosen ? colors.action : colors.muted}
+              color={isChosen ? 'action' : 'muted'}
             />
           }
         />
@@ -53,6 +56,7 @@ export function PlannedRow({ memory, review }: { memory: PlannedMemory; review: 
 }
 
 export function UndatedRow({ photo, review }: { photo: PickedPhoto; review: Review }) {
+  const styles = useStyles(themedStyles);
   return (
     <View style={[styles.row, styles.undated]}>
       <View style={styles.beside}>
@@ -71,6 +75,7 @@ export function UndatedRow({ photo, review }: { photo: PickedPhoto; review: Revi
 
 /** Decoded at the size that it is shown, and never cached, since there may be hundreds. */
 function Preview({ photo: { uri } }: { photo: PickedPhoto }) {
+  const styles = useStyles(themedStyles);
   return (
     <Image
       source={{ uri }}
@@ -82,18 +87,19 @@ function Preview({ photo: { uri } }: { photo: PickedPhoto }) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { marginTop: space.md },
-  strip: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginHorizontal: -2,
-    paddingBottom: space.xs + 2,
-  },
-  leftOut: { opacity: 0.35 },
-  fifth: { width: '20%', padding: 2 },
-  undated: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
-  beside: { width: 74 },
-  field: { flex: 1 },
-  preview: { aspectRatio: 1, borderRadius: radius.field, backgroundColor: tints.violet.fill },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    row: { marginTop: space.md },
+    strip: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      marginHorizontal: -2,
+      paddingBottom: space.xs + 2,
+    },
+    leftOut: { opacity: 0.35 },
+    fifth: { width: '20%', padding: 2 },
+    undated: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
+    beside: { width: 74 },
+    field: { flex: 1 },
+    preview: { aspectRatio: 1, borderRadius: radius.field, backgroundColor: colors.violetFill },
+  });

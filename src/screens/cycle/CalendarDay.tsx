@@ -7,7 +7,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Tappable } from '../../components/Tappable';
-import { colors, radius, space, tileColors, tints, TOUCH_SIZE } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../../styles/tokens';
 
 const DISC_SIZE = 36;
 /** The most that a day's number can grow and stay inside its disc. */
@@ -23,7 +25,9 @@ interface Props {
 }
 
 export function CalendarDay({ date, today, logged, fertile, onPress }: Props) {
+  const styles = useStyles(themedStyles);
   const hasFlow = logged !== undefined && logged.flow !== 'none';
+  const isAccented = hasFlow && logged.flow !== 'light';
   const isNoted = logged !== undefined && hasNotes(logged);
   const facts = [
     dayAndMonth(date),
@@ -46,15 +50,20 @@ export function CalendarDay({ date, today, logged, fertile, onPress }: Props) {
       <View
         style={[
           styles.disc,
-          hasFlow && styles.flow,
-          logged?.flow === 'light' && styles.lightFlow,
+          hasFlow && (isAccented ? styles.flow : styles.lightFlow),
           date === today && styles.today,
         ]}
       >
-        <AppText variant={date > today ? 'body' : 'label'} maxFontSizeMultiplier={NUMBER_SCALE}>
+        <AppText
+          variant={date > today ? 'body' : 'label'}
+          color={isAccented ? 'onAccent' : 'ink'}
+          maxFontSizeMultiplier={NUMBER_SCALE}
+        >
           {Number(date.slice(-2))}
         </AppText>
-        {isNoted && <View style={[styles.dot, styles.underNumber]} />}
+        {isNoted && (
+          <View style={[styles.dot, styles.underNumber, isAccented && styles.dotOnAccent]} />
+        )}
       </View>
     </View>
   );
@@ -75,6 +84,7 @@ export function CalendarDay({ date, today, logged, fertile, onPress }: Props) {
 }
 
 export function CalendarKey() {
+  const styles = useStyles(themedStyles);
   const marks = [
     { meaning: 'Flow', look: [styles.swatch, styles.flow] },
     { meaning: 'May be fertile', look: [styles.swatch, styles.wideSwatch, styles.band] },
@@ -92,32 +102,34 @@ export function CalendarKey() {
   );
 }
 
-const styles = StyleSheet.create({
-  day: { height: TOUCH_SIZE, justifyContent: 'center' },
-  lane: { alignItems: 'center' },
-  band: { backgroundColor: tints.teal.border },
-  bandStart: { borderTopStartRadius: radius.round, borderBottomStartRadius: radius.round },
-  bandEnd: { borderTopEndRadius: radius.round, borderBottomEndRadius: radius.round },
-  disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
-    borderRadius: radius.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  flow: { backgroundColor: tileColors.pink },
-  lightFlow: { backgroundColor: tints.pink.border },
-  today: { borderWidth: 2, borderColor: colors.action },
-  dot: { width: 4, height: 4, borderRadius: radius.round, backgroundColor: colors.ink },
-  underNumber: { position: 'absolute', bottom: 3 },
-  key: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: space.lg,
-    paddingVertical: space.sm,
-  },
-  mark: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  swatch: { width: space.md, height: space.md, borderRadius: radius.round },
-  wideSwatch: { width: space.xl },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    day: { height: TOUCH_SIZE, justifyContent: 'center' },
+    lane: { alignItems: 'center' },
+    band: { backgroundColor: colors.tealBorder },
+    bandStart: { borderTopStartRadius: radius.round, borderBottomStartRadius: radius.round },
+    bandEnd: { borderTopEndRadius: radius.round, borderBottomEndRadius: radius.round },
+    disc: {
+      width: DISC_SIZE,
+      height: DISC_SIZE,
+      borderRadius: radius.round,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    flow: { backgroundColor: colors.pinkAccent },
+    lightFlow: { backgroundColor: colors.pinkBorder },
+    today: { borderWidth: 2, borderColor: colors.action },
+    dot: { width: 4, height: 4, borderRadius: radius.round, backgroundColor: colors.ink },
+    dotOnAccent: { backgroundColor: colors.onAccent },
+    underNumber: { position: 'absolute', bottom: 3 },
+    key: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'center',
+      columnGap: space.lg,
+      paddingVertical: space.sm,
+    },
+    mark: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    swatch: { width: space.md, height: space.md, borderRadius: radius.round },
+    wideSwatch: { width: space.xl },
+  });

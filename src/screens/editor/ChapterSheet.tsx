@@ -7,7 +7,6 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
-import { colors } from '../../styles/tokens';
 import type { MemoryForm } from './useMemoryForm';
 
 /** The suggested chapter first, then the others that have begun, newest first. */
@@ -40,7 +39,7 @@ export function ChapterSheet({ form, onClose }: { form: MemoryForm; onClose: () 
                 trailing={
                   <Icon
                     name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
-                    color={isChosen ? colors.action : colors.muted}
+                    color={isChosen ? 'action' : 'muted'}
                   />
                 }
               />

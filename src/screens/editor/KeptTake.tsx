@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { VoicePlayer } from '../../components/voice/VoicePlayer';
-import { colors, space } from '../../styles/tokens';
+import { space } from '../../styles/tokens';
 
 interface Props {
   recording: Recording;
@@ -32,7 +32,7 @@ export function KeptTake({ recording, onRecordAgain, onRemove }: Props) {
         <IconButton
           icon="trash-outline"
           label="Remove recording"
-          color={colors.secondary}
+          color="secondaryInk"
           onPress={() => setAsking('remove')}
         />
       </View>

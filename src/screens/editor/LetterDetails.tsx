@@ -8,12 +8,15 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useObservable } from '../../hooks/useObservable';
-import { space, tints } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 import { MemoryDetails } from './MemoryDetails';
 import type { MemoryForm } from './useMemoryForm';
 
 /** One quiet line under a letter, which opens its date, chapter and flags. */
 export function LetterDetails({ form }: { form: MemoryForm }) {
+  const styles = useStyles(themedStyles);
   const { today } = useFamily();
   const [isOpen, setOpen] = useState(false);
   const isDraftKept = useObservable(form.draft.state) === 'kept';
@@ -47,11 +50,12 @@ export function LetterDetails({ form }: { form: MemoryForm }) {
   );
 }
 
-const styles = StyleSheet.create({
-  line: {
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.xs,
-    borderTopWidth: 1,
-    borderTopColor: tints.yellow.border,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    line: {
+      paddingHorizontal: space.gutter,
+      paddingVertical: space.xs,
+      borderTopWidth: 1,
+      borderTopColor: colors.yellowBorder,
+    },
+  });

@@ -13,7 +13,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { ProblemNotice } from '../../components/ProblemNotice';
-import { colors, space, TOUCH_SIZE } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useColors, useStyles } from '../../styles/theme';
+import { space, TOUCH_SIZE } from '../../styles/tokens';
 import { fonts, textStyles } from '../../styles/typography';
 import { LetterDetails } from './LetterDetails';
 import type { PageProps } from './NotePage';
@@ -21,6 +23,7 @@ import { PromptOffer } from './PromptOffer';
 
 /** A sheet of paper. While its body is being typed, everything else steps aside. */
 export function LetterPage({ form, bar, children }: PageProps) {
+  const styles = useStyles(themedStyles);
   const { bottom } = useSafeAreaInsets();
   const hasKeyboard = useKeyboardState(({ isVisible }) => isVisible);
   const [isInBody, setInBody] = useState(false);
@@ -90,11 +93,13 @@ export function LetterPage({ form, bar, children }: PageProps) {
 
 /** The native field owns its text, so a keystroke doesn't send the whole letter back to it. */
 function Ink({ defaultValue, style, ...input }: TextInputProps) {
+  const colors = useColors();
+  const styles = useStyles(themedStyles);
   const [opening] = useState(defaultValue);
   return (
     <TextInput
       defaultValue={opening}
-      placeholderTextColor={colors.secondary}
+      placeholderTextColor={colors.secondaryInk}
       cursorColor={colors.action}
       style={[styles.ink, style]}
       {...input}
@@ -104,22 +109,29 @@ function Ink({ defaultValue, style, ...input }: TextInputProps) {
 
 const { lineHeight, ...serif } = textStyles.letter;
 
-const styles = StyleSheet.create({
-  paper: { flex: 1, backgroundColor: colors.paper },
-  page: { flexGrow: 1, paddingHorizontal: space.gutter },
-  head: { gap: space.md, paddingTop: space.lg },
-  foot: { gap: space.md, paddingBottom: space.lg },
-  hidden: { display: 'none' },
-  ink: { ...serif, minHeight: TOUCH_SIZE, paddingHorizontal: space.xs, paddingVertical: space.md },
-  title: { fontFamily: fonts.serifBold, fontSize: textStyles.title.fontSize },
-  noTitle: { fontFamily: fonts.medium, fontSize: textStyles.body.fontSize },
-  frame: { fontFamily: fonts.serifItalic },
-  // With a height of its own it scrolls inside, and layout never measures a long letter.
-  body: {
-    height: 120,
-    flexGrow: 1,
-    lineHeight,
-    paddingVertical: space.xs,
-    textAlignVertical: 'top',
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    paper: { flex: 1, backgroundColor: colors.letter },
+    page: { flexGrow: 1, paddingHorizontal: space.gutter },
+    head: { gap: space.md, paddingTop: space.lg },
+    foot: { gap: space.md, paddingBottom: space.lg },
+    hidden: { display: 'none' },
+    ink: {
+      ...serif,
+      minHeight: TOUCH_SIZE,
+      paddingHorizontal: space.xs,
+      paddingVertical: space.md,
+      color: colors.ink,
+    },
+    title: { fontFamily: fonts.serifBold, fontSize: textStyles.title.fontSize },
+    noTitle: { fontFamily: fonts.medium, fontSize: textStyles.body.fontSize },
+    frame: { fontFamily: fonts.serifItalic },
+    // With a height of its own it scrolls inside, and layout never measures a long letter.
+    body: {
+      height: 120,
+      flexGrow: 1,
+      lineHeight,
+      paddingVertical: space.xs,
+      textAlignVertical: 'top',
+    },
+  });

@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
-import { space, tints, TOUCH_SIZE } from '../../styles/tokens';
+import { space, TOUCH_SIZE } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 
 /** Something to write about, shown only when asked for. */
@@ -35,8 +35,8 @@ export function PromptOffer({ chapter }: { chapter: Chapter }) {
 function Link({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
   return (
     <Tappable aria-label={label} onPress={onPress} style={styles.link}>
-      <Icon name={icon} size={18} color={tints.yellow.text} />
-      <AppText variant="label" color={tints.yellow.text} style={styles.label}>
+      <Icon name={icon} size={18} color="yellowInk" />
+      <AppText variant="label" color="yellowInk" style={styles.label}>
         {label}
       </AppText>
     </Tappable>

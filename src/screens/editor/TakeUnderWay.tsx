@@ -9,7 +9,9 @@ import { Card } from '../../components/Card';
 import { Waveform } from '../../components/voice/Waveform';
 import { useServices } from '../../contexts/ServicesContext';
 import type { LiveTake, VoiceRecorder } from '../../services/voice/VoiceRecorder';
-import { colors, space } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 
 /** The same before and during a take, so that the page doesn't jump. */
 export const RECORDER_HEIGHT = 200;
@@ -18,6 +20,7 @@ const BAR_COUNT = 40;
 const SILENCE = Array<number>(BAR_COUNT).fill(0);
 
 export function TakeUnderWay({ live, recorder }: { live: LiveTake; recorder: VoiceRecorder }) {
+  const styles = useStyles(themedStyles);
   // A phone that locked itself would end the take.
   useFocusEffect(useServices().keepAwake);
   const { isPaused, durationMs, levels } = live;
@@ -48,10 +51,11 @@ export function TakeUnderWay({ live, recorder }: { live: LiveTake; recorder: Voi
   );
 }
 
-const styles = StyleSheet.create({
-  card: { minHeight: RECORDER_HEIGHT, alignItems: 'center', justifyContent: 'space-between' },
-  time: { fontVariant: ['tabular-nums'] },
-  buttons: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1 },
-  pause: { backgroundColor: colors.white },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    card: { minHeight: RECORDER_HEIGHT, alignItems: 'center', justifyContent: 'space-between' },
+    time: { fontVariant: ['tabular-nums'] },
+    buttons: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    button: { flexGrow: 1 },
+    pause: { backgroundColor: colors.surface },
+  });

@@ -8,13 +8,16 @@ import { Notice } from '../../components/Notice';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Tappable } from '../../components/Tappable';
 import { useObservable } from '../../hooks/useObservable';
-import { colors, radius, shadows, space } from '../../styles/tokens';
+import { shadows, type Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { radius, space } from '../../styles/tokens';
 import { KeptTake } from './KeptTake';
 import { RECORDER_HEIGHT, TakeUnderWay } from './TakeUnderWay';
 import type { MemoryForm } from './useMemoryForm';
 import { useRecording } from './useRecording';
 
 export function VoiceField({ form }: { form: MemoryForm }) {
+  const styles = useStyles(themedStyles);
   const { recorder, start, isBusy, problem, outcome, clearOutcome } = useRecording(form);
   const live = useObservable(recorder.live);
   const { recording } = form.values;
@@ -38,7 +41,7 @@ export function VoiceField({ form }: { form: MemoryForm }) {
             onPress={() => start()}
             style={styles.button}
           >
-            <Icon name="mic" size={36} color={colors.white} />
+            <Icon name="mic" size={36} color="onAction" />
           </Tappable>
           <AppText variant="strong">Tap to record</AppText>
           <AppText variant="caption" align="center">
@@ -61,21 +64,22 @@ export function VoiceField({ form }: { form: MemoryForm }) {
   );
 }
 
-const styles = StyleSheet.create({
-  ready: {
-    minHeight: RECORDER_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-  },
-  button: {
-    width: 80,
-    height: 80,
-    marginBottom: space.md,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.action,
-    boxShadow: shadows.raised,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    ready: {
+      minHeight: RECORDER_HEIGHT,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: space.xs,
+    },
+    button: {
+      width: 80,
+      height: 80,
+      marginBottom: space.md,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.round,
+      backgroundColor: colors.action,
+      boxShadow: shadows(colors).raised,
+    },
+  });

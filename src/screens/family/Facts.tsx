@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
-import { space, tints, type Tint } from '../../styles/tokens';
+import { tintRoles, type Tint } from '../../styles/colors';
+import { space } from '../../styles/tokens';
 
 export type Fact = [icon: IconName, words: string];
 
 /** A short list of what is seen, kept or deleted. */
 export function Facts({ title, tint, facts }: { title: string; tint: Tint; facts: Fact[] }) {
-  const color = tints[tint].text;
+  const color = tintRoles(tint).ink;
   return (
     <Card>
       <AppText variant="eyebrow" role="heading" color={color}>

@@ -12,7 +12,6 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { cancelInvite } from '../../services/family/invites';
-import { colors } from '../../styles/tokens';
 
 export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }) {
   const account = useAccount();
@@ -43,7 +42,7 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
       <Card tint="violet">
         <AppText
           variant="title"
-          color={colors.action}
+          color="action"
           align="center"
           selectable
           aria-label={`Invite code ${[...invite.code].join(' ')}`}

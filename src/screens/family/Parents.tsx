@@ -5,14 +5,17 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { PlumletMark } from '../../components/PlumletMark';
 import { useFamily } from '../../contexts/FamilyContext';
-import { colors, radius, space, tileColors, tints } from '../../styles/tokens';
+import type { ColorRole, Colors } from '../../styles/colors';
+import { useColors, useStyles } from '../../styles/theme';
+import { radius, space } from '../../styles/tokens';
 
 const DISC_SIZE = 60;
-const OWNER = { part: 'Started the garden', color: tileColors.lilac };
-const PARTNER = { part: 'Partner', color: tileColors.yellow };
+const OWNER = { part: 'Started the garden', color: 'lilacAccent' } as const;
+const PARTNER = { part: 'Partner', color: 'yellowAccent' } as const;
 
 /** The two places in a garden, with the user's first. */
 export function Parents({ otherName }: { otherName?: string }) {
+  const styles = useStyles(themedStyles);
   const { user, isOwner } = useFamily();
   return (
     <Card tint="teal" style={styles.card}>
@@ -25,12 +28,14 @@ export function Parents({ otherName }: { otherName?: string }) {
   );
 }
 
-function Parent({ name, part, color }: { name: string; part: string; color: string }) {
+function Parent({ name, part, color }: { name: string; part: string; color: ColorRole }) {
+  const colors = useColors();
+  const styles = useStyles(themedStyles);
   const [initial] = name.toUpperCase();
   return (
     <View style={styles.place}>
-      <View aria-hidden style={[styles.disc, { backgroundColor: color }]}>
-        <AppText variant="title" allowFontScaling={false}>
+      <View aria-hidden style={[styles.disc, { backgroundColor: colors[color] }]}>
+        <AppText variant="title" color="onAccent" allowFontScaling={false}>
           {initial}
         </AppText>
       </View>
@@ -45,10 +50,11 @@ function Parent({ name, part, color }: { name: string; part: string; color: stri
 }
 
 function OpenPlace() {
+  const styles = useStyles(themedStyles);
   return (
     <View style={styles.place}>
       <View style={[styles.disc, styles.open]}>
-        <Icon name="person-outline" color={tints.teal.text} />
+        <Icon name="person-outline" color="tealInk" />
       </View>
       <AppText variant="strong" align="center">
         A partner
@@ -60,23 +66,24 @@ function OpenPlace() {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 0, paddingHorizontal: space.sm },
-  place: { flex: 1 },
-  plum: { height: DISC_SIZE, justifyContent: 'flex-end' },
-  disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: space.sm,
-    borderRadius: radius.round,
-  },
-  open: {
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    borderColor: tints.teal.text,
-    backgroundColor: colors.white,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    card: { flexDirection: 'row', gap: 0, paddingHorizontal: space.sm },
+    place: { flex: 1 },
+    plum: { height: DISC_SIZE, justifyContent: 'flex-end' },
+    disc: {
+      width: DISC_SIZE,
+      height: DISC_SIZE,
+      alignSelf: 'center',
+      alignItems: 'center',
+      justifyContent: 'center',
+      marginBottom: space.sm,
+      borderRadius: radius.round,
+    },
+    open: {
+      borderWidth: 1.5,
+      borderStyle: 'dashed',
+      borderColor: colors.tealInk,
+      backgroundColor: colors.surface,
+    },
+  });

@@ -13,7 +13,7 @@ import { useFamily } from '../../contexts/FamilyContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { chapterRoute } from '../../navigation/chapterRoute';
 import { readLatestSpecial } from '../../services/journal/stories';
-import { colors, space } from '../../styles/tokens';
+import { space } from '../../styles/tokens';
 
 export function GardenCard() {
   const navigation = useNavigation();
@@ -35,7 +35,7 @@ export function GardenCard() {
         <View style={styles.words}>
           <PageHeading eyebrow="Your garden" title={caption} />
         </View>
-        <Icon name="chevron-forward" size={18} color={colors.secondary} />
+        <Icon name="chevron-forward" size={18} color="secondaryInk" />
       </Tappable>
     </Card>
   );

@@ -43,19 +43,19 @@ function useTiles() {
   const write = (type?: MemoryType) => () => navigation.navigate('MemoryEditor', { type });
   const open = (tool: Tool) => () => navigation.navigate(tool);
   return {
-    Memory: { icon: 'camera-outline', color: 'lilac', onPress: write() },
-    Voice: { icon: 'mic-outline', color: 'pink', onPress: write('voice') },
-    Moment: { icon: 'sunny-outline', color: 'yellow', onPress: write('moment') },
-    Letter: { icon: 'mail-outline', color: 'teal', onPress: write('letter') },
-    Cycle: { icon: 'calendar-outline', color: 'pink', onPress: open('Cycle') },
-    Kicks: { icon: 'footsteps-outline', color: 'pink', onPress: open('KickCounter') },
-    Weight: { icon: 'scale-outline', color: 'yellow', onPress: open('Weight') },
-    Week: { icon: 'leaf-outline', color: 'yellow', onPress: open('PregnancyWeek') },
+    Memory: { icon: 'camera-outline', color: 'lilacAccent', onPress: write() },
+    Voice: { icon: 'mic-outline', color: 'pinkAccent', onPress: write('voice') },
+    Moment: { icon: 'sunny-outline', color: 'yellowAccent', onPress: write('moment') },
+    Letter: { icon: 'mail-outline', color: 'tealAccent', onPress: write('letter') },
+    Cycle: { icon: 'calendar-outline', color: 'pinkAccent', onPress: open('Cycle') },
+    Kicks: { icon: 'footsteps-outline', color: 'pinkAccent', onPress: open('KickCounter') },
+    Weight: { icon: 'scale-outline', color: 'yellowAccent', onPress: open('Weight') },
+    Week: { icon: 'leaf-outline', color: 'yellowAccent', onPress: open('PregnancyWeek') },
     'Time contractions': {
       icon: 'timer-outline',
-      color: 'lime',
+      color: 'limeAccent',
       onPress: open('ContractionTimer'),
     },
-    Growth: { icon: 'ruler', color: 'yellow', onPress: open('GrowthLog') },
+    Growth: { icon: 'ruler', color: 'yellowAccent', onPress: open('GrowthLog') },
   } satisfies Record<string, Omit<TileProps, 'label'>>;
 }

@@ -7,10 +7,13 @@ import { Button } from '../../components/Button';
 import { PlumletMark } from '../../components/PlumletMark';
 import { useAppLock } from '../../contexts/AppLockContext';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { colors, space } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 
 /** Unless `isLocked`, it is only a cover that lifts by itself. */
 export function LockScreen({ isLocked }: { isLocked: boolean }) {
+  const styles = useStyles(themedStyles);
   return (
     <SafeAreaView style={[StyleSheet.absoluteFill, styles.screen]}>
       <View style={styles.middle}>
@@ -27,6 +30,7 @@ export function LockScreen({ isLocked }: { isLocked: boolean }) {
 }
 
 function UnlockButton() {
+  const styles = useStyles(themedStyles);
   const lock = useAppLock();
   // Neither the keyboard nor the back button may reach the screens underneath.
   useEffect(() => Keyboard.dismiss(), []);
@@ -42,14 +46,15 @@ function UnlockButton() {
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { backgroundColor: colors.bar },
-  middle: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.lg,
-    padding: space.gutter,
-  },
-  button: { margin: space.gutter },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    screen: { backgroundColor: colors.bar },
+    middle: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: space.lg,
+      padding: space.gutter,
+    },
+    button: { margin: space.gutter },
+  });

@@ -14,7 +14,6 @@ import { useDraft, useDraftForm } from '../../hooks/useDraftForm';
 import type { ScreenProps } from '../../navigation/routes';
 import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import type { Draft } from '../../services/store/Draft';
-import { colors } from '../../styles/tokens';
 import { CoverField } from './CoverField';
 import { Gone } from './Gone';
 
@@ -81,7 +80,7 @@ function ChapterForm({ chapter, draft, onSaved }: Props) {
       onDiscard={() => draft.close()}
     >
       <DraftNotice resumed={form.resumed} />
-      <AppText color={colors.secondary}>
+      <AppText color="secondaryInk">
         These open the chapter, here and in your keepsake book.
       </AppText>
       <TextField label="Title" placeholder={ourTitle} {...form.textField('title')} />

@@ -22,7 +22,7 @@ import type { MemoriesTabProps } from '../../navigation/routes';
 import { CHAPTER_PAGE_SIZE, readChapter } from '../../services/journal/chapterContents';
 import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import { memoryOf, STORY_KINDS, type Story } from '../../services/journal/stories';
-import { colors, radius, space } from '../../styles/tokens';
+import { radius, space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 import { BirthStoryCard } from '../birth/BirthStoryCard';
 import { ChapterRow } from './ChapterRow';
@@ -113,7 +113,7 @@ function OpenPages({ chapter }: { chapter: FamilyChapter }) {
   return (
     <View style={styles.open}>
       <ChapterPicture chapter={chapter} style={styles.picture} />
-      <AppText align="center" color={colors.secondary}>
+      <AppText align="center" color="secondaryInk">
         {chapter.to < today
           ? 'These pages stay open. If something from those days comes back to you, it has a place here.'
           : 'These pages are yours. A photo or a line is plenty, whenever you like.'}

@@ -10,7 +10,9 @@ import { ChapterPicture } from '../../components/garden/ChapterPicture';
 import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
 import type { ShelvedChapter } from '../../services/journal/chapterContents';
-import { colors, radius, space } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { radius, space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 
 export const TILE_MARGIN = space.md / 2;
@@ -26,6 +28,7 @@ interface Props extends ShelvedChapter {
 
 /** Memoised, so that a save redraws one tile and not every drawing on the shelf. */
 export const ChapterTile = memo(function ChapterTile(props: Props) {
+  const styles = useStyles(themedStyles);
   const { chapter, count, photoId, isWide, onOpen } = props;
   const { today } = useFamily();
   const fillsRow = useWindowDimensions().fontScale > TWO_ACROSS_UP_TO || isWide;
@@ -44,7 +47,7 @@ export const ChapterTile = memo(function ChapterTile(props: Props) {
           style={{ aspectRatio: fillsRow ? 1.7 : 1.35 }}
         />
         <View style={[styles.tag, isNow && styles.nowTag]}>
-          <AppText variant="caption" color={isNow ? colors.white : colors.ink} style={styles.label}>
+          <AppText variant="caption" color={isNow ? 'onAction' : 'ink'} style={styles.label}>
             {chapter.label}
           </AppText>
         </View>
@@ -64,19 +67,20 @@ export const ChapterTile = memo(function ChapterTile(props: Props) {
   );
 });
 
-const styles = StyleSheet.create({
-  tile: { padding: TILE_MARGIN },
-  card: { flexGrow: 1 },
-  tag: {
-    position: 'absolute',
-    top: space.sm,
-    left: space.sm,
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
-    borderRadius: radius.round,
-    backgroundColor: colors.white,
-  },
-  nowTag: { backgroundColor: colors.action },
-  label: { fontFamily: fonts.bold },
-  words: { gap: 2, padding: space.md },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    tile: { padding: TILE_MARGIN },
+    card: { flexGrow: 1 },
+    tag: {
+      position: 'absolute',
+      top: space.sm,
+      left: space.sm,
+      paddingHorizontal: space.sm,
+      paddingVertical: 2,
+      borderRadius: radius.round,
+      backgroundColor: colors.surface,
+    },
+    nowTag: { backgroundColor: colors.action },
+    label: { fontFamily: fonts.bold },
+    words: { gap: 2, padding: space.md },
+  });

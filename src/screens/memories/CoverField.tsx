@@ -13,7 +13,9 @@ import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { readCoverChoices } from '../../services/journal/chapterContents';
 import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import { STORY_KINDS } from '../../services/journal/stories';
-import { colors, radius, space } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { radius, space } from '../../styles/tokens';
 
 interface Props {
   chapter: FamilyChapter;
@@ -22,6 +24,7 @@ interface Props {
 }
 
 export function CoverField({ chapter, value, onChange }: Props) {
+  const styles = useStyles(themedStyles);
   const { chapters } = useFamily();
   const query = useStoreQuery({
     key: ['coverChoices', chapter, chapters],
@@ -81,6 +84,7 @@ interface ChoiceProps {
 }
 
 function Choice({ photoId, label, isChosen, onPress }: ChoiceProps) {
+  const styles = useStyles(themedStyles);
   return (
     <Tappable
       role="checkbox"
@@ -92,7 +96,7 @@ function Choice({ photoId, label, isChosen, onPress }: ChoiceProps) {
       <PhotoView id={photoId} style={styles.photo} />
       {isChosen && (
         <View style={styles.tick}>
-          <Icon name="checkmark" size={16} color={colors.white} />
+          <Icon name="checkmark" size={16} color="onAction" />
         </View>
       )}
     </Tappable>
@@ -102,23 +106,24 @@ function Choice({ photoId, label, isChosen, onPress }: ChoiceProps) {
 const PHOTO_SIZE = 124;
 const RING = 5;
 
-const styles = StyleSheet.create({
-  strip: { height: PHOTO_SIZE + 2 * RING, marginHorizontal: -space.gutter },
-  choices: { paddingHorizontal: space.gutter - RING },
-  choice: {
-    padding: 2,
-    borderWidth: RING - 2,
-    borderColor: 'transparent',
-    borderRadius: radius.tile + RING,
-  },
-  chosen: { borderColor: colors.action },
-  photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radius.tile },
-  tick: {
-    position: 'absolute',
-    top: space.sm,
-    right: space.sm,
-    padding: space.xs,
-    borderRadius: radius.round,
-    backgroundColor: colors.action,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    strip: { height: PHOTO_SIZE + 2 * RING, marginHorizontal: -space.gutter },
+    choices: { paddingHorizontal: space.gutter - RING },
+    choice: {
+      padding: 2,
+      borderWidth: RING - 2,
+      borderColor: 'transparent',
+      borderRadius: radius.tile + RING,
+    },
+    chosen: { borderColor: colors.action },
+    photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radius.tile },
+    tick: {
+      position: 'absolute',
+      top: space.sm,
+      right: space.sm,
+      padding: space.xs,
+      borderRadius: radius.round,
+      backgroundColor: colors.action,
+    },
+  });

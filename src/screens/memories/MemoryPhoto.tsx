@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { shapeOf } from '../../components/entries/Collage';
 import { PhotoView } from '../../components/PhotoView';
 import { Tappable } from '../../components/Tappable';
-import { colors, radius, space } from '../../styles/tokens';
+import { radius, space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 
 interface Props {
@@ -27,7 +27,7 @@ export function MemoryPhoto({ photo, label, bleeds, onPress }: Props) {
         />
       </Tappable>
       {photo.caption ? (
-        <AppText color={colors.secondary} align="center" style={styles.caption}>
+        <AppText color="secondaryInk" align="center" style={styles.caption}>
           {photo.caption}
         </AppText>
       ) : null}

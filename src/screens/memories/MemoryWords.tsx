@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { STORY_GROUNDS } from '../../components/entries/StoryCard';
+import { storyBackgrounds } from '../../components/entries/StoryCard';
+import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 
@@ -11,6 +12,7 @@ type Words = Pick<Memory, 'type' | 'text' | 'greeting' | 'signOff'>;
 
 /** What was written, in the book's serif. A letter lies on its paper and a moment on its tint. */
 export function MemoryWords({ memory }: { memory: Words }) {
+  const backgrounds = useStyles(storyBackgrounds);
   const { type, greeting, signOff } = memory;
   // One view for each paragraph: iOS draws nothing of a text that is taller than a layer can be.
   const paragraphs = memory.text
@@ -39,7 +41,7 @@ export function MemoryWords({ memory }: { memory: Words }) {
     </>
   );
   if (type === 'photo' || type === 'voice') return words;
-  return <Card style={[styles.sheet, STORY_GROUNDS[type]]}>{words}</Card>;
+  return <Card style={[styles.sheet, backgrounds[type]]}>{words}</Card>;
 }
 
 const styles = StyleSheet.create({

@@ -18,7 +18,9 @@ import { useMediaUri } from '../../hooks/useMediaUri';
 import type { ScreenProps } from '../../navigation/routes';
 import { memoryOf } from '../../services/journal/stories';
 import { Problem } from '../../services/problemText';
-import { colors, space } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 import { Gone } from './Gone';
 import { useStory } from './useStory';
@@ -51,6 +53,7 @@ interface ViewerProps {
 }
 
 function Viewer({ photos, day, firstIndex, onClose }: ViewerProps) {
+  const styles = useStyles(themedStyles);
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const gallery = useRef<GalleryRefType>(null);
@@ -64,7 +67,7 @@ function Viewer({ photos, day, firstIndex, onClose }: ViewerProps) {
       <IconButton
         icon={step < 0 ? 'chevron-back' : 'chevron-forward'}
         label={step < 0 ? 'Previous photo' : 'Next photo'}
-        color={colors.white}
+        color="onViewer"
         disabled={!photos[index + step]}
         onPress={() => gallery.current?.setIndex(index + step)}
       />
@@ -97,14 +100,14 @@ function Viewer({ photos, day, firstIndex, onClose }: ViewerProps) {
       {showsControls && photo && (
         <>
           <View style={[styles.band, styles.line, { top: 0, paddingTop: insets.top + space.xs }]}>
-            <IconButton icon="close" label="Close" color={colors.white} onPress={onClose} />
-            <AppText variant="label" color={colors.white} aria-live="polite">
+            <IconButton icon="close" label="Close" color="onViewer" onPress={onClose} />
+            <AppText variant="label" color="onViewer" aria-live="polite">
               {photos.length > 1 && `${index + 1} of ${photos.length}`}
             </AppText>
             <IconButton
               icon="share-outline"
               label="Share this photo"
-              color={colors.white}
+              color="onViewer"
               disabled={share.isBusy}
               onPress={() => share.run(photo)}
             />
@@ -124,16 +127,17 @@ function Viewer({ photos, day, firstIndex, onClose }: ViewerProps) {
 }
 
 function Caption({ photo }: { photo: Photo }) {
+  const styles = useStyles(themedStyles);
   const full = useMediaUri(photo.id, 'photo');
   return (
     <ScrollView style={styles.words}>
       {photo.caption ? (
-        <AppText variant="lead" color={colors.white} align="center" style={styles.caption}>
+        <AppText variant="lead" color="onViewer" align="center" style={styles.caption}>
           {photo.caption}
         </AppText>
       ) : null}
       {full.failureCount > 0 && (
-        <AppText variant="caption" color={colors.hairline} align="center">
+        <AppText variant="caption" color="secondaryOnViewer" align="center">
           The full-size photo hasn’t reached this phone yet.
         </AppText>
       )}
@@ -153,18 +157,19 @@ function useSharePhoto(day: Day) {
   });
 }
 
-const styles = StyleSheet.create({
-  viewer: { flex: 1, backgroundColor: colors.night },
-  photo: { backgroundColor: colors.night },
-  band: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    gap: space.sm,
-    padding: space.sm,
-    backgroundColor: `${colors.night}B3`,
-  },
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  words: { flex: 1, maxHeight: 144, marginHorizontal: space.sm },
-  caption: { fontFamily: fonts.serifItalic },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    viewer: { flex: 1, backgroundColor: colors.viewer },
+    photo: { backgroundColor: colors.viewer },
+    band: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      gap: space.sm,
+      padding: space.sm,
+      backgroundColor: colors.viewerBar,
+    },
+    line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+    words: { flex: 1, maxHeight: 144, marginHorizontal: space.sm },
+    caption: { fontFamily: fonts.serifItalic },
+  });

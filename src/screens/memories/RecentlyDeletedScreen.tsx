@@ -16,7 +16,7 @@ import { TopBar } from '../../components/TopBar';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { keptUntil, readRecentlyDeleted } from '../../services/journal/recentlyDeleted';
 import type { StoredRecord } from '../../services/store/storedRecord';
-import { colors, space } from '../../styles/tokens';
+import { space } from '../../styles/tokens';
 import { DeletedActions } from './DeletedActions';
 
 const PROMISE = `A memory that you delete waits here for ${DAYS_KEPT_AFTER_DELETION} days, where only you can see it.`;
@@ -41,7 +41,7 @@ export function RecentlyDeletedScreen() {
               // The key keeps a recycled row from carrying an open question over to another memory.
               renderItem={({ item }) => <DeletedMemory key={item.id} memory={item} />}
               ListHeaderComponent={
-                <AppText color={colors.secondary} style={styles.promise}>
+                <AppText color="secondaryInk" style={styles.promise}>
                   {PROMISE}
                 </AppText>
               }

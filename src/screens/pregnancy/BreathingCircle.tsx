@@ -13,7 +13,9 @@ import Animated, {
 import { AppText } from '../../components/AppText';
 import { Stopwatch } from '../../components/Stopwatch';
 import { useNow } from '../../hooks/useNow';
-import { radius, tileColors, tints } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { radius } from '../../styles/tokens';
 
 const SIZE = 208;
 const SCALES = { in: 1, out: 0.68 };
@@ -22,6 +24,7 @@ const WORDS_SCALE = 1.3;
 
 /** Swells and shrinks from `since`, the start of the open contraction, and is still without one. */
 export function BreathingCircle({ since }: { since: Instant | null }) {
+  const styles = useStyles(themedStyles);
   return (
     <View style={styles.ring}>
       {since ? (
@@ -42,6 +45,7 @@ export function BreathingCircle({ since }: { since: Instant | null }) {
 }
 
 function Breathing({ since }: { since: Instant }) {
+  const styles = useStyles(themedStyles);
   const { direction } = breathAfter(useNow() - Date.parse(since));
   const prefersStillness = useReducedMotion();
   const scale = useSharedValue(SCALES.out);
@@ -58,30 +62,36 @@ function Breathing({ since }: { since: Instant }) {
   return (
     <>
       <Animated.View style={[styles.disc, swelling]} />
-      <Stopwatch since={since} maxFontSizeMultiplier={WORDS_SCALE} />
-      <AppText variant="label" aria-live="polite" maxFontSizeMultiplier={WORDS_SCALE}>
+      <Stopwatch since={since} color="onAccent" maxFontSizeMultiplier={WORDS_SCALE} />
+      <AppText
+        variant="label"
+        color="onAccent"
+        aria-live="polite"
+        maxFontSizeMultiplier={WORDS_SCALE}
+      >
         {`Breathe ${direction}`}
       </AppText>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  ring: {
-    width: SIZE,
-    height: SIZE,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: tints.violet.fill,
-  },
-  disc: {
-    position: 'absolute',
-    width: SIZE,
-    height: SIZE,
-    borderRadius: radius.round,
-    backgroundColor: tileColors.lilac,
-  },
-  resting: { backgroundColor: tints.violet.border, transform: [{ scale: SCALES.out }] },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    ring: {
+      width: SIZE,
+      height: SIZE,
+      alignSelf: 'center',
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.round,
+      backgroundColor: colors.violetFill,
+    },
+    disc: {
+      position: 'absolute',
+      width: SIZE,
+      height: SIZE,
+      borderRadius: radius.round,
+      backgroundColor: colors.lilacAccent,
+    },
+    resting: { backgroundColor: colors.violetBorder, transform: [{ scale: SCALES.out }] },
+  });

@@ -13,12 +13,15 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { countKick } from '../../services/pregnancy/timers';
 import { problemText } from '../../services/problemText';
-import { radius, space, tileColors, tints } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { radius, space } from '../../styles/tokens';
 
 const PAD_SIZE = 184;
 
 /** The running count, as one large target. */
 export function KickPad({ session: { kicks, start } }: { session: KickSession }) {
+  const styles = useStyles(themedStyles);
   const account = useAccount();
   const { haptics } = useServices();
   const showSnackbar = useSnackbar();
@@ -40,10 +43,10 @@ export function KickPad({ session: { kicks, start } }: { session: KickSession })
         onPress={() => count(1)}
         style={styles.pad}
       >
-        <AppText variant="strong" maxFontSizeMultiplier={1.2} style={styles.count}>
+        <AppText variant="strong" color="onAccent" maxFontSizeMultiplier={1.2} style={styles.count}>
           {kicks}
         </AppText>
-        <AppText variant="label" align="center" maxFontSizeMultiplier={1.4}>
+        <AppText variant="label" color="onAccent" align="center" maxFontSizeMultiplier={1.4}>
           {isFull ? 'This session is full' : 'Tap for each kick'}
         </AppText>
       </Tappable>
@@ -52,17 +55,18 @@ export function KickPad({ session: { kicks, start } }: { session: KickSession })
   );
 }
 
-const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingBottom: space.xs },
-  pad: {
-    width: PAD_SIZE,
-    height: PAD_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    borderWidth: space.sm,
-    borderColor: tints.pink.border,
-    backgroundColor: tileColors.pink,
-  },
-  count: { fontSize: 56, lineHeight: 64 },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    card: { alignItems: 'center', paddingBottom: space.xs },
+    pad: {
+      width: PAD_SIZE,
+      height: PAD_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.round,
+      borderWidth: space.sm,
+      borderColor: colors.pinkBorder,
+      backgroundColor: colors.pinkAccent,
+    },
+    count: { fontSize: 56, lineHeight: 64 },
+  });

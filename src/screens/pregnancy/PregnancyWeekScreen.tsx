@@ -16,7 +16,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
-import { space, tints } from '../../styles/tokens';
+import { space } from '../../styles/tokens';
 import { usePregnancyLogs } from './usePregnancyLogs';
 import { WeekStrip } from './WeekStrip';
 
@@ -67,7 +67,7 @@ function Weeks({ dueDate }: { dueDate: Day }) {
             <AppText variant="letter">{story.text}</AppText>
           </Card>
           <Card tint="yellow">
-            <AppText variant="eyebrow" color={tints.yellow.text}>
+            <AppText variant="eyebrow" color="yellowInk">
               If you feel like it
             </AppText>
             <AppText>{story.tip}</AppText>

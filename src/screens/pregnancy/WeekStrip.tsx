@@ -4,7 +4,9 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { AppText } from '../../components/AppText';
 import { Tappable } from '../../components/Tappable';
-import { colors, radius, space, tileColors, tints, TOUCH_SIZE } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../../styles/tokens';
 
 const STEP = TOUCH_SIZE + space.sm;
 
@@ -16,6 +18,7 @@ interface Props {
 
 /** Every week as a disc, with the chosen one in the middle and a dot on the present one. */
 export function WeekStrip({ chosen, thisWeek, onChoose }: Props) {
+  const styles = useStyles(themedStyles);
   const strip = useRef<ScrollView>(null);
   const { width } = useWindowDimensions();
   const [isLaidOut, setLaidOut] = useState(false);
@@ -45,7 +48,9 @@ export function WeekStrip({ chosen, thisWeek, onChoose }: Props) {
           onPress={() => onChoose(week)}
           style={[styles.disc, week === chosen && styles.chosen]}
         >
-          <AppText variant="label">{week}</AppText>
+          <AppText variant="label" color={week === chosen ? 'onAccent' : 'ink'}>
+            {week}
+          </AppText>
           {week === thisWeek && <View style={styles.dot} />}
         </Tappable>
       ))}
@@ -53,25 +58,26 @@ export function WeekStrip({ chosen, thisWeek, onChoose }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -space.gutter },
-  weeks: { gap: space.sm, paddingHorizontal: space.gutter },
-  disc: {
-    width: TOUCH_SIZE,
-    height: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    borderWidth: 1,
-    borderColor: tints.teal.border,
-  },
-  chosen: { backgroundColor: tileColors.teal, borderColor: tileColors.teal },
-  dot: {
-    position: 'absolute',
-    bottom: 6,
-    width: 5,
-    height: 5,
-    borderRadius: radius.round,
-    backgroundColor: colors.action,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    strip: { flexGrow: 0, marginHorizontal: -space.gutter },
+    weeks: { gap: space.sm, paddingHorizontal: space.gutter },
+    disc: {
+      width: TOUCH_SIZE,
+      height: TOUCH_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.round,
+      borderWidth: 1,
+      borderColor: colors.tealBorder,
+    },
+    chosen: { backgroundColor: colors.tealAccent, borderColor: colors.tealAccent },
+    dot: {
+      position: 'absolute',
+      bottom: 6,
+      width: 5,
+      height: 5,
+      borderRadius: radius.round,
+      backgroundColor: colors.action,
+    },
+  });

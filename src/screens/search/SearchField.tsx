@@ -1,22 +1,26 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { fieldBox } from '../../components/Field';
+import { useFieldBox } from '../../components/Field';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Tappable } from '../../components/Tappable';
 import { BAR_TEXT_SCALE } from '../../components/TopBar';
-import { colors, radius, space, TOUCH_SIZE } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useColors, useStyles } from '../../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 
 const INVITATION = 'Search your memories';
 
 /** Looks like the field, and opens the screen that has it. */
 export function SearchButton({ onPress }: { onPress: () => void }) {
+  const styles = useStyles(themedStyles);
+  const fieldBox = useFieldBox();
   return (
-    <Tappable aria-label={INVITATION} onPress={onPress} style={[fieldBox({}), styles.contents]}>
-      <Icon name="search-outline" size={20} color={colors.secondary} />
-      <AppText variant="lead" color={colors.secondary} style={styles.invitation}>
+    <Tappable aria-label={INVITATION} onPress={onPress} style={[fieldBox, styles.contents]}>
+      <Icon name="search-outline" size={20} color="secondaryInk" />
+      <AppText variant="lead" color="secondaryInk" style={styles.invitation}>
         {INVITATION}
       </AppText>
     </Tappable>
@@ -30,14 +34,16 @@ export function SearchField({
   value: string;
   onChange: (text: string) => void;
 }) {
+  const colors = useColors();
+  const styles = useStyles(themedStyles);
   return (
     <View style={[styles.field, styles.contents]}>
-      <Icon name="search-outline" size={20} color={colors.secondary} />
+      <Icon name="search-outline" size={20} color="secondaryInk" />
       <TextInput
         role="searchbox"
         aria-label={INVITATION}
         placeholder={INVITATION}
-        placeholderTextColor={colors.secondary}
+        placeholderTextColor={colors.secondaryInk}
         cursorColor={colors.action}
         autoFocus
         autoCapitalize="none"
@@ -50,34 +56,30 @@ export function SearchField({
         style={styles.input}
       />
       {value ? (
-        <IconButton
-          icon="close-circle"
-          label="Clear"
-          color={colors.muted}
-          onPress={() => onChange('')}
-        />
+        <IconButton icon="close-circle" label="Clear" color="muted" onPress={() => onChange('')} />
       ) : null}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  contents: { gap: space.sm, paddingLeft: space.md },
-  invitation: { flex: 1 },
-  field: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginRight: space.md,
-    borderRadius: radius.field,
-    backgroundColor: colors.white,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_SIZE,
-    fontFamily: fonts.regular,
-    fontSize: 16,
-    color: colors.ink,
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    contents: { gap: space.sm, paddingLeft: space.md },
+    invitation: { flex: 1 },
+    field: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginRight: space.md,
+      borderRadius: radius.field,
+      backgroundColor: colors.surface,
+    },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: TOUCH_SIZE,
+      fontFamily: fonts.regular,
+      fontSize: 16,
+      color: colors.ink,
+    },
+  });

@@ -16,9 +16,12 @@ import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
 import { passagesOf } from '../../services/journal/search';
 import { memoryOf, type Story } from '../../services/journal/stories';
-import { colors, space, tints } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 
 export function SearchResult({ story, terms }: { story: Story; terms: string[] }) {
+  const styles = useStyles(themedStyles);
   const navigation = useNavigation();
   const { dates, today, units } = useFamily();
   const memory = memoryOf(story);
@@ -64,6 +67,7 @@ function firstMatchIn(memory: Memory, terms: string[]) {
 }
 
 function Marked({ pieces }: { pieces: Piece[] }) {
+  const styles = useStyles(themedStyles);
   return pieces.map(({ text, isMatch }, index) =>
     isMatch ? (
       <Text key={index} style={styles.match}>
@@ -75,15 +79,16 @@ function Marked({ pieces }: { pieces: Piece[] }) {
   );
 }
 
-const styles = StyleSheet.create({
-  result: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.md,
-    borderBottomWidth: 1,
-    borderColor: colors.hairline,
-  },
-  words: { flex: 1, gap: 2 },
-  match: { backgroundColor: tints.yellow.border },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    result: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.md,
+      paddingVertical: space.md,
+      borderBottomWidth: 1,
+      borderColor: colors.hairline,
+    },
+    words: { flex: 1, gap: 2 },
+    match: { backgroundColor: colors.yellowBorder },
+  });

@@ -12,7 +12,6 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import type { SharedFile } from '../../services/device/sharing';
 import type { ExportFiles } from '../../services/export/exportAll';
-import { colors } from '../../styles/tokens';
 import { ExportUnderWay } from './ExportUnderWay';
 import { useExport } from './useExport';
 
@@ -95,7 +94,7 @@ function Outcome({ files, onShare }: { files: ExportFiles; onShare: (file: Share
       <Row
         {...row}
         detail={file.name}
-        trailing={<Icon name="share-outline" color={colors.action} />}
+        trailing={<Icon name="share-outline" color="action" />}
         onPress={() => onShare(file)}
       />
     </Card>

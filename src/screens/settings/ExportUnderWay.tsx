@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useServices } from '../../contexts/ServicesContext';
 import type { ExportProgress } from '../../services/export/exportAll';
-import { colors, radius, space, tints } from '../../styles/tokens';
+import { radius, space } from '../../styles/tokens';
 
 const STEPS: Record<ExportProgress['step'], string> = {
   syncing: 'Backing up first…',
@@ -42,7 +42,6 @@ export function ExportUnderWay({
             aria-label="Export"
             indeterminate={!measured && !isMotionReduced}
             progress={measured ? measured.bytes / measured.totalBytes : 0}
-            color={colors.action}
             style={styles.track}
           />
         </View>
@@ -57,5 +56,5 @@ export function ExportUnderWay({
 }
 
 const styles = StyleSheet.create({
-  track: { height: space.sm, borderRadius: radius.round, backgroundColor: tints.violet.border },
+  track: { height: space.sm, borderRadius: radius.round },
 });

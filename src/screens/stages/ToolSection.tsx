@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { colors, space } from '../../styles/tokens';
+import { space } from '../../styles/tokens';
 
 interface Props {
   title: string;
@@ -17,7 +17,7 @@ export function ToolSection({ title, words, children }: Props) {
   return (
     <View style={styles.section}>
       <AppText variant="heading">{title}</AppText>
-      {words ? <AppText color={colors.secondary}>{words}</AppText> : null}
+      {words ? <AppText color="secondaryInk">{words}</AppText> : null}
       <Card padding="rows">{children}</Card>
     </View>
   );

@@ -11,9 +11,11 @@ import { EntryRow } from '../../components/entries/EntryRow';
 import { StoryCard } from '../../components/entries/StoryCard';
 import { PagedList } from '../../components/PagedList';
 import { useFamily } from '../../contexts/FamilyContext';
-import { isStory, memoryOf } from '../../services/journal/stories';
+import { isStory, memoryOf, type Story } from '../../services/journal/stories';
 import type { TimelineEntry } from '../../services/journal/timeline';
-import { colors, space } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 
 /** A day's heading, or one of the entries beneath it. */
 type Line = { kind: 'day'; id: Day } | TimelineEntry;
@@ -76,14 +78,20 @@ function underDayHeadings(entries: TimelineEntry[]) {
 function renderLine({ item, target }: ListRenderItemInfo<Line>) {
   if (item.kind === 'day') return <DayHeading day={item.id} isStuck={target === 'StickyHeader'} />;
   if (!isStory(item)) return <EntryRow entry={item} showsDay={false} />;
+  return <StoryLine story={item} />;
+}
+
+function StoryLine({ story }: { story: Story }) {
+  const styles = useStyles(themedStyles);
   return (
     <View style={styles.card}>
-      <StoryCard story={item} showsDay={false} />
+      <StoryCard story={story} showsDay={false} />
     </View>
   );
 }
 
 function DayHeading({ day, isStuck }: { day: Day; isStuck: boolean }) {
+  const styles = useStyles(themedStyles);
   const { dates, today } = useFamily();
   return (
     // The list draws a second copy at its top, outside its own gutters.
@@ -94,17 +102,18 @@ function DayHeading({ day, isStuck }: { day: Day; isStuck: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingVertical: space.xs + 2 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-    paddingTop: space.md,
-    paddingBottom: space.xs + 2,
-    backgroundColor: colors.white,
-  },
-  stuck: { paddingHorizontal: space.gutter },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    card: { paddingVertical: space.xs + 2 },
+    heading: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      justifyContent: 'space-between',
+      columnGap: space.md,
+      paddingTop: space.md,
+      paddingBottom: space.xs + 2,
+      backgroundColor: colors.background,
+    },
+    stuck: { paddingHorizontal: space.gutter },
+  });

@@ -10,13 +10,16 @@ import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useFamily } from '../../contexts/FamilyContext';
-import { colors, space, tints } from '../../styles/tokens';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 import { DayList } from './DayList';
 import { JumpSheet } from './JumpSheet';
 import { TypeChips, type TypeFilter } from './TypeChips';
 import { useTimeline } from './useTimeline';
 
 export function TimelineScreen() {
+  const styles = useStyles(themedStyles);
   const { chapters, today } = useFamily();
   const [filter, setFilter] = useState<TypeFilter | null>(null);
   // Counted, so that a second jump to one chapter goes back there too.
@@ -38,7 +41,7 @@ export function TimelineScreen() {
         <IconButton
           icon="calendar-outline"
           label="Jump to a chapter"
-          color={colors.action}
+          color="action"
           onPress={() => setJumping(true)}
           style={styles.jump}
         />
@@ -84,22 +87,23 @@ function NothingYet() {
   );
 }
 
-const styles = StyleSheet.create({
-  tools: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: space.xs,
-    borderBottomWidth: 1,
-    borderColor: colors.hairline,
-  },
-  fills: { flex: 1 },
-  jump: { width: 64, borderLeftWidth: 1, borderRadius: 0, borderColor: colors.hairline },
-  place: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.gutter,
-    paddingRight: space.xs,
-    backgroundColor: tints.violet.fill,
-  },
-  back: { maxWidth: '50%' },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    tools: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingVertical: space.xs,
+      borderBottomWidth: 1,
+      borderColor: colors.hairline,
+    },
+    fills: { flex: 1 },
+    jump: { width: 64, borderLeftWidth: 1, borderRadius: 0, borderColor: colors.hairline },
+    place: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: space.gutter,
+      paddingRight: space.xs,
+      backgroundColor: colors.violetFill,
+    },
+    back: { maxWidth: '50%' },
+  });

@@ -1,10 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
-import { colors } from '../../styles/tokens';
+import { useColors } from '../../styles/theme';
 
 /** The picker is open for as long as it is mounted. */
 export interface DatePickerProps {
@@ -35,6 +36,8 @@ export function AndroidDialog({ mode, value, maximumDate, onPick, onCancel }: Da
 }
 
 export function IosSheet({ title, mode, value, maximumDate, onPick, onCancel }: DatePickerProps) {
+  const colors = useColors();
+  const { dark } = useTheme();
   const [chosen, setChosen] = useState(value);
   return (
     <Sheet title={title} holdsWheel onClose={onCancel}>
@@ -44,7 +47,7 @@ export function IosSheet({ title, mode, value, maximumDate, onPick, onCancel }: 
         value={chosen}
         maximumDate={maximumDate}
         accentColor={colors.action}
-        themeVariant="light"
+        themeVariant={dark ? 'dark' : 'light'}
         onValueChange={(_event, picked) => setChosen(picked)}
         style={styles.picker}
       />

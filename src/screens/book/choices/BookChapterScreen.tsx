@@ -20,7 +20,9 @@ import { TopBar } from '../../../components/TopBar';
 import { useFamily } from '../../../contexts/FamilyContext';
 import type { ScreenProps } from '../../../navigation/routes';
 import { chapterChoices, isMemoryChosen, withMemory } from '../../../services/book/choices';
-import { colors, space } from '../../../styles/tokens';
+import type { Colors } from '../../../styles/colors';
+import { useStyles } from '../../../styles/theme';
+import { space } from '../../../styles/tokens';
 import { PhotoChoice, PhotoChoices } from '../PhotoChoice';
 import { TickMark } from '../TickMark';
 import { useBookInput, useEditDraft } from '../useBook';
@@ -36,6 +38,7 @@ export function BookChapterScreen({ route }: ScreenProps<'BookChapter'>) {
 }
 
 function MemoryChoices({ chapterId, input }: { chapterId: string; input: BookInput }) {
+  const styles = useStyles(themedStyles);
   const editDraft = useEditDraft();
   const choices = chapterChoices(input, useFamily().chapters);
   const choice = choices.find(({ chapter }) => chapter.id === chapterId);
@@ -68,6 +71,7 @@ function MemoryChoices({ chapterId, input }: { chapterId: string; input: BookInp
 }
 
 function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft }) {
+  const styles = useStyles(themedStyles);
   const editDraft = useEditDraft();
   const { data } = memory;
   const title = headlineOf(data);
@@ -88,7 +92,7 @@ function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft 
           title={title}
           detail={fullDate(dayOf(data.occurredAt)) + (data.private ? privacy : '')}
           lines={2}
-          trailing={<Icon name={icon} size={18} color={colors.secondary} />}
+          trailing={<Icon name={icon} size={18} color="secondaryInk" />}
         />
       </Tappable>
       {photos.length > 0 && (
@@ -114,9 +118,10 @@ function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft 
   );
 }
 
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.gutter, paddingVertical: space.lg },
-  heading: { gap: space.sm, paddingBottom: space.md },
-  memory: { paddingVertical: space.xs, borderTopWidth: 1, borderTopColor: colors.hairline },
-  photos: { paddingLeft: space.xxl + 6, paddingBottom: space.sm },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    list: { paddingHorizontal: space.gutter, paddingVertical: space.lg },
+    heading: { gap: space.sm, paddingBottom: space.md },
+    memory: { paddingVertical: space.xs, borderTopWidth: 1, borderTopColor: colors.hairline },
+    photos: { paddingLeft: space.xxl + 6, paddingBottom: space.sm },
+  });

@@ -13,7 +13,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { Tappable } from '../../../components/Tappable';
 import { useFamily } from '../../../contexts/FamilyContext';
 import { chapterChoices, isMemoryChosen, type ChapterChoice } from '../../../services/book/choices';
-import { colors, space, TOUCH_SIZE } from '../../../styles/tokens';
+import { space, TOUCH_SIZE } from '../../../styles/tokens';
 import { TickMark } from '../TickMark';
 import { useEditDraft } from '../useBook';
 
@@ -50,7 +50,7 @@ export function ChapterChoices({ input }: { input: BookInput }) {
           onChange={(voicesInPrint) => editDraft((draft) => ({ ...draft, voicesInPrint }))}
         />
       </Card>
-      <AppText color={colors.secondary}>
+      <AppText color="secondaryInk">
         Tick the chapters to print. Open one to choose among its memories and photos.
       </AppText>
       <Card padding="rows">

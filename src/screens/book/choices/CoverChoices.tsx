@@ -11,14 +11,16 @@ import { Card } from '../../../components/Card';
 import { Field } from '../../../components/Field';
 import { Row } from '../../../components/Row';
 import { Tappable } from '../../../components/Tappable';
-import { colors, radius, space, tints } from '../../../styles/tokens';
-import { BOOK_SHADOW } from '../bookLook';
+import { shadows, type Colors } from '../../../styles/colors';
+import { useStyles } from '../../../styles/theme';
+import { radius, space } from '../../../styles/tokens';
 import { SheetPicture } from '../SheetPicture';
 import { useEditDraft } from '../useBook';
 
 const THEME_NAMES = { garden: 'Garden', plum: 'Plum', sunshine: 'Sunshine' };
 
 export function FrontCover({ volume: { cover, title } }: { volume: Volume }) {
+  const styles = useStyles(themedStyles);
   const { height } = useWindowDimensions();
   return (
     <View style={styles.table}>
@@ -30,6 +32,7 @@ export function FrontCover({ volume: { cover, title } }: { volume: Volume }) {
 }
 
 export function CoverChoices({ volume, draft }: { volume: Volume; draft: BookDraft }) {
+  const styles = useStyles(themedStyles);
   const navigation = useNavigation();
   const editDraft = useEditDraft();
   const hasPhoto = photosOn(volume.cover).length > 0;
@@ -54,7 +57,9 @@ export function CoverChoices({ volume, draft }: { volume: Volume; draft: BookDra
                     <View key={backgroundColor} style={[styles.dot, { backgroundColor }]} />
                   ))}
                 </View>
-                <AppText variant="label">{THEME_NAMES[theme]}</AppText>
+                <AppText variant="label" color="onBook">
+                  {THEME_NAMES[theme]}
+                </AppText>
               </Tappable>
             );
           })}
@@ -87,27 +92,28 @@ export function CoverChoices({ volume, draft }: { volume: Volume; draft: BookDra
   );
 }
 
-const styles = StyleSheet.create({
-  table: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    alignItems: 'center',
-    paddingVertical: space.gutter,
-    backgroundColor: tints.violet.fill,
-  },
-  book: { boxShadow: BOOK_SHADOW },
-  themes: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  theme: {
-    flexGrow: 1,
-    minWidth: 80,
-    alignItems: 'center',
-    gap: space.xs,
-    paddingVertical: space.md,
-    borderWidth: 2,
-    borderRadius: radius.tile,
-    borderColor: colors.hairline,
-  },
-  chosen: { borderColor: colors.action },
-  dots: { flexDirection: 'row', gap: space.xs },
-  dot: { width: 16, height: 16, borderRadius: radius.round },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    table: {
+      flexGrow: 1,
+      justifyContent: 'center',
+      alignItems: 'center',
+      paddingVertical: space.gutter,
+      backgroundColor: colors.violetFill,
+    },
+    book: { boxShadow: shadows(colors).book },
+    themes: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    theme: {
+      flexGrow: 1,
+      minWidth: 80,
+      alignItems: 'center',
+      gap: space.xs,
+      paddingVertical: space.md,
+      borderWidth: 2,
+      borderRadius: radius.tile,
+      borderColor: colors.hairline,
+    },
+    chosen: { borderColor: colors.action },
+    dots: { flexDirection: 'row', gap: space.xs },
+    dot: { width: 16, height: 16, borderRadius: radius.round },
+  });

@@ -11,7 +11,7 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import type { ScreenProps } from '../../../navigation/routes';
-import { tints } from '../../../styles/tokens';
+import { tintRoles } from '../../../styles/colors';
 import { FromServer } from './FromServer';
 import { ORDER_LOOKS } from './orderLooks';
 import { useOrders } from './useOrders';
@@ -40,7 +40,7 @@ function OrderCard({ id, status, title, volume, pageCount, createdAt, checkoutUr
   const { name, note, icon, tint } = ORDER_LOOKS[status];
   return (
     <Card>
-      <AppText variant="eyebrow" color={tints[tint].text}>
+      <AppText variant="eyebrow" color={tintRoles(tint).ink}>
         {name}
       </AppText>
       <Row

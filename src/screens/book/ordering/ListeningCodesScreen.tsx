@@ -14,7 +14,6 @@ import { useAccount } from '../../../contexts/AccountContext';
 import { useAction } from '../../../hooks/useAction';
 import type { ScreenProps } from '../../../navigation/routes';
 import { fetchLinks, switchLink } from '../../../services/book/bookApi';
-import { colors } from '../../../styles/tokens';
 import { FromServer } from './FromServer';
 
 export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes'>) {
@@ -44,7 +43,7 @@ export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes
             empty
           ) : (
             <>
-              <AppText color={colors.secondary}>
+              <AppText color="secondaryInk">
                 Anyone who scans a code in your book hears its voice note. Switch one off, and it
                 plays nothing until you switch it on again.
               </AppText>

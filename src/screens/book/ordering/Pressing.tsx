@@ -14,7 +14,6 @@ import {
   type Previewed,
 } from '../../../services/book/pressFiles';
 import { problemText } from '../../../services/problemText';
-import { colors } from '../../../styles/tokens';
 import { Progress } from '../Progress';
 
 const STEP_NAMES: Record<PressStep['name'], string> = {
@@ -66,7 +65,7 @@ export function Pressing({ previewed, onLookAgain, children }: PressingProps) {
   return (
     <>
       <Progress name={STEP_NAMES[step.name]} progress={step.progress} />
-      <AppText color={colors.secondary}>
+      <AppText color="secondaryInk">
         A long book takes a minute or two. You can close this and come back to it.
       </AppText>
     </>

@@ -1,7 +1,7 @@
 import type { OrderStatus } from '@plumlet/core/api/book';
 
 import type { IconName } from '../../../components/Icon';
-import type { Tint } from '../../../styles/tokens';
+import type { Tint } from '../../../styles/colors';
 
 interface OrderLook {
   name: string;

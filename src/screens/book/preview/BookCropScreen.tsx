@@ -14,13 +14,16 @@ import { useAccount } from '../../../contexts/AccountContext';
 import { useAction } from '../../../hooks/useAction';
 import type { ScreenProps } from '../../../navigation/routes';
 import { editDraft } from '../../../services/book/journal';
-import { colors, space } from '../../../styles/tokens';
+import type { Colors } from '../../../styles/colors';
+import { useStyles } from '../../../styles/theme';
+import { space } from '../../../styles/tokens';
 import { Scrubber } from '../Scrubber';
 
 const STEPS = 100;
 
 /** A crop fills its frame, so it has room to move in one direction only. */
 export function BookCropScreen({ navigation, route }: ScreenProps<'BookCrop'>) {
+  const styles = useStyles(themedStyles);
   const account = useAccount();
   const screen = useWindowDimensions();
   const { photo } = route.params;
@@ -80,27 +83,28 @@ export function BookCropScreen({ navigation, route }: ScreenProps<'BookCrop'>) {
           </View>
         </GestureDetector>
       </View>
-      <AppText align="center" color={colors.secondary}>
+      <AppText align="center" color="secondaryInk">
         Drag the frame to choose what the page shows.
       </AppText>
       <View style={styles.slider}>
-        <Icon name={isSideways ? 'arrow-back' : 'arrow-up'} color={colors.secondary} />
+        <Icon name={isSideways ? 'arrow-back' : 'arrow-up'} color="secondaryInk" />
         <Scrubber
           label={isSideways ? 'Crop, from left to right' : 'Crop, from top to bottom'}
           last={STEPS}
           value={step}
           onValueChange={(next) => setPosition(next / STEPS)}
         />
-        <Icon name={isSideways ? 'arrow-forward' : 'arrow-down'} color={colors.secondary} />
+        <Icon name={isSideways ? 'arrow-forward' : 'arrow-down'} color="secondaryInk" />
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  sideways: { flexDirection: 'row' },
-  cutOff: { backgroundColor: colors.ink, opacity: 0.6 },
-  kept: { borderWidth: 3, borderColor: colors.action },
-  slider: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+    sideways: { flexDirection: 'row' },
+    cutOff: { backgroundColor: colors.cropMask, opacity: 0.6 },
+    kept: { borderWidth: 3, borderColor: colors.action },
+    slider: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  });

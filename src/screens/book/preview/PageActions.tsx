@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
-import { colors, radius, space, tints, type Tint } from '../../../styles/tokens';
+import { tintRoles, type Tint } from '../../../styles/colors';
+import { useColors } from '../../../styles/theme';
+import { radius, space } from '../../../styles/tokens';
 
 export interface PageAction {
   icon: IconName;
@@ -14,7 +16,8 @@ export interface PageAction {
 
 /** A row of small tiles, so that the page that they change stays in view above them. */
 export function PageActions({ actions, tint }: { actions: PageAction[]; tint: Tint }) {
-  const { fill, text } = tints[tint];
+  const colors = useColors();
+  const { fill, ink } = tintRoles(tint);
   return (
     <View style={styles.row}>
       {actions.map(({ icon, label, onPress, disabled }) => (
@@ -22,10 +25,10 @@ export function PageActions({ actions, tint }: { actions: PageAction[]; tint: Ti
           key={label}
           disabled={disabled}
           onPress={() => onPress()}
-          style={[styles.action, { backgroundColor: fill }]}
+          style={[styles.action, { backgroundColor: colors[fill] }]}
         >
-          <Icon name={icon} color={text} />
-          <AppText variant="caption" color={colors.ink} align="center">
+          <Icon name={icon} color={ink} />
+          <AppText variant="caption" color="ink" align="center">
             {label}
           </AppText>
         </Tappable>

@@ -17,8 +17,9 @@ import { Sheet } from '../../../components/Sheet';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
 import type { DraftEdit } from '../../../services/book/journal';
 import { placeName, type Subject } from '../../../services/book/spreads';
+import { shadows, type Colors } from '../../../styles/colors';
+import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
-import { BOOK_SHADOW } from '../bookLook';
 import { PhotoChoice, PhotoChoices } from '../PhotoChoice';
 import { SheetPicture } from '../SheetPicture';
 import { useEditDraft } from '../useBook';
@@ -40,6 +41,7 @@ interface Props {
 }
 
 export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose }: Props) {
+  const styles = useStyles(themedStyles);
   const navigation = useNavigation();
   const editDraft = useEditDraft();
   const showSnackbar = useSnackbar();
@@ -167,7 +169,8 @@ export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose 
   );
 }
 
-const styles = StyleSheet.create({
-  picture: { alignSelf: 'center', marginBottom: space.xs, boxShadow: BOOK_SHADOW },
-  changing: { opacity: 0.5 },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    picture: { alignSelf: 'center', marginBottom: space.xs, boxShadow: shadows(colors).book },
+    changing: { opacity: 0.5 },
+  });

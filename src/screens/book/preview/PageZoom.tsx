@@ -10,8 +10,9 @@ import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import { placeName, type OpenPlace } from '../../../services/book/spreads';
-import { colors, space, tints } from '../../../styles/tokens';
-import { BOOK_SHADOW } from '../bookLook';
+import { shadows, type Colors } from '../../../styles/colors';
+import { useStyles } from '../../../styles/theme';
+import { space } from '../../../styles/tokens';
 import { SheetPicture } from '../SheetPicture';
 
 // A phone draws an SVG once, at the size of its view, and a pinch only stretches that picture. So
@@ -29,6 +30,7 @@ const wordsOn = ({ items }: Sheet) =>
 
 /** One page at a time, over the whole screen. */
 export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Props) {
+  const styles = useStyles(themedStyles);
   const gallery = useRef<GalleryRefType>(null);
   const screen = useWindowDimensions();
   const size = screen.width - 2 * space.sm;
@@ -55,7 +57,7 @@ export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Pr
       <IconButton
         icon="chevron-back"
         label="Earlier page"
-        color={colors.action}
+        color="action"
         disabled={index === 0}
         onPress={() => gallery.current?.setIndex(index - 1)}
       />
@@ -65,7 +67,7 @@ export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Pr
       <IconButton
         icon="chevron-forward"
         label="Next page"
-        color={colors.action}
+        color="action"
         disabled={index === pages.length}
         onPress={() => gallery.current?.setIndex(index + 1)}
       />
@@ -94,9 +96,10 @@ export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Pr
   );
 }
 
-const styles = StyleSheet.create({
-  table: { flex: 1, backgroundColor: tints.violet.fill },
-  paper: { alignItems: 'center', justifyContent: 'center', boxShadow: BOOK_SHADOW },
-  controls: { flexDirection: 'row', alignItems: 'center' },
-  hint: { flex: 1 },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    table: { flex: 1, backgroundColor: colors.violetFill },
+    paper: { alignItems: 'center', justifyContent: 'center', boxShadow: shadows(colors).book },
+    controls: { flexDirection: 'row', alignItems: 'center' },
+    hint: { flex: 1 },
+  });

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '../../../components/Tappable';
 import { placeName, sidesOf } from '../../../services/book/spreads';
-import { colors } from '../../../styles/tokens';
-import { BOOK_SHADOW } from '../bookLook';
+import { shadows, type Colors } from '../../../styles/colors';
+import { useStyles } from '../../../styles/theme';
 import { SheetPicture } from '../SheetPicture';
 
 interface Props {
@@ -24,6 +24,7 @@ function labelOf({ number, items }: Page): string {
 
 /** The open book: two pages, or the back and front of its cover. */
 export function Spread({ volume, spread, width, onPress }: Props) {
+  const styles = useStyles(themedStyles);
   const cover = (
     <Tappable aria-label={`The cover, ${volume.title}`} onPress={() => onPress('cover')}>
       <SheetPicture sheet={volume.cover} width={width} />
@@ -46,17 +47,22 @@ export function Spread({ volume, spread, width, onPress }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  book: { flexDirection: 'row', backgroundColor: colors.white, boxShadow: BOOK_SHADOW },
-  endpaper: { flex: 1, backgroundColor: colors.field },
-  fold: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: '50%',
-    width: 1,
-    backgroundColor: 'rgba(36, 50, 63, 0.14)',
-    boxShadow: '0 0 7px 2px rgba(36, 50, 63, 0.16)',
-    pointerEvents: 'none',
-  },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    book: {
+      flexDirection: 'row',
+      backgroundColor: colors.bookPaper,
+      boxShadow: shadows(colors).book,
+    },
+    endpaper: { flex: 1, backgroundColor: colors.bookEndpaper },
+    fold: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      left: '50%',
+      width: 1,
+      backgroundColor: colors.bookFold,
+      boxShadow: shadows(colors).fold,
+      pointerEvents: 'none',
+    },
+  });

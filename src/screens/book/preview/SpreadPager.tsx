@@ -11,7 +11,9 @@ import {
   spreadOf,
   type OpenPlace,
 } from '../../../services/book/spreads';
-import { colors, space, tints } from '../../../styles/tokens';
+import type { Colors } from '../../../styles/colors';
+import { useStyles } from '../../../styles/theme';
+import { space } from '../../../styles/tokens';
 import { Scrubber } from '../Scrubber';
 import { Spread } from './Spread';
 
@@ -24,6 +26,7 @@ interface Props extends OpenPlace {
 }
 
 export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }: Props) {
+  const styles = useStyles(themedStyles);
   const { width } = useWindowDimensions();
   const spread = spreadOf(page);
   const last = spreadCount(volume) - 1;
@@ -87,7 +90,7 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
         <IconButton
           icon="chevron-back"
           label="Earlier pages"
-          color={colors.action}
+          color="action"
           disabled={spread === 0}
           onPress={() => turnTo(spread - 1)}
         />
@@ -101,25 +104,26 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
         <IconButton
           icon="chevron-forward"
           label="Next pages"
-          color={colors.action}
+          color="action"
           disabled={spread === last}
           onPress={() => turnTo(spread + 1)}
         />
-        <IconButton icon="expand-outline" label="Zoom in" color={colors.action} onPress={onZoom} />
+        <IconButton icon="expand-outline" label="Zoom in" color="action" onPress={onZoom} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  table: { flexGrow: 1, backgroundColor: tints.violet.fill },
-  place: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingTop: space.xl,
-    paddingBottom: space.lg,
-  },
-  spreads: { alignItems: 'center' },
-  caption: { paddingHorizontal: space.md },
-  controls: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    table: { flexGrow: 1, backgroundColor: colors.violetFill },
+    place: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingTop: space.xl,
+      paddingBottom: space.lg,
+    },
+    spreads: { alignItems: 'center' },
+    caption: { paddingHorizontal: space.md },
+    controls: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
+  });
