@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../contexts/AccountContext';
 import { useSnackbar } from '../contexts/SnackbarContext';
 import { useFailedUploads } from '../hooks/useFailedUploads';
+import { useQuickAction } from '../hooks/useQuickAction';
 import { backUpAgain } from '../services/journal/backup';
-import { problemText } from '../services/problemText';
 import type { Colors } from '../styles/colors';
 import { useStyles } from '../styles/theme';
 import { radius, space, TOUCH_SIZE } from '../styles/tokens';
@@ -17,12 +17,13 @@ export function RetryBadge({ mediaIds }: { mediaIds: string[] }) {
   const styles = useStyles(themedStyles);
   const account = useAccount();
   const showSnackbar = useSnackbar();
+  const backUp = useQuickAction(() => backUpAgain(account));
   const failed = useFailedUploads();
   if (!failed.some(({ id }) => mediaIds.includes(id))) return null;
 
   function retry() {
     showSnackbar('Trying again. It’s safe on this phone meanwhile.');
-    backUpAgain(account).catch((error: unknown) => showSnackbar(problemText(error)));
+    backUp();
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -12,13 +13,15 @@ const SHOWN_FOR_MS = 4_000;
 const UNDO_FOR_MS = 7_000;
 const ABOVE_TABS = 76;
 
+type Undo = () => Promise<unknown>;
+
 interface Message {
   number: number;
   text: string;
-  undo?: () => Promise<unknown>;
+  undo?: Undo;
 }
 
-type ShowSnackbar = (text: string, undo?: Message['undo']) => void;
+type ShowSnackbar = (text: string, undo?: Undo) => void;
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
@@ -34,7 +37,11 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   // Paper announces it on Android only.
   useAnnouncement(Platform.OS === 'ios' ? message?.text : null);
 
-  const undo = () => void message?.undo?.().catch((error: unknown) => show(problemText(error)));
+  const { mutate: runUndo } = useMutation({
+    mutationFn: (undo: Undo) => undo(),
+    onError: (error) => show(problemText(error)),
+  });
+  const undo = message?.undo;
 
   return (
     <SnackbarContext value={show}>
@@ -43,8 +50,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
         <Snackbar
           key={message.number}
           visible
-          duration={message.undo ? UNDO_FOR_MS : SHOWN_FOR_MS}
-          action={message.undo && { label: 'Undo', onPress: undo }}
+          duration={undo ? UNDO_FOR_MS : SHOWN_FOR_MS}
+          action={undo && { label: 'Undo', onPress: () => runUndo(undo) }}
           onDismiss={() => setMessage(null)}
           wrapperStyle={styles.wrapper}
           style={styles.snackbar}

@@ -1,6 +1,6 @@
 import { notifyManager, QueryClient } from '@tanstack/react-query';
 
-// With the default, a timer, quick work could end before its screen had heard that it was busy.
+// The default is a timer, so quick work could end before its screen had rendered as busy.
 notifyManager.setScheduler(queueMicrotask);
 
 /** Reads and writes go to the phone's own database, so they work offline and never go stale unseen. */
@@ -8,6 +8,7 @@ export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // Work that outlives its screen is polled at this interval until it ends, so 0 would spin.
+      mutations: { networkMode: 'always', gcTime: 1_000 },
     },
   });

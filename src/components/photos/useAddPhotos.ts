@@ -1,10 +1,11 @@
 import type { PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
 import { MAX_PHOTOS, type Photo } from '@plumlet/core/records/memory';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useOnMount } from '../../hooks/useOnMount';
 import { keepPhoto, unreadableText } from '../../services/photos/keepPhoto';
 import { Problem } from '../../services/problemText';
 
@@ -65,8 +66,7 @@ export function useAddPhotos({ value, onChange, onAdded, waitFor }: PhotosFieldP
     await (waitFor?.(work) ?? work);
   });
 
-  const recover = useEffectEvent(() => adding.run(source.recoverPicked));
-  useEffect(() => recover(), []);
+  useOnMount(() => adding.run(source.recoverPicked));
 
   return {
     fromLibrary: () => adding.run(() => source.pickFromLibrary(MAX_PHOTOS - value.length)),

@@ -9,10 +9,10 @@ import { useFamily } from '../../contexts/FamilyContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useObservable } from '../../hooks/useObservable';
+import { useQuickAction } from '../../hooks/useQuickAction';
 import { useVoiceListener } from '../../hooks/useVoiceListener';
 import { fileSpokenEntries } from '../../services/care/fileSpokenEntries';
 import { undoCare, type LoggedCare } from '../../services/care/logCare';
-import { problemText } from '../../services/problemText';
 
 const UNCLEAR = 'Something you said to your assistant couldn’t be read';
 
@@ -26,16 +26,15 @@ export function SpokenEntries() {
   const isUnlocked = lockState === 'off' || lockState === 'open';
   useVoiceListener(stage === 'baby' ? account.userId : null);
 
-  async function file() {
+  const file = useQuickAction(async () => {
     const { logged, unclear } = await fileSpokenEntries(account, voiceInbox);
     const text = [filedText(logged, units), unclear > 0 && UNCLEAR].filter(Boolean).join('. ');
     const undo = logged.length > 0 ? () => undoCare(account, logged) : undefined;
     if (text) showSnackbar(text, undo);
-  }
+  });
 
   const fileInView = useEffectEvent(() => {
-    if (AppState.currentState === 'background') return;
-    file().catch((error: unknown) => showSnackbar(problemText(error)));
+    if (AppState.currentState !== 'background') file();
   });
 
   useEffect(() => {

@@ -7,8 +7,8 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useQuickAction } from '../../hooks/useQuickAction';
 import { logCare, undoCare } from '../../services/care/logCare';
-import { problemText } from '../../services/problemText';
 
 const DOUBLE_TAP_MS = 400;
 
@@ -29,8 +29,7 @@ export function useQuickLog() {
 
 /** Logs each tap, even while an earlier one is being saved. A thumb that lands twice counts once. */
 export function useTapToLog() {
-  const log = useQuickLog();
-  const showSnackbar = useSnackbar();
+  const log = useQuickAction(useQuickLog());
   const lastTap = useRef({ place: '', at: 0 });
 
   return (action: CareAction) => {
@@ -39,6 +38,6 @@ export function useTapToLog() {
     const at = performance.now();
     if (place === lastTap.current.place && at - lastTap.current.at < DOUBLE_TAP_MS) return;
     lastTap.current = { place, at };
-    log(action).catch((error: unknown) => showSnackbar(problemText(error)));
+    log(action);
   };
 }

@@ -4,11 +4,10 @@ import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { useAccount } from '../../contexts/AccountContext';
-import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useQuickAction } from '../../hooks/useQuickAction';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { editDraft, readBookInput, type DraftEdit } from '../../services/book/journal';
 import { Typesetter } from '../../services/book/Typesetter';
-import { problemText } from '../../services/problemText';
 
 export const useBookInput = () =>
   useStoreQuery({ key: ['bookInput'], topics: BOOK_KINDS, read: readBookInput });
@@ -16,9 +15,7 @@ export const useBookInput = () =>
 /** Saves a choice at once, and says so if that fails. */
 export function useEditDraft() {
   const account = useAccount();
-  const showSnackbar = useSnackbar();
-  return (edit: DraftEdit) =>
-    void editDraft(account, edit).catch((error: unknown) => showSnackbar(problemText(error)));
+  return useQuickAction((edit: DraftEdit) => editDraft(account, edit));
 }
 
 export interface LaidOut {

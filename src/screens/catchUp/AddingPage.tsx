@@ -1,7 +1,7 @@
 import { countOf } from '@plumlet/core/calendar/wording';
 import { photoCountOf } from '@plumlet/core/photos/planCatchUp';
 import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
@@ -12,9 +12,10 @@ import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useAbortableAction } from '../../hooks/useAbortableAction';
+import { useOnMount } from '../../hooks/useOnMount';
 import { catchUp, NO_PROGRESS } from '../../services/photos/catchUp';
 import { unreadableText } from '../../services/photos/keepPhoto';
-import { problemText } from '../../services/problemText';
 import { radius, space } from '../../styles/tokens';
 import { PhotoFan } from './PhotoFan';
 import type { Review } from './useReview';
@@ -30,36 +31,24 @@ export function AddingPage({ bar, review, onReviewRest }: Props) {
   const navigation = useNavigation();
   const account = useAccount();
   const source = useServices().photos;
-  const [stopper] = useState(() => new AbortController());
   const [progress, setProgress] = useState(NO_PROGRESS);
-  const [problem, setProblem] = useState<string | null>(null);
-  const [hasEnded, setEnded] = useState(false);
-
-  const start = useEffectEvent(() =>
+  const { run, abort, hasEnded, problem } = useAbortableAction((signal) =>
     catchUp(account, source, {
       memories: review.chosen,
       isPrivate: review.isPrivate,
-      signal: stopper.signal,
+      signal,
       onProgress: setProgress,
-    })
-      .catch((error: unknown) => setProblem(problemText(error)))
-      .finally(() => setEnded(true)),
+    }),
   );
-  useEffect(() => {
-    void start();
-    return () => stopper.abort();
-  }, [stopper]);
+  useOnMount(run);
   // Going back stops it first, so that the parent sees how far it got.
-  usePreventRemove(!hasEnded, () => stopper.abort());
+  usePreventRemove(!hasEnded, abort);
 
   const { photosTried, photosKept, memoriesKept, unreadable } = progress;
   const total = photoCountOf(review.chosen);
   if (!hasEnded) {
     return (
-      <Screen
-        bar={bar}
-        footer={<Button tone="soft" label="Stop here" onPress={() => stopper.abort()} />}
-      >
+      <Screen bar={bar} footer={<Button tone="soft" label="Stop here" onPress={abort} />}>
         <UnderWay done={photosTried} total={total} />
       </Screen>
     );

@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
@@ -7,6 +7,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useAction } from '../../hooks/useAction';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import {
   healthImport,
@@ -14,12 +15,14 @@ import {
   startHealthImport,
   stopHealthImport,
 } from '../../services/cycle/healthImport';
-import type { HealthAccess } from '../../services/device/health/HealthSource';
+import type { HealthAccess, HealthSource } from '../../services/device/health/HealthSource';
+import type { Account } from '../../services/session/account';
 import { space } from '../../styles/tokens';
 
 type Outcome = HealthAccess | 'failed' | 'off';
+type ImportStep = (account: Account, health: HealthSource) => Promise<Outcome>;
 
-function hintAfter(outcome: Outcome | 'working', store: string): string | null {
+function hintAfter(outcome: Outcome | undefined, store: string): string | null {
   switch (outcome) {
     case 'denied':
       return `Plumlet isn’t allowed to read from ${store}. You can allow it there, then switch this on again.`;
@@ -39,26 +42,21 @@ export function HealthImportRow() {
   const account = useAccount();
   const { isOwner } = useFamily();
   const { health } = useServices();
-  const [outcome, setOutcome] = useState<Outcome | 'working'>('off');
+  const importing = useAction((step: ImportStep) => step(account, health));
   const { data: isOn = false } = useStoreQuery({
     key: ['healthImport'],
     topics: [healthImport.topic],
     read: async ({ database }) => (await healthImport.read(database)) !== null,
   });
 
-  const follow = useCallback((work: Promise<Outcome>) => {
-    setOutcome('working');
-    work.then(setOutcome, () => setOutcome('failed'));
-  }, []);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (isOwner && isOn) follow(refreshHealthImport(account, health));
-    }, [account, follow, health, isOn, isOwner]),
-  );
+  const shouldRefresh = useIsFocused() && isOwner && isOn;
+  const refresh = useEffectEvent(() => importing.run(refreshHealthImport));
+  useEffect(() => {
+    if (shouldRefresh) refresh();
+  }, [shouldRefresh]);
 
   if (!isOwner) return null;
-  const hint = hintAfter(outcome, health.name);
+  const hint = hintAfter(importing.problem ? 'failed' : importing.result, health.name);
   return (
     <>
       <SwitchRow
@@ -67,10 +65,8 @@ export function HealthImportRow() {
         icon="heart-outline"
         tint="pink"
         value={isOn}
-        disabled={outcome === 'working'}
-        onChange={(on) =>
-          follow(on ? startHealthImport(account, health) : stopHealthImport(account))
-        }
+        disabled={importing.isBusy}
+        onChange={(on) => importing.run(on ? startHealthImport : stopHealthImport)}
       />
       {hint && (
         <View aria-live="polite" style={styles.hint}>

@@ -10,9 +10,8 @@ import { Stopwatch } from '../../components/Stopwatch';
 import { Tappable } from '../../components/Tappable';
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useQuickAction } from '../../hooks/useQuickAction';
 import { countKick } from '../../services/pregnancy/timers';
-import { problemText } from '../../services/problemText';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
@@ -24,13 +23,12 @@ export function KickPad({ session: { kicks, start } }: { session: KickSession })
   const styles = useStyles(themedStyles);
   const account = useAccount();
   const { haptics } = useServices();
-  const showSnackbar = useSnackbar();
+  const saveKick = useQuickAction((step: 1 | -1) => countKick(account, step));
   const isFull = kicks >= RANGES.kicks.max;
 
-  // `useAction` would drop a tap that comes while the last one is still being saved.
   function count(step: 1 | -1) {
     haptics.tap();
-    countKick(account, step).catch((error: unknown) => showSnackbar(problemText(error)));
+    saveKick(step);
   }
 
   return (

@@ -27,17 +27,18 @@ export function ExportScreen() {
       if (lock.state.get() !== 'locked') await sharing.share(file);
     }
   });
-  const { state, start, cancel } = useExport(({ fromServer, fromPhone }) => {
+  const exporting = useExport(({ fromServer, fromPhone }) => {
     if (fromServer) share.run(fromServer, ...fromPhone);
   });
+  const files = exporting.result;
 
   function footer() {
-    if (state.status === 'idle')
-      return <Button label="Export all" icon="download-outline" onPress={start} />;
-    if (state.status === 'working')
-      return <ExportUnderWay progress={state.progress} onCancel={cancel} />;
-    const { fromServer, fromPhone } = state.files;
-    if (!fromServer) return <Button label="Try again" onPress={start} />;
+    if (exporting.isBusy)
+      return <ExportUnderWay progress={exporting.progress} onCancel={exporting.abort} />;
+    if (!files)
+      return <Button label="Export all" icon="download-outline" onPress={exporting.run} />;
+    const { fromServer, fromPhone } = files;
+    if (!fromServer) return <Button label="Try again" onPress={exporting.run} />;
     return (
       <Button
         label="Save or share"
@@ -49,9 +50,9 @@ export function ExportScreen() {
 
   return (
     <Screen bar={<TopBar title="Export" />} footer={footer()}>
-      <ProblemNotice problem={state.status === 'idle' ? state.problem : share.problem} />
-      {state.status === 'done' ? <Outcome files={state.files} onShare={share.run} /> : <Contents />}
-      {state.status === 'idle' && (
+      <ProblemNotice problem={files ? share.problem : exporting.problem} />
+      {files ? <Outcome files={files} onShare={share.run} /> : <Contents />}
+      {!files && !exporting.isBusy && (
         <Notice tint="violet" icon="lock-open-outline">
           An export holds your private items too, and has no password. Keep it somewhere you trust.
         </Notice>

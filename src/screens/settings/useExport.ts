@@ -1,46 +1,31 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useAbortableAction } from '../../hooks/useAbortableAction';
 import { exportAll, type ExportFiles, type ExportProgress } from '../../services/export/exportAll';
-import { problemText } from '../../services/problemText';
 
-type ExportState =
-  | { status: 'idle'; problem?: string }
-  | { status: 'working'; progress: ExportProgress }
-  | { status: 'done'; files: ExportFiles };
+const whenAborted = (signal: AbortSignal) =>
+  new Promise<null>((resolve) => signal.addEventListener('abort', () => resolve(null)));
 
-/** Runs one export at a time. Leaving the screen cancels it. */
+/** Its result is the exported files, or null once cancelled. Leaving the screen cancels it. */
 export function useExport(onDone: (files: ExportFiles) => void) {
   const account = useAccount();
   const services = useServices();
-  const [state, setState] = useState<ExportState>({ status: 'idle' });
-  const running = useRef<AbortController>(null);
+  const [progress, setProgress] = useState<ExportProgress>({ step: 'syncing' });
 
-  useEffect(() => () => running.current?.abort(), []);
-
-  async function start() {
-    running.current?.abort();
-    running.current = new AbortController();
-    const { signal } = running.current;
-    function show(next: ExportState) {
-      if (!signal.aborted) setState(next);
+  const exporting = useAbortableAction(async (signal) => {
+    function onProgress(next: ExportProgress) {
+      if (!signal.aborted) setProgress(next);
     }
+    // The backup that comes first can't be stopped, and Cancel mustn't wait for it.
+    const files = await Promise.race([
+      exportAll(account, services, { signal, onProgress }),
+      whenAborted(signal),
+    ]);
+    if (files) onDone(files);
+    return files;
+  });
 
-    try {
-      const onProgress = (progress: ExportProgress) => show({ status: 'working', progress });
-      const files = await exportAll(account, services, { signal, onProgress });
-      show({ status: 'done', files });
-      if (!signal.aborted) onDone(files);
-    } catch (error) {
-      if (!signal.aborted) setState({ status: 'idle', problem: problemText(error) });
-    }
-  }
-
-  function cancel() {
-    running.current?.abort();
-    setState({ status: 'idle' });
-  }
-
-  return { state, start: () => void start(), cancel };
+  return { ...exporting, progress };
 }

@@ -1,12 +1,13 @@
 import type { Build } from '@plumlet/core/api/book';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { ProblemNotice } from '../../../components/ProblemNotice';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useAction } from '../../../hooks/useAction';
+import { useOnMount } from '../../../hooks/useOnMount';
 import { placeOrder } from '../../../services/book/bookApi';
 import { FormatCard } from '../preview/Format';
 import { FromServer } from './FromServer';
@@ -71,8 +72,7 @@ function ToCheckout({ build, onLeave }: { build: Build; onLeave: () => void }) {
     onLeave();
     if (checkoutUrl) navigation.navigate('Checkout', { orderId: id, url: checkoutUrl });
   });
-  const openAtOnce = useEffectEvent(open.run);
-  useEffect(() => openAtOnce(), []);
+  useOnMount(open.run);
 
   return (
     <>

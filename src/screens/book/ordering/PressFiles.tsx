@@ -1,13 +1,13 @@
 import type { Build, PressFile } from '@plumlet/core/api/book';
 import type { Volume } from '@plumlet/core/book/types';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ProblemNotice } from '../../../components/ProblemNotice';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useServices } from '../../../contexts/ServicesContext';
-import { useAction } from '../../../hooks/useAction';
+import { useAbortableAction } from '../../../hooks/useAbortableAction';
 import { sharePressFile } from '../../../services/book/pressFiles';
 
 interface Props {
@@ -32,16 +32,13 @@ function SaveButton({ label, ...toShare }: Props & { file: PressFile; label: str
   const account = useAccount();
   const { sharing } = useServices();
   const [megabytes, setMegabytes] = useState(0);
-  const download = useRef<AbortController>(null);
-  useEffect(() => () => download.current?.abort(), []);
 
-  const save = useAction(async () => {
-    download.current = new AbortController();
-    await sharePressFile(account, sharing, toShare, {
-      signal: download.current.signal,
+  const save = useAbortableAction((signal) =>
+    sharePressFile(account, sharing, toShare, {
+      signal,
       onProgress: (bytes) => setMegabytes(Math.floor(bytes / 1e6)),
-    }).finally(() => setMegabytes(0));
-  });
+    }).finally(() => setMegabytes(0)),
+  );
 
   return (
     <>

@@ -1,19 +1,19 @@
 import type { Build } from '@plumlet/core/api/book';
-import { useQuery } from '@tanstack/react-query';
-import { useId, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { ProblemNotice } from '../../../components/ProblemNotice';
 import { useAccount } from '../../../contexts/AccountContext';
+import { useAbortableAction } from '../../../hooks/useAbortableAction';
+import { useOnMount } from '../../../hooks/useOnMount';
 import {
   makePressFiles,
   PagesChanged,
   type PressStep,
   type Previewed,
 } from '../../../services/book/pressFiles';
-import { problemText } from '../../../services/problemText';
 import { Progress } from '../Progress';
 
 const STEP_NAMES: Record<PressStep['name'], string> = {
@@ -34,13 +34,12 @@ export function Pressing({ previewed, onLookAgain, children }: PressingProps) {
   const account = useAccount();
   const [step, onStep] = useState<PressStep>({ name: 'syncing', progress: 0 });
   const {
-    data: build,
+    run,
+    result: build,
     error,
-    refetch,
-  } = useQuery({
-    queryKey: ['pressFiles', useId()],
-    queryFn: ({ signal }) => makePressFiles(account, previewed, { onStep, signal }),
-  });
+    problem,
+  } = useAbortableAction((signal) => makePressFiles(account, previewed, { onStep, signal }));
+  useOnMount(run);
 
   if (build) return children(build);
   if (error instanceof PagesChanged) {
@@ -53,11 +52,11 @@ export function Pressing({ previewed, onLookAgain, children }: PressingProps) {
       </>
     );
   }
-  if (error) {
+  if (problem) {
     return (
       <>
-        <ProblemNotice problem={problemText(error)} />
-        <Button label="Try again" onPress={() => void refetch()} />
+        <ProblemNotice problem={problem} />
+        <Button label="Try again" onPress={run} />
       </>
     );
   }
