@@ -50,6 +50,7 @@ const adapters = {
   privacyCover,
   secrets,
   sharing,
+  // The sheet's own input calls `currentlyFocusedInput` on blur, which react-native-web lacks.
   SheetTextInput: TextInput,
   voiceInbox: new VoiceInboxInMemory(),
   // A desktop browser has no share sheet.

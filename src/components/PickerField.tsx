@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import type { Colors } from '../styles/colors';
 import { useColors, useStyles } from '../styles/theme';
-import { radius, space, TOUCH_SIZE } from '../styles/tokens';
+import { space, TOUCH_SIZE } from '../styles/tokens';
 import { fonts } from '../styles/typography';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -91,14 +91,9 @@ const themedStyles = (colors: Colors) =>
     chosen: { flex: 1 },
     menu: {
       flex: 1,
-      minWidth: 0,
       minHeight: TOUCH_SIZE,
       marginHorizontal: space.sm,
-      borderWidth: 0,
-      borderRadius: radius.field,
       backgroundColor: colors.field,
-      fontFamily: fonts.regular,
-      fontSize: 16,
       color: colors.ink,
     },
     wheelItem: { fontFamily: fonts.medium, fontSize: 18, color: colors.ink },

@@ -29,7 +29,6 @@ export function TextBox({ error, trailing, style, ...input }: TextBoxProps) {
   const colors = useColors();
   const styles = useStyles(themedStyles);
   const { SheetTextInput } = useServices();
-  // A sheet lifts itself above the keyboard only for its own kind of input.
   const Input = use(InSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setFocused] = useState(false);
   const fieldBox = useFieldBox({ error, isFocused });
@@ -54,7 +53,6 @@ const themedStyles = (colors: Colors) =>
   StyleSheet.create({
     input: {
       flex: 1,
-      minWidth: 0,
       padding: space.md,
       fontFamily: fonts.regular,
       fontSize: 16,

@@ -8,6 +8,5 @@ export const Stack = createStackNavigator<Routes>();
 /** Each screen draws its own bar. */
 export const useStackOptions = (): StackNavigationOptions => ({
   headerShown: false,
-  cardStyle: { flex: 1 },
   animation: useReducedMotion() ? 'none' : undefined,
 });

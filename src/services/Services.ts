@@ -43,6 +43,7 @@ export interface Services extends StorageServices {
   privacyCover: PrivacyCover;
   session: Session;
   sharing: Sharing;
+  /** The kind of input for which a sheet lifts itself above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
   voiceInbox: VoiceInbox;
   textSharing: TextSharing;

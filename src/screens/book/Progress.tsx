@@ -15,14 +15,12 @@ export function Progress({ name, progress }: { name: string; progress: number })
         </AppText>
         {percent > 0 && <AppText color="secondaryInk">{percent}%</AppText>}
       </View>
-      <View>
-        <ProgressBar
-          aria-label={name}
-          progress={progress}
-          animatedValue={progress}
-          style={styles.track}
-        />
-      </View>
+      <ProgressBar
+        aria-label={name}
+        progress={progress}
+        animatedValue={progress}
+        style={styles.track}
+      />
     </View>
   );
 }

@@ -88,9 +88,7 @@ function UnderWay({ done, total }: { done: number; total: number }) {
       <AppText variant="title" align="center">
         {done} of {countOf(total, 'photo')}
       </AppText>
-      <View>
-        <ProgressBar aria-label="Adding photos" animatedValue={done / total} style={styles.track} />
-      </View>
+      <ProgressBar aria-label="Adding photos" animatedValue={done / total} style={styles.track} />
       <AppText align="center" color="secondaryInk">
         Keep Plumlet open for this. If you stop, every finished memory stays.
       </AppText>

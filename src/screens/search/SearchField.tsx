@@ -76,7 +76,6 @@ const themedStyles = (colors: Colors) =>
     },
     input: {
       flex: 1,
-      minWidth: 0,
       minHeight: TOUCH_SIZE,
       fontFamily: fonts.regular,
       fontSize: 16,

@@ -37,14 +37,12 @@ export function ExportUnderWay({
         <AppText variant="strong" aria-live="polite">
           {STEPS[progress.step]}
         </AppText>
-        <View style={styles.track}>
-          <ProgressBar
-            aria-label="Export"
-            indeterminate={!measured && !isMotionReduced}
-            progress={measured ? measured.bytes / measured.totalBytes : 0}
-            style={styles.track}
-          />
-        </View>
+        <ProgressBar
+          aria-label="Export"
+          indeterminate={!measured && !isMotionReduced}
+          progress={measured ? measured.bytes / measured.totalBytes : 0}
+          style={styles.track}
+        />
         <AppText variant="caption">
           {measured && `${sizeText(measured.bytes)} of ${sizeText(measured.totalBytes)}. `}
           Keep Plumlet open until it’s done.
