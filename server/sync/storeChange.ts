@@ -105,12 +105,13 @@ function editedRow(
 ): RecordRow {
   const { kind, data } = change;
   const edit = { at: change.updatedAt, by: batch.sender.userId };
+  const isLatestEdit = (key: string) => edit.at > (ownEditOf(current, key)?.at ?? '');
   const fieldEdits =
     data && current.data
       ? {
           ...current.fieldEdits,
           [WHOLE_RECORD]: lastEditOf(current, WHOLE_RECORD),
-          ...Object.fromEntries(editedKeys.map((key) => [key, edit])),
+          ...Object.fromEntries(editedKeys.filter(isLatestEdit).map((key) => [key, edit])),
         }
       : { [WHOLE_RECORD]: edit };
   const mayMove = data && rulesOf(kind).space === 'sharedUnlessPrivate';

@@ -34,9 +34,9 @@ export function applyEdit(change: Change, batch: Batch): PushResult {
   return stale(current);
 }
 
-/** The server has had this edit or a later form of it, or it is no later than its own base. */
-function isRepeat({ editId, updatedAt, baseUpdatedAt }: Change, current: RecordRow): boolean {
-  if (baseUpdatedAt && updatedAt <= baseUpdatedAt) return true;
+/** The server has had this edit or a later form of it, or it is no later than the base it names. */
+function isRepeat({ editId, updatedAt, base, baseUpdatedAt }: Change, current: RecordRow): boolean {
+  if (!base && baseUpdatedAt && updatedAt <= baseUpdatedAt) return true;
   return [...current.history, current].some(
     (version) => version.editId === editId && version.updatedAt >= updatedAt,
   );

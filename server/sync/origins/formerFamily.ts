@@ -1,5 +1,6 @@
-import type { PushResult } from '@plumlet/core/api/sync';
-import { problemWithData } from '@plumlet/core/records/anyRecord';
+import type { ChangeData, PushResult } from '@plumlet/core/api/sync';
+import { lossesOf } from '@plumlet/core/merge/losses';
+import { problemWithData, type AnyRecord } from '@plumlet/core/records/anyRecord';
 import { rulesOf } from '@plumlet/core/records/kinds';
 
 import { keptRecord } from '../../records/formerFamily';
@@ -31,16 +32,26 @@ export function applyFromFormerFamily(change: Change, batch: Batch): PushResult 
 }
 
 function asKept(change: Change, batch: Batch): Change {
+  const { kind, id, base } = change;
   const keeper = { userId: batch.sender.userId, familyId: change.familyId };
-  const data = withoutHiddenPhotos(change, batch);
-  const isWholeBase = !problemWithData(change.kind, change.base);
+  const keep = (data: ChangeData) =>
+    keptRecord({ kind, id, data: withoutOthersPhotos({ kind, data }, batch) }, keeper);
   return {
     ...change,
-    ...keptRecord({ ...change, data }, keeper),
-    base: isWholeBase ? keptRecord({ ...change, data: change.base }, keeper).data : {},
+    ...keep(change.data),
+    base: problemWithData(kind, base) ? {} : keep(base).data,
     space: 'personal',
     isAmended: true,
   };
+}
+
+/** The other parent's photos stay with them. Their captions may be the sender's, and join the text. */
+function withoutOthersPhotos(record: AnyRecord, batch: Batch): ChangeData {
+  const merged = withoutHiddenPhotos(record, batch);
+  if (merged === record.data) return merged;
+  const captions = lossesOf(record.kind, record.data, { base: new Map(), merged }).words;
+  const paragraphs = [merged?.text as string, ...captions.map(({ text }) => text)];
+  return { ...merged, text: paragraphs.filter(Boolean).join('\n\n') };
 }
 
 /** Has the phone drop its row, or take the present family's under that id. */

@@ -95,14 +95,15 @@ function continues({ kind, base, data }: Save, last: OutboxRow): boolean {
 /** Makes a record's saves into one, so that a later save can mend one that the server refused. */
 export async function combineSaves(transaction: Transaction, id: string) {
   await transaction.query(
-    `DELETE FROM outbox
-     WHERE record_id = ? AND position < (SELECT max(position) FROM outbox WHERE record_id = ?)`,
+    `UPDATE outbox SET data = records.data,
+       base = (SELECT base FROM outbox WHERE record_id = ? ORDER BY position LIMIT 1)
+     FROM records WHERE record_id = ? AND records.id = record_id`,
     [id, id],
   );
   await transaction.query(
-    `UPDATE outbox SET base = synced_data, data = records.data
-     FROM records WHERE record_id = ? AND records.id = record_id`,
-    [id],
+    `DELETE FROM outbox
+     WHERE record_id = ? AND position < (SELECT max(position) FROM outbox WHERE record_id = ?)`,
+    [id, id],
   );
 }
 

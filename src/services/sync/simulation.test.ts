@@ -16,8 +16,10 @@ async function serversRecordsFor({ caller }) {
 }
 
 async function photosThatWontOpen(phone, records) {
+  const { hasRestore, witness } = phone.world;
   // A restore loses a photo unless a phone that still lists it has it whole.
-  const isOwed = (id) => !phone.world.hasRestore || phone.mediaFiles().includes(`${id}.jpg`);
+  const mayBeLost = (id) => hasRestore && !phone.mediaFiles().includes(`${id}.jpg`);
+  const isOwed = (id) => witness.wanted.has(id) && !mayBeLost(id);
   const ids = records.flatMap(({ data }) => data.mediaIds ?? []).filter(isOwed);
   const replies = await Promise.all(ids.map((id) => phone.caller.get(`/media/${id}`)));
   return ids.filter((_, index) => replies[index].status !== 200);
