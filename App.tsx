@@ -11,7 +11,7 @@ import { SystemBars } from './src/components/SystemBars';
 import { ServicesContext } from './src/contexts/ServicesContext';
 import { SessionProvider } from './src/contexts/SessionContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { TroubleScreen } from './src/screens/account/TroubleScreen';
+import { ErrorScreen } from './src/screens/account/ErrorScreen';
 import type { Services } from './src/services/Services';
 import { lightTheme } from './src/styles/theme';
 import { FONT_FILES } from './src/styles/typography';
@@ -34,7 +34,7 @@ export function App({ services }: { services: Services }) {
                 <ErrorBoundary
                   onError={() => hideSplash()}
                   fallbackRender={({ resetErrorBoundary }) => (
-                    <TroubleScreen onRetry={resetErrorBoundary} />
+                    <ErrorScreen onRetry={resetErrorBoundary} />
                   )}
                 >
                   <RootNavigator />

@@ -9,8 +9,8 @@ import { useFailedUploads } from '../hooks/useFailedUploads';
 import { useObservable } from '../hooks/useObservable';
 import { useStoreQuery } from '../hooks/useStoreQuery';
 import type { TabRoutes } from '../navigation/routes';
-import type { RejectedChange } from '../services/store/outbox';
 import { backUpAgain, readBackup, type Backup } from '../services/journal/backup';
+import type { RejectedChange } from '../services/store/outbox';
 import type { Connection } from '../services/sync/Sync';
 import { space } from '../styles/tokens';
 import { Button } from './Button';
@@ -37,7 +37,7 @@ const WHILE_WAITING: Record<Connection, string> = {
 };
 
 /** Where a parent changes the records that aren't in the timeline. */
-const PLACES: Partial<Record<Kind, { name: string; tab: keyof TabRoutes }>> = {
+const WHERE_TO_EDIT: Partial<Record<Kind, { name: string; tab: keyof TabRoutes }>> = {
   memory: { name: 'A deleted memory', tab: 'Memories' },
   chapterDetails: { name: 'A chapter’s title or cover', tab: 'Memories' },
   bookDraft: { name: 'Your keepsake book', tab: 'Memories' },
@@ -80,16 +80,17 @@ function BackupRows({ backup }: { backup: Backup }) {
     return <Row icon="cloud-done-outline" title={title} detail={WHEN_BACKED_UP[connection]} />;
   }
 
-  const isCutOff = connection === 'offline' || connection === 'failing';
-  const isHeldUp = !isCutOff && failed.length + rejectedEntries.length + otherRejections.length > 0;
+  const isDisconnected = connection === 'offline' || connection === 'failing';
+  const isBlocked =
+    !isDisconnected && failed.length + rejectedEntries.length + otherRejections.length > 0;
   return (
     <>
       <Row
-        icon={isCutOff ? 'cloud-offline-outline' : 'cloud-upload-outline'}
+        icon={isDisconnected ? 'cloud-offline-outline' : 'cloud-upload-outline'}
         tint="yellow"
         title={`${amountOf(backup)} only on this phone`}
         detail={
-          isHeldUp ? 'Nothing is lost. Here is what’s in the way.' : WHILE_WAITING[connection]
+          isBlocked ? 'Nothing is lost. Here is what’s in the way.' : WHILE_WAITING[connection]
         }
       />
       {rejectedEntries.map((entry) => (
@@ -99,12 +100,12 @@ function BackupRows({ backup }: { backup: Backup }) {
         <RejectedRow key={change.id} change={change} />
       ))}
       {failed.length > 0 && (
-        <TroubleRow
+        <ProblemRow
           title={`${countOf(failed.length, 'file')} couldn’t be uploaded`}
           detail={[...new Set(failed.map(({ problem }) => problem))].join(' ')}
         />
       )}
-      {(failed.length > 0 || isCutOff) && (
+      {(failed.length > 0 || isDisconnected) && (
         <View style={styles.retry}>
           <ProblemNotice problem={retry.problem} />
           <Button tone="soft" label="Retry backup" busy={retry.isBusy} onPress={retry.run} />
@@ -127,9 +128,9 @@ function DraftsRow({ count }: { count: number }) {
 
 function RejectedRow({ change }: { change: RejectedChange }) {
   const navigation = useNavigation();
-  const { name, tab } = PLACES[change.kind] ?? { name: 'An entry in your log', tab: 'Log' };
+  const { name, tab } = WHERE_TO_EDIT[change.kind] ?? { name: 'An entry in your log', tab: 'Log' };
   return (
-    <TroubleRow
+    <ProblemRow
       title={name}
       detail={change.rejection}
       onPress={() => navigation.navigate('Tabs', { screen: tab })}
@@ -137,7 +138,7 @@ function RejectedRow({ change }: { change: RejectedChange }) {
   );
 }
 
-const TroubleRow = (row: RowProps) => <Row icon="alert-circle-outline" tint="pink" {...row} />;
+const ProblemRow = (row: RowProps) => <Row icon="alert-circle-outline" tint="pink" {...row} />;
 
 /** "2 changes and 3 files (7.4 MB)". */
 function amountOf({ entries, files, bytes }: Backup): string {

@@ -32,7 +32,7 @@ export function Chip({ label, selected, onPress }: Props) {
   );
 }
 
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipGroup({ children }: { children: ReactNode }) {
   const styles = useStyles(themedStyles);
   return <View style={styles.row}>{children}</View>;
 }

@@ -6,7 +6,7 @@ import { ProblemNotice } from './ProblemNotice';
 export const DRAFT_PROBLEM =
   'The draft couldn’t be kept, so your latest changes are only on this screen. If your phone is full, make some room, then save.';
 
-/** Says whether what was typed is safe. */
+/** Says whether the draft has been stored. */
 export function DraftNote({ draft }: { draft: Pick<Draft<object, object>, 'state'> }) {
   const state = useObservable(draft.state);
   if (state === 'failed') {

@@ -56,7 +56,7 @@ function WheelInSheet<Value extends string>(props: Props<Value>) {
         <Icon name="chevron-down" size={18} color="secondaryInk" />
       </Tappable>
       {isOpen && (
-        <Sheet title={label} holdsWheel onClose={() => setOpen(false)}>
+        <Sheet title={label} hasWheelPicker onClose={() => setOpen(false)}>
           <Choices {...props} />
           <Button label="Done" onPress={() => setOpen(false)} />
         </Sheet>

@@ -17,7 +17,7 @@ interface Props {
   footer?: ReactNode;
 }
 
-/** A bar over a white page that keeps clear of the keyboard and the home bar. */
+/** A bar over content that keeps clear of the keyboard and the home bar. */
 export function Screen({ bar, children, scrolls = true, footer }: Props) {
   const styles = useStyles(themedStyles);
   const { bottom } = useSafeAreaInsets();
@@ -29,7 +29,7 @@ export function Screen({ bar, children, scrolls = true, footer }: Props) {
         <KeyboardAwareScrollView
           bottomOffset={space.xxl + space.lg}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.page}
+          contentContainerStyle={styles.content}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -53,13 +53,13 @@ export function Screen({ bar, children, scrolls = true, footer }: Props) {
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
-    page: {
+    content: {
       flexGrow: 1,
       paddingHorizontal: space.gutter,
       paddingVertical: space.lg,
       gap: space.md,
     },
-    // With large text on a small phone, a footer would leave no room for the page.
+    // With large text on a small phone, a footer would leave no room for the content.
     footerFrame: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
     footer: { paddingHorizontal: space.gutter, paddingVertical: space.md, gap: space.sm },
   });

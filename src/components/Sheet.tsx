@@ -23,13 +23,13 @@ interface Props {
   /** Sits beside the title. */
   action?: ReactNode;
   /** A drag then turns the wheel, and only the handle pulls the sheet down. */
-  holdsWheel?: boolean;
+  hasWheelPicker?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A short task over the screen. It is open while mounted: `{isOpen && <Sheet … />}`. */
-export function Sheet({ title, action, holdsWheel, onClose, children }: Props) {
+export function Sheet({ title, action, hasWheelPicker, onClose, children }: Props) {
   const styles = useStyles(themedStyles);
   const sheet = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
@@ -50,7 +50,7 @@ export function Sheet({ title, action, holdsWheel, onClose, children }: Props) {
       // Otherwise a screen reader takes the whole sheet for one control.
       accessible={false}
       stackBehavior="push"
-      enableContentPanningGesture={!holdsWheel}
+      enableContentPanningGesture={!hasWheelPicker}
       keyboardBlurBehavior="restore"
       topInset={insets.top + space.lg}
       backdropComponent={Backdrop}

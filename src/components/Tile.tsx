@@ -35,7 +35,7 @@ export function Tile({ label, icon, color, onPress }: TileProps) {
   );
 }
 
-export function TileRow({ children }: { children: ReactNode }) {
+export function TileGroup({ children }: { children: ReactNode }) {
   return <View style={styles.row}>{children}</View>;
 }
 

@@ -11,10 +11,10 @@ import { IconButton } from './IconButton';
 import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
 
-/** Like the system's own bars, ours grow less than the page does with large text. */
+/** Like the system's own bars, ours grow less than the content does with large text. */
 export const BAR_TEXT_SCALE = 1.3;
 
-/** The aqua band under the status bar. */
+/** The band under the status bar. */
 export function Bar({ children }: { children?: ReactNode }) {
   const styles = useStyles(themedStyles);
   const { top } = useSafeAreaInsets();

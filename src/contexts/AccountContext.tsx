@@ -5,7 +5,7 @@ import { useSyncWhileOpen } from '../hooks/useSyncWhileOpen';
 import type { Account } from '../services/session/account';
 import type { Topic } from '../services/store/Database';
 import { createQueryClient } from './queryClient';
-import { useProvided } from './useProvided';
+import { useRequiredContext } from './useRequiredContext';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -16,7 +16,7 @@ declare module '@tanstack/react-query' {
 
 const AccountContext = createContext<Account | null>(null);
 
-export const useAccount = () => useProvided(AccountContext);
+export const useAccount = () => useRequiredContext(AccountContext);
 
 export function AccountProvider({ account, children }: { account: Account; children: ReactNode }) {
   const [queries] = useState(createQueryClient);

@@ -1,8 +1,8 @@
 import { createContext } from 'react';
 
 import type { AppLock } from '../services/lock/AppLock';
-import { useProvided } from './useProvided';
+import { useRequiredContext } from './useRequiredContext';
 
 export const AppLockContext = createContext<AppLock | null>(null);
 
-export const useAppLock = () => useProvided(AppLockContext);
+export const useAppLock = () => useRequiredContext(AppLockContext);

@@ -5,7 +5,7 @@ import { createContext, useMemo, type ReactNode } from 'react';
 
 import { useToday } from '../hooks/useToday';
 import type { FamilyProfile } from '../services/journal/familyProfile';
-import { useProvided } from './useProvided';
+import { useRequiredContext } from './useRequiredContext';
 
 interface FamilyToday extends FamilyProfile {
   today: Day;
@@ -15,7 +15,7 @@ interface FamilyToday extends FamilyProfile {
 
 const FamilyContext = createContext<FamilyToday | null>(null);
 
-export const useFamily = () => useProvided(FamilyContext);
+export const useFamily = () => useRequiredContext(FamilyContext);
 
 export function FamilyProvider({
   profile,

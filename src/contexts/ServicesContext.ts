@@ -1,8 +1,8 @@
 import { createContext } from 'react';
 
 import type { Services } from '../services/Services';
-import { useProvided } from './useProvided';
+import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<Services | null>(null);
 
-export const useServices = () => useProvided(ServicesContext);
+export const useServices = () => useRequiredContext(ServicesContext);

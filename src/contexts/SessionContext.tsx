@@ -4,11 +4,11 @@ import { createContext, useEffect, useState, type ReactNode } from 'react';
 import type { Session } from '../services/session/Session';
 import { createQueryClient } from './queryClient';
 import { useServices } from './ServicesContext';
-import { useProvided } from './useProvided';
+import { useRequiredContext } from './useRequiredContext';
 
 const SessionContext = createContext<Session | null>(null);
 
-export const useSession = () => useProvided(SessionContext);
+export const useSession = () => useRequiredContext(SessionContext);
 
 export function SessionProvider({ children }: { children: ReactNode }) {
   const { session } = useServices();

@@ -6,7 +6,7 @@ import { Snackbar } from 'react-native-paper';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { problemText } from '../services/problemText';
 import { radius } from '../styles/tokens';
-import { useProvided } from './useProvided';
+import { useRequiredContext } from './useRequiredContext';
 
 // It covers a tab's add button, so it stays long only when there is something to undo.
 const SHOWN_FOR_MS = 4_000;
@@ -26,7 +26,7 @@ type ShowSnackbar = (text: string, undo?: Undo) => void;
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
 /** Confirms a one-tap entry or a deletion, and offers Undo when given a way to undo it. */
-export const useSnackbar = () => useProvided(SnackbarContext);
+export const useSnackbar = () => useRequiredContext(SnackbarContext);
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<Message | null>(null);

@@ -53,8 +53,8 @@ export function useEntryEditor<K extends Kind, Values extends FormikValues>(
   });
 
   async function deleteWithUndo(id: string) {
-    const bringBack = await deleteEntries(account, kind, [id, ...repeatIds]);
-    showSnackbar(deletedText, () => bringBack(options.alwaysSaved));
+    const restore = await deleteEntries(account, kind, [id, ...repeatIds]);
+    showSnackbar(deletedText, () => restore(options.alwaysSaved));
   }
 
   return { ...form, remove: entry ? () => deleteWithUndo(entry.id) : undefined };

@@ -6,7 +6,7 @@ interface PendingMedia {
   stop?: () => void;
 }
 
-/** Holds back saving and leaving until the photos or recording on their way have reached a form. */
+/** Delays saving and leaving until pending photos or a recording have reached the form. */
 export function usePendingMedia() {
   const navigation = useNavigation();
   const [pending, setPending] = useState<PendingMedia[]>([]);

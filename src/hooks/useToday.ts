@@ -11,5 +11,5 @@ function onTimePassing(check: () => void) {
   };
 }
 
-/** Today's date, which moves on at midnight while the app stays open. */
+/** Today's date, which changes at midnight while the app stays open. */
 export const useToday = () => useSyncExternalStore(onTimePassing, today);

@@ -5,8 +5,8 @@ import { AccountProvider } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
 import { useObservable } from '../hooks/useObservable';
-import { TroubleScreen } from '../screens/account/TroubleScreen';
-import { BehindLock } from '../screens/lock/BehindLock';
+import { ErrorScreen } from '../screens/account/ErrorScreen';
+import { LockGate } from '../screens/lock/LockGate';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -35,15 +35,15 @@ export function RootNavigator() {
     case 'opening':
       return null;
     case 'failed':
-      return <TroubleScreen onRetry={() => void session.resume()} />;
+      return <ErrorScreen onRetry={() => void session.resume()} />;
     case 'signedOut':
       return <SignedOutNavigator />;
     case 'signedIn':
       return (
         <AccountProvider key={state.account.userId} account={state.account}>
-          <BehindLock>
+          <LockGate>
             <SignedInNavigator />
-          </BehindLock>
+          </LockGate>
         </AccountProvider>
       );
   }

@@ -1,14 +1,14 @@
 import { FamilyProvider } from '../contexts/FamilyContext';
 import { useStoreQuery } from '../hooks/useStoreQuery';
+import { ErrorScreen } from '../screens/account/ErrorScreen';
 import { FirstSyncScreen } from '../screens/account/FirstSyncScreen';
 import { NoticeScreen } from '../screens/account/NoticeScreen';
 import { StageSetupScreen } from '../screens/account/StageSetupScreen';
-import { TroubleScreen } from '../screens/account/TroubleScreen';
 import { SpokenEntries } from '../screens/baby/SpokenEntries';
 import { DeleteAccountScreen } from '../screens/family/DeleteAccountScreen';
 import { JoinGardenScreen } from '../screens/family/JoinGardenScreen';
 import { ExportScreen } from '../screens/settings/ExportScreen';
-import { SpecialMoments } from '../screens/settings/SpecialMoments';
+import { NotificationListener } from '../screens/settings/NotificationListener';
 import {
   FAMILY_PROFILE_TOPICS,
   readFamilyProfile,
@@ -31,8 +31,7 @@ export function SignedInNavigator() {
     read: readFamilyProfile,
   });
 
-  if (profile === undefined)
-    return isError ? <TroubleScreen onRetry={() => void refetch()} /> : null;
+  if (profile === undefined) return isError ? <ErrorScreen onRetry={() => void refetch()} /> : null;
   if (profile === null) return <FirstSyncScreen />;
   return (
     <FamilyProvider profile={profile}>
@@ -40,7 +39,7 @@ export function SignedInNavigator() {
       <NavigationFrame key={profile.family?.id}>
         <Stack.Navigator screenOptions={options}>{screensFor(profile)}</Stack.Navigator>
         <SpokenEntries />
-        {profile.family && profile.settings.hasReadNotice && <SpecialMoments />}
+        {profile.family && profile.settings.hasReadNotice && <NotificationListener />}
       </NavigationFrame>
     </FamilyProvider>
   );

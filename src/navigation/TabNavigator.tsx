@@ -11,7 +11,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen';
 import type { MemoriesTabRoutes, TabRoutes } from './routes';
 import { useStackOptions } from './stack';
-import { TabDiscs } from './TabDiscs';
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const MemoriesStack = createStackNavigator<MemoriesTabRoutes>();
@@ -20,7 +20,7 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabDiscs {...props} />}
+      tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Home" component={GardenScreen} />
       <Tabs.Screen name="Log" component={LogScreen} />

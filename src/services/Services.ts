@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import type { CheckoutViewProps } from './device/CheckoutView';
 import type { BackgroundTask } from './device/backgroundTask';
 import type { Biometrics } from './device/biometrics';
+import type { CheckoutViewProps } from './device/CheckoutView';
 import type { Connectivity } from './device/connectivity';
 import type { DatePickerProps } from './device/DatePicker';
 import type { Haptics } from './device/haptics';
@@ -17,8 +17,8 @@ import type { Printer } from './device/printer';
 import type { PrivacyCover } from './device/privacyCover';
 import type { Sharing } from './device/sharing';
 import type { StorageServices } from './device/StorageServices';
-import type { VoiceInbox } from './device/voiceInbox';
 import type { TextSharing } from './device/textSharing';
+import type { VoiceInbox } from './device/voiceInbox';
 import type { Session } from './session/Session';
 import type { Playback } from './voice/Playback';
 
@@ -32,7 +32,7 @@ export interface Services extends StorageServices {
   haptics: Haptics;
   microphone: Microphone;
   notifications: Notifications;
-  /** Opens Plumlet's page in the system's settings. */
+  /** Opens Plumlet's part of the system's settings. */
   openSettings: () => Promise<void>;
   health: HealthSource;
   keepAwake: KeepAwake;

@@ -7,8 +7,9 @@ import { radius, space } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { PhotoView } from '../PhotoView';
 
-/** A photo's own shape, short of one so tall or so wide that it would take over the page. */
-export const shapeOf = ({ width, height }: Photo) => Math.min(2, Math.max(0.75, width / height));
+/** A photo's aspect ratio, clamped so that it can't take over the screen. */
+export const aspectRatioOf = ({ width, height }: Photo) =>
+  Math.min(2, Math.max(0.75, width / height));
 
 /** The first three photos of a memory, with a count of the rest. */
 export function Collage({ photos }: { photos: Photo[] }) {
@@ -16,7 +17,7 @@ export function Collage({ photos }: { photos: Photo[] }) {
   const [first, second, third, ...rest] = photos;
   if (!first) return null;
   if (!second)
-    return <PhotoView id={first.id} style={{ aspectRatio: Math.max(1, shapeOf(first)) }} />;
+    return <PhotoView id={first.id} style={{ aspectRatio: Math.max(1, aspectRatioOf(first)) }} />;
 
   return (
     <View style={styles.collage}>
@@ -36,13 +37,13 @@ export function Collage({ photos }: { photos: Photo[] }) {
   );
 }
 
-const SEAM = 3;
+const GAP = 3;
 
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
-    collage: { flexDirection: 'row', gap: SEAM, aspectRatio: 1.6 },
+    collage: { flexDirection: 'row', gap: GAP, aspectRatio: 1.6 },
     lead: { flex: 2 },
-    part: { flex: 1, gap: SEAM },
+    part: { flex: 1, gap: GAP },
     more: {
       position: 'absolute',
       right: space.sm,

@@ -20,7 +20,7 @@ import { bylineOf, factLine, rejectionText } from './byline';
 import { Collage } from './Collage';
 import { EntryMarks } from './EntryMarks';
 import { summarize } from './summarize';
-import { MEMORY_LOOKS } from './summarizeMemory';
+import { MEMORY_APPEARANCE } from './summarizeMemory';
 
 interface Props {
   story: Story;
@@ -37,7 +37,7 @@ export function StoryCard({ story, showsDay = true }: Props) {
   const recording = recordingOf(memory);
   const day = dayOf(memory.occurredAt);
   const title = memory.title.trim();
-  const opening = openingOf(memory);
+  const excerpt = excerptOf(memory);
   const when = showsDay
     ? factLine(title && dayAndMonth(day), ageLabel(family.dates, day))
     : timeOf(memory.occurredAt);
@@ -50,15 +50,15 @@ export function StoryCard({ story, showsDay = true }: Props) {
           <View style={styles.head}>
             <View style={styles.titles}>
               <AppText variant="button" numberOfLines={3}>
-                {title || (showsDay ? dayAndMonth(day) : MEMORY_LOOKS[memory.type].title)}
+                {title || (showsDay ? dayAndMonth(day) : MEMORY_APPEARANCE[memory.type].title)}
               </AppText>
               <AppText variant="caption">{factLine(when, bylineOf(story, family))}</AppText>
             </View>
             <EntryMarks isSpecial={memory.special} isPrivate={story.space === 'personal'} />
           </View>
-          {opening ? (
-            <AppText numberOfLines={4} style={voices[memory.type]}>
-              {opening}
+          {excerpt ? (
+            <AppText numberOfLines={4} style={excerptStyles[memory.type]}>
+              {excerpt}
             </AppText>
           ) : null}
           {story.rejection ? (
@@ -77,7 +77,7 @@ export function StoryCard({ story, showsDay = true }: Props) {
 }
 
 /** Enough to fill a card, so that a list never lays out a whole letter. */
-function openingOf({ greeting, text }: Memory): string {
+function excerptOf({ greeting, text }: Memory): string {
   const firstWords = text.trimStart().slice(0, 500).replace(/\s+/g, ' ');
   return [greeting, firstWords].join('\n').trim();
 }
@@ -90,7 +90,7 @@ export const storyBackgrounds = (colors: Colors) =>
     moment: { backgroundColor: colors.tealFill, borderColor: colors.tealBorder },
   });
 
-const voices = StyleSheet.create({
+const excerptStyles = StyleSheet.create({
   photo: {},
   voice: {},
   letter: { fontFamily: fonts.serifItalic, fontSize: 16, lineHeight: 25 },

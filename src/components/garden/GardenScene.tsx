@@ -9,7 +9,7 @@ import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { MemoryFlowers } from './MemoryFlowers';
 import { SceneLayer } from './SceneLayer';
-import { useBreeze } from './useBreeze';
+import { useSway } from './useSway';
 
 const DESCRIPTIONS: Record<GardenStage, string> = {
   soil: 'Seeds asleep in the soil',
@@ -25,10 +25,10 @@ interface Props extends Pick<Garden, 'stage' | 'resting'> {
 
 export function GardenScene({ stage, resting, specialMemories = [] }: Props) {
   const styles = useStyles(themedStyles);
-  const breeze = useBreeze();
-  const floating = useAnimatedStyle(() => ({ transform: [{ translateY: breeze.get() * 2 }] }));
-  const drifting = useAnimatedStyle(() => ({ transform: [{ translateX: breeze.get() * 7 }] }));
-  const swaying = useAnimatedStyle(() => ({ transform: [{ rotate: `${breeze.get() * 1.2}deg` }] }));
+  const sway = useSway();
+  const floating = useAnimatedStyle(() => ({ transform: [{ translateY: sway.get() * 2 }] }));
+  const drifting = useAnimatedStyle(() => ({ transform: [{ translateX: sway.get() * 7 }] }));
+  const swaying = useAnimatedStyle(() => ({ transform: [{ rotate: `${sway.get() * 1.2}deg` }] }));
 
   return (
     <View>
@@ -45,11 +45,11 @@ export function GardenScene({ stage, resting, specialMemories = [] }: Props) {
           <SceneLayer markup={resting ? scene.STARS : scene.CLOUDS} />
         </Animated.View>
         <SceneLayer markup={scene.LAND + scene.wildflowers(stage)} />
-        <Animated.View style={[StyleSheet.absoluteFill, styles.rooted, swaying]}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.plant, swaying]}>
           <SceneLayer markup={PLANTS[stage]} />
         </Animated.View>
       </View>
-      <MemoryFlowers memories={specialMemories} showsPhotos={!resting} breeze={breeze} />
+      <MemoryFlowers memories={specialMemories} showsPhotos={!resting} sway={sway} />
     </View>
   );
 }
@@ -63,5 +63,5 @@ const themedStyles = (colors: Colors) =>
       backgroundColor: colors.sky,
     },
     evening: { backgroundColor: colors.restingSky },
-    rooted: { transformOrigin: '50% 86%' },
+    plant: { transformOrigin: '50% 86%' },
   });

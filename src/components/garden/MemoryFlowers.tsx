@@ -14,18 +14,18 @@ import { PhotoView } from '../PhotoView';
 import { Tappable } from '../Tappable';
 
 /** In the scene's units, and far enough apart for a thumb on the narrowest phone. */
-const PLACES = [
+const POSITIONS = [
   { x: 88, bottom: 6, petals: 'pinkAccent' },
   { x: 262, bottom: 4, petals: 'flowerPetal' },
   { x: 28, bottom: 14, petals: 'lilacAccent' },
   { x: 322, bottom: 12, petals: 'yellowAccent' },
 ] as const;
 
-export const FLOWER_COUNT = PLACES.length;
+export const FLOWER_COUNT = POSITIONS.length;
 
 const HEIGHT = 66;
 const HEAD = { x: TOUCH_SIZE / 2, y: 22 };
-const HEART_RADIUS = 12;
+const CENTRE_RADIUS = 12;
 
 function flowerPicture(petals: string, centre: string): string {
   const ring = [0, 45, 90, 135, 180, 225, 270, 315].map((turn) =>
@@ -36,7 +36,7 @@ function flowerPicture(petals: string, centre: string): string {
     shapes.stroke(`M${HEAD.x} ${HEAD.y}V${HEIGHT - 2}`, shapes.STEM_GREEN, 3) +
       shapes.leaf({ x: HEAD.x, y: HEIGHT - 7, turn: 55, scale: 0.42 }, shapes.STEM_GREEN) +
       ring.join('') +
-      shapes.disc(HEAD.x, HEAD.y, HEART_RADIUS + 1, centre) +
+      shapes.disc(HEAD.x, HEAD.y, CENTRE_RADIUS + 1, centre) +
       shapes.sleepingFace({ x: HEAD.x, y: HEAD.y - 1, scale: 0.85 }),
   );
 }
@@ -45,16 +45,16 @@ interface Props {
   memories: StoredRecord<'memory'>[];
   /** Whether a flower holds its memory's photo, in place of a sleeping face. */
   showsPhotos: boolean;
-  breeze: SharedValue<number>;
+  sway: SharedValue<number>;
 }
 
 /** Special memories as flowers under the tree. Tapping one opens it. */
-export function MemoryFlowers({ memories, showsPhotos, breeze }: Props) {
+export function MemoryFlowers({ memories, showsPhotos, sway }: Props) {
   const colors = useColors();
   const navigation = useNavigation();
-  const swaying = useAnimatedStyle(() => ({ transform: [{ rotate: `${breeze.get() * 3}deg` }] }));
+  const swaying = useAnimatedStyle(() => ({ transform: [{ rotate: `${sway.get() * 3}deg` }] }));
 
-  return PLACES.map(({ x, bottom, petals }, index) => {
+  return POSITIONS.map(({ x, bottom, petals }, index) => {
     const memory = memories[index];
     if (!memory) return null;
     const [photo] = photosOf(memory.data);
@@ -63,7 +63,7 @@ export function MemoryFlowers({ memories, showsPhotos, breeze }: Props) {
         key={memory.id}
         aria-label={`A flower for ${headlineOf(memory.data)}`}
         onPress={() => navigation.navigate('Memory', { id: memory.id })}
-        style={[styles.place, { left: `${(100 * x) / SCENE.width}%`, bottom }]}
+        style={[styles.target, { left: `${(100 * x) / SCENE.width}%`, bottom }]}
       >
         <Animated.View style={[styles.flower, swaying]}>
           <SvgXml
@@ -71,7 +71,7 @@ export function MemoryFlowers({ memories, showsPhotos, breeze }: Props) {
             width={TOUCH_SIZE}
             height={HEIGHT}
           />
-          {showsPhotos && photo && <PhotoView id={photo.id} style={styles.heart} />}
+          {showsPhotos && photo && <PhotoView id={photo.id} style={styles.centre} />}
         </Animated.View>
       </Tappable>
     );
@@ -79,14 +79,14 @@ export function MemoryFlowers({ memories, showsPhotos, breeze }: Props) {
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', marginLeft: -HEAD.x },
+  target: { position: 'absolute', marginLeft: -HEAD.x },
   flower: { width: TOUCH_SIZE, height: HEIGHT, transformOrigin: '50% 100%' },
-  heart: {
+  centre: {
     position: 'absolute',
-    left: HEAD.x - HEART_RADIUS,
-    top: HEAD.y - HEART_RADIUS,
-    width: HEART_RADIUS * 2,
-    height: HEART_RADIUS * 2,
+    left: HEAD.x - CENTRE_RADIUS,
+    top: HEAD.y - CENTRE_RADIUS,
+    width: CENTRE_RADIUS * 2,
+    height: CENTRE_RADIUS * 2,
     borderRadius: radius.round,
   },
 });

@@ -20,7 +20,7 @@ export function PhotoSheet({ photo, photos, onChange, onClose }: Props) {
   const { height } = useWindowDimensions();
   const index = photos.indexOf(photo);
   const others = photos.filter((other) => other !== photo);
-  const place = (placed: Photo, at: number) =>
+  const putAt = (placed: Photo, at: number) =>
     onChange([...others.slice(0, at), placed, ...others.slice(at)]);
 
   return (
@@ -31,7 +31,7 @@ export function PhotoSheet({ photo, photos, onChange, onClose }: Props) {
         defaultValue={photo.caption}
         maxLength={TEXT_LIMITS.caption}
         returnKeyType="done"
-        onChangeText={(caption) => place({ ...photo, caption }, index)}
+        onChangeText={(caption) => putAt({ ...photo, caption }, index)}
       />
       {others.length > 0 && (
         <View style={styles.pair}>
@@ -39,14 +39,14 @@ export function PhotoSheet({ photo, photos, onChange, onClose }: Props) {
             tone="soft"
             label="Move left"
             disabled={index === 0}
-            onPress={() => place(photo, index - 1)}
+            onPress={() => putAt(photo, index - 1)}
             style={styles.half}
           />
           <Button
             tone="soft"
             label="Move right"
             disabled={index === others.length}
-            onPress={() => place(photo, index + 1)}
+            onPress={() => putAt(photo, index + 1)}
             style={styles.half}
           />
         </View>

@@ -7,8 +7,8 @@ import { Button } from '../Button';
 import { DeniedNotice } from '../DeniedNotice';
 import { ProblemNotice } from '../ProblemNotice';
 import { Sheet } from '../Sheet';
+import { AddPhotoButton, PendingPhoto, PhotoGrid, PhotoThumbnail, GridCell } from './PhotoGrid';
 import { PhotoSheet } from './PhotoSheet';
-import { AddTile, ArrivingTile, PhotoGrid, PhotoTile, Square } from './PhotoTiles';
 import { useAddPhotos, type PhotosFieldProps } from './useAddPhotos';
 
 /** Up to ten photos from the library or the camera. Tapping one captions, moves or removes it. */
@@ -18,7 +18,7 @@ export function PhotosField(props: PhotosFieldProps) {
   /** `sources`, or the id of a photo. */
   const [sheet, setSheet] = useState<string | null>(null);
   const openPhoto = photos.find(({ id }) => id === sheet);
-  const count = photos.length + adding.onTheirWay;
+  const count = photos.length + adding.pendingCount;
   const closeSheet = () => setSheet(null);
 
   const sources = [
@@ -41,35 +41,35 @@ export function PhotosField(props: PhotosFieldProps) {
       {count === 0 ? (
         <View style={styles.sources}>
           {sources.map((source) => (
-            <AddTile key={source.text} {...source} />
+            <AddPhotoButton key={source.text} {...source} />
           ))}
         </View>
       ) : (
         <PhotoGrid>
           {photos.map((photo, index) => (
-            <Square key={photo.id}>
-              <PhotoTile
+            <GridCell key={photo.id}>
+              <PhotoThumbnail
                 photo={photo}
                 label={`Photo ${index + 1}`}
                 onPress={() => setSheet(photo.id)}
               />
-            </Square>
+            </GridCell>
           ))}
-          {Array.from({ length: adding.onTheirWay }, (_, index) => (
-            <Square key={index}>
-              <ArrivingTile />
-            </Square>
+          {Array.from({ length: adding.pendingCount }, (_, index) => (
+            <GridCell key={index}>
+              <PendingPhoto />
+            </GridCell>
           ))}
           {count < MAX_PHOTOS && (
-            <Square>
-              <AddTile
+            <GridCell>
+              <AddPhotoButton
                 icon="add"
                 label="Add photos"
                 text={`${count} of ${MAX_PHOTOS}`}
                 disabled={adding.isBusy}
                 onPress={() => setSheet('sources')}
               />
-            </Square>
+            </GridCell>
           )}
         </PhotoGrid>
       )}

@@ -6,15 +6,15 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useOnMount } from '../../hooks/useOnMount';
-import { keepPhoto, unreadableText } from '../../services/photos/keepPhoto';
+import { importPhoto, unreadableText } from '../../services/photos/importPhoto';
 import { Problem } from '../../services/problemText';
 
 export interface PhotosFieldProps {
   value: Photo[];
   onChange: (photos: Photo[]) => void;
-  /** Hears of each photo that was added, with the date that it carries. */
+  /** Called for each photo that was added, with the date that it carries. */
   onAdded?: (picked: PickedPhoto) => void;
-  /** A draft form's `waitFor`, so that Save waits for photos on their way. */
+  /** A draft form's `waitFor`, so that Save waits for pending photos. */
   waitFor?: (work: Promise<void>) => Promise<void>;
 }
 
@@ -22,7 +22,7 @@ export interface PhotosFieldProps {
 export function useAddPhotos({ value, onChange, onAdded, waitFor }: PhotosFieldProps) {
   const { media } = useAccount();
   const source = useServices().photos;
-  const [onTheirWay, setOnTheirWay] = useState(0);
+  const [pendingCount, setPendingCount] = useState(0);
   const [isCameraDenied, setCameraDenied] = useState(false);
 
   // The parent may caption or move a photo while the next is being prepared.
@@ -37,14 +37,14 @@ export function useAddPhotos({ value, onChange, onAdded, waitFor }: PhotosFieldP
     onAdded?.(picked);
   }
 
-  async function keepAll(picks: PickedPhoto[]) {
+  async function importAll(picks: PickedPhoto[]) {
     const unreadable = [];
     const waiting = [...picks];
     for (const picked of picks) {
       const room = MAX_PHOTOS - latest.current.length;
       if (room === 0) break;
-      setOnTheirWay(Math.min(room, waiting.length));
-      const photo = await keepPhoto(source, media, picked);
+      setPendingCount(Math.min(room, waiting.length));
+      const photo = await importPhoto(source, media, picked);
       if (photo) append(photo, picked);
       else unreadable.push(picked.name);
       waiting.shift();
@@ -62,7 +62,7 @@ export function useAddPhotos({ value, onChange, onAdded, waitFor }: PhotosFieldP
     const picks = await pick();
     if (picks === 'denied') return setCameraDenied(true);
     if (picks.length === 0) return;
-    const work = keepAll(picks).finally(() => setOnTheirWay(0));
+    const work = importAll(picks).finally(() => setPendingCount(0));
     await (waitFor?.(work) ?? work);
   });
 
@@ -73,7 +73,7 @@ export function useAddPhotos({ value, onChange, onAdded, waitFor }: PhotosFieldP
     fromCamera: () => adding.run(source.takePhoto),
     isBusy: adding.isBusy,
     problem: adding.problem,
-    onTheirWay,
+    pendingCount,
     isCameraDenied,
     offerCameraAgain: () => setCameraDenied(false),
   };

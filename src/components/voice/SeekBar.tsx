@@ -20,9 +20,9 @@ export function SeekBar({ waveform, positionMs, durationMs, onSeek }: Props) {
   const [width, setWidth] = useState(0);
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
 
-  const within = (milliseconds: number) => Math.min(durationMs, Math.max(0, milliseconds));
+  const clamp = (milliseconds: number) => Math.min(durationMs, Math.max(0, milliseconds));
   const timeAt = ({ nativeEvent }: GestureResponderEvent) =>
-    within((nativeEvent.locationX / width) * durationMs);
+    clamp((nativeEvent.locationX / width) * durationMs);
 
   return (
     <View
@@ -33,7 +33,7 @@ export function SeekBar({ waveform, positionMs, durationMs, onSeek }: Props) {
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }) => {
         const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-        onSeek(within(positionMs + direction * SCREEN_READER_STEP_MS));
+        onSeek(clamp(positionMs + direction * SCREEN_READER_STEP_MS));
       }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}

@@ -27,16 +27,16 @@ export function VoicePlayer({ recording }: { recording: Recording }) {
   const { id, waveform } = recording;
   const { media } = useAccount();
   const { playback } = useServices();
-  const mine = useSyncExternalStore(playback.now.subscribe, () => {
+  const status = useSyncExternalStore(playback.now.subscribe, () => {
     const playing = playback.now.get();
     return playing?.id === id ? playing : null;
   });
   useFocusEffect(useCallback(() => () => playback.stop(id), [playback, id]));
 
-  const isPlaying = mine?.phase === 'playing';
-  const positionMs = mine?.positionMs ?? 0;
-  const durationMs = recording.durationMs || mine?.durationMs || 0;
-  const problem = mine && PROBLEMS[mine.phase];
+  const isPlaying = status?.phase === 'playing';
+  const positionMs = status?.positionMs ?? 0;
+  const durationMs = recording.durationMs || status?.durationMs || 0;
+  const problem = status && PROBLEMS[status.phase];
   const play = (fromMs?: number) => void playback.play(id, () => media.uriOf(id, 'audio'), fromMs);
 
   return (
@@ -47,7 +47,7 @@ export function VoicePlayer({ recording }: { recording: Recording }) {
           onPress={() => (isPlaying ? playback.pause() : play())}
           style={styles.button}
         >
-          {mine?.phase === 'loading' ? (
+          {status?.phase === 'loading' ? (
             <Spinner color="onAction" />
           ) : (
             <Icon name={isPlaying ? 'pause' : 'play'} color="onAction" />

@@ -2,9 +2,9 @@ import { codeRequestSchema } from '@plumlet/core/api/passwords';
 
 import { Button } from '../../components/Button';
 import { EmailField } from '../../components/EmailField';
-import { PageHeading } from '../../components/PageHeading';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
 import { useSession } from '../../contexts/SessionContext';
 import { useForm } from '../../hooks/useForm';
@@ -25,9 +25,9 @@ export function AskForCodeScreen({ navigation, route }: ScreenProps<'AskForCode'
 
   return (
     <Screen bar={<TopBar title="New password" />}>
-      <PageHeading eyebrow="It happens" title="Let’s get you back in">
+      <ScreenHeading eyebrow="It happens" title="Let’s get you back in">
         We’ll email you a code. Your journal stays just as it is.
-      </PageHeading>
+      </ScreenHeading>
       <EmailField returnKeyType="send" onSubmitEditing={form.submit} {...form.textField('email')} />
       <ProblemNotice problem={form.problem} />
       <Button label="Email me a code" busy={form.isSubmitting} onPress={form.submit} />

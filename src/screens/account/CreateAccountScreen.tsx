@@ -2,10 +2,10 @@ import { registrationSchema } from '@plumlet/core/api/account';
 
 import { Button } from '../../components/Button';
 import { EmailField } from '../../components/EmailField';
-import { PageHeading } from '../../components/PageHeading';
 import { PasswordField } from '../../components/PasswordField';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TextField } from '../../components/TextField';
 import { TopBar } from '../../components/TopBar';
 import { useSession } from '../../contexts/SessionContext';
@@ -21,9 +21,9 @@ export function CreateAccountScreen() {
 
   return (
     <Screen bar={<TopBar title="New account" />}>
-      <PageHeading eyebrow="Welcome" title="Let’s begin">
+      <ScreenHeading eyebrow="Welcome" title="Let’s begin">
         An account keeps your journal safe if you lose or change your phone.
-      </PageHeading>
+      </ScreenHeading>
       <TextField label="Your name" autoComplete="given-name" {...form.textField('displayName')} />
       <EmailField {...form.textField('email')} />
       <PasswordField

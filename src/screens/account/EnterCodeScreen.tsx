@@ -1,10 +1,10 @@
 import { passwordResetSchema, RESET_CODE } from '@plumlet/core/api/passwords';
 
 import { Button } from '../../components/Button';
-import { PageHeading } from '../../components/PageHeading';
 import { PasswordField } from '../../components/PasswordField';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TextField } from '../../components/TextField';
 import { TopBar } from '../../components/TopBar';
 import { useSession } from '../../contexts/SessionContext';
@@ -29,9 +29,9 @@ export function EnterCodeScreen({ route }: ScreenProps<'EnterCode'>) {
 
   return (
     <Screen bar={<TopBar title="New password" />}>
-      <PageHeading eyebrow="Nearly there" title="Check your email">
+      <ScreenHeading eyebrow="Nearly there" title="Check your email">
         {`If ${email} has an account, a code is on its way. It works for ${RESET_CODE.minutes} minutes.`}
-      </PageHeading>
+      </ScreenHeading>
       <TextField
         label="Code"
         hint={`${RESET_CODE.digits} digits`}

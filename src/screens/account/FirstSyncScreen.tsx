@@ -22,7 +22,7 @@ export function FirstSyncScreen() {
 
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.page}>
+      <ScrollView contentContainerStyle={styles.content}>
         <PlumletMark size={96} />
         <AppText variant="heading" align="center">
           {isStuck ? 'We can’t reach your garden yet' : 'Opening your garden'}
@@ -46,7 +46,7 @@ export function FirstSyncScreen() {
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.bar },
-    page: {
+    content: {
       flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',

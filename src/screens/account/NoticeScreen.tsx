@@ -1,9 +1,9 @@
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { PageHeading } from '../../components/PageHeading';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useAction } from '../../hooks/useAction';
@@ -17,7 +17,7 @@ export function NoticeScreen() {
       bar={<TopBar title="Plumlet" left={null} />}
       footer={<Button label="I understand" busy={accept.isBusy} onPress={accept.run} />}
     >
-      <PageHeading eyebrow="Before you begin" title="A journal, not a clinic" />
+      <ScreenHeading eyebrow="Before you begin" title="A journal, not a clinic" />
       <Card>
         <Row
           icon="heart-outline"

@@ -2,10 +2,10 @@ import { credentialsSchema } from '@plumlet/core/api/account';
 
 import { Button } from '../../components/Button';
 import { EmailField } from '../../components/EmailField';
-import { PageHeading } from '../../components/PageHeading';
 import { PasswordField } from '../../components/PasswordField';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
 import { useSession } from '../../contexts/SessionContext';
 import { useForm } from '../../hooks/useForm';
@@ -21,7 +21,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   return (
     <Screen bar={<TopBar title="Your account" />}>
-      <PageHeading eyebrow="Welcome back" title="Your garden is here" />
+      <ScreenHeading eyebrow="Welcome back" title="Your garden is here" />
       <EmailField {...form.textField('email')} />
       <PasswordField
         label="Password"

@@ -3,9 +3,9 @@ import type { Stage } from '@plumlet/core/family/stage';
 
 import { Button } from '../../components/Button';
 import { DayField } from '../../components/DateFields';
-import { PageHeading } from '../../components/PageHeading';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { Segments } from '../../components/Segments';
 import { TextField } from '../../components/TextField';
 import { TopBar } from '../../components/TopBar';
@@ -43,9 +43,9 @@ export function StageSetupScreen({ navigation }: ScreenProps<'StageSetup'>) {
         label="I have an invite code"
         onPress={() => navigation.navigate('JoinGarden')}
       />
-      <PageHeading eyebrow="Start a garden" title="Where are you now?">
+      <ScreenHeading eyebrow="Start a garden" title="Where are you now?">
         The one who is trying or expecting starts the garden, and can invite a partner afterwards.
-      </PageHeading>
+      </ScreenHeading>
       <Segments label="Stage" options={STAGE_OPTIONS} value={stage} onChange={chooseStage} />
       <DayField
         label={label}

@@ -19,7 +19,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const state = useObservable(useSession().state);
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.page}>
+      <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.brand}>
           <PlumletMark size={72} />
           <AppText variant="title" style={styles.name}>
@@ -28,7 +28,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </View>
         <Card padding="none">
           <GardenScene stage="bloom" resting={false} />
-          <View style={styles.promise}>
+          <View style={styles.intro}>
             <AppText variant="eyebrow">Private, and yours</AppText>
             <AppText variant="heading">From the first hope to the third birthday</AppText>
             <AppText color="secondaryInk">
@@ -58,9 +58,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.bar },
-    page: { flexGrow: 1, justifyContent: 'center', gap: space.gutter, padding: space.gutter },
+    content: { flexGrow: 1, justifyContent: 'center', gap: space.gutter, padding: space.gutter },
     brand: { alignItems: 'center' },
     name: { fontSize: 32, lineHeight: 42 },
-    promise: { padding: space.lg, gap: space.xs },
+    intro: { padding: space.lg, gap: space.xs },
     actions: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },
   });

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { PageHeading } from '../../components/PageHeading';
 import { Row } from '../../components/Row';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { useFamily } from '../../contexts/FamilyContext';
 import { CareCard } from './CareCard';
 
@@ -21,7 +21,7 @@ export function BabyTools() {
 
   return (
     <>
-      <PageHeading eyebrow={babyAge(dates.birthDate, today)} title="Everyday care" />
+      <ScreenHeading eyebrow={babyAge(dates.birthDate, today)} title="Everyday care" />
       <CareCard />
       <Card padding="rows">
         <Row

@@ -3,7 +3,7 @@ import type { CareVariety } from '@plumlet/core/care/wording';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { CARE_LOOKS } from '../../components/entries/summarizeCare';
+import { CARE_APPEARANCE } from '../../components/entries/summarizeCare';
 import { Icon } from '../../components/Icon';
 import { Stopwatch } from '../../components/Stopwatch';
 import { Tappable } from '../../components/Tappable';
@@ -24,7 +24,7 @@ interface CareButtonProps {
 export function CareButton({ label, variety, onPress }: CareButtonProps) {
   const colors = useColors();
   const styles = useStyles(themedStyles);
-  const { icon, tint } = CARE_LOOKS[variety];
+  const { icon, tint } = CARE_APPEARANCE[variety];
   const { fill, border, ink } = tintRoles(tint);
   const flexBasis = useCareButtonWidth();
   return (

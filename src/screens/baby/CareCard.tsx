@@ -43,7 +43,7 @@ function CareButtons({ feed, diaper, sleep, lastBottleMl }: CareStatus) {
 
   return (
     <>
-      <Topic entry={feed} otherwise="Feed">
+      <CareGroup entry={feed} emptyText="Feed">
         {SIDES.map(({ action, ...side }) =>
           feed && isRunning(feed) && feed.feedType === side.variety ? (
             <StopButton
@@ -58,15 +58,15 @@ function CareButtons({ feed, diaper, sleep, lastBottleMl }: CareStatus) {
         )}
         <CareButton label="Bottle" variety="bottle" onPress={() => setAskingAmount(true)} />
         <CareButton label="Solids" variety="solids" onPress={() => log('solids')} />
-      </Topic>
+      </CareGroup>
 
       <View style={styles.pair}>
-        <Topic entry={diaper} otherwise="Diaper" buttons={3}>
+        <CareGroup entry={diaper} emptyText="Diaper" buttons={3}>
           <CareButton label="Wet" variety="wet" onPress={() => log('wet')} />
           <CareButton label="Dirty" variety="dirty" onPress={() => log('dirty')} />
           <CareButton label="Both" variety="both" onPress={() => log('both')} />
-        </Topic>
-        <Topic entry={sleep} otherwise="Rest" buttons={2}>
+        </CareGroup>
+        <CareGroup entry={sleep} emptyText="Rest" buttons={2}>
           {sleep && isRunning(sleep) ? (
             <StopButton
               label={`Stop the ${sleep.kind}`}
@@ -79,7 +79,7 @@ function CareButtons({ feed, diaper, sleep, lastBottleMl }: CareStatus) {
               <CareButton label="Nap" variety="nap" onPress={() => log('nap')} />
             </>
           )}
-        </Topic>
+        </CareGroup>
       </View>
 
       {isAskingAmount && (
@@ -89,16 +89,16 @@ function CareButtons({ feed, diaper, sleep, lastBottleMl }: CareStatus) {
   );
 }
 
-interface TopicProps {
+interface CareGroupProps {
   entry: CareEntry | null;
   /** The line to show before the first entry. */
-  otherwise: string;
+  emptyText: string;
   /** How many buttons it makes room for, when it shares a row. */
   buttons?: number;
   children: ReactNode;
 }
 
-function Topic({ entry, otherwise, buttons, children }: TopicProps) {
+function CareGroup({ entry, emptyText, buttons, children }: CareGroupProps) {
   const { units, today } = useFamily();
   const buttonWidth = useCareButtonWidth();
   const share = buttons
@@ -111,7 +111,7 @@ function Topic({ entry, otherwise, buttons, children }: TopicProps) {
   return (
     <View style={[styles.topic, share]}>
       <AppText variant="caption" color="ink" style={styles.status}>
-        {entry ? statusText(entry, units, today) : otherwise}
+        {entry ? statusText(entry, units, today) : emptyText}
       </AppText>
       <View style={styles.buttons}>{children}</View>
     </View>

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { PageHeading } from '../../components/PageHeading';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { Segments } from '../../components/Segments';
 import { useFamily } from '../../contexts/FamilyContext';
 import { space } from '../../styles/tokens';
@@ -29,7 +29,7 @@ export function GrowthCard({ entries }: { entries: GrowthEntry[] }) {
       <Card>
         {first && last ? (
           <>
-            <PageHeading eyebrow="Last measured" title={textOf(last.value)} />
+            <ScreenHeading eyebrow="Last measured" title={textOf(last.value)} />
             <GrowthLine points={points} textOf={textOf} />
             <AppText variant="caption">{dateRange(first.date, last.date)}</AppText>
           </>

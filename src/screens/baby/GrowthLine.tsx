@@ -10,14 +10,14 @@ import { space } from '../../styles/tokens';
 const HEIGHT = 160;
 const MARGIN = space.sm;
 /** With more than these, the dots would run together. */
-const MOST_DOTS = 30;
+const MAX_DOTS = 30;
 
 interface Props {
   points: GrowthPoint[];
   textOf: (value: number) => string;
 }
 
-/** The child's own values, between a rule at the least and a rule at the greatest. */
+/** The child's own values, between gridlines at the least and the greatest. */
 export function GrowthLine({ points, textOf }: Props) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
@@ -26,14 +26,14 @@ export function GrowthLine({ points, textOf }: Props) {
 
   const values = points.map(({ value }) => value);
   const [least, greatest] = [Math.min(...values), Math.max(...values)];
-  const rules =
+  const gridlines =
     least === greatest
       ? [{ value: least, up: 0.5 }]
       : [
           { value: greatest, up: 1 },
           { value: least, up: 0 },
         ];
-  const dots = points.length > MOST_DOTS ? points.slice(-1) : points;
+  const dots = points.length > MAX_DOTS ? points.slice(-1) : points;
 
   return (
     <View
@@ -44,7 +44,7 @@ export function GrowthLine({ points, textOf }: Props) {
     >
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <Svg width={width} height={HEIGHT}>
-          {rules.map(({ up }) => (
+          {gridlines.map(({ up }) => (
             <Line
               key={up}
               x1={0}
@@ -75,8 +75,8 @@ export function GrowthLine({ points, textOf }: Props) {
           ))}
         </Svg>
       </View>
-      <View style={rules.length > 1 ? styles.spread : styles.centred}>
-        {rules.map(({ value }) => (
+      <View style={gridlines.length > 1 ? styles.spread : styles.centred}>
+        {gridlines.map(({ value }) => (
           <AppText key={value} variant="caption">
             {textOf(value)}
           </AppText>

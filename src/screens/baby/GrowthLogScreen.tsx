@@ -2,11 +2,11 @@ import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { useNavigation } from '@react-navigation/native';
 
+import { AppList } from '../../components/AppList';
 import { Button } from '../../components/Button';
 import { factLine, rejectionText } from '../../components/entries/byline';
 import { summarizeGrowth } from '../../components/entries/summarizeGrowth';
 import { Loaded } from '../../components/Loaded';
-import { PagedList } from '../../components/PagedList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -33,7 +33,7 @@ export function GrowthLogScreen({ navigation }: ScreenProps<'GrowthLog'>) {
     >
       <Loaded query={growth}>
         {({ entries, measured }) => (
-          <PagedList
+          <AppList
             data={entries}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <GrowthRow entry={item} />}

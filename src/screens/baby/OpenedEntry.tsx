@@ -17,9 +17,9 @@ interface Props<K extends Kind> {
 
 /** Reads an entry once for its form, so that a sync never takes away what is being typed. */
 export function OpenedEntry<K extends Kind>({ kind, id, children }: Props<K>) {
-  const opening = useId();
+  const mountId = useId();
   const entry = useStoreQuery({
-    key: ['openedEntry', opening, kind, id],
+    key: ['openedEntry', mountId, kind, id],
     topics: [],
     read: async ({ records }) => (id ? records.get(kind, id) : null),
   });

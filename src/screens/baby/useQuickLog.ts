@@ -30,14 +30,14 @@ export function useQuickLog() {
 /** Logs each tap, even while an earlier one is being saved. A thumb that lands twice counts once. */
 export function useTapToLog() {
   const log = useQuickAction(useQuickLog());
-  const lastTap = useRef({ place: '', at: 0 });
+  const lastTap = useRef({ button: '', at: 0 });
 
   return (action: CareAction) => {
     // A timer's Stop appears where its start was.
-    const place = topicStoppedBy(action) ?? action;
+    const button = topicStoppedBy(action) ?? action;
     const at = performance.now();
-    if (place === lastTap.current.place && at - lastTap.current.at < DOUBLE_TAP_MS) return;
-    lastTap.current = { place, at };
+    if (button === lastTap.current.button && at - lastTap.current.at < DOUBLE_TAP_MS) return;
+    lastTap.current = { button, at };
     log(action);
   };
 }

@@ -8,11 +8,11 @@ import { DraftNotice } from '../../components/DraftNotice';
 import { LeaveSheet } from '../../components/LeaveSheet';
 import { Loaded } from '../../components/Loaded';
 import { MeasurementField } from '../../components/MeasurementField';
-import { PageHeading } from '../../components/PageHeading';
 import { PhotosField } from '../../components/photos/PhotosField';
 import { PickerField } from '../../components/PickerField';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TextField } from '../../components/TextField';
 import { FormBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
@@ -33,11 +33,11 @@ import {
 
 export function BirthStoryEditorScreen() {
   const story = useRecord('birthStory', 'birthStory');
-  const opening = useDraft<BirthStory, BirthStoryValues>('birthStory');
+  const draftQuery = useDraft<BirthStory, BirthStoryValues>('birthStory');
   return (
     <Loaded query={story}>
       {(saved) => (
-        <Loaded query={opening}>{(draft) => <Editor saved={saved} draft={draft} />}</Loaded>
+        <Loaded query={draftQuery}>{(draft) => <Editor saved={saved} draft={draft} />}</Loaded>
       )}
     </Loaded>
   );
@@ -52,7 +52,7 @@ function Editor({ saved, draft }: Props) {
   const navigation = useNavigation();
   const account = useAccount();
   const { dates, stage, units } = useFamily();
-  const [isArrival] = useState(stage !== 'baby');
+  const [isNewBirth] = useState(stage !== 'baby');
   const [isLeaving, setLeaving] = useState(false);
 
   const current = saved?.data ?? blankBirthStory(dates.birthDate, draft.restored?.base?.bornAt);
@@ -66,7 +66,7 @@ function Editor({ saved, draft }: Props) {
     save: (transaction, edit) => saveBirthStory(account, transaction, edit),
     onSaved: () =>
       navigation.dispatch(
-        isArrival ? StackActions.popTo('Tabs', { screen: 'Home' }) : StackActions.pop(),
+        isNewBirth ? StackActions.popTo('Tabs', { screen: 'Home' }) : StackActions.pop(),
       ),
   });
 
@@ -95,10 +95,10 @@ function Editor({ saved, draft }: Props) {
       footer={problem ? <ProblemNotice problem={problem} /> : null}
     >
       <DraftNotice resumed={form.resumed} />
-      {isArrival && (
-        <PageHeading eyebrow="Baby is here" title="Welcome, little one">
+      {isNewBirth && (
+        <ScreenHeading eyebrow="Baby is here" title="Welcome, little one">
           The date and time are enough for now. The rest can wait until you have a hand free.
-        </PageHeading>
+        </ScreenHeading>
       )}
       <InstantField label="Born" {...form.field('bornAt')} />
       <PickerField label="Place" options={PLACE_OPTIONS} {...form.field('placeType')} />

@@ -11,9 +11,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { KeptCopyNotice } from '../../components/KeptCopyNotice';
 import { Loaded } from '../../components/Loaded';
-import { PageHeading } from '../../components/PageHeading';
 import { RetryBadge } from '../../components/RetryBadge';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
@@ -25,7 +25,7 @@ import { MemoryWords } from '../memories/MemoryWords';
 import { birthFacts } from './birthFacts';
 import { BirthStoryEditorScreen } from './BirthStoryEditorScreen';
 
-/** The story to read or, until there is one, the page to write it on. */
+/** The story to read or, until there is one, its editor. */
 export function BirthStoryScreen() {
   const story = useRecord('birthStory', 'birthStory');
   return <Loaded query={story}>{(record) => <ReadOrWrite record={record} />}</Loaded>;
@@ -33,7 +33,7 @@ export function BirthStoryScreen() {
 
 function ReadOrWrite({ record }: { record: StoredRecord<'birthStory'> | null }) {
   const navigation = useNavigation();
-  // Decided once, so that the other parent's story can't take the page away in mid-sentence.
+  // Decided once, so that the other parent's story can't close the editor in mid-sentence.
   const [isNew] = useState(record === null);
   if (isNew) return <BirthStoryEditorScreen />;
 
@@ -68,12 +68,12 @@ function Story({ story }: { story: BirthStory }) {
 
   return (
     <>
-      <PageHeading
+      <ScreenHeading
         eyebrow={fullDate(dayOf(story.bornAt))}
         title={`Welcome, ${babyName || 'little one'}`}
       >
         {birthFacts(story, units)}
-      </PageHeading>
+      </ScreenHeading>
       <KeptCopyNotice recordId="birthStory" />
       <RetryBadge mediaIds={story.mediaIds} />
       {story.text ? (
@@ -94,7 +94,7 @@ function Story({ story }: { story: BirthStory }) {
           key={photo.id}
           photo={photo}
           label={`Photo ${index + 1} of ${length}`}
-          bleeds={false}
+          isFullWidth={false}
           onPress={() => navigation.navigate('Photos', { id: 'birthStory', photoId: photo.id })}
         />
       ))}

@@ -19,20 +19,20 @@ interface Props {
   onTab: (tab: BookTab) => void;
   menu: ReactNode;
   /** Reaches both edges of the screen above the children, and takes any spare height. */
-  stage?: ReactNode;
+  hero?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function BookFrame({ tab, onTab, menu, stage, footer, children }: Props) {
+export function BookFrame({ tab, onTab, menu, hero, footer, children }: Props) {
   return (
     <Screen bar={<TopBar title="Keepsake book" right={menu} />} scrolls={false} footer={footer}>
       <View style={styles.tabs}>
         <Segments label="Part of the book" options={TABS} value={tab} onChange={onTab} />
       </View>
       <ScrollView key={tab} contentContainerStyle={styles.scrolled}>
-        {stage}
-        <View style={[styles.page, !stage && styles.alone]}>{children}</View>
+        {hero}
+        <View style={[styles.content, !hero && styles.alone]}>{children}</View>
       </ScrollView>
     </Screen>
   );
@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
   tabs: { paddingHorizontal: space.gutter, paddingVertical: space.md },
   scrolled: { flexGrow: 1, gap: space.md },
   alone: { flexGrow: 1 },
-  page: { paddingHorizontal: space.gutter, paddingBottom: space.lg, gap: space.md },
+  content: { paddingHorizontal: space.gutter, paddingBottom: space.lg, gap: space.md },
 });

@@ -14,7 +14,7 @@ import { pdfName } from '../../services/book/pressFiles';
 import { previewHtml } from '../../services/book/previewHtml';
 import { pagesOf, spreadName, spreadOf, type OpenPlace } from '../../services/book/spreads';
 
-/** `place` is where the preview lies open, while it is in view. */
+/** `place` is the page that the preview is on, while it is in view. */
 export function BookMenu({ place }: { place: OpenPlace | null }) {
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
@@ -53,7 +53,7 @@ export function BookMenu({ place }: { place: OpenPlace | null }) {
 function PrintRows({ volume, page }: OpenPlace) {
   const account = useAccount();
   const { printer } = useServices();
-  // The cover fits no paper at home, so the title page stands for it.
+  // The cover fits no paper at home, so the title page is printed instead.
   const spread = Math.max(1, spreadOf(page));
   const html = () => previewHtml(account, printer, pagesOf(volume, spread));
   const print = useAction(async () => printer.print(await html()));

@@ -40,7 +40,7 @@ export function BookScreen() {
   }
   if (tab === 'cover') {
     return (
-      <BookFrame {...frame} stage={<FrontCover volume={place.volume} />}>
+      <BookFrame {...frame} hero={<FrontCover volume={place.volume} />}>
         <CoverChoices volume={place.volume} draft={input.draft} />
       </BookFrame>
     );

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { TopBar } from '../../components/TopBar';
-import { AddingPage } from './AddingPage';
-import { InvitationPage } from './InvitationPage';
-import { ReviewPage } from './ReviewPage';
+import { AddingStep } from './AddingStep';
+import { IntroStep } from './IntroStep';
+import { ReviewStep } from './ReviewStep';
 import { useReview } from './useReview';
 
 export function CatchUpScreen() {
@@ -16,8 +16,8 @@ export function CatchUpScreen() {
     setAdding(false);
   }
 
-  if (isAdding) return <AddingPage bar={bar} review={review} onReviewRest={reviewRest} />;
+  if (isAdding) return <AddingStep bar={bar} review={review} onReviewRest={reviewRest} />;
   if (review.hasPicked)
-    return <ReviewPage bar={bar} review={review} onAdd={() => setAdding(true)} />;
-  return <InvitationPage bar={bar} review={review} />;
+    return <ReviewStep bar={bar} review={review} onAdd={() => setAdding(true)} />;
+  return <IntroStep bar={bar} review={review} />;
 }

@@ -7,8 +7,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DayField } from '../../components/DateFields';
 import { Notice } from '../../components/Notice';
-import { PageHeading } from '../../components/PageHeading';
 import { ProblemNotice } from '../../components/ProblemNotice';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { SwitchRow } from '../../components/SwitchRow';
 import { space } from '../../styles/tokens';
 import type { Review } from './useReview';
@@ -22,7 +22,7 @@ export function ReviewSummary({ review }: { review: Review }) {
   const { undated, alreadyKept } = review.plan;
   return (
     <View style={styles.summary}>
-      <PageHeading eyebrow="Look them over" title={headline(review.plan)} />
+      <ScreenHeading eyebrow="Look them over" title={headline(review.plan)} />
       {alreadyKept > 0 && (
         <Notice icon="checkmark-circle-outline">{`We skipped ${countOf(alreadyKept, 'photo')} already in your journal.`}</Notice>
       )}

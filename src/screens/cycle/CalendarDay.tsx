@@ -38,7 +38,7 @@ export function CalendarDay({ date, today, logged, fertile, onPress }: Props) {
   ];
   const label = facts.filter(Boolean).join(', ');
 
-  const face = (
+  const content = (
     <View
       style={[
         styles.lane,
@@ -72,18 +72,18 @@ export function CalendarDay({ date, today, logged, fertile, onPress }: Props) {
   if (date > today) {
     return (
       <View accessible role="img" aria-label={label} style={styles.day}>
-        {face}
+        {content}
       </View>
     );
   }
   return (
     <Tappable aria-label={label} onPress={onPress} style={styles.day}>
-      {face}
+      {content}
     </Tappable>
   );
 }
 
-export function CalendarKey() {
+export function CalendarLegend() {
   const styles = useStyles(themedStyles);
   const marks = [
     { meaning: 'Flow', look: [styles.swatch, styles.flow] },
@@ -91,7 +91,7 @@ export function CalendarKey() {
     { meaning: 'Notes', look: styles.dot },
   ];
   return (
-    <View aria-hidden style={styles.key}>
+    <View aria-hidden style={styles.legend}>
       {marks.map(({ meaning, look }) => (
         <View key={meaning} style={styles.mark}>
           <View style={look} />
@@ -122,7 +122,7 @@ const themedStyles = (colors: Colors) =>
     dot: { width: 4, height: 4, borderRadius: radius.round, backgroundColor: colors.ink },
     dotOnAccent: { backgroundColor: colors.onAccent },
     underNumber: { position: 'absolute', bottom: 3 },
-    key: {
+    legend: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'center',

@@ -11,7 +11,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { useFamily } from '../../contexts/FamilyContext';
 import type { CycleMonth } from '../../services/cycle/cycleMonth';
-import { CalendarDay, CalendarKey } from './CalendarDay';
+import { CalendarDay, CalendarLegend } from './CalendarDay';
 
 /** As the phone numbers weekdays, from 1 for Sunday. */
 const MONDAY = 2;
@@ -71,7 +71,7 @@ export function CycleCalendar({ month, onChooseMonth, onChooseDay }: Props) {
           ))}
         </View>
       ))}
-      <CalendarKey />
+      <CalendarLegend />
     </View>
   );
 }

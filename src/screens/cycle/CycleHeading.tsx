@@ -1,7 +1,7 @@
 import { dayAndMonth } from '@plumlet/core/calendar/wording';
 import { dayOfCycle } from '@plumlet/core/cycle/cycles';
 
-import { PageHeading } from '../../components/PageHeading';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { useFamily } from '../../contexts/FamilyContext';
 import type { EstimatedCycle } from '../../services/cycle/cycleMonth';
 
@@ -11,11 +11,11 @@ export function CycleHeading({ cycle }: { cycle: EstimatedCycle | undefined }) {
   const { stage, today } = useFamily();
   if (!cycle) {
     return (
-      <PageHeading eyebrow={EYEBROW} title="Your cycle">
+      <ScreenHeading eyebrow={EYEBROW} title="Your cycle">
         {stage === 'pregnant'
           ? 'There are no estimates during a pregnancy. Everything you noted is still here.'
           : 'Tap a day to note it. Once a period is logged, an estimate appears here.'}
-      </PageHeading>
+      </ScreenHeading>
     );
   }
 
@@ -29,8 +29,8 @@ export function CycleHeading({ cycle }: { cycle: EstimatedCycle | undefined }) {
   const cycleDays = `days ${dayOfCycle(cycle, from)}–${dayOfCycle(cycle, to)}`;
   const mayBe = to < today ? 'may have been' : 'may be';
   return (
-    <PageHeading eyebrow={EYEBROW} title={`Cycle day ${dayOfCycle(cycle, today)}`}>
+    <ScreenHeading eyebrow={EYEBROW} title={`Cycle day ${dayOfCycle(cycle, today)}`}>
       {`Going by ${basis}, your more fertile days ${mayBe} ${dates} (${cycleDays}).`}
-    </PageHeading>
+    </ScreenHeading>
   );
 }

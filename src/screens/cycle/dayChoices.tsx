@@ -1,4 +1,4 @@
-import { Chip, ChipRow } from '../../components/Chip';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import type { Option } from '../../components/Segments';
 
@@ -43,7 +43,7 @@ interface OneOrNoneProps<Value> {
 export function OneOrNone<Value>({ label, options, value, onChange }: OneOrNoneProps<Value>) {
   return (
     <Field label={label}>
-      <ChipRow>
+      <ChipGroup>
         {options.map((option) => (
           <Chip
             key={option.label}
@@ -52,7 +52,7 @@ export function OneOrNone<Value>({ label, options, value, onChange }: OneOrNoneP
             onPress={() => onChange(option.value === value ? null : option.value)}
           />
         ))}
-      </ChipRow>
+      </ChipGroup>
     </Field>
   );
 }
@@ -69,7 +69,7 @@ export function Symptoms({ value, onChange }: SymptomsProps) {
     );
   return (
     <Field label="Symptoms">
-      <ChipRow>
+      <ChipGroup>
         {[...new Set([...SYMPTOMS, ...value])].map((symptom) => (
           <Chip
             key={symptom}
@@ -78,7 +78,7 @@ export function Symptoms({ value, onChange }: SymptomsProps) {
             onPress={() => toggle(symptom)}
           />
         ))}
-      </ChipRow>
+      </ChipGroup>
     </Field>
   );
 }

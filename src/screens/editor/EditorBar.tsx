@@ -14,7 +14,7 @@ interface Props {
   onCancel: () => void;
 }
 
-/** Cancel and Save, and under them whatever is in the way, however far the page has scrolled. */
+/** Cancel and Save, and under them whatever blocks a save, however far the form has scrolled. */
 export function EditorBar({ title, form, onCancel }: Props) {
   const hasDraftFailed = useObservable(form.draft.state) === 'failed';
   const error = form.field('type').error ?? form.field('occurredAt').error;

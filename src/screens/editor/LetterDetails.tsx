@@ -14,7 +14,7 @@ import { space } from '../../styles/tokens';
 import { MemoryDetails } from './MemoryDetails';
 import type { MemoryForm } from './useMemoryForm';
 
-/** One quiet line under a letter, which opens its date, chapter and flags. */
+/** One row under a letter, which opens its date, chapter and flags. */
 export function LetterDetails({ form }: { form: MemoryForm }) {
   const styles = useStyles(themedStyles);
   const { today } = useFamily();

@@ -8,10 +8,10 @@ import { Segments, type Option } from '../../components/Segments';
 import { useAccount } from '../../contexts/AccountContext';
 import type { OpenedMemory } from '../../services/writing/openMemory';
 import { EditorBar } from './EditorBar';
-import { LetterPage } from './LetterPage';
-import { NotePage } from './NotePage';
+import { LetterLayout } from './LetterLayout';
+import { NoteLayout } from './NoteLayout';
 import { OtherDrafts } from './OtherDrafts';
-import { useMemoryForm, type Start } from './useMemoryForm';
+import { useMemoryForm, type NewMemoryDefaults } from './useMemoryForm';
 
 const TYPES: Option<MemoryType>[] = [
   { value: 'photo', label: 'Photo' },
@@ -23,38 +23,38 @@ const TYPES: Option<MemoryType>[] = [
 interface Props {
   title: string;
   opened: OpenedMemory;
-  start: Start;
+  defaults: NewMemoryDefaults;
   /** Opens another memory, and leaves this draft for another time. */
-  onTurnTo: (id: string) => void;
+  onSwitchTo: (id: string) => void;
 }
 
-export function MemoryEditor({ title, opened, start, onTurnTo }: Props) {
+export function MemoryEditor({ title, opened, defaults, onSwitchTo }: Props) {
   const navigation = useNavigation();
   const { newId } = useAccount();
-  const form = useMemoryForm(opened, start);
+  const form = useMemoryForm(opened, defaults);
   const [isLeaving, setLeaving] = useState(false);
-  const Page = form.values.type === 'letter' ? LetterPage : NotePage;
+  const Layout = form.values.type === 'letter' ? LetterLayout : NoteLayout;
 
   function cancel() {
     if (form.hasDraft || form.isWaiting) form.afterMedia(() => setLeaving(true));
     else navigation.goBack();
   }
 
-  const turnTo = (id: string) => form.afterMedia(() => onTurnTo(id));
-  const setAside = { label: 'Keep it, and start another', onPress: () => turnTo(newId()) };
+  const switchTo = (id: string) => form.afterMedia(() => onSwitchTo(id));
+  const startAnother = { label: 'Keep it, and start another', onPress: () => switchTo(newId()) };
 
   return (
     <>
-      <Page form={form} bar={<EditorBar title={title} form={form} onCancel={cancel} />}>
+      <Layout form={form} bar={<EditorBar title={title} form={form} onCancel={cancel} />}>
         <Segments
           label="Kind of memory"
           options={TYPES}
           value={form.values.type}
           onChange={(type) => form.afterMedia(() => form.change({ type }))}
         />
-        <DraftNotice resumed={form.resumed} action={opened.saved ? undefined : setAside} />
-        <OtherDrafts drafts={opened.otherDrafts} onOpen={turnTo} />
-      </Page>
+        <DraftNotice resumed={form.resumed} action={opened.saved ? undefined : startAnother} />
+        <OtherDrafts drafts={opened.otherDrafts} onOpen={switchTo} />
+      </Layout>
       {isLeaving && <LeaveSheet opened={opened} onClose={() => setLeaving(false)} />}
     </>
   );

@@ -11,22 +11,22 @@ import { MemoryEditor } from './MemoryEditor';
 
 export function MemoryEditorScreen({ route }: ScreenProps<'MemoryEditor'>) {
   const { id, type, chapterId } = route.params;
-  const [turnedTo, setTurnedTo] = useState<string | null>(null);
-  // It follows no topic: a sync mustn't change the page under the parent's hands.
-  const opening = useStoreQuery({
-    key: ['memoryEditor', route.key, id, turnedTo],
+  const [switchedTo, setSwitchedTo] = useState<string | null>(null);
+  // It follows no topic: a sync mustn't change the form while the parent types.
+  const query = useStoreQuery({
+    key: ['memoryEditor', route.key, id, switchedTo],
     topics: [],
     read(account) {
       if (id) return openSavedMemory(account, id);
-      return turnedTo ? openMemory(account, turnedTo) : openNewMemory(account, type);
+      return switchedTo ? openMemory(account, switchedTo) : openNewMemory(account, type);
     },
   });
-  const title = id || opening.data?.saved ? 'Edit memory' : 'New memory';
+  const title = id || query.data?.saved ? 'Edit memory' : 'New memory';
 
-  if (!opening.data) {
+  if (!query.data) {
     return (
       <Screen bar={<TopBar title={title} />}>
-        <Loaded query={opening}>
+        <Loaded query={query}>
           {() => <EmptyState icon="leaf-outline" message="This memory isn’t here to edit." />}
         </Loaded>
       </Screen>
@@ -34,11 +34,11 @@ export function MemoryEditorScreen({ route }: ScreenProps<'MemoryEditor'>) {
   }
   return (
     <MemoryEditor
-      key={opening.data.id}
+      key={query.data.id}
       title={title}
-      opened={opening.data}
-      start={{ type, chapterId }}
-      onTurnTo={setTurnedTo}
+      opened={query.data}
+      defaults={{ type, chapterId }}
+      onSwitchTo={setSwitchedTo}
     />
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { factLine } from '../../components/entries/byline';
 import { EntryPicture } from '../../components/entries/EntryPicture';
-import { headlineOf, MEMORY_LOOKS } from '../../components/entries/summarizeMemory';
+import { headlineOf, MEMORY_APPEARANCE } from '../../components/entries/summarizeMemory';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../contexts/FamilyContext';
@@ -18,7 +18,7 @@ interface Props {
   onOpen: (id: string) => void;
 }
 
-/** The way back to every draft but the one on the page. */
+/** Lists every draft but the open one. */
 export function OtherDrafts({ drafts, onOpen }: Props) {
   const { today } = useFamily();
   const [isOpen, setOpen] = useState(false);
@@ -45,7 +45,10 @@ export function OtherDrafts({ drafts, onOpen }: Props) {
               <Row
                 key={id}
                 leading={
-                  <EntryPicture {...MEMORY_LOOKS[values.type]} photoId={values.photos[0]?.id} />
+                  <EntryPicture
+                    {...MEMORY_APPEARANCE[values.type]}
+                    photoId={values.photos[0]?.id}
+                  />
                 }
                 title={headlineOf(values)}
                 detail={factLine(

@@ -13,20 +13,20 @@ import { fonts } from '../../styles/typography';
 /** Something to write about, shown only when asked for. */
 export function PromptOffer({ chapter }: { chapter: Chapter }) {
   const prompts = promptsFor(chapter);
-  const [turn, setTurn] = useState<number | null>(null);
+  const [index, setIndex] = useState<number | null>(null);
 
-  if (turn === null) {
-    const ask = () => setTurn(Math.floor(Math.random() * prompts.length));
+  if (index === null) {
+    const ask = () => setIndex(Math.floor(Math.random() * prompts.length));
     return <Link icon="bulb-outline" label="Give me something to write about" onPress={ask} />;
   }
   return (
     <Card tint="yellow" style={styles.card}>
       <AppText variant="lead" aria-live="polite" style={styles.prompt}>
-        {prompts[turn % prompts.length]}
+        {prompts[index % prompts.length]}
       </AppText>
       <View style={styles.links}>
-        <Link icon="refresh" label="Another idea" onPress={() => setTurn(turn + 1)} />
-        <Link icon="close" label="Hide" onPress={() => setTurn(null)} />
+        <Link icon="refresh" label="Another idea" onPress={() => setIndex(index + 1)} />
+        <Link icon="close" label="Hide" onPress={() => setIndex(null)} />
       </View>
     </Card>
   );

@@ -11,8 +11,8 @@ import { useObservable } from '../../hooks/useObservable';
 import { shadows, type Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
-import { KeptTake } from './KeptTake';
-import { RECORDER_HEIGHT, TakeUnderWay } from './TakeUnderWay';
+import { FinishedRecording } from './FinishedRecording';
+import { RECORDER_HEIGHT, RecordingControls } from './RecordingControls';
 import type { MemoryForm } from './useMemoryForm';
 import { useRecording } from './useRecording';
 
@@ -29,9 +29,9 @@ export function VoiceField({ form }: { form: MemoryForm }) {
 
   return (
     <>
-      {live && <TakeUnderWay live={live} recorder={recorder} />}
+      {live && <RecordingControls live={live} recorder={recorder} />}
       {!live && recording && (
-        <KeptTake recording={recording} onRecordAgain={start} onRemove={remove} />
+        <FinishedRecording recording={recording} onRecordAgain={start} onRemove={remove} />
       )}
       {!live && !recording && (
         <Card tint="violet" style={styles.ready}>

@@ -39,26 +39,25 @@ const schema = object({
   }),
 });
 
-/** How a new memory begins. */
-export interface Start {
+export interface NewMemoryDefaults {
   type?: MemoryType;
   chapterId?: string;
 }
 
-export function useMemoryForm({ id, saved, draft }: OpenedMemory, start: Start) {
+export function useMemoryForm({ id, saved, draft }: OpenedMemory, defaults: NewMemoryDefaults) {
   const navigation = useNavigation();
   const { records } = useAccount();
   const { haptics } = useServices();
   const { chapters, babyName, user } = useFamily();
   const showSnackbar = useSnackbar();
   const frame = suggestedFrame(babyName, user.displayName);
-  const startChapter = chapters.find((chapter) => chapter.id === start.chapterId);
+  const defaultChapter = chapters.find((chapter) => chapter.id === defaults.chapterId);
 
   const form = useDraftForm({
     draft,
     current: saved,
     toValues: (memory) =>
-      memory ? valuesOf(memory) : blankValues(start.type ?? 'photo', startChapter),
+      memory ? valuesOf(memory) : blankValues(defaults.type ?? 'photo', defaultChapter),
     toData: (values) => memoryOf(values, frame),
     schema,
     mediaIdsOf,

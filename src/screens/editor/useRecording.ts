@@ -4,15 +4,15 @@ import { AppState } from 'react-native';
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
-import { VoiceRecorder, type Ending } from '../../services/voice/VoiceRecorder';
+import { VoiceRecorder, type StopReason } from '../../services/voice/VoiceRecorder';
 import type { MemoryForm } from './useMemoryForm';
 
-/** Records into the form. Saving, leaving or putting the app away ends the take and keeps it. */
+/** Records into the form. Saving, closing or leaving the app stops it and keeps the recording. */
 export function useRecording(form: MemoryForm) {
   const { media } = useAccount();
   const { haptics, microphone, playback } = useServices();
   const [recorder] = useState(() => new VoiceRecorder(microphone, media));
-  const [outcome, setOutcome] = useState<Ending | 'denied' | null>(null);
+  const [outcome, setOutcome] = useState<StopReason | 'denied' | null>(null);
 
   useEffect(() => {
     // Out of sight the app can be killed at any time, and an unclosed file doesn't play.
@@ -25,19 +25,19 @@ export function useRecording(form: MemoryForm) {
     };
   }, [recorder]);
 
-  async function recordTake() {
-    const take = await recorder.record();
-    if (take === 'denied') return setOutcome(take);
+  async function record() {
+    const result = await recorder.record();
+    if (result === 'denied') return setOutcome(result);
     haptics.tap();
-    form.change({ recording: take.recording });
-    setOutcome(take.ending);
+    form.change({ recording: result.recording });
+    setOutcome(result.stopReason);
   }
 
   const { run, isBusy, problem } = useAction(() => {
     setOutcome(null);
     playback.stop();
     haptics.tap();
-    return form.waitFor(recordTake(), () => recorder.stop());
+    return form.waitFor(record(), () => recorder.stop());
   });
 
   return { recorder, start: run, isBusy, problem, outcome, clearOutcome: () => setOutcome(null) };

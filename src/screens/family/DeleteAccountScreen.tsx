@@ -1,10 +1,10 @@
 import { deletionSchema } from '@plumlet/core/api/family';
 
 import { Button } from '../../components/Button';
-import { PageHeading } from '../../components/PageHeading';
 import { PasswordField } from '../../components/PasswordField';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useSession } from '../../contexts/SessionContext';
@@ -34,9 +34,9 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
 
   return (
     <Screen bar={<TopBar title="Delete account" />}>
-      <PageHeading eyebrow="Before you go" title="This can’t be undone">
+      <ScreenHeading eyebrow="Before you go" title="This can’t be undone">
         Your account goes from our server and from your phones.
-      </PageHeading>
+      </ScreenHeading>
       <Facts title="What is deleted" tint="pink" facts={isOwner ? [GARDEN, ...OWN] : OWN} />
       {other && <Facts title={`${other.displayName} keeps`} tint="teal" facts={[kept]} />}
       <Button

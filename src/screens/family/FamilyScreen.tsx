@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
-import { PageHeading } from '../../components/PageHeading';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
 import type { ScreenProps } from '../../navigation/routes';
@@ -19,7 +19,7 @@ export function FamilyScreen({ navigation }: ScreenProps<'Family'>) {
   if (!other) {
     return (
       <Screen bar={<TopBar title="Family" />} footer={<InviteFooter />}>
-        <PageHeading eyebrow="Your garden" title="There’s room for two" />
+        <ScreenHeading eyebrow="Your garden" title="There’s room for two" />
         <Parents />
         <WhoSeesWhat sharedTitle="A partner will see" />
         <Button
@@ -33,7 +33,7 @@ export function FamilyScreen({ navigation }: ScreenProps<'Family'>) {
 
   return (
     <Screen bar={<TopBar title="Family" />}>
-      <PageHeading eyebrow="Your garden" title="Growing together" />
+      <ScreenHeading eyebrow="Your garden" title="Growing together" />
       <Parents otherName={other.displayName} />
       <WhoSeesWhat sharedTitle="You both see" />
       <Button

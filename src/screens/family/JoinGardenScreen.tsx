@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { PageHeading } from '../../components/PageHeading';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TextField } from '../../components/TextField';
 import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
@@ -25,9 +25,9 @@ export function JoinGardenScreen() {
 
   return (
     <Screen bar={<TopBar title="Join a garden" />}>
-      <PageHeading eyebrow="You’re invited" title="Enter your partner’s code">
+      <ScreenHeading eyebrow="You’re invited" title="Enter your partner’s code">
         They can make one on the Family page of their Plumlet.
-      </PageHeading>
+      </ScreenHeading>
       {family && (
         <Notice tint="yellow" icon="lock-closed-outline">
           Their garden takes the place of the one you started. What you wrote stays with you as

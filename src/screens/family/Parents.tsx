@@ -10,10 +10,10 @@ import { useColors, useStyles } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
 
 const DISC_SIZE = 60;
-const OWNER = { part: 'Started the garden', color: 'lilacAccent' } as const;
-const PARTNER = { part: 'Partner', color: 'yellowAccent' } as const;
+const OWNER = { role: 'Started the garden', color: 'lilacAccent' } as const;
+const PARTNER = { role: 'Partner', color: 'yellowAccent' } as const;
 
-/** The two places in a garden, with the user's first. */
+/** Both parents, with the user first. */
 export function Parents({ otherName }: { otherName?: string }) {
   const styles = useStyles(themedStyles);
   const { user, isOwner } = useFamily();
@@ -23,17 +23,21 @@ export function Parents({ otherName }: { otherName?: string }) {
       <View style={styles.plum}>
         <PlumletMark size={44} />
       </View>
-      {otherName ? <Parent name={otherName} {...(isOwner ? PARTNER : OWNER)} /> : <OpenPlace />}
+      {otherName ? (
+        <Parent name={otherName} {...(isOwner ? PARTNER : OWNER)} />
+      ) : (
+        <PartnerPlaceholder />
+      )}
     </Card>
   );
 }
 
-function Parent({ name, part, color }: { name: string; part: string; color: ColorRole }) {
+function Parent({ name, role, color }: { name: string; role: string; color: ColorRole }) {
   const colors = useColors();
   const styles = useStyles(themedStyles);
   const [initial] = name.toUpperCase();
   return (
-    <View style={styles.place}>
+    <View style={styles.parent}>
       <View aria-hidden style={[styles.disc, { backgroundColor: colors[color] }]}>
         <AppText variant="title" color="onAccent" allowFontScaling={false}>
           {initial}
@@ -43,17 +47,17 @@ function Parent({ name, part, color }: { name: string; part: string; color: Colo
         {name}
       </AppText>
       <AppText variant="caption" align="center">
-        {part}
+        {role}
       </AppText>
     </View>
   );
 }
 
-function OpenPlace() {
+function PartnerPlaceholder() {
   const styles = useStyles(themedStyles);
   return (
-    <View style={styles.place}>
-      <View style={[styles.disc, styles.open]}>
+    <View style={styles.parent}>
+      <View style={[styles.disc, styles.empty]}>
         <Icon name="person-outline" color="tealInk" />
       </View>
       <AppText variant="strong" align="center">
@@ -69,7 +73,7 @@ function OpenPlace() {
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
     card: { flexDirection: 'row', gap: 0, paddingHorizontal: space.sm },
-    place: { flex: 1 },
+    parent: { flex: 1 },
     plum: { height: DISC_SIZE, justifyContent: 'flex-end' },
     disc: {
       width: DISC_SIZE,
@@ -80,7 +84,7 @@ const themedStyles = (colors: Colors) =>
       marginBottom: space.sm,
       borderRadius: radius.round,
     },
-    open: {
+    empty: {
       borderWidth: 1.5,
       borderStyle: 'dashed',
       borderColor: colors.tealInk,

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { GardenScene } from '../../components/garden/GardenScene';
 import { FLOWER_COUNT } from '../../components/garden/MemoryFlowers';
 import { Icon } from '../../components/Icon';
-import { PageHeading } from '../../components/PageHeading';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
@@ -33,7 +33,7 @@ export function GardenCard() {
       <GardenScene stage={stage} resting={resting} specialMemories={special.data} />
       <Tappable onPress={openChapter} style={styles.caption}>
         <View style={styles.words}>
-          <PageHeading eyebrow="Your garden" title={caption} />
+          <ScreenHeading eyebrow="Your garden" title={caption} />
         </View>
         <Icon name="chevron-forward" size={18} color="secondaryInk" />
       </Tappable>

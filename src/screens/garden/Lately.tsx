@@ -16,7 +16,7 @@ export function Lately() {
     read: ({ database }) => readTimeline(database, { limit: 3 }),
   });
 
-  const invitation = (
+  const empty = (
     <Row
       icon="sunny-outline"
       tint="yellow"
@@ -32,7 +32,7 @@ export function Lately() {
         <Loaded query={latest}>
           {(entries) =>
             entries.length === 0
-              ? invitation
+              ? empty
               : entries.map((entry) => <EntryRow key={entry.id} entry={entry} />)
           }
         </Loaded>

@@ -3,7 +3,7 @@ import { currentPregnancy, restingPregnancy } from '@plumlet/core/family/stage';
 import type { MemoryType } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 
-import { Tile, TileRow, type TileProps } from '../../components/Tile';
+import { Tile, TileGroup, type TileProps } from '../../components/Tile';
 import { useFamily } from '../../contexts/FamilyContext';
 
 /** Before this week, the contraction timer waits in the Log tab. */
@@ -13,16 +13,16 @@ type TileName = keyof ReturnType<typeof useTiles>;
 
 export function QuickTiles() {
   const tiles = useTiles();
-  return rowsFor(useFamily()).map((row) => (
-    <TileRow key={row[0]}>
-      {row.map((name) => (
+  return groupsFor(useFamily()).map((group) => (
+    <TileGroup key={group[0]}>
+      {group.map((name) => (
         <Tile key={name} label={name} {...tiles[name]} />
       ))}
-    </TileRow>
+    </TileGroup>
   ));
 }
 
-function rowsFor({ stage, dates, isOwner, today }: ReturnType<typeof useFamily>): TileName[][] {
+function groupsFor({ stage, dates, isOwner, today }: ReturnType<typeof useFamily>): TileName[][] {
   if (stage === 'baby') return [['Memory', 'Voice', 'Growth', 'Letter']];
 
   const pregnancy = currentPregnancy(dates);

@@ -15,16 +15,16 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import type { Draft } from '../../services/store/Draft';
 import { CoverField } from './CoverField';
-import { Gone } from './Gone';
+import { NotFound } from './NotFound';
 
 export function ChapterEditorScreen({ route, navigation }: ScreenProps<'ChapterEditor'>) {
   const { chapters } = useFamily();
   // As it was on opening, so that a sync can't take the form away from under what is typed.
   const [chapter] = useState(() => chapters.find(({ id }) => id === route.params.id));
-  const opening = useDraft<Details, Details>(chapterDetailsId(route.params.id));
-  if (!chapter) return <Gone what="Chapter" />;
+  const draftQuery = useDraft<Details, Details>(chapterDetailsId(route.params.id));
+  if (!chapter) return <NotFound what="Chapter" />;
   return (
-    <Loaded query={opening}>
+    <Loaded query={draftQuery}>
       {(draft) => (
         <ChapterForm chapter={chapter} draft={draft} onSaved={() => navigation.goBack()} />
       )}
@@ -47,15 +47,17 @@ interface Props {
 function ChapterForm({ chapter, draft, onSaved }: Props) {
   const { records } = useAccount();
   const { dates } = useFamily();
-  const [ourTitle] = useState(() => chaptersOf(dates).find(({ id }) => id === chapter.id)?.title);
+  const [defaultTitle] = useState(
+    () => chaptersOf(dates).find(({ id }) => id === chapter.id)?.title,
+  );
   const details = {
     title: chapter.title,
     opening: chapter.opening ?? '',
     coverPhotoId: chapter.coverPhotoId ?? null,
   };
-  // The form shows our title until the parents give their own, but only theirs is stored.
+  // The form shows the default title until the parents give their own, but only theirs is stored.
   const asStored = (shown: Partial<Details>) =>
-    shown.title === ourTitle ? { ...shown, title: '' } : shown;
+    shown.title === defaultTitle ? { ...shown, title: '' } : shown;
   const form = useDraftForm({
     draft,
     current: details,
@@ -83,7 +85,7 @@ function ChapterForm({ chapter, draft, onSaved }: Props) {
       <AppText color="secondaryInk">
         These open the chapter, here and in your keepsake book.
       </AppText>
-      <TextField label="Title" placeholder={ourTitle} {...form.textField('title')} />
+      <TextField label="Title" placeholder={defaultTitle} {...form.textField('title')} />
       <TextField
         label="Opening words"
         placeholder="What were these days like?"

@@ -11,12 +11,12 @@ import { ChapterPicture } from '../../components/garden/ChapterPicture';
 import { IconButton } from '../../components/IconButton';
 import { KeptCopyNotice } from '../../components/KeptCopyNotice';
 import { Loaded } from '../../components/Loaded';
-import { PagedList } from '../../components/PagedList';
-import { PageHeading } from '../../components/PageHeading';
+import { AppList } from '../../components/AppList';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
-import { usePagedRecords } from '../../hooks/usePagedRecords';
+import { useInfiniteRecords } from '../../hooks/useInfiniteRecords';
 import { useShelf } from '../../hooks/useShelf';
 import type { MemoriesTabProps } from '../../navigation/routes';
 import { CHAPTER_PAGE_SIZE, readChapter } from '../../services/journal/chapterContents';
@@ -26,12 +26,12 @@ import { radius, space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 import { BirthStoryCard } from '../birth/BirthStoryCard';
 import { ChapterRow } from './ChapterRow';
-import { Gone } from './Gone';
+import { NotFound } from './NotFound';
 
 export function ChapterScreen({ route, navigation }: MemoriesTabProps<'Chapter'>) {
   const { id } = route.params;
   const chapter = useFamily().chapters.find((each) => each.id === id);
-  if (!chapter) return <Gone what="Chapter" />;
+  if (!chapter) return <NotFound what="Chapter" />;
 
   const edit = (
     <IconButton
@@ -42,7 +42,11 @@ export function ChapterScreen({ route, navigation }: MemoriesTabProps<'Chapter'>
   );
   return (
     <Screen bar={<TopBar title={chapter.label} right={edit} />} scrolls={false}>
-      <Pages key={id} chapter={chapter} onTurnTo={(next) => navigation.setParams({ id: next })} />
+      <StoryList
+        key={id}
+        chapter={chapter}
+        onOpenChapter={(next) => navigation.setParams({ id: next })}
+      />
       <AddButton
         label="Add a memory to this chapter"
         onPress={() => navigation.navigate('MemoryEditor', { chapterId: id })}
@@ -51,34 +55,34 @@ export function ChapterScreen({ route, navigation }: MemoriesTabProps<'Chapter'>
   );
 }
 
-interface PagesProps {
+interface ChapterProps {
   chapter: FamilyChapter;
-  onTurnTo: (chapterId: string) => void;
+  onOpenChapter: (chapterId: string) => void;
 }
 
-function Pages({ chapter, onTurnTo }: PagesProps) {
+function StoryList({ chapter, onOpenChapter }: ChapterProps) {
   const { chapters } = useFamily();
-  const stories = usePagedRecords({
+  const stories = useInfiniteRecords({
     key: ['chapter', chapter.id, chapter.from, chapter.to, chapters.map(({ id }) => id)],
     topics: STORY_KINDS,
-    firstPageSize: CHAPTER_PAGE_SIZE,
-    read: ({ database }, page) => readChapter(database, chapters, chapter, page),
+    firstBatchSize: CHAPTER_PAGE_SIZE,
+    read: ({ database }, batch) => readChapter(database, chapters, chapter, batch),
   });
 
   return (
     <Loaded query={stories}>
       {(data) => (
-        <PagedList
+        <AppList
           data={data.filter(({ kind }) => kind !== 'birthStory')}
           keyExtractor={({ id }) => id}
           getItemType={(story) => memoryOf(story).type}
           renderItem={renderCard}
           onEndReached={stories.readMore}
-          ListHeaderComponent={<Opening chapter={chapter} />}
-          ListEmptyComponent={<OpenPages chapter={chapter} />}
+          ListHeaderComponent={<ChapterHeader chapter={chapter} />}
+          ListEmptyComponent={<EmptyChapter chapter={chapter} />}
           ListFooterComponent={
             <View style={styles.foot}>
-              {!stories.hasMore && <NextChapter chapter={chapter} onTurnTo={onTurnTo} />}
+              {!stories.hasMore && <NextChapter chapter={chapter} onOpenChapter={onOpenChapter} />}
             </View>
           }
         />
@@ -93,10 +97,10 @@ const renderCard = ({ item }: { item: Story }) => (
   </View>
 );
 
-function Opening({ chapter }: { chapter: FamilyChapter }) {
+function ChapterHeader({ chapter }: { chapter: FamilyChapter }) {
   return (
     <View style={styles.head}>
-      <PageHeading eyebrow={chapterDates(chapter) || 'The beginning'} title={chapter.title} />
+      <ScreenHeading eyebrow={chapterDates(chapter) || 'The beginning'} title={chapter.title} />
       {chapter.opening ? (
         <AppText variant="lead" style={styles.opening}>
           {chapter.opening}
@@ -108,10 +112,10 @@ function Opening({ chapter }: { chapter: FamilyChapter }) {
   );
 }
 
-function OpenPages({ chapter }: { chapter: FamilyChapter }) {
+function EmptyChapter({ chapter }: { chapter: FamilyChapter }) {
   const { today } = useFamily();
   return (
-    <View style={styles.open}>
+    <View style={styles.empty}>
       <ChapterPicture chapter={chapter} style={styles.picture} />
       <AppText align="center" color="secondaryInk">
         {chapter.to < today
@@ -122,7 +126,7 @@ function OpenPages({ chapter }: { chapter: FamilyChapter }) {
   );
 }
 
-function NextChapter({ chapter, onTurnTo }: PagesProps) {
+function NextChapter({ chapter, onOpenChapter }: ChapterProps) {
   const next = useShelf().data?.findLast((shelved) => shelved.chapter.from > chapter.from);
   if (!next) return null;
   return (
@@ -130,7 +134,7 @@ function NextChapter({ chapter, onTurnTo }: PagesProps) {
       <ChapterRow
         {...next}
         detail={`Next · ${next.chapter.label}`}
-        onPress={() => onTurnTo(next.chapter.id)}
+        onPress={() => onOpenChapter(next.chapter.id)}
       />
     </Card>
   );
@@ -140,7 +144,7 @@ const styles = StyleSheet.create({
   head: { gap: space.sm, paddingTop: space.lg, paddingBottom: space.md },
   opening: { fontFamily: fonts.serifItalic, lineHeight: 25, marginBottom: space.xs },
   card: { paddingBottom: space.md },
-  open: { gap: space.lg, paddingBottom: space.xl },
+  empty: { gap: space.lg, paddingBottom: space.xl },
   picture: { aspectRatio: SCENE.width / SCENE.height, borderRadius: radius.card },
   foot: { paddingBottom: ADD_BUTTON_CLEARANCE - space.lg },
 });

@@ -11,7 +11,7 @@ import { deleteForGood, restoreMemory } from '../../services/journal/recentlyDel
 import { space } from '../../styles/tokens';
 
 /** What an author can do with a memory in Recently deleted. */
-export function DeletedActions({ id, onGone }: { id: string; onGone?: () => void }) {
+export function DeletedActions({ id, onDeleted }: { id: string; onDeleted?: () => void }) {
   const account = useAccount();
   const showSnackbar = useSnackbar();
   const [isConfirming, setConfirming] = useState(false);
@@ -23,7 +23,7 @@ export function DeletedActions({ id, onGone }: { id: string; onGone?: () => void
 
   async function deleteNow() {
     await deleteForGood(account, id);
-    onGone?.();
+    onDeleted?.();
   }
 
   return (

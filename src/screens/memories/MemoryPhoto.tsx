@@ -2,7 +2,7 @@ import type { Photo } from '@plumlet/core/records/memory';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { shapeOf } from '../../components/entries/Collage';
+import { aspectRatioOf } from '../../components/entries/Collage';
 import { PhotoView } from '../../components/PhotoView';
 import { Tappable } from '../../components/Tappable';
 import { radius, space } from '../../styles/tokens';
@@ -12,18 +12,18 @@ interface Props {
   photo: Photo;
   label: string;
   /** Reaches the edges of the screen. */
-  bleeds: boolean;
+  isFullWidth: boolean;
   onPress: () => void;
 }
 
-export function MemoryPhoto({ photo, label, bleeds, onPress }: Props) {
+export function MemoryPhoto({ photo, label, isFullWidth, onPress }: Props) {
   return (
     <View>
       <Tappable aria-label={label} accessibilityHint="Fills the screen with it" onPress={onPress}>
         <PhotoView
           id={photo.id}
-          full={bleeds}
-          style={[{ aspectRatio: shapeOf(photo) }, !bleeds && styles.rounded]}
+          full={isFullWidth}
+          style={[{ aspectRatio: aspectRatioOf(photo) }, !isFullWidth && styles.rounded]}
         />
       </Tappable>
       {photo.caption ? (

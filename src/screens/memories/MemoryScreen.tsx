@@ -9,13 +9,13 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { bylineOf, factLine } from '../../components/entries/byline';
 import { EntryMarks } from '../../components/entries/EntryMarks';
-import { MEMORY_LOOKS } from '../../components/entries/summarizeMemory';
+import { MEMORY_APPEARANCE } from '../../components/entries/summarizeMemory';
 import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
-import { PageHeading } from '../../components/PageHeading';
 import { RetryBadge } from '../../components/RetryBadge';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
 import { VoicePlayer } from '../../components/voice/VoicePlayer';
 import { useFamily } from '../../contexts/FamilyContext';
@@ -26,17 +26,17 @@ import type { StoredRecord } from '../../services/store/storedRecord';
 import { space } from '../../styles/tokens';
 import { DeletedActions } from './DeletedActions';
 import { DeleteRow } from './DeleteRow';
-import { Gone } from './Gone';
 import { MemoryNotices } from './MemoryNotices';
 import { MemoryPhoto } from './MemoryPhoto';
 import { MemoryWords } from './MemoryWords';
+import { NotFound } from './NotFound';
 
 type Props = ScreenProps<'Memory'>;
 
 export function MemoryScreen({ route, navigation }: Props) {
   const query = useRecord('memory', route.params.id);
-  if (query.data) return <MemoryPage record={query.data} navigation={navigation} />;
-  if (query.data === null) return <Gone what="Memory" />;
+  if (query.data) return <MemoryView record={query.data} navigation={navigation} />;
+  if (query.data === null) return <NotFound what="Memory" />;
   return (
     <Screen bar={<TopBar title="" />}>
       <Loaded query={query}>{() => null}</Loaded>
@@ -44,7 +44,7 @@ export function MemoryScreen({ route, navigation }: Props) {
   );
 }
 
-function MemoryPage({
+function MemoryView({
   record,
   navigation,
 }: { record: StoredRecord<'memory'> } & Pick<Props, 'navigation'>) {
@@ -60,7 +60,7 @@ function MemoryPage({
       key={photo.id}
       photo={photo}
       label={`Photo ${index + 1} of ${length}`}
-      bleeds={index === 0}
+      isFullWidth={index === 0}
       onPress={() => navigation.navigate('Photos', { id, photoId: photo.id })}
     />
   ));
@@ -72,18 +72,18 @@ function MemoryPage({
       bar={<TopBar title={fullDate(day)} right={editButton} />}
       scrolls={false}
       footer={
-        memory.deletedAt ? <DeletedActions id={id} onGone={() => navigation.goBack()} /> : null
+        memory.deletedAt ? <DeletedActions id={id} onDeleted={() => navigation.goBack()} /> : null
       }
     >
       <ScrollView>
         {leadPhoto}
-        <View style={styles.page}>
+        <View style={styles.content}>
           <MemoryNotices record={record} />
           <View style={styles.head}>
             <View style={styles.titles}>
-              <PageHeading
+              <ScreenHeading
                 eyebrow={ageLabel(family.dates, day) ?? chapter.label}
-                title={memory.title.trim() || MEMORY_LOOKS[memory.type].title}
+                title={memory.title.trim() || MEMORY_APPEARANCE[memory.type].title}
               />
               <AppText variant="caption">
                 {factLine(timeOf(memory.occurredAt), bylineOf(record, family))}
@@ -119,7 +119,7 @@ function MemoryPage({
 }
 
 const styles = StyleSheet.create({
-  page: { gap: space.lg, padding: space.gutter },
+  content: { gap: space.lg, padding: space.gutter },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   titles: { flex: 1, gap: 2 },
   more: { marginTop: space.sm },

@@ -10,7 +10,7 @@ import { fonts } from '../../styles/typography';
 
 type Words = Pick<Memory, 'type' | 'text' | 'greeting' | 'signOff'>;
 
-/** What was written, in the book's serif. A letter lies on its paper and a moment on its tint. */
+/** What was written, in the book's serif. A letter or a moment is shown on a card. */
 export function MemoryWords({ memory }: { memory: Words }) {
   const backgrounds = useStyles(storyBackgrounds);
   const { type, greeting, signOff } = memory;
@@ -24,7 +24,7 @@ export function MemoryWords({ memory }: { memory: Words }) {
   const words = (
     <>
       {greeting ? (
-        <AppText variant="letter" style={styles.flourish}>
+        <AppText variant="letter" style={styles.italic}>
           {greeting}
         </AppText>
       ) : null}
@@ -34,17 +34,17 @@ export function MemoryWords({ memory }: { memory: Words }) {
         </AppText>
       ))}
       {signOff ? (
-        <AppText variant="letter" align="right" style={styles.flourish}>
+        <AppText variant="letter" align="right" style={styles.italic}>
           {signOff}
         </AppText>
       ) : null}
     </>
   );
   if (type === 'photo' || type === 'voice') return words;
-  return <Card style={[styles.sheet, backgrounds[type]]}>{words}</Card>;
+  return <Card style={[styles.card, backgrounds[type]]}>{words}</Card>;
 }
 
 const styles = StyleSheet.create({
-  sheet: { gap: space.lg, padding: space.gutter },
-  flourish: { fontFamily: fonts.serifItalic },
+  card: { gap: space.lg, padding: space.gutter },
+  italic: { fontFamily: fonts.serifItalic },
 });

@@ -22,7 +22,7 @@ import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
-import { Gone } from './Gone';
+import { NotFound } from './NotFound';
 import { useStory } from './useStory';
 
 /** A memory's photos, filling the screen: swipe between them, pinch to zoom, swipe down to close. */
@@ -30,7 +30,7 @@ export function PhotosScreen({ route, navigation }: ScreenProps<'Photos'>) {
   // The memory's own screen lies beneath this one, so the story is loaded already.
   const story = useStory(route.params.id).data;
   const photos = story ? photosOf(memoryOf(story)) : [];
-  if (!story || photos.length === 0) return <Gone what="Photo" />;
+  if (!story || photos.length === 0) return <NotFound what="Photo" />;
 
   const ids = photos.map(({ id }) => id);
   return (

@@ -3,13 +3,13 @@ import { DAYS_KEPT_AFTER_DELETION } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { EntryPicture } from '../../components/entries/EntryPicture';
 import { summarizeMemory } from '../../components/entries/summarizeMemory';
 import { Loaded } from '../../components/Loaded';
-import { PagedList } from '../../components/PagedList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -19,7 +19,7 @@ import type { StoredRecord } from '../../services/store/storedRecord';
 import { space } from '../../styles/tokens';
 import { DeletedActions } from './DeletedActions';
 
-const PROMISE = `A memory that you delete waits here for ${DAYS_KEPT_AFTER_DELETION} days, where only you can see it.`;
+const INTRO = `A memory that you delete waits here for ${DAYS_KEPT_AFTER_DELETION} days, where only you can see it.`;
 
 export function RecentlyDeletedScreen() {
   const deleted = useStoreQuery({
@@ -33,16 +33,16 @@ export function RecentlyDeletedScreen() {
       <Loaded query={deleted}>
         {(memories) =>
           memories.length === 0 ? (
-            <EmptyState icon="trash-outline" message={`Nothing here. ${PROMISE}`} />
+            <EmptyState icon="trash-outline" message={`Nothing here. ${INTRO}`} />
           ) : (
-            <PagedList
+            <AppList
               data={memories}
               keyExtractor={({ id }) => id}
-              // The key keeps a recycled row from carrying an open question over to another memory.
+              // The key keeps a recycled item from carrying an open sheet over to another memory.
               renderItem={({ item }) => <DeletedMemory key={item.id} memory={item} />}
               ListHeaderComponent={
-                <AppText color="secondaryInk" style={styles.promise}>
-                  {PROMISE}
+                <AppText color="secondaryInk" style={styles.intro}>
+                  {INTRO}
                 </AppText>
               }
             />
@@ -74,6 +74,6 @@ function DeletedMemory({ memory }: { memory: StoredRecord<'memory'> }) {
 }
 
 const styles = StyleSheet.create({
-  promise: { paddingVertical: space.lg },
+  intro: { paddingVertical: space.lg },
   item: { paddingBottom: space.md },
 });

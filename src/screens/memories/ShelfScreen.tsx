@@ -17,11 +17,11 @@ import type { ShelvedChapter } from '../../services/journal/chapterContents';
 import { space } from '../../styles/tokens';
 import { BookBanner } from '../book/BookBanner';
 import { SearchButton } from '../search/SearchField';
-import { ChapterTile, TILE_MARGIN } from './ChapterTile';
+import { ChapterCard, CARD_MARGIN } from './ChapterCard';
 
 export function ShelfScreen({ navigation }: MemoriesTabProps<'Shelf'>) {
-  const page = useRef<ScrollView>(null);
-  useScrollToTop(page);
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
   const query = useShelf();
   const open = useCallback((id: string) => navigation.navigate('Chapter', { id }), [navigation]);
 
@@ -39,7 +39,7 @@ export function ShelfScreen({ navigation }: MemoriesTabProps<'Shelf'>) {
 
   return (
     <Screen bar={<FamilyBar />} scrolls={false}>
-      <ScrollView ref={page} contentContainerStyle={styles.page}>
+      <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
         <SearchButton onPress={() => navigation.navigate('Search')} />
         <BookBanner />
         {isSparse && <Card padding="rows">{catchUp}</Card>}
@@ -66,11 +66,11 @@ function Parts({ shelf, onOpen }: { shelf: ShelvedChapter[]; onOpen: (id: string
   return [...parts].map((part) => (
     <View key={part} style={styles.part}>
       <AppText variant="heading">{isTrying ? 'Your chapters' : CHAPTER_PARTS[part]}</AppText>
-      <View style={styles.tiles}>
+      <View style={styles.grid}>
         {shelf
           .filter(({ chapter }) => chapter.part === part)
           .map((shelved, index, { length }) => (
-            <ChapterTile
+            <ChapterCard
               key={shelved.chapter.id}
               {...shelved}
               isWide={index === 0 && length % 2 === 1}
@@ -83,12 +83,12 @@ function Parts({ shelf, onOpen }: { shelf: ShelvedChapter[]; onOpen: (id: string
 }
 
 const styles = StyleSheet.create({
-  page: {
+  content: {
     gap: space.md,
     paddingHorizontal: space.gutter,
     paddingTop: space.lg,
     paddingBottom: ADD_BUTTON_CLEARANCE,
   },
   part: { gap: space.md, marginBottom: space.xs },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CARD_MARGIN },
 });

@@ -47,17 +47,17 @@ export function BreathingCircle({ since }: { since: Instant | null }) {
 function Breathing({ since }: { since: Instant }) {
   const styles = useStyles(themedStyles);
   const { direction } = breathAfter(useNow() - Date.parse(since));
-  const prefersStillness = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
   const scale = useSharedValue(SCALES.out);
   const swelling = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   useEffect(() => {
-    if (prefersStillness) return;
+    if (isMotionReduced) return;
     const { remainingMs } = breathAfter(Date.now() - Date.parse(since));
     scale.set(
       withTiming(SCALES[direction], { duration: remainingMs, easing: Easing.inOut(Easing.sin) }),
     );
-  }, [direction, prefersStillness, scale, since]);
+  }, [direction, isMotionReduced, scale, since]);
 
   return (
     <>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
-import { PagedList } from '../../components/PagedList';
 import { Row, type RowProps } from '../../components/Row';
 import { space } from '../../styles/tokens';
 
@@ -13,13 +13,13 @@ interface Props<Item> {
   keyOf: (item: Item) => string;
   rowOf: (item: Item) => RowProps;
   onEndReached: () => void;
-  /** What stands above the rows, and scrolls with them. */
+  /** Shown above the rows, and scrolls with them. */
   children: ReactNode;
 }
 
 export function LogList<Item>({ title, items, keyOf, rowOf, onEndReached, children }: Props<Item>) {
   return (
-    <PagedList
+    <AppList
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => <Row {...rowOf(item)} />}

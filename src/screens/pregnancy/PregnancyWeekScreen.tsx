@@ -11,9 +11,9 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
-import { PageHeading } from '../../components/PageHeading';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
 import { space } from '../../styles/tokens';
@@ -48,14 +48,14 @@ function Weeks({ dueDate }: { dueDate: Day }) {
     <>
       <View style={styles.head}>
         <View style={styles.heading}>
-          <PageHeading
+          <ScreenHeading
             eyebrow={`Due ${fullDate(dueDate)}`}
             title={week === thisWeek ? weekTitle(dueDate, today) : `Week ${week}`}
           >
             {week === thisWeek
               ? `${weeksAndDays(dueDate, today)}, as a midwife counts`
               : `${countOf(week - 1, 'week')}, 0 to 6 days`}
-          </PageHeading>
+          </ScreenHeading>
         </View>
         {week !== thisWeek && <Chip label="This week" onPress={() => setWeek(thisWeek)} />}
       </View>

@@ -1,4 +1,4 @@
-import { usePagedRecords } from '../../hooks/usePagedRecords';
+import { useInfiniteRecords } from '../../hooks/useInfiniteRecords';
 import {
   FIRST_PAGE_SIZE,
   readLogPage,
@@ -7,9 +7,9 @@ import {
 
 /** A log's records, newest first. More are read as its list scrolls. */
 export const useLog = <K extends PregnancyLogKind>(kind: K) =>
-  usePagedRecords({
+  useInfiniteRecords({
     key: ['pregnancyLog', kind],
     topics: [kind],
-    firstPageSize: FIRST_PAGE_SIZE,
-    read: ({ database }, page) => readLogPage(database, kind, page),
+    firstBatchSize: FIRST_PAGE_SIZE,
+    read: ({ database }, batch) => readLogPage(database, kind, batch),
   });

@@ -11,17 +11,17 @@ import { useColors, useStyles } from '../../styles/theme';
 import { radius, space, TOUCH_SIZE } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 
-const INVITATION = 'Search your memories';
+const PLACEHOLDER = 'Search your memories';
 
 /** Looks like the field, and opens the screen that has it. */
 export function SearchButton({ onPress }: { onPress: () => void }) {
   const styles = useStyles(themedStyles);
   const fieldBox = useFieldBox();
   return (
-    <Tappable aria-label={INVITATION} onPress={onPress} style={[fieldBox, styles.contents]}>
+    <Tappable aria-label={PLACEHOLDER} onPress={onPress} style={[fieldBox, styles.contents]}>
       <Icon name="search-outline" size={20} color="secondaryInk" />
-      <AppText variant="lead" color="secondaryInk" style={styles.invitation}>
-        {INVITATION}
+      <AppText variant="lead" color="secondaryInk" style={styles.placeholder}>
+        {PLACEHOLDER}
       </AppText>
     </Tappable>
   );
@@ -41,8 +41,8 @@ export function SearchField({
       <Icon name="search-outline" size={20} color="secondaryInk" />
       <TextInput
         role="searchbox"
-        aria-label={INVITATION}
-        placeholder={INVITATION}
+        aria-label={PLACEHOLDER}
+        placeholder={PLACEHOLDER}
         placeholderTextColor={colors.secondaryInk}
         cursorColor={colors.action}
         autoFocus
@@ -65,7 +65,7 @@ export function SearchField({
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
     contents: { gap: space.sm, paddingLeft: space.md },
-    invitation: { flex: 1 },
+    placeholder: { flex: 1 },
     field: {
       flex: 1,
       flexDirection: 'row',

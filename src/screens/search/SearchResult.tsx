@@ -11,7 +11,7 @@ import { factLine } from '../../components/entries/byline';
 import { EntryMarks } from '../../components/entries/EntryMarks';
 import { EntryPicture } from '../../components/entries/EntryPicture';
 import { summarize } from '../../components/entries/summarize';
-import { MEMORY_LOOKS } from '../../components/entries/summarizeMemory';
+import { MEMORY_APPEARANCE } from '../../components/entries/summarizeMemory';
 import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
 import { passagesOf } from '../../services/journal/search';
@@ -29,7 +29,7 @@ export function SearchResult({ story, terms }: { story: Story; terms: string[] }
   const day = dayOf(memory.occurredAt);
   const match = firstMatchIn(memory, terms);
   // An untitled memory's first words aren't repeated above an excerpt of them.
-  const title = match ? memory.title.trim() || MEMORY_LOOKS[memory.type].title : summary.title;
+  const title = match ? memory.title.trim() || MEMORY_APPEARANCE[memory.type].title : summary.title;
   const titlePieces = excerptOf(memory.title, terms) ?? [{ text: title, isMatch: false }];
 
   function open() {
@@ -42,11 +42,11 @@ export function SearchResult({ story, terms }: { story: Story; terms: string[] }
       <EntryPicture {...summary} photoId={match?.photoId ?? summary.photoId} size={56} />
       <View style={styles.words}>
         <AppText variant="strong" numberOfLines={2}>
-          <Marked pieces={titlePieces} />
+          <Highlighted pieces={titlePieces} />
         </AppText>
         {match && (
           <AppText numberOfLines={2}>
-            <Marked pieces={match.pieces} />
+            <Highlighted pieces={match.pieces} />
           </AppText>
         )}
         <AppText variant="caption">
@@ -66,7 +66,7 @@ function firstMatchIn(memory: Memory, terms: string[]) {
   return null;
 }
 
-function Marked({ pieces }: { pieces: Piece[] }) {
+function Highlighted({ pieces }: { pieces: Piece[] }) {
   const styles = useStyles(themedStyles);
   return pieces.map(({ text, isMatch }, index) =>
     isMatch ? (

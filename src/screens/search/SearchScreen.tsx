@@ -3,14 +3,14 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Bar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
-import { usePagedRecords } from '../../hooks/usePagedRecords';
+import { useInfiniteRecords } from '../../hooks/useInfiniteRecords';
 import type { MemoriesTabProps } from '../../navigation/routes';
 import {
   NO_FILTERS,
@@ -33,19 +33,20 @@ export function SearchScreen({ navigation }: MemoriesTabProps<'Search'>) {
   // Typing never waits for a long letter's excerpt.
   const markedQuery = useDeferredValue(query);
 
-  const found = usePagedRecords({
+  const found = useInfiniteRecords({
     key: ['search', query, filters],
     topics: STORY_KINDS,
-    firstPageSize: SEARCH_PAGE_SIZE,
+    firstBatchSize: SEARCH_PAGE_SIZE,
     keepsPrevious: true,
-    read: (_account, page) => searchStories(database, { ...filters, terms: termsOf(query) }, page),
+    read: (_account, batch) =>
+      searchStories(database, { ...filters, terms: termsOf(query) }, batch),
   });
   const renderResult = useCallback(
     ({ item }: { item: Story }) => <SearchResult story={item} terms={termsOf(markedQuery)} />,
     [markedQuery],
   );
 
-  // A head start while the keyboard comes up. If it fails, so does the first search, which says so.
+  // Starts while the keyboard opens. If it fails, so does the first search, which shows the error.
   useEffect(() => void prepareSearch(database).catch(() => {}), [database]);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [query, filters]);
 
@@ -64,7 +65,7 @@ export function SearchScreen({ navigation }: MemoriesTabProps<'Search'>) {
       </View>
       <Loaded query={found}>
         {(stories) => (
-          <PagedList
+          <AppList
             ref={list}
             data={stories}
             keyExtractor={({ id }) => id}

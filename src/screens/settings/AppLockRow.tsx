@@ -14,7 +14,7 @@ const DETAIL =
 export function AppLockRow() {
   const lock = useAppLock();
   const isOn = useObservable(lock.state) !== 'off';
-  const turn = useAction((toOn: boolean) => (toOn ? lock.turnOn() : lock.turnOff()));
+  const toggle = useAction((toOn: boolean) => (toOn ? lock.turnOn() : lock.turnOff()));
   return (
     <>
       <SwitchRow
@@ -23,9 +23,9 @@ export function AppLockRow() {
         title="App lock"
         detail={DETAIL}
         value={isOn}
-        onChange={turn.run}
+        onChange={toggle.run}
       />
-      <ProblemNotice problem={turn.problem} />
+      <ProblemNotice problem={toggle.problem} />
     </>
   );
 }

@@ -2,17 +2,17 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
-import { PageHeading } from '../../components/PageHeading';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Row, type RowProps } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
 import { useAppLock } from '../../contexts/AppLockContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import type { SharedFile } from '../../services/device/sharing';
 import type { ExportFiles } from '../../services/export/exportAll';
-import { ExportUnderWay } from './ExportUnderWay';
+import { ExportProgressCard } from './ExportProgressCard';
 import { useExport } from './useExport';
 
 const NOT_DOWNLOADED =
@@ -34,7 +34,7 @@ export function ExportScreen() {
 
   function footer() {
     if (exporting.isBusy)
-      return <ExportUnderWay progress={exporting.progress} onCancel={exporting.abort} />;
+      return <ExportProgressCard progress={exporting.progress} onCancel={exporting.abort} />;
     if (!files)
       return <Button label="Export all" icon="download-outline" onPress={exporting.run} />;
     const { fromServer, fromPhone } = files;
@@ -64,7 +64,7 @@ export function ExportScreen() {
 function Contents() {
   return (
     <>
-      <PageHeading eyebrow="Yours to keep" title="A copy of everything" />
+      <ScreenHeading eyebrow="Yours to keep" title="A copy of everything" />
       <Card padding="rows">
         <Row
           icon="book-outline"
@@ -105,14 +105,14 @@ function Outcome({ files, onShare }: { files: ExportFiles; onShare: (file: Share
     <>
       {fromServer ? (
         <>
-          <PageHeading eyebrow="Yours to keep" title="Your export is ready">
+          <ScreenHeading eyebrow="Yours to keep" title="Your export is ready">
             To read it, unzip it on a computer and open index.html.
-          </PageHeading>
+          </ScreenHeading>
           {rowFor(fromServer, { title: 'Your journal', icon: 'book-outline', tint: 'violet' })}
         </>
       ) : (
         <>
-          <PageHeading eyebrow="Yours to keep" title="Not this time" />
+          <ScreenHeading eyebrow="Yours to keep" title="Not this time" />
           <ProblemNotice problem={NOT_DOWNLOADED} />
         </>
       )}

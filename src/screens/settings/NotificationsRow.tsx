@@ -24,7 +24,7 @@ export function NotificationsRow() {
     return () => subscription.remove();
   }, [notifications]);
 
-  const turn = useAction(async (toOn: boolean) => {
+  const toggle = useAction(async (toOn: boolean) => {
     await records.update('settings', 'settings', { notifications: toOn });
     if (toOn) setAllowed(await notifications.askPermission());
   });
@@ -37,9 +37,9 @@ export function NotificationsRow() {
         title="Notifications"
         detail="A quiet note when your partner adds a special moment"
         value={profile.settings.notifications ?? true}
-        onChange={turn.run}
+        onChange={toggle.run}
       />
-      <ProblemNotice problem={turn.problem} />
+      <ProblemNotice problem={toggle.problem} />
       {expectsNotifications(profile) && !isAllowed && (
         <DeniedNotice>This phone has Plumlet’s notifications turned off.</DeniedNotice>
       )}

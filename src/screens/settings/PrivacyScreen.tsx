@@ -1,8 +1,8 @@
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { PageHeading } from '../../components/PageHeading';
 import { Row, type RowProps } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
 import { useServices } from '../../contexts/ServicesContext';
 
@@ -50,7 +50,7 @@ export function PrivacyScreen() {
   const { host } = new URL(useServices().apiUrl);
   return (
     <Screen bar={<TopBar title="Privacy" />}>
-      <PageHeading eyebrow="In plain words" title="Who can read what" />
+      <ScreenHeading eyebrow="In plain words" title="Who can read what" />
       {topicsFor(host).map(({ paragraphs, ...row }) => (
         <Card key={row.title}>
           <Row {...row} />

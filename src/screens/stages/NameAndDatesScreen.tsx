@@ -7,7 +7,7 @@ import { object } from 'yup';
 
 import { DayField } from '../../components/DateFields';
 import { FormScreen } from '../../components/FormScreen';
-import { PageHeading } from '../../components/PageHeading';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
@@ -41,7 +41,7 @@ export function NameAndDatesScreen({ navigation }: ScreenProps<'NameAndDates'>) 
 
   return (
     <FormScreen title="Details" form={form}>
-      <PageHeading eyebrow="Your garden" title="Name and dates" />
+      <ScreenHeading eyebrow="Your garden" title="Name and dates" />
       <TextField
         label="Name or nickname"
         hint="Optional"

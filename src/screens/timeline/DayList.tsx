@@ -6,10 +6,10 @@ import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { EntryRow } from '../../components/entries/EntryRow';
 import { StoryCard } from '../../components/entries/StoryCard';
-import { PagedList } from '../../components/PagedList';
 import { useFamily } from '../../contexts/FamilyContext';
 import { isStory, memoryOf, type Story } from '../../services/journal/stories';
 import type { TimelineEntry } from '../../services/journal/timeline';
@@ -41,7 +41,7 @@ export function DayList({ earlier, later, onStartReached, onEndReached }: Props)
   );
 
   return (
-    <PagedList
+    <AppList
       ref={list}
       data={lines}
       keyExtractor={({ id }) => id}

@@ -31,7 +31,7 @@ export function TimelineScreen() {
 
   const timeline = useTimeline({ types: filter?.types, lastDay: pastChapter?.to });
 
-  if (timeline.data?.earlier.length === 0 && !filter && !pastChapter) return <NothingYet />;
+  if (timeline.data?.earlier.length === 0 && !filter && !pastChapter) return <EmptyTimeline />;
   return (
     <Screen bar={<FamilyBar />} scrolls={false}>
       <View style={styles.tools}>
@@ -47,7 +47,7 @@ export function TimelineScreen() {
         />
       </View>
       {pastChapter && (
-        <View style={styles.place}>
+        <View style={styles.jumpBanner}>
           <AppText variant="strong" style={styles.fills}>
             Jumped to “{pastChapter.label}”
           </AppText>
@@ -74,7 +74,7 @@ export function TimelineScreen() {
   );
 }
 
-function NothingYet() {
+function EmptyTimeline() {
   const navigation = useNavigation();
   return (
     <Screen bar={<FamilyBar />}>
@@ -98,7 +98,7 @@ const themedStyles = (colors: Colors) =>
     },
     fills: { flex: 1 },
     jump: { width: 64, borderLeftWidth: 1, borderRadius: 0, borderColor: colors.hairline },
-    place: {
+    jumpBanner: {
       flexDirection: 'row',
       alignItems: 'center',
       paddingLeft: space.gutter,

@@ -1,6 +1,6 @@
 import type { Day } from '@plumlet/core/calendar/days';
 
-import { usePagedRecords } from '../../hooks/usePagedRecords';
+import { useInfiniteRecords } from '../../hooks/useInfiniteRecords';
 import {
   readTimeline,
   readTimelineOnwards,
@@ -9,18 +9,18 @@ import {
   type EntryType,
 } from '../../services/journal/timeline';
 
-/** The timeline on both sides of the end of a day, each side read on as it is scrolled. */
+/** The timeline on both sides of the end of a day, each side loading more as it is scrolled. */
 export function useTimeline(view: { types?: EntryType[]; lastDay?: Day }) {
-  const paging = { topics: TIMELINE_KINDS, firstPageSize: TIMELINE_PAGE_SIZE };
-  const earlier = usePagedRecords({
+  const paging = { topics: TIMELINE_KINDS, firstBatchSize: TIMELINE_PAGE_SIZE };
+  const earlier = useInfiniteRecords({
     ...paging,
     key: ['timeline', view],
-    read: ({ database }, page) => readTimeline(database, { ...page, ...view }),
+    read: ({ database }, batch) => readTimeline(database, { ...batch, ...view }),
   });
-  const later = usePagedRecords({
+  const later = useInfiniteRecords({
     ...paging,
     key: ['timelineOnwards', view],
-    read: ({ database }, page) => readTimelineOnwards(database, { ...page, ...view }),
+    read: ({ database }, batch) => readTimelineOnwards(database, { ...batch, ...view }),
   });
 
   return {

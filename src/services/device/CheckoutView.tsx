@@ -5,7 +5,7 @@ export interface CheckoutViewProps {
   onFailure: () => void;
 }
 
-/** The shop's own page. It is given its address and nothing else, and has no way to call the app. */
+/** The shop's own website. It is given its address and nothing else, and has no way to call the app. */
 export function CheckoutView({ url, onFailure }: CheckoutViewProps) {
   return (
     <WebView
@@ -13,7 +13,7 @@ export function CheckoutView({ url, onFailure }: CheckoutViewProps) {
       incognito
       startInLoadingState
       onError={onFailure}
-      // Below 500 the shop is speaking for itself, as when a form has a mistake in it.
+      // Below 500 the shop shows its own error, as when a form has a mistake in it.
       onHttpError={({ nativeEvent }) => nativeEvent.statusCode >= 500 && onFailure()}
       onContentProcessDidTerminate={onFailure}
       onRenderProcessGone={onFailure}

@@ -21,17 +21,17 @@ export function AndroidDialog({ mode, value, maximumDate, onPick, onCancel }: Da
   const pick = useEffectEvent(onPick);
   const cancel = useEffectEvent(onCancel);
   // Opening it again on a re-render would throw away what the parent had chosen so far.
-  const [opening] = useState({ mode, value, maximumDate });
+  const [initial] = useState({ mode, value, maximumDate });
 
   useEffect(() => {
     DateTimePickerAndroid.open({
-      ...opening,
+      ...initial,
       is24Hour: true,
       onValueChange: (_event, picked) => pick(picked),
       onDismiss: () => cancel(),
       onError: () => cancel(),
     });
-  }, [opening]);
+  }, [initial]);
   return null;
 }
 
@@ -40,7 +40,7 @@ export function IosSheet({ title, mode, value, maximumDate, onPick, onCancel }: 
   const { dark } = useTheme();
   const [chosen, setChosen] = useState(value);
   return (
-    <Sheet title={title} holdsWheel onClose={onCancel}>
+    <Sheet title={title} hasWheelPicker onClose={onCancel}>
       <DateTimePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}

@@ -2,11 +2,11 @@ import { authenticateAsync } from 'expo-local-authentication';
 
 import { onSystemScreen } from './systemScreens';
 
-export type Verdict = 'confirmed' | 'notConfirmed' | 'noPasscode';
+export type BiometricResult = 'confirmed' | 'notConfirmed' | 'noPasscode';
 
 export interface Biometrics {
   /** Asks for a face or a fingerprint, and falls back to the phone's passcode. */
-  confirmOwner: (reason: string) => Promise<Verdict>;
+  confirmOwner: (reason: string) => Promise<BiometricResult>;
 }
 
 // How Android and iOS each say that the phone has no screen lock at all.

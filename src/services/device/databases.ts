@@ -5,7 +5,7 @@ export type SqlValue = string | number | null;
 export interface SqlConnection {
   /** Runs one or more statements that take no values. */
   execute: (sql: string) => Promise<void>;
-  query: <Row>(sql: string, values: SqlValue[]) => Promise<Row[]>;
+  query: <Result>(sql: string, values: SqlValue[]) => Promise<Result[]>;
   close: () => Promise<void>;
 }
 
@@ -27,7 +27,7 @@ export const databases: Databases = {
     const database = await openDatabaseAsync(name, { useNewConnection: true });
     // A raw key spares SQLCipher its slow derivation from a passphrase at every launch.
     await database.execAsync(`PRAGMA key = "x'${key}'"`);
-    // Plain SQLite ignores a key without a word, and would write the journal unencrypted.
+    // Plain SQLite silently ignores a key, and would write the journal unencrypted.
     if (!(await database.getFirstAsync('PRAGMA cipher_version'))) {
       await database.closeAsync();
       throw new Error('This build of the app has no SQLCipher');

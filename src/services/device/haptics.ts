@@ -10,7 +10,7 @@ export interface Haptics {
   success: () => void;
 }
 
-// A phone with no motor stays still, which is no failure.
+// Not every phone can vibrate.
 const ignore = () => {};
 
 export const haptics: Haptics = {

@@ -12,7 +12,7 @@ import { Platform } from 'react-native';
 import { onSystemScreen } from './systemScreens';
 
 /** One recording, under way. */
-export interface Take {
+export interface OpenMicrophone {
   /** `isRecording` is false while paused, and once the system has taken the microphone away. */
   read: () => { isRecording: boolean; durationMs: number; decibels: number };
   pause: () => void;
@@ -22,7 +22,7 @@ export interface Take {
 }
 
 export interface Microphone {
-  start: () => Promise<Take | 'denied'>;
+  start: () => Promise<OpenMicrophone | 'denied'>;
 }
 
 const OPTIONS: RecordingOptions = {
@@ -51,7 +51,7 @@ export const microphoneOn = (
     try {
       await recorder.prepareToRecordAsync();
       recorder.record(TIME_LIMIT);
-      return takeOn(recorder);
+      return controlsFor(recorder);
     } catch (error) {
       recorder.release();
       throw error;
@@ -65,7 +65,7 @@ export const microphone = microphoneOn((options) => {
   return new AudioModule.AudioRecorder({ ...options, ...format });
 });
 
-function takeOn(recorder: AudioRecorder): Take {
+function controlsFor(recorder: AudioRecorder): OpenMicrophone {
   let hasFailed = false;
   const subscription = recorder.addListener('recordingStatusUpdate', (status) => {
     if (status.hasError || status.mediaServicesDidReset) hasFailed = true;

@@ -15,7 +15,7 @@ export interface Notifications {
   askPermission: () => Promise<boolean>;
   show: (notification: LocalNotification) => Promise<void>;
   dismissAll: () => Promise<void>;
-  /** Also hears of the tap that launched the app. Returns the function that stops listening. */
+  /** Also reports the tap that launched the app. Returns the function that stops listening. */
   onTap: (listener: (message: PushMessage) => void) => () => void;
 }
 
@@ -62,14 +62,14 @@ export const notifications: Notifications = {
   dismissAll: () => System.dismissAllNotificationsAsync(),
 
   onTap(listener) {
-    function hear(response: System.NotificationResponse | null) {
+    function onResponse(response: System.NotificationResponse | null) {
       const memoryIds = response?.notification.request.content.data?.memoryIds;
       if (!Array.isArray(memoryIds)) return;
       System.clearLastNotificationResponse();
       listener({ memoryIds: memoryIds.map(String) });
     }
-    const subscription = System.addNotificationResponseReceivedListener(hear);
-    hear(System.getLastNotificationResponse());
+    const subscription = System.addNotificationResponseReceivedListener(onResponse);
+    onResponse(System.getLastNotificationResponse());
     return () => subscription.remove();
   },
 };

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 
-import { outbox } from './sharing';
+import { sharingFolder } from './sharing';
 
 export type Append = (bytes: Uint8Array) => void;
 
@@ -16,7 +16,7 @@ export const packing: Packing = {
   read: (uri) => new File(uri).bytes(),
 
   async write(name, fill) {
-    const file = new File(outbox(), name);
+    const file = new File(sharingFolder(), name);
     file.create({ overwrite: true });
     const handle = file.open();
     await fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());

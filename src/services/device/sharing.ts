@@ -25,7 +25,7 @@ export interface Sharing {
   clear: () => Promise<void>;
 }
 
-export function outbox() {
+export function sharingFolder() {
   const folder = new Directory(Paths.cache, 'outbox');
   folder.create({ idempotent: true });
   return folder;
@@ -33,13 +33,13 @@ export function outbox() {
 
 export const sharing: Sharing = {
   async share({ uri, name, contentType }) {
-    const named = new File(outbox(), name);
+    const named = new File(sharingFolder(), name);
     if (uri !== named.uri) await new File(uri).copy(named, { overwrite: true });
     await onSystemScreen(shareAsync(named.uri, { mimeType: contentType }));
   },
 
   async download(from, name, { onProgress, signal } = {}) {
-    const file = new File(outbox(), name);
+    const file = new File(sharingFolder(), name);
     await downloadTo(file, from, {
       signal,
       onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(bytesWritten, totalBytes),
@@ -47,5 +47,5 @@ export const sharing: Sharing = {
     return file.uri;
   },
 
-  clear: async () => outbox().delete(),
+  clear: async () => sharingFolder().delete(),
 };

@@ -19,7 +19,7 @@ export interface ExportFiles {
   fromPhone: SharedFile[];
 }
 
-interface Watcher {
+interface ExportOptions {
   onProgress: (progress: ExportProgress) => void;
   signal: AbortSignal;
 }
@@ -32,27 +32,31 @@ const contentType = 'application/zip';
 export async function exportAll(
   account: Account,
   services: ExportServices,
-  watcher: Watcher,
+  options: ExportOptions,
 ): Promise<ExportFiles> {
-  watcher.onProgress({ step: 'syncing' });
+  options.onProgress({ step: 'syncing' });
   // Whatever this fails to send is packed on the phone.
   await account.sync.backUp().catch(() => {});
 
   // Read first, so that a change that syncs meanwhile is in both zips and not in neither.
   const phoneOnly = await readPhoneOnly(account);
-  watcher.onProgress({ step: 'gathering' });
-  const fromServer = await download(account, services, watcher);
+  options.onProgress({ step: 'gathering' });
+  const fromServer = await download(account, services, options);
 
-  watcher.onProgress({ step: 'packing' });
+  options.onProgress({ step: 'packing' });
   const zips = await packPhoneOnly(phoneOnly, {
     packing: services.packing,
     folder: services.mediaFolderOf(account.userId),
-    signal: watcher.signal,
+    signal: options.signal,
   });
   return { fromServer, fromPhone: zips.map((zip) => ({ ...zip, contentType })) };
 }
 
-function download({ api }: Account, { sharing }: ExportServices, { onProgress, signal }: Watcher) {
+function download(
+  { api }: Account,
+  { sharing }: ExportServices,
+  { onProgress, signal }: ExportOptions,
+) {
   const name = exportName(today());
   return sharing
     .download(downloadOf(api, '/export'), name, {

@@ -10,34 +10,39 @@ import type { PhoneOnly } from './phoneOnly';
 // The library writes no zip64, so each zip stays well under 4 GB.
 const PART_BYTES = 2_000_000_000;
 
-interface Entry {
+interface ZipEntry {
   name: string;
   bytes: number;
   read: () => Promise<Uint8Array>;
 }
 
-interface Tools {
+interface Dependencies {
   packing: Packing;
   folder: MediaFolder;
   signal: AbortSignal;
 }
 
 /** Zips what exists only on this phone. There is no zip when there is nothing. */
-export async function packPhoneOnly(phoneOnly: PhoneOnly, tools: Tools) {
+export async function packPhoneOnly(phoneOnly: PhoneOnly, dependencies: Dependencies) {
   const { records, drafts, files } = phoneOnly;
   if (records.length + drafts.length + files.length === 0) return [];
 
   const zips: { name: string; uri: string }[] = [];
-  for (const [index, part] of inParts(await entriesOf(phoneOnly, tools)).entries()) {
+  for (const [index, part] of inParts(await entriesOf(phoneOnly, dependencies)).entries()) {
     const name = `plumlet-${today()}-this-phone${index > 0 ? `-${index + 1}` : ''}.zip`;
-    const uri = await tools.packing.write(name, (append) => writeZip(part, append, tools.signal));
+    const uri = await dependencies.packing.write(name, (append) =>
+      writeZip(part, append, dependencies.signal),
+    );
     zips.push({ name, uri });
   }
   return zips;
 }
 
-async function entriesOf(phoneOnly: PhoneOnly, { packing, folder }: Tools): Promise<Entry[]> {
-  const media: Entry[] = [];
+async function entriesOf(
+  phoneOnly: PhoneOnly,
+  { packing, folder }: Dependencies,
+): Promise<ZipEntry[]> {
+  const media: ZipEntry[] = [];
   const listed = [];
   for (const file of phoneOnly.files) {
     const uri = await folder.uriOf(fileNameOf(file.id, file.kind));
@@ -54,7 +59,7 @@ async function entriesOf(phoneOnly: PhoneOnly, { packing, folder }: Tools): Prom
   ];
 }
 
-const textEntry = (name: string, text: string): Entry => ({
+const textEntry = (name: string, text: string): ZipEntry => ({
   name,
   bytes: text.length,
   read: async () => strToU8(text),
@@ -78,8 +83,8 @@ function readMe({ records, drafts }: PhoneOnly): string {
   return [INTRODUCTION, ...passages.filter(Boolean)].join('\n\n* * *\n\n');
 }
 
-function inParts(entries: Entry[]): Entry[][] {
-  const parts: Entry[][] = [];
+function inParts(entries: ZipEntry[]): ZipEntry[][] {
+  const parts: ZipEntry[][] = [];
   let bytesBefore = 0;
   for (const entry of entries) {
     (parts[Math.floor(bytesBefore / PART_BYTES)] ??= []).push(entry);
@@ -88,7 +93,7 @@ function inParts(entries: Entry[]): Entry[][] {
   return parts;
 }
 
-async function writeZip(entries: Entry[], append: Append, signal: AbortSignal) {
+async function writeZip(entries: ZipEntry[], append: Append, signal: AbortSignal) {
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
     append(bytes);

@@ -19,7 +19,7 @@ async function launch({ isOn = true, verdict = 'confirmed' } = {}) {
 /** An open journal, in the hands of someone whom the phone doesn't know. */
 async function handedToAStranger() {
   const { lock, prompt } = await launch();
-  await lock.follow('active');
+  await lock.onAppState('active');
   prompt.mockResolvedValue('notConfirmed');
   return lock;
 }
@@ -46,7 +46,7 @@ it.each([
 ])('answers the verdict %s by being %s', async (verdict, state) => {
   const { lock } = await launch({ verdict });
 
-  await lock.follow('active');
+  await lock.onAppState('active');
 
   expect(lock.state.get()).toBe(state);
 });
@@ -63,7 +63,7 @@ it('stays locked when the prompt breaks', async () => {
 it('stays locked when the app is left before the answer comes', async () => {
   const { lock } = await launch();
 
-  await Promise.all([lock.unlock(), lock.follow('background')]);
+  await Promise.all([lock.unlock(), lock.onAppState('background')]);
 
   expect(lock.state.get()).toBe('locked');
 });
@@ -71,7 +71,7 @@ it('stays locked when the app is left before the answer comes', async () => {
 it('doesn’t ask again when its own prompt is dismissed', async () => {
   const { lock, prompt } = await launch({ verdict: 'notConfirmed' });
 
-  for (const appState of ['active', 'inactive', 'active']) await lock.follow(appState);
+  for (const appState of ['active', 'inactive', 'active']) await lock.onAppState(appState);
 
   expect(prompt).toHaveBeenCalledTimes(1);
 });
@@ -83,7 +83,7 @@ it.each([
 ])('follows the app through %j by being %s', async (appStates, state) => {
   const lock = await handedToAStranger();
 
-  for (const appState of appStates) await lock.follow(appState);
+  for (const appState of appStates) await lock.onAppState(appState);
 
   expect(lock.state.get()).toBe(state);
 });
@@ -95,9 +95,9 @@ it.each([
   jest.useFakeTimers();
   const lock = await handedToAStranger();
 
-  await lock.follow('background', true);
+  await lock.onAppState('background', true);
   jest.advanceTimersByTime(minutes * 60_000);
-  await lock.follow('active');
+  await lock.onAppState('active');
 
   expect(lock.state.get()).toBe(state);
 });
@@ -105,7 +105,7 @@ it.each([
 it('never locks while it is off', async () => {
   const { lock } = await launch({ isOn: false });
 
-  await lock.follow('background');
+  await lock.onAppState('background');
 
   expect(lock.state.get()).toBe('off');
 });

@@ -7,8 +7,8 @@ import type { Services } from '../Services';
 // Kept beside the session. That outlasts a reinstall on iOS, so the lock must too.
 const SECRET_NAME = 'app-lock';
 
-// From a picker, a parent can wander off to another app and put the phone down.
-const LONGEST_TRIP_MS = 2 * 60_000;
+// From a picker, a parent can switch to another app and put the phone down.
+const MAX_BEHIND_SYSTEM_SCREEN_MS = 2 * 60_000;
 
 /** `covered` hides the journal for a moment, and lifts without asking. */
 export type LockState = 'unknown' | 'off' | 'open' | 'covered' | 'locked';
@@ -17,7 +17,7 @@ export type LockState = 'unknown' | 'off' | 'open' | 'covered' | 'locked';
 export class AppLock {
   readonly state = new Observable<LockState>('unknown');
   private hasAsked = false;
-  private tripStart: number | null = null;
+  private coveredAt: number | null = null;
 
   constructor(private readonly services: Pick<Services, 'secrets' | 'biometrics'>) {}
 
@@ -27,9 +27,9 @@ export class AppLock {
   }
 
   async turnOn() {
-    const verdict = await this.services.biometrics.confirmOwner('Turn on app lock');
-    if (verdict === 'notConfirmed') return;
-    if (verdict === 'noPasscode') {
+    const result = await this.services.biometrics.confirmOwner('Turn on app lock');
+    if (result === 'notConfirmed') return;
+    if (result === 'noPasscode') {
       throw new Problem('App lock uses your phone’s own screen lock. Set one up, then try again.');
     }
     await this.services.secrets.set(SECRET_NAME, 'on');
@@ -37,27 +37,27 @@ export class AppLock {
   }
 
   async turnOff() {
-    if (!(await this.isOwnerHere('Turn off app lock'))) return;
+    if (!(await this.authenticate('Turn off app lock'))) return;
     await this.services.secrets.remove(SECRET_NAME);
     this.state.set('off');
   }
 
   async unlock() {
     this.hasAsked = true;
-    const isOwner = await this.isOwnerHere('Open your journal');
+    const isOwner = await this.authenticate('Open your journal');
     // Leaving the app while the phone was still deciding voids the answer.
     if (isOwner && this.hasAsked) this.state.set('open');
   }
 
-  /** `isTrip` says that the app is only behind a picker or a dialog that it opened itself. */
-  async follow(appState: AppStateStatus, isTrip = false) {
+  /** A system screen is a picker or a dialog that the app opened itself. */
+  async onAppState(appState: AppStateStatus, isBehindSystemScreen = false) {
     const state = this.state.get();
     if (state === 'unknown' || state === 'off') return;
-    if (appState === 'background' && !isTrip) return this.lock();
-    if (appState !== 'background' && appState !== 'inactive') return this.comeBack();
+    if (appState === 'background' && !isBehindSystemScreen) return this.lock();
+    if (appState !== 'background' && appState !== 'inactive') return this.onForeground();
     if (state === 'locked') return;
     this.state.set('covered');
-    if (appState === 'background') this.tripStart = Date.now();
+    if (appState === 'background') this.coveredAt = Date.now();
   }
 
   private lock() {
@@ -65,10 +65,10 @@ export class AppLock {
     this.state.set('locked');
   }
 
-  private async comeBack() {
-    const awayMs = Math.abs(Date.now() - (this.tripStart ?? Date.now()));
-    this.tripStart = null;
-    if (awayMs > LONGEST_TRIP_MS) this.lock();
+  private async onForeground() {
+    const awayMs = Math.abs(Date.now() - (this.coveredAt ?? Date.now()));
+    this.coveredAt = null;
+    if (awayMs > MAX_BEHIND_SYSTEM_SCREEN_MS) this.lock();
 
     if (this.state.get() === 'covered') this.state.set('open');
     // Closing the system's prompt counts as coming back, so asking each time would never end.
@@ -76,9 +76,9 @@ export class AppLock {
   }
 
   /** Only its owner can remove a phone's passcode, and doing so mustn't lock them out. */
-  private isOwnerHere(reason: string): Promise<boolean> {
+  private authenticate(reason: string): Promise<boolean> {
     return this.services.biometrics.confirmOwner(reason).then(
-      (verdict) => verdict !== 'notConfirmed',
+      (result) => result !== 'notConfirmed',
       () => false,
     );
   }

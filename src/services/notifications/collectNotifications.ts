@@ -7,11 +7,11 @@ import type { LocalNotification, Notifications } from '../device/notifications';
 export async function collectNotifications(api: Api, notifications: Notifications) {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const { data } = await api.post<CollectReply>('/notifications/collect', { timeZone });
-  for (const message of data.messages) await notifications.show(worded(message));
+  for (const message of data.messages) await notifications.show(toNotification(message));
 }
 
 /** A lock screen shows these words to anyone, so they give no name, title or stage. */
-const worded = ({ memoryIds }: PushMessage): LocalNotification => ({
+const toNotification = ({ memoryIds }: PushMessage): LocalNotification => ({
   memoryIds,
   title: memoryIds.length === 1 ? 'A special moment' : `${memoryIds.length} special moments`,
   body: 'Something new has come up in your garden.',

@@ -3,7 +3,7 @@ import type { Photo } from '@plumlet/core/records/memory';
 
 import type { PhotoSource } from '../device/photoSource';
 import type { Account } from '../session/account';
-import { keepPhoto } from './keepPhoto';
+import { importPhoto } from './importPhoto';
 
 /** Identifies every photo in the journal. One that was deleted can be brought in again. */
 export async function fingerprintsInJournal({ database }: Account): Promise<Set<string>> {
@@ -53,7 +53,7 @@ export async function catchUp(
     const photos: Photo[] = [];
     for (const picked of memory.photos) {
       if (signal.aborted) return;
-      const photo = await keepPhoto(source, account.media, picked);
+      const photo = await importPhoto(source, account.media, picked);
       if (photo) photos.push(photo);
       else progress.unreadable = [...progress.unreadable, picked.name];
       progress.photosTried++;

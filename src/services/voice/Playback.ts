@@ -13,21 +13,21 @@ export interface NowPlaying {
 export class Playback {
   readonly now = new Observable<NowPlaying | null>(null);
   private sound: Sound | null = null;
-  /** Counts stops, so that a file which arrives after one stays silent. */
-  private turn = 0;
+  /** Keeps a file that arrives after a stop from playing. */
+  private stopCount = 0;
 
   constructor(private readonly speaker: Speaker) {}
 
   /** Without `fromMs`, a paused recording carries on and any other starts from its beginning. */
   async play(id: string, fetchFile: () => Promise<string>, fromMs?: number) {
-    const opening = { id, positionMs: fromMs ?? 0, durationMs: 0 };
+    const initial = { id, positionMs: fromMs ?? 0, durationMs: 0 };
     try {
       const loaded = this.now.get()?.id === id ? this.sound : null;
-      const sound = loaded ?? (await this.load(opening, fetchFile));
+      const sound = loaded ?? (await this.load(initial, fetchFile));
       if (fromMs !== undefined) await sound?.seekTo(fromMs);
       if (sound === this.sound) sound?.play();
     } catch {
-      if (this.now.get()?.id === id) this.follow(id, { ...opening, phase: 'failed' });
+      if (this.now.get()?.id === id) this.onStatus(id, { ...initial, phase: 'failed' });
     }
   }
 
@@ -38,26 +38,26 @@ export class Playback {
   /** Given an id, stops only that recording. */
   stop(id?: string) {
     if (id && this.now.get()?.id !== id) return;
-    this.turn++;
+    this.stopCount++;
     this.sound?.release();
     this.sound = null;
     this.now.set(null);
   }
 
-  private async load(opening: Omit<NowPlaying, 'phase'>, fetchFile: () => Promise<string>) {
+  private async load(initial: Omit<NowPlaying, 'phase'>, fetchFile: () => Promise<string>) {
     this.stop();
-    const { turn } = this;
-    const isWanted = () => turn === this.turn;
-    this.now.set({ ...opening, phase: 'loading' });
+    const { stopCount } = this;
+    const isCurrent = () => stopCount === this.stopCount;
+    this.now.set({ ...initial, phase: 'loading' });
 
     const uri = await fetchFile().catch(() => null);
-    if (!uri && isWanted()) this.now.set({ ...opening, phase: 'unavailable' });
-    if (!uri || !isWanted()) return null;
+    if (!uri && isCurrent()) this.now.set({ ...initial, phase: 'unavailable' });
+    if (!uri || !isCurrent()) return null;
 
     const sound = await this.speaker.open(uri, (status) => {
-      if (isWanted()) this.follow(opening.id, status);
+      if (isCurrent()) this.onStatus(initial.id, status);
     });
-    if (!isWanted()) {
+    if (!isCurrent()) {
       sound.release();
       return null;
     }
@@ -65,7 +65,7 @@ export class Playback {
     return sound;
   }
 
-  private follow(id: string, { phase, ...times }: SoundStatus) {
+  private onStatus(id: string, { phase, ...times }: SoundStatus) {
     if (phase === 'ended' || phase === 'failed') this.stop();
     if (phase !== 'ended') this.now.set({ id, phase, ...times });
   }

@@ -26,7 +26,10 @@ it('keeps the 2:10 before a call', async () => {
 
   microphone.hear({ isRecording: false, durationMs: 0 });
 
-  expect(await take).toMatchObject({ ending: 'interrupted', recording: { durationMs: 130_000 } });
+  expect(await take).toMatchObject({
+    stopReason: 'interrupted',
+    recording: { durationMs: 130_000 },
+  });
 });
 
 it('stops by itself at five minutes', async () => {
@@ -34,7 +37,7 @@ it('stops by itself at five minutes', async () => {
 
   await hear({ durationMs: 300_040 });
 
-  expect(await take).toMatchObject({ ending: 'full', recording: { durationMs: 300_000 } });
+  expect(await take).toMatchObject({ stopReason: 'full', recording: { durationMs: 300_000 } });
 });
 
 it('carries on after a pause', async () => {
@@ -47,7 +50,7 @@ it('carries on after a pause', async () => {
   await hear({ durationMs: 5_000 });
   recorder.stop();
 
-  expect(await take).toMatchObject({ ending: 'stopped', recording: { durationMs: 5_000 } });
+  expect(await take).toMatchObject({ stopReason: 'stopped', recording: { durationMs: 5_000 } });
 });
 
 it('draws the waveform from what it heard', async () => {

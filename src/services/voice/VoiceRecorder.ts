@@ -1,29 +1,29 @@
 import { MAX_RECORDING_MS, type Recording } from '@plumlet/core/records/memory';
 import { levelOf, waveformOf } from '@plumlet/core/voice/waveform';
 
-import type { Microphone, Take } from '../device/microphone';
+import type { Microphone, OpenMicrophone } from '../device/microphone';
 import type { MediaLibrary } from '../media/MediaLibrary';
 import { Observable } from '../Observable';
 import { Problem } from '../problemText';
 
 const READ_EVERY_MS = 80;
-// Android writes no playable file for a take that stops as soon as it starts.
+// Android writes no playable file for a recording that stops as soon as it starts.
 const SHORTEST_MS = 500;
 
-export interface LiveTake {
+export interface RecordingStatus {
   isPaused: boolean;
   durationMs: number;
   levels: number[];
 }
 
-export type Ending = 'stopped' | 'interrupted' | 'full';
+export type StopReason = 'stopped' | 'interrupted' | 'full';
 
-/** Records one take at a time, and keeps it however it ends. */
+/** Makes one recording at a time, and keeps it however it ends. */
 export class VoiceRecorder {
-  /** Null between takes. */
-  readonly live = new Observable<LiveTake | null>(null);
-  private take: Take | null = null;
-  private ending: Ending | null = null;
+  /** Null between recordings. */
+  readonly live = new Observable<RecordingStatus | null>(null);
+  private input: OpenMicrophone | null = null;
+  private stopReason: StopReason | null = null;
   private isPaused = false;
   private readNow = () => {};
 
@@ -32,16 +32,16 @@ export class VoiceRecorder {
     private readonly media: MediaLibrary,
   ) {}
 
-  /** Resolves once the take has ended and its file is in the journal's folder. */
-  async record(): Promise<{ recording: Recording; ending: Ending } | 'denied'> {
-    this.ending = null;
+  /** Resolves once the recording has ended and its file is in the journal's folder. */
+  async record(): Promise<{ recording: Recording; stopReason: StopReason } | 'denied'> {
+    this.stopReason = null;
     this.isPaused = false;
-    const take = await this.microphone.start();
-    if (take === 'denied') return take;
+    const input = await this.microphone.start();
+    if (input === 'denied') return input;
 
     try {
-      const { durationMs, levels, ending } = await this.listenTo(take);
-      const uri = await take.stop();
+      const { durationMs, levels, stopReason } = await this.pollUntilStopped(input);
+      const uri = await input.stop();
       if (!uri)
         throw new Problem(
           'The recording failed. If your phone is full, make some room and try again.',
@@ -50,7 +50,7 @@ export class VoiceRecorder {
       const id = await this.media.addRecording(uri);
       if (durationMs < SHORTEST_MS)
         throw new Problem('That was too short to keep. Please try once more.');
-      return { recording: { id, durationMs, waveform: waveformOf(levels) }, ending };
+      return { recording: { id, durationMs, waveform: waveformOf(levels) }, stopReason };
     } finally {
       this.live.set(null);
     }
@@ -58,23 +58,23 @@ export class VoiceRecorder {
 
   setPaused(isPaused: boolean) {
     if (isPaused === this.isPaused) return;
-    if (isPaused) this.take?.pause();
-    else this.take?.resume();
+    if (isPaused) this.input?.pause();
+    else this.input?.resume();
     this.isPaused = isPaused;
   }
 
-  stop(ending: Ending = 'stopped') {
-    this.ending ??= ending;
+  stop(stopReason: StopReason = 'stopped') {
+    this.stopReason ??= stopReason;
     // Android runs no timers in the background, so the file mustn't wait for one.
     this.readNow();
   }
 
-  private async listenTo(take: Take) {
+  private async pollUntilStopped(input: OpenMicrophone) {
     let durationMs = 0;
     const levels: number[] = [];
-    this.take = take;
+    this.input = input;
     for (;;) {
-      const reading = take.read();
+      const reading = input.read();
       // A recorder that has stopped reports no duration.
       durationMs = Math.min(MAX_RECORDING_MS, Math.max(durationMs, reading.durationMs));
       if (reading.isRecording) levels.push(levelOf(reading.decibels));
@@ -83,11 +83,11 @@ export class VoiceRecorder {
       if (durationMs > MAX_RECORDING_MS - 2 * READ_EVERY_MS) this.stop('full');
       // The system paused the recorder, or resumed it, without being asked.
       if (reading.isRecording === this.isPaused) this.stop('interrupted');
-      if (this.ending) break;
+      if (this.stopReason) break;
       await this.nextReading();
     }
-    this.take = null;
-    return { durationMs, levels, ending: this.ending };
+    this.input = null;
+    return { durationMs, levels, stopReason: this.stopReason };
   }
 
   private nextReading() {

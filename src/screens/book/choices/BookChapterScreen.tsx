@@ -8,13 +8,13 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
-import { headlineOf, MEMORY_LOOKS } from '../../../components/entries/summarizeMemory';
+import { headlineOf, MEMORY_APPEARANCE } from '../../../components/entries/summarizeMemory';
 import { Icon } from '../../../components/Icon';
 import { Loaded } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
-import { PageHeading } from '../../../components/PageHeading';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
+import { ScreenHeading } from '../../../components/ScreenHeading';
 import { Tappable } from '../../../components/Tappable';
 import { TopBar } from '../../../components/TopBar';
 import { useFamily } from '../../../contexts/FamilyContext';
@@ -49,9 +49,9 @@ function MemoryChoices({ chapterId, input }: { chapterId: string; input: BookInp
   const tickChapter = () => editDraft((draft) => withChapter(draft, chapterId, true));
   const heading = (
     <View style={styles.heading}>
-      <PageHeading eyebrow={chapter.label} title={chapter.title}>
+      <ScreenHeading eyebrow={chapter.label} title={chapter.title}>
         Whatever you untick stays in your journal.
-      </PageHeading>
+      </ScreenHeading>
       {!isTicked && (
         <Notice tint="yellow" action={{ label: 'Put it in the book', onPress: tickChapter }}>
           This whole chapter is left out.
@@ -78,7 +78,7 @@ function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft 
   const isChosen = isMemoryChosen(draft, memory);
   const photos = isChosen ? photosOf(data) : [];
   const privacy = isChosen ? ' · private, and in the book' : ' · private';
-  const icon = data.private ? 'lock-closed' : MEMORY_LOOKS[data.type].icon;
+  const icon = data.private ? 'lock-closed' : MEMORY_APPEARANCE[data.type].icon;
 
   return (
     <View style={styles.memory}>

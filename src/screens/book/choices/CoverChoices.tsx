@@ -14,7 +14,7 @@ import { Tappable } from '../../../components/Tappable';
 import { shadows, type Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { radius, space } from '../../../styles/tokens';
-import { SheetPicture } from '../SheetPicture';
+import { PagePicture } from '../PagePicture';
 import { useEditDraft } from '../useBook';
 
 const THEME_NAMES = { garden: 'Garden', plum: 'Plum', sunshine: 'Sunshine' };
@@ -23,9 +23,9 @@ export function FrontCover({ volume: { cover, title } }: { volume: Volume }) {
   const styles = useStyles(themedStyles);
   const { height } = useWindowDimensions();
   return (
-    <View style={styles.table}>
+    <View style={styles.backdrop}>
       <View accessible role="img" aria-label={`The cover, ${title}`} style={styles.book}>
-        <SheetPicture sheet={cover} view={cover.front} width={height * 0.29} />
+        <PagePicture sheet={cover} view={cover.front} width={height * 0.29} />
       </View>
     </View>
   );
@@ -94,7 +94,7 @@ export function CoverChoices({ volume, draft }: { volume: Volume; draft: BookDra
 
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
-    table: {
+    backdrop: {
       flexGrow: 1,
       justifyContent: 'center',
       alignItems: 'center',

@@ -12,8 +12,8 @@ import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import type { ScreenProps } from '../../../navigation/routes';
 import { tintRoles } from '../../../styles/colors';
-import { FromServer } from './FromServer';
-import { ORDER_LOOKS } from './orderLooks';
+import { LoadedFromServer } from './LoadedFromServer';
+import { ORDER_APPEARANCE } from './orderAppearance';
 import { useOrders } from './useOrders';
 
 export function BookOrdersScreen({ navigation }: ScreenProps<'BookOrders'>) {
@@ -26,18 +26,18 @@ export function BookOrdersScreen({ navigation }: ScreenProps<'BookOrders'>) {
   );
   return (
     <Screen bar={<TopBar title="Your orders" />}>
-      <FromServer query={useOrders()}>
+      <LoadedFromServer query={useOrders()}>
         {({ orders }) =>
           orders.length > 0 ? orders.map((order) => <OrderCard key={order.id} {...order} />) : empty
         }
-      </FromServer>
+      </LoadedFromServer>
     </Screen>
   );
 }
 
 function OrderCard({ id, status, title, volume, pageCount, createdAt, checkoutUrl }: Order) {
   const navigation = useNavigation();
-  const { name, note, icon, tint } = ORDER_LOOKS[status];
+  const { name, note, icon, tint } = ORDER_APPEARANCE[status];
   return (
     <Card>
       <AppText variant="eyebrow" color={tintRoles(tint).ink}>

@@ -5,16 +5,16 @@ import { useQuery } from '@tanstack/react-query';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { MEMORY_LOOKS } from '../../../components/entries/summarizeMemory';
-import { Screen } from '../../../components/Screen';
+import { MEMORY_APPEARANCE } from '../../../components/entries/summarizeMemory';
 import { ProblemNotice } from '../../../components/ProblemNotice';
+import { Screen } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TopBar } from '../../../components/TopBar';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useAction } from '../../../hooks/useAction';
 import type { ScreenProps } from '../../../navigation/routes';
 import { fetchLinks, switchLink } from '../../../services/book/bookApi';
-import { FromServer } from './FromServer';
+import { LoadedFromServer } from './LoadedFromServer';
 
 export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes'>) {
   const account = useAccount();
@@ -37,7 +37,7 @@ export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes
       bar={<TopBar title="Listening codes" />}
       footer={change.problem ? <ProblemNotice problem={change.problem} /> : null}
     >
-      <FromServer query={query}>
+      <LoadedFromServer query={query}>
         {(links) =>
           links.length === 0 ? (
             empty
@@ -51,8 +51,8 @@ export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes
                 {links.map(({ id, title, createdAt, isOn }) => (
                   <SwitchRow
                     key={id}
-                    {...MEMORY_LOOKS.voice}
-                    title={title.trim() || MEMORY_LOOKS.voice.title}
+                    {...MEMORY_APPEARANCE.voice}
+                    title={title.trim() || MEMORY_APPEARANCE.voice.title}
                     detail={`Code made on ${fullDate(toDay(new Date(createdAt)))}`}
                     value={isOn}
                     disabled={change.isBusy}
@@ -63,7 +63,7 @@ export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes
             </>
           )
         }
-      </FromServer>
+      </LoadedFromServer>
     </Screen>
   );
 }

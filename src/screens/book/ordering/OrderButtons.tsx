@@ -8,9 +8,9 @@ import { Sheet } from '../../../components/Sheet';
 import type { Concern } from '../../../services/book/concerns';
 import type { Previewed } from '../../../services/book/pressFiles';
 import { ConcernCards } from '../preview/Concerns';
+import { BookBuild } from './BookBuild';
 import { Ordering } from './Ordering';
 import { PressFiles } from './PressFiles';
-import { Pressing } from './Pressing';
 
 const TITLES = { order: 'Order a printed book', save: 'Your book as a PDF' };
 
@@ -58,9 +58,9 @@ export function OrderButtons({
     </Ordering>
   );
   const saving = (previewed: Previewed) => (
-    <Pressing previewed={previewed} onLookAgain={lookAgain}>
+    <BookBuild previewed={previewed} onLookAgain={lookAgain}>
       {(build) => <PressFiles volume={previewed.volume} build={build} />}
-    </Pressing>
+    </BookBuild>
   );
 
   return (

@@ -10,26 +10,26 @@ import { useAction } from '../../../hooks/useAction';
 import { useOnMount } from '../../../hooks/useOnMount';
 import { placeOrder } from '../../../services/book/bookApi';
 import { FormatCard } from '../preview/Format';
-import { FromServer } from './FromServer';
+import { BookBuild, type BookBuildProps } from './BookBuild';
+import { LoadedFromServer } from './LoadedFromServer';
 import { PressFiles } from './PressFiles';
-import { Pressing, type PressingProps } from './Pressing';
 import { useOrders } from './useOrders';
 
-interface Props extends Omit<PressingProps, 'children'> {
+interface Props extends Omit<BookBuildProps, 'children'> {
   /** Called as the checkout opens. */
   onLeave: () => void;
   /** What the check found, shown before the parent goes on. */
   children: ReactNode;
 }
 
-export function Ordering({ onLeave, children, ...pressing }: Props) {
+export function Ordering({ onLeave, children, ...buildProps }: Props) {
   const orders = useOrders();
   const [hasAgreed, setAgreed] = useState(false);
-  const { volume, input } = pressing.previewed;
+  const { volume, input } = buildProps.previewed;
 
   if (hasAgreed) {
     return (
-      <Pressing {...pressing}>
+      <BookBuild {...buildProps}>
         {(build) =>
           orders.data?.hasShop ? (
             <ToCheckout build={build} onLeave={onLeave} />
@@ -37,14 +37,14 @@ export function Ordering({ onLeave, children, ...pressing }: Props) {
             <PressFiles volume={volume} build={build} />
           )
         }
-      </Pressing>
+      </BookBuild>
     );
   }
 
   const hasCodes = volume.pages.some(({ items }) => items.some(({ kind }) => kind === 'code'));
   const codes = hasCodes ? ', with their listening codes' : '';
   return (
-    <FromServer query={orders}>
+    <LoadedFromServer query={orders}>
       {({ hasShop }) => (
         <>
           <FormatCard volume={volume} input={input} />
@@ -60,7 +60,7 @@ export function Ordering({ onLeave, children, ...pressing }: Props) {
           />
         </>
       )}
-    </FromServer>
+    </LoadedFromServer>
   );
 }
 

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../../contexts/AccountContext';
 import { fetchOrders } from '../../../services/book/bookApi';
 
-const ASK_EVERY_MS = 3_000;
+const POLL_MS = 3_000;
 
 /** Kept current while in view, since the shop tells the server and not the phone. */
 export function useOrders() {
@@ -12,6 +12,6 @@ export function useOrders() {
     queryKey: ['bookOrders'],
     queryFn: () => fetchOrders(account),
     staleTime: 0,
-    refetchInterval: ({ state }) => (state.data ? ASK_EVERY_MS : false),
+    refetchInterval: ({ state }) => (state.data ? POLL_MS : false),
   });
 }

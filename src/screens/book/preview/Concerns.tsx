@@ -13,7 +13,7 @@ const ICONS: Record<Concern['kind'], IconName> = {
   unprintable: 'text-outline',
 };
 
-function whereabouts({ findings }: Concern): string {
+function locationText({ findings }: Concern): string {
   const [first, second] = findings;
   if (first && !second) return `${placeName(first.page)} · ${first.advice}`;
   return `On ${findings.length} pages`;
@@ -31,7 +31,7 @@ export function ConcernCards({ concerns, onPress }: CardsProps) {
         icon={ICONS[concern.kind]}
         tint="yellow"
         title={concern.title}
-        detail={whereabouts(concern)}
+        detail={locationText(concern)}
         onPress={() => onPress(concern)}
       />
     </Card>

@@ -14,7 +14,7 @@ export interface PageAction {
   disabled?: boolean;
 }
 
-/** A row of small tiles, so that the page that they change stays in view above them. */
+/** Small buttons side by side, so that the page that they change stays in view above them. */
 export function PageActions({ actions, tint }: { actions: PageAction[]; tint: Tint }) {
   const colors = useColors();
   const { fill, ink } = tintRoles(tint);

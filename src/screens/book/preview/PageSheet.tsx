@@ -11,7 +11,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Chip, ChipRow } from '../../../components/Chip';
+import { Chip, ChipGroup } from '../../../components/Chip';
 import { headlineOf } from '../../../components/entries/summarizeMemory';
 import { Sheet } from '../../../components/Sheet';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
@@ -20,8 +20,8 @@ import { placeName, type Subject } from '../../../services/book/spreads';
 import { shadows, type Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
+import { PagePicture } from '../PagePicture';
 import { PhotoChoice, PhotoChoices } from '../PhotoChoice';
-import { SheetPicture } from '../SheetPicture';
 import { useEditDraft } from '../useBook';
 import { PageActions, type PageAction } from './PageActions';
 
@@ -129,11 +129,11 @@ export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose 
   return (
     <Sheet title={placeName(page.number)} onClose={onClose}>
       <View aria-busy={!isCurrent} style={[styles.picture, !isCurrent && styles.changing]}>
-        <SheetPicture sheet={page} width={PICTURE_SIZE} />
+        <PagePicture sheet={page} width={PICTURE_SIZE} />
       </View>
 
       {page.memories.length > 1 ? (
-        <ChipRow>
+        <ChipGroup>
           {page.memories.map((placed) => (
             <Chip
               key={placed.memoryId}
@@ -142,7 +142,7 @@ export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose 
               onPress={() => onSubject({ memoryId: placed.memoryId })}
             />
           ))}
-        </ChipRow>
+        </ChipGroup>
       ) : (
         <AppText variant="strong">
           {memory ? nameOf(memory) : 'These words open the chapter. Edit them under Memories.'}

@@ -13,12 +13,12 @@ import { placeName, type OpenPlace } from '../../../services/book/spreads';
 import { shadows, type Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
-import { SheetPicture } from '../SheetPicture';
+import { PagePicture } from '../PagePicture';
 
 // A phone draws an SVG once, at the size of its view, and a pinch only stretches that picture. So
 // a page is drawn this many pixels wide, and shrunk to fit.
-const SHARP_PIXELS = 2000;
-const MOST_ZOOM = 3;
+const DRAWN_PIXELS = 2000;
+const MAX_ZOOM = 3;
 
 interface Props extends OpenPlace {
   onTurn: (page: Place) => void;
@@ -34,11 +34,11 @@ export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Pr
   const gallery = useRef<GalleryRefType>(null);
   const screen = useWindowDimensions();
   const size = screen.width - 2 * space.sm;
-  const drawnSize = Math.max(size, SHARP_PIXELS / screen.scale);
+  const drawnSize = Math.max(size, DRAWN_PIXELS / screen.scale);
   const index = page === 'cover' ? 0 : page;
   usePreventRemove(true, onClose);
 
-  const renderSheet = (sheet: Sheet, at: number) => (
+  const renderPage = (sheet: Sheet, at: number) => (
     <View
       accessible
       role="img"
@@ -47,7 +47,7 @@ export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Pr
       style={[styles.paper, { width: size, height: size }]}
     >
       <View style={{ transform: [{ scale: size / drawnSize }] }}>
-        <SheetPicture sheet={sheet} view={at === 0 ? cover.front : undefined} width={drawnSize} />
+        <PagePicture sheet={sheet} view={at === 0 ? cover.front : undefined} width={drawnSize} />
       </View>
     </View>
   );
@@ -81,14 +81,14 @@ export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Pr
       scrolls={false}
       footer={controls}
     >
-      <View style={styles.table}>
+      <View style={styles.backdrop}>
         <Gallery
           ref={gallery}
           data={[cover, ...pages]}
-          renderItem={renderSheet}
+          renderItem={renderPage}
           initialIndex={index}
           windowSize={3}
-          maxScale={MOST_ZOOM}
+          maxScale={MAX_ZOOM}
           onIndexChange={(next) => onTurn(next === 0 ? 'cover' : next)}
         />
       </View>
@@ -98,7 +98,7 @@ export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Pr
 
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
-    table: { flex: 1, backgroundColor: colors.violetFill },
+    backdrop: { flex: 1, backgroundColor: colors.violetFill },
     paper: { alignItems: 'center', justifyContent: 'center', boxShadow: shadows(colors).book },
     controls: { flexDirection: 'row', alignItems: 'center' },
     hint: { flex: 1 },

@@ -80,7 +80,7 @@ export function Preview({ book, input, frame, isCurrent, place, subject, onTurn 
       onConcern={showConcern}
     />
   );
-  const stage = (
+  const hero = (
     <SpreadPager {...place} onTurn={turnTo} onPress={change} onZoom={() => setOverlay('zoom')}>
       <VolumeChips
         book={book}
@@ -91,7 +91,7 @@ export function Preview({ book, input, frame, isCurrent, place, subject, onTurn 
   );
 
   return (
-    <BookFrame {...frame} stage={stage} footer={footer}>
+    <BookFrame {...frame} hero={hero} footer={footer}>
       {isEmpty && (
         <Notice tint="violet" icon="leaf-outline">
           No memories are in the book yet. Each one that you add or tick finds its own page here.

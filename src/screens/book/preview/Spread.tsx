@@ -6,7 +6,7 @@ import { Tappable } from '../../../components/Tappable';
 import { placeName, sidesOf } from '../../../services/book/spreads';
 import { shadows, type Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
-import { SheetPicture } from '../SheetPicture';
+import { PagePicture } from '../PagePicture';
 
 interface Props {
   volume: Volume;
@@ -27,13 +27,13 @@ export function Spread({ volume, spread, width, onPress }: Props) {
   const styles = useStyles(themedStyles);
   const cover = (
     <Tappable aria-label={`The cover, ${volume.title}`} onPress={() => onPress('cover')}>
-      <SheetPicture sheet={volume.cover} width={width} />
+      <PagePicture sheet={volume.cover} width={width} />
     </Tappable>
   );
   const pages = sidesOf(volume, spread).map((page, side) =>
     page ? (
       <Tappable key={side} aria-label={labelOf(page)} onPress={() => onPress(page.number)}>
-        <SheetPicture sheet={page} width={width / 2} />
+        <PagePicture sheet={page} width={width / 2} />
       </Tappable>
     ) : (
       <View key={side} style={styles.endpaper} />

@@ -61,7 +61,7 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
       : `${spreadName(volume, named)} of ${volume.pages.length} · tap a page to change it`;
 
   return (
-    <View style={styles.table}>
+    <View style={styles.backdrop}>
       {children}
       <FlatList
         ref={list}
@@ -116,7 +116,7 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
 
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
-    table: { flexGrow: 1, backgroundColor: colors.violetFill },
+    backdrop: { flexGrow: 1, backgroundColor: colors.violetFill },
     place: {
       alignItems: 'center',
       justifyContent: 'center',

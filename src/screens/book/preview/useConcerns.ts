@@ -8,7 +8,7 @@ import { fetchAwaitedFiles } from '../../../services/book/bookApi';
 import { concernsOf } from '../../../services/book/concerns';
 import { filesOnlyOnThisPhone } from '../../../services/book/journal';
 
-const ASK_AGAIN_MS = 15_000;
+const POLL_MS = 15_000;
 
 /** Offline, it knows only of the files that this phone has yet to upload. */
 export function useConcerns(volume: Volume, input: BookInput) {
@@ -22,7 +22,7 @@ export function useConcerns(volume: Volume, input: BookInput) {
     queryKey: ['awaitedFiles'],
     queryFn: () => fetchAwaitedFiles(account),
     meta: { topics: ['uploads'] },
-    refetchInterval: ASK_AGAIN_MS,
+    refetchInterval: POLL_MS,
   });
   return useMemo(
     () => concernsOf(volume, input, new Set([...(here ?? []), ...(anywhere ?? [])])),

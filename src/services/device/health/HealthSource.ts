@@ -11,9 +11,9 @@ export type HealthAccess = 'granted' | 'denied' | 'nothingFound' | 'unavailable'
 export interface HealthSource {
   /** What the phone calls its store. */
   name: string;
-  /** May show the system's own question. */
+  /** May show the system's permission dialog. */
   requestAccess: () => Promise<HealthAccess>;
-  /** Whether access that was given still stands. Asks nothing. */
+  /** Whether access that was given is still granted. Shows no dialog. */
   checkAccess: () => Promise<HealthAccess>;
   /** The readings of each sign come oldest first. */
   read: (since: Date) => Promise<HealthReading[]>;

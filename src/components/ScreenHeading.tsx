@@ -10,7 +10,7 @@ interface Props {
   children?: string;
 }
 
-export function PageHeading({ eyebrow, title, children }: Props) {
+export function ScreenHeading({ eyebrow, title, children }: Props) {
   return (
     <View>
       <AppText variant="eyebrow">{eyebrow}</AppText>

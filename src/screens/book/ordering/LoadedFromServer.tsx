@@ -11,7 +11,7 @@ interface Props<Data> {
 }
 
 /** `Loaded` for what only the server knows, so that a failure can say that we are offline. */
-export function FromServer<Data>({ query, children }: Props<Data>) {
+export function LoadedFromServer<Data>({ query, children }: Props<Data>) {
   if (!query.isLoadingError) return <Loaded query={query}>{children}</Loaded>;
   return (
     <EmptyState

@@ -8,8 +8,8 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useFamily } from '../../contexts/FamilyContext';
 import { space } from '../../styles/tokens';
-import { PlannedRow, UndatedRow } from './PhotoRows';
-import { reviewRows, type ReviewRow } from './reviewRows';
+import { reviewItems, type ReviewItem } from './reviewItems';
+import { PlannedMemoryCard, UndatedPhoto } from './ReviewPhotos';
 import { ReviewSummary } from './ReviewSummary';
 import type { Review } from './useReview';
 
@@ -19,14 +19,14 @@ interface Props {
   onAdd: () => void;
 }
 
-export function ReviewPage({ bar, review, onAdd }: Props) {
+export function ReviewStep({ bar, review, onAdd }: Props) {
   const { chapters } = useFamily();
   const { plan, chosen } = review;
-  const rows = useMemo(() => reviewRows(plan, chapters), [plan, chapters]);
+  const items = useMemo(() => reviewItems(plan, chapters), [plan, chapters]);
 
-  function renderRow({ item }: { item: ReviewRow }) {
-    if (item.kind === 'undated') return <UndatedRow photo={item.photo} review={review} />;
-    if (item.kind === 'memory') return <PlannedRow memory={item.memory} review={review} />;
+  function renderItem({ item }: { item: ReviewItem }) {
+    if (item.kind === 'undated') return <UndatedPhoto photo={item.photo} review={review} />;
+    if (item.kind === 'memory') return <PlannedMemoryCard memory={item.memory} review={review} />;
     return (
       <View style={styles.chapter}>
         <AppText variant="eyebrow">{item.chapter.label}</AppText>
@@ -53,8 +53,8 @@ export function ReviewPage({ bar, review, onAdd }: Props) {
   return (
     <Screen bar={bar} scrolls={false} footer={footer}>
       <FlashList
-        data={rows}
-        renderItem={renderRow}
+        data={items}
+        renderItem={renderItem}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         // It would follow a photo that has just been dated down to its chapter.

@@ -15,36 +15,36 @@ import { useStyles } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 
-export const TILE_MARGIN = space.md / 2;
+export const CARD_MARGIN = space.md / 2;
 
 /** Text larger than this needs the whole width. */
 const TWO_ACROSS_UP_TO = 1.35;
 
 interface Props extends ShelvedChapter {
-  /** Takes a whole row, so that an odd number of tiles leaves no gap. */
+  /** Takes the whole width, so that an odd number of cards leaves no gap. */
   isWide: boolean;
   onOpen: (chapterId: string) => void;
 }
 
-/** Memoised, so that a save redraws one tile and not every drawing on the shelf. */
-export const ChapterTile = memo(function ChapterTile(props: Props) {
+/** Memoised, so that a save redraws one card and not every drawing on the shelf. */
+export const ChapterCard = memo(function ChapterCard(props: Props) {
   const styles = useStyles(themedStyles);
   const { chapter, count, photoId, isWide, onOpen } = props;
   const { today } = useFamily();
-  const fillsRow = useWindowDimensions().fontScale > TWO_ACROSS_UP_TO || isWide;
+  const isFullWidth = useWindowDimensions().fontScale > TWO_ACROSS_UP_TO || isWide;
   const isNow = chapter.from <= today && today <= chapter.to;
   const dates = briefChapterDates(chapter);
 
   return (
     <Tappable
       onPress={() => onOpen(chapter.id)}
-      style={[styles.tile, { width: fillsRow ? '100%' : '50%' }]}
+      style={[styles.cell, { width: isFullWidth ? '100%' : '50%' }]}
     >
       <Card padding="none" style={styles.card}>
         <ChapterPicture
           chapter={chapter}
           photoId={photoId}
-          style={{ aspectRatio: fillsRow ? 1.7 : 1.35 }}
+          style={{ aspectRatio: isFullWidth ? 1.7 : 1.35 }}
         />
         <View style={[styles.tag, isNow && styles.nowTag]}>
           <AppText variant="caption" color={isNow ? 'onAction' : 'ink'} style={styles.label}>
@@ -69,7 +69,7 @@ export const ChapterTile = memo(function ChapterTile(props: Props) {
 
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
-    tile: { padding: TILE_MARGIN },
+    cell: { padding: CARD_MARGIN },
     card: { flexGrow: 1 },
     tag: {
       position: 'absolute',

@@ -23,14 +23,14 @@ const STEP_NAMES: Record<PressStep['name'], string> = {
   reconnecting: 'Waiting for a connection…',
 };
 
-export interface PressingProps {
+export interface BookBuildProps {
   previewed: Previewed;
   onLookAgain: () => void;
   children: (build: Build) => ReactNode;
 }
 
 /** Makes the press files while it is mounted, and shows its children once they are ready. */
-export function Pressing({ previewed, onLookAgain, children }: PressingProps) {
+export function BookBuild({ previewed, onLookAgain, children }: BookBuildProps) {
   const account = useAccount();
   const [step, onStep] = useState<PressStep>({ name: 'syncing', progress: 0 });
   const {

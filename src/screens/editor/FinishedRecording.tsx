@@ -15,7 +15,7 @@ interface Props {
   onRemove: () => void;
 }
 
-export function KeptTake({ recording, onRecordAgain, onRemove }: Props) {
+export function FinishedRecording({ recording, onRecordAgain, onRemove }: Props) {
   const [asking, setAsking] = useState<'again' | 'remove' | null>(null);
   const keepIt = { cancelLabel: 'Keep this one', onClose: () => setAsking(null) };
   return (

@@ -8,20 +8,26 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Waveform } from '../../components/voice/Waveform';
 import { useServices } from '../../contexts/ServicesContext';
-import type { LiveTake, VoiceRecorder } from '../../services/voice/VoiceRecorder';
+import type { RecordingStatus, VoiceRecorder } from '../../services/voice/VoiceRecorder';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 
-/** The same before and during a take, so that the page doesn't jump. */
+/** The same before and during a recording, so that the screen doesn't jump. */
 export const RECORDER_HEIGHT = 200;
 
 const BAR_COUNT = 40;
 const SILENCE = Array<number>(BAR_COUNT).fill(0);
 
-export function TakeUnderWay({ live, recorder }: { live: LiveTake; recorder: VoiceRecorder }) {
+export function RecordingControls({
+  live,
+  recorder,
+}: {
+  live: RecordingStatus;
+  recorder: VoiceRecorder;
+}) {
   const styles = useStyles(themedStyles);
-  // A phone that locked itself would end the take.
+  // A phone that locked itself would end the recording.
   useFocusEffect(useServices().keepAwake);
   const { isPaused, durationMs, levels } = live;
   const bars = [...SILENCE, ...levels.slice(-BAR_COUNT)].slice(-BAR_COUNT);

@@ -6,14 +6,14 @@ import { AppPhone } from '../../e2e/support/AppPhone';
 import { AccountProvider } from '../contexts/AccountContext';
 import { ServicesContext } from '../contexts/ServicesContext';
 import { readTimeline } from '../services/journal/timeline';
-import { usePagedRecords } from './usePagedRecords';
+import { useInfiniteRecords } from './useInfiniteRecords';
 
 const inFocus = { isFocused: () => true, addListener: () => () => {} };
 
 const oneAtFirst = {
   key: ['memories'],
   topics: ['memory'],
-  firstPageSize: 1,
+  firstBatchSize: 1,
   read: ({ database }, page) => readTimeline(database, page),
 };
 
@@ -27,7 +27,7 @@ it('reads on even when a save lands while the next page is being read', async ()
       </NavigationContext>
     </ServicesContext>
   );
-  const { result } = renderHook(() => usePagedRecords(oneAtFirst), { wrapper });
+  const { result } = renderHook(() => useInfiniteRecords(oneAtFirst), { wrapper });
   await waitFor(() => expect(result.current.data).toHaveLength(1));
 
   await act(async () => {

@@ -7,7 +7,7 @@ import type { MediaLibrary } from '../media/MediaLibrary';
 const NAMES_SHOWN = 10;
 
 /** Brings a picked photo into the journal's own folder. Null for a file that can't be decoded. */
-export async function keepPhoto(
+export async function importPhoto(
   source: PhotoSource,
   media: MediaLibrary,
   picked: PickedPhoto,

@@ -17,7 +17,7 @@ import { useStyles } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
 import type { Review } from './useReview';
 
-export function PlannedRow({ memory, review }: { memory: PlannedMemory; review: Review }) {
+export function PlannedMemoryCard({ memory, review }: { memory: PlannedMemory; review: Review }) {
   const styles = useStyles(themedStyles);
   const { dates } = useFamily();
   const day = dayOf(memory.occurredAt);
@@ -29,7 +29,7 @@ export function PlannedRow({ memory, review }: { memory: PlannedMemory; review: 
       aria-label={`${fullDate(day)}, ${count}`}
       aria-checked={isChosen}
       onPress={() => review.toggle(memory)}
-      style={styles.row}
+      style={styles.item}
     >
       <Card padding="rows">
         <Row
@@ -55,10 +55,10 @@ export function PlannedRow({ memory, review }: { memory: PlannedMemory; review: 
   );
 }
 
-export function UndatedRow({ photo, review }: { photo: PickedPhoto; review: Review }) {
+export function UndatedPhoto({ photo, review }: { photo: PickedPhoto; review: Review }) {
   const styles = useStyles(themedStyles);
   return (
-    <View style={[styles.row, styles.undated]}>
+    <View style={[styles.item, styles.undated]}>
       <View style={styles.beside}>
         <Preview photo={photo} />
       </View>
@@ -89,7 +89,7 @@ function Preview({ photo: { uri } }: { photo: PickedPhoto }) {
 
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
-    row: { marginTop: space.md },
+    item: { marginTop: space.md },
     strip: {
       flexDirection: 'row',
       flexWrap: 'wrap',

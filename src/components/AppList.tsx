@@ -7,8 +7,8 @@ import { space } from '../styles/tokens';
 // Holding its place would leave a newly saved first item out of sight, above the top edge.
 const FOLLOWS_THE_TOP = { disabled: true };
 
-/** A FlashList within the page's gutters, which asks for more two screens ahead. */
-export function PagedList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+/** A FlashList within the screen's gutters, which asks for more two screens ahead. */
+export function AppList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   return (
     <FlashList
       maintainVisibleContentPosition={FOLLOWS_THE_TOP}

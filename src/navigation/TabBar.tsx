@@ -19,7 +19,7 @@ const ICONS = {
   Settings: 'settings',
 } as const;
 
-export function TabDiscs({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles(themedStyles);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>

@@ -1,6 +1,6 @@
 import { use, type Context } from 'react';
 
-export function useProvided<Value>(context: Context<Value | null>): Value {
+export function useRequiredContext<Value>(context: Context<Value | null>): Value {
   const value = use(context);
   if (value === null) throw new Error('This component is outside the provider that it needs');
   return value;

@@ -20,7 +20,7 @@ const STEPS: Record<ExportProgress['step'], string> = {
 const sizeText = (bytes: number) =>
   bytes < 1e9 ? `${Math.ceil(bytes / 1e6)} MB` : `${(bytes / 1e9).toFixed(1)} GB`;
 
-export function ExportUnderWay({
+export function ExportProgressCard({
   progress,
   onCancel,
 }: {

@@ -3,14 +3,14 @@ import type { OrderStatus } from '@plumlet/core/api/book';
 import type { IconName } from '../../../components/Icon';
 import type { Tint } from '../../../styles/colors';
 
-interface OrderLook {
+interface OrderAppearance {
   name: string;
   note: string;
   icon: IconName;
   tint: Tint;
 }
 
-export const ORDER_LOOKS: Record<OrderStatus, OrderLook> = {
+export const ORDER_APPEARANCE: Record<OrderStatus, OrderAppearance> = {
   unpaid: {
     name: 'Not paid yet',
     note: 'It holds the pages as they were when you began the order.',

@@ -2,7 +2,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 
-export function TroubleScreen({ onRetry }: { onRetry: () => void }) {
+export function ErrorScreen({ onRetry }: { onRetry: () => void }) {
   return (
     <Screen bar={<TopBar title="Plumlet" left={null} />}>
       <EmptyState

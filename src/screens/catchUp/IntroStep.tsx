@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { PageHeading } from '../../components/PageHeading';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { PhotoFan } from './PhotoFan';
 import type { Review } from './useReview';
 
-export function InvitationPage({ bar, review }: { bar: ReactNode; review: Review }) {
+export function IntroStep({ bar, review }: { bar: ReactNode; review: Review }) {
   const footer = (
     <>
       <ProblemNotice problem={review.problem} />
@@ -24,9 +24,9 @@ export function InvitationPage({ bar, review }: { bar: ReactNode; review: Review
   return (
     <Screen bar={bar} footer={footer}>
       <PhotoFan />
-      <PageHeading eyebrow="From your photos" title="Bring in the story so far">
+      <ScreenHeading eyebrow="From your photos" title="Bring in the story so far">
         Choose as many as you like, and each finds its own day and chapter.
-      </PageHeading>
+      </ScreenHeading>
       <Card padding="rows">
         <Row
           icon="calendar-outline"

@@ -18,25 +18,25 @@ import { useColors, useStyles } from '../../styles/theme';
 import { space, TOUCH_SIZE } from '../../styles/tokens';
 import { fonts, textStyles } from '../../styles/typography';
 import { LetterDetails } from './LetterDetails';
-import type { PageProps } from './NotePage';
+import type { LayoutProps } from './NoteLayout';
 import { PromptOffer } from './PromptOffer';
 
-/** A sheet of paper. While its body is being typed, everything else steps aside. */
-export function LetterPage({ form, bar, children }: PageProps) {
+/** The editor for a letter. While its body is being typed, everything else is hidden. */
+export function LetterLayout({ form, bar, children }: LayoutProps) {
   const styles = useStyles(themedStyles);
   const { bottom } = useSafeAreaInsets();
   const hasKeyboard = useKeyboardState(({ isVisible }) => isVisible);
   const [isInBody, setInBody] = useState(false);
-  const stepsAside = hasKeyboard && isInBody && styles.hidden;
+  const hiddenWhileTyping = hasKeyboard && isInBody && styles.hidden;
   const { title, text, greeting, signOff } = form.values;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.paper}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {bar}
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
-        <View style={[styles.head, stepsAside]}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View style={[styles.head, hiddenWhileTyping]}>
           {children}
-          <Ink
+          <LetterInput
             aria-label="Title"
             placeholder="A title, if you like"
             maxLength={TEXT_LIMITS.title}
@@ -45,15 +45,15 @@ export function LetterPage({ form, bar, children }: PageProps) {
             style={title ? styles.title : styles.noTitle}
           />
         </View>
-        <Ink
+        <LetterInput
           aria-label="Greeting"
           placeholder="Your greeting"
           maxLength={TEXT_LIMITS.title}
           defaultValue={greeting ?? form.frame.greeting}
           onChangeText={(typed) => form.change({ greeting: typed })}
-          style={[styles.frame, stepsAside]}
+          style={[styles.italic, hiddenWhileTyping]}
         />
-        <Ink
+        <LetterInput
           aria-label="Your letter"
           placeholder="Today I want to tell you…"
           multiline
@@ -64,14 +64,14 @@ export function LetterPage({ form, bar, children }: PageProps) {
           style={styles.body}
         />
         <ProblemNotice problem={form.field('text').error} />
-        <View style={[styles.foot, stepsAside]}>
-          <Ink
+        <View style={[styles.foot, hiddenWhileTyping]}>
+          <LetterInput
             aria-label="Sign-off"
             placeholder="Your sign-off"
             maxLength={TEXT_LIMITS.title}
             defaultValue={signOff ?? form.frame.signOff}
             onChangeText={(typed) => form.change({ signOff: typed })}
-            style={styles.frame}
+            style={styles.italic}
           />
           <PromptOffer chapter={form.chapter} />
         </View>
@@ -92,16 +92,16 @@ export function LetterPage({ form, bar, children }: PageProps) {
 }
 
 /** The native field owns its text, so a keystroke doesn't send the whole letter back to it. */
-function Ink({ defaultValue, style, ...input }: TextInputProps) {
+function LetterInput({ defaultValue, style, ...input }: TextInputProps) {
   const colors = useColors();
   const styles = useStyles(themedStyles);
-  const [opening] = useState(defaultValue);
+  const [initialText] = useState(defaultValue);
   return (
     <TextInput
-      defaultValue={opening}
+      defaultValue={initialText}
       placeholderTextColor={colors.secondaryInk}
       cursorColor={colors.action}
-      style={[styles.ink, style]}
+      style={[styles.input, style]}
       {...input}
     />
   );
@@ -111,12 +111,12 @@ const { lineHeight, ...serif } = textStyles.letter;
 
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
-    paper: { flex: 1, backgroundColor: colors.letter },
-    page: { flexGrow: 1, paddingHorizontal: space.gutter },
+    screen: { flex: 1, backgroundColor: colors.letter },
+    content: { flexGrow: 1, paddingHorizontal: space.gutter },
     head: { gap: space.md, paddingTop: space.lg },
     foot: { gap: space.md, paddingBottom: space.lg },
     hidden: { display: 'none' },
-    ink: {
+    input: {
       ...serif,
       minHeight: TOUCH_SIZE,
       paddingHorizontal: space.xs,
@@ -125,7 +125,7 @@ const themedStyles = (colors: Colors) =>
     },
     title: { fontFamily: fonts.serifBold, fontSize: textStyles.title.fontSize },
     noTitle: { fontFamily: fonts.medium, fontSize: textStyles.body.fontSize },
-    frame: { fontFamily: fonts.serifItalic },
+    italic: { fontFamily: fonts.serifItalic },
     // With a height of its own it scrolls inside, and layout never measures a long letter.
     body: {
       height: 120,

@@ -11,15 +11,15 @@ import { MemoryDetails } from './MemoryDetails';
 import { PromptOffer } from './PromptOffer';
 import type { MemoryForm } from './useMemoryForm';
 
-export interface PageProps {
+export interface LayoutProps {
   form: MemoryForm;
   bar: ReactNode;
-  /** Stands at the top of the page. */
+  /** Shown above the fields. */
   children: ReactNode;
 }
 
-/** The page for a photo, a voice note or a moment. */
-export function NotePage({ form, bar, children }: PageProps) {
+/** The editor for a photo, a voice note or a moment. */
+export function NoteLayout({ form, bar, children }: LayoutProps) {
   const { type, text } = form.values;
   const isMoment = type === 'moment';
   const titleField = (

@@ -15,13 +15,13 @@ import { RetryingLoop } from '../../services/sync/RetryingLoop';
 const COLLECT_EVERY_MS = 15_000;
 
 /** Draws nothing. It collects the partner's special moments, and opens the one that is tapped. */
-export function SpecialMoments() {
+export function NotificationListener() {
   const { api, database, records, sync } = useAccount();
   const { notifications } = useServices();
   const navigation = useNavigation();
-  const isExpecting = expectsNotifications(useFamily());
+  const wantsNotifications = expectsNotifications(useFamily());
   const lockState = useObservable(useAppLock().state);
-  const mayAsk = isExpecting && (lockState === 'off' || lockState === 'open');
+  const mayAsk = wantsNotifications && (lockState === 'off' || lockState === 'open');
 
   const [collecting] = useState(
     () => new RetryingLoop(() => collectNotifications(api, notifications), COLLECT_EVERY_MS),

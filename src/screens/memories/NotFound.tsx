@@ -11,8 +11,8 @@ const MESSAGES = {
   Chapter: 'Your dates have changed, so this chapter’s memories are in other chapters now.',
 };
 
-/** Stands in for a memory or a chapter that went away while it was open. */
-export function Gone({ what }: { what: keyof typeof MESSAGES }) {
+/** Shown for a memory or a chapter that was removed while it was open. */
+export function NotFound({ what }: { what: keyof typeof MESSAGES }) {
   const navigation = useNavigation();
   return (
     <Screen bar={<TopBar title={what} />}>

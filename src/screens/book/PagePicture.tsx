@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** A page or a cover. A photo that isn't on the phone yet is a tinted frame until it arrives. */
-export const SheetPicture = memo(function SheetPicture({ sheet, view, width }: Props) {
+export const PagePicture = memo(function PagePicture({ sheet, view, width }: Props) {
   const { media } = useAccount();
   const ids = [...new Set(photosOn(sheet).map(({ photoId }) => photoId))];
   const thumbs = useQueries({

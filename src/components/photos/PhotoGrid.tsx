@@ -17,25 +17,25 @@ export function PhotoGrid({ children }: { children: ReactNode }) {
   return <View style={styles.grid}>{children}</View>;
 }
 
-export function Square({ children }: { children: ReactNode }) {
+export function GridCell({ children }: { children: ReactNode }) {
   const styles = useStyles(themedStyles);
-  return <View style={styles.square}>{children}</View>;
+  return <View style={styles.cell}>{children}</View>;
 }
 
-interface PhotoTileProps {
+interface ThumbnailProps {
   photo: Photo;
   label: string;
   onPress: () => void;
 }
 
-export function PhotoTile({ photo, label, onPress }: PhotoTileProps) {
+export function PhotoThumbnail({ photo, label, onPress }: ThumbnailProps) {
   const styles = useStyles(themedStyles);
   return (
     <Tappable
       aria-label={photo.caption ? `${label}: ${photo.caption}` : label}
       accessibilityHint="Caption, move or remove it"
       onPress={() => onPress()}
-      style={styles.tile}
+      style={styles.square}
     >
       <PhotoView id={photo.id} style={StyleSheet.absoluteFill} />
       <View style={styles.badge}>
@@ -45,16 +45,16 @@ export function PhotoTile({ photo, label, onPress }: PhotoTileProps) {
   );
 }
 
-export function ArrivingTile() {
+export function PendingPhoto() {
   const styles = useStyles(themedStyles);
   return (
-    <View style={[styles.tile, styles.arriving]}>
+    <View style={[styles.square, styles.pending]}>
       <Spinner aria-label="Adding a photo" />
     </View>
   );
 }
 
-interface AddTileProps {
+interface AddPhotoProps {
   icon: IconName;
   text: string;
   /** For a screen reader, where the text doesn't say what the tile does. */
@@ -63,14 +63,14 @@ interface AddTileProps {
   onPress: () => void;
 }
 
-export function AddTile({ icon, text, label = text, disabled, onPress }: AddTileProps) {
+export function AddPhotoButton({ icon, text, label = text, disabled, onPress }: AddPhotoProps) {
   const styles = useStyles(themedStyles);
   return (
     <Tappable
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.tile, styles.add]}
+      style={[styles.square, styles.add]}
     >
       <Icon name={icon} size={26} color="tealInk" />
       <AppText variant="label" align="center" color="tealInk" maxFontSizeMultiplier={1.4}>
@@ -83,8 +83,8 @@ export function AddTile({ icon, text, label = text, disabled, onPress }: AddTile
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-    square: { width: '33.33%', aspectRatio: 1, padding: space.xs },
-    tile: {
+    cell: { width: '33.33%', aspectRatio: 1, padding: space.xs },
+    square: {
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
@@ -102,7 +102,7 @@ const themedStyles = (colors: Colors) =>
       borderRadius: radius.round,
       backgroundColor: colors.surface,
     },
-    arriving: { backgroundColor: colors.violetFill },
+    pending: { backgroundColor: colors.violetFill },
     add: {
       gap: space.xs,
       borderWidth: 2,

@@ -15,7 +15,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useAbortableAction } from '../../hooks/useAbortableAction';
 import { useOnMount } from '../../hooks/useOnMount';
 import { catchUp, NO_PROGRESS } from '../../services/photos/catchUp';
-import { unreadableText } from '../../services/photos/keepPhoto';
+import { unreadableText } from '../../services/photos/importPhoto';
 import { radius, space } from '../../styles/tokens';
 import { PhotoFan } from './PhotoFan';
 import type { Review } from './useReview';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 /** Adds the chosen memories as soon as it shows, then says how it went. */
-export function AddingPage({ bar, review, onReviewRest }: Props) {
+export function AddingStep({ bar, review, onReviewRest }: Props) {
   const navigation = useNavigation();
   const account = useAccount();
   const source = useServices().photos;
@@ -49,7 +49,7 @@ export function AddingPage({ bar, review, onReviewRest }: Props) {
   if (!hasEnded) {
     return (
       <Screen bar={bar} footer={<Button tone="soft" label="Stop here" onPress={abort} />}>
-        <UnderWay done={photosTried} total={total} />
+        <AddingProgress done={photosTried} total={total} />
       </Screen>
     );
   }
@@ -80,7 +80,7 @@ export function AddingPage({ bar, review, onReviewRest }: Props) {
   );
 }
 
-function UnderWay({ done, total }: { done: number; total: number }) {
+function AddingProgress({ done, total }: { done: number; total: number }) {
   useFocusEffect(useServices().keepAwake);
   return (
     <View style={styles.middle}>

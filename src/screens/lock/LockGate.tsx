@@ -10,7 +10,7 @@ import { AppLock } from '../../services/lock/AppLock';
 import { LockScreen } from './LockScreen';
 
 /** Hides the journal, sheets and all, while it is locked. It stays mounted, so nothing typed is lost. */
-export function BehindLock({ children }: { children: ReactNode }) {
+export function LockGate({ children }: { children: ReactNode }) {
   const services = useServices();
   const [lock] = useState(() => new AppLock(services));
   const state = useObservable(lock.state);
@@ -18,9 +18,9 @@ export function BehindLock({ children }: { children: ReactNode }) {
   const isHidden = state !== 'off' && state !== 'open';
 
   useEffect(() => {
-    void lock.load().then(() => lock.follow(AppState.currentState));
+    void lock.load().then(() => lock.onAppState(AppState.currentState));
     const subscription = AppState.addEventListener('change', (appState) => {
-      void lock.follow(appState, isBehindSystemScreen());
+      void lock.onAppState(appState, isBehindSystemScreen());
     });
     return () => subscription.remove();
   }, [lock]);
