@@ -41,6 +41,12 @@ export function versionsOf(row: RecordRow): Version[] {
   return [...past, present];
 }
 
+export const hasHadVersion = (row: RecordRow, { updatedAt, digests }: Version) =>
+  versionsOf(row).some(
+    (version) =>
+      version.updatedAt === updatedAt && changedKeys(version.digests, digests).length === 0,
+  );
+
 export function withHistory(row: RecordRow, versions: Version[]): RecordRow {
   const present = digestsOf(row);
   // A short value can be guessed from its digest, so what a user deletes of their own leaves none.

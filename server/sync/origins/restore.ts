@@ -1,14 +1,14 @@
 import type { PushResult } from '@plumlet/core/api/sync';
-import { isSameData } from '@plumlet/core/merge/fields';
 import { isImported } from '@plumlet/core/records/anyRecord';
 import { rulesOf } from '@plumlet/core/records/kinds';
 
+import { asVersion, hasHadVersion } from '../../records/history';
 import type { RecordRow } from '../../records/RecordRow';
 import { baseOf } from '../baseOf';
 import type { Batch, Sender } from '../Batch';
 import type { Change } from '../Change';
 import { refusalOf } from '../refusalOf';
-import { asPrivate } from '../amendChange';
+import { asPrivate, withoutHiddenPhotos } from '../amendChange';
 import { createRecord, mergeIntoRecord, replaceRecord } from '../storeChange';
 import { stale } from '../verdicts';
 
@@ -28,18 +28,26 @@ export function applyFromBeforeRestore(sent: Change, batch: Batch): PushResult {
   if (current?.withdrawn && current.authorId !== sender.userId) return stale(current);
 
   const change = wasWithdrawnLater(sent, batch) ? asPrivate(sent) : sent;
-  const isResent = change.resentFrom !== null;
-  const restoredVersion = isResent ? change.updatedAt : change.baseUpdatedAt;
-  const restored = { restoredVersion, isFromBeforeRestore: isResent };
-
+  const marks = restoreMarksOf(change, current, batch);
   if (!current || current.withdrawn) {
-    return createRecord(change, batch, { ...restored, authorId: authorOf(change, sender) });
+    return createRecord(change, batch, { ...marks, authorId: authorOf(change, sender) });
   }
   if (isContainedIn(current, change)) return stale(current);
-  if (current.isFromBeforeRestore) return replaceRecord(change, current, batch, restored);
+  if (current.isFromBeforeRestore) return replaceRecord(change, current, batch, marks);
 
   const base = baseOf({ ...change, baseUpdatedAt: current.restoredVersion }, current);
+  const { restoredVersion } = marks;
   return mergeIntoRecord(change, { current: { ...current, restoredVersion }, base }, batch);
+}
+
+function restoreMarksOf(change: Change, current: RecordRow | undefined, batch: Batch) {
+  // Without a photo that only the other parent can list again, it doesn't stand for their versions.
+  if (withoutHiddenPhotos(change, batch) !== change.data) {
+    return { restoredVersion: current?.restoredVersion ?? null, isFromBeforeRestore: false };
+  }
+  return change.resentFrom
+    ? { restoredVersion: change.updatedAt, isFromBeforeRestore: true }
+    : { restoredVersion: change.baseUpdatedAt, isFromBeforeRestore: false };
 }
 
 /** The restore step has put back the tombstone that the record left when it turned private. */
@@ -52,10 +60,9 @@ function wasWithdrawnLater(change: Change, batch: Batch): boolean {
 
 function isContainedIn(current: RecordRow, change: Change): boolean {
   if (isImported(change) && !isImported(current)) return true;
-  if (change.updatedAt !== current.restoredVersion)
-    return change.updatedAt < (current.restoredVersion ?? '');
-  // The restore step's own edit of a row can have the stamp of a version that was lost.
-  return !current.isFromBeforeRestore || isSameData(change.kind, change.data, current.data);
+  if (change.updatedAt < (current.restoredVersion ?? '')) return true;
+  // An equal stamp isn't enough: the restore step's own edit of a row can have that of a lost one.
+  return hasHadVersion(current, asVersion(change));
 }
 
 /** Either parent can bring back an entry that the other began. */
