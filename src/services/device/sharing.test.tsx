@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { outbox, sharing } from './sharing';
+import { sharing, sharingFolder } from './sharing';
 import { isBehindSystemScreen } from './systemScreens';
 import { A_DOWNLOAD, breakNextDownload } from './test/downloads';
 
@@ -35,7 +35,7 @@ it('clears its copies and leaves the original', async () => {
 
   await sharing.clear();
 
-  expect(outbox().list()).toEqual([]);
+  expect(sharingFolder().list()).toEqual([]);
   expect(new File(photo.uri).exists).toBe(true);
 });
 
@@ -52,7 +52,7 @@ it('leaves no part of a download that failed', async () => {
 
   await expect(sharing.download(A_DOWNLOAD, 'export.zip')).rejects.toThrow('Connection reset');
 
-  expect(outbox().list()).toEqual([]);
+  expect(sharingFolder().list()).toEqual([]);
 });
 
 it('gives up a download that was cancelled', async () => {
