@@ -5,7 +5,6 @@ import type { Readable } from 'node:stream';
 import { PRESS_FILES } from '@plumlet/core/api/book';
 import { layoutBook } from '@plumlet/core/book/layoutBook';
 
-import { withScratchFolder } from '../server/media/storage';
 import { SetupError } from '../server/settings';
 import { editDraft, readBookInput, sharedJournalStamp } from '../src/services/book/journal';
 import { makePressFiles } from '../src/services/book/pressFiles';
@@ -41,7 +40,7 @@ async function main([folder]: string[]) {
   const server = await startThrowawayServer();
   try {
     await seedDemoFamilies(server);
-    await withScratchFolder(server.dependencies.settings.mediaDir, async (phoneFolder) => {
+    await server.dependencies.scratch.withFolder(async (phoneFolder) => {
       const session = new Session(nodeServices(server.url, phoneFolder));
       const sam = await session.signIn({ email: DEMO_PEOPLE.sam.email, password: DEMO_PASSWORD });
       await saveBook(sam, folder).finally(() => sam.close());

@@ -1,11 +1,15 @@
 import type { Pool } from 'pg';
 
-import type { PushGateway } from './notifications/PushGateway';
+import type { FileStore } from './files/FileStore';
+import type { ScratchSpace } from './files/ScratchSpace';
+import type { PushGateway } from './pushGateway/PushGateway';
 import type { Settings } from './settings';
 
 /** What routes and jobs are handed. */
 export interface Dependencies {
   settings: Settings;
   pool: Pool;
+  files: FileStore;
+  scratch: ScratchSpace;
   pushGateway: PushGateway;
 }

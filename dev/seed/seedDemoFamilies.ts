@@ -1,6 +1,5 @@
 import { plusDays, today } from '@plumlet/core/calendar/days';
 
-import { withScratchFolder } from '../../server/media/storage';
 import type { RunningServer } from '../../server/startServer';
 import { createInvite, joinFamily } from '../../src/services/family/invites';
 import { startGarden } from '../../src/services/journal/startGarden';
@@ -14,12 +13,12 @@ import { seedFirstYear, seedPregnancy } from './seedJournal';
 
 /** Fills an empty database through the app's own store and sync, as phones would. */
 export async function seedDemoFamilies(server: RunningServer) {
-  const { pool, settings } = server.dependencies;
+  const { pool, scratch } = server.dependencies;
   const { rowCount } = await pool.query('SELECT FROM users LIMIT 1');
   if (rowCount) return;
 
   console.log('Planting the demo gardens…');
-  await withScratchFolder(settings.mediaDir, async (folder) => {
+  await scratch.withFolder(async (folder) => {
     const signUp = (person: DemoPerson) => signUpOnNewPhone(person, server.url, folder);
 
     const sam = await signUp(DEMO_PEOPLE.sam);

@@ -1,6 +1,6 @@
 import type { PushMessage } from '@plumlet/core/api/notifications';
 
-import type { PushGateway } from '../../server/notifications/PushGateway';
+import type { PushGateway } from '../../server/pushGateway/PushGateway';
 
 /** Records what the server sends, and delivers none of it. */
 export class RecordingPushGateway implements PushGateway {

@@ -3,7 +3,7 @@ import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { removeFolder } from '../../server/media/storage';
+import { removeFolder } from '../../server/files/removeFolder';
 import type { Settings } from '../../server/settings';
 import { startServer, type RunningServer, type StartOptions } from '../../server/startServer';
 import { createDatabaseIfMissing, databaseUrlFor, dropDatabase } from './databases';

@@ -7,7 +7,7 @@ import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import { databaseUrlFor, dropDatabase } from '../../dev/server/databases';
-import { removeFolder } from '../../server/media/storage';
+import { removeFolder } from '../../server/files/removeFolder';
 
 async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');

@@ -7,7 +7,7 @@ import { createSpace } from '../records/spaces';
 import { notFound, Refusal } from '../http/refusals';
 import type { Operation } from '../jobs/followUps';
 import { addToLedger } from '../ledger/ledger';
-import { idForAccount, takeHeldPlace } from '../restore/lostAccounts';
+import { idForAccount, takeHeldPlace } from './lostAccounts';
 import { hashSecret, matchesSecret } from './secrets';
 
 const USER_COLUMNS = 'id, email, display_name AS "displayName"';

@@ -11,7 +11,7 @@ async function filesAfter(time, parent) {
   await query('UPDATE book_builds SET wanted_at = now() - $2::interval WHERE user_id = $1', values);
   await query('UPDATE book_orders SET status_at = now() - $2::interval WHERE user_id = $1', values);
   await clearBookFiles.run(undefined, server.dependencies);
-  const files = await bookFilesOf(server.dependencies.settings, parent);
+  const files = await bookFilesOf(server, parent);
   return files.length > 0 ? 'kept' : 'deleted';
 }
 

@@ -1,14 +1,10 @@
-import { readdir } from 'node:fs/promises';
-import path from 'node:path';
-
 import { isUuid } from '@plumlet/core/records/fields';
-import type { Pool } from 'pg';
 
+import { BOOKS_ROOT, userBooksFolder } from '../files/keys';
+import type { Storage } from '../jobs/followUps';
 import type { Job } from '../jobs/job';
-import { removeFolder } from '../media/storage';
 import { IS_OPEN_TO_MAKER } from './builds/buildRows';
 import { abandonUnpaidOrders } from './orders/orders';
-import { booksFolder } from './storage';
 
 /** SQL. The longer time is for an order that the shop never reports the end of. */
 const IS_HELD_BY_ORDER = `EXISTS (
@@ -20,34 +16,32 @@ const IS_HELD_BY_ORDER = `EXISTS (
 export const clearBookFiles: Job = {
   name: 'clearBookFiles',
   schedule: '*/10 * * * *',
-  async run(_payload, { pool, settings }) {
+  async run(_payload, storage) {
+    const { pool } = storage;
     await abandonUnpaidOrders(pool);
     await pool.query(
       `DELETE FROM book_builds WHERE NOT ${IS_OPEN_TO_MAKER} AND NOT ${IS_HELD_BY_ORDER}`,
     );
 
     // Going by the folders also finds what a killed server or a deleted account left behind.
-    const books = booksFolder(settings.mediaDir);
-    for (const userId of await keepFoldersWithRows(pool, books, 'users')) {
-      await keepFoldersWithRows(pool, path.join(books, userId), 'book_builds');
+    for (const userId of await keepFoldersWithRows(storage, BOOKS_ROOT, 'users')) {
+      await keepFoldersWithRows(storage, userBooksFolder(userId), 'book_builds');
     }
   },
 };
 
 /** Removes each folder that is named for a row that has gone, and returns the others' names. */
-async function keepFoldersWithRows(pool: Pool, parent: string, table: 'users' | 'book_builds') {
-  const ids = (await namesIn(parent)).filter(isUuid);
+async function keepFoldersWithRows(
+  { pool, files }: Storage,
+  parent: string,
+  table: 'users' | 'book_builds',
+) {
+  const ids = (await files.list(parent)).filter(isUuid);
   if (ids.length === 0) return [];
   const { rows } = await pool.query<{ id: string }>(`SELECT id FROM ${table} WHERE id = ANY($1)`, [
     ids,
   ]);
   const kept = new Set(rows.map(({ id }) => id));
-  for (const id of ids) if (!kept.has(id)) await removeFolder(path.join(parent, id));
+  for (const id of ids) if (!kept.has(id)) await files.removeFolder(`${parent}/${id}`);
   return [...kept];
 }
-
-const namesIn = (folder: string) =>
-  readdir(folder).catch((error: NodeJS.ErrnoException) => {
-    if (error.code === 'ENOENT') return [];
-    throw error;
-  });

@@ -17,13 +17,13 @@ import { requestBuild } from './builds/requestBuild';
 import { awaitedFileIds } from './builds/storedFiles';
 import { familyLinks, switchLink } from './listening/links';
 import { ordersOf, placeOrder } from './orders/orders';
-import { sendPressFile } from './storage';
+import { sendPressFile } from './sendPressFile';
 
 type ById = { Params: { id: string } };
 
 /** What a signed-in parent calls. */
 export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
-  const { pool, settings } = dependencies;
+  const { pool, files, settings } = dependencies;
 
   app.get('/book/awaited-files', async ({ user }) => ({
     ids: await asUser(pool, user.id, awaitedFileIds),
@@ -43,7 +43,7 @@ export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
       const build = { id: params.id, userId: user.id };
       const { status } = await findBuild(pool, build);
       if (status !== 'ready') throw notFound();
-      return sendPressFile(reply, settings.mediaDir, build, params.file);
+      return sendPressFile(reply, files, build, params.file);
     },
   );
 

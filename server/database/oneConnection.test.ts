@@ -13,8 +13,8 @@ describe('with one connection left in the pool', () => {
   beforeAll(async () => {
     scene = await aScene(server);
     const { pool } = server.dependencies;
-    // The job queue keeps another to listen on.
-    held = await Promise.all(Array.from({ length: pool.options.max - 2 }, () => pool.connect()));
+    // Each of the two job runners keeps another to listen on.
+    held = await Promise.all(Array.from({ length: pool.options.max - 3 }, () => pool.connect()));
   });
   afterAll(() => held.forEach((client) => client.release()));
 

@@ -4,8 +4,8 @@ import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as migrate } from 'node-pg-migrate';
 import { Pool, type PoolClient } from 'pg';
 
-import { silentLogger } from '../jobs/silentLogger';
 import { SetupError } from '../settings';
+import { silentLogger } from './silentLogger';
 
 const MIGRATION_LOCK = 1;
 
@@ -32,6 +32,8 @@ export async function openDatabase(databaseUrl: string): Promise<Pool> {
     await checkOwnership(client);
     // Instances that start together wait here, where the migrator's own lock would refuse them.
     await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    // First, since a migration may queue jobs.
+    await migrateJobQueue({ pgPool: pool, logger: silentLogger });
     await migrate({
       dbClient: client,
       dir: path.join(__dirname, '../migrations'),
@@ -41,7 +43,6 @@ export async function openDatabase(databaseUrl: string): Promise<Pool> {
       noLock: true,
       log: () => {},
     });
-    await migrateJobQueue({ pgPool: pool, logger: silentLogger });
   } finally {
     // Closing the connection gives up the lock.
     client.release(true);

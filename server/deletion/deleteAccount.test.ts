@@ -1,11 +1,10 @@
-import { existsSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { aBirthStory, aCareEntry, aCycleDay, aMemory } from '@plumlet/core/test/builders';
 
 import { anOrder, bookFilesOf, PRINT_SHOP } from '../book/test/books';
 import { withFollowUps } from '../jobs/followUps';
-import { folderOfFile } from '../media/storage';
+import { isStored } from '../test/isStored';
 import { aListeningLink } from '../test/listeningLinks';
 import { PASSWORD, testServer } from '../test/testServer';
 import { deleteAccount } from './deleteAccount';
@@ -19,7 +18,6 @@ beforeEach(async () => {
 
 const query = (sql, values) => server.dependencies.pool.query(sql, values);
 const deleteAccountOf = (user, password = PASSWORD) => user.delete('/account', { password });
-const isOnDisk = (id) => existsSync(folderOfFile(server.dependencies.settings.mediaDir, id));
 
 async function writeWithPhoto(user, kind, build) {
   const photoId = await user.uploadPhoto();
@@ -62,30 +60,40 @@ it.each(['owner', 'partner'])('leaves no row that names the %s', async (role) =>
   expect(await tablesThatMention(user)).toEqual([]);
 });
 
-it('removes their photos and book files from the disk', async () => {
-  const [listed, unlisted] = [
-    await writeWithPhoto(owner, 'memory', aMemory),
-    await owner.uploadPhoto(),
-  ];
+it('removes a photo that their memory lists', async () => {
+  const photoId = await writeWithPhoto(owner, 'memory', aMemory);
+
+  await deleteAccountOf(owner);
+
+  expect(await isStored(server, photoId)).toBe(false);
+});
+
+it('removes a photo of theirs that nothing lists', async () => {
+  const photoId = await owner.uploadPhoto();
+
+  await deleteAccountOf(owner);
+
+  expect(await isStored(server, photoId)).toBe(false);
+});
+
+it('removes their book files', async () => {
   await anOrder(server, owner);
 
   await deleteAccountOf(owner);
 
-  expect([listed, unlisted].filter(isOnDisk)).toEqual([]);
-  expect(await bookFilesOf(server.dependencies.settings, owner)).toEqual([]);
+  expect(await bookFilesOf(server, owner)).toEqual([]);
 });
 
 it('has the job queue remove the files when the server fails after the commit', async () => {
   const photoId = await owner.uploadPhoto();
-  const withoutDisk = { ...server.dependencies, settings: null };
-  await withFollowUps(withoutDisk, (operation) => deleteAccount(operation, owner.id));
-  const wasLeftBehind = isOnDisk(photoId);
+  const withoutStore = { ...server.dependencies, files: null };
+  await withFollowUps(withoutStore, (operation) => deleteAccount(operation, owner.id));
 
   const erasures = `SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'eraseAccountFiles'`;
   await query(`SELECT graphile_worker.reschedule_jobs(array(${erasures}), run_at => now())`);
   while ((await query(erasures)).rowCount > 0) await sleep(50);
 
-  expect([wasLeftBehind, isOnDisk(photoId)]).toEqual([true, false]);
+  expect(await isStored(server, photoId)).toBe(false);
 });
 
 it('tells a phone with no session which account was deleted', async () => {
@@ -111,7 +119,7 @@ describe('when the owner deletes', () => {
       parting: 'closed',
       changes: [{ space: 'personal', data: { mediaIds: [photoId] } }],
     });
-    expect(isOnDisk(photoId)).toBe(true);
+    expect(await isStored(server, photoId)).toBe(true);
   });
 
   it('gives the partner their own photos from the birth story, without its words', async () => {
@@ -128,12 +136,20 @@ describe('when the owner deletes', () => {
 });
 
 describe('when the partner deletes', () => {
-  it('removes their memories and photos from the family', async () => {
+  it('removes their memories from the family', async () => {
+    await partner.write('memory', aMemory());
+
+    await deleteAccountOf(partner);
+
+    expect(await owner.sees('memory')).toEqual([]);
+  });
+
+  it('removes their memories’ photos', async () => {
     const photoId = await writeWithPhoto(partner, 'memory', aMemory);
 
     await deleteAccountOf(partner);
 
-    expect([await owner.sees('memory'), isOnDisk(photoId)]).toEqual([[], false]);
+    expect(await isStored(server, photoId)).toBe(false);
   });
 
   it('tells the owner’s phone that what stays has no author', async () => {
@@ -160,6 +176,6 @@ describe('when the partner deletes', () => {
 
     await deleteAccountOf(owner);
 
-    expect(isOnDisk(photoId)).toBe(false);
+    expect(await isStored(server, photoId)).toBe(false);
   });
 });

@@ -1,22 +1,12 @@
-import { hash } from 'node:crypto';
-
 import type { Family } from '@plumlet/core/api/sync';
 
-import type { Queryable, Transaction } from '../database/transactions';
+import { markDeleted } from '../accounts/deletedAccounts';
+import type { Transaction } from '../database/transactions';
 import { holdFamily, partnerOf } from '../family/families';
 import { partFromFamily } from '../family/partFromFamily';
 import type { Operation } from '../jobs/followUps';
-import { eraseAccountFiles } from './eraseFiles';
+import { eraseAccountFiles } from './eraseAccountFiles';
 import { keepOwnBirthPhotos } from './keepOwnBirthPhotos';
-
-const hashOf = (userId: string) => hash('sha256', userId, 'buffer');
-
-export async function wasDeleted(database: Queryable, userId: string): Promise<boolean> {
-  const { rowCount } = await database.query('SELECT FROM deleted_accounts WHERE id_hash = $1', [
-    hashOf(userId),
-  ]);
-  return rowCount === 1;
-}
 
 /** Removes all that is this user's, once the other parent has what is theirs. Safe to repeat. */
 export async function deleteAccount({ transaction, followWith }: Operation, userId: string) {
@@ -35,9 +25,7 @@ export async function deleteAccount({ transaction, followWith }: Operation, user
   );
   // Every other row of theirs cascades from this one.
   await transaction.query('DELETE FROM users WHERE id = $1', [userId]);
-  await transaction.query('INSERT INTO deleted_accounts VALUES ($1) ON CONFLICT DO NOTHING', [
-    hashOf(userId),
-  ]);
+  await markDeleted(transaction, userId);
   await followWith(eraseAccountFiles, { userId, fileIds: files.rows.map(({ id }) => id) });
 }
 

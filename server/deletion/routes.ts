@@ -6,7 +6,8 @@ import type { Dependencies } from '../dependencies';
 import { readInput } from '../http/readInput';
 import { withFollowUps } from '../jobs/followUps';
 import { addToLedger } from '../ledger/ledger';
-import { deleteAccount, wasDeleted } from './deleteAccount';
+import { wasDeleted } from '../accounts/deletedAccounts';
+import { deleteAccount } from './deleteAccount';
 
 export function deletionRoutes(app: FastifyInstance, dependencies: Dependencies) {
   app.delete('/account', async ({ user, body }) => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { aBirthStory, aCareEntry, aCycleDay, aMemory } from '@plumlet/core/test/builders';
 
-import { folderOfFile, removeFolder } from '../media/storage';
+import { mediaFolder } from '../files/keys';
 import { aChange } from '../test/Caller';
 import { testServer } from '../test/testServer';
 import { jsonIn, namesIn, unzip } from './test/unzip';
@@ -103,7 +103,7 @@ describe('the media', () => {
     const owner = await server.anOwner();
     const id = await owner.uploadPhoto();
     await owner.write('memory', aMemory({ mediaIds: [id] }));
-    await removeFolder(folderOfFile(server.dependencies.settings.mediaDir, id));
+    await server.dependencies.files.removeFolder(mediaFolder(id));
 
     const files = await exportOf(owner);
 

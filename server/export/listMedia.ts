@@ -1,11 +1,13 @@
-import { stat } from 'node:fs/promises';
-
 import type { MediaKind } from '@plumlet/core/api/media';
 import { mediaPath } from '@plumlet/core/export/names';
+import pLimit from 'p-limit';
 
 import { OWN_SPACES, type Transaction } from '../database/transactions';
-import { pathOfFile } from '../media/storage';
+import type { FileStore } from '../files/FileStore';
+import { mediaKey } from '../files/keys';
 import type { ZipEntry } from './zipStream';
+
+const LOOKUPS_AT_ONCE = 32;
 
 export interface ExportedFile {
   id: string;
@@ -36,19 +38,16 @@ const FILES = `
 
 type FileRow = Omit<ExportedFile, 'entry'> & { kind: MediaKind | null };
 
-export async function listMedia(transaction: Transaction, mediaDir: string) {
+export async function listMedia(transaction: Transaction, files: FileStore) {
   const { rows } = await transaction.query<FileRow>(FILES);
-  return Promise.all(rows.map((row) => findOnDisk(row, mediaDir)));
+  const limit = pLimit(LOOKUPS_AT_ONCE);
+  return Promise.all(rows.map((row) => limit(findInStore, files, row)));
 }
 
-async function findOnDisk({ kind, ...file }: FileRow, mediaDir: string): Promise<ExportedFile> {
+async function findInStore(files: FileStore, { kind, ...file }: FileRow): Promise<ExportedFile> {
   if (!kind) return { ...file, entry: null };
-  const source = pathOfFile(mediaDir, file.id, 'full');
-  try {
-    const { size } = await stat(source);
-    return { ...file, entry: { name: mediaPath({ ...file, kind }), source, size } };
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
-    return { ...file, entry: null };
-  }
+  const key = mediaKey(file.id, 'full');
+  const stored = await files.stat(key);
+  const name = mediaPath({ ...file, kind });
+  return { ...file, entry: stored && { name, size: stored.size, open: () => files.read(key) } };
 }

@@ -7,7 +7,6 @@ import pLimit from 'p-limit';
 
 import type { Dependencies } from '../dependencies';
 import { countTry, type RateLimit } from '../http/rateLimits';
-import { withScratchFolder } from '../media/storage';
 import { writeExport } from './writeExport';
 import { zipStream } from './zipStream';
 
@@ -15,14 +14,14 @@ const EXPORTS_BY_USER: RateLimit = { name: 'export', tries: 10, minutes: 10 };
 const STALLED_AFTER_MS = 5 * 60_000;
 
 export function exportRoutes(app: FastifyInstance, dependencies: Dependencies) {
-  const { pool, settings } = dependencies;
+  const { pool, scratch } = dependencies;
   // Writing an export takes a connection for a second or so. Most of the pool stays free for sync.
-  const inTurn = pLimit(2);
+  const twoAtATime = pLimit(2);
 
   app.get('/export', { compress: false, exposeHeadRoute: false }, async ({ user }, reply) => {
     await countTry(pool, EXPORTS_BY_USER, user.id);
-    await withScratchFolder(settings.mediaDir, async (folder) => {
-      const entries = await inTurn(() => writeExport(dependencies, user.id, folder));
+    await scratch.withFolder(async (folder) => {
+      const entries = await twoAtATime(() => writeExport(dependencies, user.id, folder));
       const { stream, length } = await zipStream(entries);
       reply.raw.setTimeout(STALLED_AFTER_MS, () => reply.raw.destroy());
       void reply

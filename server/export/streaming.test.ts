@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { readdir, truncate } from 'node:fs/promises';
 import { get } from 'node:http';
 import { finished } from 'node:stream/promises';
 import { setTimeout } from 'node:timers/promises';
 
-import { folderOfFile, incomingFolder, pathOfFile, removeFolder } from '../media/storage';
+import { mediaFolder, mediaKey } from '../files/keys';
+import { scratchFiles } from '../test/slowUpload';
 import { testServer } from '../test/testServer';
 
 const server = testServer();
@@ -12,21 +12,23 @@ const server = testServer();
 const MORE_THAN_SOCKETS_BUFFER = 30_000_000;
 const ZIP64_END_SIGNATURE = Buffer.from('PK\x06\x06');
 
-const mediaDir = () => server.dependencies.settings.mediaDir;
-
 /** An export whose client has had the headers and reads no further. */
 async function aStalledExport() {
   const owner = await server.anOwner();
   const fileIds = [await owner.uploadPhoto(), await owner.uploadPhoto()];
-  for (const id of fileIds)
-    await truncate(pathOfFile(mediaDir(), id, 'full'), MORE_THAN_SOCKETS_BUFFER);
+  for (const id of fileIds) {
+    await server.dependencies.files.put(
+      mediaKey(id, 'full'),
+      Buffer.alloc(MORE_THAN_SOCKETS_BUFFER),
+    );
+  }
   const headers = { authorization: `Bearer ${owner.token}` };
   const [response] = await once(get(`${server.url}/export`, { headers }), 'response');
   return { response, fileIds };
 }
 
 async function scratchFoldersOnceSettled() {
-  const list = () => readdir(incomingFolder(mediaDir()));
+  const list = () => scratchFiles(server.dependencies.settings);
   for (let tries = 0; tries < 500 && (await list()).length > 0; tries++) await setTimeout(10);
   return list();
 }
@@ -66,7 +68,7 @@ it('clears its working files when the client leaves', async () => {
 it('breaks off, and doesn’t pass for whole, when a file goes midway', async () => {
   const { response, fileIds } = await aStalledExport();
 
-  for (const id of fileIds) await removeFolder(folderOfFile(mediaDir(), id));
+  for (const id of fileIds) await server.dependencies.files.removeFolder(mediaFolder(id));
 
   await expect(finished(response.resume())).rejects.toMatchObject({ message: 'aborted' });
 });

@@ -11,7 +11,7 @@ import type { ZipEntry } from './zipStream';
 
 /** Writes all that a user may see, as of one moment, and lists the files of their zip. */
 export function writeExport(
-  { pool, settings }: Dependencies,
+  { pool, files }: Dependencies,
   userId: string,
   scratchFolder: string,
 ): Promise<ZipEntry[]> {
@@ -27,7 +27,7 @@ export function writeExport(
     await writeJson('bookOrder', await readBookOrders(transaction, userId));
 
     return actAs(transaction, userId, async () => {
-      const media = await listMedia(transaction, settings.mediaDir);
+      const media = await listMedia(transaction, files);
       await writeJson(
         'media',
         media.map(({ entry, ...file }) => ({ ...file, path: entry?.name ?? null })),

@@ -1,16 +1,13 @@
-import { createReadStream, type ReadStream } from 'node:fs';
-import type { PassThrough } from 'node:stream';
+import type { PassThrough, Readable } from 'node:stream';
 
 import { ZipFile } from 'yazl';
-
-const CHUNK_BYTES = 512 * 1024;
 
 export interface ZipEntry {
   /** Its path inside the zip. */
   name: string;
-  /** Its path on disk. */
-  source: string;
   size: number;
+  /** Called when its turn comes. Null if the file has been removed by then. */
+  open: () => Promise<Readable | null>;
 }
 
 /**
@@ -20,17 +17,22 @@ export interface ZipEntry {
 export async function zipStream(entries: ZipEntry[]) {
   const zip = new ZipFile();
   const stream = zip.outputStream as PassThrough;
-  let reading: ReadStream | undefined;
-  zip.on('error', (error: Error) => stream.destroy(error));
+  let reading: Readable | null = null;
+  const fail = (error: Error) => stream.destroy(error);
+  zip.on('error', fail);
   stream.on('close', () => reading?.destroy());
 
-  for (const { name, source, size } of entries) {
-    zip.addReadStreamLazy(name, { size, compress: false }, (provide) => {
-      if (stream.destroyed) return;
-      reading = createReadStream(source, { highWaterMark: CHUNK_BYTES }).on('error', (error) =>
-        stream.destroy(error),
-      );
-      provide(null, reading);
+  async function startReading({ open }: ZipEntry) {
+    reading = await open();
+    if (!reading) throw new Error('A file was removed during its export');
+    // The client may have left while the file was being opened.
+    if (stream.destroyed) reading.destroy();
+    return reading.on('error', fail);
+  }
+
+  for (const entry of entries) {
+    zip.addReadStreamLazy(entry.name, { size: entry.size, compress: false }, (provide) => {
+      startReading(entry).then((content) => provide(null, content), fail);
     });
   }
 

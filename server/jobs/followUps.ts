@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { inTransaction, type Transaction } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 
-/** The database and the media folder. */
-export type Storage = Pick<Dependencies, 'pool' | 'settings'>;
+/** The database and the file store. */
+export type Storage = Pick<Dependencies, 'pool' | 'files'>;
 
-/** A job for work on disk that must follow a commit. */
+/** A job for work on files that must follow a commit. */
 export interface FollowUp<Payload> {
   name: string;
   run: (payload: Payload, storage: Storage) => Promise<void>;

@@ -1,12 +1,10 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import type { Parting } from '@plumlet/core/api/family';
 import type { Kind } from '@plumlet/core/records/kinds';
 
 import type { Transaction } from '../database/transactions';
+import { readBytes, type FileStore } from '../files/FileStore';
+import { LEDGER_ROOT, ledgerKey } from '../files/keys';
 import type { FollowUp, Operation, Storage } from '../jobs/followUps';
-import { publishFolder, withScratchFolder } from '../media/storage';
 
 /** A record that left the family's space, by turning private or being deleted. */
 export interface Withdrawal {
@@ -30,12 +28,10 @@ export interface LedgerEntry {
   event: LedgerEvent;
 }
 
-const EVENT_FILE = 'event.json';
-
-/** The ledger lives outside the database, so that it outlasts one that is put back in time. */
-export const ledgerFolder = (mediaDir: string) => path.join(mediaDir, 'ledger');
-
-/** The entry reaches the disk only after the commit: replaying what never happened would lose data. */
+/**
+ * The ledger is in the file store, so that restoring the database doesn't roll it back. An entry is
+ * stored only after the commit: replaying what never happened would lose data.
+ */
 export async function addToLedger({ transaction, followWith }: Operation, event: LedgerEvent) {
   const { rows } = await transaction.query<{ name: string }>(
     `INSERT INTO ledger VALUES (
@@ -47,23 +43,22 @@ export async function addToLedger({ transaction, followWith }: Operation, event:
 
 export const writeLedgerEntry: FollowUp<LedgerEntry> = {
   name: 'writeLedgerEntry',
-  run: ({ name, event }, { settings: { mediaDir } }) =>
-    withScratchFolder(mediaDir, async (scratch) => {
-      await writeFile(path.join(scratch, EVENT_FILE), JSON.stringify(event));
-      await publishFolder(scratch, path.join(ledgerFolder(mediaDir), name));
-    }),
+  run: ({ name, event }, { files }) =>
+    files.put(ledgerKey(name), Buffer.from(JSON.stringify(event))),
 };
 
-/** The entries on disk that this database has never seen, oldest first. */
-export async function* entriesToReplay({ pool, settings }: Storage): AsyncGenerator<LedgerEntry> {
-  const folder = ledgerFolder(settings.mediaDir);
+export const hasLedger = async (files: FileStore) => (await files.list('')).includes(LEDGER_ROOT);
+
+/** The stored entries that this database has never seen, oldest first. */
+export async function* entriesToReplay({ pool, files }: Storage): AsyncGenerator<LedgerEntry> {
   const { rows } = await pool.query<{ name: string }>(
     'SELECT unnest($1::text[]) AS name EXCEPT SELECT name FROM ledger',
-    [(await readdir(folder)).filter((name) => !name.startsWith('.'))],
+    [await files.list(LEDGER_ROOT)],
   );
   for (const name of rows.map((row) => row.name).sort()) {
-    const text = await readFile(path.join(folder, name, EVENT_FILE), 'utf8');
-    yield { name, event: JSON.parse(text) as LedgerEvent };
+    const json = await readBytes(files, ledgerKey(name));
+    // A crash, or a copy made at that instant, can leave an entry's folder without its file.
+    if (json) yield { name, event: JSON.parse(json.toString()) as LedgerEvent };
   }
 }
 

@@ -1,17 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, utimes, writeFile } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { aMemory } from '@plumlet/core/test/builders';
-import { subHours } from 'date-fns/subHours';
 import sharp from 'sharp';
 
+import { mediaKey } from '../files/keys';
 import { aJpeg } from '../test/pictures';
-import { isReceivingFile, openRequest, scratchFiles, slowUpload } from '../test/slowUpload';
+import {
+  isReceivingFile,
+  openRequest,
+  scratchFiles,
+  scratchRoot,
+  slowUpload,
+} from '../test/slowUpload';
 import { testServer } from '../test/testServer';
 import { until } from '../test/until';
-import { clearAbandonedUploads } from './clearAbandonedUploads';
-import { folderOfFile, incomingFolder, pathOfFile } from './storage';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -26,8 +30,6 @@ beforeEach(async () => {
   owner = await server.anOwner();
   settings = server.dependencies.settings;
 });
-
-const inIncoming = (...names) => path.join(incomingFolder(settings.mediaDir), ...names);
 
 it('refuses an oversize file before its sender has finished', async () => {
   const upload = slowUpload(owner);
@@ -78,7 +80,7 @@ it.each([
 it('tells the phone to try again when the disk refuses the file', async () => {
   const upload = slowUpload(owner);
   const scratch = await until(async () => (await scratchFiles(settings))[0]);
-  await mkdir(inIncoming(scratch, 'upload'));
+  await mkdir(path.join(scratchRoot(settings), scratch, 'upload'));
 
   await upload.begin(Buffer.alloc(20 * MEGABYTE));
 
@@ -91,8 +93,7 @@ describe('a file that a killed server put in place but never recorded', () => {
   beforeEach(async () => {
     id = randomUUID();
     await owner.write('memory', aMemory({ mediaIds: [id] }));
-    await mkdir(folderOfFile(settings.mediaDir, id), { recursive: true });
-    await writeFile(pathOfFile(settings.mediaDir, id, 'full'), 'left behind');
+    await server.dependencies.files.put(mediaKey(id, 'full'), Buffer.from('left behind'));
   });
 
   it('is not served', async () => {
@@ -105,16 +106,4 @@ describe('a file that a killed server put in place but never recorded', () => {
     const { body } = await owner.get(`/media/${id}`);
     expect(await sharp(body).metadata()).toMatchObject({ format: 'jpeg' });
   });
-});
-
-it('clears after a day what a killed server left behind', async () => {
-  for (const hours of [23, 25]) {
-    const time = subHours(new Date(), hours);
-    await mkdir(inIncoming(`${hours} hours old`));
-    await utimes(inIncoming(`${hours} hours old`), time, time);
-  }
-
-  await clearAbandonedUploads.run(undefined, server.dependencies);
-
-  expect(await scratchFiles(settings)).toEqual(['23 hours old']);
 });

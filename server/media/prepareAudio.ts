@@ -1,5 +1,4 @@
-import { readFile, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { readFile } from 'node:fs/promises';
 
 import { MAX_UPLOAD_MEGABYTES } from '@plumlet/core/api/media';
 import { MAX_RECORDING_MS } from '@plumlet/core/records/memory';
@@ -17,6 +16,7 @@ import {
 } from 'mediabunny';
 
 import { Refusal } from '../http/refusals';
+import type { PreparedFile } from './PreparedFile';
 
 // An encoder pads both ends, and a busy phone stops a moment after it is told to.
 const LONGEST_SECONDS = MAX_RECORDING_MS / 1000 + 10;
@@ -38,8 +38,8 @@ const damaged = () => new Refusal(415, 'unreadable', 'This recording is cut off 
 const tooLong = () =>
   new Refusal(413, 'too_large', `A recording can last up to ${MAX_RECORDING_MS / 60_000} minutes.`);
 
-/** Parses an upload, and writes its sound alone into `folder`. No tag comes along, so no location. */
-export async function prepareAudio(upload: string, folder: string) {
+/** Parses an upload, and returns its sound alone. No tag comes along, so no location. */
+export async function prepareAudio(upload: string): Promise<PreparedFile> {
   const file = await readFile(upload);
   const input = new Input({ source: new BufferSource(file), formats: [MP4] });
   await input.getFormat().catch(() => Promise.reject(notM4a()));
@@ -47,7 +47,7 @@ export async function prepareAudio(upload: string, folder: string) {
   const bytes = await soundTrackOf(input)
     .then(copyIntoNewFile)
     .catch((error: unknown) => Promise.reject(error instanceof Refusal ? error : damaged()));
-  await writeFile(path.join(folder, 'full'), bytes);
+  return { full: bytes };
 }
 
 /** An MP4 is a row of boxes that state their sizes. The parser would quietly take what is left. */

@@ -1,11 +1,9 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
-
-import { MAX_UPLOAD_MEGAPIXELS, MEDIA_SIZES, PHOTO_EDGES } from '@plumlet/core/api/media';
+import { MAX_UPLOAD_MEGAPIXELS, PHOTO_EDGES, type MediaSize } from '@plumlet/core/api/media';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { Refusal } from '../http/refusals';
+import type { PreparedFile } from './PreparedFile';
 
 const JPEG_QUALITY = { full: 92, thumb: 78 };
 
@@ -16,8 +14,8 @@ function refuseAsUnreadable(): never {
   throw new Refusal(415, 'unreadable', 'This file isn’t a photo that we can read.');
 }
 
-/** Decodes an upload, and writes each size into `folder`: upright, in sRGB, with no metadata. */
-export async function preparePhoto(upload: string, folder: string) {
+/** Decodes an upload, and returns each size: upright, in sRGB, with no metadata. */
+export async function preparePhoto(upload: string): Promise<PreparedFile> {
   const { format, compression, width, height } = await sharp(upload, { limitInputPixels: false })
     .metadata()
     .catch(refuseAsUnreadable);
@@ -33,14 +31,15 @@ export async function preparePhoto(upload: string, folder: string) {
     );
   }
 
-  for (const size of MEDIA_SIZES) {
-    const edge = PHOTO_EDGES[size];
-    const jpeg = sharp(upload, { failOn: 'error' })
-      .autoOrient()
-      .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: JPEG_QUALITY[size] });
-    const bytes = await twoAtATime(() => jpeg.toBuffer()).catch(refuseAsUnreadable);
-    await writeFile(path.join(folder, size), bytes);
-  }
+  return { full: await encode(upload, 'full'), thumb: await encode(upload, 'thumb') };
+}
+
+function encode(upload: string, size: MediaSize): Promise<Buffer> {
+  const edge = PHOTO_EDGES[size];
+  const jpeg = sharp(upload, { failOn: 'error' })
+    .autoOrient()
+    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY[size] });
+  return twoAtATime(() => jpeg.toBuffer()).catch(refuseAsUnreadable);
 }

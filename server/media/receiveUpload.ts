@@ -1,4 +1,3 @@
-import { mkdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { MEDIA_KINDS } from '@plumlet/core/api/media';
@@ -8,13 +7,15 @@ import { object, string } from 'yup';
 
 import { asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
+import type { FileStore } from '../files/FileStore';
+import { mediaFolder, mediaKey } from '../files/keys';
 import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
 import { kindOfStoredFile, reserveFiles } from '../records/fileRows';
 import { prepareAudio } from './prepareAudio';
+import type { PreparedFile } from './PreparedFile';
 import { preparePhoto } from './preparePhoto';
 import { saveForm } from './saveForm';
-import { folderOfFile, publishFolder, withScratchFolder } from './storage';
 
 const PREPARERS = { photo: preparePhoto, audio: prepareAudio };
 
@@ -24,24 +25,30 @@ const fieldsSchema = object({
 });
 
 /** Stores an upload and returns its id. A repeat leaves the first copy as it is. */
-export function receiveUpload(request: FastifyRequest, { pool, settings }: Dependencies) {
-  return withScratchFolder(settings.mediaDir, async (scratch) => {
-    const [upload, prepared] = [path.join(scratch, 'upload'), path.join(scratch, 'prepared')];
+export function receiveUpload(request: FastifyRequest, { pool, files, scratch }: Dependencies) {
+  return scratch.withFolder(async (folder) => {
+    const upload = path.join(folder, 'upload');
     const { id, kind } = readInput(fieldsSchema, await saveForm(request, upload));
-    await mkdir(prepared);
-    await PREPARERS[kind](upload, prepared);
-    const { size } = await stat(path.join(prepared, 'full'));
+    const prepared = await PREPARERS[kind](upload);
 
     await asUser(pool, request.user.id, async (transaction) => {
       await reserveFiles(transaction, [id]);
       const claim = await transaction.query(
         `UPDATE files SET kind = $2, bytes = $3, stored_at = now()
          WHERE id = $1 AND stored_at IS NULL`,
-        [id, kind, size],
+        [id, kind, prepared.full.byteLength],
       );
-      if (claim.rowCount) await publishFolder(prepared, folderOfFile(settings.mediaDir, id));
+      if (claim.rowCount) await storeFile(files, id, prepared);
       else if (!(await kindOfStoredFile(transaction, id))) throw notFound();
     });
     return id;
   });
+}
+
+async function storeFile(files: FileStore, id: string, { full, thumb }: PreparedFile) {
+  // A crash or a restore may have left another upload here, with its thumbnail and crops.
+  await files.removeFolder(mediaFolder(id));
+  if (thumb) await files.put(mediaKey(id, 'thumb'), thumb);
+  // Last, since a restore takes it to mean that the upload is complete.
+  await files.put(mediaKey(id, 'full'), full);
 }

@@ -6,24 +6,24 @@ import { object, string } from 'yup';
 
 import { asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
+import { mediaFolder, mediaKey } from '../files/keys';
 import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
+import { sendFile } from '../http/sendFile';
 import { kindOfStoredFile } from '../records/fileRows';
 import { receiveUpload } from './receiveUpload';
-import { sendFile } from './sendFile';
-import { pathOfFile, storageKeyOf } from './storage';
 
 const downloadQuery = object({ size: string().oneOf(MEDIA_SIZES).default('full') });
 
 export function mediaRoutes(app: FastifyInstance, dependencies: Dependencies) {
-  const { pool, settings } = dependencies;
+  const { pool, files } = dependencies;
 
   app.register(multipart, {
     limits: { fileSize: MAX_UPLOAD_MEGABYTES * 1024 * 1024, files: 1, fields: 8, fieldSize: 200 },
   });
 
   app.post('/media', async (request) => ({
-    storageKey: storageKeyOf(await receiveUpload(request, dependencies)),
+    storageKey: mediaFolder(await receiveUpload(request, dependencies)),
   }));
 
   app.get<{ Params: { id: string } }>('/media/:id', async (request, reply) => {
@@ -34,6 +34,6 @@ export function mediaRoutes(app: FastifyInstance, dependencies: Dependencies) {
       kindOfStoredFile(transaction, id),
     );
     if (!kind) throw notFound();
-    return sendFile(reply, pathOfFile(settings.mediaDir, id, size), CONTENT_TYPES[kind]);
+    return sendFile(reply, files, mediaKey(id, size), CONTENT_TYPES[kind]);
   });
 }

@@ -11,7 +11,7 @@ import { tokenHashOf } from '../accounts/sessions';
 import { asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { readInput } from '../http/readInput';
-import { takeFromOutbox } from './outbox';
+import { takeFromOutbox } from '../pushGateway/outbox';
 import { stillWanted } from './stillWanted';
 
 const collectBody = object({ timeZone: string().max(100) });

@@ -1,9 +1,7 @@
-import { existsSync } from 'node:fs';
-
 import { aMemory } from '@plumlet/core/test/builders';
 
-import { folderOfFile } from '../media/storage';
 import { anEdit, at } from '../test/Caller';
+import { isStored } from '../test/isStored';
 import { testServer } from '../test/testServer';
 import { purgeAfterDays } from './test/purgeAfterDays';
 
@@ -15,9 +13,6 @@ beforeEach(async () => {
   photoId = await owner.uploadPhoto();
   memory = await owner.write('memory', aMemory({ type: 'photo', mediaIds: [photoId] }));
 });
-
-const photoIsOnDisk = () =>
-  existsSync(folderOfFile(server.dependencies.settings.mediaDir, photoId));
 
 async function edit(fields, minute) {
   memory = anEdit(memory, fields, at(minute));
@@ -31,7 +26,7 @@ describe('a deleted memory', () => {
     await purgeAfterDays(server, 29);
 
     expect(await owner.sees('memory')).toHaveLength(1);
-    expect(photoIsOnDisk()).toBe(true);
+    expect(await isStored(server, photoId)).toBe(true);
   });
 
   it('then reaches its author’s phone as a tombstone', async () => {
@@ -45,7 +40,7 @@ describe('a deleted memory', () => {
   it('takes its files with it', async () => {
     await purgeAfterDays(server, 30);
 
-    expect(photoIsOnDisk()).toBe(false);
+    expect(await isStored(server, photoId)).toBe(false);
     expect((await owner.get(`/media/${photoId}`)).status).toBe(404);
   });
 
@@ -54,7 +49,7 @@ describe('a deleted memory', () => {
 
     await purgeAfterDays(server, 30);
 
-    expect(photoIsOnDisk()).toBe(true);
+    expect(await isStored(server, photoId)).toBe(true);
   });
 
   it('loses its files without a wait when it is deleted for good', async () => {
@@ -62,7 +57,7 @@ describe('a deleted memory', () => {
 
     await purgeAfterDays(server, 0);
 
-    expect(photoIsOnDisk()).toBe(false);
+    expect(await isStored(server, photoId)).toBe(false);
   });
 
   it('stays whole once it is restored', async () => {
@@ -71,7 +66,7 @@ describe('a deleted memory', () => {
     await purgeAfterDays(server, 90);
 
     expect(await owner.sees('memory')).toHaveLength(1);
-    expect(photoIsOnDisk()).toBe(true);
+    expect(await isStored(server, photoId)).toBe(true);
   });
 
   it('gets 30 new days when it is deleted again', async () => {
@@ -93,13 +88,13 @@ describe('a photo that was taken out of its memory', () => {
   it('waits for a phone that may still list it', async () => {
     await purgeAfterDays(server, 29);
 
-    expect(photoIsOnDisk()).toBe(true);
+    expect(await isStored(server, photoId)).toBe(true);
   });
 
   it('goes after 30 days', async () => {
     await purgeAfterDays(server, 30);
 
-    expect(photoIsOnDisk()).toBe(false);
+    expect(await isStored(server, photoId)).toBe(false);
   });
 
   it('stays once it is listed again', async () => {
@@ -107,6 +102,6 @@ describe('a photo that was taken out of its memory', () => {
 
     await purgeAfterDays(server, 90);
 
-    expect(photoIsOnDisk()).toBe(true);
+    expect(await isStored(server, photoId)).toBe(true);
   });
 });

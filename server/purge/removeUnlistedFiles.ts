@@ -1,6 +1,7 @@
 import { inTransaction, type Transaction } from '../database/transactions';
+import type { FileStore } from '../files/FileStore';
+import { mediaFolder } from '../files/keys';
 import type { Job } from '../jobs/job';
-import { folderOfFile, removeFolder } from '../media/storage';
 
 /** A phone that has been offline may yet send an edit that lists the file. */
 const DAYS_KEPT_UNLISTED = 30;
@@ -11,7 +12,7 @@ const IS_LISTED = 'EXISTS (SELECT FROM record_files WHERE file_id = files.id)';
 export const removeUnlistedFiles: Job = {
   name: 'removeUnlistedFiles',
   schedule: '40 * * * *',
-  async run(_payload, { pool, settings }) {
+  async run(_payload, { pool, files }) {
     await pool.query(
       `UPDATE files SET expires_at = NULL WHERE expires_at IS NOT NULL AND ${IS_LISTED}`,
     );
@@ -22,14 +23,12 @@ export const removeUnlistedFiles: Job = {
 
     let removedCount: number;
     do {
-      removedCount = await inTransaction(pool, (transaction) =>
-        removeExpired(transaction, settings.mediaDir),
-      );
+      removedCount = await inTransaction(pool, (transaction) => removeExpired(transaction, files));
     } while (removedCount > 0);
   },
 };
 
-async function removeExpired(transaction: Transaction, mediaDir: string): Promise<number> {
+async function removeExpired(transaction: Transaction, files: FileStore): Promise<number> {
   const expired = await transaction.query<{ id: string }>(
     `SELECT id FROM files WHERE expires_at <= now() AND NOT ${IS_LISTED}
      LIMIT ${FILES_AT_A_TIME} FOR UPDATE SKIP LOCKED`,
@@ -39,6 +38,6 @@ async function removeExpired(transaction: Transaction, mediaDir: string): Promis
     `DELETE FROM files WHERE id = ANY($1) AND NOT ${IS_LISTED} RETURNING id`,
     [expired.rows.map(({ id }) => id)],
   );
-  for (const { id } of removed.rows) await removeFolder(folderOfFile(mediaDir, id));
+  for (const { id } of removed.rows) await files.removeFolder(mediaFolder(id));
   return removed.rows.length;
 }

@@ -1,19 +1,16 @@
-import { existsSync } from 'node:fs';
-
 import { inTransaction, type Transaction } from '../database/transactions';
 import { withFollowUps, type Storage } from '../jobs/followUps';
 import { SetupError } from '../settings';
-import { entriesToReplay, ledgerFolder, markReplayed } from '../ledger/ledger';
-import { eraseUnclaimedFiles, matchRowsToDisk } from './reconcileFiles';
+import { entriesToReplay, hasLedger, markReplayed } from '../ledger/ledger';
+import { eraseUnclaimedFiles, matchRowsToStore } from './reconcileFiles';
 import { replay } from './replay';
 
 const DAYS_TO_CLAIM_FILES = 30;
 
 /** Readies a database that came from a backup, while no server is running. Safe to repeat. */
 export async function finishRestore(storage: Storage) {
-  const ledger = ledgerFolder(storage.settings.mediaDir);
-  if (!existsSync(ledger)) {
-    throw new SetupError(`There is no ledger at ${ledger}. Put the media folder back first.`);
+  if (!(await hasLedger(storage.files))) {
+    throw new SetupError('There is no ledger among the stored files. Put them back first.');
   }
 
   let replayedCount = 0;
@@ -24,7 +21,7 @@ export async function finishRestore(storage: Storage) {
     });
     replayedCount++;
   }
-  const missingFileCount = await matchRowsToDisk(storage);
+  const missingFileCount = await matchRowsToStore(storage);
   // Last, so that the rows which the replay wrote also count as older than the restore.
   await inTransaction(storage.pool, beginEpoch);
   return { replayedCount, missingFileCount };

@@ -1,13 +1,15 @@
 import { countOf } from '@plumlet/core/calendar/wording';
 
 import { openDatabase } from '../database/openDatabase';
+import { openFiles } from '../files/openFiles';
 import { readSettings, SetupError } from '../settings';
 import { finishRestore } from './finishRestore';
 
 async function main() {
   const settings = readSettings(process.env);
+  const { files } = await openFiles(settings);
   const pool = await openDatabase(settings.databaseUrl);
-  const { replayedCount, missingFileCount } = await finishRestore({ pool, settings });
+  const { replayedCount, missingFileCount } = await finishRestore({ pool, files });
   await pool.end();
 
   console.log(`Replayed ${countOf(replayedCount, 'ledger entry', 'ledger entries')}.`);

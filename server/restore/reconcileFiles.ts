@@ -1,18 +1,24 @@
-import { existsSync } from 'node:fs';
-import { readdir, stat } from 'node:fs/promises';
-import path from 'node:path';
-
+import { MEDIA_SIZES } from '@plumlet/core/api/media';
 import { subDays } from 'date-fns/subDays';
+import pLimit from 'p-limit';
 
-import { eraseFilesWithoutRows } from '../deletion/eraseFiles';
+import type { FileStore } from '../files/FileStore';
+import { MEDIA_ROOT, mediaKey } from '../files/keys';
 import type { Storage } from '../jobs/followUps';
 import type { Job } from '../jobs/job';
-import { pathOfFile } from '../media/storage';
+import { eraseFilesWithoutRows } from '../media/eraseFilesWithoutRows';
 
 const FILES_AT_A_TIME = 10_000;
 
-/** Makes each file's row say whether its bytes are on disk. Returns how many are not. */
-export async function matchRowsToDisk({ pool, settings }: Storage): Promise<number> {
+const sixteenAtATime = pLimit(16);
+
+async function filterIds(ids: string[], test: (id: string) => Promise<boolean>) {
+  const results = await Promise.all(ids.map((id) => sixteenAtATime(test, id)));
+  return ids.filter((_id, index) => results[index]);
+}
+
+/** Makes each file's row say whether the store has its bytes. Returns how many it lacks. */
+export async function matchRowsToStore({ pool, files }: Storage): Promise<number> {
   async function idsAfter(lastId?: string) {
     const { rows } = await pool.query<{ id: string }>(
       `SELECT id FROM files WHERE kind IS NOT NULL AND ($1::uuid IS NULL OR id > $1)
@@ -24,7 +30,7 @@ export async function matchRowsToDisk({ pool, settings }: Storage): Promise<numb
 
   let missingCount = 0;
   for (let ids = await idsAfter(); ids.length > 0; ids = await idsAfter(ids.at(-1))) {
-    const missing = ids.filter((id) => !existsSync(pathOfFile(settings.mediaDir, id, 'full')));
+    const missing = await filterIds(ids, async (id) => !(await files.stat(mediaKey(id, 'full'))));
     await pool.query(
       `UPDATE files SET stored_at = CASE WHEN id <> ALL($2) THEN now() END
        WHERE id = ANY($1) AND (stored_at IS NULL) <> (id = ANY($2))`,
@@ -39,15 +45,19 @@ export async function matchRowsToDisk({ pool, settings }: Storage): Promise<numb
 export const eraseUnclaimedFiles: Job = {
   name: 'eraseUnclaimedFiles',
   async run(_payload, storage) {
-    const root = path.join(storage.settings.mediaDir, 'files');
-    for (const prefix of existsSync(root) ? await readdir(root) : []) {
-      const ids = [];
-      for (const id of await readdir(path.join(root, prefix))) {
-        // An upload is on disk a moment before its row is committed.
-        const { mtime } = await stat(path.join(root, prefix, id));
-        if (mtime < subDays(new Date(), 1)) ids.push(id);
-      }
-      await eraseFilesWithoutRows(storage, ids);
+    const { files } = storage;
+    for (const prefix of await files.list(MEDIA_ROOT)) {
+      const ids = await files.list(`${MEDIA_ROOT}/${prefix}`);
+      // An upload is in the store a moment before its row is committed.
+      await eraseFilesWithoutRows(storage, await filterIds(ids, (id) => isOverADayOld(files, id)));
     }
   },
 };
+
+async function isOverADayOld(files: FileStore, id: string) {
+  for (const size of MEDIA_SIZES) {
+    const file = await files.stat(mediaKey(id, size));
+    if (file) return file.modifiedAt < subDays(new Date(), 1);
+  }
+  return false;
+}

@@ -1,5 +1,6 @@
 import type { Transaction } from '../database/transactions';
-import { deleteAccount, wasDeleted } from '../deletion/deleteAccount';
+import { wasDeleted } from '../accounts/deletedAccounts';
+import { deleteAccount } from '../deletion/deleteAccount';
 import { familyOf, partnerOf } from '../family/families';
 import { joinFamily } from '../family/joinFamily';
 import { partFromFamily } from '../family/partFromFamily';
@@ -8,7 +9,7 @@ import type { Operation } from '../jobs/followUps';
 import { selectRows, writeRows } from '../records/recordRows';
 import { lostTombstone, madePrivate } from '../records/versions';
 import type { LedgerEvent, Withdrawal } from '../ledger/ledger';
-import { holdPlaceOf } from './lostAccounts';
+import { holdPlaceOf } from '../accounts/lostAccounts';
 
 /** Does again what happened after the backup. */
 export async function replay(operation: Operation, event: LedgerEvent) {

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import http from 'node:http';
+import path from 'node:path';
 import { json } from 'node:stream/consumers';
-
-import { incomingFolder } from '../media/storage';
 
 const part = (disposition) => `--edge\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n`;
 
@@ -55,10 +54,12 @@ export function slowUpload(caller) {
   };
 }
 
+export const scratchRoot = ({ mediaDir }) => path.join(mediaDir, 'incoming');
+
 /** The folders and files of the work that is under way. */
-export const scratchFiles = ({ mediaDir }) =>
+export const scratchFiles = (settings) =>
   // A folder can go while it is being listed.
-  readdir(incomingFolder(mediaDir), { recursive: true }).catch(() => scratchFiles({ mediaDir }));
+  readdir(scratchRoot(settings), { recursive: true }).catch(() => scratchFiles(settings));
 
 export const isReceivingFile = async (settings) =>
   (await scratchFiles(settings)).some((name) => name.endsWith('upload'));

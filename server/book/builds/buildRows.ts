@@ -1,9 +1,18 @@
 import type { Build } from '@plumlet/core/api/book';
+import type { Volume } from '@plumlet/core/book/types';
 import { isUuid } from '@plumlet/core/records/fields';
 
 import type { Queryable } from '../../database/transactions';
 import { notFound } from '../../http/refusals';
-import type { BuildKey } from '../storage';
+
+export interface BuildKey {
+  id: string;
+  userId: string;
+}
+
+export interface UnfinishedBuild extends BuildKey {
+  layout: Volume;
+}
 
 /** SQL: the build's maker is still in the family whose journal it holds. */
 export const MAKER_IS_IN_FAMILY = `EXISTS (
@@ -26,4 +35,31 @@ export async function findBuild(database: Queryable, { id, userId }: BuildKey): 
   );
   if (!rows[0]) throw notFound();
   return rows[0];
+}
+
+export async function findUnfinishedBuild(database: Queryable, id: string) {
+  const { rows } = await database.query<UnfinishedBuild>(
+    `SELECT id, user_id AS "userId", layout FROM book_builds WHERE id = $1 AND status = 'building'`,
+    [id],
+  );
+  return rows[0] ?? null;
+}
+
+/** False if the build has ended or been deleted. */
+export async function saveProgress(database: Queryable, id: string, progress: number) {
+  const { rowCount } = await database.query(
+    `UPDATE book_builds SET progress = $2 WHERE id = $1 AND status = 'building'`,
+    [id, progress],
+  );
+  return rowCount === 1;
+}
+
+/** False if the build has ended already or been deleted. */
+export async function endBuild(database: Queryable, id: string, status: 'ready' | 'failed') {
+  const { rowCount } = await database.query(
+    `UPDATE book_builds SET status = $2, progress = 1, layout = NULL, wanted_at = now()
+     WHERE id = $1 AND status = 'building'`,
+    [id, status],
+  );
+  return rowCount === 1;
 }

@@ -11,11 +11,12 @@ import { countTry, type RateLimit } from '../../http/rateLimits';
 import { notFound, Refusal } from '../../http/refusals';
 import { linksTo, withLinks } from '../listening/links';
 import { readBookInput } from '../readBookInput';
+import { queueBuild } from './buildBook';
 import { previewedVolume } from './previewedVolume';
 import { requireStoredFiles } from './storedFiles';
 
 const REQUESTS_BY_USER: RateLimit = { name: 'book-build', tries: 30, minutes: 60 };
-const MOST_BUILDING_AT_ONCE = 3;
+const MAX_UNFINISHED_BUILDS = 3;
 
 interface Maker {
   userId: string;
@@ -43,11 +44,15 @@ export async function requestBuild(
       await requireStoredFiles(transaction, fileIds);
       return linksTo(transaction, familyId, codedRecordings(volume, input));
     });
-    return buildOf(transaction, { userId, familyId }, withLinks(volume, tokens, settings));
+    return findOrQueueBuild(transaction, { userId, familyId }, withLinks(volume, tokens, settings));
   });
 }
 
-async function buildOf(transaction: Transaction, { userId, familyId }: Maker, volume: Volume) {
+async function findOrQueueBuild(
+  transaction: Transaction,
+  { userId, familyId }: Maker,
+  volume: Volume,
+) {
   const layout = JSON.stringify(volume);
   const key = [userId, familyId, hash('sha256', layout)];
   const existing = await transaction.query<Build>(
@@ -58,17 +63,22 @@ async function buildOf(transaction: Transaction, { userId, familyId }: Maker, vo
   );
   if (existing.rows[0]) return existing.rows[0];
 
-  const queued = await transaction.query<Build>(
+  const inserted = await transaction.query<Build>(
     `INSERT INTO book_builds (user_id, family_id, fingerprint, title, volume, page_count, layout)
      SELECT $1, $2, $3, $4, $5, $6, $7
      WHERE (SELECT count(*) FROM book_builds WHERE user_id = $1 AND status = 'building') < $8
      RETURNING id, status, progress`,
-    [...key, volume.title, volume.number, volume.pages.length, layout, MOST_BUILDING_AT_ONCE],
+    [...key, volume.title, volume.number, volume.pages.length, layout, MAX_UNFINISHED_BUILDS],
   );
-  if (queued.rows[0]) return queued.rows[0];
-  throw new Refusal(
+  const [build] = inserted.rows;
+  if (!build) throw tooManyBuilds();
+  await queueBuild(transaction, build.id);
+  return build;
+}
+
+const tooManyBuilds = () =>
+  new Refusal(
     429,
     'too_many_builds',
-    `${MOST_BUILDING_AT_ONCE} of your books are being made already. Please try again in a few minutes.`,
+    `${MAX_UNFINISHED_BUILDS} of your books are being made already. Please try again in a few minutes.`,
   );
-}

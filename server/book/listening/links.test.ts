@@ -4,7 +4,6 @@ import { asUser } from '../../database/transactions';
 import { anEdit } from '../../test/Caller';
 import { testServer } from '../../test/testServer';
 import { renderPage, textOfPage } from '../press/test/readPdf';
-import { finishedFolder, pressFileIn } from '../storage';
 import { aBuild, askForBuild, writeVoiceNote } from '../test/books';
 import { linksTo } from './links';
 
@@ -57,9 +56,9 @@ it('prints a code that plays the voice note to someone with no account', async (
   await writeVoiceNote(owner);
   await chooseVoices(owner);
   const { id } = await aBuild(owner);
-  const folder = finishedFolder(server.dependencies.settings.mediaDir, { id, userId: owner.id });
+  const { body: pdf } = await owner.get(`/book/builds/${id}/interior.pdf`);
 
-  const scanned = await scanCodeIn(pressFileIn(folder, 'interior'));
+  const scanned = await scanCodeIn(pdf);
 
   expect(scanned).toMatch(/^http:\/\/127\.0\.0\.1\/listen\/[\w-]{24}$/);
   expect(await answersAt(new URL(scanned).pathname)).toEqual(PLAYS);

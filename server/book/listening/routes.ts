@@ -2,9 +2,9 @@ import { CONTENT_TYPES } from '@plumlet/core/api/media';
 import type { FastifyInstance } from 'fastify';
 
 import type { Dependencies } from '../../dependencies';
+import { mediaKey } from '../../files/keys';
 import { notFound } from '../../http/refusals';
-import { sendFile } from '../../media/sendFile';
-import { pathOfFile } from '../../media/storage';
+import { sendFile } from '../../http/sendFile';
 import { voiceNoteAt } from './links';
 import { listeningPage, SILENT_PAGE } from './pages';
 
@@ -19,7 +19,7 @@ const PRIVATE_PAGE = {
 type ByToken = { Params: { token: string } };
 
 /** What a printed code opens. Holding the link is the only key. */
-export function listeningRoutes(app: FastifyInstance, { pool, settings }: Dependencies) {
+export function listeningRoutes(app: FastifyInstance, { pool, files }: Dependencies) {
   app.get<ByToken>('/listen/:token', async ({ params: { token } }, reply) => {
     const note = await voiceNoteAt(pool, token);
     reply.headers(PRIVATE_PAGE).type('text/html; charset=utf-8');
@@ -31,7 +31,6 @@ export function listeningRoutes(app: FastifyInstance, { pool, settings }: Depend
     const note = await voiceNoteAt(pool, token);
     reply.headers(PRIVATE_PAGE);
     if (!note) throw notFound();
-    const file = pathOfFile(settings.mediaDir, note.recordingId, 'full');
-    return sendFile(reply, file, CONTENT_TYPES.audio);
+    return sendFile(reply, files, mediaKey(note.recordingId, 'full'), CONTENT_TYPES.audio);
   });
 }

@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies';
 import { notFound, Refusal } from '../../http/refusals';
 import type { Settings } from '../../settings';
 import { findBuild, MAKER_IS_IN_FAMILY } from '../builds/buildRows';
-import type { BuildKey } from '../storage';
+import type { BuildKey } from '../builds/buildRows';
 import { checkoutUrlFor } from './signatures';
 
 /** Each holds press files that nobody has paid for. */

@@ -6,7 +6,7 @@ import { string } from 'yup';
 import type { Dependencies } from '../../dependencies';
 import { readInput } from '../../http/readInput';
 import { notFound, Refusal } from '../../http/refusals';
-import { sendPressFile } from '../storage';
+import { sendPressFile } from '../sendPressFile';
 import { advanceOrder, findOrder, type OrderRow } from './orders';
 import { isSignedBy } from './signatures';
 
@@ -31,7 +31,7 @@ function forShop(order: OrderRow) {
 }
 
 /** The print shop's side of the hand-off in docs/print-shop.md. */
-export function shopRoutes(app: FastifyInstance, { pool, settings }: Dependencies) {
+export function shopRoutes(app: FastifyInstance, { pool, files, settings }: Dependencies) {
   async function onRequest(request: FastifyRequest, reply: FastifyReply) {
     if (!settings.printShop) throw notFound();
     if (!isSignedBy(settings.printShop, request)) {
@@ -50,7 +50,7 @@ export function shopRoutes(app: FastifyInstance, { pool, settings }: Dependencie
     async ({ params }, reply) => {
       const build = printableBuild(await findOrder(pool, params.id));
       if (!build) throw notFound();
-      return sendPressFile(reply, settings.mediaDir, build, params.file);
+      return sendPressFile(reply, files, build, params.file);
     },
   );
 

@@ -1,14 +1,25 @@
-import { readdirSync } from 'node:fs';
-
 import { aPhoto } from '@plumlet/core/book/test/journals';
 
+import { readBytes } from '../../files/FileStore';
+import { openFiles } from '../../files/openFiles';
+import { aTemporaryFolder } from '../../files/test/temporaryFolder';
+import { scratchFiles } from '../../test/slowUpload';
 import { Press } from './Press';
 import { aPressRun, MEMORY_PAGE } from './test/pressing';
 import { textOfPage } from './test/readPdf';
 
-const press = new Press();
+const settings = { mediaDir: aTemporaryFolder() };
+const press = new Press(settings);
+let files;
 
+beforeAll(async () => {
+  ({ files } = await openFiles(settings));
+});
 afterAll(() => press.close());
+
+/** Half-written ones included. */
+const filesLeftBy = async (run) =>
+  [...(await files.list(run.folder)), ...(await scratchFiles(settings))].sort();
 
 describe('the press in a child process', () => {
   it('writes the two files and nothing else', async () => {
@@ -16,7 +27,7 @@ describe('the press in a child process', () => {
 
     await press.print(run);
 
-    expect(readdirSync(run.folder)).toEqual(['cover.pdf', 'interior.pdf']);
+    expect(await filesLeftBy(run)).toEqual(['cover.pdf', 'interior.pdf']);
   });
 
   it('reports each sheet as it is drawn', async () => {
@@ -35,7 +46,7 @@ describe('the press in a child process', () => {
 
     await press.print(next);
 
-    const text = await textOfPage(next.interiorPath, MEMORY_PAGE);
+    const text = await textOfPage(await readBytes(files, next.interiorKey), MEMORY_PAGE);
     expect(text).toContain('Another family');
     expect(text).not.toContain('secret');
   });
@@ -46,15 +57,22 @@ describe('the press in a child process', () => {
 
     await press.print(run);
 
-    expect(readdirSync(run.folder)).toEqual(['cover.pdf', 'interior.pdf']);
+    expect(await filesLeftBy(run)).toEqual(['cover.pdf', 'interior.pdf']);
   });
 
-  it('names a photo whose file is missing, and leaves no PDF', async () => {
+  it('names a photo whose file is missing', async () => {
     const photo = aPhoto();
     const run = aPressRun({ photos: [photo] });
 
     await expect(press.print(run)).rejects.toThrow(`Photo ${photo.id} couldn’t be cropped`);
-    expect(readdirSync(run.folder)).toEqual([]);
+  });
+
+  it('leaves nothing behind when it fails', async () => {
+    const run = aPressRun({ photos: [aPhoto()] });
+
+    await press.print(run).catch(() => {});
+
+    expect(await filesLeftBy(run)).toEqual([]);
   });
 
   it('leaves nothing behind when cancelled part way', async () => {
@@ -68,7 +86,7 @@ describe('the press in a child process', () => {
     });
 
     await expect(pressing).rejects.toMatchObject({ name: 'AbortError' });
-    expect(readdirSync(run.folder)).toEqual([]);
+    expect(await filesLeftBy(run)).toEqual([]);
   });
 
   it('leaves nothing behind when cancelled as it starts', async () => {
@@ -79,6 +97,6 @@ describe('the press in a child process', () => {
     cancellation.abort();
 
     await expect(pressing).rejects.toMatchObject({ name: 'AbortError' });
-    expect(readdirSync(run.folder)).toEqual([]);
+    expect(await filesLeftBy(run)).toEqual([]);
   });
 });

@@ -1,17 +1,17 @@
-import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import path from 'node:path';
 
 import { POINTS_PER_INCH, PRINT } from '@plumlet/core/book/printProfile';
 import type { PhotoItem, Size } from '@plumlet/core/book/types';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
-import type { PhotoFiles } from './types';
-import { writeWhole } from './writeWhole';
+import { readBytes, type FileStore } from '../../files/FileStore';
+import { cropsFolder, mediaKey } from '../../files/keys';
 
-/** Node's thread pool has four threads. */
-const MOST_AT_ONCE = 4;
+/** Half of the threads that a `Press` gives its process. The rest read and write files. */
+const MAX_CROPS_AT_ONCE = 4;
+/** How many crops are loaded or made ahead of the one being drawn. They wait in memory. */
+const LOOK_AHEAD = 12;
 const JPEG_QUALITY = 90;
 
 const atLeastOne = (pixels: number) => Math.max(1, Math.round(pixels));
@@ -19,11 +19,13 @@ const atLeastOne = (pixels: number) => Math.max(1, Math.round(pixels));
 const printPixels = (points: number) =>
   atLeastOne((points * PRINT.pixelsPerInch) / POINTS_PER_INCH);
 
-export const cropName = ({ photoId, box, focus }: PhotoItem) =>
-  `${[photoId, printPixels(box.width), printPixels(box.height), focus.x, focus.y].join('_')}.jpg`;
+export function cropKey({ photoId, box, focus }: PhotoItem) {
+  const parts = [photoId, printPixels(box.width), printPixels(box.height), focus.x, focus.y];
+  return `${cropsFolder(photoId)}/${parts.join('_')}.jpg`;
+}
 
 /** Works from the file's own size, so a photo whose record is wrong about it isn't distorted. */
-function cutFor({ box, focus }: PhotoItem, original: Size) {
+function cropGeometry({ box, focus }: PhotoItem, original: Size) {
   const pixelsPerPoint = Math.min(original.width / box.width, original.height / box.height);
   const scale = Math.min(1, PRINT.pixelsPerInch / POINTS_PER_INCH / pixelsPerPoint);
   const scaled = {
@@ -39,45 +41,56 @@ function cutFor({ box, focus }: PhotoItem, original: Size) {
 
 // sharp converts to sRGB and drops all metadata unless told otherwise. Scaling before cutting lets
 // it decode a JPEG at a fraction of its size.
-async function writeCrop(photo: PhotoItem, original: string, file: string) {
+async function makeCrop(files: FileStore, photo: PhotoItem): Promise<Buffer> {
+  const original = await readBytes(files, mediaKey(photo.photoId, 'full'));
+  if (!original) throw new Error('Its file is missing');
   const image = sharp(original).autoOrient();
-  const { scaled, region } = cutFor(photo, (await image.metadata()).autoOrient);
-  await writeWhole(file, (partial) =>
-    image
-      .resize({ ...scaled, fit: 'fill' })
-      .extract(region)
-      .flatten({ background: '#FFFFFF' })
-      .jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
-      .toFile(partial),
-  );
+  const { scaled, region } = cropGeometry(photo, (await image.metadata()).autoOrient);
+  return image
+    .resize({ ...scaled, fit: 'fill' })
+    .extract(region)
+    .flatten({ background: '#FFFFFF' })
+    .jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
+    .toBuffer();
 }
 
-/** Starts on every crop that isn't cached, several at a time and in the order given. */
-export function startCropping(photos: PhotoItem[], { photoPath, cropFolder }: PhotoFiles) {
-  const limit = pLimit(Math.min(MOST_AT_ONCE, availableParallelism()));
-  const writes = new Map<string, Promise<void>>();
-  let stopped = false;
+const limitCropping = pLimit(Math.min(MAX_CROPS_AT_ONCE, availableParallelism()));
 
-  async function cropOf(photo: PhotoItem): Promise<string> {
-    const file = path.join(cropFolder(photo.photoId), cropName(photo));
-    const write = async () => {
-      if (!stopped) await writeCrop(photo, photoPath(photo.photoId), file);
-    };
-    if (!writes.has(file) && !existsSync(file)) writes.set(file, limit(write));
-    await writes.get(file)?.catch((cause: Error) => {
-      throw new Error(`Photo ${photo.photoId} couldn’t be cropped: ${cause.message}`, { cause });
-    });
-    return file;
+async function cachedCrop(files: FileStore, photo: PhotoItem): Promise<Buffer> {
+  const cached = await readBytes(files, cropKey(photo));
+  if (cached) return cached;
+  const crop = await limitCropping(() => makeCrop(files, photo)).catch((cause: Error) => {
+    throw new Error(`Photo ${photo.photoId} couldn’t be cropped: ${cause.message}`, { cause });
+  });
+  await files.put(cropKey(photo), crop);
+  return crop;
+}
+
+/** Gets crops ready a little before they are drawn. `photos` is in the order of drawing. */
+export function startCropping(files: FileStore, photos: PhotoItem[]) {
+  const notStarted = [...photos];
+  const started = new Map<PhotoItem, Promise<Buffer>>();
+
+  function startMore() {
+    for (const photo of notStarted.splice(0, LOOK_AHEAD - started.size)) {
+      const crop = cachedCrop(files, photo);
+      // A failure is reported when its page asks for the crop.
+      crop.catch(() => {});
+      started.set(photo, crop);
+    }
   }
 
-  // A failure is reported when its page asks for the crop.
-  const all = Promise.allSettled(photos.map(cropOf));
+  function cropOf(photo: PhotoItem): Promise<Buffer> {
+    const crop = started.get(photo) ?? cachedCrop(files, photo);
+    started.delete(photo);
+    startMore();
+    return crop;
+  }
+
+  startMore();
   return {
     cropOf,
     /** Resolves once nothing more is being written. */
-    async stop() {
-      stopped = true;
-      await all;
-    },
+    stop: () => Promise.allSettled(started.values()),
   };
 }

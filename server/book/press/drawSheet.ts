@@ -5,7 +5,7 @@ import type { CodeItem, PhotoItem, Sheet } from '@plumlet/core/book/types';
 import { drawVectors } from './drawing';
 import { drawLine } from './drawLine';
 
-type CropOf = (photo: PhotoItem) => Promise<string>;
+type CropOf = (photo: PhotoItem) => Promise<Buffer>;
 
 const KANA = /[\u3041-\u30FA]/;
 

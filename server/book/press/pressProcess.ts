@@ -1,32 +1,32 @@
 import sharp from 'sharp';
 
+import { openFiles } from '../../files/openFiles';
 import { pressVolume } from './pressVolume';
-import type { PressMessage, PressOrder } from './types';
+import type { PressMessage, PressRequest } from './types';
 
-// The process that a `Press` starts. It lives as long as its channel: when that closes, whether the
-// server cancelled a run or died, it clears away any half-written files and ends.
+// The process that a `Press` starts. When its channel closes, whether the server cancelled a run or
+// died, it discards any half-written file and exits.
 
 const cancellation = new AbortController();
 
-const tell = (message: PressMessage) =>
+const send = (message: PressMessage) =>
   new Promise((resolve) => process.send?.(message, undefined, {}, resolve));
 
-async function fulfil({ photoPaths, cropFolders, ...order }: PressOrder) {
+async function handleRequest({ fileSettings, ...run }: PressRequest) {
   try {
-    await pressVolume({
-      ...order,
-      photoPath: (id) => photoPaths[id] ?? '',
-      cropFolder: (id) => cropFolders[id] ?? '',
-      onProgress: (progress) => void tell({ progress }),
+    const { files } = await openFiles(fileSettings);
+    await pressVolume(files, {
+      ...run,
+      onProgress: (progress) => void send({ progress }),
       signal: cancellation.signal,
     });
-    await tell('finished');
+    await send('finished');
   } catch (error) {
-    await tell({ failure: error instanceof Error ? error.message : String(error) });
+    await send({ failure: error instanceof Error ? error.message : String(error) });
   }
 }
 
 // Each photo is read once, so libvips's cache would only hold on to memory.
 sharp.cache(false);
 process.once('disconnect', () => cancellation.abort());
-process.on('message', (order: PressOrder) => void fulfil(order));
+process.on('message', (request: PressRequest) => void handleRequest(request));

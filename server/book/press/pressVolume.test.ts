@@ -1,16 +1,31 @@
-import { readdirSync, rmSync } from 'node:fs';
-
 import { aPhoto, aRecording } from '@plumlet/core/book/test/journals';
 import { itemsOf } from '@plumlet/core/book/test/reading';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 
+import { readBytes } from '../../files/FileStore';
+import { mediaKey } from '../../files/keys';
+import { openFiles } from '../../files/openFiles';
+import { aTemporaryFolder } from '../../files/test/temporaryFolder';
 import { pressVolume } from './pressVolume';
 import { aPicture, aPressRun, MEMORY_PAGE } from './test/pressing';
 import { colorAt, dictionariesOf, imagesOf, openPdf, renderPage, textOfPage } from './test/readPdf';
 
 const LINK = 'https://plumlet.example/listen/Qm9va3MgYXJlIGZvciBrZWVwaW5nIGZvcmV2ZXI';
 const MEDIUM_SKIN_TONE = [0xd5, 0xab, 0x88];
+
+let files;
+beforeAll(async () => {
+  ({ files } = await openFiles({ mediaDir: aTemporaryFolder() }));
+});
+
+async function pdfsOf(run) {
+  await pressVolume(files, run);
+  return {
+    interior: await readBytes(files, run.interiorKey),
+    cover: await readBytes(files, run.coverKey),
+  };
+}
 
 describe('the press files', () => {
   const lines = ['Zoë Таня 👶🏽 🫧', 'Καλημέρα', '亲爱的宝宝', '아가야', 'שלום', 'سمر', 'कमल'];
@@ -19,29 +34,34 @@ describe('the press files', () => {
     { draft: { title: 'The year you came', voicesInPrint: true }, listeningLinks: { voice: LINK } },
   );
 
-  beforeAll(() => pressVolume(run));
+  let interior, cover;
 
-  it('have a page of 8.75 in for each page, trimmed to 8.5 in', async () => {
-    const pages = (await openPdf(run.interiorPath)).getPages();
+  beforeAll(async () => {
+    ({ interior, cover } = await pdfsOf(run));
+  });
 
-    const boxes = pages.map((page) => [page.getMediaBox(), page.getBleedBox(), page.getTrimBox()]);
+  it.each([
+    ['8.75 in square', 'getMediaBox', { x: 0, y: 0, width: 630, height: 630 }],
+    ['bled to the edge', 'getBleedBox', { x: 0, y: 0, width: 630, height: 630 }],
+    ['trimmed to 8.5 in', 'getTrimBox', { x: 9, y: 9, width: 612, height: 612 }],
+  ])('have every page %s', async (_, getBox, box) => {
+    const pages = (await openPdf(interior)).getPages();
 
-    const whole = { x: 0, y: 0, width: 630, height: 630 };
-    expect(boxes).toEqual(Array(24).fill([whole, whole, { x: 9, y: 9, width: 612, height: 612 }]));
+    expect(pages.map((page) => page[getBox]())).toEqual(Array(24).fill(box));
   });
 
   it('have a cover of one sheet, 19 by 10.25 in', async () => {
-    const pages = (await openPdf(run.coverPath)).getPages();
+    const pages = (await openPdf(cover)).getPages();
 
     expect(pages.map((page) => page.getSize())).toEqual([{ width: 19 * 72, height: 10.25 * 72 }]);
   });
 
   it('have the title on the cover', async () => {
-    expect(await textOfPage(run.coverPath, 1)).toContain('The year you came');
+    expect(await textOfPage(cover, 1)).toContain('The year you came');
   });
 
   it('embed every font that they use', async () => {
-    const all = await dictionariesOf(run.interiorPath);
+    const all = await dictionariesOf(interior);
     const named = (key, dictionaries) =>
       new Set(dictionaries.join().match(new RegExp(`(?<=/${key} )\\S+`, 'g')));
 
@@ -55,32 +75,29 @@ describe('the press files', () => {
   });
 
   it('hold no transparency', async () => {
-    const all = [
-      ...(await dictionariesOf(run.interiorPath)),
-      ...(await dictionariesOf(run.coverPath)),
-    ];
+    const all = [...(await dictionariesOf(interior)), ...(await dictionariesOf(cover))];
 
     expect(all.filter((entries) => /\/SMask|\/Transparency|\/ca 0/i.test(entries))).toEqual([]);
   });
 
   it.each(['<b>&"', 'Zoë Таня', ...lines.slice(1)])('print %s as typed', async (words) => {
-    expect(await textOfPage(run.interiorPath, MEMORY_PAGE)).toContain(words);
+    expect(await textOfPage(interior, MEMORY_PAGE)).toContain(words);
   });
 
   it('print an emoji in its skin tone', async () => {
-    const { data } = await renderPage(run.interiorPath, MEMORY_PAGE);
+    const { data } = await renderPage(interior, MEMORY_PAGE);
 
     expect(Buffer.from(data).includes(Buffer.from(MEDIUM_SKIN_TONE))).toBe(true);
   });
 
   it('print a code that scans at 150 dpi', async () => {
-    const { data, width, height } = await renderPage(run.interiorPath, MEMORY_PAGE);
+    const { data, width, height } = await renderPage(interior, MEMORY_PAGE);
 
     expect(jsQR(new Uint8ClampedArray(data), width, height).data).toBe(LINK);
   });
 
   it('credit the emoji on the last page', async () => {
-    expect(await textOfPage(run.interiorPath, 24)).toMatch(/Twemoji.*CC BY 4\.0/);
+    expect(await textOfPage(interior, 24)).toMatch(/Twemoji.*CC BY 4\.0/);
   });
 });
 
@@ -88,10 +105,16 @@ describe('a photo in the press files', () => {
   async function pressed(size, picture = aPicture(size).jpeg(), draftFor = () => ({})) {
     const photo = aPhoto(size);
     const run = aPressRun({ photos: [photo] }, { draft: draftFor(photo.id) });
-    await picture.toFile(run.photoPath(photo.id));
-    await pressVolume(run);
-    const [image] = await imagesOf(run.interiorPath);
-    return { run, photo, image: sharp(image), box: itemsOf('photo', run.volume.pages)[0].box };
+    await files.put(mediaKey(photo.id, 'full'), await picture.toBuffer());
+    const { interior } = await pdfsOf(run);
+    const [image] = await imagesOf(interior);
+    return {
+      run,
+      photo,
+      interior,
+      image: sharp(image),
+      box: itemsOf('photo', run.volume.pages)[0].box,
+    };
   }
   const SMALL = { width: 640, height: 480 };
   const strongestOf = (color) => ['red', 'green', 'blue'][color.indexOf(Math.max(...color))];
@@ -129,9 +152,9 @@ describe('a photo in the press files', () => {
   it('stands upright when its file is stored on its side', async () => {
     const onItsSide = aPicture(SMALL).withMetadata({ orientation: 6 }).jpeg();
 
-    const { run, box } = await pressed({ width: 480, height: 640 }, onItsSide);
+    const { interior, box } = await pressed({ width: 480, height: 640 }, onItsSide);
 
-    const page = await renderPage(run.interiorPath, MEMORY_PAGE);
+    const page = await renderPage(interior, MEMORY_PAGE);
     const topAndBottom = [10, box.height - 10].map((down) =>
       colorAt(page, box.x + 10, box.y + down),
     );
@@ -157,12 +180,10 @@ describe('a photo in the press files', () => {
 
   it('comes from its cached crop in a rebuild', async () => {
     const { run, photo } = await pressed(SMALL);
-    rmSync(run.photoPath(photo.id));
-    rmSync(run.interiorPath);
+    await files.put(mediaKey(photo.id, 'full'), Buffer.from('no longer a photo'));
 
-    await pressVolume(run);
+    const { interior } = await pdfsOf(run);
 
-    expect(readdirSync(run.cropFolder(photo.id))).toHaveLength(1);
-    expect(await imagesOf(run.interiorPath)).toHaveLength(1);
+    expect(await imagesOf(interior)).toHaveLength(1);
   });
 });

@@ -1,4 +1,4 @@
-import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
@@ -7,7 +7,7 @@ import { fingerprintOf } from '@plumlet/core/book/fingerprint';
 import { layoutBook } from '@plumlet/core/book/layoutBook';
 import { aMemory } from '@plumlet/core/test/builders';
 
-import { finishedFolder, pressFileIn } from '../storage';
+import { pressFileKey, userBooksFolder } from '../../files/keys';
 
 export const PRINT_SHOP = { checkoutUrl: 'http://127.0.0.1/checkout', secret: 'a test secret' };
 
@@ -45,16 +45,14 @@ export async function untilBuild(parent, id, isThere = ({ status }) => status !=
 export const aBuild = async (parent) => untilBuild(parent, (await askForBuild(parent)).body.id);
 
 /** A finished build without the seconds that pressing takes. Each file holds only its name. */
-export async function aQuickBuild({ dependencies: { pool, settings } }, parent, title = 'Juno') {
+export async function aQuickBuild({ dependencies: { pool, files } }, parent, title = 'Juno') {
   const { rows } = await pool.query(
     `INSERT INTO book_builds (user_id, family_id, fingerprint, title, volume, page_count, status)
      VALUES ($1, $2, '', $3, 1, 24, 'ready') RETURNING id, user_id AS "userId"`,
     [parent.id, parent.familyId, title],
   );
-  const folder = finishedFolder(settings.mediaDir, rows[0]);
-  await mkdir(folder, { recursive: true });
   for (const file of ['interior', 'cover']) {
-    await writeFile(pressFileIn(folder, file), `%PDF-${file}`);
+    await files.put(pressFileKey(rows[0], file), Buffer.from(`%PDF-${file}`));
   }
   return rows[0];
 }
@@ -65,8 +63,14 @@ export async function anOrder(server, parent, title) {
 }
 
 /** The names of the files in a user's book folder, at any depth. */
-export async function bookFilesOf({ mediaDir }, user) {
-  const folder = path.join(mediaDir, 'books', user.id);
-  const entries = await readdir(folder, { recursive: true, withFileTypes: true }).catch(() => []);
-  return entries.flatMap((entry) => (entry.isFile() ? entry.name : [])).sort();
+export const bookFilesOf = ({ dependencies: { files } }, user) =>
+  fileNamesIn(files, userBooksFolder(user.id));
+
+async function fileNamesIn(files, folder) {
+  const names = [];
+  for (const name of await files.list(folder)) {
+    const isFile = name.includes('.');
+    names.push(...(isFile ? [name] : await fileNamesIn(files, `${folder}/${name}`)));
+  }
+  return names.sort();
 }

@@ -7,7 +7,7 @@ import { Client } from 'pg';
 
 import { createDatabaseIfMissing, databaseUrlFor } from '../../../dev/server/databases';
 import { openDatabase } from '../../database/openDatabase';
-import { removeFolder } from '../../media/storage';
+import { removeFolder } from '../../files/removeFolder';
 import { readSettings } from '../../settings';
 import { startServer } from '../../startServer';
 import { finishRestore } from '../finishRestore';
@@ -42,7 +42,7 @@ export function restorableServer() {
 
   async function finishInProcess() {
     const pool = await openDatabase(settings.databaseUrl);
-    await finishRestore({ pool, settings });
+    await finishRestore({ pool, files: server.dependencies.files });
     await pool.end();
   }
 

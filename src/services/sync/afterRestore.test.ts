@@ -5,7 +5,9 @@ import { promisify } from 'node:util';
 
 import { aBirthStory, aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
-import { folderOfFile, removeFolder } from '../../../server/media/storage';
+import { mediaFolder } from '../../../server/files/keys';
+import { openFiles } from '../../../server/files/openFiles';
+import { removeFolder } from '../../../server/files/removeFolder';
 import { purgeAfterDays } from '../../../server/purge/test/purgeAfterDays';
 import { finishRestore } from '../../../server/restore/finishRestore';
 import { eraseUnclaimedFiles } from '../../../server/restore/reconcileFiles';
@@ -23,7 +25,7 @@ beforeEach(async () => {
   partner = await owner.addPartner();
 });
 
-const folderOf = (id) => folderOfFile(server.environment.MEDIA_DIR, id);
+const folderOf = (id) => `${server.environment.MEDIA_DIR}/${mediaFolder(id)}`;
 const edit = (phone, id, fields) => phone.account.records.update('memory', id, fields);
 const textsOn = async (phone) => (await phone.all('memory')).map(({ text }) => text).sort();
 
@@ -57,7 +59,7 @@ it('signs everyone out when the operator runs the restore step', async () => {
 });
 
 it('stops when the media folder has no ledger', async () => {
-  const wrongFolder = { ...server.dependencies, settings: { mediaDir: owner.folder } };
+  const wrongFolder = { ...server.dependencies, ...(await openFiles({ mediaDir: owner.folder })) };
 
   await expect(finishRestore(wrongFolder)).rejects.toThrow('There is no ledger');
 });
@@ -203,7 +205,7 @@ it('later erases only the files that no phone claimed', async () => {
   await server.restore();
   await signInAgain(owner);
   const folders = [claimed, unclaimed].map(folderOf);
-  for (const folder of folders) await utimes(folder, 0, 0);
+  for (const folder of folders) await utimes(`${folder}/full`, 0, 0);
 
   await eraseUnclaimedFiles.run(undefined, server.dependencies);
 

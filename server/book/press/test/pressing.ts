@@ -1,6 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { randomUUID } from 'node:crypto';
 
 import { aBookMemory, aJournal } from '@plumlet/core/book/test/journals';
 import { volumeOf } from '@plumlet/core/book/test/reading';
@@ -9,20 +7,14 @@ import sharp from 'sharp';
 /** The page that a one-memory book has it on. */
 export const MEMORY_PAGE = 5;
 
-const root = mkdtempSync(path.join(tmpdir(), 'plumlet-press-'));
-
-afterAll(() => rmSync(root, { recursive: true }));
-
-/** A run of the press for a book of one memory, in a folder of its own. */
+/** A run of the press for a book of one memory, into a folder of its own. */
 export function aPressRun(memoryFields = {}, journalFields = {}) {
-  const folder = mkdtempSync(path.join(root, 'run-'));
+  const folder = randomUUID();
   return {
     folder,
     volume: volumeOf(aJournal([aBookMemory(memoryFields)], journalFields)),
-    photoPath: (id) => path.join(folder, `${id}.photo`),
-    cropFolder: (id) => path.join(folder, `${id}.crops`),
-    interiorPath: path.join(folder, 'interior.pdf'),
-    coverPath: path.join(folder, 'cover.pdf'),
+    interiorKey: `${folder}/interior.pdf`,
+    coverKey: `${folder}/cover.pdf`,
   };
 }
 

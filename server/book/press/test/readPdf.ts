@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import { PDFDocument, PDFName, PDFStream } from 'pdf-lib';
 
@@ -8,24 +6,24 @@ const BLEED = 9;
 
 const pdfium = PDFiumLibrary.init();
 
-export const openPdf = async (file) => PDFDocument.load(new Uint8Array(await readFile(file)));
+export const openPdf = (bytes) => PDFDocument.load(new Uint8Array(bytes));
 
-const objectsOf = async (file) =>
-  (await openPdf(file)).context.enumerateIndirectObjects().map(([, object]) => object);
+const objectsOf = async (bytes) =>
+  (await openPdf(bytes)).context.enumerateIndirectObjects().map(([, object]) => object);
 
 /** The PDF's dictionaries, as it spells them. */
-export const dictionariesOf = async (file) =>
-  (await objectsOf(file)).map((object) =>
+export const dictionariesOf = async (bytes) =>
+  (await objectsOf(bytes)).map((object) =>
     String(object instanceof PDFStream ? object.dict : object),
   );
 
-export const imagesOf = async (file) =>
-  (await objectsOf(file))
+export const imagesOf = async (bytes) =>
+  (await objectsOf(bytes))
     .filter(({ dict }) => dict?.get(PDFName.of('Subtype')) === PDFName.of('Image'))
     .map(({ contents }) => Buffer.from(contents));
 
-async function withPage(file, number, read) {
-  const pdf = await (await pdfium).loadDocument(await readFile(file));
+async function withPage(bytes, number, read) {
+  const pdf = await (await pdfium).loadDocument(bytes);
   try {
     return await read(pdf.getPage(number - 1));
   } finally {
@@ -33,11 +31,11 @@ async function withPage(file, number, read) {
   }
 }
 
-export const textOfPage = (file, number) => withPage(file, number, (page) => page.getText());
+export const textOfPage = (bytes, number) => withPage(bytes, number, (page) => page.getText());
 
 /** RGBA, at 150 pixels to the inch. */
-export const renderPage = (file, number) =>
-  withPage(file, number, (page) => page.render({ scale: PIXELS_PER_POINT, render: 'bitmap' }));
+export const renderPage = (bytes, number) =>
+  withPage(bytes, number, (page) => page.render({ scale: PIXELS_PER_POINT, render: 'bitmap' }));
 
 /** The red, green and blue at a point of the trimmed page. */
 export function colorAt({ data, width }, x, y) {

@@ -2,7 +2,7 @@ import { ALL_KINDS, rulesOf } from '@plumlet/core/records/kinds';
 
 import { inTransaction } from '../../../../server/database/transactions';
 import { createSpace } from '../../../../server/records/spaces';
-import { removeFolder } from '../../../../server/media/storage';
+import { removeFolder } from '../../../../server/files/removeFolder';
 import { finishRestore } from '../../../../server/restore/finishRestore';
 import { Dice } from './Dice';
 import { EditLog } from './EditLog';
@@ -114,7 +114,9 @@ export class World {
   async deliverHeldUpPush() {
     if (this.heldUp.length > 0) this.story.push('a held-up push arrives');
     // One from a phone that hadn't heard of a restore is refused.
-    await this.heldUp.shift()?.().catch(({ status }) => expect(status).toBe(409));
+    await this.heldUp
+      .shift()?.()
+      .catch(({ status }) => expect(status).toBe(409));
   }
 
   /** Copies rows, since copying the database for each seed would take far longer than the seed. */

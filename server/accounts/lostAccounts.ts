@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Registration, User } from '@plumlet/core/api/account';
 
 import type { Transaction } from '../database/transactions';
-import { wasDeleted } from '../deletion/deleteAccount';
+import { wasDeleted } from './deletedAccounts';
 import { createSpace } from '../records/spaces';
 import { idDerivedFrom } from '../database/derivedId';
 

@@ -1,0 +1,63 @@
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import type { FastifyBaseLogger } from 'fastify';
+
+import { clearExpiredCodes, mailResetCode } from './accounts/passwordReset';
+import { buildBookJob } from './book/builds/buildBook';
+import { clearBookFiles } from './book/clearBookFiles';
+import { Press } from './book/press/Press';
+import { eraseAccountFiles } from './deletion/eraseAccountFiles';
+import type { Dependencies } from './dependencies';
+import { clearExpiredRateLimits } from './http/rateLimits';
+import { freeAbandonedJobs } from './jobs/abandonedJobs';
+import type { Job } from './jobs/job';
+import { startJobRunner } from './jobs/startJobRunner';
+import { writeLedgerEntry } from './ledger/ledger';
+import { announceSpecialMoments, sendLeftOverMoments } from './notifications/specialMoments';
+import { purgeDeletedMemories } from './purge/purgeDeletedMemories';
+import { removeUnlistedFiles } from './purge/removeUnlistedFiles';
+import { eraseUnclaimedFiles } from './restore/reconcileFiles';
+
+const SMALL_JOBS: Job<never>[] = [
+  freeAbandonedJobs,
+  purgeDeletedMemories,
+  removeUnlistedFiles,
+  writeLedgerEntry,
+  eraseAccountFiles,
+  eraseUnclaimedFiles,
+  clearBookFiles,
+  clearExpiredRateLimits,
+  mailResetCode,
+  clearExpiredCodes,
+  announceSpecialMoments,
+  sendLeftOverMoments,
+];
+
+/** All that an instance does besides answering requests. */
+export function startBackgroundWork(dependencies: Dependencies, log: FastifyBaseLogger) {
+  const press = new Press(dependencies.settings);
+  const runners = [
+    startJobRunner({ jobs: SMALL_JOBS, concurrency: 3 }, dependencies, log),
+    // Builds have a runner of their own, so that mail never waits behind a book.
+    startJobRunner({ jobs: [buildBookJob(press)], concurrency: 1 }, dependencies, log),
+  ];
+  const scratchTimer = clearScratchHourly(dependencies, log);
+
+  return {
+    async stop() {
+      clearInterval(scratchTimer);
+      await Promise.all(runners.map((runner) => runner.stop()));
+      await press.close();
+    },
+  };
+}
+
+/** Not a job, since the queue would run it on one instance and each has its own scratch space. */
+function clearScratchHourly({ scratch }: Dependencies, log: FastifyBaseLogger) {
+  function clear() {
+    scratch.clearAbandoned().catch((error: unknown) => {
+      log.error({ err: error }, 'clearing scratch files failed');
+    });
+  }
+  clear();
+  return setInterval(clear, hoursToMilliseconds(1));
+}

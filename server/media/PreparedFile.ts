@@ -1,0 +1,5 @@
+/** An upload as it is stored. Only a photo has a thumbnail. */
+export interface PreparedFile {
+  full: Uint8Array;
+  thumb?: Uint8Array;
+}
