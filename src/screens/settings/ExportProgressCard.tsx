@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
 import { useReducedMotion } from 'react-native-reanimated';

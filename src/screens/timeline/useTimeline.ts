@@ -11,14 +11,14 @@ import {
 
 /** The timeline on both sides of the end of a day, each side loading more as it is scrolled. */
 export function useTimeline(view: { types?: EntryType[]; lastDay?: Day }) {
-  const paging = { topics: TIMELINE_KINDS, firstBatchSize: TIMELINE_PAGE_SIZE };
+  const bothSides = { topics: TIMELINE_KINDS, firstBatchSize: TIMELINE_PAGE_SIZE };
   const earlier = useInfiniteRecords({
-    ...paging,
+    ...bothSides,
     key: ['timeline', view],
     read: ({ database }, batch) => readTimeline(database, { ...batch, ...view }),
   });
   const later = useInfiniteRecords({
-    ...paging,
+    ...bothSides,
     key: ['timelineOnwards', view],
     read: ({ database }, batch) => readTimelineOnwards(database, { ...batch, ...view }),
   });

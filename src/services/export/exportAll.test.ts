@@ -14,13 +14,13 @@ const server = testServer();
 const aPhone = () => new TestPhone(server.url).startGarden();
 const open = async ({ uri }) => unzip(await readFile(uri));
 
-function exportFrom({ account, services, folder }) {
+function exportFrom({ account, services, folder }, signal = new AbortController().signal) {
   const outbox = services.mediaFolderOf('outbox');
   const download = (from, name) => outbox.download(from, name).then(() => outbox.uriOf(name));
   return exportAll(
     account,
     { ...services, sharing: { download }, packing: packingIn(folder) },
-    { onProgress: () => {}, signal: new AbortController().signal },
+    { onProgress: () => {}, signal },
   );
 }
 
@@ -81,6 +81,12 @@ it('still packs what is unsent when offline', async () => {
   const { fromServer, fromPhone } = await exportFrom(phone);
 
   expect([fromServer, jsonIn(await open(fromPhone[0]), 'unsent').length]).toEqual([null, 1]);
+});
+
+it('stops after the backup once it is cancelled', async () => {
+  const phone = await aPhone();
+
+  await expect(exportFrom(phone, AbortSignal.abort())).rejects.toThrow('cancelled');
 });
 
 it('starts another zip after 2 GB', async () => {

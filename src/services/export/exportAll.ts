@@ -38,6 +38,8 @@ export async function exportAll(
   // Whatever this fails to send is packed on the phone.
   await account.sync.backUp().catch(() => {});
 
+  // Another export may have begun since, and its files have the same names.
+  if (options.signal.aborted) throw new Error('The export was cancelled');
   // Read first, so that a change that syncs meanwhile is in both zips and not in neither.
   const phoneOnly = await readPhoneOnly(account);
   options.onProgress({ step: 'gathering' });
