@@ -1,83 +1,88 @@
-import { FRAME, sum } from './layout/blocks';
+import { CONTENT, sum } from './layout/blocks';
 import { textBlock } from './layout/textBlocks';
-import { closingLeaf, ruledLeaves } from './pages/backMatter';
-import { contentsLeaves, contentsPageCount } from './pages/contents';
-import { dedicationLeaf, frontispieceLeaf, titleLeaf, type Titling } from './pages/frontMatter';
-import type { Leaf } from './pages/leaf';
+import { closingPage, ruledPages } from './pages/backMatter';
+import { contentsPageCount, contentsPages } from './pages/contents';
+import {
+  dedicationPage,
+  frontispiecePage,
+  titlePage,
+  type TitleDetails,
+} from './pages/frontMatter';
+import type { UnboundPage } from './pages/unboundPage';
 import { gutterFor, PRINT } from './printProfile';
-import { TYPE, type TextStyle } from './text/styles';
+import { STYLES, type TextStyle } from './text/styles';
 import type { Theme } from './themes';
 import type { Item, Page, PageKind } from './types';
 import type { Section } from './volumes';
 
 const NUMBERED: PageKind[] = ['memories', 'ruled'];
-const FOLIO_TOP = PRINT.pageSize - PRINT.safeMargin - TYPE.folio.leading;
-const MARGINS = PRINT.pageSize - FRAME.size;
+const FOOTER_TOP = PRINT.pageSize - PRINT.safeMargin - STYLES.folio.leading;
+const MARGINS = PRINT.pageSize - CONTENT.size;
 
-function frontLeaves(sections: Section[], titling: Titling, theme: Theme): Leaf[] {
-  // The first chapter's, after the title, the dedication and the contents.
-  const usualPage = 3 + contentsPageCount(sections.length);
-  const needsFrontispiece = sections[0]?.startsOnRight !== (usualPage % 2 === 1);
-  let page = usualPage + (needsFrontispiece ? 1 : 0);
-  const lines = sections.map(({ chapter: { label, title }, leaves }) => {
-    const line = { label, title, page };
-    page += leaves.length;
+function frontPages(sections: Section[], details: TitleDetails, theme: Theme): UnboundPage[] {
+  // Where the first chapter opens without a frontispiece: after the title, dedication and contents.
+  const usualStart = 3 + contentsPageCount(sections.length);
+  const needsFrontispiece = sections[0]?.startsOnRight !== (usualStart % 2 === 1);
+  let nextStart = usualStart + (needsFrontispiece ? 1 : 0);
+  const lines = sections.map(({ chapter: { label, title }, pages }) => {
+    const line = { label, title, page: nextStart };
+    nextStart += pages.length;
     return line;
   });
   return [
-    titleLeaf(titling, theme),
-    ...(needsFrontispiece ? [frontispieceLeaf(titling, theme)] : []),
-    dedicationLeaf(titling),
-    ...contentsLeaves(lines, theme),
+    titlePage(details, theme),
+    ...(needsFrontispiece ? [frontispiecePage(details, theme)] : []),
+    dedicationPage(details),
+    ...contentsPages(lines, theme),
   ];
 }
 
-function itemsOf(leaf: Leaf, number: number, pageCount: number): Item[] {
+function itemsOf(page: UnboundPage, number: number, pageCount: number): Item[] {
   const isOnRight = number % 2 === 1;
   const inner = MARGINS / 2 + gutterFor(pageCount) / 3;
   const left = isOnRight ? inner : MARGINS - inner;
-  const items = leaf.draw(left, isOnRight);
+  const items = page.draw(left, isOnRight);
 
-  const footIsTaken = items.some(({ box }) => box.y + box.height > FOLIO_TOP);
-  if (footIsTaken || !NUMBERED.includes(leaf.kind)) return items;
-  const atFoot = (text: string, style: TextStyle, onRight: boolean) =>
-    textBlock(text, style, { width: FRAME.size, align: onRight ? 'right' : 'left' }).draw(
+  const coversFooter = items.some(({ box }) => box.y + box.height > FOOTER_TOP);
+  if (coversFooter || !NUMBERED.includes(page.kind)) return items;
+  const inFooter = (text: string, style: TextStyle, onRight: boolean) =>
+    textBlock(text, style, { width: CONTENT.size, align: onRight ? 'right' : 'left' }).draw(
       left,
-      FOLIO_TOP,
+      FOOTER_TOP,
     );
   return [
     ...items,
-    ...atFoot(leaf.footnote ?? '', { ...TYPE.folio, face: 'italic' }, !isOnRight),
-    ...atFoot(String(number), TYPE.folio, isOnRight),
+    ...inFooter(page.footnote ?? '', { ...STYLES.folio, face: 'italic' }, !isOnRight),
+    ...inFooter(String(number), STYLES.folio, isOnRight),
   ];
 }
 
 /** A volume's pages: its sections between front and back matter, made up to a printable count. */
 export function bindPages(
   sections: Section[],
-  titling: Titling,
+  details: TitleDetails,
   isLast: boolean,
   theme: Theme,
 ): Page[] {
-  const front = frontLeaves(sections, titling, theme);
-  const written = front.length + sum(sections.map(({ leaves }) => leaves.length)) + 1;
-  const pageCount = Math.max(PRINT.minPages, written + (written % 2));
-  const back = [...ruledLeaves(pageCount - written, theme), closingLeaf(isLast, theme)];
+  const front = frontPages(sections, details, theme);
+  const usedCount = front.length + sum(sections.map(({ pages }) => pages.length)) + 1;
+  const pageCount = Math.max(PRINT.minPages, usedCount + (usedCount % 2));
+  const back = [...ruledPages(pageCount - usedCount, theme), closingPage(isLast, theme)];
 
-  const inChapter = (chapterId: string | null, leaves: Leaf[]) =>
-    leaves.map((leaf) => ({ leaf, chapterId }));
+  const inChapter = (chapterId: string | null, pages: UnboundPage[]) =>
+    pages.map((page) => ({ page, chapterId }));
   return [
     ...inChapter(null, front),
-    ...sections.flatMap(({ chapter, leaves }) => inChapter(chapter.id, leaves)),
+    ...sections.flatMap(({ chapter, pages }) => inChapter(chapter.id, pages)),
     ...inChapter(null, back),
-  ].map(({ leaf, chapterId }, index) => ({
+  ].map(({ page, chapterId }, index) => ({
     number: index + 1,
-    kind: leaf.kind,
+    kind: page.kind,
     chapterId,
-    memories: leaf.memories,
+    memories: page.memories,
     width: PRINT.pageSize,
     height: PRINT.pageSize,
     bleed: PRINT.bleed,
-    items: itemsOf(leaf, index + 1, pageCount),
+    items: itemsOf(page, index + 1, pageCount),
   }));
 }

@@ -40,8 +40,8 @@ describe('choices made in the preview', () => {
 
     const pages = pagesWith(aBookMemory({ photos }), draft);
 
-    const plate = pages.find(({ memories }) => memories[0].arrangement === 'fullBleed');
-    expect(plate.items).toMatchObject([{ photoId: photos[2].id }]);
+    const photoPage = pages.find(({ memories }) => memories[0].arrangement === 'fullBleed');
+    expect(photoPage.items).toMatchObject([{ photoId: photos[2].id }]);
   });
 
   it('moves a crop to the edge of its photo', () => {

@@ -5,8 +5,8 @@ import type { PlacedMemory, Point } from './types';
 
 type IdList = 'leftOutIds' | 'addedPrivateIds' | 'fullPagePhotoIds';
 
-const without = <Choice extends { id: string }>(id: string, choices: Choice[] = []) =>
-  choices.filter((choice) => choice.id !== id);
+const without = <Value extends { id: string }>(id: string, values: Value[] = []) =>
+  values.filter((value) => value.id !== id);
 
 export function withListed(draft: BookDraft, list: IdList, id: string, listed: boolean): BookDraft {
   const others = (draft[list] ?? []).filter((other) => other !== id);

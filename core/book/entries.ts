@@ -2,12 +2,12 @@ import { dayOf, timeOf, type Day } from '../calendar/days';
 import { dayAndMonth, fullDate } from '../calendar/wording';
 import { ageLabel } from '../family/ageLabel';
 import { EARLIEST_DAY, LATEST_DAY, type Chapter } from '../family/chapters';
+import { memoize } from '../memoize';
 import type { BirthStory } from '../records/family';
 import { photosOf, recordingOf, type Memory, type Recording } from '../records/memory';
 import type { Measure } from '../units/measures';
 import { measurementText } from '../units/wording';
-import { remembered } from './remembered';
-import { oneLine, tidied } from './text/lines';
+import { oneLine, tidyText } from './text/lines';
 import { BIRTH_STORY_ID, type BookInput, type Point, type Size } from './types';
 
 export interface BookPhoto extends Size {
@@ -18,11 +18,10 @@ export interface BookPhoto extends Size {
   wholePage: boolean;
 }
 
-export interface Fact {
+export interface BirthFact {
   name: string;
   value: string;
-  /** The value in other units. */
-  aside: string;
+  otherUnits: string;
 }
 
 /** A memory or the birth story with the parent's choices applied, ready to be laid out. */
@@ -37,36 +36,36 @@ export interface Entry {
   greeting: string;
   text: string;
   signOff: string;
-  facts: Fact[];
+  facts: BirthFact[];
   photos: BookPhoto[];
   recording: Recording | null;
   listeningLink: string | null;
   special: boolean;
-  /** The arrangement that the parent chose. */
+  /** Which of its arrangements the parent chose, if any. */
   variant: number | null;
 }
 
 /** Faces are more often above the middle of a photo than below it. */
-const USUAL_FOCUS: Point = { x: 0.5, y: 0.4 };
+const DEFAULT_FOCUS: Point = { x: 0.5, y: 0.4 };
 
 /** In both systems, since a book has readers beyond the parent who chose the app's units. */
-const measured = (name: string, measure: Measure, stored: number): Fact => ({
+const measurementFact = (name: string, measure: Measure, stored: number): BirthFact => ({
   name,
   value: measurementText(measure, stored, 'metric'),
-  aside: measurementText(measure, stored, 'imperial'),
+  otherUnits: measurementText(measure, stored, 'imperial'),
 });
 
-function factsOf({ bornAt, weightG, lengthCm, placeType }: BirthStory): Fact[] {
+function factsOf({ bornAt, weightG, lengthCm, placeType }: BirthStory): BirthFact[] {
   const place = oneLine(placeType).replace(/^[a-z]/, (initial) => initial.toUpperCase());
   return [
-    { name: 'Born at', value: timeOf(bornAt), aside: '' },
-    ...(weightG ? [measured('Weight', 'babyWeightG', weightG)] : []),
-    ...(lengthCm ? [measured('Length', 'lengthCm', lengthCm)] : []),
-    ...(place ? [{ name: 'Place', value: place, aside: '' }] : []),
+    { name: 'Born at', value: timeOf(bornAt), otherUnits: '' },
+    ...(weightG ? [measurementFact('Weight', 'babyWeightG', weightG)] : []),
+    ...(lengthCm ? [measurementFact('Length', 'lengthCm', lengthCm)] : []),
+    ...(place ? [{ name: 'Place', value: place, otherUnits: '' }] : []),
   ];
 }
 
-const withoutYear = remembered(dayAndMonth);
+const withoutYear = memoize(dayAndMonth);
 
 /** The year is left out where the chapter's opening has given it. */
 function dateIn({ from, to }: Chapter, day: Day): string {
@@ -75,18 +74,18 @@ function dateIn({ from, to }: Chapter, day: Day): string {
 }
 
 export function entryMaker({ dates, draft, birthStory, listeningLinks }: BookInput) {
-  const ageOn = remembered((day) => ageLabel(dates, day) ?? '');
+  const ageOn = memoize((day) => ageLabel(dates, day) ?? '');
   const wholePageIds = new Set(draft.fullPagePhotoIds);
   const focuses = new Map(draft.crops?.map(({ id, x, y }) => [id, { x, y }]));
   const variants = new Map(draft.arrangements?.map(({ id, variant }) => [id, variant]));
   // Two memories can list one photo, and the first to be made into an entry prints it.
-  const spentPhotoIds = new Set(draft.leftOutIds);
+  const skippedPhotoIds = new Set(draft.leftOutIds);
 
   function photosFor(memoryId: string, memory: Memory): BookPhoto[] {
     return photosOf(memory).flatMap(({ id, width, height, caption = '' }) => {
-      if (spentPhotoIds.has(id)) return [];
-      spentPhotoIds.add(id);
-      const choices = { focus: focuses.get(id) ?? USUAL_FOCUS, wholePage: wholePageIds.has(id) };
+      if (skippedPhotoIds.has(id)) return [];
+      skippedPhotoIds.add(id);
+      const choices = { focus: focuses.get(id) ?? DEFAULT_FOCUS, wholePage: wholePageIds.has(id) };
       return [{ id, memoryId, width, height, caption: oneLine(caption), ...choices }];
     });
   }
@@ -106,7 +105,7 @@ export function entryMaker({ dates, draft, birthStory, listeningLinks }: BookInp
       age: ageOn(day),
       title: story ? 'How you arrived' : oneLine(memory.title),
       greeting: oneLine(greeting),
-      text: tidied(memory.text),
+      text: tidyText(memory.text),
       signOff: oneLine(signOff),
       facts: story ? factsOf(story) : [],
       photos: photosFor(id, memory),

@@ -7,12 +7,12 @@ import { SEEDED } from '../test/builders';
 import { layoutBook } from './layoutBook';
 import { anyJournal, WORD } from './test/journals';
 import {
-  clashesOn,
   fullnessOf,
   isInMeadow,
   itemsOf,
   memoryIdsOn,
-  straysIn,
+  outsideSafeArea,
+  overlapsOn,
   textOn,
 } from './test/reading';
 
@@ -62,11 +62,11 @@ describe('a book laid out from any journal', () => {
   });
 
   it('puts nothing on top of anything but a tint', () => {
-    expect(allPages.flatMap(clashesOn)).toEqual([]);
+    expect(allPages.flatMap(overlapsOn)).toEqual([]);
   });
 
   it('keeps text and codes inside the safe area', () => {
-    expect(books.flatMap(({ pages }) => straysIn(pages))).toEqual([]);
+    expect(books.flatMap(({ pages }) => outsideSafeArea(pages))).toEqual([]);
   });
 
   it('keeps 80% of every photo, or 65% at full bleed', () => {

@@ -8,7 +8,15 @@ import {
   onDay,
   somePhotos,
 } from './test/journals';
-import { clashesOn, itemsOf, linesOn, pagesOf, straysIn, textOn, volumeOf } from './test/reading';
+import {
+  itemsOf,
+  linesOn,
+  outsideSafeArea,
+  overlapsOn,
+  pagesOf,
+  textOn,
+  volumeOf,
+} from './test/reading';
 
 describe('a volume', () => {
   it('runs from the title page to a closing page, made up to 24 with ruled pages', () => {
@@ -61,7 +69,7 @@ describe('a volume', () => {
   });
 
   it('keeps text out of the wide gutter of a thick book', () => {
-    expect(straysIn(pagesOf(aJournalOfPages(160, 30)))).toEqual([]);
+    expect(outsideSafeArea(pagesOf(aJournalOfPages(160, 30)))).toEqual([]);
   });
 
   it.each([
@@ -156,10 +164,10 @@ describe('a journal with every field at its longest', () => {
   });
 
   it('stays inside the safe area', () => {
-    expect(straysIn(pages)).toEqual([]);
+    expect(outsideSafeArea(pages)).toEqual([]);
   });
 
   it('overlaps nowhere', () => {
-    expect(pages.flatMap(clashesOn)).toEqual([]);
+    expect(pages.flatMap(overlapsOn)).toEqual([]);
   });
 });

@@ -1,9 +1,9 @@
 import { bindPages } from './binding';
-import { chapterLeaves } from './pages/chapterPages';
+import { chapterPages } from './pages/chapterPages';
 import { coverOf } from './pages/cover';
-import type { Titling } from './pages/frontMatter';
+import type { TitleDetails } from './pages/frontMatter';
 import { selectContents } from './selection';
-import { oneLine, tidied } from './text/lines';
+import { oneLine, tidyText } from './text/lines';
 import { THEMES } from './themes';
 import type { Book, BookInput, Volume } from './types';
 import { splitIntoVolumes, type Section } from './volumes';
@@ -20,13 +20,17 @@ function yearsOf(sections: Section[]): string {
   return (years.length > 1 ? [years[0], years.at(-1)] : years).join(' – ');
 }
 
-function titlingOf({ draft, babyName }: BookInput, sections: Section[], volume: string): Titling {
+function titleDetailsOf(
+  { draft, babyName }: BookInput,
+  sections: Section[],
+  volume: string,
+): TitleDetails {
   const title = oneLine(draft.title ?? '') || DEFAULT_TITLE;
   const name = oneLine(babyName);
   return {
     title,
     babyName: title.includes(name) ? '' : name,
-    dedication: tidied(draft.dedication ?? '') || DEFAULT_DEDICATION,
+    dedication: tidyText(draft.dedication ?? '') || DEFAULT_DEDICATION,
     volume,
     years: yearsOf(sections),
     garden: sections.at(-1)?.chapter.garden ?? 'shoots',
@@ -34,17 +38,17 @@ function titlingOf({ draft, babyName }: BookInput, sections: Section[], volume: 
 }
 
 /** `layoutBook` a chapter or a volume at a time. Before each, it yields its progress from 0 to 1. */
-export function* layoutSteps(input: BookInput, leavesOf = chapterLeaves): Generator<number, Book> {
+export function* layoutSteps(input: BookInput, pagesOf = chapterPages): Generator<number, Book> {
   const theme = THEMES[input.draft.theme ?? 'garden'];
   const { chapters, coverPhoto } = selectContents(input);
 
   const sections: Section[] = [];
-  let page = FIRST_OPENING_PAGE;
+  let pageNumber = FIRST_OPENING_PAGE;
   for (const chapter of chapters) {
     yield sections.length / chapters.length;
-    const leaves = leavesOf(chapter, page, theme);
-    sections.push({ chapter, leaves, startsOnRight: page % 2 === 1 });
-    page += leaves.length;
+    const pages = pagesOf(chapter, pageNumber, theme);
+    sections.push({ chapter, pages, startsOnRight: pageNumber % 2 === 1 });
+    pageNumber += pages.length;
   }
 
   const volumes: Volume[] = [];
@@ -52,18 +56,24 @@ export function* layoutSteps(input: BookInput, leavesOf = chapterLeaves): Genera
   for (const contents of split) {
     yield 1;
     const number = volumes.length + 1;
-    const titling = titlingOf(input, contents, split.length > 1 ? `Volume ${number}` : '');
-    const pages = bindPages(contents, titling, number === split.length, theme);
-    const cover = coverOf(titling, coverPhoto, pages.length, theme);
-    volumes.push({ number, title: titling.title, cover, pages });
+    const details = titleDetailsOf(input, contents, split.length > 1 ? `Volume ${number}` : '');
+    const pages = bindPages(contents, details, number === split.length, theme);
+    const cover = coverOf(details, coverPhoto, pages.length, theme);
+    volumes.push({ number, title: details.title, cover, pages });
   }
   return { volumes };
 }
 
 /**
- * Makes every decision about the book. The phone and the server get the same pages from the same
- * journal, since nothing here reads a clock, a locale or a font, and the arithmetic keeps to the
- * operations that every JavaScript engine must round alike.
+ * Turns a journal into pages:
+ *
+ * 1. `selection.ts` picks the chapters and the entries to print.
+ * 2. `arrangements/` cuts each chapter into segments, and lists the candidates for each.
+ * 3. `layout/paginate.ts` chooses the candidates and page breaks that cost least.
+ * 4. `volumes.ts` and `binding.ts` share the pages among volumes, and number and draw them.
+ *
+ * The phone and the server get the same pages from the same journal, since nothing here reads a
+ * clock, a locale or a font, and every JavaScript engine must round its arithmetic alike.
  */
 export function layoutBook(input: BookInput): Book {
   const steps = layoutSteps(input);

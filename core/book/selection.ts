@@ -4,7 +4,7 @@ import type { FamilyChapter } from '../family/familyFacts';
 import type { BookDraft } from '../records/bookDraft';
 import { birthStoryAsMemory } from '../records/family';
 import { entryMaker, isWordless, type BookPhoto, type Entry } from './entries';
-import { oneLine, tidied } from './text/lines';
+import { oneLine, tidyText } from './text/lines';
 import { BIRTH_STORY_ID, type BookInput, type BookMemory } from './types';
 
 export interface BookChapter extends Chapter {
@@ -63,7 +63,7 @@ export function selectContents(input: BookInput): Selection {
   const withEntries = ([chapter, entries]: [FamilyChapter, Entry[]]): BookChapter => ({
     ...chapter,
     title: oneLine(chapter.title),
-    opening: tidied(chapter.opening ?? ''),
+    opening: tidyText(chapter.opening ?? ''),
     coverPhoto: printedPhoto(chapter.coverPhotoId),
     entries,
   });

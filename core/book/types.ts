@@ -34,17 +34,19 @@ export interface Box {
 
 export type Size = Pick<Box, 'width' | 'height'>;
 export type Point = Pick<Box, 'x' | 'y'>;
+/** A typeface, by its use. */
 export type Face = 'text' | 'italic' | 'heading' | 'label';
 export type Align = 'left' | 'center' | 'right';
 
-interface Placed {
+interface BaseItem {
   box: Box;
   memoryId?: string;
 }
 
 /** One line. Its box is as wide as the line measures. */
-export interface TextItem extends Placed {
+export interface TextItem extends BaseItem {
   kind: 'text';
+  /** A `folio` is a page's number or its footnote. */
   role: 'label' | 'heading' | 'body' | 'caption' | 'folio';
   text: string;
   face: Face;
@@ -60,7 +62,7 @@ export interface TextItem extends Placed {
   turned?: boolean;
 }
 
-export interface PhotoItem extends Placed {
+export interface PhotoItem extends BaseItem {
   kind: 'photo';
   memoryId: string;
   photoId: string;
@@ -71,20 +73,21 @@ export interface PhotoItem extends Placed {
   pixelsPerInch: number;
 }
 
-export interface ShapeItem extends Placed {
+export interface ShapeItem extends BaseItem {
   kind: 'shape';
   color: string;
   radius: number;
 }
 
-export interface ArtItem extends Placed {
+export interface ArtItem extends BaseItem {
   kind: 'art';
   name: ArtName;
   /** Cut to the circle that fits its box. */
   round: boolean;
 }
 
-export interface CodeItem extends Placed {
+/** A QR code. */
+export interface CodeItem extends BaseItem {
   kind: 'code';
   url: string;
 }

@@ -1,43 +1,44 @@
 import { contentsPageCount } from './pages/contents';
-import type { Leaf } from './pages/leaf';
+import type { UnboundPage } from './pages/unboundPage';
 import { PRINT } from './printProfile';
 import type { BookChapter } from './selection';
 
 /** A chapter's pages, or as many of them as one volume holds. */
 export interface Section {
   chapter: BookChapter;
-  leaves: Leaf[];
+  pages: UnboundPage[];
   /** It was laid out to begin on this side, so that photos face their words. */
   startsOnRight: boolean;
 }
 
 /** The title, frontispiece, dedication and closing pages. */
-const MOST_OTHER_PAGES = 4;
+const MAX_OTHER_PAGES = 4;
 
-const pagesAround = (sectionCount: number) => MOST_OTHER_PAGES + contentsPageCount(sectionCount);
+const frontAndBackPages = (sectionCount: number) =>
+  MAX_OTHER_PAGES + contentsPageCount(sectionCount);
 
-/** A chapter too long for any volume is the one thing that is split inside itself. */
-function bindableParts({ chapter, leaves, startsOnRight }: Section): Section[] {
-  const count = Math.ceil(leaves.length / (PRINT.maxPages - pagesAround(1)));
-  const length = Math.ceil(leaves.length / count);
+/** A chapter is split only when no volume could hold it. */
+function splitIfTooLong({ chapter, pages, startsOnRight }: Section): Section[] {
+  const count = Math.ceil(pages.length / (PRINT.maxPages - frontAndBackPages(1)));
+  const length = Math.ceil(pages.length / count);
   return Array.from({ length: count }, (_, index) => ({
     chapter,
-    leaves: leaves.slice(index * length, (index + 1) * length),
+    pages: pages.slice(index * length, (index + 1) * length),
     startsOnRight: startsOnRight === ((index * length) % 2 === 0),
   }));
 }
 
-function filledTo(maxPages: number, sections: Section[]): Section[][] {
+function fillVolumes(maxPages: number, sections: Section[]): Section[][] {
   const volumes: Section[][] = [];
-  let pages = 0;
+  let pageCount = 0;
   for (const section of sections) {
     const volume = volumes.at(-1);
-    pages += section.leaves.length;
-    if (volume && pages + pagesAround(volume.length + 1) <= maxPages) {
+    pageCount += section.pages.length;
+    if (volume && pageCount + frontAndBackPages(volume.length + 1) <= maxPages) {
       volume.push(section);
     } else {
       volumes.push([section]);
-      pages = section.leaves.length;
+      pageCount = section.pages.length;
     }
   }
   return volumes;
@@ -46,9 +47,9 @@ function filledTo(maxPages: number, sections: Section[]): Section[][] {
 /** As few volumes as will hold the sections, as alike in thickness as the chapters allow. */
 export function splitIntoVolumes(sections: Section[]): Section[][] {
   if (sections.length === 0) return [[]];
-  const parts = sections.flatMap(bindableParts);
-  const fewest = filledTo(PRINT.maxPages, parts).length;
+  const parts = sections.flatMap(splitIfTooLong);
+  const fewest = fillVolumes(PRINT.maxPages, parts).length;
   let maxPages = PRINT.minPages;
-  while (filledTo(maxPages, parts).length > fewest) maxPages += 2;
-  return filledTo(maxPages, parts);
+  while (fillVolumes(maxPages, parts).length > fewest) maxPages += 2;
+  return fillVolumes(maxPages, parts);
 }

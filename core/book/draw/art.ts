@@ -23,7 +23,7 @@ import {
 } from '../../garden/shapes';
 import type { Box } from '../types';
 
-// The book's drawings, put together from the garden's pieces. None has a sky of its own by day,
+// The book's drawings, put together from the garden's shapes. None has a sky of its own by day,
 // so each takes the theme's.
 
 export interface Drawing {

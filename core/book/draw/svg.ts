@@ -1,5 +1,5 @@
 import { svgDocument } from '../../garden/shapes';
-import { box, grown, rounded } from '../layout/blocks';
+import { box, expanded, rounded } from '../layout/blocks';
 import { SPARE_ON_LEFT } from '../layout/textBlocks';
 import { FONT_NAMES } from '../text/styles';
 import type { Box, CodeItem, Item, PhotoItem, Sheet, TextItem } from '../types';
@@ -23,7 +23,7 @@ const NEEDS_SHAPING = /[\u0590-\u0DFF]|[\uFB1D-\uFDFF]|[\uFE70-\uFEFC]/;
 
 export const trimOf = ({ width, height }: Sheet): Box => ({ x: 0, y: 0, width, height });
 
-export const withBleed = (sheet: Sheet): Box => grown(trimOf(sheet), sheet.bleed);
+export const withBleed = (sheet: Sheet): Box => expanded(trimOf(sheet), sheet.bleed);
 
 /** Where the whole photo lies, when its crop fills its frame. */
 export function wholePhotoBox({ box: frame, crop }: PhotoItem): Box {

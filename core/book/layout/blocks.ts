@@ -7,14 +7,14 @@ import type { ArtItem, Box, Item, ShapeItem } from '../types';
  * The square that a page's content fills. It fits inside the widest gutter, so a book's length
  * only slides it sideways and never changes what is on a page.
  */
-export const FRAME = { size: 492, top: 54 };
+export const CONTENT = { size: 492, top: 54 };
 
-/** Content lower than this leaves a page looking empty. */
-export const SPARSE_BELOW = 0.6 * FRAME.size;
+/** Content shorter than this leaves a page looking empty. */
+export const SPARSE_BELOW = 0.6 * CONTENT.size;
 
-/** The width of running text: about 70 letters. */
-export const MEASURE = 408;
-export const MEASURE_INSET = (FRAME.size - MEASURE) / 2;
+/** The width of running text: about 70 characters. */
+export const TEXT_WIDTH = 408;
+export const TEXT_INSET = (CONTENT.size - TEXT_WIDTH) / 2;
 
 /** Something measured but not yet placed. Only the blocks that end up in the book are drawn. */
 export interface Block {
@@ -22,7 +22,7 @@ export interface Block {
   draw: (x: number, y: number) => Item[];
 }
 
-export const NOTHING: Block = { height: 0, draw: () => [] };
+export const EMPTY_BLOCK: Block = { height: 0, draw: () => [] };
 
 // Adding zero turns -0, which JSON can't hold, into 0.
 export const rounded = (value: number, steps = 100) => Math.round(value * steps) / steps + 0;
@@ -36,7 +36,7 @@ export const box = (x: number, y: number, width: number, height: number): Box =>
   height: rounded(height),
 });
 
-export const grown = ({ x, y, width, height }: Box, by: number) =>
+export const expanded = ({ x, y, width, height }: Box, by: number) =>
   box(x - by, y - by, width + 2 * by, height + 2 * by);
 
 export const shape = (at: Box, color: string, radius = 0): ShapeItem => ({
@@ -53,11 +53,12 @@ export const art = (name: ArtName, at: Box, round = false): ArtItem => ({
   round,
 });
 
-export const PAGE = box(0, 0, PRINT.pageSize, PRINT.pageSize);
+export const PAGE_BOX = box(0, 0, PRINT.pageSize, PRINT.pageSize);
 
-export const wash = (color: string) => shape(grown(PAGE, PRINT.bleed), color);
+/** Colours a whole page. */
+export const background = (color: string) => shape(expanded(PAGE_BOX, PRINT.bleed), color);
 
-/** A drawing of the garden, scaled so that its usual scene stands across the foot of `area`. */
+/** A drawing of the garden, scaled so that its usual scene spans the bottom of `area`. */
 export function landscape(name: ArtName, area: Box): ArtItem {
   const scale = area.width / SCENE.width;
   const { x, y, width, height } = ART[name].view;
@@ -66,7 +67,7 @@ export function landscape(name: ArtName, area: Box): ArtItem {
 }
 
 /** A square drawing, centred in `width`. */
-export const motif = (name: ArtName, size: number, width: number): Block => ({
+export const centredArt = (name: ArtName, size: number, width: number): Block => ({
   height: size,
   draw: (x, y) => [art(name, box(x + (width - size) / 2, y, size, size))],
 });
@@ -97,12 +98,12 @@ export function stack(...parts: (Block | number)[]): Block {
   };
 }
 
-/** A little above the middle of the frame, where the eye takes the middle to be. */
+/** A little above the true middle, which looks centred. */
 export const inMiddleOfPage = (block: Block, left: number) =>
-  block.draw(left, FRAME.top + (FRAME.size - block.height) * 0.45);
+  block.draw(left, CONTENT.top + (CONTENT.size - block.height) * 0.45);
 
-/** Marks items that have just been drawn. */
-export function belongingTo(memoryId: string, items: Item[]): Item[] {
+/** Changes the items in place, so they must be newly drawn. */
+export function tagWithMemory(memoryId: string, items: Item[]): Item[] {
   for (const item of items) item.memoryId = memoryId;
   return items;
 }

@@ -3,11 +3,14 @@ import { POINTS_PER_INCH } from '../printProfile';
 import type { Box, PhotoItem, Size } from '../types';
 import { rounded } from './blocks';
 
+// A frame is the box that a photo is cropped to fill.
+
 /** The layout keeps near this or above, well clear of what prints soft. */
-const CRISP_PIXELS_PER_INCH = 200;
+const SHARP_PIXELS_PER_INCH = 200;
 /** However few its pixels, a photo is drawn large enough to be seen. */
-const SMALLEST_LONG_SIDE = 96;
-const THINNEST_SIDE = 0.01;
+const MIN_LONG_SIDE = 96;
+/** A side that rounded to zero would give the frame no aspect ratio. */
+const MIN_SIDE = 0.01;
 
 export const aspectOf = ({ width, height }: Size) => width / height;
 
@@ -20,19 +23,19 @@ export function shareKept(photo: Size, frame: Size): number {
 const pixelsPerInch = (photo: Size, frame: Size) =>
   POINTS_PER_INCH * Math.min(photo.width / frame.width, photo.height / frame.height);
 
-export const staysCrisp = (photo: Size, frame: Size) =>
-  pixelsPerInch(photo, frame) >= CRISP_PIXELS_PER_INCH;
+export const isSharpIn = (photo: Size, frame: Size) =>
+  pixelsPerInch(photo, frame) >= SHARP_PIXELS_PER_INCH;
 
-/** The widest that the layout draws a whole photo of its own accord. */
-export const widestFrame = (photo: Size) =>
+/** The widest that the layout draws a whole photo, unless the parent gives it a page. */
+export const maxFrameWidth = (photo: Size) =>
   Math.max(
-    (photo.width * POINTS_PER_INCH) / CRISP_PIXELS_PER_INCH,
-    SMALLEST_LONG_SIDE * Math.min(1, aspectOf(photo)),
+    (photo.width * POINTS_PER_INCH) / SHARP_PIXELS_PER_INCH,
+    MIN_LONG_SIDE * Math.min(1, aspectOf(photo)),
   );
 
-/** The size of the whole photo in `room`. */
-export function uncropped(photo: Size, room: Size): Size {
-  const width = Math.min(room.width, room.height * aspectOf(photo));
+/** The size of the whole photo in `space`. */
+export function sizeToFit(photo: Size, space: Size): Size {
+  const width = Math.min(space.width, space.height * aspectOf(photo));
   return { width, height: width / aspectOf(photo) };
 }
 
@@ -41,8 +44,8 @@ const fraction = (value: number) => rounded(value, 100_000);
 export function photoItem(photo: BookPhoto, at: Box): PhotoItem {
   const frame = {
     ...at,
-    width: Math.max(at.width, THINNEST_SIDE),
-    height: Math.max(at.height, THINNEST_SIDE),
+    width: Math.max(at.width, MIN_SIDE),
+    height: Math.max(at.height, MIN_SIDE),
   };
   const ratio = aspectOf(frame) / aspectOf(photo);
   const width = fraction(Math.min(1, ratio));

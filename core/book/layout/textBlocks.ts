@@ -1,6 +1,6 @@
 import { widthOf } from '../text/characters';
 import { breakLines, type Line } from '../text/lines';
-import { accented, resized, TYPE, type TextStyle } from '../text/styles';
+import { accented, resized, STYLES, type TextStyle } from '../text/styles';
 import type { Theme } from '../themes';
 import type { Align, Box, TextItem } from '../types';
 import { box, rounded, stack, type Block } from './blocks';
@@ -17,10 +17,10 @@ export interface TextBlock extends Block {
 
 function lineItems(lines: Line[], style: TextStyle, align: Align, at: Omit<Box, 'height'>) {
   return lines
-    .map((line, row): TextItem => {
+    .map((line, index): TextItem => {
       const edge = line.rightToLeft ? MIRRORED[align] : align;
       const x = at.x + (at.width - line.width) * SPARE_ON_LEFT[edge];
-      const y = at.y + row * style.leading;
+      const y = at.y + index * style.leading;
       return {
         kind: 'text',
         box: box(x, y, line.width, style.leading),
@@ -49,60 +49,60 @@ export const linesBlock = (lines: Line[], style: TextStyle, width: number): Text
 function balanced(lines: Line[], text: string, style: TextStyle, width: number): Line[] {
   if (lines.length < 2) return lines;
   const wordCount = (some: Line[]) => some.flatMap((line) => line.text.split(' ')).length;
-  let evenest = lines;
+  let best = lines;
   for (const share of [0.9, 0.8, 0.7, 0.6]) {
     const narrower = breakLines(text, style, width * share);
     if (narrower.length > lines.length || wordCount(narrower) > wordCount(lines)) break;
-    evenest = narrower;
+    best = narrower;
   }
-  return evenest;
+  return best;
 }
 
-export interface Setting {
+export interface TextBounds {
   width: number;
   align?: Align;
   /** Text that would be taller is set smaller. It is never cut. */
   maxHeight?: number;
 }
 
-export function textBlock(text: string, style: TextStyle, setting: Setting): TextBlock {
-  const { width, align = 'left', maxHeight = Infinity } = setting;
+export function textBlock(text: string, style: TextStyle, bounds: TextBounds): TextBlock {
+  const { width, align = 'left', maxHeight = Infinity } = bounds;
   const lines = breakLines(text, style, width);
   if (lines.length * style.leading > maxHeight || lines.some((line) => line.width > width)) {
-    return textBlock(text, resized(style, style.size * 0.9), setting);
+    return textBlock(text, resized(style, style.size * 0.9), bounds);
   }
-  const isDisplayed = align === 'center' || style.role === 'heading';
+  const isBalanced = align === 'center' || style.role === 'heading';
   return {
     height: lines.length * style.leading,
     draw(x, y) {
-      const evened = isDisplayed ? balanced(lines, text, style, width) : lines;
-      return lineItems(evened, style, align, { x, y, width });
+      const shown = isBalanced ? balanced(lines, text, style, width) : lines;
+      return lineItems(shown, style, align, { x, y, width });
     },
   };
 }
 
-export const joined = (parts: (string | null)[]) => parts.filter(Boolean).join(' · ');
+export const joinWithDots = (parts: (string | null)[]) => parts.filter(Boolean).join(' · ');
 
 /** Small spaced capitals: "23 MARCH · 9 DAYS OLD", or a line for each part where that is too wide. */
-export function labelBlock(parts: string[], theme: Theme, setting: Setting, base = TYPE.label) {
+export function labelBlock(parts: string[], theme: Theme, bounds: TextBounds, base = STYLES.label) {
   const style = accented(base, theme);
   const capitals = parts.filter(Boolean).map((part) => part.toUpperCase());
-  const together = joined(capitals);
-  const fits = widthOf(together, style) <= setting.width;
-  return textBlock(fits ? together : capitals.join('\n'), style, setting);
+  const oneLine = joinWithDots(capitals);
+  const fits = widthOf(oneLine, style) <= bounds.width;
+  return textBlock(fits ? oneLine : capitals.join('\n'), style, bounds);
 }
 
 export function datedCaption(
   label: string[],
   caption: string,
   theme: Theme,
-  setting: Setting,
+  bounds: TextBounds,
 ): Block {
-  const { maxHeight = Infinity } = setting;
-  const share = caption ? maxHeight - TYPE.caption.size : maxHeight;
-  const date = labelBlock(label, theme, { ...setting, maxHeight: share }, TYPE.smallLabel);
+  const { maxHeight = Infinity } = bounds;
+  const labelHeight = caption ? maxHeight - STYLES.caption.size : maxHeight;
+  const date = labelBlock(label, theme, { ...bounds, maxHeight: labelHeight }, STYLES.smallLabel);
   return stack(
     date,
-    textBlock(caption, TYPE.caption, { ...setting, maxHeight: maxHeight - date.height }),
+    textBlock(caption, STYLES.caption, { ...bounds, maxHeight: maxHeight - date.height }),
   );
 }

@@ -1,21 +1,21 @@
 import {
   art,
+  background,
   box,
-  FRAME,
+  centredArt,
+  CONTENT,
   inMiddleOfPage,
-  MEASURE,
-  MEASURE_INSET,
-  motif,
   shape,
   stack,
-  wash,
+  TEXT_INSET,
+  TEXT_WIDTH,
 } from '../layout/blocks';
 import { textBlock } from '../layout/textBlocks';
-import { resized, TYPE } from '../text/styles';
+import { resized, STYLES } from '../text/styles';
 import type { Theme } from '../themes';
-import { leafOf, type Leaf } from './leaf';
+import { unboundPage, type UnboundPage } from './unboundPage';
 
-const INVITATIONS = [
+const RULED_HEADINGS = [
   'In our own hand',
   'Wishes for you',
   'The people who love you',
@@ -28,41 +28,41 @@ const INVITATIONS = [
   'One more thing to say',
 ];
 
-const RULES = { count: 15, step: 28, top: FRAME.top + 84 };
+const RULES = { count: 15, step: 28, top: CONTENT.top + 84 };
 
-const COLOPHON = [
+const CREDITS = [
   'Made with Plumlet. Set in Literata, Montserrat and Noto.',
   'Emoji adapted from Twemoji, © Twitter, Inc. and other contributors, under CC BY 4.0.',
 ].join('\n');
 
 /** Pages to write on, with a heading for every two. */
-export const ruledLeaves = (count: number, theme: Theme): Leaf[] =>
+export const ruledPages = (count: number, theme: Theme): UnboundPage[] =>
   Array.from({ length: count }, (_, index) =>
-    leafOf('ruled', (left) => {
-      const x = left + MEASURE_INSET;
-      const heading = INVITATIONS[index / 2] ?? '';
+    unboundPage('ruled', (left) => {
+      const x = left + TEXT_INSET;
+      const heading = RULED_HEADINGS[index / 2] ?? '';
       return [
-        ...textBlock(heading, TYPE.title, { width: MEASURE - 50 }).draw(x, FRAME.top + 16),
-        art(heading ? 'sprig' : 'posy', box(x + MEASURE - 34, FRAME.top + 12, 34, 34)),
+        ...textBlock(heading, STYLES.title, { width: TEXT_WIDTH - 50 }).draw(x, CONTENT.top + 16),
+        art(heading ? 'sprig' : 'posy', box(x + TEXT_WIDTH - 34, CONTENT.top + 12, 34, 34)),
         ...Array.from({ length: RULES.count }, (_, line) =>
-          shape(box(x, RULES.top + line * RULES.step, MEASURE, 0.6), theme.rule),
+          shape(box(x, RULES.top + line * RULES.step, TEXT_WIDTH, 0.6), theme.rule),
         ),
       ];
     }),
   );
 
-export function closingLeaf(isLastVolume: boolean, theme: Theme): Leaf {
-  const centred = { width: FRAME.size, align: 'center' } as const;
+export function closingPage(isLastVolume: boolean, theme: Theme): UnboundPage {
+  const centred = { width: CONTENT.size, align: 'center' } as const;
   const words = isLastVolume ? 'Kept with love.' : 'The story goes on in the next volume.';
-  const farewell = stack(
-    motif('plumlet', 56, FRAME.size),
+  const message = stack(
+    centredArt('plumlet', 56, CONTENT.size),
     16,
-    textBlock(words, resized(TYPE.lead, 19), centred),
+    textBlock(words, resized(STYLES.lead, 19), centred),
   );
-  const colophon = textBlock(COLOPHON, resized(TYPE.caption, 8), centred);
-  return leafOf('closing', (left) => [
-    wash(theme.sky),
-    ...inMiddleOfPage(farewell, left),
-    ...colophon.draw(left, FRAME.top + FRAME.size - colophon.height),
+  const credits = textBlock(CREDITS, resized(STYLES.caption, 8), centred);
+  return unboundPage('closing', (left) => [
+    background(theme.sky),
+    ...inMiddleOfPage(message, left),
+    ...credits.draw(left, CONTENT.top + CONTENT.size - credits.height),
   ]);
 }

@@ -1,65 +1,67 @@
 import { ENDED_PREGNANCY, MONTHS, QUARTERS } from '../../family/chapterOutlines';
 import { chapterDates } from '../../family/chapters';
+import { segmentsOf } from '../arrangements/entrySegments';
+import { openingSegments } from '../arrangements/prose';
 import type { ArtName } from '../draw/art';
 import {
+  background,
+  CONTENT,
+  EMPTY_BLOCK,
   indented,
   inMiddleOfPage,
-  MEASURE,
-  MEASURE_INSET,
-  NOTHING,
   stack,
-  FRAME,
-  wash,
+  TEXT_INSET,
+  TEXT_WIDTH,
 } from '../layout/blocks';
-import type { Piece } from '../layout/options';
-import { piecesOf } from '../layout/pieces';
-import { runningText } from '../layout/prose';
 import { labelBlock, textBlock } from '../layout/textBlocks';
 import type { BookChapter } from '../selection';
-import { resized, TYPE } from '../text/styles';
+import { resized, STYLES } from '../text/styles';
 import type { Theme } from '../themes';
-import { leafOf, type Leaf } from './leaf';
-import { memoryLeaves } from './memoryPages';
-import { medallion, mountedPhoto } from './ornaments';
+import { memoryPages } from './memoryPages';
+import { borderedPhoto, roundArt } from './ornaments';
+import { unboundPage, type UnboundPage } from './unboundPage';
 
-/** The tree is in fruit for three years, so those chapters look round the garden in turn. */
-const VIEWS: ArtName[] = ['bough', 'flowerBed', 'night', 'kite', 'windfall', 'sunrise', 'fruit'];
+/** The tree is in fruit for three years, so those chapters take these drawings in turn. */
+const DRAWINGS: ArtName[] = ['bough', 'flowerBed', 'night', 'kite', 'windfall', 'sunrise', 'fruit'];
 const AFTER_BIRTH = [...MONTHS, ...QUARTERS].map(({ topic }) => topic);
-const MOST_LINES_ON_OPENING = 6;
+const MAX_LINES_ON_OPENING = 6;
 
-function viewFor({ topic, garden }: BookChapter): ArtName {
+function drawingFor({ topic, garden }: BookChapter): ArtName {
   if (topic === ENDED_PREGNANCY.topic) return 'resting';
-  return VIEWS[AFTER_BIRTH.indexOf(topic) % VIEWS.length] ?? garden;
+  return DRAWINGS[AFTER_BIRTH.indexOf(topic) % DRAWINGS.length] ?? garden;
 }
 
-/** A chapter's opening and its memories, when the opening is page number `firstPage`. */
-export function chapterLeaves(chapter: BookChapter, firstPage: number, theme: Theme): Leaf[] {
-  const centred = { width: MEASURE, align: 'center' } as const;
-  const epigraphStyle = resized(TYPE.lead, 14);
-  const epigraph = textBlock(chapter.opening, epigraphStyle, centred);
-  const runsOn = epigraph.height > MOST_LINES_ON_OPENING * epigraphStyle.leading;
+/** A chapter's opening page, then its memories. */
+export function chapterPages(
+  chapter: BookChapter,
+  firstPageNumber: number,
+  theme: Theme,
+): UnboundPage[] {
+  const centred = { width: TEXT_WIDTH, align: 'center' } as const;
+  const openingStyle = resized(STYLES.lead, 14);
+  const openingWords = textBlock(chapter.opening, openingStyle, centred);
+  const needsOwnPages = openingWords.height > MAX_LINES_ON_OPENING * openingStyle.leading;
 
   const words = stack(
-    labelBlock([chapter.label, chapterDates(chapter)], theme, centred, resized(TYPE.label, 9)),
+    labelBlock([chapter.label, chapterDates(chapter)], theme, centred, resized(STYLES.label, 9)),
     8,
-    textBlock(chapter.title, resized(TYPE.display, 34), { ...centred, maxHeight: 100 }),
+    textBlock(chapter.title, resized(STYLES.display, 34), { ...centred, maxHeight: 100 }),
     12,
-    runsOn ? NOTHING : epigraph,
+    needsOwnPages ? EMPTY_BLOCK : openingWords,
   );
-  const room = FRAME.size - words.height - 30;
+  const maxHeight = CONTENT.size - words.height - 30;
   const { coverPhoto } = chapter;
   const picture = coverPhoto
-    ? mountedPhoto(coverPhoto, { width: MEASURE, height: Math.min(room, 330) })
-    : medallion(viewFor(chapter), Math.min(room, 240), theme.sky);
-  const opening = leafOf('opening', (left) => [
-    ...(coverPhoto ? [wash(theme.sky)] : []),
-    ...inMiddleOfPage(stack(picture, 30, indented(MEASURE_INSET, words)), left),
+    ? borderedPhoto(coverPhoto, { width: TEXT_WIDTH, height: Math.min(maxHeight, 330) })
+    : roundArt(drawingFor(chapter), Math.min(maxHeight, 240), theme.sky);
+  const opening = unboundPage('opening', (left) => [
+    ...(coverPhoto ? [background(theme.sky)] : []),
+    ...inMiddleOfPage(stack(picture, 30, indented(TEXT_INSET, words)), left),
   ]);
 
-  const preface = runningText(runsOn ? chapter.opening : '').map((piece): Piece => ({
-    ...piece,
-    options: piece.options.map((option) => ({ ...option, memories: [] })),
-  }));
-  const pieces = [...preface, ...piecesOf(chapter.entries, theme)];
-  return [opening, ...memoryLeaves(pieces, firstPage + 1, theme)];
+  const segments = [
+    ...(needsOwnPages ? openingSegments(chapter.opening) : []),
+    ...segmentsOf(chapter.entries, theme),
+  ];
+  return [opening, ...memoryPages(segments, firstPageNumber + 1, theme)];
 }

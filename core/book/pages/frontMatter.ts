@@ -1,23 +1,23 @@
 import type { GardenStage } from '../../garden/gardenOn';
 import {
+  background,
   box,
-  FRAME,
+  centredArt,
+  CONTENT,
   indented,
   inMiddleOfPage,
-  motif,
   shape,
   stack,
-  wash,
   type Block,
 } from '../layout/blocks';
 import { labelBlock, textBlock } from '../layout/textBlocks';
-import { resized, TYPE } from '../text/styles';
+import { resized, STYLES } from '../text/styles';
 import { PAPER, type Theme } from '../themes';
-import { leafOf } from './leaf';
-import { medallion } from './ornaments';
+import { roundArt } from './ornaments';
+import { unboundPage } from './unboundPage';
 
-/** What a volume says of itself, on its cover and its first pages. */
-export interface Titling {
+/** What a volume's cover and first pages show. */
+export interface TitleDetails {
   title: string;
   /** Empty when the title already has it. */
   babyName: string;
@@ -29,46 +29,49 @@ export interface Titling {
   garden: GardenStage;
 }
 
-const CENTRED = { width: FRAME.size, align: 'center' } as const;
+const CENTRED = { width: CONTENT.size, align: 'center' } as const;
 const DEDICATION_WIDTH = 340;
 
-export const titleBlock = (titling: Titling, size: number, theme: Theme) =>
+export const titleBlock = (details: TitleDetails, size: number, theme: Theme) =>
   stack(
-    textBlock(titling.title, resized(TYPE.display, size), { ...CENTRED, maxHeight: 96 }),
+    textBlock(details.title, resized(STYLES.display, size), { ...CENTRED, maxHeight: 96 }),
     2,
-    textBlock(titling.babyName, resized(TYPE.lead, 18), { ...CENTRED, maxHeight: 32 }),
+    textBlock(details.babyName, resized(STYLES.lead, 18), { ...CENTRED, maxHeight: 32 }),
     8,
-    labelBlock([titling.volume, titling.years], theme, CENTRED, resized(TYPE.label, 9.5)),
+    labelBlock([details.volume, details.years], theme, CENTRED, resized(STYLES.label, 9.5)),
   );
 
-export function dedicationBlock({ dedication }: Titling): Block {
-  const setting = { width: DEDICATION_WIDTH, align: 'center', maxHeight: 320 } as const;
-  const words = textBlock(dedication, resized(TYPE.lead, 16), setting);
-  return indented((FRAME.size - DEDICATION_WIDTH) / 2, words);
+export function dedicationBlock({ dedication }: TitleDetails): Block {
+  const bounds = { width: DEDICATION_WIDTH, align: 'center', maxHeight: 320 } as const;
+  const words = textBlock(dedication, resized(STYLES.lead, 16), bounds);
+  return indented((CONTENT.size - DEDICATION_WIDTH) / 2, words);
 }
 
-export function titleLeaf(titling: Titling, theme: Theme) {
+export function titlePage(details: TitleDetails, theme: Theme) {
   const rule: Block = {
     height: 1,
-    draw: (x, y) => [shape(box(x + FRAME.size / 2 - 24, y, 48, 1), theme.rule)],
+    draw: (x, y) => [shape(box(x + CONTENT.size / 2 - 24, y, 48, 1), theme.rule)],
   };
   const page = stack(
-    motif('plumlet', 76, FRAME.size),
+    centredArt('plumlet', 76, CONTENT.size),
     22,
-    titleBlock(titling, 38, theme),
+    titleBlock(details, 38, theme),
     26,
     rule,
   );
-  return leafOf('title', (left) => inMiddleOfPage(page, left));
+  return unboundPage('title', (left) => inMiddleOfPage(page, left));
 }
 
-export const frontispieceLeaf = ({ garden }: Titling, theme: Theme) =>
-  leafOf('frontispiece', (left) => [
-    wash(theme.sky),
-    ...inMiddleOfPage(medallion(garden, 340, PAPER), left),
+export const frontispiecePage = ({ garden }: TitleDetails, theme: Theme) =>
+  unboundPage('frontispiece', (left) => [
+    background(theme.sky),
+    ...inMiddleOfPage(roundArt(garden, 340, PAPER), left),
   ]);
 
-export const dedicationLeaf = (titling: Titling) =>
-  leafOf('dedication', (left) =>
-    inMiddleOfPage(stack(dedicationBlock(titling), 20, motif('sprig', 30, FRAME.size)), left),
+export const dedicationPage = (details: TitleDetails) =>
+  unboundPage('dedication', (left) =>
+    inMiddleOfPage(
+      stack(dedicationBlock(details), 20, centredArt('sprig', 30, CONTENT.size)),
+      left,
+    ),
   );

@@ -12,7 +12,7 @@ export const MAKER = 'maker';
 
 let idCount = 0;
 
-/** Counted rather than random, because the layout takes its rhythm from ids. */
+/** Counted rather than random, because the layout varies with the hash of an id. */
 const nextId = () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`;
 
 export const aPhoto = (fields = {}) => ({ id: nextId(), width: 4032, height: 3024, ...fields });
@@ -86,7 +86,7 @@ const anyMemory = fc.record({
     [2, fc.array(anyPhoto, { maxLength: 10 })],
   ),
   special: sometimes(8),
-  fate: weighted(
+  status: weighted(
     [10, fc.constant('in')],
     [3, fc.constantFrom('private', 'added', 'deleted', 'leftOut')],
   ),
@@ -96,7 +96,7 @@ const anyMemory = fc.record({
 /** Matches each word of a random journal. No two are alike, so each can be counted in the book. */
 export const WORD = /qz[a-y]*\d+x/g;
 
-function journalFrom({ plans, theme }) {
+function journalFrom({ specs, theme }) {
   const draft = {
     theme,
     voicesInPrint: true,
@@ -114,14 +114,14 @@ function journalFrom({ plans, theme }) {
       () => `qz${'mile'.slice(++count % 5)}${count}x${breaks[count % 61] ?? ' '}`,
     ).join('');
 
-  const memories = plans.map(({ type, day, special, fate, variant, ...plan }, index) => {
+  const memories = specs.map(({ type, day, special, status, variant, ...spec }, index) => {
     const id = `memory-${index}`;
     const texts = {
-      title: write(plan.title),
-      text: write(plan.text, ['\n\n', ' ', ' ', '\n']),
-      ...(type === 'letter' && { greeting: write(plan.greeting), signOff: write(plan.signOff) }),
+      title: write(spec.title),
+      text: write(spec.text, ['\n\n', ' ', ' ', '\n']),
+      ...(type === 'letter' && { greeting: write(spec.greeting), signOff: write(spec.signOff) }),
     };
-    const photos = plan.photos.map(({ size: [width, height], caption, leftOut, wholePage }) => {
+    const photos = spec.photos.map(({ size: [width, height], caption, leftOut, wholePage }) => {
       const photo = { id: `photo-${++count}`, width, height, caption: write(caption) };
       if (leftOut) draft.leftOutIds.push(photo.id);
       if (wholePage) draft.fullPagePhotoIds.push(photo.id);
@@ -129,11 +129,11 @@ function journalFrom({ plans, theme }) {
     });
     const recording = type === 'voice' ? aRecording() : null;
     if (recording) listeningLinks[id] = `https://plumlet.example/listen/${id}`;
-    if (fate === 'added') draft.addedPrivateIds.push(id);
-    if (fate === 'leftOut') draft.leftOutIds.push(id);
+    if (status === 'added') draft.addedPrivateIds.push(id);
+    if (status === 'leftOut') draft.leftOutIds.push(id);
     if (variant !== null) draft.arrangements.push({ id, variant });
 
-    if (fate === 'in' || fate === 'added') {
+    if (status === 'in' || status === 'added') {
       const kept = photos.filter((photo) => !draft.leftOutIds.includes(photo.id));
       const words =
         [...Object.values(texts), ...kept.map(({ caption }) => caption)].join(' ').match(WORD) ??
@@ -145,8 +145,8 @@ function journalFrom({ plans, theme }) {
     return aBookMemory({
       ...{ id, type, special, photos, recording, ...texts },
       occurredAt: onDay(day),
-      private: fate === 'private' || fate === 'added',
-      deletedAt: fate === 'deleted' ? onDay(100) : null,
+      private: status === 'private' || status === 'added',
+      deletedAt: status === 'deleted' ? onDay(100) : null,
     });
   });
   return { input: aJournal(memories, { draft, listeningLinks }), chosen };
@@ -155,7 +155,7 @@ function journalFrom({ plans, theme }) {
 /** A random journal with its draft, and what of it belongs in the book. */
 export const anyJournal = fc
   .record({
-    plans: fc.array(anyMemory, { maxLength: 70, size: 'max' }),
+    specs: fc.array(anyMemory, { maxLength: 70, size: 'max' }),
     theme: fc.constantFrom(...BOOK_THEMES),
   })
   .map(journalFrom);

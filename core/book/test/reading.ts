@@ -1,4 +1,4 @@
-import { FRAME } from '../layout/blocks';
+import { CONTENT } from '../layout/blocks';
 import { layoutBook } from '../layoutBook';
 import { gutterFor, PRINT } from '../printProfile';
 
@@ -37,7 +37,7 @@ const isInside = (inner, { left, top, right, bottom }) =>
   inner.y + inner.height <= bottom + ROUNDING;
 
 /** Items that lie on something other than a tint. */
-export function clashesOn(page) {
+export function overlapsOn(page) {
   const items = page.items.filter(({ kind }) => kind !== 'shape');
   return items.filter((item, index) =>
     items.slice(0, index).some(({ box }) => overlap(box, item.box)),
@@ -45,7 +45,7 @@ export function clashesOn(page) {
 }
 
 /** Text and codes outside the safe area, in all the pages of a volume. */
-export function straysIn(pages) {
+export function outsideSafeArea(pages) {
   const [near, far] = [PRINT.safeMargin, PRINT.pageSize - PRINT.safeMargin];
   const gutter = gutterFor(pages.length);
   return pages.flatMap((page) => {
@@ -56,10 +56,12 @@ export function straysIn(pages) {
   });
 }
 
-/** The share of the frame's height at which a memory has something. Ornaments don't count. */
+/** The share of the content's height at which a memory has something. Ornaments don't count. */
 export function fullnessOf({ items }) {
   const boxes = items.filter(({ memoryId }) => memoryId).map(({ box }) => box);
-  const rows = Array.from({ length: FRAME.size }, (_, row) => FRAME.top + row + 0.5);
-  const taken = rows.filter((row) => boxes.some(({ y, height }) => y <= row && row <= y + height));
-  return taken.length / rows.length;
+  const levels = Array.from({ length: CONTENT.size }, (_, level) => CONTENT.top + level + 0.5);
+  const taken = levels.filter((level) =>
+    boxes.some(({ y, height }) => y <= level && level <= y + height),
+  );
+  return taken.length / levels.length;
 }

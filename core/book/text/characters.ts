@@ -1,15 +1,15 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { memoize } from '../../memoize';
 import type { Face } from '../types';
 import table from './fontWidths.json';
-import { remembered } from '../remembered';
 import type { TextStyle } from './styles';
 
 // Widths are whole thousandths of the type size, from a table that `npm run book:widths` writes.
 
 const UNITS_PER_EM = 1000;
 const IDEOGRAPH_WIDTH = UNITS_PER_EM;
-/** An emoji with the air at its sides, as a multiple of the type size. */
+/** An emoji with the space at its sides, as a multiple of the type size. */
 export const EMOJI_ADVANCE = 1.25;
 
 /** By code point. */
@@ -82,12 +82,12 @@ function unitsByGrapheme(word: string, face: Face): number {
   return units;
 }
 
-const rememberedIn = (face: Face) => remembered((word) => unitsByGrapheme(word, face));
+const wordMeasurer = (face: Face) => memoize((word) => unitsByGrapheme(word, face));
 const UNITS_OF_WORD = {
-  text: rememberedIn('text'),
-  italic: rememberedIn('italic'),
-  heading: rememberedIn('heading'),
-  label: rememberedIn('label'),
+  text: wordMeasurer('text'),
+  italic: wordMeasurer('italic'),
+  heading: wordMeasurer('heading'),
+  label: wordMeasurer('label'),
 };
 
 function unitsOf(text: string, face: Face): number {

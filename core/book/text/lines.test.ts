@@ -1,10 +1,10 @@
 import { widthOf } from './characters';
-import { breakLines, tidied } from './lines';
-import { TYPE } from './styles';
+import { breakLines, tidyText } from './lines';
+import { STYLES } from './styles';
 
 /** Breaks `text` at the width of `sample`. */
 const broken = (text, sample) =>
-  breakLines(text, TYPE.body, widthOf(sample, TYPE.body) + 0.1).map((line) => line.text);
+  breakLines(text, STYLES.body, widthOf(sample, STYLES.body) + 0.1).map((line) => line.text);
 
 describe('breaking lines', () => {
   it('breaks after a hyphen', () => {
@@ -28,7 +28,7 @@ describe('breaking lines', () => {
   });
 
   it('takes each paragraph’s direction from its first letter', () => {
-    const lines = breakLines('12 שלום Zoë\nZoë שלום', TYPE.body, 400);
+    const lines = breakLines('12 שלום Zoë\nZoë שלום', STYLES.body, 400);
 
     expect(lines.map(({ rightToLeft }) => rightToLeft)).toEqual([true, false]);
   });
@@ -36,6 +36,8 @@ describe('breaking lines', () => {
 
 describe('tidying text', () => {
   it('keeps paragraphs but not runs of blank lines or spaces', () => {
-    expect(tidied('\n One\t two \r\n\r\n \r\n\r\nThree\nFour\n\n')).toBe('One two\n\nThree\nFour');
+    expect(tidyText('\n One\t two \r\n\r\n \r\n\r\nThree\nFour\n\n')).toBe(
+      'One two\n\nThree\nFour',
+    );
   });
 });

@@ -2,8 +2,8 @@ import bidiFactory from 'bidi-js';
 import { LineBreaker } from 'linebreak';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { memoize } from '../../memoize';
 import { widthOf } from './characters';
-import { remembered } from '../remembered';
 import type { TextStyle } from './styles';
 
 export interface Line {
@@ -29,7 +29,7 @@ export const oneLine = (text: string) =>
     .trim();
 
 /** `text` with a line for each paragraph, and never two blank lines together. */
-export const tidied = (text: string) =>
+export const tidyText = (text: string) =>
   text
     .split(LINE_ENDS)
     .map(oneLine)
@@ -49,7 +49,7 @@ const WORD = /(« )?[^ ]+( [!?:;,.»)][^ ]*)* ?/g;
 const MAY_BREAK_INSIDE = /[-/\u200B-\u2014…\u2190-\uFFFD]/;
 
 // Unicode's line breaking is slow, so it is asked only about words that may have a break in them.
-const partsOfWord = remembered((word) =>
+const partsOfWord = memoize((word) =>
   MAY_BREAK_INSIDE.test(word) ? [...new LineBreaker(word)].map(({ substring }) => substring) : word,
 );
 
@@ -96,7 +96,7 @@ export function breakParagraph(paragraph: string, style: TextStyle, maxWidth: nu
   return lines;
 }
 
-/** `text` has been through `oneLine` or `tidied`. */
+/** `text` has been through `oneLine` or `tidyText`. */
 export function breakLines(text: string, style: TextStyle, maxWidth: number): Line[] {
   if (!text.includes('\n')) return text ? breakParagraph(text, style, maxWidth) : [];
   return text.split('\n').flatMap((paragraph) => breakParagraph(paragraph, style, maxWidth));

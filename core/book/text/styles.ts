@@ -23,7 +23,7 @@ const style = (role: TextItem['role'], face: Face, size: number, leading: number
   color: role === 'caption' || role === 'folio' ? SOFT_INK : INK,
 });
 
-export const TYPE = {
+export const STYLES = {
   display: style('heading', 'heading', 38, 46),
   title: style('heading', 'heading', 22, 29),
   smallTitle: style('heading', 'heading', 17, 23),

@@ -1,15 +1,15 @@
 import { layoutSteps } from '@plumlet/core/book/layoutBook';
-import { chapterLeaves } from '@plumlet/core/book/pages/chapterPages';
-import type { Leaf } from '@plumlet/core/book/pages/leaf';
+import { chapterPages } from '@plumlet/core/book/pages/chapterPages';
+import type { UnboundPage } from '@plumlet/core/book/pages/unboundPage';
 import type { Book, BookInput } from '@plumlet/core/book/types';
 
 import { pause } from './pause';
 
-const LONGEST_STRETCH_MS = 50;
+const MAX_BLOCKING_MS = 50;
 
-interface SetChapter {
-  madeFrom: string;
-  leaves: Leaf[];
+interface CachedChapter {
+  inputJson: string;
+  pages: UnboundPage[];
 }
 
 /**
@@ -17,7 +17,7 @@ interface SetChapter {
  * chapters, and after an edit lays out only the chapters that changed.
  */
 export class Typesetter {
-  private readonly chapters = new Map<string, SetChapter>();
+  private readonly cache = new Map<string, CachedChapter>();
 
   /** Null if it was cancelled. Progress is from 0 to 1. */
   async layOut(
@@ -25,12 +25,12 @@ export class Typesetter {
     signal?: AbortSignal,
     onProgress?: (progress: number) => void,
   ): Promise<Book | null> {
-    const steps = layoutSteps(input, this.leavesOf);
+    const steps = layoutSteps(input, this.cachedPagesOf);
     let pausedAt = 0;
     while (!signal?.aborted) {
       const step = steps.next();
       if (step.done) return step.value;
-      if (Date.now() - pausedAt > LONGEST_STRETCH_MS) {
+      if (Date.now() - pausedAt > MAX_BLOCKING_MS) {
         onProgress?.(step.value);
         await pause(1);
         pausedAt = Date.now();
@@ -39,15 +39,15 @@ export class Typesetter {
     return null;
   }
 
-  private readonly leavesOf: typeof chapterLeaves = (chapter, firstPage, theme) => {
-    // Only the side that a chapter starts on bears on its pages.
-    const key = `${chapter.id} ${firstPage % 2}`;
-    const madeFrom = JSON.stringify([chapter, theme]);
-    const known = this.chapters.get(key);
-    if (known?.madeFrom === madeFrom) return known.leaves;
+  private readonly cachedPagesOf: typeof chapterPages = (chapter, firstPageNumber, theme) => {
+    // Only the side that a chapter starts on affects its pages.
+    const key = `${chapter.id} ${firstPageNumber % 2}`;
+    const inputJson = JSON.stringify([chapter, theme]);
+    const cached = this.cache.get(key);
+    if (cached?.inputJson === inputJson) return cached.pages;
 
-    const leaves = chapterLeaves(chapter, firstPage, theme);
-    this.chapters.set(key, { madeFrom, leaves });
-    return leaves;
+    const pages = chapterPages(chapter, firstPageNumber, theme);
+    this.cache.set(key, { inputJson, pages });
+    return pages;
   };
 }

@@ -17,7 +17,7 @@ import {
 import { pause } from './pause';
 import { Typesetter } from './Typesetter';
 
-const ASK_EVERY_MS = 500;
+const POLL_INTERVAL_MS = 500;
 
 /** The pages that the parent looked at, and the journal as it was when they began to. */
 export interface Previewed {
@@ -34,7 +34,7 @@ export interface PressStep {
 
 interface Watcher {
   onStep?: (step: PressStep) => void;
-  /** Stops following. A build that has begun carries on, and asking again finds it. */
+  /** Stops polling. A build that has begun carries on, and asking again finds it. */
   signal?: AbortSignal;
 }
 
@@ -45,14 +45,14 @@ export class PagesChanged extends Problem {
   }
 }
 
-/** Has the server make press files of exactly the previewed pages. Null if no longer followed. */
+/** Has the server make press files of exactly the previewed pages. Null if the signal aborted. */
 export async function makePressFiles(
   account: Account,
   previewed: Previewed,
   watcher: Watcher = {},
 ): Promise<Build | null> {
   watcher.onStep?.({ name: 'syncing', progress: 0 });
-  await syncUnchanged(account, previewed);
+  await syncAndCheckUnchanged(account, previewed);
 
   const unsent = new Set(await filesOnlyOnThisPhone(account));
   if (neededFiles(previewed.volume, previewed.input).some(({ fileId }) => unsent.has(fileId))) {
@@ -61,10 +61,10 @@ export async function makePressFiles(
     await account.sync.backUp();
   }
   if (watcher.signal?.aborted) return null;
-  return followBuild(account, await requestBuild(account, previewed), watcher);
+  return pollBuild(account, await requestBuild(account, previewed), watcher);
 }
 
-async function syncUnchanged(account: Account, { journalStamp }: Previewed) {
+async function syncAndCheckUnchanged(account: Account, { journalStamp }: Previewed) {
   await account.sync.records();
   if ((await sharedJournalStamp(account)) !== journalStamp) throw new PagesChanged();
 }
@@ -76,7 +76,7 @@ async function requestBuild(account: Account, previewed: Previewed): Promise<Bui
     return (await account.api.post<Build>('/book/builds', request)).data;
   } catch (error) {
     if (!failedWith(error, 'pages_differ')) throw error;
-    await syncUnchanged(account, previewed);
+    await syncAndCheckUnchanged(account, previewed);
     throw await whyPagesDiffer(account, request);
   }
 }
@@ -98,16 +98,16 @@ async function whyPagesDiffer(account: Account, request: BuildRequest): Promise<
   );
 }
 
-async function followBuild({ api }: Account, requested: Build, { onStep, signal }: Watcher) {
+async function pollBuild({ api }: Account, requested: Build, { onStep, signal }: Watcher) {
   let build = requested;
   onStep?.({ name: 'building', progress: build.progress });
   while (build.status === 'building' && !signal?.aborted) {
-    await pause(ASK_EVERY_MS);
+    await pause(POLL_INTERVAL_MS);
     try {
       build = (await api.get<Build>(`/book/builds/${build.id}`)).data;
       onStep?.({ name: 'building', progress: build.progress });
     } catch (error) {
-      // The build outlasts a restart of the server or a tunnel, and so does the wait for it.
+      // The build outlasts a server restart or a lost signal, so polling carries on.
       if (!failedAs(error, 'unreachable', 'unavailable')) throw error;
       onStep?.({ name: 'reconnecting', progress: build.progress });
     }

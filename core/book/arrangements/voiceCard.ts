@@ -1,15 +1,15 @@
 import { stopwatchText } from '../../calendar/wording';
 import type { Recording } from '../../records/memory';
 import type { Entry } from '../entries';
-import { TYPE } from '../text/styles';
+import { box, CONTENT, EMPTY_BLOCK, expanded, shape, stack, type Block } from '../layout/blocks';
+import { labelBlock, textBlock } from '../layout/textBlocks';
+import { STYLES } from '../text/styles';
 import { PAPER, type Theme } from '../themes';
-import { box, FRAME, grown, NOTHING, shape, stack, type Block } from './blocks';
-import { labelBlock, textBlock } from './textBlocks';
 
 const PADDING = 22;
-const BAR = { width: 4, step: 8, tallest: 38 };
+const BAR = { width: 4, step: 8, maxHeight: 38 };
 /** The code is 23 mm wide, with the clear margin that a camera needs around it. */
-const CODE_TILE = { size: 84, margin: 9 };
+const CODE_BOX = { size: 84, margin: 9 };
 
 function waveformBlock(loudness: number[], width: number, theme: Theme): Block {
   const count = Math.floor((width - BAR.width) / BAR.step) + 1;
@@ -18,52 +18,52 @@ function waveformBlock(loudness: number[], width: number, theme: Theme): Block {
     const to = Math.floor(((bar + 1) * loudness.length) / count);
     return Math.max(0, ...loudness.slice(from, Math.max(to, from + 1)));
   };
-  // Scaled to its own loudest moment, so that a whisper has a shape too.
+  // Scaled to its own loudest moment, so that a quiet recording isn't flat.
   const loudest = Math.max(0.05, ...loudness);
   return {
-    height: BAR.tallest,
+    height: BAR.maxHeight,
     draw: (x, y) =>
       Array.from({ length: count }, (_, bar) => {
-        const height = Math.max(BAR.width, (BAR.tallest * peakOf(bar)) / loudest);
-        const at = box(x + bar * BAR.step, y + (BAR.tallest - height) / 2, BAR.width, height);
+        const height = Math.max(BAR.width, (BAR.maxHeight * peakOf(bar)) / loudest);
+        const at = box(x + bar * BAR.step, y + (BAR.maxHeight - height) / 2, BAR.width, height);
         return shape(at, theme.wave, BAR.width / 2);
       }),
   };
 }
 
 function codeBlock(url: string, theme: Theme): Block {
-  const { size, margin } = CODE_TILE;
-  const tile: Block = {
+  const { size, margin } = CODE_BOX;
+  const code: Block = {
     height: size,
     draw(x, y) {
       const at = box(x, y, size, size);
-      return [shape(at, PAPER, 8), { kind: 'code', box: grown(at, -margin), url }];
+      return [shape(at, PAPER, 8), { kind: 'code', box: expanded(at, -margin), url }];
     },
   };
-  const setting = { width: size, align: 'center' } as const;
-  return stack(tile, 4, labelBlock(['Scan to listen'], theme, setting, TYPE.smallLabel));
+  const bounds = { width: size, align: 'center' } as const;
+  return stack(code, 4, labelBlock(['Scan to listen'], theme, bounds, STYLES.smallLabel));
 }
 
 export function voiceCard(entry: Entry, { durationMs, waveform }: Recording, theme: Theme): Block {
-  const code = entry.listeningLink ? codeBlock(entry.listeningLink, theme) : NOTHING;
-  const width = FRAME.size - 2 * PADDING - (entry.listeningLink ? CODE_TILE.size + PADDING : 0);
+  const code = entry.listeningLink ? codeBlock(entry.listeningLink, theme) : EMPTY_BLOCK;
+  const width = CONTENT.size - 2 * PADDING - (entry.listeningLink ? CODE_BOX.size + PADDING : 0);
   const length = durationMs > 0 ? ` ${stopwatchText(durationMs)}` : '';
   const words = stack(
     labelBlock([entry.date, entry.age, `Voice note${length}`], theme, { width }),
     4,
-    textBlock(entry.title, TYPE.smallTitle, { width, maxHeight: 70 }),
+    textBlock(entry.title, STYLES.smallTitle, { width, maxHeight: 70 }),
     10,
     waveformBlock(waveform, width, theme),
     10,
-    textBlock(entry.text, TYPE.body, { width, maxHeight: 240 }),
+    textBlock(entry.text, STYLES.body, { width, maxHeight: 240 }),
   );
   const height = Math.max(words.height + 2 * PADDING, code.height + PADDING);
   return {
     height,
     draw: (x, y) => [
-      shape(box(x, y, FRAME.size, height), theme.card, 14),
+      shape(box(x, y, CONTENT.size, height), theme.card, 14),
       ...words.draw(x + PADDING, y + (height - words.height) / 2),
-      ...code.draw(x + FRAME.size - PADDING - CODE_TILE.size, y + (height - code.height) / 2 + 2),
+      ...code.draw(x + CONTENT.size - PADDING - CODE_BOX.size, y + (height - code.height) / 2 + 2),
     ],
   };
 }
