@@ -68,6 +68,14 @@ describe('a volume', () => {
     ]);
   });
 
+  it('keeps a chapter’s usual title when the parents’ has nothing to print', () => {
+    const chapterDetails = { 'month-1': { title: '\uFFFC' } };
+
+    const pages = pagesOf(aJournal([aBookMemory()], { chapterDetails }));
+
+    expect(linesOn(pages.find(({ kind }) => kind === 'opening'))).toContain('Getting to know you');
+  });
+
   it('keeps text out of the wide gutter of a thick book', () => {
     expect(outsideSafeArea(pagesOf(aJournalOfPages(160, 30)))).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import { ENDED_PREGNANCY } from '../family/chapterOutlines';
-import { chapterOfMemory, type Chapter } from '../family/chapters';
+import { chapterOfMemory, chapterOn, chaptersOf, type Chapter } from '../family/chapters';
 import type { FamilyChapter } from '../family/familyFacts';
 import type { BookDraft } from '../records/bookDraft';
 import { birthStoryAsMemory } from '../records/family';
@@ -62,7 +62,8 @@ export function selectContents(input: BookInput): Selection {
   const printedPhoto = (photoId?: string | null) => photos.find(({ id }) => id === photoId) ?? null;
   const withEntries = ([chapter, entries]: [FamilyChapter, Entry[]]): BookChapter => ({
     ...chapter,
-    title: oneLine(chapter.title),
+    // A parent's title can come out empty here, as the placeholder that dictation leaves does.
+    title: oneLine(chapter.title) || chapterOn(chaptersOf(input.dates), chapter.from).title,
     opening: tidyText(chapter.opening ?? ''),
     coverPhoto: printedPhoto(chapter.coverPhotoId),
     entries,
