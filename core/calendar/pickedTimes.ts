@@ -4,7 +4,7 @@ import { dayOf, millisecondsBetween, timeOf, toInstant, type Instant } from './d
 
 const OFFSET = /Z|[+-]\d\d:\d\d$/;
 
-const readAlike = (a: Instant, b: Instant) => dayOf(a) === dayOf(b) && timeOf(a) === timeOf(b);
+const showSameTime = (a: Instant, b: Instant) => dayOf(a) === dayOf(b) && timeOf(a) === timeOf(b);
 
 /**
  * The end that a parent means by a picked time. A picker knows no seconds, and gives the first of
@@ -12,13 +12,13 @@ const readAlike = (a: Instant, b: Instant) => dayOf(a) === dayOf(b) && timeOf(a)
  */
 export function pickedEnd(start: Instant, picked: Instant, onLocalClock = toInstant): Instant {
   if (millisecondsBetween(start, picked) >= 0) return picked;
-  if (readAlike(start, picked)) return start;
+  if (showSameTime(start, picked)) return start;
   const anHourLater = onLocalClock(addHours(picked, 1));
-  return readAlike(anHourLater, picked) ? anHourLater : picked;
+  return showSameTime(anHourLater, picked) ? anHourLater : picked;
 }
 
 /** A picker answers in the phone's time zone, but a time logged elsewhere stays on that clock. */
 export function onClockOf(previous: Instant, picked: Instant, onLocalClock = toInstant): Instant {
-  const wasLoggedHere = readAlike(previous, onLocalClock(new Date(previous)));
+  const wasLoggedHere = showSameTime(previous, onLocalClock(new Date(previous)));
   return wasLoggedHere ? picked : picked.replace(OFFSET, OFFSET.exec(previous)?.[0] ?? 'Z');
 }

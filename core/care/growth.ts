@@ -16,7 +16,7 @@ export interface GrowthPoint {
   value: number;
   /** From 0 on the first day to 1 on the last. */
   across: number;
-  /** From 0 at the least value to 1 at the greatest. */
+  /** From 0 at the lowest value to 1 at the highest. */
   up: number;
 }
 
@@ -36,8 +36,8 @@ export function growthLine(entries: GrowthEntry[], field: GrowthMeasure['field']
   const points = entries
     .flatMap(({ date, [field]: value }) => (value ? [{ date, time: Date.parse(date), value }] : []))
     .sort((a, b) => a.time - b.time);
-  const across = fractionAmong(points.map(({ time }) => time));
-  const up = fractionAmong(points.map(({ value }) => value));
+  const across = scaleOf(points.map(({ time }) => time));
+  const up = scaleOf(points.map(({ value }) => value));
   return points.map(({ date, time, value }) => ({
     date,
     value,
@@ -46,7 +46,7 @@ export function growthLine(entries: GrowthEntry[], field: GrowthMeasure['field']
   }));
 }
 
-function fractionAmong(values: number[]) {
-  const [least, greatest] = [Math.min(...values), Math.max(...values)];
-  return (value: number) => (least === greatest ? 0.5 : (value - least) / (greatest - least));
+function scaleOf(values: number[]) {
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  return (value: number) => (min === max ? 0.5 : (value - min) / (max - min));
 }

@@ -23,7 +23,7 @@ export const stoppedAt = (entry: CareEntry, at: Instant): CareEntry => ({
 /** Two running timers that began further apart may be a forgotten one and a real one. */
 const SAME_TIMER_MS = 30 * 60_000;
 
-/** Whether a later timer of the same topic only repeats the first, so that nothing goes with it. */
+/** Whether a later timer of the same topic only duplicates the first, so that dropping it loses nothing. */
 export const repeats = (first: CareEntry, later: CareEntry) =>
   millisecondsBetween(first.start, later.start) <= SAME_TIMER_MS &&
   (later.kind !== 'feed' || later.feedType === first.feedType) &&

@@ -15,7 +15,7 @@ const WEEK_OF_CONCEPTION = 3;
 export interface Cycle {
   /** The first day of flow: cycle day 1. */
   from: Day;
-  /** The day before the next period or, with none in reach, the last day that it could hold. */
+  /** The day before the next period or, with none in time, the last day of the longest cycle. */
   to: Day;
   /** Its own length once it is complete, and the owner's mean until then. */
   length: number;

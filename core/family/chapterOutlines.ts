@@ -14,7 +14,7 @@ export interface ChapterOutline {
   /** Such as `weeks-14-27` or `month-3`. */
   topic: string;
   part: keyof typeof CHAPTER_PARTS;
-  /** Where it stands in time: "Month 1". */
+  /** When it is: "Month 1". */
   label: string;
   /** Its name until a parent retitles it: "Getting to know you". */
   title: string;

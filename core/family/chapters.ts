@@ -18,7 +18,11 @@ export interface Chapter extends outlines.ChapterOutline {
 
 type ChapterStart = Omit<Chapter, 'to'>;
 
-function starting(outline: outlines.ChapterOutline, from: Day, pregnancyNumber = 1): ChapterStart {
+function chapterStart(
+  outline: outlines.ChapterOutline,
+  from: Day,
+  pregnancyNumber = 1,
+): ChapterStart {
   // A later pregnancy has its own ids, so that it inherits no title or memory from an earlier one.
   const id = pregnancyNumber === 1 ? outline.topic : `${outline.topic}:${pregnancyNumber}`;
   return { ...outline, id, from };
@@ -27,7 +31,7 @@ function starting(outline: outlines.ChapterOutline, from: Day, pregnancyNumber =
 const laterOf = (a: Day, b: Day) => (a > b ? a : b);
 
 function startsBeforeBirth(dates: FamilyDates): ChapterStart[] {
-  const starts = [starting(outlines.TRYING, EARLIEST_DAY)];
+  const starts = [chapterStart(outlines.TRYING, EARLIEST_DAY)];
   const ended = endedPregnancies(dates);
   let firstFreeDay = EARLIEST_DAY;
 
@@ -35,15 +39,19 @@ function startsBeforeBirth(dates: FamilyDates): ChapterStart[] {
     const from = laterOf(firstFreeDay, firstDayOfWeek(dueDate, 1));
     firstFreeDay = laterOf(from, plusDays(endedOn, 1));
     starts.push(
-      starting(outlines.endedPregnancyOf(name), from, index + 1),
-      starting(outlines.IN_BETWEEN, firstFreeDay, index + 1),
+      chapterStart(outlines.endedPregnancyOf(name), from, index + 1),
+      chapterStart(outlines.IN_BETWEEN, firstFreeDay, index + 1),
     );
   });
 
   const dueDate = currentPregnancy(dates)?.dueDate ?? dates.birthDate;
   if (!dueDate) return starts;
   const trimesters = outlines.TRIMESTERS.map(({ outline, firstWeek }) =>
-    starting(outline, laterOf(firstFreeDay, firstDayOfWeek(dueDate, firstWeek)), ended.length + 1),
+    chapterStart(
+      outline,
+      laterOf(firstFreeDay, firstDayOfWeek(dueDate, firstWeek)),
+      ended.length + 1,
+    ),
   );
   return [...starts, ...trimesters];
 }
@@ -52,10 +60,10 @@ function startsFromBirth(birthDate: Day): ChapterStart[] {
   const atMonths = (age: number) =>
     age === 0 ? plusDays(birthDate, 1) : plusMonths(birthDate, age);
   return [
-    starting(outlines.BIRTH, birthDate),
-    ...outlines.MONTHS.map((outline, index) => starting(outline, atMonths(index))),
-    ...outlines.QUARTERS.map((outline, index) => starting(outline, atMonths(12 + index * 3))),
-    starting(outlines.LATER, atMonths(36)),
+    chapterStart(outlines.BIRTH, birthDate),
+    ...outlines.MONTHS.map((outline, index) => chapterStart(outline, atMonths(index))),
+    ...outlines.QUARTERS.map((outline, index) => chapterStart(outline, atMonths(12 + index * 3))),
+    chapterStart(outlines.LATER, atMonths(36)),
   ];
 }
 

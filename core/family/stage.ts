@@ -11,7 +11,7 @@ export interface FamilyDates {
 
 export type Stage = 'trying' | 'pregnant' | 'baby';
 
-// The id settles ties, so that both parents' phones agree.
+// The id breaks ties, so that both parents' phones agree.
 const byDueDate = (a: DatedPregnancy, b: DatedPregnancy) =>
   `${a.dueDate}${a.id}` < `${b.dueDate}${b.id}` ? -1 : 1;
 

@@ -14,7 +14,7 @@ import { flower, plumlet, svgDocument } from './shapes';
 const AFTER_BIRTH = [...MONTHS, ...QUARTERS].map(({ topic }) => topic);
 
 // Five, so that no two neighbours match on a shelf that is two across.
-const SETTINGS = [
+const BACKDROPS = [
   { sky: EVENING_SKY_COLOR, above: MOON + STARS, hill: '#96D2D3', petals: '#FFFFFF' },
   { sky: '#FFD6E8', above: CLOUDS, hill: '#D3DE86', petals: '#FFFFFF' },
   { sky: SKY_COLOR, above: SUN + CLOUDS, hill: '#D3DE86', petals: '#F08EB7' },
@@ -31,15 +31,15 @@ const picture = (sky: string, markup: string) =>
 /** The garden as it stood then, or from the first month on, a plum that grows with each chapter. */
 export function chapterPicture({ topic, garden }: ChapterOutline): string {
   const position = AFTER_BIRTH.indexOf(topic);
-  const setting = SETTINGS[position % SETTINGS.length];
-  if (!setting) return picture(SKY_COLOR, gardenMarkup(garden));
+  const backdrop = BACKDROPS[position % BACKDROPS.length];
+  if (!backdrop) return picture(SKY_COLOR, gardenMarkup(garden));
 
   return picture(
-    setting.sky,
-    setting.above +
-      `<ellipse cx="175" cy="268" rx="260" ry="92" fill="${setting.hill}"/>` +
-      flower({ x: 72, y: 202, scale: 2.2 }, setting.petals) +
-      flower({ x: 276, y: 208, scale: 1.7 }, setting.petals) +
+    backdrop.sky,
+    backdrop.above +
+      `<ellipse cx="175" cy="268" rx="260" ry="92" fill="${backdrop.hill}"/>` +
+      flower({ x: 72, y: 202, scale: 2.2 }, backdrop.petals) +
+      flower({ x: 276, y: 208, scale: 1.7 }, backdrop.petals) +
       plumlet({ x: 175, y: 152 - position, scale: 3.8 + position / 10 }),
   );
 }

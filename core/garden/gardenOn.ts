@@ -18,7 +18,7 @@ function growthInWeek(week: number): { stage: GardenStage; words: string } {
   return { stage: 'shoots', words: 'first shoots' };
 }
 
-/** The garden depends on the family's dates alone, so no quiet spell can set it back. */
+/** The garden depends on the family's dates alone, so a gap in the journal never sets it back. */
 export function gardenOn(dates: FamilyDates, day: Day): Garden {
   if (dates.birthDate) {
     return { stage: 'fruit', resting: false, caption: babyAge(dates.birthDate, day) };

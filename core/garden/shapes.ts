@@ -1,4 +1,4 @@
-// The small SVG pieces that the garden, the app's icon and the book's ornaments are drawn from.
+// The small SVG shapes that the garden, the app's icon and the book's ornaments are drawn from.
 
 export const STEM_GREEN = '#5E9E5A';
 const INK = '#24323F';

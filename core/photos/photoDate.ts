@@ -24,7 +24,7 @@ const TIME_AFTER_DAY =
 const RANDOM_NAME = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}|[0-9a-f]{24}/i;
 const MIDDAY = '12:00:00';
 
-/** When a photo was taken, by the clock where it was taken. Null when nothing believable says. */
+/** When a photo was taken, by the clock where it was taken. Null without a plausible date. */
 export function photoDate(exif: ExifDates, fileName: string): PhotoDate | null {
   const tagged =
     fromTags(exif.DateTimeOriginal, exif.OffsetTimeOriginal ?? exif.OffsetTime) ??
@@ -40,7 +40,7 @@ export const someTimeOn = (day: Day): Instant => (day === today() ? now() : inst
 
 function fromTags(dateTime = '', offset = ''): Instant | null {
   const [, year, month, day, time] = EXIF_DATE.exec(dateTime) ?? [];
-  return time ? believable(`${year}-${month}-${day}`, time, offset) : null;
+  return time ? plausibleInstant(`${year}-${month}-${day}`, time, offset) : null;
 }
 
 function fromFileName(fileName: string): Instant | null {
@@ -48,7 +48,8 @@ function fromFileName(fileName: string): Instant | null {
   if (!year || RANDOM_NAME.test(fileName)) return null;
   const date = `${year}-${month}-${day}`;
   return (
-    believable(date, timeIn(rest)) ?? (isDay(date) && date <= today() ? someTimeOn(date) : null)
+    plausibleInstant(date, timeIn(rest)) ??
+    (isDay(date) && date <= today() ? someTimeOn(date) : null)
   );
 }
 
@@ -60,7 +61,7 @@ function timeIn(restOfName: string): string {
 }
 
 /** With no offset, the clock is read as this phone's, which keeps the day and the time as written. */
-function believable(day: string, time: string, offset = ''): Instant | null {
+function plausibleInstant(day: string, time: string, offset = ''): Instant | null {
   if (!isInstant(`${day}T${time}Z`)) return null;
   const withOffset = `${day}T${time}${offset}`;
   const instant = isInstant(withOffset) ? withOffset : instantAt(day, time);

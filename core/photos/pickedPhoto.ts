@@ -10,7 +10,7 @@ export interface PickedFile {
   exif?: ExifDates | null;
 }
 
-/** The few facts that we hold on to, so that hundreds of photos take little memory. */
+/** Only what catching up needs, so that hundreds of photos take little memory. */
 export interface PickedPhoto {
   uri: string;
   name: string;
@@ -18,13 +18,13 @@ export interface PickedPhoto {
   fingerprint: string;
 }
 
-const NAME_IN_FINGERPRINT = 60;
+const MAX_IDENTITY_LENGTH = 60;
 
 export function pickedPhoto(file: PickedFile): PickedPhoto {
   const { uri, width, height, fileSize = 0, exif } = file;
   const name = file.fileName ?? 'Photo';
   // Unlike the library's own id, these are the same on both parents' phones.
-  const identity = (exif?.DateTimeOriginal || name).slice(-NAME_IN_FINGERPRINT);
+  const identity = (exif?.DateTimeOriginal || name).slice(-MAX_IDENTITY_LENGTH);
   return {
     uri,
     name,

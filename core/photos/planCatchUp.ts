@@ -20,36 +20,36 @@ interface DatedPhoto {
   photo: PickedPhoto;
 }
 
-/** Sorts photos into memories by the day they were taken. `kept` and `givenDates` go by fingerprint. */
+/** Sorts photos into memories by their day. `inJournal` and `givenDates` go by fingerprint. */
 export function planCatchUp(
   picked: PickedPhoto[],
-  kept: ReadonlySet<string>,
+  inJournal: ReadonlySet<string>,
   givenDates: ReadonlyMap<string, Instant>,
 ): CatchUpPlan {
   const distinct = [...new Map(picked.map((photo) => [photo.fingerprint, photo])).values()];
-  const fresh = distinct.filter(({ fingerprint }) => !kept.has(fingerprint));
+  const added = distinct.filter(({ fingerprint }) => !inJournal.has(fingerprint));
 
   const dated: DatedPhoto[] = [];
   const undated: PickedPhoto[] = [];
-  for (const photo of fresh) {
+  for (const photo of added) {
     const takenAt = givenDates.get(photo.fingerprint) ?? photo.date?.takenAt;
     if (takenAt) dated.push({ takenAt, photo });
     else undated.push(photo);
   }
 
   return {
-    memories: byDay(dated).flatMap(memoriesOfDay),
+    memories: groupByDay(dated).flatMap(memoriesOfDay),
     undated,
-    alreadyKept: distinct.length - fresh.length,
+    alreadyKept: distinct.length - added.length,
   };
 }
 
-const byClock = (a: DatedPhoto, b: DatedPhoto) =>
+const byTakenAt = (a: DatedPhoto, b: DatedPhoto) =>
   Number(a.takenAt > b.takenAt) - Number(a.takenAt < b.takenAt);
 
-function byDay(photos: DatedPhoto[]): DatedPhoto[][] {
+function groupByDay(photos: DatedPhoto[]): DatedPhoto[][] {
   const days = new Map<Day, DatedPhoto[]>();
-  for (const photo of photos.sort(byClock)) {
+  for (const photo of photos.sort(byTakenAt)) {
     const sameDay = days.get(dayOf(photo.takenAt));
     if (sameDay) sameDay.push(photo);
     else days.set(dayOf(photo.takenAt), [photo]);

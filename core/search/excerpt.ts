@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { fold } from './fold';
 
 export interface Piece {
@@ -8,17 +9,11 @@ export interface Piece {
 // In characters.
 const LEAD_IN = 24;
 const EXCERPT_LENGTH = 200;
-const STRETCH = 400;
-const OVERLAP = 100;
+const CHUNK_LENGTH = 400;
+const CHUNK_OVERLAP = 100;
 
-// On Android each `normalize` is a call into Java, too slow to make for every letter of a letter.
-const foldedCharacters = new Map<string, string>();
-
-function foldCharacter(character: string): string {
-  const folded = foldedCharacters.get(character) ?? fold(character);
-  foldedCharacters.set(character, folded);
-  return folded;
-}
+// On Android each `normalize` is a call into Java, too slow to make for every character of a long text.
+const foldCharacter = memoize(fold);
 
 /** The positions of the characters that are part of a match. */
 function matchedPositions(characters: string[], terms: string[]): Set<number> {
@@ -52,12 +47,12 @@ function startOfExcerpt(characters: string[], firstMatch: number): number {
   return space >= 0 ? earliest + space + 1 : firstMatch - LEAD_IN / 2;
 }
 
-/** Folding a stretch at once is far quicker than by character, which a long letter can't afford. */
-function firstStretchWithMatch(text: string, terms: string[]): string {
-  for (let start = 0; start < text.length; start += STRETCH - OVERLAP) {
-    const folded = fold(text.slice(start, start + STRETCH));
+/** Folding a chunk at once is far quicker than by character, which a long letter can't afford. */
+function firstChunkWithMatch(text: string, terms: string[]): string {
+  for (let start = 0; start < text.length; start += CHUNK_LENGTH - CHUNK_OVERLAP) {
+    const folded = fold(text.slice(start, start + CHUNK_LENGTH));
     if (terms.some((term) => folded.includes(term))) {
-      return text.slice(start, start + STRETCH + EXCERPT_LENGTH);
+      return text.slice(start, start + CHUNK_LENGTH + EXCERPT_LENGTH);
     }
   }
   return '';
@@ -65,7 +60,7 @@ function firstStretchWithMatch(text: string, terms: string[]): string {
 
 /** The text around its first match, as it was typed and on one line. Null if nothing matches. */
 export function excerptOf(text: string, terms: string[]): Piece[] | null {
-  const characters = [...firstStretchWithMatch(text, terms).trim().replace(/\s+/g, ' ')];
+  const characters = [...firstChunkWithMatch(text, terms).trim().replace(/\s+/g, ' ')];
   const matched = matchedPositions(characters, terms);
   const [firstMatch] = matched;
   if (firstMatch === undefined) return null;

@@ -3,7 +3,7 @@
 const IGNORED_MARKS =
   /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u05c1\u05c2]|[\u064b-\u065f]|\ufe0e|\ufe0f/g;
 
-/** What Unicode doesn't take apart, and people type more plainly. */
+/** Characters that Unicode doesn't decompose, and what people type for them. */
 const PLAIN_FORMS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',

@@ -17,7 +17,7 @@ function westernDigit(character: string): string {
   return zero === undefined ? character : String(code - zero);
 }
 
-const tidy = (typed: string) =>
+const normalize = (typed: string) =>
   [...typed.trim().toLowerCase()]
     .map(westernDigit)
     .join('')
@@ -29,7 +29,7 @@ const NOT_A_NUMBER = 'Use digits, with a point or a comma for decimals';
 
 /** Reads "3,45", "3450 g" or "7 lb 8 oz". A bare number is in the first of `units`. */
 export function typedAmounts(typed: string, units: [Unit, ...Unit[]]): Amount[] {
-  const text = tidy(typed);
+  const text = normalize(typed);
   if (/^[^\d.]|[/¼½¾]/.test(text)) throw new MeasurementProblem(NOT_A_NUMBER);
   if (/\d\s+\d/.test(text)) {
     throw new MeasurementProblem('There is a space in the number. Use a point for decimals');

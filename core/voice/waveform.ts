@@ -5,7 +5,7 @@ const STORED_POINTS = 100;
 export const levelOf = (decibels: number) =>
   Math.min(1, Math.max(0, 1 - decibels / QUIETEST_DECIBELS));
 
-/** Squeezes or stretches levels into `count` bars, each the mean of its share. */
+/** Resamples levels into `count` bars, each the mean of its share. */
 export function barsOf(levels: number[], count: number): number[] {
   return Array.from({ length: count }, (_, index) => {
     const from = Math.floor((index * levels.length) / count);
@@ -14,7 +14,7 @@ export function barsOf(levels: number[], count: number): number[] {
   });
 }
 
-/** What a recording stores of its levels. The loudest is 1, so that a whisper has a shape too. */
+/** What a recording stores of its levels. The loudest is 1, so that a quiet recording isn't flat. */
 export function waveformOf(levels: number[]): number[] {
   const bars = barsOf(levels, Math.min(levels.length, STORED_POINTS));
   const loudest = Math.max(...bars) || 1;

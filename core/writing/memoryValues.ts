@@ -20,7 +20,7 @@ export interface MemoryValues extends Pick<
 > {
   photos: Photo[];
   recording: Recording | null;
-  /** Null while the suggested one stands, and likewise the sign-off. */
+  /** Null while the suggested one is used, and likewise the sign-off. */
   greeting: string | null;
   signOff: string | null;
   dateSource: DateSource;
@@ -82,7 +82,7 @@ export function isBlank(values: MemoryValues): boolean {
   return mediaIdsOf(values).length === 0 && !words.some((typed) => typed?.trim());
 }
 
-/** A chapter chosen by hand is let go once the date alone leads there. */
+/** A chapter chosen by hand is cleared once the date alone leads there. */
 export function withDate(
   values: MemoryValues,
   chapters: Chapter[],
@@ -113,7 +113,7 @@ export function withPhotos(values: MemoryValues, photos: Photo[]): MemoryValues 
 }
 
 /** A photo memory with no photo, or a voice note with no voice, is saved as what it does hold. */
-function settledType({ type, photos, recording }: MemoryValues): MemoryType {
+function typeToSave({ type, photos, recording }: MemoryValues): MemoryType {
   if (type === 'letter' || type === 'moment') return type;
   if (recording && (type === 'voice' || photos.length === 0)) return 'voice';
   return photos.length > 0 ? 'photo' : 'moment';
@@ -122,7 +122,7 @@ function settledType({ type, photos, recording }: MemoryValues): MemoryType {
 export function memoryOf(values: MemoryValues, frame: LetterFrame): Memory {
   const suggested = values.type === 'letter' ? frame : null;
   return {
-    type: settledType(values),
+    type: typeToSave(values),
     title: values.title.trim(),
     text: values.text.trimEnd(),
     mediaIds: mediaIdsOf(values),

@@ -17,15 +17,15 @@ const PACKAGES: Record<string, string> = {
   NotoSerifKR: 'noto-serif-kr',
 };
 
-const inWeightOf = (face: Face, families: string[]) =>
+const fontNamesFor = (face: Face, families: string[]) =>
   families.map((family) => `${family}_${face === 'heading' ? '600SemiBold' : '400Regular'}`);
 
 export const otherScriptFonts = (face: Face) =>
-  inWeightOf(face, ['NotoNaskhArabic', 'NotoSerifHebrew', 'NotoSerifDevanagari']);
+  fontNamesFor(face, ['NotoNaskhArabic', 'NotoSerifHebrew', 'NotoSerifDevanagari']);
 
 /** Chinese and Japanese share characters but draw many of them differently. */
 export const ideographFonts = (face: Face, japanese: boolean) =>
-  inWeightOf(
+  fontNamesFor(
     face,
     japanese
       ? ['NotoSerifJP', 'NotoSerifSC', 'NotoSerifKR']
@@ -37,12 +37,12 @@ export function fontPath(name: string): string {
   return require.resolve(`@expo-google-fonts/${PACKAGES[family]}/${style.join('_')}/${name}.ttf`);
 }
 
-const opened = new Map<string, Font>();
+const openedFonts = new Map<string, Font>();
 
 /** Read on first use, since the East Asian fonts are large and most books need none. */
 export function openFont(name: string): Font {
-  const font = opened.get(name) ?? (create(readFileSync(fontPath(name))) as Font);
-  opened.set(name, font);
+  const font = openedFonts.get(name) ?? (create(readFileSync(fontPath(name))) as Font);
+  openedFonts.set(name, font);
   return font;
 }
 

@@ -6,7 +6,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { fontFor, openFont } from './fonts';
 
-/** A stretch of a line in one font and one direction, an emoji, or a character that no font has. */
+/** A part of a line in one font and one direction, an emoji, or a character that no font has. */
 export type Run = { text: string } & (
   { kind: 'letters'; font: string } | { kind: 'emoji' | 'blank' }
 );
@@ -14,7 +14,7 @@ export type Run = { text: string } & (
 const JOINER = /\u200C|\u200D/;
 
 /** Each with where it starts in the line. */
-function runsAsTyped({ text, face }: TextItem, levels: Uint8Array, japanese: boolean) {
+function runsInTypedOrder({ text, face }: TextItem, levels: Uint8Array, japanese: boolean) {
   const runs: (Run & { start: number })[] = [];
   let start = 0;
 
@@ -55,9 +55,9 @@ function runsAsTyped({ text, face }: TextItem, levels: Uint8Array, japanese: boo
 
 /**
  * fontkit takes a run's direction from its script. That is wrong for punctuation among Hebrew
- * words and for Arabic digits, so those are turned round beforehand.
+ * words and for Arabic digits, so those are reversed beforehand.
  */
-function facing(run: Run, rightToLeft: boolean): Run {
+function inDirection(run: Run, rightToLeft: boolean): Run {
   if (run.kind !== 'letters') return run;
   const isShapedRightToLeft = openFont(run.font).layout(run.text).direction === 'rtl';
   if (isShapedRightToLeft === rightToLeft) return run;
@@ -71,11 +71,11 @@ export function runsOf(line: TextItem, japanese: boolean): Run[] {
   if (isPlain(text) && !rightToLeft) return [{ kind: 'letters', font: FONT_NAMES[face], text }];
 
   const embedding = bidi.getEmbeddingLevels(text, rightToLeft ? 'rtl' : 'ltr');
-  const runs = runsAsTyped(line, embedding.levels, japanese);
+  const runs = runsInTypedOrder(line, embedding.levels, japanese);
   if (embedding.levels.every((level) => level === 0)) return runs;
 
   const order = bidi.getReorderedIndices(text, embedding);
   return runs
     .sort((a, b) => order.indexOf(a.start) - order.indexOf(b.start))
-    .map((run) => facing(run, (embedding.levels[run.start] ?? 0) % 2 === 1));
+    .map((run) => inDirection(run, (embedding.levels[run.start] ?? 0) % 2 === 1));
 }

@@ -3,7 +3,7 @@ import { chapterPages } from '@plumlet/core/book/pages/chapterPages';
 import type { UnboundPage } from '@plumlet/core/book/pages/unboundPage';
 import type { Book, BookInput } from '@plumlet/core/book/types';
 
-import { pause } from './pause';
+import { sleep } from './sleep';
 
 const MAX_BLOCKING_MS = 50;
 
@@ -32,7 +32,7 @@ export class Typesetter {
       if (step.done) return step.value;
       if (Date.now() - pausedAt > MAX_BLOCKING_MS) {
         onProgress?.(step.value);
-        await pause(1);
+        await sleep(1);
         pausedAt = Date.now();
       }
     }

@@ -2,9 +2,8 @@ import { withListed } from '@plumlet/core/book/draftEdits';
 import { isChapterTicked, printableMemories } from '@plumlet/core/book/selection';
 import type { BookInput, BookMemory } from '@plumlet/core/book/types';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
-import type { BookDraft } from '@plumlet/core/records/bookDraft';
-
 import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
+import type { BookDraft } from '@plumlet/core/records/bookDraft';
 
 export interface ChapterChoice {
   chapter: FamilyChapter;

@@ -21,7 +21,7 @@ export interface Concern {
 const onePerPage = (findings: Finding[]) =>
   findings.filter(({ page }, index) => page !== findings[index - 1]?.page);
 
-const counted = (count: number, one: string, many: string) =>
+const countText = (count: number, one: string, many: string) =>
   count === 1 ? `One ${one}` : `${count} ${many}`;
 
 /** `awaitedIds` are the files that the server doesn't have yet. */
@@ -35,7 +35,7 @@ export function concernsOf(volume: Volume, input: BookInput, awaitedIds: Set<str
   const concerns: Concern[] = [
     {
       kind: 'soft',
-      title: `${counted(softCount, 'photo', 'photos')} may print soft`,
+      title: `${countText(softCount, 'photo', 'photos')} may print soft`,
       findings: softPhotos.map(({ page, memoryId, photoId }) => ({
         page,
         advice: 'make it smaller or swap it',
@@ -44,7 +44,7 @@ export function concernsOf(volume: Volume, input: BookInput, awaitedIds: Set<str
     },
     {
       kind: 'awaited',
-      title: `${counted(awaitedCount, 'file isn’t', 'files aren’t')} uploaded yet`,
+      title: `${countText(awaitedCount, 'file isn’t', 'files aren’t')} uploaded yet`,
       findings: awaited.map(({ page, memoryId }) => ({
         page,
         advice: 'still only on a phone',
@@ -53,7 +53,7 @@ export function concernsOf(volume: Volume, input: BookInput, awaitedIds: Set<str
     },
     {
       kind: 'unprintable',
-      title: `${counted(characterCount, 'character', 'characters')} can’t be printed`,
+      title: `${countText(characterCount, 'character', 'characters')} can’t be printed`,
       findings: unprintable.map(({ page, characters }) => ({
         page,
         advice: `${characters.slice(0, 8).join(' ')} would be left blank`,

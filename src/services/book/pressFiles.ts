@@ -14,7 +14,7 @@ import {
   readBookInput,
   sharedJournalStamp,
 } from './journal';
-import { pause } from './pause';
+import { sleep } from './sleep';
 import { Typesetter } from './Typesetter';
 
 const POLL_INTERVAL_MS = 500;
@@ -32,7 +32,7 @@ export interface PressStep {
   progress: number;
 }
 
-interface Watcher {
+interface BuildObserver {
   onStep?: (step: PressStep) => void;
   /** Stops polling. A build that has begun carries on, and asking again finds it. */
   signal?: AbortSignal;
@@ -49,19 +49,19 @@ export class PagesChanged extends Problem {
 export async function makePressFiles(
   account: Account,
   previewed: Previewed,
-  watcher: Watcher = {},
+  observer: BuildObserver = {},
 ): Promise<Build | null> {
-  watcher.onStep?.({ name: 'syncing', progress: 0 });
+  observer.onStep?.({ name: 'syncing', progress: 0 });
   await syncAndCheckUnchanged(account, previewed);
 
   const unsent = new Set(await filesOnlyOnThisPhone(account));
   if (neededFiles(previewed.volume, previewed.input).some(({ fileId }) => unsent.has(fileId))) {
-    watcher.onStep?.({ name: 'uploading', progress: 0 });
+    observer.onStep?.({ name: 'uploading', progress: 0 });
     await account.uploads.retryAll();
     await account.sync.backUp();
   }
-  if (watcher.signal?.aborted) return null;
-  return pollBuild(account, await requestBuild(account, previewed), watcher);
+  if (observer.signal?.aborted) return null;
+  return pollBuild(account, await requestBuild(account, previewed), observer);
 }
 
 async function syncAndCheckUnchanged(account: Account, { journalStamp }: Previewed) {
@@ -98,11 +98,11 @@ async function whyPagesDiffer(account: Account, request: BuildRequest): Promise<
   );
 }
 
-async function pollBuild({ api }: Account, requested: Build, { onStep, signal }: Watcher) {
+async function pollBuild({ api }: Account, requested: Build, { onStep, signal }: BuildObserver) {
   let build = requested;
   onStep?.({ name: 'building', progress: build.progress });
   while (build.status === 'building' && !signal?.aborted) {
-    await pause(POLL_INTERVAL_MS);
+    await sleep(POLL_INTERVAL_MS);
     try {
       build = (await api.get<Build>(`/book/builds/${build.id}`)).data;
       onStep?.({ name: 'building', progress: build.progress });

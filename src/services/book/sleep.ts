@@ -1,2 +1,2 @@
-export const pause = (milliseconds: number) =>
+export const sleep = (milliseconds: number) =>
   new Promise((resolve) => setTimeout(resolve, milliseconds));
