@@ -12,11 +12,16 @@ describe('the check before ordering', () => {
     expect(checkOf({ photos: [photo] }).softPhotos).toMatchObject([{ page: 5, photoId: photo.id }]);
   });
 
-  it('names a small photo only once the parent gives it a whole page', () => {
-    const photos = [aPhoto({ width: 640, height: 480 })];
+  it('passes a small photo in the frame that the layout gave it', () => {
+    expect(checkOf({ photos: [aPhoto({ width: 640, height: 480 })] }).softPhotos).toEqual([]);
+  });
 
-    expect(checkOf({ photos }).softPhotos).toHaveLength(0);
-    expect(checkOf({ photos }, { fullPagePhotoIds: [photos[0].id] }).softPhotos).toHaveLength(1);
+  it('names a small photo that the parent gave a whole page', () => {
+    const photo = aPhoto({ width: 640, height: 480 });
+
+    expect(checkOf({ photos: [photo] }, { fullPagePhotoIds: [photo.id] }).softPhotos).toHaveLength(
+      1,
+    );
   });
 
   it('names characters that can’t print, with their page', () => {

@@ -27,6 +27,17 @@ const allPages = books.flatMap(({ pages }) => pages);
 const insideChapters = (pages) =>
   pages.filter(({ kind }, index) => kind === 'memories' && pages[index + 1].kind === 'memories');
 
+/** Each chosen memory's day, and the small capitals that are printed with it. */
+function memoryLabelsIn({ input, chosen, pages }) {
+  const labels = itemsOf('text', pages).filter(({ role }) => role === 'label');
+  return input.memories
+    .filter(({ id }) => chosen.memoryIds.includes(id))
+    .map(({ id, data }) => ({
+      day: dayOf(data.occurredAt),
+      label: textOn({ items: labels.filter(({ memoryId }) => memoryId === id) }),
+    }));
+}
+
 describe('a book laid out from any journal', () => {
   it('prints every chosen word once, and no other', () => {
     for (const { chosen, pages } of books) {
@@ -48,15 +59,16 @@ describe('a book laid out from any journal', () => {
     }
   });
 
-  it('gives each memory its date and the week or age', () => {
-    for (const { input, chosen, pages } of books) {
-      const labels = itemsOf('text', pages).filter(({ role }) => role === 'label');
-      for (const { id, data } of input.memories.filter(({ id }) => chosen.memoryIds.includes(id))) {
-        const label = textOn({ items: labels.filter(({ memoryId }) => memoryId === id) });
-        const day = dayOf(data.occurredAt);
+  it('gives each memory its date', () => {
+    for (const { label, day } of books.flatMap(memoryLabelsIn)) {
+      expect(label).toContain(dayAndMonth(day).toUpperCase());
+    }
+  });
 
-        expect(label).toContain(dayAndMonth(day).toUpperCase());
-        expect(label).toContain(ageLabel(input.dates, day).toUpperCase());
+  it('gives each memory the week or age', () => {
+    for (const book of books) {
+      for (const { label, day } of memoryLabelsIn(book)) {
+        expect(label).toContain(ageLabel(book.input.dates, day).toUpperCase());
       }
     }
   });

@@ -18,6 +18,9 @@ import {
   volumeOf,
 } from './test/reading';
 
+const spineLinesOf = (journal) =>
+  itemsOf('text', volumeOf(journal).cover).filter(({ turned }) => turned);
+
 describe('a volume', () => {
   it('runs from the title page to a closing page, made up to 24 with ruled pages', () => {
     const kinds = pagesOf(aJournal([aBookMemory()])).map(({ kind }) => kind);
@@ -47,13 +50,16 @@ describe('a volume', () => {
     expect(pagesOf(aJournal())).toHaveLength(24);
   });
 
-  it('carries the parent’s title and dedication, outside and in', () => {
-    const draft = { title: 'The year you came', dedication: 'For Oma' };
+  it.each(['cover', 'pages'])('has the parent’s title on its %s', (part) => {
+    const volume = volumeOf(aJournal([], { draft: { title: 'The year you came' } }));
 
-    const { cover, pages } = volumeOf(aJournal([], { draft }));
+    expect(linesOn(volume[part])).toContain('The year you came');
+  });
 
-    expect(linesOn(cover)).toEqual(expect.arrayContaining(Object.values(draft)));
-    expect(linesOn(pages)).toEqual(expect.arrayContaining(Object.values(draft)));
+  it.each(['cover', 'pages'])('has the parent’s dedication on its %s', (part) => {
+    const volume = volumeOf(aJournal([], { draft: { dedication: 'For Oma' } }));
+
+    expect(linesOn(volume[part])).toContain('For Oma');
   });
 
   it('opens a chapter with the title and words that the parents gave it', () => {
@@ -81,14 +87,21 @@ describe('a volume', () => {
   });
 
   it.each([
-    [20, 0.25, false],
-    [100, 0.5, true],
-    [280, 0.938, true],
-  ])('of %i photo pages has a spine of %d in, lettered: %s', (count, inches, isLettered) => {
+    [20, 0.25],
+    [100, 0.5],
+    [280, 0.938],
+  ])('of %i photo pages has a spine of %d in', (count, inches) => {
     const { cover } = volumeOf(aJournalOfPages(count, 20));
 
     expect((cover.width + 2 * cover.bleed) / 72).toBeCloseTo(18.75 + inches, 3);
-    expect(itemsOf('text', cover).some(({ turned }) => turned)).toBe(isLettered);
+  });
+
+  it('leaves a thin spine blank', () => {
+    expect(spineLinesOf(aJournalOfPages(20, 20))).toEqual([]);
+  });
+
+  it('has its title on a thick spine', () => {
+    expect(spineLinesOf(aJournalOfPages(100, 20))).toMatchObject([{ text: 'The story of you' }]);
   });
 });
 
@@ -96,10 +109,13 @@ describe('a long journal', () => {
   const { volumes } = layoutBook(aJournalOfPages(520, 900));
   const chaptersIn = ({ pages }) => new Set(pages.flatMap(({ chapterId }) => chapterId ?? []));
 
-  it('is split into volumes of like thickness', () => {
-    const [first, second, ...others] = volumes.map(({ pages }) => pages.length);
+  it('takes no more volumes than it needs', () => {
+    expect(volumes).toHaveLength(2);
+  });
 
-    expect(others).toEqual([]);
+  it('is split into volumes of like thickness', () => {
+    const [first, second] = volumes.map(({ pages }) => pages.length);
+
     expect(Math.abs(first - second)).toBeLessThan(40);
   });
 
@@ -109,10 +125,13 @@ describe('a long journal', () => {
     expect([...first].filter((id) => second.has(id))).toEqual([]);
   });
 
-  it('keeps a later volume’s pages on their sides, with a frontispiece where needed', () => {
+  it('keeps a later volume’s pages on their sides', () => {
     const [first, second] = volumes.map(({ pages }) => pages.filter(({ chapterId }) => chapterId));
 
     expect(second[0].number % 2).not.toBe(first.at(-1).number % 2);
+  });
+
+  it('adds a frontispiece where a volume’s first chapter would open on the wrong side', () => {
     expect(volumes[1].pages[1].kind).toBe('frontispiece');
   });
 

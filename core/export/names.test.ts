@@ -15,14 +15,22 @@ it.each([
   expect(pathFor(title)).toBe(`media/2026-03-23-${words}${id}.jpg`);
 });
 
-it('gives any title a name that a disk takes, inside the media folder', () => {
-  const anyTitle = fc.string({ unit: 'binary', maxLength: 200, size: 'max' });
+describe('the name made from any title', () => {
+  const anyPath = fc.string({ unit: 'binary', maxLength: 200, size: 'max' }).map(pathFor);
 
-  fc.assert(
-    fc.property(anyTitle, (title) => {
-      expect(pathFor(title)).toMatch(/^media\/[^\s./\\:*?"<>|#%]+\.jpg$/);
-      expect(Buffer.byteLength(pathFor(title))).toBeLessThan(255);
-    }),
-    SEEDED,
-  );
+  it('has no character that a disk or an address gives a meaning to', () => {
+    const property = fc.property(anyPath, (path) => {
+      expect(path).toMatch(/^media\/[^\s./\\:*?"<>|#%]+\.jpg$/);
+    });
+
+    fc.assert(property, SEEDED);
+  });
+
+  it('is short enough for any disk', () => {
+    const property = fc.property(anyPath, (path) => {
+      expect(Buffer.byteLength(path)).toBeLessThan(255);
+    });
+
+    fc.assert(property, SEEDED);
+  });
 });

@@ -19,8 +19,14 @@ it('has no label for a day before the pregnancy', () => {
   expect(ageLabel(dueOn('2026-10-08'), '2025-12-31')).toBeNull();
 });
 
-it('stops counting weeks once a pregnancy has ended', () => {
+describe('a pregnancy that ended', () => {
   const dates = familyDates({ pregnancies: [aPregnancy('2026-10-08', { endedOn: '2026-03-01' })] });
 
-  expect([ageLabel(dates, '2026-03-01'), ageLabel(dates, '2026-03-02')]).toEqual(['Week 9', null]);
+  it('counts weeks up to its last day', () => {
+    expect(ageLabel(dates, '2026-03-01')).toBe('Week 9');
+  });
+
+  it('gives the next day no label', () => {
+    expect(ageLabel(dates, '2026-03-02')).toBeNull();
+  });
 });

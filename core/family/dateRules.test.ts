@@ -3,10 +3,18 @@ import { dueDay, pastDay } from './dateRules';
 
 const inDays = (count) => plusDays(today(), count);
 
-it('takes today but not tomorrow as a past day', () => {
-  expect([0, 1].map((days) => pastDay().isValidSync(inDays(days)))).toEqual([true, false]);
+it('takes today as a past day', () => {
+  expect(pastDay().isValidSync(inDays(0))).toBe(true);
 });
 
-it('takes a due date up to 300 days ahead', () => {
-  expect([300, 301].map((days) => dueDay().isValidSync(inDays(days)))).toEqual([true, false]);
+it('refuses tomorrow as a past day', () => {
+  expect(pastDay().isValidSync(inDays(1))).toBe(false);
+});
+
+it('takes a due date 300 days ahead', () => {
+  expect(dueDay().isValidSync(inDays(300))).toBe(true);
+});
+
+it('refuses a due date 301 days ahead', () => {
+  expect(dueDay().isValidSync(inDays(301))).toBe(false);
 });

@@ -67,21 +67,33 @@ it('puts a photo that was given a date with the others of that day', () => {
   expect(groupsOf(planned)).toEqual([[dated, undated]]);
 });
 
-it('places every photo once, on its own day, in a memory of ten at most', () => {
-  const anyDays = fc.array(fc.integer({ min: 10, max: 14 }), { maxLength: 120, size: 'max' });
-  fc.assert(
-    fc.property(anyDays, (days) => {
-      const photos = days.map((day) => aPhoto(`2026:01:${day} 10:00:00`));
+describe('the plan for any photos', () => {
+  const anyPhotos = fc
+    .array(fc.integer({ min: 10, max: 14 }), { maxLength: 120, size: 'max' })
+    .map((days) => days.map((day) => aPhoto(`2026:01:${day} 10:00:00`)));
+  const forAnyPhotos = (check) =>
+    fc.assert(fc.property(anyPhotos, check), { ...SEEDED, numRuns: 50 });
+  const urisOf = (photos) => photos.map(({ uri }) => uri).sort();
 
-      const { memories } = plan(photos);
+  it('places every photo once', () => {
+    forAnyPhotos((photos) => {
+      expect(urisOf(groupsOf(plan(photos)).flat())).toEqual(urisOf(photos));
+    });
+  });
 
-      const wellPlaced = memories.flatMap((memory) =>
-        memory.photos
-          .slice(0, 10)
-          .filter(({ date }) => dayOf(date.takenAt) === dayOf(memory.occurredAt)),
-      );
-      expect(wellPlaced.map(({ uri }) => uri).sort()).toEqual(photos.map(({ uri }) => uri).sort());
-    }),
-    { ...SEEDED, numRuns: 50 },
-  );
+  it('dates each memory with the day of its photos', () => {
+    forAnyPhotos((photos) => {
+      for (const memory of plan(photos).memories) {
+        const days = new Set(memory.photos.map(({ date }) => dayOf(date.takenAt)));
+
+        expect([...days]).toEqual([dayOf(memory.occurredAt)]);
+      }
+    });
+  });
+
+  it('gives no memory more than ten photos', () => {
+    forAnyPhotos((photos) => {
+      expect(groupsOf(plan(photos)).filter(({ length }) => length > 10)).toEqual([]);
+    });
+  });
 });

@@ -1,7 +1,12 @@
 import { barsOf, levelOf, waveformOf } from './waveform';
 
-it('keeps a level between 0 and 1 whatever the meter says', () => {
-  expect([-Infinity, -160, 0, 3].map(levelOf)).toEqual([0, 0, 1, 1]);
+it.each([
+  [-Infinity, 0],
+  [-160, 0],
+  [0, 1],
+  [3, 1],
+])('clamps a reading of %d dB to the level %d', (decibels, level) => {
+  expect(levelOf(decibels)).toBe(level);
 });
 
 it('stores five minutes of levels as a hundred points', () => {

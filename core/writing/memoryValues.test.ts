@@ -38,14 +38,16 @@ it.each([
   expect(memoryOf(values(type, fields), frame).type).toBe(expected);
 });
 
-it('gives the suggested greeting to a letter alone', () => {
-  const greetings = ['letter', 'moment'].map((type) => memoryOf(values(type), frame).greeting);
+it('gives a letter the suggested greeting', () => {
+  expect(memoryOf(values('letter'), frame).greeting).toBe('Dear Juno,');
+});
 
-  expect(greetings).toEqual(['Dear Juno,', undefined]);
+it('gives a moment no greeting', () => {
+  expect(memoryOf(values('moment'), frame).greeting).toBeUndefined();
 });
 
 it('adds no greeting to a saved letter that had none', () => {
-  const opened = valuesOf(aMemory({ type: 'letter' }), '2026-01-01T00:00:00.000Z');
+  const opened = valuesOf(aMemory({ type: 'letter' }));
 
   expect(memoryOf(opened, frame).greeting).toBe('');
 });

@@ -6,32 +6,42 @@ import { arrangementsOn, isInMeadow, itemsOf, linesOn, memoryPagesOf } from '../
 
 const pagesFor = (...memories) => memoryPagesOf(aJournal(memories.map(aBookMemory)));
 
-describe('photos', () => {
-  it('gives a special photo a full bleed that faces its words', () => {
-    const pages = pagesFor(
-      { photos: [aPhoto()] },
-      { id: 'special', photos: [aPhoto()], special: true },
-    );
+describe('a special memory', () => {
+  const [photoPage, textPage] = pagesFor(
+    { photos: [aPhoto()] },
+    { id: 'special', photos: [aPhoto()], special: true },
+  ).filter(({ memories }) => memories[0].memoryId === 'special');
 
-    const [left, right] = pages.filter(({ memories }) => memories[0].memoryId === 'special');
-
-    expect([left.number % 2, right.number - left.number]).toEqual([0, 1]);
-    expect(itemsOf('photo', left)[0].box).toEqual({ x: -9, y: -9, width: 630, height: 630 });
+  it('has its photo at full bleed', () => {
+    expect(itemsOf('photo', photoPage)[0].box).toEqual({ x: -9, y: -9, width: 630, height: 630 });
   });
 
+  it('has its words on the same spread as its photo', () => {
+    const spreadOf = ({ number }) => Math.floor(number / 2);
+
+    expect(spreadOf(textPage)).toBe(spreadOf(photoPage));
+  });
+});
+
+describe('a panorama', () => {
+  const [photo] = itemsOf('photo', pagesFor({ photos: [aPhoto({ width: 4608, height: 1976 })] }));
+
+  it('runs from edge to edge', () => {
+    expect(photo.box.width).toBe(630);
+  });
+
+  it('is not cropped', () => {
+    expect(photo.crop.width * photo.crop.height).toBeCloseTo(1);
+  });
+});
+
+describe('photos', () => {
   it.each([2, 3, 4, 5, 6, 7, 8, 9, 10])('sets %i photos together on one page', (count) => {
     const photos = somePhotos(count).map((photo, index) =>
       index % 2 ? { ...photo, width: photo.height, height: photo.width } : photo,
     );
 
     expect(itemsOf('photo', pagesFor({ photos })[0])).toHaveLength(count);
-  });
-
-  it('runs a panorama from edge to edge, uncropped', () => {
-    const [photo] = itemsOf('photo', pagesFor({ photos: [aPhoto({ width: 4608, height: 1976 })] }));
-
-    expect(photo.box.width).toBe(630);
-    expect(photo.crop.width * photo.crop.height).toBeCloseTo(1);
   });
 
   it('gives a small photo a small frame, even when it is special', () => {

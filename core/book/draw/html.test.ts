@@ -27,7 +27,7 @@ describe('pages as HTML', () => {
     expect(await tab.locator('text').allTextContents()).toContain(title);
   });
 
-  it('prints each page on one square sheet', async () => {
+  it('prints one square PDF page for each', async () => {
     const tab = await open(pagesOf(aJournal()).slice(0, 3));
 
     const pdf = await PDFDocument.load(new Uint8Array(await tab.pdf({ preferCSSPageSize: true })));

@@ -23,7 +23,7 @@ describe('breaking lines', () => {
     expect(broken('👶🏽👶🏽👶🏽', '👶🏽')).toEqual(['👶🏽', '👶🏽', '👶🏽']);
   });
 
-  it('gives a short last word company', () => {
+  it('never leaves a short last word alone on its line', () => {
     expect(broken('the birds woke up.', 'the birds woke')).toEqual(['the birds', 'woke up.']);
   });
 

@@ -23,9 +23,11 @@ describe('the runs of a line', () => {
   });
 
   it('use Japanese letterforms on a Japanese page', () => {
-    const fonts = [true, false].map((japanese) => runsFor('直', { japanese })[0].font);
+    expect(runsFor('直', { japanese: true })[0].font).toBe('NotoSerifJP_400Regular');
+  });
 
-    expect(fonts).toEqual(['NotoSerifJP_400Regular', 'NotoSerifSC_400Regular']);
+  it('use Chinese letterforms on any other page', () => {
+    expect(runsFor('直')[0].font).toBe('NotoSerifSC_400Regular');
   });
 
   it('leave a blank, never a box, for a character that no font has', () => {

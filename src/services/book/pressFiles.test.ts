@@ -62,33 +62,49 @@ it('lays out the same pages on the phone and on the server', async () => {
   const { volume } = await previewOn(phone);
   const onServer = layoutBook(await readOnServer(server.dependencies.pool, phone.account.userId));
 
-  expect(JSON.stringify(volume)).toContain('Mine, added');
   expect(JSON.stringify(onServer.volumes)).toBe(JSON.stringify([volume]));
 });
 
-it('reads no cycle data for the book, on the phone or on the server', async () => {
+it('previews a private memory that the parent added', async () => {
+  const phone = await aPhone();
+  const id = await phone.save('memory', aMemory({ title: 'Mine, added', private: true }));
+  await editDraft(phone.account, () => ({ addedPrivateIds: [id] }));
+
+  const { volume } = await previewOn(phone);
+
+  expect(JSON.stringify(volume)).toContain('Mine, added');
+});
+
+it.each([
+  ['phone', (account) => readBookInput(account)],
+  ['server', (account) => readOnServer(server.dependencies.pool, account.userId)],
+])('reads no cycle data for the book on the %s', async (_, readInput) => {
   const phone = await aPhone();
   await phone.save('cycleDay', aCycleDay({ note: 'Cramps' }), 'cycleDay:2025-05-01');
   await phone.sync();
 
-  const inputs = [
-    await readBookInput(phone.account),
-    await readOnServer(server.dependencies.pool, phone.account.userId),
-  ];
-
-  expect(JSON.stringify(inputs)).not.toContain('Cramps');
+  expect(JSON.stringify(await readInput(phone.account))).not.toContain('Cramps');
 });
 
-it('sends a memory and its photo that were only on the phone, then makes the files', async () => {
-  const phone = await aPhone();
-  await phone.save('memory', aMemory({ type: 'photo', ...(await withPhotos(phone, 1)) }));
+describe('with a memory and its photo only on the phone', () => {
   const steps = new Set();
+  let build;
 
-  const build = await makePressFiles(phone.account, await previewOn(phone), {
-    onStep: ({ name }) => steps.add(name),
+  beforeAll(async () => {
+    const phone = await aPhone();
+    await phone.save('memory', aMemory({ type: 'photo', ...(await withPhotos(phone, 1)) }));
+    build = await makePressFiles(phone.account, await previewOn(phone), {
+      onStep: ({ name }) => steps.add(name),
+    });
   });
 
-  expect([...steps, build.status]).toEqual(['syncing', 'uploading', 'building', 'ready']);
+  it('syncs and uploads before it builds', () => {
+    expect([...steps]).toEqual(['syncing', 'uploading', 'building']);
+  });
+
+  it('makes the files', () => {
+    expect(build.status).toBe('ready');
+  });
 });
 
 it('asks for another look when the partner added a memory after the preview', async () => {
