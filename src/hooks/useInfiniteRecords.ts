@@ -5,7 +5,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useAccount } from '../contexts/AccountContext';
 import type { Account } from '../services/session/account';
 import type { Topic } from '../services/store/Database';
-import type { Page } from '../services/store/pages';
+import type { ListRange } from '../services/store/pages';
 import type { StoredRecord } from '../services/store/storedRecord';
 
 const LATER_BATCH_SIZE = 40;
@@ -16,7 +16,7 @@ interface RecordsQuery<Item> {
   key: QueryKey;
   topics: readonly Topic[];
   firstBatchSize: number;
-  read: (account: Account, batch: Page) => Promise<Item[]>;
+  read: (account: Account, batch: ListRange) => Promise<Item[]>;
   /** Shows the last key's records while the next load, as a search does between letters. */
   keepsPrevious?: boolean;
 }
@@ -28,13 +28,13 @@ export function useInfiniteRecords<Item extends Pick<StoredRecord, 'happenedAt' 
   const { key, topics, firstBatchSize, read, keepsPrevious } = options;
   const account = useAccount();
   const isFocused = useIsFocused();
-  const firstBatch: Page = { limit: firstBatchSize };
+  const firstBatch: ListRange = { limit: firstBatchSize };
   const { data, isError, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: key,
     meta: { topics },
     queryFn: ({ pageParam }) => read(account, pageParam),
     initialPageParam: firstBatch,
-    getNextPageParam: (records, _earlier, { limit }): Page | null =>
+    getNextPageParam: (records, _earlier, { limit }): ListRange | null =>
       records.length < limit ? null : { limit: LATER_BATCH_SIZE, after: records.at(-1) },
     placeholderData: keepsPrevious ? keepPreviousData : undefined,
     // A long list that is out of sight isn't read again at every save, but once on coming back.

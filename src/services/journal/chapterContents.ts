@@ -2,7 +2,7 @@ import type { Chapter } from '@plumlet/core/family/chapters';
 import { photosOf } from '@plumlet/core/records/memory';
 
 import type { Queryable } from '../store/Database';
-import { OLDEST_FIRST, selectMerged, type Page } from '../store/pages';
+import { OLDEST_FIRST, selectMerged, type ListRange } from '../store/pages';
 import { endOf } from '../store/RecordStore';
 import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import { memoryOf, type StoryKind } from './stories';
@@ -17,7 +17,7 @@ export function readChapter(
   database: Queryable,
   chapters: Chapter[],
   chapter: Chapter,
-  { limit, after }: Page,
+  { limit, after }: ListRange,
 ) {
   const cursor = [after?.happenedAt ?? '', after?.id ?? ''];
   const cursorInChapter = (after?.happenedAt ?? '') < chapter.from ? [chapter.from, ''] : cursor;

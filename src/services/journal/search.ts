@@ -2,7 +2,7 @@ import { photosOf, type Memory, type MemoryType } from '@plumlet/core/records/me
 import { fold } from '@plumlet/core/search/fold';
 
 import type { Database, Transaction } from '../store/Database';
-import { NEWEST_FIRST, selectMerged, type Page } from '../store/pages';
+import { NEWEST_FIRST, selectMerged, type ListRange } from '../store/pages';
 import { selectRecords } from '../store/storedRecord';
 import { memoryOf, type StoryKind } from './stories';
 
@@ -32,7 +32,7 @@ export const passagesOf = (memory: Memory): Passage[] => [
 export async function searchStories(
   database: Database,
   { terms, type, authorId, specialOnly }: SearchFilters & { terms: string[] },
-  { limit, after }: Page,
+  { limit, after }: ListRange,
 ) {
   if (terms.length > 0) await prepareSearch(database);
   // Unlike LIKE, `instr` gives no character a meaning of its own.

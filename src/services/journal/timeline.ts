@@ -4,7 +4,7 @@ import { CARE_KINDS } from '@plumlet/core/records/logs';
 import { MEMORY_TYPES } from '@plumlet/core/records/memory';
 
 import type { Queryable } from '../store/Database';
-import { NEWEST_FIRST, OLDEST_FIRST, selectMerged, type Page } from '../store/pages';
+import { NEWEST_FIRST, OLDEST_FIRST, selectMerged, type ListRange } from '../store/pages';
 import { endOf } from '../store/RecordStore';
 import type { StoredRecord } from '../store/storedRecord';
 
@@ -36,7 +36,7 @@ const EVERY_TYPE = TIMELINE_KINDS.flatMap<EntryType>((kind) => ENTRY_TYPES[kind]
 
 export const TIMELINE_PAGE_SIZE = 40;
 
-interface TimelinePage extends Page {
+interface TimelinePage extends ListRange {
   /** Every type, if left out. */
   types?: readonly EntryType[];
   /** The day that the first page starts from. */

@@ -1,7 +1,7 @@
 import { LATEST_DAY } from '@plumlet/core/family/chapters';
 
 import type { Queryable } from '../store/Database';
-import { NEWEST_FIRST, type Page } from '../store/pages';
+import { NEWEST_FIRST, type ListRange } from '../store/pages';
 import { selectRecords } from '../store/storedRecord';
 
 export type PregnancyLogKind = 'kickSession' | 'contraction' | 'weightEntry';
@@ -13,7 +13,7 @@ export const FIRST_PAGE_SIZE = 100;
 export const readLogPage = <K extends PregnancyLogKind>(
   database: Queryable,
   kind: K,
-  { limit, after }: Page = { limit: FIRST_PAGE_SIZE },
+  { limit, after }: ListRange = { limit: FIRST_PAGE_SIZE },
 ) =>
   selectRecords<K>(
     database,

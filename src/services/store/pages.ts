@@ -4,7 +4,7 @@ import type { SqlValue } from '../device/databases';
 import type { Queryable } from './Database';
 import { selectRecords, type StoredRecord } from './storedRecord';
 
-export interface Page {
+export interface ListRange {
   limit: number;
   /** The last record of the page before. */
   after?: Pick<StoredRecord, 'happenedAt' | 'id'>;
