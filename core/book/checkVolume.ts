@@ -1,6 +1,6 @@
 import { PRINT } from './printProfile';
 import { unprintableIn } from './text/characters';
-import type { PhotoItem, Sheet, Volume } from './types';
+import type { PhotoItem, Canvas, Volume } from './types';
 
 /** A page's number, or the cover. */
 export type Place = number | 'cover';
@@ -17,17 +17,17 @@ export interface VolumeCheck {
   ruledPages: number;
 }
 
-export const photosOn = ({ items }: Sheet) => items.filter((item) => item.kind === 'photo');
+export const photosOn = ({ items }: Canvas) => items.filter((item) => item.kind === 'photo');
 
-const sheetsOf = ({ cover, pages }: Volume): { page: Place; sheet: Sheet }[] => [
-  { page: 'cover', sheet: cover },
-  ...pages.map((sheet) => ({ page: sheet.number, sheet })),
+const canvasesOf = ({ cover, pages }: Volume): { page: Place; canvas: Canvas }[] => [
+  { page: 'cover', canvas: cover },
+  ...pages.map((canvas) => ({ page: canvas.number, canvas })),
 ];
 
 /** Every photo with its page, for finding those whose files aren't on the server yet. */
 export const placedPhotos = (volume: Volume): PlacedPhoto[] =>
-  sheetsOf(volume).flatMap(({ page, sheet }) =>
-    photosOn(sheet).map(({ photoId, memoryId, pixelsPerInch }) => ({
+  canvasesOf(volume).flatMap(({ page, canvas }) =>
+    photosOn(canvas).map(({ photoId, memoryId, pixelsPerInch }) => ({
       page,
       photoId,
       memoryId,
@@ -37,8 +37,8 @@ export const placedPhotos = (volume: Volume): PlacedPhoto[] =>
 
 /** What a parent is told before ordering. */
 export function checkVolume(volume: Volume): VolumeCheck {
-  const unprintable = sheetsOf(volume).flatMap(({ page, sheet }) => {
-    const found = sheet.items.flatMap((item) =>
+  const unprintable = canvasesOf(volume).flatMap(({ page, canvas }) => {
+    const found = canvas.items.flatMap((item) =>
       item.kind === 'text' ? unprintableIn(item.text, item.face) : [],
     );
     return found.length > 0 ? [{ page, characters: [...new Set(found)] }] : [];

@@ -24,7 +24,7 @@ export interface BookInput extends FamilyFacts {
 /** Stands for the birth story wherever a memory's id would. */
 export const BIRTH_STORY_ID = 'birthStory';
 
-/** In points (72 to the inch), from the top left corner of the trimmed sheet. */
+/** In points (72 to the inch), from the top left corner of the trimmed canvas. */
 export interface Box {
   x: number;
   y: number;
@@ -95,7 +95,7 @@ export interface CodeItem extends BaseItem {
 export type Item = TextItem | PhotoItem | ShapeItem | ArtItem | CodeItem;
 
 /** A page or a cover. Items are drawn in order. */
-export interface Sheet extends Size {
+export interface Canvas extends Size {
   /** How far the paper reaches beyond each edge, to be trimmed off or wrapped round the boards. */
   bleed: number;
   items: Item[];
@@ -133,7 +133,7 @@ export type PageKind =
   | 'ruled'
   | 'closing';
 
-export interface Page extends Sheet {
+export interface Page extends Canvas {
   /** From 1. Odd pages are on the right. */
   number: number;
   kind: PageKind;
@@ -142,7 +142,7 @@ export interface Page extends Sheet {
 }
 
 /** The back, the spine and the front, side by side. */
-export interface Cover extends Sheet {
+export interface Cover extends Canvas {
   front: Box;
 }
 

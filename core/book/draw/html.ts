@@ -1,7 +1,7 @@
 import { PRINT } from '../printProfile';
 import { FONT_NAMES } from '../text/styles';
 import type { Page } from '../types';
-import { quotableUri, sheetSvg, type SvgOptions } from './svg';
+import { quotableUri, canvasSvg, type SvgOptions } from './svg';
 
 export interface HtmlOptions extends Pick<SvgOptions, 'photoUri'> {
   /** Where the font of this name is. On iOS, expo-print loads only `data:` addresses. */
@@ -24,7 +24,7 @@ export function pagesHtml(pages: Page[], { photoUri, fontUri }: HtmlOptions): st
     '<!DOCTYPE html><html><head><meta charset="utf-8">',
     '<meta name="viewport" content="width=device-width, initial-scale=1">',
     `<style>${styles.join('\n')}</style></head><body>`,
-    ...pages.map((page) => sheetSvg(page, { photoUri }, 'browser')),
+    ...pages.map((page) => canvasSvg(page, { photoUri }, 'browser')),
     '</body></html>',
   ].join('');
 }

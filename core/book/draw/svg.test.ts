@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { aBookMemory, aJournal, aPhoto } from '../test/journals';
 import { memoryPagesOf } from '../test/reading';
-import { sheetSvg } from './svg';
+import { canvasSvg } from './svg';
 
 const pageWith = (fields, draft = {}) =>
   memoryPagesOf(aJournal([aBookMemory(fields)], { draft }))[0];
@@ -10,17 +10,19 @@ const NO_PHOTOS = { photoUri: () => null };
 
 describe('a page as SVG', () => {
   it('holds markup in a title as plain text, with no entities for the phone to decode', () => {
-    expect(sheetSvg(pageWith({ title: '<b>&"' }), NO_PHOTOS)).toContain('<![CDATA[<b>&"]]>');
+    expect(canvasSvg(pageWith({ title: '<b>&"' }), NO_PHOTOS)).toContain('<![CDATA[<b>&"]]>');
   });
 
   it('keeps a photo’s address inside its attribute', () => {
-    const svg = sheetSvg(pageWith({ photos: [aPhoto()] }), { photoUri: () => 'file:///a "b".jpg' });
+    const svg = canvasSvg(pageWith({ photos: [aPhoto()] }), {
+      photoUri: () => 'file:///a "b".jpg',
+    });
 
     expect(svg).toContain('href="file:///a%20%22b%22.jpg"');
   });
 
   it('hands a line of Arabic to the phone’s own text layout', () => {
-    const svg = sheetSvg(pageWith({ text: 'حبيبتي' }), NO_PHOTOS);
+    const svg = canvasSvg(pageWith({ text: 'حبيبتي' }), NO_PHOTOS);
 
     expect(svg.match(/<text[^>]*inline-size.*?<\/text>/g)).toEqual([
       expect.stringContaining('حبيبتي'),
@@ -38,7 +40,7 @@ describe('a page as SVG', () => {
       .toBuffer();
     const photoUri = () => `data:image/png;base64,${blackWithWhiteLeftEdge.toString('base64')}`;
 
-    const svg = sheetSvg(pageWith({ photos: [photo] }, draft), { photoUri });
+    const svg = canvasSvg(pageWith({ photos: [photo] }, draft), { photoUri });
 
     const { channels } = await sharp(Buffer.from(svg)).stats();
     expect(channels[0].max).toBe(0);

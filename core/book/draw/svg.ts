@@ -2,7 +2,7 @@ import { svgDocument } from '../../garden/shapes';
 import { box, expanded, rounded } from '../layout/blocks';
 import { SPARE_ON_LEFT } from '../layout/textBlocks';
 import { FONT_NAMES } from '../text/styles';
-import type { Box, CodeItem, Item, PhotoItem, Sheet, TextItem } from '../types';
+import type { Box, CodeItem, Item, PhotoItem, Canvas, TextItem } from '../types';
 import { ART, type Drawing } from './art';
 import { CODE_COLOR, qrOutline } from './qrCode';
 
@@ -12,7 +12,7 @@ import { CODE_COLOR, qrOutline } from './qrCode';
 export interface SvgOptions {
   /** Where the whole, upright photo is. Without an address, its frame shows as a tint. */
   photoUri: (photo: PhotoItem) => string | null | undefined;
-  /** The part of the sheet to show, such as a cover's front. The trimmed sheet by default. */
+  /** The part of the canvas to show, such as a cover's front. The trimmed canvas by default. */
   view?: Box;
 }
 
@@ -21,9 +21,9 @@ const ANCHORS = { left: 'start', center: 'middle', right: 'end' };
 /** Hebrew, Arabic and the scripts of India, whose letters join or change places. */
 const NEEDS_SHAPING = /[\u0590-\u0DFF]|[\uFB1D-\uFDFF]|[\uFE70-\uFEFC]/;
 
-export const trimOf = ({ width, height }: Sheet): Box => ({ x: 0, y: 0, width, height });
+export const trimOf = ({ width, height }: Canvas): Box => ({ x: 0, y: 0, width, height });
 
-export const withBleed = (sheet: Sheet): Box => expanded(trimOf(sheet), sheet.bleed);
+export const withBleed = (canvas: Canvas): Box => expanded(trimOf(canvas), canvas.bleed);
 
 /** Where the whole photo lies, when its crop fills its frame. */
 export function wholePhotoBox({ box: frame, crop }: PhotoItem): Box {
@@ -79,7 +79,7 @@ function photoMarkup(photo: PhotoItem, uri: string | null | undefined, id: strin
 
 type Target = 'phone' | 'browser';
 
-/** Named after its outline, so that sheets in one document can share ids and never clash. */
+/** Named after its outline, so that canvases in one document can share ids and never clash. */
 const clipId = ({ kind, box: at }: Item) => [kind, at.x, at.y, at.width, at.height].join('_');
 
 function itemMarkup(item: Item, { photoUri }: SvgOptions, target: Target): string {
@@ -100,9 +100,9 @@ function itemMarkup(item: Item, { photoUri }: SvgOptions, target: Target): strin
 }
 
 /** A page or a cover as an SVG document. */
-export function sheetSvg(sheet: Sheet, options: SvgOptions, target: Target = 'phone'): string {
-  const { x, y, width, height } = options.view ?? trimOf(sheet);
-  const paper = `<rect ${position(withBleed(sheet))} fill="#FFFFFF"/>`;
-  const items = sheet.items.map((item) => itemMarkup(item, options, target));
+export function canvasSvg(canvas: Canvas, options: SvgOptions, target: Target = 'phone'): string {
+  const { x, y, width, height } = options.view ?? trimOf(canvas);
+  const paper = `<rect ${position(withBleed(canvas))} fill="#FFFFFF"/>`;
+  const items = canvas.items.map((item) => itemMarkup(item, options, target));
   return svgDocument(`${x} ${y} ${width} ${height}`, paper + items.join(''));
 }

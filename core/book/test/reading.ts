@@ -8,12 +8,12 @@ export const pagesOf = (input) => layoutBook(input).volumes.flatMap(({ pages }) 
 
 export const memoryPagesOf = (input) => pagesOf(input).filter(({ kind }) => kind === 'memories');
 
-export const itemsOf = (kind, sheets) =>
-  [sheets].flat().flatMap(({ items }) => items.filter((item) => item.kind === kind));
+export const itemsOf = (kind, canvases) =>
+  [canvases].flat().flatMap(({ items }) => items.filter((item) => item.kind === kind));
 
-export const linesOn = (sheets) => itemsOf('text', sheets).map(({ text }) => text);
+export const linesOn = (canvases) => itemsOf('text', canvases).map(({ text }) => text);
 
-export const textOn = (sheets) => linesOn(sheets).join(' ');
+export const textOn = (canvases) => linesOn(canvases).join(' ');
 
 export const memoryIdsOn = (pages) => [
   ...new Set(pages.flatMap(({ memories }) => memories.map(({ memoryId }) => memoryId))),

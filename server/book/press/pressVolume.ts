@@ -1,30 +1,30 @@
 import { Readable } from 'node:stream';
 
 import { photosOn } from '@plumlet/core/book/checkVolume';
-import type { Sheet } from '@plumlet/core/book/types';
+import type { Canvas } from '@plumlet/core/book/types';
 import PDFDocument from 'pdfkit';
 
 import type { FileStore } from '../../files/FileStore';
 import { startCropping } from './crops';
-import { drawSheet } from './drawSheet';
+import { drawCanvas } from './drawCanvas';
 import type { PressRun } from './types';
 
 /** Stores a volume's interior and cover PDFs. A server calls it through a `Press`. */
 export async function pressVolume(files: FileStore, run: PressRun): Promise<void> {
   const { volume, onProgress, signal } = run;
   signal?.throwIfAborted();
-  const allSheets = [...volume.pages, volume.cover];
-  const cropping = startCropping(files, allSheets.flatMap(photosOn));
+  const allCanvases = [...volume.pages, volume.cover];
+  const cropping = startCropping(files, allCanvases.flatMap(photosOn));
   let done = 0;
 
   /** Draws only as fast as the store takes the bytes, so memory stays level. */
-  async function* pdfBytes(sheets: Sheet[]) {
+  async function* pdfBytes(canvases: Canvas[]) {
     const info = { Title: volume.title, Creator: 'Plumlet' };
     const pdf = new PDFDocument({ autoFirstPage: false, font: '', info });
-    for (const sheet of sheets) {
+    for (const canvas of canvases) {
       signal?.throwIfAborted();
-      await drawSheet(pdf, sheet, cropping.cropOf);
-      onProgress?.({ done: ++done, total: allSheets.length });
+      await drawCanvas(pdf, canvas, cropping.cropOf);
+      onProgress?.({ done: ++done, total: allCanvases.length });
       const bytesSoFar = pdf.read();
       if (bytesSoFar) yield bytesSoFar;
     }

@@ -1,6 +1,6 @@
 import { photosOn } from '@plumlet/core/book/checkVolume';
-import { sheetSvg } from '@plumlet/core/book/draw/svg';
-import type { Box, Sheet } from '@plumlet/core/book/types';
+import { canvasSvg } from '@plumlet/core/book/draw/svg';
+import type { Box, Canvas } from '@plumlet/core/book/types';
 import { useQueries } from '@tanstack/react-query';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,16 +9,16 @@ import { parse, SvgAst, Text, TSpan, type TextProps, type XmlAST } from 'react-n
 import { useAccount } from '../../contexts/AccountContext';
 
 interface Props {
-  sheet: Sheet;
+  canvas: Canvas;
   /** The part to show, such as a cover's front. */
   view?: Box;
   width: number;
 }
 
 /** A page or a cover. A photo that isn't on the phone yet is a tinted frame until it arrives. */
-export const PagePicture = memo(function PagePicture({ sheet, view, width }: Props) {
+export const PagePicture = memo(function PagePicture({ canvas, view, width }: Props) {
   const { media } = useAccount();
-  const ids = [...new Set(photosOn(sheet).map(({ photoId }) => photoId))];
+  const ids = [...new Set(photosOn(canvas).map(({ photoId }) => photoId))];
   const thumbs = useQueries({
     queries: ids.map((id) => ({
       queryKey: ['media', id, 'thumb'],
@@ -27,12 +27,12 @@ export const PagePicture = memo(function PagePicture({ sheet, view, width }: Pro
     })),
   });
 
-  const xml = sheetSvg(sheet, {
+  const xml = canvasSvg(canvas, {
     view,
     photoUri: ({ photoId }) => thumbs[ids.indexOf(photoId)]?.data,
   });
   const drawing = useMemo(() => parse(xml, withShapedLines), [xml]);
-  const shown = view ?? sheet;
+  const shown = view ?? canvas;
   const size = { width, height: (width * shown.height) / shown.width };
   return (
     <View aria-hidden style={[size, styles.picture]}>

@@ -25,7 +25,7 @@ export function FrontCover({ volume: { cover, title } }: { volume: Volume }) {
   return (
     <View style={styles.backdrop}>
       <View accessible role="img" aria-label={`The cover, ${title}`} style={styles.book}>
-        <PagePicture sheet={cover} view={cover.front} width={height * 0.29} />
+        <PagePicture canvas={cover} view={cover.front} width={height * 0.29} />
       </View>
     </View>
   );

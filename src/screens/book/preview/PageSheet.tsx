@@ -129,7 +129,7 @@ export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose 
   return (
     <Sheet title={placeName(page.number)} onClose={onClose}>
       <View aria-busy={!isCurrent} style={[styles.picture, !isCurrent && styles.changing]}>
-        <PagePicture sheet={page} width={PICTURE_SIZE} />
+        <PagePicture canvas={page} width={PICTURE_SIZE} />
       </View>
 
       {page.memories.length > 1 ? (

@@ -1,5 +1,5 @@
 import type { Place } from '@plumlet/core/book/checkVolume';
-import type { Sheet } from '@plumlet/core/book/types';
+import type { Canvas } from '@plumlet/core/book/types';
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -25,7 +25,7 @@ interface Props extends OpenPlace {
   onClose: () => void;
 }
 
-const wordsOn = ({ items }: Sheet) =>
+const wordsOn = ({ items }: Canvas) =>
   items.flatMap((item) => (item.kind === 'text' ? item.text : [])).join(' ');
 
 /** One page at a time, over the whole screen. */
@@ -38,16 +38,16 @@ export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Pr
   const index = page === 'cover' ? 0 : page;
   usePreventRemove(true, onClose);
 
-  const renderPage = (sheet: Sheet, at: number) => (
+  const renderPage = (canvas: Canvas, at: number) => (
     <View
       accessible
       role="img"
-      aria-label={wordsOn(sheet) || 'A page of pictures'}
+      aria-label={wordsOn(canvas) || 'A page of pictures'}
       aria-hidden={at !== index}
       style={[styles.paper, { width: size, height: size }]}
     >
       <View style={{ transform: [{ scale: size / drawnSize }] }}>
-        <PagePicture sheet={sheet} view={at === 0 ? cover.front : undefined} width={drawnSize} />
+        <PagePicture canvas={canvas} view={at === 0 ? cover.front : undefined} width={drawnSize} />
       </View>
     </View>
   );

@@ -27,13 +27,13 @@ export function Spread({ volume, spread, width, onPress }: Props) {
   const styles = useStyles(themedStyles);
   const cover = (
     <Tappable aria-label={`The cover, ${volume.title}`} onPress={() => onPress('cover')}>
-      <PagePicture sheet={volume.cover} width={width} />
+      <PagePicture canvas={volume.cover} width={width} />
     </Tappable>
   );
   const pages = sidesOf(volume, spread).map((page, side) =>
     page ? (
       <Tappable key={side} aria-label={labelOf(page)} onPress={() => onPress(page.number)}>
-        <PagePicture sheet={page} width={width / 2} />
+        <PagePicture canvas={page} width={width / 2} />
       </Tappable>
     ) : (
       <View key={side} style={styles.endpaper} />

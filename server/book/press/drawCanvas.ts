@@ -1,6 +1,6 @@
 import { ART } from '@plumlet/core/book/draw/art';
 import { CODE_COLOR, qrOutline } from '@plumlet/core/book/draw/qrCode';
-import type { CodeItem, PhotoItem, Sheet } from '@plumlet/core/book/types';
+import type { CodeItem, PhotoItem, Canvas } from '@plumlet/core/book/types';
 
 import { drawVectors } from './drawing';
 import { drawLine } from './drawLine';
@@ -9,7 +9,7 @@ type CropOf = (photo: PhotoItem) => Promise<Buffer>;
 
 const KANA = /[\u3041-\u30FA]/;
 
-function addPage(pdf: PDFKit.PDFDocument, { width, height, bleed }: Sheet) {
+function addPage(pdf: PDFKit.PDFDocument, { width, height, bleed }: Canvas) {
   const size = [width + 2 * bleed, height + 2 * bleed];
   pdf.addPage({ size, margin: 0 }).translate(bleed, bleed);
   Object.assign(pdf.page.dictionary.data, {
@@ -27,11 +27,11 @@ function drawCode(pdf: PDFKit.PDFDocument, { url, box }: CodeItem) {
   pdf.fillColor(CODE_COLOR).path(path).fill().restore();
 }
 
-export async function drawSheet(pdf: PDFKit.PDFDocument, sheet: Sheet, cropOf: CropOf) {
-  const japanese = sheet.items.some((item) => item.kind === 'text' && KANA.test(item.text));
-  addPage(pdf, sheet);
+export async function drawCanvas(pdf: PDFKit.PDFDocument, canvas: Canvas, cropOf: CropOf) {
+  const japanese = canvas.items.some((item) => item.kind === 'text' && KANA.test(item.text));
+  addPage(pdf, canvas);
 
-  for (const item of sheet.items) {
+  for (const item of canvas.items) {
     const { x, y, width, height } = item.box;
     switch (item.kind) {
       case 'text':
