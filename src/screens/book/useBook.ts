@@ -7,7 +7,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useQuickAction } from '../../hooks/useQuickAction';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { editDraft, readBookInput, type DraftEdit } from '../../services/book/journal';
-import { Typesetter } from '../../services/book/Typesetter';
+import { IncrementalLayout } from '../../services/book/IncrementalLayout';
 
 export const useBookInput = () =>
   useStoreQuery({ key: ['bookInput'], topics: BOOK_KINDS, read: readBookInput });
@@ -29,7 +29,7 @@ export interface LaidOut {
  */
 export function useLaidOutBook(input: BookInput | undefined) {
   const { showBoundary } = useErrorBoundary();
-  const [typesetter] = useState(() => new Typesetter());
+  const [incrementalLayout] = useState(() => new IncrementalLayout());
   const [laidOut, setLaidOut] = useState<LaidOut | null>(null);
   const [progress, setProgress] = useState(0);
   const isCurrent = laidOut?.input === input;
@@ -38,11 +38,11 @@ export function useLaidOutBook(input: BookInput | undefined) {
   useEffect(() => {
     if (!input || isCurrent) return;
     const superseded = new AbortController();
-    typesetter
+    incrementalLayout
       .layOut(input, superseded.signal, onProgress)
       .then((book) => book && setLaidOut({ book, input }), showBoundary);
     return () => superseded.abort();
-  }, [input, isCurrent, onProgress, showBoundary, typesetter]);
+  }, [input, isCurrent, onProgress, showBoundary, incrementalLayout]);
 
   return { laidOut, progress };
 }

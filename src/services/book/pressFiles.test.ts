@@ -8,7 +8,7 @@ import { testServer } from '../../../server/test/testServer';
 import { offline, TestPhone } from '../test/TestPhone';
 import { editDraft, readBookInput, sharedJournalStamp } from './journal';
 import { makePressFiles, PagesChanged, pdfName } from './pressFiles';
-import { Typesetter } from './Typesetter';
+import { IncrementalLayout } from './IncrementalLayout';
 
 const server = testServer();
 
@@ -16,7 +16,7 @@ const aPhone = () => new TestPhone(server.url).startGarden({ babyName: 'Zoë' })
 
 async function previewOn({ account }) {
   const input = await readBookInput(account);
-  const [volume] = (await new Typesetter().layOut(input)).volumes;
+  const [volume] = (await new IncrementalLayout().layOut(input)).volumes;
   return { volume, input, journalStamp: await sharedJournalStamp(account) };
 }
 

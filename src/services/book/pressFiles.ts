@@ -15,7 +15,7 @@ import {
   sharedJournalStamp,
 } from './journal';
 import { sleep } from './sleep';
-import { Typesetter } from './Typesetter';
+import { IncrementalLayout } from './IncrementalLayout';
 
 const POLL_INTERVAL_MS = 500;
 
@@ -83,7 +83,7 @@ async function requestBuild(account: Account, previewed: Previewed): Promise<Bui
 
 /** Asked after a sync, when the server has laid out other pages than the phone did. */
 async function whyPagesDiffer(account: Account, request: BuildRequest): Promise<Problem> {
-  const book = await new Typesetter().layOut(await readBookInput(account));
+  const book = await new IncrementalLayout().layOut(await readBookInput(account));
   const volume = book?.volumes[request.volume - 1];
   if (!volume || fingerprintOf(volume) !== request.fingerprint) return new PagesChanged();
   if (await hasUnsentChanges(account)) {

@@ -5,11 +5,11 @@ import { aBookMemory, aJournal, anyJournal } from '@plumlet/core/book/test/journ
 import { SEEDED } from '@plumlet/core/test/builders';
 import fc from 'fast-check';
 
-import { Typesetter } from './Typesetter';
+import { IncrementalLayout } from './IncrementalLayout';
 
 it('gives the pages of a fresh layout, whatever it laid out before', async () => {
   const property = fc.asyncProperty(anyJournal, async ({ input: journal }) => {
-    const typesetter = new Typesetter();
+    const incrementalLayout = new IncrementalLayout();
     const drafts = [
       journal.draft,
       withListed(journal.draft, 'leftOutIds', journal.memories[0]?.id, true),
@@ -17,7 +17,9 @@ it('gives the pages of a fresh layout, whatever it laid out before', async () =>
     ];
 
     for (const input of drafts.map((draft) => ({ ...journal, draft }))) {
-      expect(fingerprintOf(await typesetter.layOut(input))).toBe(fingerprintOf(layoutBook(input)));
+      expect(fingerprintOf(await incrementalLayout.layOut(input))).toBe(
+        fingerprintOf(layoutBook(input)),
+      );
     }
   });
 
@@ -26,7 +28,7 @@ it('gives the pages of a fresh layout, whatever it laid out before', async () =>
 
 it('gives up a layout that is cancelled', async () => {
   const cancellation = new AbortController();
-  const laying = new Typesetter().layOut(aJournal([aBookMemory()]), cancellation.signal);
+  const laying = new IncrementalLayout().layOut(aJournal([aBookMemory()]), cancellation.signal);
 
   cancellation.abort();
 

@@ -16,7 +16,7 @@ interface CachedChapter {
  * `layoutBook` for a phone, where a long journal takes seconds. It lets the screen respond between
  * chapters, and after an edit lays out only the chapters that changed.
  */
-export class Typesetter {
+export class IncrementalLayout {
   private readonly cache = new Map<string, CachedChapter>();
 
   /** Null if it was cancelled. Progress is from 0 to 1. */
