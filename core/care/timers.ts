@@ -24,7 +24,7 @@ export const stoppedAt = (entry: CareEntry, at: Instant): CareEntry => ({
 const SAME_TIMER_MS = 30 * 60_000;
 
 /** Whether a later timer of the same topic only duplicates the first, so that dropping it loses nothing. */
-export const repeats = (first: CareEntry, later: CareEntry) =>
+export const isDuplicateTimer = (first: CareEntry, later: CareEntry) =>
   millisecondsBetween(first.start, later.start) <= SAME_TIMER_MS &&
   (later.kind !== 'feed' || later.feedType === first.feedType) &&
   !later.note &&

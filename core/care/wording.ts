@@ -26,10 +26,10 @@ const NAMES = {
   nap: { title: 'Nap', brief: '' },
 };
 
-export type CareVariety = keyof typeof NAMES;
+export type CareType = keyof typeof NAMES;
 
 /** The most exact name that an entry has. */
-export function varietyOf({ kind, feedType, diaper }: CareEntry): CareVariety {
+export function careTypeOf({ kind, feedType, diaper }: CareEntry): CareType {
   if (kind === 'feed') return feedType ?? kind;
   if (kind === 'diaper') return diaper ?? kind;
   return kind;
@@ -42,7 +42,7 @@ const amountText = ({ ml }: CareEntry, units: UnitSystem) =>
 
 /** "Bottle, 120 ml", "Nap, 50 min" or "Wet diaper". */
 export function careTitle(entry: CareEntry, units: UnitSystem): string {
-  const { title } = NAMES[varietyOf(entry)];
+  const { title } = NAMES[careTypeOf(entry)];
   if (!isTimed(entry)) return withDetail(title, amountText(entry, units));
   const { start, end } = entry;
   return withDetail(title, end ? durationText(millisecondsBetween(start, end)) : 'still going');
@@ -51,13 +51,13 @@ export function careTitle(entry: CareEntry, units: UnitSystem): string {
 /** Confirms an entry that was just added or stopped. */
 export const loggedText = (entry: CareEntry, units: UnitSystem) =>
   isRunning(entry)
-    ? `Timer started: ${NAMES[varietyOf(entry)].title}`
+    ? `Timer started: ${NAMES[careTypeOf(entry)].title}`
     : `Saved: ${careTitle(entry, units)}`;
 
 /** "Fed 02:10, left", "Asleep since 19:40" or "Woke yesterday 16:05". */
 export function statusText(entry: CareEntry, units: UnitSystem, today: Day): string {
   const start = whenText(entry.start, today);
-  const detail = amountText(entry, units) || NAMES[varietyOf(entry)].brief;
+  const detail = amountText(entry, units) || NAMES[careTypeOf(entry)].brief;
   switch (entry.kind) {
     case 'feed':
       return withDetail(isRunning(entry) ? `Feeding since ${start}` : `Fed ${start}`, detail);

@@ -42,7 +42,7 @@ export function cyclesOf(flowDays: Day[], dates: FamilyDates): Cycle[] {
   return cycles.map((cycle) => ({ ...cycle, length: cycle.length ?? mean }));
 }
 
-export const holds = ({ from, to }: Span, day: Day) => from <= day && day <= to;
+export const containsDay = ({ from, to }: Span, day: Day) => from <= day && day <= to;
 
 export const overlap = (a: Span, b: Span) => a.from <= b.to && b.from <= a.to;
 
@@ -54,7 +54,7 @@ function periodStarts(flowDays: Day[], pregnancies: Span[]): Day[] {
     const [lastFlow, lastStart] = [flowDays[index - 1], starts.at(-1)];
     if (lastFlow && daysBetween(lastFlow, day) <= DRY_DAYS_BEFORE_PERIOD) return;
     if (lastStart && daysBetween(lastStart, day) < SHORTEST_CYCLE) return;
-    if (!pregnancies.some((pregnancy) => holds(pregnancy, day))) starts.push(day);
+    if (!pregnancies.some((pregnancy) => containsDay(pregnancy, day))) starts.push(day);
   });
   return starts;
 }

@@ -1,6 +1,6 @@
 import { plusDays, type Day } from '../calendar/days';
 import type { CycleDay } from '../records/personal';
-import { holds, type Cycle } from './cycles';
+import { containsDay, type Cycle } from './cycles';
 
 const DAYS_FROM_OVULATION_TO_PERIOD = 14;
 const FERTILE_DAYS = { before: 5, after: 1 };
@@ -15,7 +15,7 @@ export interface FertileWindow {
 
 /** `days` are the owner's logs, oldest first. */
 export function fertileWindow(cycle: Cycle, days: CycleDay[]): FertileWindow {
-  const ownDays = days.filter(({ date }) => holds(cycle, date));
+  const ownDays = days.filter(({ date }) => containsDay(cycle, date));
   const { day, basis } = ovulationIn(cycle, ownDays);
   const from = plusDays(day, -FERTILE_DAYS.before);
   return {

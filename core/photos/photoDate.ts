@@ -36,7 +36,8 @@ export function photoDate(exif: ExifDates, fileName: string): PhotoDate | null {
 }
 
 /** For a photo of which only the day is known. Today's midday may not have come yet. */
-export const someTimeOn = (day: Day): Instant => (day === today() ? now() : instantAt(day, MIDDAY));
+export const defaultTimeOn = (day: Day): Instant =>
+  day === today() ? now() : instantAt(day, MIDDAY);
 
 function fromTags(dateTime = '', offset = ''): Instant | null {
   const [, year, month, day, time] = EXIF_DATE.exec(dateTime) ?? [];
@@ -49,7 +50,7 @@ function fromFileName(fileName: string): Instant | null {
   const date = `${year}-${month}-${day}`;
   return (
     plausibleInstant(date, timeIn(rest)) ??
-    (isDay(date) && date <= today() ? someTimeOn(date) : null)
+    (isDay(date) && date <= today() ? defaultTimeOn(date) : null)
   );
 }
 

@@ -41,7 +41,7 @@ it('skips a photo that the journal has under another name', () => {
 
   expect(plan([copy], { kept: [original.fingerprint] })).toMatchObject({
     memories: [],
-    alreadyKept: 1,
+    duplicateCount: 1,
   });
 });
 

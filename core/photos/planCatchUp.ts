@@ -12,7 +12,7 @@ export interface CatchUpPlan {
   memories: PlannedMemory[];
   undated: PickedPhoto[];
   /** How many of the photos the journal has already. */
-  alreadyKept: number;
+  duplicateCount: number;
 }
 
 interface DatedPhoto {
@@ -40,7 +40,7 @@ export function planCatchUp(
   return {
     memories: groupByDay(dated).flatMap(memoriesOfDay),
     undated,
-    alreadyKept: distinct.length - added.length,
+    duplicateCount: distinct.length - added.length,
   };
 }
 

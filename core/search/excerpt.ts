@@ -1,7 +1,7 @@
 import { memoize } from '../memoize';
 import { fold } from './fold';
 
-export interface Piece {
+export interface ExcerptPart {
   text: string;
   isMatch: boolean;
 }
@@ -59,19 +59,19 @@ function firstChunkWithMatch(text: string, terms: string[]): string {
 }
 
 /** The text around its first match, as it was typed and on one line. Null if nothing matches. */
-export function excerptOf(text: string, terms: string[]): Piece[] | null {
+export function excerptOf(text: string, terms: string[]): ExcerptPart[] | null {
   const characters = [...firstChunkWithMatch(text, terms).trim().replace(/\s+/g, ' ')];
   const matched = matchedPositions(characters, terms);
   const [firstMatch] = matched;
   if (firstMatch === undefined) return null;
 
   const start = startOfExcerpt(characters, firstMatch);
-  const pieces: Piece[] = start > 0 ? [{ text: '…', isMatch: false }] : [];
+  const parts: ExcerptPart[] = start > 0 ? [{ text: '…', isMatch: false }] : [];
   characters.slice(start, start + EXCERPT_LENGTH).forEach((character, offset) => {
     const isMatch = matched.has(start + offset);
-    const last = pieces.at(-1);
+    const last = parts.at(-1);
     if (last?.isMatch === isMatch) last.text += character;
-    else pieces.push({ text: character, isMatch });
+    else parts.push({ text: character, isMatch });
   });
-  return pieces;
+  return parts;
 }

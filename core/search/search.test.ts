@@ -6,7 +6,7 @@ import { fold, termsOf } from './fold';
 
 const marked = (text, query) =>
   excerptOf(text, termsOf(query))
-    ?.map((piece) => (piece.isMatch ? `[${piece.text}]` : piece.text))
+    ?.map((part) => (part.isMatch ? `[${part.text}]` : part.text))
     .join('');
 
 describe('folding', () => {

@@ -9,7 +9,7 @@ import {
   roundTo,
   SCALES,
   toStoredUnit,
-  withoutNoise,
+  withoutFloatError,
   type Measure,
 } from './measures';
 import { MeasurementProblem, typedAmounts, type Amount } from './typedAmounts';
@@ -51,7 +51,7 @@ export function storedValue({ measure, units, typed, original }: MeasurementInpu
   if (amounts.length === 0) return null;
   if (amounts.length > 1) checkPoundsAndOunces(amounts);
 
-  const total = withoutNoise(
+  const total = withoutFloatError(
     amounts.reduce((sum, { value, unit }) => sum + toStoredUnit(value, unit), 0),
   );
   if (total < RANGES[measure].min || total > RANGES[measure].max) {

@@ -89,4 +89,4 @@ export const fromStoredUnit = (stored: number, { size, zero = 0 }: Unit) => stor
 export const roundTo = (value: number, decimals: number) => Number(value.toFixed(decimals));
 
 /** Drops what floating point adds to a conversion, so that 93.2 °F is 34 °C exactly. */
-export const withoutNoise = (value: number) => roundTo(value, 6);
+export const withoutFloatError = (value: number) => roundTo(value, 6);

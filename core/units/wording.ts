@@ -8,7 +8,7 @@ import {
   OUNCES_PER_POUND,
   SCALES,
   toStoredUnit,
-  withoutNoise,
+  withoutFloatError,
   type Measure,
 } from './measures';
 
@@ -16,7 +16,7 @@ import {
 export function shownAmounts(measure: Measure, stored: number, units: UnitSystem): number[] {
   if (isInPoundsAndOunces(measure, units)) return poundsAndOunces(stored);
   const unit = SCALES[measure][units];
-  return [withoutNoise(Math.round(fromStoredUnit(stored, unit) / unit.step) * unit.step)];
+  return [withoutFloatError(Math.round(fromStoredUnit(stored, unit) / unit.step) * unit.step)];
 }
 
 function poundsAndOunces(grams: number): number[] {
@@ -47,6 +47,6 @@ export function rangeText(measure: Measure, units: UnitSystem): string {
     return `${fewestOunces} oz to ${measurementText(measure, heaviest, units)}`;
   }
   const unit = SCALES[measure].imperial;
-  const tenths = (stored: number) => withoutNoise(fromStoredUnit(stored, unit) * 10);
+  const tenths = (stored: number) => withoutFloatError(fromStoredUnit(stored, unit) * 10);
   return `${Math.ceil(tenths(min)) / 10} to ${Math.floor(tenths(max)) / 10} ${unit.symbol}`;
 }

@@ -4,7 +4,7 @@ import {
   blankValues,
   isBlank,
   memoryOf,
-  suggestedFrame,
+  letterDefaultsFor,
   valuesOf,
   withDate,
   withPhotoDate,
@@ -13,7 +13,7 @@ import {
 
 const chapters = chaptersOf(bornOn('2025-03-14'));
 const firstMonth = chapters.find(({ id }) => id === 'month-1');
-const frame = suggestedFrame('Juno', 'Sam');
+const letterDefaults = letterDefaultsFor('Juno', 'Sam');
 const photo = { id: 'photo', width: 4, height: 3 };
 const recording = { id: 'recording', durationMs: 1000, waveform: [] };
 const bathTime = { takenAt: '2025-03-23T18:05:00+01:00', source: 'photo' };
@@ -24,7 +24,7 @@ it('takes spaces alone for a blank memory', () => {
 });
 
 it('saves the photos and the recording of a memory that became a letter', () => {
-  const memory = memoryOf(values('letter', { photos: [photo], recording }), frame);
+  const memory = memoryOf(values('letter', { photos: [photo], recording }), letterDefaults);
 
   expect(memory.mediaIds).toEqual(['photo', 'recording']);
 });
@@ -35,21 +35,21 @@ it.each([
   ['voice', { photos: [photo] }, 'photo'],
   ['voice', { photos: [photo], recording }, 'voice'],
 ])('saves a %s memory holding %j as a %s', (type, fields, expected) => {
-  expect(memoryOf(values(type, fields), frame).type).toBe(expected);
+  expect(memoryOf(values(type, fields), letterDefaults).type).toBe(expected);
 });
 
 it('gives a letter the suggested greeting', () => {
-  expect(memoryOf(values('letter'), frame).greeting).toBe('Dear Juno,');
+  expect(memoryOf(values('letter'), letterDefaults).greeting).toBe('Dear Juno,');
 });
 
 it('gives a moment no greeting', () => {
-  expect(memoryOf(values('moment'), frame).greeting).toBeUndefined();
+  expect(memoryOf(values('moment'), letterDefaults).greeting).toBeUndefined();
 });
 
 it('adds no greeting to a saved letter that had none', () => {
   const opened = valuesOf(aMemory({ type: 'letter' }));
 
-  expect(memoryOf(opened, frame).greeting).toBe('');
+  expect(memoryOf(opened, letterDefaults).greeting).toBe('');
 });
 
 it('takes the date from the first photo that has one', () => {

@@ -27,12 +27,12 @@ export interface MemoryValues extends Pick<
   chapterId: string | null;
 }
 
-export interface LetterFrame {
+export interface LetterDefaults {
   greeting: string;
   signOff: string;
 }
 
-export const suggestedFrame = (babyName: string, writerName: string): LetterFrame => ({
+export const letterDefaultsFor = (babyName: string, writerName: string): LetterDefaults => ({
   greeting: `Dear ${babyName || 'little one'},`,
   signOff: `With love, ${writerName}`,
 });
@@ -119,8 +119,8 @@ function typeToSave({ type, photos, recording }: MemoryValues): MemoryType {
   return photos.length > 0 ? 'photo' : 'moment';
 }
 
-export function memoryOf(values: MemoryValues, frame: LetterFrame): Memory {
-  const suggested = values.type === 'letter' ? frame : null;
+export function memoryOf(values: MemoryValues, letterDefaults: LetterDefaults): Memory {
+  const suggested = values.type === 'letter' ? letterDefaults : null;
   return {
     type: typeToSave(values),
     title: values.title.trim(),

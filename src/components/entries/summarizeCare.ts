@@ -1,10 +1,10 @@
-import { careTitle, varietyOf, type CareVariety } from '@plumlet/core/care/wording';
+import { careTitle, careTypeOf, type CareType } from '@plumlet/core/care/wording';
 import type { UnitSystem } from '@plumlet/core/records/personal';
 
 import type { StoredRecord } from '../../services/store/storedRecord';
 import type { EntrySummary } from './EntrySummary';
 
-export const CARE_APPEARANCE: Record<CareVariety, Pick<EntrySummary, 'icon' | 'tint'>> = {
+export const CARE_APPEARANCE: Record<CareType, Pick<EntrySummary, 'icon' | 'tint'>> = {
   feed: { icon: 'baby-bottle-outline', tint: 'pink' },
   breastL: { icon: 'alpha-l-circle-outline', tint: 'pink' },
   breastR: { icon: 'alpha-r-circle-outline', tint: 'pink' },
@@ -22,7 +22,7 @@ export const summarizeCare = (
   { id, data }: StoredRecord<'careEntry'>,
   units: UnitSystem,
 ): EntrySummary => ({
-  ...CARE_APPEARANCE[varietyOf(data)],
+  ...CARE_APPEARANCE[careTypeOf(data)],
   title: careTitle(data, units),
   note: data.note,
   open: (navigation) => navigation.navigate('CareEditor', { id }),

@@ -1,5 +1,5 @@
 import type { Instant } from '@plumlet/core/calendar/days';
-import type { CareVariety } from '@plumlet/core/care/wording';
+import type { CareType } from '@plumlet/core/care/wording';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -17,14 +17,14 @@ export const useCareButtonWidth = () => TOUCH_SIZE * Math.max(1, useWindowDimens
 
 interface CareButtonProps {
   label: string;
-  variety: CareVariety;
+  careType: CareType;
   onPress: () => void;
 }
 
-export function CareButton({ label, variety, onPress }: CareButtonProps) {
+export function CareButton({ label, careType, onPress }: CareButtonProps) {
   const colors = useColors();
   const styles = useStyles(themedStyles);
-  const { icon, tint } = CARE_APPEARANCE[variety];
+  const { icon, tint } = CARE_APPEARANCE[careType];
   const { fill, border, ink } = tintRoles(tint);
   const flexBasis = useCareButtonWidth();
   return (

@@ -19,8 +19,8 @@ import { useTapToLog } from './useQuickLog';
 const BUTTON_GAP = space.xs + 2;
 
 const SIDES = [
-  { action: 'left', label: 'Left', variety: 'breastL' },
-  { action: 'right', label: 'Right', variety: 'breastR' },
+  { action: 'left', label: 'Left', careType: 'breastL' },
+  { action: 'right', label: 'Right', careType: 'breastR' },
 ] as const;
 
 /** One tap for each kind of care, under a line that tells of the last one. */
@@ -45,7 +45,7 @@ function CareButtons({ feed, diaper, sleep, lastBottleMl }: CareStatus) {
     <>
       <CareGroup entry={feed} emptyText="Feed">
         {SIDES.map(({ action, ...side }) =>
-          feed && isRunning(feed) && feed.feedType === side.variety ? (
+          feed && isRunning(feed) && feed.feedType === side.careType ? (
             <StopButton
               key={action}
               label="Stop the feed"
@@ -56,15 +56,15 @@ function CareButtons({ feed, diaper, sleep, lastBottleMl }: CareStatus) {
             <CareButton key={action} {...side} onPress={() => log(action)} />
           ),
         )}
-        <CareButton label="Bottle" variety="bottle" onPress={() => setAskingAmount(true)} />
-        <CareButton label="Solids" variety="solids" onPress={() => log('solids')} />
+        <CareButton label="Bottle" careType="bottle" onPress={() => setAskingAmount(true)} />
+        <CareButton label="Solids" careType="solids" onPress={() => log('solids')} />
       </CareGroup>
 
       <View style={styles.pair}>
         <CareGroup entry={diaper} emptyText="Diaper" buttons={3}>
-          <CareButton label="Wet" variety="wet" onPress={() => log('wet')} />
-          <CareButton label="Dirty" variety="dirty" onPress={() => log('dirty')} />
-          <CareButton label="Both" variety="both" onPress={() => log('both')} />
+          <CareButton label="Wet" careType="wet" onPress={() => log('wet')} />
+          <CareButton label="Dirty" careType="dirty" onPress={() => log('dirty')} />
+          <CareButton label="Both" careType="both" onPress={() => log('both')} />
         </CareGroup>
         <CareGroup entry={sleep} emptyText="Rest" buttons={2}>
           {sleep && isRunning(sleep) ? (
@@ -75,8 +75,8 @@ function CareButtons({ feed, diaper, sleep, lastBottleMl }: CareStatus) {
             />
           ) : (
             <>
-              <CareButton label="Sleep" variety="sleep" onPress={() => log('sleep')} />
-              <CareButton label="Nap" variety="nap" onPress={() => log('nap')} />
+              <CareButton label="Sleep" careType="sleep" onPress={() => log('sleep')} />
+              <CareButton label="Nap" careType="nap" onPress={() => log('nap')} />
             </>
           )}
         </CareGroup>

@@ -19,12 +19,12 @@ function headline({ memories, undated }: CatchUpPlan): string {
 }
 
 export function ReviewSummary({ review }: { review: Review }) {
-  const { undated, alreadyKept } = review.plan;
+  const { undated, duplicateCount } = review.plan;
   return (
     <View style={styles.summary}>
       <ScreenHeading eyebrow="Look them over" title={headline(review.plan)} />
-      {alreadyKept > 0 && (
-        <Notice icon="checkmark-circle-outline">{`We skipped ${countOf(alreadyKept, 'photo')} already in your journal.`}</Notice>
+      {duplicateCount > 0 && (
+        <Notice icon="checkmark-circle-outline">{`We skipped ${countOf(duplicateCount, 'photo')} already in your journal.`}</Notice>
       )}
       <Card padding="rows">
         <SwitchRow

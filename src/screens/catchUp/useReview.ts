@@ -1,5 +1,5 @@
 import type { Day, Instant } from '@plumlet/core/calendar/days';
-import { someTimeOn } from '@plumlet/core/photos/photoDate';
+import { defaultTimeOn } from '@plumlet/core/photos/photoDate';
 import type { PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
 import { planCatchUp, type PlannedMemory } from '@plumlet/core/photos/planCatchUp';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
@@ -48,7 +48,7 @@ export function useReview() {
 
   function giveDate(photos: PickedPhoto[], day: Day) {
     const changed = new Map(givenDates);
-    for (const { fingerprint } of photos) changed.set(fingerprint, someTimeOn(day));
+    for (const { fingerprint } of photos) changed.set(fingerprint, defaultTimeOn(day));
     setGivenDates(changed);
   }
 

@@ -1,5 +1,5 @@
 import { plusMonths, type Day } from '@plumlet/core/calendar/days';
-import { holds } from '@plumlet/core/cycle/cycles';
+import { containsDay } from '@plumlet/core/cycle/cycles';
 import { firstOfMonth, weeksOfMonth } from '@plumlet/core/cycle/monthGrid';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -33,7 +33,7 @@ export function CycleCalendar({ month, onChooseMonth, onChooseDay }: Props) {
       date={date}
       today={today}
       logged={days.find((day) => day.date === date)}
-      fertile={cycles.find(({ fertile }) => holds(fertile, date))?.fertile}
+      fertile={cycles.find(({ fertile }) => containsDay(fertile, date))?.fertile}
       onPress={() => onChooseDay(date)}
     />
   );

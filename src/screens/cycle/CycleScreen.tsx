@@ -1,5 +1,5 @@
 import type { Day } from '@plumlet/core/calendar/days';
-import { holds } from '@plumlet/core/cycle/cycles';
+import { containsDay } from '@plumlet/core/cycle/cycles';
 import { firstOfMonth } from '@plumlet/core/cycle/monthGrid';
 import { useState } from 'react';
 
@@ -39,7 +39,7 @@ export function CycleScreen() {
       <Loaded query={query}>
         {(month) => (
           <>
-            <CycleHeading cycle={month.cycles.find((cycle) => holds(cycle, today))} />
+            <CycleHeading cycle={month.cycles.find((cycle) => containsDay(cycle, today))} />
             <CycleCalendar month={month} onChooseMonth={setFirstDay} onChooseDay={setOpenDay} />
             <Card padding="rows">
               <HealthImportRow />

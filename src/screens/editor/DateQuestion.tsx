@@ -1,5 +1,5 @@
 import type { Day } from '@plumlet/core/calendar/days';
-import { someTimeOn } from '@plumlet/core/photos/photoDate';
+import { defaultTimeOn } from '@plumlet/core/photos/photoDate';
 import { withDate } from '@plumlet/core/writing/memoryValues';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +17,7 @@ export function DateQuestion({ form }: { form: MemoryForm }) {
   if (dateSource !== 'unknown') return null;
 
   const answer = (day: Day) =>
-    form.change((values) => withDate(values, chapters, someTimeOn(day), 'hand'));
+    form.change((values) => withDate(values, chapters, defaultTimeOn(day), 'hand'));
   const hint = `${photos.length > 0 ? 'The photo doesn’t say. ' : ''}A guess is fine.`;
   return (
     <Card tint="yellow">

@@ -49,7 +49,7 @@ export function LetterLayout({ form, bar, children }: LayoutProps) {
           aria-label="Greeting"
           placeholder="Your greeting"
           maxLength={TEXT_LIMITS.title}
-          defaultValue={greeting ?? form.frame.greeting}
+          defaultValue={greeting ?? form.letterDefaults.greeting}
           onChangeText={(typed) => form.change({ greeting: typed })}
           style={[styles.italic, hiddenWhileTyping]}
         />
@@ -69,7 +69,7 @@ export function LetterLayout({ form, bar, children }: LayoutProps) {
             aria-label="Sign-off"
             placeholder="Your sign-off"
             maxLength={TEXT_LIMITS.title}
-            defaultValue={signOff ?? form.frame.signOff}
+            defaultValue={signOff ?? form.letterDefaults.signOff}
             onChangeText={(typed) => form.change({ signOff: typed })}
             style={styles.italic}
           />

@@ -7,7 +7,7 @@ import {
   isBlank,
   mediaIdsOf,
   memoryOf,
-  suggestedFrame,
+  letterDefaultsFor,
   valuesOf,
   type MemoryValues,
 } from '@plumlet/core/writing/memoryValues';
@@ -50,7 +50,7 @@ export function useMemoryForm({ id, saved, draft }: OpenedMemory, defaults: NewM
   const { haptics } = useServices();
   const { chapters, babyName, user } = useFamily();
   const showSnackbar = useSnackbar();
-  const frame = suggestedFrame(babyName, user.displayName);
+  const letterDefaults = letterDefaultsFor(babyName, user.displayName);
   const defaultChapter = chapters.find((chapter) => chapter.id === defaults.chapterId);
 
   const form = useDraftForm({
@@ -58,7 +58,7 @@ export function useMemoryForm({ id, saved, draft }: OpenedMemory, defaults: NewM
     current: saved,
     toValues: (memory) =>
       memory ? valuesOf(memory) : blankValues(defaults.type ?? 'photo', defaultChapter),
-    toData: (values) => memoryOf(values, frame),
+    toData: (values) => memoryOf(values, letterDefaults),
     schema,
     mediaIdsOf,
     isBlank,
@@ -69,7 +69,7 @@ export function useMemoryForm({ id, saved, draft }: OpenedMemory, defaults: NewM
       if (navigation.isFocused()) navigation.goBack();
     },
   });
-  return { ...form, draft, frame, chapter: chapterOfMemory(chapters, form.values) };
+  return { ...form, draft, letterDefaults, chapter: chapterOfMemory(chapters, form.values) };
 }
 
 export type MemoryForm = ReturnType<typeof useMemoryForm>;

@@ -2,7 +2,7 @@ import { dayOf } from '@plumlet/core/calendar/days';
 import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import type { Memory } from '@plumlet/core/records/memory';
-import { excerptOf, type Piece } from '@plumlet/core/search/excerpt';
+import { excerptOf, type ExcerptPart } from '@plumlet/core/search/excerpt';
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard, StyleSheet, Text, View } from 'react-native';
 
@@ -30,7 +30,7 @@ export function SearchResult({ story, terms }: { story: Story; terms: string[] }
   const match = firstMatchIn(memory, terms);
   // An untitled memory's first words aren't repeated above an excerpt of them.
   const title = match ? memory.title.trim() || MEMORY_APPEARANCE[memory.type].title : summary.title;
-  const titlePieces = excerptOf(memory.title, terms) ?? [{ text: title, isMatch: false }];
+  const titleParts = excerptOf(memory.title, terms) ?? [{ text: title, isMatch: false }];
 
   function open() {
     Keyboard.dismiss();
@@ -42,11 +42,11 @@ export function SearchResult({ story, terms }: { story: Story; terms: string[] }
       <EntryPicture {...summary} photoId={match?.photoId ?? summary.photoId} size={56} />
       <View style={styles.words}>
         <AppText variant="strong" numberOfLines={2}>
-          <Highlighted pieces={titlePieces} />
+          <Highlighted parts={titleParts} />
         </AppText>
         {match && (
           <AppText numberOfLines={2}>
-            <Highlighted pieces={match.pieces} />
+            <Highlighted parts={match.parts} />
           </AppText>
         )}
         <AppText variant="caption">
@@ -60,15 +60,15 @@ export function SearchResult({ story, terms }: { story: Story; terms: string[] }
 
 function firstMatchIn(memory: Memory, terms: string[]) {
   for (const { text, photoId } of passagesOf(memory)) {
-    const pieces = excerptOf(text, terms);
-    if (pieces) return { pieces, photoId };
+    const parts = excerptOf(text, terms);
+    if (parts) return { parts, photoId };
   }
   return null;
 }
 
-function Highlighted({ pieces }: { pieces: Piece[] }) {
+function Highlighted({ parts }: { parts: ExcerptPart[] }) {
   const styles = useStyles(themedStyles);
-  return pieces.map(({ text, isMatch }, index) =>
+  return parts.map(({ text, isMatch }, index) =>
     isMatch ? (
       <Text key={index} style={styles.match}>
         {text}

@@ -1,6 +1,6 @@
 import { millisecondsBetween } from '@plumlet/core/calendar/days';
 import { entryAddedBy, topicStoppedBy, type CareRequest } from '@plumlet/core/care/actions';
-import { repeats, stoppedAt, topicOf } from '@plumlet/core/care/timers';
+import { isDuplicateTimer, stoppedAt, topicOf } from '@plumlet/core/care/timers';
 import type { CareEntry } from '@plumlet/core/records/logs';
 
 import type { Account } from '../session/account';
@@ -38,7 +38,7 @@ export async function logCareIn(
   const stopping = timers.filter(({ data }) => topicOf(data) === topic).sort(byStart);
   const [first] = stopping;
   for (const { id, data } of stopping) {
-    const isRepeat = first && id !== first.id && repeats(first.data, data);
+    const isRepeat = first && id !== first.id && isDuplicateTimer(first.data, data);
     await save(id, isRepeat ? null : stoppedAt(data, request.at));
   }
   const stoppedIds = stopping.map(({ id }) => id);

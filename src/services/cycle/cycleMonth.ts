@@ -1,5 +1,5 @@
 import { plusDays, plusMonths, type Day } from '@plumlet/core/calendar/days';
-import { cyclesOf, holds, overlap, type Cycle } from '@plumlet/core/cycle/cycles';
+import { cyclesOf, containsDay, overlap, type Cycle } from '@plumlet/core/cycle/cycles';
 import { fertileWindow, type FertileWindow } from '@plumlet/core/cycle/fertileWindow';
 import type { FamilyDates } from '@plumlet/core/family/stage';
 import type { CycleDay } from '@plumlet/core/records/personal';
@@ -21,7 +21,7 @@ export async function readCycleMonth(
 ): Promise<CycleMonth> {
   const month = { from: firstDay, to: plusDays(plusMonths(firstDay, 1), -1) };
   const inView = cyclesOf(await readFlowDays(account), dates).filter(
-    (cycle) => overlap(cycle, month) || holds(cycle, today),
+    (cycle) => overlap(cycle, month) || containsDay(cycle, today),
   );
   const cycles = await Promise.all(
     inView.map(async (cycle) => ({
