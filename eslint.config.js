@@ -2,6 +2,8 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescript = require('typescript-eslint');
 
+const noImportCycles = require('./dev/lint/noImportCycles');
+
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const APP = ['index.ts', 'App.tsx', 'src/**'];
 
@@ -16,6 +18,37 @@ const MISSING_FROM_HERMES = [
     message,
   })),
 ];
+
+// Each may import only those before it. The other files in server/ put them together.
+const SERVER_ORDER = [
+  'settings.ts',
+  'database',
+  'files',
+  'mail',
+  'pushGateway',
+  'dependencies.ts',
+  'jobs',
+  'http',
+  'records',
+  'ledger',
+  'media',
+  'accounts',
+  'family',
+  'notifications',
+  'sync',
+  'book',
+  'export',
+  'purge',
+  'deletion',
+  'restore',
+];
+
+const serverZones = SERVER_ORDER.map((name, index) => ({
+  target: `server/${name}`,
+  from: 'server',
+  except: ['node_modules', ...SERVER_ORDER.slice(0, index + 1)],
+  message: 'See SERVER_ORDER in eslint.config.js.',
+}));
 
 const mayNotImport = (files, folders) => ({
   files,
@@ -78,6 +111,15 @@ module.exports = defineConfig([
     files: ['server/**', 'core/**'],
     ignores: TESTS,
     rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
+  },
+  {
+    files: ['server/**'],
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones: serverZones }] },
+  },
+  {
+    plugins: { plumlet: { rules: { 'no-import-cycles': noImportCycles } } },
+    rules: { 'plumlet/no-import-cycles': 'error' },
   },
   mayNotImport(['core/**'], ['src', 'server', 'dev', 'bench', 'e2e']),
   mayNotImport(APP, ['server', 'dev', 'bench', 'e2e']),

@@ -25,7 +25,7 @@ export async function pressVolume(files: FileStore, run: PressRun): Promise<void
       signal?.throwIfAborted();
       await drawCanvas(pdf, canvas, cropping.cropOf);
       onProgress?.({ done: ++done, total: allCanvases.length });
-      const bytesSoFar = pdf.read();
+      const bytesSoFar = pdf.read() as Buffer | null;
       if (bytesSoFar) yield bytesSoFar;
     }
     pdf.end();
