@@ -46,14 +46,23 @@ it.each(['GET /sync/pull', 'GET /export'])(
 );
 
 describe.each(ACCESS_TABLE.map((row) => [`${row.route} ${row.aim ?? ''}`, row]))('%s', (_, row) => {
-  it.each(ROLES.map((role, index) => [role, row.statuses[index]]))(
-    'answers the %s with %i, and with nothing that isn’t theirs',
-    async (role, status) => {
-      const reply = await send(scene, row, role);
+  describe.each(ROLES.map((role, index) => [role, row.statuses[index]]))(
+    'for the %s',
+    (role, status) => {
+      let reply;
+      beforeAll(async () => {
+        reply = await send(scene, row, role);
+      });
 
-      const text = await textOf(reply);
-      const leaked = hiddenFrom(role).filter((secret) => text.includes(secret));
-      expect({ status: reply.status, leaked }).toEqual({ status, leaked: [] });
+      it(`answers ${status}`, () => {
+        expect(reply.status).toBe(status);
+      });
+
+      it('holds nothing that isn’t theirs', async () => {
+        const text = await textOf(reply);
+
+        expect(hiddenFrom(role).filter((secret) => text.includes(secret))).toEqual([]);
+      });
     },
   );
 });

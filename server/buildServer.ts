@@ -3,10 +3,10 @@ import Fastify, { type FastifyInstance } from 'fastify';
 
 import { accountRoutes, signInRoutes } from './accounts/routes';
 import { requireSession } from './accounts/sessions';
-import { deletedAccountRoutes, deletionRoutes } from './deletion/routes';
 import { listeningRoutes } from './book/listening/routes';
 import { shopRoutes } from './book/orders/shopRoutes';
 import { bookRoutes } from './book/routes';
+import { deletedAccountRoutes, deletionRoutes } from './deletion/routes';
 import type { Dependencies } from './dependencies';
 import { exportRoutes } from './export/routes';
 import { familyRoutes } from './family/routes';

@@ -54,7 +54,7 @@ export interface Settings {
   smtpUrl: string;
   mailFrom: string;
   printShop: { checkoutUrl: string; secret: string } | null;
-  /** The proxies whose X-Forwarded-For is believed. Nobody else's is. */
+  /** The proxies whose X-Forwarded-For is trusted. */
   trustedProxies?: string[];
 }
 

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { number, object, string } from 'yup';
 
 import type { HandOff, ShopOrder } from './handOff';
-import { messagePage, MOST_COPIES, orderPage } from './pages';
+import { messagePage, MAX_COPIES, orderPage } from './pages';
 
 export const DEV_SHOP = { path: '/pretend-press', secret: 'for development only' };
 
@@ -12,7 +12,7 @@ const HTML = 'text/html; charset=utf-8';
 const referenceSchema = object({ order: string().required(), signature: string().required() });
 
 const deliverySchema = object({
-  copies: number().integer().min(1).max(MOST_COPIES).required(),
+  copies: number().integer().min(1).max(MAX_COPIES).required(),
   name: string().trim().required(),
   address: string().trim().required(),
 });

@@ -2,7 +2,7 @@ import escapeHtml from 'escape-html';
 
 import type { ShopOrder } from './handOff';
 
-export const MOST_COPIES = 5;
+export const MAX_COPIES = 5;
 
 const PRICES = { cover: 19, page: 0.3, postage: 5 };
 
@@ -38,7 +38,7 @@ export const messagePage = (heading: string, text: string, more = '') =>
   page(`<h1>${escapeHtml(heading)}</h1><p>${escapeHtml(text)}</p>${more}`);
 
 function checkoutPage(order: ShopOrder): string {
-  const options = Array.from({ length: MOST_COPIES }, (_, index) => index + 1).map(
+  const options = Array.from({ length: MAX_COPIES }, (_, index) => index + 1).map(
     (copies) => `<option value="${copies}">${copies} for ${priceOf(order, copies)}, with postage`,
   );
   return messagePage(

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Registration, User } from '@plumlet/core/api/account';
 
-import type { Transaction } from '../database/transactions';
-import { wasDeleted } from './deletedAccounts';
-import { createSpace } from '../records/spaces';
 import { idDerivedFrom } from '../database/derivedId';
+import type { Transaction } from '../database/transactions';
+import { createSpace } from '../records/spaces';
+import { wasDeleted } from './deletedAccounts';
 
 // An account made after a backup is gone with the restore, while its journal is still on its phone,
 // filed under its id. Creating the account again on that phone gives it the same id.
@@ -17,8 +17,8 @@ export async function idForAccount(transaction: Transaction, registration: Regis
   return id;
 }
 
-/** Holds a lost account's place in its family. With its id for an email, nobody can sign in to it. */
-export async function holdPlaceOf(transaction: Transaction, userId: string) {
+/** Keeps a lost account's membership. With its id for an email, nobody can sign in to it. */
+export async function createPlaceholderUser(transaction: Transaction, userId: string) {
   await transaction.query(
     `INSERT INTO users (id, email, password_hash, display_name)
      VALUES ($1::uuid, $1, '', 'Your partner') ON CONFLICT DO NOTHING`,
@@ -27,8 +27,12 @@ export async function holdPlaceOf(transaction: Transaction, userId: string) {
   await createSpace(transaction, { id: userId, type: 'personal', ownerId: userId });
 }
 
-/** False unless a place was held for this user. */
-export async function takeHeldPlace(transaction: Transaction, user: User, passwordHash: string) {
+/** False unless this user has a placeholder. */
+export async function claimPlaceholderUser(
+  transaction: Transaction,
+  user: User,
+  passwordHash: string,
+) {
   const { rowCount } = await transaction.query(
     `UPDATE users SET email = $2, display_name = $3, password_hash = $4
      WHERE id = $1 AND email = id::text AND NOT EXISTS (SELECT FROM users WHERE email = $2)`,

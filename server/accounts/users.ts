@@ -3,11 +3,11 @@ import type { Pool } from 'pg';
 
 import { storableText } from '../database/storableText';
 import { inTransaction, type Queryable } from '../database/transactions';
-import { createSpace } from '../records/spaces';
 import { notFound, Refusal } from '../http/refusals';
 import type { Operation } from '../jobs/followUps';
 import { addToLedger } from '../ledger/ledger';
-import { idForAccount, takeHeldPlace } from './lostAccounts';
+import { createSpace } from '../records/spaces';
+import { idForAccount, claimPlaceholderUser } from './lostAccounts';
 import { hashSecret, matchesSecret } from './secrets';
 
 const USER_COLUMNS = 'id, email, display_name AS "displayName"';
@@ -21,7 +21,7 @@ export async function createUser(pool: Pool, registration: Registration): Promis
       email: registration.email,
       displayName: storableText(registration.displayName),
     };
-    if (await takeHeldPlace(transaction, user, passwordHash)) return user;
+    if (await claimPlaceholderUser(transaction, user, passwordHash)) return user;
 
     const { rowCount } = await transaction.query(
       `INSERT INTO users (id, email, password_hash, display_name) VALUES ($1, $2, $3, $4)

@@ -3,7 +3,7 @@ import { isUuid } from '@plumlet/core/records/fields';
 import { BOOKS_ROOT, userBooksFolder } from '../files/keys';
 import type { Storage } from '../jobs/followUps';
 import type { Job } from '../jobs/job';
-import { IS_OPEN_TO_MAKER } from './builds/buildRows';
+import { IS_AVAILABLE_TO_USER } from './builds/buildRows';
 import { abandonUnpaidOrders } from './orders/orders';
 
 /** SQL. The longer time is for an order that the shop never reports the end of. */
@@ -12,7 +12,7 @@ const IS_HELD_BY_ORDER = `EXISTS (
     CASE WHEN status IN ('paid', 'printing') THEN interval '180 days' ELSE interval '30 days' END
 )`;
 
-/** Deletes the press files that neither their maker nor an order needs any more. */
+/** Deletes the press files that neither their user nor an order needs any more. */
 export const clearBookFiles: Job = {
   name: 'clearBookFiles',
   schedule: '*/10 * * * *',
@@ -20,18 +20,18 @@ export const clearBookFiles: Job = {
     const { pool } = storage;
     await abandonUnpaidOrders(pool);
     await pool.query(
-      `DELETE FROM book_builds WHERE NOT ${IS_OPEN_TO_MAKER} AND NOT ${IS_HELD_BY_ORDER}`,
+      `DELETE FROM book_builds WHERE NOT ${IS_AVAILABLE_TO_USER} AND NOT ${IS_HELD_BY_ORDER}`,
     );
 
     // Going by the folders also finds what a killed server or a deleted account left behind.
-    for (const userId of await keepFoldersWithRows(storage, BOOKS_ROOT, 'users')) {
-      await keepFoldersWithRows(storage, userBooksFolder(userId), 'book_builds');
+    for (const userId of await removeFoldersWithoutRows(storage, BOOKS_ROOT, 'users')) {
+      await removeFoldersWithoutRows(storage, userBooksFolder(userId), 'book_builds');
     }
   },
 };
 
 /** Removes each folder that is named for a row that has gone, and returns the others' names. */
-async function keepFoldersWithRows(
+async function removeFoldersWithoutRows(
   { pool, files }: Storage,
   parent: string,
   table: 'users' | 'book_builds',

@@ -21,7 +21,7 @@ export async function openDatabase(databaseUrl: string): Promise<Pool> {
     // PostgreSQL overrates queries into JSON, and would compile for longer than they run.
     options: '-c jit=off',
   });
-  // A dropped connection fails its own query and is replaced. Unheard, it would end the process.
+  // A dropped connection fails its own query and is replaced. With no listener it would crash.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
 

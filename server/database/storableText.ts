@@ -1,2 +1,2 @@
-/** PostgreSQL aborts a statement that holds a NUL or half an emoji. */
+/** PostgreSQL aborts a statement that holds a NUL or a lone surrogate. */
 export const storableText = (text: string) => text.replaceAll('\0', '').toWellFormed();

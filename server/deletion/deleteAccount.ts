@@ -2,21 +2,21 @@ import type { Family } from '@plumlet/core/api/sync';
 
 import { markDeleted } from '../accounts/deletedAccounts';
 import type { Transaction } from '../database/transactions';
-import { holdFamily, partnerOf } from '../family/families';
-import { partFromFamily } from '../family/partFromFamily';
+import { lockFamily, partnerOf } from '../family/families';
+import { leaveFamily } from '../family/leaveFamily';
 import type { Operation } from '../jobs/followUps';
 import { eraseAccountFiles } from './eraseAccountFiles';
 import { keepOwnBirthPhotos } from './keepOwnBirthPhotos';
 
 /** Removes all that is this user's, once the other parent has what is theirs. Safe to repeat. */
 export async function deleteAccount({ transaction, followWith }: Operation, userId: string) {
-  const family = await holdFamily(transaction, userId);
+  const family = await lockFamily(transaction, userId);
   // Waits for uploads that are under way, so that the list of files below is complete.
   await transaction.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
 
   if (family) await separateParents(transaction, family, userId);
   await transaction.query('DELETE FROM spaces WHERE owner_id = $1', [userId]);
-  await leaveFamilysFiles(transaction, userId);
+  await transferSharedFiles(transaction, userId);
   await clearAuthor(transaction, userId);
 
   const files = await transaction.query<{ id: string }>(
@@ -33,13 +33,13 @@ async function separateParents(transaction: Transaction, family: Family, deleted
   const partnerId = partnerOf(family);
   if (!partnerId) return;
   const partner = { userId: partnerId, familyId: family.id };
-  if (partnerId === deletedId) return partFromFamily(transaction, partner, 'left');
+  if (partnerId === deletedId) return leaveFamily(transaction, partner, 'left');
   await keepOwnBirthPhotos(transaction, partner);
-  await partFromFamily(transaction, partner, 'closed');
+  await leaveFamily(transaction, partner, 'closed');
 }
 
 /** The only files of a former partner's that are still shared are a birth story's photos. */
-async function leaveFamilysFiles(transaction: Transaction, userId: string) {
+async function transferSharedFiles(transaction: Transaction, userId: string) {
   await transaction.query(
     `UPDATE files SET owner_id = spaces.owner_id
      FROM record_files JOIN spaces ON spaces.id = space_id

@@ -2,11 +2,11 @@ import { deletionSchema } from '@plumlet/core/api/family';
 import type { FastifyInstance } from 'fastify';
 
 import { confirmPassword } from '../accounts/confirmPassword';
+import { wasDeleted } from '../accounts/deletedAccounts';
 import type { Dependencies } from '../dependencies';
 import { readInput } from '../http/readInput';
 import { withFollowUps } from '../jobs/followUps';
 import { addToLedger } from '../ledger/ledger';
-import { wasDeleted } from '../accounts/deletedAccounts';
 import { deleteAccount } from './deleteAccount';
 
 export function deletionRoutes(app: FastifyInstance, dependencies: Dependencies) {

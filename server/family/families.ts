@@ -21,12 +21,12 @@ export const partnerOf = ({ members, ownerId }: Family) =>
   members.find(({ id }) => id !== ownerId)?.id ?? null;
 
 /** The user's family, in which nobody can write, join or leave until the transaction ends. */
-export async function holdFamily(transaction: Transaction, userId: string): Promise<Family | null> {
+export async function lockFamily(transaction: Transaction, userId: string): Promise<Family | null> {
   const idsIn = (family: Family | null) => family?.members.map(({ id }) => id) ?? [userId];
-  const held = idsIn(await familyOf(transaction, userId));
-  await holdUsers(transaction, held);
+  const locked = idsIn(await familyOf(transaction, userId));
+  await holdUsers(transaction, locked);
 
   const family = await familyOf(transaction, userId);
-  const someoneJoinedMeanwhile = idsIn(family).some((id) => !held.includes(id));
-  return someoneJoinedMeanwhile ? holdFamily(transaction, userId) : family;
+  const someoneJoinedMeanwhile = idsIn(family).some((id) => !locked.includes(id));
+  return someoneJoinedMeanwhile ? lockFamily(transaction, userId) : family;
 }

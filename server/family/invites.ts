@@ -10,8 +10,8 @@ import {
 import { storableText } from '../database/storableText';
 import type { Queryable, Transaction } from '../database/transactions';
 import { notFound, Refusal } from '../http/refusals';
-import { familyOf, holdFamily, partnerOf } from './families';
 import { holdUsers } from '../records/spaces';
+import { familyOf, lockFamily, partnerOf } from './families';
 
 const newCode = () =>
   Array.from({ length: INVITE_CODE_LENGTH }, () =>
@@ -20,7 +20,7 @@ const newCode = () =>
 
 /** Replaces the family's earlier invite, if it has one. */
 export async function createInvite(transaction: Transaction, userId: string) {
-  const family = await holdFamily(transaction, userId);
+  const family = await lockFamily(transaction, userId);
   if (!family) throw notFound();
   if (partnerOf(family)) throw new Refusal(409, 'family_full', 'A garden has room for two.');
 
@@ -49,7 +49,7 @@ export async function cancelInvite(database: Queryable, ownerId: string) {
 }
 
 /** Uses up a code, and returns the id of the family that the user may now enter. */
-export async function spendInvite(transaction: Transaction, userId: string, code: string) {
+export async function consumeInvite(transaction: Transaction, userId: string, code: string) {
   const ownerId = await senderOf(transaction, code);
   await holdUsers(transaction, [userId, ownerId]);
   // Of several people with one code, all but the first find it gone by now.
@@ -62,8 +62,8 @@ export async function spendInvite(transaction: Transaction, userId: string, code
   if (ownerId === userId) {
     throw new Refusal(409, 'own_invite', 'This is your own code. It’s for your partner to enter.');
   }
-  const present = await familyOf(transaction, userId);
-  if (present && partnerOf(present)) {
+  const currentFamily = await familyOf(transaction, userId);
+  if (currentFamily && partnerOf(currentFamily)) {
     throw new Refusal(409, 'already_sharing', 'You already share a garden with someone.');
   }
   return rows[0].family_id;

@@ -1,16 +1,16 @@
 import type { Transaction } from '../database/transactions';
 import { idOfOwnVersion, keptRow } from '../records/formerFamily';
 import { selectRows, writeRows } from '../records/recordRows';
+import type { Member } from '../records/spaces';
 import { withdrawn } from '../records/versions';
 import { familyOf } from './families';
-import { takeOwnMemories } from './partFromFamily';
-import type { Member } from '../records/spaces';
+import { makeOwnMemoriesPrivate } from './leaveFamily';
 
-/** Makes a user the family's partner. Both parents must be held. */
+/** Makes a user the family's partner. Both parents must be locked. */
 export async function joinFamily(transaction: Transaction, member: Member) {
   const { userId, familyId } = member;
-  const ownGarden = await familyOf(transaction, userId);
-  if (ownGarden) await closeOwnGarden(transaction, { userId, familyId: ownGarden.id });
+  const ownFamily = await familyOf(transaction, userId);
+  if (ownFamily) await closeOwnFamily(transaction, { userId, familyId: ownFamily.id });
   await transaction.query(
     `INSERT INTO members (user_id, space_id, space_type) VALUES ($1, $2, 'shared')`,
     [userId, familyId],
@@ -18,10 +18,10 @@ export async function joinFamily(transaction: Transaction, member: Member) {
   await renameOwnVersions(transaction, member);
 }
 
-/** Someone who began alone keeps all of that garden, as private. */
-async function closeOwnGarden(transaction: Transaction, owner: Member) {
+/** A user who had started a family alone keeps all of its records, as private. */
+async function closeOwnFamily(transaction: Transaction, owner: Member) {
   const { userId, familyId } = owner;
-  await takeOwnMemories(transaction, owner);
+  await makeOwnMemoriesPrivate(transaction, owner);
   const rows = await selectRows(transaction, 'space_id = $1 AND data IS NOT NULL', [familyId]);
   const kept = rows.map((row) => keptRow(row, owner));
   await writeRows(transaction, { personal: userId, shared: null }, kept);

@@ -3,16 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { notFound } from '../http/refusals';
 import type { Operation } from '../jobs/followUps';
 import { addToLedger } from '../ledger/ledger';
-import { familyOf, holdFamily, partnerOf } from './families';
-import { spendInvite } from './invites';
-import { joinFamily } from './joinFamily';
-import { partFromFamily } from './partFromFamily';
 import { createSpace } from '../records/spaces';
+import { familyOf, lockFamily, partnerOf } from './families';
+import { consumeInvite } from './invites';
+import { joinFamily } from './joinFamily';
+import { leaveFamily } from './leaveFamily';
 
 /** Safe to repeat: a user who has a family gets that one. */
 export async function startFamily(operation: Operation, userId: string) {
   const { transaction } = operation;
-  const existing = await holdFamily(transaction, userId);
+  const existing = await lockFamily(transaction, userId);
   if (existing) return existing;
 
   const familyId = randomUUID();
@@ -23,7 +23,7 @@ export async function startFamily(operation: Operation, userId: string) {
 
 export async function redeemInvite(operation: Operation, userId: string, code: string) {
   const { transaction } = operation;
-  const member = { userId, familyId: await spendInvite(transaction, userId, code) };
+  const member = { userId, familyId: await consumeInvite(transaction, userId, code) };
   await joinFamily(transaction, member);
   await addToLedger(operation, { type: 'joined', ...member });
   return familyOf(transaction, userId);
@@ -31,12 +31,12 @@ export async function redeemInvite(operation: Operation, userId: string, code: s
 
 /** The owner removes the partner, or the partner leaves. */
 export async function endPartnership(operation: Operation, callerId: string) {
-  const family = await holdFamily(operation.transaction, callerId);
+  const family = await lockFamily(operation.transaction, callerId);
   const partnerId = family && partnerOf(family);
   if (!partnerId) throw notFound();
 
   const partner = { userId: partnerId, familyId: family.id };
   const parting = callerId === partnerId ? 'left' : 'removed';
-  await partFromFamily(operation.transaction, partner, parting);
+  await leaveFamily(operation.transaction, partner, parting);
   await addToLedger(operation, { type: 'parted', ...partner, parting });
 }

@@ -22,7 +22,7 @@ export class FolderStore implements FileStore {
   async put(key: string, content: Uint8Array | Readable) {
     const destination = this.pathOf(key);
     const source = content instanceof Readable ? content : Readable.from([content]);
-    // The pipeline reports an error that comes before it starts. Unheard, it would end the process.
+    // The pipeline reports an error that comes before it starts. With no listener it would crash.
     source.on('error', () => {});
     await this.scratch.withFolder(async (folder) => {
       const partial = path.join(folder, 'partial');

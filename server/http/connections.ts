@@ -6,7 +6,7 @@ import type { FastifyInstance } from 'fastify';
 import { SetupError, type Settings } from '../settings';
 
 const SHUTDOWN_GRACE_MS = 5_000;
-const MOST_DISCARDED_BYTES = 64 * 1024 * 1024;
+const MAX_DISCARDED_BYTES = 64 * 1024 * 1024;
 
 /** Fastify sets neither. Node itself allows a minute for the headers. */
 export const TIMEOUTS = {
@@ -31,7 +31,7 @@ export async function closeGracefully(app: FastifyInstance) {
 }
 
 /**
- * Reads on through a refused body, since a phone looks at the reply only once it has sent
+ * Drains a refused body, since a phone looks at the reply only once it has sent
  * everything. A sender that never ends is cut off.
  */
 export function discardRestOf(request: IncomingMessage) {
@@ -39,7 +39,7 @@ export function discardRestOf(request: IncomingMessage) {
   request.unpipe();
   request.on('data', (chunk: Buffer | string) => {
     discardedBytes += Buffer.byteLength(chunk);
-    if (discardedBytes > MOST_DISCARDED_BYTES) request.destroy();
+    if (discardedBytes > MAX_DISCARDED_BYTES) request.destroy();
   });
   request.resume();
 }

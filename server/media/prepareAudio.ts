@@ -19,10 +19,10 @@ import { Refusal } from '../http/refusals';
 import type { PreparedFile } from './PreparedFile';
 
 // An encoder pads both ends, and a busy phone stops a moment after it is told to.
-const LONGEST_SECONDS = MAX_RECORDING_MS / 1000 + 10;
+const MAX_SECONDS = MAX_RECORDING_MS / 1000 + 10;
 // These bound the work for a broken index. AAC at 48 kHz has 47 packets a second.
-const MOST_PACKETS = LONGEST_SECONDS * 100;
-const MOST_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
+const MAX_PACKETS = MAX_SECONDS * 100;
+const MAX_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
 
 const BOX_HEADER = 8;
 const SIZE_RUNS_TO_END = 0;
@@ -43,15 +43,15 @@ export async function prepareAudio(upload: string): Promise<PreparedFile> {
   const file = await readFile(upload);
   const input = new Input({ source: new BufferSource(file), formats: [MP4] });
   await input.getFormat().catch(() => Promise.reject(notM4a()));
-  if (!isWhole(file)) throw damaged();
+  if (!isComplete(file)) throw damaged();
   const bytes = await soundTrackOf(input)
     .then(copyIntoNewFile)
     .catch((error: unknown) => Promise.reject(error instanceof Refusal ? error : damaged()));
   return { full: bytes };
 }
 
-/** An MP4 is a row of boxes that state their sizes. The parser would quietly take what is left. */
-function isWhole(file: Buffer): boolean {
+/** An MP4 is a series of boxes that state their sizes. The parser would accept a truncated one. */
+function isComplete(file: Buffer): boolean {
   let end = 0;
   while (end + BOX_HEADER <= file.length) {
     const size = file.readUInt32BE(end);
@@ -71,14 +71,14 @@ async function soundTrackOf(input: Input): Promise<InputAudioTrack> {
 }
 
 async function packetsOf(track: InputAudioTrack): Promise<EncodedPacket[]> {
-  if ((await track.computeDuration()) > LONGEST_SECONDS) throw tooLong();
+  if ((await track.computeDuration()) > MAX_SECONDS) throw tooLong();
 
   const packets = [];
   let bytes = 0;
   for await (const packet of new EncodedPacketSink(track).packets()) {
     packets.push(packet);
     bytes += packet.byteLength;
-    if (packets.length > MOST_PACKETS || bytes > MOST_BYTES) throw damaged();
+    if (packets.length > MAX_PACKETS || bytes > MAX_BYTES) throw damaged();
   }
   if (packets.length === 0) throw damaged();
   return packets;

@@ -2,7 +2,7 @@ import { NOTIFICATIONS_PER_DAY, type PushMessage } from '@plumlet/core/api/notif
 
 const BATCH_FROM_HOUR = 8;
 
-interface Situation {
+interface PlanInput {
   now: Date;
   /** The reader's. */
   timeZone: string;
@@ -16,7 +16,7 @@ interface Situation {
  * What to send now. Each moment gets a message while the reader's day has room. Those left over go
  * as one message the next morning, which counts towards that day.
  */
-export function planMessages({ now, timeZone, sentTimes, waiting }: Situation): PushMessage[] {
+export function planMessages({ now, timeZone, sentTimes, waiting }: PlanInput): PushMessage[] {
   const days = new Intl.DateTimeFormat('en', { timeZone });
   const isToday = (time: Date) => days.format(time) === days.format(now);
   const hour = Number(now.toLocaleString('en', { timeZone, hour: 'numeric', hourCycle: 'h23' }));

@@ -25,7 +25,7 @@ export function notificationRoutes(app: FastifyInstance, { pool, pushGateway }: 
     if (timeZone && isKnownTimeZone(timeZone)) await saveTimeZone(pool, request.user.id, timeZone);
 
     const taken = await takeFromOutbox(pool, token);
-    return { messages: folded(await withoutWithdrawn(pool, request.user.id, taken)) };
+    return { messages: mergedIfMany(await withoutWithdrawn(pool, request.user.id, taken)) };
   });
 }
 
@@ -57,6 +57,6 @@ async function withoutWithdrawn(pool: Pool, userId: string, messages: PushMessag
     .filter(({ memoryIds }) => memoryIds.length > 0);
 }
 
-/** A phone that was off for days gets one message, not a pile. */
-const folded = (messages: PushMessage[]) =>
+/** A phone that was off for days gets one message for them all. */
+const mergedIfMany = (messages: PushMessage[]) =>
   messages.length > NOTIFICATIONS_PER_DAY ? [{ memoryIds: idsIn(messages) }] : messages;

@@ -1,9 +1,9 @@
 import { DAYS_KEPT_AFTER_DELETION } from '@plumlet/core/records/memory';
 
 import { asUser, type Transaction } from '../database/transactions';
-import { lockSpaces } from '../records/spaces';
 import type { Job } from '../jobs/job';
 import { selectRows, writeRows } from '../records/recordRows';
+import { lockSpaces } from '../records/spaces';
 import { editedByServer } from '../records/versions';
 
 const IS_DUE = `deleted_at < now() - interval '${DAYS_KEPT_AFTER_DELETION} days'`;

@@ -1,7 +1,7 @@
 import { inTransaction, type Transaction } from '../database/transactions';
 import { withFollowUps, type Storage } from '../jobs/followUps';
-import { SetupError } from '../settings';
 import { entriesToReplay, hasLedger, markReplayed } from '../ledger/ledger';
+import { SetupError } from '../settings';
 import { eraseUnclaimedFiles, matchRowsToStore } from './reconcileFiles';
 import { replay } from './replay';
 

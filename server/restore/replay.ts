@@ -1,17 +1,17 @@
-import type { Transaction } from '../database/transactions';
 import { wasDeleted } from '../accounts/deletedAccounts';
+import { createPlaceholderUser } from '../accounts/lostAccounts';
+import type { Transaction } from '../database/transactions';
 import { deleteAccount } from '../deletion/deleteAccount';
 import { familyOf, partnerOf } from '../family/families';
 import { joinFamily } from '../family/joinFamily';
-import { partFromFamily } from '../family/partFromFamily';
-import { createSpace, type Member } from '../records/spaces';
+import { leaveFamily } from '../family/leaveFamily';
 import type { Operation } from '../jobs/followUps';
-import { selectRows, writeRows } from '../records/recordRows';
-import { lostTombstone, madePrivate } from '../records/versions';
 import type { LedgerEvent, Withdrawal } from '../ledger/ledger';
-import { holdPlaceOf } from '../accounts/lostAccounts';
+import { selectRows, writeRows } from '../records/recordRows';
+import { createSpace, type Member } from '../records/spaces';
+import { lostTombstone, madePrivate } from '../records/versions';
 
-/** Does again what happened after the backup. */
+/** Repeats an event that happened after the backup. */
 export async function replay(operation: Operation, event: LedgerEvent) {
   const { transaction } = operation;
   switch (event.type) {
@@ -35,16 +35,16 @@ export async function replay(operation: Operation, event: LedgerEvent) {
 async function replayInFamily(transaction: Transaction, event: Extract<LedgerEvent, Member>) {
   const { userId, familyId } = event;
   if (await wasDeleted(transaction, userId)) return;
-  await holdPlaceOf(transaction, userId);
+  await createPlaceholderUser(transaction, userId);
   const family = await familyOf(transaction, userId);
 
-  // Each step checks that it still makes sense, in case the entry before it never reached the disk.
+  // Each step checks that it still makes sense, in case the entry before it was never stored.
   if (event.type === 'started' && !family) {
     await createSpace(transaction, { id: familyId, type: 'shared', ownerId: userId });
   } else if (event.type === 'joined' && !(family && partnerOf(family))) {
     if (await hasRoom(transaction, familyId)) await joinFamily(transaction, event);
   } else if (event.type === 'parted' && family?.id === familyId) {
-    await partFromFamily(transaction, event, event.parting);
+    await leaveFamily(transaction, event, event.parting);
   } else if (event.type === 'withdrew' && family?.id === familyId) {
     await withdrawAgain(transaction, event, event.records);
   }

@@ -14,15 +14,15 @@ export interface UnfinishedBuild extends BuildKey {
   layout: Volume;
 }
 
-/** SQL: the build's maker is still in the family whose journal it holds. */
-export const MAKER_IS_IN_FAMILY = `EXISTS (
+/** SQL: the build's user is still in the family whose journal it holds. */
+export const USER_IS_IN_FAMILY = `EXISTS (
   SELECT FROM members
   WHERE members.user_id = book_builds.user_id AND space_id = book_builds.family_id
 )`;
 
-/** SQL: the maker may still follow, download and order the build. */
-export const IS_OPEN_TO_MAKER = `(
-  ${MAKER_IS_IN_FAMILY}
+/** SQL: the user may still follow, download and order the build. */
+export const IS_AVAILABLE_TO_USER = `(
+  ${USER_IS_IN_FAMILY}
   AND (book_builds.status = 'building' OR wanted_at > now() - interval '1 hour')
 )`;
 
@@ -30,7 +30,7 @@ export async function findBuild(database: Queryable, { id, userId }: BuildKey): 
   if (!isUuid(id)) throw notFound();
   const { rows } = await database.query<Build>(
     `SELECT id, status, progress FROM book_builds
-     WHERE id = $1 AND user_id = $2 AND ${IS_OPEN_TO_MAKER}`,
+     WHERE id = $1 AND user_id = $2 AND ${IS_AVAILABLE_TO_USER}`,
     [id, userId],
   );
   if (!rows[0]) throw notFound();

@@ -6,9 +6,9 @@ import type { Volume } from '@plumlet/core/book/types';
 
 import { actAs, inTransaction, type Transaction } from '../../database/transactions';
 import type { Dependencies } from '../../dependencies';
-import { lockSpaces } from '../../records/spaces';
 import { countTry, type RateLimit } from '../../http/rateLimits';
 import { notFound, Refusal } from '../../http/refusals';
+import { lockSpaces, type Member } from '../../records/spaces';
 import { linksTo, withLinks } from '../listening/links';
 import { readBookInput } from '../readBookInput';
 import { queueBuild } from './buildBook';
@@ -17,11 +17,6 @@ import { requireStoredFiles } from './storedFiles';
 
 const REQUESTS_BY_USER: RateLimit = { name: 'book-build', tries: 30, minutes: 60 };
 const MAX_UNFINISHED_BUILDS = 3;
-
-interface Maker {
-  userId: string;
-  familyId: string;
-}
 
 /** Freezes the pages that the parent previewed. Asking again for the same pages finds their build. */
 export async function requestBuild(
@@ -50,7 +45,7 @@ export async function requestBuild(
 
 async function findOrQueueBuild(
   transaction: Transaction,
-  { userId, familyId }: Maker,
+  { userId, familyId }: Member,
   volume: Volume,
 ) {
   const layout = JSON.stringify(volume);

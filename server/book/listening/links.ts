@@ -90,7 +90,7 @@ export interface VoiceNote {
   occurredAt: string;
 }
 
-/** What a link plays now. It is read as the link's maker, so it reaches no further than they can. */
+/** What a link plays now. It is read with the rights of the user who made the link. */
 export async function voiceNoteAt(pool: Pool, token: string): Promise<VoiceNote | null> {
   if (!TOKEN_PATTERN.test(token)) return null;
   const makers = await pool.query<{ id: string }>(

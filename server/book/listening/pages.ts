@@ -30,6 +30,6 @@ export const listeningPage = (token: string, { title, occurredAt }: VoiceNote) =
     <audio controls preload="metadata" src="${escapeHtml(token)}/audio"></audio>`);
 
 /** The same for a link that was switched off and for one that never was. */
-export const SILENT_PAGE = page(`
+export const NOT_SHARED_PAGE = page(`
   <h1>This voice note isn’t shared</h1>
   <p>The family who made the book can tell you more.</p>`);

@@ -6,9 +6,9 @@ import { mediaKey } from '../../files/keys';
 import { notFound } from '../../http/refusals';
 import { sendFile } from '../../http/sendFile';
 import { voiceNoteAt } from './links';
-import { listeningPage, SILENT_PAGE } from './pages';
+import { listeningPage, NOT_SHARED_PAGE } from './pages';
 
-const PRIVATE_PAGE = {
+const PRIVACY_HEADERS = {
   'Cache-Control': 'no-store',
   'Content-Security-Policy':
     "default-src 'none'; media-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'",
@@ -18,18 +18,18 @@ const PRIVATE_PAGE = {
 
 type ByToken = { Params: { token: string } };
 
-/** What a printed code opens. Holding the link is the only key. */
+/** What a printed code opens. Anyone who has the link may listen. */
 export function listeningRoutes(app: FastifyInstance, { pool, files }: Dependencies) {
   app.get<ByToken>('/listen/:token', async ({ params: { token } }, reply) => {
     const note = await voiceNoteAt(pool, token);
-    reply.headers(PRIVATE_PAGE).type('text/html; charset=utf-8');
+    reply.headers(PRIVACY_HEADERS).type('text/html; charset=utf-8');
     reply.status(note ? 200 : 404);
-    return note ? listeningPage(token, note) : SILENT_PAGE;
+    return note ? listeningPage(token, note) : NOT_SHARED_PAGE;
   });
 
   app.get<ByToken>('/listen/:token/audio', async ({ params: { token } }, reply) => {
     const note = await voiceNoteAt(pool, token);
-    reply.headers(PRIVATE_PAGE);
+    reply.headers(PRIVACY_HEADERS);
     if (!note) throw notFound();
     return sendFile(reply, files, mediaKey(note.recordingId, 'full'), CONTENT_TYPES.audio);
   });

@@ -5,12 +5,12 @@ import type { Queryable } from '../../database/transactions';
 import type { Dependencies } from '../../dependencies';
 import { notFound, Refusal } from '../../http/refusals';
 import type { Settings } from '../../settings';
-import { findBuild, MAKER_IS_IN_FAMILY } from '../builds/buildRows';
+import { findBuild, USER_IS_IN_FAMILY } from '../builds/buildRows';
 import type { BuildKey } from '../builds/buildRows';
 import { checkoutUrlFor } from './signatures';
 
 /** Each holds press files that nobody has paid for. */
-const MOST_UNPAID_ORDERS = 25;
+const MAX_UNPAID_ORDERS = 25;
 
 export interface OrderRow extends Omit<Order, 'checkoutUrl'> {
   /** Null once the frozen files are deleted. */
@@ -20,7 +20,7 @@ export interface OrderRow extends Omit<Order, 'checkoutUrl'> {
 const ORDER_ROW = `id, status, title, volume, page_count AS "pageCount", created_at AS "createdAt",
   CASE WHEN build_id IS NOT NULL THEN json_build_object('id', build_id, 'userId', user_id) END AS build`;
 
-function forParent({ build, ...order }: OrderRow, { printShop }: Settings): Order {
+function toParentReply({ build, ...order }: OrderRow, { printShop }: Settings): Order {
   const canBePaid = printShop && build && order.status === 'unpaid';
   return { ...order, checkoutUrl: canBePaid ? checkoutUrlFor(printShop, order.id) : null };
 }
@@ -40,13 +40,13 @@ export async function placeOrder({ pool, settings }: Dependencies, build: BuildK
      )
      ON CONFLICT (build_id) WHERE status = 'unpaid' DO UPDATE SET status_at = now()
      RETURNING ${ORDER_ROW}`,
-    [build.id, MOST_UNPAID_ORDERS],
+    [build.id, MAX_UNPAID_ORDERS],
   );
-  if (rows[0]) return forParent(rows[0], settings);
+  if (rows[0]) return toParentReply(rows[0], settings);
   throw new Refusal(
     429,
     'too_many_orders',
-    `There is room for ${MOST_UNPAID_ORDERS} unpaid orders. You can finish one from your orders, or save the PDF.`,
+    `There is room for ${MAX_UNPAID_ORDERS} unpaid orders. You can finish one from your orders, or save the PDF.`,
   );
 }
 
@@ -55,7 +55,7 @@ async function cancelUnpayable(database: Queryable, column: 'id' | 'user_id', va
   await database.query(
     `UPDATE book_orders SET status = 'cancelled', status_at = now(), build_id = NULL
      WHERE ${column} = $1 AND status IN ('unpaid', 'abandoned')
-       AND NOT EXISTS (SELECT FROM book_builds WHERE id = build_id AND ${MAKER_IS_IN_FAMILY})`,
+       AND NOT EXISTS (SELECT FROM book_builds WHERE id = build_id AND ${USER_IS_IN_FAMILY})`,
     [value],
   );
 }
@@ -66,7 +66,7 @@ export async function ordersOf({ pool, settings }: Dependencies, userId: string)
     `SELECT ${ORDER_ROW} FROM book_orders WHERE user_id = $1 ORDER BY created_at DESC`,
     [userId],
   );
-  return rows.map((row) => forParent(row, settings));
+  return rows.map((row) => toParentReply(row, settings));
 }
 
 export async function findOrder(database: Queryable, id: string): Promise<OrderRow> {

@@ -15,7 +15,7 @@ const statusSchema = string().label('status').oneOf(SHOP_STATUSES).required();
 const printableBuild = ({ status, build }: OrderRow) =>
   status === 'abandoned' || status === 'cancelled' ? null : build;
 
-function forShop(order: OrderRow) {
+function toShopReply(order: OrderRow) {
   const { id, status, title, volume, pageCount } = order;
   const paths = PRESS_FILES.map((file) => [file, `/shop/orders/${id}/${file}.pdf`] as const);
   return {
@@ -41,7 +41,7 @@ export function shopRoutes(app: FastifyInstance, { pool, files, settings }: Depe
   }
 
   app.get<{ Params: { id: string } }>('/shop/orders/:id', { onRequest }, async ({ params }) =>
-    forShop(await findOrder(pool, params.id)),
+    toShopReply(await findOrder(pool, params.id)),
   );
 
   app.get<{ Params: { id: string; file: string } }>(
@@ -58,6 +58,6 @@ export function shopRoutes(app: FastifyInstance, { pool, files, settings }: Depe
     '/shop/orders/:id/status/:status',
     { onRequest },
     async ({ params }) =>
-      forShop(await advanceOrder(pool, params.id, readInput(statusSchema, params.status))),
+      toShopReply(await advanceOrder(pool, params.id, readInput(statusSchema, params.status))),
   );
 }

@@ -7,7 +7,7 @@ import type { Settings } from '../../settings';
 type PrintShop = NonNullable<Settings['printShop']>;
 
 const AUTHORIZATION = /^Plumlet (\d{1,12})\.([0-9a-f]{64})$/;
-const MOST_CLOCK_DRIFT_SECONDS = 5 * 60;
+const MAX_CLOCK_DRIFT_SECONDS = 5 * 60;
 
 const signatureOf = ({ secret }: PrintShop, text: string) =>
   createHmac('sha256', secret).update(text).digest();
@@ -23,7 +23,7 @@ export function checkoutUrlFor(shop: PrintShop, orderId: string): string {
 export function isSignedBy(shop: PrintShop, { headers, method, url }: FastifyRequest): boolean {
   const [, seconds, signature] = AUTHORIZATION.exec(headers.authorization ?? '') ?? [];
   if (!seconds || !signature) return false;
-  const isFresh = Math.abs(Date.now() / 1000 - Number(seconds)) <= MOST_CLOCK_DRIFT_SECONDS;
+  const isFresh = Math.abs(Date.now() / 1000 - Number(seconds)) <= MAX_CLOCK_DRIFT_SECONDS;
   const expected = signatureOf(shop, `${seconds} ${method} ${url}`);
   return isFresh && timingSafeEqual(Buffer.from(signature, 'hex'), expected);
 }

@@ -2,13 +2,13 @@ import type { Parting } from '@plumlet/core/api/family';
 
 import type { Transaction } from '../database/transactions';
 import { selectRows, writeRows } from '../records/recordRows';
-import { madePrivate } from '../records/versions';
 import type { Member } from '../records/spaces';
+import { madePrivate } from '../records/versions';
 
-/** Ends a partner's access, and sends their memories with them. Both parents must be held. */
-export async function partFromFamily(transaction: Transaction, partner: Member, parting: Parting) {
+/** Ends a partner's access, and sends their memories with them. Both parents must be locked. */
+export async function leaveFamily(transaction: Transaction, partner: Member, parting: Parting) {
   const { userId, familyId } = partner;
-  await takeOwnMemories(transaction, partner);
+  await makeOwnMemoriesPrivate(transaction, partner);
   // The birth story keeps its photos. No other record may hold on to a file of theirs.
   await transaction.query(
     `DELETE FROM record_files USING files
@@ -22,7 +22,10 @@ export async function partFromFamily(transaction: Transaction, partner: Member, 
   await transaction.query('UPDATE users SET parting = $2 WHERE id = $1', [userId, parting]);
 }
 
-export async function takeOwnMemories(transaction: Transaction, { userId, familyId }: Member) {
+export async function makeOwnMemoriesPrivate(
+  transaction: Transaction,
+  { userId, familyId }: Member,
+) {
   // Recently deleted ones turn private too, or bringing one back would share it with a later family.
   const memories = await selectRows(
     transaction,
