@@ -15,14 +15,21 @@ it('signs in with the changed password', async () => {
   expect((await logIn(user, 'a ripe plum')).status).toBe(200);
 });
 
-it('signs out every phone but the one that changed the password', async () => {
+it('signs out other phones when the password changes', async () => {
   const user = await server.aUser();
   const otherPhone = new Caller(server.url, (await logIn(user, PASSWORD)).body);
 
   await changePassword(user);
 
-  const replies = await Promise.all([user, otherPhone].map((phone) => phone.get('/sync/pull')));
-  expect(replies.map(({ status }) => status)).toEqual([200, 401]);
+  expect((await otherPhone.get('/sync/pull')).status).toBe(401);
+});
+
+it('keeps the phone that changed the password signed in', async () => {
+  const user = await server.aUser();
+
+  await changePassword(user);
+
+  expect((await user.get('/sync/pull')).status).toBe(200);
 });
 
 it('refuses a wrong current password without signing the phone out', async () => {

@@ -124,7 +124,8 @@ it('voids a code once the password has been changed', async () => {
 it('answers a request for an unknown address as for a known one', async () => {
   const reply = await post('/auth/reset-code', { email: `${randomUUID()}@example.com` });
 
-  expect([reply.status, reply.body]).toEqual([200, { resetId: expect.any(String) }]);
+  expect(reply.status).toBe(200);
+  expect(reply.body).toEqual({ resetId: expect.any(String) });
 });
 
 it('answers a wrong code alike for a known and an unknown address', async () => {
@@ -132,7 +133,8 @@ it('answers a wrong code alike for a known and an unknown address', async () => 
 
   const unknown = await guessAt(await askForCode(`${randomUUID()}@example.com`));
 
-  expect([unknown.status, unknown.body]).toEqual([known.status, known.body]);
+  expect(unknown.status).toBe(known.status);
+  expect(unknown.body).toEqual(known.body);
 });
 
 it('mails nothing to an unknown address', async () => {

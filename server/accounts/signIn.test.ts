@@ -33,7 +33,8 @@ it('answers a wrong password and an unknown address alike', async () => {
 
   const [wrong, unknown] = [await logIn(email, 'not this one'), await logIn('nobody@example.com')];
 
-  expect([wrong.status, wrong.body]).toEqual([401, unknown.body]);
+  expect(wrong.status).toBe(401);
+  expect(wrong.body).toEqual(unknown.body);
 });
 
 it('stores the password as an argon2id hash', async () => {

@@ -35,10 +35,16 @@ async function tablesThatMention({ id, email }) {
   return mentioning;
 }
 
-it('refuses a wrong password without signing the user out', async () => {
+it('refuses a wrong password', async () => {
   const { status } = await deleteAccountOf(owner, 'not my password');
 
-  expect([status, (await owner.pull()).user.id]).toEqual([403, owner.id]);
+  expect(status).toBe(403);
+});
+
+it('keeps the user signed in after a wrong password', async () => {
+  await deleteAccountOf(owner, 'not my password');
+
+  expect((await owner.pull()).user.id).toBe(owner.id);
 });
 
 it('stops someone who keeps guessing the password', async () => {
@@ -96,15 +102,17 @@ it('has the job queue remove the files when the server fails after the commit', 
   expect(await isStored(server, photoId)).toBe(false);
 });
 
-it('tells a phone with no session which account was deleted', async () => {
-  await deleteAccountOf(partner);
+describe('a phone with no session', () => {
+  const askAbout = async ({ id }) => (await server.signedOut().get(`/deleted-accounts/${id}`)).body;
+  beforeEach(() => deleteAccountOf(partner));
 
-  const ask = async ({ id }) => (await server.signedOut().get(`/deleted-accounts/${id}`)).body;
+  it('is told that an account was deleted', async () => {
+    expect(await askAbout(partner)).toEqual({ isDeleted: true });
+  });
 
-  expect([await ask(partner), await ask(owner)]).toEqual([
-    { isDeleted: true },
-    { isDeleted: false },
-  ]);
+  it('is told that another wasn’t', async () => {
+    expect(await askAbout(owner)).toEqual({ isDeleted: false });
+  });
 });
 
 describe('when the owner deletes', () => {
@@ -119,6 +127,15 @@ describe('when the owner deletes', () => {
       parting: 'closed',
       changes: [{ space: 'personal', data: { mediaIds: [photoId] } }],
     });
+  });
+
+  it('keeps the partner’s photos', async () => {
+    await owner.write('memory', aMemory());
+    await partner.write('careEntry', aCareEntry());
+    const photoId = await writeWithPhoto(partner, 'memory', aMemory);
+
+    await deleteAccountOf(owner);
+
     expect(await isStored(server, photoId)).toBe(true);
   });
 

@@ -19,8 +19,11 @@ beforeEach(async () => {
 const redeem = (user, code = invite.code) => user.post('/invites/redeem', { code });
 const memberCount = async (user) => (await user.pull()).family.members.length;
 
-it('makes a code of 8 characters that can’t be misread', () => {
+it('makes a code of 8 characters', () => {
   expect(invite.code).toMatch(new RegExp(`^[${INVITE_ALPHABET}]{8}$`));
+});
+
+it('uses no character that can be misread', () => {
   expect(INVITE_ALPHABET).not.toMatch(/[0O1IL2Z5S8B]/);
 });
 
@@ -101,10 +104,15 @@ it('makes no invite for a family of two', async () => {
   expect((await owner.post('/invites')).body.code).toBe('family_full');
 });
 
-it('doesn’t use up a code that its own sender enters', async () => {
+it('tells a sender that a code is their own', async () => {
   const { body } = await redeem(owner);
 
   expect(body.code).toBe('own_invite');
+});
+
+it('doesn’t use up a code that its own sender enters', async () => {
+  await redeem(owner);
+
   expect((await redeem(guest)).status).toBe(200);
 });
 

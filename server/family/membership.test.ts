@@ -29,13 +29,21 @@ async function untilSomeoneWaitsForALock() {
 }
 
 describe('a partner who leaves or is removed', () => {
-  it('sees nothing of the family’s any more', async () => {
+  it('sees none of the family’s records any more', async () => {
     const photoId = await owner.uploadPhoto();
     await owner.write('memory', aMemory({ mediaIds: [photoId] }));
 
     await part();
 
     expect(await partner.pull()).toMatchObject({ family: null, changes: [] });
+  });
+
+  it('sees none of the family’s photos any more', async () => {
+    const photoId = await owner.uploadPhoto();
+    await owner.write('memory', aMemory({ mediaIds: [photoId] }));
+
+    await part();
+
     expect(await statusOfPhoto(partner, photoId)).toBe(404);
   });
 
@@ -45,16 +53,23 @@ describe('a partner who leaves or is removed', () => {
     expect((await partner.pull()).parting).toBe(parting);
   });
 
-  it('takes their memories along as private', async () => {
+  it('takes their memories out of the family', async () => {
     await partner.write('memory', aMemory());
 
     await part();
 
     expect(await owner.sees('memory')).toEqual([]);
+  });
+
+  it('keeps their memories as private', async () => {
+    await partner.write('memory', aMemory());
+
+    await part();
+
     expect(await partner.sees('memory')).toMatchObject([PRIVATE]);
   });
 
-  it('takes their photos along, even one that the owner has listed too', async () => {
+  it('takes away a photo of theirs that the owner has listed too', async () => {
     const photoId = await partner.uploadPhoto();
     await partner.write('memory', aMemory({ mediaIds: [photoId] }));
     await owner.write('memory', aMemory({ mediaIds: [photoId] }));
@@ -62,6 +77,15 @@ describe('a partner who leaves or is removed', () => {
     await part();
 
     expect(await statusOfPhoto(owner, photoId)).toBe(404);
+  });
+
+  it('keeps a photo of theirs that the owner has listed too', async () => {
+    const photoId = await partner.uploadPhoto();
+    await partner.write('memory', aMemory({ mediaIds: [photoId] }));
+    await owner.write('memory', aMemory({ mediaIds: [photoId] }));
+
+    await part();
+
     expect(await statusOfPhoto(partner, photoId)).toBe(200);
   });
 
@@ -130,7 +154,8 @@ it('doesn’t let an owner leave their own garden', async () => {
 
   const { status } = await owner.delete('/family/partner');
 
-  expect([status, (await owner.pull()).family.id]).toEqual([404, owner.familyId]);
+  expect(status).toBe(404);
+  expect((await owner.pull()).family.id).toBe(owner.familyId);
 });
 
 describe('a partner who returns', () => {
@@ -214,7 +239,7 @@ describe('someone who joins after starting a garden alone', () => {
     expect((await host.pull()).changes).toEqual([]);
   });
 
-  it('still sees a former partner’s photo from the birth story, and the host doesn’t', async () => {
+  it('still sees a former partner’s photo from the birth story', async () => {
     const photoId = await partner.uploadPhoto();
     await partner.write('birthStory', aBirthStory({ mediaIds: [photoId] }));
     await part();
@@ -222,6 +247,15 @@ describe('someone who joins after starting a garden alone', () => {
     await join(owner, host);
 
     expect(await statusOfPhoto(owner, photoId)).toBe(200);
+  });
+
+  it('doesn’t show the host a former partner’s photo', async () => {
+    const photoId = await partner.uploadPhoto();
+    await partner.write('birthStory', aBirthStory({ mediaIds: [photoId] }));
+    await part();
+
+    await join(owner, host);
+
     expect(await statusOfPhoto(host, photoId)).toBe(404);
   });
 });

@@ -78,17 +78,17 @@ describe('a server that is killed during uploads', () => {
     expect(await widthOfPhoto(ids.acknowledged)).toBe(120);
   });
 
-  it.each(['arriving', 'unconfirmed'])(
-    'serves the one that was %s only when it has been sent again',
-    async (stage) => {
-      const id = ids[stage];
-      const before = await owner.get(`/media/${id}`);
+  describe.each(['arriving', 'unconfirmed'])('the photo that was %s', (stage) => {
+    it('is not served', async () => {
+      expect((await owner.get(`/media/${ids[stage]}`)).status).toBe(404);
+    });
 
-      await owner.upload(await aJpeg(120, 80), { id });
+    it('is served once it has been sent again', async () => {
+      await owner.upload(await aJpeg(120, 80), { id: ids[stage] });
 
-      expect([before.status, await widthOfPhoto(id)]).toEqual([404, 120]);
-    },
-  );
+      expect(await widthOfPhoto(ids[stage])).toBe(120);
+    });
+  });
 });
 
 it('takes up the job that it was killed in', async () => {

@@ -73,7 +73,7 @@ describe('a limit of rate', () => {
 
   afterEach(() => query('DELETE FROM rate_limits'));
 
-  it.each([
+  describe.each([
     ['sign-up', 2000, signUp],
     ['sign-in', 1000, signIn],
     ['sign-in-email', 100, signIn],
@@ -82,13 +82,28 @@ describe('a limit of rate', () => {
     ['invite-codes-address', 300, enterInvite],
     ['export', 10, () => owner.get('/export')],
     ['book-build', 30, askForBook],
-  ])('allows %s %i times, and then says how long to wait', async (name, tries, call) => {
-    await call();
-    await query('UPDATE rate_limits SET points = $2 WHERE key LIKE $1', [`${name}:%`, tries - 1]);
+  ])('on %s, of %i tries', (name, tries, call) => {
+    let last, next;
 
-    const [last, refused] = [await call(), await call()];
+    beforeAll(async () => {
+      owner = await server.anOwner();
+      await call();
+      await query('UPDATE rate_limits SET points = $2 WHERE key LIKE $1', [`${name}:%`, tries - 1]);
+      last = await call();
+      next = await call();
+      await query('DELETE FROM rate_limits');
+    });
 
-    expect(last.status).not.toBe(429);
-    expect([refused.status, refused.headers.has('retry-after')]).toEqual([429, true]);
+    it('allows the last one', () => {
+      expect(last.status).not.toBe(429);
+    });
+
+    it('refuses the next', () => {
+      expect(next.status).toBe(429);
+    });
+
+    it('says how long to wait', () => {
+      expect(next.headers.has('retry-after')).toBe(true);
+    });
   });
 });

@@ -6,13 +6,12 @@ import { testServer } from '../test/testServer';
 let log = '';
 const server = testServer({}, { log: { stream: { write: (line) => (log += line) } } });
 
-it('logs a sign-up without its address or token', async () => {
+it.each(['email', 'token'])('logs a sign-up without its %s', async (field) => {
   const user = await server.aUser();
   await user.pull();
 
   expect(log).toContain('/auth/register');
-  expect(log).not.toContain(user.email);
-  expect(log).not.toContain(user.token);
+  expect(log).not.toContain(user[field]);
 });
 
 it.each(['/listen/OurToken', '/listen/OurToken/unknown', '/listen/OurToken%', '/health?OurToken'])(

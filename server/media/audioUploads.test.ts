@@ -27,7 +27,8 @@ it('strips a recording’s location', async () => {
 
   const stored = await storedCopyOf(tagged);
 
-  expect([tagged.includes(place), stored.includes(place)]).toEqual([true, false]);
+  expect(tagged.includes(place)).toBe(true);
+  expect(stored.includes(place)).toBe(false);
 });
 
 it.each([

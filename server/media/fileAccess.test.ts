@@ -17,12 +17,14 @@ beforeEach(async () => {
 const withPhoto = (fields) => aMemory({ type: 'photo', mediaIds: [photoId], ...fields });
 const statusFor = async (user) => (await user.get(`/media/${photoId}`)).status;
 
-it('keeps an upload from the partner until a shared record lists it', async () => {
-  const before = await statusFor(partner);
+it('keeps an upload that nothing lists from the partner', async () => {
+  expect(await statusFor(partner)).toBe(404);
+});
 
+it('gives the partner an upload that a shared record lists', async () => {
   await owner.write('memory', withPhoto());
 
-  expect([before, await statusFor(partner)]).toEqual([404, 200]);
+  expect(await statusFor(partner)).toBe(200);
 });
 
 it('keeps a shared photo from another family', async () => {
@@ -31,16 +33,23 @@ it('keeps a shared photo from another family', async () => {
   expect(await statusFor(await server.anOwner())).toBe(404);
 });
 
-it.each([
+describe.each([
   ['turns private', { private: true }],
   ['is deleted', { deletedAt: '2026-03-24T10:00:00Z' }],
   ['no longer lists it', { mediaIds: [] }],
-])('hides a photo from the partner when its memory %s', async (_, fields) => {
-  const memory = await owner.write('memory', withPhoto());
+])('a photo whose memory %s', (_, fields) => {
+  beforeEach(async () => {
+    const memory = await owner.write('memory', withPhoto());
+    await owner.push(anEdit(memory, fields));
+  });
 
-  await owner.push(anEdit(memory, fields));
+  it('is hidden from the partner', async () => {
+    expect(await statusFor(partner)).toBe(404);
+  });
 
-  expect([await statusFor(partner), await statusFor(owner)]).toEqual([404, 200]);
+  it('is still served to its owner', async () => {
+    expect(await statusFor(owner)).toBe(200);
+  });
 });
 
 it('goes on sharing a photo that another shared memory lists', async () => {

@@ -26,12 +26,21 @@ async function aListeningFamily() {
   return family;
 }
 
-it('hands a phone its message once', async () => {
+it('hands a phone its message', async () => {
   const { owner, partner } = await aListeningFamily();
 
   const { id } = await writeSpecial(owner);
 
-  expect([await collect(partner), await collect(partner)]).toEqual([[{ memoryIds: [id] }], []]);
+  expect(await collect(partner)).toEqual([{ memoryIds: [id] }]);
+});
+
+it('doesn’t hand it over twice', async () => {
+  const { owner, partner } = await aListeningFamily();
+  await writeSpecial(owner);
+
+  await collect(partner);
+
+  expect(await collect(partner)).toEqual([]);
 });
 
 it('tells each of the partner’s phones', async () => {

@@ -39,12 +39,20 @@ it('tells the partner of a special memory, with nothing but its id', async () =>
   expect(await sentTo(partner)).toEqual([{ memoryIds: [id] }]);
 });
 
-it('tells the owner of the partner’s, and not its author', async () => {
+it('tells the owner of the partner’s', async () => {
   const { owner, partner } = await server.aFamily();
 
   await writeSpecial(partner);
 
-  expect([(await sentTo(owner)).length, (await sentTo(partner)).length]).toEqual([1, 0]);
+  expect(await sentTo(owner)).toHaveLength(1);
+});
+
+it('doesn’t tell its author', async () => {
+  const { partner } = await server.aFamily();
+
+  await writeSpecial(partner);
+
+  expect(await sentTo(partner)).toEqual([]);
 });
 
 it.each([

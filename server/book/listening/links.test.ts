@@ -83,9 +83,9 @@ it('shows the title as typed', async () => {
 });
 
 it('lets its page load nothing from elsewhere', async () => {
-  const { link } = await aLink({ title: '<b>&"' });
+  const { link } = await aLink();
 
-  const { body } = await visit(link);
+  const { headers } = await visit(link);
 
   expect(headers.get('content-security-policy')).toContain("default-src 'none'");
 });

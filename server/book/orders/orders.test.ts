@@ -19,6 +19,13 @@ it('puts nothing but the order and its signature in the checkout address', async
   const reference = Object.fromEntries(new URL(checkoutUrl).searchParams);
 
   expect(reference).toEqual({ order: id, signature: expect.any(String) });
+});
+
+it('signs the checkout address so that the shop accepts it', async () => {
+  const { id, checkoutUrl } = await anOrder(server, owner);
+
+  const reference = Object.fromEntries(new URL(checkoutUrl).searchParams);
+
   expect(shop.isGenuine(id, reference.signature)).toBe(true);
 });
 
