@@ -6,6 +6,7 @@ import { SEEDED } from '../test/builders';
 import { fingerprintOf } from './fingerprint';
 import { layoutBook } from './layoutBook';
 import { aBookMemory, aJournal, anyJournal } from './test/journals';
+import { MIXED_JOURNAL } from './test/mixedJournal';
 
 const fingerprintFor = (journal) => fingerprintOf(layoutBook(journal));
 
@@ -14,6 +15,13 @@ describe('a book’s fingerprint', () => {
     const withTitle = (title) => fingerprintFor(aJournal([aBookMemory({ id: 'bath', title })]));
 
     expect(withTitle('First bath')).not.toBe(withTitle('First path'));
+  });
+
+  // When this fails, installed apps can't make a PDF until they update.
+  it('is the one that the released app sends', () => {
+    expect(fingerprintFor(MIXED_JOURNAL)).toBe(
+      '0bf78dc3dd93a7db805a16d690c4ab544b81faff72db7b4096f71bc82130a48f',
+    );
   });
 
   // This file is compiled by the app's Babel preset, and the other process by the server's tsx.
