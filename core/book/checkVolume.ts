@@ -1,6 +1,6 @@
 import { PRINT } from './printProfile';
 import { unprintableIn } from './text/characters';
-import type { PhotoItem, Canvas, Volume } from './types';
+import type { Canvas, PhotoItem, Volume } from './types';
 
 /** A page's number, or the cover. */
 export type Place = number | 'cover';

@@ -102,19 +102,19 @@ export interface Canvas extends Size {
 }
 
 export type Arrangement =
-  | 'fullBleed'
-  | 'wholePage'
-  | 'edgeToEdge'
-  | 'panorama'
-  | 'photoAbove'
-  | 'photoBeside'
-  | 'collage'
-  | 'album'
-  | 'moment'
-  | 'panel'
-  | 'letter'
-  | 'story'
-  | 'voiceCard';
+  | 'fullBleed' // One photo over a whole page.
+  | 'wholePage' // A page for one photo that a full bleed would crop too much.
+  | 'edgeToEdge' // One photo off three edges, with its text below or beside.
+  | 'panorama' // A photo at least twice as wide as it is high, uncropped.
+  | 'photoAbove' // One photo above its text.
+  | 'photoBeside' // Photos beside a column of text.
+  | 'collage' // Two to ten photos above their text.
+  | 'album' // Up to four wordless memories in one collage.
+  | 'moment' // A few words beside a large date.
+  | 'panel' // A few words, centred on a tint.
+  | 'letter' // Running text with a greeting and a sign-off.
+  | 'story' // Any other running text.
+  | 'voiceCard'; // A recording's waveform, with a QR code if voices are in print.
 
 export interface PlacedMemory {
   memoryId: string;

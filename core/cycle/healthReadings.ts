@@ -6,7 +6,7 @@ import { blankDay } from './blankDay';
 /** Lightest first. A store can say that there was flow without saying how much. */
 const HEALTH_FLOWS = ['none', 'unspecified', 'light', 'medium', 'heavy'] as const;
 
-/** One sample from the phone's health store. It holds no sign if ours have no word for it. */
+/** One sample from the phone's health store. A value that we have no word for is left out. */
 export interface HealthReading {
   date: Day;
   flow?: (typeof HEALTH_FLOWS)[number];

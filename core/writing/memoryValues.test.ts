@@ -3,8 +3,8 @@ import { aMemory, bornOn } from '../test/builders';
 import {
   blankValues,
   isBlank,
-  memoryOf,
   letterDefaultsFor,
+  memoryOf,
   valuesOf,
   withDate,
   withPhotoDate,

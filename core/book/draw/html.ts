@@ -1,7 +1,7 @@
 import { PRINT } from '../printProfile';
 import { FONT_NAMES } from '../text/styles';
 import type { Page } from '../types';
-import { quotableUri, canvasSvg, type SvgOptions } from './svg';
+import { canvasSvg, quotableUri, type SvgOptions } from './svg';
 
 export interface HtmlOptions extends Pick<SvgOptions, 'photoUri'> {
   /** Where the font of this name is. On iOS, expo-print loads only `data:` addresses. */

@@ -1,6 +1,6 @@
 import { ART } from '@plumlet/core/book/draw/art';
 import { CODE_COLOR, qrOutline } from '@plumlet/core/book/draw/qrCode';
-import type { CodeItem, PhotoItem, Canvas } from '@plumlet/core/book/types';
+import type { Canvas, CodeItem, PhotoItem } from '@plumlet/core/book/types';
 
 import { drawVectors } from './drawing';
 import { drawLine } from './drawLine';

@@ -6,9 +6,9 @@ import { layoutBook } from '@plumlet/core/book/layoutBook';
 import { readBookInput as readOnServer } from '../../../server/book/readBookInput';
 import { testServer } from '../../../server/test/testServer';
 import { offline, TestPhone } from '../test/TestPhone';
+import { IncrementalLayout } from './IncrementalLayout';
 import { editDraft, readBookInput, sharedJournalStamp } from './journal';
 import { makePressFiles, PagesChanged, pdfName } from './pressFiles';
-import { IncrementalLayout } from './IncrementalLayout';
 
 const server = testServer();
 

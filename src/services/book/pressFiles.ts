@@ -8,6 +8,7 @@ import { downloadOf } from '../api/client';
 import type { Sharing, Transfer } from '../device/sharing';
 import { Problem } from '../problemText';
 import type { Account } from '../session/account';
+import { IncrementalLayout } from './IncrementalLayout';
 import {
   filesOnlyOnThisPhone,
   hasUnsentChanges,
@@ -15,7 +16,6 @@ import {
   sharedJournalStamp,
 } from './journal';
 import { sleep } from './sleep';
-import { IncrementalLayout } from './IncrementalLayout';
 
 const POLL_INTERVAL_MS = 500;
 
