@@ -16,7 +16,7 @@ export function KeptCopyNotice({ recordId }: { recordId: string }) {
 
   const open = () => navigation.dispatch(StackActions.push('Memory', { id: copy.id }));
   return (
-    <Notice icon="copy-outline" action={{ label: 'See what we kept', onPress: open }}>
+    <Notice tint="violet" icon="copy-outline" action={{ label: 'See what we kept', onPress: open }}>
       This was changed on two phones at once. What you added is safe in a private memory.
     </Notice>
   );

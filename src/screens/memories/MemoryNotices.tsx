@@ -38,6 +38,7 @@ function WhyItWasKept({ otherId }: { otherId: string }) {
       : navigation.dispatch(StackActions.push('Memory', { id: otherId }));
   return (
     <Notice
+      tint="violet"
       icon="copy-outline"
       action={other ? { label: 'See the other version', onPress: openOther } : undefined}
     >
