@@ -36,6 +36,8 @@ const themedStyles = (colors: Colors) => ({
     padding: space.md,
     border: `2px solid ${colors.tealBorder}`,
     borderRadius: radius.field,
+    background: colors.field,
+    color: colors.ink,
     font: `16px ${fonts.regular}`,
   },
 });
