@@ -1,5 +1,6 @@
 import type { BookDraft } from '../records/bookDraft';
-import type { PlacedMemory, Point } from './types';
+import type { Point } from './geometry';
+import type { PlacedMemory } from './types';
 
 // What the preview's choices do to the draft. Each returns a new one.
 

@@ -7,8 +7,9 @@ import type { BirthStory } from '../records/family';
 import { photosOf, recordingOf, type Memory, type Recording } from '../records/memory';
 import type { Measure } from '../units/measures';
 import { measurementText } from '../units/wording';
+import type { Point, Size } from './geometry';
 import { oneLine, tidyText } from './text/lines';
-import { BIRTH_STORY_ID, type BookInput, type Point, type Size } from './types';
+import { BIRTH_STORY_ID, type BookInput } from './types';
 
 export interface BookPhoto extends Size {
   id: string;

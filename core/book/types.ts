@@ -3,6 +3,7 @@ import type { BookDraft } from '../records/bookDraft';
 import type { BirthStory } from '../records/family';
 import type { Memory } from '../records/memory';
 import type { ArtName } from './draw/art';
+import type { Box, Point, Size } from './geometry';
 
 export interface BookMemory {
   id: string;
@@ -24,16 +25,6 @@ export interface BookInput extends FamilyFacts {
 /** Stands for the birth story wherever a memory's id would. */
 export const BIRTH_STORY_ID = 'birthStory';
 
-/** In points (72 to the inch), from the top left corner of the trimmed canvas. */
-export interface Box {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
-
-export type Size = Pick<Box, 'width' | 'height'>;
-export type Point = Pick<Box, 'x' | 'y'>;
 /** A typeface, by its use. */
 export type Face = 'text' | 'italic' | 'heading' | 'label';
 export type Align = 'left' | 'center' | 'right';

@@ -1,11 +1,11 @@
 import type { BookPhoto } from '../entries';
+import type { Size } from '../geometry';
 import { box, CONTENT, inMiddleOfPage, SPARSE_BELOW, stack, type Block } from '../layout/blocks';
 import { aspectOf, isSharpIn, photoItem, shareKept, sizeToFit } from '../layout/photos';
 import { fixedHeight, fullPage, type Candidate } from '../layout/segments';
 import { datedCaption } from '../layout/textBlocks';
 import { PRINT } from '../printProfile';
 import type { Theme } from '../themes';
-import type { Size } from '../types';
 import type { EntryText } from './entryText';
 import { onCardInMeadow } from './meadowPage';
 

@@ -1,8 +1,9 @@
 import type { BookPhoto } from '../entries';
+import type { Box, Size } from '../geometry';
 import { box, CONTENT, sum, tagWithMemory, type Block } from '../layout/blocks';
 import { aspectOf, maxFrameWidth, photoItem } from '../layout/photos';
 import type { TextBounds } from '../layout/textBlocks';
-import type { Box, Item, Size } from '../types';
+import type { Item } from '../types';
 import type { Grid } from './grids';
 import {
   areaOf,

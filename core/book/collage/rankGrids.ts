@@ -1,5 +1,5 @@
+import type { Box, Size } from '../geometry';
 import { CONTENT } from '../layout/blocks';
-import type { Box, Size } from '../types';
 import { gridsFor, type Grid } from './grids';
 import {
   framesOf,

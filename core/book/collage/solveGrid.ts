@@ -1,4 +1,4 @@
-import type { Box } from '../types';
+import type { Box } from '../geometry';
 import type { Grid } from './grids';
 
 export const PHOTO_GAP = 8;

@@ -21,7 +21,7 @@ import {
   STEM_GREEN,
   stroke,
 } from '../../garden/shapes';
-import type { Box } from '../types';
+import type { Box } from '../geometry';
 
 // The book's drawings, put together from the garden's shapes. None has a sky of its own by day,
 // so each takes the theme's.

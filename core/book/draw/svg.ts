@@ -1,8 +1,9 @@
 import { svgDocument } from '../../garden/shapes';
+import type { Box } from '../geometry';
 import { box, expanded, rounded } from '../layout/blocks';
 import { SPARE_ON_LEFT } from '../layout/textBlocks';
 import { FONT_NAMES } from '../text/styles';
-import type { Box, Canvas, CodeItem, Item, PhotoItem, TextItem } from '../types';
+import type { Canvas, CodeItem, Item, PhotoItem, TextItem } from '../types';
 import { ART, type Drawing } from './art';
 import { CODE_COLOR, qrOutline } from './qrCode';
 

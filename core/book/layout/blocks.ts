@@ -1,7 +1,8 @@
 import { SCENE } from '../../garden/scene';
 import { ART, type ArtName } from '../draw/art';
+import type { Box } from '../geometry';
 import { PRINT } from '../printProfile';
-import type { ArtItem, Box, Item, ShapeItem } from '../types';
+import type { ArtItem, Item, ShapeItem } from '../types';
 
 /**
  * The square that a page's content fills. It fits inside the widest gutter, so a book's length

@@ -1,6 +1,7 @@
 import type { BookPhoto } from '../entries';
+import type { Box, Size } from '../geometry';
 import { POINTS_PER_INCH } from '../printProfile';
-import type { Box, PhotoItem, Size } from '../types';
+import type { PhotoItem } from '../types';
 import { rounded } from './blocks';
 
 // A frame is the box that a photo is cropped to fill.

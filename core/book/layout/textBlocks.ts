@@ -1,8 +1,9 @@
+import type { Box } from '../geometry';
 import { widthOf } from '../text/characters';
 import { breakLines, type Line } from '../text/lines';
 import { accented, resized, STYLES, type TextStyle } from '../text/styles';
 import type { Theme } from '../themes';
-import type { Align, Box, TextItem } from '../types';
+import type { Align, TextItem } from '../types';
 import { box, rounded, stack, type Block } from './blocks';
 
 /** How much of a line's spare width lies to its left. */

@@ -1,4 +1,5 @@
 import type { BookPhoto } from '../entries';
+import type { Box } from '../geometry';
 import {
   box,
   centredArt,
@@ -14,7 +15,7 @@ import { PRINT, spineFor } from '../printProfile';
 import { widthOf } from '../text/characters';
 import { resized, STYLES } from '../text/styles';
 import type { Theme } from '../themes';
-import type { Box, Cover, Item } from '../types';
+import type { Cover, Item } from '../types';
 import { dedicationBlock, titleBlock, type TitleDetails } from './frontMatter';
 import { borderedPhoto } from './ornaments';
 

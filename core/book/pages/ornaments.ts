@@ -1,9 +1,9 @@
 import type { ArtName } from '../draw/art';
 import type { BookPhoto } from '../entries';
+import type { Size } from '../geometry';
 import { art, box, CONTENT, expanded, shape, type Block } from '../layout/blocks';
 import { maxFrameWidth, photoItem, sizeToFit } from '../layout/photos';
 import { PAPER } from '../themes';
-import type { Size } from '../types';
 
 const BORDER = 9;
 

@@ -1,7 +1,8 @@
 import { availableParallelism } from 'node:os';
 
 import { POINTS_PER_INCH, PRINT } from '@plumlet/core/book/printProfile';
-import type { PhotoItem, Size } from '@plumlet/core/book/types';
+import type { Size } from '@plumlet/core/book/geometry';
+import type { PhotoItem } from '@plumlet/core/book/types';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 

@@ -1,5 +1,5 @@
 import type { Drawing } from '@plumlet/core/book/draw/art';
-import type { Box } from '@plumlet/core/book/types';
+import type { Box } from '@plumlet/core/book/geometry';
 import { svgDocument } from '@plumlet/core/garden/shapes';
 import svgToPdf from 'svg-to-pdfkit';
 

@@ -1,6 +1,7 @@
 import { photosOn } from '@plumlet/core/book/checkVolume';
 import { canvasSvg } from '@plumlet/core/book/draw/svg';
-import type { Box, Canvas } from '@plumlet/core/book/types';
+import type { Box } from '@plumlet/core/book/geometry';
+import type { Canvas } from '@plumlet/core/book/types';
 import { useQueries } from '@tanstack/react-query';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
