@@ -25,14 +25,10 @@ export interface FileStore {
   stat: (key: string) => Promise<FileInfo | null>;
   /** Null if there is no such file. A range must lie inside the file. */
   read: (key: string, range?: ByteRange) => Promise<Readable | null>;
+  /** `read` for a file that is small enough to hold in memory. */
+  readBytes: (key: string) => Promise<Buffer | null>;
   /** The names of the files and folders directly in a folder, in any order. The root is `''`. */
   list: (folder: string) => Promise<string[]>;
   /** Removes everything in a folder, at any depth. Safe to repeat. */
   removeFolder: (folder: string) => Promise<void>;
-}
-
-/** For a file that is small enough to hold in memory. */
-export async function readBytes(files: FileStore, key: string): Promise<Buffer | null> {
-  const stream = await files.read(key);
-  return stream && Buffer.concat((await stream.toArray()) as Buffer[]);
 }

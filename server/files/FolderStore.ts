@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rename, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -9,7 +9,9 @@ import { nullIfMissing } from './nullIfMissing';
 import { removeFolder } from './removeFolder';
 import type { ScratchSpace } from './ScratchSpace';
 
-const MAX_CHUNK_BYTES = 512 * 1024;
+const READ_CHUNK_BYTES = 512 * 1024;
+/** How far a stream may run ahead of the disk. */
+const WRITE_BUFFER_BYTES = 8 * 1024 * 1024;
 
 /** Keeps each file at its key's path inside one folder. */
 export class FolderStore implements FileStore {
@@ -26,7 +28,7 @@ export class FolderStore implements FileStore {
     source.on('error', () => {});
     await this.scratch.withFolder(async (folder) => {
       const partial = path.join(folder, 'partial');
-      await pipeline(source, createWriteStream(partial));
+      await pipeline(source, createWriteStream(partial, { highWaterMark: WRITE_BUFFER_BYTES }));
       await flush(partial);
       await mkdir(path.dirname(destination), { recursive: true, mode: 0o700 });
       await rename(partial, destination);
@@ -42,7 +44,11 @@ export class FolderStore implements FileStore {
 
   async read(key: string, range?: ByteRange) {
     const file = await open(this.pathOf(key)).catch(nullIfMissing);
-    return file && file.createReadStream({ ...range, highWaterMark: MAX_CHUNK_BYTES });
+    return file && file.createReadStream({ ...range, highWaterMark: READ_CHUNK_BYTES });
+  }
+
+  async readBytes(key: string) {
+    return readFile(this.pathOf(key)).catch(nullIfMissing);
   }
 
   async list(folder: string) {

@@ -2,7 +2,7 @@ import type { Parting } from '@plumlet/core/api/family';
 import type { Kind } from '@plumlet/core/records/kinds';
 
 import type { Transaction } from '../database/transactions';
-import { readBytes, type FileStore } from '../files/FileStore';
+import type { FileStore } from '../files/FileStore';
 import { LEDGER_ROOT, ledgerKey } from '../files/keys';
 import type { FollowUp, Operation, Storage } from '../jobs/followUps';
 
@@ -56,7 +56,7 @@ export async function* entriesToReplay({ pool, files }: Storage): AsyncGenerator
     [await files.list(LEDGER_ROOT)],
   );
   for (const name of rows.map((row) => row.name).sort()) {
-    const json = await readBytes(files, ledgerKey(name));
+    const json = await files.readBytes(ledgerKey(name));
     // A crash, or a copy made at that instant, can leave an entry's folder without its file.
     if (json) yield { name, event: JSON.parse(json.toString()) as LedgerEvent };
   }

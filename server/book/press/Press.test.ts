@@ -1,6 +1,5 @@
 import { aPhoto } from '@plumlet/core/book/test/journals';
 
-import { readBytes } from '../../files/FileStore';
 import { openFiles } from '../../files/openFiles';
 import { aTemporaryFolder } from '../../files/test/temporaryFolder';
 import { scratchFiles } from '../../test/slowUpload';
@@ -46,7 +45,7 @@ describe('the press in a child process', () => {
 
     await press.print(next);
 
-    const text = await textOfPage(await readBytes(files, next.interiorKey), MEMORY_PAGE);
+    const text = await textOfPage(await files.readBytes(next.interiorKey), MEMORY_PAGE);
     expect(text).toContain('Another family');
     expect(text).not.toContain('secret');
   });

@@ -6,7 +6,7 @@ import type { PhotoItem } from '@plumlet/core/book/types';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
-import { readBytes, type FileStore } from '../../files/FileStore';
+import type { FileStore } from '../../files/FileStore';
 import { cropsFolder, mediaKey } from '../../files/keys';
 
 /** Half of the threads that a `Press` gives its process. The rest read and write files. */
@@ -43,7 +43,7 @@ function cropGeometry({ box, focus }: PhotoItem, original: Size) {
 // sharp converts to sRGB and drops all metadata unless told otherwise. Scaling before cutting lets
 // it decode a JPEG at a fraction of its size.
 async function makeCrop(files: FileStore, photo: PhotoItem): Promise<Buffer> {
-  const original = await readBytes(files, mediaKey(photo.photoId, 'full'));
+  const original = await files.readBytes(mediaKey(photo.photoId, 'full'));
   if (!original) throw new Error('Its file is missing');
   const image = sharp(original).autoOrient();
   const { scaled, region } = cropGeometry(photo, (await image.metadata()).autoOrient);
@@ -58,7 +58,7 @@ async function makeCrop(files: FileStore, photo: PhotoItem): Promise<Buffer> {
 const limitCropping = pLimit(Math.min(MAX_CROPS_AT_ONCE, availableParallelism()));
 
 async function cachedCrop(files: FileStore, photo: PhotoItem): Promise<Buffer> {
-  const cached = await readBytes(files, cropKey(photo));
+  const cached = await files.readBytes(cropKey(photo));
   if (cached) return cached;
   const crop = await limitCropping(() => makeCrop(files, photo)).catch((cause: Error) => {
     throw new Error(`Photo ${photo.photoId} couldn’t be cropped: ${cause.message}`, { cause });

@@ -3,7 +3,6 @@ import { itemsOf } from '@plumlet/core/book/test/reading';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 
-import { readBytes } from '../../files/FileStore';
 import { mediaKey } from '../../files/keys';
 import { openFiles } from '../../files/openFiles';
 import { aTemporaryFolder } from '../../files/test/temporaryFolder';
@@ -22,8 +21,8 @@ beforeAll(async () => {
 async function pdfsOf(run) {
   await pressVolume(files, run);
   return {
-    interior: await readBytes(files, run.interiorKey),
-    cover: await readBytes(files, run.coverKey),
+    interior: await files.readBytes(run.interiorKey),
+    cover: await files.readBytes(run.coverKey),
   };
 }
 

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { photosOn } from '@plumlet/core/book/checkVolume';
 import type { Canvas } from '@plumlet/core/book/types';
@@ -21,15 +23,20 @@ export async function pressVolume(files: FileStore, run: PressRun): Promise<void
   async function* pdfBytes(canvases: Canvas[]) {
     const info = { Title: volume.title, Creator: 'Plumlet' };
     const pdf = new PDFDocument({ autoFirstPage: false, font: '', info });
+    // Taken as they come, since `pdf.read()` would copy each photo to join them.
+    const chunks: Uint8Array[] = [];
+    pdf.on('data', (chunk: Uint8Array) => chunks.push(chunk));
     for (const canvas of canvases) {
       signal?.throwIfAborted();
       await drawCanvas(pdf, canvas, cropping.cropOf);
       onProgress?.({ done: ++done, total: allCanvases.length });
-      const bytesSoFar = pdf.read() as Buffer | null;
-      if (bytesSoFar) yield bytesSoFar;
+      yield* chunks.splice(0);
+      // Pages of text wait for nothing, so a cancellation would go unheard.
+      await nextTurn();
     }
     pdf.end();
-    yield* pdf;
+    await once(pdf, 'end');
+    yield* chunks;
   }
 
   try {

@@ -2,8 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { PassThrough, Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 
-import { readBytes } from '../FileStore';
-
 /** What every `FileStore` must do. `anEmptyStore` is called before each test. */
 export function fileStoreContract(anEmptyStore) {
   let files;
@@ -37,7 +35,7 @@ export function fileStoreContract(anEmptyStore) {
 
       await files.put('a/b', Readable.from(chunks));
 
-      expect((await readBytes(files, 'a/b')).equals(Buffer.concat(chunks))).toBe(true);
+      expect((await files.readBytes('a/b')).equals(Buffer.concat(chunks))).toBe(true);
     });
 
     it('replaces a file', async () => {
@@ -123,6 +121,18 @@ export function fileStoreContract(anEmptyStore) {
 
     it('is null for a missing file', async () => {
       expect(await files.read('a/b')).toBeNull();
+    });
+  });
+
+  describe('readBytes', () => {
+    it('gives the whole file', async () => {
+      await put('a/b', 'plum');
+
+      expect(await files.readBytes('a/b')).toEqual(Buffer.from('plum'));
+    });
+
+    it('is null for a missing file', async () => {
+      expect(await files.readBytes('a/b')).toBeNull();
     });
   });
 
