@@ -1,6 +1,6 @@
 import { CONTENT } from './blocks';
-import { costOfPage, costOfSide } from './pageCost';
-import type { PlacedSegment, Segment } from './segments';
+import { costOfPage, costOfSide, EMPTY_PAGE, withSegment, type PageContents } from './pageContents';
+import type { Segment } from './segments';
 
 const MAX_MEMORIES_ON_PAGE = 4;
 const ROUNDING_ERROR = 0.001;
@@ -9,39 +9,29 @@ const ROUNDING_ERROR = 0.001;
 function forEachPossiblePage(
   segments: Segment[],
   start: number,
-  visit: (page: PlacedSegment[], next: number) => void,
+  visit: (page: PageContents, next: number) => void,
 ) {
-  function extend(page: PlacedSegment[], index: number, height: number, memoriesAbove: number) {
+  function extend(page: PageContents, index: number, memoriesAbove: number) {
     const segment = segments[index];
     if (!segment) return;
     const memories = memoriesAbove + (segment.kind === 'text' ? 0 : 1);
     if (memories > MAX_MEMORIES_ON_PAGE) return;
 
-    const isFirst = page.length === 0;
-    const top = isFirst ? 0 : height + segment.gapAbove;
+    const heightLeft = CONTENT.size + ROUNDING_ERROR - page.height - segment.gapAbove;
     for (const candidate of segment.candidates) {
-      const bottom = top + candidate.height;
-      if (!isFirst && bottom > CONTENT.size + ROUNDING_ERROR) continue;
-      const longer = [...page, { segment, candidate }];
+      if (index > start && candidate.height > heightLeft) continue;
+      const longer = withSegment(page, segment, candidate);
       const next = index + (candidate.albumEntries?.length ?? 1);
       visit(longer, next);
-      extend(longer, next, bottom, memories);
+      extend(longer, next, memories);
     }
   }
-  extend([], start, 0, 0);
-}
-
-/** The photo pages of a page's first segment go before it, and those of the others after it. */
-function countPhotoPages(page: PlacedSegment[]) {
-  const before = page[0]?.candidate.photoPages?.length ?? 0;
-  let total = 0;
-  for (const { candidate } of page) total += candidate.photoPages?.length ?? 0;
-  return { before, after: total - before };
+  extend(EMPTY_PAGE, start, 0);
 }
 
 /** The pages from some segment to the end of the chapter, as a linked list. */
 interface PageList {
-  page: PlacedSegment[];
+  page: PageContents;
   rest: PageList | null;
   totalCost: number;
 }
@@ -53,7 +43,7 @@ interface PageList {
  * segment on are some first page, then the cheapest pages from the segment after it. Only so many
  * pages can begin at one segment, so the time is linear in the length of the chapter.
  */
-export function paginate(segments: Segment[], firstPageNumber: number): PlacedSegment[][] {
+export function paginate(segments: Segment[], firstPageNumber: number): PageContents[] {
   // By first segment, then by the side that it begins on: 0 for the left and 1 for the right.
   const cheapest: PageList[][] = segments.map(() => []);
 
@@ -61,22 +51,21 @@ export function paginate(segments: Segment[], firstPageNumber: number): PlacedSe
     const bySide: PageList[] = [];
     forEachPossiblePage(segments, start, (page, next) => {
       const pageCost = costOfPage(page, segments[next]);
-      const photoPages = countPhotoPages(page);
       for (const side of [0, 1]) {
-        const isOnRight = (side + photoPages.before) % 2 === 1;
-        const nextSide = (side + photoPages.before + 1 + photoPages.after) % 2;
+        const isOnRight = (side + page.photoPagesBefore) % 2 === 1;
+        const nextSide = (side + page.photoPagesBefore + 1 + page.photoPagesAfter) % 2;
         const rest = next === segments.length ? null : cheapest[next]?.[nextSide];
         if (rest === undefined) throw new Error('A segment of the book has no candidates');
 
-        const totalCost = pageCost + costOfSide(isOnRight, photoPages) + (rest?.totalCost ?? 0);
-        if (totalCost < (bySide[side]?.totalCost ?? Infinity))
-          bySide[side] = { page, rest, totalCost };
+        const totalCost = pageCost + costOfSide(page, isOnRight) + (rest?.totalCost ?? 0);
+        const costToBeat = bySide[side]?.totalCost ?? Infinity;
+        if (totalCost < costToBeat) bySide[side] = { page, rest, totalCost };
       }
     });
     cheapest[start] = bySide;
   }
 
-  const pages: PlacedSegment[][] = [];
+  const pages: PageContents[] = [];
   for (let list = cheapest[0]?.[firstPageNumber % 2] ?? null; list; list = list.rest) {
     pages.push(list.page);
   }

@@ -1,5 +1,5 @@
 import { CONTENT, tagWithMemory } from '../layout/blocks';
-import { fillOf } from '../layout/pageCost';
+import { isSparse } from '../layout/pageContents';
 import { paginate } from '../layout/paginate';
 import type { PlacedSegment, Segment } from '../layout/segments';
 import { joinWithDots } from '../layout/textBlocks';
@@ -39,7 +39,9 @@ export function memoryPages(
   const paginated = paginate(segments, firstPageNumber);
 
   // A memory's arrangement is chosen where it starts, and can be changed from any of its pages.
-  const starts = paginated.flat().filter(({ segment }) => segment.kind === 'start');
+  const starts = paginated
+    .flatMap((contents) => contents.segments)
+    .filter(({ segment }) => segment.kind === 'start');
   const nextVariants = new Map(
     starts.map(({ segment, candidate }) => [segment.entry, candidate.nextVariant]),
   );
@@ -54,9 +56,10 @@ export function memoryPages(
   }
 
   const pages: UnboundPage[] = [];
-  for (const page of paginated) {
-    const endsLastLetter = page === paginated.at(-1) && page[0]?.segment.kind === 'text';
-    const needsCard = fillOf(page).isSparse && !endsLastLetter;
+  for (const contents of paginated) {
+    const page = contents.segments;
+    const endsLastLetter = contents === paginated.at(-1) && page[0]?.segment.kind === 'text';
+    const needsCard = isSparse(contents) && !endsLastLetter;
     const firstOfEachMemory = page.filter(
       ({ segment }, index) => index === 0 || segment.kind === 'start',
     );
