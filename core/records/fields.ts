@@ -1,4 +1,4 @@
-import { number, string } from 'yup';
+import { boolean, number, string } from 'yup';
 
 import { isDay, isInstant, millisecondsBetween } from '../calendar/days';
 
@@ -37,6 +37,9 @@ export const day = () =>
 
 export const instant = () =>
   string().test('instant', 'Choose a date and time', (value) => value == null || isInstant(value));
+
+/** Marks what is private only because its writer changed families, until they decide about it. */
+export const cameAlong = () => boolean();
 
 /** The end of something that has a `start` beside it. It is null while a timer runs. */
 export const endInstant = () =>

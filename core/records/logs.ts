@@ -1,6 +1,6 @@
 import { boolean, object, string, type InferType } from 'yup';
 
-import { day, endInstant, instant, RANGES, text, TEXT_LIMITS, within } from './fields';
+import { cameAlong, day, endInstant, instant, RANGES, text, TEXT_LIMITS, within } from './fields';
 
 export const CARE_KINDS = ['feed', 'diaper', 'sleep', 'nap'] as const;
 export const FEED_TYPES = ['breastL', 'breastR', 'bottle', 'solids'] as const;
@@ -9,7 +9,7 @@ export const DIAPER_TYPES = ['wet', 'dirty', 'both'] as const;
 const timeSpan = { start: instant().required('Choose a date and time'), end: endInstant() };
 
 /** Chosen for a care entry. Any log is private once it has been kept from a former family. */
-const privacy = { private: boolean() };
+const privacy = { private: boolean(), cameAlong: cameAlong() };
 
 export const careEntrySchema = object({
   ...timeSpan,

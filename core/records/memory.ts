@@ -1,6 +1,6 @@
 import { array, boolean, number, object, string, type InferType } from 'yup';
 
-import { instant, text, TEXT_LIMITS, uuid } from './fields';
+import { cameAlong, instant, text, TEXT_LIMITS, uuid } from './fields';
 
 export const MEMORY_TYPES = ['photo', 'voice', 'letter', 'moment'] as const;
 export const MAX_PHOTOS = 10;
@@ -34,6 +34,7 @@ export const memorySchema = object({
   /** Set only when chosen by hand. */
   chapterId: string().max(100).nullable(),
   private: boolean().required(),
+  cameAlong: cameAlong(),
   special: boolean().required(),
   occurredAt: instant().required('Choose a date'),
   photos: array(photoSchema).max(MAX_PHOTOS),

@@ -6,7 +6,7 @@ import { lockFamily, partnerOf } from '../family/families';
 import { leaveFamily } from '../family/leaveFamily';
 import type { Operation } from '../jobs/followUps';
 import { eraseAccountFiles } from './eraseAccountFiles';
-import { keepOwnBirthPhotos } from './keepOwnBirthPhotos';
+import { keepPartnersWriting } from './keepPartnersWriting';
 
 /** Removes all that is this user's, once the other parent has what is theirs. Safe to repeat. */
 export async function deleteAccount({ transaction, followWith }: Operation, userId: string) {
@@ -34,7 +34,7 @@ async function separateParents(transaction: Transaction, family: Family, deleted
   if (!partnerId) return;
   const partner = { userId: partnerId, familyId: family.id };
   if (partnerId === deletedId) return leaveFamily(transaction, partner, 'left');
-  await keepOwnBirthPhotos(transaction, partner);
+  await keepPartnersWriting(transaction, partner);
   await leaveFamily(transaction, partner, 'closed');
 }
 
@@ -66,7 +66,7 @@ async function clearAuthor(transaction: Transaction, userId: string) {
   );
   await transaction.query(
     `UPDATE records SET field_edits = replace(field_edits::text, to_json($1::text)::text, 'null')::jsonb
-     WHERE field_edits <> '{}' AND jsonb_path_query_array(field_edits, '$.*.by') ? $1`,
+     WHERE field_edits <> '{}' AND editors_in(field_edits) ? $1`,
     [userId],
   );
 }

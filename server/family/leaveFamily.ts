@@ -1,14 +1,16 @@
 import type { Parting } from '@plumlet/core/api/family';
 
 import type { Transaction } from '../database/transactions';
+import { privateFieldsFor } from '../records/formerFamily';
 import { selectRows, writeRows } from '../records/recordRows';
 import type { Member } from '../records/spaces';
 import { madePrivate } from '../records/versions';
+import { withdrawFiles } from '../records/withdrawFiles';
 
 /** Ends a partner's access, and sends their memories with them. Both parents must be locked. */
 export async function leaveFamily(transaction: Transaction, partner: Member, parting: Parting) {
   const { userId, familyId } = partner;
-  await makeOwnMemoriesPrivate(transaction, partner);
+  const withdrawals = await makeOwnMemoriesPrivate(transaction, partner);
   // The birth story keeps its photos. No other record may hold on to a file of theirs.
   await transaction.query(
     `DELETE FROM record_files USING files
@@ -20,8 +22,10 @@ export async function leaveFamily(transaction: Transaction, partner: Member, par
     userId,
   ]);
   await transaction.query('UPDATE users SET parting = $2 WHERE id = $1', [userId, parting]);
+  return withdrawals;
 }
 
+/** Returns the tombstones that they leave behind. */
 export async function makeOwnMemoriesPrivate(
   transaction: Transaction,
   { userId, familyId }: Member,
@@ -32,9 +36,10 @@ export async function makeOwnMemoriesPrivate(
     `space_id IN ($1, $2) AND author_id = $2 AND kind = 'memory' AND data -> 'private' = 'false'`,
     [familyId, userId],
   );
-  await writeRows(
-    transaction,
-    { personal: userId, shared: familyId },
-    memories.flatMap(madePrivate),
-  );
+  const rows = memories.flatMap((row) => madePrivate(row, privateFieldsFor(row.data ?? {})));
+  await writeRows(transaction, { personal: userId, shared: familyId }, rows);
+  await withdrawFiles(transaction, { userId, familyId }, memories);
+  return rows
+    .filter(({ withdrawn }) => withdrawn)
+    .map(({ kind, id, updatedAt }) => ({ kind, id, updatedAt }));
 }

@@ -37,6 +37,8 @@ export async function endPartnership(operation: Operation, callerId: string) {
 
   const partner = { userId: partnerId, familyId: family.id };
   const parting = callerId === partnerId ? 'left' : 'removed';
-  await leaveFamily(operation.transaction, partner, parting);
+  const records = await leaveFamily(operation.transaction, partner, parting);
   await addToLedger(operation, { type: 'parted', ...partner, parting });
+  // The owner's phone may still hold memories that a backup lacks, and mustn't bring them back.
+  if (records.length > 0) await addToLedger(operation, { type: 'withdrew', ...partner, records });
 }

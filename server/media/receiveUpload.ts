@@ -34,7 +34,7 @@ export function receiveUpload(request: FastifyRequest, { pool, files, scratch }:
     await asUser(pool, request.user.id, async (transaction) => {
       await reserveFiles(transaction, [id]);
       const claim = await transaction.query(
-        `UPDATE files SET kind = $2, bytes = $3, stored_at = now()
+        `UPDATE files SET kind = $2, bytes = $3, stored_at = now(), is_lost = false
          WHERE id = $1 AND stored_at IS NULL`,
         [id, kind, prepared.full.byteLength],
       );

@@ -6,8 +6,9 @@ ALTER TABLE records
 ALTER TABLE records RENAME COLUMN inherited_at TO restored_version;
 
 -- Finds a user's id when they delete their account.
-CREATE INDEX ON records USING gin (jsonb_path_query_array(field_edits, '$.*.by'))
-  WHERE field_edits <> '{}';
+CREATE FUNCTION editors_in(field_edits jsonb) RETURNS jsonb LANGUAGE sql IMMUTABLE
+RETURN jsonb_path_query_array(field_edits, '$.*.by') || jsonb_path_query_array(field_edits, '$.*.alsoBy');
+CREATE INDEX ON records USING gin (editors_in(field_edits)) WHERE field_edits <> '{}';
 
 -- A row has the present epoch only once it has been edited in it.
 UPDATE records SET epoch_id = NULL WHERE restored_version = updated_at;

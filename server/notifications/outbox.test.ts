@@ -1,6 +1,6 @@
 import { aMemory } from '@plumlet/core/test/builders';
 
-import { anEdit, Caller } from '../test/Caller';
+import { anEdit, at, Caller } from '../test/Caller';
 import { jobsDone } from '../test/jobsDone';
 import { PASSWORD, testServer } from '../test/testServer';
 
@@ -98,4 +98,16 @@ it('keeps the last time zone that it knows', async () => {
     [user.id],
   );
   expect(rows).toEqual([{ time_zone: 'Asia/Calcutta' }]);
+});
+
+it('tells of a moment that was made private before it was collected, and is shared again', async () => {
+  const { owner, partner } = await aListeningFamily();
+  const madePrivate = anEdit(await writeSpecial(owner), { private: true });
+  await owner.push(madePrivate);
+  await collect(partner);
+
+  await owner.push(anEdit(madePrivate, { private: false }, at(2)));
+  await jobsDone(server);
+
+  expect(await collect(partner)).toEqual([{ memoryIds: [madePrivate.id] }]);
 });

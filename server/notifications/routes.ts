@@ -8,11 +8,10 @@ import type { Pool } from 'pg';
 import { object, string } from 'yup';
 
 import { tokenHashOf } from '../accounts/sessions';
-import { asUser } from '../database/transactions';
+import { inTransaction } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { readInput } from '../http/readInput';
-import { takeFromOutbox } from '../pushGateway/outbox';
-import { stillWanted } from './stillWanted';
+import { collectMessages, idsIn } from './collect';
 
 const collectBody = object({ timeZone: string().max(100) });
 
@@ -24,8 +23,10 @@ export function notificationRoutes(app: FastifyInstance, { pool, pushGateway }: 
     // A phone can know a zone that this server doesn't yet, and it still gets its messages.
     if (timeZone && isKnownTimeZone(timeZone)) await saveTimeZone(pool, request.user.id, timeZone);
 
-    const taken = await takeFromOutbox(pool, token);
-    return { messages: mergedIfMany(await withoutWithdrawn(pool, request.user.id, taken)) };
+    const messages = await inTransaction(pool, (transaction) =>
+      collectMessages(transaction, request.user.id, token),
+    );
+    return { messages: mergedIfMany(messages) };
   });
 }
 
@@ -43,18 +44,6 @@ async function saveTimeZone(pool: Pool, userId: string, timeZone: string) {
     userId,
     timeZone,
   ]);
-}
-
-const idsIn = (messages: PushMessage[]) => messages.flatMap(({ memoryIds }) => memoryIds);
-
-async function withoutWithdrawn(pool: Pool, userId: string, messages: PushMessage[]) {
-  if (messages.length === 0) return [];
-  const wanted = await asUser(pool, userId, (transaction) =>
-    stillWanted(transaction, idsIn(messages)),
-  );
-  return messages
-    .map(({ memoryIds }) => ({ memoryIds: memoryIds.filter((id) => wanted.has(id)) }))
-    .filter(({ memoryIds }) => memoryIds.length > 0);
 }
 
 /** A phone that was off for days gets one message for them all. */

@@ -31,3 +31,11 @@ export async function takeFromOutbox(database: Queryable, token: string): Promis
   );
   return rows;
 }
+
+export async function removeFromOutboxes(database: Queryable, userId: string, memoryIds: string[]) {
+  await database.query(
+    `UPDATE push_outbox SET memory_ids = ARRAY(SELECT each FROM unnest(memory_ids) AS each WHERE each <> ALL($2))
+     WHERE memory_ids && $2 AND token_hash IN (SELECT token_hash FROM sessions WHERE user_id = $1)`,
+    [userId, memoryIds],
+  );
+}

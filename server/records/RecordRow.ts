@@ -5,6 +5,8 @@ export interface FieldEdit {
   at: string;
   /** Null once that user has deleted their account. */
   by: string | null;
+  /** The other parent, while sentences of theirs remain in the field. */
+  alsoBy?: string | null;
 }
 
 /** A version that a client may name as its base. */

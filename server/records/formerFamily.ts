@@ -1,8 +1,11 @@
+import { wordsIn } from '@plumlet/core/merge/losses';
 import type { AnyRecord } from '@plumlet/core/records/anyRecord';
 import { birthStoryAsMemory, type BirthStory } from '@plumlet/core/records/family';
+import type { AnyData } from '@plumlet/core/records/KindRules';
 import { rulesOf } from '@plumlet/core/records/kinds';
 
 import { idDerivedFrom } from '../database/derivedId';
+import { keptMemory } from './keptMemory';
 import type { RecordRow } from './RecordRow';
 import { firstVersion } from './versions';
 
@@ -13,19 +16,41 @@ interface Keeper {
 
 type Written = AnyRecord & { id: string };
 
+/** What had been shared is marked, so that its writer can share it all again in one step. */
+export const privateFieldsFor = (data: AnyData): AnyData =>
+  data.private || data.deletedAt ? { private: true } : { private: true, cameAlong: true };
+
 /** What a record becomes when its writer is no longer in the family that it was written in. */
-export function keptRecord({ kind, id, data }: Written, { userId, familyId }: Keeper): Written {
+export function keptRecord(
+  record: Written & { updatedAt: string },
+  { userId, familyId }: Keeper,
+): Written {
+  const { kind, id, data } = record;
   const { space } = rulesOf(kind);
   if (space === 'personal') return { kind, id, data };
   if (space === 'sharedUnlessPrivate')
-    return { kind, id, data: data && { ...data, private: true } };
+    return { kind, id, data: data && { ...data, ...privateFieldsFor(data) } };
 
   // Every family uses the same ids for these, so the kept one needs an id of its own.
   const ownId = idDerivedFrom(userId, familyId, id);
-  if (kind !== 'birthStory') return { kind, id: ownId, data };
-  const story = data && birthStoryAsMemory(data as BirthStory);
-  return { kind: 'memory', id: ownId, data: story && { ...story, chapterId: null, private: true } };
+  if (kind === 'birthStory')
+    return { kind: 'memory', id: ownId, data: data && storyAsMemory(data as BirthStory) };
+  if (kind !== 'chapterDetails') return { kind, id: ownId, data };
+  const words = [...wordsIn(kind, data).values()];
+  return {
+    kind: 'memory',
+    id: ownId,
+    data: words.length > 0 ? keptMemory(record, { words, fileIds: [] }) : null,
+  };
 }
+
+/** The place and the measurements stay in it, for the export. */
+const storyAsMemory = (story: BirthStory) => ({
+  ...story,
+  ...birthStoryAsMemory(story),
+  chapterId: null,
+  private: true,
+});
 
 export const keptRow = (row: RecordRow, keeper: Keeper): RecordRow =>
   firstVersion({ ...row, ...keptRecord(row, keeper), space: 'personal' }, keeper.userId);

@@ -43,6 +43,7 @@ function copyOfMemory(memory: Memory, { words, fileIds }: Part): Memory {
     photos: memory.photos?.filter(({ id }) => mediaIds.includes(id)),
     recording: memory.recording && mediaIds.includes(memory.recording.id) ? memory.recording : null,
     deletedAt: null,
+    cameAlong: undefined,
     private: true,
     special: false,
   };

@@ -1,9 +1,9 @@
 import type { ChangeData } from '@plumlet/core/api/sync';
-import { WHOLE_RECORD } from '@plumlet/core/merge/mergeEdit';
 import { spaceFor } from '@plumlet/core/records/anyRecord';
+import type { AnyData } from '@plumlet/core/records/KindRules';
 
 import { versionsOf, withHistory } from './history';
-import type { FieldEdit, RecordRow } from './RecordRow';
+import type { RecordRow } from './RecordRow';
 
 export const justAfter = (stamp: string) => new Date(Date.parse(stamp) + 1).toISOString();
 
@@ -28,14 +28,6 @@ export function firstVersion(content: Content, userId: string): RecordRow {
   };
 }
 
-/** Null for a field that is as it was when the whole record was written. */
-export const ownEditOf = ({ fieldEdits }: RecordRow, key: string): FieldEdit | null =>
-  (Object.hasOwn(fieldEdits, key) && fieldEdits[key]) || null;
-
-/** When a field got its value, and from whom. */
-export const lastEditOf = (row: RecordRow, key: string): FieldEdit =>
-  ownEditOf(row, key) ?? ownEditOf(row, WHOLE_RECORD) ?? { at: row.updatedAt, by: row.editorId };
-
 /** A version of its own, so that an edit of the one before counts as crossing it. */
 export function editedByServer(row: RecordRow, data: ChangeData): RecordRow {
   const updatedAt = justAfter(row.updatedAt);
@@ -58,8 +50,8 @@ export const withdrawn = (row: RecordRow, updatedAt: string): RecordRow =>
   );
 
 /** The rows to write when the server turns a record private. */
-export function madePrivate(row: RecordRow): RecordRow[] {
-  const next = editedByServer(row, { ...row.data, private: true });
+export function madePrivate(row: RecordRow, fields: AnyData = { private: true }): RecordRow[] {
+  const next = editedByServer(row, { ...row.data, ...fields });
   return row.space === 'shared' ? [next, withdrawn(row, next.updatedAt)] : [next];
 }
 

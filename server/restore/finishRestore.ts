@@ -28,7 +28,7 @@ export async function finishRestore(storage: Storage) {
 }
 
 async function beginEpoch(transaction: Transaction) {
-  await transaction.query('UPDATE epoch SET id = gen_random_uuid()');
+  await transaction.query('UPDATE epoch SET id = gen_random_uuid(), is_restored = true');
   // The backup has brought back sessions that had ended and invites that were used.
   await transaction.query('DELETE FROM sessions');
   await transaction.query('DELETE FROM invites');

@@ -10,6 +10,7 @@ import type { LedgerEvent, Withdrawal } from '../ledger/ledger';
 import { selectRows, writeRows } from '../records/recordRows';
 import { createSpace, type Member } from '../records/spaces';
 import { lostTombstone, madePrivate } from '../records/versions';
+import { withdrawFiles } from '../records/withdrawFiles';
 
 /** Repeats an event that happened after the backup. */
 export async function replay(operation: Operation, event: LedgerEvent) {
@@ -42,19 +43,19 @@ async function replayInFamily(transaction: Transaction, event: Extract<LedgerEve
   if (event.type === 'started' && !family) {
     await createSpace(transaction, { id: familyId, type: 'shared', ownerId: userId });
   } else if (event.type === 'joined' && !(family && partnerOf(family))) {
-    if (await hasRoom(transaction, familyId)) await joinFamily(transaction, event);
+    if ((await memberCountOf(transaction, familyId)) === 1) await joinFamily(transaction, event);
   } else if (event.type === 'parted' && family?.id === familyId) {
     await leaveFamily(transaction, event, event.parting);
-  } else if (event.type === 'withdrew' && family?.id === familyId) {
+  } else if (event.type === 'withdrew' && (await memberCountOf(transaction, familyId)) > 0) {
     await withdrawAgain(transaction, event, event.records);
   }
 }
 
-async function hasRoom(transaction: Transaction, familyId: string) {
+async function memberCountOf(transaction: Transaction, familyId: string) {
   const { rowCount } = await transaction.query('SELECT FROM members WHERE space_id = $1', [
     familyId,
   ]);
-  return rowCount === 1;
+  return rowCount ?? 0;
 }
 
 /** The tombstones also cover records newer than the backup, which a stale phone may send again. */
@@ -66,7 +67,8 @@ async function withdrawAgain(transaction: Transaction, member: Member, records: 
     [familyId, records.map(({ id }) => id)],
   );
   await writeRows(transaction, { personal: userId, shared: familyId }, [
-    ...shared.flatMap(madePrivate).filter(({ space }) => space === 'personal'),
+    ...shared.flatMap((row) => madePrivate(row)).filter(({ space }) => space === 'personal'),
     ...records.map((record) => lostTombstone(record, userId)),
   ]);
+  await withdrawFiles(transaction, member, shared);
 }

@@ -9,6 +9,8 @@ export interface Sender {
   familyId: string | null;
   /** Everyone in the sender's family. */
   memberIds: string[];
+  /** The server has at some time been restored from a backup. */
+  isAfterRestore: boolean;
 }
 
 const keyOf = (space: Space, id: string) => `${space}/${id}`;

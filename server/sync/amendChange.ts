@@ -1,8 +1,8 @@
 import type { ChangeData } from '@plumlet/core/api/sync';
 import { fileIdsOf, type AnyRecord } from '@plumlet/core/records/anyRecord';
 import { rulesOf } from '@plumlet/core/records/kinds';
-import type { Photo } from '@plumlet/core/records/memory';
 
+import { withoutFiles } from '../records/withoutFiles';
 import type { Batch } from './Batch';
 import type { Change } from './Change';
 
@@ -13,13 +13,12 @@ export const asPrivate = (change: Change): Change => ({
   isAmended: true,
 });
 
+/** The files that a record lists and the sender may not see. */
+export const hiddenFileIdsOf = (record: AnyRecord, { fileOwners }: Batch) =>
+  fileIdsOf(record).filter((id) => !fileOwners.has(id));
+
 /** A record that both parents edit can list a photo that the other has since taken back. */
-export function withoutHiddenPhotos(record: AnyRecord, { fileOwners }: Batch): ChangeData {
-  const listed = fileIdsOf(record);
-  const mediaIds = listed.filter((id) => fileOwners.has(id));
-  if (rulesOf(record.kind).onlyAuthorEdits || mediaIds.length === listed.length) return record.data;
-  const photos = (record.data?.photos as Photo[] | undefined)?.filter(({ id }) =>
-    fileOwners.has(id),
-  );
-  return { ...record.data, mediaIds, photos };
+export function withoutHiddenPhotos(record: AnyRecord, batch: Batch): ChangeData {
+  const hiddenIds = rulesOf(record.kind).onlyAuthorEdits ? [] : hiddenFileIdsOf(record, batch);
+  return hiddenIds.length > 0 ? withoutFiles(record, hiddenIds) : record.data;
 }

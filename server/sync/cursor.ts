@@ -40,3 +40,7 @@ export async function refuseCursorFromBeforeRestore(database: Queryable, text: s
   const { rowCount } = await database.query('SELECT FROM epoch WHERE id = $1', [cursor.epoch]);
   if (!rowCount) throw new Refusal(409, 'pull_first', 'The server was restored. Pull, then push.');
 }
+
+export async function wasRestored(database: Queryable): Promise<boolean> {
+  return (await database.query('SELECT FROM epoch WHERE is_restored')).rowCount === 1;
+}

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 
+import { asUser } from '../database/transactions';
 import { familyOf } from '../family/families';
 
 /** SQL: the file is in a memory that someone else wrote, and didn't get there from the birth story. */
@@ -23,10 +24,13 @@ export async function claimMissingFiles(pool: Pool, userId: string, ids: string[
   const parentIds = family?.members.map(({ id }) => id) ?? [];
   const { rows } = await pool.query<{ id: string }>(
     `UPDATE files SET owner_id = $2
-     WHERE id = ANY($1) AND stored_at IS NULL
+     WHERE id = ANY($1) AND stored_at IS NULL AND NOT is_lost
        AND (owner_id = $2 OR ((owner_id = ANY($3) OR ${IS_IN_BIRTH_STORY}) AND NOT ${IS_ANOTHERS_OWN}))
      RETURNING id`,
     [ids, userId, parentIds, family?.id],
   );
-  return rows.map(({ id }) => id);
+  const lost = await asUser(pool, userId, (transaction) =>
+    transaction.query<{ id: string }>('SELECT id FROM files WHERE id = ANY($1) AND is_lost', [ids]),
+  );
+  return [...rows, ...lost.rows].map(({ id }) => id);
 }

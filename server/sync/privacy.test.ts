@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { aBirthStory, aCareEntry, aCycleDay, aMemory } from '@plumlet/core/test/builders';
 
-import { anEdit, at } from '../test/Caller';
+import { aChange, anEdit, at } from '../test/Caller';
 import { testServer } from '../test/testServer';
 
 const server = testServer();
@@ -120,4 +120,36 @@ it('doesn’t share words added in private by an edit that never saw them', asyn
   await owner.push(anEdit(memory, { private: false }, at(2)));
 
   expect(await partner.sees('memory')).toEqual([]);
+});
+
+it('takes no memory in the other parent’s name on a server that was never restored', async () => {
+  const fields = { resentFrom: 'shared', firstAuthorId: owner.id };
+
+  await partner.push(aChange('memory', aMemory(), fields));
+
+  expect(await owner.sees('memory')).toEqual([]);
+});
+
+describe('a memory’s photo that is also in the birth story', () => {
+  let memory, mediaIds;
+  beforeEach(async () => {
+    mediaIds = [await owner.uploadPhoto()];
+    memory = await owner.write('memory', aMemory({ mediaIds }));
+  });
+
+  it('turns private with the memory if the partner had put it there', async () => {
+    await partner.write('birthStory', aBirthStory({ mediaIds }));
+
+    await owner.push(anEdit(memory, { private: true }));
+
+    expect((await partner.get(`/media/${mediaIds[0]}`)).status).toBe(404);
+  });
+
+  it('stays in the story if its owner had put it there', async () => {
+    await owner.write('birthStory', aBirthStory({ mediaIds }));
+
+    await owner.push(anEdit(memory, { private: true }));
+
+    expect((await partner.get(`/media/${mediaIds[0]}`)).status).toBe(200);
+  });
 });

@@ -7,11 +7,12 @@ import { withFollowUps, type Operation, type Storage } from '../jobs/followUps';
 import { addToLedger } from '../ledger/ledger';
 import { queueSpecialMoments } from '../notifications/specialMoments';
 import { reserveFiles } from '../records/fileRows';
-import type { RecordRow } from '../records/RecordRow';
 import { readRows, writeRows } from '../records/recordRows';
 import { lockSpaces, type SpaceIds } from '../records/spaces';
+import { withdrawFiles } from '../records/withdrawFiles';
 import { Batch } from './Batch';
 import type { Change } from './Change';
+import { wasRestored } from './cursor';
 import { storeKeptCopies } from './keptCopies';
 import { applyEdit } from './origins/edit';
 import { applyFromFormerFamily, isFromFormerFamily, keptIdOf } from './origins/formerFamily';
@@ -19,6 +20,7 @@ import { applyToRenamed, isOfRenamed, renamedIdOf } from './origins/renamed';
 import { applyFromBeforeRestore, isFromBeforeRestore } from './origins/restore';
 import { readChange } from './readChange';
 import { readLostTombstones } from './readLostTombstones';
+import { returnFilesToAuthor } from './returnFilesToAuthor';
 
 /** Applies a phone's changes in one transaction, and gives a verdict on each. */
 export function push(storage: Storage, userId: string, sent: unknown[]): Promise<PushResult[]> {
@@ -34,10 +36,11 @@ export function push(storage: Storage, userId: string, sent: unknown[]): Promise
 
     const written = batch.changedRows();
     await actAs(transaction, userId, () => writeRows(transaction, spaces, written));
+    await returnFilesToAuthor(transaction, batch);
     await storeKeptCopies(transaction, batch);
     const edited = written.filter((row) => !row.isFromBeforeRestore);
     await queueSpecialMoments(transaction, userId, { before: batch.storedRows, after: edited });
-    await noteWithdrawals(operation, spaces, written);
+    await finishWithdrawals(operation, batch);
     return results;
   });
 }
@@ -53,7 +56,9 @@ function applyByOrigin(change: Change, batch: Batch): PushResult {
 async function readBatch(transaction: Transaction, spaces: SpaceIds, changes: Change[]) {
   const { personal: userId, shared: familyId } = spaces;
   const memberIds = (await familyOf(transaction, userId))?.members.map(({ id }) => id) ?? [];
-  const sender = { userId, familyId, memberIds };
+  const isAfterRestore =
+    changes.some(({ resentFrom }) => resentFrom) && (await wasRestored(transaction));
+  const sender = { userId, familyId, memberIds, isAfterRestore };
   const ids = changes.flatMap((change) => [
     change.id,
     ...(isFromFormerFamily(change, sender) ? [keptIdOf(change, userId)] : []),
@@ -69,11 +74,18 @@ async function readBatch(transaction: Transaction, spaces: SpaceIds, changes: Ch
   return new Batch(sender, [...rows, ...lostTombstones], fileOwners);
 }
 
-async function noteWithdrawals(operation: Operation, spaces: SpaceIds, rows: RecordRow[]) {
-  const { personal: userId, shared: familyId } = spaces;
-  const records = rows
-    .filter(({ space, withdrawn }) => space === 'shared' && withdrawn)
+/** For the records that left the family's space: their files follow, and a restore mustn't undo it. */
+async function finishWithdrawals(operation: Operation, batch: Batch) {
+  const { userId, familyId } = batch.sender;
+  const records = batch
+    .changedRows()
+    .filter(
+      ({ kind, space, data, withdrawn }) =>
+        space === 'shared' && (withdrawn || (kind === 'memory' && !data)),
+    )
     .map(({ kind, id, updatedAt }) => ({ kind, id, updatedAt }));
   if (!familyId || records.length === 0) return;
+  const leaving = records.flatMap(({ id }) => batch.current(id) ?? []);
+  await withdrawFiles(operation.transaction, { userId, familyId }, leaving);
   await addToLedger(operation, { type: 'withdrew', userId, familyId, records });
 }

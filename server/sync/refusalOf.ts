@@ -1,15 +1,14 @@
 import { rulesOf } from '@plumlet/core/records/kinds';
 
 import type { RecordRow } from '../records/RecordRow';
-import type { Sender } from './Batch';
 import type { Change } from './Change';
 import { rejected, type Rejection } from './verdicts';
 
-/** Null if the sender may make this change. */
+/** Null if this user may make this change. */
 export function refusalOf(
   change: Change,
   current: RecordRow,
-  { userId }: Sender,
+  userId: string | null,
 ): Rejection | null {
   const { id, kind, data, space } = change;
   if (kind !== current.kind) return rejected(id, 'invalid', 'Another entry already has this id');

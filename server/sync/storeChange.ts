@@ -1,16 +1,18 @@
 import type { ChangeData, PushResult } from '@plumlet/core/api/sync';
 import { changedKeys, fieldsOf, isSameData, type Fields } from '@plumlet/core/merge/fields';
 import { mergeEdit, WHOLE_RECORD } from '@plumlet/core/merge/mergeEdit';
-import { fileIdsOf, spaceFor } from '@plumlet/core/records/anyRecord';
+import { spaceFor } from '@plumlet/core/records/anyRecord';
 import { rulesOf } from '@plumlet/core/records/kinds';
 
+import { fieldEditsAfter } from '../records/fieldEdits';
 import { asVersion, versionsOf, withHistory } from '../records/history';
 import type { RecordRow } from '../records/RecordRow';
-import { firstVersion, justAfter, lastEditOf, ownEditOf } from '../records/versions';
-import { withoutHiddenPhotos } from './amendChange';
+import { lastEditOf, ownEditOf } from '../records/fieldEdits';
+import { firstVersion, justAfter } from '../records/versions';
+import { hiddenFileIdsOf, withoutHiddenPhotos } from './amendChange';
 import type { Batch } from './Batch';
 import type { Change } from './Change';
-import { keepLosses } from './keptCopies';
+import { editorOf, keepLosses } from './keptCopies';
 import { fitsInRecord, TOO_LARGE } from './readChange';
 import { appliedAs, appliedAsSent, rejected, stale } from './verdicts';
 
@@ -104,23 +106,15 @@ function editedRow(
   batch: Batch,
 ): RecordRow {
   const { kind, data } = change;
-  const edit = { at: change.updatedAt, by: batch.sender.userId };
-  const isLatestEdit = (key: string) => edit.at > (ownEditOf(current, key)?.at ?? '');
-  const fieldEdits =
-    data && current.data
-      ? {
-          ...current.fieldEdits,
-          [WHOLE_RECORD]: lastEditOf(current, WHOLE_RECORD),
-          ...Object.fromEntries(editedKeys.filter(isLatestEdit).map((key) => [key, edit])),
-        }
-      : { [WHOLE_RECORD]: edit };
+  const edit = { at: change.updatedAt, by: editorOf(current, batch) };
+  const fieldEdits = fieldEditsAfter(current, { edit, data, editedKeys });
   const mayMove = data && rulesOf(kind).space === 'sharedUnlessPrivate';
   const space = mayMove ? spaceFor(kind, data) : current.space;
   return { ...current, data, space, fieldEdits, editorId: edit.by, isFromBeforeRestore: false };
 }
 
 function store(row: RecordRow, change: Change, batch: Batch): PushResult {
-  if (row.space === 'shared' && fileIdsOf(row).some((id) => !batch.fileOwners.has(id))) {
+  if (row.space === 'shared' && hiddenFileIdsOf(row, batch).length > 0) {
     return rejected(row.id, 'file_not_shared', 'One of its photos is no longer yours to share');
   }
   const isAsSent =

@@ -6,6 +6,7 @@ import type { AnyObjectSchema } from 'yup';
 import { useAccount } from '../contexts/AccountContext';
 import type { Transaction } from '../services/store/Database';
 import { Draft } from '../services/store/Draft';
+import { retireEndedDrafts } from '../services/upkeep/endedDrafts';
 import { useForm } from './useForm';
 import { usePendingMedia } from './usePendingMedia';
 import { useStoreQuery } from './useStoreQuery';
@@ -15,7 +16,10 @@ export function useDraft<Data extends object, Values extends object>(name: strin
   return useStoreQuery({
     key: ['draft', name, useId()],
     topics: [],
-    read: ({ database }) => Draft.open<Data, Values>(database, name),
+    async read(account) {
+      await account.database.write((transaction) => retireEndedDrafts(transaction, account));
+      return Draft.open<Data, Values>(account.database, name);
+    },
   });
 }
 

@@ -14,6 +14,7 @@ import { ListeningCodesScreen } from '../screens/book/ordering/ListeningCodesScr
 import { BookCropScreen } from '../screens/book/preview/BookCropScreen';
 import { CatchUpScreen } from '../screens/catchUp/CatchUpScreen';
 import { MemoryEditorScreen } from '../screens/editor/MemoryEditorScreen';
+import { CameAlongScreen } from '../screens/family/CameAlongScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { ChapterEditorScreen } from '../screens/memories/ChapterEditorScreen';
 import { MemoryScreen } from '../screens/memories/MemoryScreen';
@@ -77,5 +78,6 @@ export const gardenScreens = (
 
     {/* Family */}
     <Stack.Screen name="Family" component={FamilyScreen} />
+    <Stack.Screen name="CameAlong" component={CameAlongScreen} />
   </>
 );

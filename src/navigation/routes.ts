@@ -74,6 +74,7 @@ export type Routes = {
 
   // Family
   Family: undefined;
+  CameAlong: undefined;
   JoinGarden: undefined;
   DeleteAccount: undefined;
 };

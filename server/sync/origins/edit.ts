@@ -16,7 +16,7 @@ export function applyEdit(change: Change, batch: Batch): PushResult {
   const current = batch.current(change.id);
   if (!current) return createRecord(change, batch);
 
-  const refusal = refusalOf(change, current, batch.sender);
+  const refusal = refusalOf(change, current, batch.sender.userId);
   if (refusal) return refusal;
 
   // What was typed or deleted beats an import, whatever the clocks say.

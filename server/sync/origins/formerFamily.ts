@@ -1,6 +1,5 @@
 import type { ChangeData, PushResult } from '@plumlet/core/api/sync';
-import { lossesOf } from '@plumlet/core/merge/losses';
-import { problemWithData, type AnyRecord } from '@plumlet/core/records/anyRecord';
+import { problemWithData } from '@plumlet/core/records/anyRecord';
 import { rulesOf } from '@plumlet/core/records/kinds';
 
 import { keptRecord } from '../../records/formerFamily';
@@ -9,7 +8,7 @@ import type { Change } from '../Change';
 import { withoutHiddenPhotos } from '../amendChange';
 import { appliedAs } from '../verdicts';
 import { applyEdit } from './edit';
-import { applyFromBeforeRestore } from './restore';
+import { applyFromBeforeRestore, isOthersMemory } from './restore';
 
 /** It was written for a family that the sender has since left. */
 export function isFromFormerFamily(change: Change, { familyId }: Sender): boolean {
@@ -23,8 +22,8 @@ export const keptIdOf = (change: Change, userId: string) =>
 /** Stores it as private, for the sender alone. */
 export function applyFromFormerFamily(change: Change, batch: Batch): PushResult {
   // What was sent before a restore has stayed with that family, unless it left with its author.
-  if (change.resentFrom && !rulesOf(change.kind).onlyAuthorEdits)
-    return storedElsewhere(change, batch);
+  const isOwnMemory = rulesOf(change.kind).onlyAuthorEdits && !isOthersMemory(change, batch.sender);
+  if (change.resentFrom && !isOwnMemory) return storedElsewhere(change, batch);
 
   const kept = asKept(change, batch);
   const result = change.resentFrom ? applyFromBeforeRestore(kept, batch) : applyEdit(kept, batch);
@@ -32,10 +31,10 @@ export function applyFromFormerFamily(change: Change, batch: Batch): PushResult 
 }
 
 function asKept(change: Change, batch: Batch): Change {
-  const { kind, id, base } = change;
+  const { kind, base } = change;
   const keeper = { userId: batch.sender.userId, familyId: change.familyId };
   const keep = (data: ChangeData) =>
-    keptRecord({ kind, id, data: withoutOthersPhotos({ kind, data }, batch) }, keeper);
+    keptRecord({ ...change, data: withoutHiddenPhotos({ kind, data }, batch) }, keeper);
   return {
     ...change,
     ...keep(change.data),
@@ -43,15 +42,6 @@ function asKept(change: Change, batch: Batch): Change {
     space: 'personal',
     isAmended: true,
   };
-}
-
-/** The other parent's photos stay with them. Their captions may be the sender's, and join the text. */
-function withoutOthersPhotos(record: AnyRecord, batch: Batch): ChangeData {
-  const merged = withoutHiddenPhotos(record, batch);
-  if (merged === record.data) return merged;
-  const captions = lossesOf(record.kind, record.data, { base: new Map(), merged }).words;
-  const paragraphs = [merged?.text as string, ...captions.map(({ text }) => text)];
-  return { ...merged, text: paragraphs.filter(Boolean).join('\n\n') };
 }
 
 /** Has the phone drop its row, or take the present family's under that id. */

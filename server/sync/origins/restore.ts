@@ -4,11 +4,12 @@ import { rulesOf } from '@plumlet/core/records/kinds';
 
 import { asVersion, hasHadVersion } from '../../records/history';
 import type { RecordRow } from '../../records/RecordRow';
+import { withoutFiles } from '../../records/withoutFiles';
 import { baseOf } from '../baseOf';
 import type { Batch, Sender } from '../Batch';
 import type { Change } from '../Change';
 import { refusalOf } from '../refusalOf';
-import { asPrivate, withoutHiddenPhotos } from '../amendChange';
+import { asPrivate, hiddenFileIdsOf } from '../amendChange';
 import { createRecord, mergeIntoRecord, replaceRecord } from '../storeChange';
 import { stale } from '../verdicts';
 
@@ -20,17 +21,42 @@ import { stale } from '../verdicts';
 export const isFromBeforeRestore = (change: Change, batch: Batch) =>
   change.resentFrom !== null || (change.baseUpdatedAt !== null && !batch.current(change.id));
 
+/** The other parent's phone may hold the last copy of a memory. */
+export const isOthersMemory = ({ kind, resentFrom, firstAuthorId }: Change, { userId }: Sender) =>
+  resentFrom === 'shared' && rulesOf(kind).onlyAuthorEdits === true && firstAuthorId !== userId;
+
+/** It can give the memory back as it was shared, but only its author can hide or delete it. */
+export const mayBringBack = ({ data, space, firstAuthorId }: Change, sender: Sender) =>
+  sender.isAfterRestore &&
+  data !== null &&
+  space === 'shared' &&
+  sender.memberIds.some((id) => id === firstAuthorId);
+
 export function applyFromBeforeRestore(sent: Change, batch: Batch): PushResult {
   const { sender } = batch;
   const current = batch.current(sent.id);
-  const refusal = current && refusalOf(sent, current, sender);
+  const authorId = authorOf(sent, sender);
+  if (isOthersMemory(sent, sender) && !mayBringBack(sent, sender))
+    return stale(current ?? { ...sent, authorId, data: null });
+
+  const editorId = isOthersMemory(sent, sender) ? authorId : sender.userId;
+  const refusal = current && refusalOf(sent, current, editorId);
   if (refusal) return refusal;
   if (current?.withdrawn && current.authorId !== sender.userId) return stale(current);
 
-  const change = wasWithdrawnLater(sent, batch) ? asPrivate(sent) : sent;
-  const marks = restoreMarksOf(change, current, batch);
+  const whole = wasWithdrawnLater(sent, batch) ? asPrivate(sent) : sent;
+  const hiddenIds = whole.space === 'shared' ? hiddenFileIdsOf(whole, batch) : [];
+  const isWhole = hiddenIds.length === 0;
+  const change = isWhole
+    ? whole
+    : { ...whole, data: withoutFiles(whole, hiddenIds), isAmended: true };
+  // Without a photo that only the other parent can list again, it doesn't stand for their versions.
+  const marks = isWhole
+    ? restoreMarksOf(change)
+    : { restoredVersion: current?.restoredVersion ?? null, isFromBeforeRestore: false };
+
   if (!current || current.withdrawn) {
-    return createRecord(change, batch, { ...marks, authorId: authorOf(change, sender) });
+    return createRecord(change, batch, { ...marks, authorId });
   }
   if (isContainedIn(current, change)) return stale(current);
   if (current.isFromBeforeRestore) return replaceRecord(change, current, batch, marks);
@@ -40,11 +66,7 @@ export function applyFromBeforeRestore(sent: Change, batch: Batch): PushResult {
   return mergeIntoRecord(change, { current: { ...current, restoredVersion }, base }, batch);
 }
 
-function restoreMarksOf(change: Change, current: RecordRow | undefined, batch: Batch) {
-  // Without a photo that only the other parent can list again, it doesn't stand for their versions.
-  if (withoutHiddenPhotos(change, batch) !== change.data) {
-    return { restoredVersion: current?.restoredVersion ?? null, isFromBeforeRestore: false };
-  }
+function restoreMarksOf(change: Change) {
   return change.resentFrom
     ? { restoredVersion: change.updatedAt, isFromBeforeRestore: true }
     : { restoredVersion: change.baseUpdatedAt, isFromBeforeRestore: false };
@@ -65,8 +87,9 @@ function isContainedIn(current: RecordRow, change: Change): boolean {
   return hasHadVersion(current, asVersion(change));
 }
 
-/** Either parent can bring back an entry that the other began. */
-function authorOf({ kind, space, firstAuthorId }: Change, { userId, memberIds }: Sender) {
-  if (space === 'personal' || rulesOf(kind).onlyAuthorEdits) return userId;
-  return memberIds.find((id) => id === firstAuthorId) ?? null;
+/** Either parent can bring back a record that the other began. */
+function authorOf(change: Change, sender: Sender): string | null {
+  const isOwnMemory = rulesOf(change.kind).onlyAuthorEdits && !isOthersMemory(change, sender);
+  if (change.space === 'personal' || isOwnMemory) return sender.userId;
+  return sender.memberIds.find((id) => id === change.firstAuthorId) ?? null;
 }

@@ -9,6 +9,7 @@ import { InstantField } from '../../components/DateFields';
 import { FormScreen } from '../../components/FormScreen';
 import { KeptCopyNotice } from '../../components/KeptCopyNotice';
 import { MeasurementField } from '../../components/MeasurementField';
+import { PrivateSwitch } from '../../components/PrivateSwitch';
 import { Segments } from '../../components/Segments';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
@@ -104,17 +105,7 @@ function CareEditor({ entry, day }: { entry: StoredRecord<'careEntry'> | null; d
       )}
 
       <TextField label="Note" multiline {...form.textField('note')} />
-      {isOwn && (
-        <Card padding="rows">
-          <SwitchRow
-            icon="lock-closed-outline"
-            tint="pink"
-            title="Private"
-            detail="Only you can see it"
-            {...form.field('private')}
-          />
-        </Card>
-      )}
+      {isOwn && <PrivateSwitch {...form.field('private')} />}
     </FormScreen>
   );
 }

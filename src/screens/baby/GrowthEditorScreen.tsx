@@ -13,6 +13,7 @@ import { AppText } from '../../components/AppText';
 import { DayField } from '../../components/DateFields';
 import { FormScreen } from '../../components/FormScreen';
 import { MeasurementField } from '../../components/MeasurementField';
+import { PrivateSwitch } from '../../components/PrivateSwitch';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useEntryEditor } from '../../hooks/useEntryEditor';
 import type { ScreenProps } from '../../navigation/routes';
@@ -52,12 +53,13 @@ function GrowthEditor({ entry }: { entry: StoredRecord<'growthEntry'> | null }) 
       weightG: measurementInput('babyWeightG', data?.weightG, units),
       lengthCm: measurementInput('lengthCm', data?.lengthCm, units),
       headCm: measurementInput('headCm', data?.headCm, units),
+      private: data?.private ?? false,
     }),
     toData({ date, ...typed }) {
       const weightG = storedValue(typed.weightG);
       const lengthCm = storedValue(typed.lengthCm);
       const headCm = storedValue(typed.headCm);
-      return { date, weightG, lengthCm, headCm };
+      return { date, weightG, lengthCm, headCm, private: typed.private };
     },
     onSaved: () => navigation.goBack(),
   });
@@ -71,6 +73,7 @@ function GrowthEditor({ entry }: { entry: StoredRecord<'growthEntry'> | null }) 
       <AppText variant="caption">
         Any one of the three is enough. The head is measured all the way around.
       </AppText>
+      {entry?.data.private && <PrivateSwitch {...form.field('private')} />}
     </FormScreen>
   );
 }

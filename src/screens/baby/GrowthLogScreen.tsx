@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { AppList } from '../../components/AppList';
 import { Button } from '../../components/Button';
 import { factLine, rejectionText } from '../../components/entries/byline';
+import { EntryMarks } from '../../components/entries/EntryMarks';
 import { summarizeGrowth } from '../../components/entries/summarizeGrowth';
 import { Loaded } from '../../components/Loaded';
 import { Row } from '../../components/Row';
@@ -54,6 +55,13 @@ function GrowthRow({ entry }: { entry: StoredRecord<'growthEntry'> }) {
     ? rejectionText(entry.rejection)
     : factLine(friendlyDate(date, today), ageLabel(dates, date));
   return (
-    <Row icon={icon} tint={tint} title={title} detail={detail} onPress={() => open(navigation)} />
+    <Row
+      icon={icon}
+      tint={tint}
+      title={title}
+      detail={detail}
+      trailing={entry.data.private ? <EntryMarks isPrivate /> : undefined}
+      onPress={() => open(navigation)}
+    />
   );
 }

@@ -29,7 +29,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     onSubmit: ({ password }) => session.deleteAccount(password),
   });
   const kept: Fact = isOwner
-    ? ['heart-outline', 'The memories they added, as private ones']
+    ? ['heart-outline', 'All that they wrote and logged, as private']
     : ['heart-outline', 'The garden, with its care logs, growth and the birth story'];
 
   return (

@@ -31,7 +31,7 @@ export function JoinGardenScreen() {
       {family && (
         <Notice tint="yellow" icon="lock-closed-outline">
           Their garden takes the place of the one you started. What you wrote stays with you as
-          private, and you can share any memory afterwards.
+          private, and you can share it all in one step afterwards.
         </Notice>
       )}
       <TextField

@@ -2,6 +2,7 @@ import { FamilyBar } from '../../components/FamilyBar';
 import { Screen } from '../../components/Screen';
 import { useFamily } from '../../contexts/FamilyContext';
 import { CareCard } from '../baby/CareCard';
+import { FamilyNews } from './FamilyNews';
 import { GardenCard } from './GardenCard';
 import { Lately } from './Lately';
 import { QuickTiles } from './QuickTiles';
@@ -11,6 +12,7 @@ export function GardenScreen() {
   return (
     <Screen bar={<FamilyBar />}>
       <GardenCard />
+      <FamilyNews />
       {stage === 'baby' && <CareCard />}
       <QuickTiles />
       <Lately />

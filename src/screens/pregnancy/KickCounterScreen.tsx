@@ -2,6 +2,7 @@ import { kickSessionText, startText } from '@plumlet/core/pregnancy/wording';
 import { useState } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
+import { EntryMarks } from '../../components/entries/EntryMarks';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -55,6 +56,7 @@ export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
               detail: startText(session.data.start, today),
               icon: 'footsteps-outline',
               tint: 'pink',
+              trailing: session.data.private ? <EntryMarks isPrivate /> : undefined,
               onPress: () => setEditingId(session.id),
             })}
             onEndReached={log.readMore}

@@ -2,6 +2,7 @@ import { kickSessionInputSchema, spanInput, storedSpan } from '@plumlet/core/pre
 
 import { InstantField } from '../../components/DateFields';
 import { FormSheet } from '../../components/FormSheet';
+import { PrivateSwitch } from '../../components/PrivateSwitch';
 import { TextField } from '../../components/TextField';
 import { useEntryEditor } from '../../hooks/useEntryEditor';
 import type { StoredRecord } from '../../services/store/storedRecord';
@@ -18,9 +19,14 @@ export function KickSessionSheet({ session, onClose }: Props) {
     schema: kickSessionInputSchema,
     toValues: (data = session.data) => ({
       kicks: String(data.kicks),
+      private: data.private ?? false,
       ...spanInput(data, 'minutes'),
     }),
-    toData: ({ kicks, ...span }) => ({ kicks: Number(kicks), ...storedSpan(span) }),
+    toData: (values) => ({
+      kicks: Number(values.kicks),
+      private: values.private,
+      ...storedSpan(values),
+    }),
     onSaved: onClose,
   });
 
@@ -29,6 +35,7 @@ export function KickSessionSheet({ session, onClose }: Props) {
       <TextField label="Kicks" inputMode="numeric" {...form.textField('kicks')} />
       <InstantField label="Start" {...form.field('start')} />
       <TextField label="Length in minutes" inputMode="numeric" {...form.textField('length')} />
+      {session.data.private && <PrivateSwitch {...form.field('private')} />}
     </FormSheet>
   );
 }

@@ -1,14 +1,15 @@
 import type { Family } from '@plumlet/core/api/sync';
 
 import type { Account } from '../session/account';
-import { membership } from '../store/membership';
+import { departedPartner, membership } from '../store/membership';
 
 /** The owner removes the partner, or the partner leaves. */
-export function endPartnership(account: Account) {
-  return changeFamily(account, {
+export async function endPartnership(account: Account) {
+  await changeFamily(account, {
     request: () => account.api.delete('/family/partner'),
     isDone: (family) => family?.members.length !== 2,
   });
+  await account.database.write((transaction) => departedPartner.clear(transaction));
 }
 
 interface FamilyChange {

@@ -6,7 +6,7 @@ import { childWrite } from '../journal/child';
 import { Problem } from '../problemText';
 import type { Account } from '../session/account';
 import type { Transaction } from '../store/Database';
-import { followBirthDate } from '../store/followBirthDate';
+import { followBirthDate } from '../upkeep/followBirthDate';
 import { readRecord } from '../store/RecordStore';
 
 /** The story's day becomes the birth date if the parent changed it, or if there is none yet. */

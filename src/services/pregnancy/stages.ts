@@ -10,7 +10,7 @@ import type { Pregnancy } from '@plumlet/core/records/family';
 
 import { childWrite } from '../journal/child';
 import type { Account } from '../session/account';
-import { followBirthDate } from '../store/followBirthDate';
+import { followBirthDate } from '../upkeep/followBirthDate';
 import type { Write } from '../store/RecordStore';
 
 /** Both parents may have entered the same pregnancy before their phones synced. */

@@ -3,6 +3,7 @@ import { updatedDraft, type FormMapping, type FormState } from '@plumlet/core/me
 
 import { Observable } from '../Observable';
 import type { Database, Transaction } from './Database';
+import { readDraftScope, type DraftScope } from './draftScope';
 import { PhoneValue } from './PhoneValue';
 
 /** Starts the name of every draft among the phone's values. */
@@ -13,6 +14,8 @@ interface Contents<Data, Values> extends FormState<Data | null, Values> {
   mediaIds: string[];
 }
 
+export type DraftContents<Data, Values> = Contents<Data, Values> & { scope: DraftScope };
+
 /** A form's unsaved values, written to the phone on every change. */
 export class Draft<Data extends object, Values extends object> {
   readonly state = new Observable<'empty' | 'kept' | 'failed'>('empty');
@@ -21,14 +24,16 @@ export class Draft<Data extends object, Values extends object> {
 
   private constructor(
     private readonly database: Database,
-    private readonly stored: PhoneValue<Contents<Data, Values>>,
+    private readonly stored: PhoneValue<DraftContents<Data, Values>>,
+    private readonly scope: DraftScope,
     /** What an earlier visit left. */
     readonly restored: Contents<Data, Values> | null,
   ) {}
 
   static async open<Data extends object, Values extends object>(database: Database, name: string) {
-    const stored = new PhoneValue<Contents<Data, Values>>(DRAFT_PREFIX + name);
-    return new Draft(database, stored, await stored.read(database));
+    const stored = new PhoneValue<DraftContents<Data, Values>>(DRAFT_PREFIX + name);
+    const { present } = await readDraftScope(database);
+    return new Draft(database, stored, present, await stored.read(database));
   }
 
   /** What a form opens with, given the record as it is now. Null if no draft was left. */
@@ -48,7 +53,7 @@ export class Draft<Data extends object, Values extends object> {
       await this.database.write(async (transaction) => {
         if (!isWanted()) return;
         await (contents
-          ? this.stored.write(transaction, contents)
+          ? this.stored.write(transaction, { ...contents, scope: this.scope })
           : this.stored.clear(transaction));
         transaction.announce('drafts');
       });

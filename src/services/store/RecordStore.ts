@@ -3,6 +3,7 @@ import type { Day } from '@plumlet/core/calendar/days';
 import { fieldsOf, isSameData } from '@plumlet/core/merge/fields';
 import { mergeEdit } from '@plumlet/core/merge/mergeEdit';
 import { problemWithRecord, spaceFor } from '@plumlet/core/records/anyRecord';
+import type { AnyData } from '@plumlet/core/records/KindRules';
 import type { Kind, RecordData } from '@plumlet/core/records/kinds';
 
 import { Problem } from '../problemText';
@@ -81,7 +82,7 @@ export class RecordStore {
     const row = await readRow(transaction, id);
     const current = fromJson(row?.data);
     const base = write.base ?? current ?? {};
-    const data: ChangeData = write.data && { ...base, ...write.data };
+    const data: ChangeData = write.data && withoutStaleMark({ ...base, ...write.data });
     const problem = problemWithRecord(kind, id, data);
     if (problem) throw new Problem(problem);
     if (current && !row?.rejection && isSameData(kind, base, data)) return;
@@ -129,6 +130,10 @@ const UPSERT = `
   ON CONFLICT DO UPDATE SET
     space = excluded.space, updated_at = excluded.updated_at, happened_at = excluded.happened_at,
     entry_type = excluded.entry_type, data = excluded.data, rejection = NULL`;
+
+/** An entry that came along and has been shared is like any other, should it turn private again. */
+const withoutStaleMark = (data: AnyData) =>
+  data.private ? data : { ...data, cameAlong: undefined };
 
 /** An edit is always later than the version that it replaces, even on a phone whose clock is behind. */
 function stampAfter(previous: string | undefined, now: number): string {

@@ -14,3 +14,8 @@ export interface Membership {
 }
 
 export const membership = new PhoneValue<Membership>('membership');
+
+/** A partner whose going the parent has yet to be told of. */
+export const departedPartner = new PhoneValue<{ name: string; familyId: string }>(
+  'departedPartner',
+);

@@ -3,7 +3,6 @@ import type { MediaLibrary, MediaParts } from '../media/MediaLibrary';
 import { fetchWantedThumbnails } from '../media/thumbnails';
 import type { UploadQueue } from '../media/UploadQueue';
 import { Observable } from '../Observable';
-import { followBirthDate } from '../store/followBirthDate';
 import type { RecordStore } from '../store/RecordStore';
 import { queueMissingFiles } from './offerFiles';
 import { pullChanges } from './pullChanges';
@@ -88,12 +87,9 @@ export class Sync {
   }
 
   private async pushAndPull(): Promise<void> {
-    const { database, api, records } = this.parts;
-    await pushChanges(database, api);
+    await pushChanges(this.parts.database, this.parts.api);
     const { startedAfresh } = await pullChanges(this.parts);
-    if (startedAfresh) return this.pushAndPull();
-    // One parent may have begun the story while the other corrected the date.
-    await database.write((transaction) => followBirthDate(transaction, records));
+    if (startedAfresh) await this.pushAndPull();
   }
 }
 

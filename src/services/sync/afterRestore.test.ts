@@ -282,3 +282,70 @@ it('gives an account newer than the backup its garden again when its phone creat
 
   expect(await textsOn(await newcomer.addPartner())).toEqual(['Our first day']);
 });
+
+describe('a memory newer than the backup, whose author’s phone is lost', () => {
+  let id, photo;
+  beforeEach(async () => {
+    await server.backUp();
+    photo = await owner.addPhoto();
+    id = await aSyncedMemory(owner, { text: 'The last copy', mediaIds: [photo.id] });
+    await partner.sync();
+    await partner.account.media.uriOf(photo.id, 'photo');
+  });
+
+  async function restoreWithPartnersPhone() {
+    await server.restore();
+    await signInAgain(partner);
+    return owner.anotherPhone();
+  }
+
+  it('comes back from the other parent’s phone as its author’s', async () => {
+    const newPhone = await restoreWithPartnersPhone();
+
+    expect(await newPhone.account.records.get('memory', id)).toMatchObject({
+      authorId: newPhone.account.userId,
+      data: { text: 'The last copy' },
+    });
+  });
+
+  it('comes back with its photo', async () => {
+    const newPhone = await restoreWithPartnersPhone();
+
+    expect(newPhone.mediaFiles()).toEqual([`${photo.id}.thumb.jpg`]);
+  });
+
+  it('takes that photo along when its author then makes it private', async () => {
+    const newPhone = await restoreWithPartnersPhone();
+
+    await edit(newPhone, id, { private: true });
+    await newPhone.sync();
+
+    await expect(partner.account.api.get(`/media/${photo.id}`)).rejects.toThrow('couldn’t find');
+  });
+
+  it.each([
+    ['made private', () => edit(owner, id, { private: true })],
+    ['deleted', () => edit(owner, id, { deletedAt: new Date().toISOString() })],
+    ['deleted for good', () => owner.save('memory', null, id)],
+  ])('stays away from the other parent if it was %s', async (_, withdraw) => {
+    await withdraw();
+    await owner.sync();
+
+    await restoreWithPartnersPhone();
+
+    expect(await partner.all('memory')).toEqual([]);
+  });
+});
+
+it('doesn’t let the owner’s phone share again a memory that left with a returning partner', async () => {
+  await server.backUp();
+  await aSyncedMemory(partner);
+  await owner.sync();
+  await endPartnership(partner.account);
+  await partner.join(await owner.anotherPhone());
+
+  await server.restore();
+  await signInAgain(owner);
+
+  expect(await owner.all('memory')).toEqual([]);
+});

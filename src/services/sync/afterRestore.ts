@@ -6,29 +6,19 @@ import { membership } from '../store/membership';
 import type { OutboxRow } from '../store/outbox';
 import { fromJson } from '../store/recordRow';
 import { noteFilesToOffer } from './offerFiles';
+import { pullProgress } from './pullProgress';
 
-interface Resending {
-  userId: string;
-  editId: string;
-  /** Part-way through a pull, a tombstone may stand for a record that has only moved. */
-  trustsTombstones: boolean;
-}
-
-/** Queues what this phone can give back to a server that was restored from a backup. */
-export async function queueOwnRows(transaction: Transaction, resending: Resending) {
-  const { userId, editId, trustsTombstones } = resending;
+/** Queues all that this phone has, for a server that was restored from a backup. */
+export async function queueRowsAgain(transaction: Transaction, editId: string) {
   const held = await transaction.query<{ id: string }>('SELECT file_id AS id FROM file_holders');
   await noteFilesToOffer(transaction, held);
   await queueVersionsUnderEdits(transaction, editId);
 
   const isSent = 'id NOT IN (SELECT record_id FROM outbox)';
-  // Only its author can send a memory. The pull brings back those that the server has.
-  await transaction.query(
-    `DELETE FROM records WHERE ${isSent} AND kind = 'memory' AND author_id IS NOT ?`,
-    [userId],
-  );
-  if (!trustsTombstones)
+  // Part-way through a pull, a tombstone may stand for a record that has only moved.
+  if ((await pullProgress.read(transaction))?.hasMore) {
     await transaction.query(`DELETE FROM records WHERE ${isSent} AND data IS NULL`);
+  }
   await transaction.query(
     `INSERT INTO outbox (record_id, edit_id, resent_from, family_id, updated_at, synced_at, data)
      SELECT id, ?, space, ?, updated_at, updated_at, data FROM records WHERE ${isSent}`,

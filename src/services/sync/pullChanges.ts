@@ -3,14 +3,17 @@ import { ALL_KINDS } from '@plumlet/core/records/kinds';
 
 import type { Api } from '../api/client';
 import type { Database, Transaction } from '../store/Database';
-import { membership } from '../store/membership';
-import { queueOwnRows } from './afterRestore';
+import { departedPartner, membership, type Membership } from '../store/membership';
+import type { RecordStore } from '../store/RecordStore';
+import { afterPull } from '../upkeep/afterPull';
+import { queueRowsAgain } from './afterRestore';
 import { forgetFormerFamily } from './formerFamily';
 import { pullProgress } from './pullProgress';
 import { storeServerRows } from './serverRows';
 
 interface Parts {
   database: Database;
+  records: RecordStore;
   api: Api;
   newId: () => string;
 }
@@ -19,12 +22,13 @@ interface Parts {
  * Fetches pages until the phone has everything. Each page commits together with its cursor. A
  * restore or a change of family starts the journal afresh, and may leave more to push.
  */
-export async function pullChanges({ database, api, newId }: Parts) {
+export async function pullChanges(parts: Parts) {
+  const { database, api } = parts;
   let [hasMore, startedAfresh] = [true, false];
   while (hasMore) {
     const params = { since: (await pullProgress.read(database))?.cursor };
     const { data: page } = await api.get<PullReply>('/sync/pull', { params });
-    if (await database.write((transaction) => storePage(transaction, page, newId()))) {
+    if (await database.write((transaction) => storePage(transaction, page, parts))) {
       startedAfresh = true;
     }
     hasMore = page.hasMore;
@@ -32,16 +36,14 @@ export async function pullChanges({ database, api, newId }: Parts) {
   return { startedAfresh };
 }
 
-async function storePage(transaction: Transaction, page: PullReply, editId: string) {
+async function storePage(transaction: Transaction, page: PullReply, parts: Parts) {
   const { user, family, parting, changes, cursor, hasMore, restored } = page;
   const known = await membership.read(transaction);
   const isSameFamily = known?.family?.id === family?.id;
 
-  if (restored) {
-    const trustsTombstones = !(await pullProgress.read(transaction))?.hasMore;
-    await queueOwnRows(transaction, { userId: user.id, editId, trustsTombstones });
-  }
-  if (!isSameFamily) await forgetFormerFamily(transaction, known?.family?.id ?? null, editId);
+  if (restored) await queueRowsAgain(transaction, parts.newId());
+  if (isSameFamily) await noteDeparture(transaction, known, page);
+  else await forgetFormerFamily(transaction, known?.family?.id ?? null, parts.newId());
 
   await storeServerRows(transaction, changes);
   await pullProgress.write(transaction, { cursor, hasMore });
@@ -50,5 +52,18 @@ async function storePage(transaction: Transaction, page: PullReply, editId: stri
 
   const startedAfresh = restored || !isSameFamily;
   if (startedAfresh) transaction.announce(...ALL_KINDS);
+  if (!hasMore && (startedAfresh || changes.length > 0)) await afterPull(transaction, parts);
   return startedAfresh;
+}
+
+async function noteDeparture(
+  transaction: Transaction,
+  known: Membership | null,
+  { family }: PullReply,
+) {
+  const gone = known?.family?.members.find(
+    ({ id }) => !family?.members.some((each) => each.id === id),
+  );
+  if (gone && family)
+    await departedPartner.write(transaction, { name: gone.displayName, familyId: family.id });
 }

@@ -4,6 +4,7 @@ import type { MemoryValues } from '@plumlet/core/writing/memoryValues';
 import type { Account } from '../session/account';
 import type { Draft } from '../store/Draft';
 import { openMemoryDraft, readMemoryDrafts, type MemoryDraft } from '../store/memoryDrafts';
+import { retireEndedDrafts } from '../upkeep/endedDrafts';
 
 /** What the editor starts from. */
 export interface OpenedMemory {
@@ -17,6 +18,7 @@ export interface OpenedMemory {
 /** Opens whatever has this id: a saved memory, a draft, both, or neither yet. */
 export async function openMemory(account: Account, id: string): Promise<OpenedMemory> {
   const { database, records } = account;
+  await database.write((transaction) => retireEndedDrafts(transaction, account));
   const record = await records.get('memory', id);
   return {
     id,

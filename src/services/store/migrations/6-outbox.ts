@@ -75,6 +75,8 @@ const recordsTable = `
     WHERE kind = 'memory' AND data ->> 'deletedAt' IS NOT NULL;
   CREATE INDEX kept_copies ON records (data ->> 'keptFromId')
     WHERE kind = 'memory' AND data ->> 'keptFromId' IS NOT NULL;
+  CREATE INDEX came_along ON records (happened_at, id)
+    WHERE space = 'personal' AND entry_type IS NOT NULL AND data ->> 'cameAlong';
   CREATE INDEX care_by_instant ON records (data ->> 'kind', unixepoch(happened_at), updated_at)
     WHERE kind = 'careEntry';
   CREATE INDEX bottles_by_instant ON records (unixepoch(happened_at), updated_at)
@@ -98,6 +100,29 @@ const recordsTable = `
     DELETE FROM stories WHERE id = old.id;
   END;`;
 
+// A birth story's draft is from a former family if it edits a story that isn't here, or if it
+// wasn't made from the one that is and the user has closed a garden of their own.
+const draftScopes = `
+  UPDATE phone_values AS draft SET value = json_set(value, '$.scope', json_object(
+    'familyId', (
+      SELECT value ->> '$.family.id' FROM phone_values WHERE name = 'membership' AND NOT (
+        draft.name = 'draft:birthStory' AND iif(
+          EXISTS (SELECT 1 FROM records WHERE id = 'birthStory'),
+          draft.value ->> '$.values.madeFrom' IS NOT (SELECT updated_at FROM records WHERE id = 'birthStory')
+            AND EXISTS (SELECT 1 FROM records WHERE kind IN ('child', 'pregnancy') AND space = 'personal'),
+          draft.value ->> '$.values.madeFrom' IS NOT NULL
+        )
+      )
+    ),
+    'pregnancyId', (
+      SELECT id FROM records
+      WHERE kind = 'pregnancy' AND space = 'shared' AND data IS NOT NULL
+        AND coalesce(data ->> 'endedOn', '9') >= substr(draft.value ->> '$.values.bornAt', 1, 10)
+      ORDER BY data ->> 'dueDate' LIMIT 1
+    )
+  ))
+  WHERE name GLOB 'draft:*';`;
+
 // A draft now holds the record that it began from. One that is no longer on the phone counts as none.
 const draftBases = `
   UPDATE phone_values SET value = json_set(
@@ -111,4 +136,4 @@ const draftBases = `
   WHERE name GLOB 'draft:*';
   DELETE FROM phone_values WHERE name GLOB 'tiedStamp:*';`;
 
-export const outbox = outboxTable + firstChild + recordsTable + draftBases;
+export const outbox = outboxTable + firstChild + recordsTable + draftScopes + draftBases;

@@ -140,9 +140,11 @@ export class World {
   }
 
   /** False for the family's records on the phone of a partner who may be removed at any time. */
-  staysWith(userId, { kind, space }) {
+  staysWith(userId, { kind, space, authorId }) {
+    // The other parent's memory may leave with them, or be made private.
+    if (kind === 'memory') return authorId === userId;
     const mayBeRemoved = this.hasPartings && userId !== this.phones[0].userId;
-    return !mayBeRemoved || kind === 'memory' || space === 'personal';
+    return !mayBeRemoved || space === 'personal';
   }
 
   /** Of one field's edits, those whose latest must show in this user's record. */

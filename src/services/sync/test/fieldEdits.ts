@@ -47,6 +47,8 @@ const toggled = (itemOf = (id) => id) =>
 const minutesAfter = (instant, minutes) =>
   new Date(Date.parse(instant) + minutes * 60_000).toISOString();
 
+const privacy = { private: flipped, cameAlong: null };
+
 const times = {
   start(_name, { end }, { world }) {
     const start = minutesAfter(START, world.dice.below(60));
@@ -91,7 +93,7 @@ export const FIELD_EDITS = {
     greeting: words,
     signOff: words,
     chapterId: oneOf([null, 'birth', 'month-1', 'month-2']),
-    private: flipped,
+    ...privacy,
     special: flipped,
     occurredAt: setTo((world) => `${someDay(world)}T12:00:00+01:00`),
     deletedAt: setTo((_world, deletedAt) => (deletedAt ? null : START)),
@@ -127,17 +129,17 @@ export const FIELD_EDITS = {
     ml: (_name, _data, { world }) =>
       careOf('feed', { feedType: 'bottle', ml: 1 + world.dice.below(400) }),
     note: words,
-    private: flipped,
+    ...privacy,
   },
   growthEntry: {
     date: day,
     weightG: between(2000, 9000),
     lengthCm: between(40, 90),
     headCm: between(30, 50),
-    private: flipped,
+    ...privacy,
   },
-  kickSession: { ...times, kicks: between(0, 999), private: flipped },
-  contraction: { ...times, private: flipped },
+  kickSession: { ...times, kicks: between(0, 999), ...privacy },
+  contraction: { ...times, ...privacy },
   cycleDay: {
     date: null,
     source: null,

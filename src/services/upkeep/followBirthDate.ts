@@ -1,8 +1,8 @@
 import { dayOf, type Day, type Instant } from '@plumlet/core/calendar/days';
 import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
-import type { Transaction } from './Database';
-import { readRecord, type RecordStore } from './RecordStore';
+import type { Transaction } from '../store/Database';
+import { readRecord, type RecordStore } from '../store/RecordStore';
 
 const onDay = (instant: Instant, day: Day) => instant.replace(dayOf(instant), day);
 

@@ -1,0 +1,43 @@
+import { keyOfItem } from '@plumlet/core/merge/fields';
+import { fileIdsOf } from '@plumlet/core/records/anyRecord';
+
+import type { Transaction } from '../database/transactions';
+import type { RecordRow } from './RecordRow';
+import { selectRows, writeRows } from './recordRows';
+import type { Member } from './spaces';
+import { lastEditOf } from './fieldEdits';
+import { editedByServer } from './versions';
+import { withoutFiles } from './withoutFiles';
+
+/**
+ * A memory that leaves the family's space takes its author's files along, even out of a record in
+ * which the other parent has listed them.
+ */
+export async function withdrawFiles(
+  transaction: Transaction,
+  { userId, familyId }: Member,
+  leaving: RecordRow[],
+) {
+  const fileIds = leaving.flatMap(fileIdsOf);
+  if (fileIds.length === 0) return;
+  const { rows: listings } = await transaction.query<{ recordId: string; fileId: string }>(
+    `SELECT record_id AS "recordId", file_id AS "fileId" FROM record_files JOIN files ON id = file_id
+     WHERE space_id = $1 AND file_id = ANY($2) AND owner_id = $3`,
+    [familyId, fileIds, userId],
+  );
+  if (listings.length === 0) return;
+
+  const recordIds = listings.map(({ recordId }) => recordId);
+  const holders = await selectRows(transaction, 'space_id = $1 AND id = ANY($2)', [
+    familyId,
+    recordIds,
+  ]);
+  const edited = holders.flatMap((row) => {
+    const borrowedIds = listings
+      .filter(({ recordId }) => recordId === row.id)
+      .map(({ fileId }) => fileId)
+      .filter((id) => lastEditOf(row, keyOfItem('mediaIds', id)).by !== userId);
+    return borrowedIds.length > 0 ? editedByServer(row, withoutFiles(row, borrowedIds)) : [];
+  });
+  await writeRows(transaction, { personal: userId, shared: familyId }, edited);
+}

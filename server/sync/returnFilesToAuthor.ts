@@ -1,0 +1,19 @@
+import { fileIdsOf } from '@plumlet/core/records/anyRecord';
+
+import type { Transaction } from '../database/transactions';
+import type { Batch } from './Batch';
+
+/** The files of a memory that the other parent brings back are its author's, whoever uploads them. */
+export async function returnFilesToAuthor(transaction: Transaction, batch: Batch) {
+  const { userId } = batch.sender;
+  const broughtBack = batch
+    .changedRows()
+    .filter(({ kind, authorId }) => kind === 'memory' && authorId !== userId);
+  const [first] = broughtBack;
+  if (!first) return;
+  await transaction.query(
+    `UPDATE files SET owner_id = $3, is_lost = true
+     WHERE id = ANY($1) AND owner_id = $2 AND stored_at IS NULL`,
+    [broughtBack.flatMap(fileIdsOf), userId, first.authorId],
+  );
+}

@@ -1,0 +1,84 @@
+import { countOf } from '@plumlet/core/calendar/wording';
+import { StyleSheet, View } from 'react-native';
+
+import { AppList } from '../../components/AppList';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { EntryRow } from '../../components/entries/EntryRow';
+import { Loaded } from '../../components/Loaded';
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
+import { TopBar } from '../../components/TopBar';
+import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useAction } from '../../hooks/useAction';
+import { useInfiniteRecords } from '../../hooks/useInfiniteRecords';
+import type { ScreenProps } from '../../navigation/routes';
+import { decideOnCameAlong, readCameAlong } from '../../services/family/cameAlong';
+import { TIMELINE_KINDS, TIMELINE_PAGE_SIZE } from '../../services/journal/timeline';
+import { space } from '../../styles/tokens';
+import { useCameAlongCount } from './useCameAlongCount';
+
+/** What turned private when the parent changed gardens, to share or keep in one step. */
+export function CameAlongScreen({ navigation }: ScreenProps<'CameAlong'>) {
+  const account = useAccount();
+  const { family, user } = useFamily();
+  const showSnackbar = useSnackbar();
+  const count = useCameAlongCount() ?? 0;
+  const entries = useInfiniteRecords({
+    key: ['cameAlong'],
+    topics: TIMELINE_KINDS,
+    firstBatchSize: TIMELINE_PAGE_SIZE,
+    read: ({ database }, range) => readCameAlong(database, range),
+  });
+  const decision = useAction(async (isShared: boolean) => {
+    await decideOnCameAlong(account, { isShared });
+    showSnackbar(isShared ? 'Shared with the garden' : 'Kept private');
+    navigation.goBack();
+  });
+
+  const other = family?.members.find(({ id }) => id !== user.id);
+  const footer = count > 0 && (
+    <>
+      <ProblemNotice problem={decision.problem} />
+      <Button
+        label={other ? `Share all with ${other.displayName}` : 'Share all with this garden'}
+        busy={decision.isBusy}
+        onPress={() => decision.run(true)}
+      />
+      <Button tone="quiet" label="Keep all private" onPress={() => decision.run(false)} />
+    </>
+  );
+  const heading = count > 0 && (
+    <View style={styles.heading}>
+      <ScreenHeading
+        eyebrow="From your earlier garden"
+        title={`${countOf(count, 'entry', 'entries')} came along`}
+      >
+        Only you can see them for now. What you had made private yourself stays private either way.
+      </ScreenHeading>
+    </View>
+  );
+  return (
+    <Screen bar={<TopBar title="What came along" />} scrolls={false} footer={footer}>
+      <Loaded query={entries}>
+        {(data) => (
+          <AppList
+            data={data}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <EntryRow entry={item} />}
+            onEndReached={entries.readMore}
+            ListHeaderComponent={heading || null}
+            ListEmptyComponent={
+              <EmptyState icon="leaf-outline" message="Nothing is waiting here." />
+            }
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingVertical: space.lg } });

@@ -1,0 +1,26 @@
+import { screen } from '@testing-library/react-native';
+
+import { AppPhone, tap } from '../../../e2e/support/AppPhone';
+import { endPartnership } from '../../services/family/changeFamily';
+
+it('tells the owner that the partner has left', async () => {
+  const owner = await new AppPhone().startGarden();
+  await endPartnership((await owner.addPartner('Robin')).account);
+
+  await owner.open();
+
+  expect(await screen.findByText(/^Robin has left the garden/)).toBeOnTheScreen();
+});
+
+it('leads someone who has joined to sharing what came along', async () => {
+  const joiner = await new AppPhone().startGarden();
+  await joiner.save('growthEntry', { date: '2026-04-14', weightG: 4400 });
+  await joiner.join(await new AppPhone().startGarden());
+  await joiner.open();
+
+  await tap('See what came along');
+  await tap('Share all with Sam');
+
+  await screen.findByText('Shared with the garden');
+  expect(await joiner.all('growthEntry')).toMatchObject([{ private: false }]);
+});

@@ -1,0 +1,83 @@
+import { now, type Instant } from '@plumlet/core/calendar/days';
+import { wordsIn } from '@plumlet/core/merge/losses';
+import { sentencesAddedTo } from '@plumlet/core/merge/sentences';
+import type { AnyData } from '@plumlet/core/records/KindRules';
+import type { Photo } from '@plumlet/core/records/memory';
+
+import type { Transaction } from '../store/Database';
+import { DRAFT_PREFIX, type DraftContents } from '../store/Draft';
+import { readDraftScope } from '../store/draftScope';
+import { PhoneValue } from '../store/PhoneValue';
+import type { RecordStore } from '../store/RecordStore';
+
+type AnyDraft = DraftContents<AnyData, AnyData>;
+
+export interface Writer {
+  records: RecordStore;
+  newId: () => string;
+}
+
+/** When a draft's family or pregnancy has ended, only what its writer added survives, privately. */
+export async function retireEndedDrafts(transaction: Transaction, writer: Writer) {
+  const drafts = await transaction.query<{ name: string; value: string }>(
+    `SELECT name, value FROM phone_values WHERE name GLOB '${DRAFT_PREFIX}*'`,
+  );
+  if (drafts.length === 0) return;
+  const { present, hasFamilyEnded, hasPregnancyEnded } = await readDraftScope(transaction);
+
+  for (const { name, value } of drafts) {
+    const [stored, draft] = [new PhoneValue<AnyDraft>(name), JSON.parse(value) as AnyDraft];
+    const kind = kindOfDraft(name);
+    const hasEnded =
+      hasFamilyEnded(draft.scope) || (kind === 'birthStory' && hasPregnancyEnded(draft.scope));
+    if (!hasEnded) continue;
+
+    if (kind === 'memory') {
+      const values = { ...draft.values, private: true };
+      await stored.write(transaction, { ...draft, values, scope: present });
+    } else {
+      await keepOwnPart(transaction, writer, kind, draft);
+      await stored.clear(transaction);
+    }
+    transaction.announce('drafts');
+  }
+}
+
+function kindOfDraft(name: string) {
+  if (name === `${DRAFT_PREFIX}birthStory`) return 'birthStory';
+  return name.startsWith(`${DRAFT_PREFIX}memory:`) ? 'memory' : 'chapterDetails';
+}
+
+async function keepOwnPart(
+  transaction: Transaction,
+  { records, newId }: Writer,
+  kind: 'birthStory' | 'chapterDetails',
+  { base, values }: AnyDraft,
+) {
+  const earlierWords = wordsIn(kind, base);
+  const text = [...wordsIn(kind, values)]
+    .map(([key, words]) => sentencesAddedTo(earlierWords.get(key) ?? '', words))
+    .filter(Boolean)
+    .join('\n\n');
+  // A photo that was added to a draft has never left this phone.
+  const onlyHere = await transaction.query<{ id: string }>('SELECT id FROM uploads');
+  const photos = ((values.photos ?? []) as Photo[]).filter(({ id }) =>
+    onlyHere.some((file) => file.id === id),
+  );
+  if (!text && photos.length === 0) return;
+
+  await records.saveIn(transaction, {
+    kind: 'memory',
+    id: newId(),
+    data: {
+      type: photos.length > 0 ? 'photo' : 'moment',
+      title: 'From a draft',
+      text,
+      photos,
+      mediaIds: photos.map(({ id }) => id),
+      occurredAt: (values.bornAt as Instant | undefined) ?? now(),
+      private: true,
+      special: false,
+    },
+  });
+}

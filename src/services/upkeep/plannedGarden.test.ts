@@ -1,0 +1,49 @@
+import { testServer } from '../../../server/test/testServer';
+import { createInvite } from '../family/invites';
+import { readFamilyProfile } from '../journal/familyProfile';
+import { startGarden } from '../journal/startGarden';
+import { losingReplies, offline, online, onlyFor, TestPhone } from '../test/TestPhone';
+
+const server = testServer();
+
+const BORN = { stage: 'baby', date: '2026-03-14', babyName: 'Otto' };
+const PREGNANT = { stage: 'pregnant', date: '2026-10-01', babyName: '' };
+
+let phone;
+beforeEach(async () => {
+  phone = await new TestPhone(server.url).register();
+});
+
+async function failToPlant(network) {
+  phone.network = network;
+  await expect(startGarden(phone.account, BORN)).rejects.toThrow();
+  phone.network = online;
+}
+
+it('keeps nothing of a try that failed', async () => {
+  await failToPlant(onlyFor('/sync/pull', offline));
+
+  await startGarden(phone.account, PREGNANT);
+
+  expect(await readFamilyProfile(phone.account)).toMatchObject({ stage: 'pregnant', babyName: '' });
+});
+
+it('plants the answers at the next sync when only the reply was lost', async () => {
+  await failToPlant(onlyFor('/family', losingReplies));
+
+  await phone.sync();
+
+  expect((await readFamilyProfile(phone.account)).stage).toBe('baby');
+});
+
+it('leaves the inviter’s garden alone after a join whose reply was lost', async () => {
+  const inviter = await new TestPhone(server.url).startGarden({ ...PREGNANT, babyName: 'Juno' });
+  await phone.account.api.post('/invites/redeem', await createInvite(inviter.account));
+
+  await startGarden(phone.account, BORN);
+
+  expect(await readFamilyProfile(phone.account)).toMatchObject({
+    stage: 'pregnant',
+    babyName: 'Juno',
+  });
+});
