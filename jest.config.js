@@ -7,10 +7,12 @@ const ES_MODULES = '@noble|linebreak|unicode-trie|unicode-properties|fontkit|bro
 const NATIVE_MODULES =
   '@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|@shopify';
 
-// These hold no Flow and no worklets, so SWC can take them, many times faster than Babel.
-const PLAIN_CODE = `/node_modules/(react-native-(paper|svg)|@react-navigation|@shopify|${ES_MODULES})/.*\\.[jt]sx?$`;
-
 const allPackagesBut = (names) => `/node_modules/(?!(.*/node_modules/)?(${names}))`;
+
+const WITH_BACKEND = {
+  globalSetup: '<rootDir>/e2e/support/startBackend.ts',
+  globalTeardown: '<rootDir>/e2e/support/stopBackend.ts',
+};
 
 const onNode = (displayName, testMatch) => ({
   displayName,
@@ -26,13 +28,10 @@ const onPhone = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: inRoot(testMatch),
-  transform: {
-    [PLAIN_CODE]: ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }],
-  },
+  transform: { '\\.[jt]sx?$': ['<rootDir>/e2e/support/phoneTransformer.js', { platform }] },
   resolver: 'react-native-worklets/jest/resolver',
-  globalSetup: '<rootDir>/e2e/support/startBackend.ts',
-  globalTeardown: '<rootDir>/e2e/support/stopBackend.ts',
-  setupFilesAfterEnv: ['<rootDir>/e2e/support/nativeLibraries.ts'],
+  ...WITH_BACKEND,
+  setupFilesAfterEnv: inRoot(['e2e/support/nativeLibraries.ts', 'e2e/support/lighterScreens.tsx']),
   moduleNameMapper: {
     // The preset would pick the build for XMLHttpRequest, which Node lacks.
     '^axios$': require.resolve('axios'),
@@ -51,8 +50,8 @@ module.exports = {
   workerIdleMemoryLimit: '1.5GB',
   projects: [
     onNode('core', ['core/**/*.test.ts']),
-    onNode('server', ['server/**/*.test.ts']),
-    onNode('services', ['{src,dev}/**/*.test.ts']),
+    { ...onNode('server', ['server/**/*.test.ts']), ...WITH_BACKEND },
+    { ...onNode('services', ['{src,dev}/**/*.test.ts']), ...WITH_BACKEND },
     onNode('build', ['{e2e/build,modules,plugins}/**/*.test.ts']),
     onPhone('ios', ['{src,dev,e2e}/**/!(*.android).test.tsx']),
     onPhone('android', [

@@ -45,6 +45,13 @@ export async function createDatabaseIfMissing(url: string) {
   }
 }
 
+/** For tests: a copy whose commits don't wait for the disk. Nobody may be connected to the template. */
+export async function cloneDatabase(templateUrl: string, url: string) {
+  const [postgres, name] = [databaseUrlFor('postgres'), quotedNameIn(url)];
+  await runOn(postgres, `CREATE DATABASE ${name} TEMPLATE ${quotedNameIn(templateUrl)}`);
+  await runOn(postgres, `ALTER DATABASE ${name} SET synchronous_commit = off`);
+}
+
 export async function dropDatabase(url: string) {
   // WITH (FORCE) would also try to end a passing autovacuum, which an ordinary role may not.
   await runOn(

@@ -6,13 +6,22 @@ import path from 'node:path';
 import { removeFolder } from '../../server/files/removeFolder';
 import type { Settings } from '../../server/settings';
 import { startServer, type RunningServer, type StartOptions } from '../../server/startServer';
-import { createDatabaseIfMissing, databaseUrlFor, dropDatabase } from './databases';
+import { cloneDatabase, createDatabaseIfMissing, databaseUrlFor, dropDatabase } from './databases';
 import { startMailCatcher, type CaughtMail } from './mailCatcher';
 
-/** An empty database, a media folder and a mail catcher, with the settings that name them. */
-export async function throwawaySurroundings(overrides: Partial<Settings> = {}) {
+interface Options extends StartOptions {
+  /** A database to copy, in place of an empty one. */
+  templateUrl?: string;
+}
+
+/** A database, a media folder and a mail catcher, with the settings that name them. */
+export async function throwawaySurroundings(
+  overrides: Partial<Settings> = {},
+  templateUrl?: string,
+) {
   const databaseUrl = databaseUrlFor(`plumlet_throwaway_${randomBytes(6).toString('hex')}`);
-  await createDatabaseIfMissing(databaseUrl);
+  if (templateUrl) await cloneDatabase(templateUrl, databaseUrl);
+  else await createDatabaseIfMissing(databaseUrl);
   const mediaDir = await mkdtemp(path.join(tmpdir(), 'plumlet-media-'));
   const mail: CaughtMail[] = [];
   const catcher = await startMailCatcher((message) => mail.push(message));
@@ -35,9 +44,9 @@ export async function throwawaySurroundings(overrides: Partial<Settings> = {}) {
 /** The real server on loopback, with a database and a media folder that go when it stops. */
 export async function startThrowawayServer(
   overrides: Partial<Settings> = {},
-  options: StartOptions = {},
+  { templateUrl, ...options }: Options = {},
 ): Promise<RunningServer & { mail: CaughtMail[] }> {
-  const { settings, mail, remove } = await throwawaySurroundings(overrides);
+  const { settings, mail, remove } = await throwawaySurroundings(overrides, templateUrl);
   const server = await startServer(settings, { log: { level: 'error' }, ...options });
 
   async function stop() {

@@ -5,6 +5,8 @@ import { offline } from '../../src/services/test/TestPhone';
 import { tap, type } from '../support/AppPhone';
 import { inUnits } from '../support/inUnits';
 
+jest.unmock('react-native-svg');
+
 async function logBottle(ml) {
   await tap('Bottle');
   await type('Amount in ml', ml);

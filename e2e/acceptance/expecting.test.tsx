@@ -4,7 +4,9 @@ import { aCycleDay, aMemory } from '@plumlet/core/test/builders';
 import { screen } from '@testing-library/react-native';
 
 import { tap, type } from '../support/AppPhone';
-import { openFromLog, pregnantPhone, tryingPhone } from '../support/expecting';
+import { pregnantPhone, tryingPhone } from '../support/expecting';
+
+jest.unmock('react-native-svg');
 
 afterEach(() => jest.useRealTimers());
 
@@ -25,6 +27,12 @@ function holdClockAt(now) {
   });
 }
 
+async function launchAndOpenLogRow(phone, row) {
+  await phone.open();
+  await tap('Log', 'tab');
+  await tap(row);
+}
+
 it('acceptance 2: three periods 30 days apart put the fertile window on days 11–17', async () => {
   const phone = await tryingPhone();
   for (const daysAgo of [63, 33, 3]) {
@@ -32,29 +40,49 @@ it('acceptance 2: three periods 30 days apart put the fertile window on days 11�
     await phone.save('cycleDay', aCycleDay({ date }), cycleDayId(date));
   }
 
-  await openFromLog(phone, /Cycle log/);
+  await launchAndOpenLogRow(phone, /Cycle log/);
 
   expect(await screen.findByText(/a cycle of 30 days.*\(days 11–17\)/)).toBeOnTheScreen();
   expect(screen.getByText(/not birth control/)).toBeOnTheScreen();
 });
 
-it('acceptance 3: a partner finds no cycle data in the Timeline, and no cycle log', async () => {
-  const owner = await tryingPhone(plusDays(today(), -3));
-  await owner.save('memory', aMemory({ title: 'We decided' }));
-  const partner = await (await owner.addPartner()).open();
+describe('acceptance 3: the partner of someone who logs her cycle', () => {
+  const CYCLE_WORDS = /cycle|period|flow|fertile/i;
+  let partner;
 
-  await tap('Timeline', 'tab');
-  await screen.findByText('We decided');
-  expect(screen.queryByText(/cycle|period|flow|fertile/i)).toBeNull();
+  beforeEach(async () => {
+    const owner = await tryingPhone(plusDays(today(), -3));
+    await owner.save('memory', aMemory({ title: 'We decided' }));
+    partner = await owner.addPartner();
+  });
 
-  await tap('Log', 'tab');
-  await screen.findByText('We’re expecting');
-  expect(screen.queryByText(/cycle|period|flow|fertile/i)).toBeNull();
-  expect(await partner.all('cycleDay')).toEqual([]);
+  it('finds no cycle data in the Timeline', async () => {
+    await partner.open();
+
+    await tap('Timeline', 'tab');
+
+    await screen.findByText('We decided');
+    expect(screen.queryByText(CYCLE_WORDS)).toBeNull();
+  });
+
+  it('is offered no cycle log', async () => {
+    await partner.open();
+
+    await tap('Log', 'tab');
+
+    await screen.findByText('We’re expecting');
+    expect(screen.queryByText(CYCLE_WORDS)).toBeNull();
+  });
+
+  it('has no cycle day on their phone', async () => {
+    await partner.sync();
+
+    expect(await partner.all('cycleDay')).toEqual([]);
+  });
 });
 
 it('acceptance 6: three contractions show their durations, intervals and averages', async () => {
-  await openFromLog(await pregnantPhone(2), /Contraction timer/);
+  await launchAndOpenLogRow(await pregnantPhone(2), /Contraction timer/);
   const began = Date.now();
 
   for (const [start, end] of [
@@ -79,7 +107,7 @@ it('acceptance 6: three contractions show their durations, intervals and average
 
 it('acceptance 7: saving the birth story brings the baby stage, and fruit', async () => {
   const phone = await pregnantPhone(2);
-  await openFromLog(phone, /Contraction timer/);
+  await launchAndOpenLogRow(phone, /Contraction timer/);
 
   await tap('Baby is here');
   await type('The story', 'You came with the first birds.');

@@ -5,6 +5,8 @@ import { Client } from 'pg';
 import { createInvite } from '../../src/services/family/invites';
 import { AppPhone, tap, type } from '../support/AppPhone';
 
+jest.unmock('react-native-svg');
+
 async function makeSevenDaysOlder(code) {
   const database = new Client({ connectionString: process.env.TEST_DATABASE_URL });
   await database.connect();

@@ -4,6 +4,8 @@ import { screen } from '@testing-library/react-native';
 
 import { AppPhone, pick, tap, type } from '../support/AppPhone';
 
+jest.unmock('react-native-svg');
+
 const LEAVES = 'A young plum tree full of leaves';
 
 it('acceptance 1: a due date 100 days ahead shows week 26 and the leaves', async () => {

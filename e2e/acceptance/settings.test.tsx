@@ -7,22 +7,33 @@ import { jsonIn, namesIn, unzip } from '../../server/export/test/unzip';
 import { collectNotifications } from '../../src/services/notifications/collectNotifications';
 import { AppPhone, tap } from '../support/AppPhone';
 
-it('acceptance 9: the partner gets one notification of a special memory, and never sees a private one', async () => {
-  const owner = await new AppPhone().startGarden();
-  const partner = await owner.addPartner();
-  const { notifications } = partner.hardware;
-  await collectNotifications(partner.account.api, notifications);
+jest.unmock('react-native-svg');
 
-  await owner.save('memory', aMemory({ title: 'Just for me', special: true, private: true }));
-  const id = await owner.save('memory', aMemory({ title: 'First smile', special: true }));
-  await owner.sync();
-  await partner.open();
+describe('acceptance 9: of two special memories, one of them private, the partner', () => {
+  let notifications, sharedId;
 
-  await screen.findByText('First smile');
-  await waitFor(() => expect(notifications.shown).toMatchObject([{ memoryIds: [id] }]), {
-    timeout: 30_000,
+  beforeEach(async () => {
+    const owner = await new AppPhone().startGarden();
+    const partner = await owner.addPartner();
+    ({ notifications } = partner.hardware);
+    await collectNotifications(partner.account.api, notifications);
+
+    await owner.save('memory', aMemory({ title: 'Just for me', special: true, private: true }));
+    sharedId = await owner.save('memory', aMemory({ title: 'First smile', special: true }));
+    await owner.sync();
+    await partner.open();
+    await screen.findByText('First smile');
   });
-  expect(screen.queryByText('Just for me')).toBeNull();
+
+  it('gets one notification', async () => {
+    await waitFor(() => expect(notifications.shown).toMatchObject([{ memoryIds: [sharedId] }]), {
+      timeout: 30_000,
+    });
+  });
+
+  it('never sees the private one', () => {
+    expect(screen.queryByText('Just for me')).toBeNull();
+  });
 });
 
 it('acceptance 10: Export all offers the share sheet a zip of JSON and media', async () => {

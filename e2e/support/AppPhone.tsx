@@ -1,3 +1,4 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { act, cleanupAsync, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { parse } from 'date-fns/parse';
 import { TextInput } from 'react-native';
@@ -12,6 +13,7 @@ import { privacyStandIns } from '../../src/services/test/privacyStandIns';
 import { online, TestPhone } from '../../src/services/test/TestPhone';
 import { Playback } from '../../src/services/voice/Playback';
 import { aPrinter, CheckoutView } from './bookStandIns';
+import { InitialRoute } from './InitialRoute';
 
 function DatePicker({ mode, value, onPick }) {
   const pick = (text) => onPick(parse(text, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm', value));
@@ -62,7 +64,7 @@ export class AppPhone extends TestPhone {
       },
       clear: async () => {},
     },
-    SheetTextInput: TextInput,
+    SheetTextInput: BottomSheetTextInput,
     voiceInbox: new VoiceInboxInMemory(),
     textSharing: {
       share: async (message) => void this.sentText.push(message),
@@ -75,11 +77,24 @@ export class AppPhone extends TestPhone {
   }
 
   /** Launches the app. Called again, it kills the app that is running and launches afresh. */
-  async open() {
+  async open(route) {
     await cleanupAsync();
     const services = { ...this.services, ...this.hardware };
-    await renderAsync(<App services={{ ...services, session: new Session(services) }} />);
+    await renderAsync(
+      <InitialRoute value={route}>
+        <App services={{ ...services, session: new Session(services) }} />
+      </InitialRoute>,
+    );
     return this;
+  }
+
+  /** Launches with only this screen mounted, over what the test has saved. Nothing lies behind it. */
+  openScreen(name, params) {
+    return this.open({ name, params });
+  }
+
+  openTab(screen) {
+    return this.openScreen('Tabs', { screen });
   }
 
   async reconnect() {

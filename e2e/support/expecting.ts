@@ -13,9 +13,8 @@ export const tryingPhone = (lastPeriod = null) =>
 export const pregnantPhone = (daysToGo = 100) =>
   metricPhone({ stage: 'pregnant', date: plusDays(today(), daysToGo) });
 
-/** Launches the app and opens one row of the Log tab. */
+/** Launches on the Log tab, and opens one of its rows. */
 export async function openFromLog(phone, row) {
-  await phone.open();
-  await tap('Log', 'tab');
+  await phone.openTab('Log');
   await tap(row);
 }

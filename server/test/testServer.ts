@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { startThrowawayServer } from '../../dev/server/throwawayServer';
 import { Caller } from './Caller';
 
 export const PASSWORD = 'plum blossom 2026';
@@ -34,11 +33,18 @@ export function serverWithPeople() {
   return server;
 }
 
-/** Runs the real server for one test file. */
+/** The real server that the whole run shares. It suits a file that only calls the HTTP API. */
+export const sharedServer = () =>
+  Object.assign(serverWithPeople(), { url: process.env.TEST_API_URL });
+
+/** Runs the real server for a file that needs its own settings, database, mail or jobs. */
 export function testServer(settings = {}, options = {}) {
   const server = serverWithPeople();
   beforeAll(async () => {
-    Object.assign(server, await startThrowawayServer(settings, options));
+    // Imported here, so that files on the shared server don't load a second one.
+    const { startThrowawayServer } = await import('../../dev/server/throwawayServer');
+    const templateUrl = process.env.TEST_TEMPLATE_URL;
+    Object.assign(server, await startThrowawayServer(settings, { templateUrl, ...options }));
   });
   afterAll(() => server.stop());
   return server;

@@ -13,8 +13,7 @@ beforeEach(async () => {
 });
 
 async function openSettings() {
-  await phone.open();
-  await tap('Settings', 'tab');
+  await phone.openTab('Settings');
 }
 
 async function failThreeUploads() {

@@ -76,9 +76,7 @@ describe('with a memory that is only on this phone', () => {
   });
 
   it('warns with a count before signing out', async () => {
-    await phone.open();
-
-    await tap('Settings', 'tab');
+    await phone.openTab('Settings');
     await tap('Sign out');
 
     expect(await screen.findByText('1 item is only on this phone')).toBeOnTheScreen();

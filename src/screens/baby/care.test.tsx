@@ -99,8 +99,7 @@ describe('an entry’s form', () => {
   }
 
   async function addSleep(endDay) {
-    await phone.open();
-    await tap('Log', 'tab');
+    await phone.openTab('Log');
     await tap(/Baby log/);
     await tap('Add an entry');
     await tap('Sleep', 'radio');

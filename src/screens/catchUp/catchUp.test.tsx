@@ -8,9 +8,7 @@ const onMarch = (day, file = {}) => ({ taken: `2026:03:${day} 10:00:00`, ...file
 async function reviewing(...library) {
   const phone = await new AppPhone().startGarden();
   phone.library = library;
-  await phone.open();
-  await tap('Memories', 'tab');
-  await tap(/Bring in earlier photos/);
+  await phone.openScreen('CatchUp');
   await tap('Choose photos');
   return phone;
 }
@@ -22,6 +20,15 @@ async function add(phone) {
 }
 
 const daysOf = (memories) => memories.map(({ occurredAt }) => occurredAt.slice(0, 10));
+
+it('opens from the Memories tab', async () => {
+  const phone = await new AppPhone().startGarden();
+  await phone.openTab('Memories');
+
+  await tap(/Bring in earlier photos/);
+
+  expect(await screen.findByRole('button', { name: 'Choose photos' })).toBeOnTheScreen();
+});
 
 it('shows each day under its chapter before anything is added', async () => {
   await reviewing(onMarch(14), onMarch(23), onMarch(23));

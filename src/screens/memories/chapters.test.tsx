@@ -9,8 +9,7 @@ beforeEach(async () => {
 });
 
 async function openChapter(title) {
-  await phone.open();
-  await tap('Memories', 'tab');
+  await phone.openTab('Memories');
   await tap(new RegExp(title));
 }
 
@@ -23,9 +22,7 @@ it('shows a memory on the day where it happened, whatever the reader’s time zo
 });
 
 it('gives an empty chapter no count of nothing', async () => {
-  await phone.open();
-
-  await tap('Memories', 'tab');
+  await phone.openTab('Memories');
 
   expect(await screen.findByText('Getting to know you')).toBeOnTheScreen();
   expect(screen.queryByText(/\b0 memories/)).toBeNull();
@@ -90,8 +87,7 @@ it('explains a chapter that went away while it was open', async () => {
 
 it('finds a memory as its words are typed, and shows where', async () => {
   await phone.save('memory', aMemory({ title: 'Visitors', text: 'Then Zoë came by.' }));
-  await phone.open();
-  await tap('Memories', 'tab');
+  await phone.openTab('Memories');
   await tap('Search your memories');
 
   await type('Search your memories', 'zoe');

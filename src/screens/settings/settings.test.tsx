@@ -8,8 +8,7 @@ import { offline } from '../../services/test/TestPhone';
 const anOwner = () => new AppPhone().startGarden();
 
 async function inSettings(phone) {
-  await phone.open();
-  await tap('Settings', 'tab');
+  await phone.openTab('Settings');
   return phone;
 }
 

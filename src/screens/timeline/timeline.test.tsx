@@ -10,8 +10,7 @@ beforeEach(async () => {
     'memory',
     aMemory({ title: 'A smile', private: true, occurredAt: '2026-04-20T09:00:00+02:00' }),
   );
-  await phone.open();
-  await tap('Timeline', 'tab');
+  await phone.openTab('Timeline');
   await screen.findByText('A smile');
 });
 

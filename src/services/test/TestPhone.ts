@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { globalAgent } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -21,6 +22,9 @@ afterEach(async () => {
   }
 });
 
+// Otherwise the next test file would inherit this one's open connections to the shared server.
+afterAll(() => globalAgent.destroy());
+
 /** Networks for `phone.network`. Each takes the request, and a function that really sends it. */
 export const online = (_request, send) => send();
 export const offline = (request) =>
@@ -31,6 +35,16 @@ export const answering = (status) => (request) =>
 export const onlyFor = (route, network) => (request, send) =>
   request.url === route ? network(request, send) : send();
 
+/** No test cuts the power, so a commit needn't wait for the disk. */
+const withoutDiskWaits = (databases) => ({
+  ...databases,
+  async open(...details) {
+    const connection = await databases.open(...details);
+    await connection.execute('PRAGMA synchronous = OFF');
+    return connection;
+  },
+});
+
 /** The app's real store and sync, on real SQLite, with a network that a test can break. */
 export class TestPhone {
   network = online;
@@ -39,7 +53,8 @@ export class TestPhone {
 
   constructor(apiUrl) {
     const adapter = (request) => this.network(request, () => sendOverHttp(request));
-    this.services = nodeServices(apiUrl, this.folder, adapter);
+    const services = nodeServices(apiUrl, this.folder, adapter);
+    this.services = { ...services, databases: withoutDiskWaits(services.databases) };
     this.session = new Session(this.services);
     phones.push(this);
   }

@@ -14,6 +14,15 @@ async function openPageOfSoftPhoto(phone) {
   await tap(/^One photo may print soft/);
 }
 
+it('opens from the Memories tab', async () => {
+  const phone = await aPhoneWith({});
+  await phone.openTab('Memories');
+
+  await tap(/^Your keepsake book/);
+
+  expect(await screen.findByText('The cover · swipe to open')).toBeOnTheScreen();
+});
+
 it('opens a finished book offline, and says how many of its pages are ruled', async () => {
   const phone = await aPhoneWith({});
   phone.network = offline;

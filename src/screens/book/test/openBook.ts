@@ -1,7 +1,7 @@
 import { aMemory } from '@plumlet/core/test/builders';
 import { screen } from '@testing-library/react-native';
 
-import { AppPhone, tap } from '../../../../e2e/support/AppPhone';
+import { AppPhone } from '../../../../e2e/support/AppPhone';
 
 export async function aPhoneWith(...memories) {
   const phone = await new AppPhone().startGarden();
@@ -17,9 +17,7 @@ export async function savePhotoMemory(phone, size = { width: 4032, height: 3024 
 }
 
 export async function openBook(phone) {
-  await phone.open();
-  await tap('Memories', 'tab');
-  await tap(/^Your keepsake book/);
+  await phone.openScreen('Book');
   await screen.findByText('The cover · swipe to open');
 }
 
