@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { VoiceInboxInMemory } from '../../../dev/voiceInbox';
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { TestPhone } from '../test/TestPhone';
 import { fileSpokenEntries } from './fileSpokenEntries';
 import { logCare, undoCare } from './logCare';
 
-const server = testServer();
+const server = sharedServer();
 
 let phone, inbox;
 beforeEach(async () => {

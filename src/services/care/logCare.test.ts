@@ -1,13 +1,13 @@
 import { aCareEntry } from '@plumlet/core/test/builders';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { deleteEntries } from '../journal/deleteEntries';
 import { TestPhone } from '../test/TestPhone';
 import { readCareOnDay } from './careOnDay';
 import { readCareStatus, readRunningTimers } from './careStatus';
 import { logCare, undoCare } from './logCare';
 
-const server = testServer();
+const server = sharedServer();
 
 let phone;
 beforeEach(async () => {

@@ -3,11 +3,11 @@ import { cycleDayId } from '@plumlet/core/records/ids';
 import { aCycleDay } from '@plumlet/core/test/builders';
 
 import { FakeHealthSource } from '../../../dev/fakeHealthSource';
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { TestPhone } from '../test/TestPhone';
 import { refreshHealthImport, startHealthImport, stopHealthImport } from './healthImport';
 
-const server = testServer();
+const server = sharedServer();
 const date = plusDays(today(), -3);
 let phone, health;
 

@@ -19,12 +19,19 @@ it.each([
   expect(await biometrics.confirmOwner('Open')).toBe(verdict);
 });
 
-it('counts its prompt as a system screen on Android, until it fails', async () => {
-  authenticateAsync.mockRejectedValue(new Error('No activity'));
+it('counts its prompt as a system screen only on Android', async () => {
+  authenticateAsync.mockResolvedValue({ success: true });
 
   const prompt = biometrics.confirmOwner('Open');
-  const during = isBehindSystemScreen();
-  await prompt.catch(() => {});
 
-  expect([during, isBehindSystemScreen()]).toEqual([Platform.OS === 'android', false]);
+  expect(isBehindSystemScreen()).toBe(Platform.OS === 'android');
+  await prompt;
+});
+
+it('stops counting a prompt that has failed as a system screen', async () => {
+  authenticateAsync.mockRejectedValue(new Error('No activity'));
+
+  await biometrics.confirmOwner('Open').catch(() => {});
+
+  expect(isBehindSystemScreen()).toBe(false);
 });

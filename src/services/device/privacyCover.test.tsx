@@ -8,11 +8,16 @@ jest.mock('expo-screen-capture', () => ({
   preventScreenCaptureAsync: jest.fn(),
 }));
 
-it('blurs the app on iOS, and secures its window on Android', async () => {
+beforeEach(() => jest.clearAllMocks());
+
+it('blurs the app only on iOS', async () => {
   await privacyCover.turnOn();
 
-  expect({
-    ios: enableAppSwitcherProtectionAsync.mock.calls.length,
-    android: preventScreenCaptureAsync.mock.calls.length,
-  }).toEqual({ ios: 0, android: 0, [Platform.OS]: 1 });
+  expect(enableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+});
+
+it('secures its window only on Android', async () => {
+  await privacyCover.turnOn();
+
+  expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

@@ -3,13 +3,13 @@ import { readFile } from 'node:fs/promises';
 import { aMemory } from '@plumlet/core/test/builders';
 
 import { jsonIn, namesIn, unzip } from '../../../server/export/test/unzip';
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { Draft } from '../store/Draft';
 import { packingIn } from '../test/privacyStandIns';
 import { answering, offline, onlyFor, TestPhone } from '../test/TestPhone';
 import { exportAll } from './exportAll';
 
-const server = testServer();
+const server = sharedServer();
 
 const aPhone = () => new TestPhone(server.url).startGarden();
 const open = async ({ uri }) => unzip(await readFile(uri));
@@ -36,7 +36,8 @@ it('syncs first, so that one zip holds everything', async () => {
 
   const { fromServer, fromPhone } = await exportFrom(phone);
 
-  expect([namesIn(await open(fromServer), 'media').length, fromPhone]).toEqual([1, []]);
+  expect(namesIn(await open(fromServer), 'media')).toHaveLength(1);
+  expect(fromPhone).toEqual([]);
 });
 
 it('packs a photo that couldn’t be uploaded', async () => {
@@ -80,7 +81,8 @@ it('still packs what is unsent when offline', async () => {
 
   const { fromServer, fromPhone } = await exportFrom(phone);
 
-  expect([fromServer, jsonIn(await open(fromPhone[0]), 'unsent').length]).toEqual([null, 1]);
+  expect(fromServer).toBeNull();
+  expect(jsonIn(await open(fromPhone[0]), 'unsent')).toHaveLength(1);
 });
 
 it('stops after the backup once it is cancelled', async () => {

@@ -2,11 +2,11 @@ import { readdirSync } from 'node:fs';
 
 import { aBirthStory, aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { answering, losingReplies, offline, online, onlyFor, TestPhone } from '../test/TestPhone';
 import { endPartnership, presentFamily } from './changeFamily';
 
-const server = testServer();
+const server = sharedServer();
 
 let owner, partner;
 beforeEach(async () => {
@@ -30,7 +30,8 @@ describe('a former partner’s phone', () => {
     await endPartnership(owner.account);
     await partner.sync();
 
-    expect([await partner.all('memory'), await partner.all('child')]).toEqual([[], []]);
+    expect(await partner.all('memory')).toEqual([]);
+    expect(await partner.all('child')).toEqual([]);
     expect(partner.mediaFiles()).toEqual([]);
   });
 

@@ -4,12 +4,12 @@ import { chapterOfMemory, chaptersOf } from '@plumlet/core/family/chapters';
 import { aBirthStory, aMemory, anyDay, bornOn, SEEDED } from '@plumlet/core/test/builders';
 import fc from 'fast-check';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { TestPhone } from '../test/TestPhone';
 import { readChapter, readCoverChoices, readShelf } from './chapterContents';
 import { readFamilyProfile } from './familyProfile';
 
-const server = testServer();
+const server = sharedServer();
 const chapters = chaptersOf(bornOn('2026-03-14'));
 const monthOne = chapters.find(({ id }) => id === 'month-1');
 

@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { termsOf } from '@plumlet/core/search/fold';
 import { aBirthStory, aMemory } from '@plumlet/core/test/builders';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { TestPhone } from '../test/TestPhone';
 import { NO_FILTERS, searchStories } from './search';
 
-const server = testServer();
+const server = sharedServer();
 
 let phone;
 beforeEach(async () => {
@@ -63,13 +63,22 @@ it('reads past a NUL or half an emoji', async () => {
   expect(await search('heron')).toEqual([id]);
 });
 
-it('forgets the words that an edit took out', async () => {
-  const id = await save({ text: 'heron' });
-  await search('heron');
+describe('after an edit', () => {
+  let id;
 
-  await phone.account.records.update('memory', id, { text: 'stork' });
+  beforeEach(async () => {
+    id = await save({ text: 'heron' });
+    await search('heron');
+    await phone.account.records.update('memory', id, { text: 'stork' });
+  });
 
-  expect([await search('heron'), await search('stork')]).toEqual([[], [id]]);
+  it('forgets the words that it took out', async () => {
+    expect(await search('heron')).toEqual([]);
+  });
+
+  it('finds the words that it put in', async () => {
+    expect(await search('stork')).toEqual([id]);
+  });
 });
 
 it('leaves out a deleted memory', async () => {

@@ -1,11 +1,11 @@
 import { cycleDayId } from '@plumlet/core/records/ids';
 import { aBirthStory, aCareEntry, aCycleDay, aMemory } from '@plumlet/core/test/builders';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { TestPhone } from '../test/TestPhone';
 import { readTimeline, readTimelineOnwards, readTypesInUse } from './timeline';
 
-const server = testServer();
+const server = sharedServer();
 
 let phone;
 beforeEach(async () => {

@@ -3,11 +3,11 @@ import { renameSync } from 'node:fs';
 import { aMemory } from '@plumlet/core/test/builders';
 
 import { nodeServices } from '../../../dev/node/nodeServices';
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { PhoneValue } from '../store/PhoneValue';
 import { answering, offline, online, onlyFor, TestPhone } from '../test/TestPhone';
 
-const server = testServer();
+const server = sharedServer();
 
 let phone, photo;
 beforeEach(async () => {

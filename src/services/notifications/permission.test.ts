@@ -1,9 +1,9 @@
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { TestNotifications } from '../test/privacyStandIns';
 import { TestPhone } from '../test/TestPhone';
 import { askPermissionOnce } from './permission';
 
-const server = testServer();
+const server = sharedServer();
 
 it('asks for permission only once', async () => {
   const { account } = await new TestPhone(server.url).register();

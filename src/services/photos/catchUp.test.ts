@@ -1,11 +1,11 @@
 import { planCatchUp } from '@plumlet/core/photos/planCatchUp';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { aLibraryPhoto, photoStandIn } from '../test/photoStandIn';
 import { TestPhone } from '../test/TestPhone';
 import { catchUp, fingerprintsInJournal } from './catchUp';
 
-const server = testServer();
+const server = sharedServer();
 
 let phone, source;
 beforeEach(async () => {

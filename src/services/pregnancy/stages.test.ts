@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { aBirthStory } from '@plumlet/core/test/builders';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { readFamilyProfile } from '../journal/familyProfile';
 import { TestPhone } from '../test/TestPhone';
 import { deleteEmptyBirthStory, saveBirthStory } from './birthStory';
@@ -14,7 +14,7 @@ import {
   tryAgain,
 } from './stages';
 
-const server = testServer();
+const server = sharedServer();
 const opened = { babyName: '', dueDate: '2026-03-20', birthDate: null };
 let phone;
 

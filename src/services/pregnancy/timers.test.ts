@@ -1,6 +1,6 @@
 import { plusDays, today, toInstant } from '@plumlet/core/calendar/days';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { TestPhone } from '../test/TestPhone';
 import {
   countKick,
@@ -10,7 +10,7 @@ import {
   stopKickSession,
 } from './timers';
 
-const server = testServer();
+const server = sharedServer();
 const secondsAgo = (seconds) => toInstant(new Date(Date.now() - seconds * 1000));
 let phone;
 

@@ -1,9 +1,9 @@
 import { aMemory } from '@plumlet/core/test/builders';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { answering, offline, TestPhone } from '../test/TestPhone';
 
-const server = testServer();
+const server = sharedServer();
 
 let phone;
 beforeEach(async () => {
@@ -54,13 +54,20 @@ it('doesn’t take a locked keychain for a missing key', async () => {
   expect(await phone.all('memory')).toHaveLength(1);
 });
 
-it('starts afresh and syncs when the database has lost its key', async () => {
-  await phone.sync();
-  await phone.services.secrets.remove(`database-key.${phone.account.userId}`);
+describe('a database that has lost its key', () => {
+  beforeEach(async () => {
+    await phone.sync();
+    await phone.services.secrets.remove(`database-key.${phone.account.userId}`);
+    await phone.restart();
+  });
 
-  await phone.restart();
-  const afterRestart = await phone.all('memory');
-  await phone.sync();
+  it('starts afresh', async () => {
+    expect(await phone.all('memory')).toEqual([]);
+  });
 
-  expect([afterRestart.length, (await phone.all('memory')).length]).toEqual([0, 1]);
+  it('fills again at the next sync', async () => {
+    await phone.sync();
+
+    expect(await phone.all('memory')).toHaveLength(1);
+  });
 });

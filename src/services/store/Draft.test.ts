@@ -1,8 +1,8 @@
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { TestPhone } from '../test/TestPhone';
 import { Draft } from './Draft';
 
-const server = testServer();
+const server = sharedServer();
 
 let phone, draft;
 beforeEach(async () => {

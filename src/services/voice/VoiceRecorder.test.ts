@@ -1,9 +1,9 @@
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { TestMicrophone } from '../test/audioStandIns';
 import { TestPhone } from '../test/TestPhone';
 import { VoiceRecorder } from './VoiceRecorder';
 
-const server = testServer();
+const server = sharedServer();
 
 let microphone, recorder;
 beforeEach(async () => {
@@ -61,7 +61,8 @@ it('draws the waveform from what it heard', async () => {
   recorder.stop();
 
   const { waveform } = (await take).recording;
-  expect([waveform.at(0), waveform.at(-1)]).toEqual([0, 1]);
+  expect(waveform.at(0)).toBe(0);
+  expect(waveform.at(-1)).toBe(1);
 });
 
 it('refuses a take that was stopped as it started', async () => {

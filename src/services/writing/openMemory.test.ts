@@ -1,13 +1,13 @@
 import { aMemory } from '@plumlet/core/test/builders';
 import { blankValues, memoryOf, valuesOf } from '@plumlet/core/writing/memoryValues';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { deleteMemory, restoreMemory } from '../journal/recentlyDeleted';
 import { TestPhone } from '../test/TestPhone';
 import { countDrafts } from '../store/memoryDrafts';
 import { openMemory, openNewMemory, openSavedMemory } from './openMemory';
 
-const server = testServer();
+const server = sharedServer();
 
 let phone;
 beforeEach(async () => {
