@@ -1,12 +1,14 @@
-const SENTENCE = /[^.!?。！？\n]+[.!?。！？]*\s*/g;
-
-const sentencesIn = (text: string): string[] => text.match(SENTENCE) ?? [];
+const SENTENCE = /([^.!?。！？\n]+)[.!?。！？]*\s*/g;
 
 /** What is left of `text` without the sentences that `earlier` had already. */
 export function sentencesAddedTo(earlier: string, text: string): string {
-  const known = new Set(sentencesIn(earlier).map((sentence) => sentence.trim()));
-  return text.replace(SENTENCE, (sentence) => (known.has(sentence.trim()) ? '' : sentence)).trim();
+  // Writing on from the end is the usual way, and may begin in mid-sentence.
+  const rest = text.startsWith(earlier) ? text.slice(earlier.length).replace(/^[.,\s]+/, '') : text;
+  const known = new Set([...earlier.matchAll(SENTENCE)].map(([, words]) => words?.trim()));
+  return rest
+    .replace(SENTENCE, (sentence, words: string) => (known.has(words.trim()) ? '' : sentence))
+    .trim();
 }
 
 export const keepsSentenceOf = (earlier: string, text: string) =>
-  sentencesAddedTo(earlier, text) !== text.trim();
+  earlier !== '' && sentencesAddedTo(earlier, text) !== text.trim();

@@ -7,6 +7,8 @@ export const cycleDayId = (date: Day) => `cycleDay:${date}`;
 
 export const chapterDetailsId = (chapterId: string) => `chapter:${chapterId}`;
 
+export const chapterIdIn = (detailsId: string) => detailsId.replace(chapterDetailsId(''), '');
+
 export function isCycleDayId(id: string, day: { date: Day } | null): boolean {
   const date = day?.date ?? id.slice(-10);
   return id === cycleDayId(date) && isDay(date);

@@ -1,5 +1,6 @@
 import { isDay } from '@plumlet/core/calendar/days';
 import { dateOf, type AnyRecord } from '@plumlet/core/records/anyRecord';
+import { chapterIdIn } from '@plumlet/core/records/ids';
 import { rulesOf } from '@plumlet/core/records/kinds';
 import { photosOf, type Memory } from '@plumlet/core/records/memory';
 
@@ -10,7 +11,10 @@ export interface Part {
 }
 
 /** A private memory that holds that part, for a parent who would otherwise lose it. */
-export function keptMemory(version: AnyRecord & { updatedAt: string }, part: Part): Memory {
+export function keptMemory(
+  version: AnyRecord & { id: string; updatedAt: string },
+  part: Part,
+): Memory {
   if (version.kind === 'memory') return copyOfMemory(version.data as Memory, part);
 
   // The rest of a shared record, a photo's caption included, may be the other parent's.
@@ -25,7 +29,7 @@ export function keptMemory(version: AnyRecord & { updatedAt: string }, part: Par
     mediaIds: photos.map(({ id }) => id),
     photos,
     occurredAt: isDay(date) ? `${date}T12:00:00Z` : date,
-    chapterId: null,
+    chapterId: version.kind === 'chapterDetails' ? chapterIdIn(version.id) : null,
     private: true,
     special: false,
   };

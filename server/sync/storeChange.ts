@@ -4,10 +4,9 @@ import { mergeEdit, WHOLE_RECORD } from '@plumlet/core/merge/mergeEdit';
 import { spaceFor } from '@plumlet/core/records/anyRecord';
 import { rulesOf } from '@plumlet/core/records/kinds';
 
-import { fieldEditsAfter } from '../records/fieldEdits';
+import { fieldEditsAfter, lastEditOf, ownEditOf } from '../records/fieldEdits';
 import { asVersion, versionsOf, withHistory } from '../records/history';
 import type { RecordRow } from '../records/RecordRow';
-import { lastEditOf, ownEditOf } from '../records/fieldEdits';
 import { firstVersion, justAfter } from '../records/versions';
 import { hiddenFileIdsOf, withoutHiddenPhotos } from './amendChange';
 import type { Batch } from './Batch';
@@ -94,9 +93,13 @@ function mergedData(change: Change, current: RecordRow, base: Fields): ChangeDat
     isUntouched(key) || change.updatedAt > lastEditOf(current, key).at;
   const merged = mergeEdit(kind, current.data, { base, data, isLater });
 
-  const revivesPrivateRecord =
-    merged && !current.data && current.space === 'personal' && spaceFor(kind, merged) === 'shared';
-  return revivesPrivateRecord ? { ...merged, private: true } : merged;
+  // A tombstone has no fields for `mergeEdit` to tell by that the record had turned private.
+  const sawDeletion =
+    current.editId === change.editId ||
+    (change.baseUpdatedAt === current.updatedAt && base.size === 0);
+  const mayHaveBeenPrivate = !current.data && current.space === 'personal' && !sawDeletion;
+  const wouldShare = merged !== null && spaceFor(kind, merged) === 'shared';
+  return mayHaveBeenPrivate && wouldShare ? { ...merged, private: true } : merged;
 }
 
 function editedRow(

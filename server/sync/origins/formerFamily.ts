@@ -8,7 +8,8 @@ import type { Change } from '../Change';
 import { withoutHiddenPhotos } from '../amendChange';
 import { appliedAs } from '../verdicts';
 import { applyEdit } from './edit';
-import { applyFromBeforeRestore, isOthersMemory } from './restore';
+import { isOthersMemory } from '../othersMemory';
+import { applyFromBeforeRestore } from './restore';
 
 /** It was written for a family that the sender has since left. */
 export function isFromFormerFamily(change: Change, { familyId }: Sender): boolean {

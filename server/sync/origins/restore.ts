@@ -8,6 +8,7 @@ import { withoutFiles } from '../../records/withoutFiles';
 import { baseOf } from '../baseOf';
 import type { Batch, Sender } from '../Batch';
 import type { Change } from '../Change';
+import { isOthersMemory, mayBringBack } from '../othersMemory';
 import { refusalOf } from '../refusalOf';
 import { asPrivate, hiddenFileIdsOf } from '../amendChange';
 import { createRecord, mergeIntoRecord, replaceRecord } from '../storeChange';
@@ -21,42 +22,27 @@ import { stale } from '../verdicts';
 export const isFromBeforeRestore = (change: Change, batch: Batch) =>
   change.resentFrom !== null || (change.baseUpdatedAt !== null && !batch.current(change.id));
 
-/** The other parent's phone may hold the last copy of a memory. */
-export const isOthersMemory = ({ kind, resentFrom, firstAuthorId }: Change, { userId }: Sender) =>
-  resentFrom === 'shared' && rulesOf(kind).onlyAuthorEdits === true && firstAuthorId !== userId;
-
-/** It can give the memory back as it was shared, but only its author can hide or delete it. */
-export const mayBringBack = ({ data, space, firstAuthorId }: Change, sender: Sender) =>
-  sender.isAfterRestore &&
-  data !== null &&
-  space === 'shared' &&
-  sender.memberIds.some((id) => id === firstAuthorId);
-
 export function applyFromBeforeRestore(sent: Change, batch: Batch): PushResult {
-  const { sender } = batch;
   const current = batch.current(sent.id);
-  const authorId = authorOf(sent, sender);
-  if (isOthersMemory(sent, sender) && !mayBringBack(sent, sender))
-    return stale(current ?? { ...sent, authorId, data: null });
-
-  const editorId = isOthersMemory(sent, sender) ? authorId : sender.userId;
-  const refusal = current && refusalOf(sent, current, editorId);
+  const refusal = refusalAfterRestore(sent, current, batch.sender);
   if (refusal) return refusal;
-  if (current?.withdrawn && current.authorId !== sender.userId) return stale(current);
 
-  const whole = wasWithdrawnLater(sent, batch) ? asPrivate(sent) : sent;
-  const hiddenIds = whole.space === 'shared' ? hiddenFileIdsOf(whole, batch) : [];
-  const isWhole = hiddenIds.length === 0;
-  const change = isWhole
-    ? whole
-    : { ...whole, data: withoutFiles(whole, hiddenIds), isAmended: true };
+  const change = wasWithdrawnLater(sent, batch) ? asPrivate(sent) : sent;
+  const hiddenIds = change.space === 'shared' ? hiddenFileIdsOf(change, batch) : [];
+  if (hiddenIds.length === 0) return storeVersion(change, restoreMarksOf(change), batch);
+
   // Without a photo that only the other parent can list again, it doesn't stand for their versions.
-  const marks = isWhole
-    ? restoreMarksOf(change)
-    : { restoredVersion: current?.restoredVersion ?? null, isFromBeforeRestore: false };
+  const partial = { ...change, data: withoutFiles(change, hiddenIds), isAmended: true };
+  const restoredVersion = current?.restoredVersion ?? null;
+  return storeVersion(partial, { restoredVersion, isFromBeforeRestore: false }, batch);
+}
 
+type RestoreMarks = Pick<RecordRow, 'restoredVersion' | 'isFromBeforeRestore'>;
+
+function storeVersion(change: Change, marks: RestoreMarks, batch: Batch): PushResult {
+  const current = batch.current(change.id);
   if (!current || current.withdrawn) {
-    return createRecord(change, batch, { ...marks, authorId });
+    return createRecord(change, batch, { ...marks, authorId: authorOf(change, batch.sender) });
   }
   if (isContainedIn(current, change)) return stale(current);
   if (current.isFromBeforeRestore) return replaceRecord(change, current, batch, marks);
@@ -66,10 +52,19 @@ export function applyFromBeforeRestore(sent: Change, batch: Batch): PushResult {
   return mergeIntoRecord(change, { current: { ...current, restoredVersion }, base }, batch);
 }
 
-function restoreMarksOf(change: Change) {
-  return change.resentFrom
+const restoreMarksOf = (change: Change): RestoreMarks =>
+  change.resentFrom
     ? { restoredVersion: change.updatedAt, isFromBeforeRestore: true }
     : { restoredVersion: change.baseUpdatedAt, isFromBeforeRestore: false };
+
+function refusalAfterRestore(change: Change, current: RecordRow | undefined, sender: Sender) {
+  const isOthers = isOthersMemory(change, sender);
+  if (isOthers && !mayBringBack(change, sender)) {
+    return stale(current ?? { ...change, authorId: change.firstAuthorId, data: null });
+  }
+  if (!current) return null;
+  if (current.withdrawn && current.authorId !== sender.userId) return stale(current);
+  return refusalOf(change, current, isOthers ? change.firstAuthorId : sender.userId);
 }
 
 /** The restore step has put back the tombstone that the record left when it turned private. */

@@ -1,12 +1,15 @@
 import { fullDate } from '@plumlet/core/calendar/wording';
+import { chapterIdIn } from '@plumlet/core/records/ids';
+import { ALL_KINDS, type Kind } from '@plumlet/core/records/kinds';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { rejectionText } from '../../components/entries/byline';
 import { KeptCopyNotice } from '../../components/KeptCopyNotice';
 import { Notice } from '../../components/Notice';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { readOriginal } from '../../services/journal/keptCopies';
 import { keptUntil } from '../../services/journal/recentlyDeleted';
 import type { StoredRecord } from '../../services/store/storedRecord';
-import { useStory } from './useStory';
 
 /** Explains a memory that was deleted, refused by the server, or kept from a crossed edit. */
 export function MemoryNotices({ record }: { record: StoredRecord<'memory'> }) {
@@ -31,16 +34,25 @@ export function MemoryNotices({ record }: { record: StoredRecord<'memory'> }) {
 
 function WhyItWasKept({ otherId }: { otherId: string }) {
   const navigation = useNavigation();
-  const other = useStory(otherId).data;
-  const openOther = () =>
-    other?.kind === 'birthStory'
-      ? navigation.navigate('BirthStory')
-      : navigation.dispatch(StackActions.push('Memory', { id: otherId }));
+  const { data: other } = useStoreQuery({
+    key: ['original', otherId],
+    topics: ALL_KINDS,
+    read: ({ database }) => readOriginal(database, otherId),
+  });
+  const waysToOpen: Partial<Record<Kind, () => void>> = {
+    memory: () => navigation.dispatch(StackActions.push('Memory', { id: otherId })),
+    birthStory: () => navigation.navigate('BirthStory'),
+    chapterDetails: () => navigation.navigate('ChapterEditor', { id: chapterIdIn(otherId) }),
+    careEntry: () => navigation.navigate('CareEditor', { id: otherId }),
+    child: () => navigation.navigate('NameAndDates'),
+    bookDraft: () => navigation.navigate('BookWords'),
+  };
+  const openOther = other && waysToOpen[other.kind];
   return (
     <Notice
       tint="violet"
       icon="copy-outline"
-      action={other ? { label: 'See the other version', onPress: openOther } : undefined}
+      action={openOther ? { label: 'See the other version', onPress: openOther } : undefined}
     >
       This was changed on two phones at once, so we kept this version too, just for you. No words
       were lost.

@@ -110,7 +110,9 @@ describe('when both parents write a chapter’s opening', () => {
   });
 
   it('keeps the last wording of the earlier one for its writer', async () => {
-    expect(await phone.all('memory')).toMatchObject([{ text: 'Nobody slept.', private: true }]);
+    expect(await phone.all('memory')).toMatchObject([
+      { text: 'Nobody slept.', private: true, chapterId: 'month-1' },
+    ]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { now, type Instant } from '@plumlet/core/calendar/days';
 import { wordsIn } from '@plumlet/core/merge/losses';
 import { sentencesAddedTo } from '@plumlet/core/merge/sentences';
+import { chapterIdIn } from '@plumlet/core/records/ids';
 import type { AnyData } from '@plumlet/core/records/KindRules';
 import type { Photo } from '@plumlet/core/records/memory';
 
@@ -36,7 +37,11 @@ export async function retireEndedDrafts(transaction: Transaction, writer: Writer
       const values = { ...draft.values, private: true };
       await stored.write(transaction, { ...draft, values, scope: present });
     } else {
-      await keepOwnPart(transaction, writer, kind, draft);
+      await keepOwnPart(transaction, writer, {
+        ...draft,
+        kind,
+        recordId: name.slice(DRAFT_PREFIX.length),
+      });
       await stored.clear(transaction);
     }
     transaction.announce('drafts');
@@ -51,8 +56,12 @@ function kindOfDraft(name: string) {
 async function keepOwnPart(
   transaction: Transaction,
   { records, newId }: Writer,
-  kind: 'birthStory' | 'chapterDetails',
-  { base, values }: AnyDraft,
+  {
+    kind,
+    recordId,
+    base,
+    values,
+  }: AnyDraft & { kind: 'birthStory' | 'chapterDetails'; recordId: string },
 ) {
   const earlierWords = wordsIn(kind, base);
   const text = [...wordsIn(kind, values)]
@@ -76,6 +85,7 @@ async function keepOwnPart(
       photos,
       mediaIds: photos.map(({ id }) => id),
       occurredAt: (values.bornAt as Instant | undefined) ?? now(),
+      chapterId: kind === 'chapterDetails' ? chapterIdIn(recordId) : null,
       private: true,
       special: false,
     },
