@@ -21,6 +21,17 @@ export interface Build {
   progress: number;
 }
 
+/** Why press files can no longer be downloaded or paid for. */
+export const LAPSE_REASONS = {
+  // The same words whichever it was, since that is its author's business.
+  memory_gone:
+    'A memory on these pages has since been made private, been deleted or left with its author.',
+  left_family: 'These pages are from a garden that you’re no longer in.',
+  files_gone: 'The files for these pages are no longer kept.',
+};
+
+export type Lapse = keyof typeof LAPSE_REASONS;
+
 export const SHOP_STATUSES = ['paid', 'printing', 'shipped', 'cancelled'] as const;
 
 /** An order only ever moves forward through these. */
@@ -40,6 +51,8 @@ export interface Order {
   createdAt: string;
   /** Set while the order can be paid for. */
   checkoutUrl: string | null;
+  /** Set if the server cancelled the order before it was paid for. */
+  lapse: Lapse | null;
 }
 
 export interface OrdersReply {

@@ -12,6 +12,12 @@ const IS_HELD_BY_ORDER = `EXISTS (
     CASE WHEN status IN ('paid', 'printing') THEN interval '180 days' ELSE interval '30 days' END
 )`;
 
+/** SQL. The row of a lapsed build stays a while to say why, but only a paid order keeps its files. */
+const BUILDS_WITH_FILES = `(
+  SELECT id FROM book_builds WHERE lapse IS NULL
+    OR EXISTS (SELECT FROM book_orders WHERE build_id = book_builds.id AND status <> 'cancelled')
+) AS builds`;
+
 /** Deletes the press files that neither their user nor an order needs any more. */
 export const clearBookFiles: Job = {
   name: 'clearBookFiles',
@@ -25,7 +31,7 @@ export const clearBookFiles: Job = {
 
     // Going by the folders also finds what a killed server or a deleted account left behind.
     for (const userId of await removeFoldersWithoutRows(storage, BOOKS_ROOT, 'users')) {
-      await removeFoldersWithoutRows(storage, userBooksFolder(userId), 'book_builds');
+      await removeFoldersWithoutRows(storage, userBooksFolder(userId), BUILDS_WITH_FILES);
     }
   },
 };
@@ -34,7 +40,7 @@ export const clearBookFiles: Job = {
 async function removeFoldersWithoutRows(
   { pool, files }: Storage,
   parent: string,
-  table: 'users' | 'book_builds',
+  table: 'users' | typeof BUILDS_WITH_FILES,
 ) {
   const ids = (await files.list(parent)).filter(isUuid);
   if (ids.length === 0) return [];

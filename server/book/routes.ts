@@ -12,10 +12,11 @@ import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
 import { withFollowUps } from '../jobs/followUps';
 import { addToLedger } from '../ledger/ledger';
-import { findBuild } from './builds/buildRows';
 import { requestBuild } from './builds/requestBuild';
 import { awaitedFileIds } from './builds/storedFiles';
+import { findUnlapsedBuild } from './lapses';
 import { familyLinks, switchLink } from './listening/links';
+import { addNewLinksToLedger } from './listening/linksInLedger';
 import { ordersOf, placeOrder } from './orders/orders';
 import { sendPressFile } from './sendPressFile';
 
@@ -29,19 +30,21 @@ export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
     ids: await asUser(pool, user.id, awaitedFileIds),
   }));
 
-  app.post('/book/builds', ({ user, body }) =>
-    requestBuild(dependencies, user.id, readInput(buildRequestSchema, body)),
-  );
+  app.post('/book/builds', async ({ user, body }) => {
+    const build = await requestBuild(dependencies, user.id, readInput(buildRequestSchema, body));
+    await addNewLinksToLedger(dependencies, user.id);
+    return build;
+  });
 
   app.get<ById>('/book/builds/:id', ({ user, params }) =>
-    findBuild(pool, { id: params.id, userId: user.id }),
+    findUnlapsedBuild(dependencies, { id: params.id, userId: user.id }),
   );
 
   app.get<{ Params: { id: string; file: string } }>(
     '/book/builds/:id/:file',
     async ({ user, params }, reply) => {
       const build = { id: params.id, userId: user.id };
-      const { status } = await findBuild(pool, build);
+      const { status } = await findUnlapsedBuild(dependencies, build);
       if (status !== 'ready') throw notFound();
       return sendPressFile(reply, files, build, params.file);
     },

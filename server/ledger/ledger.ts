@@ -1,6 +1,9 @@
+import type { ShopStatus } from '@plumlet/core/api/book';
 import type { Parting } from '@plumlet/core/api/family';
 import type { Kind } from '@plumlet/core/records/kinds';
 
+import type { LinkInLedger } from '../book/listening/linksInLedger';
+import type { OrderInLedger } from '../book/orders/ordersInLedger';
 import type { Transaction } from '../database/transactions';
 import type { FileStore } from '../files/FileStore';
 import { LEDGER_ROOT, ledgerKey } from '../files/keys';
@@ -20,6 +23,9 @@ export type LedgerEvent =
   | { type: 'withdrew'; userId: string; familyId: string; records: Withdrawal[] }
   | { type: 'deletedAccount'; userId: string }
   | { type: 'changedPassword'; userId: string }
+  | { type: 'placedOrder'; order: OrderInLedger }
+  | { type: 'advancedOrder'; orderId: string; status: ShopStatus }
+  | { type: 'madeLinks'; links: LinkInLedger[] }
   | { type: 'switchedLink'; linkId: string; isOn: boolean };
 
 export interface LedgerEntry {

@@ -1,5 +1,8 @@
 import { wasDeleted } from '../accounts/deletedAccounts';
 import { createPlaceholderUser } from '../accounts/lostAccounts';
+import { restoreLinks } from '../book/listening/linksInLedger';
+import { advanceOrder } from '../book/orders/orders';
+import { restoreOrder } from '../book/orders/ordersInLedger';
 import type { Transaction } from '../database/transactions';
 import { deleteAccount } from '../deletion/deleteAccount';
 import { familyOf, partnerOf } from '../family/families';
@@ -22,6 +25,13 @@ export async function replay(operation: Operation, event: LedgerEvent) {
       // The new one is lost, and the old one mustn't work again. An emailed code sets another.
       await transaction.query(`UPDATE users SET password_hash = '' WHERE id = $1`, [event.userId]);
       return;
+    case 'placedOrder':
+      return restoreOrder(transaction, event.order);
+    case 'advancedOrder':
+      await advanceOrder(transaction, event.orderId, event.status);
+      return;
+    case 'madeLinks':
+      return restoreLinks(transaction, event.links);
     case 'switchedLink':
       await transaction.query('UPDATE listening_links SET is_on = $2 WHERE id = $1', [
         event.linkId,

@@ -9,6 +9,7 @@ import type { Dependencies } from '../../dependencies';
 import { countTry, type RateLimit } from '../../http/rateLimits';
 import { notFound, Refusal } from '../../http/refusals';
 import { lockSpaces, type Member } from '../../records/spaces';
+import { memoriesHeldBy, noteHeldMemories } from '../lapses';
 import { linksTo, withLinks } from '../listening/links';
 import { readBookInput } from '../readBookInput';
 import { queueBuild } from './buildBook';
@@ -39,7 +40,10 @@ export async function requestBuild(
       await requireStoredFiles(transaction, fileIds);
       return linksTo(transaction, familyId, codedRecordings(volume, input));
     });
-    return findOrQueueBuild(transaction, { userId, familyId }, withLinks(volume, tokens, settings));
+    const linked = withLinks(volume, tokens, settings);
+    const build = await findOrQueueBuild(transaction, { userId, familyId }, linked);
+    await noteHeldMemories(transaction, build.id, memoriesHeldBy(volume, input));
+    return build;
   });
 }
 

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 import type { ListeningLink } from '@plumlet/core/api/book';
 import type { NeededFile } from '@plumlet/core/book/neededFiles';
@@ -11,7 +11,8 @@ import { notFound } from '../../http/refusals';
 import type { Settings } from '../../settings';
 
 const TOKEN_BYTES = 18;
-const TOKEN_PATTERN = /^[\w-]+$/;
+
+const hashOf = (token: string) => hash('sha256', token);
 
 /** SQL: the links whose memory is still shared, and still holds the recording that was printed. */
 const LIVE_LINKS = `listening_links AS links
@@ -21,7 +22,7 @@ const LIVE_LINKS = `listening_links AS links
 
 /**
  * The acting user's token for each recording, by its memory's id. A link that was switched off
- * stays off, and the new book gets a new one.
+ * stays off, and one that a restore brought back has no token, so the new book gets a new one.
  */
 export async function linksTo(
   transaction: Transaction,
@@ -40,6 +41,7 @@ async function tokenFor(transaction: Transaction, familyId: string, recording: N
   const { rows } = await transaction.query<{ token: string }>(
     `SELECT token FROM listening_links
      WHERE user_id = acting_user() AND memory_id = $1 AND recording_id = $2 AND is_on
+       AND token IS NOT NULL
      ORDER BY created_at DESC`,
     [memoryId, fileId],
   );
@@ -47,9 +49,9 @@ async function tokenFor(transaction: Transaction, familyId: string, recording: N
 
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
   await transaction.query(
-    `INSERT INTO listening_links (token, user_id, family_id, memory_id, recording_id)
-     VALUES ($1, acting_user(), $2, $3, $4)`,
-    [token, familyId, memoryId, fileId],
+    `INSERT INTO listening_links (token, token_hash, user_id, family_id, memory_id, recording_id)
+     VALUES ($1, $2, acting_user(), $3, $4, $5)`,
+    [token, hashOf(token), familyId, memoryId, fileId],
   );
   return token;
 }
@@ -92,10 +94,9 @@ export interface VoiceNote {
 
 /** What a link plays now. It is read with the rights of the user who made the link. */
 export async function voiceNoteAt(pool: Pool, token: string): Promise<VoiceNote | null> {
-  if (!TOKEN_PATTERN.test(token)) return null;
   const makers = await pool.query<{ id: string }>(
-    'SELECT user_id AS id FROM listening_links WHERE token = $1 AND is_on',
-    [token],
+    'SELECT user_id AS id FROM listening_links WHERE token_hash = $1 AND is_on',
+    [hashOf(token)],
   );
   const [maker] = makers.rows;
   if (!maker) return null;
@@ -104,8 +105,8 @@ export async function voiceNoteAt(pool: Pool, token: string): Promise<VoiceNote 
     transaction.query<VoiceNote>(
       `SELECT recording_id AS "recordingId", data ->> 'title' AS title,
          data ->> 'occurredAt' AS "occurredAt"
-       FROM ${LIVE_LINKS} WHERE token = $1`,
-      [token],
+       FROM ${LIVE_LINKS} WHERE token_hash = $1`,
+      [hashOf(token)],
     ),
   );
   return rows[0] ?? null;

@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies';
 import { readInput } from '../../http/readInput';
 import { notFound, Refusal } from '../../http/refusals';
 import { sendPressFile } from '../sendPressFile';
-import { advanceOrder, findOrder, type OrderRow } from './orders';
+import { findOrder, takeShopReport, type OrderRow } from './orders';
 import { isSignedBy } from './signatures';
 
 const statusSchema = string().label('status').oneOf(SHOP_STATUSES).required();
@@ -31,7 +31,9 @@ function toShopReply(order: OrderRow) {
 }
 
 /** The print shop's side of the hand-off in docs/print-shop.md. */
-export function shopRoutes(app: FastifyInstance, { pool, files, settings }: Dependencies) {
+export function shopRoutes(app: FastifyInstance, dependencies: Dependencies) {
+  const { files, settings } = dependencies;
+
   async function onRequest(request: FastifyRequest, reply: FastifyReply) {
     if (!settings.printShop) throw notFound();
     if (!isSignedBy(settings.printShop, request)) {
@@ -41,14 +43,14 @@ export function shopRoutes(app: FastifyInstance, { pool, files, settings }: Depe
   }
 
   app.get<{ Params: { id: string } }>('/shop/orders/:id', { onRequest }, async ({ params }) =>
-    toShopReply(await findOrder(pool, params.id)),
+    toShopReply(await findOrder(dependencies, params.id)),
   );
 
   app.get<{ Params: { id: string; file: string } }>(
     '/shop/orders/:id/:file',
     { onRequest },
     async ({ params }, reply) => {
-      const build = printableBuild(await findOrder(pool, params.id));
+      const build = printableBuild(await findOrder(dependencies, params.id));
       if (!build) throw notFound();
       return sendPressFile(reply, files, build, params.file);
     },
@@ -58,6 +60,8 @@ export function shopRoutes(app: FastifyInstance, { pool, files, settings }: Depe
     '/shop/orders/:id/status/:status',
     { onRequest },
     async ({ params }) =>
-      toShopReply(await advanceOrder(pool, params.id, readInput(statusSchema, params.status))),
+      toShopReply(
+        await takeShopReport(dependencies, params.id, readInput(statusSchema, params.status)),
+      ),
   );
 }
