@@ -2,8 +2,6 @@ import type { ShopStatus } from '@plumlet/core/api/book';
 import type { Parting } from '@plumlet/core/api/family';
 import type { Kind } from '@plumlet/core/records/kinds';
 
-import type { LinkInLedger } from '../book/listening/linksInLedger';
-import type { OrderInLedger } from '../book/orders/ordersInLedger';
 import type { Transaction } from '../database/transactions';
 import type { FileStore } from '../files/FileStore';
 import { LEDGER_ROOT, ledgerKey } from '../files/keys';
@@ -14,6 +12,30 @@ export interface Withdrawal {
   kind: Kind;
   id: string;
   updatedAt: string;
+}
+
+/** Enough to recognise a printed code, and too little to play one. */
+export interface LinkInLedger {
+  id: string;
+  tokenHash: string;
+  userId: string;
+  familyId: string;
+  memoryId: string;
+  recordingId: string;
+  isOn: boolean;
+  createdAt: string;
+}
+
+/** An order as it was placed, with the build that it holds. */
+export interface OrderInLedger {
+  id: string;
+  userId: string;
+  familyId: string;
+  buildId: string;
+  memoryIds: string[];
+  volume: number;
+  pageCount: number;
+  createdAt: string;
 }
 
 /** A change in who may see what, which a restore must not undo. It names things by id alone. */

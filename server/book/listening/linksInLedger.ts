@@ -1,18 +1,6 @@
 import type { Transaction } from '../../database/transactions';
 import { withFollowUps, type Storage } from '../../jobs/followUps';
-import { addToLedger } from '../../ledger/ledger';
-
-/** Enough to recognise a printed code, and too little to play one. */
-export interface LinkInLedger {
-  id: string;
-  tokenHash: string;
-  userId: string;
-  familyId: string;
-  memoryId: string;
-  recordingId: string;
-  isOn: boolean;
-  createdAt: string;
-}
+import { addToLedger, type LinkInLedger } from '../../ledger/ledger';
 
 /** Comes before the user hears of a build, so that no code is printed that a restore would lose. */
 export function addNewLinksToLedger(storage: Storage, userId: string) {

@@ -1,21 +1,9 @@
 import type { Transaction } from '../../database/transactions';
 import type { Operation } from '../../jobs/followUps';
-import { addToLedger } from '../../ledger/ledger';
+import { addToLedger, type OrderInLedger } from '../../ledger/ledger';
 
 /** A book's own title is a parent's text, which the ledger never holds. */
 const RESTORED_TITLE = 'Keepsake book';
-
-/** An order as it was placed, with the build that it holds. */
-export interface OrderInLedger {
-  id: string;
-  userId: string;
-  familyId: string;
-  buildId: string;
-  memoryIds: string[];
-  volume: number;
-  pageCount: number;
-  createdAt: string;
-}
 
 export async function addOrderToLedger(operation: Operation, id: string) {
   const { rows } = await operation.transaction.query<OrderInLedger>(
