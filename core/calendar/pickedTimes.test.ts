@@ -1,4 +1,4 @@
-import { onClockOf, pickedEnd } from './pickedTimes';
+import { onClockOf, overnightEnd, pickedEnd } from './pickedTimes';
 
 /** New York's clock around 1 November 2026, when 02:00 becomes 01:00 again. */
 function inNewYork(date) {
@@ -17,6 +17,12 @@ it('leaves an end before the start as it is on any other night', () => {
   const end = pickedEnd('2026-10-31T01:50:00-04:00', '2026-10-31T01:10:00-04:00', inNewYork);
 
   expect(end).toBe('2026-10-31T01:10:00-04:00');
+});
+
+it('ends a sleep from 19:30 to 06:00 on the next morning', () => {
+  const end = overnightEnd('2026-10-20T19:30:00+02:00', '2026-10-20T06:00:00+02:00');
+
+  expect(end).toBe('2026-10-21T06:00:00+02:00');
 });
 
 it('lets an entry end in the minute that it began', () => {

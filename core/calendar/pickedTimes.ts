@@ -1,6 +1,14 @@
 import { addHours } from 'date-fns/addHours';
 
-import { dayOf, millisecondsBetween, timeOf, toInstant, type Instant } from './days';
+import {
+  dayOf,
+  instantAt,
+  millisecondsBetween,
+  plusDays,
+  timeOf,
+  toInstant,
+  type Instant,
+} from './days';
 
 const OFFSET = /Z|[+-]\d\d:\d\d$/;
 
@@ -15,6 +23,15 @@ export function pickedEnd(start: Instant, picked: Instant, onLocalClock = toInst
   if (showSameTime(start, picked)) return start;
   const anHourLater = onLocalClock(addHours(picked, 1));
   return showSameTime(anHourLater, picked) ? anHourLater : picked;
+}
+
+/** An end picked for earlier on the day that a sleep began is on the next morning. */
+export function overnightEnd(start: Instant, picked: Instant): Instant {
+  const end = pickedEnd(start, picked);
+  const isEarlierThatDay = dayOf(end) === dayOf(start) && millisecondsBetween(start, end) < 0;
+  if (!isEarlierThatDay) return end;
+  const nextMorning = onClockOf(end, instantAt(plusDays(dayOf(end), 1), timeOf(end)));
+  return Date.parse(nextMorning) <= Date.now() ? nextMorning : end;
 }
 
 /** A picker answers in the phone's time zone, but a time logged elsewhere stays on that clock. */

@@ -1,5 +1,5 @@
 import { plusDays, today } from '../calendar/days';
-import { dueDay, pastDay } from './dateRules';
+import { dueDay, ongoingDueDay, pastDay } from './dateRules';
 
 const inDays = (count) => plusDays(today(), count);
 
@@ -17,4 +17,12 @@ it('takes a due date 300 days ahead', () => {
 
 it('refuses a due date 301 days ahead', () => {
   expect(dueDay().isValidSync(inDays(301))).toBe(false);
+});
+
+it('takes a due date that passed two weeks ago for a pregnancy under way', () => {
+  expect(ongoingDueDay().isValidSync(inDays(-14))).toBe(true);
+});
+
+it('says why a due date a year back can’t be that of one', () => {
+  expect(() => ongoingDueDay().validateSync(inDays(-365))).toThrow('over four weeks ago');
 });

@@ -1,9 +1,11 @@
-import { daysBetween, today } from '../calendar/days';
+import { daysBetween, plusDays, today, type Day } from '../calendar/days';
 import { day, instant } from '../records/fields';
+import { PREGNANCY_DAYS } from './pregnancyWeek';
 
 // Forms alone check these. The server doesn't refuse a record because a phone's clock is wrong.
 
 export const MAX_DAYS_TO_DUE_DATE = 300;
+const MAX_DAYS_OVERDUE = 28;
 
 export const pastDay = () =>
   day()
@@ -27,3 +29,27 @@ export const dueDay = () =>
       `Choose a due date within the next ${MAX_DAYS_TO_DUE_DATE} days`,
       (value) => !value || daysBetween(today(), value) <= MAX_DAYS_TO_DUE_DATE,
     );
+
+/** For a pregnancy that is under way. */
+export const ongoingDueDay = () =>
+  dueDay().test(
+    notBeforeDay(
+      () => plusDays(today(), -MAX_DAYS_OVERDUE),
+      'That due date is over four weeks ago. Check its year',
+    ),
+  );
+
+export const lastPeriodDay = () =>
+  pastDay().test(
+    notBeforeDay(
+      () => plusDays(today(), -MAX_DAYS_OVERDUE - PREGNANCY_DAYS),
+      'That is over 44 weeks ago. Check its year',
+    ),
+  );
+
+/** Refuses a day before the first, if there is a first. */
+export const notBeforeDay = (firstDay: () => Day | null, message: string) => ({
+  name: 'not-before',
+  message,
+  test: (value?: Day | null) => !value || value >= (firstDay() ?? value),
+});

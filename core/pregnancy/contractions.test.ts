@@ -8,11 +8,12 @@ import {
 const time = (seconds) => Date.parse('2026-03-14T01:00:00Z') + seconds * 1000;
 const at = (seconds) => new Date(time(seconds)).toISOString();
 
-/** Each span is `[start, end]` in seconds, or `[start]` while open. */
+/** Each span is `[start, end]` in seconds, or `[start]` while open. The parents take turns. */
 const timed = (...spans) =>
   timeContractions(
     spans.map(([start, end], index) => ({
       id: `c${index}`,
+      authorId: index % 2,
       data: { start: at(start), end: end === undefined ? null : at(end) },
     })),
   );
@@ -37,8 +38,8 @@ describe('when both parents time the same contraction', () => {
     expect(timed([3], [0])).toMatchObject([{ ids: ['c1', 'c0'], start: at(0), end: null }]);
   });
 
-  it('counts once, from the first start to the last stop', () => {
-    expect(timed([0, 50], [3, 55])).toMatchObject([{ start: at(0), end: at(55) }]);
+  it('counts once, as the first to start has it', () => {
+    expect(timed([0, 50], [3, 55])).toMatchObject([{ start: at(0), end: at(50) }]);
   });
 
   it('is over once either has stopped it', () => {
@@ -48,6 +49,20 @@ describe('when both parents time the same contraction', () => {
 
 it('does not let a timer that was never stopped swallow later contractions', () => {
   expect(timed([0], [300, 350]).map(({ end }) => end)).toEqual([at(350), null]);
+});
+
+it('does not let a mistyped length swallow the same parent’s later contractions', () => {
+  const records = [
+    [0, 550],
+    [20, 25],
+    [40, 45],
+  ].map(([start, end], id) => ({ id, authorId: 'Sam', data: { start: at(start), end: at(end) } }));
+
+  expect(timeContractions(records)).toHaveLength(3);
+});
+
+it('does not let one parent’s late Stop swallow the other’s later contractions', () => {
+  expect(timed([0, 550], [180, 230])).toHaveLength(2);
 });
 
 it('keeps a contraction open past midnight', () => {

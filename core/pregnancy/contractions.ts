@@ -5,8 +5,8 @@ import { durationText } from '../calendar/wording';
 import type { Contraction } from '../records/logs';
 import { firstDayOfRunningTimers } from './timers';
 
-/** A start this soon after one that is still open is the other parent timing the same contraction. */
-const SAME_CONTRACTION_MS = 2 * 60_000;
+/** The other parent's start this soon after one that is under way is of the same contraction. */
+const SAME_CONTRACTION_MS = 60_000;
 
 export interface TimedContraction {
   /** More than one when both parents timed it before their phones could sync. */
@@ -19,6 +19,7 @@ export interface TimedContraction {
 
 interface ContractionRecord {
   id: string;
+  authorId: string | null;
   data: Contraction;
 }
 
@@ -27,23 +28,33 @@ const endTime = ({ end }: Contraction) => (end ? Date.parse(end) : Number.MAX_SA
 const inTimeOrder = ({ data: a }: ContractionRecord, { data: b }: ContractionRecord) =>
   millisecondsBetween(b.start, a.start) || endTime(a) - endTime(b);
 
-const isUnderWayAt = ({ start, end }: TimedContraction, moment: Instant) =>
-  end
-    ? millisecondsBetween(moment, end) > 0
-    : millisecondsBetween(start, moment) < SAME_CONTRACTION_MS;
+function isSameContraction(
+  first: ContractionRecord,
+  { authorId, data }: ContractionRecord,
+): boolean {
+  const hasEnded = first.data.end && millisecondsBetween(first.data.end, data.start) >= 0;
+  const isSoonAfter = millisecondsBetween(first.data.start, data.start) < SAME_CONTRACTION_MS;
+  return authorId !== first.authorId && isSoonAfter && !hasEnded;
+}
 
-/** Newest first, with records that overlap counted as one contraction. */
+/** Newest first. One that both parents timed shows once, as whoever started first has it. */
 export function timeContractions(records: ContractionRecord[]): TimedContraction[] {
+  const sorted = [...records].sort(inTimeOrder);
   const timed: TimedContraction[] = [];
-  for (const { id, data } of [...records].sort(inTimeOrder)) {
-    const { start, end = null } = data;
-    const last = timed.at(-1);
-    if (last && isUnderWayAt(last, start)) {
-      last.ids.push(id);
-      if (end && (!last.end || millisecondsBetween(last.end, end) > 0)) last.end = end;
+  for (const [index, record] of sorted.entries()) {
+    const { start, end = null } = record.data;
+    const [last, previous] = [timed.at(-1), sorted[index - 1]];
+    if (last?.ids.length === 1 && previous && isSameContraction(previous, record)) {
+      last.ids.push(record.id);
+      last.end ??= end;
     } else {
       const gap = last ? millisecondsBetween(last.start, start) : Infinity;
-      timed.push({ ids: [id], start, end, intervalMs: gap < millisecondsInDay ? gap : null });
+      timed.push({
+        ids: [record.id],
+        start,
+        end,
+        intervalMs: gap < millisecondsInDay ? gap : null,
+      });
     }
   }
   return timed.reverse();

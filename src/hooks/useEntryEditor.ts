@@ -1,3 +1,4 @@
+import { isSameData } from '@plumlet/core/merge/fields';
 import { editedData } from '@plumlet/core/merge/forms';
 import type { Kind, RecordData } from '@plumlet/core/records/kinds';
 import type { FormikValues } from 'formik';
@@ -15,7 +16,7 @@ interface Options<K extends Kind, Values> {
   entry: { id: string; data: RecordData<K> } | null;
   /** For a new entry that another phone may be beginning too: its id, and what it starts as. */
   blank?: { id: string; data: RecordData<K> };
-  /** Other records that this entry stands for. They go when it is saved or deleted. */
+  /** Other records that this entry stands for. They go when it is deleted. */
   repeatIds?: string[];
   /** Written with every save, changed or not. */
   alwaysSaved?: Partial<RecordData<K>>;
@@ -44,10 +45,12 @@ export function useEntryEditor<K extends Kind, Values extends FormikValues>(
       const { id, data: base } = opened ?? { id: newId() };
       const edited = base ? editedData(base, values, { toValues, toData }) : toData(values);
       const data = { ...edited, ...options.alwaysSaved };
-      await database.write(async (transaction) => {
-        await records.saveIn(transaction, { kind, id, base, data });
-        for (const id of repeatIds) await records.saveIn(transaction, { kind, id, data: null });
-      });
+      // An untouched blank is no entry, and saving it would keep an import from filling it in.
+      if (entry || !base || !isSameData(kind, base, data)) {
+        await database.write((transaction) =>
+          records.saveIn(transaction, { kind, id, base, data }),
+        );
+      }
       options.onSaved();
     },
   });

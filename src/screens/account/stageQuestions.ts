@@ -1,4 +1,4 @@
-import { dueDay, MAX_DAYS_TO_DUE_DATE, pastDay } from '@plumlet/core/family/dateRules';
+import { ongoingDueDay, MAX_DAYS_TO_DUE_DATE, pastDay } from '@plumlet/core/family/dateRules';
 import type { Stage } from '@plumlet/core/family/stage';
 import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
 import { object, string } from 'yup';
@@ -21,7 +21,7 @@ export const STAGE_DATES = {
     label: 'Due date',
     hint: 'A best guess is fine. You can change it later.',
     daysAhead: MAX_DAYS_TO_DUE_DATE,
-    rule: dueDay(),
+    rule: ongoingDueDay(),
   },
   baby: { label: 'Birth date', hint: undefined, daysAhead: 0, rule: pastDay() },
 } satisfies Record<Stage, unknown>;

@@ -1,6 +1,5 @@
-import { millisecondsBetween, type Day, type Instant } from '@plumlet/core/calendar/days';
+import { millisecondsBetween, type Day } from '@plumlet/core/calendar/days';
 import { durationText } from '@plumlet/core/calendar/wording';
-import { pickedEnd } from '@plumlet/core/calendar/pickedTimes';
 import { isTimed } from '@plumlet/core/care/timers';
 import { useNavigation } from '@react-navigation/native';
 
@@ -18,7 +17,15 @@ import { useFamily } from '../../contexts/FamilyContext';
 import { useEntryEditor } from '../../hooks/useEntryEditor';
 import type { ScreenProps } from '../../navigation/routes';
 import type { StoredRecord } from '../../services/store/storedRecord';
-import { careEntryFrom, careSchema, careValues, hasEnd, isBottle } from './careForm';
+import {
+  careEntryFrom,
+  careSchema,
+  careValues,
+  hasEnd,
+  isBottle,
+  withEnd,
+  withStart,
+} from './careForm';
 import { OpenedEntry } from './OpenedEntry';
 
 const KINDS = [
@@ -64,8 +71,6 @@ function CareEditor({ entry, day }: { entry: StoredRecord<'careEntry'> | null; d
   const { values } = form;
   const duration = millisecondsBetween(values.start, values.end);
   const isOwn = !entry || entry.authorId === account.userId;
-  const setTimes = (start: Instant, end: Instant) =>
-    form.change({ start, end: pickedEnd(start, end) });
 
   return (
     <FormScreen title={entry ? 'Edit entry' : 'New entry'} form={form} onDelete={form.remove}>
@@ -82,14 +87,14 @@ function CareEditor({ entry, day }: { entry: StoredRecord<'careEntry'> | null; d
       <InstantField
         label={isTimed(values) ? 'Start' : 'When'}
         {...form.field('start')}
-        onChange={(start) => setTimes(start, values.end)}
+        onChange={(start) => form.change((latest) => withStart(latest, start))}
       />
       {hasEnd(values) && (
         <InstantField
           label="End"
           hint={duration > 0 ? `${durationText(duration)} in all` : undefined}
           {...form.field('end')}
-          onChange={(end) => setTimes(values.start, end)}
+          onChange={(end) => form.change((latest) => withEnd(latest, end))}
         />
       )}
       {isTimed(values) && (

@@ -18,7 +18,11 @@ const OPTIONS = GROWTH_MEASURES.map((value) => ({ value, label: value.label }));
 
 export function GrowthCard({ entries }: { entries: GrowthEntry[] }) {
   const { units } = useFamily();
-  const [chosen, setChosen] = useState<GrowthMeasure>(GROWTH_MEASURES[0]);
+  const [chosen, setChosen] = useState<GrowthMeasure>(
+    () =>
+      GROWTH_MEASURES.find(({ field }) => entries.some((entry) => entry[field])) ??
+      GROWTH_MEASURES[0],
+  );
   const textOf = (value: number) => measurementText(chosen.measure, value, units);
   const points = growthLine(entries, chosen.field);
   const [first, last] = [points[0], points.at(-1)];

@@ -1,5 +1,5 @@
 import { GROWTH_MEASURES } from '@plumlet/core/care/growth';
-import { pastDay } from '@plumlet/core/family/dateRules';
+import { notBeforeDay, pastDay } from '@plumlet/core/family/dateRules';
 import {
   measurement,
   measurementInput,
@@ -23,7 +23,6 @@ import { OpenedEntry } from './OpenedEntry';
 const isTyped = ({ typed }: MeasurementInput) => typed.join('').trim() !== '';
 
 const schema = object({
-  date: pastDay(),
   weightG: measurement().test('any', 'Enter at least one measurement', (_, { parent }) =>
     GROWTH_MEASURES.some(({ field }) =>
       isTyped((parent as Record<typeof field, MeasurementInput>)[field]),
@@ -43,11 +42,13 @@ export function GrowthEditorScreen({ route }: ScreenProps<'GrowthEditor'>) {
 
 function GrowthEditor({ entry }: { entry: StoredRecord<'growthEntry'> | null }) {
   const navigation = useNavigation();
-  const { units, today } = useFamily();
+  const { dates, units, today } = useFamily();
   const form = useEntryEditor({
     kind: 'growthEntry',
     entry,
-    schema,
+    schema: schema.shape({
+      date: pastDay().test(notBeforeDay(() => dates.birthDate, 'That is before the birth')),
+    }),
     toValues: (data) => ({
       date: data?.date ?? today,
       weightG: measurementInput('babyWeightG', data?.weightG, units),

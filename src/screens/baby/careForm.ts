@@ -1,5 +1,14 @@
-import { instantAt, now, timeOf, type Day, type Instant } from '@plumlet/core/calendar/days';
-import { isRunning, isTimed } from '@plumlet/core/care/timers';
+import {
+  dayOf,
+  instantAt,
+  now,
+  plusDays,
+  timeOf,
+  type Day,
+  type Instant,
+} from '@plumlet/core/calendar/days';
+import { overnightEnd, pickedEnd } from '@plumlet/core/calendar/pickedTimes';
+import { isRunning, isTimed, topicOf } from '@plumlet/core/care/timers';
 import { pastInstant } from '@plumlet/core/family/dateRules';
 import { endInstant, instant } from '@plumlet/core/records/fields';
 import { careEntrySchema, type CareEntry } from '@plumlet/core/records/logs';
@@ -46,6 +55,25 @@ export const isBottle = ({ kind, feedType }: CareValues) =>
   kind === 'feed' && feedType === 'bottle';
 
 export const hasEnd = (values: CareValues) => isTimed(values) && !values.isStillGoing;
+
+/** A bedtime that is still to come means yesterday's. An end that nobody chose follows the start. */
+export function withStart(values: CareValues, picked: Instant): CareValues {
+  const isStillToCome = dayOf(picked) === dayOf(values.start) && Date.parse(picked) > Date.now();
+  const start =
+    isStillToCome && topicOf(values) === 'sleep'
+      ? instantAt(plusDays(dayOf(picked), -1), timeOf(picked))
+      : picked;
+  return {
+    ...values,
+    start,
+    end: values.end === values.start ? start : pickedEnd(start, values.end),
+  };
+}
+
+export function withEnd(values: CareValues, picked: Instant): CareValues {
+  const endOf = values.kind === 'sleep' ? overnightEnd : pickedEnd;
+  return { ...values, end: endOf(values.start, picked) };
+}
 
 export const careEntryFrom = (values: CareValues): CareEntry => ({
   kind: values.kind,

@@ -1,6 +1,6 @@
 import { plusDays, type Day } from '@plumlet/core/calendar/days';
 import { fullDate } from '@plumlet/core/calendar/wording';
-import { dueDay, MAX_DAYS_TO_DUE_DATE, pastDay } from '@plumlet/core/family/dateRules';
+import { ongoingDueDay, MAX_DAYS_TO_DUE_DATE, lastPeriodDay } from '@plumlet/core/family/dateRules';
 import { PREGNANCY_DAYS } from '@plumlet/core/family/pregnancyWeek';
 import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
 import { useState } from 'react';
@@ -28,7 +28,9 @@ interface Values {
 
 const schema = object({
   babyName: text(TEXT_LIMITS.name),
-  date: string().when('known', ([known]) => (known === 'dueDate' ? dueDay() : pastDay())),
+  date: string().when('known', ([known]) =>
+    known === 'dueDate' ? ongoingDueDay() : lastPeriodDay(),
+  ),
 });
 
 const dueDateOf = ({ known, date }: Values) =>

@@ -1,9 +1,14 @@
 import { plusDays } from '@plumlet/core/calendar/days';
-import { dueDay, MAX_DAYS_TO_DUE_DATE, pastDay } from '@plumlet/core/family/dateRules';
+import {
+  dueDay,
+  MAX_DAYS_TO_DUE_DATE,
+  ongoingDueDay,
+  pastDay,
+} from '@plumlet/core/family/dateRules';
 import { currentPregnancy } from '@plumlet/core/family/stage';
 import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
 import { useState } from 'react';
-import { object } from 'yup';
+import { lazy, object } from 'yup';
 
 import { DayField } from '../../components/DateFields';
 import { FormScreen } from '../../components/FormScreen';
@@ -18,7 +23,6 @@ import { RemoveStageButton } from './RemoveStageButton';
 
 const schema = object({
   babyName: text(TEXT_LIMITS.name),
-  dueDate: dueDay().notRequired(),
   birthDate: pastDay().notRequired(),
 });
 
@@ -32,7 +36,11 @@ export function NameAndDatesScreen({ navigation }: ScreenProps<'NameAndDates'>) 
   });
   const form = useForm({
     initialValues: before,
-    schema,
+    schema: schema.shape({
+      dueDate: lazy((day) =>
+        stage === 'pregnant' && day !== before.dueDate ? ongoingDueDay() : dueDay().notRequired(),
+      ),
+    }),
     async onSubmit(after) {
       await correctNameAndDates(account, dates, before, after);
       navigation.goBack();

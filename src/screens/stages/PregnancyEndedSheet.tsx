@@ -1,4 +1,6 @@
-import { pastDay } from '@plumlet/core/family/dateRules';
+import { notBeforeDay, pastDay } from '@plumlet/core/family/dateRules';
+import { firstDayOfWeek } from '@plumlet/core/family/pregnancyWeek';
+import { currentPregnancy } from '@plumlet/core/family/stage';
 import { object } from 'yup';
 
 import { AppText } from '../../components/AppText';
@@ -11,14 +13,18 @@ import { useFamily } from '../../contexts/FamilyContext';
 import { useForm } from '../../hooks/useForm';
 import { endPregnancy } from '../../services/pregnancy/stages';
 
-const schema = object({ endedOn: pastDay() });
-
 export function PregnancyEndedSheet({ onClose }: { onClose: () => void }) {
   const account = useAccount();
   const { dates, today } = useFamily();
+  const pregnancy = currentPregnancy(dates);
+  const began = pregnancy && firstDayOfWeek(pregnancy.dueDate, 1);
+  // A due date far ahead puts the first week after today, which must stay a choice.
+  const firstDay = () => (began && began > today ? today : began);
   const form = useForm({
     initialValues: { endedOn: today },
-    schema,
+    schema: object({
+      endedOn: pastDay().test(notBeforeDay(firstDay, 'That is before this pregnancy began')),
+    }),
     async onSubmit({ endedOn }) {
       await endPregnancy(account, dates, endedOn);
       onClose();

@@ -1,9 +1,11 @@
-import { millisecondsBetween, type Day } from '@plumlet/core/calendar/days';
+import { dayOf, millisecondsBetween, type Day } from '@plumlet/core/calendar/days';
 
 import type { Account } from '../session/account';
+import { readRunningTimers } from './careStatus';
 
-/** The entries that began on a day, newest first, even on a night when the clocks go back. */
-export async function readCareOnDay({ records }: Account, day: Day) {
-  const entries = await records.between('careEntry', day, day);
-  return entries.sort((a, b) => millisecondsBetween(a.data.start, b.data.start));
+/** What began on a day or is still running from before it. Newest first, even when clocks go back. */
+export async function readCareOnDay({ database, records }: Account, day: Day) {
+  const begun = await records.between('careEntry', day, day);
+  const running = (await readRunningTimers(database)).filter(({ data }) => dayOf(data.start) < day);
+  return [...begun, ...running].sort((a, b) => millisecondsBetween(a.data.start, b.data.start));
 }

@@ -67,7 +67,7 @@ describe('a contraction', () => {
     expect(await phone.all('contraction')).toHaveLength(1);
   });
 
-  it('that both parents started offline ends as one entry with one Stop', async () => {
+  it('that both parents started offline ends on both phones with one Stop', async () => {
     const partner = await phone.addPartner();
     await startContraction(phone.account);
     await startContraction(partner.account);
@@ -78,7 +78,9 @@ describe('a contraction', () => {
     await partner.sync();
     await phone.sync();
 
-    expect(await phone.all('contraction')).toMatchObject([{ end: expect.any(String) }]);
+    expect(await phone.all('contraction')).toMatchObject(
+      Array(2).fill({ end: expect.any(String) }),
+    );
   });
 
   it('stops though it was started by a clock that runs ahead', async () => {

@@ -1,16 +1,12 @@
 import { notBefore, now, today } from '@plumlet/core/calendar/days';
-import {
-  openContraction,
-  timeContractions,
-  type TimedContraction,
-} from '@plumlet/core/pregnancy/contractions';
+import { openContraction, timeContractions } from '@plumlet/core/pregnancy/contractions';
 import { firstDayOfRunningTimers } from '@plumlet/core/pregnancy/timers';
 import { RANGES } from '@plumlet/core/records/fields';
-import type { Contraction, KickSession } from '@plumlet/core/records/logs';
+import type { KickSession } from '@plumlet/core/records/logs';
 
 import type { Account } from '../session/account';
 import type { Queryable } from '../store/Database';
-import type { Write } from '../store/RecordStore';
+import { readRecord } from '../store/RecordStore';
 import { selectRecords } from '../store/storedRecord';
 import { readLogPage } from './logPages';
 
@@ -60,15 +56,6 @@ function changeRunningKickSession(
 export const readRecentContractions = async (database: Queryable) =>
   timeContractions(await readLogPage(database, 'contraction'));
 
-/** Stores a contraction as one record, though both parents may have timed it. */
-export const contractionWrites = (
-  { ids: [id, ...repeatIds] }: TimedContraction,
-  data: Contraction,
-): Write<'contraction'>[] => [
-  { kind: 'contraction', id, data },
-  ...repeatIds.map((repeatId) => ({ kind: 'contraction' as const, id: repeatId, data: null })),
-];
-
 export function startContraction({ database, records, newId }: Account) {
   return database.write(async (transaction) => {
     const recent = await readRecentContractions(transaction);
@@ -82,8 +69,11 @@ export function startContraction({ database, records, newId }: Account) {
 export function stopContraction({ database, records }: Account) {
   return database.write(async (transaction) => {
     const open = openContraction(await readRecentContractions(transaction), today());
-    if (!open) return;
-    const data = { start: open.start, end: notBefore(open.start, now()) };
-    for (const write of contractionWrites(open, data)) await records.saveIn(transaction, write);
+    for (const id of open?.ids ?? []) {
+      const record = await readRecord(transaction, 'contraction', id);
+      if (!record) continue;
+      const data = { end: notBefore(record.data.start, now()) };
+      await records.saveIn(transaction, { kind: 'contraction', id, data });
+    }
   });
 }
