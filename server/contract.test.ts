@@ -101,3 +101,20 @@ it('lets a later change that names no base empty a field of the other parent’s
 
   expect(await owner.sees('careEntry')).toMatchObject([{ data: { kind: 'diaper', end: null } }]);
 });
+
+it('lets a later change that names no base put back a value that the other parent changed', async () => {
+  const entry = await owner.write('growthEntry', { date: '2026-03-23', weightG: 3400 });
+  await partner.push(withoutBase(anEdit(entry, { weightG: 3500 })));
+
+  await owner.push(withoutBase(anEdit(entry, {}, at(2))));
+
+  expect(await partner.sees('growthEntry')).toMatchObject([{ data: { weightG: 3400 } }]);
+});
+
+it('takes a change whose base is nonsense', async () => {
+  const edit = anEdit(await owner.write('memory', aMemory()), { special: true });
+
+  const [result] = await owner.push({ ...edit, base: { mediaIds: [{ toString: 1 }], photos: 7 } });
+
+  expect(result.status).toBe('applied');
+});

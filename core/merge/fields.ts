@@ -12,7 +12,10 @@ export type Fields = Map<string, string>;
 
 export const isList = (rule: MergeRule | undefined) => rule === 'list' || rule === 'orderedList';
 
-export const idOfItem = (item: unknown) => String((item as { id?: string } | null)?.id ?? item);
+export function idOfItem(item: unknown): string {
+  const id = (item as { id?: unknown } | null)?.id ?? item;
+  return typeof id === 'string' ? id : stringify(id);
+}
 
 export const keyOfItem = (listName: string, id: string) => `${listName}/${id}`;
 

@@ -29,9 +29,9 @@ export function updatedDraft<Data extends object, Values extends object>(
 ): FormState<Data, Values> {
   const [valuesThen, valuesNow] = [mapping.toValues(draft.base), mapping.toValues(current)];
   const typed = changesBetween(valuesThen, draft.values);
-  const typedOver = changesBetween(draft.values, valuesThen);
+  const replaced = changesBetween(draft.values, valuesThen);
   return {
     values: { ...valuesNow, ...typed },
-    base: editedData(current, { ...valuesNow, ...typedOver }, mapping),
+    base: editedData(current, { ...valuesNow, ...replaced }, mapping),
   };
 }

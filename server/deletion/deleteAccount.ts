@@ -30,11 +30,11 @@ export async function deleteAccount({ transaction, followWith }: Operation, user
 }
 
 async function separateParents(transaction: Transaction, family: Family, deletedId: string) {
+  if (family.ownerId === deletedId) await keepPartnersWriting(transaction, family);
   const partnerId = partnerOf(family);
   if (!partnerId) return;
   const partner = { userId: partnerId, familyId: family.id };
   if (partnerId === deletedId) return leaveFamily(transaction, partner, 'left');
-  await keepPartnersWriting(transaction, partner);
   await leaveFamily(transaction, partner, 'closed');
 }
 

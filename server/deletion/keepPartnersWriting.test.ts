@@ -69,3 +69,10 @@ it('leaves out a story of the owner’s in which the partner only corrected the 
 
   expect(await partnersAfterDeletion('memory')).toEqual([]);
 });
+
+it('keeps the story of a partner who had already left', async () => {
+  await partner.write('birthStory', aBirthStory({ text: 'Robin’s telling' }));
+  await owner.delete('/family/partner');
+
+  expect(await partnersAfterDeletion('memory')).toMatchObject([{ text: 'Robin’s telling' }]);
+});

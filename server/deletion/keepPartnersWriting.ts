@@ -1,63 +1,74 @@
+import type { Family } from '@plumlet/core/api/sync';
 import { wordsIn } from '@plumlet/core/merge/losses';
 import { fileIdsOf } from '@plumlet/core/records/anyRecord';
 import { rulesOf } from '@plumlet/core/records/kinds';
 
 import { idDerivedFrom } from '../database/derivedId';
 import type { Transaction } from '../database/transactions';
-import { writersOf } from '../records/fieldEdits';
-import { keptRow } from '../records/formerFamily';
-import { keptMemory } from '../records/keptMemory';
+import { partnerOf } from '../family/families';
+import { rowAfterLeaving } from '../records/afterLeaving';
+import { lastEditOf, writersOf } from '../records/fieldEdits';
+import { keptMemory, type Part } from '../records/keptMemory';
 import type { RecordRow } from '../records/RecordRow';
 import { selectRows, writeRows } from '../records/recordRows';
-import type { Member } from '../records/spaces';
 import { firstVersion } from '../records/versions';
 
-/** The family goes with its owner, but all that the partner wrote in it stays theirs, as private. */
-export async function keepPartnersWriting(transaction: Transaction, partner: Member) {
-  const { userId, familyId } = partner;
+/** The family goes with its owner, but what a partner wrote in it, now or once, stays theirs. */
+export async function keepPartnersWriting(transaction: Transaction, family: Family) {
   const rows = await selectRows(
     transaction,
     `space_id = $1 AND kind <> 'memory' AND data IS NOT NULL
-       AND ($2::uuid IN (author_id, editor_id) OR editors_in(field_edits) ? $2::text OR id = 'birthStory')`,
-    [familyId, userId],
+       AND (author_id <> $2 OR editor_id <> $2 OR field_edits <> '{}' OR id = 'birthStory')`,
+    [family.id, family.ownerId],
   );
-  const ownFiles = await transaction.query<{ id: string }>(
-    'SELECT id FROM files WHERE id = ANY($1) AND owner_id = $2',
-    [rows.flatMap(fileIdsOf), userId],
+  const { rows: files } = await transaction.query<{ id: string; ownerId: string }>(
+    'SELECT id, owner_id AS "ownerId" FROM files WHERE id = ANY($1)',
+    [rows.flatMap(fileIdsOf)],
   );
-  const ownFileIds = ownFiles.rows.map(({ id }) => id);
+  const partnerId = partnerOf(family);
+  const lastWriterIds = rows.flatMap((row) =>
+    keysOfWords(row).map((key) => lastEditOf(row, key).by),
+  );
 
-  const kept = rows.flatMap((row) => {
-    const isOwnEntry = row.authorId === userId && rulesOf(row.kind).space === 'sharedUnlessPrivate';
-    return isOwnEntry
-      ? keptRow(withoutOthersWords(row, userId), partner)
-      : ownPartOf(row, partner, ownFileIds);
-  });
-  await writeRows(transaction, { personal: userId, shared: null }, kept);
+  for (const userId of new Set([
+    partnerId,
+    ...lastWriterIds,
+    ...files.map(({ ownerId }) => ownerId),
+  ])) {
+    if (!userId || userId === family.ownerId) continue;
+    // A former partner mustn't be given what the owner has added to their words since.
+    const wrote = (row: RecordRow, key: string) =>
+      userId === partnerId
+        ? writersOf(row, key).includes(userId)
+        : lastEditOf(row, key).by === userId;
+    const owns = (fileId: string) =>
+      files.some(({ id, ownerId }) => id === fileId && ownerId === userId);
+
+    const kept = rows.flatMap((row) => {
+      if (userId === partnerId && isEntryOf(userId, row)) {
+        const othersWords = keysOfWords(row)
+          .filter((key) => !wrote(row, key))
+          .map((key) => [key, ''] as const);
+        const data = { ...row.data, ...Object.fromEntries(othersWords) };
+        return rowAfterLeaving({ ...row, data }, { userId, familyId: family.id });
+      }
+      const words = [...wordsIn(row.kind, row.data)]
+        .filter(([key]) => wrote(row, key))
+        .map(([, text]) => text);
+      return asPrivateMemory(row, { words, fileIds: fileIdsOf(row).filter(owns) }, userId);
+    });
+    await writeRows(transaction, { personal: userId, shared: null }, kept);
+  }
 }
 
-function withoutOthersWords(row: RecordRow, userId: string): RecordRow {
-  const othersKeys = [...wordsIn(row.kind, row.data).keys()].filter(
-    (key) => !writersOf(row, key).includes(userId),
-  );
-  return {
-    ...row,
-    data: { ...row.data, ...Object.fromEntries(othersKeys.map((key) => [key, ''])) },
-  };
-}
+const keysOfWords = ({ kind, data }: RecordRow) => [...wordsIn(kind, data).keys()];
 
-function ownPartOf(
-  row: RecordRow,
-  { userId, familyId }: Member,
-  ownFileIds: string[],
-): RecordRow[] {
-  const words = [...wordsIn(row.kind, row.data)]
-    .filter(([key]) => writersOf(row, key).includes(userId))
-    .map(([, text]) => text);
-  const fileIds = fileIdsOf(row).filter((id) => ownFileIds.includes(id));
-  if (words.length + fileIds.length === 0) return [];
+const isEntryOf = (userId: string, { kind, authorId }: RecordRow) =>
+  authorId === userId && rulesOf(kind).space === 'sharedUnlessPrivate';
 
-  const id = idDerivedFrom(familyId, row.id, 'partner’s part');
-  const data = keptMemory(row, { words, fileIds });
+function asPrivateMemory(row: RecordRow, part: Part, userId: string): RecordRow[] {
+  if (part.words.length + part.fileIds.length === 0) return [];
+  const id = idDerivedFrom('from a closed garden', row.id, userId, part);
+  const data = keptMemory(row, part);
   return [firstVersion({ ...row, kind: 'memory', id, space: 'personal', data }, userId)];
 }

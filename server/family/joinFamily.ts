@@ -1,5 +1,5 @@
 import type { Transaction } from '../database/transactions';
-import { idOfOwnVersion, keptRow } from '../records/formerFamily';
+import { idOfOwnVersion, rowAfterLeaving } from '../records/afterLeaving';
 import { selectRows, writeRows } from '../records/recordRows';
 import type { Member } from '../records/spaces';
 import { withdrawn } from '../records/versions';
@@ -23,7 +23,7 @@ async function closeOwnFamily(transaction: Transaction, owner: Member) {
   const { userId, familyId } = owner;
   await makeOwnMemoriesPrivate(transaction, owner);
   const rows = await selectRows(transaction, 'space_id = $1 AND data IS NOT NULL', [familyId]);
-  const kept = rows.map((row) => keptRow(row, owner));
+  const kept = rows.map((row) => rowAfterLeaving(row, owner));
   await writeRows(transaction, { personal: userId, shared: null }, kept);
   // A former partner's photos in the birth story stay in sight.
   await transaction.query(

@@ -1,7 +1,7 @@
 import type { Parting } from '@plumlet/core/api/family';
 
 import type { Transaction } from '../database/transactions';
-import { privateFieldsFor } from '../records/formerFamily';
+import { privateFieldsFor } from '../records/afterLeaving';
 import { selectRows, writeRows } from '../records/recordRows';
 import type { Member } from '../records/spaces';
 import { madePrivate } from '../records/versions';

@@ -5,7 +5,7 @@ export interface FieldEdit {
   at: string;
   /** Null once that user has deleted their account. */
   by: string | null;
-  /** The other parent, while sentences of theirs remain in the field. */
+  /** The other parent, while sentences of theirs may be in the field. */
   alsoBy?: string | null;
 }
 

@@ -15,8 +15,8 @@ export const lastEditOf = (row: RecordRow, key: string): FieldEdit =>
 
 /** Those who may have written the words in a field. */
 export function writersOf(row: RecordRow, key: string): string[] {
-  const edit = ownEditOf(row, key);
-  const userIds = edit ? [edit.by, edit.alsoBy] : [row.authorId, lastEditOf(row, key).by];
+  const { by, alsoBy } = lastEditOf(row, key);
+  const userIds = ownEditOf(row, key) ? [by, alsoBy] : [row.authorId, by, alsoBy];
   return userIds.filter((id) => id != null);
 }
 
@@ -41,7 +41,7 @@ export function fieldEditsAfter(
     if (edit.at <= (ownEditOf(row, key)?.at ?? '')) continue;
     const buildsOnIt = keepsSentenceOf(wordsBefore.get(key) ?? '', wordsAfter.get(key) ?? '');
     const alsoBy = buildsOnIt ? writersOf(row, key).find((id) => id !== edit.by) : undefined;
-    fieldEdits[key] = { ...edit, alsoBy };
+    fieldEdits[key] = { alsoBy, ...edit };
   }
   return fieldEdits;
 }

@@ -1,4 +1,5 @@
-import { changedKeys, fieldsOf, type Fields } from '@plumlet/core/merge/fields';
+import { changedKeys, fieldsOf, keyOfItem, type Fields } from '@plumlet/core/merge/fields';
+import { fileIdsOf } from '@plumlet/core/records/anyRecord';
 import { isUuid } from '@plumlet/core/records/fields';
 
 import { digestOf, versionsOf } from '../records/history';
@@ -10,23 +11,37 @@ const ANOTHER_VALUE = '?';
 
 /** The record as the sender of a change last saw it. */
 export function baseOf(change: Change, current: RecordRow): Fields {
-  const { kind, editId, base, baseUpdatedAt } = change;
+  const { kind, editId, base } = change;
   const wasSentBefore = [...current.history, current].some((version) => version.editId === editId);
   if (base && !wasSentBefore) return fieldsOf(kind, base);
 
   const [sent, stored] = [fieldsOf(kind, change.data), fieldsOf(kind, current.data)];
+  if (change.isBlind) {
+    const mayBeBeginningIt = !isUuid(change.id) && change.data && !wasSentBefore;
+    return mayBeBeginningIt
+      ? new Map<string, string>()
+      : baseOfBlind(change, current, sent, stored);
+  }
+  const version = versionNamedBy(change, current);
+  return version ? fromDigests(version.digests, [sent, stored]) : unknownBase(change, stored);
+}
+
+function versionNamedBy({ editId, baseUpdatedAt }: Change, current: RecordRow) {
   const versions = versionsOf(current);
   // After a lost reply, an edit goes on from its own earlier form.
   const earlierForm = versions.findLast((version) => version.editId === editId);
   // Two slow clocks can give two versions one stamp, which then names neither.
   const named = versions.filter(({ updatedAt }) => updatedAt === baseUpdatedAt);
-  const version = earlierForm ?? (named.length === 1 ? named[0] : undefined);
+  return earlierForm ?? (named.length === 1 ? named[0] : undefined);
+}
 
-  if (version) return fromDigests(version.digests, [sent, stored]);
-  if (change.isBlind && (isUuid(change.id) || !change.data))
-    return baseOfBlind(change, current, sent, stored);
-  // Both began the record, or its base is forgotten. Merging from nothing removes nothing.
-  return new Map();
+/** Merging from nothing empties no field. A file that the row lacks may have been removed, though. */
+function unknownBase(change: Change, stored: Fields): Fields {
+  const mayBeRemoved = change.baseUpdatedAt && !change.resentFrom ? fileIdsOf(change) : [];
+  const keys = mayBeRemoved
+    .map((id) => keyOfItem('mediaIds', id))
+    .filter((key) => !stored.has(key));
+  return new Map(keys.map((key) => [key, ANOTHER_VALUE]));
 }
 
 function fromDigests(digests: Fields, candidates: Fields[]): Fields {
@@ -37,7 +52,8 @@ function fromDigests(digests: Fields, candidates: Fields[]): Fields {
 
 /** It means the whole record, so the later of the two wins every field in which they differ. */
 function baseOfBlind(change: Change, current: RecordRow, sent: Fields, stored: Fields): Fields {
-  if (!change.data && change.updatedAt > current.updatedAt) return stored;
+  const deletesWhateverIsThere = !change.data && change.updatedAt > current.updatedAt;
+  if (current.editId === change.editId || deletesWhateverIsThere) return stored;
   const differing = changedKeys(stored, sent).map((key) => [key, ANOTHER_VALUE] as const);
   return new Map([...stored, ...differing]);
 }

@@ -1,4 +1,4 @@
-import type { PulledChange, PushedChange, PushResult } from '@plumlet/core/api/sync';
+import type { ChangeData, PulledChange, PushedChange, PushResult } from '@plumlet/core/api/sync';
 import type { Child } from '@plumlet/core/records/family';
 import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
@@ -23,6 +23,12 @@ function asOldKind(kind: string, row: PulledChange): PulledChange {
   return { ...row, kind, id: kind, data: data || null };
 }
 
+/** A missing value becomes one that the child's schema refuses. */
+function asChildField(kind: string, data: ChangeData) {
+  if (kind === 'babyName') return { name: data === null ? '' : (data?.name ?? null) };
+  return { birthDate: data === null ? null : (data?.date ?? '') };
+}
+
 /** The phone keeps the child's own record too, as a kind that it doesn't know yet. */
 export const withOldKinds = (changes: PulledChange[]) =>
   changes.flatMap((row) =>
@@ -42,14 +48,13 @@ export async function pushFromFormat1(storage: Storage, userId: string, sent: un
   const changes = sent.map((change) => {
     if (!isOfOldKind(change)) return change;
     const { kind, id, data } = change;
-    const field =
-      kind === 'babyName' ? { name: data?.name ?? '' } : { birthDate: data?.date ?? null };
+    const field = asChildField(kind, data);
     if (id !== kind) return { ...change, kind: 'child', data: field };
 
     const child = { ...children.get(change.familyId ?? familyId), ...field };
     children.set(change.familyId ?? familyId, child);
     // The two kinds can share an edit's id, and one mustn't look like a repeat of the other.
-    const editId = idDerivedFrom(userId, change.editId, kind);
+    const editId = idDerivedFrom(userId, change.editId ?? change.baseUpdatedAt, kind);
     return { ...change, kind: 'child', id: FIRST_CHILD_ID, editId, data: child };
   });
 

@@ -1,7 +1,6 @@
 import type { ChangeData } from '@plumlet/core/api/sync';
 import type { Fields } from '@plumlet/core/merge/fields';
 import { lossesOf } from '@plumlet/core/merge/losses';
-import { rulesOf } from '@plumlet/core/records/kinds';
 
 import { idDerivedFrom } from '../database/derivedId';
 import { actAs, type Transaction } from '../database/transactions';
@@ -19,13 +18,9 @@ interface Merge {
   merged: ChangeData;
 }
 
-/** A memory's words are its author's, even when the other parent brings it back. */
-export const editorOf = ({ kind, authorId }: RecordRow, { sender }: Batch) =>
-  (rulesOf(kind).onlyAuthorEdits && authorId) || sender.userId;
-
 /** Gives each parent a private memory of the words and files of theirs that a merge leaves out. */
 export function keepLosses(change: Change, merge: Merge, batch: Batch) {
-  const userId = editorOf(merge.current, batch);
+  const { userId } = batch.sender;
 
   function keepFrom(version: Change | RecordRow, writerOf: (key: string) => string) {
     const lost = lossesOf(version.kind, version.data, merge);

@@ -1,6 +1,11 @@
+import { lossesOf } from '@plumlet/core/merge/losses';
 import { rulesOf } from '@plumlet/core/records/kinds';
 
-import type { Sender } from './Batch';
+import { idDerivedFrom } from '../database/derivedId';
+import { keptMemory } from '../records/keptMemory';
+import type { RecordRow } from '../records/RecordRow';
+import { firstVersion } from '../records/versions';
+import type { Batch, Sender } from './Batch';
 import type { Change } from './Change';
 
 /** After a restore, the other parent's phone may hold the last copy of a memory. */
@@ -13,3 +18,20 @@ export const mayBringBack = ({ data, space, firstAuthorId }: Change, sender: Sen
   data !== null &&
   space === 'shared' &&
   sender.memberIds.some((id) => id === firstAuthorId);
+
+/** Words that the author added after the backup come back to them as a private memory. */
+export function keepNewerVersionForAuthor(change: Change, current: RecordRow, batch: Batch) {
+  const { kind, authorId, restoredVersion } = current;
+  if (kind !== 'memory') return;
+  const words = lossesOf('memory', change.data, {
+    base: new Map(),
+    merged: current.data,
+  }).words.map(({ text }) => text);
+  const isNewer = restoredVersion !== null && change.updatedAt > restoredVersion;
+  if (!authorId || !isNewer || words.length === 0) return;
+
+  const id = idDerivedFrom(change.id, authorId, words);
+  const data = { ...keptMemory(change, { words, fileIds: [] }), keptFromId: change.id };
+  const row = firstVersion({ ...change, id, space: 'personal', data }, authorId);
+  batch.keptCopies.push({ keeperId: authorId, row });
+}

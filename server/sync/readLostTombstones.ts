@@ -17,9 +17,10 @@ export async function readLostTombstones(
   { changes, rows }: { changes: Change[]; rows: RecordRow[] },
 ): Promise<RecordRow[]> {
   const otherId = memberIds.find((id) => id !== userId);
-  const storedIds = new Set(rows.map(({ id }) => id));
+  const storedIds = new Set(rows.filter(({ withdrawn }) => !withdrawn).map(({ id }) => id));
   const lost = changes.filter(
-    ({ id, kind, firstAuthorId }) =>
+    ({ id, kind, firstAuthorId, resentFrom }) =>
+      (resentFrom || !rows.some((row) => row.id === id)) &&
       firstAuthorId === otherId &&
       !storedIds.has(id) &&
       rulesOf(kind).space === 'sharedUnlessPrivate',
@@ -30,7 +31,10 @@ export async function readLostTombstones(
   const theirs = await actAs(transaction, otherId, () =>
     readRows(transaction, { personal: otherId, shared: null }, ids),
   );
-  return lost
-    .filter(({ id, kind }) => theirs.some((row) => row.id === id && row.kind === kind))
-    .map((change) => lostTombstone(change, otherId));
+  return lost.flatMap((change) => {
+    const row = theirs.find(({ id, kind }) => id === change.id && kind === change.kind);
+    if (!row) return [];
+    const restoredVersion = row.data && !row.data.deletedAt ? row.restoredVersion : null;
+    return { ...lostTombstone(change, otherId), restoredVersion };
+  });
 }

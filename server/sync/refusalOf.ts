@@ -5,11 +5,7 @@ import type { Change } from './Change';
 import { rejected, type Rejection } from './verdicts';
 
 /** Null if this user may make this change. */
-export function refusalOf(
-  change: Change,
-  current: RecordRow,
-  userId: string | null,
-): Rejection | null {
+export function refusalOf(change: Change, current: RecordRow, userId: string): Rejection | null {
   const { id, kind, data, space } = change;
   if (kind !== current.kind) return rejected(id, 'invalid', 'Another entry already has this id');
   if (current.authorId === userId || current.space === 'personal') return null;

@@ -6,12 +6,12 @@ import { rulesOf } from '@plumlet/core/records/kinds';
 
 import { fieldEditsAfter, lastEditOf, ownEditOf } from '../records/fieldEdits';
 import { asVersion, versionsOf, withHistory } from '../records/history';
-import type { RecordRow } from '../records/RecordRow';
+import type { FieldEdit, RecordRow } from '../records/RecordRow';
 import { firstVersion, justAfter } from '../records/versions';
 import { hiddenFileIdsOf, withoutHiddenPhotos } from './amendChange';
 import type { Batch } from './Batch';
 import type { Change } from './Change';
-import { editorOf, keepLosses } from './keptCopies';
+import { keepLosses } from './keptCopies';
 import { fitsInRecord, TOO_LARGE } from './readChange';
 import { appliedAs, appliedAsSent, rejected, stale } from './verdicts';
 
@@ -26,6 +26,7 @@ export function createRecord(
   const row = {
     ...firstVersion({ ...change, data }, batch.sender.userId),
     editId: change.editId,
+    ...(change.resentFrom && { fieldEdits: { [WHOLE_RECORD]: fieldEditOf(change, batch) } }),
     ...marks,
   };
   return store(row, change, batch);
@@ -109,11 +110,19 @@ function editedRow(
   batch: Batch,
 ): RecordRow {
   const { kind, data } = change;
-  const edit = { at: change.updatedAt, by: editorOf(current, batch) };
+  const edit = fieldEditOf(change, batch);
   const fieldEdits = fieldEditsAfter(current, { edit, data, editedKeys });
   const mayMove = data && rulesOf(kind).space === 'sharedUnlessPrivate';
   const space = mayMove ? spaceFor(kind, data) : current.space;
   return { ...current, data, space, fieldEdits, editorId: edit.by, isFromBeforeRestore: false };
+}
+
+/** A version that is sent again doesn't say which parent wrote it. */
+function fieldEditOf({ updatedAt: at, resentFrom }: Change, { sender }: Batch): FieldEdit {
+  const otherId = sender.memberIds.find((id) => id !== sender.userId);
+  return resentFrom === 'shared'
+    ? { at, by: sender.userId, alsoBy: otherId }
+    : { at, by: sender.userId };
 }
 
 function store(row: RecordRow, change: Change, batch: Batch): PushResult {

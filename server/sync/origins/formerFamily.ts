@@ -2,7 +2,7 @@ import type { ChangeData, PushResult } from '@plumlet/core/api/sync';
 import { problemWithData } from '@plumlet/core/records/anyRecord';
 import { rulesOf } from '@plumlet/core/records/kinds';
 
-import { keptRecord } from '../../records/formerFamily';
+import { recordAfterLeaving } from '../../records/afterLeaving';
 import type { Batch, Sender } from '../Batch';
 import type { Change } from '../Change';
 import { withoutHiddenPhotos } from '../amendChange';
@@ -18,7 +18,7 @@ export function isFromFormerFamily(change: Change, { familyId }: Sender): boolea
 }
 
 export const keptIdOf = (change: Change, userId: string) =>
-  keptRecord(change, { userId, familyId: change.familyId }).id;
+  recordAfterLeaving(change, { userId, familyId: change.familyId }).id;
 
 /** Stores it as private, for the sender alone. */
 export function applyFromFormerFamily(change: Change, batch: Batch): PushResult {
@@ -34,8 +34,19 @@ export function applyFromFormerFamily(change: Change, batch: Batch): PushResult 
 function asKept(change: Change, batch: Batch): Change {
   const { kind, base } = change;
   const keeper = { userId: batch.sender.userId, familyId: change.familyId };
+  // An entry that the other parent began may hold their words, so it is never offered for sharing.
+  const privacy =
+    change.firstAuthorId === batch.sender.userId || rulesOf(kind).space === 'shared'
+      ? {}
+      : { private: true };
   const keep = (data: ChangeData) =>
-    keptRecord({ ...change, data: withoutHiddenPhotos({ kind, data }, batch) }, keeper);
+    recordAfterLeaving(
+      {
+        ...change,
+        data: withoutHiddenPhotos({ kind, data: data && { ...data, ...privacy } }, batch),
+      },
+      keeper,
+    );
   return {
     ...change,
     ...keep(change.data),

@@ -1,6 +1,6 @@
 import type { PushResult } from '@plumlet/core/api/sync';
 
-import { idOfOwnVersion } from '../../records/formerFamily';
+import { idOfOwnVersion } from '../../records/afterLeaving';
 import type { Batch } from '../Batch';
 import type { Change } from '../Change';
 import { applyEdit } from './edit';

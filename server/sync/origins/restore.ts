@@ -8,7 +8,7 @@ import { withoutFiles } from '../../records/withoutFiles';
 import { baseOf } from '../baseOf';
 import type { Batch, Sender } from '../Batch';
 import type { Change } from '../Change';
-import { isOthersMemory, mayBringBack } from '../othersMemory';
+import { isOthersMemory, keepNewerVersionForAuthor, mayBringBack } from '../othersMemory';
 import { refusalOf } from '../refusalOf';
 import { asPrivate, hiddenFileIdsOf } from '../amendChange';
 import { createRecord, mergeIntoRecord, replaceRecord } from '../storeChange';
@@ -24,7 +24,8 @@ export const isFromBeforeRestore = (change: Change, batch: Batch) =>
 
 export function applyFromBeforeRestore(sent: Change, batch: Batch): PushResult {
   const current = batch.current(sent.id);
-  const refusal = refusalAfterRestore(sent, current, batch.sender);
+  const refuse = isOthersMemory(sent, batch.sender) ? refusalOfOthersMemory : refusalOfVersion;
+  const refusal = refuse(sent, current, batch);
   if (refusal) return refusal;
 
   const change = wasWithdrawnLater(sent, batch) ? asPrivate(sent) : sent;
@@ -57,14 +58,26 @@ const restoreMarksOf = (change: Change): RestoreMarks =>
     ? { restoredVersion: change.updatedAt, isFromBeforeRestore: true }
     : { restoredVersion: change.baseUpdatedAt, isFromBeforeRestore: false };
 
-function refusalAfterRestore(change: Change, current: RecordRow | undefined, sender: Sender) {
-  const isOthers = isOthersMemory(change, sender);
-  if (isOthers && !mayBringBack(change, sender)) {
-    return stale(current ?? { ...change, authorId: change.firstAuthorId, data: null });
-  }
+function refusalOfVersion(change: Change, current: RecordRow | undefined, { sender }: Batch) {
   if (!current) return null;
-  if (current.withdrawn && current.authorId !== sender.userId) return stale(current);
-  return refusalOf(change, current, isOthers ? change.firstAuthorId : sender.userId);
+  return isOutOfReach(change, current, sender)
+    ? stale(current)
+    : refusalOf(change, current, sender.userId);
+}
+
+/** The other parent can bring back a memory that is missing, but can't change one that is there. */
+function refusalOfOthersMemory(change: Change, current: RecordRow | undefined, batch: Batch) {
+  if (!mayBringBack(change, batch.sender))
+    return stale(current ?? { ...change, authorId: change.firstAuthorId, data: null });
+  if (!current || (current.withdrawn && !isOutOfReach(change, current, batch.sender))) return null;
+  keepNewerVersionForAuthor(change, current, batch);
+  return stale(current);
+}
+
+/** The other parent took it out of the family's space, and it wasn't shared again after that. */
+function isOutOfReach(change: Change, current: RecordRow, { userId }: Sender): boolean {
+  const wasSharedAgain = current.isFromBeforeRestore && change.updatedAt > current.updatedAt;
+  return current.withdrawn && current.authorId !== userId && !wasSharedAgain;
 }
 
 /** The restore step has put back the tombstone that the record left when it turned private. */

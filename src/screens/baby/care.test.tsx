@@ -120,7 +120,7 @@ describe('an entry’s form', () => {
   });
 
   it('refuses an end before the start', async () => {
-    await addSleep('2026-03-22');
+    await addSleep('2026-03-21');
 
     expect(await screen.findByText('The end can’t be before the start')).toBeOnTheScreen();
   });

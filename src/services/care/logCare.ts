@@ -13,7 +13,7 @@ export interface LoggedCare {
   /** What was added, or else the timer that was stopped. */
   entry: CareEntry;
   addedId: string | null;
-  stoppedIds: string[];
+  stopped: { id: string; end: CareEntry['end'] }[];
 }
 
 /** Does what a tap asks. Null when that was to stop a timer which has stopped already. */
@@ -41,14 +41,14 @@ export async function logCareIn(
     const isRepeat = first && id !== first.id && isDuplicateTimer(first.data, data);
     await save(id, isRepeat ? null : stoppedAt(data, request.at));
   }
-  const stoppedIds = stopping.map(({ id }) => id);
+  const stopped = stopping.map(({ id, data }) => ({ id, end: stoppedAt(data, request.at).end }));
 
   const added = entryAddedBy(request);
   if (added) {
     await save(request.id, added);
-    return { entry: added, addedId: request.id, stoppedIds };
+    return { entry: added, addedId: request.id, stopped };
   }
-  return first ? { entry: stoppedAt(first.data, request.at), addedId: null, stoppedIds } : null;
+  return first ? { entry: stoppedAt(first.data, request.at), addedId: null, stopped } : null;
 }
 
 // The id settles a tie, so that both parents' phones keep the same timer.
@@ -61,11 +61,12 @@ export function undoCare({ database, records }: Account, logged: LoggedCare[]): 
     const save = (id: string, data: CareEntry | null) =>
       records.saveIn(transaction, { kind: 'careEntry', id, data });
 
-    for (const { addedId, stoppedIds } of [...logged].reverse()) {
+    for (const { addedId, stopped } of [...logged].reverse()) {
       if (addedId) await save(addedId, null);
-      for (const id of stoppedIds) {
+      for (const { id, end } of stopped) {
         const entry = await readRecord(transaction, 'careEntry', id);
-        if (entry) await save(id, { ...entry.data, end: null });
+        // The other parent may have stopped it earlier, and their stop stands.
+        if (entry && entry.data.end === end) await save(id, { ...entry.data, end: null });
       }
     }
   });

@@ -4,7 +4,7 @@ import type { Settings } from '@plumlet/core/records/personal';
 
 import type { Account } from '../session/account';
 import type { Topic } from '../store/Database';
-import { membership, type Membership } from '../store/membership';
+import { isPlanting, membership, type Membership } from '../store/membership';
 
 /** The few facts that nearly every screen needs. */
 export interface FamilyProfile extends FamilyFacts, Omit<Membership, 'hasJournal'> {
@@ -13,7 +13,12 @@ export interface FamilyProfile extends FamilyFacts, Omit<Membership, 'hasJournal
   settings: Settings;
 }
 
-export const FAMILY_PROFILE_TOPICS: Topic[] = [membership.topic, ...FAMILY_KINDS, 'settings'];
+export const FAMILY_PROFILE_TOPICS: Topic[] = [
+  membership.topic,
+  isPlanting.topic,
+  ...FAMILY_KINDS,
+  'settings',
+];
 
 /** Null until this phone has pulled the journal once. */
 export async function readFamilyProfile(account: Account): Promise<FamilyProfile | null> {
@@ -21,7 +26,9 @@ export async function readFamilyProfile(account: Account): Promise<FamilyProfile
   const member = await membership.read(database);
   if (!member?.hasJournal) return null;
 
-  const { user, family, parting } = member;
+  const { user, parting } = member;
+  const isBare = member.family?.ownerId === user.id && (await isPlanting.read(database));
+  const family = isBare ? null : member.family;
   const familyRecords = await Promise.all(FAMILY_KINDS.map((kind) => records.latest(kind)));
   const facts = familyFactsOf(familyRecords.flat());
   return {

@@ -10,7 +10,7 @@ import { Problem } from '../problemText';
 import type { Database, Queryable, Transaction } from './Database';
 import { indexColumnsOf } from './indexColumns';
 import { combineSaves, queueSave } from './outbox';
-import { fromJson, readRow, toJson } from './recordRow';
+import { fromJson, readRawRecord, toJson } from './rawRecord';
 import { selectRecords, type StoredRecord } from './storedRecord';
 
 interface WriteOf<K extends Kind, Data> {
@@ -79,7 +79,7 @@ export class RecordStore {
   /** For a save that must commit together with something else, such as clearing its draft. */
   async saveIn<K extends Kind>(transaction: Transaction, write: PartialWrite<K>): Promise<void> {
     const { kind, id } = write;
-    const row = await readRow(transaction, id);
+    const row = await readRawRecord(transaction, id);
     const current = fromJson(row?.data);
     const base = write.base ?? current ?? {};
     const data: ChangeData = write.data && withoutStaleMark({ ...base, ...write.data });

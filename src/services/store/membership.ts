@@ -19,3 +19,6 @@ export const membership = new PhoneValue<Membership>('membership');
 export const departedPartner = new PhoneValue<{ name: string; familyId: string }>(
   'departedPartner',
 );
+
+/** Set from a try at Stage setup until one succeeds. Meanwhile, the bare family doesn't count. */
+export const isPlanting = new PhoneValue<true>('isPlanting');

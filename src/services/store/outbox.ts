@@ -1,11 +1,12 @@
 import type { ChangeData } from '@plumlet/core/api/sync';
 import { changedKeys, fieldsOf, isSameData } from '@plumlet/core/merge/fields';
+import { isUuid } from '@plumlet/core/records/fields';
 import type { AnyData } from '@plumlet/core/records/KindRules';
 import type { Kind } from '@plumlet/core/records/kinds';
 
 import type { Queryable, Transaction } from './Database';
 import { membership } from './membership';
-import { fromJson, toJson, type RecordRow } from './recordRow';
+import { fromJson, readRawRecord, toJson, type RawRecord } from './rawRecord';
 import { selectRecords } from './storedRecord';
 
 /** One save that the server has yet to take. A record's are sent one at a time, in order. */
@@ -24,6 +25,8 @@ export interface OutboxRow {
   /** The record as the parent saw it, and as they saved it. */
   base: string | null;
   data: string | null;
+  /** `data` as it was saved, while a later save has it hidden. */
+  unhidden_data: string | null;
 }
 
 export interface Save {
@@ -39,21 +42,20 @@ export interface Save {
 export async function queueSave(
   transaction: Transaction,
   save: Save,
-  before: RecordRow | undefined,
+  before: RawRecord | undefined,
 ) {
   const [last] = await transaction.query<OutboxRow>(
     'SELECT * FROM outbox WHERE record_id = ? ORDER BY position DESC LIMIT 1',
     [save.id],
   );
   transaction.announce('queue');
-  if (last) await hideEarlierSaves(transaction, save);
+  if (last) await hideEarlierSaves(transaction, save.id);
 
-  if (last && continues(save, last)) {
-    await transaction.query('UPDATE outbox SET updated_at = ?, data = ? WHERE position = ?', [
-      save.updatedAt,
-      toJson(save.data),
-      last.position,
-    ]);
+  if (last && replacesLast(save, last)) {
+    await transaction.query(
+      'UPDATE outbox SET updated_at = ?, data = ?, unhidden_data = NULL WHERE position = ?',
+      [save.updatedAt, toJson(save.data), last.position],
+    );
     return;
   }
 
@@ -74,19 +76,29 @@ export async function queueSave(
 }
 
 /** What was made private or deleted before it was sent mustn't be shared on its way there. */
-async function hideEarlierSaves(transaction: Transaction, { id, data }: Save) {
-  if (!data?.private && !data?.deletedAt) return;
-  const hiding = data.private ? { private: true } : { deletedAt: data.deletedAt };
-  await transaction.query('UPDATE outbox SET data = json_patch(data, ?) WHERE record_id = ?', [
-    toJson(hiding),
-    id,
-  ]);
+async function hideEarlierSaves(transaction: Transaction, id: string) {
+  const data = fromJson((await readRawRecord(transaction, id))?.data);
+  if (!data) return;
+  const hiding = { private: data.private || undefined, deletedAt: data.deletedAt || undefined };
+  await transaction.query(
+    `UPDATE outbox SET unhidden_data = coalesce(unhidden_data, data),
+       data = json_patch(coalesce(unhidden_data, data), ?)
+     WHERE record_id = ? AND (? OR unhidden_data IS NOT NULL)`,
+    [toJson(hiding), id, Number(isHidden(data))],
+  );
 }
 
-/** A save that changes the same fields again takes the last one's place, as each tap of a count does. */
-function continues({ kind, base, data }: Save, last: OutboxRow): boolean {
+const isHidden = (data: AnyData) => Boolean(data.private || data.deletedAt);
+
+/** A save takes the last one's place if it changes the same fields again, as each tap of a count does. */
+function replacesLast({ kind, id, base, data }: Save, last: OutboxRow): boolean {
   const [lastBase, lastData] = [fromJson(last.base), fromJson(last.data)];
   if (!lastBase || !data || !isSameData(kind, base, lastData)) return false;
+  const isUnknownToOtherPhones = last.synced_at === null && isUuid(id);
+  if (isUnknownToOtherPhones) return true;
+  // The saves before it may have been sent hidden, and sharing again must undo that.
+  if (isHidden(base) !== isHidden(data)) return false;
+
   const editedKeys = (from: AnyData, to: ChangeData) =>
     changedKeys(fieldsOf(kind, from), fieldsOf(kind, to)).sort().join();
   return editedKeys(lastBase, lastData) === editedKeys(base, data);

@@ -245,3 +245,28 @@ describe('an app that is too old for the server', () => {
     expect(await tablet.all('memory')).toHaveLength(1);
   });
 });
+
+it('leaves a memory shared that was edited, deleted and brought back while offline', async () => {
+  const id = await aMemoryOnBoth();
+  for (const fields of [
+    { text: 'Reworded' },
+    { deletedAt: '2026-03-24T10:00:00Z' },
+    { deletedAt: null },
+  ])
+    await edit(phone, id, fields);
+
+  await syncBoth();
+
+  expect(await tablet.account.records.get('memory', id)).toMatchObject({ space: 'shared' });
+});
+
+it('never shares an edit of a memory that turned private before the edit was sent', async () => {
+  const partner = await phone.addPartner();
+  const id = await aMemoryOnBoth();
+  for (const fields of [{ text: 'Too much' }, { private: true }]) await edit(phone, id, fields);
+
+  await phone.trySync(losingReplies);
+  await partner.sync();
+
+  expect(await partner.all('memory')).toEqual([]);
+});

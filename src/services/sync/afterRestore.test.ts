@@ -312,6 +312,15 @@ describe('a memory newer than the backup, whose author’s phone is lost', () =>
     });
   });
 
+  it('comes back though it had been deleted and brought back', async () => {
+    for (const deletedAt of [new Date().toISOString(), null]) {
+      await edit(owner, id, { deletedAt });
+      await sync(owner, partner);
+    }
+
+    expect(await textsOn(await restoreWithPartnersPhone())).toEqual(['The last copy']);
+  });
+
   it('comes back with its photo', async () => {
     const newPhone = await restoreWithPartnersPhone();
 
@@ -352,4 +361,16 @@ it('doesn’t let the owner’s phone share again a memory that left with a retu
   await signInAgain(owner);
 
   expect(await owner.all('memory')).toEqual([]);
+});
+
+it('gives an author whose phone is lost the words that they added since the backup', async () => {
+  const id = await aSyncedMemory(owner, { text: 'Draft' });
+  await server.backUp();
+  await edit(owner, id, { text: 'Edited' });
+  await sync(owner, partner);
+
+  await server.restore();
+  await signInAgain(partner);
+
+  expect(await textsOn(await owner.anotherPhone())).toEqual(['Draft', 'Edited']);
 });

@@ -4,7 +4,7 @@ import type { Kind } from '@plumlet/core/records/kinds';
 import type { Transaction } from '../store/Database';
 import { membership } from '../store/membership';
 import type { OutboxRow } from '../store/outbox';
-import { fromJson } from '../store/recordRow';
+import { fromJson } from '../store/rawRecord';
 import { noteFilesToOffer } from './offerFiles';
 import { pullProgress } from './pullProgress';
 

@@ -9,7 +9,7 @@ import {
 import { failedAs, failedWith } from '../api/ApiFailure';
 import type { Api } from '../api/client';
 import type { Database } from '../store/Database';
-import { fromJson } from '../store/recordRow';
+import { fromJson } from '../store/rawRecord';
 import { pullProgress } from './pullProgress';
 import { storeVerdicts } from './storeVerdicts';
 

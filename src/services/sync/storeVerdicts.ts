@@ -3,7 +3,7 @@ import { isKind } from '@plumlet/core/records/kinds';
 
 import type { Transaction } from '../store/Database';
 import { combineSaves } from '../store/outbox';
-import { toJson } from '../store/recordRow';
+import { toJson } from '../store/rawRecord';
 import { noteFilesToOffer } from './offerFiles';
 import { storeServerRows } from './serverRows';
 

@@ -13,7 +13,8 @@ const outboxTable = `
     synced_at TEXT,
     synced_data TEXT,
     base TEXT,
-    data TEXT
+    data TEXT,
+    unhidden_data TEXT
   );
   CREATE INDEX outbox_by_record ON outbox (record_id);
   ${holdFiles('outbox', 'position', 'data')}
@@ -26,7 +27,7 @@ const outboxTable = `
 const asChild = (data: string) =>
   `iif(${data} ->> 'date' IS NULL, ${data}, json_object('birthDate', ${data} ->> 'date'))`;
 
-// An unsent name or date becomes an edit of that one field, from a value that is no longer known.
+// An unsent name or date becomes one edit of the child, from values that are no longer known.
 const firstChild = `
   INSERT OR REPLACE INTO records (id, kind, space, author_id, updated_at, data)
   SELECT 'child', 'child', 'shared', author_id, max(updated_at), json_object(
@@ -35,9 +36,14 @@ const firstChild = `
   )
   FROM records WHERE id IN ('babyName', 'birthDate') HAVING count(*) > 0;
 
-  UPDATE outbox SET record_id = 'child', data = child.data,
-    base = json_set(child.data, iif(record_id = 'babyName', '$.name', '$.birthDate'), '?')
-  FROM records AS child WHERE child.id = 'child' AND record_id IN ('babyName', 'birthDate');
+  INSERT INTO outbox (record_id, edit_id, resent_from, family_id, updated_at, base, data)
+  SELECT 'child', outbox.edit_id, resent_from, outbox.family_id, max(outbox.updated_at), json_object(
+    'name', iif(sum(record_id = 'babyName'), 'unknown', child.data ->> 'name'),
+    'birthDate', iif(sum(record_id = 'birthDate'), 'unknown', child.data ->> 'birthDate')
+  ), child.data
+  FROM outbox, records AS child WHERE child.id = 'child' AND record_id IN ('babyName', 'birthDate')
+  HAVING count(*) > 0;
+  DELETE FROM outbox WHERE record_id IN ('babyName', 'birthDate');
   DELETE FROM records WHERE id IN ('babyName', 'birthDate');
 
   -- Those that are left were kept from a former family.
@@ -123,7 +129,8 @@ const draftScopes = `
   ))
   WHERE name GLOB 'draft:*';`;
 
-// A draft now holds the record that it began from. One that is no longer on the phone counts as none.
+// A draft now holds the record that it began from. Where that version is gone, a birth story's
+// date and measurements are taken as untouched, so that saving it undoes no correction.
 const draftBases = `
   UPDATE phone_values SET value = json_set(
     json_remove(value, '$.values.madeFrom', '$.values.opened'),
@@ -131,7 +138,10 @@ const draftBases = `
     json(coalesce(value -> '$.values.opened', (
       SELECT data FROM records
       WHERE id = replace(substr(name, 7), 'memory:', '') AND updated_at = value ->> '$.values.madeFrom'
-    )))
+    ), iif(name = 'draft:birthStory', json_object(
+      'bornAt', value ->> '$.values.bornAt', 'placeType', '', 'text', '', 'mediaIds', json_array(),
+      'weightG', value ->> '$.values.weightG.original', 'lengthCm', value ->> '$.values.lengthCm.original'
+    ), NULL)))
   )
   WHERE name GLOB 'draft:*';
   DELETE FROM phone_values WHERE name GLOB 'tiedStamp:*';`;

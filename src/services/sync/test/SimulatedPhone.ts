@@ -7,7 +7,7 @@ import { startSession } from '../../../../server/accounts/sessions';
 import { Caller } from '../../../../server/test/Caller';
 import { anM4a } from '../../../../server/test/recordings';
 import { ApiFailure } from '../../api/ApiFailure';
-import { readRow } from '../../store/recordRow';
+import { readRawRecord } from '../../store/rawRecord';
 import { selectRecords } from '../../store/storedRecord';
 import { answering, losingReplies, offline, online, TestPhone } from '../../test/TestPhone';
 import { writeSomething } from './writes';
@@ -48,7 +48,7 @@ export class SimulatedPhone extends TestPhone {
     const clock = jest.spyOn(Date, 'now').mockReturnValue(world.tick() + this.clockErrorMs);
     await account.records.save({ kind, id, data, base }).finally(() => clock.mockRestore());
 
-    const updatedAt = (await readRow(account.database, id)).updated_at;
+    const updatedAt = (await readRawRecord(account.database, id)).updated_at;
     const save = { kind, id, before: base, after: data, updatedAt };
     world.witness.sawSave(this.userId, save);
     world.editLog.sawSave(this, save);

@@ -21,7 +21,7 @@ export const privateFieldsFor = (data: AnyData): AnyData =>
   data.private || data.deletedAt ? { private: true } : { private: true, cameAlong: true };
 
 /** What a record becomes when its writer is no longer in the family that it was written in. */
-export function keptRecord(
+export function recordAfterLeaving(
   record: Written & { updatedAt: string },
   { userId, familyId }: Keeper,
 ): Written {
@@ -52,8 +52,8 @@ const storyAsMemory = (story: BirthStory) => ({
   private: true,
 });
 
-export const keptRow = (row: RecordRow, keeper: Keeper): RecordRow =>
-  firstVersion({ ...row, ...keptRecord(row, keeper), space: 'personal' }, keeper.userId);
+export const rowAfterLeaving = (row: RecordRow, keeper: Keeper): RecordRow =>
+  firstVersion({ ...row, ...recordAfterLeaving(row, keeper), space: 'personal' }, keeper.userId);
 
 /** The id for a returning partner's own version of an entry that the family also has. */
 export const idOfOwnVersion = (

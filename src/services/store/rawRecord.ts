@@ -4,7 +4,7 @@ import type { Space } from '@plumlet/core/records/kinds';
 import type { Queryable } from './Database';
 
 /** A row as SQLite has it, which may be a tombstone. */
-export interface RecordRow {
+export interface RawRecord {
   space: Space;
   updated_at: string;
   rejection: string | null;
@@ -15,7 +15,10 @@ export const toJson = (data: ChangeData) => data && JSON.stringify(data);
 
 export const fromJson = (json: string | null = null) => JSON.parse(json ?? 'null') as ChangeData;
 
-export async function readRow(database: Queryable, id: string): Promise<RecordRow | undefined> {
-  const [row] = await database.query<RecordRow>('SELECT * FROM records WHERE id = ?', [id]);
+export async function readRawRecord(
+  database: Queryable,
+  id: string,
+): Promise<RawRecord | undefined> {
+  const [row] = await database.query<RawRecord>('SELECT * FROM records WHERE id = ?', [id]);
   return row;
 }
