@@ -13,7 +13,7 @@ import { TopBar } from '../../../components/TopBar';
 import type { ScreenProps } from '../../../navigation/routes';
 import { tintRoles } from '../../../styles/colors';
 import { LoadedFromServer } from './LoadedFromServer';
-import { ORDER_APPEARANCE } from './orderAppearance';
+import { appearanceOf } from './orderAppearance';
 import { useOrders } from './useOrders';
 
 export function BookOrdersScreen({ navigation }: ScreenProps<'BookOrders'>) {
@@ -35,9 +35,10 @@ export function BookOrdersScreen({ navigation }: ScreenProps<'BookOrders'>) {
   );
 }
 
-function OrderCard({ id, status, title, volume, pageCount, createdAt, checkoutUrl }: Order) {
+function OrderCard(order: Order) {
+  const { id, title, volume, pageCount, createdAt, checkoutUrl } = order;
   const navigation = useNavigation();
-  const { name, note, icon, tint } = ORDER_APPEARANCE[status];
+  const { name, note, icon, tint } = appearanceOf(order);
   return (
     <Card>
       <AppText variant="eyebrow" color={tintRoles(tint).ink}>

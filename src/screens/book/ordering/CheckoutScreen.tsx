@@ -9,6 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import { useServices } from '../../../contexts/ServicesContext';
 import type { ScreenProps } from '../../../navigation/routes';
+import { appearanceOf } from './orderAppearance';
 import { useOrders } from './useOrders';
 
 export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
@@ -22,6 +23,16 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
   const done = order && order.status !== 'unpaid' && (
     <Button label="See your orders" onPress={() => navigation.popTo('BookOrders')} />
   );
+
+  // The shop's page would still offer to take a payment.
+  if (order?.lapse) {
+    const { icon, note } = appearanceOf(order);
+    return (
+      <Screen bar={<TopBar title="Checkout" />} footer={done}>
+        <EmptyState icon={icon} message={note} />
+      </Screen>
+    );
+  }
 
   return (
     // An iOS web view makes room for the keyboard by itself.

@@ -1,4 +1,4 @@
-import type { OrderStatus } from '@plumlet/core/api/book';
+import { LAPSE_REASONS, type Order, type OrderStatus } from '@plumlet/core/api/book';
 
 import type { IconName } from '../../../components/Icon';
 import type { Tint } from '../../../styles/colors';
@@ -10,7 +10,7 @@ interface OrderAppearance {
   tint: Tint;
 }
 
-export const ORDER_APPEARANCE: Record<OrderStatus, OrderAppearance> = {
+const BY_STATUS: Record<OrderStatus, OrderAppearance> = {
   unpaid: {
     name: 'Not paid yet',
     note: 'It holds the pages as they were when you began the order.',
@@ -48,3 +48,12 @@ export const ORDER_APPEARANCE: Record<OrderStatus, OrderAppearance> = {
     tint: 'pink',
   },
 };
+
+export function appearanceOf({ status, lapse }: Order): OrderAppearance {
+  if (!lapse) return BY_STATUS[status];
+  return {
+    ...BY_STATUS.abandoned,
+    name: 'Lapsed',
+    note: `${LAPSE_REASONS[lapse]} This order won’t be printed, and you can order afresh from the book.`,
+  };
+}
