@@ -1,6 +1,7 @@
 import { checkVolume } from './checkVolume';
 import { aBookMemory, aJournal, aPhoto } from './test/journals';
 import { volumeOf } from './test/reading';
+import { WORDS_BY_SCRIPT } from './test/scripts';
 
 const checkOf = (fields, draft = {}) =>
   checkVolume(volumeOf(aJournal([aBookMemory(fields)], { draft })));
@@ -25,15 +26,15 @@ describe('the check before ordering', () => {
   });
 
   it('names characters that can’t print, with their page', () => {
-    expect(checkOf({ text: 'Hello กขก' }).unprintable).toEqual([
-      { page: 5, characters: ['ก', 'ข'] },
+    expect(checkOf({ text: 'Hello 𓀀𓀁𓀀' }).unprintable).toEqual([
+      { page: 5, characters: ['𓀀', '𓀁'] },
     ]);
   });
 
   it('looks at the cover too', () => {
-    expect(checkOf({}, { title: 'ก' }).unprintable[0]).toEqual({
+    expect(checkOf({}, { title: '𓀀' }).unprintable[0]).toEqual({
       page: 'cover',
-      characters: ['ก'],
+      characters: ['𓀀'],
     });
   });
 
@@ -44,6 +45,7 @@ describe('the check before ordering', () => {
     '亲爱的寶寶、赤ちゃん 아가야',
     'حبيبتي שלום बिटिया',
     'pasted\u200E\u00AD\uFEFF\ttext\uFFFC\r\n5\u202Fkg',
+    Object.values(WORDS_BY_SCRIPT).join(' '),
   ])('finds nothing wrong with %s', (text) => {
     expect(checkOf({ title: text, text }).unprintable).toEqual([]);
   });

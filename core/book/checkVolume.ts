@@ -11,7 +11,7 @@ export interface PlacedPhoto extends Pick<PhotoItem, 'photoId' | 'memoryId' | 'p
 
 export interface VolumeCheck {
   softPhotos: PlacedPhoto[];
-  /** Characters that none of the book's fonts has. They are left blank. */
+  /** Characters that none of the book's fonts has. The press refuses pages that hold any. */
   unprintable: { page: Place; characters: string[] }[];
   /** Added to reach a count that can be bound. */
   ruledPages: number;

@@ -19,8 +19,9 @@ export interface SvgOptions {
 
 const MISSING_PHOTO = '#E9EEF2';
 const ANCHORS = { left: 'start', center: 'middle', right: 'end' };
-/** Hebrew, Arabic and the scripts of India, whose letters join or change places. */
-const NEEDS_SHAPING = /[\u0590-\u0DFF]|[\uFB1D-\uFDFF]|[\uFE70-\uFEFC]/;
+/** The scripts from Hebrew to those of South-East Asia, whose letters join or change places. */
+const NEEDS_SHAPING =
+  /[\u0590-\u109F]|[\u1780-\u17FF]|[\uABC0-\uABFF]|[\uFB1D-\uFDFF]|[\uFE70-\uFEFC]/;
 
 export const trimOf = ({ width, height }: Canvas): Box => ({ x: 0, y: 0, width, height });
 

@@ -31,6 +31,7 @@ const FACE_WIDTHS: Record<Face, Widths> = {
   label: widthsIn(table.label),
 };
 const OTHER_SCRIPT_WIDTHS = widthsIn(table.otherScripts);
+const FALLBACK_WIDTHS = widthsIn(table.fallbacks);
 const EMOJI = new Set(table.emoji.split(' '));
 
 /** Joiners, direction marks, soft hyphens and variation selectors, which take no room. */
@@ -70,7 +71,7 @@ function characterWidth(character: string, face: Face): number | undefined {
   if (isInvisible(character)) return 0;
   const codePoint = character.codePointAt(0) ?? 0;
   const width = FACE_WIDTHS[face].get(codePoint) ?? OTHER_SCRIPT_WIDTHS.get(codePoint);
-  return width ?? (isIdeograph(codePoint) ? IDEOGRAPH_WIDTH : undefined);
+  return width ?? (isIdeograph(codePoint) ? IDEOGRAPH_WIDTH : FALLBACK_WIDTHS.get(codePoint));
 }
 
 function unitsByGrapheme(word: string, face: Face): number {
@@ -108,7 +109,7 @@ function unitsOf(text: string, face: Face): number {
 export const widthOf = (text: string, { face, size, tracking }: TextStyle) =>
   (unitsOf(text, face) * size) / UNITS_PER_EM + tracking * text.length;
 
-/** The characters of `text` that would be left blank in print. */
+/** The characters of `text` that none of the book's fonts has. */
 export function unprintableIn(text: string, face: Face): string[] {
   if (isPlain(text)) return [];
   return [...splitGraphemes(text)].filter(

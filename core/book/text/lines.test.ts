@@ -19,6 +19,23 @@ describe('breaking lines', () => {
     expect(broken('我们爱你，小宝宝', '我们爱你')[0]).toBe('我们爱');
   });
 
+  it.each([
+    ['Thai', ['วันนี้ลูกยิ้ม', 'ให้แม่เป็น', 'ครั้งแรก']],
+    ['Lao', ['ມື້ນີ້ລູກຍິ້ມ', 'ໃຫ້ແມ່']],
+    ['Khmer', ['ក្នុងគ្រួសារ', 'របស់យើង']],
+    ['Tibetan', ['བཀྲ་ཤིས་བདེ་', 'ལེགས་སོ།']],
+    ['Amharic', ['ለመጀመሪያ፡ጊዜ፡', 'እንወድሻለን']],
+  ])('breaks %s between words, though it has no spaces', (_, lines) => {
+    expect(broken(lines.join(''), `${lines[0]}i`)).toEqual(lines);
+  });
+
+  it.each([
+    ['Thai', ['มองดูหน้า', 'ต่างบ้าน']],
+    ['Burmese', ['ချစ်သမီး', 'လေး']],
+  ])('breaks a long %s phrase between syllables', (_, lines) => {
+    expect(broken(lines.join(''), `${lines[0]}m`)).toEqual(lines);
+  });
+
   it('never splits an emoji from its skin tone', () => {
     expect(broken('👶🏽👶🏽👶🏽', '👶🏽')).toEqual(['👶🏽', '👶🏽', '👶🏽']);
   });

@@ -5,6 +5,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { memoize } from '../../memoize';
 import { widthOf } from './characters';
 import type { TextStyle } from './styles';
+import { splitAtSyllables, splitAtWords } from './unspacedScripts';
 
 export interface Line {
   text: string;
@@ -46,11 +47,13 @@ const readsRightToLeft = (paragraph: string) =>
 /** With the space after it. French puts a space inside « » and before ! ? : ; that mustn't break. */
 const WORD = /(« )?[^ ]+( [!?:;,.»)][^ ]*)* ?/g;
 /** Hyphens, slashes and dashes, emoji, and the scripts that are written without spaces. */
-const MAY_BREAK_INSIDE = /[-/\u200B-\u2014…\u2190-\uFFFD]/;
+const MAY_BREAK_INSIDE = /[-/ก-ฮກ-ຮ་က-ဪ፡ក-អ\u200B-\u2014…\u2190-\uFFFD]/;
 
 // Unicode's line breaking is slow, so it is asked only about words that may have a break in them.
 const partsOfWord = memoize((word) =>
-  MAY_BREAK_INSIDE.test(word) ? [...new LineBreaker(word)].map(({ substring }) => substring) : word,
+  MAY_BREAK_INSIDE.test(word)
+    ? [...new LineBreaker(word)].flatMap(({ substring }) => splitAtWords(substring))
+    : word,
 );
 
 function unbreakablePartsOf(paragraph: string): string[] {
@@ -63,7 +66,13 @@ function unbreakablePartsOf(paragraph: string): string[] {
 
 const withoutSpace = (text: string) => (text.endsWith(' ') ? text.slice(0, -1) : text);
 
-/** Breaks a paragraph between words, and a word that is wider than a line anywhere. */
+/** Into syllables where its script shows them, and otherwise into letters. */
+const splitWideWord = (word: string, style: TextStyle, maxWidth: number) =>
+  splitAtSyllables(word).flatMap((syllable) =>
+    widthOf(withoutSpace(syllable), style) <= maxWidth ? syllable : [...splitGraphemes(syllable)],
+  );
+
+/** Breaks a paragraph between words, and inside any word that is wider than a line. */
 export function breakParagraph(paragraph: string, style: TextStyle, maxWidth: number): Line[] {
   const rightToLeft = readsRightToLeft(paragraph);
   const wholeWidth = widthOf(paragraph, style);
@@ -88,8 +97,8 @@ export function breakParagraph(paragraph: string, style: TextStyle, maxWidth: nu
     if (width <= maxWidth) {
       append(part, width);
     } else {
-      for (const letter of splitGraphemes(part))
-        append(letter, widthOf(withoutSpace(letter), style));
+      for (const piece of splitWideWord(part, style, maxWidth))
+        append(piece, widthOf(withoutSpace(piece), style));
     }
   }
   for (const line of lines) line.text = withoutSpace(line.text);

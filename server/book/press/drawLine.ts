@@ -7,18 +7,21 @@ import { drawVectors } from './drawing';
 import { emojiDrawing } from './emoji';
 import { openFont } from './fonts';
 import { runsOf, type Run } from './runs';
+import { featuresFor } from './shaping';
 
 /** As multiples of the type size. */
 const EMOJI = { size: 1.1, aboveBaseline: 0.9 };
 
-function withFont(pdf: PDFKit.PDFDocument, name: string, size: number) {
+function withFont(pdf: PDFKit.PDFDocument, font: string, size: number) {
   // pdfkit takes an opened font, which saves reading it twice, but its types don't say so.
-  return pdf.font(openFont(name) as unknown as Buffer, size);
+  return pdf.font(openFont(font) as unknown as Buffer, size);
 }
 
 function advanceOf(pdf: PDFKit.PDFDocument, run: Run, { size, tracking }: TextItem): number {
-  if (run.kind !== 'letters') return run.kind === 'emoji' ? size * EMOJI_ADVANCE : size;
-  return withFont(pdf, run.font, size).widthOfString(run.text) + tracking * run.text.length;
+  if (run.kind === 'emoji') return size * EMOJI_ADVANCE;
+  const features = featuresFor(run.text);
+  const width = withFont(pdf, run.font, size).widthOfString(run.text, { features });
+  return width + tracking * run.text.length;
 }
 
 function drawRun(pdf: PDFKit.PDFDocument, run: Run, x: number, line: TextItem) {
@@ -27,9 +30,10 @@ function drawRun(pdf: PDFKit.PDFDocument, run: Run, x: number, line: TextItem) {
     withFont(pdf, run.font, size).text(run.text, x, baseline, {
       baseline: 'alphabetic',
       characterSpacing: line.tracking,
+      features: featuresFor(run.text),
       lineBreak: false,
     });
-  } else if (run.kind === 'emoji') {
+  } else {
     drawVectors(pdf, emojiDrawing(run.text), {
       x: x + (size * (EMOJI_ADVANCE - EMOJI.size)) / 2,
       y: baseline - size * EMOJI.aboveBaseline,

@@ -1,19 +1,18 @@
 import emojiNames from '@iconify-json/twemoji/chars.json';
 import { bareEmoji } from '@plumlet/core/book/text/characters';
-import { FONT_NAMES } from '@plumlet/core/book/text/styles';
 
-import { ideographFonts, openFont, otherScriptFonts } from './fonts';
+import { faceFont, fallbackFonts, ideographFonts, openFont, otherScriptFonts } from './fonts';
 
-function codePointsOf(names: string[]): number[] {
-  const covered = names
+function codePointsOf(fonts: string[]): number[] {
+  const covered = fonts
     .map(openFont)
     .flatMap((font) => font.characterSet.filter((point) => font.hasGlyphForCodePoint(point)));
   return [...new Set(covered)].sort((a, b) => a - b);
 }
 
 /** In thousandths of the type size, in the first of the fonts that has the character. */
-function advanceOf(codePoint: number, names: string[]): number {
-  const font = names.map(openFont).find((each) => each.hasGlyphForCodePoint(codePoint));
+function advanceOf(codePoint: number, fonts: string[]): number {
+  const font = fonts.map(openFont).find((each) => each.hasGlyphForCodePoint(codePoint));
   if (!font) return 0;
   return Math.round(
     ((font.glyphForCodePoint(codePoint)?.advanceWidth ?? 0) * 1000) / font.unitsPerEm,
@@ -25,13 +24,13 @@ function widthRuns(...weights: string[][]): number[][] {
   const runs: number[][] = [];
   codePointsOf(weights.flat()).forEach((codePoint, index, all) => {
     if (all[index - 1] !== codePoint - 1) runs.push([codePoint]);
-    runs.at(-1)?.push(Math.max(...weights.map((names) => advanceOf(codePoint, names))));
+    runs.at(-1)?.push(Math.max(...weights.map((fonts) => advanceOf(codePoint, fonts))));
   });
   return runs;
 }
 
-const coverageEdges = (names: string[]) =>
-  codePointsOf(names).flatMap((codePoint, index, all) => [
+const coverageEdges = (fonts: string[]) =>
+  codePointsOf(fonts).flatMap((codePoint, index, all) => [
     ...(all[index - 1] === codePoint - 1 ? [] : [codePoint]),
     ...(all[index + 1] === codePoint + 1 ? [] : [codePoint + 1]),
   ]);
@@ -41,11 +40,12 @@ const emojiOf = (hexCodes: string) =>
 
 /** The table that the layout measures text with, taken from the fonts that the press embeds. */
 export const measureFonts = () => ({
-  text: widthRuns([FONT_NAMES.text]),
-  italic: widthRuns([FONT_NAMES.italic]),
-  heading: widthRuns([FONT_NAMES.heading]),
-  label: widthRuns([FONT_NAMES.label]),
+  text: widthRuns([faceFont('text')]),
+  italic: widthRuns([faceFont('italic')]),
+  heading: widthRuns([faceFont('heading')]),
+  label: widthRuns([faceFont('label')]),
   otherScripts: widthRuns(otherScriptFonts('text'), otherScriptFonts('heading')),
   ideographs: coverageEdges(ideographFonts('text', false)),
+  fallbacks: widthRuns(fallbackFonts('text'), fallbackFonts('italic'), fallbackFonts('heading')),
   emoji: [...new Set(Object.keys(emojiNames).map(emojiOf).map(bareEmoji))].sort().join(' '),
 });

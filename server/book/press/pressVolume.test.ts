@@ -27,7 +27,16 @@ async function pdfsOf(run) {
 }
 
 describe('the press files', () => {
-  const lines = ['Zoë Таня 👶🏽 🫧', 'Καλημέρα', '亲爱的宝宝', '아가야', 'שלום', 'سمر', 'कमल'];
+  const lines = [
+    'Zoë Таня 👶🏽 🫧',
+    'Καλημέρα',
+    'Kɔfi ნინო',
+    '亲爱的宝宝',
+    '아가야',
+    'שלום',
+    'سمر',
+    'कमल',
+  ];
   const run = aPressRun(
     { id: 'voice', type: 'voice', title: '<b>&"', text: lines.join('\n'), recording: aRecording() },
     { draft: { title: 'The year you came', voicesInPrint: true }, listeningLinks: { voice: LINK } },
@@ -69,7 +78,7 @@ describe('the press files', () => {
       all.filter((entries) => entries.includes('/FontFile')),
     );
 
-    expect(embedded.size).toBe(9);
+    expect(embedded.size).toBe(11);
     expect(named('BaseFont', all)).toEqual(embedded);
   });
 

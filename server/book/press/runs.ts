@@ -1,15 +1,12 @@
 import { isEmoji, isInvisible, isPlain } from '@plumlet/core/book/text/characters';
 import { bidi } from '@plumlet/core/book/text/lines';
-import { FONT_NAMES } from '@plumlet/core/book/text/styles';
 import type { TextItem } from '@plumlet/core/book/types';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { fontFor, openFont } from './fonts';
+import { faceFont, fontFor, openFont } from './fonts';
 
-/** A part of a line in one font and one direction, an emoji, or a character that no font has. */
-export type Run = { text: string } & (
-  { kind: 'letters'; font: string } | { kind: 'emoji' | 'blank' }
-);
+/** A part of a line in one font and one direction, or an emoji. */
+export type Run = { text: string } & ({ kind: 'letters'; font: string } | { kind: 'emoji' });
 
 const JOINER = /\u200C|\u200D/;
 
@@ -18,24 +15,21 @@ function runsInTypedOrder({ text, face }: TextItem, levels: Uint8Array, japanese
   const runs: (Run & { start: number })[] = [];
   let start = 0;
 
-  function addCharacter(character: string) {
+  function addCharacter(character: string, graphemeFont?: string) {
     const last = runs.at(-1);
     if (isInvisible(character)) {
       // Persian and Hindi spell with joiners, which their fonts must see.
       const isSpelling =
-        last?.kind === 'letters' && last.font !== FONT_NAMES[face] && JOINER.test(character);
+        last?.kind === 'letters' && last.font !== faceFont(face) && JOINER.test(character);
       if (isSpelling) last.text += character;
       return;
     }
-    const font = fontFor(character, face, japanese);
+    const font = graphemeFont ?? fontFor([character], face, japanese);
+    if (!font) throw new Error('None of the fonts has one of the book’s characters');
     if (last?.kind === 'letters' && last.font === font && levels[last.start] === levels[start]) {
       last.text += character;
     } else {
-      runs.push({
-        text: character,
-        start,
-        ...(font ? { kind: 'letters', font } : { kind: 'blank' }),
-      });
+      runs.push({ kind: 'letters', text: character, font, start });
     }
   }
 
@@ -45,8 +39,11 @@ function runsInTypedOrder({ text, face }: TextItem, levels: Uint8Array, japanese
       start += grapheme.length;
       continue;
     }
+    // An accent sits properly only on a letter of its own font.
+    const visible = [...grapheme].filter((character) => !isInvisible(character));
+    const font = fontFor(visible, face, japanese);
     for (const character of grapheme) {
-      addCharacter(character);
+      addCharacter(character, font);
       start += character.length;
     }
   }
@@ -68,7 +65,7 @@ function inDirection(run: Run, rightToLeft: boolean): Run {
 /** A line's runs from left to right. */
 export function runsOf(line: TextItem, japanese: boolean): Run[] {
   const { text, face, rightToLeft } = line;
-  if (isPlain(text) && !rightToLeft) return [{ kind: 'letters', font: FONT_NAMES[face], text }];
+  if (isPlain(text) && !rightToLeft) return [{ kind: 'letters', font: faceFont(face), text }];
 
   const embedding = bidi.getEmbeddingLevels(text, rightToLeft ? 'rtl' : 'ltr');
   const runs = runsInTypedOrder(line, embedding.levels, japanese);

@@ -56,7 +56,7 @@ export function concernsOf(volume: Volume, input: BookInput, awaitedIds: Set<str
       title: `${countText(characterCount, 'character', 'characters')} can’t be printed`,
       findings: unprintable.map(({ page, characters }) => ({
         page,
-        advice: `${characters.slice(0, 8).join(' ')} would be left blank`,
+        advice: `change ${characters.slice(0, 8).join(' ')} or leave it out`,
       })),
     },
   ];

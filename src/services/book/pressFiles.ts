@@ -1,4 +1,5 @@
 import type { Build, BuildRequest, PressFile } from '@plumlet/core/api/book';
+import { checkVolume } from '@plumlet/core/book/checkVolume';
 import { fingerprintOf } from '@plumlet/core/book/fingerprint';
 import { neededFiles } from '@plumlet/core/book/neededFiles';
 import type { BookInput, Volume } from '@plumlet/core/book/types';
@@ -39,7 +40,9 @@ interface BuildObserver {
 }
 
 /** Nothing was made, and the parent is asked to look at the book again. */
-export class PagesChanged extends Problem {
+export class NeedsAnotherLook extends Problem {}
+
+export class PagesChanged extends NeedsAnotherLook {
   constructor() {
     super('The journal changed while you were looking, so some pages may be different now.');
   }
@@ -51,6 +54,7 @@ export async function makePressFiles(
   previewed: Previewed,
   observer: BuildObserver = {},
 ): Promise<Build | null> {
+  checkPrintable(previewed.volume);
   observer.onStep?.({ name: 'syncing', progress: 0 });
   await syncAndCheckUnchanged(account, previewed);
 
@@ -62,6 +66,15 @@ export async function makePressFiles(
   }
   if (observer.signal?.aborted) return null;
   return pollBuild(account, await requestBuild(account, previewed), observer);
+}
+
+function checkPrintable(volume: Volume) {
+  const [first] = checkVolume(volume).unprintable;
+  if (!first) return;
+  const place = first.page === 'cover' ? 'the cover' : `page ${first.page}`;
+  throw new NeedsAnotherLook(
+    `We can’t print ${first.characters[0]} on ${place}. Change it or leave it out, then try again.`,
+  );
 }
 
 async function syncAndCheckUnchanged(account: Account, { journalStamp }: Previewed) {

@@ -8,9 +8,10 @@ import { ProblemNotice } from '../../../components/ProblemNotice';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useAbortableAction } from '../../../hooks/useAbortableAction';
 import { useOnMount } from '../../../hooks/useOnMount';
+import { failedWith } from '../../../services/api/ApiFailure';
 import {
   makePressFiles,
-  PagesChanged,
+  NeedsAnotherLook,
   type PressStep,
   type Previewed,
 } from '../../../services/book/pressFiles';
@@ -23,10 +24,13 @@ const STEP_NAMES: Record<PressStep['name'], string> = {
   reconnecting: 'Waiting for a connection…',
 };
 
+const needsAnotherLook = (error: Error) =>
+  error instanceof NeedsAnotherLook || failedWith(error, 'lapsed');
+
 export interface BookBuildProps {
   previewed: Previewed;
   onLookAgain: () => void;
-  children: (build: Build) => ReactNode;
+  children: (build: Build, checkStillReady: () => Promise<void>) => ReactNode;
 }
 
 /** Makes the press files while it is mounted, and shows its children once they are ready. */
@@ -40,18 +44,29 @@ export function BookBuild({ previewed, onLookAgain, children }: BookBuildProps) 
     problem,
   } = useAbortableAction((signal) => makePressFiles(account, previewed, { onStep, signal }));
   useOnMount(run);
+  const [lapse, setLapse] = useState<Error | null>(null);
 
-  if (build) return children(build);
-  if (error instanceof PagesChanged) {
+  // Files can lapse or expire while they are on offer, and a download can't say which.
+  async function checkStillReady({ id }: Build) {
+    await account.api.get(`/book/builds/${id}`).catch((failure: Error) => {
+      if (failedWith(failure, 'lapsed')) setLapse(failure);
+      if (failedWith(failure, 'not_found')) run();
+      throw failure;
+    });
+  }
+
+  const obstacle = lapse ?? error;
+  if (obstacle && needsAnotherLook(obstacle)) {
     return (
       <>
         <Notice tint="yellow" icon="sparkles-outline">
-          {error.message}
+          {obstacle.message}
         </Notice>
         <Button label="Look again" onPress={onLookAgain} />
       </>
     );
   }
+  if (build) return children(build, () => checkStillReady(build));
   if (problem) {
     return (
       <>

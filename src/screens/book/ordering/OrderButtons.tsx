@@ -59,7 +59,9 @@ export function OrderButtons({
   );
   const saving = (previewed: Previewed) => (
     <BookBuild previewed={previewed} onLookAgain={lookAgain}>
-      {(build) => <PressFiles volume={previewed.volume} build={build} />}
+      {(build, checkStillReady) => (
+        <PressFiles volume={previewed.volume} build={build} beforeSave={checkStillReady} />
+      )}
     </BookBuild>
   );
 

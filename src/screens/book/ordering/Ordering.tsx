@@ -30,11 +30,11 @@ export function Ordering({ onLeave, children, ...buildProps }: Props) {
   if (hasAgreed) {
     return (
       <BookBuild {...buildProps}>
-        {(build) =>
+        {(build, checkStillReady) =>
           orders.data?.hasShop ? (
             <ToCheckout build={build} onLeave={onLeave} />
           ) : (
-            <PressFiles volume={volume} build={build} />
+            <PressFiles volume={volume} build={build} beforeSave={checkStillReady} />
           )
         }
       </BookBuild>

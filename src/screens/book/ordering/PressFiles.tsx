@@ -13,6 +13,7 @@ import { sharePressFile } from '../../../services/book/pressFiles';
 interface Props {
   volume: Volume;
   build: Build;
+  beforeSave: () => Promise<void>;
 }
 
 export function PressFiles(props: Props) {
@@ -28,17 +29,18 @@ export function PressFiles(props: Props) {
   );
 }
 
-function SaveButton({ label, ...toShare }: Props & { file: PressFile; label: string }) {
+function SaveButton({ label, beforeSave, ...toShare }: Props & { file: PressFile; label: string }) {
   const account = useAccount();
   const { sharing } = useServices();
   const [megabytes, setMegabytes] = useState(0);
 
-  const save = useAbortableAction((signal) =>
-    sharePressFile(account, sharing, toShare, {
+  const save = useAbortableAction(async (signal) => {
+    await beforeSave();
+    await sharePressFile(account, sharing, toShare, {
       signal,
       onProgress: (bytes) => setMegabytes(Math.floor(bytes / 1e6)),
-    }).finally(() => setMegabytes(0)),
-  );
+    }).finally(() => setMegabytes(0));
+  });
 
   return (
     <>

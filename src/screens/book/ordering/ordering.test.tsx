@@ -4,8 +4,8 @@ import { aMemory } from '@plumlet/core/test/builders';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { tap } from '../../../../e2e/support/AppPhone';
-import { offline, onlyFor } from '../../../services/test/TestPhone';
-import { aPhoneWith, openBook } from '../test/openBook';
+import { offline, online, onlyFor } from '../../../services/test/TestPhone';
+import { aPhoneWith, openBook, savePhotoMemory } from '../test/openBook';
 
 // The press gives way to other work, so it is slow on a busy machine.
 const AFTER_BUILD = { timeout: 120_000 };
@@ -23,6 +23,12 @@ const UNPAID_ORDER = {
   createdAt: '2026-12-01T10:00:00Z',
   checkoutUrl: 'http://127.0.0.1/checkout',
 };
+
+async function makePdf(phone) {
+  await openBook(phone);
+  await tap('Save the PDF, free');
+  await screen.findByText('Save the pages', {}, AFTER_BUILD);
+}
 
 async function saveFile(phone, label) {
   await screen.findByText(label, {}, AFTER_BUILD);
@@ -69,14 +75,55 @@ it('offers a retry when the checkout fails to load', async () => {
   expect(shop).toHaveProp('url', UNPAID_ORDER.checkoutUrl);
 });
 
+it('says why an order has lapsed, in place of its checkout', async () => {
+  const phone = await aPhoneWith();
+  const lapsed = { ...UNPAID_ORDER, status: 'cancelled', checkoutUrl: null, lapse: 'memory_gone' };
+  phone.network = listingOrders({ hasShop: true, orders: [lapsed] });
+
+  await phone.openScreen('Checkout', { orderId: lapsed.id, url: UNPAID_ORDER.checkoutUrl });
+
+  expect(await screen.findByText(/has since been made private/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('The shop’s page')).toBeNull();
+});
+
+it('says why a PDF has lapsed, when the parent goes to save it', async () => {
+  const phone = await aPhoneWith();
+  const partner = await phone.addPartner();
+  const memoryId = await partner.save('memory', aMemory());
+  await partner.sync();
+  await phone.sync();
+  await makePdf(phone);
+  await partner.account.records.update('memory', memoryId, { private: true });
+  await partner.sync();
+
+  await tap('Save the pages');
+
+  expect(await screen.findByText(/has since been made private/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Your book is ready/)).toBeNull();
+});
+
+it('asks for a PDF again if it expired while on offer', async () => {
+  const phone = await aPhoneWith({});
+  await makePdf(phone);
+  const requestBuild = jest.fn(online);
+  phone.network = (request, send) => {
+    request.url = request.url.replace(/builds\/.+/, 'builds/expired');
+    return onlyFor('/book/builds', requestBuild)(request, send);
+  };
+
+  await tap('Save the pages');
+
+  await waitFor(() => expect(requestBuild).toHaveBeenCalledTimes(1));
+});
+
 it('has the parent look again before ordering pages that changed while in view', async () => {
   const phone = await aPhoneWith({});
   const partner = await phone.addPartner();
   await openBook(phone);
-  await partner.save('memory', aMemory({ title: 'A rune ᚠ' }));
+  await savePhotoMemory(partner, { width: 120, height: 90 });
   await partner.sync();
   await phone.reconnect();
-  await screen.findByText('One character can’t be printed');
+  await screen.findByText('One photo may print soft');
 
   await tap('Order print');
   await tap('Continue to checkout');
@@ -85,6 +132,14 @@ it('has the parent look again before ordering pages that changed while in view',
   await tap('Continue to checkout');
 
   expect(await screen.findByLabelText('The shop’s page', {}, AFTER_BUILD)).toBeOnTheScreen();
+});
+
+it('makes no PDF with a character that can’t be printed, and says where it is', async () => {
+  await openBook(await aPhoneWith({ title: 'A rune ᚠ' }));
+
+  await tap('Save the PDF, free');
+
+  expect(await screen.findByText(/We can’t print ᚠ on page 5/)).toBeOnTheScreen();
 });
 
 it('says that saving the PDF needs a connection', async () => {
