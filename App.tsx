@@ -33,8 +33,8 @@ export function App({ services }: { services: Services }) {
               <SessionProvider>
                 <ErrorBoundary
                   onError={() => hideSplash()}
-                  fallbackRender={({ resetErrorBoundary }) => (
-                    <ErrorScreen onRetry={resetErrorBoundary} />
+                  fallbackRender={({ error, resetErrorBoundary }) => (
+                    <ErrorScreen error={error} onRetry={resetErrorBoundary} />
                   )}
                 >
                   <RootNavigator />

@@ -14,6 +14,7 @@ import { refuseOutdatedApp } from './http/appFormat';
 import { TIMEOUTS } from './http/connections';
 import { ignoreTypeOfEmptyBody } from './http/emptyBodies';
 import { privateLogging, type LogOptions } from './http/logging';
+import { markReply } from './http/markReply';
 import { notFound, replyWithRefusal } from './http/refusals';
 import { mediaRoutes } from './media/routes';
 import { notificationRoutes } from './notifications/routes';
@@ -35,6 +36,7 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
   app.setNotFoundHandler(() => {
     throw notFound();
   });
+  app.addHook('onRequest', markReply);
   app.addHook('onRequest', ignoreTypeOfEmptyBody);
   app.addHook('onRequest', refuseOutdatedApp);
   app.register(compress, {

@@ -1,9 +1,12 @@
-import axios from 'axios';
+import type { Download } from '../../src/services/api/downloadRequest';
+import type { MediaFolder } from '../../src/services/device/mediaFolder';
+import { fetchFile, firstBytesOf } from '../downloads';
 
-import type { Download, MediaFolder } from '../../src/services/device/mediaFolder';
-
-export const fetchBlob = async ({ url, headers }: Download) =>
-  (await axios.get<Blob>(url, { headers, responseType: 'blob' })).data;
+export async function fetchBlob(from: Download) {
+  const blob = await fetchFile<Blob>(from, { responseType: 'blob' });
+  from.check(await firstBytesOf(blob));
+  return blob;
+}
 
 /** Keeps files in the browser's cache storage, which outlasts a reload. */
 export function mediaFolderOf(userId: string): MediaFolder {
@@ -13,8 +16,7 @@ export function mediaFolderOf(userId: string): MediaFolder {
 
   const read = async (name: string) => (await (await opened).match(name))?.blob();
 
-  async function write(from: Download, name: string) {
-    const blob = await fetchBlob(from);
+  async function write(blob: Blob, name: string) {
     await (await opened).put(name, new Response(blob));
     return blob.size;
   }
@@ -28,8 +30,12 @@ export function mediaFolderOf(userId: string): MediaFolder {
       return url;
     },
     sizeOf: async (name) => (await read(name))?.size ?? null,
-    adopt: (url, name) => write({ url, headers: {} }, name),
-    download: async (from, name) => void (await write(from, name)),
+    async firstBytesOf(name) {
+      const blob = await read(name);
+      return blob ? firstBytesOf(blob) : null;
+    },
+    adopt: async (url, name) => write(await (await fetch(url)).blob(), name),
+    download: async (from, name) => void (await write(await fetchBlob(from), name)),
     async formPart(name) {
       const blob = await read(name);
       if (!blob) throw new Error('The file is gone');

@@ -4,9 +4,10 @@ import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
-import axios, { type AxiosAdapter } from 'axios';
+import type { AxiosAdapter } from 'axios';
 
 import type { MediaFolder } from '../../src/services/device/mediaFolder';
+import { fetchFile, firstBytesOf } from '../downloads';
 
 /** A phone's media folder on this computer's disk. Its URIs are plain paths. */
 export function mediaFolderAt(folder: string, adapter: AxiosAdapter): MediaFolder {
@@ -22,11 +23,18 @@ export function mediaFolderAt(folder: string, adapter: AxiosAdapter): MediaFolde
     adopt,
     uriOf: async (name) => (existsSync(pathOf(name)) ? pathOf(name) : null),
     sizeOf: async (name) => statSync(pathOf(name), { throwIfNoEntry: false })?.size ?? null,
-    async download({ url, headers }, name) {
-      const { data } = await axios.get<Readable>(url, { adapter, headers, responseType: 'stream' });
+    firstBytesOf: async (name) =>
+      existsSync(pathOf(name)) ? firstBytesOf(await openAsBlob(pathOf(name))) : null,
+    async download(from, name) {
+      const body = await fetchFile<Readable>(from, { adapter, responseType: 'stream' });
       const partial = pathOf(`${name}.partial`);
-      await pipeline(data, createWriteStream(partial));
-      await adopt(partial, name);
+      try {
+        await pipeline(body, createWriteStream(partial));
+        from.check(await firstBytesOf(await openAsBlob(partial)));
+        await adopt(partial, name);
+      } finally {
+        await rm(partial, { force: true });
+      }
     },
     formPart: async (name, type) => openAsBlob(pathOf(name), { type }),
     remove: (name) => rm(pathOf(name), { force: true }),

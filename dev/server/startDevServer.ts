@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import cors from '@fastify/cors';
+import { REPLY_HEADER } from '@plumlet/core/api/replies';
 
 import type { Settings } from '../../server/settings';
 import { startServer } from '../../server/startServer';
@@ -31,6 +32,7 @@ export async function startDevServer(port: number) {
       app.register(cors, {
         origin: true,
         methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+        exposedHeaders: [REPLY_HEADER, 'Retry-After'],
         maxAge: 600,
       });
     },

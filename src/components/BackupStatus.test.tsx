@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { AppPhone, tap } from '../../e2e/support/AppPhone';
 import { Draft } from '../services/store/Draft';
-import { answering, offline, onlyFor } from '../services/test/TestPhone';
+import { answering, offline, online, onlyFor } from '../services/test/TestPhone';
 
 let phone;
 beforeEach(async () => {
@@ -16,11 +16,17 @@ async function openSettings() {
   await phone.openTab('Settings');
 }
 
+function failNextUpload(network) {
+  phone.network = onlyFor('/media', jest.fn(online).mockImplementationOnce(network));
+}
+
+/** The third fails at the next launch, which tries every file again. */
 async function failThreeUploads() {
-  for (let attempt = 0; attempt < 3; attempt++) {
-    await phone.account.database.query('UPDATE uploads SET retry_at = 0');
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await phone.restart();
     await phone.trySync(onlyFor('/media', answering(500)));
   }
+  failNextUpload(answering(500));
 }
 
 it('says how much is only on this phone while it is offline', async () => {
@@ -69,8 +75,17 @@ it('opens a rejected memory from its reason', async () => {
   expect(screen.getByText(/too long to send/)).toBeOnTheScreen();
 });
 
+it('doesn’t say that it is backing up once an upload has broken off', async () => {
+  failNextUpload(offline);
+
+  await openSettings();
+
+  expect(await screen.findByText(/The upload stopped part-way/)).toBeOnTheScreen();
+  expect(screen.queryByText('Backing up now.')).toBeNull();
+});
+
 it('retries a failed upload from Settings', async () => {
-  await failThreeUploads();
+  failNextUpload(answering(500));
   await openSettings();
 
   await tap('Retry backup');

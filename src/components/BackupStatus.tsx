@@ -9,9 +9,9 @@ import { useFailedUploads } from '../hooks/useFailedUploads';
 import { useObservable } from '../hooks/useObservable';
 import { useStoreQuery } from '../hooks/useStoreQuery';
 import type { TabRoutes } from '../navigation/routes';
-import { backUpAgain, readBackup, type Backup } from '../services/journal/backup';
+import { backUpAgain, obstacleText, readBackup, type Backup } from '../services/journal/backup';
 import type { RejectedChange } from '../services/store/outbox';
-import type { Connection } from '../services/sync/Sync';
+import { awaitedFileIds } from '../services/sync/AwaitedFiles';
 import { space } from '../styles/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -19,22 +19,6 @@ import { EntryRow } from './entries/EntryRow';
 import { Loaded } from './Loaded';
 import { ProblemNotice } from './ProblemNotice';
 import { Row, type RowProps } from './Row';
-
-const WHEN_BACKED_UP: Record<Connection, string> = {
-  connecting: 'Your words, photos and voice notes are all safe.',
-  online: 'Your words, photos and voice notes are all safe.',
-  offline: 'You’re offline. Anything new will be sent when you’re back.',
-  failing: 'The server isn’t answering. Anything new will wait on this phone.',
-  outdated: 'Please update Plumlet. Anything new will wait on this phone until you do.',
-};
-
-const WHILE_WAITING: Record<Connection, string> = {
-  connecting: 'Backing up now.',
-  online: 'Backing up now.',
-  offline: 'You’re offline. Backup carries on when you’re back.',
-  failing: 'The server isn’t answering. We’ll keep trying.',
-  outdated: 'Please update Plumlet. Backup carries on when you have.',
-};
 
 /** Where a parent changes the records that aren't in the timeline. */
 const WHERE_TO_EDIT: Partial<Record<Kind, { name: string; tab: keyof TabRoutes }>> = {
@@ -50,7 +34,7 @@ const WHERE_TO_EDIT: Partial<Record<Kind, { name: string; tab: keyof TabRoutes }
 export function BackupStatus() {
   const backup = useStoreQuery({
     key: ['backup'],
-    topics: ['queue', 'uploads', 'drafts'],
+    topics: ['queue', 'uploads', 'drafts', awaitedFileIds.topic],
     read: readBackup,
   });
   return (
@@ -58,7 +42,12 @@ export function BackupStatus() {
       <Loaded query={backup}>
         {(data) => (
           <>
-            <BackupRows backup={data} />
+            {data.entries + data.files > 0 ? (
+              <WaitingRows backup={data} />
+            ) : (
+              <BackedUpRow backup={data} />
+            )}
+            {data.filesElsewhere > 0 && <ElsewhereRow count={data.filesElsewhere} />}
             {data.drafts > 0 && <DraftsRow count={data.drafts} />}
           </>
         )}
@@ -67,31 +56,46 @@ export function BackupStatus() {
   );
 }
 
-function BackupRows({ backup }: { backup: Backup }) {
+function BackedUpRow({ backup }: { backup: Backup }) {
+  const failure = useObservable(useAccount().sync.recordsFailure);
+  const { title, detail } = backedUpText(backup);
+  return (
+    <Row
+      icon="cloud-done-outline"
+      title={title}
+      detail={failure ? obstacleText(failure) : detail}
+    />
+  );
+}
+
+function backedUpText({ filesElsewhere, drafts }: Backup) {
+  if (filesElsewhere > 0) {
+    return { title: 'What you saved here is backed up', detail: 'This phone has nothing to send.' };
+  }
+  return {
+    title: drafts > 0 ? 'All that you’ve saved is backed up' : 'Everything is backed up',
+    detail: 'Your words, photos and voice notes are all safe.',
+  };
+}
+
+function WaitingRows({ backup }: { backup: Backup }) {
   const account = useAccount();
-  const connection = useObservable(account.sync.connection);
-  const failed = useFailedUploads();
+  const recordsFailure = useObservable(account.sync.recordsFailure);
+  const uploadsFailure = useObservable(account.sync.uploadsFailure);
+  const failed = useFailedUploads(1);
   const retry = useAction(() => backUpAgain(account));
   const { rejectedEntries, otherRejections } = backup;
 
-  if (backup.entries + backup.files === 0) {
-    const title =
-      backup.drafts > 0 ? 'All that you’ve saved is backed up' : 'Everything is backed up';
-    return <Row icon="cloud-done-outline" title={title} detail={WHEN_BACKED_UP[connection]} />;
-  }
-
-  const isDisconnected = connection === 'offline' || connection === 'failing';
-  const isBlocked =
-    !isDisconnected && failed.length + rejectedEntries.length + otherRejections.length > 0;
+  const failure = recordsFailure ?? uploadsFailure;
+  const isBlocked = failed.length + rejectedEntries.length + otherRejections.length > 0;
+  const progress = isBlocked ? 'Nothing is lost. Here is what’s in the way.' : 'Backing up now.';
   return (
     <>
       <Row
-        icon={isDisconnected ? 'cloud-offline-outline' : 'cloud-upload-outline'}
+        icon={failure ? 'cloud-offline-outline' : 'cloud-upload-outline'}
         tint="yellow"
         title={`${amountOf(backup)} only on this phone`}
-        detail={
-          isBlocked ? 'Nothing is lost. Here is what’s in the way.' : WHILE_WAITING[connection]
-        }
+        detail={failure ? obstacleText(failure) : progress}
       />
       {rejectedEntries.map((entry) => (
         <EntryRow key={entry.id} entry={entry} />
@@ -105,13 +109,24 @@ function BackupRows({ backup }: { backup: Backup }) {
           detail={[...new Set(failed.map(({ problem }) => problem))].join(' ')}
         />
       )}
-      {(failed.length > 0 || isDisconnected) && (
+      {(failed.length > 0 || failure !== null) && (
         <View style={styles.retry}>
           <ProblemNotice problem={retry.problem} />
           <Button tone="soft" label="Retry backup" busy={retry.isBusy} onPress={retry.run} />
         </View>
       )}
     </>
+  );
+}
+
+function ElsewhereRow({ count }: { count: number }) {
+  return (
+    <Row
+      icon="phone-portrait-outline"
+      tint="yellow"
+      title={`${countOf(count, 'file')} only on another phone`}
+      detail="Photos and voice notes are backed up by the phone that added them. Open Plumlet there, with a connection."
+    />
   );
 }
 

@@ -5,6 +5,7 @@ import { useMediaUri } from '../hooks/useMediaUri';
 import type { Colors } from '../styles/colors';
 import { useStyles } from '../styles/theme';
 import { Icon } from './Icon';
+import { MissingPhoto } from './MissingPhoto';
 
 interface Props {
   id: string;
@@ -19,7 +20,7 @@ interface Props {
 
 export function PhotoView({ id, label, full, zoomable, fit = 'cover', style }: Props) {
   const styles = useStyles(themedStyles);
-  const thumbUri = useMediaUri(id, 'thumb').data;
+  const { data: thumbUri, failureReason } = useMediaUri(id, 'thumb');
   const fullUri = useMediaUri(full ? id : null, 'photo').data;
   const uri = fullUri ?? thumbUri;
   return (
@@ -37,6 +38,8 @@ export function PhotoView({ id, label, full, zoomable, fit = 'cover', style }: P
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}
         />
+      ) : failureReason ? (
+        <MissingPhoto cause={failureReason} />
       ) : (
         <Icon name="image-outline" color="lilacAccent" />
       )}

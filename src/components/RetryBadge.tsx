@@ -5,6 +5,7 @@ import { useSnackbar } from '../contexts/SnackbarContext';
 import { useFailedUploads } from '../hooks/useFailedUploads';
 import { useQuickAction } from '../hooks/useQuickAction';
 import { backUpAgain } from '../services/journal/backup';
+import { ATTEMPTS_BEFORE_BADGE } from '../services/media/UploadQueue';
 import type { Colors } from '../styles/colors';
 import { useStyles } from '../styles/theme';
 import { radius, space, TOUCH_SIZE } from '../styles/tokens';
@@ -18,7 +19,7 @@ export function RetryBadge({ mediaIds }: { mediaIds: string[] }) {
   const account = useAccount();
   const showSnackbar = useSnackbar();
   const backUp = useQuickAction(() => backUpAgain(account));
-  const failed = useFailedUploads();
+  const failed = useFailedUploads(ATTEMPTS_BEFORE_BADGE);
   if (!failed.some(({ id }) => mediaIds.includes(id))) return null;
 
   function retry() {

@@ -1,9 +1,9 @@
 import { useStoreQuery } from './useStoreQuery';
 
-/** The files whose upload has failed often enough to ask for a retry, each with the reason. */
-export const useFailedUploads = () =>
+/** The files whose upload has failed so many times, each with the reason. */
+export const useFailedUploads = (times: number) =>
   useStoreQuery({
-    key: ['failedUploads'],
+    key: ['failedUploads', times],
     topics: ['uploads', 'memory', 'birthStory'],
-    read: ({ uploads }) => uploads.failed(),
+    read: ({ uploads }) => uploads.failed(times),
   }).data ?? [];

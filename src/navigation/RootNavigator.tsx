@@ -35,7 +35,7 @@ export function RootNavigator() {
     case 'opening':
       return null;
     case 'failed':
-      return <ErrorScreen onRetry={() => void session.resume()} />;
+      return <ErrorScreen error={state.error} onRetry={() => void session.resume()} />;
     case 'signedOut':
       return <SignedOutNavigator />;
     case 'signedIn':

@@ -23,7 +23,7 @@ export function SignedInNavigator() {
   const options = useStackOptions();
   const {
     data: profile,
-    isError,
+    error,
     refetch,
   } = useStoreQuery({
     key: ['familyProfile'],
@@ -31,7 +31,9 @@ export function SignedInNavigator() {
     read: readFamilyProfile,
   });
 
-  if (profile === undefined) return isError ? <ErrorScreen onRetry={() => void refetch()} /> : null;
+  if (profile === undefined) {
+    return error ? <ErrorScreen error={error} onRetry={() => void refetch()} /> : null;
+  }
   if (profile === null) return <FirstSyncScreen />;
   return (
     <FamilyProvider profile={profile}>

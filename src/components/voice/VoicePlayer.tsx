@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
-import type { NowPlaying } from '../../services/voice/Playback';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { radius, space, TOUCH_SIZE } from '../../styles/tokens';
@@ -16,10 +15,7 @@ import { Spinner } from '../Spinner';
 import { Tappable } from '../Tappable';
 import { SeekBar } from './SeekBar';
 
-const PROBLEMS: Partial<Record<NowPlaying['phase'], string>> = {
-  unavailable: 'This recording hasn’t reached this phone yet. Try again when you’re online.',
-  failed: 'This recording wouldn’t play just now. Please try once more.',
-};
+const WOULD_NOT_PLAY = 'This recording wouldn’t play just now. Please try once more.';
 
 /** Holds no player or file of its own, so a list can recycle it freely. */
 export function VoicePlayer({ recording }: { recording: Recording }) {
@@ -36,7 +32,7 @@ export function VoicePlayer({ recording }: { recording: Recording }) {
   const isPlaying = status?.phase === 'playing';
   const positionMs = status?.positionMs ?? 0;
   const durationMs = recording.durationMs || status?.durationMs || 0;
-  const problem = status && PROBLEMS[status.phase];
+  const problem = status?.phase === 'failed' ? WOULD_NOT_PLAY : status?.problem;
   const play = (fromMs?: number) => void playback.play(id, () => media.uriOf(id, 'audio'), fromMs);
 
   return (

@@ -8,6 +8,8 @@ import { Spinner } from '../../components/Spinner';
 import { useAccount } from '../../contexts/AccountContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useObservable } from '../../hooks/useObservable';
+import { failedAs } from '../../services/api/ApiFailure';
+import { problemText } from '../../services/problemText';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
@@ -17,20 +19,21 @@ export function FirstSyncScreen() {
   const styles = useStyles(themedStyles);
   const session = useSession();
   const { sync } = useAccount();
-  const connection = useObservable(sync.connection);
-  const isStuck = connection === 'offline' || connection === 'failing';
+  const failure = useObservable(sync.recordsFailure);
 
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
         <PlumletMark size={96} />
         <AppText variant="heading" align="center">
-          {isStuck ? 'We can’t reach your garden yet' : 'Opening your garden'}
+          {failure ? 'We can’t open your garden yet' : 'Opening your garden'}
         </AppText>
-        {isStuck ? (
+        {failure ? (
           <>
             <AppText align="center">
-              This phone needs a connection once. After that it works anywhere.
+              {failedAs(failure, 'unreachable')
+                ? 'This phone needs a connection once. After that it works anywhere.'
+                : problemText(failure)}
             </AppText>
             <Button label="Try again" onPress={() => sync.start()} />
             <Button tone="soft" label="Sign out" onPress={() => void session.signOut()} />

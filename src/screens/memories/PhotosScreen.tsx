@@ -17,7 +17,6 @@ import { useAction } from '../../hooks/useAction';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import type { ScreenProps } from '../../navigation/routes';
 import { memoryOf } from '../../services/journal/stories';
-import { Problem } from '../../services/problemText';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
@@ -149,9 +148,7 @@ function useSharePhoto(day: Day) {
   const { media } = useAccount();
   const { sharing } = useServices();
   return useAction(async ({ id }: Photo) => {
-    const uri = await media.uriOf(id, 'photo').catch(() => {
-      throw new Problem('You can share this photo once it has reached this phone in full.');
-    });
+    const uri = await media.uriOf(id, 'photo');
     const name = `Plumlet ${day} ${id.slice(0, 4)}.jpg`;
     await sharing.share({ uri, name, contentType: CONTENT_TYPES.photo });
   });

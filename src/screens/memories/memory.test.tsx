@@ -48,7 +48,7 @@ it('says why a photo that hasn’t arrived can’t be shared', async () => {
   await tap('Photo 1 of 1');
   await tap('Share this photo');
 
-  expect(await screen.findByText(/once it has reached this phone/)).toBeOnTheScreen();
+  expect(await screen.findByText(/still on the phone that added it/)).toBeOnTheScreen();
 });
 
 it('explains the copy that was kept from a crossed edit', async () => {

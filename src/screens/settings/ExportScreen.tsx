@@ -15,9 +15,6 @@ import type { ExportFiles } from '../../services/export/exportAll';
 import { ExportProgressCard } from './ExportProgressCard';
 import { useExport } from './useExport';
 
-const NOT_DOWNLOADED =
-  'We couldn’t download your journal. Check your connection and the room on this phone, then try again.';
-
 export function ExportScreen() {
   const { sharing } = useServices();
   const lock = useAppLock();
@@ -113,7 +110,7 @@ function Outcome({ files, onShare }: { files: ExportFiles; onShare: (file: Share
       ) : (
         <>
           <ScreenHeading eyebrow="Yours to keep" title="Not this time" />
-          <ProblemNotice problem={NOT_DOWNLOADED} />
+          <ProblemNotice problem={files.problem} />
         </>
       )}
       {fromPhone.length > 0 && (

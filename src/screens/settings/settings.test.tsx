@@ -125,7 +125,7 @@ describe('an export', () => {
 
     await exportAll();
 
-    expect(await screen.findByText(/couldn’t download your journal/)).toBeOnTheScreen();
+    expect(await screen.findByText(/can’t reach Plumlet/)).toBeOnTheScreen();
   });
 
   it('shows how far the download has come', async () => {

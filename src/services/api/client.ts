@@ -1,9 +1,8 @@
 import { FORMAT, FORMAT_HEADER } from '@plumlet/core/api/formats';
 import axios, { isAxiosError, type AxiosInstance } from 'axios';
 
-import type { Download } from '../device/mediaFolder';
 import type { StorageServices } from '../device/StorageServices';
-import { toApiFailure } from './ApiFailure';
+import { intercepted, isFromServer, toApiFailure } from './ApiFailure';
 
 export type Api = AxiosInstance;
 
@@ -20,17 +19,22 @@ export function createApi(
   api.defaults.headers.common[FORMAT_HEADER] = FORMAT;
   if (bearer) api.defaults.headers.common.Authorization = `Bearer ${bearer.token}`;
 
-  api.interceptors.response.use(undefined, (error: unknown) => {
-    if (!isAxiosError<null>(error)) throw error;
-    const failure = toApiFailure(error);
-    if (failure.kind === 'signedOut') bearer?.onSignedOut();
-    throw failure;
-  });
+  api.interceptors.response.use(
+    (response) => {
+      if (!isFromServer(response)) throw intercepted(response.status);
+      return response;
+    },
+    (error: unknown) => {
+      if (!isAxiosError<null>(error)) throw error;
+      const failure = toApiFailure(error);
+      if (failure.kind === 'signedOut') bearer?.onSignedOut();
+      throw failure;
+    },
+  );
   return api;
 }
 
-/** A signed-in request for the phone to stream straight to disk. */
-export const downloadOf = (api: Api, route: string): Download => ({
-  url: api.getUri({ url: route }),
-  headers: { Authorization: api.defaults.headers.common.Authorization as string },
-});
+/** Rejects with what stands between this phone and the server, if anything does. */
+export async function checkServerAnswers(api: Api) {
+  await api.get('/health');
+}

@@ -26,14 +26,14 @@ export class IncrementalLayout {
     onProgress?: (progress: number) => void,
   ): Promise<Book | null> {
     const steps = layoutSteps(input, this.cachedPagesOf);
-    let pausedAt = 0;
+    let pausedAt = -Infinity;
     while (!signal?.aborted) {
       const step = steps.next();
       if (step.done) return step.value;
-      if (Date.now() - pausedAt > MAX_BLOCKING_MS) {
+      if (performance.now() - pausedAt > MAX_BLOCKING_MS) {
         onProgress?.(step.value);
         await sleep(1);
-        pausedAt = Date.now();
+        pausedAt = performance.now();
       }
     }
     return null;

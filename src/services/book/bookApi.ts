@@ -8,10 +8,6 @@ export const placeOrder = async ({ api }: Account, build: Build) =>
 export const fetchOrders = async ({ api }: Account) =>
   (await api.get<OrdersReply>('/book/orders')).data;
 
-/** The files that any of the family's phones has yet to upload. */
-export const fetchAwaitedFiles = async ({ api }: Account) =>
-  (await api.get<{ ids: string[] }>('/book/awaited-files')).data.ids;
-
 export const fetchLinks = async ({ api }: Account) =>
   (await api.get<{ links: ListeningLink[] }>('/book/links')).data.links;
 

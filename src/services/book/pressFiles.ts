@@ -4,8 +4,8 @@ import { fingerprintOf } from '@plumlet/core/book/fingerprint';
 import { neededFiles } from '@plumlet/core/book/neededFiles';
 import type { BookInput, Volume } from '@plumlet/core/book/types';
 
-import { failedAs, failedWith } from '../api/ApiFailure';
-import { downloadOf } from '../api/client';
+import { failedAs, failedWith, retryAfterMsOf } from '../api/ApiFailure';
+import { download } from '../api/download';
 import type { Sharing, Transfer } from '../device/sharing';
 import { Problem } from '../problemText';
 import type { Account } from '../session/account';
@@ -121,8 +121,9 @@ async function pollBuild({ api }: Account, requested: Build, { onStep, signal }:
       onStep?.({ name: 'building', progress: build.progress });
     } catch (error) {
       // The build outlasts a server restart or a lost signal, so polling carries on.
-      if (!failedAs(error, 'unreachable', 'unavailable')) throw error;
+      if (!failedAs(error, 'unreachable', 'intercepted', 'unavailable')) throw error;
       onStep?.({ name: 'reconnecting', progress: build.progress });
+      await sleep(retryAfterMsOf(error));
     }
   }
   if (build.status === 'failed') {
@@ -151,11 +152,9 @@ export async function sharePressFile(
   transfer?: Transfer,
 ) {
   const name = pdfName(volume, file === 'interior' ? 'pages' : file);
-  const from = downloadOf(api, `/book/builds/${build.id}/${file}.pdf`);
-  const uri = await sharing.download(from, name, transfer).catch(() => {
-    throw new Problem(
-      'The file didn’t arrive. Check your connection and the room on your phone, then try again.',
-    );
-  });
+  const route = `/book/builds/${build.id}/${file}.pdf`;
+  const uri = await download(api, { route, type: 'pdf' }, (from) =>
+    sharing.download(from, name, transfer),
+  );
   await sharing.share({ uri, name, contentType: 'application/pdf' });
 }

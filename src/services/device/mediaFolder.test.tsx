@@ -53,6 +53,28 @@ it('leaves no part of a download that failed', async () => {
   expect(Paths.cache.list()).toEqual([]);
 });
 
+it('leaves no file that fails its check', async () => {
+  const folder = mediaFolderOf('sam');
+  const check = () => {
+    throw new Error('Not a photo');
+  };
+
+  await expect(folder.download({ ...A_DOWNLOAD, check }, 'a.jpg')).rejects.toThrow('Not a photo');
+
+  expect(await folder.uriOf('a.jpg')).toBeNull();
+});
+
+it.each(['response has status: 404', 'response has status 404'])(
+  'reads the status in “%s”',
+  async (words) => {
+    jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error(words));
+
+    const download = mediaFolderOf('sam').download(A_DOWNLOAD, 'a.jpg');
+
+    await expect(download).rejects.toMatchObject({ status: 404 });
+  },
+);
+
 it('can remove a file that it never had', async () => {
   await expect(mediaFolderOf('sam').remove('a.jpg')).resolves.toBeUndefined();
 });

@@ -1,9 +1,7 @@
-import { Directory, File, Paths, type DownloadOptions } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type DownloadOptions } from 'expo-file-system';
 
-export interface Download {
-  url: string;
-  headers: Record<string, string>;
-}
+import { DownloadRefused, type Download } from '../api/downloadRequest';
+import { FIRST_BYTES } from '../api/fileTypes';
 
 /** One account's photos and recordings. Files go by name, since iOS moves the folder on update. */
 export interface MediaFolder {
@@ -11,6 +9,8 @@ export interface MediaFolder {
   uriOf: (name: string) => Promise<string | null>;
   /** In bytes, or null if this phone doesn't have the file. */
   sizeOf: (name: string) => Promise<number | null>;
+  /** Enough of the file to tell its type, or null if this phone doesn't have it. */
+  firstBytesOf: (name: string) => Promise<Uint8Array | null>;
   /** Moves a file in from wherever the system left it, and returns its size in bytes. */
   adopt: (sourceUri: string, name: string) => Promise<number>;
   /** The file appears whole or not at all. */
@@ -21,17 +21,31 @@ export interface MediaFolder {
   removeAll: () => Promise<void>;
 }
 
+function firstBytesOf(file: File): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return handle.readBytes(FIRST_BYTES);
+  } finally {
+    handle.close();
+  }
+}
+
+// The library gives a status only in its error's text, with the colon on Android.
+const STATUS_IN_ERROR = /response has status:? (\d{3})/;
+
 /** Leaves no file when it fails. Android would keep what it got, which may have filled the phone. */
 export async function downloadTo(
   file: File,
-  { url, headers }: Download,
+  { url, headers, check }: Download,
   options?: DownloadOptions,
 ) {
   try {
     await File.downloadFileAsync(url, file, { ...options, headers, idempotent: true });
+    check(firstBytesOf(file));
   } catch (error) {
     if (file.exists) file.delete();
-    throw error;
+    const status = STATUS_IN_ERROR.exec(String(error))?.[1];
+    throw status ? new DownloadRefused(Number(status)) : error;
   }
 }
 
@@ -61,6 +75,10 @@ export function mediaFolderOf(userId: string): MediaFolder {
     async sizeOf(name) {
       const file = fileNamed(name);
       return file.exists ? file.size : null;
+    },
+    async firstBytesOf(name) {
+      const file = fileNamed(name);
+      return file.exists ? firstBytesOf(file) : null;
     },
     async remove(name) {
       const file = fileNamed(name);

@@ -1,7 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { downloadTo, type Download } from './mediaFolder';
+import type { Download } from '../api/downloadRequest';
+import { downloadTo } from './mediaFolder';
 import { onSystemScreen } from './systemScreens';
 
 export interface SharedFile {

@@ -1,8 +1,9 @@
 import { today } from '@plumlet/core/calendar/days';
 import { exportName } from '@plumlet/core/export/names';
 
-import { downloadOf } from '../api/client';
+import { download } from '../api/download';
 import type { SharedFile } from '../device/sharing';
+import { problemText } from '../problemText';
 import type { Services } from '../Services';
 import type { Account } from '../session/account';
 import { packPhoneOnly } from './packPhoneOnly';
@@ -15,6 +16,8 @@ export type ExportProgress =
 export interface ExportFiles {
   /** Null when it couldn't be downloaded. */
   fromServer: SharedFile | null;
+  /** Why not, worded for the parent. */
+  problem: string | null;
   /** What has never left this phone. */
   fromPhone: SharedFile[];
 }
@@ -43,7 +46,7 @@ export async function exportAll(
   // Read first, so that a change that syncs meanwhile is in both zips and not in neither.
   const phoneOnly = await readPhoneOnly(account);
   options.onProgress({ step: 'gathering' });
-  const fromServer = await download(account, services, options);
+  const downloaded = await downloadExport(account, services, options);
 
   options.onProgress({ step: 'packing' });
   const zips = await packPhoneOnly(phoneOnly, {
@@ -51,22 +54,24 @@ export async function exportAll(
     folder: services.mediaFolderOf(account.userId),
     signal: options.signal,
   });
-  return { fromServer, fromPhone: zips.map((zip) => ({ ...zip, contentType })) };
+  return { ...downloaded, fromPhone: zips.map((zip) => ({ ...zip, contentType })) };
 }
 
-function download(
+async function downloadExport(
   { api }: Account,
   { sharing }: ExportServices,
   { onProgress, signal }: ExportOptions,
 ) {
   const name = exportName(today());
-  return sharing
-    .download(downloadOf(api, '/export'), name, {
-      signal,
-      onProgress: (bytes, totalBytes) => onProgress({ step: 'downloading', bytes, totalBytes }),
-    })
-    .then(
-      (uri) => ({ uri, name, contentType }),
-      () => null,
+  try {
+    const uri = await download(api, { route: '/export', type: 'zip' }, (from) =>
+      sharing.download(from, name, {
+        signal,
+        onProgress: (bytes, totalBytes) => onProgress({ step: 'downloading', bytes, totalBytes }),
+      }),
     );
+    return { fromServer: { uri, name, contentType }, problem: null };
+  } catch (error) {
+    return { fromServer: null, problem: problemText(error) };
+  }
 }

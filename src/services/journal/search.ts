@@ -1,6 +1,7 @@
 import { photosOf, type Memory, type MemoryType } from '@plumlet/core/records/memory';
 import { fold } from '@plumlet/core/search/fold';
 
+import { ignoreStorageError } from '../device/storageErrors';
 import type { Database, Transaction } from '../store/Database';
 import { NEWEST_FIRST, selectMerged, type ListRange } from '../store/pages';
 import { selectRecords } from '../store/storedRecord';
@@ -34,12 +35,13 @@ export async function searchStories(
   { terms, type, authorId, specialOnly }: SearchFilters & { terms: string[] },
   { limit, after }: ListRange,
 ) {
-  if (terms.length > 0) await prepareSearch(database);
+  const unfoldedIds = terms.length > 0 ? await foldOrMatch(database, terms) : [];
   // Unlike LIKE, `instr` gives no character a meaning of its own.
   const matching = {
     from: `stories WHERE (happened_at, id) < (?, ?)
       AND type = coalesce(?, type) AND author_id IS coalesce(?, author_id) AND special >= ?
-      ${'AND instr(search_text, ?) '.repeat(terms.length)}`,
+      AND (true ${'AND instr(search_text, ?) '.repeat(terms.length)}
+        OR id IN (SELECT value FROM json_each(?)))`,
     values: [
       after?.happenedAt ?? '9999',
       after?.id ?? '',
@@ -47,12 +49,22 @@ export async function searchStories(
       authorId,
       Number(specialOnly),
       ...terms,
+      JSON.stringify(unfoldedIds),
     ],
   };
   return selectMerged<StoryKind>(database, [matching], NEWEST_FIRST, limit);
 }
 
-const UNFOLDED = 'SELECT id FROM stories WHERE search_text IS NULL LIMIT 200';
+const ALL_UNFOLDED = 'SELECT id FROM stories WHERE search_text IS NULL';
+const UNFOLDED = `${ALL_UNFOLDED} LIMIT 200`;
+
+/** Returns the matches among the stories whose folded words a full phone couldn't store. */
+async function foldOrMatch(database: Database, terms: string[]): Promise<string[]> {
+  await prepareSearch(database).catch(ignoreStorageError);
+  const stories = await selectRecords<StoryKind>(database, `WHERE id IN (${ALL_UNFOLDED})`);
+  const matches = (text: string) => terms.every((term) => text.includes(term));
+  return stories.filter((story) => matches(searchTextOf(memoryOf(story)))).map(({ id }) => id);
+}
 
 /** Folds the words that are new since the last search. Doing it here keeps sync and saving quick. */
 export async function prepareSearch(database: Database) {

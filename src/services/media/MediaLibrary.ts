@@ -1,9 +1,13 @@
-import type { MediaKind, MediaSize } from '@plumlet/core/api/media';
+import type { MediaKind } from '@plumlet/core/api/media';
 import type { Photo } from '@plumlet/core/records/memory';
 
-import { downloadOf, type Api } from '../api/client';
+import { failedWith } from '../api/ApiFailure';
+import type { Api } from '../api/client';
+import { download } from '../api/download';
+import { isOfType, type FileType } from '../api/fileTypes';
 import type { MediaFolder } from '../device/mediaFolder';
 import type { PreparedPhoto } from '../device/photoSource';
+import { ignoreStorageError } from '../device/storageErrors';
 import { Problem } from '../problemText';
 import type { Database } from '../store/Database';
 
@@ -12,8 +16,21 @@ export type Rendition = MediaKind | 'thumb';
 
 // iOS picks its decoder by a file's extension.
 const ENDINGS: Record<Rendition, string> = { photo: '.jpg', thumb: '.thumb.jpg', audio: '.m4a' };
+const TYPES: Record<Rendition, FileType> = { photo: 'jpeg', thumb: 'jpeg', audio: 'm4a' };
 
 export const fileNameOf = (id: string, rendition: Rendition) => id + ENDINGS[rendition];
+
+/** False too for a proxy's page that a format 1 app stored in the file's place. */
+export async function hasFile(folder: MediaFolder, id: string, rendition: Rendition) {
+  const firstBytes = await folder.firstBytesOf(fileNameOf(id, rendition));
+  return firstBytes !== null && isOfType(firstBytes, TYPES[rendition]);
+}
+
+export class NotUploadedYet extends Problem {
+  constructor() {
+    super('This is still on the phone that added it, and arrives once that phone has backed up.');
+  }
+}
 
 export interface MediaParts {
   database: Database;
@@ -42,13 +59,9 @@ export class MediaLibrary {
 
   /** Where a file is on this phone, downloading it first if need be. Rejects if it can't be had. */
   async uriOf(id: string, rendition: Rendition): Promise<string> {
-    const name = fileNameOf(id, rendition);
-    const uri = await this.parts.folder.uriOf(name);
-    if (uri) return uri;
-    await this.download(id, rendition === 'thumb' ? 'thumb' : 'full', name);
-    // Its memory may have been deleted or made private meanwhile. The next tidying checks.
-    await this.parts.database.query('INSERT INTO released_files VALUES (?)', [id]);
-    return this.uriOf(id, rendition);
+    const { folder } = this.parts;
+    if (!(await hasFile(folder, id, rendition))) await this.downloadOnce(id, rendition);
+    return (await folder.uriOf(fileNameOf(id, rendition))) ?? this.uriOf(id, rendition);
   }
 
   /** Marks what was added but never held, as when the app was killed in between. Call at launch. */
@@ -75,23 +88,41 @@ export class MediaLibrary {
     const { database, folder, newId } = this.parts;
     const id = newId();
     const bytes = await folder.adopt(uri, fileNameOf(id, kind));
-    await database.query('INSERT INTO uploads (id, kind, bytes) VALUES (?, ?, ?)', [
-      id,
-      kind,
-      bytes,
-    ]);
+    try {
+      await database.query('INSERT INTO uploads (id, kind, bytes) VALUES (?, ?, ?)', [
+        id,
+        kind,
+        bytes,
+      ]);
+    } catch (error) {
+      // No tidying would ever find it.
+      await folder.remove(fileNameOf(id, kind));
+      throw error;
+    }
     if (bytes === 0) throw new Problem('That came out empty. Please try once more.');
     return id;
   }
 
-  private download(id: string, size: MediaSize, name: string): Promise<void> {
-    const { api, folder } = this.parts;
-    const download =
+  private downloadOnce(id: string, rendition: Rendition): Promise<void> {
+    const name = fileNameOf(id, rendition);
+    const underWay =
       this.downloads.get(name) ??
-      folder
-        .download(downloadOf(api, `/media/${id}?size=${size}`), name)
-        .finally(() => this.downloads.delete(name));
-    this.downloads.set(name, download);
-    return download;
+      this.download(id, rendition).finally(() => this.downloads.delete(name));
+    this.downloads.set(name, underWay);
+    return underWay;
+  }
+
+  private async download(id: string, rendition: Rendition) {
+    const { api, database, folder } = this.parts;
+    const route = `/media/${id}?size=${rendition === 'thumb' ? 'thumb' : 'full'}`;
+    try {
+      await download(api, { route, type: TYPES[rendition] }, (from) =>
+        folder.download(from, fileNameOf(id, rendition)),
+      );
+    } catch (error) {
+      throw failedWith(error, 'not_found') ? new NotUploadedYet() : error;
+    }
+    // Its memory may have been deleted or made private meanwhile. The next tidying checks.
+    await database.query('INSERT INTO released_files VALUES (?)', [id]).catch(ignoreStorageError);
   }
 }

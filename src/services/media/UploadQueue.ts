@@ -1,107 +1,137 @@
-import { CONTENT_TYPES, type MediaKind } from '@plumlet/core/api/media';
-
-import { failedAs } from '../api/ApiFailure';
+import { failedAs, failedWith, retryAfterMsOf } from '../api/ApiFailure';
+import { checkServerAnswers } from '../api/client';
+import { ignoreStorageError } from '../device/storageErrors';
 import { problemText } from '../problemText';
-import { fileNameOf, type MediaParts } from './MediaLibrary';
+import { Wait } from '../Wait';
+import type { MediaParts } from './MediaLibrary';
+import { isOnServer, uploadFile, type MediaFile } from './uploadFile';
 
 export const ATTEMPTS_BEFORE_BADGE = 3;
 
-const UPLOAD_TIMEOUT_MS = 10 * 60_000;
 const RETRY_SOON_MS = 5_000;
 // The badge asks for help, but an irreplaceable photo isn't left waiting for a tap.
 const RETRY_LATER_MS = 60 * 60_000;
+const RETRY_FOR_ROOM_MS = 5 * 60_000;
 
-interface Upload {
-  id: string;
-  kind: MediaKind;
+interface Upload extends MediaFile {
   attempts: number;
 }
 
-/** The uploads that a saved record lists. A draft's files stay on the phone. */
-const SAVED_UPLOADS = `uploads WHERE EXISTS (
+interface Setback {
+  attempts: number;
+  problem: string;
+  waitMs: number;
+}
+
+/** The uploads that a saved record lists, but for the given ids. A draft's files stay on the phone. */
+const SAVED_UPLOADS_EXCEPT = `uploads WHERE id NOT IN (SELECT value FROM json_each(?)) AND EXISTS (
   SELECT 1 FROM file_holders JOIN records ON records.id = holder WHERE file_id = uploads.id
 )`;
 
-/** Sends the files that exist only on this phone. */
+/** Sends the files that exist only on this phone. It gets through them even if it can't write. */
 export class UploadQueue {
+  /** Files that the server has taken, until the phone has room to cross them off. */
+  private sent: string[] = [];
+  private readonly waits = new Map<string, Wait>();
+
   constructor(private readonly parts: MediaParts) {}
 
-  /** Rejects when the server is out of reach, which counts as no file's attempt. */
+  /** Tries each file that is due, once. Rejects when no file could be sent, which is no attempt. */
   async sendAll() {
+    await this.crossOffSent();
+    for (const [id, wait] of this.waits) if (wait.isOver) this.waits.delete(id);
     for (let upload = await this.next(); upload; upload = await this.next()) {
       await this.attempt(upload);
+      this.parts.database.announce('uploads');
     }
   }
 
   async waiting(): Promise<{ count: number; bytes: number }> {
     const [totals] = await this.parts.database.query<{ count: number; bytes: number }>(
-      `SELECT count(*) AS count, total(bytes) AS bytes FROM ${SAVED_UPLOADS}`,
+      `SELECT count(*) AS count, total(bytes) AS bytes FROM ${SAVED_UPLOADS_EXCEPT}`,
+      [JSON.stringify(this.sent)],
     );
     return totals ?? { count: 0, bytes: 0 };
   }
 
-  /** The files that show the retry badge, each with the reason. */
-  failed(): Promise<{ id: string; problem: string }[]> {
-    return this.parts.database.query(`SELECT id, problem FROM ${SAVED_UPLOADS} AND attempts >= ?`, [
-      ATTEMPTS_BEFORE_BADGE,
-    ]);
+  /** The files that have failed so many times, each with the reason. */
+  failed(times = ATTEMPTS_BEFORE_BADGE): Promise<{ id: string; problem: string }[]> {
+    return this.parts.database.query(
+      `SELECT id, problem FROM ${SAVED_UPLOADS_EXCEPT} AND attempts >= ?`,
+      [JSON.stringify(this.sent), times],
+    );
   }
 
   /** Gives every file a fresh set of attempts, starting with the next sync. */
-  retryAll(): Promise<void> {
-    return this.change('UPDATE uploads SET attempts = 0, retry_at = 0', []);
+  async retryAll() {
+    const { database } = this.parts;
+    this.waits.clear();
+    await database.query('UPDATE uploads SET attempts = 0').catch(ignoreStorageError);
+    database.announce('uploads');
   }
 
   private async next(): Promise<Upload | undefined> {
     const [upload] = await this.parts.database.query<Upload>(
-      `SELECT id, kind, attempts FROM ${SAVED_UPLOADS} AND retry_at <= ? LIMIT 1`,
-      [Date.now()],
+      `SELECT id, kind, attempts FROM ${SAVED_UPLOADS_EXCEPT} ORDER BY attempts, rowid LIMIT 1`,
+      [JSON.stringify([...this.sent, ...this.waits.keys()])],
     );
     return upload;
   }
 
   private async attempt(upload: Upload) {
     try {
-      await this.send(upload);
+      // A phone that can't cross files off may have sent this one before it was last closed.
+      const wasSent = this.sent.length > 0 && (await isOnServer(this.parts, upload));
+      if (!wasSent) await uploadFile(this.parts, upload, upload.attempts);
     } catch (error) {
-      if (failedAs(error, 'signedOut', 'outdated')) throw error;
-      // If the server answers this, it was the upload that broke and not the connection.
-      if (failedAs(error, 'unreachable')) await this.parts.api.get('/health');
-      return this.countFailure(upload, error);
+      return this.handleFailure(upload, error);
     }
-    await this.change('DELETE FROM uploads WHERE id = ?', [upload.id]);
+    this.sent.push(upload.id);
+    await this.crossOffSent();
   }
 
-  private async send({ id, kind }: Upload) {
-    const form = new FormData();
-    form.append('id', id);
-    form.append('kind', kind);
-    form.append(
-      'file',
-      await this.parts.folder.formPart(fileNameOf(id, kind), CONTENT_TYPES[kind]),
-    );
-    const { data } = await this.parts.api.post<{ storageKey?: string }>('/media', form, {
-      timeout: UPLOAD_TIMEOUT_MS,
-    });
-    // A hotel's sign-in page also answers 200.
-    if (!data.storageKey) throw new Error('The upload was not confirmed');
+  private async crossOffSent() {
+    if (this.sent.length === 0) return;
+    await this.parts.database
+      .query('DELETE FROM uploads WHERE id IN (SELECT value FROM json_each(?))', [
+        JSON.stringify(this.sent),
+      ])
+      .then(() => (this.sent = []), ignoreStorageError);
   }
 
-  private countFailure(upload: Upload, error: unknown): Promise<void> {
+  private async handleFailure(upload: Upload, error: unknown) {
+    if (failedWith(error, 'storage_full')) return this.waitForRoom(problemText(error));
+    if (failedAs(error, 'signedOut', 'outdated') || retryAfterMsOf(error) > 0) throw error;
+    // If the server answers this, it was the upload that broke and not the connection.
+    if (failedAs(error, 'unreachable', 'intercepted')) await checkServerAnswers(this.parts.api);
+
     const attempts = upload.attempts + 1;
     const waitMs = attempts < ATTEMPTS_BEFORE_BADGE ? RETRY_SOON_MS * attempts : RETRY_LATER_MS;
-    return this.change('UPDATE uploads SET attempts = ?, retry_at = ?, problem = ? WHERE id = ?', [
-      attempts,
-      Date.now() + waitMs,
-      problemText(error),
-      upload.id,
-    ]);
+    const problem = failedAs(error, 'unreachable')
+      ? 'The upload stopped part-way. We’ll try it again.'
+      : problemText(error);
+    await this.setBack([upload.id], { attempts, problem, waitMs });
   }
 
-  private change(sql: string, values: (string | number)[]): Promise<void> {
-    return this.parts.database.write(async (transaction) => {
-      await transaction.query(sql, values);
-      transaction.announce('uploads');
-    });
+  /** The account is full, so the other files would only be sent to be refused. */
+  private async waitForRoom(problem: string) {
+    const waiting = await this.parts.database.query<{ id: string }>(
+      `SELECT id FROM ${SAVED_UPLOADS_EXCEPT}`,
+      [JSON.stringify(this.sent)],
+    );
+    await this.setBack(
+      waiting.map(({ id }) => id),
+      { attempts: ATTEMPTS_BEFORE_BADGE, problem, waitMs: RETRY_FOR_ROOM_MS },
+    );
+  }
+
+  private async setBack(ids: string[], { attempts, problem, waitMs }: Setback) {
+    for (const id of ids) this.waits.set(id, new Wait(waitMs));
+    await this.parts.database
+      .query(
+        'UPDATE uploads SET attempts = ?, problem = ? WHERE id IN (SELECT value FROM json_each(?))',
+        [attempts, problem, JSON.stringify(ids)],
+      )
+      .catch(ignoreStorageError);
   }
 }

@@ -16,7 +16,7 @@ async function readSavedSession(secrets: Secrets): Promise<SavedSession | null> 
 
 export type SessionState =
   | { status: 'opening' }
-  | { status: 'failed' }
+  | { status: 'failed'; error: unknown }
   | { status: 'signedOut'; wasExpired: boolean; wasDeleted?: boolean }
   | { status: 'signedIn'; account: Account };
 
@@ -62,8 +62,8 @@ export class Session {
       if (saved) await this.open(saved);
       else this.state.set({ status: 'signedOut', wasExpired: false });
       void this.wipeDeletedAccounts();
-    } catch {
-      this.state.set({ status: 'failed' });
+    } catch (error) {
+      this.state.set({ status: 'failed', error });
     }
   }
 

@@ -1,10 +1,12 @@
 import { createApi, type Api } from '../api/client';
 import { MediaLibrary } from '../media/MediaLibrary';
 import { UploadQueue } from '../media/UploadQueue';
+import { ignoreStorageError } from '../device/storageErrors';
 import type { StorageServices } from '../device/StorageServices';
 import type { Database } from '../store/Database';
 import { openDatabase } from '../store/openDatabase';
 import { RecordStore } from '../store/RecordStore';
+import { Pusher } from '../sync/Pusher';
 import { Sync } from '../sync/Sync';
 import { dropDraftsOfPurgedMemories } from '../store/memoryDrafts';
 
@@ -21,12 +23,13 @@ export interface Account {
   database: Database;
   records: RecordStore;
   media: MediaLibrary;
+  pusher: Pusher;
   uploads: UploadQueue;
   sync: Sync;
   close: () => Promise<void>;
 }
 
-/** Needs no network. */
+/** Needs no network, and no room on the phone. */
 export async function openAccount(
   services: StorageServices,
   { token, userId }: SavedSession,
@@ -39,16 +42,17 @@ export async function openAccount(
 
   const mediaParts = { database, api, newId, folder: services.mediaFolderOf(userId) };
   const media = new MediaLibrary(mediaParts);
+  const pusher = new Pusher(mediaParts);
   const uploads = new UploadQueue(mediaParts);
-  await dropDraftsOfPurgedMemories(database);
-  await media.releaseStrayFiles();
+  await dropDraftsOfPurgedMemories(database).catch(ignoreStorageError);
+  await media.releaseStrayFiles().catch(ignoreStorageError);
 
-  const sync = new Sync({ ...mediaParts, records, media, uploads });
+  const sync = new Sync({ ...mediaParts, records, media, pusher, uploads });
 
   function close() {
     sync.stop();
     return database.close();
   }
 
-  return { userId, newId, api, database, records, media, uploads, sync, close };
+  return { userId, newId, api, database, records, media, pusher, uploads, sync, close };
 }

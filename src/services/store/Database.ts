@@ -38,9 +38,14 @@ export class Database implements Queryable {
           announce: (...changed) => changed.forEach((topic) => topics.add(topic)),
         }),
       );
-      if (topics.size > 0) this.listeners.forEach((listener) => listener(topics));
+      if (topics.size > 0) this.announce(...topics);
       return result;
     });
+  }
+
+  /** For a change that no transaction stored. */
+  announce(...topics: Topic[]) {
+    this.listeners.forEach((listener) => listener(new Set(topics)));
   }
 
   onChange(listener: Listener): () => void {

@@ -1,8 +1,16 @@
+import { retryAfterMsOf } from '../api/ApiFailure';
+import { Observable } from '../Observable';
+import { Wait } from '../Wait';
+
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 60_000;
 
 /** Repeats some work while started, one run at a time, and backs off while it fails. */
 export class RetryingLoop {
+  /** Why the last run failed, or null. */
+  readonly failure = new Observable<unknown>(null);
+  /** Until this is over, a run fails as the last one did, without calling the server. */
+  private askedWait = new Wait();
   private isStarted = false;
   private failures = 0;
   private timer?: ReturnType<typeof setTimeout>;
@@ -37,7 +45,7 @@ export class RetryingLoop {
     const run = this.lastRun.then(() => {
       this.waitingRun = null;
       clearTimeout(this.timer);
-      return this.work();
+      return this.attempt();
     });
     this.waitingRun = run;
     this.lastRun = run.then(
@@ -47,10 +55,23 @@ export class RetryingLoop {
     return run;
   }
 
+  private async attempt() {
+    if (!this.askedWait.isOver) throw this.failure.get();
+    try {
+      await this.work();
+      this.failure.set(null);
+    } catch (error) {
+      this.askedWait = new Wait(retryAfterMsOf(error));
+      this.failure.set(error);
+      throw error;
+    }
+  }
+
   private scheduleAfter(failures: number) {
     this.failures = failures;
     if (!this.isStarted) return;
-    const retryMs = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
+    const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
+    const retryMs = Math.max(backoffMs, this.askedWait.remainingMs);
     this.timer = setTimeout(() => void this.run(), failures > 0 ? retryMs : this.intervalMs);
   }
 }

@@ -236,7 +236,7 @@ describe('an app that is too old for the server', () => {
   });
 
   it('learns that it must update', () => {
-    expect(phone.account.sync.connection.get()).toBe('outdated');
+    expect(phone.account.sync.recordsFailure.get()).toMatchObject({ kind: 'outdated' });
   });
 
   it('sends what it kept once it has', async () => {

@@ -1,29 +1,28 @@
-import { failedAs } from '../api/ApiFailure';
+import { ignoreStorageError } from '../device/storageErrors';
 import type { MediaLibrary, MediaParts } from '../media/MediaLibrary';
-import { fetchWantedThumbnails } from '../media/thumbnails';
+import { ThumbnailQueue } from '../media/ThumbnailQueue';
 import type { UploadQueue } from '../media/UploadQueue';
-import { Observable } from '../Observable';
 import type { RecordStore } from '../store/RecordStore';
+import { AwaitedFiles } from './AwaitedFiles';
 import { queueMissingFiles } from './offerFiles';
 import { pullChanges } from './pullChanges';
-import { pushChanges } from './pushChanges';
+import type { Pusher } from './Pusher';
 import { RetryingLoop } from './RetryingLoop';
 
 const RECORDS_INTERVAL_MS = 5_000;
 const FILES_INTERVAL_MS = 30_000;
 
-/** How the last exchange with the server went. */
-export type Connection = 'connecting' | 'online' | 'offline' | 'failing' | 'outdated';
-
 interface SyncParts extends MediaParts {
   records: RecordStore;
   media: MediaLibrary;
+  pusher: Pusher;
   uploads: UploadQueue;
 }
 
 /** Keeps the phone and the server in step. Files have their own loops, so words never wait on them. */
 export class Sync {
-  readonly connection = new Observable<Connection>('connecting');
+  private readonly awaitedFiles: AwaitedFiles;
+  private readonly thumbnails: ThumbnailQueue;
 
   private readonly recordsLoop = new RetryingLoop(
     () => this.exchangeRecords(),
@@ -34,12 +33,19 @@ export class Sync {
     FILES_INTERVAL_MS,
   );
   private readonly thumbnailsLoop = new RetryingLoop(
-    () => fetchWantedThumbnails(this.parts),
+    () => this.thumbnails.fetchAll(),
     FILES_INTERVAL_MS,
   );
   private readonly loops = [this.recordsLoop, this.uploadsLoop, this.thumbnailsLoop];
 
+  /** Why the last exchange of records failed, or null. */
+  readonly recordsFailure = this.recordsLoop.failure;
+  /** Why no file could be uploaded last time, or null. */
+  readonly uploadsFailure = this.uploadsLoop.failure;
+
   constructor(private readonly parts: SyncParts) {
+    this.awaitedFiles = new AwaitedFiles(parts);
+    this.thumbnails = new ThumbnailQueue(parts);
     parts.database.onChange((topics) => {
       if (topics.has('queue')) this.recordsLoop.runSoon();
     });
@@ -54,14 +60,14 @@ export class Sync {
     this.loops.forEach((loop) => loop.stop());
   }
 
-  /** Sends and fetches records now. Rejects if the server can't be reached. */
+  /** Sends and fetches records now. Rejects if the server can't be reached or the phone is full. */
   records(): Promise<void> {
     return this.recordsLoop.run();
   }
 
-  /** Records, then the files that only this phone has. */
+  /** Records, then the files that only this phone has. A full phone sends them all the same. */
   async backUp(): Promise<void> {
-    await this.recordsLoop.run();
+    await this.recordsLoop.run().catch(ignoreStorageError);
     await this.uploadsLoop.run();
   }
 
@@ -72,28 +78,19 @@ export class Sync {
   }
 
   private async exchangeRecords() {
-    try {
-      await this.pushAndPull();
-      await queueMissingFiles(this.parts);
-    } catch (error) {
-      this.connection.set(connectionAfter(error));
-      throw error;
-    }
-    this.connection.set('online');
+    await this.pushAndPull();
+    await this.awaitedFiles.refresh();
+    await queueMissingFiles(this.parts);
     // Only after a whole pull: a later page may hold the record that still lists a file.
     await this.parts.media.dropReleasedFiles();
     this.uploadsLoop.runSoon();
     this.thumbnailsLoop.runSoon();
+    this.parts.pusher.throwIfHeldBack();
   }
 
   private async pushAndPull(): Promise<void> {
-    await pushChanges(this.parts.database, this.parts.api);
+    await this.parts.pusher.pushAll();
     const { startedAfresh } = await pullChanges(this.parts);
     if (startedAfresh) await this.pushAndPull();
   }
-}
-
-function connectionAfter(error: unknown): Connection {
-  if (failedAs(error, 'unreachable')) return 'offline';
-  return failedAs(error, 'outdated') ? 'outdated' : 'failing';
 }

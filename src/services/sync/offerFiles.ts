@@ -1,7 +1,7 @@
 import { MEDIA_KINDS, type MediaKind } from '@plumlet/core/api/media';
 import { MAX_FILES_PER_OFFER, type FileIds } from '@plumlet/core/api/sync';
 
-import { fileNameOf, type MediaParts } from '../media/MediaLibrary';
+import { fileNameOf, hasFile, type MediaParts } from '../media/MediaLibrary';
 import type { Transaction } from '../store/Database';
 import { PhoneValue } from '../store/PhoneValue';
 
@@ -38,7 +38,7 @@ async function wholeFilesOnPhone(ids: string[], { folder }: MediaParts): Promise
   for (const id of ids) {
     for (const kind of MEDIA_KINDS) {
       const bytes = await folder.sizeOf(fileNameOf(id, kind));
-      if (bytes) files.push({ id, kind, bytes });
+      if (bytes && (await hasFile(folder, id, kind))) files.push({ id, kind, bytes });
     }
   }
   return files;

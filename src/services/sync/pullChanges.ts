@@ -7,6 +7,7 @@ import { departedPartner, membership, type Membership } from '../store/membershi
 import type { RecordStore } from '../store/RecordStore';
 import { afterPull } from '../upkeep/afterPull';
 import { queueRowsAgain } from './afterRestore';
+import { awaitFilesOf } from './AwaitedFiles';
 import { forgetFormerFamily } from './formerFamily';
 import { pullProgress } from './pullProgress';
 import { storeServerRows } from './serverRows';
@@ -46,6 +47,7 @@ async function storePage(transaction: Transaction, page: PullReply, parts: Parts
   else await forgetFormerFamily(transaction, known?.family?.id ?? null, parts.newId());
 
   await storeServerRows(transaction, changes);
+  await awaitFilesOf(transaction, changes);
   await pullProgress.write(transaction, { cursor, hasMore });
   const hasJournal = (isSameFamily && known?.hasJournal) || !hasMore;
   await membership.write(transaction, { user, family, parting, hasJournal });

@@ -1,7 +1,7 @@
 import type { PulledChange } from '@plumlet/core/api/sync';
 import { isKind } from '@plumlet/core/records/kinds';
 
-import { wantThumbnailsOf } from '../media/thumbnails';
+import { wantThumbnailsOf } from '../media/ThumbnailQueue';
 import type { Transaction } from '../store/Database';
 import { indexColumnsOf } from '../store/indexColumns';
 

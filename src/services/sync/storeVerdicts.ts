@@ -1,5 +1,6 @@
+import type { ErrorReply } from '@plumlet/core/api/account';
 import type { PulledChange, PushedChange, PushResult } from '@plumlet/core/api/sync';
-import { isKind } from '@plumlet/core/records/kinds';
+import { isKind, type Kind } from '@plumlet/core/records/kinds';
 
 import type { Transaction } from '../store/Database';
 import { combineSaves } from '../store/outbox';
@@ -13,16 +14,15 @@ interface Taken {
   current?: PulledChange;
 }
 
-export async function storeVerdicts(
-  transaction: Transaction,
-  changes: PushedChange[],
-  results: PushResult[],
-) {
+export interface Verdict {
+  change: PushedChange;
+  result: PushResult;
+}
+
+export async function storeVerdicts(transaction: Transaction, verdicts: Verdict[]) {
   const taken: Taken[] = [];
-  for (const [index, change] of changes.entries()) {
-    const result = results[index];
-    if (result?.id !== change.id) throw new Error('The server answered another push');
-    if (result.status === 'rejected') await markRejected(transaction, change, result.message);
+  for (const { change, result } of verdicts) {
+    if (result.status === 'rejected') await markRejected(transaction, change, result);
     else taken.push({ change, current: result.current });
   }
   await markTaken(transaction, taken);
@@ -30,13 +30,21 @@ export async function storeVerdicts(
 }
 
 /** A record that has been saved again since is tried once more instead, as it is now. */
-async function markRejected(transaction: Transaction, change: PushedChange, message: string) {
+async function markRejected(
+  transaction: Transaction,
+  change: PushedChange,
+  { code, message }: ErrorReply,
+) {
   const { kind, id, updatedAt } = change;
   await combineSaves(transaction, id);
   await transaction.query('UPDATE records SET rejection = ? WHERE id = ? AND updated_at = ?', [
     message,
     id,
     updatedAt,
+  ]);
+  await transaction.query('UPDATE outbox SET awaits_room = ? WHERE record_id = ?', [
+    Number(code === 'storage_full'),
+    id,
   ]);
   if (isKind(kind)) transaction.announce(kind);
 }
@@ -54,6 +62,10 @@ const REMOVE_FROM_OUTBOX = `
     WHERE record_id = sent.value ->> 'id' AND updated_at = sent.value ->> 'updatedAt'
   )`;
 
+const CLEAR_REJECTIONS = `
+  UPDATE records SET rejection = NULL
+  WHERE id IN (SELECT value ->> 'id' FROM json_each(?)) AND rejection IS NOT NULL RETURNING kind`;
+
 const STILL_UNSENT = `
   SELECT record_id AS id FROM json_each(?) AS sent CROSS JOIN outbox ON record_id = sent.value ->> 'id'`;
 
@@ -61,6 +73,8 @@ async function markTaken(transaction: Transaction, taken: Taken[]) {
   const sent = [JSON.stringify(taken.map(({ change: { id, updatedAt } }) => ({ id, updatedAt })))];
   await noteFilesToOffer(transaction, await transaction.query(FILES_UPLOADED_EARLIER, sent));
   await transaction.query(REMOVE_FROM_OUTBOX, sent);
+  const cleared = await transaction.query<{ kind: Kind }>(CLEAR_REJECTIONS, sent);
+  transaction.announce(...cleared.map(({ kind }) => kind));
   const unsent = await transaction.query<{ id: string }>(STILL_UNSENT, sent);
   const unsentIds = new Set(unsent.map(({ id }) => id));
 

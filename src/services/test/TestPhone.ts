@@ -3,7 +3,9 @@ import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { globalAgent } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 
+import { REPLY_HEADER } from '@plumlet/core/api/replies';
 import axios, { AxiosError } from 'axios';
 
 import { nodeServices } from '../../../dev/node/nodeServices';
@@ -25,13 +27,25 @@ afterEach(async () => {
 // Otherwise the next test file would inherit this one's open connections to the shared server.
 afterAll(() => globalAgent.destroy());
 
+async function reply(request, response) {
+  if (response.status < 300) return response;
+  throw new AxiosError('Refused', 'ERR_BAD_RESPONSE', request, null, response);
+}
+
 /** Networks for `phone.network`. Each takes the request, and a function that really sends it. */
 export const online = (_request, send) => send();
 export const offline = (request) =>
   Promise.reject(new AxiosError('Offline', 'ERR_NETWORK', request));
 export const losingReplies = (request, send) => send().then(() => offline(request));
-export const answering = (status) => (request) =>
-  Promise.reject(new AxiosError('Refused', 'ERR_BAD_RESPONSE', request, null, { status }));
+export const answering = (status, data, headers) => (request) =>
+  reply(request, { status, data, headers: { ...headers, [REPLY_HEADER]: '1' } });
+export const proxyAnswering = (status) => (request) => {
+  const page = '<html>Welcome to the ward’s Wi-Fi</html>';
+  return reply(request, {
+    status,
+    data: request.responseType === 'stream' ? Readable.from([page]) : page,
+  });
+};
 export const onlyFor = (route, network) => (request, send) =>
   request.url === route ? network(request, send) : send();
 

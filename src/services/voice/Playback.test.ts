@@ -1,3 +1,4 @@
+import { Problem } from '../problemText';
 import { TestSpeaker } from '../test/audioStandIns';
 import { Playback } from './Playback';
 
@@ -54,7 +55,7 @@ it('releases the player at the end', async () => {
 });
 
 it('says that a file it can’t fetch is unavailable', async () => {
-  await playback.play('hiccups', () => Promise.reject(new Error('Offline')));
+  await playback.play('hiccups', () => Promise.reject(new Problem('Offline')));
 
   expect(playback.now.get().phase).toBe('unavailable');
 });

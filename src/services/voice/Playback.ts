@@ -1,10 +1,13 @@
 import type { Sound, SoundStatus, Speaker } from '../device/speaker';
 import { Observable } from '../Observable';
+import { problemText } from '../problemText';
 
 export interface NowPlaying {
   id: string;
   /** `unavailable` is a file that couldn't be fetched, and `failed` one that wouldn't play. */
   phase: 'loading' | 'playing' | 'paused' | 'unavailable' | 'failed';
+  /** Why it is unavailable. */
+  problem?: string;
   positionMs: number;
   durationMs: number;
 }
@@ -50,8 +53,10 @@ export class Playback {
     const isCurrent = () => stopCount === this.stopCount;
     this.now.set({ ...initial, phase: 'loading' });
 
-    const uri = await fetchFile().catch(() => null);
-    if (!uri && isCurrent()) this.now.set({ ...initial, phase: 'unavailable' });
+    const uri = await fetchFile().catch((error: unknown) => {
+      const problem = problemText(error);
+      if (isCurrent()) this.now.set({ ...initial, phase: 'unavailable', problem });
+    });
     if (!uri || !isCurrent()) return null;
 
     const sound = await this.speaker.open(uri, (status) => {

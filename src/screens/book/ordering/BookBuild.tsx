@@ -21,7 +21,7 @@ const STEP_NAMES: Record<PressStep['name'], string> = {
   syncing: 'Checking your pages…',
   uploading: 'Sending your photos…',
   building: 'Making your book…',
-  reconnecting: 'Waiting for a connection…',
+  reconnecting: 'Waiting to hear from Plumlet…',
 };
 
 const needsAnotherLook = (error: Error) =>

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 
 import { useAccount } from '../../../contexts/AccountContext';
 import { useStoreQuery } from '../../../hooks/useStoreQuery';
-import { fetchAwaitedFiles } from '../../../services/book/bookApi';
+import { fetchAwaitedFiles } from '../../../services/sync/AwaitedFiles';
 import { concernsOf } from '../../../services/book/concerns';
 import { filesOnlyOnThisPhone } from '../../../services/book/journal';
 

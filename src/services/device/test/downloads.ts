@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 export const A_DOWNLOAD = {
   url: 'https://plumlet.example/file',
   headers: { Authorization: 'Bearer token' },
+  check: () => {},
 };
 
 /** As on Android, the next download leaves what it got before it failed. */

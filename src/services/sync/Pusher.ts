@@ -1,0 +1,161 @@
+import {
+  MAX_CHANGES_PER_PUSH,
+  type PushedChange,
+  type PushReply,
+  type PushResult,
+} from '@plumlet/core/api/sync';
+
+import { ApiFailure, failedWith } from '../api/ApiFailure';
+import { checkServerAnswers, type Api } from '../api/client';
+import { ignoreStorageError } from '../device/storageErrors';
+import type { Database } from '../store/Database';
+import { fromJson } from '../store/rawRecord';
+import { Wait } from '../Wait';
+import { pullProgress } from './pullProgress';
+import { storeVerdicts, type Verdict } from './storeVerdicts';
+
+const RETRY_FOR_ROOM_MS = 60_000;
+const TOO_LONG = { code: 'too_large', message: 'This is too long to send in one piece' };
+
+/** The outbox without the given saves, each named by its record's id and its stamp. */
+const OUTBOX_EXCEPT = `outbox WHERE record_id || updated_at NOT IN (SELECT value FROM json_each(?))`;
+
+// CROSS JOIN has SQLite start from the outbox, and not from every record.
+const FIRST_OF_EACH_RECORD = `
+  SELECT kind, id, author_id AS firstAuthorId, edit_id AS editId, resent_from AS resentFrom,
+    family_id AS familyId, outbox.updated_at AS updatedAt, synced_at AS baseUpdatedAt, base, outbox.data
+  FROM outbox CROSS JOIN records ON id = record_id
+  WHERE position = (SELECT min(position) FROM ${OUTBOX_EXCEPT} AND record_id = records.id)
+    AND id NOT IN (SELECT value FROM json_each(?))
+    AND (rejection IS NULL OR id IN (SELECT value FROM json_each(?)))
+  ORDER BY position LIMIT ${MAX_CHANGES_PER_PUSH}`;
+
+type QueuedChange = Omit<PushedChange, 'base' | 'data'> & Record<'base' | 'data', string | null>;
+
+/** Sends the outbox. It gets to the end of it even on a phone that can't write. */
+export class Pusher {
+  /** Each push's verdicts, oldest first, until the phone has room to store them. */
+  private readonly unstored: Verdict[][] = [];
+  /** Records that the account had no room for, and that are due another try. */
+  private dueIds = new Set<string>();
+  private roomWait = new Wait();
+  /** By record, the changes of the last push that were too large for a proxy. */
+  private readonly heldBack = new Map<string, ApiFailure>();
+
+  constructor(private readonly parts: { database: Database; api: Api }) {}
+
+  /**
+   * A failure leaves what wasn't answered for next time. It also rejects while a verdict is
+   * unstored, since a pull mustn't overtake that.
+   */
+  async pushAll() {
+    this.heldBack.clear();
+    await this.storeVerdicts().catch(ignoreStorageError);
+    if (this.roomWait.isOver) await this.findRecordsAwaitingRoom();
+    try {
+      for (let batch = await this.nextBatch(); batch.length > 0; batch = await this.nextBatch()) {
+        await this.push(batch);
+      }
+    } catch (error) {
+      // The pull that follows learns of the restore, and pushing then starts again.
+      if (!failedWith(error, 'pull_first')) throw error;
+    }
+    await this.storeVerdicts();
+  }
+
+  /** Apart from `pushAll`, so that one such change doesn't stop the rest of a sync. */
+  throwIfHeldBack() {
+    const [failure] = this.heldBack.values();
+    if (failure) throw failure;
+  }
+
+  /** Has the next push include what the account had no room for. */
+  retryAll() {
+    this.roomWait = new Wait();
+  }
+
+  /** How many records hold a change that the server doesn't have. */
+  async countUnsent(): Promise<number> {
+    const [row] = await this.parts.database.query<{ count: number }>(
+      `SELECT count(DISTINCT record_id) AS count FROM ${OUTBOX_EXCEPT}`,
+      [JSON.stringify(this.answered().takenSaves)],
+    );
+    return row?.count ?? 0;
+  }
+
+  private async findRecordsAwaitingRoom() {
+    const rows = await this.parts.database.query<{ id: string }>(
+      'SELECT record_id AS id FROM outbox WHERE awaits_room',
+    );
+    this.dueIds = new Set(rows.map(({ id }) => id));
+    this.roomWait = new Wait(RETRY_FOR_ROOM_MS);
+  }
+
+  private async nextBatch(): Promise<PushedChange[]> {
+    const { takenSaves, rejectedIds } = this.answered();
+    const skippedIds = [...rejectedIds, ...this.heldBack.keys()];
+    const rows = await this.parts.database.query<QueuedChange>(
+      FIRST_OF_EACH_RECORD,
+      [takenSaves, skippedIds, [...this.dueIds]].map((list) => JSON.stringify(list)),
+    );
+    return rows.map((row) => ({ ...row, base: fromJson(row.base), data: fromJson(row.data) }));
+  }
+
+  private async push(changes: PushedChange[]): Promise<void> {
+    const { database, api } = this.parts;
+    const since = (await pullProgress.read(database))?.cursor;
+    try {
+      const { data } = await api.post<PushReply>('/sync/push', { changes, since });
+      await this.accept(verdictsOf(changes, data.results));
+    } catch (error) {
+      if (!(error instanceof ApiFailure) || error.status !== 413) throw error;
+      await this.handleTooLarge(changes, error);
+    }
+  }
+
+  /** A proxy may pass on less than the server takes, but only the server can reject a change. */
+  private async handleTooLarge(changes: PushedChange[], failure: ApiFailure) {
+    const [change] = changes;
+    if (!change || changes.length > 1) {
+      const half = Math.ceil(changes.length / 2);
+      await this.push(changes.slice(0, half));
+      await this.push(changes.slice(half));
+    } else if (failure.kind === 'tooLarge') {
+      await this.accept([{ change, result: { id: change.id, status: 'rejected', ...TOO_LONG } }]);
+    } else {
+      await checkServerAnswers(this.parts.api);
+      this.heldBack.set(change.id, failure);
+    }
+  }
+
+  private async accept(verdicts: Verdict[]) {
+    this.unstored.push(verdicts);
+    for (const { change } of verdicts) this.dueIds.delete(change.id);
+    await this.storeVerdicts().catch(ignoreStorageError);
+    if (this.unstored.length > 0) this.parts.database.announce('queue');
+  }
+
+  private async storeVerdicts() {
+    for (const verdicts of [...this.unstored]) {
+      await this.parts.database.write((transaction) => storeVerdicts(transaction, verdicts));
+      this.unstored.shift();
+    }
+  }
+
+  /** What the server has answered, though the outbox doesn't show it yet. */
+  private answered() {
+    const [takenSaves, rejectedIds]: [string[], string[]] = [[], []];
+    for (const { change, result } of this.unstored.flat()) {
+      if (result.status === 'rejected') rejectedIds.push(change.id);
+      else takenSaves.push(change.id + change.updatedAt);
+    }
+    return { takenSaves, rejectedIds };
+  }
+}
+
+const verdictsOf = (changes: PushedChange[], results: PushResult[]): Verdict[] =>
+  changes.map((change, index) => {
+    const result = results[index];
+    if (result?.id !== change.id) throw new Error('The server answered another push');
+    return { change, result };
+  });
