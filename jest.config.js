@@ -35,6 +35,8 @@ const onPhone = (platform, testMatch) => ({
   moduleNameMapper: {
     // The preset would pick the build for XMLHttpRequest, which Node lacks.
     '^axios$': require.resolve('axios'),
+    // Its CommonJS build spares transforming some seventy modules.
+    '^mediabunny$': require.resolve('mediabunny'),
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
   },
   transformIgnorePatterns: [

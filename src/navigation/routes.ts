@@ -32,7 +32,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   // Writing
-  MemoryEditor: { id?: string; type?: MemoryType; chapterId?: string };
+  MemoryEditor: { id?: string; draftId?: string; type?: MemoryType; chapterId?: string };
   CatchUp: undefined;
 
   // Reading

@@ -11,7 +11,7 @@ import { MemoryEditor } from './MemoryEditor';
 
 export function MemoryEditorScreen({ route }: ScreenProps<'MemoryEditor'>) {
   const { id, type, chapterId } = route.params;
-  const [switchedTo, setSwitchedTo] = useState<string | null>(null);
+  const [switchedTo, setSwitchedTo] = useState(route.params.draftId);
   // It follows no topic: a sync mustn't change the form while the parent types.
   const query = useStoreQuery({
     key: ['memoryEditor', route.key, id, switchedTo],

@@ -69,7 +69,8 @@ export function useMemoryForm({ id, saved, draft }: OpenedMemory, defaults: NewM
       if (navigation.isFocused()) navigation.goBack();
     },
   });
-  return { ...form, draft, letterDefaults, chapter: chapterOfMemory(chapters, form.values) };
+  const chapter = chapterOfMemory(chapters, form.values);
+  return { ...form, memoryId: id, draft, letterDefaults, chapter };
 }
 
 export type MemoryForm = ReturnType<typeof useMemoryForm>;

@@ -9,13 +9,13 @@ import type { MemoryForm } from './useMemoryForm';
 
 /** Records into the form. Saving, closing or leaving the app stops it and keeps the recording. */
 export function useRecording(form: MemoryForm) {
-  const { media } = useAccount();
+  const { takes } = useAccount();
   const { haptics, microphone, playback } = useServices();
-  const [recorder] = useState(() => new VoiceRecorder(microphone, media));
+  const [recorder] = useState(() => new VoiceRecorder(microphone, takes));
   const [outcome, setOutcome] = useState<StopReason | 'denied' | null>(null);
 
   useEffect(() => {
-    // Out of sight the app can be killed at any time, and an unclosed file doesn't play.
+    // Out of sight the app may not use the microphone.
     const appState = AppState.addEventListener('change', (state) => {
       if (state !== 'active' && recorder.live.get()) recorder.stop('interrupted');
     });
@@ -26,7 +26,10 @@ export function useRecording(form: MemoryForm) {
   }, [recorder]);
 
   async function record() {
-    const result = await recorder.record();
+    const result = await recorder.record({
+      memoryId: form.memoryId,
+      isPrivate: form.values.private,
+    });
     if (result === 'denied') return setOutcome(result);
     haptics.tap();
     form.change({ recording: result.recording });

@@ -54,12 +54,12 @@ it('keeps the take in the draft when the session ends in the middle of it', asyn
 
 it('saves nothing and keeps the text when the recorder returns no bytes', async () => {
   const phone = await recordingFor2m10();
-  phone.microphone.contents = '';
+  phone.microphone.takes.clear();
   await type('Title', 'The hiccups');
 
   await tap('Save');
 
-  await screen.findByText(/That came out empty/);
+  await screen.findByText(/too short to keep/);
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('The hiccups');
   expect(await phone.all('memory')).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { FamilyBar } from '../../components/FamilyBar';
 import { Screen } from '../../components/Screen';
 import { useFamily } from '../../contexts/FamilyContext';
 import { CareCard } from '../baby/CareCard';
+import { CutOffRecording } from './CutOffRecording';
 import { FamilyNews } from './FamilyNews';
 import { GardenCard } from './GardenCard';
 import { Lately } from './Lately';
@@ -11,6 +12,7 @@ export function GardenScreen() {
   const { stage } = useFamily();
   return (
     <Screen bar={<FamilyBar />}>
+      <CutOffRecording />
       <GardenCard />
       <FamilyNews />
       {stage === 'baby' && <CareCard />}

@@ -12,7 +12,7 @@ jest.mock('expo-audio', () => ({
 let recorder;
 beforeEach(() => {
   recorder = {
-    uri: 'file:///documents/take.m4a',
+    uri: 'file:///documents/Audio/take.aac',
     isRecording: true,
     prepareToRecordAsync: jest.fn(),
     record: jest.fn(),
@@ -48,24 +48,30 @@ it('notices a call that the recorder’s status hasn’t', async () => {
   expect(take.read()).toMatchObject({ isRecording: false, durationMs: 130_000 });
 });
 
-it('hands over the file when it is stopped', async () => {
-  const take = await microphone.start();
+it('records in a form that plays when it is cut off', async () => {
+  await microphone.start();
 
-  expect(await take.stop()).toBe('file:///documents/take.m4a');
+  expect(AudioModule.AudioRecorder.mock.lastCall).toMatchObject([
+    { extension: '.aac', android: { outputFormat: 'aac_adts' } },
+  ]);
 });
 
-it('hands over no file after the encoder failed', async () => {
+it('names a take by its place in the documents folder', async () => {
+  expect(await microphone.start()).toMatchObject({ takeName: 'Audio/take.aac' });
+});
+
+it('notices that the encoder failed', async () => {
   const take = await microphone.start();
 
   recorder.emit({ isFinished: true, hasError: true });
 
-  expect(await take.stop()).toBeNull();
+  expect(take.read()).toMatchObject({ isRecording: false });
 });
 
 it('releases a recorder that couldn’t start', async () => {
   recorder.prepareToRecordAsync.mockRejectedValue(new Error('In a call'));
 
-  await expect(microphone.start()).rejects.toThrow('In a call');
+  await expect(microphone.start()).rejects.toThrow('wouldn’t start');
 
   expect(recorder.release).toHaveBeenCalled();
 });

@@ -9,6 +9,7 @@ import { RecordStore } from '../store/RecordStore';
 import { Pusher } from '../sync/Pusher';
 import { Sync } from '../sync/Sync';
 import { dropDraftsOfPurgedMemories } from '../store/memoryDrafts';
+import { Takes } from '../voice/Takes';
 
 export interface SavedSession {
   token: string;
@@ -23,6 +24,7 @@ export interface Account {
   database: Database;
   records: RecordStore;
   media: MediaLibrary;
+  takes: Takes;
   pusher: Pusher;
   uploads: UploadQueue;
   sync: Sync;
@@ -42,6 +44,7 @@ export async function openAccount(
 
   const mediaParts = { database, api, newId, folder: services.mediaFolderOf(userId) };
   const media = new MediaLibrary(mediaParts);
+  const takes = new Takes({ database, media, newId });
   const pusher = new Pusher(mediaParts);
   const uploads = new UploadQueue(mediaParts);
   await dropDraftsOfPurgedMemories(database).catch(ignoreStorageError);
@@ -54,5 +57,5 @@ export async function openAccount(
     return database.close();
   }
 
-  return { userId, newId, api, database, records, media, pusher, uploads, sync, close };
+  return { userId, newId, api, database, records, media, takes, pusher, uploads, sync, close };
 }

@@ -5,9 +5,19 @@ import path from 'node:path';
 /** Hears whatever a test says that it hears. */
 export class TestMicrophone {
   isAllowed = true;
-  /** The file that a take leaves. */
-  contents = 'a lullaby';
+  /** How long each take lasts, by its name. */
+  takes = new Map();
   reading = { isRecording: false, durationMs: 0, decibels: -20 };
+
+  takeFiles = {
+    toM4a: async (name) => {
+      if (!this.takes.has(name)) return null;
+      const uri = path.join(this.folder, `${name}.m4a`);
+      await writeFile(uri, '....ftyp a lullaby');
+      return { uri, durationMs: this.takes.get(name) };
+    },
+    remove: async (name) => void this.takes.delete(name),
+  };
 
   constructor(folder) {
     this.folder = folder;
@@ -15,22 +25,20 @@ export class TestMicrophone {
 
   async start() {
     if (!this.isAllowed) return 'denied';
+    this.takeName = randomUUID();
     this.hear({ isRecording: true, durationMs: 0 });
     return {
+      takeName: this.takeName,
       read: () => this.reading,
       pause: () => this.hear({ isRecording: false }),
       resume: () => this.hear({ isRecording: true }),
-      stop: async () => {
-        this.hear({ isRecording: false, durationMs: 0 });
-        const file = path.join(this.folder, `${randomUUID()}.m4a`);
-        await writeFile(file, this.contents);
-        return file;
-      },
+      stop: async () => this.hear({ isRecording: false, durationMs: 0 }),
     };
   }
 
   hear(reading) {
     this.reading = { ...this.reading, ...reading };
+    if (reading.durationMs) this.takes.set(this.takeName, reading.durationMs);
   }
 }
 

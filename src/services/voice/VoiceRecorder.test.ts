@@ -9,7 +9,7 @@ let microphone, recorder;
 beforeEach(async () => {
   const phone = await new TestPhone(server.url).register();
   microphone = new TestMicrophone(phone.folder);
-  recorder = new VoiceRecorder(microphone, phone.account.media);
+  recorder = new VoiceRecorder(microphone, phone.account.takes);
 });
 
 const nextReading = () => new Promise((resolve) => recorder.live.subscribe(resolve));

@@ -2,13 +2,14 @@ import { MAX_RECORDING_MS, type Recording } from '@plumlet/core/records/memory';
 import { levelOf, waveformOf } from '@plumlet/core/voice/waveform';
 
 import type { Microphone, OpenMicrophone } from '../device/microphone';
-import type { MediaLibrary } from '../media/MediaLibrary';
+import { isStorageError } from '../device/storageErrors';
 import { Observable } from '../Observable';
 import { Problem } from '../problemText';
+import type { TakeOrigin, Takes } from './Takes';
 
 const READ_EVERY_MS = 80;
-// Android writes no playable file for a recording that stops as soon as it starts.
-const SHORTEST_MS = 500;
+const NO_ROOM =
+  'This phone is full. Your recording is safe: make some room, and Home will offer it to you.';
 
 export interface RecordingStatus {
   isPaused: boolean;
@@ -29,28 +30,26 @@ export class VoiceRecorder {
 
   constructor(
     private readonly microphone: Microphone,
-    private readonly media: MediaLibrary,
+    private readonly takes: Takes,
   ) {}
 
   /** Resolves once the recording has ended and its file is in the journal's folder. */
-  async record(): Promise<{ recording: Recording; stopReason: StopReason } | 'denied'> {
+  async record(
+    origin: TakeOrigin,
+  ): Promise<{ recording: Recording; stopReason: StopReason } | 'denied'> {
     this.stopReason = null;
     this.isPaused = false;
     const input = await this.microphone.start();
     if (input === 'denied') return input;
 
     try {
-      const { durationMs, levels, stopReason } = await this.pollUntilStopped(input);
-      const uri = await input.stop();
-      if (!uri)
-        throw new Problem(
-          'The recording failed. If your phone is full, make some room and try again.',
-        );
-      // Once in the folder, a file that nothing holds is tidied away.
-      const id = await this.media.addRecording(uri);
-      if (durationMs < SHORTEST_MS)
-        throw new Problem('That was too short to keep. Please try once more.');
-      return { recording: { id, durationMs, waveform: waveformOf(levels) }, stopReason };
+      const { levels, stopReason } = await this.takes
+        .begin(input.takeName, origin)
+        .then(() => this.pollUntilStopped(input))
+        .finally(input.stop);
+      const recording = await this.finish(input.takeName);
+      if (!recording) throw new Problem('That was too short to keep. Please try once more.');
+      return { recording: { ...recording, waveform: waveformOf(levels) }, stopReason };
     } finally {
       this.live.set(null);
     }
@@ -67,6 +66,12 @@ export class VoiceRecorder {
     this.stopReason ??= stopReason;
     // Android runs no timers in the background, so the file mustn't wait for one.
     this.readNow();
+  }
+
+  private finish(takeName: string) {
+    return this.takes.finish(this.microphone.takeFiles, takeName).catch((error: unknown) => {
+      throw isStorageError(error) ? new Problem(NO_ROOM) : error;
+    });
   }
 
   private async pollUntilStopped(input: OpenMicrophone) {
@@ -87,7 +92,7 @@ export class VoiceRecorder {
       await this.nextReading();
     }
     this.input = null;
-    return { durationMs, levels, stopReason: this.stopReason };
+    return { levels, stopReason: this.stopReason };
   }
 
   private nextReading() {
