@@ -21,15 +21,27 @@ export const stoppedAt = (entry: CareEntry, at: Instant): CareEntry => ({
 });
 
 /** Two running timers that began further apart may be a forgotten one and a real one. */
-const SAME_TIMER_MS = 30 * 60_000;
+export const SAME_TIMER_MS = 30 * 60_000;
+/** A timer that ran for less was started by mistake. */
+const SHORTEST_TIMER_MS = 60_000;
 
-/** Whether a later timer of the same topic only duplicates the first, so that dropping it loses nothing. */
+const timeTheSameThing = (a: CareEntry, b: CareEntry) =>
+  topicOf(a) === topicOf(b) &&
+  (a.kind !== 'feed' || a.feedType === b.feedType) &&
+  Math.abs(millisecondsBetween(a.start, b.start)) <= SAME_TIMER_MS;
+
+/** Whether a later timer only duplicates the first, so that dropping it loses nothing. */
 export const isDuplicateTimer = (first: CareEntry, later: CareEntry) =>
-  millisecondsBetween(first.start, later.start) <= SAME_TIMER_MS &&
-  (later.kind !== 'feed' || later.feedType === first.feedType) &&
-  !later.note &&
-  !later.private &&
-  !first.private;
+  timeTheSameThing(first, later) && !later.note && !later.private && !first.private;
+
+/** Whether `other` timed the same feed or sleep, and has been stopped. */
+export function isEndedBy(running: CareEntry, other: CareEntry): boolean {
+  if (!other.end || !timeTheSameThing(running, other)) return false;
+  const duration = millisecondsBetween(other.start, other.end);
+  // One that began in the other's second half is the next, with its start set a little early.
+  const isNext = millisecondsBetween(other.start, running.start) >= duration / 2;
+  return duration >= SHORTEST_TIMER_MS && !isNext;
+}
 
 /** A topic's running timer, or else its last entry. Of two timers, the one started first shows. */
 export function currentEntry(topic: CareTopic, entries: CareEntry[]): CareEntry | null {

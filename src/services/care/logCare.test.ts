@@ -122,6 +122,40 @@ describe('when both parents start a sleep offline', () => {
   });
 });
 
+describe('when the other parent times a whole nap before this one’s timer reaches them', () => {
+  let partner;
+  beforeEach(async () => {
+    partner = await phone.addPartner();
+    await log(partner, 'nap', '13:02');
+    await log(partner, 'stopSleep', '14:00');
+  });
+
+  it.each([
+    ['13:00', '13:00'],
+    ['13:05', '13:02'],
+  ])('makes one nap of it and a timer begun at %s', async (begun, start) => {
+    await log(phone, 'nap', begun);
+
+    await syncWith(partner);
+    await syncWith(partner);
+
+    expect(await phone.all('careEntry')).toMatchObject([{ start: at(start), end: at('14:00') }]);
+    expect(await partner.all('careEntry')).toEqual(await phone.all('careEntry'));
+  });
+
+  it('keeps a note that they add to their nap meanwhile', async () => {
+    await partner.sync();
+    await log(phone, 'nap', '13:00');
+    const [{ id }] = await partner.account.records.latest('careEntry');
+    await partner.account.records.update('careEntry', id, { note: 'In the pram' });
+
+    await phone.sync();
+    await syncWith(partner);
+
+    expect((await phone.all('careEntry')).map(({ note }) => note)).toContain('In the pram');
+  });
+});
+
 it.each([
   ['the later has a note', {}, { note: 'Fell asleep halfway' }],
   ['the later is private', {}, { private: true }],

@@ -1,6 +1,5 @@
-import { millisecondsBetween } from '@plumlet/core/calendar/days';
 import { entryAddedBy, topicStoppedBy, type CareRequest } from '@plumlet/core/care/actions';
-import { isDuplicateTimer, stoppedAt, topicOf } from '@plumlet/core/care/timers';
+import { stoppedAt, topicOf } from '@plumlet/core/care/timers';
 import type { CareEntry } from '@plumlet/core/records/logs';
 
 import type { Account } from '../session/account';
@@ -8,6 +7,7 @@ import type { Transaction } from '../store/Database';
 import { readRecord } from '../store/RecordStore';
 import type { StoredRecord } from '../store/storedRecord';
 import { readRunningTimers } from './careStatus';
+import { byStart, writesToStop } from './stopTimers';
 
 export interface LoggedCare {
   /** What was added, or else the timer that was stopped. */
@@ -30,30 +30,20 @@ export async function logCareIn(
   request: CareRequest & { id: string },
   timers: StoredRecord<'careEntry'>[],
 ): Promise<LoggedCare | null> {
-  const save = (id: string, data: CareEntry | null) =>
-    records.saveIn(transaction, { kind: 'careEntry', id, data });
-
   // There are two when both parents started one while offline.
   const topic = topicStoppedBy(request.action);
   const stopping = timers.filter(({ data }) => topicOf(data) === topic).sort(byStart);
   const [first] = stopping;
-  for (const { id, data } of stopping) {
-    const isRepeat = first && id !== first.id && isDuplicateTimer(first.data, data);
-    await save(id, isRepeat ? null : stoppedAt(data, request.at));
-  }
+  for (const write of writesToStop(stopping, request.at)) await records.saveIn(transaction, write);
   const stopped = stopping.map(({ id, data }) => ({ id, end: stoppedAt(data, request.at).end }));
 
   const added = entryAddedBy(request);
   if (added) {
-    await save(request.id, added);
+    await records.saveIn(transaction, { kind: 'careEntry', id: request.id, data: added });
     return { entry: added, addedId: request.id, stopped };
   }
   return first ? { entry: stoppedAt(first.data, request.at), addedId: null, stopped } : null;
 }
-
-// The id settles a tie, so that both parents' phones keep the same timer.
-const byStart = (a: StoredRecord<'careEntry'>, b: StoredRecord<'careEntry'>) =>
-  millisecondsBetween(b.data.start, a.data.start) || (a.id < b.id ? -1 : 1);
 
 /** Removes what was added and restarts what was stopped, last first. */
 export function undoCare({ database, records }: Account, logged: LoggedCare[]): Promise<void> {

@@ -44,18 +44,19 @@ const toggled = (itemOf = (id) => id) =>
     return others.length < items.length && dice.oneIn(2) ? others : [...others, itemOf(id, dice)];
   });
 
-const minutesAfter = (instant, minutes) =>
-  new Date(Date.parse(instant) + minutes * 60_000).toISOString();
+const millisecondsAfter = (instant, milliseconds) =>
+  new Date(Date.parse(instant) + milliseconds).toISOString();
 
 const privacy = { private: flipped, cameAlong: null };
 
+// Too brief for a phone to take two care entries for one timer, and join them.
 const times = {
   start(_name, { end }, { world }) {
-    const start = minutesAfter(START, world.dice.below(60));
+    const start = millisecondsAfter(START, world.dice.below(60));
     return end && end < start ? {} : { start };
   },
   end: (_name, { start, end }, { world: { dice } }) => ({
-    end: end && dice.oneIn(4) ? null : minutesAfter(start, dice.below(200)),
+    end: end && dice.oneIn(4) ? null : millisecondsAfter(start, dice.below(200)),
   }),
 };
 

@@ -1,0 +1,43 @@
+import { millisecondsBetween, type Instant } from '@plumlet/core/calendar/days';
+import { isDuplicateTimer, isEndedBy, SAME_TIMER_MS, stoppedAt } from '@plumlet/core/care/timers';
+
+import type { Queryable, Transaction } from '../store/Database';
+import type { RecordStore } from '../store/RecordStore';
+import { selectRecords, type StoredRecord } from '../store/storedRecord';
+import { readRunningTimers } from './careStatus';
+
+type Timer = StoredRecord<'careEntry'>;
+
+// The id settles a tie, so that both parents' phones keep the same timer.
+export const byStart = (a: Timer, b: Timer) =>
+  millisecondsBetween(b.data.start, a.data.start) || (a.id < b.id ? -1 : 1);
+
+/** The writes that end one topic's timers. A later one that only duplicates the first is deleted. */
+export function writesToStop(timers: Timer[], at: Instant) {
+  const [first] = [...timers].sort(byStart);
+  return timers.map(({ kind, id, data }) => {
+    const isDuplicate = first && id !== first.id && isDuplicateTimer(first.data, data);
+    return { kind, id, data: isDuplicate ? null : stoppedAt(data, at) };
+  });
+}
+
+/** A Stop ends only the timers that its phone knows of. This ends the rest, once they meet. */
+export async function endMissedTimers(transaction: Transaction, records: RecordStore) {
+  for (const running of await readRunningTimers(transaction)) {
+    const nearby = await readEntriesAround(transaction, running.data.start);
+    const stopped = nearby.find(({ data }) => isEndedBy(running.data, data));
+    if (!stopped?.data.end) continue;
+    for (const write of writesToStop([running, stopped], stopped.data.end)) {
+      await records.saveIn(transaction, { ...write, isAutomatic: true });
+    }
+  }
+}
+
+const readEntriesAround = (database: Queryable, start: Instant) =>
+  selectRecords<'careEntry'>(
+    database,
+    `INDEXED BY care_by_instant
+     WHERE kind = 'careEntry' AND data ->> 'kind' IN ('feed', 'sleep', 'nap')
+       AND unixepoch(happened_at) BETWEEN ? AND ?`,
+    [-SAME_TIMER_MS, SAME_TIMER_MS].map((offset) => (Date.parse(start) + offset) / 1000),
+  );
