@@ -16,7 +16,7 @@ describe('acceptance 9: of two special memories, one of them private, the partne
     const owner = await new AppPhone().startGarden();
     const partner = await owner.addPartner();
     ({ notifications } = partner.hardware);
-    await collectNotifications(partner.account.api, notifications);
+    await collectNotifications(partner.account, notifications);
 
     await owner.save('memory', aMemory({ title: 'Just for me', special: true, private: true }));
     sharedId = await owner.save('memory', aMemory({ title: 'First smile', special: true }));

@@ -1,14 +1,26 @@
-import type { PushMessage } from '@plumlet/core/api/notifications';
+import type { CollectReply, PushMessage } from '@plumlet/core/api/notifications';
 
 import { actAs, type Transaction } from '../database/transactions';
-import { removeFromOutboxes, takeFromOutbox } from '../pushGateway/outbox';
+import { deleteMessages, readOutbox, removeFromOutboxes } from '../pushGateway/outbox';
 import { stillWanted } from './stillWanted';
 
 export const idsIn = (messages: PushMessage[]) => messages.flatMap(({ memoryIds }) => memoryIds);
 
-/** A phone's waiting messages, without the moments that were withdrawn in the meantime. */
-export async function collectMessages(transaction: Transaction, userId: string, token: string) {
-  const messages = await takeFromOutbox(transaction, token);
+/** A phone's messages. A reply can be lost, so they wait until the phone says that it has them. */
+export async function collectMessages(
+  transaction: Transaction,
+  { userId, token }: { userId: string; token: string },
+  receivedIds?: string[],
+): Promise<CollectReply> {
+  if (receivedIds) await deleteMessages(transaction, token, receivedIds);
+  const waiting = await readOutbox(transaction, token);
+  const ids = waiting.map(({ id }) => id);
+  // A format 1 app never says so.
+  if (!receivedIds) await deleteMessages(transaction, token, ids);
+  return { ids, messages: await withoutWithdrawn(transaction, userId, waiting) };
+}
+
+async function withoutWithdrawn(transaction: Transaction, userId: string, messages: PushMessage[]) {
   if (messages.length === 0) return [];
 
   const wanted = await actAs(transaction, userId, () => stillWanted(transaction, idsIn(messages)));

@@ -34,7 +34,17 @@ it('hands a phone its message', async () => {
   expect(await collect(partner)).toEqual([{ memoryIds: [id] }]);
 });
 
-it('doesn’t hand it over twice', async () => {
+it('doesn’t hand it over again once the phone says that it has it', async () => {
+  const { owner, partner } = await aListeningFamily();
+  await writeSpecial(owner);
+  const first = await partner.post('/notifications/collect', { receivedIds: [] });
+
+  const second = await partner.post('/notifications/collect', { receivedIds: first.body.ids });
+
+  expect(second.body.messages).toEqual([]);
+});
+
+it('doesn’t hand it twice to a format 1 app', async () => {
   const { owner, partner } = await aListeningFamily();
   await writeSpecial(owner);
 

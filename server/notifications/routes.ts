@@ -5,7 +5,7 @@ import {
 } from '@plumlet/core/api/notifications';
 import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
-import { object, string } from 'yup';
+import { array, object, string } from 'yup';
 
 import { tokenHashOf } from '../accounts/sessions';
 import { inTransaction } from '../database/transactions';
@@ -13,20 +13,23 @@ import type { Dependencies } from '../dependencies';
 import { readInput } from '../http/readInput';
 import { collectMessages, idsIn } from './collect';
 
-const collectBody = object({ timeZone: string().max(100) });
+const collectBody = object({
+  timeZone: string().max(100),
+  receivedIds: array(string().matches(/^\d+$/).required()),
+});
 
 export function notificationRoutes(app: FastifyInstance, { pool, pushGateway }: Dependencies) {
   app.post('/notifications/collect', async (request): Promise<CollectReply> => {
-    const { timeZone } = readInput(collectBody, request.body);
+    const { timeZone, receivedIds } = readInput(collectBody, request.body);
     const token = tokenHashOf(request).toString('hex');
     await pushGateway.register(token);
     // A phone can know a zone that this server doesn't yet, and it still gets its messages.
     if (timeZone && isKnownTimeZone(timeZone)) await saveTimeZone(pool, request.user.id, timeZone);
 
-    const messages = await inTransaction(pool, (transaction) =>
-      collectMessages(transaction, request.user.id, token),
+    const { ids, messages } = await inTransaction(pool, (transaction) =>
+      collectMessages(transaction, { userId: request.user.id, token }, receivedIds),
     );
-    return { messages: mergedIfMany(messages) };
+    return { ids, messages: mergedIfMany(messages) };
   });
 }
 

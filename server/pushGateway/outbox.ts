@@ -22,14 +22,22 @@ export const outboxGateway = (database: Queryable): PushGateway => ({
   },
 });
 
-/** Empties one phone's outbox, oldest first. */
-export async function takeFromOutbox(database: Queryable, token: string): Promise<PushMessage[]> {
-  const { rows } = await database.query<PushMessage>(
-    `WITH taken AS (DELETE FROM push_outbox WHERE token_hash = decode($1, 'hex') RETURNING *)
-     SELECT memory_ids AS "memoryIds" FROM taken ORDER BY id`,
+/** One phone's messages, oldest first. */
+export async function readOutbox(database: Queryable, token: string) {
+  const { rows } = await database.query<PushMessage & { id: string }>(
+    `SELECT id::text, memory_ids AS "memoryIds" FROM push_outbox
+     WHERE token_hash = decode($1, 'hex') ORDER BY push_outbox.id FOR UPDATE`,
     [token],
   );
   return rows;
+}
+
+export async function deleteMessages(database: Queryable, token: string, ids: string[]) {
+  if (ids.length === 0) return;
+  await database.query(
+    `DELETE FROM push_outbox WHERE token_hash = decode($1, 'hex') AND id::text = ANY($2)`,
+    [token, ids],
+  );
 }
 
 export async function removeFromOutboxes(database: Queryable, userId: string, memoryIds: string[]) {

@@ -16,7 +16,8 @@ const COLLECT_EVERY_MS = 15_000;
 
 /** Draws nothing. It collects the partner's special moments, and opens the one that is tapped. */
 export function NotificationListener() {
-  const { api, database, records, sync } = useAccount();
+  const account = useAccount();
+  const { database, records, sync } = account;
   const { notifications } = useServices();
   const navigation = useNavigation();
   const wantsNotifications = expectsNotifications(useFamily());
@@ -24,7 +25,7 @@ export function NotificationListener() {
   const mayAsk = wantsNotifications && (lockState === 'off' || lockState === 'open');
 
   const [collecting] = useState(
-    () => new RetryingLoop(() => collectNotifications(api, notifications), COLLECT_EVERY_MS),
+    () => new RetryingLoop(() => collectNotifications(account, notifications), COLLECT_EVERY_MS),
   );
   useSyncWhileOpen(collecting);
 

@@ -9,7 +9,7 @@ export async function workInBackground(session: Session, notifications: Notifica
     const { account } = session;
     if (!account) return;
     // The backup comes second since it can be long, and runs even if a notification fails.
-    await collectNotifications(account.api, notifications).finally(() => account.sync.backUp());
+    await collectNotifications(account, notifications).finally(() => account.sync.backUp());
   } finally {
     await session.release();
   }
