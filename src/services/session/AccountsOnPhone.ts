@@ -1,4 +1,5 @@
 import type { Api } from '../api/client';
+import type { Microphone } from '../device/microphone';
 import type { Sharing } from '../device/sharing';
 import type { StorageServices } from '../device/StorageServices';
 import type { VoiceInbox } from '../device/voiceInbox';
@@ -7,8 +8,12 @@ import { removeDatabase } from '../store/openDatabase';
 const ACCOUNT_IDS = 'account-ids';
 const PHONE_KEY = 'phone-key';
 
-/** A session without screens has neither of the last two. */
-export type SessionServices = StorageServices & { sharing?: Sharing; voiceInbox?: VoiceInbox };
+/** A session without screens has only the storage services. */
+export type SessionServices = StorageServices & {
+  microphone?: Microphone;
+  sharing?: Sharing;
+  voiceInbox?: VoiceInbox;
+};
 
 /** The accounts that have a journal on this phone, signed in or not. */
 export class AccountsOnPhone {
@@ -48,6 +53,8 @@ export class AccountsOnPhone {
     await this.services.mediaFolderOf(userId).removeAll();
     await this.services.sharing?.clear();
     await this.removeSpokenNotes(userId);
+    // A cut-off take's file doesn't say whose it is, so these go with the last account.
+    if ((await this.ids()).length === 1) await this.services.microphone?.takeFiles.removeAll();
     await removeDatabase(this.services, userId);
     await this.setIds((await this.ids()).filter((id) => id !== userId));
   }

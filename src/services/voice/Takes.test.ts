@@ -121,3 +121,12 @@ it('leaves no second copy of a take on a full phone', async () => {
 
   expect(phone.mediaFiles()).toEqual([]);
 });
+
+it('leaves no take behind when the account is deleted', async () => {
+  phone.services.microphone = microphone;
+  await beginTake();
+
+  await phone.session.deleteAccount(phone.credentials.password);
+
+  expect(microphone.takes.size).toBe(0);
+});
