@@ -1,25 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { problemText } from '../services/problemText';
 import { space } from '../styles/tokens';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';
 
 interface Props<Data> {
-  query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a query's data, and its loading and failed states until then. */
 export function Loaded<Data>({ query, children }: Props<Data>) {
   if (query.data !== undefined) return children(query.data);
-  if (!query.isError) {
+  if (!query.error) {
     return <Spinner aria-label="Loading" style={styles.spinner} />;
   }
   return (
     <EmptyState
       icon="refresh-outline"
-      message="We couldn’t open this just now. Nothing is lost."
+      message={problemText(query.error, 'We couldn’t open this just now. Nothing is lost.')}
       action={{ label: 'Try again', onPress: () => void query.refetch() }}
     />
   );

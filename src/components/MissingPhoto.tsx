@@ -4,7 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { failedAs } from '../services/api/ApiFailure';
 import { isStorageError } from '../services/device/storageErrors';
 import { NotUploadedYet } from '../services/media/MediaLibrary';
-import { space } from '../styles/tokens';
+import type { Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
+import { radius, space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -24,6 +26,7 @@ function reasonOf(cause: unknown): { icon: IconName; words: string } {
 
 /** Fills a photo's frame with why it isn't here. A small frame has only the icon. */
 export function MissingPhoto({ cause }: { cause: unknown }) {
+  const styles = useStyles(themedStyles);
   const { fontScale } = useWindowDimensions();
   const [side, setSide] = useState(0);
   const { icon, words } = reasonOf(cause);
@@ -33,19 +36,29 @@ export function MissingPhoto({ cause }: { cause: unknown }) {
       role="img"
       aria-label={`Photo: ${words}`}
       onLayout={({ nativeEvent: { layout } }) => setSide(Math.min(layout.width, layout.height))}
-      style={[StyleSheet.absoluteFill, styles.reason]}
+      style={[StyleSheet.absoluteFill, styles.frame]}
     >
-      <Icon name={icon} color="secondaryInk" />
-      {side >= SMALLEST_FRAME_FOR_WORDS * fontScale && (
-        <AppText variant="caption" align="center" style={styles.words}>
-          {words}
-        </AppText>
-      )}
+      <View style={styles.reason}>
+        <Icon name={icon} color="secondaryInk" />
+        {side >= SMALLEST_FRAME_FOR_WORDS * fontScale && (
+          <AppText variant="caption" align="center">
+            {words}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  reason: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
-  words: { paddingHorizontal: space.xs },
-});
+const themedStyles = (colors: Colors) =>
+  StyleSheet.create({
+    frame: { alignItems: 'center', justifyContent: 'center' },
+    // A ground of its own keeps it readable in the dark viewer.
+    reason: {
+      alignItems: 'center',
+      gap: space.xs,
+      padding: space.sm,
+      borderRadius: radius.field,
+      backgroundColor: colors.violetFill,
+    },
+  });

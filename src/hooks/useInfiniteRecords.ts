@@ -29,7 +29,7 @@ export function useInfiniteRecords<Item extends Pick<StoredRecord, 'happenedAt' 
   const account = useAccount();
   const isFocused = useIsFocused();
   const firstBatch: ListRange = { limit: firstBatchSize };
-  const { data, isError, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, error, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: key,
     meta: { topics },
     queryFn: ({ pageParam }) => read(account, pageParam),
@@ -45,14 +45,14 @@ export function useInfiniteRecords<Item extends Pick<StoredRecord, 'happenedAt' 
   const position = hashKey([key, data?.pages.length]);
   const [requestedAt, setRequestedAt] = useState<string | null>(null);
   const shouldFetchMore =
-    requestedAt === position && isFocused && hasNextPage && !isFetching && !isError;
+    requestedAt === position && isFocused && hasNextPage && !isFetching && !error;
   useEffect(() => {
     if (shouldFetchMore) void fetchNextPage({ cancelRefetch: false });
   }, [shouldFetchMore, fetchNextPage]);
 
   return {
     data: useMemo(() => data?.pages.flat(), [data]),
-    isError,
+    error,
     refetch,
     hasMore: hasNextPage,
     readMore: () => setRequestedAt(position),

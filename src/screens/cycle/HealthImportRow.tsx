@@ -19,7 +19,7 @@ import type { HealthAccess, HealthSource } from '../../services/device/health/He
 import type { Account } from '../../services/session/account';
 import { space } from '../../styles/tokens';
 
-type Outcome = HealthAccess | 'failed' | 'off';
+type Outcome = HealthAccess | 'off';
 type ImportStep = (account: Account, health: HealthSource) => Promise<Outcome>;
 
 function hintAfter(outcome: Outcome | undefined, store: string): string | null {
@@ -30,8 +30,6 @@ function hintAfter(outcome: Outcome | undefined, store: string): string | null {
       return `${store} showed us no cycle data. If you keep some there, let Plumlet read it in its privacy settings, then switch this on again.`;
     case 'unavailable':
       return `${store} isn’t available on this phone. It may need installing or updating.`;
-    case 'failed':
-      return `We couldn’t import from ${store} just now. Your own notes are as you left them.`;
     default:
       return null;
   }
@@ -56,7 +54,9 @@ export function HealthImportRow() {
   }, [shouldRefresh]);
 
   if (!isOwner) return null;
-  const hint = hintAfter(importing.problem ? 'failed' : importing.result, health.name);
+  const hint = importing.problem
+    ? `We couldn’t import from ${health.name} just now. ${importing.problem}`
+    : hintAfter(importing.result, health.name);
   return (
     <>
       <SwitchRow

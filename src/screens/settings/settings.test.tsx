@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { AppPhone, tap, type } from '../../../e2e/support/AppPhone';
 import { Draft } from '../../services/store/Draft';
-import { offline } from '../../services/test/TestPhone';
+import { answering, offline } from '../../services/test/TestPhone';
 
 const anOwner = () => new AppPhone().startGarden();
 
@@ -126,6 +126,16 @@ describe('an export', () => {
     await exportAll();
 
     expect(await screen.findByText(/can’t reach Plumlet/)).toBeOnTheScreen();
+  });
+
+  it('doesn’t blame the phone for the server’s failure', async () => {
+    const phone = await inSettings(await anOwner());
+    phone.network = (request, send) =>
+      request.url.endsWith('/export') ? answering(500)(request) : send();
+
+    await exportAll();
+
+    expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();
   });
 
   it('shows how far the download has come', async () => {

@@ -25,7 +25,7 @@ export function useTimeline(view: { types?: EntryType[]; lastDay?: Day }) {
 
   return {
     data: earlier.data && later.data && { earlier: earlier.data, later: later.data },
-    isError: earlier.isError || later.isError,
+    error: earlier.error ?? later.error,
     refetch: () => Promise.all([earlier.refetch(), later.refetch()]),
     readEarlier: earlier.readMore,
     readLater: later.readMore,

@@ -26,10 +26,11 @@ export function obstacleText(failure: unknown): string {
   if (isStorageError(failure)) {
     return 'This phone is full. It still backs up, but needs room to save or receive anything new.';
   }
+  if (retryAfterMsOf(failure) > 0) {
+    return 'The server has asked this phone to wait a while. Backup carries on by itself.';
+  }
   if (failedAs(failure, 'outdated')) return problemText(failure);
-  const next =
-    retryAfterMsOf(failure) > 0 ? 'Backup carries on by itself then.' : 'We’ll keep trying.';
-  return `${problemText(failure)} ${next}`;
+  return `${problemText(failure)} We’ll keep trying.`;
 }
 
 /** Sends everything now, with a fresh set of attempts for what kept failing. */

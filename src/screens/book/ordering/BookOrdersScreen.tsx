@@ -7,12 +7,12 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { Loaded } from '../../../components/Loaded';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import type { ScreenProps } from '../../../navigation/routes';
 import { tintRoles } from '../../../styles/colors';
-import { LoadedFromServer } from './LoadedFromServer';
 import { appearanceOf } from './orderAppearance';
 import { useOrders } from './useOrders';
 
@@ -26,11 +26,11 @@ export function BookOrdersScreen({ navigation }: ScreenProps<'BookOrders'>) {
   );
   return (
     <Screen bar={<TopBar title="Your orders" />}>
-      <LoadedFromServer query={useOrders()}>
+      <Loaded query={useOrders()}>
         {({ orders }) =>
           orders.length > 0 ? orders.map((order) => <OrderCard key={order.id} {...order} />) : empty
         }
-      </LoadedFromServer>
+      </Loaded>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { Loaded } from '../../../components/Loaded';
 import { MEMORY_APPEARANCE } from '../../../components/entries/summarizeMemory';
 import { ProblemNotice } from '../../../components/ProblemNotice';
 import { Screen } from '../../../components/Screen';
@@ -14,7 +15,6 @@ import { useAccount } from '../../../contexts/AccountContext';
 import { useAction } from '../../../hooks/useAction';
 import type { ScreenProps } from '../../../navigation/routes';
 import { fetchLinks, switchLink } from '../../../services/book/bookApi';
-import { LoadedFromServer } from './LoadedFromServer';
 
 export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes'>) {
   const account = useAccount();
@@ -37,7 +37,7 @@ export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes
       bar={<TopBar title="Listening codes" />}
       footer={change.problem ? <ProblemNotice problem={change.problem} /> : null}
     >
-      <LoadedFromServer query={query}>
+      <Loaded query={query}>
         {(links) =>
           links.length === 0 ? (
             empty
@@ -63,7 +63,7 @@ export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes
             </>
           )
         }
-      </LoadedFromServer>
+      </Loaded>
     </Screen>
   );
 }

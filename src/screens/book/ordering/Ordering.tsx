@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
+import { Loaded } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
 import { ProblemNotice } from '../../../components/ProblemNotice';
 import { useAccount } from '../../../contexts/AccountContext';
@@ -11,7 +12,6 @@ import { useOnMount } from '../../../hooks/useOnMount';
 import { placeOrder } from '../../../services/book/bookApi';
 import { FormatCard } from '../preview/Format';
 import { BookBuild, type BookBuildProps } from './BookBuild';
-import { LoadedFromServer } from './LoadedFromServer';
 import { PressFiles } from './PressFiles';
 import { useOrders } from './useOrders';
 
@@ -44,7 +44,7 @@ export function Ordering({ onLeave, children, ...buildProps }: Props) {
   const hasCodes = volume.pages.some(({ items }) => items.some(({ kind }) => kind === 'code'));
   const codes = hasCodes ? ', with their listening codes' : '';
   return (
-    <LoadedFromServer query={orders}>
+    <Loaded query={orders}>
       {({ hasShop }) => (
         <>
           <FormatCard volume={volume} input={input} />
@@ -60,7 +60,7 @@ export function Ordering({ onLeave, children, ...buildProps }: Props) {
           />
         </>
       )}
-    </LoadedFromServer>
+    </Loaded>
   );
 }
 
