@@ -18,7 +18,7 @@ export interface ExportedFile {
   entry: ZipEntry | null;
 }
 
-// What the acting user's records list, and their own uploads that nothing lists.
+// Only what the acting user's records list: the store keeps a removed photo a while longer.
 const FILES = `
   WITH wanted AS (
     SELECT file_id::uuid AS id, data ->> 'title' AS title,
@@ -28,9 +28,7 @@ const FILES = `
     UNION ALL
     SELECT file_id::uuid, 'The birth story', left(data ->> 'bornAt', 10)
     FROM records, jsonb_array_elements_text(data -> 'mediaIds') AS file_id
-    WHERE space_id = ANY(${OWN_SPACES}) AND records.id = 'birthStory'
-    UNION ALL
-    SELECT id, NULL, NULL FROM files WHERE owner_id = acting_user() AND stored_at IS NOT NULL
+    WHERE space_id = ANY(${OWN_SPACES}) AND kind = 'birthStory'
   )
   SELECT DISTINCT ON (id) id, title, day,
     (SELECT kind FROM files WHERE files.id = wanted.id AND stored_at IS NOT NULL)

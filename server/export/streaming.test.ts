@@ -3,6 +3,8 @@ import { get } from 'node:http';
 import { finished } from 'node:stream/promises';
 import { setTimeout } from 'node:timers/promises';
 
+import { aMemory } from '@plumlet/core/test/builders';
+
 import { mediaFolder, mediaKey } from '../files/keys';
 import { scratchFiles } from '../test/slowUpload';
 import { testServer } from '../test/testServer';
@@ -16,6 +18,7 @@ const ZIP64_END_SIGNATURE = Buffer.from('PK\x06\x06');
 async function aStalledExport() {
   const owner = await server.anOwner();
   const fileIds = [await owner.uploadPhoto(), await owner.uploadPhoto()];
+  await owner.write('memory', aMemory({ mediaIds: fileIds }));
   for (const id of fileIds) {
     await server.dependencies.files.put(
       mediaKey(id, 'full'),
