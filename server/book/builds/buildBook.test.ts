@@ -140,7 +140,7 @@ it('fails a build that has killed three instances', async () => {
 
 it('tries again after an attempt that fails', async () => {
   const { owner, id } = await aQueuedBuild();
-  jest.spyOn(Press.prototype, 'print').mockResolvedValue().mockRejectedValueOnce(new Error('jam'));
+  jest.spyOn(Press.prototype, 'print').mockRejectedValueOnce(new Error('jam'));
 
   startWorker();
 
