@@ -41,6 +41,7 @@ const SERVER_ORDER = [
   'purge',
   'deletion',
   'restore',
+  'commands',
 ];
 
 const serverZones = SERVER_ORDER.map((name, index) => ({

@@ -12,6 +12,7 @@ import { freeAbandonedJobs } from './jobs/abandonedJobs';
 import type { Job } from './jobs/job';
 import { startJobRunner } from './jobs/startJobRunner';
 import { writeLedgerEntry } from './ledger/ledger';
+import { findLostFiles } from './media/lostFiles';
 import { announceSpecialMoments, sendLeftOverMoments } from './notifications/specialMoments';
 import { purgeDeletedMemories } from './purge/purgeDeletedMemories';
 import { removeUnlistedFiles } from './purge/removeUnlistedFiles';
@@ -24,6 +25,7 @@ const SMALL_JOBS: Job<never>[] = [
   writeLedgerEntry,
   eraseAccountFiles,
   eraseUnclaimedFiles,
+  findLostFiles,
   clearBookFiles,
   clearExpiredRateLimits,
   mailResetCode,

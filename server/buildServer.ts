@@ -39,6 +39,7 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
   app.addHook('onRequest', markReply);
   app.addHook('onRequest', ignoreTypeOfEmptyBody);
   app.addHook('onRequest', refuseOutdatedApp);
+  app.addHook('onRequest', dependencies.checkForRestore);
   app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },
@@ -47,7 +48,8 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
 
   app.register((open, _options, done) => {
     open.get('/health', async () => {
-      await dependencies.pool.query('SELECT 1');
+      // The check for a restore has just asked the database.
+      await dependencies.files.list('');
       return { status: 'ok' };
     });
     signInRoutes(open, dependencies);

@@ -12,4 +12,6 @@ export interface Dependencies {
   files: FileStore;
   scratch: ScratchSpace;
   pushGateway: PushGateway;
+  /** Resolves once the database is safe to use, which after a restore takes the restore step. */
+  checkForRestore: () => Promise<void>;
 }

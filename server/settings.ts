@@ -51,6 +51,8 @@ export interface Settings {
   port: number;
   publicUrl: string;
   mediaDir: string;
+  /** The id that the file store must hold. The server fills it in from the database. */
+  storeId?: string;
   smtpUrl: string;
   mailFrom: string;
   printShop: { checkoutUrl: string; secret: string } | null;

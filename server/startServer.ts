@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import type { Pool } from 'pg';
 
 import { startBackgroundWork } from './backgroundWork';
 import { buildServer } from './buildServer';
@@ -9,6 +10,8 @@ import { closeGracefully, listen } from './http/connections';
 import type { LogOptions } from './http/logging';
 import { outboxGateway } from './pushGateway/outbox';
 import type { PushGateway } from './pushGateway/PushGateway';
+import { claimStore } from './restore/claimStore';
+import { restoreCheck } from './restore/restoreCheck';
 import type { Settings } from './settings';
 
 /** What development and tests hand in. Production takes the defaults. */
@@ -19,12 +22,32 @@ export interface StartOptions {
 }
 
 export async function startServer(settings: Settings, options: StartOptions = {}) {
-  const { files, scratch } = await openFiles(settings);
+  const { files } = await openFiles(settings);
   const pool = await openDatabase(settings.databaseUrl);
-  const pushGateway = options.pushGateway ?? outboxGateway(pool);
-  const dependencies: Dependencies = { settings, pool, files, scratch, pushGateway };
+  try {
+    const storeId = await claimStore({ pool, files });
+    return await serve({ ...settings, storeId }, pool, options);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+}
+
+async function serve(settings: Settings, pool: Pool, options: StartOptions) {
+  const { files, scratch } = await openFiles(settings);
+  const dependencies: Dependencies = {
+    settings,
+    pool,
+    files,
+    scratch,
+    pushGateway: options.pushGateway ?? outboxGateway(pool),
+    checkForRestore: restoreCheck({ pool, files }, settings.databaseUrl, () =>
+      app.log.warn('finishing a restore'),
+    ),
+  };
 
   const app = buildServer(dependencies, options.log);
+  await dependencies.checkForRestore();
   options.beforeListening?.(app);
   const url = await listen(app, settings);
   const backgroundWork = startBackgroundWork(dependencies, app.log);

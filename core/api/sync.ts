@@ -72,6 +72,8 @@ export interface PullReply {
   parting: Parting | null;
   /** The cursor dates from before a restore from backup, so this page starts from the beginning. */
   restored: boolean;
+  /** The journal's files that the server has lost, for the phone to offer. Sent when there is news. */
+  lostFileIds?: string[];
 }
 
 /** The files that a phone offers after a restore and, in reply, those that the server wants. */

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { unzip } from '../../server/export/test/unzip';
+import { checkFilesAfter } from '../../server/media/lostFiles';
 import { startStoredServer } from './test/storedServer';
 import { isAboutChild, seen, storedPath } from './test/stored';
 
@@ -29,6 +30,10 @@ it('serves every photo and recording as it was stored', async () => {
   const replies = await Promise.all(ids.map((id) => sam.get(`/media/${id}`)));
 
   expect(replies.map(({ body }) => body)).toEqual(ids.map(storedFile));
+});
+
+it('takes none of them for lost', async () => {
+  expect(await checkFilesAfter(server.dependencies)).toMatchObject({ lostCount: 0 });
 });
 
 it('still hides a private photo from the partner', async () => {

@@ -7,6 +7,7 @@ import type { Settings } from '../../server/settings';
 import { startServer } from '../../server/startServer';
 import { DEV_SHOP, devShop } from '../shop/devShop';
 import { handOffWith } from '../shop/handOff';
+import { adoptDevFolder } from './adoptDevFolder';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
 import { printMail, startMailCatcher } from './mailCatcher';
 
@@ -22,6 +23,7 @@ export async function startDevServer(port: number) {
     mailFrom: 'Plumlet <hello@example.com>',
     smtpUrl: (await startMailCatcher(printMail)).smtpUrl,
   };
+  if (!process.env.MEDIA_DIR) await adoptDevFolder(settings);
 
   return startServer(settings, {
     log: { level: 'warn' },

@@ -5,13 +5,16 @@ import { asUser } from '../database/transactions';
 import { LEDGER_ROOT, ledgerKey } from '../files/keys';
 import { restorableServer } from '../restore/test/restorableServer';
 import { anEdit } from '../test/Caller';
-import { PASSWORD, serverWithPeople } from '../test/testServer';
+import { PASSWORD } from '../test/testServer';
 import { clearBookFiles } from './clearBookFiles';
 import { linksTo } from './listening/links';
 import { askForBuild, PRINT_SHOP, writeVoiceNote } from './test/books';
 import { aBookHolding } from './test/heldMemories';
 
-const server = restorableServer();
+const server = restorableServer({
+  PRINT_CHECKOUT_URL: PRINT_SHOP.checkoutUrl,
+  PRINT_SHOP_SECRET: PRINT_SHOP.secret,
+});
 
 const tokens = {};
 const orders = {};
@@ -47,9 +50,8 @@ async function placeOrders() {
 
 // One restore serves every test, since it takes a second or two.
 beforeAll(async () => {
-  server.dependencies.settings.printShop = PRINT_SHOP;
   shop = handOffWith(server.url, PRINT_SHOP.secret);
-  ({ owner, partner } = await Object.assign(serverWithPeople(), { url: server.url }).aFamily());
+  ({ owner, partner } = await server.aFamily());
   heldMemory = await partner.write('memory', aMemory());
   const oldNotes = {
     on: await writeVoiceNote(partner),

@@ -1,23 +1,14 @@
 import { countOf } from '@plumlet/core/calendar/wording';
 
-import { openDatabase } from '../database/openDatabase';
-import { openFiles } from '../files/openFiles';
-import { readSettings, SetupError } from '../settings';
-import { finishRestore } from './finishRestore';
+import { claimStore } from '../restore/claimStore';
+import { finishRestore } from '../restore/finishRestore';
+import { reportLostFiles } from './reportLostFiles';
+import { runCommand } from './runCommand';
 
-async function main() {
-  const settings = readSettings(process.env);
-  const { files } = await openFiles(settings);
-  const pool = await openDatabase(settings.databaseUrl);
-  const { replayedCount, missingFileCount } = await finishRestore({ pool, files });
-  await pool.end();
-
+runCommand(async (parts) => {
+  const storeId = await claimStore(parts);
+  const { replayedCount } = await finishRestore(parts);
   console.log(`Replayed ${countOf(replayedCount, 'ledger entry', 'ledger entries')}.`);
-  console.log(`${countOf(missingFileCount, 'file is', 'files are')} missing from MEDIA_DIR.`);
+  await reportLostFiles(parts, storeId);
   console.log('Everyone is signed out. Start the server, and phones will send what they have.');
-}
-
-main().catch((error: unknown) => {
-  console.error(error instanceof SetupError ? `The restore stopped. ${error.message}` : error);
-  process.exit(1);
 });

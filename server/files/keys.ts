@@ -18,3 +18,6 @@ export const pressFileKey = (build: { id: string; userId: string }, file: PressF
 
 export const LEDGER_ROOT = 'ledger';
 export const ledgerKey = (entryName: string) => `${LEDGER_ROOT}/${entryName}/event.json`;
+
+/** Holds the id that ties the store to one database. */
+export const STORE_ID_KEY = 'store-id';

@@ -1,18 +1,24 @@
 import path from 'node:path';
 
 import { SetupError, type Settings } from '../settings';
+import { CheckedStore } from './CheckedStore';
 import type { FileStore } from './FileStore';
 import { FolderStore } from './FolderStore';
 import { ScratchSpace } from './ScratchSpace';
 
 /** Plain data, so that a child process can open the same store. */
-export type FileSettings = Pick<Settings, 'mediaDir'>;
+export type FileSettings = Pick<Settings, 'mediaDir' | 'storeId'>;
 
 /** Builds the store that the settings name. A bad one fails now, not at a parent's first photo. */
-export async function openFiles({ mediaDir }: FileSettings) {
-  const scratch = new ScratchSpace(path.join(mediaDir, 'incoming'));
-  const files: FileStore = new FolderStore(mediaDir, scratch);
+export async function openFiles({ mediaDir, storeId }: FileSettings) {
+  const scratch = await openScratchSpace(mediaDir);
+  const store = new FolderStore(mediaDir, scratch);
+  const files: FileStore = storeId ? new CheckedStore(store, storeId) : store;
+  return { files, scratch };
+}
 
+async function openScratchSpace(mediaDir: string) {
+  const scratch = new ScratchSpace(path.join(mediaDir, 'incoming'));
   await scratch
     .withFolder(async () => {})
     .catch((error: NodeJS.ErrnoException) => {
@@ -20,5 +26,5 @@ export async function openFiles({ mediaDir }: FileSettings) {
       if (error.code === 'ENOSPC') return;
       throw new SetupError(`Can’t write to MEDIA_DIR, ${mediaDir}: ${error.code}.`);
     });
-  return { files, scratch };
+  return scratch;
 }

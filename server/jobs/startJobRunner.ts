@@ -65,6 +65,7 @@ function startRunner(
     return async (payload, helpers) => {
       const stopHeartbeat = startHeartbeat(dependencies.pool, helpers.job.locked_by);
       try {
+        await dependencies.checkForRestore();
         await job.run(payload as never, dependencies, helpers);
       } catch (error) {
         log.error({ err: error, job: job.name }, 'job failed');

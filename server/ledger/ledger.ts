@@ -40,6 +40,7 @@ export interface OrderInLedger {
 
 /** A change in who may see what, which a restore must not undo. It names things by id alone. */
 export type LedgerEvent =
+  | { type: 'restored' | 'tookStore' }
   | { type: 'started' | 'joined'; userId: string; familyId: string }
   | { type: 'parted'; userId: string; familyId: string; parting: Parting }
   | { type: 'withdrew'; userId: string; familyId: string; records: Withdrawal[] }
@@ -89,6 +90,10 @@ export async function* entriesToReplay({ pool, files }: Storage): AsyncGenerator
     if (json) yield { name, event: JSON.parse(json.toString()) as LedgerEvent };
   }
 }
+
+/** Entries are stored after their commit, so only a database that has gone back can lack one. */
+export const isLedgerAhead = async (storage: Storage) =>
+  !(await entriesToReplay(storage).next()).done;
 
 export async function markReplayed(transaction: Transaction, name: string) {
   await transaction.query('INSERT INTO ledger VALUES ($1)', [name]);

@@ -12,6 +12,7 @@ import { mediaFolder, mediaKey } from '../files/keys';
 import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
 import { kindOfStoredFile, reserveFiles } from '../records/fileRows';
+import { checkFiles } from './lostFiles';
 import { prepareAudio } from './prepareAudio';
 import type { PreparedFile } from './PreparedFile';
 import { preparePhoto } from './preparePhoto';
@@ -24,12 +25,14 @@ const fieldsSchema = object({
   kind: string().oneOf(MEDIA_KINDS).required(),
 });
 
-/** Stores an upload and returns its id. A repeat leaves the first copy as it is. */
-export function receiveUpload(request: FastifyRequest, { pool, files, scratch }: Dependencies) {
+/** Stores an upload and returns its id. A repeat leaves the first copy as it is, unless that is lost. */
+export function receiveUpload(request: FastifyRequest, dependencies: Dependencies) {
+  const { pool, files, scratch } = dependencies;
   return scratch.withFolder(async (folder) => {
     const upload = path.join(folder, 'upload');
     const { id, kind } = readInput(fieldsSchema, await saveForm(request, upload));
     const prepared = await PREPARERS[kind](upload);
+    await checkFiles(dependencies, [id]);
 
     await asUser(pool, request.user.id, async (transaction) => {
       await reserveFiles(transaction, [id]);
@@ -49,6 +52,6 @@ async function storeFile(files: FileStore, id: string, { full, thumb }: Prepared
   // A crash or a restore may have left another upload here, with its thumbnail and crops.
   await files.removeFolder(mediaFolder(id));
   if (thumb) await files.put(mediaKey(id, 'thumb'), thumb);
-  // Last, since a restore takes it to mean that the upload is complete.
+  // Last, since `checkFiles` takes it to mean that the upload is complete.
   await files.put(mediaKey(id, 'full'), full);
 }

@@ -1,22 +1,22 @@
 import multipart from '@fastify/multipart';
-import { CONTENT_TYPES, MAX_UPLOAD_MEGABYTES, MEDIA_SIZES } from '@plumlet/core/api/media';
+import { MAX_UPLOAD_MEGABYTES, MEDIA_SIZES } from '@plumlet/core/api/media';
 import { isUuid } from '@plumlet/core/records/fields';
 import type { FastifyInstance } from 'fastify';
 import { object, string } from 'yup';
 
 import { asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
-import { mediaFolder, mediaKey } from '../files/keys';
+import { mediaFolder } from '../files/keys';
 import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
-import { sendFile } from '../http/sendFile';
 import { kindOfStoredFile } from '../records/fileRows';
 import { receiveUpload } from './receiveUpload';
+import { sendMedia } from './sendMedia';
 
 const downloadQuery = object({ size: string().oneOf(MEDIA_SIZES).default('full') });
 
 export function mediaRoutes(app: FastifyInstance, dependencies: Dependencies) {
-  const { pool, files } = dependencies;
+  const { pool } = dependencies;
 
   app.register(multipart, {
     limits: { fileSize: MAX_UPLOAD_MEGABYTES * 1024 * 1024, files: 1, fields: 8, fieldSize: 200 },
@@ -34,6 +34,6 @@ export function mediaRoutes(app: FastifyInstance, dependencies: Dependencies) {
       kindOfStoredFile(transaction, id),
     );
     if (!kind) throw notFound();
-    return sendFile(reply, files, mediaKey(id, size), CONTENT_TYPES[kind]);
+    return sendMedia(reply, dependencies, { id, kind, size });
   });
 }

@@ -19,6 +19,10 @@ import { withdrawFiles } from '../records/withdrawFiles';
 export async function replay(operation: Operation, event: LedgerEvent) {
   const { transaction } = operation;
   switch (event.type) {
+    case 'restored':
+    case 'tookStore':
+      // These only show that the ledger is ahead.
+      return;
     case 'deletedAccount':
       return deleteAccount(operation, event.userId);
     case 'changedPassword':

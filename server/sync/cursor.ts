@@ -1,3 +1,5 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+
 import { isUuid } from '@plumlet/core/records/fields';
 
 import type { Queryable } from '../database/transactions';
@@ -8,37 +10,56 @@ export interface Cursor {
   epoch: string;
   /** The last revision that a phone has of each space, by the id of the user's membership of it. */
   revisions: Map<string, number>;
+  /** The database's latest checkpoint when the cursor was written. */
+  checkpointAt: number;
+  /** The last of the user's notices of lost files that the phone has had. */
+  lostFileNotices: number;
 }
 
-const POSITION = /^([0-9a-f-]{36})\.(\d{1,15})$/;
+export interface SentCursor extends Cursor {
+  signature?: string;
+}
+
+// A cursor of format 1 ends before the `~`.
+const CURSOR = /^(.{36})((?:_.{36}\.\d{1,15}){0,2})(?:~(\d{1,15})\.(\d{1,9})\.([0-9a-f]{32}))?$/;
 
 const notACursor = () =>
   new Refusal(400, 'invalid', 'since must be the cursor of an earlier pull.');
 
-export const writeCursor = ({ epoch, revisions }: Cursor) =>
-  [epoch, ...[...revisions].map((position) => position.join('.'))].join('_');
-
-/** Null for a phone's first pull. */
-export function readCursor(text: string): Cursor | null {
-  if (text === '' || text === '0') return null;
-  const [epoch = '', ...positions] = text.split('_');
-  if (!isUuid(epoch)) throw notACursor();
-
-  const revisions = new Map<string, number>();
-  for (const position of positions) {
-    const [, membershipId, revision] = POSITION.exec(position) ?? [];
-    if (!membershipId) throw notACursor();
-    revisions.set(membershipId, Number(revision));
-  }
-  return { epoch, revisions };
+function textOf({ epoch, revisions, checkpointAt, lostFileNotices }: Cursor) {
+  const positions = [...revisions].map((position) => position.join('.'));
+  return `${[epoch, ...positions].join('_')}~${checkpointAt}.${lostFileNotices}`;
 }
 
-/** A phone's edits must wait until it has sent again the versions that they were made from. */
-export async function refuseCursorFromBeforeRestore(database: Queryable, text: string) {
-  const cursor = readCursor(text);
-  if (!cursor) return;
-  const { rowCount } = await database.query('SELECT FROM epoch WHERE id = $1', [cursor.epoch]);
-  if (!rowCount) throw new Refusal(409, 'pull_first', 'The server was restored. Pull, then push.');
+const signatureOf = (cursor: Cursor, key: string) =>
+  createHmac('sha256', key).update(textOf(cursor)).digest('hex').slice(0, 32);
+
+export const writeCursor = (cursor: Cursor, key: string) =>
+  `${textOf(cursor)}.${signatureOf(cursor, key)}`;
+
+export const isSigned = ({ signature, ...cursor }: SentCursor, key: string) =>
+  signature !== undefined &&
+  timingSafeEqual(Buffer.from(signature), Buffer.from(signatureOf(cursor, key)));
+
+/** Null for a phone's first pull. */
+export function readCursor(text: string): SentCursor | null {
+  if (text === '' || text === '0') return null;
+  const [, epoch = '', positions = '', checkpointAt = 0, notices = 0, signature] =
+    CURSOR.exec(text) ?? [];
+
+  const revisions = new Map<string, number>();
+  for (const position of positions.split('_').slice(1)) {
+    const [membershipId = '', revision] = position.split('.');
+    revisions.set(membershipId, Number(revision));
+  }
+  if (![epoch, ...revisions.keys()].every(isUuid)) throw notACursor();
+  return {
+    epoch,
+    revisions,
+    checkpointAt: Number(checkpointAt),
+    lostFileNotices: Number(notices),
+    signature,
+  };
 }
 
 export async function wasRestored(database: Queryable): Promise<boolean> {

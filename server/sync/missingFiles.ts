@@ -1,7 +1,9 @@
 import type { Pool } from 'pg';
 
-import { asUser } from '../database/transactions';
+import { asUser, OWN_SPACES } from '../database/transactions';
+import type { Dependencies } from '../dependencies';
 import { familyOf } from '../family/families';
+import { checkFiles } from '../media/lostFiles';
 
 /** SQL: the file is in a memory that someone else wrote, and didn't get there from the birth story. */
 const IS_ANOTHERS_OWN = `EXISTS (
@@ -19,7 +21,9 @@ const IS_IN_BIRTH_STORY = `EXISTS (
  * Of the files that a phone has, those that the server lacks and this user may upload. Whoever first
  * sends the birth story again reserves all of its photos, so the other parent may take those over.
  */
-export async function claimMissingFiles(pool: Pool, userId: string, ids: string[]) {
+export async function claimMissingFiles(dependencies: Dependencies, userId: string, ids: string[]) {
+  const { pool } = dependencies;
+  await checkFiles(dependencies, ids);
   const family = await familyOf(pool, userId);
   const parentIds = family?.members.map(({ id }) => id) ?? [];
   const { rows } = await pool.query<{ id: string }>(
@@ -33,4 +37,15 @@ export async function claimMissingFiles(pool: Pool, userId: string, ids: string[
     transaction.query<{ id: string }>('SELECT id FROM files WHERE id = ANY($1) AND is_lost', [ids]),
   );
   return [...rows, ...lost.rows].map(({ id }) => id);
+}
+
+/** The files that the user's journal lists, and that the server once had. */
+export async function lostFileIdsOf(pool: Pool, userId: string) {
+  const { rows } = await asUser(pool, userId, (transaction) =>
+    transaction.query<{ id: string }>(
+      `SELECT DISTINCT id FROM record_files JOIN files ON id = file_id
+       WHERE space_id = ANY(${OWN_SPACES}) AND is_lost`,
+    ),
+  );
+  return rows.map(({ id }) => id);
 }

@@ -1,13 +1,13 @@
 import type { User } from '@plumlet/core/api/account';
-import type { Parting } from '@plumlet/core/api/family';
 import type { PulledChange, PullReply } from '@plumlet/core/api/sync';
 import type { Pool } from 'pg';
 
 import { asUser } from '../database/transactions';
 import { familyOf } from '../family/families';
-import { notFound } from '../http/refusals';
-import { readCursor, writeCursor } from './cursor';
 import { asPulled, PULLED_COLUMNS } from '../records/recordRows';
+import { readCursor, writeCursor } from './cursor';
+import { lostFileIdsOf } from './missingFiles';
+import { predatesRestore, syncStateOf } from './syncState';
 
 const PAGE_ROWS = 5000;
 const PAGE_BYTES = 4 * 1024 * 1024;
@@ -32,29 +32,14 @@ const PAGE = `
   WHERE bytes_before < ${PAGE_BYTES}
   ORDER BY page.revision`;
 
-interface UserState {
-  epoch: string;
-  parting: Parting | null;
-  memberships: { membershipId: string; spaceId: string; revision: number }[];
-}
-
-const USER_STATE = `
-  SELECT (SELECT id FROM epoch) AS epoch, parting, (
-    SELECT json_agg(
-      json_build_object('membershipId', membership_id, 'spaceId', space_id, 'revision', revision)
-    )
-    FROM members JOIN spaces ON spaces.id = space_id WHERE user_id = users.id
-  ) AS memberships
-  FROM users WHERE id = $1`;
-
 export async function pull(pool: Pool, user: User, since: string): Promise<PullReply> {
   const known = readCursor(since);
   const family = await familyOf(pool, user.id);
-  const [state] = (await pool.query<UserState>(USER_STATE, [user.id])).rows;
-  if (!state) throw notFound();
-  const { epoch, parting, memberships } = state;
+  const state = await syncStateOf(pool, user.id);
+  const { parting, memberships } = state;
 
-  const restored = known !== null && known.epoch !== epoch;
+  const restored = known !== null && (await predatesRestore(pool, known, state));
+  const hasLostFileNews = restored || state.lostFileNotices !== (known?.lostFileNotices ?? 0);
   const positions = memberships
     // A family joined since it was read above waits for the next pull.
     .filter(({ spaceId }) => spaceId === user.id || spaceId === family?.id)
@@ -75,12 +60,13 @@ export async function pull(pool: Pool, user: User, since: string): Promise<PullR
   );
   return {
     changes: rows.map(asPulled),
-    cursor: writeCursor({ epoch, revisions }),
+    cursor: writeCursor({ ...state, revisions }, state.cursorKey),
     hasMore: [...lastRows.values()].some((row) => row.revision !== row.spaceRevision),
     user,
     family,
     parting: family ? null : parting,
     restored,
+    ...(hasLostFileNews && { lostFileIds: await lostFileIdsOf(pool, user.id) }),
   };
 }
 

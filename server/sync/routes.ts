@@ -13,11 +13,11 @@ import type { Dependencies } from '../dependencies';
 import { formatOf } from '../http/appFormat';
 import { readInput } from '../http/readInput';
 import { Refusal } from '../http/refusals';
-import { refuseCursorFromBeforeRestore } from './cursor';
 import { pushFromFormat1, withOldKinds } from './format1';
 import { claimMissingFiles } from './missingFiles';
 import { pull } from './pull';
 import { push } from './push';
+import { refuseCursorFromBeforeRestore } from './syncState';
 
 const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 
@@ -36,7 +36,7 @@ export function syncRoutes(app: FastifyInstance, dependencies: Dependencies) {
     if (changes.length > MAX_CHANGES_PER_PUSH) {
       throw new Refusal(413, 'too_large', `Send at most ${MAX_CHANGES_PER_PUSH} changes at once.`);
     }
-    await refuseCursorFromBeforeRestore(pool, since);
+    await refuseCursorFromBeforeRestore(pool, request.user.id, since);
     const apply = formatOf(request) === 1 ? pushFromFormat1 : push;
     return { results: await apply(dependencies, request.user.id, changes) };
   });
@@ -47,6 +47,6 @@ export function syncRoutes(app: FastifyInstance, dependencies: Dependencies) {
   });
 
   app.post('/sync/files', async ({ user, body }): Promise<FileIds> => {
-    return { ids: await claimMissingFiles(pool, user.id, readInput(filesBody, body).ids) };
+    return { ids: await claimMissingFiles(dependencies, user.id, readInput(filesBody, body).ids) };
   });
 }

@@ -1,10 +1,8 @@
-import { CONTENT_TYPES } from '@plumlet/core/api/media';
 import type { FastifyInstance } from 'fastify';
 
 import type { Dependencies } from '../../dependencies';
-import { mediaKey } from '../../files/keys';
 import { notFound } from '../../http/refusals';
-import { sendFile } from '../../http/sendFile';
+import { sendMedia } from '../../media/sendMedia';
 import { voiceNoteAt } from './links';
 import { listeningPage, NOT_SHARED_PAGE } from './pages';
 
@@ -19,7 +17,9 @@ const PRIVACY_HEADERS = {
 type ByToken = { Params: { token: string } };
 
 /** What a printed code opens. Anyone who has the link may listen. */
-export function listeningRoutes(app: FastifyInstance, { pool, files }: Dependencies) {
+export function listeningRoutes(app: FastifyInstance, dependencies: Dependencies) {
+  const { pool } = dependencies;
+
   app.get<ByToken>('/listen/:token', async ({ params: { token } }, reply) => {
     const note = await voiceNoteAt(pool, token);
     reply.headers(PRIVACY_HEADERS).type('text/html; charset=utf-8');
@@ -31,6 +31,6 @@ export function listeningRoutes(app: FastifyInstance, { pool, files }: Dependenc
     const note = await voiceNoteAt(pool, token);
     reply.headers(PRIVACY_HEADERS);
     if (!note) throw notFound();
-    return sendFile(reply, files, mediaKey(note.recordingId, 'full'), CONTENT_TYPES.audio);
+    return sendMedia(reply, dependencies, { id: note.recordingId, kind: 'audio', size: 'full' });
   });
 }

@@ -1,42 +1,40 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtempSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 
 import { Client } from 'pg';
 
-import { createDatabaseIfMissing, databaseUrlFor } from '../../../dev/server/databases';
+import { cloneDatabase, databaseUrlFor, dropDatabase } from '../../../dev/server/databases';
 import { openDatabase } from '../../database/openDatabase';
-import { removeFolder } from '../../files/removeFolder';
+import { aTemporaryFolder } from '../../files/test/temporaryFolder';
 import { readSettings } from '../../settings';
 import { startServer } from '../../startServer';
+import { serverWithPeople } from '../../test/testServer';
 import { finishRestore } from '../finishRestore';
 
-async function administer(...statements) {
+const QUIET = { log: { level: 'error' } };
+
+async function administer(statement) {
   const client = new Client({ connectionString: databaseUrlFor('postgres') });
   await client.connect();
-  for (const statement of statements) await client.query(statement);
-  await client.end();
+  await client.query(statement).finally(() => client.end());
 }
 
 /** The real server for one test file, with an operator who copies its database and puts it back. */
-export function restorableServer() {
+export function restorableServer(moreEnvironment = {}) {
   const name = `plumlet_throwaway_${randomBytes(6).toString('hex')}`;
-  const drop = (database) => `DROP DATABASE IF EXISTS ${database} WITH (FORCE)`;
   const environment = {
     DATABASE_URL: databaseUrlFor(name),
-    MEDIA_DIR: mkdtempSync(path.join(tmpdir(), 'plumlet-media-')),
+    MEDIA_DIR: aTemporaryFolder(),
     HOST: '127.0.0.1',
     PORT: '0',
     PUBLIC_URL: 'http://127.0.0.1',
     SMTP_URL: 'smtp://127.0.0.1:2525',
     MAIL_FROM: 'hello@example.com',
+    ...moreEnvironment,
   };
   const settings = readSettings(environment);
 
   async function start() {
-    const options = { log: { level: 'error' } };
-    Object.assign(server, await startServer(settings, options));
+    Object.assign(server, await startServer(settings, QUIET));
     settings.port = server.app.server.address().port;
   }
 
@@ -46,28 +44,37 @@ export function restorableServer() {
     await pool.end();
   }
 
-  const server = {
+  const server = Object.assign(serverWithPeople(), {
     environment,
+
+    anotherInstance: (overrides) => startServer({ ...settings, port: 0, ...overrides }, QUIET),
 
     async backUp() {
       await server.stop();
-      await administer(`CREATE DATABASE ${name}_backup TEMPLATE ${name}`);
+      await cloneDatabase(settings.databaseUrl, databaseUrlFor(`${name}_backup`));
       await start();
+    },
+
+    /** Puts the backup in the database's place, whether or not a server is using it. */
+    async swapDatabase() {
+      await administer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+      await dropDatabase(settings.databaseUrl);
+      await administer(`ALTER DATABASE ${name}_backup RENAME TO ${name}`);
     },
 
     async restore(finish = finishInProcess) {
       await server.stop();
-      await administer(drop(name), `ALTER DATABASE ${name}_backup RENAME TO ${name}`);
+      await server.swapDatabase();
       await finish();
       await start();
     },
-  };
+  });
 
-  beforeAll(() => createDatabaseIfMissing(settings.databaseUrl).then(start));
+  beforeAll(() => cloneDatabase(process.env.TEST_TEMPLATE_URL, settings.databaseUrl).then(start));
   afterAll(async () => {
     await server.stop();
-    await administer(drop(name), drop(`${name}_backup`));
-    await removeFolder(settings.mediaDir);
+    await dropDatabase(settings.databaseUrl);
+    await administer(`DROP DATABASE IF EXISTS ${name}_backup`);
   });
   return server;
 }

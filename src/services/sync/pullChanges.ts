@@ -9,6 +9,7 @@ import { afterPull } from '../upkeep/afterPull';
 import { queueRowsAgain } from './afterRestore';
 import { awaitFilesOf } from './AwaitedFiles';
 import { forgetFormerFamily } from './formerFamily';
+import { noteFilesToOffer } from './offerFiles';
 import { pullProgress } from './pullProgress';
 import { storeServerRows } from './serverRows';
 
@@ -48,6 +49,7 @@ async function storePage(transaction: Transaction, page: PullReply, parts: Parts
 
   await storeServerRows(transaction, changes);
   await awaitFilesOf(transaction, changes);
+  await noteFilesToOffer(transaction, page.lostFileIds?.map((id) => ({ id })) ?? []);
   await pullProgress.write(transaction, { cursor, hasMore });
   const hasJournal = (isSameFamily && known?.hasJournal) || !hasMore;
   await membership.write(transaction, { user, family, parting, hasJournal });

@@ -2,7 +2,7 @@ import { ALL_KINDS, rulesOf } from '@plumlet/core/records/kinds';
 
 import { inTransaction } from '../../../../server/database/transactions';
 import { createSpace } from '../../../../server/records/spaces';
-import { removeFolder } from '../../../../server/files/removeFolder';
+import { LEDGER_ROOT } from '../../../../server/files/keys';
 import { finishRestore } from '../../../../server/restore/finishRestore';
 import { Dice } from './Dice';
 import { EditLog } from './EditLog';
@@ -64,7 +64,7 @@ export class World {
   async setUp() {
     const { dice, server } = this;
     await this.empty();
-    await removeFolder(server.dependencies.settings.mediaDir);
+    await server.dependencies.files.removeFolder(LEDGER_ROOT);
     const [ownerId, partnerId] = [await this.addUser(), await this.addUser()];
     const userIds = { owner: ownerId, partner: partnerId, tablet: dice.pick([ownerId, partnerId]) };
     const shift = dice.below(3);
