@@ -40,3 +40,10 @@ it.each(['true', '1', 'localhost'])('refuses %s for a proxy’s address', (TRUST
 it('refuses a mail server without its scheme', () => {
   expect(() => readSettings({ ...COMPLETE, SMTP_URL: 'mail.example.com' })).toThrow('smtps://');
 });
+
+it.each(['S3_ENDPOINT', 'S3_REGION', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'])(
+  'asks for a bucket’s %s, and doesn’t leave the SDK to look for it',
+  (name) => {
+    expect(() => readSettings({ ...COMPLETE, S3_BUCKET: 'photos' })).toThrow(`Set ${name}.`);
+  },
+);

@@ -7,6 +7,10 @@ import { number, object, string, ValidationError } from 'yup';
 export class SetupError extends Error {}
 
 const required = () => string().required('Set ${path}.');
+const requiredWithBucket = () =>
+  string()
+    .default('')
+    .when('S3_BUCKET', { is: Boolean, then: (schema) => schema.required('Set ${path}.') });
 const WEB_ADDRESS = /^https?:\/\/\S+$/;
 const NOT_A_WEB_ADDRESS = {
   message: '${path} must start with https://.',
@@ -30,6 +34,11 @@ const environmentSchema = object({
     .required('Set PORT.'),
   PUBLIC_URL: required().matches(WEB_ADDRESS, NOT_A_WEB_ADDRESS),
   MEDIA_DIR: required(),
+  S3_BUCKET: string(),
+  S3_ENDPOINT: requiredWithBucket().matches(WEB_ADDRESS, NOT_A_WEB_ADDRESS),
+  S3_REGION: requiredWithBucket(),
+  S3_ACCESS_KEY_ID: requiredWithBucket(),
+  S3_SECRET_ACCESS_KEY: requiredWithBucket(),
   SMTP_URL: required().matches(/^smtps?:\/\//, {
     message: 'SMTP_URL must start with smtps:// or smtp://.',
     excludeEmptyString: true,
@@ -44,13 +53,23 @@ const environmentSchema = object({
   ),
 });
 
+export interface BucketSettings {
+  name: string;
+  endpoint: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
 export interface Settings {
   databaseUrl: string;
   /** The address to listen on. Every IPv4 address if unset. */
   host?: string;
   port: number;
   publicUrl: string;
+  /** Holds scratch files, and is the file store unless there is a bucket. */
   mediaDir: string;
+  bucket?: BucketSettings;
   /** The id that the file store must hold. The server fills it in from the database. */
   storeId?: string;
   smtpUrl: string;
@@ -70,6 +89,15 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
       port: values.PORT,
       publicUrl: values.PUBLIC_URL.replace(/\/$/, ''),
       mediaDir: path.resolve(values.MEDIA_DIR),
+      bucket: values.S3_BUCKET
+        ? {
+            name: values.S3_BUCKET,
+            endpoint: values.S3_ENDPOINT,
+            region: values.S3_REGION,
+            accessKeyId: values.S3_ACCESS_KEY_ID,
+            secretAccessKey: values.S3_SECRET_ACCESS_KEY,
+          }
+        : undefined,
       smtpUrl: values.SMTP_URL,
       mailFrom: values.MAIL_FROM,
       printShop: checkoutUrl && secret ? { checkoutUrl, secret } : null,

@@ -27,7 +27,10 @@ export interface FileStore {
   read: (key: string, range?: ByteRange) => Promise<Readable | null>;
   /** `read` for a file that is small enough to hold in memory. */
   readBytes: (key: string) => Promise<Buffer | null>;
-  /** The names of the files and folders directly in a folder, in any order. The root is `''`. */
+  /**
+   * The names of the files and folders directly in a folder, in any order. The root is `''`. A
+   * folder that has been emptied may still be named.
+   */
   list: (folder: string) => Promise<string[]>;
   /** Removes everything in a folder, at any depth. Safe to repeat. */
   removeFolder: (folder: string) => Promise<void>;
