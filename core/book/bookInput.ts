@@ -1,27 +1,55 @@
-import { FAMILY_KINDS, familyFactsOf, ofKind, type LiveRecord } from '../family/familyFacts';
+import { namesOf, storiesOf } from '../family/children';
+import {
+  JOURNAL_KINDS,
+  journalsOf,
+  journalsOfMemory,
+  journalWithId,
+  ofKind,
+  type Journal,
+  type LiveRecord,
+} from '../family/journals';
+import { bookDraftId } from '../records/ids';
 import { recordingOf } from '../records/memory';
 import type { BookInput } from './types';
 
 /** The only kinds that are read for a book, on the phone and on the server. */
-export const BOOK_KINDS = [...FAMILY_KINDS, 'memory', 'birthStory', 'bookDraft'] as const;
+export const BOOK_KINDS = [...JOURNAL_KINDS, 'memory', 'birthStory', 'bookDraft'] as const;
 
 export type BookKind = (typeof BOOK_KINDS)[number];
 
 /** What a code says until the server makes the press files, and puts a real link in its place. */
 export const CODE_IN_PREVIEW = 'In the finished book, this code plays the voice note.';
 
-/** Gathers a book's input from the live records that its maker may see. */
-export function bookInputOf(records: LiveRecord[], makerId: string): BookInput {
-  const shared = records.filter(({ space }) => space === 'shared');
+/** Gathers the input for a journal's book from the live records that its maker may see. */
+export function bookInputOf(records: LiveRecord[], makerId: string, journalId?: string): BookInput {
+  const journals = journalsOf(records);
+  const journal = journalWithId(journals, journalId);
+  const memories = ofKind(records, 'memory').filter(({ data }) =>
+    journalsOfMemory(journals, data).includes(journal),
+  );
   // A private voice note gets no code, since its link would never play.
-  const voiceNotes = ofKind(shared, 'memory').filter(({ data }) => recordingOf(data));
-
+  const voiceNotes = memories.filter(({ space, data }) => space === 'shared' && recordingOf(data));
+  const draft = ofKind(records, 'bookDraft').find(({ id }) => id === bookDraftId(journal.id));
   return {
-    ...familyFactsOf(records),
+    journalId: journal.id,
+    // A twin who was born stays in the book when they rest.
+    babyName: namesOf(journal.children.filter((child) => child.birthDate || !child.restingSince)),
+    dates: journal.dates,
+    chapters: journal.chapters,
     makerId,
-    memories: ofKind(records, 'memory').map(({ id, authorId, data }) => ({ id, authorId, data })),
-    birthStory: ofKind(shared, 'birthStory')[0]?.data ?? null,
-    draft: ofKind(records, 'bookDraft')[0]?.data ?? {},
+    memories: memories.map(({ id, authorId, data }) => ({ id, authorId, data })),
+    birthStories: birthStoriesIn(journal, ofKind(records, 'birthStory')),
+    draft: draft?.data ?? {},
     listeningLinks: Object.fromEntries(voiceNotes.map(({ id }) => [id, CODE_IN_PREVIEW])),
   };
+}
+
+function birthStoriesIn({ children }: Journal, stories: LiveRecord<'birthStory'>[]) {
+  return children.flatMap((child) =>
+    storiesOf(child, stories).map(({ id, data }) => ({
+      id,
+      name: children.length > 1 ? child.name : '',
+      data,
+    })),
+  );
 }

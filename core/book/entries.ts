@@ -9,7 +9,7 @@ import type { Measure } from '../units/measures';
 import { measurementText } from '../units/wording';
 import type { Point, Size } from './geometry';
 import { oneLine, tidyText } from './text/lines';
-import { BIRTH_STORY_ID, type BookInput } from './types';
+import { type BookInput } from './types';
 
 export interface BookPhoto extends Size {
   id: string;
@@ -56,10 +56,10 @@ const measurementFact = (name: string, measure: Measure, stored: number): BirthF
   otherUnits: measurementText(measure, stored, 'imperial'),
 });
 
-function factsOf({ bornAt, weightG, lengthCm, placeType }: BirthStory): BirthFact[] {
+function factsOf({ bornAt, isTimeUnknown, weightG, lengthCm, placeType }: BirthStory): BirthFact[] {
   const place = oneLine(placeType).replace(/^[a-z]/, (initial) => initial.toUpperCase());
   return [
-    { name: 'Born at', value: timeOf(bornAt), otherUnits: '' },
+    ...(isTimeUnknown ? [] : [{ name: 'Born at', value: timeOf(bornAt), otherUnits: '' }]),
     ...(weightG ? [measurementFact('Weight', 'babyWeightG', weightG)] : []),
     ...(lengthCm ? [measurementFact('Length', 'lengthCm', lengthCm)] : []),
     ...(place ? [{ name: 'Place', value: place, otherUnits: '' }] : []),
@@ -74,7 +74,7 @@ function dateIn({ from, to }: Chapter, day: Day): string {
   return yearIsKnown ? withoutYear(day) : fullDate(day);
 }
 
-export function entryMaker({ dates, draft, birthStory, listeningLinks }: BookInput) {
+export function entryMaker({ dates, draft, birthStories, listeningLinks }: BookInput) {
   const ageOn = memoize((day) => ageLabel(dates, day) ?? '');
   const wholePageIds = new Set(draft.fullPagePhotoIds);
   const focuses = new Map(draft.crops?.map(({ id, x, y }) => [id, { x, y }]));
@@ -93,7 +93,7 @@ export function entryMaker({ dates, draft, birthStory, listeningLinks }: BookInp
 
   return function entryFor(id: string, memory: Memory, chapter: Chapter): Entry {
     const day = dayOf(memory.occurredAt);
-    const story = id === BIRTH_STORY_ID ? birthStory : null;
+    const story = birthStories.find((each) => each.id === id);
     const isLetter = memory.type === 'letter';
     // A letter that became something else keeps these unseen, in case it is switched back.
     const { greeting = '', signOff = '' } = isLetter ? memory : {};
@@ -104,15 +104,15 @@ export function entryMaker({ dates, draft, birthStory, listeningLinks }: BookInp
       day,
       date: dateIn(chapter, day),
       age: ageOn(day),
-      title: story ? 'How you arrived' : oneLine(memory.title),
+      title: story ? `How ${oneLine(story.name) || 'you'} arrived` : oneLine(memory.title),
       greeting: oneLine(greeting),
       text: tidyText(memory.text),
       signOff: oneLine(signOff),
-      facts: story ? factsOf(story) : [],
+      facts: story ? factsOf(story.data) : [],
       photos: photosFor(id, memory),
       recording: recordingOf(memory),
       listeningLink: (draft.voicesInPrint && listeningLinks[id]) || null,
-      special: story !== null || memory.special,
+      special: story !== undefined || memory.special,
       variant: variants.get(id) ?? null,
     };
   };

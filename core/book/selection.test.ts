@@ -1,7 +1,6 @@
 import { aBirthStory, aPregnancy, familyDates } from '../test/builders';
 import { aBookMemory, aJournal, aPhoto, aRecording, onDay } from './test/journals';
 import { itemsOf, memoryIdsOn, pagesOf, textOn, volumeOf } from './test/reading';
-import { BIRTH_STORY_ID } from './types';
 
 const printedIds = (journal) => memoryIdsOn(pagesOf(journal));
 
@@ -61,7 +60,7 @@ describe('the birth story', () => {
   it('opens the Birth chapter, ahead of earlier memories of that day', () => {
     const earlier = aBookMemory({ occurredAt: '2026-03-14T00:30:00+01:00' });
 
-    expect(printedIds(aJournal([earlier], { birthStory }))).toEqual([BIRTH_STORY_ID, earlier.id]);
+    expect(printedIds(aJournal([earlier], { birthStory }))).toEqual(['birthStory', earlier.id]);
   });
 
   it('gives the weight in both systems', () => {
@@ -71,7 +70,7 @@ describe('the birth story', () => {
   });
 
   it('can be left out', () => {
-    const journal = aJournal([], { birthStory, draft: { leftOutIds: [BIRTH_STORY_ID] } });
+    const journal = aJournal([], { birthStory, draft: { leftOutIds: ['birthStory'] } });
 
     expect(printedIds(journal)).toEqual([]);
   });

@@ -1,11 +1,11 @@
 import { ENDED_PREGNANCY } from '../family/chapterOutlines';
 import { chapterOfMemory, chapterOn, chaptersOf, type Chapter } from '../family/chapters';
-import type { FamilyChapter } from '../family/familyFacts';
+import type { JournalChapter } from '../family/journals';
 import type { BookDraft } from '../records/bookDraft';
 import { birthStoryAsMemory } from '../records/family';
 import { entryMaker, isWordless, type BookPhoto, type Entry } from './entries';
 import { oneLine, tidyText } from './text/lines';
-import { BIRTH_STORY_ID, type BookInput, type BookMemory } from './types';
+import { type BookInput, type BookMemory } from './types';
 
 export interface BookChapter extends Chapter {
   opening: string;
@@ -27,11 +27,13 @@ const byTime = (a: BookMemory, b: BookMemory) =>
   `${a.data.occurredAt} ${a.id}` < `${b.data.occurredAt} ${b.id}` ? -1 : 1;
 
 /** All that could be printed, in the book's order: the birth story leads its chapter's memories. */
-export function printableMemories({ memories, birthStory }: BookInput): BookMemory[] {
-  const story = birthStory
-    ? [{ id: BIRTH_STORY_ID, authorId: null, data: birthStoryAsMemory(birthStory) }]
-    : [];
-  return [...story, ...memories.filter(({ data }) => !data.deletedAt).sort(byTime)];
+export function printableMemories({ memories, birthStories, journalId }: BookInput): BookMemory[] {
+  const stories = birthStories.map(({ id, data }) => ({
+    id,
+    authorId: null,
+    data: birthStoryAsMemory(data, journalId),
+  }));
+  return [...stories, ...memories.filter(({ data }) => !data.deletedAt).sort(byTime)];
 }
 
 function chosenMemories(input: BookInput): BookMemory[] {
@@ -60,7 +62,7 @@ export function selectContents(input: BookInput): Selection {
 
   const photos = [...entriesOf.values()].flat().flatMap((entry) => entry.photos);
   const printedPhoto = (photoId?: string | null) => photos.find(({ id }) => id === photoId) ?? null;
-  const withEntries = ([chapter, entries]: [FamilyChapter, Entry[]]): BookChapter => ({
+  const withEntries = ([chapter, entries]: [JournalChapter, Entry[]]): BookChapter => ({
     ...chapter,
     // A parent's title can come out empty here, as the placeholder that dictation leaves does.
     title: oneLine(chapter.title) || chapterOn(chaptersOf(input.dates), chapter.from).title,

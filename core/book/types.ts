@@ -1,4 +1,4 @@
-import type { FamilyFacts } from '../family/familyFacts';
+import type { Journal } from '../family/journals';
 import type { BookDraft } from '../records/bookDraft';
 import type { BirthStory } from '../records/family';
 import type { Memory } from '../records/memory';
@@ -11,19 +11,24 @@ export interface BookMemory {
   data: Memory;
 }
 
+export interface BookBirthStory {
+  id: string;
+  /** Whose it is, where twins each have one. Otherwise empty. */
+  name: string;
+  data: BirthStory;
+}
+
 /** All that a book is made from. Nothing else in the journal can reach a page. */
-export interface BookInput extends FamilyFacts {
+export interface BookInput extends Pick<Journal, 'babyName' | 'dates' | 'chapters'> {
+  journalId: string;
   /** The parent whose book this is: only their own private memories can be added to it. */
   makerId: string;
   memories: BookMemory[];
-  birthStory: BirthStory | null;
+  birthStories: BookBirthStory[];
   draft: BookDraft;
   /** Addresses by memory id, printed as QR codes when the draft asks for voices in print. */
   listeningLinks: Record<string, string>;
 }
-
-/** Stands for the birth story wherever a memory's id would. */
-export const BIRTH_STORY_ID = 'birthStory';
 
 /** A typeface, by its use. */
 export type Face = 'text' | 'italic' | 'heading' | 'label';

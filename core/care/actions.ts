@@ -28,6 +28,7 @@ export type CareAction = keyof typeof EFFECTS;
 export const CARE_ACTIONS = Object.keys(EFFECTS) as CareAction[];
 
 export interface CareRequest {
+  childId: string;
   action: CareAction;
   at: Instant;
   ml?: number | null;
@@ -37,10 +38,11 @@ const effectOf = (action: CareAction): Effect => EFFECTS[action];
 
 export const topicStoppedBy = (action: CareAction) => effectOf(action).stops;
 
-export function entryAddedBy({ action, at, ml = null }: CareRequest): CareEntry | null {
+export function entryAddedBy({ childId, action, at, ml = null }: CareRequest): CareEntry | null {
   const { adds } = effectOf(action);
   if (!adds) return null;
   return {
+    childId,
     feedType: null,
     diaper: null,
     ...adds,

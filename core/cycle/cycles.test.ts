@@ -5,7 +5,7 @@ import { aPregnancy, bornOn, dueOn, familyDates, SEEDED } from '../test/builders
 import { cyclesOf } from './cycles';
 
 const day = (offset) => plusDays('2025-01-01', offset);
-const cyclesFrom = (offsets, dates = familyDates()) => cyclesOf(offsets.map(day), dates);
+const cyclesFrom = (offsets, dates = familyDates()) => cyclesOf(offsets.map(day), [dates]);
 const startsFrom = (offsets, dates) => cyclesFrom(offsets, dates).map(({ from }) => from);
 
 function meanOf(lengths) {

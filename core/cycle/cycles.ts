@@ -1,7 +1,7 @@
 import { daysBetween, plusDays, type Day } from '../calendar/days';
 import { LATEST_DAY } from '../family/chapters';
 import { firstDayOfWeek } from '../family/pregnancyWeek';
-import { currentPregnancy, endedPregnancies, type FamilyDates } from '../family/stage';
+import { currentPregnancy, endedPregnancies, type JournalDates } from '../family/stage';
 
 const DRY_DAYS_BEFORE_PERIOD = 2;
 const SHORTEST_CYCLE = 18;
@@ -27,8 +27,8 @@ interface Span {
 }
 
 /** The cycles that days of flow make, both oldest first. One that led to a pregnancy is left out. */
-export function cyclesOf(flowDays: Day[], dates: FamilyDates): Cycle[] {
-  const pregnancies = pregnancySpans(dates);
+export function cyclesOf(flowDays: Day[], journals: JournalDates[]): Cycle[] {
+  const pregnancies = journals.flatMap(pregnancySpans);
   const starts = periodStarts(flowDays, pregnancies);
 
   const cycles = starts
@@ -71,7 +71,7 @@ function meanLength(lengths: number[]): number {
 }
 
 /** When flow is no period: in each pregnancy, and in the days of bleeding that follow its end. */
-function pregnancySpans(dates: FamilyDates): Span[] {
+function pregnancySpans(dates: JournalDates): Span[] {
   const span = (dueDate: Day, end: Day | null) => ({
     from: firstDayOfWeek(dueDate, WEEK_OF_CONCEPTION),
     to: end ? plusDays(end, SHORTEST_CYCLE - 1) : LATEST_DAY,

@@ -1,7 +1,7 @@
 import { daysBetween, monthsBetween, type Day } from '../calendar/days';
 import { countOf } from '../calendar/wording';
 import { daysAlong, pregnancyWeek } from './pregnancyWeek';
-import { currentPregnancy, endedPregnancies, type FamilyDates } from './stage';
+import { currentPregnancy, endedPregnancies, type JournalDates } from './stage';
 
 /** An age as parents say it: days, then weeks, then months, then years. */
 export function babyAge(birthDate: Day, day: Day): string {
@@ -17,7 +17,7 @@ export function babyAge(birthDate: Day, day: Day): string {
 }
 
 /** How far along or how old the baby was on `day`, or null outside any pregnancy. */
-export function ageLabel(dates: FamilyDates, day: Day): string | null {
+export function ageLabel(dates: JournalDates, day: Day): string | null {
   if (dates.birthDate && day >= dates.birthDate) return babyAge(dates.birthDate, day);
 
   const pregnancy =

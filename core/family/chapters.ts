@@ -1,9 +1,10 @@
 import { dayOf, plusDays, plusMonths, type Day } from '../calendar/days';
 import { dateRange, fullDate } from '../calendar/wording';
+import { FIRST_CHILD_ID, idFor, partsOfId } from '../records/ids';
 import type { Memory } from '../records/memory';
 import * as outlines from './chapterOutlines';
 import { firstDayOfWeek } from './pregnancyWeek';
-import { currentPregnancy, endedPregnancies, type FamilyDates } from './stage';
+import { currentPregnancy, endedPregnancies, type JournalDates } from './stage';
 
 /** The first chapter has no beginning and the last no end. */
 export const EARLIEST_DAY: Day = '0001-01-01';
@@ -30,7 +31,7 @@ function chapterStart(
 
 const laterOf = (a: Day, b: Day) => (a > b ? a : b);
 
-function startsBeforeBirth(dates: FamilyDates): ChapterStart[] {
+function startsBeforeBirth(dates: JournalDates): ChapterStart[] {
   const starts = [chapterStart(outlines.TRYING, EARLIEST_DAY)];
   const ended = endedPregnancies(dates);
   let firstFreeDay = EARLIEST_DAY;
@@ -67,8 +68,8 @@ function startsFromBirth(birthDate: Day): ChapterStart[] {
   ];
 }
 
-/** A family's chapters in order, those still to come included. Every day falls in exactly one. */
-export function chaptersOf(dates: FamilyDates): Chapter[] {
+/** A journal's chapters in order, those still to come included. Every day falls in exactly one. */
+export function chaptersOf(dates: JournalDates, journalId = FIRST_CHILD_ID): Chapter[] {
   const starts = [
     ...startsBeforeBirth(dates),
     ...(dates.birthDate ? startsFromBirth(dates.birthDate) : []),
@@ -81,7 +82,7 @@ export function chaptersOf(dates: FamilyDates): Chapter[] {
     if (!next) chapters.unshift({ ...start, to: LATEST_DAY });
     else if (start.from < next.from) chapters.unshift({ ...start, to: plusDays(next.from, -1) });
   }
-  return chapters;
+  return chapters.map((chapter) => ({ ...chapter, id: idFor(chapter.id, journalId) }));
 }
 
 export function chapterOn<C extends Chapter>(chapters: C[], day: Day): C {
@@ -90,13 +91,33 @@ export function chapterOn<C extends Chapter>(chapters: C[], day: Day): C {
   return chapter;
 }
 
-/** The chapter chosen by hand while the family has it, and otherwise the one that the date gives. */
-export function chapterOfMemory<C extends Chapter>(
+type ChosenChapters = Pick<Memory, 'chapterId' | 'otherChapterIds'>;
+
+/** The one among a journal's chapters that was chosen by hand for a memory. */
+export const chosenChapter = <C extends Chapter>(
   chapters: C[],
-  { chapterId, occurredAt }: Pick<Memory, 'chapterId' | 'occurredAt'>,
-): C {
-  return chapters.find(({ id }) => id === chapterId) ?? chapterOn(chapters, dayOf(occurredAt));
+  { chapterId, otherChapterIds }: ChosenChapters,
+) => chapters.find(({ id }) => id === chapterId || otherChapterIds?.includes(id));
+
+/** Changes the choice among one journal's chapters, and keeps those made in other journals. */
+export function chooseChapter(
+  memory: ChosenChapters,
+  chapters: Chapter[],
+  chosenId: string | null,
+) {
+  const elsewhere = [memory.chapterId, ...(memory.otherChapterIds ?? [])].filter(
+    (id) => !chapters.some((chapter) => chapter.id === id),
+  );
+  const ids = [...elsewhere, chosenId].flatMap((id) => id ?? []);
+  const chapterId = ids.find((id) => partsOfId(id).childId === FIRST_CHILD_ID) ?? null;
+  return { chapterId, otherChapterIds: ids.filter((id) => id !== chapterId) };
 }
+
+/** The chapter chosen by hand while the journal has it, and otherwise the one that the date gives. */
+export const chapterOfMemory = <C extends Chapter>(
+  chapters: C[],
+  memory: ChosenChapters & Pick<Memory, 'occurredAt'>,
+): C => chosenChapter(chapters, memory) ?? chapterOn(chapters, dayOf(memory.occurredAt));
 
 /** "15 March – 13 April 2026", or "" for a journal's only chapter. */
 export function chapterDates({ from, to }: Chapter): string {

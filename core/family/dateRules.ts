@@ -5,7 +5,8 @@ import { PREGNANCY_DAYS } from './pregnancyWeek';
 // Forms alone check these. The server doesn't refuse a record because a phone's clock is wrong.
 
 export const MAX_DAYS_TO_DUE_DATE = 300;
-const MAX_DAYS_OVERDUE = 28;
+export const MAX_DAYS_OVERDUE = 28;
+const MAX_DAYS_EARLY = 20 * 7;
 
 export const pastDay = () =>
   day()
@@ -53,3 +54,14 @@ export const notBeforeDay = (firstDay: () => Day | null, message: string) => ({
   message,
   test: (value?: Day | null) => !value || value >= (firstDay() ?? value),
 });
+
+/** So long after a birth that it has to be a sibling's. */
+export const isSiblingsDueDate = (dueDate: Day, birthDate: Day) =>
+  daysBetween(birthDate, dueDate) > MAX_DAYS_EARLY;
+
+/** Why a due date can't be that of a child who was born on `birthDate`, or null if it can. */
+export function problemWithDueDate(dueDate: Day, birthDate: Day): string | null {
+  if (isSiblingsDueDate(dueDate, birthDate)) return 'That is over 20 weeks after the birth';
+  const isLongBefore = daysBetween(dueDate, birthDate) > MAX_DAYS_OVERDUE;
+  return isLongBefore ? 'That is over four weeks before the birth. Check its year' : null;
+}

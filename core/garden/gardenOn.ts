@@ -1,7 +1,7 @@
 import type { Day } from '../calendar/days';
 import { babyAge } from '../family/ageLabel';
 import { isAnyDayNow, pregnancyWeek } from '../family/pregnancyWeek';
-import { currentPregnancy, restingPregnancy, type FamilyDates } from '../family/stage';
+import { currentPregnancy, restingPregnancy, type JournalDates } from '../family/stage';
 
 export type GardenStage = 'soil' | 'shoots' | 'leaves' | 'bloom' | 'fruit';
 
@@ -19,7 +19,7 @@ function growthInWeek(week: number): { stage: GardenStage; words: string } {
 }
 
 /** The garden depends on the family's dates alone, so a gap in the journal never sets it back. */
-export function gardenOn(dates: FamilyDates, day: Day): Garden {
+export function gardenOn(dates: JournalDates, day: Day): Garden {
   if (dates.birthDate) {
     return { stage: 'fruit', resting: false, caption: babyAge(dates.birthDate, day) };
   }

@@ -1,11 +1,26 @@
-import { array, boolean, object, type InferType } from 'yup';
+import { array, boolean, number, object, string, type InferType } from 'yup';
 
-import { day, instant, RANGES, text, TEXT_LIMITS, uuid, within } from './fields';
+import { timeOf } from '../calendar/days';
+import { childId, day, instant, RANGES, text, TEXT_LIMITS, uuid, within } from './fields';
+import { FIRST_CHILD_ID, idFor, isChildId } from './ids';
 import { MAX_PHOTOS, photoSchema, type Memory } from './memory';
 
-export const childSchema = object({ name: text(TEXT_LIMITS.name), birthDate: day().nullable() });
+export const childSchema = object({
+  name: text(TEXT_LIMITS.name),
+  birthDate: day().nullable(),
+  /** Twins share a journal. Without this, the child's own id is its journal's too. */
+  journalId: string().test('child', '${path} is not an id', (id) => id == null || isChildId(id)),
+  /** Among twins. */
+  position: number().integer(),
+  /** The last day that has an age. */
+  restingSince: day().nullable(),
+  /** Set on a child that was removed. Whatever names it, now or later, is this other child's. */
+  movedTo: childId().nullable(),
+});
 
 export const pregnancySchema = object({
+  /** The first child's, if left out. */
+  journalId: childId(),
   dueDate: day().required('Choose a date'),
   /** Set when the pregnancy ended without a birth. */
   endedOn: day().nullable(),
@@ -24,7 +39,10 @@ export const chapterDetailsSchema = object({
 });
 
 export const birthStorySchema = object({
+  childId: childId(),
   bornAt: instant().required('Choose a date and time'),
+  /** Then `bornAt` gives only the day. */
+  isTimeUnknown: boolean(),
   placeType: text(TEXT_LIMITS.name).defined(),
   weightG: within(RANGES.babyWeightG).integer().nullable(),
   lengthCm: within(RANGES.lengthCm).nullable(),
@@ -39,14 +57,31 @@ export type ChapterDetails = InferType<typeof chapterDetailsSchema>;
 export type BirthStory = InferType<typeof birthStorySchema>;
 
 /** How chapters, search, the book and the export show the story among the memories. */
-export const birthStoryAsMemory = ({ bornAt, text, mediaIds, photos }: BirthStory): Memory => ({
+export const birthStoryAsMemory = (
+  { childId = FIRST_CHILD_ID, bornAt, text, mediaIds, photos }: BirthStory,
+  journalId = childId,
+): Memory => ({
   type: mediaIds.length > 0 ? 'photo' : 'moment',
   title: 'The birth story',
   text,
   mediaIds,
   photos,
-  chapterId: 'birth',
+  childIds: [childId],
+  chapterId: idFor('birth', journalId),
   private: false,
   special: false,
   occurredAt: bornAt,
 });
+
+/** What `bornAt` says while the time is unknown. */
+export const UNKNOWN_BIRTH_TIME = '12:00';
+
+/** "04:12", or null if nobody gave a time. */
+export function birthTimeOf({
+  bornAt,
+  isTimeUnknown,
+}: Pick<BirthStory, 'bornAt' | 'isTimeUnknown'>) {
+  const time = timeOf(bornAt);
+  // A format 1 app sets the time without clearing the flag.
+  return isTimeUnknown && time === UNKNOWN_BIRTH_TIME ? null : time;
+}

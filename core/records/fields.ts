@@ -29,6 +29,9 @@ export const isUuid = (value: string) => UUID_PATTERN.test(value);
 
 export const uuid = () => string().matches(UUID_PATTERN, '${path} is not an id');
 
+/** A record that names no child, or none that the family has, is the first child's. */
+export const childId = () => string().max(100);
+
 export const text = (limit: number) =>
   string().max(limit, `There is room for ${limit.toLocaleString('en')} characters here`);
 

@@ -3,12 +3,12 @@ import type { InferType } from 'yup';
 import { bookDraftSchema } from './bookDraft';
 import { birthStorySchema, chapterDetailsSchema, childSchema, pregnancySchema } from './family';
 import { isUuid } from './fields';
-import { FIRST_CHILD_ID, isChapterDetailsId, isCycleDayId, isExactly } from './ids';
+import { isBirthStoryId, isBookDraftId, isChapterDetailsId, isChildId, isCycleDayId } from './ids';
 import { defineKind, type KindRules } from './KindRules';
 import { careEntrySchema, contractionSchema, growthEntrySchema, kickSessionSchema } from './logs';
 import { memorySchema } from './memory';
 import { cycleDaySchema, settingsSchema, weightEntrySchema } from './personal';
-import { reconcileCare, reconcileFiles, reconcileMemory, reconcileTimes } from './reconcile';
+import { reconcileBirthStory, reconcileCare, reconcileMemory, reconcileTimes } from './reconcile';
 
 /** Everything that syncs. `KindRules` says what each rule means. */
 const KINDS = {
@@ -27,6 +27,8 @@ const KINDS = {
       signOff: 'words',
       mediaIds: 'orderedList',
       photos: 'list',
+      childIds: 'list',
+      otherChapterIds: 'list',
       private: 'sticky',
     },
     reconcile: reconcileMemory,
@@ -34,8 +36,8 @@ const KINDS = {
   child: defineKind({
     schema: childSchema,
     space: 'shared',
-    isId: isExactly(FIRST_CHILD_ID),
-    merge: { name: 'words' },
+    isId: isChildId,
+    merge: { name: 'words', restingSince: 'sticky' },
     keptAs: 'A name for the baby',
   }),
   pregnancy: defineKind({
@@ -55,12 +57,12 @@ const KINDS = {
   birthStory: defineKind({
     schema: birthStorySchema,
     space: 'shared',
-    isId: isExactly('birthStory'),
+    isId: isBirthStoryId,
     hasFiles: true,
     date: 'bornAt',
     entryType: () => 'birthStory',
     merge: { text: 'words', mediaIds: 'orderedList', photos: 'list' },
-    reconcile: reconcileFiles,
+    reconcile: reconcileBirthStory,
     keptAs: 'From the birth story',
   }),
   careEntry: defineKind({
@@ -118,13 +120,13 @@ const KINDS = {
   settings: defineKind({
     schema: settingsSchema,
     space: 'personal',
-    isId: isExactly('settings'),
+    isId: (id) => id === 'settings',
     merge: {},
   }),
   bookDraft: defineKind({
     schema: bookDraftSchema,
     space: 'personal',
-    isId: isExactly('bookDraft'),
+    isId: isBookDraftId,
     merge: {
       title: 'words',
       dedication: 'words',

@@ -1,6 +1,16 @@
 import { boolean, object, string, type InferType } from 'yup';
 
-import { cameAlong, day, endInstant, instant, RANGES, text, TEXT_LIMITS, within } from './fields';
+import {
+  cameAlong,
+  childId,
+  day,
+  endInstant,
+  instant,
+  RANGES,
+  text,
+  TEXT_LIMITS,
+  within,
+} from './fields';
 
 export const CARE_KINDS = ['feed', 'diaper', 'sleep', 'nap'] as const;
 export const FEED_TYPES = ['breastL', 'breastR', 'bottle', 'solids'] as const;
@@ -12,6 +22,7 @@ const timeSpan = { start: instant().required('Choose a date and time'), end: end
 const privacy = { private: boolean(), cameAlong: cameAlong() };
 
 export const careEntrySchema = object({
+  childId: childId(),
   ...timeSpan,
   kind: string().oneOf(CARE_KINDS).required(),
   feedType: string().oneOf(FEED_TYPES).nullable(),
@@ -22,6 +33,7 @@ export const careEntrySchema = object({
 });
 
 export const growthEntrySchema = object({
+  childId: childId(),
   date: day().required('Choose a date'),
   weightG: within(RANGES.babyWeightG).integer().nullable(),
   lengthCm: within(RANGES.lengthCm).nullable(),
@@ -30,12 +42,13 @@ export const growthEntrySchema = object({
 });
 
 export const kickSessionSchema = object({
+  childId: childId(),
   ...timeSpan,
   kicks: within(RANGES.kicks).integer().required(),
   ...privacy,
 });
 
-export const contractionSchema = object({ ...timeSpan, ...privacy });
+export const contractionSchema = object({ childId: childId(), ...timeSpan, ...privacy });
 
 export type CareEntry = InferType<typeof careEntrySchema>;
 export type GrowthEntry = InferType<typeof growthEntrySchema>;

@@ -1,6 +1,7 @@
 import { array, boolean, number, object, string, type InferType } from 'yup';
 
-import { cameAlong, instant, text, TEXT_LIMITS, uuid } from './fields';
+import { now } from '../calendar/days';
+import { cameAlong, childId, instant, text, TEXT_LIMITS, uuid } from './fields';
 
 export const MEMORY_TYPES = ['photo', 'voice', 'letter', 'moment'] as const;
 export const MAX_PHOTOS = 10;
@@ -31,8 +32,12 @@ export const memorySchema = object({
   mediaIds: array(uuid().required())
     .max(MAX_PHOTOS + 1)
     .required(),
+  /** It shows in the journal of each. */
+  childIds: array(childId().required()).max(100),
   /** Set only when chosen by hand. */
   chapterId: string().max(100).nullable(),
+  /** Those chosen by hand in journals other than the first child's. */
+  otherChapterIds: array(string().max(100).required()).max(100),
   private: boolean().required(),
   cameAlong: cameAlong(),
   special: boolean().required(),
@@ -74,3 +79,23 @@ export function photosOf(record: WithMedia): Photo[] {
     .filter((id) => id !== recordingId)
     .map((id) => record.photos?.find((photo) => photo.id === id) ?? { id, ...ASSUMED_PHOTO_SIZE });
 }
+
+/** For words or photos that the app keeps on their writer's behalf. */
+export const privateMemory = ({
+  title = '',
+  text = '',
+  photos = [],
+  occurredAt = now(),
+  ...rest
+}: Partial<Memory>): Memory => ({
+  type: photos.length > 0 ? 'photo' : 'moment',
+  title,
+  text,
+  photos,
+  mediaIds: photos.map(({ id }) => id),
+  occurredAt,
+  chapterId: null,
+  private: true,
+  special: false,
+  ...rest,
+});

@@ -1,4 +1,5 @@
 import { millisecondsBetween } from '../calendar/days';
+import type { BirthStory } from './family';
 import type { CareEntry, Contraction } from './logs';
 import { MAX_PHOTOS, type Memory } from './memory';
 
@@ -22,7 +23,7 @@ export function reconcileCare(merged: CareEntry, later: CareEntry): CareEntry {
 type Files = Pick<Memory, 'mediaIds' | 'photos' | 'recording'>;
 
 /** Together, two edits may have added a second recording or too many photos. */
-export function reconcileFiles<Data extends Files>(merged: Data, later: Data, earlier: Data): Data {
+function reconcileFiles<Data extends Files>(merged: Data, later: Data, earlier: Data): Data {
   const recordingIds = [later.recording?.id, earlier.recording?.id];
   const photoIds = merged.mediaIds.filter((id) => !recordingIds.includes(id)).slice(0, MAX_PHOTOS);
   const { photos, recording } = merged;
@@ -38,4 +39,12 @@ export function reconcileMemory(merged: Memory, later: Memory, earlier: Memory):
   const memory = reconcileFiles(merged, later, earlier);
   const comesBack = memory.deletedAt && !later.deletedAt;
   return comesBack ? { ...memory, deletedAt: null, private: true } : memory;
+}
+
+/** One edit may have given only the day, and the other a time as well. */
+export function reconcileBirthStory(merged: BirthStory, later: BirthStory, earlier: BirthStory) {
+  const story = reconcileFiles(merged, later, earlier);
+  if (later.bornAt === earlier.bornAt) return story;
+  const { isTimeUnknown } = story.bornAt === later.bornAt ? later : earlier;
+  return { ...story, isTimeUnknown };
 }

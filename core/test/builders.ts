@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { plusDays } from '../calendar/days';
+import { journalOf, journalsOf } from '../family/journals';
 
 export const SEEDED = { seed: 20270107, numRuns: 200 };
 
@@ -65,3 +66,6 @@ export const aBirthStory = (fields = {}) => ({
   mediaIds: [],
   ...fields,
 });
+
+/** The first child's, before anything is known of them. */
+export const FIRST_JOURNAL = journalOf(journalsOf([]));

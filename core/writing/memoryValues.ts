@@ -1,5 +1,5 @@
 import { dayOf, now, today, type Instant } from '../calendar/days';
-import { chapterOn, type Chapter } from '../family/chapters';
+import { chapterOn, chooseChapter, chosenChapter, type Chapter } from '../family/chapters';
 import type { PhotoDate } from '../photos/photoDate';
 import {
   photosOf,
@@ -16,7 +16,7 @@ export type DateSource = PhotoDate['source'] | 'clock' | 'hand' | 'unknown';
 /** A memory while it is being written. It has the parts of every type, so switching loses none. */
 export interface MemoryValues extends Pick<
   Memory,
-  'type' | 'title' | 'text' | 'occurredAt' | 'private' | 'special'
+  'type' | 'title' | 'text' | 'occurredAt' | 'private' | 'special' | 'childIds' | 'otherChapterIds'
 > {
   photos: Photo[];
   recording: Recording | null;
@@ -38,7 +38,11 @@ export const letterDefaultsFor = (babyName: string, writerName: string): LetterD
 });
 
 /** `chapter` is the one that the editor was opened from, if any. */
-export function blankValues(type: MemoryType, chapter?: Chapter): MemoryValues {
+export function blankValues(
+  type: MemoryType,
+  chapter?: Chapter,
+  childIds?: string[],
+): MemoryValues {
   const isAnotherTime = chapter && (today() < chapter.from || today() > chapter.to);
   return {
     type,
@@ -50,6 +54,7 @@ export function blankValues(type: MemoryType, chapter?: Chapter): MemoryValues {
     signOff: null,
     occurredAt: now(),
     dateSource: isAnotherTime ? 'unknown' : 'clock',
+    childIds,
     chapterId: isAnotherTime ? chapter.id : null,
     private: false,
     special: false,
@@ -68,7 +73,9 @@ export function valuesOf(memory: Memory): MemoryValues {
     signOff: memory.signOff ?? unwritten,
     occurredAt: memory.occurredAt,
     dateSource: 'hand',
+    childIds: memory.childIds,
     chapterId: memory.chapterId ?? null,
+    otherChapterIds: memory.otherChapterIds,
     private: memory.private,
     special: memory.special,
   };
@@ -89,8 +96,9 @@ export function withDate(
   occurredAt: Instant,
   dateSource: DateSource,
 ): MemoryValues {
-  const isImplied = chapterOn(chapters, dayOf(occurredAt)).id === values.chapterId;
-  return { ...values, occurredAt, dateSource, chapterId: isImplied ? null : values.chapterId };
+  const isImplied = chapterOn(chapters, dayOf(occurredAt)) === chosenChapter(chapters, values);
+  const cleared = isImplied ? chooseChapter(values, chapters, null) : {};
+  return { ...values, occurredAt, dateSource, ...cleared };
 }
 
 /** The first photo that knows its date gives the memory's, unless the parent chose one. */
@@ -131,7 +139,9 @@ export function memoryOf(values: MemoryValues, letterDefaults: LetterDefaults): 
     greeting: values.greeting?.trim() ?? suggested?.greeting,
     signOff: values.signOff?.trim() ?? suggested?.signOff,
     occurredAt: values.occurredAt,
+    childIds: values.childIds,
     chapterId: values.chapterId,
+    otherChapterIds: values.otherChapterIds,
     private: values.private,
     special: values.special,
   };

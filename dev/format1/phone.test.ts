@@ -1,17 +1,20 @@
+import { journalOf } from '@plumlet/core/family/journals';
+import { FIRST_JOURNAL } from '@plumlet/core/test/builders';
+
 import { readShelf } from '../../src/services/journal/chapterContents';
-import { readFamilyProfile } from '../../src/services/journal/familyProfile';
 import { NO_FILTERS, searchStories } from '../../src/services/journal/search';
 import { readTimeline } from '../../src/services/journal/timeline';
 import { onlyOnThisPhone } from '../../src/services/session/onlyOnThisPhone';
 import { Draft } from '../../src/services/store/Draft';
+import { readJournals } from '../../src/services/store/journals';
+import { readMemoryDrafts } from '../../src/services/store/memoryDrafts';
 import { selectRecords } from '../../src/services/store/storedRecord';
 import { TestPhone } from '../../src/services/test/TestPhone';
-import { readMemoryDrafts } from '../../src/services/store/memoryDrafts';
 import { openMemory } from '../../src/services/writing/openMemory';
 import { DEMO_PASSWORD, DEMO_PEOPLE } from '../seed/demoPeople';
+import { isAboutChild, seen } from './test/stored';
 import { openStoredPhone } from './test/storedPhone';
 import { startStoredServer } from './test/storedServer';
-import { isAboutChild, seen } from './test/stored';
 
 const apartFromChild = (records) => records.filter((record) => !isAboutChild(record));
 
@@ -28,16 +31,16 @@ describe('offline', () => {
   });
 
   it('has the child’s name and birth date', async () => {
-    expect(await readFamilyProfile(account)).toMatchObject({
+    expect(journalOf(await readJournals(account.database))).toMatchObject({
       babyName: 'Juno',
       dates: { birthDate: '2026-03-14' },
     });
   });
 
   it('shows the same chapters, with their titles, counts and covers', async () => {
-    const { chapters } = await readFamilyProfile(account);
+    const [journal] = await readJournals(account.database);
 
-    const shelf = await readShelf(account.database, chapters);
+    const shelf = await readShelf(account.database, journal);
 
     expect(shelf.map(({ chapter, ...rest }) => ({ ...chapter, ...rest }))).toMatchObject(
       seen.phone.shelf,
@@ -45,7 +48,7 @@ describe('offline', () => {
   });
 
   it('shows the same timeline', async () => {
-    const timeline = await readTimeline(account.database, { limit: 100 });
+    const timeline = await readTimeline(account.database, FIRST_JOURNAL, { limit: 100 });
 
     expect(timeline.map(({ id }) => id)).toEqual(seen.phone.timeline);
   });
@@ -101,7 +104,7 @@ describe('after a sync', () => {
   });
 
   it('has given the partner its unsent name for the child', async () => {
-    expect((await readFamilyProfile(partner.account)).babyName).toBe('Juno');
+    expect((await partner.journal()).babyName).toBe('Juno');
   });
 
   it('has merged its note with the end that the partner gave the nap', async () => {

@@ -7,6 +7,7 @@ import {
   type Day,
 } from '@plumlet/core/calendar/days';
 import { entryAddedBy, type CareAction } from '@plumlet/core/care/actions';
+import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 import { addMinutes } from 'date-fns/addMinutes';
 import { isFuture } from 'date-fns/isFuture';
 
@@ -68,7 +69,7 @@ async function seedHabit(parent: Account, habit: Habit, daysAgo: number) {
   // No two days run quite alike.
   const drift = daysAgo * 3;
   const start = addMinutes(instantAt(plusDays(today(), -daysAgo), time), drift);
-  const entry = entryAddedBy({ action, ml, at: toInstant(start) });
+  const entry = entryAddedBy({ childId: FIRST_CHILD_ID, action, ml, at: toInstant(start) });
   if (!entry || isFuture(start)) return;
 
   const finish = minutes ? addMinutes(start, minutes + drift) : null;

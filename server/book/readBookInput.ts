@@ -1,12 +1,16 @@
-import type { LiveRecord } from '@plumlet/core/family/familyFacts';
 import { BOOK_KINDS, bookInputOf } from '@plumlet/core/book/bookInput';
 import type { BookInput } from '@plumlet/core/book/types';
+import type { LiveRecord } from '@plumlet/core/family/journals';
 import type { Pool } from 'pg';
 
 import { asUser, OWN_SPACES } from '../database/transactions';
 
 /** A user's book, from what PostgreSQL lets that user see. */
-export async function readBookInput(pool: Pool, userId: string): Promise<BookInput> {
+export async function readBookInput(
+  pool: Pool,
+  userId: string,
+  journalId?: string,
+): Promise<BookInput> {
   const { rows } = await asUser(pool, userId, (transaction) =>
     transaction.query<LiveRecord>(
       `SELECT id, kind, space_type AS space, author_id AS "authorId", data
@@ -14,5 +18,5 @@ export async function readBookInput(pool: Pool, userId: string): Promise<BookInp
       [BOOK_KINDS],
     ),
   );
-  return bookInputOf(rows, userId);
+  return bookInputOf(rows, userId, journalId);
 }

@@ -18,7 +18,7 @@ export async function keepPartnersWriting(transaction: Transaction, family: Fami
   const rows = await selectRows(
     transaction,
     `space_id = $1 AND kind <> 'memory' AND data IS NOT NULL
-       AND (author_id <> $2 OR editor_id <> $2 OR field_edits <> '{}' OR id = 'birthStory')`,
+       AND (author_id <> $2 OR editor_id <> $2 OR field_edits <> '{}' OR kind = 'birthStory')`,
     [family.id, family.ownerId],
   );
   const { rows: files } = await transaction.query<{ id: string; ownerId: string }>(

@@ -14,7 +14,7 @@ export async function leaveFamily(transaction: Transaction, partner: Member, par
   // The birth story keeps its photos. No other record may hold on to a file of theirs.
   await transaction.query(
     `DELETE FROM record_files USING files
-     WHERE space_id = $1 AND record_id <> 'birthStory' AND file_id = files.id AND owner_id = $2`,
+     WHERE space_id = $1 AND record_id NOT LIKE 'birthStory%' AND file_id = files.id AND owner_id = $2`,
     [familyId, userId],
   );
   await transaction.query('DELETE FROM members WHERE space_id = $1 AND user_id = $2', [

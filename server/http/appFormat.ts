@@ -8,11 +8,14 @@ const OLDEST_FORMAT = 1;
 
 export const formatOf = ({ headers }: FastifyRequest) => Number(headers[FORMAT_HEADER] ?? 1);
 
-export async function refuseOutdatedApp(request: FastifyRequest) {
-  if (formatOf(request) >= OLDEST_FORMAT) return;
-  throw new Refusal(
+export const updateNeeded = () =>
+  new Refusal(
     426,
     'update_needed',
-    'This version of Plumlet is too old for its server. Please update the app. Nothing is lost.',
+    'This version of Plumlet is too old for your garden. Please update the app. Nothing is lost.',
   );
+
+export async function refuseOutdatedApp(request: FastifyRequest) {
+  if (formatOf(request) >= OLDEST_FORMAT) return;
+  throw updateNeeded();
 }

@@ -1,8 +1,8 @@
 import { isDay } from '@plumlet/core/calendar/days';
 import { dateOf, type AnyRecord } from '@plumlet/core/records/anyRecord';
-import { chapterIdIn } from '@plumlet/core/records/ids';
+import { chapterIdIn, partsOfId } from '@plumlet/core/records/ids';
 import { rulesOf } from '@plumlet/core/records/kinds';
-import { photosOf, type Memory } from '@plumlet/core/records/memory';
+import { photosOf, privateMemory, type Memory } from '@plumlet/core/records/memory';
 
 /** One parent's words and files in a version of a record. */
 export interface Part {
@@ -22,17 +22,19 @@ export function keptMemory(
     .filter(({ id }) => part.fileIds.includes(id))
     .map(({ id, width, height }) => ({ id, width, height }));
   const date = dateOf(version) ?? version.updatedAt;
-  return {
-    type: photos.length > 0 ? 'photo' : 'moment',
-    title: rulesOf(version.kind).keptAs ?? '',
+  return privateMemory({
+    title: rulesOf(version.kind).keptAs,
     text: part.words.join('\n\n'),
-    mediaIds: photos.map(({ id }) => id),
     photos,
     occurredAt: isDay(date) ? `${date}T12:00:00Z` : date,
+    childIds: [childIdOf(version)],
     chapterId: version.kind === 'chapterDetails' ? chapterIdIn(version.id) : null,
-    private: true,
-    special: false,
-  };
+  });
+}
+
+function childIdOf({ kind, id, data }: AnyRecord & { id: string }) {
+  if (kind === 'child') return id;
+  return (data?.childId ?? data?.journalId ?? partsOfId(id).childId) as string;
 }
 
 /** A memory is all one parent's, so its copy keeps every word, and only the files that need it. */

@@ -1,10 +1,17 @@
-import type { ChangeData, PulledChange, PushedChange, PushResult } from '@plumlet/core/api/sync';
+import type {
+  ChangeData,
+  PulledChange,
+  PullReply,
+  PushedChange,
+  PushResult,
+} from '@plumlet/core/api/sync';
 import type { Child } from '@plumlet/core/records/family';
 import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
 import { idDerivedFrom } from '../database/derivedId';
 import { asUser } from '../database/transactions';
 import { familyOf } from '../family/families';
+import { updateNeeded } from '../http/appFormat';
 import type { Storage } from '../jobs/followUps';
 import { readRows } from '../records/recordRows';
 import { push } from './push';
@@ -29,11 +36,18 @@ function asChildField(kind: string, data: ChangeData) {
   return { birthDate: data === null ? null : (data?.date ?? '') };
 }
 
-/** The phone keeps the child's own record too, as a kind that it doesn't know yet. */
-export const withOldKinds = (changes: PulledChange[]) =>
-  changes.flatMap((row) =>
+const isLaterChild = ({ kind, id, space }: PulledChange) =>
+  kind === 'child' && id !== FIRST_CHILD_ID && space === 'shared';
+
+export function pageForFormat1(page: PullReply): PullReply {
+  // It would take a sibling's pregnancy for the first child's, and could delete one as a repeat.
+  if (page.changes.some(isLaterChild)) throw updateNeeded();
+  // The phone keeps the child's own record too, as a kind that it doesn't know yet.
+  const changes = page.changes.flatMap((row) =>
     row.id === FIRST_CHILD_ID ? [row, ...OLD_KINDS.map((kind) => asOldKind(kind, row))] : row,
   );
+  return { ...page, changes };
+}
 
 export async function pushFromFormat1(storage: Storage, userId: string, sent: unknown[]) {
   if (!sent.some(isOfOldKind)) return push(storage, userId, sent);

@@ -9,12 +9,12 @@ import { checkFiles } from '../media/lostFiles';
 const IS_ANOTHERS_OWN = `EXISTS (
   SELECT FROM record_files JOIN records USING (space_id)
   WHERE file_id = files.id AND records.id = record_id AND records.kind = 'memory'
-    AND author_id <> $2 AND data ->> 'keptFromId' IS DISTINCT FROM 'birthStory'
+    AND author_id <> $2 AND coalesce(data ->> 'keptFromId', '') NOT LIKE 'birthStory%'
 )`;
 
 /** SQL: the family's birth story lists the file, which a partner who has since left may have reserved. */
 const IS_IN_BIRTH_STORY = `EXISTS (
-  SELECT FROM record_files WHERE space_id = $4 AND record_id = 'birthStory' AND file_id = files.id
+  SELECT FROM record_files WHERE space_id = $4 AND record_id LIKE 'birthStory%' AND file_id = files.id
 )`;
 
 /**

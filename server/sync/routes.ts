@@ -13,7 +13,7 @@ import type { Dependencies } from '../dependencies';
 import { formatOf } from '../http/appFormat';
 import { readInput } from '../http/readInput';
 import { Refusal } from '../http/refusals';
-import { pushFromFormat1, withOldKinds } from './format1';
+import { pageForFormat1, pushFromFormat1 } from './format1';
 import { claimMissingFiles } from './missingFiles';
 import { pull } from './pull';
 import { push } from './push';
@@ -43,7 +43,7 @@ export function syncRoutes(app: FastifyInstance, dependencies: Dependencies) {
 
   app.get('/sync/pull', async (request): Promise<PullReply> => {
     const page = await pull(pool, request.user, readInput(pullQuery, request.query).since);
-    return formatOf(request) === 1 ? { ...page, changes: withOldKinds(page.changes) } : page;
+    return formatOf(request) === 1 ? pageForFormat1(page) : page;
   });
 
   app.post('/sync/files', async ({ user, body }): Promise<FileIds> => {

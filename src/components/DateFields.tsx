@@ -45,14 +45,15 @@ export function DayField({ value, onChange, latest = today(), ...field }: DayFie
 
 interface InstantFieldProps extends FieldProps {
   value: Instant;
-  onChange: (instant: Instant) => void;
+  onChange: (instant: Instant, picked: 'day' | 'time') => void;
+  /** Shows no time until the parent picks one. */
+  isTimeUnknown?: boolean;
 }
 
 /** A date and a time, as the clock showed them where it happened. */
-export function InstantField({ value, onChange, ...field }: InstantFieldProps) {
+export function InstantField({ value, onChange, isTimeUnknown, ...field }: InstantFieldProps) {
   const [day, time] = [dayOf(value), timeOf(value)];
-  const moveTo = (newDay: Day, newTime: string) =>
-    onChange(onClockOf(value, instantAt(newDay, newTime)));
+  const movedTo = (newDay: Day, newTime: string) => onClockOf(value, instantAt(newDay, newTime));
 
   return (
     <Field {...field}>
@@ -61,15 +62,15 @@ export function InstantField({ value, onChange, ...field }: InstantFieldProps) {
           label={`${field.label} date`}
           error={field.error}
           value={day}
-          onChange={(picked) => moveTo(picked, time)}
+          onChange={(picked) => onChange(movedTo(picked, time), 'day')}
         />
         <PickerBox
           mode="time"
           title={`${field.label} time`}
-          text={time}
+          text={isTimeUnknown ? 'Add the time' : time}
           error={field.error}
           value={parseISO(`${day}T${time}`)}
-          onPick={(picked) => moveTo(day, lightFormat(picked, 'HH:mm'))}
+          onPick={(picked) => onChange(movedTo(day, lightFormat(picked, 'HH:mm')), 'time')}
         />
       </View>
     </Field>

@@ -1,12 +1,16 @@
+import { journalLabel } from '@plumlet/core/family/labels';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFamily } from '../contexts/FamilyContext';
+import { useJournal } from '../contexts/JournalContext';
 import type { Colors } from '../styles/colors';
 import { useStyles } from '../styles/theme';
 import { radius, space, TOUCH_SIZE } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { JournalSheet } from './JournalSheet';
 import { PlumletMark } from './PlumletMark';
 import { Tappable } from './Tappable';
 import { Bar, BAR_TEXT_SCALE } from './TopBar';
@@ -15,22 +19,29 @@ import { Bar, BAR_TEXT_SCALE } from './TopBar';
 export function FamilyBar() {
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
-  const { babyName, stage } = useFamily();
-  // While trying, and after a loss, there is no one to name yet.
-  const name = stage === 'trying' ? 'Our garden' : babyName || 'Little one';
+  const name = journalLabel(useJournal(), useFamily().journals);
+  const [isSwitching, setSwitching] = useState(false);
+
   return (
     <Bar>
-      <View style={styles.pill}>
-        <PlumletMark size={26} />
-        <AppText
-          variant="strong"
-          numberOfLines={1}
-          maxFontSizeMultiplier={BAR_TEXT_SCALE}
-          style={styles.name}
-        >
-          {name}
-        </AppText>
-      </View>
+      <Tappable
+        aria-label={`${name}: switch or add a child`}
+        onPress={() => setSwitching(true)}
+        style={[styles.target, styles.name]}
+      >
+        <View style={styles.pill}>
+          <PlumletMark size={26} />
+          <AppText
+            variant="strong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            style={styles.name}
+          >
+            {name}
+          </AppText>
+          <Icon name="chevron-down" size={16} color="ink" />
+        </View>
+      </Tappable>
       <Tappable
         aria-label="Family"
         onPress={() => navigation.navigate('Family')}
@@ -40,6 +51,7 @@ export function FamilyBar() {
           <Icon name="people" size={18} color="onAction" />
         </View>
       </Tappable>
+      {isSwitching && <JournalSheet onClose={() => setSwitching(false)} />}
     </Bar>
   );
 }
@@ -51,10 +63,9 @@ const themedStyles = (colors: Colors) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: space.xs,
-      marginLeft: space.md,
       paddingVertical: space.xs + 1,
       paddingLeft: space.sm,
-      paddingRight: space.lg,
+      paddingRight: space.md,
       borderRadius: radius.round,
       backgroundColor: colors.violetFill,
     },

@@ -1,4 +1,4 @@
-import { useFormik, type FormikValues } from 'formik';
+import { useFormik, type FieldMetaProps, type FormikValues } from 'formik';
 import { useEffect } from 'react';
 import type { AnyObjectSchema } from 'yup';
 
@@ -40,6 +40,17 @@ export function useForm<Values extends FormikValues>(options: FormOptions<Values
     };
   }
 
+  /** A field of one item in a list. */
+  function itemField<
+    List extends keyof Values & string,
+    Name extends keyof Values[List][number] & string,
+  >(list: List, index: number, name: Name) {
+    type Value = Values[List][number][Name];
+    const path = `${list}.${index}.${name}`;
+    const { value, error } = formik.getFieldMeta(path) as FieldMetaProps<Value>;
+    return { value, error, onChange: (changed: Value) => void formik.setFieldValue(path, changed) };
+  }
+
   /** Changes several fields, and keeps whatever was typed since this render. */
   function change(fields: Partial<Values> | ((latest: Values) => Values)) {
     formik.setFormikState((state) => ({
@@ -57,6 +68,7 @@ export function useForm<Values extends FormikValues>(options: FormOptions<Values
     values,
     isChanged: formik.dirty,
     field,
+    itemField,
     textField,
     change,
     submit: () => submission.run(),

@@ -1,4 +1,4 @@
-import { aMemory } from '@plumlet/core/test/builders';
+import { aMemory, FIRST_JOURNAL } from '@plumlet/core/test/builders';
 import { NavigationContext } from '@react-navigation/native';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
@@ -14,7 +14,7 @@ const oneAtFirst = {
   key: ['memories'],
   topics: ['memory'],
   firstBatchSize: 1,
-  read: ({ database }, page) => readTimeline(database, page),
+  read: ({ database }, page) => readTimeline(database, FIRST_JOURNAL, page),
 };
 
 it('reads on even when a save lands while the next page is being read', async () => {

@@ -1,4 +1,5 @@
 import { FamilyProvider } from '../contexts/FamilyContext';
+import { JournalProvider } from '../contexts/JournalContext';
 import { useStoreQuery } from '../hooks/useStoreQuery';
 import { ErrorScreen } from '../screens/account/ErrorScreen';
 import { FirstSyncScreen } from '../screens/account/FirstSyncScreen';
@@ -38,11 +39,13 @@ export function SignedInNavigator() {
   return (
     <FamilyProvider profile={profile}>
       {/* No screen or sheet outlives the family that it was opened in. */}
-      <NavigationFrame key={profile.family?.id}>
-        <Stack.Navigator screenOptions={options}>{screensFor(profile)}</Stack.Navigator>
-        <SpokenEntries />
-        {profile.family && profile.settings.hasReadNotice && <NotificationListener />}
-      </NavigationFrame>
+      <JournalProvider key={profile.family?.id}>
+        <NavigationFrame>
+          <Stack.Navigator screenOptions={options}>{screensFor(profile)}</Stack.Navigator>
+          <SpokenEntries />
+          {profile.family && profile.settings.hasReadNotice && <NotificationListener />}
+        </NavigationFrame>
+      </JournalProvider>
     </FamilyProvider>
   );
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
 
+import { useJournal } from '../contexts/JournalContext';
 import { GardenScreen } from '../screens/garden/GardenScreen';
 import { LogScreen } from '../screens/log/LogScreen';
 import { ChapterScreen } from '../screens/memories/ChapterScreen';
@@ -35,7 +36,11 @@ function MemoriesTab() {
   return (
     <MemoriesStack.Navigator screenOptions={useStackOptions()}>
       <MemoriesStack.Screen name="Shelf" component={ShelfScreen} />
-      <MemoriesStack.Screen name="Chapter" component={ChapterScreen} />
+      <MemoriesStack.Screen
+        name="Chapter"
+        navigationKey={useJournal().id}
+        component={ChapterScreen}
+      />
       <MemoriesStack.Screen name="Search" component={SearchScreen} />
       <MemoriesStack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
     </MemoriesStack.Navigator>

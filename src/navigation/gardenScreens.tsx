@@ -1,3 +1,4 @@
+import { SameJournal } from '../contexts/JournalContext';
 import { CareEditorScreen } from '../screens/baby/CareEditorScreen';
 import { CareLogScreen } from '../screens/baby/CareLogScreen';
 import { GrowthEditorScreen } from '../screens/baby/GrowthEditorScreen';
@@ -13,6 +14,7 @@ import { CheckoutScreen } from '../screens/book/ordering/CheckoutScreen';
 import { ListeningCodesScreen } from '../screens/book/ordering/ListeningCodesScreen';
 import { BookCropScreen } from '../screens/book/preview/BookCropScreen';
 import { CatchUpScreen } from '../screens/catchUp/CatchUpScreen';
+import { AddChildScreen } from '../screens/children/AddChildScreen';
 import { MemoryEditorScreen } from '../screens/editor/MemoryEditorScreen';
 import { CameAlongScreen } from '../screens/family/CameAlongScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
@@ -34,42 +36,47 @@ export const gardenScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
 
-    {/* Writing */}
-    <Stack.Screen name="MemoryEditor" component={MemoryEditorScreen} />
-    <Stack.Screen name="CatchUp" component={CatchUpScreen} />
+    <Stack.Group screenLayout={({ children }) => <SameJournal>{children}</SameJournal>}>
+      {/* Writing */}
+      <Stack.Screen name="MemoryEditor" component={MemoryEditorScreen} />
+      <Stack.Screen name="CatchUp" component={CatchUpScreen} />
 
-    {/* Reading */}
-    <Stack.Screen name="Memory" component={MemoryScreen} />
-    <Stack.Screen
-      name="Photos"
-      component={PhotosScreen}
-      options={{ animation: 'fade', gestureEnabled: false }}
-    />
-    <Stack.Screen name="ChapterEditor" component={ChapterEditorScreen} />
+      {/* Reading */}
+      <Stack.Screen name="Memory" component={MemoryScreen} />
+      <Stack.Screen
+        name="Photos"
+        component={PhotosScreen}
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
+      <Stack.Screen name="ChapterEditor" component={ChapterEditorScreen} />
 
-    {/* The book */}
-    <Stack.Screen name="Book" component={BookScreen} />
-    <Stack.Screen name="BookChapter" component={BookChapterScreen} />
-    <Stack.Screen name="BookCoverPhoto" component={BookCoverPhotoScreen} />
-    <Stack.Screen name="BookWords" component={BookWordsScreen} />
-    <Stack.Screen name="BookOrders" component={BookOrdersScreen} />
-    <Stack.Screen name="Checkout" component={CheckoutScreen} />
-    <Stack.Screen name="ListeningCodes" component={ListeningCodesScreen} />
-    <Stack.Screen name="BookCrop" component={BookCropScreen} />
+      {/* The book */}
+      <Stack.Screen name="Book" component={BookScreen} />
+      <Stack.Screen name="BookChapter" component={BookChapterScreen} />
+      <Stack.Screen name="BookCoverPhoto" component={BookCoverPhotoScreen} />
+      <Stack.Screen name="BookWords" component={BookWordsScreen} />
+      <Stack.Screen name="BookOrders" component={BookOrdersScreen} />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} />
+      <Stack.Screen name="ListeningCodes" component={ListeningCodesScreen} />
+      <Stack.Screen name="BookCrop" component={BookCropScreen} />
 
-    {/* Cycle and pregnancy */}
-    <Stack.Screen name="PregnancyWeek" component={PregnancyWeekScreen} />
-    <Stack.Screen name="KickCounter" component={KickCounterScreen} />
-    <Stack.Screen name="ContractionTimer" component={ContractionTimerScreen} />
-    <Stack.Screen name="BirthStory" component={BirthStoryScreen} />
-    <Stack.Screen name="BirthStoryEditor" component={BirthStoryEditorScreen} />
-    <Stack.Screen name="NameAndDates" component={NameAndDatesScreen} />
+      {/* Cycle and pregnancy */}
+      <Stack.Screen name="PregnancyWeek" component={PregnancyWeekScreen} />
+      <Stack.Screen name="KickCounter" component={KickCounterScreen} />
+      <Stack.Screen name="ContractionTimer" component={ContractionTimerScreen} />
+      <Stack.Screen name="BirthStory" component={BirthStoryScreen} />
+      <Stack.Screen name="BirthStoryEditor" component={BirthStoryEditorScreen} />
 
-    {/* Baby logs */}
-    <Stack.Screen name="CareLog" component={CareLogScreen} />
-    <Stack.Screen name="CareEditor" component={CareEditorScreen} />
-    <Stack.Screen name="GrowthLog" component={GrowthLogScreen} />
-    <Stack.Screen name="GrowthEditor" component={GrowthEditorScreen} />
+      {/* Children */}
+      <Stack.Screen name="AddChild" component={AddChildScreen} />
+      <Stack.Screen name="NameAndDates" component={NameAndDatesScreen} />
+
+      {/* Baby logs */}
+      <Stack.Screen name="CareLog" component={CareLogScreen} />
+      <Stack.Screen name="CareEditor" component={CareEditorScreen} />
+      <Stack.Screen name="GrowthLog" component={GrowthLogScreen} />
+      <Stack.Screen name="GrowthEditor" component={GrowthEditorScreen} />
+    </Stack.Group>
 
     {/* Settings */}
     <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -56,8 +56,11 @@ export type Routes = {
   PregnancyWeek: undefined;
   KickCounter: { id: string } | undefined;
   ContractionTimer: { id: string } | undefined;
-  BirthStory: undefined;
-  BirthStoryEditor: undefined;
+  BirthStory: { id: string };
+  BirthStoryEditor: { id: string; isNewBirth?: boolean };
+
+  // Children
+  AddChild: { dueDate?: string } | undefined;
   NameAndDates: undefined;
 
   // Baby logs

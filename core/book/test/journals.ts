@@ -2,8 +2,9 @@ import fc from 'fast-check';
 
 import { plusDays } from '../../calendar/days';
 import { chaptersOf } from '../../family/chapters';
-import { withDetails } from '../../family/familyFacts';
+import { withDetails } from '../../family/journals';
 import { BOOK_THEMES } from '../../records/bookDraft';
+import { FIRST_CHILD_ID } from '../../records/ids';
 import { MEMORY_TYPES } from '../../records/memory';
 import { aMemory, bornOn } from '../../test/builders';
 
@@ -34,14 +35,15 @@ export function aBookMemory({ id = nextId(), authorId = MAKER, photos = [], ...f
 /** `chapterDetails` are by chapter id. */
 export const aJournal = (
   memories = [],
-  { dates = bornOn(BIRTH_DATE), chapterDetails = {}, ...fields } = {},
+  { dates = bornOn(BIRTH_DATE), chapterDetails = {}, birthStory, ...fields } = {},
 ) => ({
   makerId: MAKER,
   dates,
   babyName: 'Zoë',
   chapters: chaptersOf(dates).map((chapter) => withDetails(chapter, chapterDetails[chapter.id])),
   memories,
-  birthStory: null,
+  journalId: FIRST_CHILD_ID,
+  birthStories: birthStory ? [{ id: 'birthStory', name: '', data: birthStory }] : [],
   draft: {},
   listeningLinks: {},
   ...fields,

@@ -26,7 +26,7 @@ export async function requestBuild(
   request: BuildRequest,
 ): Promise<Build> {
   await countTry(pool, REQUESTS_BY_USER, userId);
-  const input = await readBookInput(pool, userId);
+  const input = await readBookInput(pool, userId, request.journalId);
   const volume = await previewedVolume({ input, request });
   if (!volume) {
     throw new Refusal(409, 'pages_differ', 'The journal has changed. Please take another look.');

@@ -4,7 +4,7 @@ import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { photosOf, recordingOf, type Memory, type Photo } from '@plumlet/core/records/memory';
 import escape from 'escape-html';
 
-import type { Journal } from './readJournal';
+import type { ExportedJournal } from './readJournals';
 
 export type JournalMemory = Memory & { authorId: string | null; facts: string[] };
 
@@ -12,9 +12,9 @@ export type JournalMemory = Memory & { authorId: string | null; facts: string[] 
 export const words = (tag: string, className: string, text: string | undefined) =>
   text ? `<${tag} class="${className}" dir="auto">${escape(text)}</${tag}>` : '';
 
-export const pathInZip = (id: string, { files }: Journal) => files.get(id)?.entry?.name;
+export const pathInZip = (id: string, { files }: ExportedJournal) => files.get(id)?.entry?.name;
 
-export function memoryHtml(memory: JournalMemory, journal: Journal): string {
+export function memoryHtml(memory: JournalMemory, journal: ExportedJournal): string {
   const photos = photosOf(memory).map((photo) => photoHtml(photo, memory, journal));
   const recording = recordingOf(memory);
   return [
@@ -29,7 +29,7 @@ export function memoryHtml(memory: JournalMemory, journal: Journal): string {
   ].join('');
 }
 
-function byline(memory: JournalMemory, { dates, parents }: Journal): string {
+function byline(memory: JournalMemory, { dates, parents }: ExportedJournal): string {
   const day = dayOf(memory.occurredAt);
   const author = parents.find(({ id }) => id === memory.authorId);
   return [fullDate(day), ageLabel(dates, day), author?.displayName, memory.private && 'Private']
@@ -37,7 +37,11 @@ function byline(memory: JournalMemory, { dates, parents }: Journal): string {
     .join(' · ');
 }
 
-function photoHtml({ id, width, height, caption }: Photo, { title }: Memory, journal: Journal) {
+function photoHtml(
+  { id, width, height, caption }: Photo,
+  { title }: Memory,
+  journal: ExportedJournal,
+) {
   const path = pathInZip(id, journal);
   const address = escape(`../${path}`);
   const picture = path
@@ -47,7 +51,7 @@ function photoHtml({ id, width, height, caption }: Photo, { title }: Memory, jou
   return `<figure>${picture}${words('figcaption', 'note', caption)}</figure>`;
 }
 
-function recordingHtml(id: string, journal: Journal): string {
+function recordingHtml(id: string, journal: ExportedJournal): string {
   const path = pathInZip(id, journal);
   return path
     ? `<audio controls preload="none" src="${escape(`../${path}`)}"></audio>`

@@ -1,26 +1,30 @@
 import { today } from '@plumlet/core/calendar/days';
 import { countOf, fullDate } from '@plumlet/core/calendar/wording';
 import { chapterDates } from '@plumlet/core/family/chapters';
-import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
+import { namesOf } from '@plumlet/core/family/children';
+import type { JournalChapter } from '@plumlet/core/family/journals';
 import { gardenOn, type GardenStage } from '@plumlet/core/garden/gardenOn';
 import { gardenMarkup, SCENE } from '@plumlet/core/garden/scene';
 import { svgDocument } from '@plumlet/core/garden/shapes';
 import escape from 'escape-html';
 
+import type { ExportedFile } from '../listMedia';
 import { pathInZip, words } from './memoryHtml';
-import type { Journal } from './readJournal';
+import type { ExportedJournal } from './readJournals';
 import { STYLES } from './styles';
 
 export interface WrittenChapter {
-  chapter: FamilyChapter;
+  chapter: JournalChapter;
   /** Inside the zip. */
   path: string;
   count: number;
   photoIds: string[];
 }
 
-const journalTitle = ({ babyName }: Journal) =>
-  babyName ? `${babyName}’s journal` : 'Our journal';
+function journalTitle(...journals: ExportedJournal[]) {
+  const names = namesOf(journals.flatMap(({ children }) => children));
+  return names ? `${names}’s journal` : 'Our journal';
+}
 
 const pageStart = (title: string) => `<!DOCTYPE html>
 <html lang="en">
@@ -39,7 +43,7 @@ const PAGE_END = '</main>\n</body>\n</html>\n';
 const gardenPicture = (stage: GardenStage) =>
   `<div class="picture" aria-hidden="true">${svgDocument(`0 0 ${SCENE.width} ${SCENE.height}`, gardenMarkup(stage))}</div>`;
 
-export function chapterStart(chapter: FamilyChapter, journal: Journal): string {
+export function chapterStart(chapter: JournalChapter, journal: ExportedJournal): string {
   return [
     pageStart(chapter.title),
     `<nav class="bar"><a href="../index.html">‹ ${escape(journalTitle(journal))}</a></nav>`,
@@ -58,26 +62,42 @@ export function chapterEnd(previous?: WrittenChapter, next?: WrittenChapter): st
   return `<nav class="turn">${links.join('')}</nav>\n${PAGE_END}`;
 }
 
-export function contentsPage(pages: WrittenChapter[], journal: Journal): string {
+interface Shelf {
+  journal: ExportedJournal;
+  pages: WrittenChapter[];
+}
+
+function shelfHtml({ journal, pages }: Shelf): string {
   const parents = journal.parents.map(({ displayName }) => displayName).join(' and ');
   return [
-    pageStart(journalTitle(journal)),
     '<header class="cover">',
     gardenPicture(gardenOn(journal.dates, today()).stage),
     words('h1', 'title', journalTitle(journal)),
     words('p', 'keepers', parents && `Kept by ${parents}`),
-    '</header><main>',
+    '</header><section>',
     pages.length > 0
       ? `<nav class="shelf">${pages.map((page) => chapterCard(page, journal)).join('\n')}</nav>`
       : words('p', 'prose', 'There are no memories in this journal yet.'),
-    absentFiles(journal),
+    '</section>',
+  ].join('\n');
+}
+
+export function contentsPage(shelves: Shelf[], media: ExportedFile[]): string {
+  return [
+    pageStart(journalTitle(...shelves.map(({ journal }) => journal))),
+    ...shelves.map(shelfHtml),
+    '<main>',
+    absentFiles(media),
     `<p class="note">Exported from Plumlet on ${fullDate(today())}. The photos and recordings are in
      the media folder. The data folder has every entry, logs included, as JSON.</p>`,
     PAGE_END,
   ].join('\n');
 }
 
-function chapterCard({ chapter, path, count, photoIds }: WrittenChapter, journal: Journal): string {
+function chapterCard(
+  { chapter, path, count, photoIds }: WrittenChapter,
+  journal: ExportedJournal,
+): string {
   const present = photoIds.filter((id) => pathInZip(id, journal));
   const coverId = present.find((id) => id === chapter.coverPhotoId) ?? present[0];
   return [
@@ -92,8 +112,8 @@ function chapterCard({ chapter, path, count, photoIds }: WrittenChapter, journal
   ].join('');
 }
 
-function absentFiles({ files }: Journal): string {
-  const absent = [...files.values()].filter(({ entry }) => !entry);
+function absentFiles(media: ExportedFile[]): string {
+  const absent = media.filter(({ entry }) => !entry);
   if (absent.length === 0) return '';
   const lines = absent.map(({ id, day, title }) =>
     words('li', 'note', [day && fullDate(day), title, id].filter(Boolean).join(' · ')),

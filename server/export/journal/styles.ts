@@ -7,7 +7,7 @@ body {
 }
 a { color: inherit; text-decoration: none; }
 img, svg, audio { display: block; width: 100%; }
-main { display: grid; gap: 24px; max-width: 760px; margin: auto; padding: 32px 20px 48px; }
+main, section { display: grid; gap: 24px; max-width: 760px; margin: auto; padding: 32px 20px 48px; }
 
 .bar, .cover { background: #96D2D3; }
 .bar a { display: block; max-width: 760px; margin: auto; padding: 16px 20px; font-weight: 700; }

@@ -1,8 +1,13 @@
-import { timeOf } from '@plumlet/core/calendar/days';
 import { slugOf } from '@plumlet/core/export/names';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
-import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
-import { birthStoryAsMemory, type BirthStory } from '@plumlet/core/records/family';
+import {
+  journalOf,
+  journalsOfMemory,
+  type Journal,
+  type JournalChapter,
+} from '@plumlet/core/family/journals';
+import { twinLabel } from '@plumlet/core/family/labels';
+import { birthStoryAsMemory, birthTimeOf, type BirthStory } from '@plumlet/core/records/family';
 import { photosOf } from '@plumlet/core/records/memory';
 import type { Measure } from '@plumlet/core/units/measures';
 import { measurementText } from '@plumlet/core/units/wording';
@@ -12,7 +17,7 @@ import type { ExportFolder } from '../ExportFolder';
 import { recordPages } from '../records';
 import { memoryHtml, type JournalMemory } from './memoryHtml';
 import { chapterEnd, chapterStart, contentsPage, type WrittenChapter } from './pages';
-import { readJournal, type JournalSources } from './readJournal';
+import { readExportedJournals, type ExportedJournal, type JournalSources } from './readJournals';
 
 /** Writes `index.html`, and a page for each chapter that has a memory. */
 export async function writeJournal(
@@ -20,61 +25,74 @@ export async function writeJournal(
   folder: ExportFolder,
   sources: JournalSources,
 ) {
-  const journal = await readJournal(transaction, sources);
-  const started = new Map<FamilyChapter, WrittenChapter>();
+  const journals = await readExportedJournals(transaction, sources);
+  const started = new Map<JournalChapter, WrittenChapter>();
 
-  async function startPage(chapter: FamilyChapter): Promise<WrittenChapter> {
+  async function startPage(
+    chapter: JournalChapter,
+    journal: ExportedJournal,
+  ): Promise<WrittenChapter> {
+    const whose =
+      journals.length > 1 ? [journals.indexOf(journal) + 1, slugOf(journal.babyName)] : [];
     const number = String(journal.chapters.indexOf(chapter) + 1).padStart(2, '0');
-    const page = {
-      chapter,
-      path: `chapters/${number}-${slugOf(chapter.label)}.html`,
-      count: 0,
-      photoIds: [],
-    };
+    const name = [...whose, number, slugOf(chapter.label)].filter(Boolean).join('-');
+    const page = { chapter, path: `chapters/${name}.html`, count: 0, photoIds: [] };
     started.set(chapter, page);
     await folder.append(page.path, chapterStart(chapter, journal));
     return page;
   }
 
-  for await (const memory of journalMemories(transaction)) {
+  for await (const { journal, memory } of memoriesByJournal(transaction, journals)) {
     const chapter = chapterOfMemory(journal.chapters, memory);
-    const page = started.get(chapter) ?? (await startPage(chapter));
+    const page = started.get(chapter) ?? (await startPage(chapter, journal));
     page.count += 1;
     page.photoIds.push(...photosOf(memory).map(({ id }) => id));
     await folder.append(page.path, memoryHtml(memory, journal));
   }
 
-  const pages = journal.chapters.flatMap((chapter) => started.get(chapter) ?? []);
-  for (const [index, { path }] of pages.entries()) {
-    await folder.append(path, chapterEnd(pages[index - 1], pages[index + 1]));
+  const shelves = journals.map((journal) => ({
+    journal,
+    pages: journal.chapters.flatMap((chapter) => started.get(chapter) ?? []),
+  }));
+  for (const { pages } of shelves) {
+    for (const [index, { path }] of pages.entries()) {
+      await folder.append(path, chapterEnd(pages[index - 1], pages[index + 1]));
+    }
   }
-  await folder.append('index.html', contentsPage(pages, journal));
+  await folder.append('index.html', contentsPage(shelves, sources.media));
 }
 
-async function* journalMemories(transaction: Transaction): AsyncGenerator<JournalMemory> {
+/** A memory about several children comes once for each of their journals. */
+async function* memoriesByJournal(transaction: Transaction, journals: ExportedJournal[]) {
   for await (const page of recordPages(transaction, 'memory', 'birthStory')) {
     for (const { kind, authorId, data } of page) {
-      if (kind === 'birthStory') yield birthStoryWithFacts(data);
-      else if (!data.deletedAt) yield { ...data, authorId, facts: [] };
+      if (kind === 'birthStory') {
+        const journal = journalOf(journals, data.childId);
+        yield { journal, memory: birthStoryWithFacts(data, journal) };
+      } else if (!data.deletedAt) {
+        const memory = { ...data, authorId, facts: [] };
+        for (const journal of journalsOfMemory(journals, data)) yield { journal, memory };
+      }
     }
   }
 }
 
 const inBothUnits = (measure: Measure, value: number | null | undefined) =>
-  value
-    ? [
-        `${measurementText(measure, value, 'metric')} (${measurementText(measure, value, 'imperial')})`,
-      ]
-    : [];
+  value &&
+  `${measurementText(measure, value, 'metric')} (${measurementText(measure, value, 'imperial')})`;
 
-const birthStoryWithFacts = (story: BirthStory): JournalMemory => ({
-  ...birthStoryAsMemory(story),
-  special: true,
-  authorId: null,
-  facts: [
-    `Born at ${timeOf(story.bornAt)}`,
-    ...inBothUnits('babyWeightG', story.weightG),
-    ...inBothUnits('lengthCm', story.lengthCm),
-    ...(story.placeType ? [`Place: ${story.placeType}`] : []),
-  ],
-});
+function birthStoryWithFacts(story: BirthStory, journal: Journal): JournalMemory {
+  const time = birthTimeOf(story);
+  return {
+    ...birthStoryAsMemory(story, journal.id),
+    special: true,
+    authorId: null,
+    facts: [
+      twinLabel(journal, story.childId),
+      time && `Born at ${time}`,
+      inBothUnits('babyWeightG', story.weightG),
+      inBothUnits('lengthCm', story.lengthCm),
+      story.placeType && `Place: ${story.placeType}`,
+    ].flatMap((fact) => fact || []),
+  };
+}

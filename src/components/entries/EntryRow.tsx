@@ -1,14 +1,15 @@
-import { dayOf, timeOf } from '@plumlet/core/calendar/days';
+import { dayOf } from '@plumlet/core/calendar/days';
 import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import type { TimelineEntry } from '../../services/journal/timeline';
 import { RetryBadge } from '../RetryBadge';
 import { Row } from '../Row';
-import { bylineOf, factLine, rejectionText } from './byline';
+import { bylineOf, factLine, rejectionText, timeOfEntry, twinOf } from './byline';
 import { EntryMarks } from './EntryMarks';
 import { EntryPicture } from './EntryPicture';
 import { summarize } from './summarize';
@@ -22,14 +23,16 @@ interface Props {
 export function EntryRow({ entry, showsDay = true }: Props) {
   const navigation = useNavigation();
   const family = useFamily();
+  const journal = useJournal();
   const { title, special, note, open, ...picture } = summarize(entry, family.units);
   const happenedAt = entry.happenedAt ?? family.today;
   const day = dayOf(happenedAt);
   const isPrivate = entry.space === 'personal';
 
   const facts = factLine(
+    twinOf(entry, journal),
     showsDay && friendlyDate(day, family.today),
-    showsDay && entry.kind === 'memory' ? ageLabel(family.dates, day) : timeOf(happenedAt),
+    showsDay && entry.kind === 'memory' ? ageLabel(journal.dates, day) : timeOfEntry(entry),
     (isPrivate || entry.authorId !== family.user.id) && bylineOf(entry, family),
     note?.trim(),
   );

@@ -1,4 +1,4 @@
-import { dayOf, timeOf } from '@plumlet/core/calendar/days';
+import { dayOf } from '@plumlet/core/calendar/days';
 import { dayAndMonth } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { photosOf, recordingOf, type Memory } from '@plumlet/core/records/memory';
@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { memoryOf, type Story } from '../../services/journal/stories';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
@@ -16,7 +17,7 @@ import { Card } from '../Card';
 import { RetryBadge } from '../RetryBadge';
 import { Tappable } from '../Tappable';
 import { VoicePlayer } from '../voice/VoicePlayer';
-import { bylineOf, factLine, rejectionText } from './byline';
+import { bylineOf, factLine, rejectionText, timeOfEntry, twinOf } from './byline';
 import { Collage } from './Collage';
 import { EntryMarks } from './EntryMarks';
 import { summarize } from './summarize';
@@ -33,14 +34,15 @@ export function StoryCard({ story, showsDay = true }: Props) {
   const backgrounds = useStyles(storyBackgrounds);
   const navigation = useNavigation();
   const family = useFamily();
+  const journal = useJournal();
   const memory = memoryOf(story);
   const recording = recordingOf(memory);
   const day = dayOf(memory.occurredAt);
   const title = memory.title.trim();
   const excerpt = excerptOf(memory);
   const when = showsDay
-    ? factLine(title && dayAndMonth(day), ageLabel(family.dates, day))
-    : timeOf(memory.occurredAt);
+    ? factLine(title && dayAndMonth(day), ageLabel(journal.dates, day))
+    : timeOfEntry(story);
 
   return (
     <Card padding="none" style={backgrounds[memory.type]}>
@@ -52,7 +54,9 @@ export function StoryCard({ story, showsDay = true }: Props) {
               <AppText variant="button" numberOfLines={3}>
                 {title || (showsDay ? dayAndMonth(day) : MEMORY_APPEARANCE[memory.type].title)}
               </AppText>
-              <AppText variant="caption">{factLine(when, bylineOf(story, family))}</AppText>
+              <AppText variant="caption">
+                {factLine(twinOf(story, journal), when, bylineOf(story, family))}
+              </AppText>
             </View>
             <EntryMarks isSpecial={memory.special} isPrivate={story.space === 'personal'} />
           </View>

@@ -1,3 +1,9 @@
+import { timeOf } from '@plumlet/core/calendar/days';
+import type { Journal } from '@plumlet/core/family/journals';
+import { twinLabel } from '@plumlet/core/family/labels';
+import { birthTimeOf } from '@plumlet/core/records/family';
+import type { Kind } from '@plumlet/core/records/kinds';
+
 import type { FamilyProfile } from '../../services/journal/familyProfile';
 import type { StoredRecord } from '../../services/store/storedRecord';
 
@@ -17,3 +23,12 @@ export function bylineOf(
 }
 
 export const rejectionText = (reason: string) => `Only on this phone: ${reason}`;
+
+const KINDS_OF_ONE_TWIN: Kind[] = ['careEntry', 'growthEntry', 'birthStory'];
+
+/** Among twins, the name of the one whose entry it is. */
+export const twinOf = ({ kind, childId }: StoredRecord, journal: Journal) =>
+  KINDS_OF_ONE_TWIN.includes(kind) && twinLabel(journal, childId);
+
+export const timeOfEntry = (entry: StoredRecord) =>
+  entry.kind === 'birthStory' ? birthTimeOf(entry.data) : timeOf(entry.happenedAt ?? '');

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { CareCard } from './CareCard';
 
 const HANDS_FREE_HINT =
@@ -16,7 +17,8 @@ const HANDS_FREE_HINT =
 /** The Log tab's section for a baby who is here. */
 export function BabyTools() {
   const navigation = useNavigation();
-  const { dates, today } = useFamily();
+  const { today } = useFamily();
+  const { dates } = useJournal();
   if (!dates.birthDate) return null;
 
   return (

@@ -9,9 +9,15 @@ import { useQuickLog } from './useQuickLog';
 
 const schema = object({ amount: measurement() });
 
-export function BottleSheet({ lastMl, onClose }: { lastMl: number | null; onClose: () => void }) {
+interface Props {
+  childId: string;
+  lastMl: number | null;
+  onClose: () => void;
+}
+
+export function BottleSheet({ childId, lastMl, onClose }: Props) {
   const { units } = useFamily();
-  const log = useQuickLog();
+  const log = useQuickLog(childId);
   const form = useForm({
     initialValues: { amount: measurementInput('bottleMl', lastMl, units) },
     schema,

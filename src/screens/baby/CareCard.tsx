@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { readCareStatus, type CareStatus } from '../../services/care/careStatus';
 import { space } from '../../styles/tokens';
@@ -25,20 +26,27 @@ const SIDES = [
 
 /** One tap for each kind of care, under a line that tells of the last one. */
 export function CareCard() {
+  const childId = useJournal().children[0].id;
   const status = useStoreQuery({
-    key: ['careStatus'],
+    key: ['careStatus', childId],
     topics: ['careEntry'],
-    read: ({ database }) => readCareStatus(database),
+    read: ({ database }) => readCareStatus(database, childId),
   });
   return (
     <Card style={styles.card}>
-      <Loaded query={status}>{(loaded) => <CareButtons {...loaded} />}</Loaded>
+      <Loaded query={status}>{(loaded) => <CareButtons childId={childId} {...loaded} />}</Loaded>
     </Card>
   );
 }
 
-function CareButtons({ feed, diaper, sleep, lastBottleMl }: CareStatus) {
-  const log = useTapToLog();
+function CareButtons({
+  childId,
+  feed,
+  diaper,
+  sleep,
+  lastBottleMl,
+}: CareStatus & { childId: string }) {
+  const log = useTapToLog(childId);
   const [isAskingAmount, setAskingAmount] = useState(false);
 
   return (
@@ -83,7 +91,11 @@ function CareButtons({ feed, diaper, sleep, lastBottleMl }: CareStatus) {
       </View>
 
       {isAskingAmount && (
-        <BottleSheet lastMl={lastBottleMl} onClose={() => setAskingAmount(false)} />
+        <BottleSheet
+          childId={childId}
+          lastMl={lastBottleMl}
+          onClose={() => setAskingAmount(false)}
+        />
       )}
     </>
   );

@@ -14,6 +14,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useEntryEditor } from '../../hooks/useEntryEditor';
 import type { ScreenProps } from '../../navigation/routes';
 import type { StoredRecord } from '../../services/store/storedRecord';
@@ -63,6 +64,7 @@ function CareEditor({ entry, day }: { entry: StoredRecord<'careEntry'> | null; d
   const form = useEntryEditor({
     kind: 'careEntry',
     entry,
+    childId: useJournal().children[0].id,
     schema: careSchema(entry?.data),
     toValues: (data) => careValues(data, day ?? today, units),
     toData: careEntryFrom,

@@ -16,18 +16,20 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { readCareOnDay } from '../../services/care/careOnDay';
 import { space } from '../../styles/tokens';
 
 export function CareLogScreen({ navigation }: ScreenProps<'CareLog'>) {
-  const { today, dates } = useFamily();
+  const { today } = useFamily();
+  const { dates, children } = useJournal();
   const [day, setDay] = useState(today);
   const care = useStoreQuery({
-    key: ['careOnDay', day],
+    key: ['careOnDay', children[0].id, day],
     topics: ['careEntry'],
-    read: (account) => readCareOnDay(account, day),
+    read: (account) => readCareOnDay(account, children[0].id, day),
     keepsPrevious: true,
   });
   const dayName = day === today ? 'Today' : format(parseISO(day), 'EEEE');

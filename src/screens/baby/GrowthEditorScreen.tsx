@@ -15,6 +15,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { MeasurementField } from '../../components/MeasurementField';
 import { PrivateSwitch } from '../../components/PrivateSwitch';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useEntryEditor } from '../../hooks/useEntryEditor';
 import type { ScreenProps } from '../../navigation/routes';
 import type { StoredRecord } from '../../services/store/storedRecord';
@@ -42,10 +43,12 @@ export function GrowthEditorScreen({ route }: ScreenProps<'GrowthEditor'>) {
 
 function GrowthEditor({ entry }: { entry: StoredRecord<'growthEntry'> | null }) {
   const navigation = useNavigation();
-  const { dates, units, today } = useFamily();
+  const { units, today } = useFamily();
+  const { dates } = useJournal();
   const form = useEntryEditor({
     kind: 'growthEntry',
     entry,
+    childId: useJournal().children[0].id,
     schema: schema.shape({
       date: pastDay().test(notBeforeDay(() => dates.birthDate, 'That is before the birth')),
     }),

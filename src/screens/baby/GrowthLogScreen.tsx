@@ -12,6 +12,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { readGrowthLog } from '../../services/care/growthLog';
@@ -19,10 +20,11 @@ import type { StoredRecord } from '../../services/store/storedRecord';
 import { GrowthCard } from './GrowthCard';
 
 export function GrowthLogScreen({ navigation }: ScreenProps<'GrowthLog'>) {
+  const [child] = useJournal().children;
   const growth = useStoreQuery({
-    key: ['growthLog'],
+    key: ['growthLog', child.ids],
     topics: ['growthEntry', 'birthStory'],
-    read: readGrowthLog,
+    read: (account) => readGrowthLog(account, child),
   });
   const add = () => navigation.navigate('GrowthEditor', {});
 
@@ -48,7 +50,8 @@ export function GrowthLogScreen({ navigation }: ScreenProps<'GrowthLog'>) {
 
 function GrowthRow({ entry }: { entry: StoredRecord<'growthEntry'> }) {
   const navigation = useNavigation();
-  const { units, dates, today } = useFamily();
+  const { units, today } = useFamily();
+  const { dates } = useJournal();
   const { icon, tint, title, open } = summarizeGrowth(entry, units);
   const { date } = entry.data;
   const detail = entry.rejection

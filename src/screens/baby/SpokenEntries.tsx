@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { useAccount } from '../../contexts/AccountContext';
 import { useAppLock } from '../../contexts/AppLockContext';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useObservable } from '../../hooks/useObservable';
@@ -19,7 +20,8 @@ const UNCLEAR = 'Something you said to your assistant couldn’t be read';
 /** Files what was said to the voice assistant whenever the app comes into view, and offers Undo. */
 export function SpokenEntries() {
   const account = useAccount();
-  const { stage, units } = useFamily();
+  const { units } = useFamily();
+  const { stage, children } = useJournal();
   const { voiceInbox } = useServices();
   const showSnackbar = useSnackbar();
   const lockState = useObservable(useAppLock().state);
@@ -27,7 +29,7 @@ export function SpokenEntries() {
   useVoiceListener(stage === 'baby' ? account.userId : null);
 
   const file = useQuickAction(async () => {
-    const { logged, unclear } = await fileSpokenEntries(account, voiceInbox);
+    const { logged, unclear } = await fileSpokenEntries(account, voiceInbox, children[0].id);
     const text = [filedText(logged, units), unclear > 0 && UNCLEAR].filter(Boolean).join('. ');
     const undo = logged.length > 0 ? () => undoCare(account, logged) : undefined;
     if (text) showSnackbar(text, undo);

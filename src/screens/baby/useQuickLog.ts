@@ -13,14 +13,14 @@ import { logCare, undoCare } from '../../services/care/logCare';
 const DOUBLE_TAP_MS = 400;
 
 /** Logs something as happening now, and offers Undo. */
-export function useQuickLog() {
+export function useQuickLog(childId: string) {
   const account = useAccount();
   const { units } = useFamily();
   const { haptics } = useServices();
   const showSnackbar = useSnackbar();
 
   return async (action: CareAction, ml?: number | null) => {
-    const logged = await logCare(account, { action, at: now(), ml });
+    const logged = await logCare(account, { childId, action, at: now(), ml });
     if (!logged) return;
     haptics.tap();
     showSnackbar(loggedText(logged.entry, units), () => undoCare(account, [logged]));
@@ -28,8 +28,8 @@ export function useQuickLog() {
 }
 
 /** Logs each tap, even while an earlier one is being saved. A thumb that lands twice counts once. */
-export function useTapToLog() {
-  const log = useQuickAction(useQuickLog());
+export function useTapToLog(childId: string) {
+  const log = useQuickAction(useQuickLog(childId));
   const lastTap = useRef({ button: '', at: 0 });
 
   return (action: CareAction) => {

@@ -1,8 +1,10 @@
-import type { BirthStory } from '@plumlet/core/records/family';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { childLabel } from '@plumlet/core/family/labels';
+import { firstDayOfWeek } from '@plumlet/core/family/pregnancyWeek';
+import { currentPregnancy } from '@plumlet/core/family/stage';
+import { birthStoryId, partsOfId } from '@plumlet/core/records/ids';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { InstantField } from '../../components/DateFields';
 import { DraftNote } from '../../components/DraftNote';
 import { DraftNotice } from '../../components/DraftNotice';
 import { LeaveSheet } from '../../components/LeaveSheet';
@@ -18,8 +20,8 @@ import { FormBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useDraft, useDraftForm } from '../../hooks/useDraftForm';
-import { useRecord } from '../../hooks/useRecord';
-import { saveBirthStory } from '../../services/pregnancy/birthStory';
+import type { ScreenProps } from '../../navigation/routes';
+import { saveBirthStory, type NamedBirthStory } from '../../services/pregnancy/birthStory';
 import type { Draft } from '../../services/store/Draft';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import {
@@ -30,44 +32,62 @@ import {
   PLACE_OPTIONS,
   type BirthStoryValues,
 } from './birthStoryForm';
+import { BornField } from './BornField';
+import { useBirthStory } from './useBirthStory';
 
-export function BirthStoryEditorScreen() {
-  const story = useRecord('birthStory', 'birthStory');
-  const draftQuery = useDraft<BirthStory, BirthStoryValues>('birthStory');
+export function BirthStoryEditorScreen({ route, navigation }: ScreenProps<'BirthStoryEditor'>) {
+  const { id, isNewBirth = false } = route.params;
+  const { query, child, journal } = useBirthStory(id);
+  const draftQuery = useDraft<NamedBirthStory, BirthStoryValues>(id);
+
+  function goOn() {
+    if (!isNewBirth) return navigation.pop();
+    const younger = journal.children.slice(journal.children.indexOf(child) + 1);
+    const nextTwin = younger.find(({ restingSince }) => !restingSince);
+    if (nextTwin)
+      navigation.replace('BirthStoryEditor', { id: birthStoryId(nextTwin.id), isNewBirth });
+    else navigation.popTo('Tabs', { screen: 'Home' });
+  }
+
   return (
-    <Loaded query={story}>
+    <Loaded query={query}>
       {(saved) => (
-        <Loaded query={draftQuery}>{(draft) => <Editor saved={saved} draft={draft} />}</Loaded>
+        <Loaded query={draftQuery}>
+          {(draft) => (
+            <Editor id={id} isNewBirth={isNewBirth} saved={saved} draft={draft} onSaved={goOn} />
+          )}
+        </Loaded>
       )}
     </Loaded>
   );
 }
 
 interface Props {
+  id: string;
+  isNewBirth: boolean;
   saved: StoredRecord<'birthStory'> | null;
-  draft: Draft<BirthStory, BirthStoryValues>;
+  draft: Draft<NamedBirthStory, BirthStoryValues>;
+  onSaved: () => void;
 }
 
-function Editor({ saved, draft }: Props) {
+function Editor({ id, isNewBirth, saved, draft, onSaved }: Props) {
   const navigation = useNavigation();
   const account = useAccount();
-  const { dates, stage, units } = useFamily();
-  const [isNewBirth] = useState(stage !== 'baby');
+  const { units, today } = useFamily();
+  const { child, journal } = useBirthStory(id);
   const [isLeaving, setLeaving] = useState(false);
+  const current = { ...(saved?.data ?? blankBirthStory(partsOfId(id).childId)), name: child.name };
+  const dueDate = isNewBirth && currentPregnancy(journal.dates)?.dueDate;
 
-  const current = saved?.data ?? blankBirthStory(dates.birthDate, draft.restored?.base?.bornAt);
   const form = useDraftForm({
     draft,
     current,
     toValues: (story) => birthStoryValues(story ?? current, units),
     toData: birthStoryFrom,
-    schema: birthStoryFormSchema,
-    mediaIdsOf: ({ photos }) => photos.map(({ id }) => id),
-    save: (transaction, edit) => saveBirthStory(account, transaction, edit),
-    onSaved: () =>
-      navigation.dispatch(
-        isNewBirth ? StackActions.popTo('Tabs', { screen: 'Home' }) : StackActions.pop(),
-      ),
+    schema: birthStoryFormSchema(dueDate ? firstDayOfWeek(dueDate, 1) : null),
+    mediaIdsOf: ({ photos }) => photos.map((photo) => photo.id),
+    save: (transaction, edit) => saveBirthStory(account, transaction, { id, ...edit }),
+    onSaved,
   });
 
   function cancel() {
@@ -78,6 +98,7 @@ function Editor({ saved, draft }: Props) {
   // Repeated at the foot, since a long story scrolls these fields out of sight.
   const problem =
     form.problem ??
+    form.field('name').error ??
     form.field('bornAt').error ??
     form.field('weightG').error ??
     form.field('lengthCm').error;
@@ -96,11 +117,20 @@ function Editor({ saved, draft }: Props) {
     >
       <DraftNotice resumed={form.resumed} />
       {isNewBirth && (
-        <ScreenHeading eyebrow="Baby is here" title="Welcome, little one">
-          The date and time are enough for now. The rest can wait until you have a hand free.
+        <ScreenHeading
+          eyebrow={`${journal.children.length > 1 ? childLabel(child, journal) : 'Baby'} is here`}
+          title="Welcome, little one"
+        >
+          The day is enough for now. The rest can wait until you have a hand free.
         </ScreenHeading>
       )}
-      <InstantField label="Born" {...form.field('bornAt')} />
+      <TextField
+        label="Name"
+        hint="Whenever you’ve chosen one"
+        autoCapitalize="words"
+        {...form.textField('name')}
+      />
+      <BornField form={form} suggestedDay={child.birthDate ?? journal.dates.birthDate ?? today} />
       <PickerField label="Place" options={PLACE_OPTIONS} {...form.field('placeType')} />
       <MeasurementField label="Weight" hint="Optional" {...form.field('weightG')} />
       <MeasurementField label="Length" hint="Optional" {...form.field('lengthCm')} />

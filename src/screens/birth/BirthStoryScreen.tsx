@@ -1,12 +1,8 @@
 import { dayOf } from '@plumlet/core/calendar/days';
 import { fullDate } from '@plumlet/core/calendar/wording';
-import type { BirthStory } from '@plumlet/core/records/family';
 import { photosOf } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { KeptCopyNotice } from '../../components/KeptCopyNotice';
@@ -15,66 +11,59 @@ import { RetryBadge } from '../../components/RetryBadge';
 import { Screen } from '../../components/Screen';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
-import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useRecord } from '../../hooks/useRecord';
-import { deleteEmptyBirthStory, holdsWordsOrPhotos } from '../../services/pregnancy/birthStory';
+import { JournalOf } from '../../contexts/JournalContext';
+import type { ScreenProps } from '../../navigation/routes';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import { MemoryPhoto } from '../memories/MemoryPhoto';
 import { MemoryWords } from '../memories/MemoryWords';
 import { birthFacts } from './birthFacts';
-import { BirthStoryEditorScreen } from './BirthStoryEditorScreen';
+import { DeleteStoryButton } from './DeleteStoryButton';
+import { useBirthStory } from './useBirthStory';
 
-/** The story to read or, until there is one, its editor. */
-export function BirthStoryScreen() {
-  const story = useRecord('birthStory', 'birthStory');
-  return <Loaded query={story}>{(record) => <ReadOrWrite record={record} />}</Loaded>;
-}
+export function BirthStoryScreen({ route, navigation }: ScreenProps<'BirthStory'>) {
+  const { id } = route.params;
+  const { query, child } = useBirthStory(id);
+  const edit = () => navigation.navigate('BirthStoryEditor', { id });
+  const editButton = query.data && <IconButton icon="create-outline" label="Edit" onPress={edit} />;
 
-function ReadOrWrite({ record }: { record: StoredRecord<'birthStory'> | null }) {
-  const navigation = useNavigation();
-  // Decided once, so that the other parent's story can't close the editor in mid-sentence.
-  const [isNew] = useState(record === null);
-  if (isNew) return <BirthStoryEditorScreen />;
-
-  const edit = (
-    <IconButton
-      icon="create-outline"
-      label="Edit"
-      onPress={() => navigation.navigate('BirthStoryEditor')}
-    />
-  );
   return (
-    <Screen bar={<TopBar title="Birth story" right={edit} />}>
-      {record ? (
-        <Story story={record.data} />
-      ) : (
-        <EmptyState icon="sunny-outline" message="The birth story was deleted." />
-      )}
-    </Screen>
+    <JournalOf childIds={[child.id]}>
+      <Screen bar={<TopBar title="Birth story" right={editButton} />}>
+        <Loaded query={query}>
+          {(record) =>
+            record ? (
+              <Story record={record} name={child.name} onEdit={edit} />
+            ) : (
+              <EmptyState icon="sunny-outline" message="The birth story was deleted." />
+            )
+          }
+        </Loaded>
+      </Screen>
+    </JournalOf>
   );
 }
 
-function Story({ story }: { story: BirthStory }) {
-  const navigation = useNavigation();
-  const account = useAccount();
-  const { babyName, units } = useFamily();
-  const [isDeleting, setDeleting] = useState(false);
+interface Props {
+  record: StoredRecord<'birthStory'>;
+  name: string;
+  onEdit: () => void;
+}
 
-  async function remove() {
-    await deleteEmptyBirthStory(account);
-    navigation.goBack();
-  }
+function Story({ record, name, onEdit }: Props) {
+  const navigation = useNavigation();
+  const { units } = useFamily();
+  const { id, data: story } = record;
 
   return (
     <>
       <ScreenHeading
         eyebrow={fullDate(dayOf(story.bornAt))}
-        title={`Welcome, ${babyName || 'little one'}`}
+        title={`Welcome, ${name || 'little one'}`}
       >
         {birthFacts(story, units)}
       </ScreenHeading>
-      <KeptCopyNotice recordId="birthStory" />
+      <KeptCopyNotice recordId={id} />
       <RetryBadge mediaIds={story.mediaIds} />
       {story.text ? (
         <MemoryWords memory={{ type: 'photo', text: story.text }} />
@@ -85,7 +74,7 @@ function Story({ story }: { story: BirthStory }) {
           message="There is room here for the story, whenever you feel like telling it."
           action={{
             label: 'Write the story',
-            onPress: () => navigation.navigate('BirthStoryEditor'),
+            onPress: onEdit,
           }}
         />
       )}
@@ -95,22 +84,10 @@ function Story({ story }: { story: BirthStory }) {
           photo={photo}
           label={`Photo ${index + 1} of ${length}`}
           isFullWidth={false}
-          onPress={() => navigation.navigate('Photos', { id: 'birthStory', photoId: photo.id })}
+          onPress={() => navigation.navigate('Photos', { id, photoId: photo.id })}
         />
       ))}
-      {!holdsWordsOrPhotos(story) && (
-        <Button tone="quiet" label="Delete the birth story" onPress={() => setDeleting(true)} />
-      )}
-      {isDeleting && (
-        <ConfirmSheet
-          title="Delete the birth story?"
-          message="It has no words or photos. Its time, place and measurements go, and the birth date stays."
-          confirmLabel="Delete"
-          cancelLabel="Keep it"
-          onConfirm={remove}
-          onClose={() => setDeleting(false)}
-        />
-      )}
+      <DeleteStoryButton story={record} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 
 import { AppPhone, pick, tap, type } from '../../../e2e/support/AppPhone';
 import { openFromLog, pregnantPhone } from '../../../e2e/support/expecting';
-import { correctNameAndDates } from '../../services/pregnancy/stages';
+import { correctNameAndDates, nameAndDatesOf } from '../../services/pregnancy/stages';
 
 describe('a new birth story', () => {
   it('is back as a draft after the app was killed', async () => {
@@ -79,8 +79,10 @@ describe('a draft kept while the birth date is corrected', () => {
     await tap('Edit');
     await type('The story', 'As I remember it.');
     await screen.findByText('Draft kept on this phone');
-    const before = { babyName: '', birthDate: '2026-03-14' };
-    await correctNameAndDates(phone.account, {}, before, { ...before, birthDate: '2026-03-13' });
+    const journal = await phone.journal();
+    const before = nameAndDatesOf(journal);
+    const children = [{ ...before.children[0], birthDate: '2026-03-13' }];
+    await correctNameAndDates(phone.account, journal, before, { ...before, children });
     await openFromLog(phone, /Birth story/);
     await tap('Edit');
   });

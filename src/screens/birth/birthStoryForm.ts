@@ -1,11 +1,13 @@
-import { dayOf, instantAt, now, type Day } from '@plumlet/core/calendar/days';
-import { pastInstant } from '@plumlet/core/family/dateRules';
-import type { BirthStory } from '@plumlet/core/records/family';
+import { type Day } from '@plumlet/core/calendar/days';
+import { notBeforeDay, pastInstant } from '@plumlet/core/family/dateRules';
+import { birthTimeOf, type BirthStory } from '@plumlet/core/records/family';
 import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
 import { photosOf } from '@plumlet/core/records/memory';
 import type { UnitSystem } from '@plumlet/core/records/personal';
 import { measurement, measurementInput, storedValue } from '@plumlet/core/units/measurementInput';
-import { object } from 'yup';
+import { object, string } from 'yup';
+
+import type { NamedBirthStory } from '../../services/pregnancy/birthStory';
 
 /** A place is stored as the words that the book prints. */
 export const PLACE_OPTIONS = [
@@ -17,22 +19,31 @@ export const PLACE_OPTIONS = [
   { value: 'somewhere else', label: 'Somewhere else' },
 ];
 
-export const birthStoryFormSchema = object({
-  bornAt: pastInstant(),
-  weightG: measurement(),
-  lengthCm: measurement(),
-  text: text(TEXT_LIMITS.story),
+/** `firstDay` is when the pregnancy began, if that is known. */
+export const birthStoryFormSchema = (firstDay: Day | null) =>
+  object({
+    name: text(TEXT_LIMITS.name),
+    bornAt: string()
+      .when('isTimeUnknown', { is: false, then: () => pastInstant() })
+      .test(notBeforeDay(() => firstDay, 'That is before this pregnancy began')),
+    weightG: measurement(),
+    lengthCm: measurement(),
+    text: text(TEXT_LIMITS.story),
+  });
+
+export const blankBirthStory = (childId: string): BirthStory => ({
+  childId,
+  bornAt: '',
+  isTimeUnknown: true,
+  placeType: '',
+  text: '',
+  mediaIds: [],
 });
 
-/** What a story starts as. `suggestedBefore` is a draft's time, which holds while it fits the date. */
-export function blankBirthStory(birthDate: Day | null, suggestedBefore = now()): BirthStory {
-  const fits = !birthDate || dayOf(suggestedBefore) === birthDate;
-  const bornAt = fits ? suggestedBefore : instantAt(birthDate, '12:00');
-  return { bornAt, placeType: '', text: '', mediaIds: [] };
-}
-
-export const birthStoryValues = (story: BirthStory, units: UnitSystem) => ({
+export const birthStoryValues = (story: NamedBirthStory, units: UnitSystem) => ({
+  name: story.name,
   bornAt: story.bornAt,
+  isTimeUnknown: !birthTimeOf(story),
   placeType: story.placeType,
   weightG: measurementInput('babyWeightG', story.weightG, units),
   lengthCm: measurementInput('lengthCm', story.lengthCm, units),
@@ -42,8 +53,10 @@ export const birthStoryValues = (story: BirthStory, units: UnitSystem) => ({
 
 export type BirthStoryValues = ReturnType<typeof birthStoryValues>;
 
-export const birthStoryFrom = (values: BirthStoryValues): BirthStory => ({
+export const birthStoryFrom = (values: BirthStoryValues): NamedBirthStory => ({
+  name: values.name.trim(),
   bornAt: values.bornAt,
+  isTimeUnknown: values.isTimeUnknown,
   placeType: values.placeType,
   weightG: storedValue(values.weightG),
   lengthCm: storedValue(values.lengthCm),

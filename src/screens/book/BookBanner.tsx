@@ -9,6 +9,7 @@ import { SvgXml } from 'react-native-svg';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { countSharedMemories, MANY_MEMORIES } from '../../services/book/journal';
 import type { Colors } from '../../styles/colors';
@@ -28,11 +29,12 @@ function detailFor(count: number): string {
 export function BookBanner() {
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
-  const { dates, today } = useFamily();
+  const { today } = useFamily();
+  const { id, dates } = useJournal();
   const { data: count } = useStoreQuery({
-    key: ['sharedMemoryCount'],
+    key: ['sharedMemoryCount', id],
     topics: ['memory'],
-    read: countSharedMemories,
+    read: (account) => countSharedMemories(account, id),
   });
 
   const garden = svgDocument(AROUND_TREE, gardenMarkup(gardenOn(dates, today).stage));

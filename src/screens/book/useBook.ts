@@ -4,18 +4,26 @@ import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { useAccount } from '../../contexts/AccountContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useQuickAction } from '../../hooks/useQuickAction';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { editDraft, readBookInput, type DraftEdit } from '../../services/book/journal';
 import { IncrementalLayout } from '../../services/book/IncrementalLayout';
+import { editDraft, readBookInput, type DraftEdit } from '../../services/book/journal';
 
-export const useBookInput = () =>
-  useStoreQuery({ key: ['bookInput'], topics: BOOK_KINDS, read: readBookInput });
+export function useBookInput() {
+  const { id } = useJournal();
+  return useStoreQuery({
+    key: ['bookInput', id],
+    topics: BOOK_KINDS,
+    read: (account) => readBookInput(account, id),
+  });
+}
 
 /** Saves a choice at once, and says so if that fails. */
 export function useEditDraft() {
   const account = useAccount();
-  return useQuickAction((edit: DraftEdit) => editDraft(account, edit));
+  const { id } = useJournal();
+  return useQuickAction((edit: DraftEdit) => editDraft(account, id, edit));
 }
 
 export interface LaidOut {

@@ -1,4 +1,5 @@
 import { countOf } from '@plumlet/core/calendar/wording';
+import { childIdsOf } from '@plumlet/core/family/journals';
 import { photoCountOf } from '@plumlet/core/photos/planCatchUp';
 import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -11,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../contexts/AccountContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAbortableAction } from '../../hooks/useAbortableAction';
 import { useOnMount } from '../../hooks/useOnMount';
@@ -30,11 +32,13 @@ interface Props {
 export function AddingStep({ bar, review, onReviewRest }: Props) {
   const navigation = useNavigation();
   const account = useAccount();
+  const childIds = childIdsOf(useJournal());
   const source = useServices().photos;
   const [progress, setProgress] = useState(NO_PROGRESS);
   const { run, abort, hasEnded, problem } = useAbortableAction((signal) =>
     catchUp(account, source, {
       memories: review.chosen,
+      childIds,
       isPrivate: review.isPrivate,
       signal,
       onProgress: setProgress,

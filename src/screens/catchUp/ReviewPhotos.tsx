@@ -11,7 +11,7 @@ import { DayField } from '../../components/DateFields';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
-import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
@@ -19,7 +19,7 @@ import type { Review } from './useReview';
 
 export function PlannedMemoryCard({ memory, review }: { memory: PlannedMemory; review: Review }) {
   const styles = useStyles(themedStyles);
-  const { dates } = useFamily();
+  const { dates } = useJournal();
   const day = dayOf(memory.occurredAt);
   const count = countOf(memory.photos.length, 'photo');
   const isChosen = review.isChosen(memory);

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { space } from '../../styles/tokens';
 import { reviewItems, type ReviewItem } from './reviewItems';
 import { PlannedMemoryCard, UndatedPhoto } from './ReviewPhotos';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function ReviewStep({ bar, review, onAdd }: Props) {
-  const { chapters } = useFamily();
+  const { chapters } = useJournal();
   const { plan, chosen } = review;
   const items = useMemo(() => reviewItems(plan, chapters), [plan, chapters]);
 

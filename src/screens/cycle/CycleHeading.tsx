@@ -3,12 +3,14 @@ import { dayOfCycle } from '@plumlet/core/cycle/cycles';
 
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import type { EstimatedCycle } from '../../services/cycle/cycleMonth';
 
 const EYEBROW = 'Only you see this';
 
 export function CycleHeading({ cycle }: { cycle: EstimatedCycle | undefined }) {
-  const { stage, today } = useFamily();
+  const { today } = useFamily();
+  const { stage } = useJournal();
   if (!cycle) {
     return (
       <ScreenHeading eyebrow={EYEBROW} title="Your cycle">

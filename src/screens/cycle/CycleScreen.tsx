@@ -18,7 +18,8 @@ import { HealthImportRow } from './HealthImportRow';
 import { NotBirthControl } from './NotBirthControl';
 
 export function CycleScreen() {
-  const { dates, today } = useFamily();
+  const { journals, today } = useFamily();
+  const dates = journals.map((journal) => journal.dates);
   const [firstDay, setFirstDay] = useState(firstOfMonth(today));
   const [openDay, setOpenDay] = useState<Day | null>(null);
   const query = useStoreQuery({

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { Row } from '../../components/Row';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useNewestRecord } from '../../hooks/useNewestRecord';
 import { DueDateSheet } from '../stages/DueDateSheet';
 import { RestingChoices } from '../stages/RestingChoices';
@@ -11,7 +12,8 @@ import { ToolSection } from '../stages/ToolSection';
 
 /** The Log tab's section for the time before a pregnancy, and for the rest after one has ended. */
 export function TryingTools() {
-  const { dates, stage, isOwner } = useFamily();
+  const { isOwner } = useFamily();
+  const { dates, stage } = useJournal();
   const hasHistory = Boolean(useNewestRecord('cycleDay')) && isOwner;
   const resting = restingPregnancy(dates);
 

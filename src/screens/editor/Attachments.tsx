@@ -1,13 +1,12 @@
 import { withPhotoDate, withPhotos } from '@plumlet/core/writing/memoryValues';
 
 import { PhotosField } from '../../components/photos/PhotosField';
-import { useFamily } from '../../contexts/FamilyContext';
 import type { MemoryForm } from './useMemoryForm';
 import { VoiceField } from './VoiceField';
 
 /** The photos and the recording. Once added, each stays in view whatever the memory's type. */
 export function Attachments({ form }: { form: MemoryForm }) {
-  const { chapters } = useFamily();
+  const { chapters } = form.journal;
   const { type, photos, recording } = form.values;
   return (
     <>

@@ -12,7 +12,8 @@ import type { MemoryForm } from './useMemoryForm';
 
 /** Shows while there is reason to doubt that the memory is from today. Saving waits for the answer. */
 export function DateQuestion({ form }: { form: MemoryForm }) {
-  const { chapters, today } = useFamily();
+  const { today } = useFamily();
+  const { chapters } = form.journal;
   const { dateSource, photos } = form.values;
   if (dateSource !== 'unknown') return null;
 

@@ -1,6 +1,7 @@
 import { dayOf, timeOf } from '@plumlet/core/calendar/days';
 import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { chosenChapter } from '@plumlet/core/family/chapters';
 import { withDate, type DateSource } from '@plumlet/core/writing/memoryValues';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { Row } from '../../components/Row';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useFamily } from '../../contexts/FamilyContext';
 import { space } from '../../styles/tokens';
+import { AboutChips } from './AboutChips';
 import { ChapterSheet } from './ChapterSheet';
 import type { MemoryForm } from './useMemoryForm';
 
@@ -21,15 +23,17 @@ const DATE_SOURCES: Partial<Record<DateSource, string>> = {
 
 /** What every type of memory has: a date, a chapter and the two flags. */
 export function MemoryDetails({ form }: { form: MemoryForm }) {
-  const { chapters, dates, family, today } = useFamily();
+  const { family, today } = useFamily();
+  const { chapters, dates } = form.journal;
   const [isDateOpen, setDateOpen] = useState(false);
   const [isChoosingChapter, setChoosingChapter] = useState(false);
-  const { occurredAt, dateSource, chapterId } = form.values;
+  const { occurredAt, dateSource } = form.values;
   const day = dayOf(occurredAt);
   const tellsPartner = family?.members.length === 2 && !form.values.private;
 
   return (
     <Card padding="rows">
+      <AboutChips form={form} />
       <Row
         icon="calendar-outline"
         title={`${friendlyDate(day, today)}, ${timeOf(occurredAt)}`}
@@ -51,7 +55,7 @@ export function MemoryDetails({ form }: { form: MemoryForm }) {
         icon="book-outline"
         tint="violet"
         title={form.chapter.label}
-        detail={form.chapter.id === chapterId ? 'Chosen by you' : 'Suggested by the date'}
+        detail={chosenChapter(chapters, form.values) ? 'Chosen by you' : 'Suggested by the date'}
         onPress={() => setChoosingChapter(true)}
       />
       <SwitchRow

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
+import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { openMemory, openNewMemory, openSavedMemory } from '../../services/writing/openMemory';
@@ -11,6 +12,7 @@ import { MemoryEditor } from './MemoryEditor';
 
 export function MemoryEditorScreen({ route }: ScreenProps<'MemoryEditor'>) {
   const { id, type, chapterId } = route.params;
+  const journal = useJournal();
   const [switchedTo, setSwitchedTo] = useState(route.params.draftId);
   // It follows no topic: a sync mustn't change the form while the parent types.
   const query = useStoreQuery({
@@ -18,7 +20,9 @@ export function MemoryEditorScreen({ route }: ScreenProps<'MemoryEditor'>) {
     topics: [],
     read(account) {
       if (id) return openSavedMemory(account, id);
-      return switchedTo ? openMemory(account, switchedTo) : openNewMemory(account, type);
+      return switchedTo
+        ? openMemory(account, switchedTo)
+        : openNewMemory(account, type, journal.id);
     },
   });
   const title = id || query.data?.saved ? 'Edit memory' : 'New memory';

@@ -1,5 +1,7 @@
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
+import { namesOf } from '@plumlet/core/family/children';
 import { pastInstant } from '@plumlet/core/family/dateRules';
+import { childIdsOf, journalsOfMemory, journalToShow } from '@plumlet/core/family/journals';
 import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
 import type { MemoryType } from '@plumlet/core/records/memory';
 import {
@@ -16,6 +18,7 @@ import { object, string } from 'yup';
 
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useDraftForm } from '../../hooks/useDraftForm';
@@ -48,29 +51,45 @@ export function useMemoryForm({ id, saved, draft }: OpenedMemory, defaults: NewM
   const navigation = useNavigation();
   const { records } = useAccount();
   const { haptics } = useServices();
-  const { chapters, babyName, user } = useFamily();
+  const { journals, user } = useFamily();
+  const openJournal = useJournal();
   const showSnackbar = useSnackbar();
-  const letterDefaults = letterDefaultsFor(babyName, user.displayName);
-  const defaultChapter = chapters.find((chapter) => chapter.id === defaults.chapterId);
+  const defaultChapter = openJournal.chapters.find((chapter) => chapter.id === defaults.chapterId);
+
+  const journalFor = (values: MemoryValues) => journalToShow(journals, values, openJournal);
+
+  function letterDefaultsOf(values: MemoryValues) {
+    const names = journalsOfMemory(journals, values).map(({ babyName }) => ({ name: babyName }));
+    return letterDefaultsFor(namesOf(names), user.displayName);
+  }
 
   const form = useDraftForm({
     draft,
     current: saved,
     toValues: (memory) =>
-      memory ? valuesOf(memory) : blankValues(defaults.type ?? 'photo', defaultChapter),
-    toData: (values) => memoryOf(values, letterDefaults),
+      memory
+        ? valuesOf(memory)
+        : blankValues(defaults.type ?? 'photo', defaultChapter, childIdsOf(openJournal)),
+    toData: (values) => memoryOf(values, letterDefaultsOf(values)),
     schema,
     mediaIdsOf,
     isBlank,
     save: (transaction, edit) => records.saveIn(transaction, { kind: 'memory', id, ...edit }),
     onSaved(values) {
       haptics.success();
-      showSnackbar(`Kept in “${chapterOfMemory(chapters, values).title}”`);
+      showSnackbar(`Kept in “${chapterOfMemory(journalFor(values).chapters, values).title}”`);
       if (navigation.isFocused()) navigation.goBack();
     },
   });
-  const chapter = chapterOfMemory(chapters, form.values);
-  return { ...form, memoryId: id, draft, letterDefaults, chapter };
+  const journal = journalFor(form.values);
+  return {
+    ...form,
+    memoryId: id,
+    draft,
+    journal,
+    letterDefaults: letterDefaultsOf(form.values),
+    chapter: chapterOfMemory(journal.chapters, form.values),
+  };
 }
 
 export type MemoryForm = ReturnType<typeof useMemoryForm>;

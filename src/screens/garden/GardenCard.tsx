@@ -10,6 +10,7 @@ import { Icon } from '../../components/Icon';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { chapterRoute } from '../../navigation/chapterRoute';
 import { readLatestSpecial } from '../../services/journal/stories';
@@ -17,7 +18,8 @@ import { space } from '../../styles/tokens';
 
 export function GardenCard() {
   const navigation = useNavigation();
-  const { dates, chapters, today } = useFamily();
+  const { today } = useFamily();
+  const { dates, chapters } = useJournal();
   const { stage, resting, caption } = gardenOn(dates, today);
   const special = useStoreQuery({
     key: ['latestSpecial'],

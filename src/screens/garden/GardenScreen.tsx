@@ -1,6 +1,6 @@
 import { FamilyBar } from '../../components/FamilyBar';
 import { Screen } from '../../components/Screen';
-import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { CareCard } from '../baby/CareCard';
 import { CutOffRecording } from './CutOffRecording';
 import { FamilyNews } from './FamilyNews';
@@ -9,7 +9,7 @@ import { Lately } from './Lately';
 import { QuickTiles } from './QuickTiles';
 
 export function GardenScreen() {
-  const { stage } = useFamily();
+  const { stage } = useJournal();
   return (
     <Screen bar={<FamilyBar />}>
       <CutOffRecording />

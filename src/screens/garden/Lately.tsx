@@ -1,3 +1,4 @@
+import { childIdsOf } from '@plumlet/core/family/journals';
 import { useNavigation } from '@react-navigation/native';
 
 import { AppText } from '../../components/AppText';
@@ -5,15 +6,17 @@ import { Card } from '../../components/Card';
 import { EntryRow } from '../../components/entries/EntryRow';
 import { Loaded } from '../../components/Loaded';
 import { Row } from '../../components/Row';
+import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { readTimeline, TIMELINE_KINDS } from '../../services/journal/timeline';
 
 export function Lately() {
   const navigation = useNavigation();
+  const journal = useJournal();
   const latest = useStoreQuery({
-    key: ['lately'],
+    key: ['lately', childIdsOf(journal)],
     topics: TIMELINE_KINDS,
-    read: ({ database }) => readTimeline(database, { limit: 3 }),
+    read: ({ database }) => readTimeline(database, journal, { limit: 3 }),
   });
 
   const empty = (

@@ -1,3 +1,4 @@
+import type { Journal } from '@plumlet/core/family/journals';
 import { pregnancyWeek } from '@plumlet/core/family/pregnancyWeek';
 import { currentPregnancy, restingPregnancy } from '@plumlet/core/family/stage';
 import type { MemoryType } from '@plumlet/core/records/memory';
@@ -5,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Tile, TileGroup, type TileProps } from '../../components/Tile';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 
 /** Before this week, the contraction timer waits in the Log tab. */
 const FIRST_WEEK_WITH_TIMER = 36;
@@ -13,7 +15,7 @@ type TileName = keyof ReturnType<typeof useTiles>;
 
 export function QuickTiles() {
   const tiles = useTiles();
-  return groupsFor(useFamily()).map((group) => (
+  return groupsFor(useJournal(), useFamily()).map((group) => (
     <TileGroup key={group[0]}>
       {group.map((name) => (
         <Tile key={name} label={name} {...tiles[name]} />
@@ -22,7 +24,10 @@ export function QuickTiles() {
   ));
 }
 
-function groupsFor({ stage, dates, isOwner, today }: ReturnType<typeof useFamily>): TileName[][] {
+function groupsFor(
+  { stage, dates }: Journal,
+  { isOwner, today }: ReturnType<typeof useFamily>,
+): TileName[][] {
   if (stage === 'baby') return [['Memory', 'Voice', 'Growth', 'Letter']];
 
   const pregnancy = currentPregnancy(dates);

@@ -1,13 +1,13 @@
 import { FamilyBar } from '../../components/FamilyBar';
 import { Screen } from '../../components/Screen';
-import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { BabyTools } from '../baby/BabyTools';
 import { TryingTools } from '../cycle/TryingTools';
 import { PregnancyTools } from '../pregnancy/PregnancyTools';
 
 /** The current stage's tools come first, and what earlier stages left behind follows. */
 export function LogScreen() {
-  const { stage } = useFamily();
+  const { stage } = useJournal();
   return (
     <Screen bar={<FamilyBar />}>
       {stage === 'trying' ? (

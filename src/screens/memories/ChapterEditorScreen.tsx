@@ -1,4 +1,5 @@
 import { chaptersOf } from '@plumlet/core/family/chapters';
+import type { JournalChapter } from '@plumlet/core/family/journals';
 import { chapterDetailsSchema } from '@plumlet/core/records/family';
 import { chapterDetailsId } from '@plumlet/core/records/ids';
 import { useState } from 'react';
@@ -9,16 +10,15 @@ import { FormScreen } from '../../components/FormScreen';
 import { Loaded } from '../../components/Loaded';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../contexts/AccountContext';
-import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useDraft, useDraftForm } from '../../hooks/useDraftForm';
 import type { ScreenProps } from '../../navigation/routes';
-import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import type { Draft } from '../../services/store/Draft';
 import { CoverField } from './CoverField';
 import { NotFound } from './NotFound';
 
 export function ChapterEditorScreen({ route, navigation }: ScreenProps<'ChapterEditor'>) {
-  const { chapters } = useFamily();
+  const { chapters } = useJournal();
   // As it was on opening, so that a sync can't take the form away from under what is typed.
   const [chapter] = useState(() => chapters.find(({ id }) => id === route.params.id));
   const draftQuery = useDraft<Details, Details>(chapterDetailsId(route.params.id));
@@ -39,14 +39,14 @@ interface Details {
 }
 
 interface Props {
-  chapter: FamilyChapter;
+  chapter: JournalChapter;
   draft: Draft<Details, Details>;
   onSaved: () => void;
 }
 
 function ChapterForm({ chapter, draft, onSaved }: Props) {
   const { records } = useAccount();
-  const { dates } = useFamily();
+  const { dates } = useJournal();
   const [defaultTitle] = useState(
     () => chaptersOf(dates).find(({ id }) => id === chapter.id)?.title,
   );

@@ -1,9 +1,12 @@
+import { BIRTH } from '@plumlet/core/family/chapterOutlines';
 import { chapterDates } from '@plumlet/core/family/chapters';
-import { chapterDetailsId } from '@plumlet/core/records/ids';
+import type { JournalChapter } from '@plumlet/core/family/journals';
 import { SCENE } from '@plumlet/core/garden/scene';
+import { chapterDetailsId } from '@plumlet/core/records/ids';
 import { StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/AddButton';
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { StoryCard } from '../../components/entries/StoryCard';
@@ -11,26 +14,25 @@ import { ChapterPicture } from '../../components/garden/ChapterPicture';
 import { IconButton } from '../../components/IconButton';
 import { KeptCopyNotice } from '../../components/KeptCopyNotice';
 import { Loaded } from '../../components/Loaded';
-import { AppList } from '../../components/AppList';
-import { ScreenHeading } from '../../components/ScreenHeading';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useInfiniteRecords } from '../../hooks/useInfiniteRecords';
 import { useShelf } from '../../hooks/useShelf';
 import type { MemoriesTabProps } from '../../navigation/routes';
 import { CHAPTER_PAGE_SIZE, readChapter } from '../../services/journal/chapterContents';
-import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import { memoryOf, STORY_KINDS, type Story } from '../../services/journal/stories';
 import { radius, space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
-import { BirthStoryCard } from '../birth/BirthStoryCard';
+import { BirthStoryCards } from '../birth/BirthStoryCards';
 import { ChapterRow } from './ChapterRow';
 import { NotFound } from './NotFound';
 
 export function ChapterScreen({ route, navigation }: MemoriesTabProps<'Chapter'>) {
   const { id } = route.params;
-  const chapter = useFamily().chapters.find((each) => each.id === id);
+  const chapter = useJournal().chapters.find((each) => each.id === id);
   if (!chapter) return <NotFound what="Chapter" />;
 
   const edit = (
@@ -56,17 +58,17 @@ export function ChapterScreen({ route, navigation }: MemoriesTabProps<'Chapter'>
 }
 
 interface ChapterProps {
-  chapter: FamilyChapter;
+  chapter: JournalChapter;
   onOpenChapter: (chapterId: string) => void;
 }
 
 function StoryList({ chapter, onOpenChapter }: ChapterProps) {
-  const { chapters } = useFamily();
+  const journal = useJournal();
   const stories = useInfiniteRecords({
-    key: ['chapter', chapter.id, chapter.from, chapter.to, chapters.map(({ id }) => id)],
+    key: ['chapter', chapter.id, chapter.from, chapter.to, journal.chapters.map(({ id }) => id)],
     topics: STORY_KINDS,
     firstBatchSize: CHAPTER_PAGE_SIZE,
-    read: ({ database }, batch) => readChapter(database, chapters, chapter, batch),
+    read: ({ database }, batch) => readChapter(database, journal, chapter, batch),
   });
 
   return (
@@ -97,7 +99,7 @@ const renderCard = ({ item }: { item: Story }) => (
   </View>
 );
 
-function ChapterHeader({ chapter }: { chapter: FamilyChapter }) {
+function ChapterHeader({ chapter }: { chapter: JournalChapter }) {
   return (
     <View style={styles.head}>
       <ScreenHeading eyebrow={chapterDates(chapter) || 'The beginning'} title={chapter.title} />
@@ -107,12 +109,12 @@ function ChapterHeader({ chapter }: { chapter: FamilyChapter }) {
         </AppText>
       ) : null}
       <KeptCopyNotice recordId={chapterDetailsId(chapter.id)} />
-      {chapter.id === 'birth' && <BirthStoryCard />}
+      {chapter.topic === BIRTH.topic && <BirthStoryCards />}
     </View>
   );
 }
 
-function EmptyChapter({ chapter }: { chapter: FamilyChapter }) {
+function EmptyChapter({ chapter }: { chapter: JournalChapter }) {
   const { today } = useFamily();
   return (
     <View style={styles.empty}>

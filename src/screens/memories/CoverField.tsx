@@ -1,3 +1,4 @@
+import type { JournalChapter } from '@plumlet/core/family/journals';
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,29 +9,28 @@ import { Icon } from '../../components/Icon';
 import { Loaded } from '../../components/Loaded';
 import { PhotoView } from '../../components/PhotoView';
 import { Tappable } from '../../components/Tappable';
-import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { readCoverChoices } from '../../services/journal/chapterContents';
-import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import { STORY_KINDS } from '../../services/journal/stories';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
 
 interface Props {
-  chapter: FamilyChapter;
+  chapter: JournalChapter;
   value: string | null;
   onChange: (photoId: string | null) => void;
 }
 
 export function CoverField({ chapter, value, onChange }: Props) {
   const styles = useStyles(themedStyles);
-  const { chapters } = useFamily();
+  const journal = useJournal();
   const query = useStoreQuery({
-    key: ['coverChoices', chapter, chapters],
+    key: ['coverChoices', chapter, journal],
     topics: STORY_KINDS,
     keepsPrevious: true,
-    read: ({ database }) => readCoverChoices(database, chapters, chapter),
+    read: ({ database }) => readCoverChoices(database, journal, chapter),
   });
 
   return (

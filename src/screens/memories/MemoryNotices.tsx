@@ -41,7 +41,7 @@ function WhyItWasKept({ otherId }: { otherId: string }) {
   });
   const waysToOpen: Partial<Record<Kind, () => void>> = {
     memory: () => navigation.dispatch(StackActions.push('Memory', { id: otherId })),
-    birthStory: () => navigation.navigate('BirthStory'),
+    birthStory: () => navigation.navigate('BirthStory', { id: otherId }),
     chapterDetails: () => navigation.navigate('ChapterEditor', { id: chapterIdIn(otherId) }),
     careEntry: () => navigation.navigate('CareEditor', { id: otherId }),
     child: () => navigation.navigate('NameAndDates'),

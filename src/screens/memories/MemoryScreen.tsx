@@ -1,7 +1,7 @@
 import { dayOf, timeOf } from '@plumlet/core/calendar/days';
 import { fullDate } from '@plumlet/core/calendar/wording';
-import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
+import { agesIn } from '@plumlet/core/family/labels';
 import { photosOf, recordingOf } from '@plumlet/core/records/memory';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -19,6 +19,7 @@ import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
 import { VoicePlayer } from '../../components/voice/VoicePlayer';
 import { useFamily } from '../../contexts/FamilyContext';
+import { JournalOf, useJournal } from '../../contexts/JournalContext';
 import { useRecord } from '../../hooks/useRecord';
 import { chapterRoute } from '../../navigation/chapterRoute';
 import type { ScreenProps } from '../../navigation/routes';
@@ -35,7 +36,13 @@ type Props = ScreenProps<'Memory'>;
 
 export function MemoryScreen({ route, navigation }: Props) {
   const query = useRecord('memory', route.params.id);
-  if (query.data) return <MemoryView record={query.data} navigation={navigation} />;
+  if (query.data) {
+    return (
+      <JournalOf childIds={query.data.data.childIds}>
+        <MemoryView record={query.data} navigation={navigation} />
+      </JournalOf>
+    );
+  }
   if (query.data === null) return <NotFound what="Memory" />;
   return (
     <Screen bar={<TopBar title="" />}>
@@ -49,9 +56,10 @@ function MemoryView({
   navigation,
 }: { record: StoredRecord<'memory'> } & Pick<Props, 'navigation'>) {
   const family = useFamily();
+  const { chapters } = useJournal();
   const { id, data: memory } = record;
   const day = dayOf(memory.occurredAt);
-  const chapter = chapterOfMemory(family.chapters, memory);
+  const chapter = chapterOfMemory(chapters, memory);
   const recording = recordingOf(memory);
   const canChange = record.authorId === family.user.id && !memory.deletedAt;
 
@@ -82,7 +90,7 @@ function MemoryView({
           <View style={styles.head}>
             <View style={styles.titles}>
               <ScreenHeading
-                eyebrow={ageLabel(family.dates, day) ?? chapter.label}
+                eyebrow={agesIn(family.journals, memory) || chapter.label}
                 title={memory.title.trim() || MEMORY_APPEARANCE[memory.type].title}
               />
               <AppText variant="caption">

@@ -10,7 +10,7 @@ import { FamilyBar } from '../../components/FamilyBar';
 import { Loaded } from '../../components/Loaded';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useShelf } from '../../hooks/useShelf';
 import type { MemoriesTabProps } from '../../navigation/routes';
 import type { ShelvedChapter } from '../../services/journal/chapterContents';
@@ -61,7 +61,7 @@ export function ShelfScreen({ navigation }: MemoriesTabProps<'Shelf'>) {
 
 function Parts({ shelf, onOpen }: { shelf: ShelvedChapter[]; onOpen: (id: string) => void }) {
   // While trying, and after a loss, no heading may say that someone is on the way.
-  const isTrying = useFamily().stage === 'trying';
+  const isTrying = useJournal().stage === 'trying';
   const parts = new Set(shelf.map(({ chapter }) => chapter.part));
   return [...parts].map((part) => (
     <View key={part} style={styles.part}>

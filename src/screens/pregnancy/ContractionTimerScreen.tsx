@@ -15,9 +15,11 @@ import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import { startContraction, stopContraction } from '../../services/pregnancy/timers';
+import { useBeginBirthStory } from '../birth/useBirthStory';
 import { BreathingCircle } from './BreathingCircle';
 import { ContractionSheet } from './ContractionSheet';
 import { LastHour } from './LastHour';
@@ -27,10 +29,12 @@ import { useLog } from './useLog';
 
 export function ContractionTimerScreen({ navigation, route }: ScreenProps<'ContractionTimer'>) {
   const account = useAccount();
-  const { stage, today } = useFamily();
+  const { today } = useFamily();
+  const journal = useJournal();
+  const beginBirthStory = useBeginBirthStory();
   const log = useLog('contraction');
   const contractions = timeContractions(log.data ?? []);
-  const canTime = stage === 'pregnant';
+  const canTime = journal.stage === 'pregnant';
   const open = canTime ? openContraction(contractions, today) : null;
   const [editingId, setEditingId] = useState(route.params?.id);
   const editing = useContraction(editingId, contractions);
@@ -39,7 +43,9 @@ export function ContractionTimerScreen({ navigation, route }: ScreenProps<'Contr
     <TimerFooter
       label={open ? 'Stop contraction' : 'Start contraction'}
       isRunning={open !== null}
-      onPress={() => (open ? stopContraction(account) : startContraction(account))}
+      onPress={() =>
+        open ? stopContraction(account, journal) : startContraction(account, journal)
+      }
     />
   );
   return (
@@ -66,7 +72,7 @@ export function ContractionTimerScreen({ navigation, route }: ScreenProps<'Contr
                   tone="soft"
                   icon="sunny-outline"
                   label="Baby is here"
-                  onPress={() => navigation.navigate('BirthStory')}
+                  onPress={beginBirthStory}
                 />
               </>
             )}

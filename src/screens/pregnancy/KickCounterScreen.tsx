@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useRecord } from '../../hooks/useRecord';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import type { ScreenProps } from '../../navigation/routes';
@@ -24,7 +25,8 @@ import { useLog } from './useLog';
 
 export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
   const account = useAccount();
-  const { stage, today } = useFamily();
+  const { today } = useFamily();
+  const journal = useJournal();
   const log = useLog('kickSession');
   const [editingId, setEditingId] = useState(route.params?.id);
   const editing = useRecord('kickSession', editingId).data;
@@ -33,14 +35,14 @@ export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
     topics: ['kickSession'],
     read: ({ database, userId }) => readRunningKickSession(database, userId),
   });
-  const canCount = stage === 'pregnant';
+  const canCount = journal.stage === 'pregnant';
   const running = canCount ? unfinished : null;
 
   const footer = canCount && (
     <TimerFooter
       label={running ? 'Stop and save' : 'Start counting'}
       isRunning={Boolean(running)}
-      onPress={() => (running ? stopKickSession(account) : startKickSession(account))}
+      onPress={() => (running ? stopKickSession(account) : startKickSession(account, journal))}
     />
   );
   return (

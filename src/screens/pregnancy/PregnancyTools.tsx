@@ -6,7 +6,8 @@ import { useState } from 'react';
 
 import { Row } from '../../components/Row';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useNewestRecord } from '../../hooks/useNewestRecord';
+import { useJournal } from '../../contexts/JournalContext';
+import { useBeginBirthStory, useBirthStories } from '../birth/useBirthStory';
 import { NameAndDatesRow } from '../stages/NameAndDatesRow';
 import { PregnancyEndedSheet } from '../stages/PregnancyEndedSheet';
 import { ToolSection } from '../stages/ToolSection';
@@ -14,7 +15,7 @@ import { usePregnancyLogs } from './usePregnancyLogs';
 
 /** The Log tab's section for a pregnancy: its tools while it lasts, and afterwards what they hold. */
 export function PregnancyTools() {
-  const { dates, stage } = useFamily();
+  const { dates, stage } = useJournal();
   const pregnancy = currentPregnancy(dates);
   return stage === 'pregnant' && pregnancy ? (
     <CurrentTools dueDate={pregnancy.dueDate} />
@@ -27,6 +28,7 @@ function CurrentTools({ dueDate }: { dueDate: Day }) {
   const navigation = useNavigation();
   const { today } = useFamily();
   const logs = usePregnancyLogs();
+  const beginBirthStory = useBeginBirthStory();
   const [isEnding, setEnding] = useState(false);
   return (
     <>
@@ -47,7 +49,7 @@ function CurrentTools({ dueDate }: { dueDate: Day }) {
           detail="Begin the birth story"
           icon="sunny-outline"
           tint="yellow"
-          onPress={() => navigation.navigate('BirthStory')}
+          onPress={beginBirthStory}
         />
         <NameAndDatesRow />
         <Row
@@ -65,20 +67,23 @@ function CurrentTools({ dueDate }: { dueDate: Day }) {
 
 function History() {
   const navigation = useNavigation();
-  const { stage } = useFamily();
+  const { stage } = useJournal();
   const logs = usePregnancyLogs().filter(({ hasEntries }) => hasEntries);
-  const hasStory = Boolean(useNewestRecord('birthStory')) && stage === 'baby';
-  if (logs.length === 0 && !hasStory) return null;
+  const stories = useBirthStories();
+  if (logs.length + stories.length === 0) return null;
+
   return (
     <ToolSection title={stage === 'baby' ? 'Pregnancy and birth' : 'Kept from before'}>
-      {hasStory && (
+      {stories.map(({ id, name, story }) => (
         <Row
-          title="Birth story"
+          key={id}
+          title={name ? `${name}’s birth story` : 'Birth story'}
+          detail={story ? undefined : 'Tell it whenever you like'}
           icon="sunny-outline"
           tint="yellow"
-          onPress={() => navigation.navigate('BirthStory')}
+          onPress={() => navigation.navigate(story ? 'BirthStory' : 'BirthStoryEditor', { id })}
         />
-      )}
+      ))}
       {logs.map(({ row }) => (
         <Row key={row.title} {...row} />
       ))}

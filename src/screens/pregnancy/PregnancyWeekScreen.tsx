@@ -16,12 +16,13 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { space } from '../../styles/tokens';
 import { usePregnancyLogs } from './usePregnancyLogs';
 import { WeekStrip } from './WeekStrip';
 
 export function PregnancyWeekScreen() {
-  const { dates, stage } = useFamily();
+  const { dates, stage } = useJournal();
   const pregnancy = currentPregnancy(dates);
   return (
     <Screen bar={<TopBar title="Week by week" />}>

@@ -1,4 +1,8 @@
+import { childIdsOf } from '@plumlet/core/family/journals';
+
+import { useJournal } from '../../contexts/JournalContext';
 import { useInfiniteRecords } from '../../hooks/useInfiniteRecords';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
 import {
   FIRST_PAGE_SIZE,
   readLogPage,
@@ -6,10 +10,22 @@ import {
 } from '../../services/pregnancy/logPages';
 
 /** A log's records, newest first. More are read as its list scrolls. */
-export const useLog = <K extends PregnancyLogKind>(kind: K) =>
-  useInfiniteRecords({
-    key: ['pregnancyLog', kind],
+export function useLog<K extends PregnancyLogKind>(kind: K) {
+  const journal = useJournal();
+  return useInfiniteRecords({
+    key: ['pregnancyLog', childIdsOf(journal), kind],
     topics: [kind],
     firstBatchSize: FIRST_PAGE_SIZE,
-    read: ({ database }, batch) => readLogPage(database, kind, batch),
+    read: ({ database }, batch) => readLogPage(database, journal, kind, batch),
   });
+}
+
+export function useHasEntries(kind: PregnancyLogKind) {
+  const journal = useJournal();
+  const { data = [] } = useStoreQuery({
+    key: ['newestInLog', childIdsOf(journal), kind],
+    topics: [kind],
+    read: ({ database }) => readLogPage(database, journal, kind, { limit: 1 }),
+  });
+  return data.length > 0;
+}

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { RowProps } from '../../components/Row';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useNewestRecord } from '../../hooks/useNewestRecord';
+import { useJournal } from '../../contexts/JournalContext';
+import { useHasEntries } from './useLog';
 
 const ROWS = {
   KickCounter: {
@@ -23,13 +24,14 @@ const ROWS = {
 /** A row for each pregnancy log that this parent may open. */
 export function usePregnancyLogs(): { row: RowProps; hasEntries: boolean }[] {
   const navigation = useNavigation();
-  const { isOwner, stage } = useFamily();
-  const kicks = useNewestRecord('kickSession');
-  const weight = useNewestRecord('weightEntry');
-  const contraction = useNewestRecord('contraction');
+  const { isOwner } = useFamily();
+  const { stage } = useJournal();
+  const kicks = useHasEntries('kickSession');
+  const weight = useHasEntries('weightEntry');
+  const contraction = useHasEntries('contraction');
 
-  const log = (route: keyof typeof ROWS, newest: unknown) => ({
-    hasEntries: Boolean(newest),
+  const log = (route: keyof typeof ROWS, hasEntries: boolean) => ({
+    hasEntries,
     row: {
       ...ROWS[route],
       detail: stage === 'pregnant' ? ROWS[route].detail : undefined,

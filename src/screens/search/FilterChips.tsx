@@ -1,3 +1,4 @@
+import { journalLabel } from '@plumlet/core/family/labels';
 import { MEMORY_TYPES } from '@plumlet/core/records/memory';
 
 import { Chip } from '../../components/Chip';
@@ -12,10 +13,24 @@ interface Props {
 }
 
 export function FilterChips({ filters, onChange }: Props) {
-  const { user, family } = useFamily();
+  const { user, family, journals } = useFamily();
   const authors = family && family.members.length > 1 ? family.members : [];
   return (
     <ChipStrip>
+      {journals.length > 1 &&
+        journals.map((journal) => (
+          <Chip
+            key={journal.id}
+            label={journalLabel(journal, journals)}
+            selected={filters.journalId === journal.id}
+            onPress={() =>
+              onChange({
+                ...filters,
+                journalId: filters.journalId === journal.id ? null : journal.id,
+              })
+            }
+          />
+        ))}
       <Chip
         label="Special"
         selected={filters.specialOnly}

@@ -1,6 +1,6 @@
 import { dayOf } from '@plumlet/core/calendar/days';
 import { friendlyDate } from '@plumlet/core/calendar/wording';
-import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { agesIn } from '@plumlet/core/family/labels';
 import type { Memory } from '@plumlet/core/records/memory';
 import { excerptOf, type ExcerptPart } from '@plumlet/core/search/excerpt';
 import { useNavigation } from '@react-navigation/native';
@@ -23,7 +23,7 @@ import { space } from '../../styles/tokens';
 export function SearchResult({ story, terms }: { story: Story; terms: string[] }) {
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
-  const { dates, today, units } = useFamily();
+  const { journals, today, units } = useFamily();
   const memory = memoryOf(story);
   const summary = summarize(story, units);
   const day = dayOf(memory.occurredAt);
@@ -50,7 +50,7 @@ export function SearchResult({ story, terms }: { story: Story; terms: string[] }
           </AppText>
         )}
         <AppText variant="caption">
-          {factLine(friendlyDate(day, today), ageLabel(dates, day))}
+          {factLine(friendlyDate(day, today), agesIn(journals, memory))}
         </AppText>
       </View>
       <EntryMarks isSpecial={memory.special} isPrivate={story.space === 'personal'} />

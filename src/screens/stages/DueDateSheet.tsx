@@ -12,6 +12,7 @@ import { Segments } from '../../components/Segments';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useForm } from '../../hooks/useForm';
 import { startPregnancy } from '../../services/pregnancy/stages';
 
@@ -38,7 +39,9 @@ const dueDateOf = ({ known, date }: Values) =>
 
 export function DueDateSheet({ onClose }: { onClose: () => void }) {
   const account = useAccount();
-  const { today, isOwner, babyName } = useFamily();
+  const { today, isOwner } = useFamily();
+  const journal = useJournal();
+  const babyName = journal.children[0].name;
   const [shownName] = useState(babyName);
   const form = useForm<Values>({
     initialValues: { known: 'dueDate', date: null, babyName },
@@ -46,7 +49,10 @@ export function DueDateSheet({ onClose }: { onClose: () => void }) {
     async onSubmit(values) {
       const dueDate = dueDateOf(values);
       if (dueDate)
-        await startPregnancy(account, dueDate, { shown: shownName, typed: values.babyName });
+        await startPregnancy(account, journal, dueDate, {
+          shown: shownName,
+          typed: values.babyName,
+        });
       onClose();
     },
   });

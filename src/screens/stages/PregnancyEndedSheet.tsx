@@ -10,12 +10,14 @@ import { ProblemNotice } from '../../components/ProblemNotice';
 import { Sheet } from '../../components/Sheet';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useForm } from '../../hooks/useForm';
 import { endPregnancy } from '../../services/pregnancy/stages';
 
 export function PregnancyEndedSheet({ onClose }: { onClose: () => void }) {
   const account = useAccount();
-  const { dates, today } = useFamily();
+  const { today } = useFamily();
+  const { dates } = useJournal();
   const pregnancy = currentPregnancy(dates);
   const began = pregnancy && firstDayOfWeek(pregnancy.dueDate, 1);
   // A due date far ahead puts the first week after today, which must stay a choice.

@@ -3,24 +3,25 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useAccount } from '../../contexts/AccountContext';
-import { useFamily } from '../../contexts/FamilyContext';
-import { useRecord } from '../../hooks/useRecord';
-import { childWrite } from '../../services/journal/child';
+import { useJournal } from '../../contexts/JournalContext';
+import { takeBackBirth } from '../../services/pregnancy/birthStory';
 import { removePregnancy } from '../../services/pregnancy/stages';
+import { useBirthStories } from '../birth/useBirthStory';
 
 /** Takes back a due date or a birth date that was entered by mistake. */
 export function RemoveStageButton({ onRemoved }: { onRemoved: () => void }) {
   const account = useAccount();
-  const { dates, stage } = useFamily();
-  const story = useRecord('birthStory', 'birthStory').data;
+  const journal = useJournal();
+  const { dates, stage } = journal;
+  const hasStory = useBirthStories().some(({ story }) => story);
   const [isAsking, setAsking] = useState(false);
 
   // A birth story needs its birth date, so the story has to be deleted first.
-  if (stage === 'trying' || (stage === 'baby' && story !== null)) return null;
+  if (stage === 'trying' || hasStory) return null;
   const date = stage === 'baby' ? 'birth date' : 'due date';
 
   async function remove() {
-    if (stage === 'baby') await account.records.save(childWrite({ birthDate: null }));
+    if (stage === 'baby') await takeBackBirth(account, journal);
     else await removePregnancy(account, dates);
     onRemoved();
   }

@@ -3,7 +3,7 @@ import type { DatedPregnancy } from '@plumlet/core/family/stage';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Row } from '../../components/Row';
 import { useAccount } from '../../contexts/AccountContext';
-import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useAction } from '../../hooks/useAction';
 import { tryAgain, undoPregnancyEnd } from '../../services/pregnancy/stages';
@@ -12,11 +12,11 @@ import { ToolSection } from './ToolSection';
 /** What can come after a pregnancy has ended. Choosing nothing is fine too. */
 export function RestingChoices({ pregnancy }: { pregnancy: DatedPregnancy }) {
   const account = useAccount();
-  const { babyName } = useFamily();
+  const journal = useJournal();
   const showSnackbar = useSnackbar();
   const undo = useAction(() => undoPregnancyEnd(account, pregnancy.id));
   const beginAgain = useAction(async () =>
-    showSnackbar('There are seeds in the soil again', await tryAgain(account, pregnancy, babyName)),
+    showSnackbar('There are seeds in the soil again', await tryAgain(account, journal, pregnancy)),
   );
 
   return (

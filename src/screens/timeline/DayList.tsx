@@ -11,6 +11,7 @@ import { AppText } from '../../components/AppText';
 import { EntryRow } from '../../components/entries/EntryRow';
 import { StoryCard } from '../../components/entries/StoryCard';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { isStory, memoryOf, type Story } from '../../services/journal/stories';
 import type { TimelineEntry } from '../../services/journal/timeline';
 import type { Colors } from '../../styles/colors';
@@ -92,7 +93,8 @@ function StoryLine({ story }: { story: Story }) {
 
 function DayHeading({ day, isStuck }: { day: Day; isStuck: boolean }) {
   const styles = useStyles(themedStyles);
-  const { dates, today } = useFamily();
+  const { today } = useFamily();
+  const { dates } = useJournal();
   return (
     // The list draws a second copy at its top, outside its own gutters.
     <View aria-hidden={isStuck} style={[styles.heading, isStuck && styles.stuck]}>

@@ -10,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
@@ -18,9 +19,13 @@ import { JumpSheet } from './JumpSheet';
 import { TypeChips, type TypeFilter } from './TypeChips';
 import { useTimeline } from './useTimeline';
 
-export function TimelineScreen() {
+/** Each journal starts with its own filter and position. */
+export const TimelineScreen = () => <Timeline key={useJournal().id} />;
+
+function Timeline() {
   const styles = useStyles(themedStyles);
-  const { chapters, today } = useFamily();
+  const { today } = useFamily();
+  const { chapters } = useJournal();
   const [filter, setFilter] = useState<TypeFilter | null>(null);
   // Counted, so that a second jump to one chapter goes back there too.
   const [jump, setJump] = useState<{ chapterId?: string; count: number }>({ count: 0 });

@@ -1,8 +1,10 @@
+import { childIdsOf } from '@plumlet/core/family/journals';
 import { MEMORY_TYPES } from '@plumlet/core/records/memory';
 
 import { Chip } from '../../components/Chip';
 import { ChipStrip } from '../../components/ChipStrip';
 import { MEMORY_PLURALS } from '../../components/entries/summarizeMemory';
+import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { readTypesInUse, TIMELINE_KINDS, type EntryType } from '../../services/journal/timeline';
 
@@ -29,10 +31,11 @@ interface Props {
 
 /** Offers only the types that this journal holds. */
 export function TypeChips({ chosen, onChoose }: Props) {
+  const journal = useJournal();
   const { data: inUse = [] } = useStoreQuery({
-    key: ['typesInUse'],
+    key: ['typesInUse', childIdsOf(journal)],
     topics: TIMELINE_KINDS,
-    read: ({ database }) => readTypesInUse(database),
+    read: ({ database }) => readTypesInUse(database, journal),
   });
   const offered = FILTERS.filter(
     (filter) => filter === chosen || filter.types.some((type) => inUse.includes(type)),

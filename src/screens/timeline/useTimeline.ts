@@ -1,5 +1,7 @@
 import type { Day } from '@plumlet/core/calendar/days';
+import { childIdsOf } from '@plumlet/core/family/journals';
 
+import { useJournal } from '../../contexts/JournalContext';
 import { useInfiniteRecords } from '../../hooks/useInfiniteRecords';
 import {
   readTimeline,
@@ -11,16 +13,17 @@ import {
 
 /** The timeline on both sides of the end of a day, each side loading more as it is scrolled. */
 export function useTimeline(view: { types?: EntryType[]; lastDay?: Day }) {
+  const journal = useJournal();
   const bothSides = { topics: TIMELINE_KINDS, firstBatchSize: TIMELINE_PAGE_SIZE };
   const earlier = useInfiniteRecords({
     ...bothSides,
-    key: ['timeline', view],
-    read: ({ database }, batch) => readTimeline(database, { ...batch, ...view }),
+    key: ['timeline', childIdsOf(journal), view],
+    read: ({ database }, batch) => readTimeline(database, journal, { ...batch, ...view }),
   });
   const later = useInfiniteRecords({
     ...bothSides,
-    key: ['timelineOnwards', view],
-    read: ({ database }, batch) => readTimelineOnwards(database, { ...batch, ...view }),
+    key: ['timelineOnwards', childIdsOf(journal), view],
+    read: ({ database }, batch) => readTimelineOnwards(database, journal, { ...batch, ...view }),
   });
 
   return {

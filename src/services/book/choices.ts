@@ -2,18 +2,18 @@ import { withListed } from '@plumlet/core/book/draftEdits';
 import { isChapterTicked, printableMemories } from '@plumlet/core/book/selection';
 import type { BookInput, BookMemory } from '@plumlet/core/book/types';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
-import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
+import type { JournalChapter } from '@plumlet/core/family/journals';
 import type { BookDraft } from '@plumlet/core/records/bookDraft';
 
 export interface ChapterChoice {
-  chapter: FamilyChapter;
+  chapter: JournalChapter;
   isTicked: boolean;
   /** All that the parent could print, in the book's order. */
   memories: BookMemory[];
 }
 
 /** The chapters that have anything to print. */
-export function chapterChoices(input: BookInput, chapters: FamilyChapter[]): ChapterChoice[] {
+export function chapterChoices(input: BookInput, chapters: JournalChapter[]): ChapterChoice[] {
   const byChapter = new Map(chapters.map((chapter) => [chapter, [] as BookMemory[]]));
   for (const memory of printableMemories(input)) {
     byChapter.get(chapterOfMemory(chapters, memory.data))?.push(memory);

@@ -1,6 +1,8 @@
 import { BOOK_KINDS, bookInputOf, type BookKind } from '@plumlet/core/book/bookInput';
 import type { BookInput } from '@plumlet/core/book/types';
+import { JOURNAL_KINDS } from '@plumlet/core/family/journals';
 import type { BookDraft } from '@plumlet/core/records/bookDraft';
+import { bookDraftId, FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
 import type { Account } from '../session/account';
 import { countUnsent } from '../store/outbox';
@@ -11,16 +13,35 @@ export type DraftEdit = (draft: BookDraft) => BookDraft;
 
 const IN_BOOK = `WHERE kind IN (${BOOK_KINDS.map(() => '?').join()}) AND data IS NOT NULL`;
 
-export async function readBookInput({ database, userId }: Account): Promise<BookInput> {
-  return bookInputOf(await selectRecords<BookKind>(database, IN_BOOK, [...BOOK_KINDS]), userId);
+const IN_JOURNALS_BOOK = `WHERE id IN (
+  SELECT id FROM journal_stories WHERE journal_id = ?
+  UNION ALL
+  SELECT id FROM records WHERE kind IN (SELECT value FROM json_each(?)) AND data IS NOT NULL
+)`;
+
+export async function readBookInput(
+  { database, userId }: Account,
+  journalId = FIRST_CHILD_ID,
+): Promise<BookInput> {
+  const otherKinds = JSON.stringify([...JOURNAL_KINDS, 'bookDraft']);
+  const records = await selectRecords<BookKind>(database, IN_JOURNALS_BOOK, [
+    journalId,
+    otherKinds,
+  ]);
+  return bookInputOf(records, userId, journalId);
 }
 
 /** Changes the draft as it is now, so that quick taps don't undo each other. */
-export function editDraft({ database, records }: Account, edit: DraftEdit): Promise<void> {
+export function editDraft(
+  { database, records }: Account,
+  journalId: string,
+  edit: DraftEdit,
+): Promise<void> {
+  const id = bookDraftId(journalId);
   return database.write(async (transaction) => {
-    const draft = await readRecord(transaction, 'bookDraft', 'bookDraft');
+    const draft = await readRecord(transaction, 'bookDraft', id);
     const data = edit(draft?.data ?? {});
-    await records.saveIn(transaction, { kind: 'bookDraft', id: 'bookDraft', data });
+    await records.saveIn(transaction, { kind: 'bookDraft', id, data });
   });
 }
 
@@ -36,12 +57,16 @@ export async function sharedJournalStamp({ database }: Account): Promise<string>
 export const MANY_MEMORIES = 300;
 
 /** Stops one past `MANY_MEMORIES`, so that it costs no more in the third year than in the first. */
-export async function countSharedMemories({ database }: Account): Promise<number> {
+export async function countSharedMemories(
+  { database }: Account,
+  journalId: string,
+): Promise<number> {
   const [row] = await database.query<{ count: number }>(
     `SELECT count(*) AS count FROM (
-       SELECT 1 FROM records WHERE kind = 'memory' AND data IS NOT NULL AND space = 'shared' LIMIT ?
+       SELECT 1 FROM journal_stories JOIN records USING (id)
+       WHERE journal_id = ? AND kind = 'memory' AND space = 'shared' LIMIT ?
      )`,
-    [MANY_MEMORIES + 1],
+    [journalId, MANY_MEMORIES + 1],
   );
   return row?.count ?? 0;
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { aBirthStory, aCycleDay, aMemory } from '@plumlet/core/test/builders';
 import { layoutBook } from '@plumlet/core/book/layoutBook';
+import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
+import { aBirthStory, aCycleDay, aMemory } from '@plumlet/core/test/builders';
 
 import { readBookInput as readOnServer } from '../../../server/book/readBookInput';
 import { testServer } from '../../../server/test/testServer';
@@ -42,7 +43,7 @@ async function aPhoneWithEverything() {
   await phone.save('birthStory', aBirthStory(await withPhotos(phone, 1)), 'birthStory');
   await phone.save('pregnancy', { dueDate: '2026-03-20', endedOn: null });
   await phone.save('chapterDetails', { title: 'Ours', coverPhotoId: first }, 'chapter:month-1');
-  await editDraft(phone.account, () => ({
+  await editDraft(phone.account, FIRST_CHILD_ID, () => ({
     title: '<b>&"',
     theme: 'plum',
     coverPhotoId: first,
@@ -68,7 +69,7 @@ it('lays out the same pages on the phone and on the server', async () => {
 it('previews a private memory that the parent added', async () => {
   const phone = await aPhone();
   const id = await phone.save('memory', aMemory({ title: 'Mine, added', private: true }));
-  await editDraft(phone.account, () => ({ addedPrivateIds: [id] }));
+  await editDraft(phone.account, FIRST_CHILD_ID, () => ({ addedPrivateIds: [id] }));
 
   const { volume } = await previewOn(phone);
 
@@ -122,7 +123,7 @@ it('asks for another look when the choices changed on the parent’s other phone
   await phone.sync();
   const other = await phone.anotherPhone();
   const previewed = await previewOn(phone);
-  await editDraft(other.account, () => ({ theme: 'plum' }));
+  await editDraft(other.account, FIRST_CHILD_ID, () => ({ theme: 'plum' }));
   await other.sync();
 
   await expect(makePressFiles(phone.account, previewed)).rejects.toThrow(PagesChanged);

@@ -83,8 +83,12 @@ async function syncAndCheckUnchanged(account: Account, { journalStamp }: Preview
 }
 
 async function requestBuild(account: Account, previewed: Previewed): Promise<Build> {
-  const { volume } = previewed;
-  const request: BuildRequest = { volume: volume.number, fingerprint: fingerprintOf(volume) };
+  const { volume, input } = previewed;
+  const request: BuildRequest = {
+    journalId: input.journalId,
+    volume: volume.number,
+    fingerprint: fingerprintOf(volume),
+  };
   try {
     return (await account.api.post<Build>('/book/builds', request)).data;
   } catch (error) {
@@ -96,7 +100,9 @@ async function requestBuild(account: Account, previewed: Previewed): Promise<Bui
 
 /** Asked after a sync, when the server has laid out other pages than the phone did. */
 async function whyPagesDiffer(account: Account, request: BuildRequest): Promise<Problem> {
-  const book = await new IncrementalLayout().layOut(await readBookInput(account));
+  const book = await new IncrementalLayout().layOut(
+    await readBookInput(account, request.journalId),
+  );
   const volume = book?.volumes[request.volume - 1];
   if (!volume || fingerprintOf(volume) !== request.fingerprint) return new PagesChanged();
   if (await hasUnsentChanges(account)) {

@@ -6,33 +6,38 @@ import { selectRecords } from '../store/storedRecord';
 
 // Each names its index, so that a query fails rather than quietly reading years of entries.
 const RUNNING = `
-  INDEXED BY running_care WHERE kind = 'careEntry' AND data ->> 'end' IS NULL
+  INDEXED BY running_care WHERE kind = 'careEntry' AND child_id = coalesce(?, child_id)
+    AND data ->> 'end' IS NULL
     AND (data ->> 'kind' IN ('sleep', 'nap') OR data ->> 'feedType' IN ('breastL', 'breastR'))`;
 
 const lastIn = (index: string, condition: string) => `
-  INDEXED BY ${index} WHERE kind = 'careEntry' AND ${condition}
+  INDEXED BY ${index} WHERE kind = 'careEntry' AND child_id = ? AND ${condition}
   ORDER BY unixepoch(happened_at) DESC, updated_at DESC LIMIT 1`;
 
-const RUNNING_AND_LAST_IDS = [
+const RUNNING_AND_LAST = [
   RUNNING,
   lastIn('bottles_by_instant', `data ->> 'ml' IS NOT NULL`),
   ...CARE_KINDS.map((kind) => lastIn('care_by_instant', `data ->> 'kind' = '${kind}'`)),
-]
-  .map((clauses) => `SELECT id FROM (SELECT id FROM records ${clauses})`)
-  .join(' UNION ALL ');
+];
+
+const RUNNING_AND_LAST_IDS = RUNNING_AND_LAST.map(
+  (clauses) => `SELECT id FROM (SELECT id FROM records ${clauses})`,
+).join(' UNION ALL ');
 
 export interface CareStatus extends Record<CareTopic, CareEntry | null> {
   lastBottleMl: number | null;
 }
 
-export const readRunningTimers = (database: Queryable) =>
-  selectRecords<'careEntry'>(database, RUNNING);
+/** One child's, or every child's. */
+export const readRunningTimers = (database: Queryable, childId: string | null = null) =>
+  selectRecords<'careEntry'>(database, RUNNING, [childId]);
 
 /** Each topic's running timer or last entry, by the true instant whatever the time zones. */
-export async function readCareStatus(database: Queryable): Promise<CareStatus> {
+export async function readCareStatus(database: Queryable, childId: string): Promise<CareStatus> {
   const records = await selectRecords<'careEntry'>(
     database,
     `WHERE id IN (${RUNNING_AND_LAST_IDS}) ORDER BY updated_at`,
+    RUNNING_AND_LAST.map(() => childId),
   );
   const entries = records.map(({ data }) => data);
   const bottles = entries.filter(({ ml }) => ml);

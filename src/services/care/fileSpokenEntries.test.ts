@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
+
 import { VoiceInboxInMemory } from '../../../dev/voiceInbox';
 import { sharedServer } from '../../../server/test/testServer';
 import { TestPhone } from '../test/TestPhone';
@@ -16,7 +18,7 @@ beforeEach(async () => {
 });
 
 const at = (time) => `2026-03-23T${time}:00+01:00`;
-const file = (device = phone) => fileSpokenEntries(device.account, inbox);
+const file = (device = phone) => fileSpokenEntries(device.account, inbox, FIRST_CHILD_ID);
 const deliverAgain = (spoken) => inbox.say(spoken.action, spoken);
 
 it('files an entry at the time it was spoken', async () => {
@@ -39,7 +41,7 @@ it('makes one nap of a start and a stop, in whichever order they are listed', as
 
 it('doesn’t stop a timer that began after the words were spoken', async () => {
   inbox.say('stopSleep', { spokenAt: at('13:50') });
-  await logCare(phone.account, { action: 'sleep', at: at('19:30') });
+  await logCare(phone.account, { childId: FIRST_CHILD_ID, action: 'sleep', at: at('19:30') });
 
   await file();
 
@@ -87,7 +89,7 @@ it('doesn’t bring back an undone entry that is delivered again', async () => {
 });
 
 it('doesn’t repeat an undone stop that is delivered again', async () => {
-  await logCare(phone.account, { action: 'sleep', at: at('19:30') });
+  await logCare(phone.account, { childId: FIRST_CHILD_ID, action: 'sleep', at: at('19:30') });
   const spoken = inbox.say('stopSleep', { spokenAt: at('20:00') });
   await undoCare(phone.account, (await file()).logged);
 

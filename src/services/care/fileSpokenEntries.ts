@@ -13,7 +13,11 @@ export interface Filing {
 }
 
 /** Moves this user's spoken entries from the inbox to the log, in the order they were spoken. */
-export async function fileSpokenEntries(account: Account, inbox: VoiceInbox): Promise<Filing> {
+export async function fileSpokenEntries(
+  account: Account,
+  inbox: VoiceInbox,
+  childId: string,
+): Promise<Filing> {
   const filing: Filing = { logged: [], unclear: 0 };
   const own: { name: string; spoken: SpokenEntry }[] = [];
 
@@ -28,7 +32,7 @@ export async function fileSpokenEntries(account: Account, inbox: VoiceInbox): Pr
 
   own.sort((a, b) => millisecondsBetween(b.spoken.spokenAt, a.spoken.spokenAt));
   for (const { name, spoken } of own) {
-    const logged = await fileOnce(account, spoken);
+    const logged = await fileOnce(account, spoken, childId);
     if (logged) filing.logged.push(logged);
     await inbox.remove(name);
   }
@@ -40,15 +44,15 @@ const MARK_FILED = `
   INSERT OR IGNORE INTO filed_spoken_entries
   SELECT ? WHERE NOT EXISTS (SELECT 1 FROM records WHERE id = ?) RETURNING id`;
 
-function fileOnce(account: Account, { id, action, ml, spokenAt }: SpokenEntry) {
+function fileOnce(account: Account, { id, action, ml, spokenAt }: SpokenEntry, childId: string) {
   return account.database.write(async (transaction) => {
     const [isNew] = await transaction.query(MARK_FILED, [id, id]);
     if (!isNew) return null;
 
     // Hours may have passed, and words can't stop a timer that began after them.
-    const timers = (await readRunningTimers(transaction)).filter(
+    const timers = (await readRunningTimers(transaction, childId)).filter(
       ({ data }) => millisecondsBetween(data.start, spokenAt) >= 0,
     );
-    return logCareIn(transaction, account, { id, action, ml, at: spokenAt }, timers);
+    return logCareIn(transaction, account, { id, childId, action, ml, at: spokenAt }, timers);
   });
 }

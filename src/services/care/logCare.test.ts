@@ -1,3 +1,4 @@
+import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 import { aCareEntry } from '@plumlet/core/test/builders';
 
 import { sharedServer } from '../../../server/test/testServer';
@@ -15,8 +16,9 @@ beforeEach(async () => {
 });
 
 const at = (time) => `2026-03-23T${time}:00+01:00`;
-const log = (device, action, time, ml) => logCare(device.account, { action, at: at(time), ml });
-const statusOn = (device) => readCareStatus(device.account.database);
+const log = (device, action, time, ml) =>
+  logCare(device.account, { childId: FIRST_CHILD_ID, action, at: at(time), ml });
+const statusOn = (device) => readCareStatus(device.account.database, FIRST_CHILD_ID);
 const aSleep = (fields) => aCareEntry({ kind: 'sleep', feedType: null, ml: null, ...fields });
 
 async function syncWith(partner) {
@@ -102,8 +104,8 @@ describe('when both parents start a sleep offline', () => {
     await log(partner, 'stopSleep', '23:00');
     await syncWith(partner);
 
-    expect(await readRunningTimers(phone.account.database)).toEqual([]);
-    expect(await readRunningTimers(partner.account.database)).toEqual([]);
+    expect(await readRunningTimers(phone.account.database, FIRST_CHILD_ID)).toEqual([]);
+    expect(await readRunningTimers(partner.account.database, FIRST_CHILD_ID)).toEqual([]);
   });
 
   it('leaves one entry, from the earlier start', async () => {
@@ -184,13 +186,17 @@ describe('the last of each', () => {
   });
 
   it('heads that day’s log', async () => {
-    const entries = await readCareOnDay(phone.account, '2026-11-01');
+    const entries = await readCareOnDay(phone.account, FIRST_CHILD_ID, '2026-11-01');
 
     expect(entries.map(({ data }) => data.start)).toEqual([later, earlier]);
   });
 
   it('remembers the last bottle’s amount past other feeds', async () => {
-    await logCare(phone.account, { action: 'solids', at: '2026-11-01T08:00:00-05:00' });
+    await logCare(phone.account, {
+      childId: FIRST_CHILD_ID,
+      action: 'solids',
+      at: '2026-11-01T08:00:00-05:00',
+    });
 
     expect((await statusOn(phone)).lastBottleMl).toBe(60);
   });

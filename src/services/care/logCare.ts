@@ -19,7 +19,7 @@ export interface LoggedCare {
 /** Does what a tap asks. Null when that was to stop a timer which has stopped already. */
 export function logCare(account: Account, request: CareRequest): Promise<LoggedCare | null> {
   return account.database.write(async (transaction) => {
-    const timers = await readRunningTimers(transaction);
+    const timers = await readRunningTimers(transaction, request.childId);
     return logCareIn(transaction, account, { ...request, id: account.newId() }, timers);
   });
 }

@@ -24,7 +24,7 @@ export function writesToStop(timers: Timer[], at: Instant) {
 /** A Stop ends only the timers that its phone knows of. This ends the rest, once they meet. */
 export async function endMissedTimers(transaction: Transaction, records: RecordStore) {
   for (const running of await readRunningTimers(transaction)) {
-    const nearby = await readEntriesAround(transaction, running.data.start);
+    const nearby = await readEntriesAround(transaction, running);
     const stopped = nearby.find(({ data }) => isEndedBy(running.data, data));
     if (!stopped?.data.end) continue;
     for (const write of writesToStop([running, stopped], stopped.data.end)) {
@@ -33,11 +33,14 @@ export async function endMissedTimers(transaction: Transaction, records: RecordS
   }
 }
 
-const readEntriesAround = (database: Queryable, start: Instant) =>
+const readEntriesAround = (database: Queryable, { childId, data: { start } }: Timer) =>
   selectRecords<'careEntry'>(
     database,
     `INDEXED BY care_by_instant
-     WHERE kind = 'careEntry' AND data ->> 'kind' IN ('feed', 'sleep', 'nap')
+     WHERE kind = 'careEntry' AND child_id = ? AND data ->> 'kind' IN ('feed', 'sleep', 'nap')
        AND unixepoch(happened_at) BETWEEN ? AND ?`,
-    [-SAME_TIMER_MS, SAME_TIMER_MS].map((offset) => (Date.parse(start) + offset) / 1000),
+    [
+      childId,
+      ...[-SAME_TIMER_MS, SAME_TIMER_MS].map((offset) => (Date.parse(start) + offset) / 1000),
+    ],
   );

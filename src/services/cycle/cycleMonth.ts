@@ -1,7 +1,7 @@
 import { plusDays, plusMonths, type Day } from '@plumlet/core/calendar/days';
 import { cyclesOf, containsDay, overlap, type Cycle } from '@plumlet/core/cycle/cycles';
 import { fertileWindow, type FertileWindow } from '@plumlet/core/cycle/fertileWindow';
-import type { FamilyDates } from '@plumlet/core/family/stage';
+import type { JournalDates } from '@plumlet/core/family/stage';
 import type { CycleDay } from '@plumlet/core/records/personal';
 
 import type { Account } from '../session/account';
@@ -17,7 +17,7 @@ export interface CycleMonth {
 
 export async function readCycleMonth(
   account: Account,
-  { dates, firstDay, today }: { dates: FamilyDates; firstDay: Day; today: Day },
+  { dates, firstDay, today }: { dates: JournalDates[]; firstDay: Day; today: Day },
 ): Promise<CycleMonth> {
   const month = { from: firstDay, to: plusDays(plusMonths(firstDay, 1), -1) };
   const inView = cyclesOf(await readFlowDays(account), dates).filter(

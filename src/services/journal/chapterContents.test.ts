@@ -1,13 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
 import { chapterOfMemory, chaptersOf } from '@plumlet/core/family/chapters';
-import { aBirthStory, aMemory, anyDay, bornOn, SEEDED } from '@plumlet/core/test/builders';
+import { journalOf } from '@plumlet/core/family/journals';
+import {
+  aBirthStory,
+  aMemory,
+  anyDay,
+  bornOn,
+  FIRST_JOURNAL,
+  SEEDED,
+} from '@plumlet/core/test/builders';
 import fc from 'fast-check';
 
 import { sharedServer } from '../../../server/test/testServer';
+import { readJournals } from '../store/journals';
 import { TestPhone } from '../test/TestPhone';
 import { readChapter, readCoverChoices, readShelf } from './chapterContents';
-import { readFamilyProfile } from './familyProfile';
 
 const server = sharedServer();
 const chapters = chaptersOf(bornOn('2026-03-14'));
@@ -19,7 +27,7 @@ beforeEach(async () => {
 });
 
 async function shelved(chapterId, { account } = phone) {
-  const shelf = await readShelf(account.database, (await readFamilyProfile(account)).chapters);
+  const shelf = await readShelf(account.database, journalOf(await readJournals(account.database)));
   return shelf.find(({ chapter }) => chapter.id === chapterId);
 }
 
@@ -49,7 +57,12 @@ describe('with memories of any date, some placed by hand', () => {
       .sort();
 
   async function readInPages(chapter, after?) {
-    const page = await readChapter(phone.account.database, chapters, chapter, { limit: 3, after });
+    const page = await readChapter(
+      phone.account.database,
+      { ...FIRST_JOURNAL, chapters },
+      chapter,
+      { limit: 3, after },
+    );
     return page.length === 0 ? [] : [...page, ...(await readInPages(chapter, page.at(-1)))];
   }
 
@@ -64,7 +77,7 @@ describe('with memories of any date, some placed by hand', () => {
   });
 
   it('the shelf counts each in its chapter', async () => {
-    const shelf = await readShelf(phone.account.database, chapters);
+    const shelf = await readShelf(phone.account.database, { ...FIRST_JOURNAL, chapters });
 
     expect(shelf.map(({ count }) => count)).toEqual(chapters.map((each) => datesIn(each).length));
   });
@@ -129,7 +142,11 @@ describe('a cover', () => {
     const shared = await savePhotos();
     await savePhotos({ private: true });
 
-    const choices = await readCoverChoices(phone.account.database, chapters, monthOne);
+    const choices = await readCoverChoices(
+      phone.account.database,
+      { ...FIRST_JOURNAL, chapters },
+      monthOne,
+    );
 
     expect(choices.map(({ photoId }) => photoId)).toEqual(shared.mediaIds);
   });

@@ -1,41 +1,47 @@
 import type { Chapter } from '@plumlet/core/family/chapters';
+import type { Journal, JournalChapter } from '@plumlet/core/family/journals';
 import { photosOf } from '@plumlet/core/records/memory';
 
 import type { Queryable } from '../store/Database';
 import { OLDEST_FIRST, selectMerged, type ListRange } from '../store/pages';
 import { endOf } from '../store/RecordStore';
-import type { FamilyChapter } from '@plumlet/core/family/familyFacts';
 import { memoryOf, type StoryKind } from './stories';
 
 /** Fills a tall phone even with the shortest cards. */
 export const CHAPTER_PAGE_SIZE = 12;
 
-// These queries follow `chapterOfMemory`: a chapter chosen by hand holds while the family has it.
+// These queries follow `chapterOfMemory`: a chapter chosen by hand holds while the journal has it.
 
 /** A page of a chapter's memories, in the order that they happened. */
 export function readChapter(
   database: Queryable,
-  chapters: Chapter[],
+  { id: journalId, chapters }: Journal,
   chapter: Chapter,
   { limit, after }: ListRange,
 ) {
   const cursor = [after?.happenedAt ?? '', after?.id ?? ''];
   const cursorInChapter = (after?.happenedAt ?? '') < chapter.from ? [chapter.from, ''] : cursor;
   const placedByHand = {
-    from: 'stories WHERE chosen_chapter = ? AND (happened_at, id) > (?, ?)',
-    values: [chapter.id, ...cursor],
+    from: `journal_stories INDEXED BY journal_placed_by_hand
+      WHERE journal_id = ? AND chosen_chapter = ? AND (happened_at, id) > (?, ?)`,
+    values: [journalId, chapter.id, ...cursor],
   };
   const placedByDate = {
-    from: `stories WHERE (happened_at, id) > (?, ?) AND happened_at < ?
+    from: `journal_stories WHERE journal_id = ? AND (happened_at, id) > (?, ?) AND happened_at < ?
       AND (chosen_chapter IS NULL OR chosen_chapter NOT IN (SELECT value FROM json_each(?)))`,
-    values: [...cursorInChapter, endOf(chapter.to), JSON.stringify(chapters.map(({ id }) => id))],
+    values: [
+      journalId,
+      ...cursorInChapter,
+      endOf(chapter.to),
+      JSON.stringify(chapters.map(({ id }) => id)),
+    ],
   };
   return selectMerged<StoryKind>(database, [placedByHand, placedByDate], OLDEST_FIRST, limit);
 }
 
 /** The photos that a chapter's cover can be. Both parents see the cover, so none is private. */
-export async function readCoverChoices(database: Queryable, chapters: Chapter[], chapter: Chapter) {
-  const stories = await readChapter(database, chapters, chapter, { limit: -1 });
+export async function readCoverChoices(database: Queryable, journal: Journal, chapter: Chapter) {
+  const stories = await readChapter(database, journal, chapter, { limit: -1 });
   const shared = stories.filter(({ space }) => space === 'shared').map(memoryOf);
   // Two memories can list one photo.
   const memoriesByPhoto = new Map(
@@ -45,7 +51,7 @@ export async function readCoverChoices(database: Queryable, chapters: Chapter[],
 }
 
 export interface ShelvedChapter {
-  chapter: FamilyChapter;
+  chapter: JournalChapter;
   count: number;
   /** The chosen cover while it is shared, or else the first special photo, or else the first. */
   photoId: string | null;
@@ -55,14 +61,16 @@ export interface ShelvedChapter {
 const SHELF = `
   WITH chapters AS MATERIALIZED (
     SELECT value ->> 0 AS chapter_id, value ->> 1 AS starts_at, value ->> 2 AS ends_at,
-      value ->> 3 AS chosen_cover
+      value ->> 3 AS chosen_cover, ? AS journal
     FROM json_each(?)
   ), placed AS (
     SELECT chapter_id, chosen_cover, happened_at, special, cover_photo_id
-    FROM chapters CROSS JOIN stories ON chosen_chapter = chapter_id
+    FROM chapters CROSS JOIN journal_stories INDEXED BY journal_placed_by_hand
+      ON journal_id = journal AND chosen_chapter = chapter_id
     UNION ALL
     SELECT chapter_id, chosen_cover, happened_at, special, cover_photo_id
-    FROM chapters CROSS JOIN stories ON happened_at BETWEEN starts_at AND ends_at
+    FROM chapters CROSS JOIN journal_stories
+      ON journal_id = journal AND happened_at BETWEEN starts_at AND ends_at
     WHERE chosen_chapter IS NULL OR chosen_chapter NOT IN (SELECT chapter_id FROM chapters)
   )
   SELECT chapter_id AS id, count(*) AS count,
@@ -77,7 +85,7 @@ const SHELF = `
 /** Every chapter with its count and cover. */
 export async function readShelf(
   database: Queryable,
-  chapters: FamilyChapter[],
+  { id: journalId, chapters }: Journal,
 ): Promise<ShelvedChapter[]> {
   const spans = chapters.map(({ id, from, to, coverPhotoId }) => [
     id,
@@ -86,6 +94,7 @@ export async function readShelf(
     coverPhotoId,
   ]);
   const rows = await database.query<{ id: string; count: number; photoId: string | null }>(SHELF, [
+    journalId,
     JSON.stringify(spans),
   ]);
   return chapters.map((chapter) => {

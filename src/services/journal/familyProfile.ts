@@ -1,22 +1,24 @@
-import { FAMILY_KINDS, familyFactsOf, type FamilyFacts } from '@plumlet/core/family/familyFacts';
-import { stageOf, type Stage } from '@plumlet/core/family/stage';
+import { JOURNAL_KINDS, type Journal } from '@plumlet/core/family/journals';
 import type { Settings } from '@plumlet/core/records/personal';
 
 import type { Account } from '../session/account';
 import type { Topic } from '../store/Database';
+import { openJournalId, readJournals } from '../store/journals';
 import { isPlanting, membership, type Membership } from '../store/membership';
 
 /** The few facts that nearly every screen needs. */
-export interface FamilyProfile extends FamilyFacts, Omit<Membership, 'hasJournal'> {
+export interface FamilyProfile extends Omit<Membership, 'hasJournal'> {
   isOwner: boolean;
-  stage: Stage;
+  journals: Journal[];
+  /** The one that was open last. */
+  lastJournalId: string | null;
   settings: Settings;
 }
 
 export const FAMILY_PROFILE_TOPICS: Topic[] = [
   membership.topic,
   isPlanting.topic,
-  ...FAMILY_KINDS,
+  ...JOURNAL_KINDS,
   'settings',
 ];
 
@@ -29,15 +31,13 @@ export async function readFamilyProfile(account: Account): Promise<FamilyProfile
   const { user, parting } = member;
   const isBare = member.family?.ownerId === user.id && (await isPlanting.read(database));
   const family = isBare ? null : member.family;
-  const familyRecords = await Promise.all(FAMILY_KINDS.map((kind) => records.latest(kind)));
-  const facts = familyFactsOf(familyRecords.flat());
   return {
-    ...facts,
     user,
     family,
     parting,
     isOwner: family?.ownerId === user.id,
-    stage: stageOf(facts.dates),
+    journals: await readJournals(database),
+    lastJournalId: await openJournalId.read(database),
     settings: (await records.get('settings', 'settings'))?.data ?? {},
   };
 }

@@ -12,10 +12,16 @@ export const SEARCH_PAGE_SIZE = 20;
 export interface SearchFilters {
   type: MemoryType | null;
   authorId: string | null;
+  journalId: string | null;
   specialOnly: boolean;
 }
 
-export const NO_FILTERS: SearchFilters = { type: null, authorId: null, specialOnly: false };
+export const NO_FILTERS: SearchFilters = {
+  type: null,
+  authorId: null,
+  journalId: null,
+  specialOnly: false,
+};
 
 export interface Passage {
   text: string;
@@ -29,10 +35,10 @@ export const passagesOf = (memory: Memory): Passage[] => [
   ...photosOf(memory).map(({ id, caption = '' }) => ({ text: caption, photoId: id })),
 ];
 
-/** A page of the memories that hold every term, newest first. Terms come from `termsOf`. */
+/** A page of the memories that hold every term, from all journals, newest first. Terms come from `termsOf`. */
 export async function searchStories(
   database: Database,
-  { terms, type, authorId, specialOnly }: SearchFilters & { terms: string[] },
+  { terms, type, authorId, journalId, specialOnly }: SearchFilters & { terms: string[] },
   { limit, after }: ListRange,
 ) {
   const unfoldedIds = terms.length > 0 ? await foldOrMatch(database, terms) : [];
@@ -40,6 +46,7 @@ export async function searchStories(
   const matching = {
     from: `stories WHERE (happened_at, id) < (?, ?)
       AND type = coalesce(?, type) AND author_id IS coalesce(?, author_id) AND special >= ?
+      AND (? IS NULL OR EXISTS (SELECT 1 FROM journal_stories WHERE id = stories.id AND journal_id = ?))
       AND (true ${'AND instr(search_text, ?) '.repeat(terms.length)}
         OR id IN (SELECT value FROM json_each(?)))`,
     values: [
@@ -48,6 +55,8 @@ export async function searchStories(
       type,
       authorId,
       Number(specialOnly),
+      journalId,
+      journalId,
       ...terms,
       JSON.stringify(unfoldedIds),
     ],

@@ -1,8 +1,8 @@
 import { testServer } from '../../../server/test/testServer';
 import { createInvite } from '../family/invites';
+import { losingReplies, offline, online, onlyFor, TestPhone } from '../test/TestPhone';
 import { readFamilyProfile } from './familyProfile';
 import { startGarden } from './startGarden';
-import { losingReplies, offline, online, onlyFor, TestPhone } from '../test/TestPhone';
 
 const server = testServer();
 
@@ -26,7 +26,7 @@ it('keeps nothing of a try that failed', async () => {
 
   await startGarden(phone.account, PREGNANT);
 
-  expect(await readFamilyProfile(phone.account)).toMatchObject({ stage: 'pregnant', babyName: '' });
+  expect(await phone.journal()).toMatchObject({ stage: 'pregnant', babyName: '' });
 });
 
 it('stays at Stage setup when a later sync brings the family of a try that failed', async () => {
@@ -43,7 +43,7 @@ it('leaves the inviter’s garden alone after a join whose reply was lost', asyn
 
   await startGarden(phone.account, BORN);
 
-  expect(await readFamilyProfile(phone.account)).toMatchObject({
+  expect(await phone.journal()).toMatchObject({
     stage: 'pregnant',
     babyName: 'Juno',
   });

@@ -1,12 +1,11 @@
 import type { Day } from '@plumlet/core/calendar/days';
 import type { Stage } from '@plumlet/core/family/stage';
-import { cycleDayId } from '@plumlet/core/records/ids';
+import { cycleDayId, FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
 import type { Account } from '../session/account';
 import type { Transaction } from '../store/Database';
 import { isPlanting, membership } from '../store/membership';
 import { readRecord, type Write } from '../store/RecordStore';
-import { childWrite } from './child';
 
 export interface GardenStart {
   stage: Stage;
@@ -40,7 +39,8 @@ async function firstWrites(transaction: Transaction, { stage, date, babyName }: 
 
   const writes: Write[] = [];
   const child = { name: babyName.trim(), birthDate: stage === 'baby' ? date : null };
-  if (child.name || child.birthDate) writes.push(childWrite(child));
+  if (child.name || child.birthDate)
+    writes.push({ kind: 'child', id: FIRST_CHILD_ID, data: child });
   if (date && stage === 'pregnant')
     writes.push({ kind: 'pregnancy', id: family.id, data: { dueDate: date, endedOn: null } });
   if (date && stage === 'trying') writes.push(await periodStart(transaction, date));

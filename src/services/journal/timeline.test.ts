@@ -1,5 +1,11 @@
 import { cycleDayId } from '@plumlet/core/records/ids';
-import { aBirthStory, aCareEntry, aCycleDay, aMemory } from '@plumlet/core/test/builders';
+import {
+  aBirthStory,
+  aCareEntry,
+  aCycleDay,
+  aMemory,
+  FIRST_JOURNAL,
+} from '@plumlet/core/test/builders';
 
 import { sharedServer } from '../../../server/test/testServer';
 import { TestPhone } from '../test/TestPhone';
@@ -12,7 +18,8 @@ beforeEach(async () => {
   phone = await new TestPhone(server.url).startGarden();
 });
 
-const read = (page = {}) => readTimeline(phone.account.database, { limit: 50, ...page });
+const read = (page = {}) =>
+  readTimeline(phone.account.database, FIRST_JOURNAL, { limit: 50, ...page });
 const idsIn = async (page) => (await read(page)).map(({ id }) => id);
 const memoryAt = (occurredAt) => phone.save('memory', aMemory({ occurredAt }));
 
@@ -63,7 +70,7 @@ it('reads on towards today from the first minute after a chosen day', async () =
     await memoryAt('2026-05-01T08:00:00Z'),
   ];
 
-  const page = await readTimelineOnwards(phone.account.database, {
+  const page = await readTimelineOnwards(phone.account.database, FIRST_JOURNAL, {
     limit: 50,
     lastDay: '2026-04-13',
   });
@@ -81,5 +88,5 @@ it('keeps to the chosen types', async () => {
 it('knows which types the journal holds', async () => {
   await phone.save('memory', aMemory({ type: 'letter' }));
 
-  expect(await readTypesInUse(phone.account.database)).toEqual(['letter']);
+  expect(await readTypesInUse(phone.account.database, FIRST_JOURNAL)).toEqual(['letter']);
 });

@@ -1,10 +1,17 @@
 import type { Day } from '@plumlet/core/calendar/days';
 import { LATEST_DAY } from '@plumlet/core/family/chapters';
+import type { Journal } from '@plumlet/core/family/journals';
 import { CARE_KINDS } from '@plumlet/core/records/logs';
 import { MEMORY_TYPES } from '@plumlet/core/records/memory';
 
 import type { Queryable } from '../store/Database';
-import { NEWEST_FIRST, OLDEST_FIRST, selectMerged, type ListRange } from '../store/pages';
+import {
+  NEWEST_FIRST,
+  OLDEST_FIRST,
+  selectMerged,
+  type IndexRange,
+  type ListRange,
+} from '../store/pages';
 import { endOf } from '../store/RecordStore';
 import type { StoredRecord } from '../store/storedRecord';
 
@@ -44,26 +51,43 @@ interface TimelinePage extends ListRange {
 }
 
 /** A page of memories and entries, newest first. */
-export const readTimeline = (database: Queryable, page: TimelinePage) =>
-  selectMerged<TimelineKind>(database, rangesOf(page, '<'), NEWEST_FIRST, page.limit);
+export const readTimeline = (database: Queryable, journal: Journal, page: TimelinePage) =>
+  selectMerged<TimelineKind>(database, rangesOf(journal, page, '<'), NEWEST_FIRST, page.limit);
 
 /** A page of what came after `lastDay`, oldest first. */
-export const readTimelineOnwards = (database: Queryable, page: TimelinePage) =>
-  selectMerged<TimelineKind>(database, rangesOf(page, '>'), OLDEST_FIRST, page.limit);
+export const readTimelineOnwards = (database: Queryable, journal: Journal, page: TimelinePage) =>
+  selectMerged<TimelineKind>(database, rangesOf(journal, page, '>'), OLDEST_FIRST, page.limit);
 
-function rangesOf(page: TimelinePage, side: '<' | '>') {
+/** A journal's rows of one type. A memory is the journal's, and a log's entry is one child's. */
+export function rowsOfType({ id, children }: Journal, type: EntryType): IndexRange[] {
+  return MEMORY_TYPES.some((memoryType) => memoryType === type)
+    ? [{ from: 'journal_stories WHERE journal_id = ? AND type = ?', values: [id, type] }]
+    : children.map((child) => ({
+        from: 'records WHERE child_id = ? AND entry_type = ?',
+        values: [child.id, type],
+      }));
+}
+
+function rangesOf(journal: Journal, page: TimelinePage, side: '<' | '>') {
   const { after, types = EVERY_TYPE, lastDay = LATEST_DAY } = page;
-  return types.map((type) => ({
-    from: `records WHERE entry_type = ? AND (happened_at, id) ${side} (?, ?)`,
-    values: [type, after?.happenedAt ?? endOf(lastDay), after?.id ?? ''],
-  }));
+  return types
+    .flatMap((type) => rowsOfType(journal, type))
+    .map(({ from, values }) => ({
+      from: `${from} AND (happened_at, id) ${side} (?, ?)`,
+      values: [...values, after?.happenedAt ?? endOf(lastDay), after?.id ?? ''],
+    }));
 }
 
 /** The types that this journal has at least one of. */
-export async function readTypesInUse(database: Queryable): Promise<EntryType[]> {
-  const rows = await database.query<{ value: EntryType }>(
-    `SELECT value FROM json_each(?) WHERE EXISTS (SELECT 1 FROM records WHERE entry_type = value)`,
-    [JSON.stringify(EVERY_TYPE)],
+export async function readTypesInUse(database: Queryable, journal: Journal): Promise<EntryType[]> {
+  const ranges = EVERY_TYPE.flatMap((type) =>
+    rowsOfType(journal, type).map((rows) => ({ type, ...rows })),
   );
-  return rows.map(({ value }) => value);
+  const found = await database.query<{ type: EntryType }>(
+    ranges
+      .map(({ from }) => `SELECT ? AS type WHERE EXISTS (SELECT 1 FROM ${from})`)
+      .join(' UNION ALL '),
+    ranges.flatMap(({ type, values }) => [type, ...values]),
+  );
+  return [...new Set(found.map(({ type }) => type))];
 }

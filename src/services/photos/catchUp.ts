@@ -33,6 +33,7 @@ export const NO_PROGRESS: CatchUpProgress = {
 
 interface CatchUp {
   memories: PlannedMemory[];
+  childIds?: string[];
   isPrivate: boolean;
   signal: AbortSignal;
   onProgress: (progress: CatchUpProgress) => void;
@@ -45,7 +46,7 @@ interface CatchUp {
 export async function catchUp(
   account: Account,
   source: PhotoSource,
-  { memories, isPrivate, signal, onProgress }: CatchUp,
+  { memories, childIds, isPrivate, signal, onProgress }: CatchUp,
 ) {
   const progress = { ...NO_PROGRESS };
 
@@ -71,6 +72,7 @@ export async function catchUp(
         photos,
         mediaIds: photos.map(({ id }) => id),
         occurredAt: memory.occurredAt,
+        childIds,
         chapterId: null,
         private: isPrivate,
         special: false,

@@ -1,26 +1,58 @@
-import { dayOf } from '@plumlet/core/calendar/days';
-import type { BirthStory } from '@plumlet/core/records/family';
-import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
+import { dayOf, instantAt, now, today } from '@plumlet/core/calendar/days';
+import { storiesOf } from '@plumlet/core/family/children';
+import { childOf, journalOf, type Journal } from '@plumlet/core/family/journals';
+import {
+  birthStoryAsMemory,
+  UNKNOWN_BIRTH_TIME,
+  type BirthStory,
+} from '@plumlet/core/records/family';
 
-import { childWrite } from '../journal/child';
 import { Problem } from '../problemText';
 import type { Account } from '../session/account';
 import type { Transaction } from '../store/Database';
+import { readJournals } from '../store/journals';
+import type { Write } from '../store/RecordStore';
 import { followBirthDate } from '../upkeep/followBirthDate';
-import { readRecord } from '../store/RecordStore';
+
+/** What the birth form edits. `bornAt` is empty until a parent chooses a day or a time. */
+export type NamedBirthStory = BirthStory & { name: string };
 
 /** The story's day becomes the birth date if the parent changed it, or if there is none yet. */
 export async function saveBirthStory(
   { records }: Account,
   transaction: Transaction,
-  { base, data }: { base: Partial<BirthStory>; data: BirthStory },
+  edit: { id: string; base: Partial<NamedBirthStory>; data: NamedBirthStory },
 ) {
-  await records.saveIn(transaction, { kind: 'birthStory', id: 'birthStory', base, data });
+  const { name: shownName, ...base } = edit.base;
+  const { name, ...data } = edit.data;
+  const journals = await readJournals(transaction);
+  const child = childOf(journals, data.childId);
+  const journal = journalOf(journals, data.childId);
 
-  const child = await readRecord(transaction, 'child', FIRST_CHILD_ID);
+  // What nobody chose is in the base too, so that it can't replace what the other parent did choose.
+  const unchosen = instantAt(
+    child.birthDate ?? journal.dates.birthDate ?? today(),
+    UNKNOWN_BIRTH_TIME,
+  );
+  base.bornAt ||= unchosen;
+  data.bornAt ||= unchosen;
+  await records.saveIn(transaction, { kind: 'birthStory', id: edit.id, base, data });
+
+  if (name !== shownName) {
+    await records.saveIn(transaction, {
+      kind: 'child',
+      id: child.id,
+      base: { name: shownName },
+      data: { name },
+    });
+  }
   const birthDate = dayOf(data.bornAt);
-  if (!child?.data.birthDate || birthDate !== dayOf(base.bornAt ?? '')) {
-    await records.saveIn(transaction, childWrite({ birthDate }));
+  for (const twin of journal.children) {
+    const isNewlyBorn = !twin.birthDate && (twin === child || !twin.restingSince);
+    const isCorrected = twin === child && birthDate !== dayOf(base.bornAt);
+    if (isNewlyBorn || isCorrected) {
+      await records.saveIn(transaction, { kind: 'child', id: twin.id, data: { birthDate } });
+    }
   }
   await followBirthDate(transaction, records);
 }
@@ -29,11 +61,30 @@ export const holdsWordsOrPhotos = ({ text, mediaIds }: BirthStory) =>
   text.trim() !== '' || mediaIds.length > 0;
 
 /** For a story that was begun by mistake. Words and photos are both parents', and never go this way. */
-export async function deleteEmptyBirthStory({ records }: Account) {
-  const story = await records.get('birthStory', 'birthStory');
+export async function deleteEmptyBirthStory({ records }: Account, id: string) {
+  const story = await records.get('birthStory', id);
   if (!story) return;
   if (holdsWordsOrPhotos(story.data)) {
     throw new Problem('The story has words or photos in it now, so we kept it.');
   }
   await records.save({ ...story, base: story.data, data: null });
+}
+
+/** For a birth that was saved by mistake. A story's words and photos stay, as a memory. */
+export async function takeBackBirth({ records, newId }: Account, { children }: Journal) {
+  const allStories = await records.latest('birthStory');
+  const stories = children.flatMap((child) => storiesOf(child, allStories));
+  const memories = stories
+    .filter(({ data }) => holdsWordsOrPhotos(data))
+    .map(({ data }) => ({
+      ...birthStoryAsMemory(data),
+      title: 'Waiting to meet you',
+      chapterId: null,
+      occurredAt: now(),
+    }));
+  await records.save(
+    ...memories.map((data): Write => ({ kind: 'memory', id: newId(), data })),
+    ...stories.map((story) => ({ ...story, base: story.data, data: null })),
+    ...children.map(({ id }): Write => ({ kind: 'child', id, data: { birthDate: null } })),
+  );
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { aBirthStory } from '@plumlet/core/test/builders';
+import { today } from '@plumlet/core/calendar/days';
+import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
+import { aBirthStory, FIRST_JOURNAL } from '@plumlet/core/test/builders';
 
 import { sharedServer } from '../../../server/test/testServer';
-import { readFamilyProfile } from '../journal/familyProfile';
 import { TestPhone } from '../test/TestPhone';
-import { deleteEmptyBirthStory, saveBirthStory } from './birthStory';
+import { deleteEmptyBirthStory, saveBirthStory, takeBackBirth } from './birthStory';
 import {
   correctNameAndDates,
   endPregnancy,
@@ -15,24 +16,27 @@ import {
 } from './stages';
 
 const server = sharedServer();
-const opened = { babyName: '', dueDate: '2026-03-20', birthDate: null };
+const DUE_DATE = '2026-03-20';
 let phone;
 
-const profile = () => readFamilyProfile(phone.account);
-const dates = async () => (await profile()).dates;
+const dates = async () => (await phone.journal()).dates;
+const formWith = ({ name = '', birthDate = null, dueDate = DUE_DATE }) => ({
+  children: [{ id: FIRST_CHILD_ID, name, birthDate }],
+  dueDate,
+});
 const correct = async (fields) =>
-  correctNameAndDates(phone.account, await dates(), opened, { ...opened, ...fields });
+  correctNameAndDates(phone.account, await phone.journal(), formWith({}), formWith(fields));
 const beginStory = (data) =>
   phone.account.database.write((transaction) =>
-    saveBirthStory(phone.account, transaction, { base: {}, data }),
+    saveBirthStory(phone.account, transaction, { id: 'birthStory', base: {}, data }),
   );
 
 beforeEach(async () => {
-  phone = await new TestPhone(server.url).startGarden({ stage: 'pregnant', date: opened.dueDate });
+  phone = await new TestPhone(server.url).startGarden({ stage: 'pregnant', date: DUE_DATE });
 });
 
 it('ends a pregnancy that both parents had entered', async () => {
-  await startPregnancy(phone.account, '2026-03-21');
+  await startPregnancy(phone.account, FIRST_JOURNAL, '2026-03-21');
 
   await endPregnancy(phone.account, await dates(), '2025-09-01');
 
@@ -41,11 +45,11 @@ it('ends a pregnancy that both parents had entered', async () => {
 
 it('keeps an ended pregnancy when a later one is removed as a mistake', async () => {
   await endPregnancy(phone.account, await dates(), '2025-09-01');
-  await startPregnancy(phone.account, '2026-10-01');
+  await startPregnancy(phone.account, FIRST_JOURNAL, '2026-10-01');
 
   await removePregnancy(phone.account, await dates());
 
-  expect((await dates()).pregnancies).toMatchObject([{ dueDate: opened.dueDate }]);
+  expect((await dates()).pregnancies).toMatchObject([{ dueDate: DUE_DATE }]);
 });
 
 it('starts no pregnancy from a due date corrected after a loss', async () => {
@@ -53,14 +57,14 @@ it('starts no pregnancy from a due date corrected after a loss', async () => {
 
   await correct({ dueDate: '2026-03-25' });
 
-  expect((await profile()).stage).toBe('trying');
+  expect((await phone.journal()).stage).toBe('trying');
 });
 
 it('saves no birth date when the story can’t be saved', async () => {
   const saving = beginStory(aBirthStory({ weightG: 5 }));
 
   await expect(saving).rejects.toThrow('0.3 to 30 kg');
-  expect((await profile()).stage).toBe('pregnant');
+  expect((await phone.journal()).stage).toBe('pregnant');
 });
 
 it('moves the birth story with a corrected birth date, at the same time of day', async () => {
@@ -77,9 +81,9 @@ it('moves the birth story with a corrected birth date, at the same time of day',
 it('leaves the other parent’s due date standing when only the name was changed', async () => {
   await correct({ dueDate: '2026-03-25' });
 
-  await correct({ babyName: ' Bean ' });
+  await correct({ name: ' Bean ' });
 
-  expect(await profile()).toMatchObject({
+  expect(await phone.journal()).toMatchObject({
     babyName: 'Bean',
     dates: { pregnancies: [{ dueDate: '2026-03-25' }] },
   });
@@ -88,25 +92,27 @@ it('leaves the other parent’s due date standing when only the name was changed
 describe('trying again after losing a baby who had a name', () => {
   let undo;
   beforeEach(async () => {
-    await correct({ babyName: 'Bean' });
+    await correct({ name: 'Bean' });
     await endPregnancy(phone.account, await dates(), '2025-09-01');
-    undo = await tryAgain(phone.account, (await dates()).pregnancies[0], 'Bean');
+    undo = await tryAgain(phone.account, await phone.journal(), (await dates()).pregnancies[0]);
   });
 
   it('doesn’t pass the name on', async () => {
-    expect((await profile()).babyName).toBe('');
+    expect((await phone.journal()).babyName).toBe('');
   });
 
   it('keeps the name in that pregnancy’s chapter', async () => {
-    await startPregnancy(phone.account, '2026-10-01', { shown: '', typed: 'Pip' });
+    await startPregnancy(phone.account, FIRST_JOURNAL, '2026-10-01', { shown: '', typed: 'Pip' });
 
-    expect((await profile()).chapters.map(({ title }) => title)).toContain('Bean, held close');
+    expect((await phone.journal()).chapters.map(({ title }) => title)).toContain(
+      'Bean, held close',
+    );
   });
 
   it('gives the name back with Undo', async () => {
     await undo();
 
-    expect((await profile()).babyName).toBe('Bean');
+    expect((await phone.journal()).babyName).toBe('Bean');
   });
 });
 
@@ -117,7 +123,7 @@ describe('deleting the birth story', () => {
   it('removes one that has no words or photos', async () => {
     await saveStory(phone);
 
-    await deleteEmptyBirthStory(phone.account);
+    await deleteEmptyBirthStory(phone.account, 'birthStory');
 
     expect(await phone.all('birthStory')).toEqual([]);
   });
@@ -128,7 +134,9 @@ describe('deleting the birth story', () => {
   ])('is refused when it has %s', async (_name, fields) => {
     await saveStory(phone, fields);
 
-    await expect(deleteEmptyBirthStory(phone.account)).rejects.toThrow('so we kept it');
+    await expect(deleteEmptyBirthStory(phone.account, 'birthStory')).rejects.toThrow(
+      'so we kept it',
+    );
   });
 
   it('loses no words that hadn’t reached this phone yet', async () => {
@@ -137,10 +145,24 @@ describe('deleting the birth story', () => {
     await saveStory(partner, { text: 'At dawn' });
     await partner.sync();
 
-    await deleteEmptyBirthStory(phone.account);
+    await deleteEmptyBirthStory(phone.account, 'birthStory');
     await phone.sync();
     await partner.sync();
 
     expect(await partner.all('memory')).toMatchObject([{ text: 'At dawn' }]);
   });
+});
+
+it('dates a story by the day it is saved, when nobody chose a day', async () => {
+  await beginStory(aBirthStory({ bornAt: '', isTimeUnknown: true }));
+
+  expect((await dates()).birthDate).toBe(today());
+});
+
+it('keeps a story’s words as a memory when the birth is taken back', async () => {
+  await beginStory(aBirthStory({ text: 'It began in the queue.' }));
+
+  await takeBackBirth(phone.account, await phone.journal());
+
+  expect(await phone.all('memory')).toMatchObject([{ text: 'It began in the queue.' }]);
 });

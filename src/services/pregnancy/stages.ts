@@ -1,20 +1,20 @@
 import type { Day } from '@plumlet/core/calendar/days';
+import { namesOf, type FamilyChild } from '@plumlet/core/family/children';
+import type { Journal } from '@plumlet/core/family/journals';
 import {
   currentPregnancy,
-  stageOf,
   type DatedPregnancy,
-  type FamilyDates,
+  type JournalDates,
 } from '@plumlet/core/family/stage';
-import { changesBetween } from '@plumlet/core/merge/fields';
-import type { Pregnancy } from '@plumlet/core/records/family';
+import { TEXT_LIMITS } from '@plumlet/core/records/fields';
+import type { Kind } from '@plumlet/core/records/kinds';
 
-import { childWrite } from '../journal/child';
 import type { Account } from '../session/account';
-import { followBirthDate } from '../upkeep/followBirthDate';
 import type { Write } from '../store/RecordStore';
+import { followBirthDate } from '../upkeep/followBirthDate';
 
 /** Both parents may have entered the same pregnancy before their phones synced. */
-const withoutOpenPregnancies = ({ pregnancies }: FamilyDates): Write[] =>
+const withoutOpenPregnancies = ({ pregnancies }: JournalDates): Write[] =>
   pregnancies
     .filter(({ endedOn }) => !endedOn)
     .map(({ id }) => ({ kind: 'pregnancy', id, data: null }));
@@ -25,20 +25,27 @@ export interface NameEdit {
   typed: string;
 }
 
-const nameWrites = ({ shown, typed }: NameEdit): Write<'child'>[] =>
-  typed.trim() === shown ? [] : [{ ...childWrite({ name: typed.trim() }), base: { name: shown } }];
+const nameWrites = (id: string, { shown, typed }: NameEdit): Write<'child'>[] =>
+  typed.trim() === shown
+    ? []
+    : [{ kind: 'child', id, base: { name: shown }, data: { name: typed.trim() } }];
 
-export const startPregnancy = ({ records, newId }: Account, dueDate: Day, name?: NameEdit) =>
+export const startPregnancy = (
+  { records, newId }: Account,
+  journal: Journal,
+  dueDate: Day,
+  name?: NameEdit,
+) =>
   records.save(
-    { kind: 'pregnancy', id: newId(), data: { dueDate, endedOn: null } },
-    ...(name ? nameWrites(name) : []),
+    { kind: 'pregnancy', id: newId(), data: { journalId: journal.id, dueDate, endedOn: null } },
+    ...(name ? nameWrites(journal.children[0].id, name) : []),
   );
 
 /** For one that was entered by mistake. It leaves no chapter behind. */
-export const removePregnancy = ({ records }: Account, dates: FamilyDates) =>
+export const removePregnancy = ({ records }: Account, dates: JournalDates) =>
   records.save(...withoutOpenPregnancies(dates));
 
-export async function endPregnancy({ records }: Account, dates: FamilyDates, endedOn: Day) {
+export async function endPregnancy({ records }: Account, dates: JournalDates, endedOn: Day) {
   const pregnancy = currentPregnancy(dates);
   if (!pregnancy) return;
   const { id, dueDate } = pregnancy;
@@ -49,47 +56,63 @@ export async function endPregnancy({ records }: Account, dates: FamilyDates, end
 export const undoPregnancyEnd = ({ records }: Account, id: string) =>
   records.update('pregnancy', id, { endedOn: null, tryingAgain: false });
 
-/** The name stays with the pregnancy that ended, and isn't passed on. Returns the way to undo it. */
+/** Names, and any twin, stay with the pregnancy that ended. Returns the way to undo it. */
 export async function tryAgain(
-  { database, records }: Account,
-  { id }: DatedPregnancy,
-  babyName: string,
+  { records }: Account,
+  { children }: Journal,
+  { id, dueDate }: DatedPregnancy,
 ) {
-  const save = (data: Partial<Pregnancy>, name: string) =>
-    database.write(async (transaction) => {
-      await records.saveIn(transaction, { kind: 'pregnancy', id, data });
-      await records.saveIn(transaction, childWrite({ name }));
-    });
-  await save({ tryingAgain: true, name: babyName }, '');
-  return () => save({ tryingAgain: false, name: undefined }, babyName);
+  const [first, ...twins] = children;
+  const moveTwinsTo = (movedTo: string | null) =>
+    twins.map((twin): Write => ({ kind: 'child', id: twin.id, data: { movedTo } }));
+
+  await records.save(
+    {
+      kind: 'pregnancy',
+      id,
+      data: { dueDate, tryingAgain: true, name: namesOf(children).slice(0, TEXT_LIMITS.name) },
+    },
+    { kind: 'child', id: first.id, data: { name: '', restingSince: null } },
+    ...moveTwinsTo(first.id),
+  );
+  return () =>
+    records.save(
+      { kind: 'pregnancy', id, data: { dueDate, tryingAgain: false, name: undefined } },
+      { kind: 'child', id: first.id, data: { name: first.name, restingSince: first.restingSince } },
+      ...moveTwinsTo(null),
+    );
 }
 
 export interface NameAndDates {
-  babyName: string;
+  children: Pick<FamilyChild, 'id' | 'name' | 'birthDate'>[];
   dueDate: Day | null;
-  birthDate: Day | null;
 }
+
+export const nameAndDatesOf = ({ children, dates }: Journal): NameAndDates => ({
+  children: children.map(({ id, name, birthDate }) => ({ id, name, birthDate })),
+  dueDate: currentPregnancy(dates)?.dueDate ?? null,
+});
 
 /** Writes only what differs from `before`, so that the other parent's corrections stand. */
 export function correctNameAndDates(
   { database, records, newId }: Account,
-  dates: FamilyDates,
+  journal: Journal,
   before: NameAndDates,
   after: NameAndDates,
 ) {
-  const { dueDate, birthDate } = changesBetween(before, after);
+  const writes: Write[] = [];
+  for (const { id, name, birthDate } of after.children) {
+    const shown = before.children.find((child) => child.id === id);
+    writes.push(...nameWrites(id, { shown: shown?.name ?? '', typed: name }));
+    if (birthDate !== shown?.birthDate) writes.push({ kind: 'child', id, data: { birthDate } });
+  }
+  // The other parent may have ended the pregnancy while the form was open.
+  if (after.dueDate && after.dueDate !== before.dueDate && journal.stage !== 'trying') {
+    const id = currentPregnancy(journal.dates)?.id ?? newId();
+    writes.push({ kind: 'pregnancy', id, data: { journalId: journal.id, dueDate: after.dueDate } });
+  }
   return database.write(async (transaction) => {
-    for (const write of nameWrites({ shown: before.babyName, typed: after.babyName })) {
-      await records.saveIn(transaction, write);
-    }
-    // The other parent may have ended the pregnancy while the form was open.
-    if (dueDate && stageOf(dates) !== 'trying') {
-      const id = currentPregnancy(dates)?.id ?? newId();
-      await records.saveIn(transaction, { kind: 'pregnancy', id, data: { dueDate } });
-    }
-    if (birthDate) {
-      await records.saveIn(transaction, childWrite({ birthDate }));
-      await followBirthDate(transaction, records);
-    }
+    for (const write of writes) await records.saveIn<Kind>(transaction, write);
+    await followBirthDate(transaction, records);
   });
 }

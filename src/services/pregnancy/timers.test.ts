@@ -1,4 +1,5 @@
 import { plusDays, today, toInstant } from '@plumlet/core/calendar/days';
+import { FIRST_JOURNAL } from '@plumlet/core/test/builders';
 
 import { sharedServer } from '../../../server/test/testServer';
 import { TestPhone } from '../test/TestPhone';
@@ -23,7 +24,7 @@ beforeEach(async () => {
 
 describe('a kick session', () => {
   it('counts every one of a burst of taps', async () => {
-    await startKickSession(phone.account);
+    await startKickSession(phone.account, FIRST_JOURNAL);
 
     await Promise.all(Array.from({ length: 12 }, () => countKick(phone.account, 1)));
 
@@ -44,14 +45,14 @@ describe('a kick session', () => {
   it('starts afresh when the last was left unfinished months ago', async () => {
     await phone.save('kickSession', { start: secondsAgo(200 * 86_400), end: null, kicks: 4 });
 
-    await startKickSession(phone.account);
+    await startKickSession(phone.account, FIRST_JOURNAL);
     await countKick(phone.account, 1);
 
     expect(await phone.all('kickSession')).toMatchObject([{ kicks: 1 }, { kicks: 4 }]);
   });
 
   it('takes no tap after it has stopped', async () => {
-    await startKickSession(phone.account);
+    await startKickSession(phone.account, FIRST_JOURNAL);
     await stopKickSession(phone.account);
 
     await countKick(phone.account, 1);
@@ -62,19 +63,22 @@ describe('a kick session', () => {
 
 describe('a contraction', () => {
   it('starts once on a double tap', async () => {
-    await Promise.all([startContraction(phone.account), startContraction(phone.account)]);
+    await Promise.all([
+      startContraction(phone.account, FIRST_JOURNAL),
+      startContraction(phone.account, FIRST_JOURNAL),
+    ]);
 
     expect(await phone.all('contraction')).toHaveLength(1);
   });
 
   it('that both parents started offline ends on both phones with one Stop', async () => {
     const partner = await phone.addPartner();
-    await startContraction(phone.account);
-    await startContraction(partner.account);
+    await startContraction(phone.account, FIRST_JOURNAL);
+    await startContraction(partner.account, FIRST_JOURNAL);
     await phone.sync();
     await partner.sync();
 
-    await stopContraction(partner.account);
+    await stopContraction(partner.account, FIRST_JOURNAL);
     await partner.sync();
     await phone.sync();
 
@@ -87,7 +91,7 @@ describe('a contraction', () => {
     const start = secondsAgo(-90);
     await phone.save('contraction', { start, end: null });
 
-    await stopContraction(phone.account);
+    await stopContraction(phone.account, FIRST_JOURNAL);
 
     expect(await phone.all('contraction')).toEqual([{ start, end: start }]);
   });

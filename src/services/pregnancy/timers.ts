@@ -1,4 +1,5 @@
 import { notBefore, now, today } from '@plumlet/core/calendar/days';
+import type { Journal } from '@plumlet/core/family/journals';
 import { openContraction, timeContractions } from '@plumlet/core/pregnancy/contractions';
 import { firstDayOfRunningTimers } from '@plumlet/core/pregnancy/timers';
 import { RANGES } from '@plumlet/core/records/fields';
@@ -25,10 +26,10 @@ export async function readRunningKickSession(database: Queryable, userId: string
   return session ?? null;
 }
 
-export function startKickSession({ database, records, userId, newId }: Account) {
+export function startKickSession({ database, records, userId, newId }: Account, journal: Journal) {
   return database.write(async (transaction) => {
     if (await readRunningKickSession(transaction, userId)) return;
-    const data = { start: now(), end: null, kicks: 0 };
+    const data = { childId: journal.children[0].id, start: now(), end: null, kicks: 0 };
     await records.saveIn(transaction, { kind: 'kickSession', id: newId(), data });
   });
 }
@@ -53,22 +54,26 @@ function changeRunningKickSession(
   });
 }
 
-export const readRecentContractions = async (database: Queryable) =>
-  timeContractions(await readLogPage(database, 'contraction'));
+export const readRecentContractions = async (database: Queryable, journal: Journal) =>
+  timeContractions(await readLogPage(database, journal, 'contraction'));
 
-export function startContraction({ database, records, newId }: Account) {
+export function startContraction({ database, records, newId }: Account, journal: Journal) {
   return database.write(async (transaction) => {
-    const recent = await readRecentContractions(transaction);
+    const recent = await readRecentContractions(transaction, journal);
     if (openContraction(recent, today())) return;
-    const data = { start: notBefore(recent[0]?.end ?? now(), now()), end: null };
+    const data = {
+      childId: journal.children[0].id,
+      start: notBefore(recent[0]?.end ?? now(), now()),
+      end: null,
+    };
     await records.saveIn(transaction, { kind: 'contraction', id: newId(), data });
   });
 }
 
 /** Stops it for both parents, whoever started it. */
-export function stopContraction({ database, records }: Account) {
+export function stopContraction({ database, records }: Account, journal: Journal) {
   return database.write(async (transaction) => {
-    const open = openContraction(await readRecentContractions(transaction), today());
+    const open = openContraction(await readRecentContractions(transaction, journal), today());
     for (const id of open?.ids ?? []) {
       const record = await readRecord(transaction, 'contraction', id);
       if (!record) continue;

@@ -32,8 +32,8 @@ export class Draft<Data extends object, Values extends object> {
 
   static async open<Data extends object, Values extends object>(database: Database, name: string) {
     const stored = new PhoneValue<DraftContents<Data, Values>>(DRAFT_PREFIX + name);
-    const { present } = await readDraftScope(database);
-    return new Draft(database, stored, present, await stored.read(database));
+    const scope = (await readDraftScope(database)).presentFor(name);
+    return new Draft(database, stored, scope, await stored.read(database));
   }
 
   /** What a form opens with, given the record as it is now. Null if no draft was left. */
@@ -42,7 +42,11 @@ export class Draft<Data extends object, Values extends object> {
     const { base, values } = this.restored;
     if (!base || !current) return { base, values, isOutdated: current !== null };
     const isOutdated = Object.keys(changesBetween(base, current)).length > 0;
-    return { ...updatedDraft({ base, values }, current, mapping), isOutdated };
+    // An update of the app may have given the form more fields since.
+    return {
+      ...updatedDraft({ base, values: { ...mapping.toValues(base), ...values } }, current, mapping),
+      isOutdated,
+    };
   }
 
   /** Null empties the draft. A failure shows in `state`, and the next change tries again. */

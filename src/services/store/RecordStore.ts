@@ -7,6 +7,7 @@ import type { AnyData } from '@plumlet/core/records/KindRules';
 import type { Kind, RecordData } from '@plumlet/core/records/kinds';
 
 import { Problem } from '../problemText';
+import { indexChildren } from './childIndex';
 import type { Database, Queryable, Transaction } from './Database';
 import { indexColumnsOf } from './indexColumns';
 import { combineSaves, queueSave } from './outbox';
@@ -111,6 +112,7 @@ export class RecordStore {
       row,
     );
     if (row?.rejection) await combineSaves(transaction, id);
+    if (kind === 'child') await indexChildren(transaction);
     transaction.announce(kind);
   }
 }

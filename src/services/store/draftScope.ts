@@ -1,9 +1,10 @@
-import { familyFactsOf } from '@plumlet/core/family/familyFacts';
+import { childIdsOf, journalOf } from '@plumlet/core/family/journals';
 import { currentPregnancy, restingPregnancy } from '@plumlet/core/family/stage';
+import { partsOfId } from '@plumlet/core/records/ids';
 
 import type { Queryable } from './Database';
+import { readJournals } from './journals';
 import { membership } from './membership';
-import { selectRecords } from './storedRecord';
 
 /** The family and the pregnancy that a draft was begun in. */
 export interface DraftScope {
@@ -13,15 +14,20 @@ export interface DraftScope {
 
 export async function readDraftScope(database: Queryable) {
   const familyId = (await membership.read(database))?.family?.id ?? null;
-  const { dates } = familyFactsOf(
-    await selectRecords(database, `WHERE kind IN ('child', 'pregnancy') AND data IS NOT NULL`),
-  );
+  const journals = await readJournals(database);
   // The end of a pregnancy can be undone for as long as the garden rests.
-  const ongoing = dates.pregnancies.filter(
-    ({ id, endedOn }) => !endedOn || id === restingPregnancy(dates)?.id,
+  const ongoing = journals.flatMap(({ dates }) =>
+    dates.pregnancies.filter(({ id, endedOn }) => !endedOn || id === restingPregnancy(dates)?.id),
   );
   return {
-    present: { familyId, pregnancyId: currentPregnancy(dates)?.id ?? null },
+    presentFor: (draftName: string): DraftScope => {
+      const { dates } = journalOf(journals, partsOfId(draftName).childId);
+      return { familyId, pregnancyId: currentPregnancy(dates)?.id ?? null };
+    },
+    isOfRemovedChild: (draftName: string) => {
+      const { childId } = partsOfId(draftName);
+      return !journals.some((journal) => [journal.id, ...childIdsOf(journal)].includes(childId));
+    },
     hasFamilyEnded: (scope: DraftScope) => scope.familyId !== familyId,
     hasPregnancyEnded: ({ pregnancyId }: DraftScope) =>
       pregnancyId !== null && !ongoing.some(({ id }) => id === pregnancyId),

@@ -11,9 +11,10 @@ import { care } from './migrations/4-care';
 import { cycle } from './migrations/5-cycle';
 import { outbox } from './migrations/6-outbox';
 import { retries } from './migrations/7-retries';
+import { children } from './migrations/8-children';
 
 /** A released migration never changes. Add the next one at the end. */
-const MIGRATIONS = [records, files, reading, care, cycle, outbox, retries];
+const MIGRATIONS = [records, files, reading, care, cycle, outbox, retries, children];
 
 const NO_ROOM_TO_MIGRATE =
   'This phone is too full for Plumlet to finish updating. Your journal and your drafts are safe. Make some room, then try again.';

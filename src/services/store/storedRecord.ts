@@ -13,6 +13,8 @@ export type StoredRecord<K extends Kind = Kind> = {
     updatedAt: string;
     /** The record's own instant or day, for kinds that have one. */
     happenedAt: string | null;
+    /** For an entry of a log or a birth story: the child whose it is now. */
+    childId: string;
     /** Why the server refused this phone's change, if it did. */
     rejection: string | null;
     data: RecordData<Each>;
@@ -27,7 +29,7 @@ export async function selectRecords<K extends Kind>(
 ): Promise<StoredRecord<K>[]> {
   const rows = await database.query<{ data: string }>(
     `SELECT records.id, kind, space, author_id AS authorId, updated_at AS updatedAt,
-       happened_at AS happenedAt, rejection, data
+       happened_at AS happenedAt, child_id AS childId, rejection, data
      FROM records ${clauses}`,
     values,
   );

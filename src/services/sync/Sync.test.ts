@@ -1,5 +1,5 @@
 import { FORMAT_HEADER } from '@plumlet/core/api/formats';
-import { aCareEntry, aMemory } from '@plumlet/core/test/builders';
+import { aCareEntry, aMemory, FIRST_JOURNAL } from '@plumlet/core/test/builders';
 
 import { purgeAfterDays } from '../../../server/purge/test/purgeAfterDays';
 import { testServer } from '../../../server/test/testServer';
@@ -223,7 +223,7 @@ it('lists records that it pulled before an update taught it their kind', async (
 
   await tablet.restart();
 
-  expect(await readTimeline(tablet.account.database, { limit: 9 })).toHaveLength(1);
+  expect(await readTimeline(tablet.account.database, FIRST_JOURNAL, { limit: 9 })).toHaveLength(1);
 });
 
 describe('an app that is too old for the server', () => {

@@ -1,3 +1,4 @@
+import { indexChildren } from '../store/childIndex';
 import type { Transaction } from '../store/Database';
 
 /** Drops what the user may no longer see. Unsent work stays, for the server to keep as private. */
@@ -11,11 +12,12 @@ export async function forgetFormerFamily(
   await transaction.query(
     `INSERT INTO outbox (record_id, edit_id, family_id, updated_at, data)
      SELECT id, ?, ?, updated_at, data FROM records
-     WHERE id = 'birthStory' AND id NOT IN ${unsentIds} AND EXISTS (
+     WHERE kind = 'birthStory' AND id NOT IN ${unsentIds} AND EXISTS (
        SELECT 1 FROM file_holders JOIN uploads ON uploads.id = file_id WHERE holder = records.id
      )`,
     [editId, familyId],
   );
   await transaction.query(`UPDATE records SET rejection = NULL WHERE id IN ${unsentIds}`);
   await transaction.query(`DELETE FROM records WHERE space = 'shared' AND id NOT IN ${unsentIds}`);
+  await indexChildren(transaction);
 }

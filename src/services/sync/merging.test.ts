@@ -4,7 +4,6 @@ import { withChapter } from '@plumlet/core/book/draftEdits';
 import { aBirthStory, aCareEntry } from '@plumlet/core/test/builders';
 
 import { testServer } from '../../../server/test/testServer';
-import { readFamilyProfile } from '../journal/familyProfile';
 import { saveBirthStory } from '../pregnancy/birthStory';
 import { TestPhone } from '../test/TestPhone';
 
@@ -27,7 +26,7 @@ const saveOn = (device, record, data) => device.account.records.save({ ...record
 
 const saveStoryOn = ({ account }, { base }, fields) =>
   account.database.write((transaction) =>
-    saveBirthStory(account, transaction, { base, data: { ...base, ...fields } }),
+    saveBirthStory(account, transaction, { id: 'birthStory', base, data: { ...base, ...fields } }),
   );
 
 describe.each(['is offline', 'has its form open'])('when the other phone %s', (situation) => {
@@ -124,7 +123,7 @@ describe('a birth story begun while the other parent corrects the birth date', (
   });
 
   it('leaves the correction standing', async () => {
-    expect((await readFamilyProfile(phone.account)).dates.birthDate).toBe('2026-03-13');
+    expect((await phone.journal()).dates.birthDate).toBe('2026-03-13');
   });
 
   it('moves to the corrected day', async () => {

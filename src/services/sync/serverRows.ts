@@ -2,6 +2,7 @@ import type { PulledChange } from '@plumlet/core/api/sync';
 import { isKind } from '@plumlet/core/records/kinds';
 
 import { wantThumbnailsOf } from '../media/ThumbnailQueue';
+import { indexChildren } from '../store/childIndex';
 import type { Transaction } from '../store/Database';
 import { indexColumnsOf } from '../store/indexColumns';
 
@@ -28,6 +29,7 @@ function columnsOf(row: PulledChange) {
 export async function storeServerRows(transaction: Transaction, rows: PulledChange[]) {
   if (rows.length === 0) return;
   await transaction.query(UPSERT, [JSON.stringify(rows.map(columnsOf))]);
+  if (rows.some(({ kind }) => kind === 'child')) await indexChildren(transaction);
   await wantThumbnailsOf(transaction, rows);
   transaction.announce(...new Set(rows.map(({ kind }) => kind).filter(isKind)));
 }

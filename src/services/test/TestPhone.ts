@@ -6,6 +6,7 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 
 import { REPLY_HEADER } from '@plumlet/core/api/replies';
+import { journalOf } from '@plumlet/core/family/journals';
 import axios, { AxiosError } from 'axios';
 
 import { nodeServices } from '../../../dev/node/nodeServices';
@@ -13,6 +14,7 @@ import { aPicture } from '../../../server/test/pictures';
 import { createInvite, joinFamily } from '../family/invites';
 import { startGarden } from '../journal/startGarden';
 import { Session } from '../session/Session';
+import { readJournals } from '../store/journals';
 
 const sendOverHttp = axios.getAdapter('http');
 const phones = [];
@@ -139,6 +141,11 @@ export class TestPhone {
   /** The data of every live record of a kind, newest first. */
   async all(kind) {
     return (await this.account.records.latest(kind)).map(({ data }) => data);
+  }
+
+  /** A child's journal, or the first child's. */
+  async journal(childId) {
+    return journalOf(await readJournals(this.account.database), childId);
   }
 
   /** A drawn photo, as the picker leaves one in the cache. */

@@ -3,7 +3,6 @@ import { blankValues } from '@plumlet/core/writing/memoryValues';
 
 import { testServer } from '../../../server/test/testServer';
 import { endPartnership } from '../family/changeFamily';
-import { readFamilyProfile } from '../journal/familyProfile';
 import { endPregnancy, startPregnancy } from '../pregnancy/stages';
 import { Draft } from '../store/Draft';
 import { TestPhone } from '../test/TestPhone';
@@ -89,7 +88,7 @@ describe('a birth story’s draft from a pregnancy that ended', () => {
   beforeEach(async () => {
     phone = await aGarden({ stage: 'pregnant', date: '2026-03-20' });
     await keepDraft(phone, 'birthStory', aBirthStory({ text: '' }), { text: 'Too soon' });
-    await endPregnancy(phone.account, (await readFamilyProfile(phone.account)).dates, '2025-12-01');
+    await endPregnancy(phone.account, (await phone.journal()).dates, '2025-12-01');
     await phone.sync();
   });
 
@@ -98,7 +97,7 @@ describe('a birth story’s draft from a pregnancy that ended', () => {
   });
 
   it('doesn’t open for the next baby', async () => {
-    await startPregnancy(phone.account, '2026-12-01');
+    await startPregnancy(phone.account, await phone.journal(), '2026-12-01');
     await phone.sync();
 
     expect((await open(phone)).restored).toBeNull();

@@ -1,9 +1,9 @@
 import { now, type Instant } from '@plumlet/core/calendar/days';
 import { wordsIn } from '@plumlet/core/merge/losses';
 import { sentencesAddedTo } from '@plumlet/core/merge/sentences';
-import { chapterIdIn } from '@plumlet/core/records/ids';
+import { chapterIdIn, partsOfId } from '@plumlet/core/records/ids';
 import type { AnyData } from '@plumlet/core/records/KindRules';
-import type { Photo } from '@plumlet/core/records/memory';
+import { privateMemory, type Photo } from '@plumlet/core/records/memory';
 
 import type { Transaction } from '../store/Database';
 import { DRAFT_PREFIX, type DraftContents } from '../store/Draft';
@@ -24,18 +24,21 @@ export async function retireEndedDrafts(transaction: Transaction, writer: Writer
     `SELECT name, value FROM phone_values WHERE name GLOB '${DRAFT_PREFIX}*'`,
   );
   if (drafts.length === 0) return;
-  const { present, hasFamilyEnded, hasPregnancyEnded } = await readDraftScope(transaction);
+  const { presentFor, hasFamilyEnded, hasPregnancyEnded, isOfRemovedChild } =
+    await readDraftScope(transaction);
 
   for (const { name, value } of drafts) {
     const [stored, draft] = [new PhoneValue<AnyDraft>(name), JSON.parse(value) as AnyDraft];
     const kind = kindOfDraft(name);
     const hasEnded =
-      hasFamilyEnded(draft.scope) || (kind === 'birthStory' && hasPregnancyEnded(draft.scope));
+      hasFamilyEnded(draft.scope) ||
+      (kind !== 'memory' && isOfRemovedChild(name)) ||
+      (kind === 'birthStory' && hasPregnancyEnded(draft.scope));
     if (!hasEnded) continue;
 
     if (kind === 'memory') {
       const values = { ...draft.values, private: true };
-      await stored.write(transaction, { ...draft, values, scope: present });
+      await stored.write(transaction, { ...draft, values, scope: presentFor(name) });
     } else {
       await keepOwnPart(transaction, writer, {
         ...draft,
@@ -49,7 +52,7 @@ export async function retireEndedDrafts(transaction: Transaction, writer: Writer
 }
 
 function kindOfDraft(name: string) {
-  if (name === `${DRAFT_PREFIX}birthStory`) return 'birthStory';
+  if (name.startsWith(`${DRAFT_PREFIX}birthStory`)) return 'birthStory';
   return name.startsWith(`${DRAFT_PREFIX}memory:`) ? 'memory' : 'chapterDetails';
 }
 
@@ -78,16 +81,13 @@ async function keepOwnPart(
   await records.saveIn(transaction, {
     kind: 'memory',
     id: newId(),
-    data: {
-      type: photos.length > 0 ? 'photo' : 'moment',
+    data: privateMemory({
       title: 'From a draft',
       text,
       photos,
-      mediaIds: photos.map(({ id }) => id),
-      occurredAt: (values.bornAt as Instant | undefined) ?? now(),
+      occurredAt: (values.bornAt as Instant | undefined) || now(),
+      childIds: [partsOfId(recordId).childId],
       chapterId: kind === 'chapterDetails' ? chapterIdIn(recordId) : null,
-      private: true,
-      special: false,
-    },
+    }),
   });
 }

@@ -1,8 +1,10 @@
+import { journalsOfMemory, journalWithId } from '@plumlet/core/family/journals';
 import type { Memory, MemoryType } from '@plumlet/core/records/memory';
 import type { MemoryValues } from '@plumlet/core/writing/memoryValues';
 
 import type { Account } from '../session/account';
 import type { Draft } from '../store/Draft';
+import { readJournals } from '../store/journals';
 import { openMemoryDraft, readMemoryDrafts, type MemoryDraft } from '../store/memoryDrafts';
 import { retireEndedDrafts } from '../upkeep/endedDrafts';
 
@@ -28,10 +30,19 @@ export async function openMemory(account: Account, id: string): Promise<OpenedMe
   };
 }
 
-/** Carries on with the newest unsaved memory, of this type if one is given, or starts one. */
-export async function openNewMemory(account: Account, type?: MemoryType): Promise<OpenedMemory> {
+/** Carries on with the journal's newest unsaved memory, of this type if one is given, or starts one. */
+export async function openNewMemory(
+  account: Account,
+  type?: MemoryType,
+  journalId?: string,
+): Promise<OpenedMemory> {
+  const journals = await readJournals(account.database);
+  const journal = journalWithId(journals, journalId);
   const unsaved = (await readMemoryDrafts(account.database)).find(
-    ({ isOfSavedMemory, values }) => !isOfSavedMemory && (!type || values.type === type),
+    ({ isOfSavedMemory, values }) =>
+      !isOfSavedMemory &&
+      (!type || values.type === type) &&
+      journalsOfMemory(journals, values).includes(journal),
   );
   return openMemory(account, unsaved?.id ?? account.newId());
 }

@@ -17,7 +17,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeading } from '../../../components/ScreenHeading';
 import { Tappable } from '../../../components/Tappable';
 import { TopBar } from '../../../components/TopBar';
-import { useFamily } from '../../../contexts/FamilyContext';
+import { useJournal } from '../../../contexts/JournalContext';
 import type { ScreenProps } from '../../../navigation/routes';
 import { chapterChoices, isMemoryChosen, withMemory } from '../../../services/book/choices';
 import type { Colors } from '../../../styles/colors';
@@ -40,7 +40,7 @@ export function BookChapterScreen({ route }: ScreenProps<'BookChapter'>) {
 function MemoryChoices({ chapterId, input }: { chapterId: string; input: BookInput }) {
   const styles = useStyles(themedStyles);
   const editDraft = useEditDraft();
-  const choices = chapterChoices(input, useFamily().chapters);
+  const choices = chapterChoices(input, useJournal().chapters);
   const choice = choices.find(({ chapter }) => chapter.id === chapterId);
   if (!choice)
     return <EmptyState icon="book-outline" message="This chapter has no memories now." />;

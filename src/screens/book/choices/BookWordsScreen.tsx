@@ -1,10 +1,12 @@
 import { DEFAULT_DEDICATION, DEFAULT_TITLE } from '@plumlet/core/book/layoutBook';
 import { bookDraftSchema, type BookDraft } from '@plumlet/core/records/bookDraft';
+import { bookDraftId } from '@plumlet/core/records/ids';
 import { useNavigation } from '@react-navigation/native';
 
 import { FormScreen } from '../../../components/FormScreen';
 import { Loaded } from '../../../components/Loaded';
 import { TextField } from '../../../components/TextField';
+import { useJournal } from '../../../contexts/JournalContext';
 import { useEntryEditor } from '../../../hooks/useEntryEditor';
 import { useBookInput } from '../useBook';
 
@@ -16,9 +18,10 @@ export function BookWordsScreen() {
 
 function WordsForm({ draft }: { draft: BookDraft }) {
   const navigation = useNavigation();
+  const id = bookDraftId(useJournal().id);
   const form = useEntryEditor({
     kind: 'bookDraft',
-    entry: { id: 'bookDraft', data: draft },
+    entry: { id, data: draft },
     schema,
     toValues: (data) => ({ title: data?.title ?? '', dedication: data?.dedication ?? '' }),
     toData: ({ title, dedication }) => ({ title: title.trim(), dedication: dedication.trim() }),

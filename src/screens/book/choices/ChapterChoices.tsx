@@ -11,7 +11,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Row } from '../../../components/Row';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Tappable } from '../../../components/Tappable';
-import { useFamily } from '../../../contexts/FamilyContext';
+import { useJournal } from '../../../contexts/JournalContext';
 import { chapterChoices, isMemoryChosen, type ChapterChoice } from '../../../services/book/choices';
 import { space, TOUCH_SIZE } from '../../../styles/tokens';
 import { TickMark } from '../TickMark';
@@ -27,7 +27,7 @@ function summaryOf({ chapter, isTicked, memories }: ChapterChoice, draft: BookDr
 export function ChapterChoices({ input }: { input: BookInput }) {
   const navigation = useNavigation();
   const editDraft = useEditDraft();
-  const choices = chapterChoices(input, useFamily().chapters);
+  const choices = chapterChoices(input, useJournal().chapters);
 
   if (choices.length === 0) {
     return (

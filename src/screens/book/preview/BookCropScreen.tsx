@@ -11,6 +11,7 @@ import { ProblemNotice } from '../../../components/ProblemNotice';
 import { Screen } from '../../../components/Screen';
 import { FormBar } from '../../../components/TopBar';
 import { useAccount } from '../../../contexts/AccountContext';
+import { useJournal } from '../../../contexts/JournalContext';
 import { useAction } from '../../../hooks/useAction';
 import type { ScreenProps } from '../../../navigation/routes';
 import { editDraft } from '../../../services/book/journal';
@@ -25,6 +26,7 @@ const STEPS = 100;
 export function BookCropScreen({ navigation, route }: ScreenProps<'BookCrop'>) {
   const styles = useStyles(themedStyles);
   const account = useAccount();
+  const journal = useJournal();
   const screen = useWindowDimensions();
   const { photo } = route.params;
   const { photoId, crop } = photo;
@@ -52,7 +54,7 @@ export function BookCropScreen({ navigation, route }: ScreenProps<'BookCrop'>) {
   const step = Math.round(position * STEPS);
   const save = useAction(async () => {
     const focus = { ...photo.focus, [axis]: step / STEPS };
-    await editDraft(account, (draft) => withCropFocus(draft, photoId, focus));
+    await editDraft(account, journal.id, (draft) => withCropFocus(draft, photoId, focus));
     navigation.goBack();
   });
 

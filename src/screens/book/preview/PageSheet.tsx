@@ -1,12 +1,12 @@
 import { photosOn } from '@plumlet/core/book/checkVolume';
 import { withListed, withNextArrangement } from '@plumlet/core/book/draftEdits';
 import {
-  BIRTH_STORY_ID,
   type BookInput,
   type Page,
   type PhotoItem,
   type PlacedMemory,
 } from '@plumlet/core/book/types';
+import { isBirthStoryId } from '@plumlet/core/records/ids';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -78,7 +78,7 @@ export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose 
 
   function memoryActions(placed: PlacedMemory): PageAction[] {
     const { memoryId } = placed;
-    const isStory = memoryId === BIRTH_STORY_ID;
+    const isStory = isBirthStoryId(memoryId);
     const mayEdit = isStory || recordOf(memoryId)?.authorId === input.makerId;
     return [
       {
@@ -93,7 +93,7 @@ export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose 
         disabled: !mayEdit,
         onPress() {
           onClose();
-          if (isStory) navigation.navigate('BirthStoryEditor');
+          if (isStory) navigation.navigate('BirthStoryEditor', { id: memoryId });
           else navigation.navigate('MemoryEditor', { id: memoryId });
         },
       },

@@ -37,7 +37,7 @@ export class SimulatedPhone extends TestPhone {
       this.account.database,
       'WHERE data IS NOT NULL ORDER BY id',
     );
-    return records.map(({ happenedAt: _, rejection, ...rest }) =>
+    return records.map(({ childId: _childId, happenedAt: _, rejection, ...rest }) =>
       rejection ? { ...rest, rejection } : rest,
     );
   }

@@ -47,6 +47,8 @@ const toggled = (itemOf = (id) => id) =>
 const millisecondsAfter = (instant, milliseconds) =>
   new Date(Date.parse(instant) + milliseconds).toISOString();
 
+const childId = oneOf(['child', ...CHOICES]);
+const dayOrNone = setTo((world, day) => (day ? null : someDay(world)));
 const privacy = { private: flipped, cameAlong: null };
 
 // Too brief for a phone to take two care entries for one timer, and join them.
@@ -84,7 +86,7 @@ const photoEdits = {
 
 const careOf = (kind, fields) => ({ kind, feedType: null, ml: null, diaper: null, ...fields });
 
-/** A way to change each field of each kind. Null marks one that no parent can change. */
+/** A way to change each field of each kind. Null marks one that no parent can change by itself. */
 export const FIELD_EDITS = {
   memory: {
     ...photoEdits,
@@ -93,6 +95,8 @@ export const FIELD_EDITS = {
     text: words,
     greeting: words,
     signOff: words,
+    childIds: toggled(),
+    otherChapterIds: toggled((id) => `birth:${id}`),
     chapterId: oneOf([null, 'birth', 'month-1', 'month-2']),
     ...privacy,
     special: flipped,
@@ -104,10 +108,18 @@ export const FIELD_EDITS = {
     },
     keptFromId: null,
   },
-  child: { name: words, birthDate: day },
+  child: {
+    name: words,
+    birthDate: day,
+    restingSince: dayOrNone,
+    movedTo: oneOf([null, ...CHOICES]),
+    journalId: null,
+    position: null,
+  },
   pregnancy: {
+    journalId: null,
     dueDate: day,
-    endedOn: setTo((world, endedOn) => (endedOn ? null : someDay(world))),
+    endedOn: dayOrNone,
     tryingAgain: flipped,
     name: words,
   },
@@ -115,12 +127,15 @@ export const FIELD_EDITS = {
   birthStory: {
     ...photoEdits,
     bornAt: setTo(({ dice }, bornAt) => `${bornAt.slice(0, 14)}${10 + dice.below(50)}:00+01:00`),
+    childId: null,
+    isTimeUnknown: null,
     placeType: oneOf(['', 'home', 'hospital', 'birth centre']),
     weightG: between(2000, 5000),
     lengthCm: between(40, 60),
     text: words,
   },
   careEntry: {
+    childId,
     ...times,
     kind: (_name, _data, { world }) => careOf(world.dice.pick(['sleep', 'nap'])),
     feedType: (_name, _data, { world }) =>
@@ -133,14 +148,15 @@ export const FIELD_EDITS = {
     ...privacy,
   },
   growthEntry: {
+    childId,
     date: day,
     weightG: between(2000, 9000),
     lengthCm: between(40, 90),
     headCm: between(30, 50),
     ...privacy,
   },
-  kickSession: { ...times, kicks: between(0, 999), ...privacy },
-  contraction: { ...times, ...privacy },
+  kickSession: { childId, ...times, kicks: between(0, 999), ...privacy },
+  contraction: { childId, ...times, ...privacy },
   cycleDay: {
     date: null,
     source: null,

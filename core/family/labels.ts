@@ -1,0 +1,39 @@
+import { dayOf } from '../calendar/days';
+import { FIRST_CHILD_ID } from '../records/ids';
+import type { Memory } from '../records/memory';
+import { ageLabel } from './ageLabel';
+import type { FamilyChild } from './children';
+import { journalsOfMemory, type Journal } from './journals';
+
+/** A journal's name on screen. While trying, and after a loss, there is no one to name yet. */
+export function journalLabel(journal: Journal, journals: Journal[]): string {
+  if (journal.stage === 'trying') return journals.length > 1 ? 'Our next chapter' : 'Our garden';
+  const growing = journal.children.filter(({ restingSince }) => !restingSince);
+  return journal.babyName || (growing.length > 1 ? 'Little ones' : 'Little one');
+}
+
+/** A child's name on screen. Twins without one go by their order. */
+export function childLabel(child: FamilyChild, { children }: Pick<Journal, 'children'>): string {
+  if (child.name) return child.name;
+  const number = children.findIndex(({ id }) => id === child.id) + 1;
+  return children.length > 1 ? `Baby ${number}` : 'Little one';
+}
+
+/** "9 days old", or where there is more than one journal: "Ada, 2 years old · Ben, 9 days old". */
+export function agesIn(
+  journals: Journal[],
+  memory: Pick<Memory, 'childIds' | 'occurredAt'>,
+): string {
+  return journalsOfMemory(journals, memory)
+    .map((journal) => {
+      const name = journals.length > 1 && journalLabel(journal, journals);
+      return [name, ageLabel(journal.dates, dayOf(memory.occurredAt))].filter(Boolean).join(', ');
+    })
+    .join(' · ');
+}
+
+/** Says which twin an entry is for. Null in a journal with one child. */
+export function twinLabel(journal: Journal, childId = FIRST_CHILD_ID): string | null {
+  const child = journal.children.find(({ ids }) => ids.includes(childId));
+  return child && journal.children.length > 1 ? childLabel(child, journal) : null;
+}

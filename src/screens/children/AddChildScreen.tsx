@@ -1,0 +1,132 @@
+import { plusDays, type Day } from '@plumlet/core/calendar/days';
+import { MAX_CHILDREN } from '@plumlet/core/family/children';
+import { childIdsOf } from '@plumlet/core/family/journals';
+import type { Stage } from '@plumlet/core/family/stage';
+import { day, text, TEXT_LIMITS } from '@plumlet/core/records/fields';
+import { array, object, string } from 'yup';
+
+import { Card } from '../../components/Card';
+import { DayField } from '../../components/DateFields';
+import { FormScreen } from '../../components/FormScreen';
+import { ScreenHeading } from '../../components/ScreenHeading';
+import { Segments } from '../../components/Segments';
+import { SwitchRow } from '../../components/SwitchRow';
+import { TextField } from '../../components/TextField';
+import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal, useOpenJournal } from '../../contexts/JournalContext';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { addChildren, addTwin } from '../../services/family/children';
+import { Problem } from '../../services/problemText';
+import { STAGE_DATES, STAGE_OPTIONS } from '../account/stageQuestions';
+
+const COUNTS = [
+  { value: 1, label: 'One' },
+  { value: 2, label: 'Twins' },
+  { value: 3, label: 'Triplets' },
+];
+
+interface Values {
+  /** Joins the open journal, and takes its dates. */
+  isTwin: boolean;
+  stage: Stage;
+  date: Day | null;
+  count: number;
+  /** One for each of `COUNTS`, so that changing the count loses no name. */
+  babies: { name: string }[];
+}
+
+const schema = object({
+  date: string().when(['isTwin', 'stage'], ([isTwin, stage]) =>
+    isTwin || stage === 'trying' ? day().nullable() : STAGE_DATES[stage as Stage].rule,
+  ),
+  babies: array(object({ name: text(TEXT_LIMITS.name) })),
+});
+
+function namesIn({ isTwin, stage, count, babies }: Values): string[] {
+  if (!isTwin && stage === 'trying') return [''];
+  return babies.slice(0, isTwin ? 1 : count).map(({ name }) => name);
+}
+
+export function AddChildScreen({ route, navigation }: ScreenProps<'AddChild'>) {
+  const account = useAccount();
+  const { journals, today } = useFamily();
+  const journal = useJournal();
+  const openJournal = useOpenJournal();
+
+  const form = useForm<Values>({
+    initialValues: {
+      isTwin: false,
+      stage: 'pregnant',
+      date: route.params?.dueDate ?? null,
+      count: 1,
+      babies: COUNTS.map(() => ({ name: '' })),
+    },
+    schema,
+    async onSubmit(values) {
+      const names = namesIn(values);
+      if (journals.flatMap(childIdsOf).length + names.length > MAX_CHILDREN) {
+        throw new Problem(`A garden has room for ${MAX_CHILDREN} children.`);
+      }
+      if (values.isTwin) await addTwin(account, journal, names[0] ?? '');
+      else openJournal(await addChildren(account, { ...values, names }));
+      navigation.popTo('Tabs', { screen: 'Home' });
+    },
+  });
+  const { isTwin, stage } = form.values;
+  const { label, hint, daysAhead } = STAGE_DATES[stage];
+  const mayHaveTwin = journal.stage !== 'trying' && !journal.dates.restingSince;
+
+  return (
+    <FormScreen title="Add a child" form={form}>
+      <ScreenHeading eyebrow="Your garden" title="Room for one more">
+        Each child has a plant, chapters and a book of their own. Twins share theirs.
+      </ScreenHeading>
+      {mayHaveTwin && (
+        <Card padding="rows">
+          <SwitchRow
+            icon="people-outline"
+            tint="violet"
+            title={journal.babyName ? `A twin of ${journal.babyName}` : 'A twin'}
+            detail="From the same pregnancy"
+            {...form.field('isTwin')}
+          />
+        </Card>
+      )}
+      {!isTwin && (
+        <Segments
+          label="Stage"
+          options={STAGE_OPTIONS}
+          value={stage}
+          onChange={(chosen) => chosen !== stage && form.change({ stage: chosen, date: null })}
+        />
+      )}
+      {!isTwin && stage !== 'trying' && (
+        <>
+          <DayField
+            label={label}
+            hint={hint}
+            latest={plusDays(today, daysAhead)}
+            {...form.field('date')}
+          />
+          <Segments label="How many" options={COUNTS} {...form.field('count')} />
+        </>
+      )}
+      {(isTwin || stage !== 'trying') &&
+        namesIn(form.values).map((_name, index, { length }) => {
+          const { onChange, ...name } = form.itemField('babies', index, 'name');
+          return (
+            <TextField
+              key={index}
+              label={length > 1 ? `Name or nickname, baby ${index + 1}` : 'Name or nickname'}
+              hint="Optional"
+              autoCapitalize="words"
+              onChangeText={onChange}
+              {...name}
+            />
+          );
+        })}
+    </FormScreen>
+  );
+}
