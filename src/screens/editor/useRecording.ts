@@ -28,6 +28,7 @@ export function useRecording(form: MemoryForm) {
   async function record() {
     const result = await recorder.record({
       memoryId: form.memoryId,
+      childIds: form.values.childIds,
       isPrivate: form.values.private,
     });
     if (result === 'denied') return setOutcome(result);

@@ -16,6 +16,7 @@ const NOTE_PREFIX = 'take:';
 /** The form that a take is recorded in. */
 export interface TakeOrigin {
   memoryId: string;
+  childIds?: string[];
   isPrivate: boolean;
 }
 
@@ -23,13 +24,16 @@ interface TakeNote extends TakeOrigin {
   name: string;
   familyId: string | null;
   startedAt: Instant;
+  /** Once it is finished. The note then goes by this id, and a trigger clears it when a draft has the file. */
+  recording?: Recording;
+  mediaIds?: string[];
 }
 
 const noteOf = (name: string) => new PhoneValue<TakeNote>(NOTE_PREFIX + name);
 
 export const recoveredDraftId = new PhoneValue<string>('recoveredDraftId');
 
-/** A take is noted from its start until it is a recording, so that a crash in between loses nothing. */
+/** A take is noted from its start until a draft holds it, so that a crash in between loses nothing. */
 export class Takes {
   private readonly inUse = new Set<string>();
 
@@ -48,14 +52,25 @@ export class Takes {
   async finish(files: TakeFiles, name: string): Promise<Recording | null> {
     try {
       const recording = await this.toRecording(files, name);
-      await this.forget(files, name);
+      await this.parts.database.write(async (transaction) => {
+        const note = await noteOf(name).read(transaction);
+        await noteOf(name).clear(transaction);
+        if (!note || !recording) return;
+        await noteOf(recording.id).write(transaction, {
+          ...note,
+          recording,
+          mediaIds: [recording.id],
+        });
+      });
+      await files.remove(name);
       return recording;
-    } finally {
+    } catch (error) {
       this.inUse.delete(name);
+      throw error;
     }
   }
 
-  /** Puts each take that was never finished in a draft. One that fails holds up no other. */
+  /** Puts each take that no draft got into one. One that fails holds up no other. */
   async recover(files: TakeFiles) {
     const rows = await this.parts.database.query<{ value: string }>(
       `SELECT value FROM phone_values WHERE name GLOB '${NOTE_PREFIX}*' ORDER BY rowid`,
@@ -78,7 +93,7 @@ export class Takes {
   }
 
   private async recoverOne(files: TakeFiles, note: TakeNote) {
-    const recording = await this.toRecording(files, note.name);
+    const recording = note.recording ?? (await this.toRecording(files, note.name));
     if (recording) await this.keepAsDraft(recording, note);
     await this.forget(files, note.name);
   }
@@ -99,7 +114,12 @@ export class Takes {
       (draft) => draft.id === note.memoryId && !draft.isOfSavedMemory && !draft.values.recording,
     ) ?? {
       id: newId(),
-      values: { ...blankValues('voice'), occurredAt: note.startedAt, private: note.isPrivate },
+      values: {
+        ...blankValues('voice'),
+        childIds: note.childIds,
+        occurredAt: note.startedAt,
+        private: note.isPrivate,
+      },
     };
     const isFromFormerFamily = note.familyId !== (await this.familyId());
     const values = {
