@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { startStoredServer } from './test/storedServer';
 import { seen } from './test/stored';
+import { startStoredServer } from './test/storedServer';
 
 // Apps update later than servers. These tests call today's server as an app of format 1 does.
 
@@ -78,4 +78,20 @@ it('changes the name and the birth date in one save', async () => {
   );
 
   expect(await dataOf(robin, 'child')).toEqual([{ name: 'Juno', birthDate: '2026-03-15' }]);
+});
+
+describe('once an updated partner has added a child', () => {
+  beforeEach(() => robin.write('child', { name: 'Ben' }));
+
+  it('is asked to update before it can misread the sibling’s records', async () => {
+    const { body } = await sam.get(`/sync/pull?since=${seen.phone.cursor}`);
+
+    expect(body.code).toBe('update_needed');
+  });
+
+  it('still backs up its own changes', async () => {
+    await sam.push(anEditOf('babyName', { name: 'Juno' }));
+
+    expect(await dataOf(robin, 'child')).toContainEqual({ name: 'Juno', birthDate: '2026-03-14' });
+  });
 });

@@ -8,20 +8,20 @@ const BACKEND = 'https://backend.example';
 const COLD_EXPORT_MS = 10 * 60_000;
 
 // Metro caches a file with the address already in it, so this export gets a cache of its own.
-const WORKSHOP = path.join(ROOT, '.expo/bundle-test');
-const OUTPUT = path.join(WORKSHOP, 'output');
+const SCRATCH_FOLDER = path.join(ROOT, '.expo/bundle-test');
+const OUTPUT = path.join(SCRATCH_FOLDER, 'output');
 
 const read = (file) => readFileSync(path.join(OUTPUT, file), 'utf8');
 
 /** Minifying and bytecode change nothing that these tests look at, and would take most of the time. */
 function exportRelease(apiUrl, output) {
-  mkdirSync(WORKSHOP, { recursive: true });
+  mkdirSync(SCRATCH_FOLDER, { recursive: true });
   const options = ['--no-minify', '--no-bytecode', '--source-maps', '--dump-assetmap'];
   return expo(['export', ...options, '--output-dir', output], {
     NODE_ENV: 'production',
     EXPO_NO_DOTENV: '1',
     EXPO_PUBLIC_API_URL: apiUrl,
-    TMPDIR: WORKSHOP,
+    TMPDIR: SCRATCH_FOLDER,
   });
 }
 
@@ -103,7 +103,7 @@ it.each([
   ['no address', ''],
   ['an address without TLS', 'http://backend.example'],
 ])('refuses to build a release with %s for the server', async (_fault, apiUrl) => {
-  const building = exportRelease(apiUrl, path.join(WORKSHOP, 'refused'));
+  const building = exportRelease(apiUrl, path.join(SCRATCH_FOLDER, 'refused'));
 
   await expect(building).rejects.toThrow('Set EXPO_PUBLIC_API_URL');
 });

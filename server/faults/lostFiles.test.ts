@@ -43,7 +43,8 @@ describe('a file that has gone from the store', () => {
 
     await owner.push(anEdit(memory, { private: true }));
 
-    expect([await downloadStatus(owner), await downloadStatus(partner)]).toEqual([200, 404]);
+    expect(await downloadStatus(owner)).toBe(200);
+    expect(await downloadStatus(partner)).toBe(404);
   });
 
   it('can’t be sent by a stranger', async () => {

@@ -67,9 +67,9 @@ describeWithS3('two instances that share only PostgreSQL and a bucket', () => {
     });
 
     it('keep nothing but scratch files on their disks', async () => {
-      const onDisk = ({ dependencies }) => readdir(dependencies.settings.mediaDir);
-
-      expect([await onDisk(one), await onDisk(other)]).toEqual([['incoming'], ['incoming']]);
+      for (const { dependencies } of [one, other]) {
+        expect(await readdir(dependencies.settings.mediaDir)).toEqual(['incoming']);
+      }
     });
 
     it('keep a removed partner out after a restore', async () => {

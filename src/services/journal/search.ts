@@ -35,6 +35,9 @@ export const passagesOf = (memory: Memory): Passage[] => [
   ...photosOf(memory).map(({ id, caption = '' }) => ({ text: caption, photoId: id })),
 ];
 
+const IN_ONE_JOURNAL = `journal_stories JOIN stories USING (id, happened_at, type, special)
+  WHERE journal_id = ? AND`;
+
 /** A page of the memories that hold every term, from all journals, newest first. Terms come from `termsOf`. */
 export async function searchStories(
   database: Database,
@@ -44,19 +47,17 @@ export async function searchStories(
   const unfoldedIds = terms.length > 0 ? await foldOrMatch(database, terms) : [];
   // Unlike LIKE, `instr` gives no character a meaning of its own.
   const matching = {
-    from: `stories WHERE (happened_at, id) < (?, ?)
+    from: `${journalId ? IN_ONE_JOURNAL : 'stories WHERE'} (happened_at, id) < (?, ?)
       AND type = coalesce(?, type) AND author_id IS coalesce(?, author_id) AND special >= ?
-      AND (? IS NULL OR EXISTS (SELECT 1 FROM journal_stories WHERE id = stories.id AND journal_id = ?))
       AND (true ${'AND instr(search_text, ?) '.repeat(terms.length)}
         OR id IN (SELECT value FROM json_each(?)))`,
     values: [
+      ...(journalId ? [journalId] : []),
       after?.happenedAt ?? '9999',
       after?.id ?? '',
       type,
       authorId,
       Number(specialOnly),
-      journalId,
-      journalId,
       ...terms,
       JSON.stringify(unfoldedIds),
     ],
