@@ -13,6 +13,8 @@ const apiUrlOn = (hostname: string) =>
 async function devServices(): Promise<Services> {
   if (Platform.OS === 'web') {
     const { browserServices } = await import('./browser/browserServices');
+    const { showCaughtMail } = await import('./browser/caughtMail');
+    showCaughtMail(apiUrlOn(location.hostname));
     return browserServices(apiUrlOn(location.hostname));
   }
   const { phoneServices } = await import('../src/services/phoneServices');

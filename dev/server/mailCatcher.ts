@@ -6,7 +6,9 @@ import { SMTPServer } from 'smtp-server';
 
 export interface CaughtMail {
   to: string;
+  subject: string;
   body: string;
+  code?: string;
 }
 
 /** A mail server on a free loopback port, which hands each message over and delivers none. */
@@ -17,7 +19,9 @@ export async function startMailCatcher(onMail: (mail: CaughtMail) => void) {
     onData(stream, { envelope }, done) {
       text(stream).then((message) => {
         const to = envelope.rcptTo.map(({ address }) => address).join(', ');
-        onMail({ to, body: message.slice(message.indexOf('\r\n\r\n')).trim() });
+        const subject = /^Subject: (.*)$/m.exec(message)?.[1] ?? '';
+        const body = message.slice(message.indexOf('\r\n\r\n')).trim();
+        onMail({ to, subject, body, code: /\d{8}/.exec(body)?.[0] });
         done();
       }, done);
     },
@@ -31,6 +35,7 @@ export async function startMailCatcher(onMail: (mail: CaughtMail) => void) {
   };
 }
 
-export function printMail({ to, body }: CaughtMail) {
-  console.log(`\nMail for ${to}:\n\n${body}\n`);
+/** For a phone in development, which has no banner for mail. */
+export function printMail({ to, subject, body, code }: CaughtMail) {
+  console.log(`Mail for ${to}: ${subject}: ${code ?? body}`);
 }

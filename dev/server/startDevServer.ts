@@ -9,11 +9,16 @@ import { DEV_SHOP, devShop } from '../shop/devShop';
 import { handOffWith } from '../shop/handOff';
 import { adoptDevFolder } from './adoptDevFolder';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
-import { printMail, startMailCatcher } from './mailCatcher';
+import { printMail, startMailCatcher, type CaughtMail } from './mailCatcher';
 
 /** The real server, with stand-ins for what lies outside it. */
 export async function startDevServer(port: number) {
   await createDatabaseIfMissing(DEV_DATABASE_URL);
+  const mail: CaughtMail[] = [];
+  const { smtpUrl } = await startMailCatcher((caught) => {
+    mail.push(caught);
+    printMail(caught);
+  });
   const settings: Settings = {
     port,
     databaseUrl: DEV_DATABASE_URL,
@@ -21,7 +26,7 @@ export async function startDevServer(port: number) {
     publicUrl: `http://localhost:${port}`,
     printShop: { checkoutUrl: `http://localhost:${port}${DEV_SHOP.path}`, secret: DEV_SHOP.secret },
     mailFrom: 'Plumlet <hello@example.com>',
-    smtpUrl: (await startMailCatcher(printMail)).smtpUrl,
+    smtpUrl,
   };
   if (!process.env.MEDIA_DIR) await adoptDevFolder(settings);
 
@@ -30,6 +35,7 @@ export async function startDevServer(port: number) {
     beforeListening(app) {
       // Sharing the server's port, the shop is in reach of whatever can reach the server.
       app.register(devShop, { plumlet: handOffWith(`http://127.0.0.1:${port}`, DEV_SHOP.secret) });
+      app.get('/caught-mail', async () => mail);
       // Only the browser preview needs this. A phone has no origin.
       app.register(cors, {
         origin: true,
