@@ -1,7 +1,9 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import type { FastifyBaseLogger } from 'fastify';
 
-import { clearExpiredCodes, mailResetCode } from './accounts/passwordReset';
+import { clearExpiredCodes } from './accounts/codes';
+import { mailEmailCode } from './accounts/emailCodes';
+import { mailNoReset, mailResetCode } from './accounts/passwordReset';
 import { buildBookJob } from './book/builds/buildBook';
 import { clearBookFiles } from './book/clearBookFiles';
 import { Press } from './book/press/Press';
@@ -28,7 +30,9 @@ const SMALL_JOBS: Job<never>[] = [
   findLostFiles,
   clearBookFiles,
   clearExpiredRateLimits,
+  mailEmailCode,
   mailResetCode,
+  mailNoReset,
   clearExpiredCodes,
   announceSpecialMoments,
   sendLeftOverMoments,

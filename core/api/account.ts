@@ -17,15 +17,51 @@ export const newPasswordField = () =>
 
 export const displayNameField = () => text(TEXT_LIMITS.name).trim().required('Enter your name');
 
-export const credentialsSchema = object({ email: emailField(), password: passwordField() });
+/** A secret of one phone's, which outlasts signing out. */
+export const phoneKeyField = () => uuid();
+
+export const MAILED_CODE = { digits: 8, tries: 5 };
+
+export const EMAIL_CODE_HOURS = 24;
+
+/** Spaces, punctuation and invisible marks come along when a code is copied out of an email. */
+const optionalCodeField = () =>
+  string()
+    .transform((typed: unknown) =>
+      typeof typed === 'string' ? typed.normalize('NFKC').replace(/[\s\p{P}\p{Cf}]/gu, '') : typed,
+    )
+    .matches(new RegExp(`^\\d{${MAILED_CODE.digits}}$`), {
+      message: `The code has ${MAILED_CODE.digits} digits`,
+      excludeEmptyString: true,
+    });
+
+export const codeField = () => optionalCodeField().required('Enter the code from the email');
+
+export const credentialsSchema = object({
+  email: emailField(),
+  password: passwordField(),
+  phoneKey: phoneKeyField(),
+});
 
 export const registrationSchema = object({
   displayName: displayNameField(),
   email: emailField(),
   password: newPasswordField(),
-  /** A secret of one phone's, from which the account's id is made. */
-  phoneKey: uuid(),
+  phoneKey: phoneKeyField(),
+  /** For an address that another account has taken and never confirmed. */
+  code: optionalCodeField(),
 });
+
+export const signUpCodeRequestSchema = object({
+  email: emailField(),
+  phoneKey: phoneKeyField().required(),
+});
+
+export const signOutSchema = object({ phoneKey: phoneKeyField() });
+
+export const emailChangeSchema = object({ email: emailField(), password: passwordField() });
+
+export const emailConfirmationSchema = object({ code: codeField() });
 
 export const nameChangeSchema = object({ displayName: displayNameField() });
 
@@ -36,7 +72,14 @@ export interface User {
   id: string;
   email: string;
   displayName: string;
+  /** True until a code that was mailed to `email` has been entered. */
+  isUnconfirmed?: boolean;
+  /** Replaces `email` once its code is entered. */
+  newEmail?: string | null;
 }
+
+export const emailToConfirm = ({ email, isUnconfirmed, newEmail }: User) =>
+  newEmail ?? (isUnconfirmed ? email : null);
 
 export interface SessionReply {
   token: string;

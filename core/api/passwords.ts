@@ -1,23 +1,11 @@
-import { object, string, type InferType } from 'yup';
+import { object, type InferType } from 'yup';
 
 import { uuid } from '../records/fields';
-import { emailField, newPasswordField, passwordField } from './account';
+import { codeField, emailField, newPasswordField, passwordField, phoneKeyField } from './account';
 
-export const RESET_CODE = { digits: 8, minutes: 10, tries: 5 };
+export const RESET_CODE_MINUTES = 10;
 
-/** Spaces and dashes come along when a code is copied out of an email. */
-const resetCodeField = () =>
-  string()
-    .transform((typed: unknown) =>
-      typeof typed === 'string' ? typed.replace(/[\s-]/g, '') : typed,
-    )
-    .required('Enter the code from the email')
-    .matches(new RegExp(`^\\d{${RESET_CODE.digits}}$`), {
-      message: `The code has ${RESET_CODE.digits} digits`,
-      excludeEmptyString: true,
-    });
-
-export const codeRequestSchema = object({ email: emailField() });
+export const codeRequestSchema = object({ email: emailField(), phoneKey: phoneKeyField() });
 
 export interface CodeRequestReply {
   /** A code works only together with this, so nobody else can use up its tries. */
@@ -26,8 +14,9 @@ export interface CodeRequestReply {
 
 export const passwordResetSchema = object({
   resetId: uuid().required(),
-  code: resetCodeField(),
+  code: codeField(),
   newPassword: newPasswordField(),
+  phoneKey: phoneKeyField(),
 });
 
 export type PasswordReset = InferType<typeof passwordResetSchema>;

@@ -24,6 +24,10 @@ it.each(['sam', 'robin'])('gives %s the same records as before', async (name) =>
   expect(apartFromChild(changes)).toEqual(apartFromChild(seen.pulls[name]));
 });
 
+it('counts a stored account’s address as confirmed', async () => {
+  expect((await sam.pull()).user.isUnconfirmed).toBe(false);
+});
+
 it('serves every photo and recording as it was stored', async () => {
   const ids = seen.pulls.sam.flatMap(({ data }) => data?.mediaIds ?? []);
 

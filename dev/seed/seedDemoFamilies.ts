@@ -47,6 +47,8 @@ export async function seedDemoFamilies(server: RunningServer) {
       await account.close();
     }
   });
+  // Nobody reads the demo mailboxes.
+  await pool.query('UPDATE users SET is_email_confirmed = true');
 }
 
 async function signUpOnNewPhone(

@@ -44,6 +44,7 @@ it('acceptance 12: after deleting the account, the same email starts empty at St
   await type('Email', phone.credentials.email);
   await type('Password', phone.credentials.password);
   await tap('Create account');
+  await tap('Later');
   await tap('I understand');
 
   expect(await screen.findByText('Where are you now?')).toBeOnTheScreen();

@@ -15,6 +15,7 @@ it('acceptance 1: a due date 100 days ahead shows week 26 and the leaves', async
   await type('Email', phone.credentials.email);
   await type('Password', phone.credentials.password);
   await tap('Create account');
+  await tap('Later');
   await tap('I understand');
 
   await tap('Pregnant', 'radio');

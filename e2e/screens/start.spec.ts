@@ -19,6 +19,7 @@ test('from Welcome to Stage setup', async ({ page }) => {
   await type(page, 'Email', `${randomUUID()}@example.com`);
   await type(page, 'Password', 'plum blossom');
   await tap(page, 'Create account');
+  await tap(page, 'Later');
   await page.getByText('Before you begin').waitFor();
   await shoot(page, 'start-notice');
   await tap(page, 'I understand');

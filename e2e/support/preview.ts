@@ -41,6 +41,7 @@ export async function createAccount(page) {
   await type(page, 'Email', email);
   await type(page, 'Password', DEMO_PASSWORD);
   await tap(page, 'Create account');
+  await tap(page, 'Later');
   await tap(page, 'I understand');
   return { email };
 }
@@ -67,5 +68,8 @@ export async function shoot(page, name) {
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
   await page.waitForTimeout(400);
   const file = path.join(process.env.SCREENSHOT_DIR, test.info().project.name, `${name}.png`);
-  await page.screenshot({ path: file, style: '.__expo_fast_refresh { display: none !important }' });
+  await page.screenshot({
+    path: file,
+    style: '.__expo_fast_refresh, #caught-mail { display: none !important }',
+  });
 }

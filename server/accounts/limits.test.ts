@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { PASSWORD, testServer } from '../test/testServer';
+import { aParent, askForReset, NEW_PASSWORD } from './test/parents';
 
 const HOME = '192.0.2.1';
 const ELSEWHERE = '198.51.100.7';
@@ -23,6 +26,16 @@ describe('behind the operator’s proxy', () => {
 
     expect(reply.status).toBe(429);
     expect(Number(reply.headers.get('retry-after'))).toBeCloseTo(600, -2);
+  });
+
+  it('lifts the pause when the password is reset, even from another network', async () => {
+    const parent = await aParent(server);
+    await mistypeTenTimes(fromHome, parent.email);
+
+    await fromElsewhere('/auth/reset', await askForReset(server, parent));
+
+    const reply = await fromHome('/auth/login', { email: parent.email, password: NEW_PASSWORD });
+    expect(reply.status).toBe(200);
   });
 
   it('lets a parent in while someone elsewhere is paused', async () => {
@@ -73,6 +86,28 @@ describe('with no proxy', () => {
     const reply = await callerAt(server, ELSEWHERE)('/auth/login', { email, password: PASSWORD });
 
     expect(reply.status).toBe(429);
+  });
+
+  it('sends a phone three codes for signing up, and no more', async () => {
+    const asked = { email: 'c@example.com', phoneKey: randomUUID() };
+
+    const replies = await times(4, () => server.signedOut().post('/auth/sign-up-code', asked));
+
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, 429]);
+  });
+
+  it.each([
+    ['POST', '/account/reset-code', 3],
+    ['POST', '/account/email/code', 9],
+    ['POST', '/account/email', 30],
+    ['POST', '/account/email/confirm', 30],
+    ['DELETE', '/account/email/change', 30],
+  ])('pauses a new account’s %s %s after %d calls', async (method, route, allowed) => {
+    const user = await server.aUser();
+
+    const replies = await times(allowed + 1, () => user.call(method, route));
+
+    expect(replies.filter(({ status }) => status === 429)).toHaveLength(1);
   });
 
   it('pauses a signed-in phone that keeps mistyping the current password', async () => {

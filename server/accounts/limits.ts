@@ -14,5 +14,8 @@ export const LIMITS = {
   codesByEmailAndNetwork: { name: 'code-pair', tries: 3, minutes: 30 },
   codesByEmail: { name: 'code-email', tries: 10, minutes: 30 },
 
+  confirmationsByEmail: { name: 'confirmation-email', tries: 10, minutes: 30 },
+  emailCallsByUser: { name: 'account-email', tries: 30, minutes: 30 },
+
   passwordChecksByUser: { name: 'password-check', tries: 10, minutes: 10 },
 } satisfies Record<string, RateLimit>;

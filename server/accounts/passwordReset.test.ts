@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { jobsDone } from '../test/jobsDone';
 import { PASSWORD, testServer } from '../test/testServer';
+import { aConfirmedParent, lastCodeTo } from './test/parents';
 
 const server = testServer();
 
@@ -21,7 +22,7 @@ async function askForCode(email) {
 }
 
 async function aUserWithACode() {
-  const user = await server.aUser();
+  const user = await aConfirmedParent(server);
   return { user, sent: await askForCode(user.email) };
 }
 
@@ -151,4 +152,35 @@ it('stores the code as an argon2id hash', async () => {
   ]);
 
   expect(rows[0].code_hash).toMatch(/^\$argon2id\$/);
+});
+
+describe('while signed in', () => {
+  async function askAs(user) {
+    const { resetId } = (await user.post('/account/reset-code')).body;
+    return { resetId, code: await lastCodeTo(server, user.email), newPassword: NEW_PASSWORD };
+  }
+
+  it('keeps the phone signed in', async () => {
+    const user = await aConfirmedParent(server);
+
+    await user.post('/account/reset', await askAs(user));
+
+    expect((await user.get('/sync/pull')).status).toBe(200);
+  });
+
+  it('lifts the pause on a password that was mistyped ten times', async () => {
+    const user = await aConfirmedParent(server);
+    const remove = (password) => user.delete('/account', { password });
+    await Promise.all(Array.from({ length: 10 }, () => remove('not this one')));
+
+    await user.post('/account/reset', await askAs(user));
+
+    expect((await remove(NEW_PASSWORD)).status).toBe(200);
+  });
+
+  it('refuses another account’s code', async () => {
+    const [user, other] = [await aConfirmedParent(server), await server.aUser()];
+
+    expect((await other.post('/account/reset', await askAs(user))).status).toBe(400);
+  });
 });

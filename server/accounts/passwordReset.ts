@@ -1,19 +1,24 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
-import type { SessionReply } from '@plumlet/core/api/account';
-import { RESET_CODE, type CodeRequestReply, type PasswordReset } from '@plumlet/core/api/passwords';
+import { MAILED_CODE } from '@plumlet/core/api/account';
+import {
+  RESET_CODE_MINUTES,
+  type CodeRequestReply,
+  type PasswordReset,
+} from '@plumlet/core/api/passwords';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { Pool } from 'pg';
 
 import { countTry } from '../http/rateLimits';
-import { Refusal } from '../http/refusals';
-import { withFollowUps, type Storage } from '../jobs/followUps';
+import type { Operation } from '../jobs/followUps';
 import { enqueue, type Job } from '../jobs/job';
+import { noResetMail, resetMail } from '../mail/accountMails';
 import { sendMail } from '../mail/sendMail';
+import { newCode, wrongCode } from './codes';
+import type { EmailOnPhone } from './knownPhones';
 import { LIMITS } from './limits';
 import { hashSecret, matchesSecret } from './secrets';
-import { startSession } from './sessions';
-import { replacePassword } from './users';
+import { accountsAt, lockUser, replacePassword } from './users';
 
 interface CodeRequest {
   resetId: string;
@@ -22,97 +27,83 @@ interface CodeRequest {
   requestedAt: number;
 }
 
-/** Does the same work, and gives the same answer, whether or not the address has an account. */
-export async function requestCode(
-  pool: Pool,
-  email: string,
-  network: string,
-): Promise<CodeRequestReply> {
-  await countTry(pool, LIMITS.resetsByNetwork, network);
-  await countTry(pool, LIMITS.codesByEmailAndNetwork, `${email} ${network}`);
-  await countTry(pool, LIMITS.codesByEmail, email);
+/** Does the same work, and gives the same answer, whatever accounts the address has. */
+export async function requestReset(pool: Pool, asked: EmailOnPhone): Promise<CodeRequestReply> {
+  const accounts = await accountsAt(pool, asked);
+  // An unconfirmed address may be a stranger's, so it counts only on one of the account's phones.
+  const allowed = accounts.find(({ user, knowsPhone }) => knowsPhone || !user.isUnconfirmed);
+  if (accounts.length > 0 && !allowed) {
+    await enqueue(pool, mailNoReset, { email: asked.email });
+    return { resetId: randomUUID() };
+  }
+  return sendResetCode(pool, allowed?.user.id ?? null);
+}
 
-  const { rows } = await pool.query<{ id: string }>('SELECT id FROM users WHERE email = $1', [
-    email,
-  ]);
+export async function sendResetCode(pool: Pool, userId: string | null): Promise<CodeRequestReply> {
   const resetId = randomUUID();
-  await enqueue(pool, mailResetCode, {
-    resetId,
-    userId: rows[0]?.id ?? null,
-    requestedAt: Date.now(),
-  });
+  await enqueue(pool, mailResetCode, { resetId, userId, requestedAt: Date.now() });
   return { resetId };
 }
 
-/** The code is made here, so that it never rests in the queue. */
 export const mailResetCode: Job<CodeRequest> = {
   name: 'mailResetCode',
   async run({ resetId, userId, requestedAt }, { pool, settings }) {
-    const isStillAwaited = Date.now() - requestedAt < minutesToMilliseconds(RESET_CODE.minutes);
+    const isStillAwaited = Date.now() - requestedAt < minutesToMilliseconds(RESET_CODE_MINUTES);
     if (!isStillAwaited) return;
 
-    const code = String(randomInt(10 ** RESET_CODE.digits)).padStart(RESET_CODE.digits, '0');
+    const code = newCode();
+    // With the lock, a change of address either voids this code or gets it.
     const { rows } = await pool.query<{ email: string }>(
-      `INSERT INTO password_resets (id, user_id, code_hash, expires_at)
-       SELECT $1, id, $3, now() + make_interval(mins => $4) FROM users WHERE id = $2
+      `WITH account AS (SELECT id, email FROM users WHERE id = $2 AND email IS NOT NULL FOR SHARE)
+       INSERT INTO password_resets (id, user_id, code_hash, expires_at)
+       SELECT $1, id, $3, now() + make_interval(mins => $4) FROM account
        ON CONFLICT (id) DO UPDATE SET code_hash = excluded.code_hash, expires_at = excluded.expires_at
-       RETURNING (SELECT email FROM users WHERE id = $2)`,
-      [resetId, userId, await hashSecret(code), RESET_CODE.minutes],
+       RETURNING (SELECT email FROM account)`,
+      [resetId, userId, await hashSecret(code), RESET_CODE_MINUTES],
     );
-    if (rows[0]) await sendMail(settings, { to: rows[0].email, ...codeMail(code) });
+    if (rows[0]) await sendMail(settings, { to: rows[0].email, ...resetMail(code) });
   },
 };
 
-const codeMail = (code: string) => ({
-  subject: 'Your Plumlet code',
-  text: [
-    'Here is your code for choosing a new Plumlet password:',
-    code,
-    `Type it into the app within ${RESET_CODE.minutes} minutes, and keep it to yourself.`,
-    'If you did not ask for it, there is nothing to do.',
-  ].join('\n\n'),
-});
+export const mailNoReset: Job<{ email: string }> = {
+  name: 'mailNoReset',
+  run: ({ email }, { settings }) => sendMail(settings, { to: email, ...noResetMail }),
+};
 
-const wrongCode = () =>
-  new Refusal(
-    400,
-    'wrong_code',
-    'That code didn’t work. Check the newest email, or send a new code.',
-  );
+interface CheckedReset {
+  resetId: string;
+  userId: string;
+  passwordHash: string;
+}
 
-/** Sets the new password, ends every session, and starts one for the phone that asked. */
-export async function resetPassword(
-  storage: Storage,
+export async function checkReset(
+  pool: Pool,
   { resetId, code, newPassword }: PasswordReset,
   network: string,
-): Promise<SessionReply> {
-  const { pool } = storage;
+): Promise<CheckedReset> {
   await countTry(pool, LIMITS.resetsByNetwork, network);
 
   // One statement both checks and counts, so guesses sent together get no extra tries.
   const { rows } = await pool.query<{ userId: string; codeHash: string }>(
     `UPDATE password_resets SET tries = tries + 1 WHERE id = $1 AND tries < $2 AND expires_at > now()
      RETURNING user_id AS "userId", code_hash AS "codeHash"`,
-    [resetId, RESET_CODE.tries],
+    [resetId, MAILED_CODE.tries],
   );
   const [reset] = rows;
   const isRight = await matchesSecret(reset?.codeHash, code);
   if (!reset || !isRight) throw wrongCode();
-
-  const passwordHash = await hashSecret(newPassword);
-  return withFollowUps(storage, async (operation) => {
-    const { transaction } = operation;
-    const spent = await transaction.query('DELETE FROM password_resets WHERE id = $1', [resetId]);
-    if (!spent.rowCount) throw wrongCode();
-    const user = await replacePassword(operation, { userId: reset.userId, passwordHash });
-    return { token: await startSession(transaction, user.id), user };
-  });
+  return { resetId, userId: reset.userId, passwordHash: await hashSecret(newPassword) };
 }
 
-export const clearExpiredCodes: Job = {
-  name: 'clearExpiredCodes',
-  schedule: '23 * * * *',
-  async run(_payload, { pool }) {
-    await pool.query('DELETE FROM password_resets WHERE expires_at < now()');
-  },
-};
+/** Sets the new password, unless the code was used or voided since it was checked. */
+export async function applyReset(
+  operation: Operation,
+  { resetId, userId, passwordHash }: CheckedReset,
+  keptTokenHash?: Buffer,
+) {
+  const { transaction } = operation;
+  await lockUser(transaction, userId);
+  const spent = await transaction.query('DELETE FROM password_resets WHERE id = $1', [resetId]);
+  if (!spent.rowCount) throw wrongCode();
+  return replacePassword(operation, { userId, passwordHash, keptTokenHash });
+}

@@ -2,6 +2,8 @@ import {
   credentialsSchema,
   nameChangeSchema,
   registrationSchema,
+  signOutSchema,
+  signUpCodeRequestSchema,
   type SessionReply,
 } from '@plumlet/core/api/account';
 import {
@@ -12,48 +14,61 @@ import {
 import type { FastifyInstance } from 'fastify';
 
 import type { Dependencies } from '../dependencies';
-import { clientAddress, countTry } from '../http/rateLimits';
+import { clientAddress } from '../http/rateLimits';
 import { readInput } from '../http/readInput';
 import { withFollowUps } from '../jobs/followUps';
+import { countCodeRequest, wrongCode } from './codes';
 import { confirmPassword } from './confirmPassword';
-import { LIMITS } from './limits';
-import { requestCode, resetPassword } from './passwordReset';
+import { phoneAsking, sendEmailCode } from './emailCodes';
+import { emailRoutes } from './emailRoutes';
+import { rememberPhone } from './knownPhones';
+import { applyReset, checkReset, requestReset, sendResetCode } from './passwordReset';
+import { register } from './register';
 import { hashSecret } from './secrets';
 import { endSession, startSession, tokenHashOf } from './sessions';
 import { signIn } from './signIn';
-import { createUser, renameUser, replacePassword } from './users';
+import { renameUser, replacePassword } from './users';
 
 export function signInRoutes(app: FastifyInstance, dependencies: Dependencies) {
   const { pool } = dependencies;
 
-  app.post('/auth/register', async (request): Promise<SessionReply> => {
-    const registration = readInput(registrationSchema, request.body);
-    await countTry(pool, LIMITS.signUpsByNetwork, clientAddress(request));
-    const user = await createUser(pool, registration);
-    return { token: await startSession(pool, user.id), user };
+  app.post('/auth/register', (request) =>
+    register(pool, readInput(registrationSchema, request.body), clientAddress(request)),
+  );
+
+  app.post('/auth/sign-up-code', async (request) => {
+    const asked = readInput(signUpCodeRequestSchema, request.body);
+    await countCodeRequest(pool, asked.email, clientAddress(request));
+    await sendEmailCode(pool, phoneAsking(asked), asked.email);
+    return {};
   });
 
   app.post('/auth/login', (request) =>
     signIn(pool, readInput(credentialsSchema, request.body), clientAddress(request)),
   );
 
-  app.post('/auth/reset-code', (request) =>
-    requestCode(pool, readInput(codeRequestSchema, request.body).email, clientAddress(request)),
-  );
+  app.post('/auth/reset-code', async (request) => {
+    const asked = readInput(codeRequestSchema, request.body);
+    await countCodeRequest(pool, asked.email, clientAddress(request));
+    return requestReset(pool, asked);
+  });
 
-  app.post('/auth/reset', (request) =>
-    resetPassword(
-      dependencies,
-      readInput(passwordResetSchema, request.body),
-      clientAddress(request),
-    ),
-  );
+  app.post('/auth/reset', async (request): Promise<SessionReply> => {
+    const sent = readInput(passwordResetSchema, request.body);
+    const reset = await checkReset(pool, sent, clientAddress(request));
+    return withFollowUps(dependencies, async (operation) => {
+      const user = await applyReset(operation, reset);
+      return { token: await startSession(operation.transaction, user.id, sent.phoneKey), user };
+    });
+  });
 }
 
 export function accountRoutes(app: FastifyInstance, dependencies: Dependencies) {
   const { pool } = dependencies;
 
   app.post('/auth/logout', async (request) => {
+    // The phone may have signed in before its app was updated, and so without its key.
+    await rememberPhone(pool, request.user.id, readInput(signOutSchema, request.body).phoneKey);
     await endSession(pool, request);
     return {};
   });
@@ -75,4 +90,21 @@ export function accountRoutes(app: FastifyInstance, dependencies: Dependencies) 
     await withFollowUps(dependencies, (operation) => replacePassword(operation, change));
     return {};
   });
+
+  app.post('/account/reset-code', async (request) => {
+    await countCodeRequest(pool, request.user.email, clientAddress(request));
+    return sendResetCode(pool, request.user.id);
+  });
+
+  app.post('/account/reset', async (request) => {
+    const sent = readInput(passwordResetSchema, request.body);
+    const reset = await checkReset(pool, sent, clientAddress(request));
+    if (reset.userId !== request.user.id) throw wrongCode();
+    await withFollowUps(dependencies, (operation) =>
+      applyReset(operation, reset, tokenHashOf(request)),
+    );
+    return {};
+  });
+
+  emailRoutes(app, dependencies);
 }

@@ -6,6 +6,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Queryable } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { Refusal } from '../http/refusals';
+import { rememberPhone } from './knownPhones';
+import { USER_COLUMNS } from './users';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -20,12 +22,17 @@ const hashOf = (token: string) => createHash('sha256').update(token).digest();
 export const tokenHashOf = (request: FastifyRequest) =>
   hashOf(request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
 
-export async function startSession(database: Queryable, userId: string): Promise<string> {
+export async function startSession(
+  database: Queryable,
+  userId: string,
+  phoneKey?: string,
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await database.query('INSERT INTO sessions (token_hash, user_id) VALUES ($1, $2)', [
     hashOf(token),
     userId,
   ]);
+  await rememberPhone(database, userId, phoneKey);
   return token;
 }
 
@@ -37,9 +44,7 @@ export function requireSession(app: FastifyInstance, { pool }: Dependencies) {
   app.decorateRequest('user');
   app.addHook('onRequest', async (request, reply) => {
     const { rows } = await pool.query<User>(
-      `SELECT id, email, display_name AS "displayName"
-       FROM sessions JOIN users ON users.id = user_id
-       WHERE token_hash = $1`,
+      `SELECT ${USER_COLUMNS} FROM sessions JOIN users ON users.id = user_id WHERE token_hash = $1`,
       [tokenHashOf(request)],
     );
     if (!rows[0]) throw new Refusal(401, 'signed_out', 'Please sign in again.');

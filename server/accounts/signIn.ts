@@ -5,8 +5,9 @@ import { inTransaction } from '../database/transactions';
 import { countTry, forgetTries } from '../http/rateLimits';
 import { Refusal } from '../http/refusals';
 import { LIMITS } from './limits';
+import { matchesSecret } from './secrets';
 import { startSession } from './sessions';
-import { checkCredentials } from './users';
+import { accountsAt } from './users';
 
 const wrongCredentials = () =>
   new Refusal(401, 'wrong_credentials', 'That email and password don’t match.');
@@ -16,16 +17,9 @@ export async function signIn(
   credentials: Credentials,
   network: string,
 ): Promise<SessionReply> {
-  const emailAndNetwork = `${credentials.email} ${network}`;
   await countTry(pool, LIMITS.signInsByNetwork, network);
-  await countTry(pool, LIMITS.signInsByEmailAndNetwork, emailAndNetwork);
-  await countTry(pool, LIMITS.signInsByEmail, credentials.email);
+  const { user, passwordHash } = await matchingAccount(pool, credentials, network);
 
-  const checked = await checkCredentials(pool, credentials);
-  if (!checked) throw wrongCredentials();
-  await forgetTries(pool, LIMITS.signInsByEmailAndNetwork, emailAndNetwork);
-
-  const { user, passwordHash } = checked;
   return inTransaction(pool, async (transaction) => {
     // A password that was replaced while it was being checked mustn't leave a session behind.
     const { rowCount } = await transaction.query(
@@ -33,6 +27,27 @@ export async function signIn(
       [user.id, passwordHash],
     );
     if (!rowCount) throw wrongCredentials();
-    return { token: await startSession(transaction, user.id), user };
+    return { token: await startSession(transaction, user.id, credentials.phoneKey), user };
   });
+}
+
+async function matchingAccount(pool: Pool, credentials: Credentials, network: string) {
+  // Guesses count against one password, so a new one lifts the pause on every network.
+  async function matches(passwordHash?: string) {
+    const guessedAt = `${credentials.email} ${passwordHash ?? ''}`;
+    const fromNetwork = `${guessedAt} ${network}`;
+    await countTry(pool, LIMITS.signInsByEmailAndNetwork, fromNetwork);
+    await countTry(pool, LIMITS.signInsByEmail, guessedAt);
+    const isRight = await matchesSecret(passwordHash, credentials.password);
+    if (isRight) await forgetTries(pool, LIMITS.signInsByEmailAndNetwork, fromNetwork);
+    return isRight;
+  }
+
+  const accounts = await accountsAt(pool, credentials);
+  for (const account of accounts) {
+    if (await matches(account.passwordHash)) return account;
+  }
+  // An unknown address takes as long, and is paused as soon.
+  if (accounts.length === 0) await matches();
+  throw wrongCredentials();
 }

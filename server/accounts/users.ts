@@ -1,51 +1,44 @@
-import type { Credentials, Registration, User } from '@plumlet/core/api/account';
-import type { Pool } from 'pg';
+import type { User } from '@plumlet/core/api/account';
 
 import { storableText } from '../database/storableText';
-import { inTransaction, type Queryable } from '../database/transactions';
+import type { Queryable, Transaction } from '../database/transactions';
 import { notFound, Refusal } from '../http/refusals';
 import type { Operation } from '../jobs/followUps';
 import { addToLedger } from '../ledger/ledger';
-import { createSpace } from '../records/spaces';
-import { idForAccount, claimPlaceholderUser } from './lostAccounts';
-import { hashSecret, matchesSecret } from './secrets';
+import { knownPhonesOf, phoneKeyHash, type EmailOnPhone } from './knownPhones';
+import { recoverEmail } from './lostEmails';
 
-const USER_COLUMNS = 'id, email, display_name AS "displayName"';
+export const USER_COLUMNS = `id, email, display_name AS "displayName",
+  NOT is_email_confirmed AS "isUnconfirmed", new_email AS "newEmail"`;
 
-export async function createUser(pool: Pool, registration: Registration): Promise<User> {
-  const passwordHash = await hashSecret(registration.password);
-  return inTransaction(pool, async (transaction) => {
-    const id = await idForAccount(transaction, registration);
-    const user = {
-      id,
-      email: registration.email,
-      displayName: storableText(registration.displayName),
-    };
-    if (await claimPlaceholderUser(transaction, user, passwordHash)) return user;
+export const emailTaken = (message = 'This email address already has an account.') =>
+  new Refusal(409, 'email_taken', message);
 
-    const { rowCount } = await transaction.query(
-      `INSERT INTO users (id, email, password_hash, display_name) VALUES ($1, $2, $3, $4)
-       ON CONFLICT DO NOTHING`,
-      [id, user.email, passwordHash, user.displayName],
-    );
-    if (!rowCount)
-      throw new Refusal(409, 'email_taken', 'This email address already has an account.');
-    await createSpace(transaction, { id: user.id, type: 'personal', ownerId: user.id });
-    return user;
-  });
+/** At most one that confirmed this address and one that didn't. This phone's own comes first. */
+export async function accountsAt(database: Queryable, { email, phoneKey }: EmailOnPhone) {
+  await recoverEmail(database, email);
+  const { rows } = await database.query<User & { passwordHash: string; knowsPhone: boolean }>(
+    `SELECT ${USER_COLUMNS}, password_hash AS "passwordHash",
+       EXISTS (SELECT FROM known_phones WHERE user_id = id AND key_hash = $2) AS "knowsPhone"
+     FROM users WHERE email = $1 ORDER BY "knowsPhone" DESC, is_email_confirmed DESC`,
+    [email, phoneKeyHash(phoneKey)],
+  );
+  return rows.map(({ passwordHash, knowsPhone, ...user }) => ({ user, passwordHash, knowsPhone }));
 }
 
-/** The user, and the hash that their password matched. Null unless it did. */
-export async function checkCredentials(database: Queryable, { email, password }: Credentials) {
-  const { rows } = await database.query<User & { passwordHash: string }>(
-    `SELECT ${USER_COLUMNS}, password_hash AS "passwordHash" FROM users WHERE email = $1`,
-    [email],
+/** `accountsAt`, and no other account takes the address until the transaction ends. */
+export async function lockAccountsAt(transaction: Transaction, asked: EmailOnPhone) {
+  await transaction.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [asked.email]);
+  return accountsAt(transaction, asked);
+}
+
+export async function lockUser(transaction: Transaction, userId: string): Promise<User> {
+  const { rows } = await transaction.query<User>(
+    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`,
+    [userId],
   );
-  const [row] = rows;
-  const isRight = await matchesSecret(row?.passwordHash, password);
-  if (!row || !isRight) return null;
-  const { passwordHash, ...user } = row;
-  return { user, passwordHash };
+  if (!rows[0]) throw notFound();
+  return rows[0];
 }
 
 export async function renameUser(database: Queryable, userId: string, displayName: string) {
@@ -78,6 +71,8 @@ export async function replacePassword(
     [userId, keptTokenHash],
   );
   await transaction.query('DELETE FROM password_resets WHERE user_id = $1', [userId]);
-  await addToLedger(operation, { type: 'changedPassword', userId });
+  // After a restore it takes a reset to get in, which may take one of these phones.
+  const knownPhones = await knownPhonesOf(transaction, userId);
+  await addToLedger(operation, { type: 'changedPassword', userId, knownPhones });
   return rows[0];
 }

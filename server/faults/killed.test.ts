@@ -100,5 +100,5 @@ it('takes up the job that it was killed in', async () => {
   await deployment.letJobsAge();
   await enqueue(deployment, freeAbandonedJobs);
 
-  expect(await deployment.firstMailTo(owner)).toMatchObject(WITH_A_CODE);
+  expect(await deployment.firstResetMailTo(owner)).toMatchObject(WITH_A_CODE);
 });

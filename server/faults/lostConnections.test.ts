@@ -43,7 +43,7 @@ describe.each([
   it('goes on running jobs', async () => {
     await askForCode(owner);
 
-    expect(await deployment.firstMailTo(owner)).toMatchObject(WITH_A_CODE);
+    expect(await deployment.firstResetMailTo(owner)).toMatchObject(WITH_A_CODE);
   });
 });
 
@@ -82,5 +82,5 @@ it('goes on running jobs after losing its connections while it wrote a job’s o
 
   await askForCode(owner);
 
-  expect(await deployment.firstMailTo(owner)).toMatchObject(WITH_A_CODE);
+  expect(await deployment.firstResetMailTo(owner)).toMatchObject(WITH_A_CODE);
 });

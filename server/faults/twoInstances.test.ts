@@ -66,7 +66,7 @@ it('runs each job once', async () => {
   await Promise.all(users.map(askForCode));
   await jobsDone({ dependencies });
 
-  expect(users.map((user) => deployment.mailTo(user).length)).toEqual([1, 1, 1, 1]);
+  expect(users.map((user) => deployment.resetMailTo(user).length)).toEqual([1, 1, 1, 1]);
 });
 
 it('leaves a long job with the instance that is still at work on it', async () => {

@@ -38,6 +38,14 @@ export interface OrderInLedger {
   createdAt: string;
 }
 
+/** Enough to recognise an account's address and phones, without spelling either out. */
+export interface EmailInLedger {
+  userId: string;
+  digest: string;
+  isConfirmed: boolean;
+  knownPhones: string[];
+}
+
 /** A change in who may see what, which a restore must not undo. It names things by id alone. */
 export type LedgerEvent =
   | { type: 'restored' | 'tookStore' }
@@ -45,7 +53,8 @@ export type LedgerEvent =
   | { type: 'parted'; userId: string; familyId: string; parting: Parting }
   | { type: 'withdrew'; userId: string; familyId: string; records: Withdrawal[] }
   | { type: 'deletedAccount'; userId: string }
-  | { type: 'changedPassword'; userId: string }
+  | { type: 'changedPassword'; userId: string; knownPhones?: string[] }
+  | ({ type: 'setEmail' } & EmailInLedger)
   | { type: 'placedOrder'; order: OrderInLedger }
   | { type: 'advancedOrder'; orderId: string; status: ShopStatus }
   | { type: 'madeLinks'; links: LinkInLedger[] }

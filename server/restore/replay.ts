@@ -1,5 +1,7 @@
 import { wasDeleted } from '../accounts/deletedAccounts';
+import { addKnownPhones } from '../accounts/knownPhones';
 import { createPlaceholderUser } from '../accounts/lostAccounts';
+import { replayEmail } from '../accounts/lostEmails';
 import { restoreLinks } from '../book/listening/linksInLedger';
 import { advanceOrder } from '../book/orders/orders';
 import { restoreOrder } from '../book/orders/ordersInLedger';
@@ -28,7 +30,9 @@ export async function replay(operation: Operation, event: LedgerEvent) {
     case 'changedPassword':
       // The new one is lost, and the old one mustn't work again. An emailed code sets another.
       await transaction.query(`UPDATE users SET password_hash = '' WHERE id = $1`, [event.userId]);
-      return;
+      return addKnownPhones(transaction, event.userId, event.knownPhones ?? []);
+    case 'setEmail':
+      return replayEmail(transaction, event);
     case 'placedOrder':
       return restoreOrder(transaction, event.order);
     case 'advancedOrder':

@@ -42,6 +42,11 @@ export const ACCESS_TABLE = [
     statuses: NOBODY,
     body: ({ owner }) => ({ email: owner.email, password: 'a guess' }),
   },
+  {
+    route: 'POST /auth/sign-up-code',
+    statuses: ANYONE,
+    body: () => ({ ...newAccount(), phoneKey: randomUUID() }),
+  },
   { route: 'POST /auth/reset-code', statuses: ANYONE, body: newAccount },
   {
     route: 'POST /auth/reset',
@@ -56,6 +61,27 @@ export const ACCESS_TABLE = [
     statuses: SIGNED_IN,
     body: () => ({ currentPassword: PASSWORD, newPassword: PASSWORD }),
   },
+  { route: 'POST /account/reset-code', statuses: SIGNED_IN },
+  {
+    route: 'POST /account/reset',
+    aim: 'without the code',
+    statuses: [400, 400, 400, 400, 401],
+    body: () => ({ resetId: randomUUID(), code: '12345678', newPassword: PASSWORD }),
+  },
+  {
+    route: 'POST /account/email',
+    aim: 'without the password',
+    statuses: [403, 403, 403, 403, 401],
+    body: () => ({ ...newAccount(), password: 'a guess' }),
+  },
+  { route: 'POST /account/email/code', statuses: SIGNED_IN },
+  {
+    route: 'POST /account/email/confirm',
+    aim: 'without the code',
+    statuses: [400, 400, 400, 400, 401],
+    body: () => ({ code: '12345678' }),
+  },
+  { route: 'DELETE /account/email/change', statuses: SIGNED_IN },
   {
     route: 'DELETE /account',
     statuses: SIGNED_IN,

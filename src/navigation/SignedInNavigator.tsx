@@ -1,6 +1,10 @@
+import type { User } from '@plumlet/core/api/account';
+
 import { FamilyProvider } from '../contexts/FamilyContext';
 import { JournalProvider } from '../contexts/JournalContext';
 import { useStoreQuery } from '../hooks/useStoreQuery';
+import { ConfirmNewAccountScreen } from '../screens/account/ConfirmNewAccountScreen';
+import { EnterCodeScreen } from '../screens/account/EnterCodeScreen';
 import { ErrorScreen } from '../screens/account/ErrorScreen';
 import { FirstSyncScreen } from '../screens/account/FirstSyncScreen';
 import { NoticeScreen } from '../screens/account/NoticeScreen';
@@ -8,6 +12,8 @@ import { StageSetupScreen } from '../screens/account/StageSetupScreen';
 import { SpokenEntries } from '../screens/baby/SpokenEntries';
 import { DeleteAccountScreen } from '../screens/family/DeleteAccountScreen';
 import { JoinGardenScreen } from '../screens/family/JoinGardenScreen';
+import { ChangeEmailScreen } from '../screens/settings/ChangeEmailScreen';
+import { EmailScreen } from '../screens/settings/EmailScreen';
 import { ExportScreen } from '../screens/settings/ExportScreen';
 import { NotificationListener } from '../screens/settings/NotificationListener';
 import {
@@ -50,8 +56,8 @@ export function SignedInNavigator() {
   );
 }
 
-function screensFor({ settings, family, isOwner }: FamilyProfile) {
-  if (!settings.hasReadNotice) return <Stack.Screen name="Notice" component={NoticeScreen} />;
+function screensFor({ user, settings, family, isOwner }: FamilyProfile) {
+  if (!settings.hasReadNotice) return firstScreensFor(user);
   return (
     <>
       {family ? gardenScreens : <Stack.Screen name="StageSetup" component={StageSetupScreen} />}
@@ -60,7 +66,23 @@ function screensFor({ settings, family, isOwner }: FamilyProfile) {
       {/* With or without a garden */}
       <Stack.Screen name="JoinGarden" component={JoinGardenScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+      <Stack.Screen name="Email" component={EmailScreen} />
+      <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    </>
+  );
+}
+
+/** The key closes ChangeEmail once the notice is read, though a later screen has the same name. */
+function firstScreensFor({ isUnconfirmed }: User) {
+  return (
+    <>
+      {isUnconfirmed && (
+        <Stack.Screen name="ConfirmNewAccount" component={ConfirmNewAccountScreen} />
+      )}
+      <Stack.Screen name="Notice" component={NoticeScreen} />
+      <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} navigationKey="first" />
     </>
   );
 }

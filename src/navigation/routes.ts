@@ -24,9 +24,12 @@ export type Routes = {
   CreateAccount: undefined;
   SignIn: undefined;
   AskForCode: { email: string };
-  EnterCode: { email: string; resetId: string };
+
+  // Signed out or in
+  EnterCode: { email: string; closesOpener?: boolean };
 
   // Getting started
+  ConfirmNewAccount: undefined;
   Notice: undefined;
   StageSetup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -73,6 +76,8 @@ export type Routes = {
   Export: undefined;
   Privacy: undefined;
   ChangeName: undefined;
+  ChangeEmail: undefined;
+  Email: undefined;
   ChangePassword: undefined;
 
   // Family

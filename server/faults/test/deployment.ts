@@ -6,6 +6,8 @@ import { throwawaySurroundings } from '../../../dev/server/throwawayServer';
 import { serverWithPeople } from '../../test/testServer';
 import { until } from '../../test/until';
 
+const RESET_SUBJECT = 'Your Plumlet code';
+
 const WAITING_FOR_US =
   'SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))';
 
@@ -52,8 +54,9 @@ export function testDeployment() {
         `UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '1 minute'`,
       ),
 
-    mailTo: ({ email }) => deployment.mail.filter(({ to }) => to === email),
-    firstMailTo: (user) => until(() => deployment.mailTo(user)[0]),
+    resetMailTo: ({ email }) =>
+      deployment.mail.filter(({ to, subject }) => to === email && subject === RESET_SUBJECT),
+    firstResetMailTo: (user) => until(() => deployment.resetMailTo(user)[0]),
   };
 
   beforeAll(async () => {
@@ -70,6 +73,6 @@ export function testDeployment() {
 }
 
 /** Queues the job that writes to `password_resets` and then sends a mail. */
-export const askForCode = (user) => user.post('/auth/reset-code', { email: user.email });
+export const askForCode = (user) => user.post('/account/reset-code');
 
 export const WITH_A_CODE = { body: expect.stringMatching(/\d{8}/) };

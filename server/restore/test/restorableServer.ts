@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { Client } from 'pg';
 
 import { cloneDatabase, databaseUrlFor, dropDatabase } from '../../../dev/server/databases';
+import { startMailCatcher } from '../../../dev/server/mailCatcher';
 import { openDatabase } from '../../database/openDatabase';
 import { aTemporaryFolder } from '../../files/test/temporaryFolder';
 import { readSettings } from '../../settings';
@@ -32,6 +33,12 @@ export function restorableServer(moreEnvironment = {}) {
     ...moreEnvironment,
   };
   const settings = readSettings(environment);
+  let catcher;
+  beforeAll(async () => {
+    server.mail = [];
+    catcher = await startMailCatcher((mail) => server.mail.push(mail));
+    settings.smtpUrl = environment.SMTP_URL = catcher.smtpUrl;
+  });
 
   async function start() {
     Object.assign(server, await startServer(settings, QUIET));
@@ -73,6 +80,7 @@ export function restorableServer(moreEnvironment = {}) {
   beforeAll(() => cloneDatabase(process.env.TEST_TEMPLATE_URL, settings.databaseUrl).then(start));
   afterAll(async () => {
     await server.stop();
+    await catcher.stop();
     await dropDatabase(settings.databaseUrl);
     await administer(`DROP DATABASE IF EXISTS ${name}_backup`);
   });

@@ -9,6 +9,7 @@ import { TopBar } from '../../components/TopBar';
 import { useSession } from '../../contexts/SessionContext';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/routes';
+import { AwaitedCodeNotice } from './AwaitedCodeNotice';
 
 export function AskForCodeScreen({ navigation, route }: ScreenProps<'AskForCode'>) {
   const session = useSession();
@@ -16,10 +17,8 @@ export function AskForCodeScreen({ navigation, route }: ScreenProps<'AskForCode'
     initialValues: { email: route.params.email },
     schema: codeRequestSchema,
     async onSubmit({ email }) {
-      navigation.navigate('EnterCode', {
-        email: email.trim(),
-        resetId: await session.askForCode(email),
-      });
+      await session.askForResetCode(email);
+      navigation.navigate('EnterCode', { email: email.trim() });
     },
   });
 
@@ -28,6 +27,7 @@ export function AskForCodeScreen({ navigation, route }: ScreenProps<'AskForCode'
       <ScreenHeading eyebrow="It happens" title="Let’s get you back in">
         We’ll email you a code. Your journal stays just as it is.
       </ScreenHeading>
+      <AwaitedCodeNotice />
       <EmailField returnKeyType="send" onSubmitEditing={form.submit} {...form.textField('email')} />
       <ProblemNotice problem={form.problem} />
       <Button label="Email me a code" busy={form.isSubmitting} onPress={form.submit} />

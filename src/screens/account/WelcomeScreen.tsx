@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
+import { AwaitedCodeNotice } from './AwaitedCodeNotice';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const styles = useStyles(themedStyles);
@@ -44,6 +45,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         {state.status === 'signedOut' && state.wasDeleted && (
           <Notice>Your account is deleted, and its journal is gone from this phone.</Notice>
         )}
+        <AwaitedCodeNotice />
         <Button label="Create an account" onPress={() => navigation.navigate('CreateAccount')} />
         <Button
           tone="soft"

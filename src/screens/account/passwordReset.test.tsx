@@ -1,21 +1,19 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { AppPhone, tap, type } from '../../../e2e/support/AppPhone';
+import { confirmEmail, resetCode } from './test/mailedCode';
 
 /** Asks for a code on a new phone, and returns a way to read the codes that were mailed. */
 async function askForCode() {
-  const { credentials, session } = await new AppPhone().startGarden({ babyName: 'Juno' });
+  const phone = await new AppPhone().startGarden({ babyName: 'Juno' });
+  await confirmEmail(phone);
   await new AppPhone().open();
   await tap('I have an account');
-  await type('Email', credentials.email);
+  await type('Email', phone.credentials.email);
   await tap('I can’t remember my password');
   await tap('Email me a code');
 
-  return (index) =>
-    waitFor(async () => {
-      const { data: mail } = await session.api.get('/caught-mail');
-      return mail.filter(({ to }) => to === credentials.email)[index].body.match(/\d{8}/)[0];
-    });
+  return (index) => resetCode(phone, { index });
 }
 
 async function enter(code) {

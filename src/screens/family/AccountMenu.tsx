@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
-import { useFamily } from '../../contexts/FamilyContext';
+import { EmailRow } from '../settings/EmailRow';
 
-/** Someone with no garden has no Settings tab, and can still export and delete from here. */
+/** Someone with no garden has no Settings tab, and looks after their account from here. */
 export function AccountMenu() {
   const navigation = useNavigation();
-  const { user } = useFamily();
   const [isOpen, setOpen] = useState(false);
 
-  function open(screen: 'Export' | 'DeleteAccount') {
+  function open(screen: 'Email' | 'Export' | 'DeleteAccount') {
     setOpen(false);
     navigation.navigate(screen);
   }
@@ -24,8 +22,8 @@ export function AccountMenu() {
       <IconButton icon="person-circle-outline" label="Your account" onPress={() => setOpen(true)} />
       {isOpen && (
         <Sheet title="Your account" onClose={() => setOpen(false)}>
-          <AppText>Signed in as {user.email}</AppText>
           <Card padding="rows">
+            <EmailRow onPress={() => open('Email')} />
             <Row icon="download-outline" title="Export all" onPress={() => open('Export')} />
             <Row
               icon="trash-outline"

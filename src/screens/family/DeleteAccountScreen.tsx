@@ -10,6 +10,7 @@ import { useFamily } from '../../contexts/FamilyContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/routes';
+import { ForgotPasswordButton } from '../settings/ForgotPasswordButton';
 import { Facts, type Fact } from './Facts';
 
 const OWN: Fact[] = [
@@ -46,6 +47,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         onPress={() => navigation.navigate('Export')}
       />
       <PasswordField label="Your password" {...form.textField('password')} />
+      <ForgotPasswordButton />
       <ProblemNotice problem={form.problem} />
       <Button
         tone="danger"

@@ -7,12 +7,15 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/routes';
+import { ForgotPasswordButton } from './ForgotPasswordButton';
+
+const EMPTY = { currentPassword: '', newPassword: '' };
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { api } = useAccount();
   const showSnackbar = useSnackbar();
   const form = useForm({
-    initialValues: { currentPassword: '', newPassword: '' },
+    initialValues: EMPTY,
     schema: passwordChangeSchema,
     async onSubmit(passwords) {
       await api.post('/account/password', passwords);
@@ -24,6 +27,8 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   return (
     <FormScreen title="Password" form={form}>
       <PasswordField label="Current password" {...form.textField('currentPassword')} />
+      {/* An empty form closes without a question, once the code has set a password. */}
+      <ForgotPasswordButton closesOpener onLeave={() => form.change(EMPTY)} />
       <PasswordField
         isNew
         label="New password"

@@ -41,6 +41,7 @@ const topicsFor = (server: string): (RowProps & { paragraphs: string[] })[] => [
     title: 'Anyone else',
     paragraphs: [
       'Plumlet has no ads, trackers or analytics, and your data is never sold. Notifications show nothing that you wrote.',
+      'Once you have confirmed your email address, whoever can read that mailbox can choose a new password. Until then, they would also need one of your phones.',
       'If you order a book, the print shop gets its pages. Anyone who holds the book can play the voice notes whose codes are in it, until you switch those off.',
     ],
   },

@@ -13,8 +13,10 @@ import { space } from '../../styles/tokens';
 import { HealthImportRow } from '../cycle/HealthImportRow';
 import { NameAndDatesRow } from '../stages/NameAndDatesRow';
 import { AppLockRow } from './AppLockRow';
+import { EmailRow } from './EmailRow';
 import { NotificationsRow } from './NotificationsRow';
 import { SignOutButton } from './SignOutButton';
+import { UnconfirmedEmailCard } from './UnconfirmedEmailCard';
 import { UnitsField } from './UnitsField';
 
 export function SettingsScreen() {
@@ -25,6 +27,7 @@ export function SettingsScreen() {
   return (
     <Screen bar={<FamilyBar />}>
       <BackupStatus />
+      <UnconfirmedEmailCard />
 
       <Section title="Your garden">
         <Row
@@ -73,9 +76,10 @@ export function SettingsScreen() {
         <Row
           icon="person-outline"
           title={user.displayName}
-          detail={user.email}
+          detail="Your name"
           onPress={() => navigation.navigate('ChangeName')}
         />
+        <EmailRow onPress={() => navigation.navigate('Email')} />
         <Row
           icon="key-outline"
           tint="violet"

@@ -31,10 +31,12 @@ export class AccountsOnPhone {
     if (!ids.includes(userId)) await this.setIds([...ids, userId]);
   }
 
-  /** Sent with a registration, so that an account which the server lost can be made again. */
+  /** The secret by which the server knows this phone, even once it has signed out. */
   async phoneKey(): Promise<string> {
     const { secrets, newId } = this.services;
-    const key = (await secrets.get(PHONE_KEY)) ?? newId();
+    const saved = await secrets.get(PHONE_KEY);
+    if (saved) return saved;
+    const key = newId();
     await secrets.set(PHONE_KEY, key);
     return key;
   }

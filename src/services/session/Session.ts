@@ -6,6 +6,7 @@ import type { Secrets } from '../device/secrets';
 import { Observable } from '../Observable';
 import { openAccount, type Account, type SavedSession } from './account';
 import { AccountsOnPhone, type SessionServices } from './AccountsOnPhone';
+import { ResetCodes } from './ResetCodes';
 
 const SECRET_NAME = 'session';
 
@@ -25,6 +26,7 @@ export class Session {
   readonly state = new Observable<SessionState>({ status: 'opening' });
   /** For the calls that need no account. */
   readonly api: Api;
+  readonly resetCodes: ResetCodes;
   private readonly onPhone: AccountsOnPhone;
   /** Closing and wiping take turns, since an open database can't be deleted. */
   private tidying = Promise.resolve();
@@ -34,6 +36,7 @@ export class Session {
   constructor(private readonly services: SessionServices) {
     this.api = createApi(services);
     this.onPhone = new AccountsOnPhone(services, this.api);
+    this.resetCodes = new ResetCodes(services.secrets);
   }
 
   /**
@@ -58,6 +61,7 @@ export class Session {
   /** Opens the account that was signed in last, without asking the server. */
   async resume() {
     try {
+      await this.resetCodes.load();
       const saved = await readSavedSession(this.services.secrets);
       if (saved) await this.open(saved);
       else this.state.set({ status: 'signedOut', wasExpired: false });
@@ -68,33 +72,46 @@ export class Session {
   }
 
   async register(registration: Registration) {
-    const body = { ...registration, phoneKey: await this.onPhone.phoneKey() };
-    return this.begin((await this.api.post<SessionReply>('/auth/register', body)).data);
+    return this.begin(await this.postAsPhone<SessionReply>('/auth/register', registration));
+  }
+
+  /** For an address that another account has taken and never confirmed. */
+  async askForSignUpCode(email: string) {
+    await this.postAsPhone('/auth/sign-up-code', { email });
   }
 
   async signIn(credentials: Credentials) {
-    return this.begin((await this.api.post<SessionReply>('/auth/login', credentials)).data);
+    return this.begin(await this.postAsPhone<SessionReply>('/auth/login', credentials));
   }
 
-  /** Has a code emailed, and returns the id that goes with it. */
-  async askForCode(email: string) {
-    return (await this.api.post<CodeRequestReply>('/auth/reset-code', { email })).data.resetId;
+  async askForResetCode(email: string) {
+    const { resetId } = this.account
+      ? (await this.account.api.post<CodeRequestReply>('/account/reset-code')).data
+      : await this.postAsPhone<CodeRequestReply>('/auth/reset-code', { email });
+    await this.resetCodes.remember({ email: email.trim(), resetId });
   }
 
-  async resetPassword(reset: PasswordReset) {
-    return this.begin((await this.api.post<SessionReply>('/auth/reset', reset)).data);
+  /** Signs in, or stays signed in. */
+  async resetPassword(typed: Pick<PasswordReset, 'code' | 'newPassword'>) {
+    const reset = { ...typed, resetId: this.resetCodes.awaited.get()?.resetId };
+    if (!this.account)
+      return this.begin(await this.postAsPhone<SessionReply>('/auth/reset', reset));
+    await this.account.api.post('/account/reset', reset);
+    await this.resetCodes.forget();
   }
 
   async begin({ token, user }: SessionReply) {
     const saved = { token, userId: user.id };
     await this.onPhone.add(user.id);
+    await this.resetCodes.forget();
     await this.services.secrets.set(SECRET_NAME, JSON.stringify(saved));
     return this.open(saved);
   }
 
   async signOut() {
+    const phoneKey = await this.onPhone.phoneKey();
     // Offline the server can't be told, and forgetting the token is enough.
-    await this.account?.api.post('/auth/logout', {}, { timeout: 5_000 }).catch(() => {});
+    await this.account?.api.post('/auth/logout', { phoneKey }, { timeout: 5_000 }).catch(() => {});
     await this.end({ wasExpired: false });
   }
 
@@ -128,6 +145,11 @@ export class Session {
   get account(): Account | null {
     const state = this.state.get();
     return state.status === 'signedIn' ? state.account : null;
+  }
+
+  private async postAsPhone<Reply>(route: string, body: object): Promise<Reply> {
+    const phoneKey = await this.onPhone.phoneKey();
+    return (await this.api.post<Reply>(route, { ...body, phoneKey })).data;
   }
 
   private async open(saved: SavedSession) {
