@@ -17,7 +17,7 @@ export interface Cycle {
   from: Day;
   /** The day before the next period or, with none in time, the last day of the longest cycle. */
   to: Day;
-  /** Its own length once it is complete, and the owner's mean until then. */
+  /** Its own length once it is complete, and the user's mean until then. */
   length: number;
 }
 

@@ -13,7 +13,7 @@ export interface FertileWindow {
   basis: 'temperature' | 'test' | 'length';
 }
 
-/** `days` are the owner's logs, oldest first. */
+/** `days` are the user's logs, oldest first. */
 export function fertileWindow(cycle: Cycle, days: CycleDay[]): FertileWindow {
   const ownDays = days.filter(({ date }) => containsDay(cycle, date));
   const { day, basis } = ovulationIn(cycle, ownDays);

@@ -17,7 +17,7 @@ export interface HealthReading {
 
 /**
  * The days that an import has to write, given readings oldest first. `stored` holds null for a
- * day that the owner deleted. Such a day, a typed one and an unchanged one are all left alone.
+ * day that the user deleted. Such a day, a typed one and an unchanged one are all left alone.
  */
 export function daysToImport(
   readings: HealthReading[],

@@ -30,6 +30,8 @@ export const settingsSchema = object({
   units: string().oneOf(UNIT_SYSTEMS),
   notifications: boolean(),
   hasReadNotice: boolean(),
+  /** Left out until the user has been asked. */
+  showsCycleAndWeight: boolean(),
 });
 
 export type CycleDay = InferType<typeof cycleDaySchema>;

@@ -23,7 +23,6 @@ import {
 } from '../services/journal/familyProfile';
 import { gardenScreens } from './gardenScreens';
 import { NavigationFrame } from './NavigationFrame';
-import { ownerScreens } from './ownerScreens';
 import { Stack, useStackOptions } from './stack';
 
 export function SignedInNavigator() {
@@ -56,12 +55,11 @@ export function SignedInNavigator() {
   );
 }
 
-function screensFor({ user, settings, family, isOwner }: FamilyProfile) {
+function screensFor({ user, settings, family }: FamilyProfile) {
   if (!settings.hasReadNotice) return firstScreensFor(user);
   return (
     <>
       {family ? gardenScreens : <Stack.Screen name="StageSetup" component={StageSetupScreen} />}
-      {isOwner && ownerScreens}
 
       {/* With or without a garden */}
       <Stack.Screen name="JoinGarden" component={JoinGardenScreen} />

@@ -15,6 +15,7 @@ import { ListeningCodesScreen } from '../screens/book/ordering/ListeningCodesScr
 import { BookCropScreen } from '../screens/book/preview/BookCropScreen';
 import { CatchUpScreen } from '../screens/catchUp/CatchUpScreen';
 import { AddChildScreen } from '../screens/children/AddChildScreen';
+import { CycleScreen } from '../screens/cycle/CycleScreen';
 import { MemoryEditorScreen } from '../screens/editor/MemoryEditorScreen';
 import { CameAlongScreen } from '../screens/family/CameAlongScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
@@ -24,6 +25,7 @@ import { PhotosScreen } from '../screens/memories/PhotosScreen';
 import { ContractionTimerScreen } from '../screens/pregnancy/ContractionTimerScreen';
 import { KickCounterScreen } from '../screens/pregnancy/KickCounterScreen';
 import { PregnancyWeekScreen } from '../screens/pregnancy/PregnancyWeekScreen';
+import { WeightScreen } from '../screens/pregnancy/WeightScreen';
 import { ChangeNameScreen } from '../screens/settings/ChangeNameScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
@@ -61,6 +63,8 @@ export const gardenScreens = (
       <Stack.Screen name="BookCrop" component={BookCropScreen} />
 
       {/* Cycle and pregnancy */}
+      <Stack.Screen name="Cycle" component={CycleScreen} />
+      <Stack.Screen name="Weight" component={WeightScreen} />
       <Stack.Screen name="PregnancyWeek" component={PregnancyWeekScreen} />
       <Stack.Screen name="KickCounter" component={KickCounterScreen} />
       <Stack.Screen name="ContractionTimer" component={ContractionTimerScreen} />

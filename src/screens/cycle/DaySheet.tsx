@@ -42,7 +42,7 @@ function DayForm({ date, logged, onClose }: Props & { logged: StoredRecord<'cycl
     kind: 'cycleDay',
     entry: logged,
     blank,
-    // Whatever the owner saves is their own, and no import touches it again.
+    // Whatever the user saves is their own, and no import touches it again.
     alwaysSaved: { source: 'manual' },
     schema,
     toValues: (day = blank.data) => ({

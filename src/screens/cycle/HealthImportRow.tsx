@@ -38,7 +38,7 @@ function hintAfter(outcome: Outcome | undefined, store: string): string | null {
 /** The switch for the health import. While on, it also imports whenever its screen comes into view. */
 export function HealthImportRow() {
   const account = useAccount();
-  const { isOwner } = useFamily();
+  const { showsCycleAndWeight } = useFamily();
   const { health } = useServices();
   const importing = useAction((step: ImportStep) => step(account, health));
   const { data: isOn = false } = useStoreQuery({
@@ -47,13 +47,13 @@ export function HealthImportRow() {
     read: async ({ database }) => (await healthImport.read(database)) !== null,
   });
 
-  const shouldRefresh = useIsFocused() && isOwner && isOn;
+  const shouldRefresh = useIsFocused() && showsCycleAndWeight && isOn;
   const refresh = useEffectEvent(() => importing.run(refreshHealthImport));
   useEffect(() => {
     if (shouldRefresh) refresh();
   }, [shouldRefresh]);
 
-  if (!isOwner) return null;
+  if (!showsCycleAndWeight) return null;
   const hint = importing.problem
     ? `We couldn’t import from ${health.name} just now. ${importing.problem}`
     : hintAfter(importing.result, health.name);

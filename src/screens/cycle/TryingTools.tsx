@@ -12,15 +12,16 @@ import { ToolSection } from '../stages/ToolSection';
 
 /** The Log tab's section for the time before a pregnancy, and for the rest after one has ended. */
 export function TryingTools() {
-  const { isOwner } = useFamily();
+  const { showsCycleAndWeight, settings } = useFamily();
   const { dates, stage } = useJournal();
-  const hasHistory = Boolean(useNewestRecord('cycleDay')) && isOwner;
+  const hasHistory = Boolean(useNewestRecord('cycleDay'));
+  const isWantedAfterBirth = stage === 'baby' && settings.showsCycleAndWeight;
   const resting = restingPregnancy(dates);
 
   if (stage === 'trying' && !resting) {
     return (
       <ToolSection title="While you’re trying">
-        {isOwner && <CycleRow />}
+        {showsCycleAndWeight && <CycleRow />}
         <PregnantRow />
       </ToolSection>
     );
@@ -28,7 +29,7 @@ export function TryingTools() {
   return (
     <>
       {resting && <RestingChoices pregnancy={resting} />}
-      {(hasHistory || (resting && isOwner)) && (
+      {showsCycleAndWeight && (hasHistory || resting || isWantedAfterBirth) && (
         <ToolSection title="Your cycle">
           <CycleRow />
         </ToolSection>
@@ -51,12 +52,12 @@ function CycleRow() {
 }
 
 function PregnantRow() {
-  const { isOwner } = useFamily();
+  const { showsCycleAndWeight } = useFamily();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <Row
-        title={isOwner ? 'I’m pregnant' : 'We’re expecting'}
+        title={showsCycleAndWeight ? 'I’m pregnant' : 'We’re expecting'}
         detail="Add a due date"
         icon="leaf-outline"
         onPress={() => setOpen(true)}

@@ -76,7 +76,7 @@ describe('the health import', () => {
     expect(screen.getByRole('switch', { name: IMPORT })).not.toBeChecked();
   });
 
-  it('makes a deleted day the owner’s own when Undo brings it back', async () => {
+  it('makes a deleted day the user’s own when Undo brings it back', async () => {
     const phone = await tryingPhone();
     phone.hardware.health.readings = [{ date: today(), flow: 'heavy' }];
     await openFromLog(phone, /Cycle log/);

@@ -2,6 +2,7 @@ import { inviteCodeSchema } from '@plumlet/core/api/family';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
@@ -13,14 +14,18 @@ import { useFamily } from '../../contexts/FamilyContext';
 import { useForm } from '../../hooks/useForm';
 import { joinFamily } from '../../services/family/invites';
 import { fonts } from '../../styles/typography';
+import { CycleAndWeightSwitch } from '../cycle/CycleAndWeightSwitch';
 
 export function JoinGardenScreen() {
   const account = useAccount();
-  const { family } = useFamily();
+  const { family, showsCycleAndWeight, hasCycleOrWeight } = useFamily();
   const form = useForm({
-    initialValues: { code: '' },
+    initialValues: { code: '', showsCycleAndWeight: showsCycleAndWeight && hasCycleOrWeight },
     schema: inviteCodeSchema,
-    onSubmit: ({ code }) => joinFamily(account, code),
+    async onSubmit({ code, ...answer }) {
+      await joinFamily(account, code);
+      await account.records.update('settings', 'settings', answer);
+    },
   });
 
   return (
@@ -45,6 +50,9 @@ export function JoinGardenScreen() {
         style={styles.code}
         {...form.textField('code')}
       />
+      <Card padding="rows">
+        <CycleAndWeightSwitch {...form.field('showsCycleAndWeight')} />
+      </Card>
       <ProblemNotice problem={form.problem} />
       <Button label="Join the garden" busy={form.isSubmitting} onPress={form.submit} />
     </Screen>

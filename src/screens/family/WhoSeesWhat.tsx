@@ -14,11 +14,15 @@ const PRIVATE: Fact = [
 ];
 
 export function WhoSeesWhat({ sharedTitle }: { sharedTitle: string }) {
-  const { isOwner } = useFamily();
+  const { showsCycleAndWeight } = useFamily();
   return (
     <>
       <Facts title={sharedTitle} tint="teal" facts={SHARED} />
-      <Facts title="Only you see" tint="pink" facts={isOwner ? [BODY, PRIVATE] : [PRIVATE]} />
+      <Facts
+        title="Only you see"
+        tint="pink"
+        facts={showsCycleAndWeight ? [BODY, PRIVATE] : [PRIVATE]}
+      />
     </>
   );
 }

@@ -26,18 +26,23 @@ export function QuickTiles() {
 
 function groupsFor(
   { stage, dates }: Journal,
-  { isOwner, today }: ReturnType<typeof useFamily>,
+  { showsCycleAndWeight, today }: ReturnType<typeof useFamily>,
 ): TileName[][] {
   if (stage === 'baby') return [['Memory', 'Voice', 'Growth', 'Letter']];
 
   const pregnancy = currentPregnancy(dates);
   if (pregnancy) {
-    const everyday: TileName[] = ['Memory', 'Kicks', isOwner ? 'Weight' : 'Week', 'Letter'];
+    const everyday: TileName[] = [
+      'Memory',
+      'Kicks',
+      showsCycleAndWeight ? 'Weight' : 'Week',
+      'Letter',
+    ];
     const isNear = pregnancyWeek(pregnancy.dueDate, today) >= FIRST_WEEK_WITH_TIMER;
     return isNear ? [everyday, ['Time contractions']] : [everyday];
   }
 
-  const offersCycle = isOwner && !restingPregnancy(dates);
+  const offersCycle = showsCycleAndWeight && !restingPregnancy(dates);
   return [['Memory', offersCycle ? 'Cycle' : 'Voice', 'Moment', 'Letter']];
 }
 

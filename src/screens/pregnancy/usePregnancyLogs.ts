@@ -24,7 +24,7 @@ const ROWS = {
 /** A row for each pregnancy log that this parent may open. */
 export function usePregnancyLogs(): { row: RowProps; hasEntries: boolean }[] {
   const navigation = useNavigation();
-  const { isOwner } = useFamily();
+  const { showsCycleAndWeight } = useFamily();
   const { stage } = useJournal();
   const kicks = useHasEntries('kickSession');
   const weight = useHasEntries('weightEntry');
@@ -40,7 +40,7 @@ export function usePregnancyLogs(): { row: RowProps; hasEntries: boolean }[] {
   });
   return [
     log('KickCounter', kicks),
-    ...(isOwner ? [log('Weight', weight)] : []),
+    ...(showsCycleAndWeight ? [log('Weight', weight)] : []),
     log('ContractionTimer', contraction),
   ];
 }

@@ -13,6 +13,7 @@ import { space } from '../../styles/tokens';
 import { HealthImportRow } from '../cycle/HealthImportRow';
 import { NameAndDatesRow } from '../stages/NameAndDatesRow';
 import { AppLockRow } from './AppLockRow';
+import { CycleAndWeightRow } from './CycleAndWeightRow';
 import { EmailRow } from './EmailRow';
 import { NotificationsRow } from './NotificationsRow';
 import { SignOutButton } from './SignOutButton';
@@ -56,6 +57,7 @@ export function SettingsScreen() {
 
       <Section title="Private, and yours">
         <AppLockRow />
+        <CycleAndWeightRow />
         <HealthImportRow />
         <Row
           icon="shield-checkmark-outline"

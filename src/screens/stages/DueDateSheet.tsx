@@ -39,7 +39,7 @@ const dueDateOf = ({ known, date }: Values) =>
 
 export function DueDateSheet({ onClose }: { onClose: () => void }) {
   const account = useAccount();
-  const { today, isOwner } = useFamily();
+  const { today, showsCycleAndWeight } = useFamily();
   const journal = useJournal();
   const babyName = journal.children[0].name;
   const [shownName] = useState(babyName);
@@ -60,7 +60,7 @@ export function DueDateSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <FormSheet title="A new beginning" form={form} onClose={onClose}>
-      {isOwner && (
+      {showsCycleAndWeight && (
         <Segments
           label="The date that you know"
           options={KNOWN_DATES}

@@ -8,7 +8,11 @@ import { isPlanting, membership, type Membership } from '../store/membership';
 
 /** The few facts that nearly every screen needs. */
 export interface FamilyProfile extends Omit<Membership, 'hasJournal'> {
+  /** The owner manages the family's members. It says nothing of who is expecting. */
   isOwner: boolean;
+  hasCycleOrWeight: boolean;
+  /** The user's answer. With none, true for an owner and for anyone who has such logs. */
+  showsCycleAndWeight: boolean;
   journals: Journal[];
   /** The one that was open last. */
   lastJournalId: string | null;
@@ -20,7 +24,12 @@ export const FAMILY_PROFILE_TOPICS: Topic[] = [
   isPlanting.topic,
   ...JOURNAL_KINDS,
   'settings',
+  'cycleDay',
+  'weightEntry',
 ];
+
+const ANY_CYCLE_OR_WEIGHT = `
+  SELECT 1 FROM records WHERE kind IN ('cycleDay', 'weightEntry') AND data IS NOT NULL LIMIT 1`;
 
 /** Null until this phone has pulled the journal once. */
 export async function readFamilyProfile(account: Account): Promise<FamilyProfile | null> {
@@ -31,13 +40,18 @@ export async function readFamilyProfile(account: Account): Promise<FamilyProfile
   const { user, parting } = member;
   const isBare = member.family?.ownerId === user.id && (await isPlanting.read(database));
   const family = isBare ? null : member.family;
+  const isOwner = family?.ownerId === user.id;
+  const settings = (await records.get('settings', 'settings'))?.data ?? {};
+  const hasCycleOrWeight = (await database.query(ANY_CYCLE_OR_WEIGHT)).length > 0;
   return {
     user,
     family,
     parting,
-    isOwner: family?.ownerId === user.id,
+    isOwner,
+    hasCycleOrWeight,
+    showsCycleAndWeight: settings.showsCycleAndWeight ?? (isOwner || hasCycleOrWeight),
     journals: await readJournals(database),
     lastJournalId: await openJournalId.read(database),
-    settings: (await records.get('settings', 'settings'))?.data ?? {},
+    settings,
   };
 }

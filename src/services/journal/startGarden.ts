@@ -12,6 +12,7 @@ export interface GardenStart {
   /** The last period's first day, the due date or the birth date. Only the first may be left out. */
   date: Day | null;
   babyName: string;
+  showsCycleAndWeight?: boolean;
 }
 
 /** Makes the family on the server. The answers are saved only once it has reached the phone. */
@@ -31,13 +32,14 @@ const PLANTED = `
   SELECT 1 FROM records
   WHERE kind IN ('child', 'pregnancy') AND data IS NOT NULL AND space = 'shared' LIMIT 1`;
 
-async function firstWrites(transaction: Transaction, { stage, date, babyName }: GardenStart) {
+async function firstWrites(transaction: Transaction, start: GardenStart) {
+  const { stage, date, babyName, showsCycleAndWeight } = start;
   const { family, user } = (await membership.read(transaction)) ?? {};
   // The family may be one that the user has joined, or planted on another phone.
   const [isPlanted] = await transaction.query(PLANTED);
   if (!family || family.ownerId !== user?.id || isPlanted) return [];
 
-  const writes: Write[] = [];
+  const writes: Write[] = [{ kind: 'settings', id: 'settings', data: { showsCycleAndWeight } }];
   const child = { name: babyName.trim(), birthDate: stage === 'baby' ? date : null };
   if (child.name || child.birthDate)
     writes.push({ kind: 'child', id: FIRST_CHILD_ID, data: child });
@@ -47,7 +49,7 @@ async function firstWrites(transaction: Transaction, { stage, date, babyName }: 
   return writes;
 }
 
-/** The last period is cycle data, so it is the owner's own day and never a date of the family's. */
+/** The last period is cycle data, so it is the user's own day and never a date of the family's. */
 async function periodStart(transaction: Transaction, date: Day): Promise<Write> {
   const id = cycleDayId(date);
   const symptoms = (await readRecord(transaction, 'cycleDay', id))?.data.symptoms ?? [];

@@ -168,7 +168,12 @@ export const FIELD_EDITS = {
     note: words,
   },
   weightEntry: { date: day, kg: between(50, 90) },
-  settings: { units: oneOf(personal.UNIT_SYSTEMS), notifications: flipped, hasReadNotice: flipped },
+  settings: {
+    units: oneOf(personal.UNIT_SYSTEMS),
+    notifications: flipped,
+    hasReadNotice: flipped,
+    showsCycleAndWeight: flipped,
+  },
   bookDraft: {
     title: words,
     dedication: words,
