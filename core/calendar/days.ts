@@ -62,3 +62,5 @@ export const millisecondsBetween = (from: Instant, to: Instant): number =>
 /** `instant`, unless the clock that gave `earliest` ran ahead of it. */
 export const notBefore = (earliest: Instant, instant: Instant): Instant =>
   millisecondsBetween(earliest, instant) < 0 ? earliest : instant;
+
+export const laterOf = (a: Day, b: Day) => (a > b ? a : b);

@@ -16,8 +16,9 @@ export function babyAge(birthDate: Day, day: Day): string {
   return `${Math.floor(months / 12)} years, ${countOf(months % 12, 'month')} old`;
 }
 
-/** How far along or how old the baby was on `day`, or null outside any pregnancy. */
+/** How far along or how old the baby was on `day`, or null outside any pregnancy and in a rest. */
 export function ageLabel(dates: JournalDates, day: Day): string | null {
+  if (dates.restingSince && day > dates.restingSince) return null;
   if (dates.birthDate && day >= dates.birthDate) return babyAge(dates.birthDate, day);
 
   const pregnancy =

@@ -2,6 +2,7 @@ import type { GardenStage } from '../garden/gardenOn';
 
 /** The shelves of the Memories tab. */
 export const CHAPTER_PARTS = {
+  earlier: 'Earlier chapters',
   waiting: 'Waiting for you',
   firstYear: 'First year',
   secondYear: 'Second year',
@@ -85,5 +86,14 @@ export const LATER: ChapterOutline = {
   part: 'later',
   label: 'Later',
   title: 'And on you grow',
+  garden: 'fruit',
+};
+
+/** Takes the place of every chapter after the day that a tree began to rest. */
+export const RESTING: ChapterOutline = {
+  topic: 'resting',
+  part: 'later',
+  label: 'Since then',
+  title: 'With love, always',
   garden: 'fruit',
 };

@@ -7,6 +7,7 @@ const labelOn = (dates, day) => chapterOn(chaptersOf(dates), day).label;
 
 const anyFamily = fc.record({
   birthDate: fc.option(anyDay),
+  restingSince: fc.option(anyDay, { freq: 2 }),
   pregnancies: fc.array(fc.record({ id: fc.uuid(), dueDate: anyDay, endedOn: fc.option(anyDay) }), {
     maxLength: 3,
   }),

@@ -1,4 +1,4 @@
-import { dayOf, plusDays, plusMonths, type Day } from '../calendar/days';
+import { dayOf, laterOf, plusDays, plusMonths, type Day } from '../calendar/days';
 import { dateRange, fullDate } from '../calendar/wording';
 import { FIRST_CHILD_ID, idFor, partsOfId } from '../records/ids';
 import type { Memory } from '../records/memory';
@@ -29,8 +29,6 @@ function chapterStart(
   return { ...outline, id, from };
 }
 
-const laterOf = (a: Day, b: Day) => (a > b ? a : b);
-
 function startsBeforeBirth(dates: JournalDates): ChapterStart[] {
   const starts = [chapterStart(outlines.TRYING, EARLIEST_DAY)];
   const ended = endedPregnancies(dates);
@@ -44,6 +42,9 @@ function startsBeforeBirth(dates: JournalDates): ChapterStart[] {
       chapterStart(outlines.IN_BETWEEN, firstFreeDay, index + 1),
     );
   });
+
+  // Those aren't shelved as a wait for the next baby.
+  if (ended.length > 0) for (const start of starts) start.part = 'earlier';
 
   const dueDate = currentPregnancy(dates)?.dueDate ?? dates.birthDate;
   if (!dueDate) return starts;
@@ -73,9 +74,12 @@ export function chaptersOf(dates: JournalDates, journalId = FIRST_CHILD_ID): Cha
   const starts = [
     ...startsBeforeBirth(dates),
     ...(dates.birthDate ? startsFromBirth(dates.birthDate) : []),
+    ...(dates.restingSince
+      ? [chapterStart(outlines.RESTING, plusDays(dates.restingSince, 1))]
+      : []),
   ];
 
-  // Walking backwards lets an early birth shorten or drop the chapters before it.
+  // Walking backwards lets an early birth, or a rest, shorten or drop the chapters before it.
   const chapters: Chapter[] = [];
   for (const start of starts.reverse()) {
     const [next] = chapters;
@@ -84,6 +88,21 @@ export function chaptersOf(dates: JournalDates, journalId = FIRST_CHILD_ID): Cha
   }
   return chapters.map((chapter) => ({ ...chapter, id: idFor(chapter.id, journalId) }));
 }
+
+const REPLACED_BY_TOPIC = {
+  [outlines.ENDED_PREGNANCY.topic]: outlines.TRIMESTERS.map(({ outline }) => outline),
+  [outlines.RESTING.topic]: [...outlines.MONTHS, ...outlines.QUARTERS, outlines.LATER],
+};
+
+/** The chapters whose place an ended pregnancy's, or a resting tree's, has taken. */
+export const replacedChapterIds = (chapters: Chapter[], { id, topic }: Chapter) =>
+  (REPLACED_BY_TOPIC[topic] ?? [])
+    .map((outline) => id.replace(topic, outline.topic))
+    .filter((replacedId) => !chapters.some((chapter) => chapter.id === replacedId));
+
+/** The chapter of a pregnancy that ended, or of the days from then until the next. */
+export const isEndedOrBetween = ({ topic }: Chapter) =>
+  topic === outlines.ENDED_PREGNANCY.topic || topic === outlines.IN_BETWEEN.topic;
 
 export function chapterOn<C extends Chapter>(chapters: C[], day: Day): C {
   const chapter = chapters.find(({ from, to }) => from <= day && day <= to);

@@ -1,9 +1,10 @@
 import type { ChapterDetails } from '../records/family';
-import { chapterDetailsId, FIRST_CHILD_ID } from '../records/ids';
+import { chapterIdIn, FIRST_CHILD_ID } from '../records/ids';
 import type { Kind, RecordData, Space } from '../records/kinds';
 import type { Memory } from '../records/memory';
-import { chaptersOf, LATEST_DAY, type Chapter } from './chapters';
+import { chaptersOf, LATEST_DAY, replacedChapterIds, type Chapter } from './chapters';
 import { childrenOf, namesOf, type FamilyChild } from './children';
+import { journalDatesOf } from './journalDates';
 import { currentPregnancy, stageOf, type JournalDates, type Stage } from './stage';
 
 /** The kinds that `journalsOf` needs. */
@@ -46,29 +47,41 @@ export function journalsOf(records: LiveRecord[]): Journal[] {
   return [...births.values()].map((children) => journalFor(children, shared)).sort(byAge);
 }
 
-function journalFor(children: Journal['children'], records: LiveRecord[]): Journal {
-  const id = children[0].journalId;
+function journalFor([first, ...twins]: Journal['children'], records: LiveRecord[]): Journal {
+  const id = first.journalId;
+  const pregnancies = ofKind(records, 'pregnancy')
+    .filter(({ data }) => (data.journalId ?? FIRST_CHILD_ID) === id)
+    .map(({ id, data }) => ({ ...data, id }));
+  const dates = journalDatesOf([first, ...twins], pregnancies);
+  const restingWithTree = (child: FamilyChild) => ({
+    ...child,
+    restingSince: child.restingSince ?? dates.restingSince ?? null,
+  });
+  const children: Journal['children'] = [restingWithTree(first), ...twins.map(restingWithTree)];
   const growing = children.filter(({ restingSince }) => !restingSince);
-  const sortedDays = (field: 'birthDate' | 'restingSince') =>
-    children.flatMap((child) => child[field] ?? []).sort();
-  const dates = {
-    birthDate: sortedDays('birthDate')[0] ?? null,
-    restingSince: growing.length === 0 ? sortedDays('restingSince').at(-1) : undefined,
-    pregnancies: ofKind(records, 'pregnancy')
-      .filter(({ data }) => (data.journalId ?? FIRST_CHILD_ID) === id)
-      .map(({ id, data }) => ({ ...data, id })),
-  };
-  const details = new Map(ofKind(records, 'chapterDetails').map(({ id, data }) => [id, data]));
   return {
     id,
     children,
     babyName: namesOf(growing.length > 0 ? growing : children),
     stage: stageOf(dates),
     dates,
-    chapters: chaptersOf(dates, id).map((chapter) =>
-      withDetails(chapter, details.get(chapterDetailsId(chapter.id))),
-    ),
+    chapters: withOwnDetails(chaptersOf(dates, id), ofKind(records, 'chapterDetails')),
   };
+}
+
+function withOwnDetails(chapters: Chapter[], records: LiveRecord<'chapterDetails'>[]) {
+  const details = new Map(records.map(({ id, data }) => [chapterIdIn(id), data]));
+
+  /** Words that were written for a chapter stay readable in the one that has taken its place. */
+  function inheritedBy(chapter: Chapter): ChapterDetails {
+    const words = replacedChapterIds(chapters, chapter)
+      .flatMap((id) => [details.get(id)?.title, details.get(id)?.opening])
+      .filter(Boolean);
+    return { opening: words.join('\n\n') || undefined };
+  }
+  return chapters.map((chapter) =>
+    withDetails(chapter, details.get(chapter.id) ?? inheritedBy(chapter)),
+  );
 }
 
 const ageKey = ({ id, dates }: Journal) =>

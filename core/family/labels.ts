@@ -2,12 +2,18 @@ import { dayOf } from '../calendar/days';
 import { FIRST_CHILD_ID } from '../records/ids';
 import type { Memory } from '../records/memory';
 import { ageLabel } from './ageLabel';
+import { ENDED_PREGNANCY } from './chapterOutlines';
+import { chapterOfMemory, isEndedOrBetween } from './chapters';
 import type { FamilyChild } from './children';
 import { journalsOfMemory, type Journal } from './journals';
+import { isResting } from './stage';
 
 /** A journal's name on screen. While trying, and after a loss, there is no one to name yet. */
 export function journalLabel(journal: Journal, journals: Journal[]): string {
-  if (journal.stage === 'trying') return journals.length > 1 ? 'Our next chapter' : 'Our garden';
+  if (journal.stage === 'trying') {
+    if (journals.length === 1) return 'Our garden';
+    return isResting(journal.dates) ? ENDED_PREGNANCY.title : 'Our next chapter';
+  }
   const growing = journal.children.filter(({ restingSince }) => !restingSince);
   return journal.babyName || (growing.length > 1 ? 'Little ones' : 'Little one');
 }
@@ -22,13 +28,16 @@ export function childLabel(child: FamilyChild, { children }: Pick<Journal, 'chil
 /** "9 days old", or where there is more than one journal: "Ada, 2 years old · Ben, 9 days old". */
 export function agesIn(
   journals: Journal[],
-  memory: Pick<Memory, 'childIds' | 'occurredAt'>,
+  memory: Pick<Memory, 'childIds' | 'occurredAt' | 'chapterId' | 'otherChapterIds'>,
 ): string {
   return journalsOfMemory(journals, memory)
     .map((journal) => {
-      const name = journals.length > 1 && journalLabel(journal, journals);
+      // The journal's name may be the next baby's by now.
+      const isOfLoss = isEndedOrBetween(chapterOfMemory(journal.chapters, memory));
+      const name = journals.length > 1 && !isOfLoss && journalLabel(journal, journals);
       return [name, ageLabel(journal.dates, dayOf(memory.occurredAt))].filter(Boolean).join(', ');
     })
+    .filter(Boolean)
     .join(' · ');
 }
 

@@ -7,7 +7,7 @@ export type DatedPregnancy = Pregnancy & { id: string };
 export interface JournalDates {
   birthDate: Day | null;
   pregnancies: DatedPregnancy[];
-  /** Set while all of the journal's children rest. */
+  /** Set after the birth, while all of the journal's children rest. */
   restingSince?: Day;
 }
 
@@ -40,3 +40,11 @@ export function restingPregnancy(dates: JournalDates) {
   const latest = endedPregnancies(dates).at(-1);
   return latest && !latest.tryingAgain && stageOf(dates) === 'trying' ? latest : null;
 }
+
+/** A born child's tree rests, or the garden does after a pregnancy that ended. */
+export const isResting = (dates: JournalDates) =>
+  Boolean(dates.restingSince ?? restingPregnancy(dates));
+
+/** The day that the tree began to rest, or else the day that a pregnancy last ended. */
+export const dayOfLatestLoss = (dates: JournalDates): Day | undefined =>
+  dates.restingSince ?? endedPregnancies(dates).at(-1)?.endedOn;

@@ -1,8 +1,17 @@
-import { MONTHS, QUARTERS, type ChapterOutline } from '../family/chapterOutlines';
+import {
+  ENDED_PREGNANCY,
+  MONTHS,
+  QUARTERS,
+  RESTING,
+  type ChapterOutline,
+} from '../family/chapterOutlines';
+import type { GardenStage } from './gardenOn';
+import { PLANTS } from './plants';
 import {
   CLOUDS,
   EVENING_SKY_COLOR,
   gardenMarkup,
+  LAND,
   MOON,
   SCENE,
   SKY_COLOR,
@@ -28,8 +37,15 @@ const picture = (sky: string, markup: string) =>
     `<rect width="${SCENE.width}" height="${SCENE.height}" fill="${sky}"/>${markup}`,
   );
 
+export const restingPicture = (stage: GardenStage) =>
+  picture(EVENING_SKY_COLOR, MOON + STARS + LAND + PLANTS[stage]);
+
+export const isPicturedResting = (topic: string) =>
+  topic === ENDED_PREGNANCY.topic || topic === RESTING.topic;
+
 /** The garden as it stood then, or from the first month on, a plum that grows with each chapter. */
 export function chapterPicture({ topic, garden }: ChapterOutline): string {
+  if (isPicturedResting(topic)) return restingPicture(garden);
   const position = AFTER_BIRTH.indexOf(topic);
   const backdrop = BACKDROPS[position % BACKDROPS.length];
   if (!backdrop) return picture(SKY_COLOR, gardenMarkup(garden));

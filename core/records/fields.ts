@@ -57,3 +57,6 @@ export function within(range: Range) {
   const message = `Enter a value from ${range.text}`;
   return number().typeError(message).min(range.min, message).max(range.max, message);
 }
+
+/** The pregnancy that was under way when an entry was made. */
+export const pregnancyId = () => uuid();

@@ -6,6 +6,7 @@ import {
   day,
   endInstant,
   instant,
+  pregnancyId,
   RANGES,
   text,
   TEXT_LIMITS,
@@ -43,12 +44,18 @@ export const growthEntrySchema = object({
 
 export const kickSessionSchema = object({
   childId: childId(),
+  pregnancyId: pregnancyId(),
   ...timeSpan,
   kicks: within(RANGES.kicks).integer().required(),
   ...privacy,
 });
 
-export const contractionSchema = object({ childId: childId(), ...timeSpan, ...privacy });
+export const contractionSchema = object({
+  childId: childId(),
+  pregnancyId: pregnancyId(),
+  ...timeSpan,
+  ...privacy,
+});
 
 export type CareEntry = InferType<typeof careEntrySchema>;
 export type GrowthEntry = InferType<typeof growthEntrySchema>;

@@ -1,6 +1,6 @@
 import { array, boolean, object, string, type InferType } from 'yup';
 
-import { day, RANGES, text, TEXT_LIMITS, within } from './fields';
+import { day, pregnancyId, RANGES, text, TEXT_LIMITS, within } from './fields';
 
 export const FLOWS = ['none', 'light', 'medium', 'heavy'] as const;
 export const MUCUS_TYPES = ['dry', 'sticky', 'creamy', 'eggwhite'] as const;
@@ -21,6 +21,7 @@ export const cycleDaySchema = object({
 });
 
 export const weightEntrySchema = object({
+  pregnancyId: pregnancyId(),
   date: day().required('Choose a date'),
   kg: within(RANGES.adultWeightKg).required('Enter a weight'),
 });

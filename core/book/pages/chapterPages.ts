@@ -1,4 +1,4 @@
-import { ENDED_PREGNANCY, MONTHS, QUARTERS } from '../../family/chapterOutlines';
+import { ENDED_PREGNANCY, MONTHS, QUARTERS, RESTING } from '../../family/chapterOutlines';
 import { chapterDates } from '../../family/chapters';
 import { segmentsOf } from '../arrangements/entrySegments';
 import { openingSegments } from '../arrangements/prose';
@@ -28,6 +28,7 @@ const MAX_LINES_ON_OPENING = 6;
 
 function drawingFor({ topic, garden }: BookChapter): ArtName {
   if (topic === ENDED_PREGNANCY.topic) return 'resting';
+  if (topic === RESTING.topic) return 'night';
   return DRAWINGS[AFTER_BIRTH.indexOf(topic) % DRAWINGS.length] ?? garden;
 }
 

@@ -3,6 +3,8 @@ import { countOf, fullDate } from '@plumlet/core/calendar/wording';
 import { chapterDates } from '@plumlet/core/family/chapters';
 import { namesOf } from '@plumlet/core/family/children';
 import type { JournalChapter } from '@plumlet/core/family/journals';
+import { isResting } from '@plumlet/core/family/stage';
+import { isPicturedResting, restingPicture } from '@plumlet/core/garden/chapterPicture';
 import { gardenOn, type GardenStage } from '@plumlet/core/garden/gardenOn';
 import { gardenMarkup, SCENE } from '@plumlet/core/garden/scene';
 import { svgDocument } from '@plumlet/core/garden/shapes';
@@ -40,8 +42,12 @@ const pageStart = (title: string) => `<!DOCTYPE html>
 
 const PAGE_END = '</main>\n</body>\n</html>\n';
 
-const gardenPicture = (stage: GardenStage) =>
-  `<div class="picture" aria-hidden="true">${svgDocument(`0 0 ${SCENE.width} ${SCENE.height}`, gardenMarkup(stage))}</div>`;
+function gardenPicture(stage: GardenStage, resting: boolean) {
+  const svg = resting
+    ? restingPicture(stage)
+    : svgDocument(`0 0 ${SCENE.width} ${SCENE.height}`, gardenMarkup(stage));
+  return `<div class="picture" aria-hidden="true">${svg}</div>`;
+}
 
 export function chapterStart(chapter: JournalChapter, journal: ExportedJournal): string {
   return [
@@ -71,7 +77,7 @@ function shelfHtml({ journal, pages }: Shelf): string {
   const parents = journal.parents.map(({ displayName }) => displayName).join(' and ');
   return [
     '<header class="cover">',
-    gardenPicture(gardenOn(journal.dates, today()).stage),
+    gardenPicture(gardenOn(journal.dates, today()).stage, isResting(journal.dates)),
     words('h1', 'title', journalTitle(journal)),
     words('p', 'keepers', parents && `Kept by ${parents}`),
     '</header><section>',
@@ -104,7 +110,7 @@ function chapterCard(
     `<a href="${path}">`,
     coverId
       ? `<img class="picture" src="${escape(pathInZip(coverId, journal))}" alt="" loading="lazy">`
-      : gardenPicture(chapter.garden),
+      : gardenPicture(chapter.garden, isPicturedResting(chapter.topic)),
     words('p', 'eyebrow', chapter.label),
     words('p', 'title', chapter.title),
     words('p', 'note', countOf(count, 'memory', 'memories')),

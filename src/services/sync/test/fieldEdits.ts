@@ -155,8 +155,8 @@ export const FIELD_EDITS = {
     headCm: between(30, 50),
     ...privacy,
   },
-  kickSession: { childId, ...times, kicks: between(0, 999), ...privacy },
-  contraction: { childId, ...times, ...privacy },
+  kickSession: { childId, pregnancyId: null, ...times, kicks: between(0, 999), ...privacy },
+  contraction: { childId, pregnancyId: null, ...times, ...privacy },
   cycleDay: {
     date: null,
     source: null,
@@ -167,7 +167,7 @@ export const FIELD_EDITS = {
     symptoms: toggled(),
     note: words,
   },
-  weightEntry: { date: day, kg: between(50, 90) },
+  weightEntry: { pregnancyId: null, date: day, kg: between(50, 90) },
   settings: {
     units: oneOf(personal.UNIT_SYSTEMS),
     notifications: flipped,
