@@ -1,5 +1,6 @@
 import { FIRST_CHILD_ID } from '../records/ids';
 import { aMemory } from '../test/builders';
+import { firstsFor } from '../writing/firsts';
 import { ageLabel } from './ageLabel';
 import { chapterOn } from './chapters';
 import { belongsToEndedPregnancy } from './endedPregnancy';
@@ -62,6 +63,10 @@ describe('a sibling’s pregnancy from 1 January to 1 June 2026', () => {
 
   it('isn’t shelved as a wait for the next baby', () => {
     expect(chapterOn(journals[1].chapters, '2026-03-01').part).toBe('earlier');
+  });
+
+  it.each(['2025-12-01', '2026-03-01', '2026-07-01'])('suggests no firsts on %s', (day) => {
+    expect(firstsFor(chapterOn(journals[1].chapters, day))).toEqual([]);
   });
 
   it('isn’t called the next chapter while it rests', () => {

@@ -33,6 +33,7 @@ const AFTER_BIRTH = [
 
 /** Titles that a moment in this chapter might take. */
 export function firstsFor({ part, topic }: Chapter): string[] {
+  if (part === 'earlier') return [];
   const beforeBirth = topic.startsWith('weeks-') ? WHILE_EXPECTING : [];
   return (part === 'waiting' ? beforeBirth : AFTER_BIRTH).map((thing) => `First ${thing}`);
 }
