@@ -1,4 +1,5 @@
 import type { Parting } from '@plumlet/core/api/family';
+import { fileIdsOf } from '@plumlet/core/records/anyRecord';
 
 import type { Transaction } from '../database/transactions';
 import { privateFieldsFor } from '../records/afterLeaving';
@@ -38,7 +39,7 @@ export async function makeOwnMemoriesPrivate(
   );
   const rows = memories.flatMap((row) => madePrivate(row, privateFieldsFor(row.data ?? {})));
   await writeRows(transaction, { personal: userId, shared: familyId }, rows);
-  await withdrawFiles(transaction, { userId, familyId }, memories);
+  await withdrawFiles(transaction, { userId, familyId }, memories.flatMap(fileIdsOf));
   return rows
     .filter(({ withdrawn }) => withdrawn)
     .map(({ kind, id, updatedAt }) => ({ kind, id, updatedAt }));

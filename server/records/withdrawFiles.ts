@@ -1,8 +1,6 @@
 import { keyOfItem } from '@plumlet/core/merge/fields';
-import { fileIdsOf } from '@plumlet/core/records/anyRecord';
 
 import type { Transaction } from '../database/transactions';
-import type { RecordRow } from './RecordRow';
 import { selectRows, writeRows } from './recordRows';
 import type { Member } from './spaces';
 import { lastEditOf } from './fieldEdits';
@@ -16,9 +14,8 @@ import { withoutFiles } from './withoutFiles';
 export async function withdrawFiles(
   transaction: Transaction,
   { userId, familyId }: Member,
-  leaving: RecordRow[],
+  fileIds: string[],
 ) {
-  const fileIds = leaving.flatMap(fileIdsOf);
   if (fileIds.length === 0) return;
   const { rows: listings } = await transaction.query<{ recordId: string; fileId: string }>(
     `SELECT record_id AS "recordId", file_id AS "fileId" FROM record_files JOIN files ON id = file_id

@@ -1,3 +1,5 @@
+import { fileIdsOf } from '@plumlet/core/records/anyRecord';
+
 import { wasDeleted } from '../accounts/deletedAccounts';
 import { addKnownPhones } from '../accounts/knownPhones';
 import { createPlaceholderUser } from '../accounts/lostAccounts';
@@ -88,5 +90,5 @@ async function withdrawAgain(transaction: Transaction, member: Member, records: 
     ...shared.flatMap((row) => madePrivate(row)).filter(({ space }) => space === 'personal'),
     ...records.map((record) => lostTombstone(record, userId)),
   ]);
-  await withdrawFiles(transaction, member, shared);
+  await withdrawFiles(transaction, member, shared.flatMap(fileIdsOf));
 }

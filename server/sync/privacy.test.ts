@@ -145,6 +145,14 @@ describe('a memory’s photo that is also in the birth story', () => {
     expect((await partner.get(`/media/${mediaIds[0]}`)).status).toBe(404);
   });
 
+  it('leaves the partner’s story when the memory is deleted for good in one push', async () => {
+    await partner.write('birthStory', aBirthStory({ mediaIds }));
+
+    await owner.push(anEdit(memory, null));
+
+    expect((await partner.get(`/media/${mediaIds[0]}`)).status).toBe(404);
+  });
+
   it('stays in the story if its owner had put it there', async () => {
     await owner.write('birthStory', aBirthStory({ mediaIds }));
 

@@ -85,7 +85,10 @@ async function finishWithdrawals(operation: Operation, batch: Batch) {
     )
     .map(({ kind, id, updatedAt }) => ({ kind, id, updatedAt }));
   if (!familyId || records.length === 0) return;
-  const leaving = records.flatMap(({ id }) => batch.current(id) ?? []);
-  await withdrawFiles(operation.transaction, { userId, familyId }, leaving);
+  // A record that this push deleted lists its files only in the row that was stored.
+  const versions = records.flatMap(({ id }) =>
+    batch.storedRows.filter((row) => row.id === id).concat(batch.current(id) ?? []),
+  );
+  await withdrawFiles(operation.transaction, { userId, familyId }, versions.flatMap(fileIdsOf));
   await addToLedger(operation, { type: 'withdrew', userId, familyId, records });
 }
