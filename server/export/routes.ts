@@ -3,10 +3,11 @@ import { finished } from 'node:stream/promises';
 import { today } from '@plumlet/core/calendar/days';
 import { exportName } from '@plumlet/core/export/names';
 import type { FastifyInstance } from 'fastify';
-import pLimit from 'p-limit';
 
 import type { Dependencies } from '../dependencies';
+import { familyOf } from '../family/families';
 import { countTry, type RateLimit } from '../http/rateLimits';
+import { takeTurns } from '../jobs/takeTurns';
 import { writeExport } from './writeExport';
 import { zipStream } from './zipStream';
 
@@ -16,12 +17,15 @@ const STALLED_AFTER_MS = 5 * 60_000;
 export function exportRoutes(app: FastifyInstance, dependencies: Dependencies) {
   const { pool, scratch } = dependencies;
   // Writing an export takes a connection for a second or so. Most of the pool stays free for sync.
-  const twoAtATime = pLimit(2);
+  const inFamilysTurn = takeTurns({ each: 1, inAll: 3 });
 
   app.get('/export', { compress: false, exposeHeadRoute: false }, async ({ user }, reply) => {
     await countTry(pool, EXPORTS_BY_USER, user.id);
+    const family = await familyOf(pool, user.id);
     await scratch.withFolder(async (folder) => {
-      const entries = await twoAtATime(() => writeExport(dependencies, user.id, folder));
+      const entries = await inFamilysTurn(family?.id ?? user.id, () =>
+        writeExport(dependencies, user.id, folder),
+      );
       const { stream, length } = await zipStream(entries);
       reply.raw.setTimeout(STALLED_AFTER_MS, () => reply.raw.destroy());
       void reply

@@ -14,6 +14,8 @@ export interface RateLimit {
   name: string;
   tries: number;
   minutes: number;
+  /** How the refusal begins, where "tries" wouldn't describe what a parent did. */
+  reason?: string;
 }
 
 const limiterFor = (pool: Pool, { name, tries, minutes }: RateLimit) =>
@@ -32,13 +34,19 @@ const digestOf = (subject: string) => createHash('sha256').update(subject).diges
 
 /**
  * Counts a try against a subject, such as a user's id or a `clientAddress`, and refuses it with 429
- * past the limit. Call it outside any transaction, since it takes a connection of its own.
+ * past the limit. A large request can have the `weight` of several tries. Call it outside any
+ * transaction, since it takes a connection of its own.
  */
-export async function countTry(pool: Pool, limit: RateLimit, subject: string): Promise<void> {
+export async function countTry(
+  pool: Pool,
+  limit: RateLimit,
+  subject: string,
+  weight = 1,
+): Promise<void> {
   try {
-    await limiterFor(pool, limit).consume(digestOf(subject));
+    await limiterFor(pool, limit).consume(digestOf(subject), weight);
   } catch (error) {
-    throw error instanceof RateLimiterRes ? tooManyTries(error.msBeforeNext) : error;
+    throw error instanceof RateLimiterRes ? tooManyTries(error.msBeforeNext, limit.reason) : error;
   }
 }
 
@@ -54,10 +62,10 @@ export function clientAddress({ ip }: Pick<FastifyRequest, 'ip'>): string {
   return 'parts' in address ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
-function tooManyTries(waitMs: number): Refusal {
+function tooManyTries(waitMs: number, reason = 'That’s a lot of tries.'): Refusal {
   const seconds = Math.max(1, Math.ceil(waitMs / 1000));
   const wait = countOf(Math.ceil(seconds / 60), 'minute');
-  return new Refusal(429, 'too_many_tries', `That’s a lot of tries. Please try again in ${wait}.`, {
+  return new Refusal(429, 'too_many_tries', `${reason} Please try again in ${wait}.`, {
     'Retry-After': seconds,
   });
 }

@@ -32,7 +32,7 @@ export function replyWithRefusal(
   reply: FastifyReply,
 ) {
   const { status, code, message, headers } = refusalFor(error);
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (status === 500) request.log.error({ err: error }, 'request failed');
 
   // Fastify hangs up on a body that it refuses, which a phone would take for a lost signal.
   reply.removeHeader('Connection');

@@ -1,3 +1,5 @@
+import { crc32 } from 'node:zlib';
+
 import sharp from 'sharp';
 
 import { aGeotaggedJpeg, aJpeg, aPicture } from '../test/pictures';
@@ -84,4 +86,43 @@ it('refuses a photo over 100 megapixels', async () => {
   const { body } = await owner.upload(jpeg);
 
   expect(body.message).toBe('A photo can have up to 100 megapixels.');
+});
+
+describe('a photo whose header says that it would take too much memory', () => {
+  async function aProgressiveJpeg(width, height) {
+    const jpeg = await aPicture().jpeg({ progressive: true }).toBuffer();
+    const frameHeader = jpeg.indexOf(Buffer.from([0xff, 0xc2]));
+    jpeg.writeUInt16BE(height, frameHeader + 5);
+    jpeg.writeUInt16BE(width, frameHeader + 7);
+    return jpeg;
+  }
+
+  async function aPng(width, height, { progressive = false, space = 'srgb' } = {}) {
+    const png = await aPicture().toColourspace(space).png({ progressive }).toBuffer();
+    const header = png.subarray(png.indexOf('IHDR'));
+    header.writeUInt32BE(width, 4);
+    header.writeUInt32BE(height, 8);
+    header.writeUInt32BE(crc32(header.subarray(0, 17)), 17);
+    return png;
+  }
+
+  it.each([
+    ['a progressive JPEG', () => aProgressiveJpeg(10_000, 10_000)],
+    ['an interlaced 16-bit PNG', () => aPng(8_000, 8_000, { progressive: true, space: 'rgb16' })],
+    ['a wide 16-bit PNG', () => aPng(60_000, 1_500, { space: 'rgb16' })],
+    ['a PNG a million pixels wide', () => aPng(1_000_000, 60)],
+  ])('is refused as %s', async (_, aPhoto) => {
+    const { body } = await owner.upload(await aPhoto());
+
+    expect(body).toMatchObject({
+      code: 'too_large',
+      message: expect.stringContaining('smaller copy'),
+    });
+  });
+});
+
+it('takes a progressive JPEG of an ordinary size', async () => {
+  const reply = await owner.upload(await aPicture().jpeg({ progressive: true }).toBuffer());
+
+  expect(reply.status).toBe(200);
 });

@@ -12,6 +12,7 @@ import { mediaFolder, mediaKey } from '../files/keys';
 import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
 import { kindOfStoredFile, reserveFiles } from '../records/fileRows';
+import { admitUpload } from './admitUpload';
 import { checkFiles } from './lostFiles';
 import { prepareAudio } from './prepareAudio';
 import type { PreparedFile } from './PreparedFile';
@@ -31,7 +32,9 @@ export function receiveUpload(request: FastifyRequest, dependencies: Dependencie
   return scratch.withFolder(async (folder) => {
     const upload = path.join(folder, 'upload');
     const { id, kind } = readInput(fieldsSchema, await saveForm(request, upload));
-    const prepared = await PREPARERS[kind](upload);
+    const prepared = await admitUpload(pool, { userId: request.user.id, id }, () =>
+      PREPARERS[kind](upload),
+    );
     await checkFiles(dependencies, [id]);
 
     await asUser(pool, request.user.id, async (transaction) => {

@@ -7,11 +7,22 @@ import { object, string } from 'yup';
 import { asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { mediaFolder } from '../files/keys';
+import { fewAtATime } from '../http/fewAtATime';
+import { countTry, type RateLimit } from '../http/rateLimits';
 import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
 import { kindOfStoredFile } from '../records/fileRows';
 import { receiveUpload } from './receiveUpload';
 import { sendMedia } from './sendMedia';
+
+export const UPLOADS_BY_USER: RateLimit = {
+  name: 'upload',
+  tries: 20_000,
+  minutes: 60,
+  reason: 'That’s a lot of photos and recordings at once.',
+};
+/** Each waits in the scratch space until it is prepared. */
+const UPLOADS_AT_ONCE = 8;
 
 const downloadQuery = object({ size: string().oneOf(MEDIA_SIZES).default('full') });
 
@@ -22,9 +33,10 @@ export function mediaRoutes(app: FastifyInstance, dependencies: Dependencies) {
     limits: { fileSize: MAX_UPLOAD_MEGABYTES * 1024 * 1024, files: 1, fields: 8, fieldSize: 200 },
   });
 
-  app.post('/media', async (request) => ({
-    storageKey: mediaFolder(await receiveUpload(request, dependencies)),
-  }));
+  app.post('/media', fewAtATime(UPLOADS_AT_ONCE), async (request) => {
+    await countTry(pool, UPLOADS_BY_USER, request.user.id);
+    return { storageKey: mediaFolder(await receiveUpload(request, dependencies)) };
+  });
 
   app.get<{ Params: { id: string } }>('/media/:id', async (request, reply) => {
     const { id } = request.params;

@@ -50,6 +50,16 @@ export function pageForFormat1(page: PullReply): PullReply {
 }
 
 export async function pushFromFormat1(storage: Storage, userId: string, sent: unknown[]) {
+  return (await pushTranslated(storage, userId, sent)).map(withHowToRetry);
+}
+
+/** Format 1 keeps a rejected change, but sends it again only once it is edited. */
+const withHowToRetry = (result: PushResult): PushResult =>
+  result.status === 'rejected' && result.code === 'storage_full'
+    ? { ...result, message: `${result.message} Then edit this to send it again.` }
+    : result;
+
+async function pushTranslated(storage: Storage, userId: string, sent: unknown[]) {
   if (!sent.some(isOfOldKind)) return push(storage, userId, sent);
 
   const familyId = (await familyOf(storage.pool, userId))?.id ?? null;

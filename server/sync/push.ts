@@ -20,6 +20,8 @@ import { applyToRenamed, isOfRenamed, renamedIdOf } from './origins/renamed';
 import { applyFromBeforeRestore, isFromBeforeRestore } from './origins/restore';
 import { readChange } from './readChange';
 import { readLostTombstones } from './readLostTombstones';
+import { withinQuota } from './recordQuota';
+import { refuseHeavyPush } from './refuseHeavyPush';
 import { returnFilesToAuthor } from './returnFilesToAuthor';
 
 /** Applies a phone's changes in one transaction, and gives a verdict on each. */
@@ -31,8 +33,9 @@ export function push(storage: Storage, userId: string, sent: unknown[]): Promise
     const { transaction } = operation;
     const spaces = await lockSpaces(transaction, userId);
     const batch = await readBatch(transaction, spaces, changes);
+    const apply = await withinQuota(transaction, spaces, applyByOrigin);
 
-    const results = items.map((item) => ('kind' in item ? applyByOrigin(item, batch) : item));
+    const results = items.map((item) => ('kind' in item ? apply(item, batch) : item));
 
     const written = batch.changedRows();
     await actAs(transaction, userId, () => writeRows(transaction, spaces, written));
@@ -64,6 +67,9 @@ async function readBatch(transaction: Transaction, spaces: SpaceIds, changes: Ch
     ...(isFromFormerFamily(change, sender) ? [keptIdOf(change, userId)] : []),
     ...(change.space === 'personal' ? [renamedIdOf(change, userId)] : []),
   ]);
+  // Whatever its size, a record can be deleted.
+  const isOneDeletion = changes.length === 1 && !changes[0]?.data;
+  if (!isOneDeletion) await refuseHeavyPush(transaction, spaces, ids);
 
   const { rows, fileOwners } = await actAs(transaction, userId, async () => {
     const rows = await readRows(transaction, spaces, ids);

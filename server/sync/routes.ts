@@ -11,15 +11,19 @@ import { array, object, string } from 'yup';
 
 import type { Dependencies } from '../dependencies';
 import { formatOf } from '../http/appFormat';
+import { fewAtATime } from '../http/fewAtATime';
 import { readInput } from '../http/readInput';
 import { Refusal } from '../http/refusals';
 import { pageForFormat1, pushFromFormat1 } from './format1';
+import { limitPushBodies } from './limitPushBodies';
 import { claimMissingFiles } from './missingFiles';
 import { pull } from './pull';
 import { push } from './push';
 import { refuseCursorFromBeforeRestore } from './syncState';
 
 const MAX_PUSH_BYTES = 8 * 1024 * 1024;
+/** For a user's pushes, and for their pulls. Each phone sends one at a time. */
+const REQUESTS_AT_ONCE = 4;
 
 const pushBody = object({
   changes: array().typeError('changes must be a list').required(),
@@ -31,7 +35,27 @@ const filesBody = object({ ids: array(uuid().required()).max(MAX_FILES_PER_OFFER
 export function syncRoutes(app: FastifyInstance, dependencies: Dependencies) {
   const { pool } = dependencies;
 
-  app.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES }, async (request): Promise<PushReply> => {
+  app.register((scope, _options, done) => {
+    limitPushBodies(scope, pool);
+    pushRoute(scope, dependencies);
+    done();
+  });
+
+  app.get('/sync/pull', fewAtATime(REQUESTS_AT_ONCE), async (request): Promise<PullReply> => {
+    const page = await pull(pool, request.user, readInput(pullQuery, request.query).since);
+    return formatOf(request) === 1 ? pageForFormat1(page) : page;
+  });
+
+  app.post('/sync/files', async ({ user, body }): Promise<FileIds> => {
+    return { ids: await claimMissingFiles(dependencies, user.id, readInput(filesBody, body).ids) };
+  });
+}
+
+function pushRoute(app: FastifyInstance, dependencies: Dependencies) {
+  const { pool } = dependencies;
+  const options = { bodyLimit: MAX_PUSH_BYTES, ...fewAtATime(REQUESTS_AT_ONCE) };
+
+  app.post('/sync/push', options, async (request): Promise<PushReply> => {
     const { changes, since = '' } = readInput(pushBody.required(), request.body, { strict: true });
     if (changes.length > MAX_CHANGES_PER_PUSH) {
       throw new Refusal(413, 'too_large', `Send at most ${MAX_CHANGES_PER_PUSH} changes at once.`);
@@ -39,14 +63,5 @@ export function syncRoutes(app: FastifyInstance, dependencies: Dependencies) {
     await refuseCursorFromBeforeRestore(pool, request.user.id, since);
     const apply = formatOf(request) === 1 ? pushFromFormat1 : push;
     return { results: await apply(dependencies, request.user.id, changes) };
-  });
-
-  app.get('/sync/pull', async (request): Promise<PullReply> => {
-    const page = await pull(pool, request.user, readInput(pullQuery, request.query).since);
-    return formatOf(request) === 1 ? pageForFormat1(page) : page;
-  });
-
-  app.post('/sync/files', async ({ user, body }): Promise<FileIds> => {
-    return { ids: await claimMissingFiles(dependencies, user.id, readInput(filesBody, body).ids) };
   });
 }

@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
 
 import type { Build, BuildRequest } from '@plumlet/core/api/book';
-import { codedRecordings, neededFiles } from '@plumlet/core/book/neededFiles';
 import type { Volume } from '@plumlet/core/book/types';
 
 import { actAs, inTransaction, type Transaction } from '../../database/transactions';
@@ -9,9 +8,8 @@ import type { Dependencies } from '../../dependencies';
 import { countTry, type RateLimit } from '../../http/rateLimits';
 import { notFound, Refusal } from '../../http/refusals';
 import { lockSpaces, type Member } from '../../records/spaces';
-import { memoriesHeldBy, noteHeldMemories } from '../lapses';
+import { noteHeldMemories } from '../lapses';
 import { linksTo, withLinks } from '../listening/links';
-import { readBookInput } from '../readBookInput';
 import { queueBuild } from './buildBook';
 import { previewedVolume } from './previewedVolume';
 import { requireStoredFiles } from './storedFiles';
@@ -21,28 +19,28 @@ const MAX_UNFINISHED_BUILDS = 3;
 
 /** Freezes the pages that the parent previewed. Asking again for the same pages finds their build. */
 export async function requestBuild(
-  { pool, settings }: Dependencies,
+  dependencies: Dependencies,
   userId: string,
   request: BuildRequest,
 ): Promise<Build> {
+  const { pool, settings } = dependencies;
   await countTry(pool, REQUESTS_BY_USER, userId);
-  const input = await readBookInput(pool, userId, request.journalId);
-  const volume = await previewedVolume({ input, request });
-  if (!volume) {
+  const previewed = await previewedVolume(dependencies, userId, request);
+  if (!previewed) {
     throw new Refusal(409, 'pages_differ', 'The journal has changed. Please take another look.');
   }
 
+  const { volume, fileIds, recordings, heldMemories } = previewed;
   return inTransaction(pool, async (transaction) => {
     const { shared: familyId } = await lockSpaces(transaction, userId);
     if (!familyId) throw notFound();
-    const fileIds = neededFiles(volume, input).map(({ fileId }) => fileId);
     const tokens = await actAs(transaction, userId, async () => {
       await requireStoredFiles(transaction, fileIds);
-      return linksTo(transaction, familyId, codedRecordings(volume, input));
+      return linksTo(transaction, familyId, recordings);
     });
     const linked = withLinks(volume, tokens, settings);
     const build = await findOrQueueBuild(transaction, { userId, familyId }, linked);
-    await noteHeldMemories(transaction, build.id, memoriesHeldBy(volume, input));
+    await noteHeldMemories(transaction, build.id, heldMemories);
     return build;
   });
 }
@@ -71,7 +69,7 @@ async function findOrQueueBuild(
   );
   const [build] = inserted.rows;
   if (!build) throw tooManyBuilds();
-  await queueBuild(transaction, build.id);
+  await queueBuild(transaction, { id: build.id, familyId });
   return build;
 }
 

@@ -3,7 +3,7 @@ import { JOURNAL_KINDS, journalsOf, type Journal } from '@plumlet/core/family/jo
 
 import type { Transaction } from '../../database/transactions';
 import type { ExportedFile } from '../listMedia';
-import { allRecords } from '../records';
+import { fewRecords } from '../records';
 
 export interface JournalSources {
   family: Family | null;
@@ -23,7 +23,7 @@ export async function readExportedJournals(
   { family, media }: JournalSources,
 ): Promise<ExportedJournal[]> {
   const files = new Map(media.map((file) => [file.id, file]));
-  return journalsOf(await allRecords(transaction, JOURNAL_KINDS)).map(
+  return journalsOf(await fewRecords(transaction, JOURNAL_KINDS)).map(
     ({ chapters, ...journal }) => ({
       ...journal,
       parents: family?.members ?? [],

@@ -1,0 +1,61 @@
+import type { PushResult } from '@plumlet/core/api/sync';
+
+import type { Transaction } from '../database/transactions';
+import type { RecordRow } from '../records/RecordRow';
+import type { SpaceIds } from '../records/spaces';
+import { Batch } from './Batch';
+import type { Change } from './Change';
+import { rejected } from './verdicts';
+
+/** For a user's own records and their family's together. Three children's four years take 60 MB. */
+export const RECORD_QUOTA_BYTES = 500 * 1024 * 1024;
+
+const STORAGE_FULL = 'Your backup is full. Deleting some entries for good makes room.';
+
+type Apply = (change: Change, batch: Batch) => PushResult;
+type Measure = (row?: RecordRow) => number;
+
+const jsonBytes = (value: object | null | undefined) =>
+  value ? Buffer.byteLength(JSON.stringify(value)) : 0;
+
+/** Without the marks that deleting a record or making it private adds. */
+const contentBytes: Measure = (row) =>
+  jsonBytes(row?.data && { ...row.data, private: null, deletedAt: null, cameAlong: null });
+
+/** `apply` itself while there is room. In a full account, it rejects each change that would add more. */
+export async function withinQuota(
+  transaction: Transaction,
+  { personal, shared }: SpaceIds,
+  apply: Apply,
+): Promise<Apply> {
+  const { rows } = await transaction.query<{ sum: string | null }>(
+    'SELECT sum(stored_bytes) FROM spaces WHERE id IN ($1, $2)',
+    [personal, shared],
+  );
+  const usedBytes = Number(rows[0]?.sum);
+  if (usedBytes < RECORD_QUOTA_BYTES) return apply;
+
+  // Tombstones and the history of edits take room too, so they can't be free without end.
+  const measure = usedBytes < 2 * RECORD_QUOTA_BYTES ? contentBytes : jsonBytes;
+
+  return (change, batch) => {
+    // Only applying it tells, since a merge can add words or keep a copy of those that lost.
+    const trial = new Batch(
+      batch.sender,
+      [...batch.storedRows, ...batch.changedRows()],
+      batch.fileOwners,
+    );
+    apply(change, trial);
+    return growthOf(trial, batch, measure) > 0
+      ? rejected(change.id, 'storage_full', STORAGE_FULL)
+      : apply(change, batch);
+  };
+}
+
+function growthOf(after: Batch, before: Batch, measure: Measure): number {
+  const written = [...after.changedRows(), ...after.keptCopies.map(({ row }) => row)];
+  return written.reduce(
+    (growth, row) => growth + measure(row) - measure(before.inSpace(row.space, row.id)),
+    0,
+  );
+}
