@@ -10,17 +10,21 @@ import { rowAfterLeaving } from '../records/afterLeaving';
 import { lastEditOf, writersOf } from '../records/fieldEdits';
 import { keptMemory, type Part } from '../records/keptMemory';
 import type { RecordRow } from '../records/RecordRow';
-import { selectRows, writeRows } from '../records/recordRows';
+import { selectPages, writeRows } from '../records/recordRows';
 import { firstVersion } from '../records/versions';
 
 /** The family goes with its owner, but what a partner wrote in it, now or once, stays theirs. */
 export async function keepPartnersWriting(transaction: Transaction, family: Family) {
-  const rows = await selectRows(
+  const pages = selectPages(
     transaction,
     `space_id = $1 AND kind <> 'memory' AND data IS NOT NULL
        AND (author_id <> $2 OR editor_id <> $2 OR field_edits <> '{}' OR kind = 'birthStory')`,
     [family.id, family.ownerId],
   );
+  for await (const rows of pages) await keepWritingIn(transaction, family, rows);
+}
+
+async function keepWritingIn(transaction: Transaction, family: Family, rows: RecordRow[]) {
   const { rows: files } = await transaction.query<{ id: string; ownerId: string }>(
     'SELECT id, owner_id AS "ownerId" FROM files WHERE id = ANY($1)',
     [rows.flatMap(fileIdsOf)],

@@ -1,6 +1,6 @@
 import type { Transaction } from '../database/transactions';
 import { idOfOwnVersion, rowAfterLeaving } from '../records/afterLeaving';
-import { selectRows, writeRows } from '../records/recordRows';
+import { selectPages, selectRows, writeRows } from '../records/recordRows';
 import type { Member } from '../records/spaces';
 import { withdrawn } from '../records/versions';
 import { familyOf } from './families';
@@ -22,9 +22,11 @@ export async function joinFamily(transaction: Transaction, member: Member) {
 async function closeOwnFamily(transaction: Transaction, owner: Member) {
   const { userId, familyId } = owner;
   await makeOwnMemoriesPrivate(transaction, owner);
-  const rows = await selectRows(transaction, 'space_id = $1 AND data IS NOT NULL', [familyId]);
-  const kept = rows.map((row) => rowAfterLeaving(row, owner));
-  await writeRows(transaction, { personal: userId, shared: null }, kept);
+  const pages = selectPages(transaction, 'space_id = $1 AND data IS NOT NULL', [familyId]);
+  for await (const rows of pages) {
+    const kept = rows.map((row) => rowAfterLeaving(row, owner));
+    await writeRows(transaction, { personal: userId, shared: null }, kept);
+  }
   // A former partner's photos in the birth story stay in sight.
   await transaction.query(
     `UPDATE record_files SET is_shared = true WHERE space_id = $2 AND file_id IN (

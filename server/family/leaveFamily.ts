@@ -2,8 +2,9 @@ import type { Parting } from '@plumlet/core/api/family';
 import { fileIdsOf } from '@plumlet/core/records/anyRecord';
 
 import type { Transaction } from '../database/transactions';
+import type { Withdrawal } from '../ledger/ledger';
 import { privateFieldsFor } from '../records/afterLeaving';
-import { selectRows, writeRows } from '../records/recordRows';
+import { selectPages, writeRows } from '../records/recordRows';
 import type { Member } from '../records/spaces';
 import { madePrivate } from '../records/versions';
 import { withdrawFiles } from '../records/withdrawFiles';
@@ -32,15 +33,20 @@ export async function makeOwnMemoriesPrivate(
   { userId, familyId }: Member,
 ) {
   // Recently deleted ones turn private too, or bringing one back would share it with a later family.
-  const memories = await selectRows(
+  const pages = selectPages(
     transaction,
     `space_id IN ($1, $2) AND author_id = $2 AND kind = 'memory' AND data -> 'private' = 'false'`,
     [familyId, userId],
   );
-  const rows = memories.flatMap((row) => madePrivate(row, privateFieldsFor(row.data ?? {})));
-  await writeRows(transaction, { personal: userId, shared: familyId }, rows);
-  await withdrawFiles(transaction, { userId, familyId }, memories.flatMap(fileIdsOf));
-  return rows
-    .filter(({ withdrawn }) => withdrawn)
-    .map(({ kind, id, updatedAt }) => ({ kind, id, updatedAt }));
+  const fileIds: string[] = [];
+  const withdrawals: Withdrawal[] = [];
+  for await (const memories of pages) {
+    const rows = memories.flatMap((row) => madePrivate(row, privateFieldsFor(row.data ?? {})));
+    await writeRows(transaction, { personal: userId, shared: familyId }, rows);
+    fileIds.push(...memories.flatMap(fileIdsOf));
+    const tombstones = rows.filter(({ withdrawn }) => withdrawn);
+    withdrawals.push(...tombstones.map(({ kind, id, updatedAt }) => ({ kind, id, updatedAt })));
+  }
+  await withdrawFiles(transaction, { userId, familyId }, fileIds);
+  return withdrawals;
 }

@@ -2,7 +2,7 @@ import { DAYS_KEPT_AFTER_DELETION } from '@plumlet/core/records/memory';
 
 import { asUser, type Transaction } from '../database/transactions';
 import type { Job } from '../jobs/job';
-import { selectRows, writeRows } from '../records/recordRows';
+import { selectPages, writeRows } from '../records/recordRows';
 import { lockSpaces } from '../records/spaces';
 import { editedByServer } from '../records/versions';
 
@@ -23,8 +23,10 @@ export const purgeDeletedMemories: Job = {
 
 async function purge(transaction: Transaction, authorId: string) {
   const spaces = await lockSpaces(transaction, authorId);
-  const rows = await selectRows(transaction, `space_id = $1 AND ${IS_DUE}`, [spaces.personal]);
-  // Stamped just after the deletion, so that a restore made offline still outranks the tombstone.
-  const tombstones = rows.map((row) => editedByServer(row, null));
-  await writeRows(transaction, spaces, tombstones);
+  const pages = selectPages(transaction, `space_id = $1 AND ${IS_DUE}`, [spaces.personal]);
+  for await (const rows of pages) {
+    // Stamped just after the deletion, so that a restore made offline still outranks the tombstone.
+    const tombstones = rows.map((row) => editedByServer(row, null));
+    await writeRows(transaction, spaces, tombstones);
+  }
 }

@@ -5,6 +5,8 @@ import type { SpaceIds } from './spaces';
 import { listFiles } from './fileRows';
 import type { RecordRow } from './RecordRow';
 
+const PAGE_BYTES = 4 * 1024 * 1024;
+
 const asStamp = (sql: string) =>
   `to_char(${sql} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
@@ -27,6 +29,18 @@ export function asPulled(row: PulledChange): PulledChange {
 export async function selectRows(transaction: Transaction, condition: string, values: unknown[]) {
   const query = `SELECT ${ROW_COLUMNS} FROM records WHERE ${condition}`;
   return (await transaction.query<RecordRow>(query, values)).rows;
+}
+
+/** `selectRows` a few megabytes at a time, for a condition that can match a whole journal. */
+export async function* selectPages(transaction: Transaction, condition: string, values: unknown[]) {
+  const { rows: pages } = await transaction.query<{ ids: string[] }>(
+    `SELECT array_agg(id) AS ids FROM (
+       SELECT id, sum(stored_bytes) OVER (ORDER BY id) AS bytes_so_far FROM records WHERE ${condition}
+     ) AS counted GROUP BY bytes_so_far / ${PAGE_BYTES}`,
+    values,
+  );
+  const isInPage = `(${condition}) AND id = ANY($${values.length + 1})`;
+  for (const { ids } of pages) yield selectRows(transaction, isInPage, [...values, ids]);
 }
 
 export function readRows(transaction: Transaction, { personal, shared }: SpaceIds, ids: string[]) {
