@@ -6,7 +6,7 @@ import { mailEmailCode } from './accounts/emailCodes';
 import { mailNoReset, mailResetCode } from './accounts/passwordReset';
 import { buildBookJob } from './book/builds/buildBook';
 import { clearBookFiles } from './book/clearBookFiles';
-import { Press } from './book/press/Press';
+import { PressPool } from './book/press/PressPool';
 import { eraseAccountFiles } from './deletion/eraseAccountFiles';
 import type { Dependencies } from './dependencies';
 import { clearExpiredRateLimits } from './http/rateLimits';
@@ -19,6 +19,8 @@ import { announceSpecialMoments, sendLeftOverMoments } from './notifications/spe
 import { purgeDeletedMemories } from './purge/purgeDeletedMemories';
 import { removeUnlistedFiles } from './purge/removeUnlistedFiles';
 import { eraseUnclaimedFiles } from './restore/reconcileFiles';
+
+const BOOKS_AT_ONCE = 3;
 
 const SMALL_JOBS: Job<never>[] = [
   freeAbandonedJobs,
@@ -40,11 +42,15 @@ const SMALL_JOBS: Job<never>[] = [
 
 /** All that an instance does besides answering requests. */
 export function startBackgroundWork(dependencies: Dependencies, log: FastifyBaseLogger) {
-  const press = new Press(dependencies.settings);
+  const presses = new PressPool(BOOKS_AT_ONCE, dependencies.settings);
   const runners = [
     startJobRunner({ jobs: SMALL_JOBS, concurrency: 3 }, dependencies, log),
     // Builds have a runner of their own, so that mail never waits behind a book.
-    startJobRunner({ jobs: [buildBookJob(press)], concurrency: 1 }, dependencies, log),
+    startJobRunner(
+      { jobs: [buildBookJob(presses)], concurrency: BOOKS_AT_ONCE },
+      dependencies,
+      log,
+    ),
   ];
   const scratchTimer = clearScratchHourly(dependencies, log);
 
@@ -52,7 +58,7 @@ export function startBackgroundWork(dependencies: Dependencies, log: FastifyBase
     async stop() {
       clearInterval(scratchTimer);
       await Promise.all(runners.map((runner) => runner.stop()));
-      await press.close();
+      await presses.close();
     },
   };
 }

@@ -1,11 +1,11 @@
 import { placedPhotos } from '@plumlet/core/book/checkVolume';
 
-import { asUser, type Transaction } from '../../database/transactions';
+import { asUser, type Queryable } from '../../database/transactions';
 import { buildFolder, pressFileKey } from '../../files/keys';
 import type { Storage } from '../../jobs/followUps';
 import type { Job } from '../../jobs/job';
 import { eraseFilesWithoutRows } from '../../media/eraseFilesWithoutRows';
-import type { Press } from '../press/Press';
+import type { PressPool } from '../press/PressPool';
 import { endBuild, findUnfinishedBuild, saveProgress, type UnfinishedBuild } from './buildRows';
 import { requireStoredFiles } from './storedFiles';
 
@@ -13,26 +13,36 @@ const JOB_NAME = 'buildBook';
 const MAX_ATTEMPTS = 3;
 const SAVE_PROGRESS_EVERY_MS = 500;
 
-export async function queueBuild(transaction: Transaction, buildId: string) {
-  await transaction.query('SELECT graphile_worker.add_job($1, $2)', [JOB_NAME, { buildId }]);
+/**
+ * A named queue runs one job at a time, so a family never takes more than one press. Queues outlive
+ * their jobs, so each is named by three digits of a family's id: there are never more than 4,096.
+ */
+export const queueNameOf = (familyId: string) => `books-${familyId.slice(0, 3)}`;
+
+export async function queueBuild(database: Queryable, build: { id: string; familyId: string }) {
+  await database.query('SELECT graphile_worker.add_job($1, $2, queue_name => $3)', [
+    JOB_NAME,
+    { buildId: build.id },
+    queueNameOf(build.familyId),
+  ]);
 }
 
-/** Its runner must take one job at a time, as the press does. */
-export const buildBookJob = (press: Press): Job<{ buildId: string }> => ({
+/** Its runner must take no more jobs at a time than there are presses. */
+export const buildBookJob = (presses: PressPool): Job<{ buildId: string }> => ({
   name: JOB_NAME,
-  async run({ buildId }, storage, { job, abortSignal: shutdown, addJob }) {
+  async run({ buildId }, storage, { job, abortSignal: shutdown }) {
     const build = await findUnfinishedBuild(storage.pool, buildId);
     if (!build) return;
     // The last attempt killed its instance, so it couldn't record the failure.
     if (job.attempts > MAX_ATTEMPTS) return failBuild(storage, build);
 
     try {
-      await printBuild(storage, press, build, shutdown);
+      await printBuild(storage, presses, build, shutdown);
       await endBuild(storage.pool, buildId, 'ready');
     } catch (error) {
       if (shutdown.aborted) {
         // A new job needn't wait for a retry, and the shutdown doesn't count against it.
-        await addJob(JOB_NAME, { buildId }, { runAt: job.run_at });
+        await queueBuild(storage.pool, build);
         return;
       }
       if (job.attempts === MAX_ATTEMPTS) await failBuild(storage, build);
@@ -47,7 +57,7 @@ async function failBuild({ pool, files }: Storage, build: UnfinishedBuild) {
 
 async function printBuild(
   storage: Storage,
-  press: Press,
+  presses: PressPool,
   build: UnfinishedBuild,
   shutdown: AbortSignal,
 ) {
@@ -67,7 +77,7 @@ async function printBuild(
 
   const timer = setInterval(() => void reportProgress(), SAVE_PROGRESS_EVERY_MS);
   try {
-    await press.print({
+    await presses.print({
       volume: build.layout,
       interiorKey: pressFileKey(build, 'interior'),
       coverKey: pressFileKey(build, 'cover'),

@@ -11,6 +11,7 @@ export interface BuildKey {
 }
 
 export interface UnfinishedBuild extends BuildKey {
+  familyId: string;
   layout: Volume;
 }
 
@@ -39,7 +40,8 @@ export async function findBuild(database: Queryable, { id, userId }: BuildKey): 
 
 export async function findUnfinishedBuild(database: Queryable, id: string) {
   const { rows } = await database.query<UnfinishedBuild>(
-    `SELECT id, user_id AS "userId", layout FROM book_builds WHERE id = $1 AND status = 'building'`,
+    `SELECT id, user_id AS "userId", family_id AS "familyId", layout
+     FROM book_builds WHERE id = $1 AND status = 'building'`,
     [id],
   );
   return rows[0] ?? null;

@@ -59,15 +59,21 @@ export class Press {
 
   constructor(private readonly fileSettings: FileSettings) {}
 
+  /** Starts the process ahead of a run, or keeps it open a while longer. */
+  open(): ChildProcess {
+    if (!this.running?.child.connected) this.running = startProcess();
+    this.closeWhenIdle();
+    return this.running.child;
+  }
+
   /** One run at a time. One that fails or is cancelled leaves no process and no partial PDF. */
   async print(run: PressRun): Promise<void> {
     run.signal?.throwIfAborted();
+    const child = this.open();
     clearTimeout(this.idleTimer);
-    if (!this.running?.child.connected) this.running = startProcess();
-    const { child } = this.running;
     try {
       await runInProcess(child, run, this.fileSettings);
-      this.idleTimer = setTimeout(() => void this.close(), IDLE_TIMEOUT_MS);
+      this.closeWhenIdle();
     } catch (error) {
       await this.close();
       throw error;
@@ -79,5 +85,10 @@ export class Press {
     clearTimeout(this.idleTimer);
     if (this.running?.child.connected) this.running.child.disconnect();
     await this.running?.exited;
+  }
+
+  private closeWhenIdle() {
+    clearTimeout(this.idleTimer);
+    this.idleTimer = setTimeout(() => void this.close(), IDLE_TIMEOUT_MS);
   }
 }
