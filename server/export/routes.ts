@@ -7,7 +7,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Dependencies } from '../dependencies';
 import { familyOf } from '../family/families';
 import { countTry, type RateLimit } from '../http/rateLimits';
-import { takeTurns } from '../jobs/takeTurns';
+import { sendInTurns, writeInTurn } from './turns';
 import { writeExport } from './writeExport';
 import { zipStream } from './zipStream';
 
@@ -16,21 +16,18 @@ const STALLED_AFTER_MS = 5 * 60_000;
 
 export function exportRoutes(app: FastifyInstance, dependencies: Dependencies) {
   const { pool, scratch } = dependencies;
-  // Writing an export takes a connection for a second or so. Most of the pool stays free for sync.
-  const inFamilysTurn = takeTurns({ each: 1, inAll: 3 });
 
   app.get('/export', { compress: false, exposeHeadRoute: false }, async ({ user }, reply) => {
     await countTry(pool, EXPORTS_BY_USER, user.id);
-    const family = await familyOf(pool, user.id);
+    const familyId = (await familyOf(pool, user.id))?.id ?? user.id;
     await scratch.withFolder(async (folder) => {
-      const entries = await inFamilysTurn(family?.id ?? user.id, () =>
-        writeExport(dependencies, user.id, folder),
-      );
-      const { stream, length } = await zipStream(entries);
+      const entries = await writeInTurn(familyId, () => writeExport(dependencies, user.id, folder));
+      const zip = await zipStream(entries);
+      const stream = sendInTurns(familyId, zip.stream);
       reply.raw.setTimeout(STALLED_AFTER_MS, () => reply.raw.destroy());
       void reply
         .type('application/zip')
-        .header('Content-Length', length)
+        .header('Content-Length', zip.length)
         .header('Content-Disposition', `attachment; filename="${exportName(today())}"`)
         .send(stream);
       // Fastify destroys the stream when the client leaves, and logs any failure of it.

@@ -27,7 +27,7 @@ async function aStalledExport() {
   }
   const headers = { authorization: `Bearer ${owner.token}` };
   const [response] = await once(get(`${server.url}/export`, { headers }), 'response');
-  return { response, fileIds };
+  return { owner, response, fileIds };
 }
 
 async function scratchFoldersOnceSettled() {
@@ -58,6 +58,15 @@ it('holds no transaction open while a client is slow', async () => {
 
   response.destroy();
   expect(rows).toEqual([]);
+});
+
+it('sends a family’s next export while its first is stalled', async () => {
+  const { owner, response } = await aStalledExport();
+
+  const { body, headers } = await owner.get('/export');
+
+  response.destroy();
+  expect(body.length).toBe(Number(headers.get('content-length')));
 });
 
 it('clears its working files when the client leaves', async () => {

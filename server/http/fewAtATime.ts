@@ -12,7 +12,7 @@ const senderLeft = () => new Refusal(400, 'invalid', 'The request was cut off.')
  * bodies unread, so they take no memory and no connection to the database.
  */
 export function fewAtATime(count: number): RouteShorthandOptions {
-  const inTurn = takeTurns({ each: count });
+  const inTurn = takeTurns(count);
   const turnEnders = new WeakMap<FastifyRequest, () => void>();
 
   return {

@@ -7,7 +7,7 @@ import type { PreparedFile } from './PreparedFile';
 /** For each user. Ten photos a day of each of three children, for four years, are 44,000 and 130 GB. */
 export const FILE_QUOTA = { count: 200_000, bytes: 500 * 1024 ** 3 };
 
-const inUsersTurn = takeTurns({ each: 1 });
+const inUsersTurn = takeTurns();
 
 /** Prepares an upload when its turn comes, unless the account has no room for it. */
 export async function admitUpload(

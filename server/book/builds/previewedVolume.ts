@@ -5,6 +5,7 @@ import path from 'node:path';
 import type { BuildRequest } from '@plumlet/core/api/book';
 import type { NeededFile } from '@plumlet/core/book/neededFiles';
 import type { Volume } from '@plumlet/core/book/types';
+import pLimit from 'p-limit';
 
 import type { Dependencies } from '../../dependencies';
 import { familyOf } from '../../family/families';
@@ -35,7 +36,8 @@ export interface PreviewedVolume {
 
 export type LayoutReply = { previewed: PreviewedVolume | null } | { failure: string };
 
-const inFamilysTurn = takeTurns({ each: 1, inAll: 3 });
+const inFamilysTurn = takeTurns();
+const threeAtATime = pLimit(3);
 
 const tooLongForBook = () =>
   new Refusal(
@@ -53,7 +55,7 @@ export async function previewedVolume(
   if ((await bytesOfBookInput(pool, userId)) > MAX_INPUT_BYTES) throw tooLongForBook();
   const family = await familyOf(pool, userId);
   return inFamilysTurn(family?.id ?? userId, () =>
-    layOutInProcess({ databaseUrl, userId, request }),
+    threeAtATime(() => layOutInProcess({ databaseUrl, userId, request })),
   );
 }
 
