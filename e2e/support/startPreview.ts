@@ -6,8 +6,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
+import { chromium } from '@playwright/test';
+
 import { databaseUrlFor, dropDatabase } from '../../dev/server/databases';
 import { removeFolder } from '../../server/files/removeFolder';
+import { CHROMIUM_PATH } from './chromiumPath';
+
+const COLD_BUNDLING_MS = 10 * 60_000;
 
 async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
@@ -18,6 +23,17 @@ async function freePort() {
 }
 
 const isListening = (port) => fetch(`http://localhost:${port}/status`).then(Boolean, () => false);
+
+/** Metro bundles at the first visit, which would otherwise count against a test's time. */
+async function visitOnce(port) {
+  const browser = await chromium.launch({ executablePath: CHROMIUM_PATH });
+  try {
+    const page = await browser.newPage();
+    await page.goto(`http://localhost:${port}`, { timeout: COLD_BUNDLING_MS });
+  } finally {
+    await browser.close();
+  }
+}
 
 /** Runs what `npm run dev` runs, on a throwaway database, unless PORT and EXPO_PORT name one. */
 export default async function startPreview() {
@@ -38,9 +54,15 @@ export default async function startPreview() {
     await setTimeout(250);
   }
 
-  return async () => {
+  async function stop() {
     preview.kill();
     await once(preview, 'exit');
     await Promise.all([dropDatabase(settings.DATABASE_URL), removeFolder(settings.MEDIA_DIR)]);
-  };
+  }
+
+  await visitOnce(settings.EXPO_PORT).catch(async (error) => {
+    await stop();
+    throw error;
+  });
+  return stop;
 }
