@@ -28,6 +28,12 @@ it('bears fruit after the birth', () => {
   });
 });
 
+it('gives a born child who rests the evening sky, and no age', () => {
+  const dates = familyDates({ birthDate: '2026-01-10', restingSince: '2026-05-01' });
+
+  expect(gardenOn(dates, TODAY)).toEqual({ stage: 'fruit', resting: true, caption: 'Resting' });
+});
+
 describe('after a pregnancy has ended', () => {
   const ended = (fields) =>
     familyDates({ pregnancies: [aPregnancy('2026-10-08', { endedOn: '2026-04-20', ...fields })] });

@@ -3,11 +3,13 @@ import { babyAge } from '../family/ageLabel';
 import { isAnyDayNow, pregnancyWeek } from '../family/pregnancyWeek';
 import { currentPregnancy, restingPregnancy, type JournalDates } from '../family/stage';
 
-export type GardenStage = 'soil' | 'shoots' | 'leaves' | 'bloom' | 'fruit';
+export const GARDEN_STAGES = ['soil', 'shoots', 'leaves', 'bloom', 'fruit'] as const;
+
+export type GardenStage = (typeof GARDEN_STAGES)[number];
 
 export interface Garden {
   stage: GardenStage;
-  /** Under an evening sky, after a pregnancy has ended. */
+  /** Under an evening sky, after a pregnancy has ended or while a born child rests. */
   resting: boolean;
   caption: string;
 }
@@ -21,6 +23,7 @@ function growthInWeek(week: number): { stage: GardenStage; words: string } {
 /** The garden depends on the family's dates alone, so a gap in the journal never sets it back. */
 export function gardenOn(dates: JournalDates, day: Day): Garden {
   if (dates.birthDate) {
+    if (dates.restingSince) return { stage: 'fruit', resting: true, caption: 'Resting' };
     return { stage: 'fruit', resting: false, caption: babyAge(dates.birthDate, day) };
   }
 

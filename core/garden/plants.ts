@@ -30,7 +30,7 @@ const shoots = [
   leafPair(216, 198, 0.42),
 ];
 
-const tree = (scale: number) =>
+export const tree = (scale: number) =>
   placed(
     { x: 175, y: 206, scale },
     [
@@ -47,7 +47,7 @@ const tree = (scale: number) =>
     ].join(''),
   );
 
-const blossoms = [
+export const BLOSSOMS = [
   { x: 146, y: 70 },
   { x: 118, y: 104 },
   { x: 176, y: 46 },
@@ -58,22 +58,26 @@ const blossoms = [
   { x: 244, y: 128 },
   { x: 176, y: 88 },
   { x: 108, y: 128 },
-].map((at, index) => blossom(at, index % 2 === 0 ? '#FFFFFF' : '#FFD6E8'));
+]
+  .map((at, index) => blossom(at, index % 2 === 0 ? '#FFFFFF' : '#FFD6E8'))
+  .join('');
 
-const plums = [
+export const PLUMS = [
   { x: 116, y: 112 },
   { x: 146, y: 72 },
   { x: 204, y: 62 },
   { x: 238, y: 108 },
   { x: 140, y: 128 },
   { x: 214, y: 128 },
-].map((at) => plum({ ...at, scale: 0.95 }));
+]
+  .map((at) => plum({ ...at, scale: 0.95 }))
+  .join('');
 
-/** What grows from the mound at each stage. */
+/** What grows from the mound at each stage. The book prints these, so a change alters its pages. */
 export const PLANTS: Record<GardenStage, string> = {
   soil: seeds.join(''),
   shoots: shoots.join(''),
   leaves: tree(0.8),
-  bloom: tree(1) + blossoms.join(''),
-  fruit: tree(1) + plums.join('') + plumlet({ x: 178, y: 100, scale: 1.9 }),
+  bloom: tree(1) + BLOSSOMS,
+  fruit: tree(1) + PLUMS + plumlet({ x: 178, y: 100, scale: 1.9 }),
 };
