@@ -1,6 +1,6 @@
 import type { GardenStage } from './gardenOn';
 import { PLANTS } from './plants';
-import { disc, flower, sleepingFace } from './shapes';
+import { disc, flower, oval, sleepingFace, type Placement } from './shapes';
 
 // The garden as layers of SVG: Home animates them one by one, and the book prints them together.
 
@@ -8,6 +8,7 @@ export const SCENE = { width: 350, height: 240 };
 
 export const SKY_COLOR = '#E9FAF8';
 export const EVENING_SKY_COLOR = '#CFC7EC';
+export const GRASS_COLOR = '#D3DE86';
 
 export const SUN =
   disc(300, 46, 32, '#FFF4D1') + disc(300, 46, 22, '#FFC211') + sleepingFace({ x: 300, y: 46 });
@@ -32,9 +33,9 @@ export const STARS = [
   .join('');
 
 export const LAND =
-  '<ellipse cx="40" cy="226" rx="170" ry="70" fill="#BFEDEA"/>' +
-  '<ellipse cx="320" cy="236" rx="170" ry="72" fill="#96D2D3"/>' +
-  '<ellipse cx="175" cy="272" rx="280" ry="78" fill="#D3DE86"/>' +
+  oval(40, 226, 170, 70, '#BFEDEA') +
+  oval(320, 236, 170, 72, '#96D2D3') +
+  oval(175, 272, 280, 78, GRASS_COLOR) +
   '<path d="M100 224q8 -32 75 -32t75 32q-75 10 -150 0Z" fill="#A67B62"/>' +
   disc(128, 216, 2, '#8A6350') +
   disc(160, 220, 2.5, '#8A6350') +
@@ -60,8 +61,12 @@ const FLOWER_COUNTS: Record<GardenStage, number> = {
   fruit: 8,
 };
 
-export const wildflowers = (stage: GardenStage) =>
+const PLOT_RADIUS = 34;
+
+/** None comes up where a sibling's plant stands. */
+export const wildflowers = (stage: GardenStage, plots: Placement[] = []) =>
   FLOWER_BED.slice(0, FLOWER_COUNTS[stage])
+    .filter(({ x, y }) => plots.every((plot) => Math.hypot(plot.x - x, plot.y - y) > PLOT_RADIUS))
     .map(({ color, ...at }) => flower(at, color))
     .join('');
 

@@ -1,13 +1,12 @@
-import { chapterOn } from '@plumlet/core/family/chapters';
 import { journalLabel } from '@plumlet/core/family/labels';
 import { gardenOn } from '@plumlet/core/garden/gardenOn';
+import { plantOn } from '@plumlet/core/garden/plantOn';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFamily } from '../contexts/FamilyContext';
 import { useJournal, useOpenJournal } from '../contexts/JournalContext';
-import { radius } from '../styles/tokens';
-import { ChapterPicture } from './garden/ChapterPicture';
+import { PlantThumbnail } from './garden/PlantThumbnail';
 import { RadioRow } from './RadioRow';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
@@ -39,12 +38,7 @@ export function JournalSheet({ onClose }: { onClose: () => void }) {
                 key={journal.id}
                 title={journalLabel(journal, journals)}
                 detail={gardenOn(journal.dates, today).caption}
-                leading={
-                  <ChapterPicture
-                    chapter={chapterOn(journal.chapters, today)}
-                    style={styles.picture}
-                  />
-                }
+                leading={<PlantThumbnail plant={plantOn(journal, today)} />}
                 isChosen={journal.id === openId}
                 onPress={() => choose(journal.id)}
               />
@@ -62,7 +56,3 @@ export function JournalSheet({ onClose }: { onClose: () => void }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  picture: { width: 40, height: 40, borderRadius: radius.field },
-});

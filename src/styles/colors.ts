@@ -1,4 +1,4 @@
-import { EVENING_SKY_COLOR, SKY_COLOR } from '@plumlet/core/garden/scene';
+import { EVENING_SKY_COLOR, GRASS_COLOR, SKY_COLOR } from '@plumlet/core/garden/scene';
 
 /** Every colour of the app, by its role. Components read them with `useColors` or `useStyles`. */
 export const lightColors = {
@@ -57,6 +57,7 @@ export const lightColors = {
   // The garden
   sky: SKY_COLOR,
   restingSky: EVENING_SKY_COLOR,
+  grass: GRASS_COLOR,
   flowerPetal: '#FFFFFF',
   flowerCentre: '#FFF4D1',
 

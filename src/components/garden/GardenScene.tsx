@@ -1,5 +1,7 @@
-import type { Garden, GardenStage } from '@plumlet/core/garden/gardenOn';
-import { PLANTS } from '@plumlet/core/garden/plants';
+import type { Journal } from '@plumlet/core/family/journals';
+import { describePlant, drawPlant } from '@plumlet/core/garden/drawPlant';
+import { layoutFor } from '@plumlet/core/garden/layout';
+import type { Plant } from '@plumlet/core/garden/plantOn';
 import * as scene from '@plumlet/core/garden/scene';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -7,35 +9,37 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
+import { GrowingPlant } from './GrowingPlant';
 import { MemoryFlowers } from './MemoryFlowers';
 import { SceneLayer } from './SceneLayer';
+import { SiblingPlant } from './SiblingPlant';
 import { useSway } from './useSway';
 
-const DESCRIPTIONS: Record<GardenStage, string> = {
-  soil: 'Seeds asleep in the soil',
-  shoots: 'Green shoots coming up',
-  leaves: 'A young plum tree full of leaves',
-  bloom: 'A plum tree in bloom',
-  fruit: 'A plum tree bearing fruit',
-};
-
-interface Props extends Pick<Garden, 'stage' | 'resting'> {
+interface Props {
+  plant: Plant;
+  /** Grows the plant from its seed as the scene appears. */
+  growsFromSeed?: boolean;
+  siblings?: Journal[];
   specialMemories?: StoredRecord<'memory'>[];
 }
 
-export function GardenScene({ stage, resting, specialMemories = [] }: Props) {
+export function GardenScene({ plant, growsFromSeed, siblings = [], specialMemories = [] }: Props) {
+  const { stage, resting } = plant;
+  const { plantScale, plots, flowers } = layoutFor(siblings.length);
   const styles = useStyles(themedStyles);
   const sway = useSway();
   const floating = useAnimatedStyle(() => ({ transform: [{ translateY: sway.get() * 2 }] }));
   const drifting = useAnimatedStyle(() => ({ transform: [{ translateX: sway.get() * 7 }] }));
-  const swaying = useAnimatedStyle(() => ({ transform: [{ rotate: `${sway.get() * 1.2}deg` }] }));
+  const swaying = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${sway.get() * 1.2}deg` }, { scale: plantScale }],
+  }));
 
   return (
     <View>
       <View
         accessible
         role="img"
-        aria-label={DESCRIPTIONS[stage] + (resting ? ', under an evening sky' : '')}
+        aria-label={describePlant(plant)}
         style={[styles.scene, resting && styles.evening]}
       >
         <Animated.View style={[StyleSheet.absoluteFill, floating]}>
@@ -44,12 +48,25 @@ export function GardenScene({ stage, resting, specialMemories = [] }: Props) {
         <Animated.View style={[StyleSheet.absoluteFill, drifting]}>
           <SceneLayer markup={resting ? scene.STARS : scene.CLOUDS} />
         </Animated.View>
-        <SceneLayer markup={scene.LAND + scene.wildflowers(stage)} />
+        <SceneLayer markup={scene.LAND + scene.wildflowers(stage, plots)} />
         <Animated.View style={[StyleSheet.absoluteFill, styles.plant, swaying]}>
-          <SceneLayer markup={PLANTS[stage]} />
+          {growsFromSeed ? (
+            <GrowingPlant plant={plant} />
+          ) : (
+            <SceneLayer markup={drawPlant(plant)} />
+          )}
         </Animated.View>
       </View>
-      <MemoryFlowers memories={specialMemories} showsPhotos={!resting} sway={sway} />
+      {plots.map((plot, index) => {
+        const journal = siblings[index];
+        return journal && <SiblingPlant key={index} journal={journal} plot={plot} />;
+      })}
+      <MemoryFlowers
+        memories={specialMemories}
+        spots={flowers}
+        showsPhotos={!resting}
+        sway={sway}
+      />
     </View>
   );
 }

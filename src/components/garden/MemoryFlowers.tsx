@@ -1,8 +1,9 @@
+import type { FlowerSpot } from '@plumlet/core/garden/layout';
 import { SCENE } from '@plumlet/core/garden/scene';
 import * as shapes from '@plumlet/core/garden/shapes';
 import { photosOf } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { SvgXml } from 'react-native-svg';
 
@@ -13,15 +14,7 @@ import { headlineOf } from '../entries/summarizeMemory';
 import { PhotoView } from '../PhotoView';
 import { Tappable } from '../Tappable';
 
-/** In the scene's units, and far enough apart for a thumb on the narrowest phone. */
-const POSITIONS = [
-  { x: 88, bottom: 6, petals: 'pinkAccent' },
-  { x: 262, bottom: 4, petals: 'flowerPetal' },
-  { x: 28, bottom: 14, petals: 'lilacAccent' },
-  { x: 322, bottom: 12, petals: 'yellowAccent' },
-] as const;
-
-export const FLOWER_COUNT = POSITIONS.length;
+const PETALS = ['pinkAccent', 'flowerPetal', 'lilacAccent', 'yellowAccent'] as const;
 
 const HEIGHT = 66;
 const HEAD = { x: TOUCH_SIZE / 2, y: 22 };
@@ -43,20 +36,22 @@ function flowerPicture(petals: string, centre: string): string {
 
 interface Props {
   memories: StoredRecord<'memory'>[];
+  spots: FlowerSpot[];
   /** Whether a flower holds its memory's photo, in place of a sleeping face. */
   showsPhotos: boolean;
   sway: SharedValue<number>;
 }
 
 /** Special memories as flowers under the tree. Tapping one opens it. */
-export function MemoryFlowers({ memories, showsPhotos, sway }: Props) {
+export function MemoryFlowers({ memories, spots, showsPhotos, sway }: Props) {
   const colors = useColors();
   const navigation = useNavigation();
   const swaying = useAnimatedStyle(() => ({ transform: [{ rotate: `${sway.get() * 3}deg` }] }));
 
-  return POSITIONS.map(({ x, bottom, petals }, index) => {
-    const memory = memories[index];
-    if (!memory) return null;
+  return PETALS.map((petals, index) => {
+    const [memory, spot] = [memories[index], spots[index]];
+    if (!memory || !spot) return null;
+    const { x, bottom, scale } = spot;
     const [photo] = photosOf(memory.data);
     return (
       <Tappable
@@ -65,14 +60,16 @@ export function MemoryFlowers({ memories, showsPhotos, sway }: Props) {
         onPress={() => navigation.navigate('Memory', { id: memory.id })}
         style={[styles.target, { left: `${(100 * x) / SCENE.width}%`, bottom }]}
       >
-        <Animated.View style={[styles.flower, swaying]}>
-          <SvgXml
-            xml={flowerPicture(colors[petals], colors.flowerCentre)}
-            width={TOUCH_SIZE}
-            height={HEIGHT}
-          />
-          {showsPhotos && photo && <PhotoView id={photo.id} style={styles.centre} />}
-        </Animated.View>
+        <View style={[styles.flower, { transform: [{ scale }] }]}>
+          <Animated.View style={[styles.flower, swaying]}>
+            <SvgXml
+              xml={flowerPicture(colors[petals], colors.flowerCentre)}
+              width={TOUCH_SIZE}
+              height={HEIGHT}
+            />
+            {showsPhotos && photo && <PhotoView id={photo.id} style={styles.centre} />}
+          </Animated.View>
+        </View>
       </Tappable>
     );
   });

@@ -28,7 +28,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           </AppText>
         </View>
         <Card padding="none">
-          <GardenScene stage="bloom" resting={false} />
+          <GardenScene plant={{ stage: 'bloom', resting: false }} />
           <View style={styles.intro}>
             <AppText variant="eyebrow">Private, and yours</AppText>
             <AppText variant="heading">From the first hope to the third birthday</AppText>

@@ -1,13 +1,15 @@
 import { chapterOn } from '@plumlet/core/family/chapters';
 import { gardenOn } from '@plumlet/core/garden/gardenOn';
+import { MAX_FLOWERS } from '@plumlet/core/garden/layout';
+import { plantOn } from '@plumlet/core/garden/plantOn';
+import { siblingNews, siblingsBeside } from '@plumlet/core/garden/siblings';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { GardenScene } from '../../components/garden/GardenScene';
-import { FLOWER_COUNT } from '../../components/garden/MemoryFlowers';
 import { Icon } from '../../components/Icon';
-import { ScreenHeading } from '../../components/ScreenHeading';
 import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
@@ -18,13 +20,16 @@ import { space } from '../../styles/tokens';
 
 export function GardenCard() {
   const navigation = useNavigation();
-  const { today } = useFamily();
-  const { dates, chapters } = useJournal();
-  const { stage, resting, caption } = gardenOn(dates, today);
+  const { journals, today } = useFamily();
+  const journal = useJournal();
+  const { dates, chapters } = journal;
+  const { caption } = gardenOn(dates, today);
+  const siblings = siblingsBeside(journal, journals);
+  const news = siblingNews(siblings, today);
   const special = useStoreQuery({
     key: ['latestSpecial'],
     topics: ['memory'],
-    read: ({ database }) => readLatestSpecial(database, FLOWER_COUNT),
+    read: ({ database }) => readLatestSpecial(database, MAX_FLOWERS),
   });
 
   const openChapter = () =>
@@ -32,10 +37,18 @@ export function GardenCard() {
 
   return (
     <Card padding="none">
-      <GardenScene stage={stage} resting={resting} specialMemories={special.data} />
+      <GardenScene
+        plant={plantOn(journal, today)}
+        siblings={siblings}
+        specialMemories={special.data}
+      />
       <Tappable onPress={openChapter} style={styles.caption}>
         <View style={styles.words}>
-          <ScreenHeading eyebrow="Your garden" title={caption} />
+          <View style={styles.topLine}>
+            <AppText variant="eyebrow">Your garden</AppText>
+            {news && <AppText variant="caption">{news}</AppText>}
+          </View>
+          <AppText variant="title">{caption}</AppText>
         </View>
         <Icon name="chevron-forward" size={18} color="secondaryInk" />
       </Tappable>
@@ -51,4 +64,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   words: { flex: 1 },
+  topLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
 });
