@@ -70,7 +70,9 @@ test('the pregnancy tools, through to the birth', async ({ page }) => {
   await scrollTo(page, 'Draft kept on this phone');
   await shoot(page, 'birth-2-draft');
   await tap(page, 'Save');
-  await page.getByRole('img', { name: /bearing fruit/ }).waitFor();
+  await page.getByText('Keep a first memory').waitFor();
+  await shoot(page, 'birth-3-big-moment');
+  await tap(page, 'Go to your garden');
   await shoot(page, 'birth-3-home');
   await tap(page, /^Your garden/);
   await scrollTo(page, 'It began in the bakery queue.');

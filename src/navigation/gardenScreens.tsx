@@ -29,6 +29,7 @@ import { WeightScreen } from '../screens/pregnancy/WeightScreen';
 import { ChangeNameScreen } from '../screens/settings/ChangeNameScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { BigMomentScreen } from '../screens/stages/BigMomentScreen';
 import { NameAndDatesScreen } from '../screens/stages/NameAndDatesScreen';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -74,6 +75,7 @@ export const gardenScreens = (
       {/* Children */}
       <Stack.Screen name="AddChild" component={AddChildScreen} />
       <Stack.Screen name="NameAndDates" component={NameAndDatesScreen} />
+      <Stack.Screen name="BigMoment" component={BigMomentScreen} options={{ animation: 'fade' }} />
 
       {/* Baby logs */}
       <Stack.Screen name="CareLog" component={CareLogScreen} />

@@ -65,6 +65,7 @@ export type Routes = {
   // Children
   AddChild: { dueDate?: string } | undefined;
   NameAndDates: undefined;
+  BigMoment: { journalId: string };
 
   // Baby logs
   CareLog: undefined;

@@ -24,6 +24,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { saveBirthStory, type NamedBirthStory } from '../../services/pregnancy/birthStory';
 import type { Draft } from '../../services/store/Draft';
 import type { StoredRecord } from '../../services/store/storedRecord';
+import { useBigMoment } from '../stages/useBigMoment';
 import {
   birthStoryFormSchema,
   birthStoryFrom,
@@ -39,6 +40,7 @@ export function BirthStoryEditorScreen({ route, navigation }: ScreenProps<'Birth
   const { id, isNewBirth = false } = route.params;
   const { query, child, journal } = useBirthStory(id);
   const draftQuery = useDraft<NamedBirthStory, BirthStoryValues>(id);
+  const showBigMoment = useBigMoment();
 
   function goOn() {
     if (!isNewBirth) return navigation.pop();
@@ -46,7 +48,7 @@ export function BirthStoryEditorScreen({ route, navigation }: ScreenProps<'Birth
     const nextTwin = younger.find(({ restingSince }) => !restingSince);
     if (nextTwin)
       navigation.replace('BirthStoryEditor', { id: birthStoryId(nextTwin.id), isNewBirth });
-    else navigation.popTo('Tabs', { screen: 'Home' });
+    else showBigMoment(journal.id);
   }
 
   return (

@@ -14,12 +14,13 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useJournal, useOpenJournal } from '../../contexts/JournalContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { addChildren, addTwin } from '../../services/family/children';
 import { Problem } from '../../services/problemText';
 import { STAGE_DATES, STAGE_OPTIONS } from '../account/stageQuestions';
+import { useBigMoment } from '../stages/useBigMoment';
 
 const COUNTS = [
   { value: 1, label: 'One' },
@@ -49,11 +50,11 @@ function namesIn({ isTwin, stage, count, babies }: Values): string[] {
   return babies.slice(0, isTwin ? 1 : count).map(({ name }) => name);
 }
 
-export function AddChildScreen({ route, navigation }: ScreenProps<'AddChild'>) {
+export function AddChildScreen({ route }: ScreenProps<'AddChild'>) {
   const account = useAccount();
   const { journals, today } = useFamily();
   const journal = useJournal();
-  const openJournal = useOpenJournal();
+  const showBigMoment = useBigMoment();
 
   const form = useForm<Values>({
     initialValues: {
@@ -70,8 +71,7 @@ export function AddChildScreen({ route, navigation }: ScreenProps<'AddChild'>) {
         throw new Problem(`A garden has room for ${MAX_CHILDREN} children.`);
       }
       if (values.isTwin) await addTwin(account, journal, names[0] ?? '');
-      else openJournal(await addChildren(account, { ...values, names }));
-      navigation.popTo('Tabs', { screen: 'Home' });
+      showBigMoment(values.isTwin ? journal.id : await addChildren(account, { ...values, names }));
     },
   });
   const { isTwin, stage } = form.values;

@@ -32,6 +32,7 @@ describe('adding a child from the name pill', () => {
     await pick('Due date', inDays(200));
     await type('Name or nickname', 'Bean');
     await tap('Save');
+    await tap('Go to your garden');
 
     expect(await screen.findByText('Week 12, first shoots')).toBeOnTheScreen();
   });

@@ -15,6 +15,7 @@ import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
 import { useForm } from '../../hooks/useForm';
 import { startPregnancy } from '../../services/pregnancy/stages';
+import { useBigMoment } from './useBigMoment';
 
 const KNOWN_DATES = [
   { value: 'dueDate', label: 'Due date' },
@@ -41,6 +42,7 @@ export function DueDateSheet({ onClose }: { onClose: () => void }) {
   const account = useAccount();
   const { today, showsCycleAndWeight } = useFamily();
   const journal = useJournal();
+  const showBigMoment = useBigMoment();
   const babyName = journal.children[0].name;
   const [shownName] = useState(babyName);
   const form = useForm<Values>({
@@ -54,6 +56,7 @@ export function DueDateSheet({ onClose }: { onClose: () => void }) {
           typed: values.babyName,
         });
       onClose();
+      showBigMoment(journal.id);
     },
   });
   const dueDate = dueDateOf(form.values);

@@ -10,6 +10,8 @@ it('counts a new pregnancy from the last period', async () => {
   await tap('Last period', 'radio');
   await pick('First day of your last period', plusDays(today(), -37));
   await tap('Save');
+  await tap('Go to your garden');
+  await tap('Log', 'tab');
 
   expect(await screen.findByText(/^5 weeks, 2 days/)).toBeOnTheScreen();
 });
