@@ -3,7 +3,7 @@ import type { Memory } from '@plumlet/core/records/memory';
 import type { Picture } from './pictures/drawPicture';
 
 export interface DemoMemory extends Partial<Memory> {
-  /** Days from the birth or the due date. */
+  /** Days from the birth, the due date or today. */
   day: number;
   time?: string;
   byPartner?: boolean;

@@ -12,8 +12,9 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { isFuture } from 'date-fns/isFuture';
 
 import type { Account } from '../../src/services/session/account';
+import type { Write } from '../../src/services/store/RecordStore';
 
-interface Habit {
+export interface Habit {
   time: string;
   action: CareAction;
   minutes?: number;
@@ -38,7 +39,6 @@ const A_DAY: Habit[] = [
 
 const DAYS_OF_CARE = 4;
 
-/** Weight, length and head at each monthly birthday. */
 const MONTHLY_GROWTH = [
   [4250, 54, 36.5],
   [5180, 57.5, 38.2],
@@ -55,21 +55,45 @@ const MONTHLY_GROWTH = [
 ];
 
 export async function seedBabyLogs(owner: Account, partner: Account, birthDate: Day) {
-  for (const [index, [weightG, lengthCm, headCm]] of MONTHLY_GROWTH.entries()) {
-    const data = { date: plusMonths(birthDate, index + 1), weightG, lengthCm, headCm };
-    await owner.records.save({ kind: 'growthEntry', id: owner.newId(), data });
-  }
+  await seedGrowth(owner, FIRST_CHILD_ID, birthDate, MONTHLY_GROWTH);
+  await seedCare({ owner, partner }, FIRST_CHILD_ID, A_DAY);
+}
+
+/** `months` has the weight, length and head at each monthly birthday. */
+export function seedGrowth(
+  { records, newId }: Account,
+  childId: string,
+  birthDate: Day,
+  months: (number | null)[][],
+) {
+  return records.save(
+    ...months.map(([weightG, lengthCm, headCm], index): Write => ({
+      kind: 'growthEntry',
+      id: newId(),
+      data: { childId, date: plusMonths(birthDate, index + 1), weightG, lengthCm, headCm },
+    })),
+  );
+}
+
+/** The same habits on each of the last few days. */
+export async function seedCare(
+  { owner, partner = owner }: { owner: Account; partner?: Account },
+  childId: string,
+  habits: Habit[],
+) {
   for (let daysAgo = 0; daysAgo < DAYS_OF_CARE; daysAgo++) {
-    for (const habit of A_DAY) await seedHabit(habit.byPartner ? partner : owner, habit, daysAgo);
+    for (const habit of habits) {
+      await seedHabit(habit.byPartner ? partner : owner, childId, habit, daysAgo);
+    }
   }
 }
 
-async function seedHabit(parent: Account, habit: Habit, daysAgo: number) {
+async function seedHabit(parent: Account, childId: string, habit: Habit, daysAgo: number) {
   const { time, action, minutes, ml, note = '' } = habit;
   // No two days run quite alike.
   const drift = daysAgo * 3;
   const start = addMinutes(instantAt(plusDays(today(), -daysAgo), time), drift);
-  const entry = entryAddedBy({ childId: FIRST_CHILD_ID, action, ml, at: toInstant(start) });
+  const entry = entryAddedBy({ childId, action, ml, at: toInstant(start) });
   if (!entry || isFuture(start)) return;
 
   const finish = minutes ? addMinutes(start, minutes + drift) : null;

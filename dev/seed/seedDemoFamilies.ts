@@ -10,6 +10,8 @@ import { DEMO_PASSWORD, DEMO_PEOPLE, type DemoPerson } from './demoPeople';
 import { seedBabyLogs } from './seedBabyLogs';
 import { seedContractions, seedCycles, seedPregnancyLogs } from './seedEarlyLogs';
 import { seedFirstYear, seedPregnancy } from './seedJournal';
+import { seedSiblings } from './seedSiblings';
+import { seedTwins } from './seedTwins';
 
 /** Fills an empty database through the app's own store and sync, as phones would. */
 export async function seedDemoFamilies(server: RunningServer) {
@@ -42,7 +44,13 @@ export async function seedDemoFamilies(server: RunningServer) {
     await startGarden(kim, { stage: 'trying', date: plusDays(today(), -8), babyName: '' });
     await seedCycles(kim, plusDays(today(), -8));
 
-    for (const account of [sam, robin, alex, kim]) {
+    const maya = await signUp(DEMO_PEOPLE.maya);
+    await seedSiblings({ owner: maya, folder });
+
+    const jo = await signUp(DEMO_PEOPLE.jo);
+    await seedTwins({ owner: jo, folder });
+
+    for (const account of [sam, robin, alex, kim, maya, jo]) {
       await account.sync.backUp();
       await account.close();
     }

@@ -13,7 +13,7 @@ import musicBox from './musicBox.json';
 import { drawPicture, type Picture } from './pictures/drawPicture';
 import { WAITING_MEMORIES } from './waitingMemories';
 
-interface Writers {
+export interface Writers {
   owner: Account;
   partner?: Account;
   /** For drawings on their way into a phone. */
@@ -50,7 +50,7 @@ export async function seedFirstYear(writers: Writers, birthDate: Day) {
   );
 }
 
-async function writeAll(
+export async function writeAll(
   { owner, partner = owner, folder }: Writers,
   dayZero: Day,
   memories: DemoMemory[],

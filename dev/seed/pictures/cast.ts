@@ -1,23 +1,18 @@
-import { disc, placed, sleepingFace, stroke, type Placement } from '@plumlet/core/garden/shapes';
+import {
+  box,
+  disc,
+  oval,
+  placed,
+  shape,
+  sleepingFace,
+  stroke,
+  type Placement,
+} from '@plumlet/core/garden/shapes';
 
 // The demo family, drawn in the garden's style. Each figure stands on its placement.
 
 export const INK = '#24323F';
 const SKIN = '#EBB98F';
-
-export const box = (
-  x: number,
-  y: number,
-  width: number,
-  height: number,
-  fill: string,
-  radius = 0,
-) => `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
-
-export const oval = (x: number, y: number, across: number, down: number, fill: string) =>
-  `<ellipse cx="${x}" cy="${y}" rx="${across}" ry="${down}" fill="${fill}"/>`;
-
-export const shape = (path: string, fill: string) => `<path d="${path}" fill="${fill}"/>`;
 
 const OPEN_EYES = disc(-9, 0, 2.4, INK) + disc(9, 0, 2.4, INK);
 

@@ -1,6 +1,14 @@
-import { disc, flower, leaf, placed, stroke, type Placement } from '@plumlet/core/garden/shapes';
-
-import { box, oval, shape } from './cast';
+import {
+  box,
+  disc,
+  flower,
+  leaf,
+  oval,
+  placed,
+  shape,
+  stroke,
+  type Placement,
+} from '@plumlet/core/garden/shapes';
 
 // Backdrops, 400 by 300. A tall picture shows only the middle, so that is left for the people.
 

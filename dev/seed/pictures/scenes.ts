@@ -1,16 +1,13 @@
-import { disc, placed, stroke } from '@plumlet/core/garden/shapes';
+import { box, disc, oval, placed, shape, stroke } from '@plumlet/core/garden/shapes';
 
 import {
   babyCrawling,
   babyHead,
   babySitting,
   babyWrapped,
-  box,
   cat,
   INK,
-  oval,
   parent,
-  shape,
   type Mood,
 } from './cast';
 import {
@@ -92,6 +89,10 @@ const together = (baby: string) =>
   parent({ x: 262, y: 286, scale: 1.28, turn: -4 }, 'robin') +
   baby;
 
+const twins = (first: Mood, second: Mood) =>
+  babyWrapped({ x: 140, y: 152, turn: 6, scale: 1.6 }, first, PINK) +
+  babyWrapped({ x: 260, y: 152, turn: -6, scale: 1.6 }, second, TEAL);
+
 const sock = (x: number, fill: string) =>
   placed(
     { x, y: 112 },
@@ -132,6 +133,8 @@ export const SCENES = {
   newborn:
     blanket('#FFF0C4', '#FFE08A') +
     babyWrapped({ x: 200, y: 152, turn: -14, scale: 1.9 }, 'asleep', LILAC),
+  twinsAsleep: blanket('#FFF0C4', '#FFE08A') + twins('asleep', 'asleep'),
+  twinsAwake: blanket('#E6E0F6', '#D5CDEF') + twins('laughing', 'amazed'),
   awake:
     blanket('#D8F0EA', '#BFE5DD') +
     babyWrapped({ x: 200, y: 156, turn: 10, scale: 1.9 }, 'amazed', PINK),
