@@ -61,13 +61,13 @@ function itemsOf(page: UnboundPage, number: number, pageCount: number): Item[] {
 export function bindPages(
   sections: Section[],
   details: TitleDetails,
-  isLast: boolean,
+  { isLast, holdsLoss }: { isLast: boolean; holdsLoss: boolean },
   theme: Theme,
 ): Page[] {
   const front = frontPages(sections, details, theme);
   const usedCount = front.length + sum(sections.map(({ pages }) => pages.length)) + 1;
   const pageCount = Math.max(PRINT.minPages, usedCount + (usedCount % 2));
-  const back = [...ruledPages(pageCount - usedCount, theme), closingPage(isLast, theme)];
+  const back = [...ruledPages(pageCount - usedCount, holdsLoss, theme), closingPage(isLast, theme)];
 
   const inChapter = (chapterId: string | null, pages: UnboundPage[]) =>
     pages.map((page) => ({ page, chapterId }));

@@ -1,8 +1,10 @@
+import { ENDED_PREGNANCY } from '../family/chapterOutlines';
+import { isResting, restingPregnancy } from '../family/stage';
 import { bindPages } from './binding';
 import { chapterPages } from './pages/chapterPages';
 import { coverOf } from './pages/cover';
 import type { TitleDetails } from './pages/frontMatter';
-import { selectContents } from './selection';
+import { selectContents, type BookChapter } from './selection';
 import { oneLine, tidyText } from './text/lines';
 import { THEMES } from './themes';
 import type { Book, BookInput, Volume } from './types';
@@ -20,13 +22,18 @@ function yearsOf(sections: Section[]): string {
   return (years.length > 1 ? [years[0], years.at(-1)] : years).join(' – ');
 }
 
+const isEndedPregnancy = ({ topic }: BookChapter) => topic === ENDED_PREGNANCY.topic;
+
 function titleDetailsOf(
-  { draft, babyName }: BookInput,
+  { draft, babyName, dates }: BookInput,
   sections: Section[],
   volume: string,
 ): TitleDetails {
   const title = oneLine(draft.title ?? '') || DEFAULT_TITLE;
-  const name = oneLine(babyName);
+  // The name from a pregnancy that ended comes into the book with its chapter.
+  const isNamed =
+    !restingPregnancy(dates) || sections.some(({ chapter }) => isEndedPregnancy(chapter));
+  const name = isNamed ? oneLine(babyName) : '';
   return {
     title,
     babyName: title.includes(name) ? '' : name,
@@ -51,13 +58,15 @@ export function* layoutSteps(input: BookInput, pagesOf = chapterPages): Generato
     pageNumber += pages.length;
   }
 
+  const holdsLoss = isResting(input.dates) || chapters.some(isEndedPregnancy);
   const volumes: Volume[] = [];
   const split = splitIntoVolumes(sections);
   for (const contents of split) {
     yield 1;
     const number = volumes.length + 1;
     const details = titleDetailsOf(input, contents, split.length > 1 ? `Volume ${number}` : '');
-    const pages = bindPages(contents, details, number === split.length, theme);
+    const ending = { isLast: number === split.length, holdsLoss };
+    const pages = bindPages(contents, details, ending, theme);
     const cover = coverOf(details, coverPhoto, pages.length, theme);
     volumes.push({ number, title: details.title, cover, pages });
   }

@@ -15,8 +15,9 @@ import { resized, STYLES } from '../text/styles';
 import type { Theme } from '../themes';
 import { unboundPage, type UnboundPage } from './unboundPage';
 
+const FIRST_HEADING = 'In our own hand';
 const RULED_HEADINGS = [
-  'In our own hand',
+  FIRST_HEADING,
   'Wishes for you',
   'The people who love you',
   'Songs and stories',
@@ -35,12 +36,12 @@ const CREDITS = [
   'Emoji adapted from Twemoji, © Twitter, Inc. and other contributors, under CC BY 4.0.',
 ].join('\n');
 
-/** Pages to write on, with a heading for every two. */
-export const ruledPages = (count: number, theme: Theme): UnboundPage[] =>
+/** Pages to write on, with a heading for every two. After a loss, none suggests what to write. */
+export const ruledPages = (count: number, holdsLoss: boolean, theme: Theme): UnboundPage[] =>
   Array.from({ length: count }, (_, index) =>
     unboundPage('ruled', (left) => {
       const x = left + TEXT_INSET;
-      const heading = RULED_HEADINGS[index / 2] ?? '';
+      const heading = (holdsLoss ? [FIRST_HEADING] : RULED_HEADINGS)[index / 2] ?? '';
       return [
         ...textBlock(heading, STYLES.title, { width: TEXT_WIDTH - 50 }).draw(x, CONTENT.top + 16),
         art(heading ? 'sprig' : 'posy', box(x + TEXT_WIDTH - 34, CONTENT.top + 12, 34, 34)),

@@ -1,4 +1,5 @@
 import { countOf } from '@plumlet/core/calendar/wording';
+import { isResting, type JournalDates } from '@plumlet/core/family/stage';
 import { gardenOn } from '@plumlet/core/garden/gardenOn';
 import { gardenMarkup, SCENE } from '@plumlet/core/garden/scene';
 import { svgDocument } from '@plumlet/core/garden/shapes';
@@ -11,7 +12,7 @@ import { Row } from '../../components/Row';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { countSharedMemories, MANY_MEMORIES } from '../../services/book/journal';
+import { countMemoriesInBook, MANY_MEMORIES } from '../../services/book/journal';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
@@ -19,7 +20,8 @@ import { space } from '../../styles/tokens';
 const COVER_SIZE = 60;
 const AROUND_TREE = `${(SCENE.width - SCENE.height) / 2} 0 ${SCENE.height} ${SCENE.height}`;
 
-function detailFor(count: number): string {
+function detailFor(count: number, dates: JournalDates): string {
+  if (isResting(dates)) return 'Here if and when you want it';
   if (count === 0) return 'It makes itself as you add memories';
   if (count > MANY_MEMORIES) return 'Hundreds of memories, ready to leaf through';
   return `${countOf(count, 'memory', 'memories')} so far, ready to leaf through`;
@@ -30,11 +32,12 @@ export function BookBanner() {
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
   const { today } = useFamily();
-  const { id, dates } = useJournal();
+  const journal = useJournal();
+  const { dates } = journal;
   const { data: count } = useStoreQuery({
-    key: ['sharedMemoryCount', id],
-    topics: ['memory'],
-    read: (account) => countSharedMemories(account, id),
+    key: ['memoriesInBook', journal],
+    topics: ['memory', 'bookDraft'],
+    read: (account) => countMemoriesInBook(account, journal),
   });
 
   const garden = svgDocument(AROUND_TREE, gardenMarkup(gardenOn(dates, today).stage));
@@ -42,7 +45,7 @@ export function BookBanner() {
     <Card tint="violet" padding="rows">
       <Row
         title="Your keepsake book"
-        detail={count === undefined ? ' ' : detailFor(count)}
+        detail={count === undefined ? ' ' : detailFor(count, dates)}
         leading={
           <View aria-hidden style={styles.book}>
             <SvgXml xml={garden} width={COVER_SIZE} height={COVER_SIZE} />

@@ -1,12 +1,13 @@
 import { BOOK_KINDS, bookInputOf, type BookKind } from '@plumlet/core/book/bookInput';
+import { isChapterTicked } from '@plumlet/core/book/selection';
 import type { BookInput } from '@plumlet/core/book/types';
-import { JOURNAL_KINDS } from '@plumlet/core/family/journals';
+import { JOURNAL_KINDS, type Journal } from '@plumlet/core/family/journals';
 import type { BookDraft } from '@plumlet/core/records/bookDraft';
 import { bookDraftId, FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
 import type { Account } from '../session/account';
 import { countUnsent } from '../store/outbox';
-import { readRecord } from '../store/RecordStore';
+import { endOf, readRecord } from '../store/RecordStore';
 import { selectRecords } from '../store/storedRecord';
 
 export type DraftEdit = (draft: BookDraft) => BookDraft;
@@ -56,17 +57,34 @@ export async function sharedJournalStamp({ database }: Account): Promise<string>
 
 export const MANY_MEMORIES = 300;
 
+// This follows `selectContents`. Each unticked chapter is its id, its start and its end.
+const MEMORIES_IN_BOOK = `
+  SELECT 1 FROM journal_stories JOIN records USING (id)
+  WHERE journal_id = ? AND kind = 'memory'
+    AND (space = 'shared' OR records.id IN (SELECT value FROM json_each(?)))
+    AND records.id NOT IN (SELECT value FROM json_each(?))
+    AND NOT EXISTS (
+      SELECT 1 FROM json_each(?) AS unticked WHERE iif(
+        chosen_chapter IN (SELECT value FROM json_each(?)),
+        chosen_chapter = unticked.value ->> 0,
+        records.happened_at BETWEEN unticked.value ->> 1 AND unticked.value ->> 2
+      )
+    )`;
+
 /** Stops one past `MANY_MEMORIES`, so that it costs no more in the third year than in the first. */
-export async function countSharedMemories(
-  { database }: Account,
-  journalId: string,
+export async function countMemoriesInBook(
+  { database, records }: Account,
+  { id, chapters }: Journal,
 ): Promise<number> {
+  const draft = (await records.get('bookDraft', bookDraftId(id)))?.data ?? {};
+  const unticked = chapters
+    .filter((chapter) => !isChapterTicked(draft, chapter))
+    .map((chapter) => [chapter.id, chapter.from, endOf(chapter.to)]);
+  const chapterIds = chapters.map((chapter) => chapter.id);
+  const lists = [draft.addedPrivateIds ?? [], draft.leftOutIds ?? [], unticked, chapterIds];
   const [row] = await database.query<{ count: number }>(
-    `SELECT count(*) AS count FROM (
-       SELECT 1 FROM journal_stories JOIN records USING (id)
-       WHERE journal_id = ? AND kind = 'memory' AND space = 'shared' LIMIT ?
-     )`,
-    [journalId, MANY_MEMORIES + 1],
+    `SELECT count(*) AS count FROM (${MEMORIES_IN_BOOK} LIMIT ?)`,
+    [id, ...lists.map((list) => JSON.stringify(list)), MANY_MEMORIES + 1],
   );
   return row?.count ?? 0;
 }

@@ -2,8 +2,6 @@ import type { Place } from '@plumlet/core/book/checkVolume';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps } from 'react';
 
-import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
 import type { Concern, Finding } from '../../../services/book/concerns';
 import type { Bookmark, OpenPlace, Subject } from '../../../services/book/spreads';
 import { BookFrame } from '../BookFrame';
@@ -11,6 +9,7 @@ import { OrderButtons } from '../ordering/OrderButtons';
 import { useSeenJournal } from '../ordering/useSeenJournal';
 import type { LaidOut } from '../useBook';
 import { ConcernCards, FindingsSheet } from './Concerns';
+import { EmptyBookButton, EmptyBookNotice } from './EmptyBook';
 import { FormatCard, FormatSheet } from './Format';
 import { PageSheet } from './PageSheet';
 import { PageZoom } from './PageZoom';
@@ -65,11 +64,7 @@ export function Preview({ book, input, frame, isCurrent, place, subject, onTurn 
   const openPage = pageAt(place.page);
   const openConcern = concerns.find(({ kind }) => kind === overlay);
   const footer = isEmpty ? (
-    <Button
-      icon="add"
-      label="Add a memory"
-      onPress={() => navigation.navigate('MemoryEditor', {})}
-    />
+    <EmptyBookButton input={input} onChapters={() => frame.onTab('chapters')} />
   ) : (
     <OrderButtons
       volume={volume}
@@ -92,11 +87,7 @@ export function Preview({ book, input, frame, isCurrent, place, subject, onTurn 
 
   return (
     <BookFrame {...frame} hero={hero} footer={footer}>
-      {isEmpty && (
-        <Notice tint="violet" icon="leaf-outline">
-          No memories are in the book yet. Each one that you add or tick finds its own page here.
-        </Notice>
-      )}
+      {isEmpty && <EmptyBookNotice input={input} />}
       <ConcernCards concerns={concerns} onPress={showConcern} />
       <FormatCard volume={volume} input={input} onPress={() => setOverlay('format')} />
 
