@@ -46,9 +46,9 @@ interface Props {
 
 function ChapterForm({ chapter, draft, onSaved }: Props) {
   const { records } = useAccount();
-  const { dates } = useJournal();
+  const journal = useJournal();
   const [defaultTitle] = useState(
-    () => chaptersOf(dates).find(({ id }) => id === chapter.id)?.title,
+    () => chaptersOf(journal.dates, journal.id).find(({ id }) => id === chapter.id)?.title,
   );
   const details = {
     title: chapter.title,
