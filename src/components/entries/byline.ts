@@ -2,9 +2,9 @@ import { timeOf } from '@plumlet/core/calendar/days';
 import type { Journal } from '@plumlet/core/family/journals';
 import { twinLabel } from '@plumlet/core/family/labels';
 import { birthTimeOf } from '@plumlet/core/records/family';
-import type { Kind } from '@plumlet/core/records/kinds';
 
 import type { FamilyProfile } from '../../services/journal/familyProfile';
+import { KINDS_OF_ONE_TWIN } from '../../services/journal/timeline';
 import type { StoredRecord } from '../../services/store/storedRecord';
 
 /** Joins the facts that apply into one line: "9 days old · by Robin". */
@@ -23,8 +23,6 @@ export function bylineOf(
 }
 
 export const rejectionText = (reason: string) => `Only on this phone: ${reason}`;
-
-const KINDS_OF_ONE_TWIN: Kind[] = ['careEntry', 'growthEntry', 'birthStory'];
 
 /** Among twins, the name of the one whose entry it is. */
 export const twinOf = ({ kind, childId }: StoredRecord, journal: Journal) =>

@@ -1,4 +1,4 @@
-import { childIdsOf } from '@plumlet/core/family/journals';
+import { dayOfLatestLoss } from '@plumlet/core/family/stage';
 import { useNavigation } from '@react-navigation/native';
 
 import { AppText } from '../../components/AppText';
@@ -6,18 +6,25 @@ import { Card } from '../../components/Card';
 import { EntryRow } from '../../components/entries/EntryRow';
 import { Loaded } from '../../components/Loaded';
 import { Row } from '../../components/Row';
+import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { readTimeline, TIMELINE_KINDS } from '../../services/journal/timeline';
+import { readLately } from '../../services/journal/lately';
+import { TIMELINE_KINDS } from '../../services/journal/timeline';
 
 export function Lately() {
   const navigation = useNavigation();
+  const { journals } = useFamily();
   const journal = useJournal();
   const latest = useStoreQuery({
-    key: ['lately', childIdsOf(journal)],
+    key: ['lately', journals, journal.id],
     topics: TIMELINE_KINDS,
-    read: ({ database }) => readTimeline(database, journal, { limit: 3 }),
+    read: ({ database }) => readLately(database, journals, journal),
   });
+
+  const hasHadLoss =
+    dayOfLatestLoss(journal.dates) ?? journal.children.some(({ restingSince }) => restingSince);
+  if (hasHadLoss && latest.data?.length === 0) return null;
 
   const empty = (
     <Row

@@ -62,7 +62,7 @@ export function ContractionTimerScreen({ navigation, route }: ScreenProps<'Contr
               tint: 'violet',
               onPress: () => setEditingId(contraction.ids[0]),
             })}
-            onEndReached={log.readMore}
+            log={log}
           >
             {canTime && (
               <>
@@ -76,7 +76,7 @@ export function ContractionTimerScreen({ navigation, route }: ScreenProps<'Contr
                 />
               </>
             )}
-            {!canTime && contractions.length === 0 && (
+            {!canTime && contractions.length === 0 && !log.showEarlier && (
               <EmptyState icon="stopwatch-outline" message="No contractions are kept here." />
             )}
           </LogList>

@@ -1,3 +1,4 @@
+import { belongsToEndedPregnancy } from '@plumlet/core/family/endedPregnancy';
 import { kickSessionText, startText } from '@plumlet/core/pregnancy/wording';
 import { useState } from 'react';
 
@@ -25,7 +26,7 @@ import { useLog } from './useLog';
 
 export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
   const account = useAccount();
-  const { today } = useFamily();
+  const { journals, today } = useFamily();
   const journal = useJournal();
   const log = useLog('kickSession');
   const [editingId, setEditingId] = useState(route.params?.id);
@@ -36,7 +37,8 @@ export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
     read: ({ database, userId }) => readRunningKickSession(database, userId),
   });
   const canCount = journal.stage === 'pregnant';
-  const running = canCount ? unfinished : null;
+  const running =
+    canCount && unfinished && !belongsToEndedPregnancy(journals, unfinished) ? unfinished : null;
 
   const footer = canCount && (
     <TimerFooter
@@ -61,7 +63,7 @@ export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
               trailing: session.data.private ? <EntryMarks isPrivate /> : undefined,
               onPress: () => setEditingId(session.id),
             })}
-            onEndReached={log.readMore}
+            log={log}
           >
             {running && <KickPad session={running.data} />}
             {canCount && !running && (
@@ -71,7 +73,7 @@ export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
                 message="Get comfortable and start counting. Then tap once for each kick, roll or flutter."
               />
             )}
-            {!canCount && sessions.length === 0 && (
+            {!canCount && sessions.length === 0 && !log.showEarlier && (
               <EmptyState
                 icon="footsteps-outline"
                 tint="pink"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
+import { EarlierButton } from '../../components/EarlierButton';
 import { Row, type RowProps } from '../../components/Row';
 import { space } from '../../styles/tokens';
 
@@ -12,18 +13,19 @@ interface Props<Item> {
   items: Item[];
   keyOf: (item: Item) => string;
   rowOf: (item: Item) => RowProps;
-  onEndReached: () => void;
+  log: { readMore: () => void; showEarlier?: () => void };
   /** Shown above the rows, and scrolls with them. */
   children: ReactNode;
 }
 
-export function LogList<Item>({ title, items, keyOf, rowOf, onEndReached, children }: Props<Item>) {
+export function LogList<Item>({ title, items, keyOf, rowOf, log, children }: Props<Item>) {
   return (
     <AppList
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => <Row {...rowOf(item)} />}
-      onEndReached={onEndReached}
+      onEndReached={log.readMore}
+      ListFooterComponent={log.showEarlier && <EarlierButton onPress={log.showEarlier} />}
       ListHeaderComponent={
         <View style={styles.head}>
           {children}

@@ -1,9 +1,10 @@
 import type { Day } from '@plumlet/core/calendar/days';
-import { currentPregnancy } from '@plumlet/core/family/stage';
+import { currentPregnancy, dayOfLatestLoss } from '@plumlet/core/family/stage';
 import { weeksAndDays, weekTitle } from '@plumlet/core/pregnancy/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { EarlierButton } from '../../components/EarlierButton';
 import { Row } from '../../components/Row';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
@@ -67,10 +68,14 @@ function CurrentTools({ dueDate }: { dueDate: Day }) {
 
 function History() {
   const navigation = useNavigation();
-  const { stage } = useJournal();
+  const { dates, stage } = useJournal();
+  const [wasAsked, setAsked] = useState(false);
   const logs = usePregnancyLogs().filter(({ hasEntries }) => hasEntries);
   const stories = useBirthStories();
   if (logs.length + stories.length === 0) return null;
+  if (stage === 'trying' && dayOfLatestLoss(dates) && !wasAsked) {
+    return <EarlierButton onPress={() => setAsked(true)} />;
+  }
 
   return (
     <ToolSection title={stage === 'baby' ? 'Pregnancy and birth' : 'Kept from before'}>

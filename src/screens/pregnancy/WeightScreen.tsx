@@ -39,7 +39,7 @@ export function WeightScreen() {
               tint: 'yellow',
               onPress: () => setEditing(entry),
             })}
-            onEndReached={log.readMore}
+            log={log}
           >
             <Notice icon="lock-closed-outline">
               Only you see this. It stays out of the timeline and the book.

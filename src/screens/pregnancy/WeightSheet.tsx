@@ -1,4 +1,5 @@
 import { pastDay } from '@plumlet/core/family/dateRules';
+import { currentPregnancy } from '@plumlet/core/family/stage';
 import { weightEntrySchema } from '@plumlet/core/records/personal';
 import { measurement, measurementInput, storedValue } from '@plumlet/core/units/measurementInput';
 import { object } from 'yup';
@@ -7,6 +8,7 @@ import { DayField } from '../../components/DateFields';
 import { FormSheet } from '../../components/FormSheet';
 import { MeasurementField } from '../../components/MeasurementField';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useEntryEditor } from '../../hooks/useEntryEditor';
 import type { StoredRecord } from '../../services/store/storedRecord';
 
@@ -20,6 +22,7 @@ interface Props {
 
 export function WeightSheet({ entry, onClose }: Props) {
   const { today, units } = useFamily();
+  const pregnancyId = currentPregnancy(useJournal().dates)?.id;
   const form = useEntryEditor({
     kind: 'weightEntry',
     entry,
@@ -28,7 +31,7 @@ export function WeightSheet({ entry, onClose }: Props) {
       kg: measurementInput('adultWeightKg', data?.kg, units),
       date: data?.date ?? today,
     }),
-    toData: ({ kg, date }) => weightEntrySchema.cast({ date, kg: storedValue(kg) }),
+    toData: ({ kg, date }) => weightEntrySchema.cast({ pregnancyId, date, kg: storedValue(kg) }),
     onSaved: onClose,
   });
 

@@ -1,3 +1,4 @@
+import { belongsToEndedPregnancy } from '@plumlet/core/family/endedPregnancy';
 import { termsOf } from '@plumlet/core/search/fold';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
@@ -10,6 +11,7 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Bar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
 import { useInfiniteRecords } from '../../hooks/useInfiniteRecords';
 import type { MemoriesTabProps } from '../../navigation/routes';
 import {
@@ -27,6 +29,7 @@ import { SearchResult } from './SearchResult';
 /** Begins with every memory, newest first, and narrows them down with each letter and filter. */
 export function SearchScreen({ navigation }: MemoriesTabProps<'Search'>) {
   const { database } = useAccount();
+  const { journals } = useFamily();
   const list = useRef<FlashListRef<Story>>(null);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -67,7 +70,11 @@ export function SearchScreen({ navigation }: MemoriesTabProps<'Search'>) {
         {(stories) => (
           <AppList
             ref={list}
-            data={stories}
+            data={
+              query || isFiltered
+                ? stories
+                : stories.filter((story) => !belongsToEndedPregnancy(journals, story))
+            }
             keyExtractor={({ id }) => id}
             renderItem={renderResult}
             onEndReached={found.readMore}
@@ -79,7 +86,7 @@ export function SearchScreen({ navigation }: MemoriesTabProps<'Search'>) {
                 message={
                   query || isFiltered
                     ? 'No memory matches that. A word or two is often enough.'
-                    : 'Once you’ve kept a memory, any word in it will find it.'
+                    : 'Any word in a memory that you’ve kept will find it.'
                 }
                 action={isFiltered ? clearFilters : undefined}
               />

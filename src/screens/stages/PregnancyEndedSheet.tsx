@@ -43,7 +43,11 @@ export function PregnancyEndedSheet({ onClose }: { onClose: () => void }) {
         Nobody is sent a message, though a partner who shares your garden will see it resting. You
         can undo this.
       </AppText>
-      <DayField label="The chapter’s last day" {...form.field('endedOn')} />
+      <DayField
+        label="The chapter’s last day"
+        hint="Memories up to this day go into it"
+        {...form.field('endedOn')}
+      />
       <ProblemNotice problem={form.problem} />
       <Button
         tone="soft"

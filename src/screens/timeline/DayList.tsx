@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
+import { EarlierButton } from '../../components/EarlierButton';
 import { EntryRow } from '../../components/entries/EntryRow';
 import { StoryCard } from '../../components/entries/StoryCard';
 import { useFamily } from '../../contexts/FamilyContext';
@@ -28,9 +29,11 @@ interface Props {
   later: TimelineEntry[];
   onStartReached: () => void;
   onEndReached: () => void;
+  /** Given while the list stops short of an ended pregnancy. */
+  onShowEarlier?: () => void;
 }
 
-export function DayList({ earlier, later, onStartReached, onEndReached }: Props) {
+export function DayList({ earlier, later, onStartReached, onEndReached, onShowEarlier }: Props) {
   const list = useRef<FlashListRef<Line>>(null);
   useScrollToTop(list);
   const { lines, headingIndices } = useMemo(
@@ -56,6 +59,7 @@ export function DayList({ earlier, later, onStartReached, onEndReached }: Props)
       onStartReached={onStartReached}
       onStartReachedThreshold={1}
       onEndReached={onEndReached}
+      ListFooterComponent={onShowEarlier && <EarlierButton onPress={onShowEarlier} />}
     />
   );
 }

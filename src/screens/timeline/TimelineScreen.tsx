@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { EarlierButton } from '../../components/EarlierButton';
 import { EmptyState } from '../../components/EmptyState';
 import { FamilyBar } from '../../components/FamilyBar';
 import { IconButton } from '../../components/IconButton';
@@ -35,8 +36,10 @@ function Timeline() {
   const pastChapter = chapters.find(({ id, to }) => id === jump.chapterId && to < today);
 
   const timeline = useTimeline({ types: filter?.types, lastDay: pastChapter?.to });
+  const { showEarlier } = timeline;
 
-  if (timeline.data?.earlier.length === 0 && !filter && !pastChapter) return <EmptyTimeline />;
+  if (timeline.data?.earlier.length === 0 && !filter && !pastChapter)
+    return <EmptyTimeline onShowEarlier={showEarlier} />;
   return (
     <Screen bar={<FamilyBar />} scrolls={false}>
       <View style={styles.tools}>
@@ -68,7 +71,10 @@ function Timeline() {
               later={later}
               onStartReached={timeline.readLater}
               onEndReached={timeline.readEarlier}
+              onShowEarlier={showEarlier}
             />
+          ) : showEarlier ? (
+            <EarlierButton onPress={showEarlier} />
           ) : (
             <EmptyState icon="time-outline" message="It’s quiet here. Try another type." />
           )
@@ -79,8 +85,19 @@ function Timeline() {
   );
 }
 
-function EmptyTimeline() {
+function EmptyTimeline({ onShowEarlier }: { onShowEarlier?: () => void }) {
   const navigation = useNavigation();
+  if (onShowEarlier) {
+    return (
+      <Screen bar={<FamilyBar />}>
+        <EmptyState
+          icon="time-outline"
+          message="Everything you kept is here, whenever you want it."
+        />
+        <EarlierButton onPress={onShowEarlier} />
+      </Screen>
+    );
+  }
   return (
     <Screen bar={<FamilyBar />}>
       <EmptyState

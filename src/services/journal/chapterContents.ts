@@ -1,3 +1,4 @@
+import { ENDED_PREGNANCY } from '@plumlet/core/family/chapterOutlines';
 import type { Chapter } from '@plumlet/core/family/chapters';
 import type { Journal, JournalChapter } from '@plumlet/core/family/journals';
 import { photosOf } from '@plumlet/core/records/memory';
@@ -99,6 +100,9 @@ export async function readShelf(
   ]);
   return chapters.map((chapter) => {
     const row = rows.find(({ id }) => id === chapter.id);
-    return { chapter, count: row?.count ?? 0, photoId: row?.photoId ?? null };
+    const photoId = row?.photoId ?? null;
+    // An ended pregnancy's chapter shows a photo only if the parents chose it.
+    const isUnasked = chapter.topic === ENDED_PREGNANCY.topic && photoId !== chapter.coverPhotoId;
+    return { chapter, count: row?.count ?? 0, photoId: isUnasked ? null : photoId };
   });
 }

@@ -1,6 +1,7 @@
 import type { Day } from '@plumlet/core/calendar/days';
 import { LATEST_DAY } from '@plumlet/core/family/chapters';
 import type { Journal } from '@plumlet/core/family/journals';
+import type { Kind } from '@plumlet/core/records/kinds';
 import { CARE_KINDS } from '@plumlet/core/records/logs';
 import { MEMORY_TYPES } from '@plumlet/core/records/memory';
 
@@ -25,6 +26,9 @@ export const TIMELINE_KINDS = [
   'contraction',
 ] as const;
 
+/** Twins share the other kinds. */
+export const KINDS_OF_ONE_TWIN: Kind[] = ['careEntry', 'growthEntry', 'birthStory'];
+
 /** The values of the `entry_type` column, for each kind that has one. */
 const ENTRY_TYPES = {
   memory: MEMORY_TYPES,
@@ -48,6 +52,8 @@ interface TimelinePage extends ListRange {
   types?: readonly EntryType[];
   /** The day that the first page starts from. */
   lastDay?: Day;
+  /** Nothing from before this day is read. */
+  firstDay?: Day;
 }
 
 /** A page of memories and entries, newest first. */
@@ -69,9 +75,14 @@ export function rowsOfType({ id, children }: Journal, type: EntryType): IndexRan
 }
 
 function rangesOf(journal: Journal, page: TimelinePage, side: '<' | '>') {
-  const { after, types = EVERY_TYPE, lastDay = LATEST_DAY } = page;
+  const { after, types = EVERY_TYPE, firstDay, lastDay = LATEST_DAY } = page;
+  const sinceFirstDay = (rows: IndexRange) =>
+    firstDay
+      ? { from: `${rows.from} AND happened_at >= ?`, values: [...rows.values, firstDay] }
+      : rows;
   return types
     .flatMap((type) => rowsOfType(journal, type))
+    .map(sinceFirstDay)
     .map(({ from, values }) => ({
       from: `${from} AND (happened_at, id) ${side} (?, ?)`,
       values: [...values, after?.happenedAt ?? endOf(lastDay), after?.id ?? ''],

@@ -1,5 +1,7 @@
 import { notBefore, now, today } from '@plumlet/core/calendar/days';
+import { belongsToEndedPregnancy } from '@plumlet/core/family/endedPregnancy';
 import type { Journal } from '@plumlet/core/family/journals';
+import { currentPregnancy } from '@plumlet/core/family/stage';
 import { openContraction, timeContractions } from '@plumlet/core/pregnancy/contractions';
 import { firstDayOfRunningTimers } from '@plumlet/core/pregnancy/timers';
 import { RANGES } from '@plumlet/core/records/fields';
@@ -7,12 +9,18 @@ import type { KickSession } from '@plumlet/core/records/logs';
 
 import type { Account } from '../session/account';
 import type { Queryable } from '../store/Database';
+import { readJournals } from '../store/journals';
 import { readRecord } from '../store/RecordStore';
 import { selectRecords } from '../store/storedRecord';
 import { readLogPage } from './logPages';
 
 // A running timer is a record without an end. Each step reads and writes in one transaction, so
 // quick taps are all counted and never start a second timer.
+
+const belongingTo = ({ children, dates }: Journal) => ({
+  childId: children[0].id,
+  pregnancyId: currentPregnancy(dates)?.id,
+});
 
 /** A count belongs to the parent who started it, so that two phones never overwrite its taps. */
 export async function readRunningKickSession(database: Queryable, userId: string) {
@@ -28,8 +36,9 @@ export async function readRunningKickSession(database: Queryable, userId: string
 
 export function startKickSession({ database, records, userId, newId }: Account, journal: Journal) {
   return database.write(async (transaction) => {
-    if (await readRunningKickSession(transaction, userId)) return;
-    const data = { childId: journal.children[0].id, start: now(), end: null, kicks: 0 };
+    const unfinished = await readRunningKickSession(transaction, userId);
+    if (unfinished && !belongsToEndedPregnancy(await readJournals(transaction), unfinished)) return;
+    const data = { ...belongingTo(journal), start: now(), end: null, kicks: 0 };
     await records.saveIn(transaction, { kind: 'kickSession', id: newId(), data });
   });
 }
@@ -54,15 +63,17 @@ function changeRunningKickSession(
   });
 }
 
-export const readRecentContractions = async (database: Queryable, journal: Journal) =>
-  timeContractions(await readLogPage(database, journal, 'contraction'));
+export async function readRecentContractions(database: Queryable, journal: Journal) {
+  const recent = await readLogPage(database, journal, 'contraction');
+  return timeContractions(recent.filter((record) => !belongsToEndedPregnancy([journal], record)));
+}
 
 export function startContraction({ database, records, newId }: Account, journal: Journal) {
   return database.write(async (transaction) => {
     const recent = await readRecentContractions(transaction, journal);
     if (openContraction(recent, today())) return;
     const data = {
-      childId: journal.children[0].id,
+      ...belongingTo(journal),
       start: notBefore(recent[0]?.end ?? now(), now()),
       end: null,
     };

@@ -29,6 +29,9 @@ export async function readDraftScope(database: Queryable) {
       return !journals.some((journal) => [journal.id, ...childIdsOf(journal)].includes(childId));
     },
     hasFamilyEnded: (scope: DraftScope) => scope.familyId !== familyId,
+    lastDayOfPregnancy: ({ pregnancyId }: DraftScope) =>
+      journals.flatMap(({ dates }) => dates.pregnancies).find(({ id }) => id === pregnancyId)
+        ?.endedOn,
     hasPregnancyEnded: ({ pregnancyId }: DraftScope) =>
       pregnancyId !== null && !ongoing.some(({ id }) => id === pregnancyId),
   };

@@ -39,3 +39,19 @@ export function selectMerged<K extends Kind>(
     [...ranges.flatMap(({ values }) => values), limit],
   );
 }
+
+const LATER_PAGE_SIZE = 100;
+
+/** The first records of a list that pass a test. It reads on only for as long as too few have. */
+export async function readFirstMatching<Item extends Pick<StoredRecord, 'happenedAt' | 'id'>>(
+  readPage: (range: ListRange) => Promise<Item[]>,
+  matches: (item: Item) => boolean,
+  count: number,
+  range: ListRange = { limit: count },
+): Promise<Item[]> {
+  const page = await readPage(range);
+  const found = page.filter(matches).slice(0, count);
+  if (found.length === count || page.length < range.limit) return found;
+  const next = { limit: LATER_PAGE_SIZE, after: page.at(-1) };
+  return [...found, ...(await readFirstMatching(readPage, matches, count - found.length, next))];
+}

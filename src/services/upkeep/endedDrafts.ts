@@ -1,6 +1,7 @@
-import { now, type Instant } from '@plumlet/core/calendar/days';
+import { instantAt, now, type Instant } from '@plumlet/core/calendar/days';
 import { wordsIn } from '@plumlet/core/merge/losses';
 import { sentencesAddedTo } from '@plumlet/core/merge/sentences';
+import { UNKNOWN_BIRTH_TIME } from '@plumlet/core/records/family';
 import { chapterIdIn, partsOfId } from '@plumlet/core/records/ids';
 import type { AnyData } from '@plumlet/core/records/KindRules';
 import { privateMemory, type Photo } from '@plumlet/core/records/memory';
@@ -24,7 +25,7 @@ export async function retireEndedDrafts(transaction: Transaction, writer: Writer
     `SELECT name, value FROM phone_values WHERE name GLOB '${DRAFT_PREFIX}*'`,
   );
   if (drafts.length === 0) return;
-  const { presentFor, hasFamilyEnded, hasPregnancyEnded, isOfRemovedChild } =
+  const { presentFor, hasFamilyEnded, hasPregnancyEnded, lastDayOfPregnancy, isOfRemovedChild } =
     await readDraftScope(transaction);
 
   for (const { name, value } of drafts) {
@@ -40,8 +41,13 @@ export async function retireEndedDrafts(transaction: Transaction, writer: Writer
       const values = { ...draft.values, private: true };
       await stored.write(transaction, { ...draft, values, scope: presentFor(name) });
     } else {
+      // Dated so, it lies in that pregnancy's chapter, and not among the next baby's days.
+      const lastDay = kind === 'birthStory' && lastDayOfPregnancy(draft.scope);
       await keepOwnPart(transaction, writer, {
         ...draft,
+        values: lastDay
+          ? { ...draft.values, bornAt: instantAt(lastDay, UNKNOWN_BIRTH_TIME) }
+          : draft.values,
         kind,
         recordId: name.slice(DRAFT_PREFIX.length),
       });

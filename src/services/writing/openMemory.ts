@@ -1,3 +1,5 @@
+import { dayOf } from '@plumlet/core/calendar/days';
+import { isMemoryOfEndedPregnancy } from '@plumlet/core/family/endedPregnancy';
 import { journalsOfMemory, journalWithId } from '@plumlet/core/family/journals';
 import type { Memory, MemoryType } from '@plumlet/core/records/memory';
 import type { MemoryValues } from '@plumlet/core/writing/memoryValues';
@@ -38,9 +40,15 @@ export async function openNewMemory(
 ): Promise<OpenedMemory> {
   const journals = await readJournals(account.database);
   const journal = journalWithId(journals, journalId);
+  const { restingSince } = journal.dates;
+  // Such a draft waits among the others, until the parent chooses it.
+  const isFromBeforeLoss = (values: MemoryValues) =>
+    isMemoryOfEndedPregnancy(journals, values) ||
+    (restingSince && dayOf(values.occurredAt) <= restingSince);
   const unsaved = (await readMemoryDrafts(account.database)).find(
     ({ isOfSavedMemory, values }) =>
       !isOfSavedMemory &&
+      !isFromBeforeLoss(values) &&
       (!type || values.type === type) &&
       journalsOfMemory(journals, values).includes(journal),
   );
