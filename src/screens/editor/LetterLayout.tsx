@@ -73,7 +73,7 @@ export function LetterLayout({ form, bar, children }: LayoutProps) {
             onChangeText={(typed) => form.change({ signOff: typed })}
             style={styles.italic}
           />
-          <PromptOffer chapter={form.chapter} />
+          {form.offersIdeas && <PromptOffer chapter={form.chapter} />}
         </View>
       </ScrollView>
       {hasKeyboard && (

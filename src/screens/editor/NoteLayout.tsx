@@ -43,10 +43,10 @@ export function NoteLayout({ form, bar, children }: LayoutProps) {
       {isMoment && (
         <>
           {titleField}
-          <FirstChips form={form} />
+          {form.offersIdeas && <FirstChips form={form} />}
         </>
       )}
-      <PromptOffer chapter={form.chapter} />
+      {form.offersIdeas && <PromptOffer chapter={form.chapter} />}
       <MemoryDetails form={form} />
       <DraftNote draft={form.draft} />
     </Screen>

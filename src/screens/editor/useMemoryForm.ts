@@ -1,4 +1,4 @@
-import { chapterOfMemory } from '@plumlet/core/family/chapters';
+import { chapterOfMemory, isEndedOrBetween } from '@plumlet/core/family/chapters';
 import { namesOf } from '@plumlet/core/family/children';
 import { pastInstant } from '@plumlet/core/family/dateRules';
 import { childIdsOf, journalsOfMemory, journalToShow } from '@plumlet/core/family/journals';
@@ -59,7 +59,10 @@ export function useMemoryForm({ id, saved, draft }: OpenedMemory, defaults: NewM
   const journalFor = (values: MemoryValues) => journalToShow(journals, values, openJournal);
 
   function letterDefaultsOf(values: MemoryValues) {
-    const names = journalsOfMemory(journals, values).map(({ babyName }) => ({ name: babyName }));
+    // Around a pregnancy that ended, the name would be that baby's, unasked, or else the next one's.
+    const names = journalsOfMemory(journals, values).map(({ babyName, chapters }) => ({
+      name: isEndedOrBetween(chapterOfMemory(chapters, values)) ? 'you' : babyName,
+    }));
     return letterDefaultsFor(namesOf(names), user.displayName);
   }
 
@@ -89,6 +92,7 @@ export function useMemoryForm({ id, saved, draft }: OpenedMemory, defaults: NewM
     journal,
     letterDefaults: letterDefaultsOf(form.values),
     chapter: chapterOfMemory(journal.chapters, form.values),
+    offersIdeas: !journal.dates.restingSince,
   };
 }
 

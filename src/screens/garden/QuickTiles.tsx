@@ -1,6 +1,6 @@
 import type { Journal } from '@plumlet/core/family/journals';
 import { pregnancyWeek } from '@plumlet/core/family/pregnancyWeek';
-import { currentPregnancy, restingPregnancy } from '@plumlet/core/family/stage';
+import { currentPregnancy, isResting } from '@plumlet/core/family/stage';
 import type { MemoryType } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 
@@ -28,6 +28,7 @@ function groupsFor(
   { stage, dates }: Journal,
   { showsCycleAndWeight, today }: ReturnType<typeof useFamily>,
 ): TileName[][] {
+  if (isResting(dates)) return [['Memory', 'Voice', 'Moment', 'Letter']];
   if (stage === 'baby') return [['Memory', 'Voice', 'Growth', 'Letter']];
 
   const pregnancy = currentPregnancy(dates);
@@ -42,8 +43,7 @@ function groupsFor(
     return isNear ? [everyday, ['Time contractions']] : [everyday];
   }
 
-  const offersCycle = showsCycleAndWeight && !restingPregnancy(dates);
-  return [['Memory', offersCycle ? 'Cycle' : 'Voice', 'Moment', 'Letter']];
+  return [['Memory', showsCycleAndWeight ? 'Cycle' : 'Voice', 'Moment', 'Letter']];
 }
 
 type Tool = 'Cycle' | 'KickCounter' | 'Weight' | 'PregnancyWeek' | 'ContractionTimer' | 'GrowthLog';

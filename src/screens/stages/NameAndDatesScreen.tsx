@@ -6,6 +6,7 @@ import {
   pastDay,
   problemWithDueDate,
 } from '@plumlet/core/family/dateRules';
+import { isResting } from '@plumlet/core/family/stage';
 import { day, text, TEXT_LIMITS } from '@plumlet/core/records/fields';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
@@ -28,6 +29,7 @@ import {
 } from '../../services/pregnancy/stages';
 import { RemoveChildButton } from '../children/RemoveChildButton';
 import { RemoveStageButton } from './RemoveStageButton';
+import { RestButton, RestNotices } from './RestOptions';
 
 const birthDateOf = (children: NameAndDates['children']) =>
   children.find(({ birthDate }) => birthDate)?.birthDate;
@@ -89,7 +91,11 @@ export function NameAndDatesScreen({ navigation }: ScreenProps<'NameAndDates'>) 
             {stage === 'baby' && (
               <DayField
                 label={`Birth date${whose}`}
-                hint="Chapters and the birth story follow this date"
+                hint={
+                  child.birthDate
+                    ? 'Chapters and the birth story follow this date'
+                    : 'Only if you want one here'
+                }
                 {...form.itemField('children', index, 'birthDate')}
               />
             )}
@@ -112,12 +118,16 @@ export function NameAndDatesScreen({ navigation }: ScreenProps<'NameAndDates'>) 
           Is another baby on the way? They get a plant and chapters of their own.
         </Notice>
       )}
-      {!form.isChanged && (
+      {!form.isChanged && <RestNotices />}
+      {!form.isChanged && !isResting(journal.dates) && (
         <View>
+          <RestButton />
           <RemoveStageButton onRemoved={leave} />
-          {journal.children.map((child) => (
-            <RemoveChildButton key={child.id} child={child} onRemoved={leave} />
-          ))}
+          {journal.children
+            .filter(({ restingSince }) => !restingSince)
+            .map((child) => (
+              <RemoveChildButton key={child.id} child={child} onRemoved={leave} />
+            ))}
         </View>
       )}
     </FormScreen>

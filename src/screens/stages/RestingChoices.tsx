@@ -14,7 +14,7 @@ export function RestingChoices({ pregnancy }: { pregnancy: DatedPregnancy }) {
   const account = useAccount();
   const journal = useJournal();
   const showSnackbar = useSnackbar();
-  const undo = useAction(() => undoPregnancyEnd(account, pregnancy.id));
+  const undo = useAction(() => undoPregnancyEnd(account, journal, pregnancy));
   const beginAgain = useAction(async () =>
     showSnackbar('There are seeds in the soil again', await tryAgain(account, journal, pregnancy)),
   );

@@ -53,14 +53,30 @@ export async function endPregnancy({ records }: Account, dates: JournalDates, en
   await records.save(...repeats, { kind: 'pregnancy', id, data: { dueDate, endedOn } });
 }
 
-export const undoPregnancyEnd = ({ records }: Account, id: string) =>
-  records.update('pregnancy', id, { endedOn: null, tryingAgain: false });
+export const reopened = ({ id, dueDate }: DatedPregnancy): Write => ({
+  kind: 'pregnancy',
+  id,
+  data: { dueDate, endedOn: null, tryingAgain: false },
+});
+
+export function undoPregnancyEnd(
+  { records }: Account,
+  { children }: Journal,
+  pregnancy: DatedPregnancy,
+) {
+  // A pregnancy counts as ended for as long as all of its babies rest.
+  const resting = children.every(({ restingSince }) => restingSince) ? children : [];
+  return records.save(
+    reopened(pregnancy),
+    ...resting.map(({ id }): Write => ({ kind: 'child', id, data: { restingSince: null } })),
+  );
+}
 
 /** Names, and any twin, stay with the pregnancy that ended. Returns the way to undo it. */
 export async function tryAgain(
   { records }: Account,
   { children }: Journal,
-  { id, dueDate }: DatedPregnancy,
+  { id, dueDate, endedOn }: DatedPregnancy,
 ) {
   const [first, ...twins] = children;
   const moveTwinsTo = (movedTo: string | null) =>
@@ -70,7 +86,12 @@ export async function tryAgain(
     {
       kind: 'pregnancy',
       id,
-      data: { dueDate, tryingAgain: true, name: namesOf(children).slice(0, TEXT_LIMITS.name) },
+      data: {
+        dueDate,
+        endedOn,
+        tryingAgain: true,
+        name: namesOf(children).slice(0, TEXT_LIMITS.name),
+      },
     },
     { kind: 'child', id: first.id, data: { name: '', restingSince: null } },
     ...moveTwinsTo(first.id),
