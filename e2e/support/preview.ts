@@ -1,17 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import { expect, test } from '@playwright/test';
 
 import { DEMO_PASSWORD } from '../../dev/seed/demoPeople';
+import { DOUBLE_TAP } from '../../src/styles/tokens';
 
 export const SERVER_URL = `http://localhost:${process.env.PORT}`;
 
 export const openPreview = (page) => page.goto(`http://localhost:${process.env.EXPO_PORT}`);
 
+const nextTapAt = new WeakMap();
+
 /** Presses the control whose name is this text, or matches this pattern. */
-export const tap = (page, name, role = 'button') =>
-  page.getByRole(role, { name, exact: true }).last().click();
+export async function tap(page, name, role = 'button') {
+  // No person is as quick as a script, whose next tap the app could take for half of a double tap.
+  await setTimeout(Math.max(0, (nextTapAt.get(page) ?? 0) - Date.now()));
+  await page.getByRole(role, { name, exact: true }).last().click();
+  nextTapAt.set(page, Date.now() + DOUBLE_TAP.milliseconds);
+}
 
 export const type = (page, label, text) =>
   page.getByLabel(label, { exact: true }).last().fill(text);

@@ -23,10 +23,13 @@ interface Props {
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
+  /** Counts every tap of a quick run. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, tone = 'primary', icon, busy, disabled, style }: Props) {
+export function Button(props: Props) {
+  const { label, onPress, tone = 'primary', icon, busy, disabled, repeats, style } = props;
   const styles = useStyles(themedStyles);
   const color = LABEL_COLORS[tone];
   return (
@@ -34,6 +37,7 @@ export function Button({ label, onPress, tone = 'primary', icon, busy, disabled,
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
+      repeats={repeats}
       onPress={() => onPress()}
       style={[styles.button, styles[tone], style]}
     >

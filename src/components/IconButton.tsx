@@ -11,14 +11,17 @@ interface Props {
   onPress: () => void;
   color?: ColorRole;
   disabled?: boolean;
+  /** Counts every tap of a quick run. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon, label, onPress, color, disabled, style }: Props) {
+export function IconButton({ icon, label, onPress, color, disabled, repeats, style }: Props) {
   return (
     <Tappable
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       onPress={() => onPress()}
       style={[styles.button, style]}
     >

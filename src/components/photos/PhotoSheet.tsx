@@ -38,6 +38,7 @@ export function PhotoSheet({ photo, photos, onChange, onClose }: Props) {
           <Button
             tone="soft"
             label="Move left"
+            repeats
             disabled={index === 0}
             onPress={() => putAt(photo, index - 1)}
             style={styles.half}
@@ -45,6 +46,7 @@ export function PhotoSheet({ photo, photos, onChange, onClose }: Props) {
           <Button
             tone="soft"
             label="Move right"
+            repeats
             disabled={index === others.length}
             onPress={() => putAt(photo, index + 1)}
             style={styles.half}

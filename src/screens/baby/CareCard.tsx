@@ -9,13 +9,14 @@ import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
+import { useQuickAction } from '../../hooks/useQuickAction';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { readCareStatus, type CareStatus } from '../../services/care/careStatus';
 import { space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 import { BottleSheet } from './BottleSheet';
 import { CareButton, StopButton, useCareButtonWidth } from './CareButton';
-import { useTapToLog } from './useQuickLog';
+import { useQuickLog } from './useQuickLog';
 
 const BUTTON_GAP = space.xs + 2;
 
@@ -46,7 +47,7 @@ function CareButtons({
   sleep,
   lastBottleMl,
 }: CareStatus & { childId: string }) {
-  const log = useTapToLog(childId);
+  const log = useQuickAction(useQuickLog(childId));
   const [isAskingAmount, setAskingAmount] = useState(false);
 
   return (

@@ -47,11 +47,13 @@ export function CareLogScreen({ navigation }: ScreenProps<'CareLog'>) {
         <IconButton
           icon="chevron-back"
           label="The day before"
+          repeats
           onPress={() => setDay(plusDays(day, -1))}
         />
         <IconButton
           icon="chevron-forward"
           label="The day after"
+          repeats
           disabled={day >= today}
           onPress={() => setDay(plusDays(day, 1))}
         />

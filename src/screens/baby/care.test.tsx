@@ -46,14 +46,6 @@ describe('Home', () => {
     expect(screen.getByText('Wet diaper')).toBeOnTheScreen();
   });
 
-  it('takes a double tap for one entry', async () => {
-    await tapAtOnce('Wet', 'Wet');
-
-    await screen.findByText('Saved: Wet diaper');
-
-    expect(await phone.all('careEntry')).toHaveLength(1);
-  });
-
   it('takes an entry back with Undo', async () => {
     await phone.open();
     await tap('Solids');

@@ -44,6 +44,7 @@ export function CycleCalendar({ month, onChooseMonth, onChooseDay }: Props) {
         <IconButton
           icon="chevron-back"
           label="Previous month"
+          repeats
           onPress={() => onChooseMonth(plusMonths(firstDay, -1))}
         />
         <AppText variant="heading" align="center" aria-live="polite" style={styles.cell}>
@@ -52,6 +53,7 @@ export function CycleCalendar({ month, onChooseMonth, onChooseDay }: Props) {
         <IconButton
           icon="chevron-forward"
           label="Next month"
+          repeats
           onPress={() => onChooseMonth(plusMonths(firstDay, 1))}
         />
       </View>

@@ -66,6 +66,7 @@ function Viewer({ photos, day, firstIndex, onClose }: ViewerProps) {
       <IconButton
         icon={step < 0 ? 'chevron-back' : 'chevron-forward'}
         label={step < 0 ? 'Previous photo' : 'Next photo'}
+        repeats
         color="onViewer"
         disabled={!photos[index + step]}
         onPress={() => gallery.current?.setIndex(index + step)}

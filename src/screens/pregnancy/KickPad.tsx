@@ -38,6 +38,7 @@ export function KickPad({ session: { kicks, start } }: { session: KickSession })
         aria-label="Count a kick"
         aria-valuetext={countOf(kicks, 'kick')}
         disabled={isFull}
+        repeats
         onPress={() => count(1)}
         style={styles.pad}
       >
@@ -48,7 +49,13 @@ export function KickPad({ session: { kicks, start } }: { session: KickSession })
           {isFull ? 'This session is full' : 'Tap for each kick'}
         </AppText>
       </Tappable>
-      <Button tone="quiet" label="Take one back" disabled={kicks === 0} onPress={() => count(-1)} />
+      <Button
+        tone="quiet"
+        label="Take one back"
+        repeats
+        disabled={kicks === 0}
+        onPress={() => count(-1)}
+      />
     </Card>
   );
 }

@@ -57,6 +57,7 @@ export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Pr
       <IconButton
         icon="chevron-back"
         label="Earlier page"
+        repeats
         color="action"
         disabled={index === 0}
         onPress={() => gallery.current?.setIndex(index - 1)}
@@ -67,6 +68,7 @@ export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Pr
       <IconButton
         icon="chevron-forward"
         label="Next page"
+        repeats
         color="action"
         disabled={index === pages.length}
         onPress={() => gallery.current?.setIndex(index + 1)}

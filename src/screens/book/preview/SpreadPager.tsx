@@ -90,6 +90,7 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
         <IconButton
           icon="chevron-back"
           label="Earlier pages"
+          repeats
           color="action"
           disabled={spread === 0}
           onPress={() => turnTo(spread - 1)}
@@ -104,6 +105,7 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
         <IconButton
           icon="chevron-forward"
           label="Next pages"
+          repeats
           color="action"
           disabled={spread === last}
           onPress={() => turnTo(spread + 1)}
