@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Colors } from '../styles/colors';
 import { useStyles } from '../styles/theme';
 import { space } from '../styles/tokens';
+import { ScreenScroll } from './ScreenScroll';
+import { Snackbar } from './Snackbar';
 
 interface Props {
   bar: ReactNode;
@@ -26,16 +27,11 @@ export function Screen({ bar, children, scrolls = true, footer }: Props) {
     <View style={[styles.screen, { paddingBottom: isAboveTabs ? 0 : bottom }]}>
       {bar}
       {scrolls ? (
-        <KeyboardAwareScrollView
-          bottomOffset={space.xxl + space.lg}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </KeyboardAwareScrollView>
+        <ScreenScroll>{children}</ScreenScroll>
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
+      <Snackbar />
       {footer && (
         <ScrollView
           alwaysBounceVertical={false}
@@ -53,12 +49,6 @@ export function Screen({ bar, children, scrolls = true, footer }: Props) {
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
-    content: {
-      flexGrow: 1,
-      paddingHorizontal: space.gutter,
-      paddingVertical: space.lg,
-      gap: space.md,
-    },
     // With large text on a small phone, a footer would leave no room for the content.
     footerFrame: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
     footer: { paddingHorizontal: space.gutter, paddingVertical: space.md, gap: space.sm },

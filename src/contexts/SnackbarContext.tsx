@@ -1,69 +1,62 @@
-import { useMutation } from '@tanstack/react-query';
-import { createContext, useCallback, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { problemText } from '../services/problemText';
-import { radius } from '../styles/tokens';
 import { useRequiredContext } from './useRequiredContext';
 
-// It covers a tab's add button, so it stays long only when there is something to undo.
 const SHOWN_FOR_MS = 4_000;
 const UNDO_FOR_MS = 7_000;
-const ABOVE_TABS = 76;
 
-type Undo = () => Promise<unknown>;
-
-interface Message {
-  number: number;
+export interface SnackbarMessage {
   text: string;
-  undo?: Undo;
+  onUndo?: () => void;
 }
 
-type ShowSnackbar = (text: string, undo?: Undo) => void;
+type ShowSnackbar = (text: string, undo?: () => Promise<unknown>) => void;
 
-const SnackbarContext = createContext<ShowSnackbar | null>(null);
+const SnackbarContext = createContext<{
+  show: ShowSnackbar;
+  setHeld: (isHeld: boolean) => void;
+} | null>(null);
+const MessageContext = createContext<SnackbarMessage | null>(null);
 
 /** Confirms a one-tap entry or a deletion, and offers Undo when given a way to undo it. */
-export const useSnackbar = () => useRequiredContext(SnackbarContext);
+export const useSnackbar = () => useRequiredContext(SnackbarContext).show;
 
+export const useSnackbarMessage = () => use(MessageContext);
+
+/** Keeps a message from running out while it can't be seen. */
+export function useHoldSnackbar(isHeld: boolean) {
+  const { setHeld } = useRequiredContext(SnackbarContext);
+  useEffect(() => setHeld(isHeld), [setHeld, isHeld]);
+}
+
+/** Holds the message, which outlives its screen. The screen in front draws it. */
 export function SnackbarProvider({ children }: { children: ReactNode }) {
-  const [message, setMessage] = useState<Message | null>(null);
-  const show = useCallback<ShowSnackbar>((text, undo) => {
-    setMessage((last) => ({ number: (last?.number ?? 0) + 1, text, undo }));
+  const [message, setMessage] = useState<SnackbarMessage | null>(null);
+  const [isHeld, setHeld] = useState(false);
+
+  const controls = useMemo(() => {
+    const show: ShowSnackbar = (text, undo) => {
+      function onUndo() {
+        setMessage(null);
+        undo?.().catch((error: unknown) => show(problemText(error)));
+      }
+      setMessage({ text, onUndo: undo && onUndo });
+      AccessibilityInfo.announceForAccessibility(text);
+    };
+    return { show, setHeld };
   }, []);
 
-  // Paper announces it on Android only.
-  useAnnouncement(Platform.OS === 'ios' ? message?.text : null);
-
-  const { mutate: runUndo } = useMutation({
-    mutationFn: (undo: Undo) => undo(),
-    onError: (error) => show(problemText(error)),
-  });
-  const undo = message?.undo;
+  useEffect(() => {
+    if (!message || isHeld) return;
+    const timer = setTimeout(() => setMessage(null), message.onUndo ? UNDO_FOR_MS : SHOWN_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [message, isHeld]);
 
   return (
-    <SnackbarContext value={show}>
-      {children}
-      {message && (
-        <Snackbar
-          key={message.number}
-          visible
-          duration={undo ? UNDO_FOR_MS : SHOWN_FOR_MS}
-          action={undo && { label: 'Undo', onPress: () => runUndo(undo) }}
-          onDismiss={() => setMessage(null)}
-          wrapperStyle={styles.wrapper}
-          style={styles.snackbar}
-        >
-          {message.text}
-        </Snackbar>
-      )}
+    <SnackbarContext value={controls}>
+      <MessageContext value={message}>{children}</MessageContext>
     </SnackbarContext>
   );
 }
-
-const styles = StyleSheet.create({
-  wrapper: { bottom: ABOVE_TABS },
-  snackbar: { borderRadius: radius.button },
-});

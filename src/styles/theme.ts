@@ -24,9 +24,6 @@ function createTheme(colors: Colors, { isDark }: { isDark: boolean }): AppTheme 
       onSurface: colors.ink,
       onSurfaceVariant: colors.secondaryInk,
       outlineVariant: colors.hairline,
-      inverseSurface: colors.snackbar,
-      inverseOnSurface: colors.onSnackbar,
-      inversePrimary: colors.snackbarAction,
     },
   };
 }

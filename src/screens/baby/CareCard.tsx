@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
+import { KeepInView } from '../../components/ScreenScroll';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
 import { useQuickAction } from '../../hooks/useQuickAction';
@@ -34,9 +35,11 @@ export function CareCard() {
     read: ({ database }) => readCareStatus(database, childId),
   });
   return (
-    <Card style={styles.card}>
-      <Loaded query={status}>{(loaded) => <CareButtons childId={childId} {...loaded} />}</Loaded>
-    </Card>
+    <KeepInView>
+      <Card style={styles.card}>
+        <Loaded query={status}>{(loaded) => <CareButtons childId={childId} {...loaded} />}</Loaded>
+      </Card>
+    </KeepInView>
   );
 }
 

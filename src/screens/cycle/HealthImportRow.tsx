@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Notice } from '../../components/Notice';
+import { ScrollIntoView } from '../../components/ScreenScroll';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
@@ -69,9 +70,9 @@ export function HealthImportRow() {
         onChange={(on) => importing.run(on ? startHealthImport : stopHealthImport)}
       />
       {hint && (
-        <View aria-live="polite" style={styles.hint}>
+        <ScrollIntoView key={hint} aria-live="polite" style={styles.hint}>
           <Notice tint="yellow">{hint}</Notice>
-        </View>
+        </ScrollIntoView>
       )}
     </>
   );
