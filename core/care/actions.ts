@@ -38,8 +38,10 @@ const effectOf = (action: CareAction): Effect => EFFECTS[action];
 
 export const topicStoppedBy = (action: CareAction) => effectOf(action).stops;
 
+export const kindAddedBy = (action: CareAction) => effectOf(action).adds;
+
 export function entryAddedBy({ childId, action, at, ml = null }: CareRequest): CareEntry | null {
-  const { adds } = effectOf(action);
+  const adds = kindAddedBy(action);
   if (!adds) return null;
   return {
     childId,

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { millisecondsBetween, notBefore, type Instant } from '../calendar/days';
 import type { CareEntry } from '../records/logs';
 
@@ -19,6 +21,17 @@ export const stoppedAt = (entry: CareEntry, at: Instant): CareEntry => ({
   ...entry,
   end: notBefore(entry.start, at),
 });
+
+/** Nobody has said how long it lasted. */
+export const hasNoLength = ({ start, end }: CareEntry) =>
+  Boolean(end && millisecondsBetween(start, end) === 0);
+
+const FORGOTTEN_AFTER_HOURS = { feed: 3, nap: 8, sleep: 16 };
+
+/** Whether a timer has run so long by `at` that what it timed must have ended earlier. */
+export const isForgotten = ({ kind, start }: Pick<CareEntry, 'kind' | 'start'>, at: Instant) =>
+  kind !== 'diaper' &&
+  millisecondsBetween(start, at) > FORGOTTEN_AFTER_HOURS[kind] * millisecondsInHour;
 
 /** Two running timers that began further apart may be a forgotten one and a real one. */
 export const SAME_TIMER_MS = 30 * 60_000;

@@ -13,6 +13,7 @@ it.each([
   ['left', '2026-11-01T01:50:00-04:00', '2026-11-01T01:10:00-05:00', 'Left breast, 20 min'],
   ['sleep', '2026-03-22T23:30:00+01:00', '2026-03-23T00:20:00+01:00', 'Sleep, 50 min'],
   ['nap', '2026-03-23T13:00:00+01:00', null, 'Nap, still going'],
+  ['nap', '2026-03-23T13:00:00+01:00', '2026-03-23T13:00:00+01:00', 'Nap'],
   ['both', '2026-03-23T13:00:00+01:00', null, 'Wet and dirty diaper'],
 ])('titles "%s" from %s to %s as "%s"', (action, start, end, title) => {
   expect(careTitle(entry(action, start, end), 'metric')).toBe(title);
@@ -30,6 +31,7 @@ it.each([
   ['Changed yesterday 23:40, wet', 'wet', '2026-03-22T23:40:00+01:00', null],
   ['Fed 1 March 12:00, solids', 'solids', '2026-03-01T12:00:00+01:00', null],
   ['Asleep since 13:00', 'nap', '2026-03-23T13:00:00+01:00', null],
+  ['Slept 13:00', 'nap', '2026-03-23T13:00:00+01:00', '2026-03-23T13:00:00+01:00'],
   ['Woke 06:00', 'sleep', '2026-03-22T19:30:00+01:00', '2026-03-23T06:00:00+01:00'],
 ])('tells of the last entry as "%s"', (text, action, start, end) => {
   expect(statusText(entry(action, start, end), 'metric', '2026-03-23')).toBe(text);

@@ -10,7 +10,8 @@ import { durationText, friendlyDate } from '../calendar/wording';
 import type { CareEntry } from '../records/logs';
 import type { UnitSystem } from '../records/personal';
 import { measurementText } from '../units/wording';
-import { isRunning, isTimed } from './timers';
+import { kindAddedBy, topicStoppedBy, type CareRequest } from './actions';
+import { hasNoLength, isRunning, isTimed } from './timers';
 
 const NAMES = {
   feed: { title: 'Feed', brief: '' },
@@ -29,7 +30,11 @@ const NAMES = {
 export type CareType = keyof typeof NAMES;
 
 /** The most exact name that an entry has. */
-export function careTypeOf({ kind, feedType, diaper }: CareEntry): CareType {
+export function careTypeOf({
+  kind,
+  feedType,
+  diaper,
+}: Pick<CareEntry, 'kind' | 'feedType' | 'diaper'>): CareType {
   if (kind === 'feed') return feedType ?? kind;
   if (kind === 'diaper') return diaper ?? kind;
   return kind;
@@ -37,22 +42,36 @@ export function careTypeOf({ kind, feedType, diaper }: CareEntry): CareType {
 
 const withDetail = (text: string, detail: string) => (detail ? `${text}, ${detail}` : text);
 
-const amountText = ({ ml }: CareEntry, units: UnitSystem) =>
+const amountText = ({ ml }: Pick<CareEntry, 'ml'>, units: UnitSystem) =>
   ml ? measurementText('bottleMl', ml, units) : '';
 
 /** "Bottle, 120 ml", "Nap, 50 min" or "Wet diaper". */
 export function careTitle(entry: CareEntry, units: UnitSystem): string {
   const { title } = NAMES[careTypeOf(entry)];
   if (!isTimed(entry)) return withDetail(title, amountText(entry, units));
+  if (hasNoLength(entry)) return title;
   const { start, end } = entry;
   return withDetail(title, end ? durationText(millisecondsBetween(start, end)) : 'still going');
 }
 
-/** Confirms an entry that was just added or stopped. */
-export const loggedText = (entry: CareEntry, units: UnitSystem) =>
-  isRunning(entry)
-    ? `Timer started: ${NAMES[careTypeOf(entry)].title}`
-    : `Saved: ${careTitle(entry, units)}`;
+/** "Bottle, 120 ml", "Nap, started" or "End of feed". */
+export function actionTitle(
+  request: Pick<CareRequest, 'action' | 'ml'>,
+  units: UnitSystem,
+): string {
+  const added = kindAddedBy(request.action);
+  if (!added) return `End of ${topicStoppedBy(request.action)}`;
+  const { title } = NAMES[careTypeOf(added)];
+  return withDetail(title, isTimed(added) ? 'started' : amountText(request, units));
+}
+
+/** Confirms an entry that was just added or stopped, and whose it is if given a name. */
+export function loggedText(entry: CareEntry, units: UnitSystem, name?: string): string {
+  const whose = name ? ` for ${name}` : '';
+  return isRunning(entry)
+    ? `Timer started${whose}: ${NAMES[careTypeOf(entry)].title}`
+    : `Saved${whose}: ${careTitle(entry, units)}`;
+}
 
 /** "Fed 02:10, left", "Asleep since 19:40" or "Woke yesterday 16:05". */
 export function statusText(entry: CareEntry, units: UnitSystem, today: Day): string {
@@ -64,6 +83,7 @@ export function statusText(entry: CareEntry, units: UnitSystem, today: Day): str
     case 'diaper':
       return withDetail(`Changed ${start}`, detail);
     default:
+      if (hasNoLength(entry)) return `Slept ${start}`;
       return entry.end ? `Woke ${whenText(entry.end, today)}` : `Asleep since ${start}`;
   }
 }

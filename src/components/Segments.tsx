@@ -23,11 +23,11 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
   const styles = useStyles(themedStyles);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isChosen = option.value === value;
         return (
           <Tappable
-            key={option.label}
+            key={index}
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
@@ -54,7 +54,7 @@ const themedStyles = (colors: Colors) =>
       borderRadius: radius.sheet,
       backgroundColor: colors.tealFill,
     },
-    target: { flexGrow: 1, minHeight: TOUCH_SIZE, paddingVertical: space.xs },
+    target: { flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_SIZE, paddingVertical: space.xs },
     segment: {
       flexGrow: 1,
       alignItems: 'center',

@@ -18,15 +18,13 @@ interface Options<K extends Kind, Values> {
   blank?: { id: string; data: RecordData<K> };
   /** Other records that this entry stands for. They go when it is deleted. */
   repeatIds?: string[];
-  /** Whose a new entry is, in a log that is kept for each child. */
-  childId?: string;
   /** Written with every save, changed or not. */
   alwaysSaved?: Partial<RecordData<K>>;
   schema: AnyObjectSchema;
   toValues: (data?: RecordData<K>) => Values;
   toData: (values: Values) => RecordData<K>;
   deletedText?: string;
-  onSaved: () => void;
+  onSaved: (values: Values) => void;
 }
 
 /** The form of any log's entry. It saves only what the parent changed, and deletes with Undo. */
@@ -45,9 +43,7 @@ export function useEntryEditor<K extends Kind, Values extends FormikValues>(
     schema: options.schema,
     async onSubmit(values) {
       const { id, data: base } = opened ?? { id: newId() };
-      const edited = base
-        ? editedData(base, values, { toValues, toData })
-        : { childId: options.childId, ...toData(values) };
+      const edited = base ? editedData(base, values, { toValues, toData }) : toData(values);
       const data = { ...edited, ...options.alwaysSaved };
       // An untouched blank is no entry, and saving it would keep an import from filling it in.
       if (entry || !base || !isSameData(kind, base, data)) {
@@ -55,7 +51,7 @@ export function useEntryEditor<K extends Kind, Values extends FormikValues>(
           records.saveIn(transaction, { kind, id, base, data }),
         );
       }
-      options.onSaved();
+      options.onSaved(values);
     },
   });
 

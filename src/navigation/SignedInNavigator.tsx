@@ -9,6 +9,7 @@ import { ErrorScreen } from '../screens/account/ErrorScreen';
 import { FirstSyncScreen } from '../screens/account/FirstSyncScreen';
 import { NoticeScreen } from '../screens/account/NoticeScreen';
 import { StageSetupScreen } from '../screens/account/StageSetupScreen';
+import { ForgottenTimers } from '../screens/baby/ForgottenTimers';
 import { SpokenEntries } from '../screens/baby/SpokenEntries';
 import { DeleteAccountScreen } from '../screens/family/DeleteAccountScreen';
 import { JoinGardenScreen } from '../screens/family/JoinGardenScreen';
@@ -48,6 +49,7 @@ export function SignedInNavigator() {
         <NavigationFrame>
           <Stack.Navigator screenOptions={options}>{screensFor(profile)}</Stack.Navigator>
           <SpokenEntries />
+          <ForgottenTimers />
           {profile.family && profile.settings.hasReadNotice && <NotificationListener />}
         </NavigationFrame>
       </JournalProvider>

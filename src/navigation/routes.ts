@@ -18,6 +18,9 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+/** An entry to edit, or the child to add one for. */
+export type EntryTarget = { id: string } | { childId: string };
+
 export type Routes = {
   // Signed out
   Welcome: undefined;
@@ -69,9 +72,9 @@ export type Routes = {
 
   // Baby logs
   CareLog: undefined;
-  CareEditor: { id?: string; day?: string };
+  CareEditor: EntryTarget & { day?: string };
   GrowthLog: undefined;
-  GrowthEditor: { id?: string };
+  GrowthEditor: EntryTarget;
 
   // Settings
   Export: undefined;

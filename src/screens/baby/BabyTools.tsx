@@ -23,14 +23,20 @@ export function BabyTools() {
 
   return (
     <>
-      <ScreenHeading eyebrow={babyAge(dates.birthDate, today)} title="Everyday care" />
+      {dates.restingSince ? (
+        <ScreenHeading eyebrow="Kept for you" title="Baby logs" />
+      ) : (
+        <ScreenHeading eyebrow={babyAge(dates.birthDate, today)} title="Everyday care" />
+      )}
       <CareCard />
       <Card padding="rows">
         <Row
           icon="list-outline"
           tint="violet"
           title="Baby log"
-          detail="Look back, or add an earlier entry"
+          detail={
+            dates.restingSince ? 'Feeds, diapers and sleep' : 'Look back, or add an earlier entry'
+          }
           onPress={() => navigation.navigate('CareLog')}
         />
         <Row
@@ -40,7 +46,9 @@ export function BabyTools() {
           detail="Weight, length and head"
           onPress={() => navigation.navigate('GrowthLog')}
         />
-        <Row icon="mic-outline" title="Hands full?" detail={HANDS_FREE_HINT} />
+        {!dates.restingSince && (
+          <Row icon="mic-outline" title="Hands full?" detail={HANDS_FREE_HINT} />
+        )}
       </Card>
     </>
   );

@@ -11,11 +11,13 @@ const schema = object({ amount: measurement() });
 
 interface Props {
   childId: string;
+  /** Given for a twin. */
+  name?: string;
   lastMl: number | null;
   onClose: () => void;
 }
 
-export function BottleSheet({ childId, lastMl, onClose }: Props) {
+export function BottleSheet({ childId, name, lastMl, onClose }: Props) {
   const { units } = useFamily();
   const log = useQuickLog(childId);
   const form = useForm({
@@ -28,7 +30,7 @@ export function BottleSheet({ childId, lastMl, onClose }: Props) {
   });
 
   return (
-    <FormSheet title="Bottle" form={form} onClose={onClose}>
+    <FormSheet title={name ? `Bottle for ${name}` : 'Bottle'} form={form} onClose={onClose}>
       <MeasurementField
         label="Amount"
         hint={lastMl && !form.isChanged ? 'The same as last time' : undefined}

@@ -15,13 +15,17 @@ import { fonts } from '../../styles/typography';
 /** A button's least width, which grows with the size of text. */
 export const useCareButtonWidth = () => TOUCH_SIZE * Math.max(1, useWindowDimensions().fontScale);
 
+const spokenLabel = (label: string, name?: string) => (name ? `${label}, ${name}` : label);
+
 interface CareButtonProps {
   label: string;
+  /** A twin's name, for a screen reader. */
+  name?: string;
   careType: CareType;
   onPress: () => void;
 }
 
-export function CareButton({ label, careType, onPress }: CareButtonProps) {
+export function CareButton({ label, name, careType, onPress }: CareButtonProps) {
   const colors = useColors();
   const styles = useStyles(themedStyles);
   const { icon, tint } = CARE_APPEARANCE[careType];
@@ -29,7 +33,7 @@ export function CareButton({ label, careType, onPress }: CareButtonProps) {
   const flexBasis = useCareButtonWidth();
   return (
     <Tappable
-      aria-label={label}
+      aria-label={spokenLabel(label, name)}
       onPress={() => onPress()}
       style={[
         styles.button,
@@ -44,19 +48,17 @@ export function CareButton({ label, careType, onPress }: CareButtonProps) {
   );
 }
 
-interface StopButtonProps {
-  label: string;
+interface StopButtonProps extends Omit<CareButtonProps, 'careType'> {
   since: Instant;
-  onPress: () => void;
 }
 
 /** Takes the place of the button that started the timer, so that nothing moves under the thumb. */
-export function StopButton({ label, since, onPress }: StopButtonProps) {
+export function StopButton({ label, name, since, onPress }: StopButtonProps) {
   const styles = useStyles(themedStyles);
   const flexBasis = useCareButtonWidth();
   return (
     <Tappable
-      aria-label={label}
+      aria-label={spokenLabel(label, name)}
       onPress={() => onPress()}
       style={[styles.button, styles.running, { flexBasis }]}
     >
@@ -76,7 +78,7 @@ const themedStyles = (colors: Colors) =>
   StyleSheet.create({
     button: {
       flexGrow: 1,
-      minHeight: TOUCH_SIZE + space.sm,
+      minHeight: TOUCH_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
       paddingVertical: space.xs,

@@ -1,5 +1,4 @@
-import { millisecondsBetween, type Day } from '@plumlet/core/calendar/days';
-import { durationText } from '@plumlet/core/calendar/wording';
+import type { Day } from '@plumlet/core/calendar/days';
 import { isTimed } from '@plumlet/core/care/timers';
 import { useNavigation } from '@react-navigation/native';
 
@@ -14,20 +13,22 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useJournal } from '../../contexts/JournalContext';
 import { useEntryEditor } from '../../hooks/useEntryEditor';
 import type { ScreenProps } from '../../navigation/routes';
 import type { StoredRecord } from '../../services/store/storedRecord';
+import { BabyChoice } from './BabyChoice';
 import {
   careEntryFrom,
   careSchema,
   careValues,
   hasEnd,
   isBottle,
+  lengthHint,
   withEnd,
   withStart,
 } from './careForm';
 import { OpenedEntry } from './OpenedEntry';
+import { useEntryBaby } from './useEntryBaby';
 
 const KINDS = [
   { value: 'feed', label: 'Feed' },
@@ -51,32 +52,41 @@ const DIAPERS = [
 
 export function CareEditorScreen({ route }: ScreenProps<'CareEditor'>) {
   return (
-    <OpenedEntry kind="careEntry" id={route.params.id}>
-      {(entry) => <CareEditor entry={entry} day={route.params.day} />}
+    <OpenedEntry kind="careEntry" target={route.params}>
+      {(entry, childId) => <CareEditor entry={entry} childId={childId} day={route.params.day} />}
     </OpenedEntry>
   );
 }
 
-function CareEditor({ entry, day }: { entry: StoredRecord<'careEntry'> | null; day?: Day }) {
+interface Props {
+  entry: StoredRecord<'careEntry'> | null;
+  childId: string;
+  day?: Day;
+}
+
+function CareEditor({ entry, childId, day }: Props) {
   const navigation = useNavigation();
   const account = useAccount();
   const { units, today } = useFamily();
+  const { choices, birthDateOf, tellOfMove } = useEntryBaby(childId);
   const form = useEntryEditor({
     kind: 'careEntry',
     entry,
-    childId: useJournal().children[0].id,
-    schema: careSchema(entry?.data),
-    toValues: (data) => careValues(data, day ?? today, units),
+    schema: careSchema(entry, birthDateOf),
+    toValues: (data) => careValues(data, { childId, day: day ?? today, units }),
     toData: careEntryFrom,
-    onSaved: () => navigation.goBack(),
+    onSaved(saved) {
+      tellOfMove(saved.childId);
+      navigation.goBack();
+    },
   });
   const { values } = form;
-  const duration = millisecondsBetween(values.start, values.end);
   const isOwn = !entry || entry.authorId === account.userId;
 
   return (
     <FormScreen title={entry ? 'Edit entry' : 'New entry'} form={form} onDelete={form.remove}>
       {entry && <KeptCopyNotice recordId={entry.id} />}
+      <BabyChoice babies={choices} {...form.field('childId')} />
       <Segments label="Kind of entry" options={KINDS} {...form.field('kind')} />
       {values.kind === 'feed' && (
         <Segments label="Kind of feed" options={FEEDS} {...form.field('feedType')} />
@@ -94,7 +104,7 @@ function CareEditor({ entry, day }: { entry: StoredRecord<'careEntry'> | null; d
       {hasEnd(values) && (
         <InstantField
           label="End"
-          hint={duration > 0 ? `${durationText(duration)} in all` : undefined}
+          hint={lengthHint(values)}
           {...form.field('end')}
           onChange={(end) => form.change((latest) => withEnd(latest, end))}
         />

@@ -1,5 +1,6 @@
-import { plusDays } from '@plumlet/core/calendar/days';
-import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { plusDays, type Day } from '@plumlet/core/calendar/days';
+import { ageOn, isInCare } from '@plumlet/core/care/babies';
+import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
@@ -16,33 +17,38 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import type { ScreenProps } from '../../navigation/routes';
 import { readCareOnDay } from '../../services/care/careOnDay';
 import { space } from '../../styles/tokens';
+import { ChosenBaby, type BabyLogProps } from './ChosenBaby';
 
-export function CareLogScreen({ navigation }: ScreenProps<'CareLog'>) {
+export function CareLogScreen() {
+  return <ChosenBaby>{(props) => <CareLog {...props} />}</ChosenBaby>;
+}
+
+function CareLog({ baby, choice }: BabyLogProps) {
+  const navigation = useNavigation();
   const { today } = useFamily();
-  const { dates, children } = useJournal();
-  const [day, setDay] = useState(today);
+  const [chosenDay, setDay] = useState<Day>();
+  const day = chosenDay ?? baby.restingSince ?? today;
   const care = useStoreQuery({
-    key: ['careOnDay', children[0].id, day],
+    key: ['careOnDay', baby.id, day],
     topics: ['careEntry'],
-    read: (account) => readCareOnDay(account, children[0].id, day),
+    read: (account) => readCareOnDay(account, baby.id, day),
     keepsPrevious: true,
   });
   const dayName = day === today ? 'Today' : format(parseISO(day), 'EEEE');
-  const add = () => navigation.navigate('CareEditor', { day });
+  const add = () => navigation.navigate('CareEditor', { childId: baby.id, day });
 
   return (
     <Screen
       bar={<TopBar title="Baby log" />}
-      footer={<Button icon="add" label="Add an entry" onPress={add} />}
+      footer={isInCare(baby) && <Button icon="add" label="Add an entry" onPress={add} />}
     >
+      {choice}
       <View style={styles.days}>
         <View style={styles.day}>
-          <DayField label={factLine(dayName, ageLabel(dates, day))} value={day} onChange={setDay} />
+          <DayField label={factLine(dayName, ageOn(baby, day))} value={day} onChange={setDay} />
         </View>
         <IconButton
           icon="chevron-back"
@@ -64,7 +70,11 @@ export function CareLogScreen({ navigation }: ScreenProps<'CareLog'>) {
             <EmptyState
               icon="baby-bottle-outline"
               tint="pink"
-              message="A quiet page. Note as much or as little as helps."
+              message={
+                isInCare(baby)
+                  ? 'A quiet page. Note as much or as little as helps.'
+                  : 'Nothing was noted on this day.'
+              }
             />
           ) : (
             <Card padding="rows">

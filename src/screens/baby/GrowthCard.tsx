@@ -16,7 +16,7 @@ import { GrowthLine } from './GrowthLine';
 
 const OPTIONS = GROWTH_MEASURES.map((value) => ({ value, label: value.label }));
 
-export function GrowthCard({ entries }: { entries: GrowthEntry[] }) {
+export function GrowthCard({ entries, isInCare }: { entries: GrowthEntry[]; isInCare: boolean }) {
   const { units } = useFamily();
   const [chosen, setChosen] = useState<GrowthMeasure>(
     () =>
@@ -41,7 +41,11 @@ export function GrowthCard({ entries }: { entries: GrowthEntry[] }) {
           <EmptyState
             icon="ruler"
             tint="yellow"
-            message="Your baby’s own line begins with the first measurement."
+            message={
+              isInCare
+                ? 'Your baby’s own line begins with the first measurement.'
+                : 'Nothing was noted here.'
+            }
           />
         )}
       </Card>

@@ -1,5 +1,5 @@
 import { GROWTH_MEASURES } from '@plumlet/core/care/growth';
-import { notBeforeDay, pastDay } from '@plumlet/core/family/dateRules';
+import { pastDay } from '@plumlet/core/family/dateRules';
 import {
   measurement,
   measurementInput,
@@ -15,11 +15,13 @@ import { FormScreen } from '../../components/FormScreen';
 import { MeasurementField } from '../../components/MeasurementField';
 import { PrivateSwitch } from '../../components/PrivateSwitch';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useJournal } from '../../contexts/JournalContext';
 import { useEntryEditor } from '../../hooks/useEntryEditor';
 import type { ScreenProps } from '../../navigation/routes';
 import type { StoredRecord } from '../../services/store/storedRecord';
+import { BabyChoice } from './BabyChoice';
 import { OpenedEntry } from './OpenedEntry';
+import { sinceBirth } from './sinceBirth';
+import { useEntryBaby } from './useEntryBaby';
 
 const isTyped = ({ typed }: MeasurementInput) => typed.join('').trim() !== '';
 
@@ -35,24 +37,27 @@ const schema = object({
 
 export function GrowthEditorScreen({ route }: ScreenProps<'GrowthEditor'>) {
   return (
-    <OpenedEntry kind="growthEntry" id={route.params.id}>
-      {(entry) => <GrowthEditor entry={entry} />}
+    <OpenedEntry kind="growthEntry" target={route.params}>
+      {(entry, childId) => <GrowthEditor entry={entry} childId={childId} />}
     </OpenedEntry>
   );
 }
 
-function GrowthEditor({ entry }: { entry: StoredRecord<'growthEntry'> | null }) {
+interface Props {
+  entry: StoredRecord<'growthEntry'> | null;
+  childId: string;
+}
+
+function GrowthEditor({ entry, childId }: Props) {
   const navigation = useNavigation();
   const { units, today } = useFamily();
-  const { dates } = useJournal();
+  const { choices, birthDateOf, tellOfMove } = useEntryBaby(childId);
   const form = useEntryEditor({
     kind: 'growthEntry',
     entry,
-    childId: useJournal().children[0].id,
-    schema: schema.shape({
-      date: pastDay().test(notBeforeDay(() => dates.birthDate, 'That is before the birth')),
-    }),
+    schema: schema.shape({ date: pastDay().test(sinceBirth(birthDateOf)) }),
     toValues: (data) => ({
+      childId,
       date: data?.date ?? today,
       weightG: measurementInput('babyWeightG', data?.weightG, units),
       lengthCm: measurementInput('lengthCm', data?.lengthCm, units),
@@ -63,13 +68,17 @@ function GrowthEditor({ entry }: { entry: StoredRecord<'growthEntry'> | null }) 
       const weightG = storedValue(typed.weightG);
       const lengthCm = storedValue(typed.lengthCm);
       const headCm = storedValue(typed.headCm);
-      return { date, weightG, lengthCm, headCm, private: typed.private };
+      return { childId: typed.childId, date, weightG, lengthCm, headCm, private: typed.private };
     },
-    onSaved: () => navigation.goBack(),
+    onSaved(saved) {
+      tellOfMove(saved.childId);
+      navigation.goBack();
+    },
   });
 
   return (
     <FormScreen title="Growth" form={form} onDelete={form.remove}>
+      <BabyChoice babies={choices} {...form.field('childId')} />
       <DayField label="Date" {...form.field('date')} />
       {GROWTH_MEASURES.map(({ field, label }) => (
         <MeasurementField key={field} label={label} {...form.field(field)} />

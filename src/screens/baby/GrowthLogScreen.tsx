@@ -1,6 +1,7 @@
 import { friendlyDate } from '@plumlet/core/calendar/wording';
-import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { ageOn, isInCare, type Baby } from '@plumlet/core/care/babies';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppList } from '../../components/AppList';
 import { Button } from '../../components/Button';
@@ -12,35 +13,41 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import type { ScreenProps } from '../../navigation/routes';
 import { readGrowthLog } from '../../services/care/growthLog';
 import type { StoredRecord } from '../../services/store/storedRecord';
+import { space } from '../../styles/tokens';
+import { ChosenBaby, type BabyLogProps } from './ChosenBaby';
 import { GrowthCard } from './GrowthCard';
 
-export function GrowthLogScreen({ navigation }: ScreenProps<'GrowthLog'>) {
-  const [child] = useJournal().children;
+export function GrowthLogScreen() {
+  return <ChosenBaby>{(props) => <GrowthLog {...props} />}</ChosenBaby>;
+}
+
+function GrowthLog({ baby, choice }: BabyLogProps) {
+  const navigation = useNavigation();
   const growth = useStoreQuery({
-    key: ['growthLog', child.ids],
+    key: ['growthLog', baby.ids],
     topics: ['growthEntry', 'birthStory'],
-    read: (account) => readGrowthLog(account, child),
+    read: (account) => readGrowthLog(account, baby),
   });
-  const add = () => navigation.navigate('GrowthEditor', {});
+  const add = () => navigation.navigate('GrowthEditor', { childId: baby.id });
 
   return (
     <Screen
       bar={<TopBar title="Growth" />}
       scrolls={false}
-      footer={<Button icon="add" label="Add a measurement" onPress={add} />}
+      footer={isInCare(baby) && <Button icon="add" label="Add a measurement" onPress={add} />}
     >
+      {choice && <View style={styles.choice}>{choice}</View>}
       <Loaded query={growth}>
         {({ entries, measured }) => (
           <AppList
+            key={baby.id}
             data={entries}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <GrowthRow entry={item} />}
-            ListHeaderComponent={<GrowthCard entries={measured} />}
+            renderItem={({ item }) => <GrowthRow entry={item} baby={baby} />}
+            ListHeaderComponent={<GrowthCard entries={measured} isInCare={isInCare(baby)} />}
           />
         )}
       </Loaded>
@@ -48,15 +55,14 @@ export function GrowthLogScreen({ navigation }: ScreenProps<'GrowthLog'>) {
   );
 }
 
-function GrowthRow({ entry }: { entry: StoredRecord<'growthEntry'> }) {
+function GrowthRow({ entry, baby }: { entry: StoredRecord<'growthEntry'>; baby: Baby }) {
   const navigation = useNavigation();
   const { units, today } = useFamily();
-  const { dates } = useJournal();
   const { icon, tint, title, open } = summarizeGrowth(entry, units);
   const { date } = entry.data;
   const detail = entry.rejection
     ? rejectionText(entry.rejection)
-    : factLine(friendlyDate(date, today), ageLabel(dates, date));
+    : factLine(friendlyDate(date, today), ageOn(baby, date));
   return (
     <Row
       icon={icon}
@@ -68,3 +74,7 @@ function GrowthRow({ entry }: { entry: StoredRecord<'growthEntry'> }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  choice: { paddingHorizontal: space.gutter, paddingTop: space.lg },
+});

@@ -1,10 +1,13 @@
-import { toInstant } from '@plumlet/core/calendar/days';
+import { instantAt, plusDays, today, toInstant } from '@plumlet/core/calendar/days';
+import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 import { aCareEntry } from '@plumlet/core/test/builders';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { pick, tap, type } from '../../../e2e/support/AppPhone';
 import { inUnits } from '../../../e2e/support/inUnits';
+import { addChildren } from '../../services/family/children';
+import { openJournalId } from '../../services/store/journals';
 import { phoneWithBaby } from './test/phoneWithBaby';
 
 let phone;
@@ -80,6 +83,35 @@ describe('Home', () => {
     await tap('Save');
 
     await expectEntries([{ ml: 90 }, { ml: 90 }]);
+  });
+});
+
+describe('stopping a sleep that has run for days', () => {
+  const start = instantAt('2026-03-22', '19:30');
+  beforeEach(async () => {
+    await phone.save('careEntry', aNap({ kind: 'sleep', start }));
+    await phone.open();
+    await tap('Stop the sleep');
+  });
+
+  it('ends it when the parent says', async () => {
+    await pick('End time', '06:00');
+    await tap('Save');
+
+    await expectEntries([{ end: instantAt('2026-03-23', '06:00') }]);
+  });
+
+  it('refuses an end that is days later', async () => {
+    await pick('End date', '2026-03-25');
+    await tap('Save');
+
+    expect(await screen.findByText('That is a day or more after the start')).toBeOnTheScreen();
+  });
+
+  it('keeps it without a length if they don’t know', async () => {
+    await tap('I don’t know');
+
+    await expectEntries([{ start, end: start }]);
   });
 });
 
@@ -182,6 +214,20 @@ describe('the voice assistant', () => {
 
     expect(await screen.findByText('Saved: Dirty diaper')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
+  it('files for the baby while a sibling’s pregnancy is open', async () => {
+    const { account, hardware } = phone;
+    const sibling = { stage: 'pregnant', date: plusDays(today(), 200), names: ['Bean'] };
+    const journalId = await addChildren(account, sibling);
+    await account.database.write((transaction) => openJournalId.write(transaction, journalId));
+    await phone.open();
+    await waitFor(() => expect(hardware.voiceInbox.listener).toBe(account.userId));
+    hardware.voiceInbox.say('wet');
+
+    await phone.open();
+
+    await expectEntries([{ childId: FIRST_CHILD_ID }]);
   });
 
   it('has its entry wait while the journal is locked', async () => {

@@ -46,3 +46,12 @@ it('begins the line with the weight in the birth story', async () => {
 
   expect(await screen.findByLabelText('A line between 3.45 kg and 4.25 kg')).toBeOnTheScreen();
 });
+
+it('opens on a measure that has values', async () => {
+  const phone = await phoneWithBaby();
+  await phone.save('growthEntry', { date: '2026-04-14', headCm: 37 });
+
+  await phone.openScreen('GrowthLog');
+
+  expect(await screen.findByRole('radio', { name: 'Head' })).toBeChecked();
+});

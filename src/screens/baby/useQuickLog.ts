@@ -7,6 +7,7 @@ import { useFamily } from '../../contexts/FamilyContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { logCare, undoCare } from '../../services/care/logCare';
+import { useBabyName } from './useBabyName';
 
 /** Logs something as happening now, and offers Undo. */
 export function useQuickLog(childId: string) {
@@ -14,11 +15,14 @@ export function useQuickLog(childId: string) {
   const { units } = useFamily();
   const { haptics } = useServices();
   const showSnackbar = useSnackbar();
+  const nameOf = useBabyName();
 
   return async (action: CareAction, ml?: number | null) => {
     const logged = await logCare(account, { childId, action, at: now(), ml });
     if (!logged) return;
     haptics.tap();
-    showSnackbar(loggedText(logged.entry, units), () => undoCare(account, [logged]));
+    showSnackbar(loggedText(logged.entry, units, nameOf(childId)), () =>
+      undoCare(account, [logged]),
+    );
   };
 }

@@ -1,5 +1,5 @@
 import { entryAddedBy, topicStoppedBy, type CareRequest } from '@plumlet/core/care/actions';
-import { stoppedAt, topicOf } from '@plumlet/core/care/timers';
+import { isForgotten, stoppedAt, topicOf } from '@plumlet/core/care/timers';
 import type { CareEntry } from '@plumlet/core/records/logs';
 
 import type { Account } from '../session/account';
@@ -7,6 +7,7 @@ import type { Transaction } from '../store/Database';
 import { readRecord } from '../store/RecordStore';
 import type { StoredRecord } from '../store/storedRecord';
 import { readRunningTimers } from './careStatus';
+import { askForEnd } from './forgottenTimers';
 import { byStart, writesToStop } from './stopTimers';
 
 export interface LoggedCare {
@@ -34,15 +35,21 @@ export async function logCareIn(
   const topic = topicStoppedBy(request.action);
   const stopping = timers.filter(({ data }) => topicOf(data) === topic).sort(byStart);
   const [first] = stopping;
-  for (const write of writesToStop(stopping, request.at)) await records.saveIn(transaction, write);
-  const stopped = stopping.map(({ id, data }) => ({ id, end: stoppedAt(data, request.at).end }));
+  // A forgotten timer gets no length until the parent has said when it ended.
+  const stop = (timer: CareEntry) =>
+    stoppedAt(timer, isForgotten(timer, request.at) ? timer.start : request.at);
+  for (const write of writesToStop(stopping, stop)) {
+    await records.saveIn(transaction, write);
+    if (write.data && isForgotten(write.data, request.at)) await askForEnd(transaction, write.id);
+  }
+  const stopped = stopping.map(({ id, data }) => ({ id, end: stop(data).end }));
 
   const added = entryAddedBy(request);
   if (added) {
     await records.saveIn(transaction, { kind: 'careEntry', id: request.id, data: added });
     return { entry: added, addedId: request.id, stopped };
   }
-  return first ? { entry: stoppedAt(first.data, request.at), addedId: null, stopped } : null;
+  return first ? { entry: stop(first.data), addedId: null, stopped } : null;
 }
 
 /** Removes what was added and restarts what was stopped, last first. */

@@ -1,5 +1,6 @@
-import { millisecondsBetween, type Instant } from '@plumlet/core/calendar/days';
+import { millisecondsBetween } from '@plumlet/core/calendar/days';
 import { isDuplicateTimer, isEndedBy, SAME_TIMER_MS, stoppedAt } from '@plumlet/core/care/timers';
+import type { CareEntry } from '@plumlet/core/records/logs';
 
 import type { Queryable, Transaction } from '../store/Database';
 import type { RecordStore } from '../store/RecordStore';
@@ -13,11 +14,11 @@ export const byStart = (a: Timer, b: Timer) =>
   millisecondsBetween(b.data.start, a.data.start) || (a.id < b.id ? -1 : 1);
 
 /** The writes that end one topic's timers. A later one that only duplicates the first is deleted. */
-export function writesToStop(timers: Timer[], at: Instant) {
+export function writesToStop(timers: Timer[], stop: (timer: CareEntry) => CareEntry) {
   const [first] = [...timers].sort(byStart);
   return timers.map(({ kind, id, data }) => {
     const isDuplicate = first && id !== first.id && isDuplicateTimer(first.data, data);
-    return { kind, id, data: isDuplicate ? null : stoppedAt(data, at) };
+    return { kind, id, data: isDuplicate ? null : stop(data) };
   });
 }
 
@@ -26,8 +27,9 @@ export async function endMissedTimers(transaction: Transaction, records: RecordS
   for (const running of await readRunningTimers(transaction)) {
     const nearby = await readEntriesAround(transaction, running);
     const stopped = nearby.find(({ data }) => isEndedBy(running.data, data));
-    if (!stopped?.data.end) continue;
-    for (const write of writesToStop([running, stopped], stopped.data.end)) {
+    const end = stopped?.data.end;
+    if (!end) continue;
+    for (const write of writesToStop([running, stopped], (timer) => stoppedAt(timer, end))) {
       await records.saveIn(transaction, { ...write, isAutomatic: true });
     }
   }
