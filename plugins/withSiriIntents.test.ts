@@ -35,3 +35,9 @@ it('names the app in every phrase, as Siri requires', () => {
 it('stays within Siri’s ten shortcuts', () => {
   expect(swift().match(/AppShortcut\(/g).length).toBeLessThanOrEqual(10);
 });
+
+it('lets every intent name a child', () => {
+  expect(swift().match(/var childName: String\?/g)).toHaveLength(
+    swift().match(/: AppIntent /g).length,
+  );
+});

@@ -1,7 +1,9 @@
 import { object, string, type InferType } from 'yup';
 
+import { dayOf } from '../calendar/days';
 import { instant, RANGES, uuid, within } from '../records/fields';
 import { CARE_ACTIONS } from './actions';
+import { isInCare, wasInCareOn, type Baby } from './babies';
 
 /** What the native code in plugins/native/ leaves in the voice inbox. */
 export const spokenEntrySchema = object({
@@ -10,7 +12,20 @@ export const spokenEntrySchema = object({
   userId: uuid().required(),
   action: string().oneOf(CARE_ACTIONS).required(),
   ml: within(RANGES.bottleMl).integer().nullable(),
+  /** As the parent said or typed it. The assistant is never told the children's names. */
+  childName: string(),
   spokenAt: instant().required(),
 }).required();
 
 export type SpokenEntry = InferType<typeof spokenEntrySchema>;
+
+const isSameName = (a: string, b: string) =>
+  a.localeCompare(b, 'en', { sensitivity: 'base' }) === 0;
+
+/** The one baby that the words can have meant, if there is one, and whom a parent may choose. */
+export function whoseEntry({ childName = '', spokenAt }: SpokenEntry, babies: Baby[]) {
+  const possible = babies.filter((baby) => wasInCareOn(baby, dayOf(spokenAt)));
+  const name = childName.trim();
+  const meant = name ? possible.filter(({ label }) => isSameName(label, name)) : possible;
+  return { baby: meant.length === 1 ? meant[0] : undefined, choices: possible.filter(isInCare) };
+}

@@ -4,8 +4,10 @@ import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
 import { VoiceInboxInMemory } from '../../../dev/voiceInbox';
 import { sharedServer } from '../../../server/test/testServer';
+import { addChildren, addTwin } from '../family/children';
 import { TestPhone } from '../test/TestPhone';
 import { fileSpokenEntries } from './fileSpokenEntries';
+import { readForgottenTimer } from './forgottenTimers';
 import { logCare, undoCare } from './logCare';
 
 const server = sharedServer();
@@ -18,7 +20,7 @@ beforeEach(async () => {
 });
 
 const at = (time) => `2026-03-23T${time}:00+01:00`;
-const file = (device = phone) => fileSpokenEntries(device.account, inbox, FIRST_CHILD_ID);
+const file = (device = phone) => fileSpokenEntries(device.account, inbox);
 const deliverAgain = (spoken) => inbox.say(spoken.action, spoken);
 
 it('files an entry at the time it was spoken', async () => {
@@ -131,4 +133,94 @@ it.each([
 
   expect(unclear).toBe(1);
   expect(await phone.all('careEntry')).toMatchObject([{ diaper: 'wet' }]);
+});
+
+it('asks when a sleep ended that words stop days after it began', async () => {
+  const start = '2026-03-20T19:30:00+01:00';
+  await logCare(phone.account, { childId: FIRST_CHILD_ID, action: 'sleep', at: start });
+  inbox.say('stopSleep', { spokenAt: at('06:00') });
+
+  await file();
+
+  expect(await readForgottenTimer(phone.account.database)).toMatchObject({ data: { end: start } });
+});
+
+it('asks whose an entry is when siblings are both in care', async () => {
+  await addChildren(phone.account, { stage: 'baby', date: '2024-05-01', names: [''] });
+  inbox.say('wet');
+
+  const [{ choices }] = (await file()).questions;
+
+  expect(choices.map(({ label }) => label)).toEqual([
+    'Little one, born 1 May 2024',
+    'Little one, born 14 March 2026',
+  ]);
+});
+
+describe('with twins', () => {
+  let zoe;
+  beforeEach(async () => {
+    await addTwin(phone.account, await phone.journal(), 'Zoë');
+    zoe = (await phone.journal()).children[1].id;
+  });
+
+  const answer = ({ id }, childId) =>
+    fileSpokenEntries(phone.account, inbox, { name: `${id}.json`, childId });
+  const restFirstTwin = (restingSince) =>
+    phone.account.records.update('child', FIRST_CHILD_ID, { restingSince });
+
+  it('files an entry for the twin that it names, whatever the capitals and accents', async () => {
+    inbox.say('wet', { childName: ' zoe' });
+
+    await file();
+
+    expect(await phone.all('careEntry')).toMatchObject([{ childId: zoe }]);
+  });
+
+  it.each([undefined, 'Joey'])('keeps one with the name %s in the inbox', async (childName) => {
+    inbox.say('wet', { childName });
+
+    await file();
+
+    expect(await phone.all('careEntry')).toEqual([]);
+    expect(await inbox.notes()).toHaveLength(1);
+  });
+
+  it('files one for the twin that a parent picks, at the time it was spoken', async () => {
+    await answer(inbox.say('wet', { spokenAt: at('02:10') }), zoe);
+
+    expect(await phone.all('careEntry')).toMatchObject([{ childId: zoe, start: at('02:10') }]);
+  });
+
+  it('throws away one that the parent doesn’t want', async () => {
+    await answer(inbox.say('wet'), null);
+
+    expect([await inbox.notes(), await phone.all('careEntry')]).toEqual([[], []]);
+  });
+
+  it('holds a named stop until the start before it has a child', async () => {
+    const start = inbox.say('nap', { spokenAt: at('13:00') });
+    inbox.say('stopSleep', { spokenAt: at('13:50'), childName: 'Zoë' });
+    await file();
+
+    await answer(start, zoe);
+
+    expect(await phone.all('careEntry')).toMatchObject([{ start: at('13:00'), end: at('13:50') }]);
+  });
+
+  it('needs no name once the other twin rests', async () => {
+    await restFirstTwin('2026-03-20');
+    inbox.say('wet', { spokenAt: at('02:10') });
+
+    await file();
+
+    expect(await phone.all('careEntry')).toMatchObject([{ childId: zoe }]);
+  });
+
+  it('doesn’t guess about one that was spoken before the other twin rested', async () => {
+    inbox.say('wet', { spokenAt: at('02:10') });
+    await restFirstTwin('2026-03-25');
+
+    expect((await file()).logged).toEqual([]);
+  });
 });

@@ -1,42 +1,83 @@
 import { millisecondsBetween } from '@plumlet/core/calendar/days';
-import { spokenEntrySchema, type SpokenEntry } from '@plumlet/core/care/spokenEntry';
+import { topicStoppedBy } from '@plumlet/core/care/actions';
+import { babiesOf, type Baby } from '@plumlet/core/care/babies';
+import { spokenEntrySchema, whoseEntry, type SpokenEntry } from '@plumlet/core/care/spokenEntry';
 
 import type { VoiceInbox } from '../device/voiceInbox';
 import type { Account } from '../session/account';
+import { readJournals } from '../store/journals';
 import { readRunningTimers } from './careStatus';
 import { logCareIn, type LoggedCare } from './logCare';
+
+interface Note {
+  name: string;
+  spoken: SpokenEntry;
+}
+
+/** A note that stays in the inbox until a parent says whose it is. */
+export interface Question extends Note {
+  choices: Baby[];
+}
+
+export interface Answer {
+  /** The note's. */
+  name: string;
+  /** Null throws the note away. */
+  childId: string | null;
+}
 
 export interface Filing {
   logged: LoggedCare[];
   /** How many notes in the inbox were no entry that this app knows. */
   unclear: number;
+  questions: Question[];
 }
 
 /** Moves this user's spoken entries from the inbox to the log, in the order they were spoken. */
 export async function fileSpokenEntries(
   account: Account,
   inbox: VoiceInbox,
-  childId: string,
+  answer?: Answer,
 ): Promise<Filing> {
-  const filing: Filing = { logged: [], unclear: 0 };
-  const own: { name: string; spoken: SpokenEntry }[] = [];
+  if (answer?.childId === null) await inbox.remove(answer.name);
+  const { notes, unclear } = await takeNotes(inbox, account.userId);
+  const babies = babiesOf(await readJournals(account.database));
+  const filing: Filing = { logged: [], unclear, questions: [] };
 
-  for (const { name, content } of await inbox.notes()) {
-    if (!spokenEntrySchema.isValidSync(content, { strict: true })) {
-      filing.unclear++;
+  for (const { name, spoken } of notes) {
+    const { baby, choices } = whoseEntry(spoken, babies);
+    const childId = name === answer?.name ? answer.childId : baby?.id;
+    if (!childId) {
+      if (choices.length > 0) filing.questions.push({ name, spoken, choices });
+    } else if (!filing.questions.some((earlier) => mayShareTimer(earlier.spoken, spoken))) {
+      const logged = await fileOnce(account, spoken, childId);
+      if (logged) filing.logged.push(logged);
       await inbox.remove(name);
-    } else if (content.userId === account.userId) {
-      own.push({ name, spoken: content });
     }
   }
-
-  own.sort((a, b) => millisecondsBetween(b.spoken.spokenAt, a.spoken.spokenAt));
-  for (const { name, spoken } of own) {
-    const logged = await fileOnce(account, spoken, childId);
-    if (logged) filing.logged.push(logged);
-    await inbox.remove(name);
-  }
   return filing;
+}
+
+/** One user's notes, oldest first. Those that can't be read are counted and removed. */
+async function takeNotes(inbox: VoiceInbox, userId: string) {
+  const notes: Note[] = [];
+  let unclear = 0;
+  for (const { name, content } of await inbox.notes()) {
+    if (!spokenEntrySchema.isValidSync(content, { strict: true })) {
+      unclear++;
+      await inbox.remove(name);
+    } else if (content.userId === userId) {
+      notes.push({ name, spoken: content });
+    }
+  }
+  notes.sort((a, b) => millisecondsBetween(b.spoken.spokenAt, a.spoken.spokenAt));
+  return { notes, unclear };
+}
+
+/** The later of two such notes has to wait, since a stop that is filed before its start is lost. */
+function mayShareTimer(earlier: SpokenEntry, later: SpokenEntry) {
+  const topic = topicStoppedBy(later.action);
+  return topic !== undefined && topic === topicStoppedBy(earlier.action);
 }
 
 // A record with this id means that the note came back with a phone's backup.

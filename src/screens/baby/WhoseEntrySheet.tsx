@@ -1,0 +1,43 @@
+import { actionTitle } from '@plumlet/core/care/wording';
+import { startText } from '@plumlet/core/pregnancy/wording';
+
+import { Button } from '../../components/Button';
+import { factLine } from '../../components/entries/byline';
+import { ProblemNotice } from '../../components/ProblemNotice';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useAction } from '../../hooks/useAction';
+import type { Answer, Question } from '../../services/care/fileSpokenEntries';
+
+interface Props {
+  question: Question;
+  /** How many more are waiting. */
+  laterCount: number;
+  onAnswer: (childId: Answer['childId']) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Asks which child a spoken entry was for. Closing it leaves the question for next time. */
+export function WhoseEntrySheet({ question, laterCount, onAnswer, onClose }: Props) {
+  const { units, today } = useFamily();
+  const { spoken, choices } = question;
+  const answer = useAction(onAnswer);
+  return (
+    <Sheet title="Who was this for?" onClose={onClose}>
+      <Row
+        icon="mic-outline"
+        title={actionTitle(spoken, units)}
+        detail={factLine(
+          startText(spoken.spokenAt, today),
+          laterCount > 0 && `${laterCount} more after this`,
+        )}
+      />
+      <ProblemNotice problem={answer.problem} />
+      {choices.map(({ id, label }) => (
+        <Button key={id} tone="soft" label={label} onPress={() => answer.run(id)} />
+      ))}
+      <Button tone="quiet" label="Don’t log it" onPress={() => answer.run(null)} />
+    </Sheet>
+  );
+}
