@@ -48,6 +48,15 @@ describe('the day sheet', () => {
     });
   });
 
+  it('saves nothing for an empty day', async () => {
+    await tap('Save');
+
+    await openFromLog(phone, /Cycle log/);
+    expect(await phone.all('cycleDay')).not.toContainEqual(
+      expect.objectContaining({ date: today() }),
+    );
+  });
+
   it('names the range of a temperature that is outside it', async () => {
     await type('Basal temperature in °C', '40.1');
     await tap('Save');

@@ -25,6 +25,15 @@ it('recounts the weeks from a corrected due date', async () => {
   expect(await screen.findByText(/^26 weeks, 5 days/)).toBeOnTheScreen();
 });
 
+it('refuses an end before the pregnancy began', async () => {
+  await openFromLog(await pregnantPhone(100), /This pregnancy has ended/);
+
+  await pick('The chapter’s last day', plusDays(today(), -200));
+  await tap('Let the garden rest');
+
+  expect(await screen.findByText('That is before this pregnancy began')).toBeOnTheScreen();
+});
+
 describe('after a pregnancy has ended', () => {
   beforeEach(async () => {
     await openFromLog(await pregnantPhone(100), /This pregnancy has ended/);
