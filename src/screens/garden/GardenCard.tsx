@@ -27,9 +27,9 @@ export function GardenCard() {
   const siblings = siblingsBeside(journal, journals);
   const news = siblingNews(siblings, today);
   const special = useStoreQuery({
-    key: ['latestSpecial'],
+    key: ['latestSpecial', journals],
     topics: ['memory'],
-    read: ({ database }) => readLatestSpecial(database, MAX_FLOWERS),
+    read: ({ database }) => readLatestSpecial(database, journals, MAX_FLOWERS),
   });
 
   const openChapter = () =>

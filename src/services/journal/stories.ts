@@ -1,8 +1,11 @@
+import { LATEST_DAY } from '@plumlet/core/family/chapters';
+import { belongsToEndedPregnancy } from '@plumlet/core/family/endedPregnancy';
+import type { Journal } from '@plumlet/core/family/journals';
 import { birthStoryAsMemory } from '@plumlet/core/records/family';
 import type { Memory } from '@plumlet/core/records/memory';
 
 import type { Queryable } from '../store/Database';
-import { NEWEST_FIRST, selectMerged } from '../store/pages';
+import { NEWEST_FIRST, readFirstMatching, selectMerged, type ListRange } from '../store/pages';
 import type { StoredRecord } from '../store/storedRecord';
 
 /** What chapters and search hold: the memories, and the birth story among them. */
@@ -17,10 +20,13 @@ export const isStory = (record: StoredRecord): record is Story =>
 export const memoryOf = (story: Story): Memory =>
   story.kind === 'memory' ? story.data : birthStoryAsMemory(story.data);
 
-export const readLatestSpecial = (database: Queryable, limit: number) =>
-  selectMerged<'memory'>(
-    database,
-    [{ from: 'stories WHERE special', values: [] }],
-    NEWEST_FIRST,
-    limit,
-  );
+const SPECIAL = 'stories WHERE special AND (happened_at, id) < (?, ?)';
+
+/** The garden's flowers. */
+export function readLatestSpecial(database: Queryable, journals: Journal[], count: number) {
+  function readPage({ limit, after }: ListRange) {
+    const values = [after?.happenedAt ?? LATEST_DAY, after?.id ?? ''];
+    return selectMerged<'memory'>(database, [{ from: SPECIAL, values }], NEWEST_FIRST, limit);
+  }
+  return readFirstMatching(readPage, (memory) => !belongsToEndedPregnancy(journals, memory), count);
+}
