@@ -10,4 +10,4 @@ export const CONTENT_TYPES: Record<MediaKind, string> = { photo: 'image/jpeg', a
 export const PHOTO_EDGES: Record<MediaSize, number> = { full: 4096, thumb: 800 };
 
 export const MAX_UPLOAD_MEGABYTES = 30;
-export const MAX_UPLOAD_MEGAPIXELS = 100;
+export const MAX_UPLOAD_MEGAPIXELS = 210;

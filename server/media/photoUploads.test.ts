@@ -77,15 +77,15 @@ it('refuses a file over 30 MB', async () => {
   expect(reply).toMatchObject({ status: 413, body: { message: 'A file can be up to 30 MB.' } });
 });
 
-it('refuses a photo over 100 megapixels', async () => {
+it('refuses a photo over 210 megapixels', async () => {
   const jpeg = await aJpeg();
   const frameHeader = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
-  jpeg.writeUInt16BE(10_001, frameHeader + 5);
+  jpeg.writeUInt16BE(21_001, frameHeader + 5);
   jpeg.writeUInt16BE(10_000, frameHeader + 7);
 
   const { body } = await owner.upload(jpeg);
 
-  expect(body.message).toBe('A photo can have up to 100 megapixels.');
+  expect(body.message).toBe('A photo can have up to 210 megapixels.');
 });
 
 describe('a photo whose header says that it would take too much memory', () => {
