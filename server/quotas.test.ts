@@ -1,16 +1,17 @@
 import { aMemory } from '@plumlet/core/test/builders';
 
-import { FILE_QUOTA } from './media/admitUpload';
 import { UPLOADS_BY_USER } from './media/routes';
 import { PUSHES_BY_USER } from './sync/limitPushBodies';
 import { RECORD_QUOTA_BYTES } from './sync/recordQuota';
 import { aChange, anEdit, at } from './test/Caller';
+import { fillFiles, fillRecords, leaveTries } from './test/limits';
 import { aJpeg } from './test/pictures';
 import { testServer } from './test/testServer';
 
 const server = testServer({}, { log: { level: 'silent' } });
 const query = (sql, values) => server.dependencies.pool.query(sql, values);
 
+const LONGER_TEXT = 'She laughed at the rain all day.';
 const APPLIED = { status: 'applied' };
 const STORAGE_FULL = { status: 'rejected', code: 'storage_full' };
 
@@ -21,14 +22,13 @@ beforeEach(async () => {
 });
 
 describe('an account whose records fill its quota', () => {
-  const fillTo = (bytes) =>
-    query('UPDATE spaces SET stored_bytes = $2 WHERE id = $1', [owner.familyId, bytes]);
+  const fillTo = (bytes) => fillRecords(server, owner.id, bytes);
   beforeEach(() => fillTo(RECORD_QUOTA_BYTES));
 
   it.each([
     ['a new memory', () => aChange('memory', aMemory())],
     ['a new private memory', () => aChange('memory', aMemory({ private: true }))],
-    ['a longer text', () => anEdit(memory, { text: 'She laughed at the rain all day.' })],
+    ['a longer text', () => anEdit(memory, { text: LONGER_TEXT })],
   ])('rejects %s', async (_, change) => {
     expect(await owner.push(change())).toMatchObject([STORAGE_FULL]);
   });
@@ -36,6 +36,7 @@ describe('an account whose records fill its quota', () => {
   it.each([
     ['a shorter text', { text: 'She laughed.' }],
     ['turning private', { private: true }],
+    ['turning private with a longer text', { private: true, text: LONGER_TEXT }],
     ['a move to Recently deleted', { deletedAt: at(1) }],
     ['a deletion for good', null],
   ])('applies %s', async (_, fields) => {
@@ -74,10 +75,22 @@ describe('an account whose records fill its quota', () => {
     expect(message).toContain('edit this to send it again');
   });
 
-  it('stops taking tombstones of what it never had at twice the quota', async () => {
-    await fillTo(2 * RECORD_QUOTA_BYTES);
+  describe('twice over', () => {
+    beforeEach(() => fillTo(2 * RECORD_QUOTA_BYTES));
 
-    expect(await owner.push(aChange('memory', null))).toMatchObject([STORAGE_FULL]);
+    it.each([
+      ['a tombstone of what it never had', () => aChange('memory', null)],
+      ['new words that turn private', () => anEdit(memory, { private: true, text: LONGER_TEXT })],
+    ])('rejects %s', async (_, change) => {
+      expect(await owner.push(change())).toMatchObject([STORAGE_FULL]);
+    });
+
+    it.each([
+      ['turning private', { private: true }],
+      ['a deletion for good', null],
+    ])('applies %s', async (_, fields) => {
+      expect(await owner.push(anEdit(memory, fields))).toMatchObject([APPLIED]);
+    });
   });
 });
 
@@ -115,11 +128,7 @@ describe('an account whose files fill its quota', () => {
   let storedId;
   beforeEach(async () => {
     storedId = await owner.uploadPhoto();
-    await query(
-      `INSERT INTO files (id, owner_id, bytes, stored_at)
-       SELECT gen_random_uuid(), $1, $2, now() FROM generate_series(1, 500)`,
-      [owner.id, FILE_QUOTA.bytes / 500],
-    );
+    await fillFiles(server, owner.id);
   });
 
   it('refuses another', async () => {
@@ -134,8 +143,7 @@ describe('an account whose files fill its quota', () => {
 });
 
 describe('with one try left of a rate', () => {
-  const leaveOneTry = ({ name, tries }) =>
-    query(`UPDATE rate_limits SET points = $2 WHERE key LIKE $1 || ':%'`, [name, tries - 1]);
+  const leaveOneTry = (rate) => leaveTries(server, rate, 1);
 
   it('a small push is taken', async () => {
     await leaveOneTry(PUSHES_BY_USER);

@@ -25,9 +25,11 @@ export async function admitUpload(
   return inUsersTurn(userId, prepare);
 }
 
+/** What was deleted for good counts no more, though it is erased only within the hour. */
 async function isFull(pool: Pool, userId: string) {
   const { rowCount } = await pool.query(
-    'SELECT FROM files WHERE owner_id = $1 HAVING count(stored_at) >= $2 OR sum(bytes) >= $3',
+    `SELECT FROM files WHERE owner_id = $1 AND (expires_at IS NULL OR expires_at > now())
+     HAVING count(stored_at) >= $2 OR sum(bytes) >= $3`,
     [userId, FILE_QUOTA.count, FILE_QUOTA.bytes],
   );
   return rowCount === 1;

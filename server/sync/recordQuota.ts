@@ -35,9 +35,6 @@ export async function withinQuota(
   const usedBytes = Number(rows[0]?.sum);
   if (usedBytes < RECORD_QUOTA_BYTES) return apply;
 
-  // Tombstones and the history of edits take room too, so they can't be free without end.
-  const measure = usedBytes < 2 * RECORD_QUOTA_BYTES ? contentBytes : jsonBytes;
-
   return (change, batch) => {
     // Only applying it tells, since a merge can add words or keep a copy of those that lost.
     const trial = new Batch(
@@ -46,10 +43,22 @@ export async function withinQuota(
       batch.fileOwners,
     );
     apply(change, trial);
-    return growthOf(trial, batch, measure) > 0
-      ? rejected(change.id, 'storage_full', STORAGE_FULL)
-      : apply(change, batch);
+    return fits(trial, batch, usedBytes)
+      ? apply(change, batch)
+      : rejected(change.id, 'storage_full', STORAGE_FULL);
   };
+}
+
+function fits(after: Batch, before: Batch, usedBytes: number): boolean {
+  // A memory that is made private or deleted must leave the partner's sight, even with new words.
+  const stopsSharing = after
+    .changedRows()
+    .some(({ space, id, data }) => space === 'shared' && !data && before.inSpace(space, id)?.data);
+  if (usedBytes < 2 * RECORD_QUOTA_BYTES) {
+    return stopsSharing || growthOf(after, before, contentBytes) <= 0;
+  }
+  // Such words, tombstones and the history of edits take room too, so they can't be free without end.
+  return growthOf(after, before, stopsSharing ? contentBytes : jsonBytes) <= 0;
 }
 
 function growthOf(after: Batch, before: Batch, measure: Measure): number {

@@ -5,24 +5,13 @@ import { aMemory } from '@plumlet/core/test/builders';
 import { jsonIn, namesIn, unzip } from '../../../server/export/test/unzip';
 import { sharedServer } from '../../../server/test/testServer';
 import { Draft } from '../store/Draft';
-import { packingIn } from '../test/privacyStandIns';
+import { exportFrom } from '../test/exportFrom';
 import { answering, offline, onlyFor, TestPhone } from '../test/TestPhone';
-import { exportAll } from './exportAll';
 
 const server = sharedServer();
 
 const aPhone = () => new TestPhone(server.url).startGarden();
 const open = async ({ uri }) => unzip(await readFile(uri));
-
-function exportFrom({ account, services, folder }, signal = new AbortController().signal) {
-  const outbox = services.mediaFolderOf('outbox');
-  const download = (from, name) => outbox.download(from, name).then(() => outbox.uriOf(name));
-  return exportAll(
-    account,
-    { ...services, sharing: { download }, packing: packingIn(folder) },
-    { onProgress: () => {}, signal },
-  );
-}
 
 async function saveWithPhoto(phone) {
   const photo = await phone.addPhoto();
