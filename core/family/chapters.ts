@@ -1,5 +1,6 @@
 import { dayOf, laterOf, plusDays, plusMonths, type Day } from '../calendar/days';
 import { dateRange, fullDate } from '../calendar/wording';
+import { memoize } from '../memoize';
 import { FIRST_CHILD_ID, idFor, partsOfId } from '../records/ids';
 import type { Memory } from '../records/memory';
 import * as outlines from './chapterOutlines';
@@ -58,7 +59,7 @@ function startsBeforeBirth(dates: JournalDates): ChapterStart[] {
   return [...starts, ...trimesters];
 }
 
-function startsFromBirth(birthDate: Day): ChapterStart[] {
+const startsFromBirth = memoize((birthDate: Day): ChapterStart[] => {
   const atMonths = (age: number) =>
     age === 0 ? plusDays(birthDate, 1) : plusMonths(birthDate, age);
   return [
@@ -67,7 +68,7 @@ function startsFromBirth(birthDate: Day): ChapterStart[] {
     ...outlines.QUARTERS.map((outline, index) => chapterStart(outline, atMonths(12 + index * 3))),
     chapterStart(outlines.LATER, atMonths(36)),
   ];
-}
+});
 
 /** A journal's chapters in order, those still to come included. Every day falls in exactly one. */
 export function chaptersOf(dates: JournalDates, journalId = FIRST_CHILD_ID): Chapter[] {
