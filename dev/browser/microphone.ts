@@ -27,7 +27,6 @@ const takesInMemory: TakeFiles = {
     return { uri, durationMs: Math.round(duration * 1000) };
   },
   remove: async (name) => void recorders.delete(name),
-  removeAll: async () => recorders.clear(),
 };
 
 /** Records straight to MP4. A browser would choose WebM, which the server refuses. */

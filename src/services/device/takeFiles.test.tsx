@@ -23,9 +23,3 @@ it('finds no sound in a take that is gone', async () => {
 
   expect(await takeFiles.toM4a(name)).toBeNull();
 });
-
-it('removes every take at once', async () => {
-  await takeFiles.removeAll();
-
-  expect(take.exists).toBe(false);
-});

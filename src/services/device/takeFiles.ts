@@ -1,5 +1,5 @@
 import type { AudioRecorder } from 'expo-audio';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 /** The files that the recorder writes. They go by name, since iOS moves the folder on update. */
 export interface TakeFiles {
@@ -7,12 +7,7 @@ export interface TakeFiles {
   /** Makes an M4A of a take, whole or cut off. Null if it holds no sound. */
   toM4a: (name: string) => Promise<{ uri: string; durationMs: number } | null>;
   remove: (name: string) => Promise<void>;
-  /** Those of every account. */
-  removeAll: () => Promise<void>;
 }
-
-// Where expo-audio records, on Android and on iOS.
-const FOLDERS = ['Audio', 'ExpoAudio'];
 
 export const takeFiles: TakeFiles = {
   // The folder and the file.
@@ -33,12 +28,5 @@ export const takeFiles: TakeFiles = {
   async remove(name) {
     const take = new File(Paths.document, name);
     if (take.exists) take.delete();
-  },
-
-  async removeAll() {
-    for (const name of FOLDERS) {
-      const folder = new Directory(Paths.document, name);
-      if (folder.exists) folder.delete();
-    }
   },
 };

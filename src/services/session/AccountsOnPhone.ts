@@ -3,7 +3,8 @@ import type { Microphone } from '../device/microphone';
 import type { Sharing } from '../device/sharing';
 import type { StorageServices } from '../device/StorageServices';
 import type { VoiceInbox } from '../device/voiceInbox';
-import { removeDatabase } from '../store/openDatabase';
+import { openDatabase, removeDatabase } from '../store/openDatabase';
+import { readTakeNotes } from '../voice/Takes';
 
 const ACCOUNT_IDS = 'account-ids';
 const PHONE_KEY = 'phone-key';
@@ -55,10 +56,17 @@ export class AccountsOnPhone {
     await this.services.mediaFolderOf(userId).removeAll();
     await this.services.sharing?.clear();
     await this.removeSpokenNotes(userId);
-    // A cut-off take's file doesn't say whose it is, so these go with the last account.
-    if ((await this.ids()).length === 1) await this.services.microphone?.takeFiles.removeAll();
+    // A database that can't be read must still go.
+    await this.removeTakes(userId).catch(console.warn);
     await removeDatabase(this.services, userId);
     await this.setIds((await this.ids()).filter((id) => id !== userId));
+  }
+
+  /** Every account records into one folder, and only its database says which takes are its own. */
+  private async removeTakes(userId: string) {
+    const database = await openDatabase(this.services, userId);
+    const notes = await readTakeNotes(database).finally(() => database.close());
+    for (const { name } of notes) await this.services.microphone?.takeFiles.remove(name);
   }
 
   private async removeSpokenNotes(userId: string) {

@@ -17,7 +17,6 @@ export class TestMicrophone {
       return { uri, durationMs: this.takes.get(name) };
     },
     remove: async (name) => void this.takes.delete(name),
-    removeAll: async () => this.takes.clear(),
   };
 
   constructor(folder) {

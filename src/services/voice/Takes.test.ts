@@ -133,11 +133,24 @@ it('leaves no second copy of a take on a full phone', async () => {
   expect(phone.mediaFiles()).toEqual([]);
 });
 
-it('leaves no take behind when the account is deleted', async () => {
-  phone.services.microphone = microphone;
-  await beginTake();
+describe('deleting one of a phone’s two accounts', () => {
+  let othersTake, ownTake;
+  beforeEach(async () => {
+    phone.services.microphone = microphone;
+    othersTake = await beginTake();
+    await phone.session.signOut();
+    phone.credentials.email = `second.${phone.credentials.email}`;
+    await phone.register();
+    ownTake = await beginTake();
 
-  await phone.session.deleteAccount(phone.credentials.password);
+    await phone.session.deleteAccount(phone.credentials.password);
+  });
 
-  expect(microphone.takes.size).toBe(0);
+  it('removes its take', () => {
+    expect(microphone.takes.has(ownTake)).toBe(false);
+  });
+
+  it('leaves the other account’s take', () => {
+    expect(microphone.takes.has(othersTake)).toBe(true);
+  });
 });

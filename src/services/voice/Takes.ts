@@ -5,7 +5,7 @@ import { blankValues } from '@plumlet/core/writing/memoryValues';
 import type { TakeFiles } from '../device/takeFiles';
 import type { MediaLibrary } from '../media/MediaLibrary';
 import { Problem } from '../problemText';
-import type { Database } from '../store/Database';
+import type { Database, Queryable } from '../store/Database';
 import { membership } from '../store/membership';
 import { openMemoryDraft, readMemoryDrafts } from '../store/memoryDrafts';
 import { PhoneValue } from '../store/PhoneValue';
@@ -30,6 +30,13 @@ interface TakeNote extends TakeOrigin {
 }
 
 const noteOf = (name: string) => new PhoneValue<TakeNote>(NOTE_PREFIX + name);
+
+export async function readTakeNotes(database: Queryable): Promise<TakeNote[]> {
+  const rows = await database.query<{ value: string }>(
+    `SELECT value FROM phone_values WHERE name GLOB '${NOTE_PREFIX}*' ORDER BY rowid`,
+  );
+  return rows.map(({ value }) => JSON.parse(value) as TakeNote);
+}
 
 export const recoveredDraftId = new PhoneValue<string>('recoveredDraftId');
 
@@ -72,11 +79,8 @@ export class Takes {
 
   /** Puts each take that no draft got into one. One that fails holds up no other. */
   async recover(files: TakeFiles) {
-    const rows = await this.parts.database.query<{ value: string }>(
-      `SELECT value FROM phone_values WHERE name GLOB '${NOTE_PREFIX}*' ORDER BY rowid`,
-    );
     const failures: unknown[] = [];
-    for (const note of rows.map(({ value }) => JSON.parse(value) as TakeNote)) {
+    for (const note of await readTakeNotes(this.parts.database)) {
       if (this.inUse.has(note.name)) continue;
       await this.recoverOne(files, note).catch((error: unknown) => failures.push(error));
     }
