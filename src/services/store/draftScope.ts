@@ -24,10 +24,10 @@ export async function readDraftScope(database: Queryable) {
       const { dates } = journalOf(journals, partsOfId(draftName).childId);
       return { familyId, pregnancyId: currentPregnancy(dates)?.id ?? null };
     },
-    isOfRemovedChild: (draftName: string) => {
-      const { childId } = partsOfId(draftName);
-      return !journals.some((journal) => [journal.id, ...childIdsOf(journal)].includes(childId));
-    },
+    isOfRemovedChild: (draftName: string) =>
+      !journals.flatMap(childIdsOf).includes(partsOfId(draftName).childId),
+    isOfRemovedJournal: (draftName: string) =>
+      !journals.some(({ id }) => id === partsOfId(draftName).childId),
     hasFamilyEnded: (scope: DraftScope) => scope.familyId !== familyId,
     lastDayOfPregnancy: ({ pregnancyId }: DraftScope) =>
       journals.flatMap(({ dates }) => dates.pregnancies).find(({ id }) => id === pregnancyId)

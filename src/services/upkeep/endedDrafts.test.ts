@@ -1,8 +1,10 @@
+import { birthStoryId, FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 import { aBirthStory } from '@plumlet/core/test/builders';
 import { blankValues } from '@plumlet/core/writing/memoryValues';
 
 import { testServer } from '../../../server/test/testServer';
 import { endPartnership } from '../family/changeFamily';
+import { addTwin, removeChild } from '../family/children';
 import { endPregnancy, startPregnancy } from '../pregnancy/stages';
 import { Draft } from '../store/Draft';
 import { TestPhone } from '../test/TestPhone';
@@ -101,5 +103,44 @@ describe('a birth story’s draft from a pregnancy that ended', () => {
     await phone.sync();
 
     expect((await open(phone)).restored).toBeNull();
+  });
+});
+
+describe('a twin’s draft of the birth story', () => {
+  let phone, twinId;
+  beforeEach(async () => {
+    phone = await aGarden();
+    await addTwin(phone.account, await phone.journal(), 'Ben');
+    twinId = (await phone.journal()).children[1].id;
+  });
+
+  const keepTwinsDraft = (childId) =>
+    keepDraft(phone, birthStoryId(childId), aBirthStory({ text: '' }), { text: 'At dawn' });
+
+  it('is kept privately on joining another garden', async () => {
+    await keepTwinsDraft(twinId);
+
+    await phone.join(await aGarden());
+
+    expect(await phone.all('memory')).toMatchObject([{ text: 'At dawn', private: true }]);
+  });
+
+  it('is kept privately when that twin is removed', async () => {
+    await keepTwinsDraft(FIRST_CHILD_ID);
+
+    await removeChild(phone.account, FIRST_CHILD_ID, twinId);
+    await phone.sync();
+
+    expect(await phone.all('memory')).toMatchObject([{ text: 'At dawn', private: true }]);
+  });
+
+  it('stays while the removed twin’s story can still be opened', async () => {
+    await phone.save('birthStory', aBirthStory({ childId: twinId }), birthStoryId(twinId));
+    await keepTwinsDraft(twinId);
+
+    await removeChild(phone.account, twinId, FIRST_CHILD_ID);
+    await phone.sync();
+
+    expect((await open(phone, birthStoryId(twinId))).restored).not.toBeNull();
   });
 });

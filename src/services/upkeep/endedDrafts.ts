@@ -10,7 +10,7 @@ import type { Transaction } from '../store/Database';
 import { DRAFT_PREFIX, type DraftContents } from '../store/Draft';
 import { readDraftScope } from '../store/draftScope';
 import { PhoneValue } from '../store/PhoneValue';
-import type { RecordStore } from '../store/RecordStore';
+import { readRecord, type RecordStore } from '../store/RecordStore';
 
 type AnyDraft = DraftContents<AnyData, AnyData>;
 
@@ -25,31 +25,35 @@ export async function retireEndedDrafts(transaction: Transaction, writer: Writer
     `SELECT name, value FROM phone_values WHERE name GLOB '${DRAFT_PREFIX}*'`,
   );
   if (drafts.length === 0) return;
-  const { presentFor, hasFamilyEnded, hasPregnancyEnded, lastDayOfPregnancy, isOfRemovedChild } =
-    await readDraftScope(transaction);
+  const scope = await readDraftScope(transaction);
 
   for (const { name, value } of drafts) {
     const [stored, draft] = [new PhoneValue<AnyDraft>(name), JSON.parse(value) as AnyDraft];
     const kind = kindOfDraft(name);
+    const recordId = name.slice(DRAFT_PREFIX.length);
     const hasEnded =
-      hasFamilyEnded(draft.scope) ||
-      (kind !== 'memory' && isOfRemovedChild(name)) ||
-      (kind === 'birthStory' && hasPregnancyEnded(draft.scope));
+      scope.hasFamilyEnded(draft.scope) ||
+      (kind === 'chapterDetails' && scope.isOfRemovedJournal(name)) ||
+      (kind === 'birthStory' && scope.hasPregnancyEnded(draft.scope)) ||
+      // A story that was saved moves with the child's entries, and can still be edited there.
+      (kind === 'birthStory' &&
+        scope.isOfRemovedChild(name) &&
+        !(await readRecord(transaction, kind, recordId)));
     if (!hasEnded) continue;
 
     if (kind === 'memory') {
       const values = { ...draft.values, private: true };
-      await stored.write(transaction, { ...draft, values, scope: presentFor(name) });
+      await stored.write(transaction, { ...draft, values, scope: scope.presentFor(name) });
     } else {
       // Dated so, it lies in that pregnancy's chapter, and not among the next baby's days.
-      const lastDay = kind === 'birthStory' && lastDayOfPregnancy(draft.scope);
+      const lastDay = kind === 'birthStory' && scope.lastDayOfPregnancy(draft.scope);
       await keepOwnPart(transaction, writer, {
         ...draft,
         values: lastDay
           ? { ...draft.values, bornAt: instantAt(lastDay, UNKNOWN_BIRTH_TIME) }
           : draft.values,
         kind,
-        recordId: name.slice(DRAFT_PREFIX.length),
+        recordId,
       });
       await stored.clear(transaction);
     }
