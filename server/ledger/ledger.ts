@@ -46,12 +46,23 @@ export interface EmailInLedger {
   knownPhones: string[];
 }
 
+/** Where in a record a kept copy's words and files were. Its id is a digest of them. */
+export interface CopyInLedger {
+  id: string;
+  keeperId: string;
+  recordId: string;
+  updatedAt: string;
+  keys: string[];
+  fileIds: string[];
+}
+
 /** A change in who may see what, which a restore must not undo. It names things by id alone. */
 export type LedgerEvent =
   | { type: 'restored' | 'tookStore' }
   | { type: 'started' | 'joined'; userId: string; familyId: string }
   | { type: 'parted'; userId: string; familyId: string; parting: Parting }
   | { type: 'withdrew'; userId: string; familyId: string; records: Withdrawal[] }
+  | { type: 'keptCopies'; copies: CopyInLedger[] }
   | { type: 'deletedAccount'; userId: string }
   | { type: 'changedPassword'; userId: string; knownPhones?: string[] }
   | ({ type: 'setEmail' } & EmailInLedger)

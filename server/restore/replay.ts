@@ -18,6 +18,7 @@ import { selectRows, writeRows } from '../records/recordRows';
 import { createSpace, type Member } from '../records/spaces';
 import { lostTombstone, madePrivate } from '../records/versions';
 import { withdrawFiles } from '../records/withdrawFiles';
+import { noteLostCopies } from '../sync/lostCopies';
 
 /** Repeats an event that happened after the backup. */
 export async function replay(operation: Operation, event: LedgerEvent) {
@@ -35,6 +36,8 @@ export async function replay(operation: Operation, event: LedgerEvent) {
       return addKnownPhones(transaction, event.userId, event.knownPhones ?? []);
     case 'setEmail':
       return replayEmail(transaction, event);
+    case 'keptCopies':
+      return noteLostCopies(transaction, event.copies);
     case 'placedOrder':
       return restoreOrder(transaction, event.order);
     case 'advancedOrder':

@@ -1,5 +1,6 @@
 import type { Space } from '@plumlet/core/records/kinds';
 
+import type { CopyInLedger } from '../ledger/ledger';
 import type { FileOwners } from '../records/fileRows';
 import type { RecordRow } from '../records/RecordRow';
 import { withdrawn } from '../records/versions';
@@ -18,7 +19,7 @@ const keyOf = (space: Space, id: string) => `${space}/${id}`;
 /** What one push works on, in memory, so that it can name an id twice and write it once. */
 export class Batch {
   /** Private memories for the words and files that lost a merge. */
-  readonly keptCopies: { keeperId: string; row: RecordRow }[] = [];
+  readonly keptCopies: { keeperId: string; row: RecordRow; inLedger?: CopyInLedger }[] = [];
   private readonly rows: Map<string, RecordRow>;
   private readonly changed = new Map<string, RecordRow>();
 

@@ -3,8 +3,10 @@ import type { Fields } from '@plumlet/core/merge/fields';
 import { lossesOf } from '@plumlet/core/merge/losses';
 
 import { idDerivedFrom } from '../database/derivedId';
-import { actAs, type Transaction } from '../database/transactions';
-import { keptMemory } from '../records/keptMemory';
+import { actAs } from '../database/transactions';
+import type { Operation } from '../jobs/followUps';
+import { addToLedger, type CopyInLedger } from '../ledger/ledger';
+import { keptMemory, type Part } from '../records/keptMemory';
 import type { RecordRow } from '../records/RecordRow';
 import { readRows, writeRows } from '../records/recordRows';
 import { lastEditOf } from '../records/fieldEdits';
@@ -26,14 +28,13 @@ export function keepLosses(change: Change, merge: Merge, batch: Batch) {
     const lost = lossesOf(version.kind, version.data, merge);
     const ownerIds = lost.fileIds.flatMap((id) => batch.fileOwners.get(id) ?? []);
     for (const keeperId of new Set([...lost.words.map(({ key }) => writerOf(key)), ...ownerIds])) {
-      const part = {
-        words: lost.words.filter(({ key }) => writerOf(key) === keeperId).map(({ text }) => text),
-        fileIds: lost.fileIds.filter((id) => batch.fileOwners.get(id) === keeperId),
-      };
-      const id = idDerivedFrom(version.id, keeperId, part);
-      const data = { ...keptMemory(version, part), keptFromId: version.id };
-      const copy = { ...version, kind: 'memory', id, space: 'personal', data } as const;
-      batch.keptCopies.push({ keeperId, row: firstVersion(copy, keeperId) });
+      const words = lost.words.filter(({ key }) => writerOf(key) === keeperId);
+      const fileIds = lost.fileIds.filter((id) => batch.fileOwners.get(id) === keeperId);
+      const row = copyOf(version, { words: words.map(({ text }) => text), fileIds }, keeperId);
+      const keys = words.map(({ key }) => key);
+      const { id, updatedAt } = row;
+      const inLedger = { id, updatedAt, keeperId, recordId: version.id, keys, fileIds };
+      batch.keptCopies.push({ keeperId, row, inLedger });
     }
   }
 
@@ -41,12 +42,23 @@ export function keepLosses(change: Change, merge: Merge, batch: Batch) {
   keepFrom(merge.current, (key) => lastEditOf(merge.current, key).by ?? userId);
 }
 
-export async function storeKeptCopies(transaction: Transaction, { keptCopies }: Batch) {
-  for (const { keeperId, row } of keptCopies) {
+export function copyOf(version: Change | RecordRow, part: Part, keeperId: string): RecordRow {
+  const id = idDerivedFrom(version.id, keeperId, part);
+  const data = { ...keptMemory(version, part), keptFromId: version.id };
+  return firstVersion({ ...version, kind: 'memory', id, space: 'personal', data }, keeperId);
+}
+
+export async function storeKeptCopies(operation: Operation, { keptCopies }: Batch) {
+  const { transaction } = operation;
+  const stored: CopyInLedger[] = [];
+  for (const { keeperId, row, inLedger } of keptCopies) {
     const spaces = { personal: keeperId, shared: null };
     await actAs(transaction, keeperId, async () => {
       const [alreadyKept] = await readRows(transaction, spaces, [row.id]);
-      if (!alreadyKept) await writeRows(transaction, spaces, [row]);
+      if (alreadyKept) return;
+      await writeRows(transaction, spaces, [row]);
+      if (inLedger) stored.push(inLedger);
     });
   }
+  if (stored.length > 0) await addToLedger(operation, { type: 'keptCopies', copies: stored });
 }

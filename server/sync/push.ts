@@ -14,6 +14,7 @@ import { Batch } from './Batch';
 import type { Change } from './Change';
 import { wasRestored } from './cursor';
 import { storeKeptCopies } from './keptCopies';
+import { remakeLostCopies } from './lostCopies';
 import { applyEdit } from './origins/edit';
 import { applyFromFormerFamily, isFromFormerFamily, keptIdOf } from './origins/formerFamily';
 import { applyToRenamed, isOfRenamed, renamedIdOf } from './origins/renamed';
@@ -40,7 +41,8 @@ export function push(storage: Storage, userId: string, sent: unknown[]): Promise
     const written = batch.changedRows();
     await actAs(transaction, userId, () => writeRows(transaction, spaces, written));
     await returnFilesToAuthor(transaction, batch);
-    await storeKeptCopies(transaction, batch);
+    await remakeLostCopies(transaction, changes, batch);
+    await storeKeptCopies(operation, batch);
     const edited = written.filter((row) => !row.isFromBeforeRestore);
     await queueSpecialMoments(transaction, userId, { before: batch.storedRows, after: edited });
     await finishWithdrawals(operation, batch);
