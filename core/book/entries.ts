@@ -1,5 +1,5 @@
-import { dayOf, timeOf, type Day } from '../calendar/days';
-import { dayAndMonth, fullDate } from '../calendar/wording';
+import { dayOf, type Day } from '../calendar/days';
+import { dateWordsFor, type DateWords } from '../calendar/wording';
 import { ageLabel } from '../family/ageLabel';
 import { EARLIEST_DAY, LATEST_DAY, type Chapter } from '../family/chapters';
 import { memoize } from '../memoize';
@@ -56,25 +56,26 @@ const measurementFact = (name: string, measure: Measure, stored: number): BirthF
   otherUnits: measurementText(measure, stored, 'imperial'),
 });
 
-function factsOf({ bornAt, isTimeUnknown, weightG, lengthCm, placeType }: BirthStory): BirthFact[] {
+function factsOf(
+  { bornAt, isTimeUnknown, weightG, lengthCm, placeType }: BirthStory,
+  dateWords: DateWords,
+): BirthFact[] {
   const place = oneLine(placeType).replace(/^[a-z]/, (initial) => initial.toUpperCase());
   return [
-    ...(isTimeUnknown ? [] : [{ name: 'Born at', value: timeOf(bornAt), otherUnits: '' }]),
+    ...(isTimeUnknown ? [] : [{ name: 'Born at', value: dateWords.time(bornAt), otherUnits: '' }]),
     ...(weightG ? [measurementFact('Weight', 'babyWeightG', weightG)] : []),
     ...(lengthCm ? [measurementFact('Length', 'lengthCm', lengthCm)] : []),
     ...(place ? [{ name: 'Place', value: place, otherUnits: '' }] : []),
   ];
 }
 
-const withoutYear = memoize(dayAndMonth);
-
 /** The year is left out where the chapter's opening has given it. */
-function dateIn({ from, to }: Chapter, day: Day): string {
-  const yearIsKnown = from !== EARLIEST_DAY && to !== LATEST_DAY && from <= day && day <= to;
-  return yearIsKnown ? withoutYear(day) : fullDate(day);
-}
+const isYearKnown = ({ from, to }: Chapter, day: Day) =>
+  from !== EARLIEST_DAY && to !== LATEST_DAY && from <= day && day <= to;
 
 export function entryMaker({ dates, draft, birthStories, listeningLinks }: BookInput) {
+  const dateWords = dateWordsFor(draft);
+  const withoutYear = memoize(dateWords.dayAndMonth);
   const ageOn = memoize((day) => ageLabel(dates, day) ?? '');
   const wholePageIds = new Set(draft.fullPagePhotoIds);
   const focuses = new Map(draft.crops?.map(({ id, x, y }) => [id, { x, y }]));
@@ -102,13 +103,13 @@ export function entryMaker({ dates, draft, birthStories, listeningLinks }: BookI
       id,
       form: story ? 'story' : memoryForm,
       day,
-      date: dateIn(chapter, day),
+      date: isYearKnown(chapter, day) ? withoutYear(day) : dateWords.fullDate(day),
       age: ageOn(day),
       title: story ? `How ${oneLine(story.name) || 'you'} arrived` : oneLine(memory.title),
       greeting: oneLine(greeting),
       text: tidyText(memory.text),
       signOff: oneLine(signOff),
-      facts: story ? factsOf(story.data) : [],
+      facts: story ? factsOf(story.data, dateWords) : [],
       photos: photosFor(id, memory),
       recording: recordingOf(memory),
       listeningLink: (draft.voicesInPrint && listeningLinks[id]) || null,

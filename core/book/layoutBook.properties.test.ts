@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { dayOf } from '../calendar/days';
-import { dayAndMonth } from '../calendar/wording';
+import { dateWordsFor } from '../calendar/wording';
 import { ageLabel } from '../family/ageLabel';
 import { SEEDED } from '../test/builders';
 import { layoutBook } from './layoutBook';
@@ -61,7 +61,7 @@ describe('a book laid out from any journal', () => {
 
   it('gives each memory its date', () => {
     for (const { label, day } of books.flatMap(memoryLabelsIn)) {
-      expect(label).toContain(dayAndMonth(day).toUpperCase());
+      expect(label).toContain(dateWordsFor({}).dayAndMonth(day).toUpperCase());
     }
   });
 

@@ -1,5 +1,12 @@
+import { dateWordsFor } from '../calendar/wording';
 import { ENDED_PREGNANCY } from '../family/chapterOutlines';
-import { chapterOfMemory, chapterOn, chaptersOf, type Chapter } from '../family/chapters';
+import {
+  chapterDates,
+  chapterOfMemory,
+  chapterOn,
+  chaptersOf,
+  type Chapter,
+} from '../family/chapters';
 import type { JournalChapter } from '../family/journals';
 import type { BookDraft } from '../records/bookDraft';
 import { birthStoryAsMemory } from '../records/family';
@@ -8,6 +15,8 @@ import { oneLine, tidyText } from './text/lines';
 import { type BookInput, type BookMemory } from './types';
 
 export interface BookChapter extends Chapter {
+  /** "15 March – 13 April 2026". */
+  dates: string;
   opening: string;
   coverPhoto: BookPhoto | null;
   entries: Entry[];
@@ -66,6 +75,7 @@ export function selectContents(input: BookInput): Selection {
     ...chapter,
     // A parent's title can come out empty here, as the placeholder that dictation leaves does.
     title: oneLine(chapter.title) || chapterOn(chaptersOf(input.dates), chapter.from).title,
+    dates: chapterDates(chapter, dateWordsFor(input.draft)),
     opening: tidyText(chapter.opening ?? ''),
     coverPhoto: printedPhoto(chapter.coverPhotoId),
     entries,

@@ -1,34 +1,59 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { daysBetween, type Day } from './days';
+import type { DateStyle } from './dateStyle';
+import { daysBetween, timeOf, type Day, type Instant } from './days';
 
 /** "1 memory", "14 memories". */
 export const countOf = (count: number, one: string, many = `${one}s`) =>
   `${count} ${count === 1 ? one : many}`;
 
-/** "23 March 2026". */
-export const fullDate = (day: Day) => format(parseISO(day), 'd MMMM yyyy');
-
-/** "23 March". */
-export const dayAndMonth = (day: Day) => format(parseISO(day), 'd MMMM');
+const PATTERNS = {
+  dayFirst: { full: 'd MMMM yyyy', brief: 'd MMM yyyy', withoutYear: 'd MMMM' },
+  monthFirst: { full: 'MMMM d, yyyy', brief: 'MMM d, yyyy', withoutYear: 'MMMM d' },
+};
 
 const inSameYear = (a: Day, b: Day) => a.slice(0, 4) === b.slice(0, 4);
 
-/** "Today", "Yesterday", "Monday", "23 March" or "23 March 2025": never a count of days away. */
-export function friendlyDate(day: Day, today: Day): string {
-  const daysAgo = daysBetween(day, today);
-  if (daysAgo === 0) return 'Today';
-  if (daysAgo === 1) return 'Yesterday';
-  if (daysAgo > 1 && daysAgo < 7) return format(parseISO(day), 'EEEE');
-  return inSameYear(day, today) ? dayAndMonth(day) : fullDate(day);
+function onTwelveHourClock(time: string) {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
-/** "15 March – 13 April 2026". */
-export function dateRange(from: Day, to: Day): string {
-  if (from === to) return fullDate(from);
-  return `${inSameYear(from, to) ? dayAndMonth(from) : fullDate(from)} – ${fullDate(to)}`;
+/** Words every date and time that people read. Unless told, it writes "23 March" and "16:00". */
+export function dateWordsFor({ dateOrder = 'dayFirst', clock = '24h' }: Partial<DateStyle>) {
+  const patterns = PATTERNS[dateOrder];
+  const fullDate = (day: Day) => format(parseISO(day), patterns.full);
+  const dayAndMonth = (day: Day) => format(parseISO(day), patterns.withoutYear);
+
+  return {
+    style: { dateOrder, clock },
+    /** "23 March 2026" or "March 23, 2026". */
+    fullDate,
+    /** "23 March" or "March 23". */
+    dayAndMonth,
+    /** "23 Mar 2026" or "Mar 23, 2026". */
+    briefDate: (day: Day) => format(parseISO(day), patterns.brief),
+    /** "Today", "Yesterday", "Monday", "23 March" or "23 March 2025": never a count of days away. */
+    friendlyDate: (day: Day, today: Day) => {
+      const daysAgo = daysBetween(day, today);
+      if (daysAgo === 0) return 'Today';
+      if (daysAgo === 1) return 'Yesterday';
+      if (daysAgo > 1 && daysAgo < 7) return format(parseISO(day), 'EEEE');
+      return inSameYear(day, today) ? dayAndMonth(day) : fullDate(day);
+    },
+    /** "15 March – 13 April 2026". */
+    dateRange: (from: Day, to: Day) => {
+      if (from === to) return fullDate(from);
+      return `${inSameYear(from, to) ? dayAndMonth(from) : fullDate(from)} – ${fullDate(to)}`;
+    },
+    /** "16:00" or "4:00 PM", on the clock where it happened. */
+    time: (instant: Instant) =>
+      clock === '12h' ? onTwelveHourClock(timeOf(instant)) : timeOf(instant),
+  };
 }
+
+export type DateWords = ReturnType<typeof dateWordsFor>;
 
 /** "45 s", "50 min", "9 h" or "1 h 20 min". */
 export function durationText(milliseconds: number): string {

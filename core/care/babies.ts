@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/days';
-import { fullDate } from '../calendar/wording';
+import type { DateWords } from '../calendar/wording';
 import { babyAge } from '../family/ageLabel';
 import type { FamilyChild } from '../family/children';
 import type { Journal } from '../family/journals';
@@ -8,8 +8,10 @@ import { childLabel } from '../family/labels';
 /** A child who has been born, and so has a care log and a growth line. */
 export interface Baby extends FamilyChild {
   birthDate: Day;
-  /** Tells them from the others in the list, with or without a name. */
+  /** Tells them from a twin, with or without a name. */
   label: string;
+  /** They have no name, and the list has another birth. */
+  needsBirthDate: boolean;
 }
 
 /** The babies of these journals, the eldest first. */
@@ -19,12 +21,15 @@ export function babiesOf(journals: Journal[]): Baby[] {
     journal.children.flatMap((child) => {
       const birthDate = birthDateOf(child, journal);
       if (!birthDate) return [];
-      const name = childLabel(child, journal);
-      const label = child.name || born.length === 1 ? name : `${name}, born ${fullDate(birthDate)}`;
-      return { ...child, birthDate, label };
+      const needsBirthDate = !child.name && born.length > 1;
+      return { ...child, birthDate, label: childLabel(child, journal), needsBirthDate };
     }),
   );
 }
+
+/** Tells a baby from those of other births too. */
+export const fullBabyLabel = ({ label, needsBirthDate, birthDate }: Baby, dateWords: DateWords) =>
+  needsBirthDate ? `${label}, born ${dateWords.fullDate(birthDate)}` : label;
 
 /** A twin whose own birth has yet to be noted shares the other's, unless they were lost before it. */
 function birthDateOf({ birthDate, restingSince }: FamilyChild, { dates }: Journal): Day | null {

@@ -1,3 +1,4 @@
+import { dateWordsFor } from '../calendar/wording';
 import { careEntrySchema } from '../records/logs';
 import { entryAddedBy } from './actions';
 import { stoppedAt } from './timers';
@@ -34,5 +35,7 @@ it.each([
   ['Slept 13:00', 'nap', '2026-03-23T13:00:00+01:00', '2026-03-23T13:00:00+01:00'],
   ['Woke 06:00', 'sleep', '2026-03-22T19:30:00+01:00', '2026-03-23T06:00:00+01:00'],
 ])('tells of the last entry as "%s"', (text, action, start, end) => {
-  expect(statusText(entry(action, start, end), 'metric', '2026-03-23')).toBe(text);
+  expect(statusText(entry(action, start, end), 'metric', '2026-03-23', dateWordsFor({}))).toBe(
+    text,
+  );
 });

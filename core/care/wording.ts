@@ -1,12 +1,5 @@
-import {
-  dayOf,
-  millisecondsBetween,
-  plusDays,
-  timeOf,
-  type Day,
-  type Instant,
-} from '../calendar/days';
-import { durationText, friendlyDate } from '../calendar/wording';
+import { dayOf, millisecondsBetween, plusDays, type Day, type Instant } from '../calendar/days';
+import { durationText, type DateWords } from '../calendar/wording';
 import type { CareEntry } from '../records/logs';
 import type { UnitSystem } from '../records/personal';
 import { measurementText } from '../units/wording';
@@ -74,8 +67,13 @@ export function loggedText(entry: CareEntry, units: UnitSystem, name?: string): 
 }
 
 /** "Fed 02:10, left", "Asleep since 19:40" or "Woke yesterday 16:05". */
-export function statusText(entry: CareEntry, units: UnitSystem, today: Day): string {
-  const start = whenText(entry.start, today);
+export function statusText(
+  entry: CareEntry,
+  units: UnitSystem,
+  today: Day,
+  dateWords: DateWords,
+): string {
+  const start = whenText(entry.start, today, dateWords);
   const detail = amountText(entry, units) || NAMES[careTypeOf(entry)].brief;
   switch (entry.kind) {
     case 'feed':
@@ -84,12 +82,12 @@ export function statusText(entry: CareEntry, units: UnitSystem, today: Day): str
       return withDetail(`Changed ${start}`, detail);
     default:
       if (hasNoLength(entry)) return `Slept ${start}`;
-      return entry.end ? `Woke ${whenText(entry.end, today)}` : `Asleep since ${start}`;
+      return entry.end ? `Woke ${whenText(entry.end, today, dateWords)}` : `Asleep since ${start}`;
   }
 }
 
-function whenText(instant: Instant, today: Day): string {
-  const [day, time] = [dayOf(instant), timeOf(instant)];
+function whenText(instant: Instant, today: Day, dateWords: DateWords): string {
+  const [day, time] = [dayOf(instant), dateWords.time(instant)];
   if (day === today) return time;
-  return `${day === plusDays(today, -1) ? 'yesterday' : friendlyDate(day, today)} ${time}`;
+  return `${day === plusDays(today, -1) ? 'yesterday' : dateWords.friendlyDate(day, today)} ${time}`;
 }

@@ -1,3 +1,4 @@
+import { dateWordsFor } from '../calendar/wording';
 import { briefChapterDates } from './briefChapterDates';
 import { EARLIEST_DAY, LATEST_DAY } from './chapters';
 
@@ -10,5 +11,5 @@ it.each([
   ['2029-03-14', LATEST_DAY, 'From Mar 2029'],
   [EARLIEST_DAY, LATEST_DAY, ''],
 ])('words %s to %s as “%s”', (from, to, expected) => {
-  expect(briefChapterDates({ from, to })).toBe(expected);
+  expect(briefChapterDates({ from, to }, dateWordsFor({}))).toBe(expected);
 });

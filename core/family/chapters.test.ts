@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { dateWordsFor } from '../calendar/wording';
 import { aMemory, anyDay, aPregnancy, bornOn, dueOn, familyDates, SEEDED } from '../test/builders';
 import { chapterDates, chapterOfMemory, chapterOn, chaptersOf } from './chapters';
 
@@ -83,7 +84,7 @@ it('keeps an ended pregnancy in a chapter apart from a later one', () => {
 it('describes a chapter’s dates', () => {
   const firstMonth = chapterOn(chaptersOf(bornOn('2026-03-14')), '2026-03-20');
 
-  expect(chapterDates(firstMonth)).toBe('15 March – 13 April 2026');
+  expect(chapterDates(firstMonth, dateWordsFor({}))).toBe('15 March – 13 April 2026');
 });
 
 describe('a memory’s chapter', () => {

@@ -1,5 +1,5 @@
 import { dayOf, laterOf, plusDays, plusMonths, type Day } from '../calendar/days';
-import { dateRange, fullDate } from '../calendar/wording';
+import type { DateWords } from '../calendar/wording';
 import { memoize } from '../memoize';
 import { FIRST_CHILD_ID, idFor, partsOfId } from '../records/ids';
 import type { Memory } from '../records/memory';
@@ -140,7 +140,7 @@ export const chapterOfMemory = <C extends Chapter>(
 ): C => chosenChapter(chapters, memory) ?? chapterOn(chapters, dayOf(memory.occurredAt));
 
 /** "15 March – 13 April 2026", or "" for a journal's only chapter. */
-export function chapterDates({ from, to }: Chapter): string {
-  if (from === EARLIEST_DAY) return to === LATEST_DAY ? '' : `Until ${fullDate(to)}`;
-  return to === LATEST_DAY ? `From ${fullDate(from)}` : dateRange(from, to);
+export function chapterDates({ from, to }: Chapter, dateWords: DateWords): string {
+  if (from === EARLIEST_DAY) return to === LATEST_DAY ? '' : `Until ${dateWords.fullDate(to)}`;
+  return to === LATEST_DAY ? `From ${dateWords.fullDate(from)}` : dateWords.dateRange(from, to);
 }

@@ -1,5 +1,5 @@
-import { dayOf, millisecondsBetween, timeOf, type Day, type Instant } from '../calendar/days';
-import { countOf, durationText, friendlyDate } from '../calendar/wording';
+import { dayOf, millisecondsBetween, type Day, type Instant } from '../calendar/days';
+import { countOf, durationText, type DateWords } from '../calendar/wording';
 import { daysAlong, isAnyDayNow, pregnancyWeek } from '../family/pregnancyWeek';
 import type { KickSession } from '../records/logs';
 
@@ -16,8 +16,8 @@ export function kickSessionText({ kicks, start, end }: KickSession): string {
 }
 
 /** "Yesterday, 21:40". */
-export const startText = (start: Instant, today: Day) =>
-  `${friendlyDate(dayOf(start), today)}, ${timeOf(start)}`;
+export const startText = (start: Instant, today: Day, dateWords: DateWords) =>
+  `${dateWords.friendlyDate(dayOf(start), today)}, ${dateWords.time(start)}`;
 
 export const weekTitle = (dueDate: Day, day: Day) =>
   isAnyDayNow(dueDate, day) ? 'Any day now' : `Week ${pregnancyWeek(dueDate, day)}`;

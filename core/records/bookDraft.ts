@@ -1,5 +1,6 @@
 import { array, boolean, number, object, string, type InferType } from 'yup';
 
+import { dateStyleSchema } from '../calendar/dateStyle';
 import { text, TEXT_LIMITS, uuid } from './fields';
 
 export const BOOK_THEMES = ['garden', 'plum', 'sunshine'] as const;
@@ -27,6 +28,6 @@ export const bookDraftSchema = object({
   /** Where a crop sits in its photo: 0.5 is centred. */
   crops: array(object({ id: uuid().required(), x: fraction(), y: fraction() })),
   voicesInPrint: boolean(),
-});
+}).concat(dateStyleSchema);
 
 export type BookDraft = InferType<typeof bookDraftSchema>;

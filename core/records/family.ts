@@ -76,12 +76,9 @@ export const birthStoryAsMemory = (
 /** What `bornAt` says while the time is unknown. */
 export const UNKNOWN_BIRTH_TIME = '12:00';
 
-/** "04:12", or null if nobody gave a time. */
-export function birthTimeOf({
+/** Whether anybody gave a time. A format 1 app sets it without clearing the flag. */
+export const hasBirthTime = ({
   bornAt,
   isTimeUnknown,
-}: Pick<BirthStory, 'bornAt' | 'isTimeUnknown'>) {
-  const time = timeOf(bornAt);
-  // A format 1 app sets the time without clearing the flag.
-  return isTimeUnknown && time === UNKNOWN_BIRTH_TIME ? null : time;
-}
+}: Pick<BirthStory, 'bornAt' | 'isTimeUnknown'>) =>
+  !isTimeUnknown || timeOf(bornAt) !== UNKNOWN_BIRTH_TIME;

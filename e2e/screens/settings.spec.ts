@@ -38,7 +38,7 @@ test('a partner’s settings and export', async ({ page }) => {
 
   await tap(page, /^Export all/);
   await shoot(page, 'export-1-start');
-  const held = new Promise((resolve) => page.route('**/export', resolve, { times: 1 }));
+  const held = new Promise((resolve) => page.route('**/export?*', resolve, { times: 1 }));
   await tap(page, 'Export all');
   const download = await held;
   await shoot(page, 'export-2-under-way');

@@ -2,6 +2,8 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
+import { setRegion } from './region';
+
 // Jest has no native views. These are the stand-ins that the libraries themselves provide for it.
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -10,6 +12,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  useLocales: jest.fn(),
+  useCalendars: jest.fn(),
+}));
+beforeAll(() => setRegion());
+afterEach(() => setRegion());
 
 // Nothing is laid out either, so a list is told how large it and its rows are.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -1,3 +1,4 @@
+import type { DateWords } from '@plumlet/core/calendar/wording';
 import { ALL_KINDS, type Kind } from '@plumlet/core/records/kinds';
 
 import { actAs, inTransaction, type Transaction } from '../database/transactions';
@@ -14,6 +15,7 @@ export function writeExport(
   { pool, files }: Dependencies,
   userId: string,
   scratchFolder: string,
+  dateWords: DateWords,
 ): Promise<ZipEntry[]> {
   const folder = new ExportFolder(scratchFolder);
   const writeJson = (name: string, value: unknown) =>
@@ -35,7 +37,7 @@ export function writeExport(
       for (const kind of ALL_KINDS) {
         await writeRecords(transaction, folder, kind);
       }
-      await writeJournal(transaction, folder, { family, media });
+      await writeJournal(transaction, folder, { family, media, dateWords });
 
       return [...folder.entries(), ...media.flatMap(({ entry }) => entry ?? [])];
     });

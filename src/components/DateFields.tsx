@@ -8,12 +8,12 @@ import {
   type Instant,
 } from '@plumlet/core/calendar/days';
 import { onClockOf } from '@plumlet/core/calendar/pickedTimes';
-import { fullDate } from '@plumlet/core/calendar/wording';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useFamily } from '../contexts/FamilyContext';
 import { useServices } from '../contexts/ServicesContext';
 import type { DatePickerProps } from '../services/device/DatePicker';
 import { space } from '../styles/tokens';
@@ -52,6 +52,7 @@ interface InstantFieldProps extends FieldProps {
 
 /** A date and a time, as the clock showed them where it happened. */
 export function InstantField({ value, onChange, isTimeUnknown, ...field }: InstantFieldProps) {
+  const { dateWords } = useFamily();
   const [day, time] = [dayOf(value), timeOf(value)];
   const movedTo = (newDay: Day, newTime: string) => onClockOf(value, instantAt(newDay, newTime));
 
@@ -67,7 +68,7 @@ export function InstantField({ value, onChange, isTimeUnknown, ...field }: Insta
         <PickerBox
           mode="time"
           title={`${field.label} time`}
-          text={isTimeUnknown ? 'Add the time' : time}
+          text={isTimeUnknown ? 'Add the time' : dateWords.time(value)}
           error={field.error}
           value={parseISO(`${day}T${time}`)}
           onPick={(picked) => onChange(movedTo(day, lightFormat(picked, 'HH:mm')), 'time')}
@@ -78,11 +79,12 @@ export function InstantField({ value, onChange, isTimeUnknown, ...field }: Insta
 }
 
 function DayBox({ label, error, value, latest = today(), onChange }: DayFieldProps) {
+  const { dateWords } = useFamily();
   return (
     <PickerBox
       mode="date"
       title={label}
-      text={value ? fullDate(value) : 'Choose a date'}
+      text={value ? dateWords.fullDate(value) : 'Choose a date'}
       error={error}
       value={parseISO(value ?? today())}
       maximumDate={parseISO(`${latest}T23:59`)}
@@ -91,12 +93,13 @@ function DayBox({ label, error, value, latest = today(), onChange }: DayFieldPro
   );
 }
 
-interface PickerBoxProps extends Omit<DatePickerProps, 'onCancel'> {
+interface PickerBoxProps extends Omit<DatePickerProps, 'is24Hour' | 'onCancel'> {
   text: string;
   error?: string;
 }
 
 function PickerBox({ text, error, onPick, ...picker }: PickerBoxProps) {
+  const { dateWords } = useFamily();
   const { DatePicker } = useServices();
   const [isOpen, setOpen] = useState(false);
   const fieldBox = useFieldBox({ error });
@@ -127,7 +130,14 @@ function PickerBox({ text, error, onPick, ...picker }: PickerBoxProps) {
           {text}
         </AppText>
       </Tappable>
-      {isOpen && <DatePicker {...picker} onPick={pick} onCancel={() => setOpen(false)} />}
+      {isOpen && (
+        <DatePicker
+          {...picker}
+          is24Hour={dateWords.style.clock === '24h'}
+          onPick={pick}
+          onCancel={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import { ENDED_PREGNANCY, MONTHS, QUARTERS, RESTING } from '../../family/chapterOutlines';
-import { chapterDates } from '../../family/chapters';
 import { segmentsOf } from '../arrangements/entrySegments';
 import { openingSegments } from '../arrangements/prose';
 import type { ArtName } from '../draw/art';
@@ -44,7 +43,7 @@ export function chapterPages(
   const needsOwnPages = openingWords.height > MAX_LINES_ON_OPENING * openingStyle.leading;
 
   const words = stack(
-    labelBlock([chapter.label, chapterDates(chapter)], theme, centred, resized(STYLES.label, 9)),
+    labelBlock([chapter.label, chapter.dates], theme, centred, resized(STYLES.label, 9)),
     8,
     textBlock(chapter.title, resized(STYLES.display, 34), { ...centred, maxHeight: 100 }),
     12,

@@ -1,3 +1,5 @@
+import type { DateStyle } from '@plumlet/core/calendar/dateStyle';
+import type { Memory } from '@plumlet/core/records/memory';
 import { hash, randomBytes } from 'node:crypto';
 
 import type { ListeningLink } from '@plumlet/core/api/book';
@@ -9,6 +11,7 @@ import type { Pool } from 'pg';
 import { asUser, OWN_SPACES, type Transaction } from '../../database/transactions';
 import { notFound } from '../../http/refusals';
 import type { Settings } from '../../settings';
+import { bookDateStyle } from './bookDateStyle';
 
 const TOKEN_BYTES = 18;
 
@@ -90,6 +93,7 @@ export interface VoiceNote {
   recordingId: string;
   title: string;
   occurredAt: string;
+  dateStyle: Partial<DateStyle>;
 }
 
 /** What a link plays now. It is read with the rights of the user who made the link. */
@@ -101,13 +105,14 @@ export async function voiceNoteAt(pool: Pool, token: string): Promise<VoiceNote 
   const [maker] = makers.rows;
   if (!maker) return null;
 
-  const { rows } = await asUser(pool, maker.id, (transaction) =>
-    transaction.query<VoiceNote>(
-      `SELECT recording_id AS "recordingId", data ->> 'title' AS title,
-         data ->> 'occurredAt' AS "occurredAt"
-       FROM ${LIVE_LINKS} WHERE token_hash = $1`,
+  return asUser(pool, maker.id, async (transaction) => {
+    const { rows } = await transaction.query<{ recordingId: string; data: Memory }>(
+      `SELECT recording_id AS "recordingId", data FROM ${LIVE_LINKS} WHERE token_hash = $1`,
       [hashOf(token)],
-    ),
-  );
-  return rows[0] ?? null;
+    );
+    if (!rows[0]) return null;
+    const { recordingId, data } = rows[0];
+    const dateStyle = await bookDateStyle(transaction, data);
+    return { recordingId, title: data.title, occurredAt: data.occurredAt, dateStyle };
+  });
 }

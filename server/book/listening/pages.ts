@@ -1,5 +1,5 @@
 import { dayOf } from '@plumlet/core/calendar/days';
-import { fullDate } from '@plumlet/core/calendar/wording';
+import { dateWordsFor } from '@plumlet/core/calendar/wording';
 import { PLUMLET_MARK } from '@plumlet/core/garden/shapes';
 import escapeHtml from 'escape-html';
 
@@ -23,10 +23,10 @@ const page = (content: string) => `<!DOCTYPE html>
 <main><div aria-hidden="true">${PLUMLET_MARK}</div>${content}</main>
 </html>`;
 
-export const listeningPage = (token: string, { title, occurredAt }: VoiceNote) =>
+export const listeningPage = (token: string, { title, occurredAt, dateStyle }: VoiceNote) =>
   page(`
     <h1 dir="auto">${escapeHtml(title.trim() || 'A voice note')}</h1>
-    <p>${fullDate(dayOf(occurredAt))}</p>
+    <p>${dateWordsFor(dateStyle).fullDate(dayOf(occurredAt))}</p>
     <audio controls preload="metadata" src="${escapeHtml(token)}/audio"></audio>`);
 
 /** The same for a link that was switched off and for one that never was. */

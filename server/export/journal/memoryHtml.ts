@@ -1,5 +1,4 @@
 import { dayOf } from '@plumlet/core/calendar/days';
-import { fullDate } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { photosOf, recordingOf, type Memory, type Photo } from '@plumlet/core/records/memory';
 import escape from 'escape-html';
@@ -29,10 +28,15 @@ export function memoryHtml(memory: JournalMemory, journal: ExportedJournal): str
   ].join('');
 }
 
-function byline(memory: JournalMemory, { dates, parents }: ExportedJournal): string {
+function byline(memory: JournalMemory, { dates, parents, dateWords }: ExportedJournal): string {
   const day = dayOf(memory.occurredAt);
   const author = parents.find(({ id }) => id === memory.authorId);
-  return [fullDate(day), ageLabel(dates, day), author?.displayName, memory.private && 'Private']
+  return [
+    dateWords.fullDate(day),
+    ageLabel(dates, day),
+    author?.displayName,
+    memory.private && 'Private',
+  ]
     .filter(Boolean)
     .join(' · ');
 }

@@ -1,5 +1,5 @@
 import { today } from '@plumlet/core/calendar/days';
-import { countOf, fullDate } from '@plumlet/core/calendar/wording';
+import { countOf } from '@plumlet/core/calendar/wording';
 import { chapterDates } from '@plumlet/core/family/chapters';
 import { namesOf } from '@plumlet/core/family/children';
 import type { JournalChapter } from '@plumlet/core/family/journals';
@@ -10,9 +10,8 @@ import { gardenMarkup, SCENE } from '@plumlet/core/garden/scene';
 import { svgDocument } from '@plumlet/core/garden/shapes';
 import escape from 'escape-html';
 
-import type { ExportedFile } from '../listMedia';
 import { pathInZip, words } from './memoryHtml';
-import type { ExportedJournal } from './readJournals';
+import type { ExportedJournal, JournalSources } from './readJournals';
 import { STYLES } from './styles';
 
 export interface WrittenChapter {
@@ -54,7 +53,11 @@ export function chapterStart(chapter: JournalChapter, journal: ExportedJournal):
     pageStart(chapter.title),
     `<nav class="bar"><a href="../index.html">‹ ${escape(journalTitle(journal))}</a></nav>`,
     '<main><header>',
-    words('p', 'eyebrow', [chapter.label, chapterDates(chapter)].filter(Boolean).join(' · ')),
+    words(
+      'p',
+      'eyebrow',
+      [chapter.label, chapterDates(chapter, journal.dateWords)].filter(Boolean).join(' · '),
+    ),
     words('h1', 'title', chapter.title),
     words('p', 'prose opening', chapter.opening),
     '</header>\n',
@@ -88,13 +91,13 @@ function shelfHtml({ journal, pages }: Shelf): string {
   ].join('\n');
 }
 
-export function contentsPage(shelves: Shelf[], media: ExportedFile[]): string {
+export function contentsPage(shelves: Shelf[], sources: JournalSources): string {
   return [
     pageStart(journalTitle(...shelves.map(({ journal }) => journal))),
     ...shelves.map(shelfHtml),
     '<main>',
-    absentFiles(media),
-    `<p class="note">Exported from Plumlet on ${fullDate(today())}. The photos and recordings are in
+    absentFiles(sources),
+    `<p class="note">Exported from Plumlet on ${sources.dateWords.fullDate(today())}. The photos and recordings are in
      the media folder. The data folder has every entry, logs included, as JSON.</p>`,
     PAGE_END,
   ].join('\n');
@@ -118,11 +121,11 @@ function chapterCard(
   ].join('');
 }
 
-function absentFiles(media: ExportedFile[]): string {
+function absentFiles({ media, dateWords }: JournalSources): string {
   const absent = media.filter(({ entry }) => !entry);
   if (absent.length === 0) return '';
   const lines = absent.map(({ id, day, title }) =>
-    words('li', 'note', [day && fullDate(day), title, id].filter(Boolean).join(' · ')),
+    words('li', 'note', [day && dateWords.fullDate(day), title, id].filter(Boolean).join(' · ')),
   );
   return `<details class="absent">
     <summary>${countOf(absent.length, 'file')} hadn’t reached the server</summary>

@@ -1,4 +1,5 @@
 import type { Family } from '@plumlet/core/api/sync';
+import type { DateWords } from '@plumlet/core/calendar/wording';
 import { JOURNAL_KINDS, journalsOf, type Journal } from '@plumlet/core/family/journals';
 
 import type { Transaction } from '../../database/transactions';
@@ -8,19 +9,21 @@ import { fewRecords } from '../records';
 export interface JournalSources {
   family: Family | null;
   media: ExportedFile[];
+  dateWords: DateWords;
 }
 
 /** What every page of the HTML journal draws on. */
 export interface ExportedJournal extends Journal {
   parents: Family['members'];
   files: Map<string, ExportedFile>;
+  dateWords: DateWords;
 }
 
 const WITHOUT_A_FAMILY = { label: 'Your memories', title: 'Kept close' };
 
 export async function readExportedJournals(
   transaction: Transaction,
-  { family, media }: JournalSources,
+  { family, media, dateWords }: JournalSources,
 ): Promise<ExportedJournal[]> {
   const files = new Map(media.map((file) => [file.id, file]));
   return journalsOf(await fewRecords(transaction, JOURNAL_KINDS)).map(
@@ -31,6 +34,7 @@ export async function readExportedJournals(
         ? chapters
         : chapters.map((chapter) => ({ ...chapter, ...WITHOUT_A_FAMILY })),
       files,
+      dateWords,
     }),
   );
 }

@@ -1,13 +1,8 @@
 import { slugOf } from '@plumlet/core/export/names';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
-import {
-  journalOf,
-  journalsOfMemory,
-  type Journal,
-  type JournalChapter,
-} from '@plumlet/core/family/journals';
+import { journalOf, journalsOfMemory, type JournalChapter } from '@plumlet/core/family/journals';
 import { twinLabel } from '@plumlet/core/family/labels';
-import { birthStoryAsMemory, birthTimeOf, type BirthStory } from '@plumlet/core/records/family';
+import { birthStoryAsMemory, hasBirthTime, type BirthStory } from '@plumlet/core/records/family';
 import { photosOf } from '@plumlet/core/records/memory';
 import type { Measure } from '@plumlet/core/units/measures';
 import { measurementText } from '@plumlet/core/units/wording';
@@ -59,7 +54,7 @@ export async function writeJournal(
       await folder.append(path, chapterEnd(pages[index - 1], pages[index + 1]));
     }
   }
-  await folder.append('index.html', contentsPage(shelves, sources.media));
+  await folder.append('index.html', contentsPage(shelves, sources));
 }
 
 /** A memory about several children comes once for each of their journals. */
@@ -81,15 +76,14 @@ const inBothUnits = (measure: Measure, value: number | null | undefined) =>
   value &&
   `${measurementText(measure, value, 'metric')} (${measurementText(measure, value, 'imperial')})`;
 
-function birthStoryWithFacts(story: BirthStory, journal: Journal): JournalMemory {
-  const time = birthTimeOf(story);
+function birthStoryWithFacts(story: BirthStory, journal: ExportedJournal): JournalMemory {
   return {
     ...birthStoryAsMemory(story, journal.id),
     special: true,
     authorId: null,
     facts: [
       twinLabel(journal, story.childId),
-      time && `Born at ${time}`,
+      hasBirthTime(story) && `Born at ${journal.dateWords.time(story.bornAt)}`,
       inBothUnits('babyWeightG', story.weightG),
       inBothUnits('lengthCm', story.lengthCm),
       story.placeType && `Place: ${story.placeType}`,

@@ -1,5 +1,4 @@
 import { dayOf } from '@plumlet/core/calendar/days';
-import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
@@ -23,6 +22,7 @@ interface Props {
 export function EntryRow({ entry, showsDay = true }: Props) {
   const navigation = useNavigation();
   const family = useFamily();
+  const { dateWords } = family;
   const journal = useJournal();
   const { title, special, note, open, ...picture } = summarize(entry, family.units);
   const happenedAt = entry.happenedAt ?? family.today;
@@ -31,8 +31,10 @@ export function EntryRow({ entry, showsDay = true }: Props) {
 
   const facts = factLine(
     twinOf(entry, journal),
-    showsDay && friendlyDate(day, family.today),
-    showsDay && entry.kind === 'memory' ? ageLabel(journal.dates, day) : timeOfEntry(entry),
+    showsDay && dateWords.friendlyDate(day, family.today),
+    showsDay && entry.kind === 'memory'
+      ? ageLabel(journal.dates, day)
+      : timeOfEntry(entry, dateWords),
     (isPrivate || entry.authorId !== family.user.id) && bylineOf(entry, family),
     note?.trim(),
   );

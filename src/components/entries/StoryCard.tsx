@@ -1,5 +1,4 @@
 import { dayOf } from '@plumlet/core/calendar/days';
-import { dayAndMonth } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { photosOf, recordingOf, type Memory } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
@@ -34,6 +33,7 @@ export function StoryCard({ story, showsDay = true }: Props) {
   const backgrounds = useStyles(storyBackgrounds);
   const navigation = useNavigation();
   const family = useFamily();
+  const { dateWords } = family;
   const journal = useJournal();
   const memory = memoryOf(story);
   const recording = recordingOf(memory);
@@ -41,8 +41,8 @@ export function StoryCard({ story, showsDay = true }: Props) {
   const title = memory.title.trim();
   const excerpt = excerptOf(memory);
   const when = showsDay
-    ? factLine(title && dayAndMonth(day), ageLabel(journal.dates, day))
-    : timeOfEntry(story);
+    ? factLine(title && dateWords.dayAndMonth(day), ageLabel(journal.dates, day))
+    : timeOfEntry(story, dateWords);
 
   return (
     <Card padding="none" style={backgrounds[memory.type]}>
@@ -52,7 +52,8 @@ export function StoryCard({ story, showsDay = true }: Props) {
           <View style={styles.head}>
             <View style={styles.titles}>
               <AppText variant="button" numberOfLines={3}>
-                {title || (showsDay ? dayAndMonth(day) : MEMORY_APPEARANCE[memory.type].title)}
+                {title ||
+                  (showsDay ? dateWords.dayAndMonth(day) : MEMORY_APPEARANCE[memory.type].title)}
               </AppText>
               <AppText variant="caption">
                 {factLine(twinOf(story, journal), when, bylineOf(story, family))}

@@ -1,7 +1,8 @@
 import { timeOf } from '@plumlet/core/calendar/days';
+import type { DateWords } from '@plumlet/core/calendar/wording';
 import type { Journal } from '@plumlet/core/family/journals';
 import { twinLabel } from '@plumlet/core/family/labels';
-import { birthTimeOf } from '@plumlet/core/records/family';
+import { hasBirthTime } from '@plumlet/core/records/family';
 
 import type { FamilyProfile } from '../../services/journal/familyProfile';
 import { KINDS_OF_ONE_TWIN } from '../../services/journal/timeline';
@@ -28,5 +29,8 @@ export const rejectionText = (reason: string) => `Only on this phone: ${reason}`
 export const twinOf = ({ kind, childId }: StoredRecord, journal: Journal) =>
   KINDS_OF_ONE_TWIN.includes(kind) && twinLabel(journal, childId);
 
-export const timeOfEntry = (entry: StoredRecord) =>
-  entry.kind === 'birthStory' ? birthTimeOf(entry.data) : timeOf(entry.happenedAt ?? '');
+/** Null for an entry that has only a day. */
+export function timeOfEntry(entry: StoredRecord, dateWords: DateWords): string | null {
+  if (entry.kind === 'birthStory' && !hasBirthTime(entry.data)) return null;
+  return entry.happenedAt && timeOf(entry.happenedAt) ? dateWords.time(entry.happenedAt) : null;
+}

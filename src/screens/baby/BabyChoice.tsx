@@ -1,6 +1,7 @@
-import type { Baby } from '@plumlet/core/care/babies';
+import { fullBabyLabel, type Baby } from '@plumlet/core/care/babies';
 
 import { Segments } from '../../components/Segments';
+import { useFamily } from '../../contexts/FamilyContext';
 
 interface Props {
   babies: Baby[];
@@ -10,7 +11,8 @@ interface Props {
 
 /** Whose log or entry this is. With one baby there is nothing to choose, and it draws nothing. */
 export function BabyChoice({ babies, value, onChange }: Props) {
+  const { dateWords } = useFamily();
   if (babies.length < 2) return null;
-  const options = babies.map(({ id, label }) => ({ value: id, label }));
+  const options = babies.map((baby) => ({ value: baby.id, label: fullBabyLabel(baby, dateWords) }));
   return <Segments label="Child" options={options} value={value} onChange={onChange} />;
 }

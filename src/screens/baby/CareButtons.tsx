@@ -106,7 +106,7 @@ interface CareGroupProps {
 }
 
 function CareGroup({ entry, emptyText, heading, buttons, children }: CareGroupProps) {
-  const { units, today } = useFamily();
+  const { units, today, dateWords } = useFamily();
   const buttonWidth = useCareButtonWidth();
   const share = buttons
     ? {
@@ -124,7 +124,7 @@ function CareGroup({ entry, emptyText, heading, buttons, children }: CareGroupPr
           </AppText>
         )}
         <AppText variant="caption" color="ink" style={styles.status}>
-          {entry ? statusText(entry, units, today) : emptyText}
+          {entry ? statusText(entry, units, today, dateWords) : emptyText}
         </AppText>
       </View>
       <View style={styles.buttons}>{children}</View>

@@ -39,7 +39,7 @@ export function ForgottenTimers() {
 
 function EndSheet({ entry }: { entry: StoredRecord<'careEntry'> }) {
   const account = useAccount();
-  const { units, today } = useFamily();
+  const { units, today, dateWords } = useFamily();
   const showSnackbar = useSnackbar();
   const name = useBabyName()(entry.childId);
   const { kind, start } = entry.data;
@@ -66,7 +66,12 @@ function EndSheet({ entry }: { entry: StoredRecord<'careEntry'> }) {
   if (!isOpen) return null;
   return (
     <Sheet title="When did it end?" onClose={leaveUnknown}>
-      <Row icon={icon} tint={tint} title={title} detail={factLine(name, startText(start, today))} />
+      <Row
+        icon={icon}
+        tint={tint}
+        title={title}
+        detail={factLine(name, startText(start, today, dateWords))}
+      />
       <InstantField
         label="End"
         hint={lengthHint(form.values) ?? 'Its timer kept running. A rough time is fine.'}

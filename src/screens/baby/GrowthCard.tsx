@@ -1,4 +1,3 @@
-import { dateRange } from '@plumlet/core/calendar/wording';
 import { GROWTH_MEASURES, growthLine, type GrowthMeasure } from '@plumlet/core/care/growth';
 import type { GrowthEntry } from '@plumlet/core/records/logs';
 import { measurementText } from '@plumlet/core/units/wording';
@@ -17,7 +16,7 @@ import { GrowthLine } from './GrowthLine';
 const OPTIONS = GROWTH_MEASURES.map((value) => ({ value, label: value.label }));
 
 export function GrowthCard({ entries, isInCare }: { entries: GrowthEntry[]; isInCare: boolean }) {
-  const { units } = useFamily();
+  const { units, dateWords } = useFamily();
   const [chosen, setChosen] = useState<GrowthMeasure>(
     () =>
       GROWTH_MEASURES.find(({ field }) => entries.some((entry) => entry[field])) ??
@@ -35,7 +34,7 @@ export function GrowthCard({ entries, isInCare }: { entries: GrowthEntry[]; isIn
           <>
             <ScreenHeading eyebrow="Last measured" title={textOf(last.value)} />
             <GrowthLine points={points} textOf={textOf} />
-            <AppText variant="caption">{dateRange(first.date, last.date)}</AppText>
+            <AppText variant="caption">{dateWords.dateRange(first.date, last.date)}</AppText>
           </>
         ) : (
           <EmptyState

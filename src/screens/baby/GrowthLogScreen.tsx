@@ -1,4 +1,3 @@
-import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { ageOn, isInCare, type Baby } from '@plumlet/core/care/babies';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
@@ -57,12 +56,12 @@ function GrowthLog({ baby, choice }: BabyLogProps) {
 
 function GrowthRow({ entry, baby }: { entry: StoredRecord<'growthEntry'>; baby: Baby }) {
   const navigation = useNavigation();
-  const { units, today } = useFamily();
+  const { units, today, dateWords } = useFamily();
   const { icon, tint, title, open } = summarizeGrowth(entry, units);
   const { date } = entry.data;
   const detail = entry.rejection
     ? rejectionText(entry.rejection)
-    : factLine(friendlyDate(date, today), ageOn(baby, date));
+    : factLine(dateWords.friendlyDate(date, today), ageOn(baby, date));
   return (
     <Row
       icon={icon}

@@ -1,3 +1,4 @@
+import { fullBabyLabel } from '@plumlet/core/care/babies';
 import { actionTitle } from '@plumlet/core/care/wording';
 import { startText } from '@plumlet/core/pregnancy/wording';
 
@@ -20,7 +21,7 @@ interface Props {
 
 /** Asks which child a spoken entry was for. Closing it leaves the question for next time. */
 export function WhoseEntrySheet({ question, laterCount, onAnswer, onClose }: Props) {
-  const { units, today } = useFamily();
+  const { units, today, dateWords } = useFamily();
   const { spoken, choices } = question;
   const answer = useAction(onAnswer);
   return (
@@ -29,13 +30,18 @@ export function WhoseEntrySheet({ question, laterCount, onAnswer, onClose }: Pro
         icon="mic-outline"
         title={actionTitle(spoken, units)}
         detail={factLine(
-          startText(spoken.spokenAt, today),
+          startText(spoken.spokenAt, today, dateWords),
           laterCount > 0 && `${laterCount} more after this`,
         )}
       />
       <ProblemNotice problem={answer.problem} />
-      {choices.map(({ id, label }) => (
-        <Button key={id} tone="soft" label={label} onPress={() => answer.run(id)} />
+      {choices.map((baby) => (
+        <Button
+          key={baby.id}
+          tone="soft"
+          label={fullBabyLabel(baby, dateWords)}
+          onPress={() => answer.run(baby.id)}
+        />
       ))}
       <Button tone="quiet" label="Don’t log it" onPress={() => answer.run(null)} />
     </Sheet>

@@ -1,5 +1,4 @@
 import { dayOf } from '@plumlet/core/calendar/days';
-import { fullDate } from '@plumlet/core/calendar/wording';
 import { photosOf } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 
@@ -52,16 +51,16 @@ interface Props {
 
 function Story({ record, name, onEdit }: Props) {
   const navigation = useNavigation();
-  const { units } = useFamily();
+  const { units, dateWords } = useFamily();
   const { id, data: story } = record;
 
   return (
     <>
       <ScreenHeading
-        eyebrow={fullDate(dayOf(story.bornAt))}
+        eyebrow={dateWords.fullDate(dayOf(story.bornAt))}
         title={`Welcome, ${name || 'little one'}`}
       >
-        {birthFacts(story, units)}
+        {birthFacts(story, units, dateWords)}
       </ScreenHeading>
       <KeptCopyNotice recordId={id} />
       <RetryBadge mediaIds={story.mediaIds} />

@@ -1,6 +1,6 @@
 import { type Day } from '@plumlet/core/calendar/days';
 import { notBeforeDay, pastInstant } from '@plumlet/core/family/dateRules';
-import { birthTimeOf, type BirthStory } from '@plumlet/core/records/family';
+import { hasBirthTime, type BirthStory } from '@plumlet/core/records/family';
 import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
 import { photosOf } from '@plumlet/core/records/memory';
 import type { UnitSystem } from '@plumlet/core/records/personal';
@@ -43,7 +43,7 @@ export const blankBirthStory = (childId: string): BirthStory => ({
 export const birthStoryValues = (story: NamedBirthStory, units: UnitSystem) => ({
   name: story.name,
   bornAt: story.bornAt,
-  isTimeUnknown: !birthTimeOf(story),
+  isTimeUnknown: !hasBirthTime(story),
   placeType: story.placeType,
   weightG: measurementInput('babyWeightG', story.weightG, units),
   lengthCm: measurementInput('lengthCm', story.lengthCm, units),

@@ -9,15 +9,17 @@ import { BookFrame, type BookTab } from './BookFrame';
 import { BookMenu } from './BookMenu';
 import { ChapterChoices } from './choices/ChapterChoices';
 import { CoverChoices, FrontCover } from './choices/CoverChoices';
+import { DateChoices } from './choices/DateChoices';
 import { Preview } from './preview/Preview';
 import { Progress } from './Progress';
-import { useBookInput, useLaidOutBook } from './useBook';
+import { useBookInput, useLaidOutBook, useStartingDateStyle } from './useBook';
 
 export function BookScreen() {
   const [tab, setTab] = useState<BookTab>('preview');
   const [bookmark, setBookmark] = useState<Bookmark>({ volume: 1, page: 'cover' });
   const query = useBookInput();
   const input = query.data;
+  useStartingDateStyle(input);
   // Ticking chapters and memories shows no page, so it never waits for a layout.
   const showsPages = useIsFocused() && tab !== 'chapters';
   const { laidOut, progress } = useLaidOutBook(showsPages ? input : undefined);
@@ -42,6 +44,7 @@ export function BookScreen() {
     return (
       <BookFrame {...frame} hero={<FrontCover volume={place.volume} />}>
         <CoverChoices volume={place.volume} draft={input.draft} />
+        <DateChoices draft={input.draft} />
       </BookFrame>
     );
   }

@@ -1,9 +1,10 @@
 import { BOOK_KINDS } from '@plumlet/core/book/bookInput';
 import type { Book, BookInput } from '@plumlet/core/book/types';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
 import { useQuickAction } from '../../hooks/useQuickAction';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
@@ -24,6 +25,17 @@ export function useEditDraft() {
   const account = useAccount();
   const { id } = useJournal();
   return useQuickAction((edit: DraftEdit) => editDraft(account, id, edit));
+}
+
+/** A book takes its dates from the phone on which it is first opened, and then keeps them. */
+export function useStartingDateStyle(input: BookInput | undefined) {
+  const { dateWords } = useFamily();
+  const edit = useEditDraft();
+  const start = useEffectEvent(() => edit((latest) => ({ ...dateWords.style, ...latest })));
+  const isMissing = input !== undefined && !input.draft.dateOrder;
+  useEffect(() => {
+    if (isMissing) start();
+  }, [isMissing]);
 }
 
 export interface LaidOut {

@@ -1,5 +1,5 @@
 import { dayOf } from '@plumlet/core/calendar/days';
-import { countOf, fullDate } from '@plumlet/core/calendar/wording';
+import { countOf } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import type { PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
 import type { PlannedMemory } from '@plumlet/core/photos/planCatchUp';
@@ -11,6 +11,7 @@ import { DayField } from '../../components/DateFields';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
+import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
@@ -18,6 +19,7 @@ import { radius, space } from '../../styles/tokens';
 import type { Review } from './useReview';
 
 export function PlannedMemoryCard({ memory, review }: { memory: PlannedMemory; review: Review }) {
+  const { dateWords } = useFamily();
   const styles = useStyles(themedStyles);
   const { dates } = useJournal();
   const day = dayOf(memory.occurredAt);
@@ -26,14 +28,14 @@ export function PlannedMemoryCard({ memory, review }: { memory: PlannedMemory; r
   return (
     <Tappable
       role="checkbox"
-      aria-label={`${fullDate(day)}, ${count}`}
+      aria-label={`${dateWords.fullDate(day)}, ${count}`}
       aria-checked={isChosen}
       onPress={() => review.toggle(memory)}
       style={styles.item}
     >
       <Card padding="rows">
         <Row
-          title={fullDate(day)}
+          title={dateWords.fullDate(day)}
           detail={isChosen ? [ageLabel(dates, day), count].filter(Boolean).join(' · ') : 'Left out'}
           trailing={
             <Icon

@@ -1,4 +1,3 @@
-import { fullDate } from '@plumlet/core/calendar/wording';
 import type { FamilyChild } from '@plumlet/core/family/children';
 import { childIdsOf, journalOf } from '@plumlet/core/family/journals';
 import { childLabel } from '@plumlet/core/family/labels';
@@ -23,7 +22,7 @@ interface Props {
 /** For a child who was added by mistake, or by both parents. A family's only child can't be removed. */
 export function RemoveChildButton({ child, onRemoved }: Props) {
   const account = useAccount();
-  const { journals } = useFamily();
+  const { journals, dateWords } = useFamily();
   const journal = journalOf(journals, child.id);
   const [isAsking, setAsking] = useState(false);
   const [chosenId, setChosenId] = useState<string | null>(null);
@@ -69,7 +68,9 @@ export function RemoveChildButton({ child, onRemoved }: Props) {
                 <RadioRow
                   key={other.id}
                   title={childLabel(other, journalOf(journals, other.id))}
-                  detail={other.birthDate ? `Born ${fullDate(other.birthDate)}` : undefined}
+                  detail={
+                    other.birthDate ? `Born ${dateWords.fullDate(other.birthDate)}` : undefined
+                  }
                   isChosen={other.id === chosenId}
                   onPress={() => setChosenId(other.id)}
                 />

@@ -1,5 +1,5 @@
 import { now, plusDays, plusMonths, today } from '@plumlet/core/calendar/days';
-import { fullDate } from '@plumlet/core/calendar/wording';
+import { dateWordsFor } from '@plumlet/core/calendar/wording';
 import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 import { aCareEntry, aMemory } from '@plumlet/core/test/builders';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -85,7 +85,7 @@ describe('a sibling’s due date under Name and dates', () => {
     await tap('Add a child');
 
     await screen.findByText('Room for one more');
-    expect(screen.getByText(fullDate(inDays(200)))).toBeOnTheScreen();
+    expect(screen.getByText(dateWordsFor({}).fullDate(inDays(200)))).toBeOnTheScreen();
   });
 });
 

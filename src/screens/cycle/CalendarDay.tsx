@@ -1,5 +1,4 @@
 import type { Day } from '@plumlet/core/calendar/days';
-import { dayAndMonth } from '@plumlet/core/calendar/wording';
 import { hasNotes } from '@plumlet/core/cycle/blankDay';
 import type { FertileWindow } from '@plumlet/core/cycle/fertileWindow';
 import type { CycleDay } from '@plumlet/core/records/personal';
@@ -7,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Tappable } from '../../components/Tappable';
+import { useFamily } from '../../contexts/FamilyContext';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { radius, space, TOUCH_SIZE } from '../../styles/tokens';
@@ -25,12 +25,13 @@ interface Props {
 }
 
 export function CalendarDay({ date, today, logged, fertile, onPress }: Props) {
+  const { dateWords } = useFamily();
   const styles = useStyles(themedStyles);
   const hasFlow = logged !== undefined && logged.flow !== 'none';
   const isAccented = hasFlow && logged.flow !== 'light';
   const isNoted = logged !== undefined && hasNotes(logged);
   const facts = [
-    dayAndMonth(date),
+    dateWords.dayAndMonth(date),
     date === today && 'today',
     hasFlow && `${logged.flow} flow`,
     fertile && 'may be fertile',

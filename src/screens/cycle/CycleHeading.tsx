@@ -1,4 +1,3 @@
-import { dayAndMonth } from '@plumlet/core/calendar/wording';
 import { dayOfCycle } from '@plumlet/core/cycle/cycles';
 
 import { ScreenHeading } from '../../components/ScreenHeading';
@@ -9,7 +8,7 @@ import type { EstimatedCycle } from '../../services/cycle/cycleMonth';
 const EYEBROW = 'Only you see this';
 
 export function CycleHeading({ cycle }: { cycle: EstimatedCycle | undefined }) {
-  const { today } = useFamily();
+  const { today, dateWords } = useFamily();
   const { stage } = useJournal();
   if (!cycle) {
     return (
@@ -27,7 +26,7 @@ export function CycleHeading({ cycle }: { cycle: EstimatedCycle | undefined }) {
     length: `a cycle of ${cycle.length} days`,
   }[cycle.fertile.basis];
   const { from, to } = cycle.fertile;
-  const dates = `${dayAndMonth(from)} to ${dayAndMonth(to)}`;
+  const dates = `${dateWords.dayAndMonth(from)} to ${dateWords.dayAndMonth(to)}`;
   const cycleDays = `days ${dayOfCycle(cycle, from)}–${dayOfCycle(cycle, to)}`;
   const mayBe = to < today ? 'may have been' : 'may be';
   return (

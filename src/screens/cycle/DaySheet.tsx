@@ -1,5 +1,4 @@
 import type { Day } from '@plumlet/core/calendar/days';
-import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { blankDay } from '@plumlet/core/cycle/blankDay';
 import { cycleDayId } from '@plumlet/core/records/ids';
 import { cycleDaySchema } from '@plumlet/core/records/personal';
@@ -36,7 +35,7 @@ export function DaySheet({ date, onClose }: Props) {
 }
 
 function DayForm({ date, logged, onClose }: Props & { logged: StoredRecord<'cycleDay'> | null }) {
-  const { today, units } = useFamily();
+  const { today, units, dateWords } = useFamily();
   const blank = { id: cycleDayId(date), data: blankDay(date, 'manual') };
   const form = useEntryEditor({
     kind: 'cycleDay',
@@ -57,7 +56,7 @@ function DayForm({ date, logged, onClose }: Props & { logged: StoredRecord<'cycl
 
   return (
     <FormSheet
-      title={friendlyDate(date, today)}
+      title={dateWords.friendlyDate(date, today)}
       form={form}
       isLong
       onDelete={form.remove}

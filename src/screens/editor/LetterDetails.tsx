@@ -1,5 +1,5 @@
 import { dayOf } from '@plumlet/core/calendar/days';
-import { countOf, friendlyDate } from '@plumlet/core/calendar/wording';
+import { countOf } from '@plumlet/core/calendar/wording';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +17,7 @@ import type { MemoryForm } from './useMemoryForm';
 /** One row under a letter, which opens its date, chapter and flags. */
 export function LetterDetails({ form }: { form: MemoryForm }) {
   const styles = useStyles(themedStyles);
-  const { today } = useFamily();
+  const { today, dateWords } = useFamily();
   const [isOpen, setOpen] = useState(false);
   const isDraftKept = useObservable(form.draft.state) === 'kept';
   const { values, chapter } = form;
@@ -35,7 +35,7 @@ export function LetterDetails({ form }: { form: MemoryForm }) {
       <Row
         icon={values.private ? 'lock-closed-outline' : 'calendar-outline'}
         tint="yellow"
-        title={`${friendlyDate(dayOf(values.occurredAt), today)} · ${chapter.label}`}
+        title={`${dateWords.friendlyDate(dayOf(values.occurredAt), today)} · ${chapter.label}`}
         detail={notes.filter(Boolean).join(' · ')}
         lines={1}
         onPress={() => setOpen(true)}

@@ -1,5 +1,4 @@
-import { dayOf, timeOf } from '@plumlet/core/calendar/days';
-import { friendlyDate } from '@plumlet/core/calendar/wording';
+import { dayOf } from '@plumlet/core/calendar/days';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { chosenChapter } from '@plumlet/core/family/chapters';
 import { withDate, type DateSource } from '@plumlet/core/writing/memoryValues';
@@ -23,7 +22,7 @@ const DATE_SOURCES: Partial<Record<DateSource, string>> = {
 
 /** What every type of memory has: a date, a chapter and the two flags. */
 export function MemoryDetails({ form }: { form: MemoryForm }) {
-  const { family, today } = useFamily();
+  const { family, today, dateWords } = useFamily();
   const { chapters, dates } = form.journal;
   const [isDateOpen, setDateOpen] = useState(false);
   const [isChoosingChapter, setChoosingChapter] = useState(false);
@@ -36,7 +35,7 @@ export function MemoryDetails({ form }: { form: MemoryForm }) {
       <AboutChips form={form} />
       <Row
         icon="calendar-outline"
-        title={`${friendlyDate(day, today)}, ${timeOf(occurredAt)}`}
+        title={`${dateWords.friendlyDate(day, today)}, ${dateWords.time(occurredAt)}`}
         detail={[DATE_SOURCES[dateSource], ageLabel(dates, day)].filter(Boolean).join(' · ')}
         onPress={() => setDateOpen(!isDateOpen)}
       />

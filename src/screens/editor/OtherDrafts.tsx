@@ -1,5 +1,5 @@
 import { dayOf } from '@plumlet/core/calendar/days';
-import { countOf, friendlyDate } from '@plumlet/core/calendar/wording';
+import { countOf } from '@plumlet/core/calendar/wording';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,7 @@ interface Props {
 
 /** Lists every draft but the open one. */
 export function OtherDrafts({ drafts, onOpen }: Props) {
-  const { today } = useFamily();
+  const { today, dateWords } = useFamily();
   const [isOpen, setOpen] = useState(false);
   if (drafts.length === 0) return null;
 
@@ -52,7 +52,7 @@ export function OtherDrafts({ drafts, onOpen }: Props) {
                 }
                 title={headlineOf(values)}
                 detail={factLine(
-                  friendlyDate(dayOf(values.occurredAt), today),
+                  dateWords.friendlyDate(dayOf(values.occurredAt), today),
                   isOfSavedMemory && 'Changes to a saved memory',
                 )}
                 lines={2}

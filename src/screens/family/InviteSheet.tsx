@@ -1,5 +1,5 @@
 import { spacedCode, type Invite } from '@plumlet/core/api/family';
-import { format } from 'date-fns/format';
+import { dayOf, toInstant } from '@plumlet/core/calendar/days';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,16 +9,19 @@ import { Card } from '../../components/Card';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Sheet } from '../../components/Sheet';
 import { useAccount } from '../../contexts/AccountContext';
+import { useFamily } from '../../contexts/FamilyContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { cancelInvite } from '../../services/family/invites';
 
 export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }) {
+  const { dateWords } = useFamily();
   const account = useAccount();
   const { textSharing } = useServices();
   const [isCopied, setCopied] = useState(false);
   const code = spacedCode(invite.code);
-  const until = format(invite.expiresAt, "d MMMM 'at' HH:mm");
+  const expiry = toInstant(new Date(invite.expiresAt));
+  const until = `${dateWords.dayAndMonth(dayOf(expiry))} at ${dateWords.time(expiry)}`;
 
   const share = useAction(() =>
     textSharing.share(

@@ -30,10 +30,10 @@ interface Props extends ShelvedChapter {
 export const ChapterCard = memo(function ChapterCard(props: Props) {
   const styles = useStyles(themedStyles);
   const { chapter, count, photoId, isWide, onOpen } = props;
-  const { today } = useFamily();
+  const { today, dateWords } = useFamily();
   const isFullWidth = useWindowDimensions().fontScale > TWO_ACROSS_UP_TO || isWide;
   const isNow = chapter.from <= today && today <= chapter.to;
-  const dates = briefChapterDates(chapter);
+  const dates = briefChapterDates(chapter, dateWords);
 
   return (
     <Tappable

@@ -100,9 +100,13 @@ const renderCard = ({ item }: { item: Story }) => (
 );
 
 function ChapterHeader({ chapter }: { chapter: JournalChapter }) {
+  const { dateWords } = useFamily();
   return (
     <View style={styles.head}>
-      <ScreenHeading eyebrow={chapterDates(chapter) || 'The beginning'} title={chapter.title} />
+      <ScreenHeading
+        eyebrow={chapterDates(chapter, dateWords) || 'The beginning'}
+        title={chapter.title}
+      />
       {chapter.opening ? (
         <AppText variant="lead" style={styles.opening}>
           {chapter.opening}

@@ -1,4 +1,3 @@
-import { fullDate } from '@plumlet/core/calendar/wording';
 import { chapterIdIn } from '@plumlet/core/records/ids';
 import { ALL_KINDS, type Kind } from '@plumlet/core/records/kinds';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -6,6 +5,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { rejectionText } from '../../components/entries/byline';
 import { KeptCopyNotice } from '../../components/KeptCopyNotice';
 import { Notice } from '../../components/Notice';
+import { useFamily } from '../../contexts/FamilyContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { readOriginal } from '../../services/journal/keptCopies';
 import { keptUntil } from '../../services/journal/recentlyDeleted';
@@ -13,12 +13,13 @@ import type { StoredRecord } from '../../services/store/storedRecord';
 
 /** Explains a memory that was deleted, refused by the server, or kept from a crossed edit. */
 export function MemoryNotices({ record }: { record: StoredRecord<'memory'> }) {
+  const { dateWords } = useFamily();
   const { deletedAt, keptFromId } = record.data;
   return (
     <>
       {deletedAt ? (
         <Notice tint="yellow" icon="trash-outline">
-          {`You deleted this. It’s kept for you until ${fullDate(keptUntil(deletedAt))}.`}
+          {`You deleted this. It’s kept for you until ${dateWords.fullDate(keptUntil(deletedAt))}.`}
         </Notice>
       ) : null}
       {record.rejection ? (

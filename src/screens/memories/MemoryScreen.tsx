@@ -1,5 +1,4 @@
-import { dayOf, timeOf } from '@plumlet/core/calendar/days';
-import { fullDate } from '@plumlet/core/calendar/wording';
+import { dayOf } from '@plumlet/core/calendar/days';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
 import { agesIn } from '@plumlet/core/family/labels';
 import { photosOf, recordingOf } from '@plumlet/core/records/memory';
@@ -56,6 +55,7 @@ function MemoryView({
   navigation,
 }: { record: StoredRecord<'memory'> } & Pick<Props, 'navigation'>) {
   const family = useFamily();
+  const { dateWords } = family;
   const { chapters } = useJournal();
   const { id, data: memory } = record;
   const day = dayOf(memory.occurredAt);
@@ -77,7 +77,7 @@ function MemoryView({
 
   return (
     <Screen
-      bar={<TopBar title={fullDate(day)} right={editButton} />}
+      bar={<TopBar title={dateWords.fullDate(day)} right={editButton} />}
       scrolls={false}
       footer={
         memory.deletedAt ? <DeletedActions id={id} onDeleted={() => navigation.goBack()} /> : null
@@ -94,7 +94,7 @@ function MemoryView({
                 title={memory.title.trim() || MEMORY_APPEARANCE[memory.type].title}
               />
               <AppText variant="caption">
-                {factLine(timeOf(memory.occurredAt), bylineOf(record, family))}
+                {factLine(dateWords.time(memory.occurredAt), bylineOf(record, family))}
               </AppText>
             </View>
             <EntryMarks isSpecial={memory.special} isPrivate={memory.private} />

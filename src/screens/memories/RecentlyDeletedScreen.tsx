@@ -1,4 +1,3 @@
-import { dayAndMonth } from '@plumlet/core/calendar/wording';
 import { DAYS_KEPT_AFTER_DELETION } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { Loaded } from '../../components/Loaded';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
+import { useFamily } from '../../contexts/FamilyContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { keptUntil, readRecentlyDeleted } from '../../services/journal/recentlyDeleted';
 import type { StoredRecord } from '../../services/store/storedRecord';
@@ -54,6 +54,7 @@ export function RecentlyDeletedScreen() {
 }
 
 function DeletedMemory({ memory }: { memory: StoredRecord<'memory'> }) {
+  const { dateWords } = useFamily();
   const navigation = useNavigation();
   const summary = summarizeMemory(memory);
   const { deletedAt } = memory.data;
@@ -63,7 +64,9 @@ function DeletedMemory({ memory }: { memory: StoredRecord<'memory'> }) {
         <Row
           leading={<EntryPicture {...summary} />}
           title={summary.title}
-          detail={deletedAt ? `Kept until ${dayAndMonth(keptUntil(deletedAt))}` : undefined}
+          detail={
+            deletedAt ? `Kept until ${dateWords.dayAndMonth(keptUntil(deletedAt))}` : undefined
+          }
           lines={2}
           onPress={() => summary.open(navigation)}
         />

@@ -1,4 +1,5 @@
 import { millisecondsBetween, type Day } from '@plumlet/core/calendar/days';
+import type { DateWords } from '@plumlet/core/calendar/wording';
 import {
   minutesAndSeconds,
   openContraction,
@@ -29,7 +30,7 @@ import { useLog } from './useLog';
 
 export function ContractionTimerScreen({ navigation, route }: ScreenProps<'ContractionTimer'>) {
   const account = useAccount();
-  const { today } = useFamily();
+  const { today, dateWords } = useFamily();
   const journal = useJournal();
   const beginBirthStory = useBeginBirthStory();
   const log = useLog('contraction');
@@ -57,7 +58,7 @@ export function ContractionTimerScreen({ navigation, route }: ScreenProps<'Contr
             items={contractions.filter((contraction) => contraction !== open)}
             keyOf={({ ids }) => ids[0]}
             rowOf={(contraction) => ({
-              ...wordsFor(contraction, today),
+              ...wordsFor(contraction, today, dateWords),
               icon: 'stopwatch-outline',
               tint: 'violet',
               onPress: () => setEditingId(contraction.ids[0]),
@@ -96,8 +97,8 @@ function useContraction(id: string | undefined, listed: TimedContraction[]) {
   return listed.find(({ ids }) => ids.includes(record.id)) ?? timeContractions([record])[0];
 }
 
-function wordsFor({ start, end, intervalMs }: TimedContraction, today: Day) {
-  const when = startText(start, today);
+function wordsFor({ start, end, intervalMs }: TimedContraction, today: Day, dateWords: DateWords) {
+  const when = startText(start, today, dateWords);
   return {
     title: end ? `Lasted ${minutesAndSeconds(millisecondsBetween(start, end))}` : 'No end noted',
     detail: intervalMs === null ? when : `${minutesAndSeconds(intervalMs)} apart · ${when}`,

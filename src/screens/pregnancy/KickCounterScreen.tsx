@@ -26,7 +26,7 @@ import { useLog } from './useLog';
 
 export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
   const account = useAccount();
-  const { journals, today } = useFamily();
+  const { journals, today, dateWords } = useFamily();
   const journal = useJournal();
   const log = useLog('kickSession');
   const [editingId, setEditingId] = useState(route.params?.id);
@@ -57,7 +57,7 @@ export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
             keyOf={({ id }) => id}
             rowOf={(session) => ({
               title: kickSessionText(session.data),
-              detail: startText(session.data.start, today),
+              detail: startText(session.data.start, today, dateWords),
               icon: 'footsteps-outline',
               tint: 'pink',
               trailing: session.data.private ? <EntryMarks isPrivate /> : undefined,

@@ -1,5 +1,5 @@
 import type { Day } from '@plumlet/core/calendar/days';
-import { countOf, fullDate } from '@plumlet/core/calendar/wording';
+import { countOf } from '@plumlet/core/calendar/wording';
 import { pregnancyWeek } from '@plumlet/core/family/pregnancyWeek';
 import { currentPregnancy } from '@plumlet/core/family/stage';
 import { WEEK_STORIES } from '@plumlet/core/pregnancy/weekStories';
@@ -39,7 +39,7 @@ export function PregnancyWeekScreen() {
 }
 
 function Weeks({ dueDate }: { dueDate: Day }) {
-  const { today } = useFamily();
+  const { today, dateWords } = useFamily();
   const logs = usePregnancyLogs();
   const thisWeek = pregnancyWeek(dueDate, today);
   const [week, setWeek] = useState(thisWeek);
@@ -50,7 +50,7 @@ function Weeks({ dueDate }: { dueDate: Day }) {
       <View style={styles.head}>
         <View style={styles.heading}>
           <ScreenHeading
-            eyebrow={`Due ${fullDate(dueDate)}`}
+            eyebrow={`Due ${dateWords.fullDate(dueDate)}`}
             title={week === thisWeek ? weekTitle(dueDate, today) : `Week ${week}`}
           >
             {week === thisWeek

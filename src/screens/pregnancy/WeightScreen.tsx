@@ -1,4 +1,3 @@
-import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { measurementText } from '@plumlet/core/units/wording';
 import { useState } from 'react';
 
@@ -15,7 +14,7 @@ import { useLog } from './useLog';
 import { WeightSheet } from './WeightSheet';
 
 export function WeightScreen() {
-  const { today, units } = useFamily();
+  const { today, units, dateWords } = useFamily();
   const log = useLog('weightEntry');
   const [isAdding, setAdding] = useState(false);
   const [editing, setEditing] = useState<StoredRecord<'weightEntry'> | null>(null);
@@ -34,7 +33,7 @@ export function WeightScreen() {
             keyOf={({ id }) => id}
             rowOf={(entry) => ({
               title: measurementText('adultWeightKg', entry.data.kg, units),
-              detail: friendlyDate(entry.data.date, today),
+              detail: dateWords.friendlyDate(entry.data.date, today),
               icon: 'scale-outline',
               tint: 'yellow',
               onPress: () => setEditing(entry),

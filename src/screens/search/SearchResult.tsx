@@ -1,5 +1,4 @@
 import { dayOf } from '@plumlet/core/calendar/days';
-import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { agesIn } from '@plumlet/core/family/labels';
 import type { Memory } from '@plumlet/core/records/memory';
 import { excerptOf, type ExcerptPart } from '@plumlet/core/search/excerpt';
@@ -23,7 +22,7 @@ import { space } from '../../styles/tokens';
 export function SearchResult({ story, terms }: { story: Story; terms: string[] }) {
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
-  const { journals, today, units } = useFamily();
+  const { journals, today, units, dateWords } = useFamily();
   const memory = memoryOf(story);
   const summary = summarize(story, units);
   const day = dayOf(memory.occurredAt);
@@ -50,7 +49,7 @@ export function SearchResult({ story, terms }: { story: Story; terms: string[] }
           </AppText>
         )}
         <AppText variant="caption">
-          {factLine(friendlyDate(day, today), agesIn(journals, memory))}
+          {factLine(dateWords.friendlyDate(day, today), agesIn(journals, memory))}
         </AppText>
       </View>
       <EntryMarks isSpecial={memory.special} isPrivate={story.space === 'personal'} />

@@ -131,7 +131,7 @@ describe('an export', () => {
   it('doesn’t blame the phone for the server’s failure', async () => {
     const phone = await inSettings(await anOwner());
     phone.network = (request, send) =>
-      request.url.endsWith('/export') ? answering(500)(request) : send();
+      request.url.includes('/export?') ? answering(500)(request) : send();
 
     await exportAll();
 

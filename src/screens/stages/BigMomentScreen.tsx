@@ -73,9 +73,9 @@ interface Props {
 function Moment({ journal, onWrite, onDone }: Props) {
   const styles = useStyles(themedStyles);
   const { top, bottom } = useSafeAreaInsets();
-  const { today } = useFamily();
+  const { today, dateWords } = useFamily();
   const { haptics } = useServices();
-  const { eyebrow, title, detail, prompt } = bigMomentWords(journal, today);
+  const { eyebrow, title, detail, prompt } = bigMomentWords(journal, today, dateWords);
   useOnMount(() => haptics.success());
 
   return (

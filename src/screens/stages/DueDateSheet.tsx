@@ -1,5 +1,4 @@
 import { plusDays, type Day } from '@plumlet/core/calendar/days';
-import { fullDate } from '@plumlet/core/calendar/wording';
 import { ongoingDueDay, MAX_DAYS_TO_DUE_DATE, lastPeriodDay } from '@plumlet/core/family/dateRules';
 import { PREGNANCY_DAYS } from '@plumlet/core/family/pregnancyWeek';
 import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
@@ -40,7 +39,7 @@ const dueDateOf = ({ known, date }: Values) =>
 
 export function DueDateSheet({ onClose }: { onClose: () => void }) {
   const account = useAccount();
-  const { today, showsCycleAndWeight } = useFamily();
+  const { today, showsCycleAndWeight, dateWords } = useFamily();
   const journal = useJournal();
   const showBigMoment = useBigMoment();
   const babyName = journal.children[0].name;
@@ -83,7 +82,7 @@ export function DueDateSheet({ onClose }: { onClose: () => void }) {
           label="First day of your last period"
           hint={
             dueDate
-              ? `That gives a due date of ${fullDate(dueDate)}`
+              ? `That gives a due date of ${dateWords.fullDate(dueDate)}`
               : 'We count 40 weeks from this day'
           }
           {...form.field('date')}

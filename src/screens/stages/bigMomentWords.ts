@@ -1,12 +1,16 @@
 import { daysBetween, type Day } from '@plumlet/core/calendar/days';
-import { fullDate } from '@plumlet/core/calendar/wording';
+import type { DateWords } from '@plumlet/core/calendar/wording';
 import type { Journal } from '@plumlet/core/family/journals';
 import { currentPregnancy } from '@plumlet/core/family/stage';
 import { gardenOn } from '@plumlet/core/garden/gardenOn';
 
 const NEWBORN_DAYS = 28;
 
-export function bigMomentWords({ babyName, children, dates }: Journal, today: Day) {
+export function bigMomentWords(
+  { babyName, children, dates }: Journal,
+  today: Day,
+  dateWords: DateWords,
+) {
   const areTwins = children.filter(({ restingSince }) => !restingSince).length > 1;
 
   if (dates.birthDate) {
@@ -14,7 +18,7 @@ export function bigMomentWords({ babyName, children, dates }: Journal, today: Da
     return {
       eyebrow: 'Your tree bears fruit',
       title: `Hello, ${babyName || (areTwins ? 'little ones' : 'little one')}`,
-      detail: `Born on ${fullDate(dates.birthDate)}`,
+      detail: `Born on ${dateWords.fullDate(dates.birthDate)}`,
       prompt: isNewborn
         ? 'What was the first thing you noticed?'
         : 'From today, or from any day before.',
@@ -28,7 +32,7 @@ export function bigMomentWords({ babyName, children, dates }: Journal, today: Da
       title: areTwins
         ? `${babyName || 'Little ones'} are on the way`
         : `${babyName || 'Someone'} is on the way`,
-      detail: `Due around ${fullDate(pregnancy.dueDate)}`,
+      detail: `Due around ${dateWords.fullDate(pregnancy.dueDate)}`,
       prompt: 'Where were you when you found out?',
     };
   }

@@ -1,5 +1,4 @@
 import { dayOf, type Day } from '@plumlet/core/calendar/days';
-import { friendlyDate } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
@@ -97,12 +96,12 @@ function StoryLine({ story }: { story: Story }) {
 
 function DayHeading({ day, isStuck }: { day: Day; isStuck: boolean }) {
   const styles = useStyles(themedStyles);
-  const { today } = useFamily();
+  const { today, dateWords } = useFamily();
   const { dates } = useJournal();
   return (
     // The list draws a second copy at its top, outside its own gutters.
     <View aria-hidden={isStuck} style={[styles.heading, isStuck && styles.stuck]}>
-      <AppText variant="heading">{friendlyDate(day, today)}</AppText>
+      <AppText variant="heading">{dateWords.friendlyDate(day, today)}</AppText>
       <AppText variant="eyebrow">{ageLabel(dates, day)}</AppText>
     </View>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { factLine } from '../../components/entries/byline';
 import { Loaded } from '../../components/Loaded';
 import { Sheet } from '../../components/Sheet';
+import { useFamily } from '../../contexts/FamilyContext';
 import { useShelf } from '../../hooks/useShelf';
 import { ChapterRow } from '../memories/ChapterRow';
 
@@ -13,6 +14,7 @@ interface Props {
 }
 
 export function JumpSheet({ onJump, onClose }: Props) {
+  const { dateWords } = useFamily();
   function jumpTo(chapterId: string) {
     onJump(chapterId);
     onClose();
@@ -28,7 +30,7 @@ export function JumpSheet({ onJump, onClose }: Props) {
                 key={chapter.id}
                 chapter={chapter}
                 photoId={photoId}
-                detail={factLine(chapter.label, briefChapterDates(chapter))}
+                detail={factLine(chapter.label, briefChapterDates(chapter, dateWords))}
                 onPress={() => jumpTo(chapter.id)}
               />
             ))

@@ -13,20 +13,28 @@ export interface DatePickerProps {
   mode: 'date' | 'time';
   value: Date;
   maximumDate?: Date;
+  /** For Android. The picker of iOS follows the phone by itself. */
+  is24Hour: boolean;
   onPick: (value: Date) => void;
   onCancel: () => void;
 }
 
-export function AndroidDialog({ mode, value, maximumDate, onPick, onCancel }: DatePickerProps) {
+export function AndroidDialog({
+  mode,
+  value,
+  maximumDate,
+  is24Hour,
+  onPick,
+  onCancel,
+}: DatePickerProps) {
   const pick = useEffectEvent(onPick);
   const cancel = useEffectEvent(onCancel);
   // Opening it again on a re-render would throw away what the parent had chosen so far.
-  const [initial] = useState({ mode, value, maximumDate });
+  const [initial] = useState({ mode, value, maximumDate, is24Hour });
 
   useEffect(() => {
     DateTimePickerAndroid.open({
       ...initial,
-      is24Hour: true,
       onValueChange: (_event, picked) => pick(picked),
       onDismiss: () => cancel(),
       onError: () => cancel(),

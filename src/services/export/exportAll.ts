@@ -1,3 +1,4 @@
+import type { DateStyle } from '@plumlet/core/calendar/dateStyle';
 import { today } from '@plumlet/core/calendar/days';
 import { exportName } from '@plumlet/core/export/names';
 
@@ -23,6 +24,7 @@ export interface ExportFiles {
 }
 
 interface ExportOptions {
+  dateStyle: DateStyle;
   onProgress: (progress: ExportProgress) => void;
   signal: AbortSignal;
 }
@@ -60,11 +62,12 @@ export async function exportAll(
 async function downloadExport(
   { api }: Account,
   { sharing }: ExportServices,
-  { onProgress, signal }: ExportOptions,
+  { dateStyle, onProgress, signal }: ExportOptions,
 ) {
   const name = exportName(today());
+  const route = `/export?dateOrder=${dateStyle.dateOrder}&clock=${dateStyle.clock}`;
   try {
-    const uri = await download(api, { route: '/export', type: 'zip' }, (from) =>
+    const uri = await download(api, { route, type: 'zip' }, (from) =>
       sharing.download(from, name, {
         signal,
         onProgress: (bytes, totalBytes) => onProgress({ step: 'downloading', bytes, totalBytes }),

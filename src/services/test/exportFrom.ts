@@ -7,6 +7,6 @@ export function exportFrom({ account, services, folder }, signal = new AbortCont
   return exportAll(
     account,
     { ...services, sharing: { download }, packing: packingIn(folder) },
-    { onProgress: () => {}, signal },
+    { dateStyle: { dateOrder: 'dayFirst', clock: '24h' }, onProgress: () => {}, signal },
   );
 }

@@ -1,7 +1,6 @@
 import { withChapter, withListed } from '@plumlet/core/book/draftEdits';
 import type { BookInput, BookMemory } from '@plumlet/core/book/types';
 import { dayOf } from '@plumlet/core/calendar/days';
-import { fullDate } from '@plumlet/core/calendar/wording';
 import type { BookDraft } from '@plumlet/core/records/bookDraft';
 import { photosOf } from '@plumlet/core/records/memory';
 import { FlashList } from '@shopify/flash-list';
@@ -17,6 +16,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeading } from '../../../components/ScreenHeading';
 import { Tappable } from '../../../components/Tappable';
 import { TopBar } from '../../../components/TopBar';
+import { useFamily } from '../../../contexts/FamilyContext';
 import { useJournal } from '../../../contexts/JournalContext';
 import type { ScreenProps } from '../../../navigation/routes';
 import { chapterChoices, isMemoryChosen, withMemory } from '../../../services/book/choices';
@@ -71,6 +71,7 @@ function MemoryChoices({ chapterId, input }: { chapterId: string; input: BookInp
 }
 
 function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft }) {
+  const { dateWords } = useFamily();
   const styles = useStyles(themedStyles);
   const editDraft = useEditDraft();
   const { data } = memory;
@@ -90,7 +91,7 @@ function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft 
         <Row
           leading={<TickMark isTicked={isChosen} />}
           title={title}
-          detail={fullDate(dayOf(data.occurredAt)) + (data.private ? privacy : '')}
+          detail={dateWords.fullDate(dayOf(data.occurredAt)) + (data.private ? privacy : '')}
           lines={2}
           trailing={<Icon name={icon} size={18} color="secondaryInk" />}
         />

@@ -1,6 +1,5 @@
 import type { Order } from '@plumlet/core/api/book';
 import { toDay } from '@plumlet/core/calendar/days';
-import { fullDate } from '@plumlet/core/calendar/wording';
 import { useNavigation } from '@react-navigation/native';
 
 import { AppText } from '../../../components/AppText';
@@ -11,6 +10,7 @@ import { Loaded } from '../../../components/Loaded';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
+import { useFamily } from '../../../contexts/FamilyContext';
 import type { ScreenProps } from '../../../navigation/routes';
 import { tintRoles } from '../../../styles/colors';
 import { appearanceOf } from './orderAppearance';
@@ -36,6 +36,7 @@ export function BookOrdersScreen({ navigation }: ScreenProps<'BookOrders'>) {
 }
 
 function OrderCard(order: Order) {
+  const { dateWords } = useFamily();
   const { id, title, volume, pageCount, createdAt, checkoutUrl } = order;
   const navigation = useNavigation();
   const { name, note, icon, tint } = appearanceOf(order);
@@ -48,7 +49,7 @@ function OrderCard(order: Order) {
         icon={icon}
         tint={tint}
         title={volume > 1 ? `${title}, volume ${volume}` : title}
-        detail={`${pageCount} pages · ${fullDate(toDay(new Date(createdAt)))}`}
+        detail={`${pageCount} pages · ${dateWords.fullDate(toDay(new Date(createdAt)))}`}
       />
       <AppText>{note}</AppText>
       {checkoutUrl && (

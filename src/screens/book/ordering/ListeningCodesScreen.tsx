@@ -1,5 +1,4 @@
 import { toDay } from '@plumlet/core/calendar/days';
-import { fullDate } from '@plumlet/core/calendar/wording';
 import { useQuery } from '@tanstack/react-query';
 
 import { AppText } from '../../../components/AppText';
@@ -12,11 +11,13 @@ import { Screen } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TopBar } from '../../../components/TopBar';
 import { useAccount } from '../../../contexts/AccountContext';
+import { useFamily } from '../../../contexts/FamilyContext';
 import { useAction } from '../../../hooks/useAction';
 import type { ScreenProps } from '../../../navigation/routes';
 import { fetchLinks, switchLink } from '../../../services/book/bookApi';
 
 export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes'>) {
+  const { dateWords } = useFamily();
   const account = useAccount();
   const query = useQuery({ queryKey: ['listeningLinks'], queryFn: () => fetchLinks(account) });
   const change = useAction(async (id: string, isOn: boolean) => {
@@ -53,7 +54,7 @@ export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes
                     key={id}
                     {...MEMORY_APPEARANCE.voice}
                     title={title.trim() || MEMORY_APPEARANCE.voice.title}
-                    detail={`Code made on ${fullDate(toDay(new Date(createdAt)))}`}
+                    detail={`Code made on ${dateWords.fullDate(toDay(new Date(createdAt)))}`}
                     value={isOn}
                     disabled={change.isBusy}
                     onChange={(next) => change.run(id, next)}

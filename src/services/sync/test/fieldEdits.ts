@@ -1,3 +1,4 @@
+import { CLOCKS, DATE_ORDERS } from '@plumlet/core/calendar/dateStyle';
 import { plusDays } from '@plumlet/core/calendar/days';
 import { BOOK_THEMES } from '@plumlet/core/records/bookDraft';
 import { DIAPER_TYPES } from '@plumlet/core/records/logs';
@@ -186,5 +187,7 @@ export const FIELD_EDITS = {
     arrangements: toggled((id, dice) => ({ id, variant: dice.below(9) })),
     crops: toggled((id, dice) => ({ id, x: dice.below(100) / 100, y: 0.5 })),
     voicesInPrint: flipped,
+    dateOrder: oneOf(DATE_ORDERS),
+    clock: oneOf(CLOCKS),
   },
 };
