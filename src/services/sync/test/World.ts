@@ -13,6 +13,7 @@ import { writeSomething } from './writes';
 const STEPS = 70;
 const DAY_MS = 86_400_000;
 const BACKED_UP = ['users', 'spaces', 'members', 'records', 'files', 'record_files', 'ledger'];
+const GENERATED_COLUMNS = ['data_bytes', 'stored_bytes'];
 
 /** Two parents with three phones, and all that one seed does to them. */
 export class World {
@@ -163,7 +164,9 @@ export class World {
     await this.writeOffWhatOnlyTheServerHas();
     await this.empty();
     for (const [table, rows] of Object.entries(this.backup).filter(([, rows]) => rows)) {
-      const columns = Object.keys(JSON.parse(rows)[0]).filter((name) => name !== 'data_bytes');
+      const columns = Object.keys(JSON.parse(rows)[0]).filter(
+        (name) => !GENERATED_COLUMNS.includes(name),
+      );
       await this.query(
         `INSERT INTO ${table} (${columns})
          SELECT ${columns} FROM json_populate_recordset(NULL::${table}, $1)`,
