@@ -185,9 +185,18 @@ describe('a child whom both parents added while apart, and one copy of whom is r
     expect((await phone.journal(kept)).chapters.map(({ title }) => title)).toContain('Snow');
   });
 
-  it('keeps a title for which the chapter has no room', async () => {
+  it('keeps a chapter’s second title in its opening, for both parents', async () => {
     await retitle(phone, kept, 'Frost');
     await retitle(partner, removed, 'Snow');
+
+    await syncBoth(phone, partner);
+
+    expect(await phone.all('chapterDetails')).toEqual([{ title: 'Frost', opening: 'Snow' }]);
+  });
+
+  it('keeps a book’s second title as a private memory', async () => {
+    await partner.save('bookDraft', { title: 'Frost' }, idFor('bookDraft', kept));
+    await partner.save('bookDraft', { title: 'Snow' }, idFor('bookDraft', removed));
 
     await syncBoth(phone, partner);
 

@@ -1,5 +1,7 @@
 import { changesBetween } from '@plumlet/core/merge/fields';
 import { wordsIn } from '@plumlet/core/merge/losses';
+import type { ChapterDetails } from '@plumlet/core/records/family';
+import { TEXT_LIMITS } from '@plumlet/core/records/fields';
 import { idFor, partsOfId } from '@plumlet/core/records/ids';
 import { rulesOf } from '@plumlet/core/records/kinds';
 import { privateMemory } from '@plumlet/core/records/memory';
@@ -10,7 +12,8 @@ import type { Writer } from './endedDrafts';
 
 /**
  * Moves the chapter titles and book choices of a journal whose children were all removed. Where the
- * other journal has its own, those stand, and the words that had no room become a private memory.
+ * other journal has its own, those stand. The words left over may be the other parent's, so they
+ * stay as shared as they were: in the chapter's opening, or else in a memory.
  */
 export async function moveRemovedJournals(transaction: Transaction, { records, newId }: Writer) {
   const moves = await transaction.query<{ from: string; to: string }>(
@@ -23,22 +26,31 @@ export async function moveRemovedJournals(transaction: Transaction, { records, n
     `WHERE kind IN ('chapterDetails', 'bookDraft') AND data IS NOT NULL`,
   );
 
-  for (const { kind, id, data } of all) {
+  for (const { kind, id, space, data } of all) {
     const { name, childId } = partsOfId(id);
     const move = moves.find(({ from }) => from === childId);
     if (!move) continue;
     const targetId = idFor(name, move.to);
     const target = all.find((record) => record.id === targetId)?.data ?? {};
     const merged = { ...data, ...changesBetween({}, target) };
-    await records.saveIn(transaction, { kind, id: targetId, data: merged, isAutomatic: true });
-    await records.saveIn(transaction, { kind, id, data: null, isAutomatic: true });
-
     const keptWords = [...wordsIn(kind, merged).values()];
     const text = [...wordsIn(kind, data).values()]
       .filter((words) => !keptWords.includes(words))
       .join('\n\n');
-    if (!text) continue;
+    const withText = text && kind === 'chapterDetails' && addToOpening(merged, text);
+    const moved = withText || merged;
+    await records.saveIn(transaction, { kind, id: targetId, data: moved, isAutomatic: true });
+    await records.saveIn(transaction, { kind, id, data: null, isAutomatic: true });
+
+    if (!text || withText) continue;
     const memory = privateMemory({ title: rulesOf(kind).keptAs, text, childIds: [childId] });
-    await records.saveIn(transaction, { kind: 'memory', id: newId(), data: memory });
+    const kept = { ...memory, private: space === 'personal' };
+    await records.saveIn(transaction, { kind: 'memory', id: newId(), data: kept });
   }
+}
+
+/** Null if the opening has no room for it. */
+function addToOpening(details: ChapterDetails, text: string): ChapterDetails | null {
+  const opening = [details.opening, text].filter(Boolean).join('\n\n');
+  return opening.length <= TEXT_LIMITS.note ? { ...details, opening } : null;
 }
