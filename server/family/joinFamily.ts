@@ -1,10 +1,16 @@
+import { childrenOf } from '@plumlet/core/family/children';
+import { childFieldFor } from '@plumlet/core/family/entryChildren';
+import { ALL_KINDS, rulesOf } from '@plumlet/core/records/kinds';
+
 import type { Transaction } from '../database/transactions';
-import { idOfOwnVersion, rowAfterLeaving } from '../records/afterLeaving';
+import { idAfterLeaving, idOfOwnVersion, rowAfterLeaving } from '../records/afterLeaving';
 import { selectPages, selectRows, writeRows } from '../records/recordRows';
 import type { Member } from '../records/spaces';
-import { withdrawn } from '../records/versions';
+import { editedByServer, withdrawn } from '../records/versions';
 import { familyOf } from './families';
 import { makeOwnMemoriesPrivate } from './leaveFamily';
+
+const ENTRY_KINDS = ALL_KINDS.filter((kind) => rulesOf(kind).space === 'sharedUnlessPrivate');
 
 /** Makes a user the family's partner. Both parents must be locked. */
 export async function joinFamily(transaction: Transaction, member: Member) {
@@ -27,6 +33,7 @@ async function closeOwnFamily(transaction: Transaction, owner: Member) {
     const kept = rows.map((row) => rowAfterLeaving(row, owner));
     await writeRows(transaction, { personal: userId, shared: null }, kept);
   }
+  await nameKeptChildren(transaction, owner);
   // A former partner's photos in the birth story stay in sight.
   await transaction.query(
     `UPDATE record_files SET is_shared = true WHERE space_id = $2 AND file_id IN (
@@ -35,6 +42,27 @@ async function closeOwnFamily(transaction: Transaction, owner: Member) {
     [familyId, userId],
   );
   await transaction.query('DELETE FROM spaces WHERE id = $1', [familyId]);
+}
+
+/** Entries name the children's kept records, so that none passes for the next family's first child's. */
+async function nameKeptChildren(transaction: Transaction, owner: Member) {
+  const { userId, familyId } = owner;
+  const isLive = 'space_id = $1 AND kind = ANY($2) AND data IS NOT NULL';
+  const records = await selectRows(transaction, isLive, [familyId, ['child']]);
+  const children = childrenOf(records.map(({ id, data }) => ({ id, data: data ?? {} })));
+
+  function keptIdOf(id: string) {
+    const child = children.find(({ ids }) => ids.includes(id));
+    // Any other is of a still earlier family, which may be the one that they are returning to.
+    return child ? idAfterLeaving(child.id, owner) : id;
+  }
+
+  for await (const rows of selectPages(transaction, isLive, [userId, ENTRY_KINDS])) {
+    const named = rows.map((row) =>
+      editedByServer(row, { ...row.data, ...childFieldFor(row, keptIdOf) }),
+    );
+    await writeRows(transaction, { personal: userId, shared: null }, named);
+  }
 }
 
 /**

@@ -20,10 +20,14 @@ type Written = AnyRecord & { id: string };
 export const privateFieldsFor = (data: AnyData): AnyData =>
   data.private || data.deletedAt ? { private: true } : { private: true, cameAlong: true };
 
+/** Every family uses the same ids for its child, story and chapters, so a kept one needs its own. */
+export const idAfterLeaving = (id: string, { userId, familyId }: Keeper) =>
+  idDerivedFrom(userId, familyId, id);
+
 /** What a record becomes when its writer is no longer in the family that it was written in. */
 export function recordAfterLeaving(
   record: Written & { updatedAt: string },
-  { userId, familyId }: Keeper,
+  keeper: Keeper,
 ): Written {
   const { kind, id, data } = record;
   const { space } = rulesOf(kind);
@@ -31,8 +35,7 @@ export function recordAfterLeaving(
   if (space === 'sharedUnlessPrivate')
     return { kind, id, data: data && { ...data, ...privateFieldsFor(data) } };
 
-  // Every family uses the same ids for these, so the kept one needs an id of its own.
-  const ownId = idDerivedFrom(userId, familyId, id);
+  const ownId = idAfterLeaving(id, keeper);
   if (kind === 'birthStory')
     return { kind: 'memory', id: ownId, data: data && storyAsMemory(data as BirthStory) };
   if (kind !== 'chapterDetails') return { kind, id: ownId, data };

@@ -1,4 +1,5 @@
 import { countOf } from '@plumlet/core/calendar/wording';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppList } from '../../components/AppList';
@@ -19,6 +20,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { decideOnCameAlong, readCameAlong } from '../../services/family/cameAlong';
 import { TIMELINE_KINDS, TIMELINE_PAGE_SIZE } from '../../services/journal/timeline';
 import { space } from '../../styles/tokens';
+import { EarlierChildren } from './EarlierChildren';
 import { useCameAlongCount } from './useCameAlongCount';
 
 /** What turned private when the parent changed gardens, to share or keep in one step. */
@@ -33,8 +35,9 @@ export function CameAlongScreen({ navigation }: ScreenProps<'CameAlong'>) {
     firstBatchSize: TIMELINE_PAGE_SIZE,
     read: ({ database }, range) => readCameAlong(database, range),
   });
+  const [chosenIds, setChosenIds] = useState<Record<string, string>>({});
   const decision = useAction(async (isShared: boolean) => {
-    await decideOnCameAlong(account, { isShared });
+    await decideOnCameAlong(account, { isShared, chosenIds });
     showSnackbar(isShared ? 'Shared with the garden' : 'Kept private');
     navigation.goBack();
   });
@@ -59,6 +62,7 @@ export function CameAlongScreen({ navigation }: ScreenProps<'CameAlong'>) {
       >
         Only you can see them for now. What you had made private yourself stays private either way.
       </ScreenHeading>
+      <EarlierChildren chosenIds={chosenIds} onChange={setChosenIds} />
     </View>
   );
   return (
@@ -81,4 +85,4 @@ export function CameAlongScreen({ navigation }: ScreenProps<'CameAlong'>) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingVertical: space.lg } });
+const styles = StyleSheet.create({ heading: { gap: space.lg, paddingVertical: space.lg } });

@@ -1,10 +1,12 @@
 import { LATEST_DAY } from '@plumlet/core/family/chapters';
+import { childFieldFor } from '@plumlet/core/family/entryChildren';
 
 import type { TimelineKind } from '../journal/timeline';
 import type { Account } from '../session/account';
 import type { Queryable } from '../store/Database';
 import { NEWEST_FIRST, type ListRange } from '../store/pages';
 import { selectRecords } from '../store/storedRecord';
+import { hasComeAlong, readEarlierChildren, readEarlierEntries } from './earlierChildren';
 
 const CAME_ALONG = `INDEXED BY came_along
   WHERE space = 'personal' AND entry_type IS NOT NULL AND data ->> 'cameAlong'`;
@@ -24,17 +26,25 @@ export async function countCameAlong(database: Queryable): Promise<number> {
   return row?.count ?? 0;
 }
 
+interface Decision {
+  isShared: boolean;
+  /** Who each earlier child is in this garden, where the parent has said. */
+  chosenIds?: Record<string, string>;
+}
+
 export function decideOnCameAlong(
   { database, records }: Account,
-  { isShared }: { isShared: boolean },
+  { isShared, chosenIds }: Decision,
 ) {
   return database.write(async (transaction) => {
-    for (const { kind, id } of await readCameAlong(transaction, { limit: -1 })) {
-      await records.saveIn(transaction, {
-        kind,
-        id,
-        data: { private: !isShared, cameAlong: undefined },
-      });
+    const children = await readEarlierChildren(transaction);
+    const presentIdOf = (id: string) =>
+      chosenIds?.[id] ?? children.find((child) => child.id === id)?.likelyId ?? id;
+
+    for (const entry of await readEarlierEntries(transaction)) {
+      const privacy = hasComeAlong(entry) && { private: !isShared, cameAlong: undefined };
+      const data = { ...childFieldFor(entry, presentIdOf), ...privacy };
+      await records.saveIn(transaction, { kind: entry.kind, id: entry.id, data });
     }
   });
 }
