@@ -93,6 +93,12 @@ describe.each(['first', 'second'])('when the later of two edits arrives %s', (or
     expect(merged('careEntry', aNap(), abroad, { end: at('14:00') })).toMatchObject(abroad);
   });
 
+  it('keeps a real stop over one that left the length unknown', () => {
+    const [real, unknown] = [{ end: at('14:00') }, { end: aNap().start }];
+
+    expect(merged('careEntry', aNap(), real, unknown)).toMatchObject(real);
+  });
+
   it('takes the later of two corrections of an end', () => {
     const nap = aNap({ end: at('13:00') });
 

@@ -52,12 +52,13 @@ function mergeFields(kind: Kind, current: AnyData, edit: Edit<AnyData>, editedKe
   return merged;
 }
 
-/** Of two stops the earlier stands, whenever each was made. */
+/** Of two stops the earlier stands, whenever each was made, unless it left the length unknown. */
 function hasTrueEnd({ base, data, isLater }: Edit<AnyData>, current: AnyData, name: string) {
   const [editedEnd, currentEnd] = [data[name], current[name]] as (Instant | null | undefined)[];
   const isCorrection = base.has(name);
   if (isCorrection || !editedEnd) return isLater(name);
-  return !currentEnd || millisecondsBetween(editedEnd, currentEnd) > 0;
+  if (!currentEnd || currentEnd === current.start) return true;
+  return editedEnd !== data.start && millisecondsBetween(editedEnd, currentEnd) > 0;
 }
 
 function withStickyFields(kind: Kind, merged: AnyData, versions: AnyData[]): AnyData {

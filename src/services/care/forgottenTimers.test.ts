@@ -46,6 +46,18 @@ describe('a feed whose timer has run for days', () => {
     expect(await question()).toBeNull();
   });
 
+  it('takes the end that the other parent gave it offline', async () => {
+    const end = '2026-03-20T02:30:00+01:00';
+    const partner = await phone.addPartner();
+    for (const each of [phone, partner]) await each.sync();
+    await logCare(partner.account, { childId: FIRST_CHILD_ID, action: 'stopFeed', at: end });
+
+    await log('stopFeed');
+    for (const each of [phone, partner, phone]) await each.sync();
+
+    expect(await phone.all('careEntry')).toMatchObject([{ end }]);
+  });
+
   it('runs again after Undo', async () => {
     await undoCare(phone.account, [await log('stopFeed')]);
 
