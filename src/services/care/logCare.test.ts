@@ -3,6 +3,7 @@ import { aCareEntry } from '@plumlet/core/test/builders';
 
 import { sharedServer } from '../../../server/test/testServer';
 import { addTwin } from '../family/children';
+import { letChildRest } from '../family/rest';
 import { deleteEntries } from '../journal/deleteEntries';
 import { TestPhone } from '../test/TestPhone';
 import { readCareOnDay } from './careOnDay';
@@ -98,6 +99,18 @@ it('lets one twin’s feed run on when the other’s stop arrives by sync', asyn
   await syncWith(partner);
 
   expect((await statusOn(phone)).feed).toMatchObject({ start: at('02:10'), end: null });
+});
+
+it('ends the timers of a twin who rests, and not the other’s', async () => {
+  await addTwin(phone.account, await phone.journal(), 'Ben');
+  const childId = (await phone.journal()).children[1].id;
+  await log(phone, 'sleep', '19:30');
+  await logCare(phone.account, { childId, action: 'sleep', at: at('19:40') });
+
+  await letChildRest(phone.account, childId, '2026-03-24');
+
+  const running = await readRunningTimers(phone.account.database);
+  expect(running).toMatchObject([{ childId: FIRST_CHILD_ID }]);
 });
 
 describe('when both parents start a sleep offline', () => {

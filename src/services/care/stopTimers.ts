@@ -22,6 +22,13 @@ export function writesToStop(timers: Timer[], stop: (timer: CareEntry) => CareEn
   });
 }
 
+/** Ends a child's timers with no length, and no question. */
+export async function endTimersOf(transaction: Transaction, records: RecordStore, childId: string) {
+  for (const { kind, id, data } of await readRunningTimers(transaction, childId)) {
+    await records.saveIn(transaction, { kind, id, data: { end: data.start } });
+  }
+}
+
 /** A Stop ends only the timers that its phone knows of. This ends the rest, once they meet. */
 export async function endMissedTimers(transaction: Transaction, records: RecordStore) {
   for (const running of await readRunningTimers(transaction)) {
