@@ -2,12 +2,14 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSnackbarMessage } from '../contexts/SnackbarContext';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import type { Colors } from '../styles/colors';
 import { useStyles } from '../styles/theme';
@@ -15,6 +17,8 @@ import { radius, space } from '../styles/tokens';
 import { AppText } from './AppText';
 import { useCoverScreens } from './BehindSheets';
 import { IconButton } from './IconButton';
+import { MessageBar } from './Snackbar';
+import { Tappable } from './Tappable';
 
 export const InSheetContext = createContext(false);
 
@@ -33,6 +37,9 @@ export function Sheet({ title, action, hasWheelPicker, onClose, children }: Prop
   const styles = useStyles(themedStyles);
   const sheet = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
+  // It hides the screen's snackbar, so it shows what is said while it is open, such as a failure.
+  const message = useSnackbarMessage();
+  const [earlierMessage] = useState(message);
 
   useEffect(() => {
     // The sheet would open behind a keyboard that belongs to the screen.
@@ -66,6 +73,7 @@ export function Sheet({ title, action, hasWheelPicker, onClose, children }: Prop
             {action}
             <IconButton icon="close" label="Close" color="secondaryInk" onPress={onClose} />
           </View>
+          {message && message !== earlierMessage && <MessageBar {...message} />}
           <InSheetContext value>{children}</InSheetContext>
         </View>
       </BottomSheetScrollView>
@@ -73,16 +81,23 @@ export function Sheet({ title, action, hasWheelPicker, onClose, children }: Prop
   );
 }
 
+/** With the library's own press, a double tap would close the sheet that it had just opened. */
 function Backdrop(props: BottomSheetBackdropProps) {
   const styles = useStyles(themedStyles);
+  const { close } = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.4}
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole="none"
       style={[props.style, styles.backdrop]}
-    />
+    >
+      <Tappable aria-label="Dismiss" onPress={close} style={StyleSheet.absoluteFill} />
+    </BottomSheetBackdrop>
   );
 }
 

@@ -11,12 +11,21 @@ import { Tappable } from './Tappable';
 /** Takes a row of its own in a screen, rather than floating, so that it covers no control. */
 export function Snackbar() {
   const message = useSnackbarMessage();
-  return message && <Message {...message} />;
+  return message && <ScreenMessage {...message} />;
 }
 
-function Message({ text, onUndo }: SnackbarMessage) {
+function ScreenMessage(message: SnackbarMessage) {
   const styles = useStyles(themedStyles);
   if (!useIsFocused()) return null;
+  return (
+    <View style={styles.row}>
+      <MessageBar {...message} />
+    </View>
+  );
+}
+
+export function MessageBar({ text, onUndo }: SnackbarMessage) {
+  const styles = useStyles(themedStyles);
   return (
     <View style={styles.snackbar}>
       <AppText color="onSnackbar" style={styles.text}>
@@ -35,11 +44,10 @@ function Message({ text, onUndo }: SnackbarMessage) {
 
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
+    row: { paddingHorizontal: space.sm, paddingVertical: space.xs },
     snackbar: {
       minHeight: TOUCH_SIZE,
       flexDirection: 'row',
-      marginHorizontal: space.sm,
-      marginVertical: space.xs,
       paddingHorizontal: space.lg,
       borderRadius: radius.button,
       backgroundColor: colors.snackbar,

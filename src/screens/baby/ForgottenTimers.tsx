@@ -44,6 +44,7 @@ function EndSheet({ entry }: { entry: StoredRecord<'careEntry'> }) {
   const name = useBabyName()(entry.childId);
   const { kind, start } = entry.data;
   const { icon, tint, title } = summarizeCare(entry, units);
+  const [isOpen, setOpen] = useState(true);
 
   const form = useForm({
     initialValues: { start, end: start },
@@ -52,12 +53,12 @@ function EndSheet({ entry }: { entry: StoredRecord<'careEntry'> }) {
     }),
     async onSubmit({ end }) {
       await answerWithEnd(account, entry.id, end);
+      setOpen(false);
       showSnackbar(loggedText({ ...entry.data, end }, units, name));
     },
   });
 
   // It closes at once, since a full phone can't note that it has asked.
-  const [isOpen, setOpen] = useState(true);
   const leaveUnknown = useQuickAction(async () => {
     setOpen(false);
     await answerWithEnd(account, entry.id, null);
