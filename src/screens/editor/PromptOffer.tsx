@@ -25,16 +25,23 @@ export function PromptOffer({ chapter }: { chapter: Chapter }) {
         {prompts[index % prompts.length]}
       </AppText>
       <View style={styles.links}>
-        <Link icon="refresh" label="Another idea" onPress={() => setIndex(index + 1)} />
+        <Link icon="refresh" label="Another idea" repeats onPress={() => setIndex(index + 1)} />
         <Link icon="close" label="Hide" onPress={() => setIndex(null)} />
       </View>
     </Card>
   );
 }
 
-function Link({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
+interface LinkProps {
+  icon: IconName;
+  label: string;
+  repeats?: boolean;
+  onPress: () => void;
+}
+
+function Link({ icon, label, repeats, onPress }: LinkProps) {
   return (
-    <Tappable aria-label={label} onPress={onPress} style={styles.link}>
+    <Tappable aria-label={label} repeats={repeats} onPress={onPress} style={styles.link}>
       <Icon name={icon} size={18} color="yellowInk" />
       <AppText variant="label" color="yellowInk" style={styles.label}>
         {label}

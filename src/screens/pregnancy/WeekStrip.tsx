@@ -45,6 +45,7 @@ export function WeekStrip({ chosen, thisWeek, onChoose }: Props) {
           role="radio"
           aria-label={week === thisWeek ? `Week ${week}, this week` : `Week ${week}`}
           aria-checked={week === chosen}
+          repeats
           onPress={() => onChoose(week)}
           style={[styles.disc, week === chosen && styles.chosen]}
         >
