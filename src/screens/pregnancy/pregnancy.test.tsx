@@ -60,6 +60,28 @@ describe('the contraction timer', () => {
     expect(await screen.findByRole('timer')).toHaveTextContent(/^1:\d\d$/);
   });
 
+  it('keeps all three contractions when a mistyped length is corrected', async () => {
+    const phone = await pregnantPhone();
+    for (const [began, lasted] of [
+      [600, 550],
+      [400, 50],
+      [200, 45],
+    ]) {
+      await phone.save('contraction', {
+        start: secondsAgo(began),
+        end: secondsAgo(began - lasted),
+      });
+    }
+    await phone.openScreen('ContractionTimer');
+
+    await tap(/9 min/);
+    await type('Length in seconds', '55');
+    await tap('Save');
+
+    await screen.findByRole('button', { name: /55 s/ });
+    expect(await phone.all('contraction')).toHaveLength(3);
+  });
+
   it('keeps the screen awake until it is left', async () => {
     const phone = await pregnantPhone();
     await openFromLog(phone, /Contraction timer/);
