@@ -138,10 +138,11 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'baseline',
+    justifyContent: 'space-between',
     gap: space.sm,
     paddingHorizontal: space.xs,
   },
-  heading: { flex: 1, minWidth: '35%' },
+  heading: { flexShrink: 0, maxWidth: '50%' },
   status: { flexShrink: 1, fontFamily: fonts.semiBold },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP },
 });

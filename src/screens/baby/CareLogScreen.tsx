@@ -1,4 +1,4 @@
-import { plusDays, type Day } from '@plumlet/core/calendar/days';
+import { dayOf, plusDays, type Day } from '@plumlet/core/calendar/days';
 import { ageOn, isInCare } from '@plumlet/core/care/babies';
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
@@ -34,7 +34,10 @@ function CareLog({ baby, choice }: BabyLogProps) {
   const care = useStoreQuery({
     key: ['careOnDay', baby.id, day],
     topics: ['careEntry'],
-    read: (account) => readCareOnDay(account, baby.id, day),
+    read: async (account) => ({
+      shownDay: day,
+      entries: await readCareOnDay(account, baby.id, day),
+    }),
     keepsPrevious: true,
   });
   const dayName = day === today ? 'Today' : format(parseISO(day), 'EEEE');
@@ -65,7 +68,7 @@ function CareLog({ baby, choice }: BabyLogProps) {
         />
       </View>
       <Loaded query={care}>
-        {(entries) =>
+        {({ shownDay, entries }) =>
           entries.length === 0 ? (
             <EmptyState
               icon="baby-bottle-outline"
@@ -79,7 +82,11 @@ function CareLog({ baby, choice }: BabyLogProps) {
           ) : (
             <Card padding="rows">
               {entries.map((entry) => (
-                <EntryRow key={entry.id} entry={entry} showsDay={false} />
+                <EntryRow
+                  key={entry.id}
+                  entry={entry}
+                  showsDay={dayOf(entry.data.start) < shownDay}
+                />
               ))}
             </Card>
           )

@@ -86,6 +86,15 @@ describe('Home', () => {
   });
 });
 
+it('says in today’s Baby log that a running sleep began yesterday', async () => {
+  const start = instantAt(plusDays(today(), -1), '19:30');
+  await phone.save('careEntry', aNap({ kind: 'sleep', start }));
+
+  await phone.openScreen('CareLog');
+
+  expect(await screen.findByText('Yesterday · 19:30')).toBeOnTheScreen();
+});
+
 describe('stopping a sleep that has run for days', () => {
   const start = instantAt('2026-03-22', '19:30');
   beforeEach(async () => {

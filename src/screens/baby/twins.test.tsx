@@ -27,6 +27,15 @@ it('logs the second twin’s diaper with one tap', async () => {
   await expectStored('careEntry', [{ childId: ben, diaper: 'wet' }]);
 });
 
+it('gives a triplet their own buttons too', async () => {
+  await addTwin(phone.account, await phone.journal(), 'Cleo');
+  await phone.open();
+
+  await tap('Wet, Cleo');
+
+  await expectStored('careEntry', [{ childId: (await phone.journal()).children[2].id }]);
+});
+
 it('stops one half of a tandem feed and leaves the other running', async () => {
   await phone.open();
   await tap('Left, Ada');
