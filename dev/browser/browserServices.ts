@@ -57,6 +57,11 @@ const adapters = {
   textSharing: { ...textSharing, share: textSharing.copy },
 };
 
+// For the console and for tours: `standIns.voiceInbox.say('wet')`, `standIns.health.access = 'denied'`.
+Object.assign(globalThis, {
+  standIns: { health: adapters.health, voiceInbox: adapters.voiceInbox },
+});
+
 export const browserServices = (apiUrl: string): Services => ({
   ...adapters,
   apiUrl,

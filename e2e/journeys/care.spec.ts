@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { plusDays, today } from '@plumlet/core/calendar/days';
 
-import { startGarden, tap } from '../support/preview';
+import { DEMO_PEOPLE } from '../../dev/seed/demoPeople';
+import { say, signIn, startGarden, tap } from '../support/preview';
 
 test.use({ viewport: { width: 375, height: 667 } });
 
@@ -33,4 +34,39 @@ test('a parent logs care with one thumb on a small phone', async ({ page }) => {
     await button('Left').dblclick({ delay: 80 });
     await expect(page.getByText('Timer started: Left breast')).toBeVisible();
   });
+
+  await test.step('a double tap opens a sheet, and only a later tap beside it closes it', async () => {
+    await button('Bottle').evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    await button('Bottle').dblclick({ delay: 120 });
+    await tap(page, 'Save');
+    await expect(button('Save')).toHaveCount(0);
+    await tap(page, 'Bottle');
+    await button('Dismiss').click({ position: { x: 10, y: 10 } });
+    await expect(button('Save')).toHaveCount(0);
+  });
+});
+
+test('a spoken entry’s Undo is in view while the next is asked about', async ({ page }) => {
+  await signIn(page, DEMO_PEOPLE.jo);
+  await page.getByRole('button', { name: 'Wet, Ben' }).waitFor();
+  await say(page, 'wet', 'solids');
+
+  await tap(page, 'Ben');
+
+  await expect
+    .poll(() => isUncovered(page.getByRole('button', { name: 'Undo' }).last()))
+    .toBe(true);
+});
+
+test('the health store’s refusal comes into view', async ({ page }) => {
+  const name = 'Import from health store';
+  await startGarden(page, 'Trying', plusDays(today(), -8));
+  await page.evaluate(() => (globalThis.standIns.health.access = 'denied'));
+  await tap(page, 'Log', 'tab');
+  await tap(page, /Cycle log/);
+  await page.getByRole('switch', { name }).evaluate((row) => row.scrollIntoView({ block: 'end' }));
+
+  await tap(page, name, 'switch');
+
+  await expect(page.getByText(/isn’t allowed to read/)).toBeInViewport({ ratio: 1 });
 });

@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 import { plusDays, today } from '@plumlet/core/calendar/days';
 
 import { DEMO_PEOPLE } from '../../dev/seed/demoPeople';
-import { shoot, signIn, startGarden, tap, type } from '../support/preview';
+import { pick, shoot, signIn, startGarden, tap, type } from '../support/preview';
 
 test('a first day of baby logs', async ({ page }) => {
   await startGarden(page, 'Baby born', plusDays(today(), -9));
@@ -41,6 +41,26 @@ test('a first day of baby logs', async ({ page }) => {
   await type(page, 'Weight in lb', '7');
   await type(page, 'Weight in oz', '8');
   await shoot(page, 'baby-growth-form-imperial');
+});
+
+test('a feed whose timer ran for days', async ({ page }) => {
+  await startGarden(page, 'Baby born', plusDays(today(), -9));
+  await tap(page, 'Log', 'tab');
+  await tap(page, 'Left');
+  await tap(page, /Baby log/);
+  await tap(page, /Left breast/);
+  await pick(page, 'Start date', plusDays(today(), -3));
+  await pick(page, 'Start time', '23:50');
+  await tap(page, 'Save');
+  await page.getByRole('button', { name: /still going.*23:50/ }).waitFor();
+  await shoot(page, 'baby-forgotten-running');
+  await tap(page, 'Back');
+  await tap(page, 'Stop the feed');
+  await shoot(page, 'baby-forgotten-question');
+  await pick(page, 'End time', '00:15');
+  await shoot(page, 'baby-forgotten-answer');
+  await tap(page, 'Save');
+  await shoot(page, 'baby-forgotten-saved');
 });
 
 test('a year of baby logs', async ({ page }) => {

@@ -31,6 +31,13 @@ export async function pick(page, label, text) {
   await tap(page, 'Done');
 }
 
+/** Says these to the voice assistant, then comes back to the app. */
+export const say = (page, ...actions) =>
+  page.evaluate((spoken) => {
+    for (const action of spoken) globalThis.standIns.voiceInbox.say(action);
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, actions);
+
 export async function signIn(page, { email }) {
   await openPreview(page);
   await tap(page, 'I have an account');
