@@ -43,7 +43,7 @@ export const blankBirthStory = (childId: string): BirthStory => ({
 export const birthStoryValues = (story: NamedBirthStory, units: UnitSystem) => ({
   name: story.name,
   bornAt: story.bornAt,
-  isTimeUnknown: !hasBirthTime(story),
+  isTimeUnknown: !story.bornAt || !hasBirthTime(story),
   placeType: story.placeType,
   weightG: measurementInput('babyWeightG', story.weightG, units),
   lengthCm: measurementInput('lengthCm', story.lengthCm, units),
