@@ -1,5 +1,6 @@
 import { today } from '@plumlet/core/calendar/days';
 import { countOf } from '@plumlet/core/calendar/wording';
+import { ENDED_PREGNANCY } from '@plumlet/core/family/chapterOutlines';
 import { chapterDates } from '@plumlet/core/family/chapters';
 import { namesOf } from '@plumlet/core/family/children';
 import type { JournalChapter } from '@plumlet/core/family/journals';
@@ -108,7 +109,9 @@ function chapterCard(
   journal: ExportedJournal,
 ): string {
   const present = photoIds.filter((id) => pathInZip(id, journal));
-  const coverId = present.find((id) => id === chapter.coverPhotoId) ?? present[0];
+  // An ended pregnancy's chapter shows a photo only if the parents chose it.
+  const firstId = chapter.topic === ENDED_PREGNANCY.topic ? undefined : present[0];
+  const coverId = present.find((id) => id === chapter.coverPhotoId) ?? firstId;
   return [
     `<a href="${path}">`,
     coverId
