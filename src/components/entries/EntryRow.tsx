@@ -1,5 +1,7 @@
 import { dayOf } from '@plumlet/core/calendar/days';
+import { isRunning, stoppedAt } from '@plumlet/core/care/timers';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { childOf, type Journal } from '@plumlet/core/family/journals';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
@@ -19,12 +21,22 @@ interface Props {
   showsDay?: boolean;
 }
 
+/** A timer that was running when a child began to rest mustn't read "still going". */
+function asShown(entry: TimelineEntry, journals: Journal[]): TimelineEntry {
+  if (entry.kind !== 'careEntry' || !isRunning(entry.data)) return entry;
+  const { restingSince } = childOf(journals, entry.childId);
+  return restingSince ? { ...entry, data: stoppedAt(entry.data, entry.data.start) } : entry;
+}
+
 export function EntryRow({ entry, showsDay = true }: Props) {
   const navigation = useNavigation();
   const family = useFamily();
   const { dateWords } = family;
   const journal = useJournal();
-  const { title, special, note, open, ...picture } = summarize(entry, family.units);
+  const { title, special, note, open, ...picture } = summarize(
+    asShown(entry, family.journals),
+    family.units,
+  );
   const happenedAt = entry.happenedAt ?? family.today;
   const day = dayOf(happenedAt);
   const isPrivate = entry.space === 'personal';

@@ -39,8 +39,8 @@ export function RestSheet({ onClose }: { onClose: () => void }) {
     <Sheet title="Take all the time you need" onClose={onClose}>
       <AppText>
         {isForTwin
-          ? 'The tree goes on growing. Their name leaves the everyday screens, and everything you have kept stays.'
-          : 'Ages, care buttons and suggestions will stop. The journal and the book stay, with everything you have kept.'}
+          ? 'After a loss, or for any reason of your own, one child’s name can leave the everyday screens. The tree goes on growing, and everything you have kept stays.'
+          : 'After a loss, or for any reason of your own, the tree can rest. Ages, care buttons and suggestions will stop. The journal and the book stay, with everything you have kept.'}
       </AppText>
       <AppText>
         Nobody is sent a message, though a partner who shares your garden will see it. You can undo

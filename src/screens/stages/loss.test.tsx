@@ -1,6 +1,6 @@
 import { plusDays, today } from '@plumlet/core/calendar/days';
 import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
-import { aMemory } from '@plumlet/core/test/builders';
+import { aCareEntry, aMemory } from '@plumlet/core/test/builders';
 import { screen } from '@testing-library/react-native';
 
 import { AppPhone, pick, tap } from '../../../e2e/support/AppPhone';
@@ -102,6 +102,14 @@ describe('a born child’s tree', () => {
       expect(screen.queryByLabelText('Growth')).toBeNull();
     });
 
+    it('has no sleep that is still going', async () => {
+      const asleep = { kind: 'sleep', feedType: null, ml: null, start: daysAgo(1) };
+      await phone.save('careEntry', aCareEntry(asleep));
+      await phone.openScreen('CareLog');
+
+      expect(await screen.findByText('Sleep')).toBeOnTheScreen();
+    });
+
     it('suggests no firsts and no prompts', async () => {
       await phone.openScreen('MemoryEditor', { type: 'moment' });
 
@@ -122,4 +130,14 @@ it('goes on with one twin when the other rests before the birth', async () => {
 
   await screen.findByText(/^Bean’s story is resting/);
   expect(await phone.journal()).toMatchObject({ stage: 'pregnant', babyName: 'Pip' });
+});
+
+it('doesn’t offer a pregnancy that ended in a sibling’s new memory', async () => {
+  const phone = await new AppPhone().startGarden({ babyName: 'Juno' });
+  const journalId = await phone.save('child', { name: 'Bean' });
+  await phone.save('pregnancy', { journalId, dueDate: plusDays(today(), 200), endedOn: today() });
+  await phone.openScreen('MemoryEditor', { type: 'moment' });
+
+  await screen.findByLabelText('Title');
+  expect(screen.queryByText('Who is it about?')).toBeNull();
 });

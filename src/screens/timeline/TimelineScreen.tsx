@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { EarlierButton } from '../../components/EarlierButton';
+import { EarlierButton, SHOW_EARLIER } from '../../components/EarlierButton';
 import { EmptyState } from '../../components/EmptyState';
 import { FamilyBar } from '../../components/FamilyBar';
 import { IconButton } from '../../components/IconButton';
@@ -93,8 +93,8 @@ function EmptyTimeline({ onShowEarlier }: { onShowEarlier?: () => void }) {
         <EmptyState
           icon="time-outline"
           message="Everything you kept is here, whenever you want it."
+          action={{ label: SHOW_EARLIER, onPress: onShowEarlier }}
         />
-        <EarlierButton onPress={onShowEarlier} />
       </Screen>
     );
   }
