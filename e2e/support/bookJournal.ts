@@ -10,7 +10,7 @@ import { Caller } from '../../server/test/Caller';
 import { SERVER_URL, signIn, tap } from './preview';
 
 /** Someone new with a baby and an empty journal, who can write to it through the API. */
-export async function aNewParent() {
+export async function aNewParent(child = { birthDate: '2026-03-14' }) {
   const { body } = await new Caller(SERVER_URL).post('/auth/register', {
     email: `${randomUUID().slice(0, 8)}@example.com`,
     password: DEMO_PASSWORD,
@@ -19,7 +19,7 @@ export async function aNewParent() {
   const parent = new Caller(SERVER_URL, body);
   await parent.post('/family');
   await parent.write('settings', { hasReadNotice: true }, { id: 'settings' });
-  await parent.write('child', { birthDate: '2026-03-14' }, { id: 'child' });
+  await parent.write('child', child, { id: 'child' });
   return parent;
 }
 
