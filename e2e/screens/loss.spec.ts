@@ -105,7 +105,7 @@ test('a pregnancy that ended, and the next one', async ({ page }) => {
   await tap(page, 'Memories', 'tab');
   await tap(page, /^Bring in earlier photos/);
   await snap('catching-up');
-  await tap(page, /^(Back|Cancel|Close)$/);
+  await tap(page, 'Back');
   await visitChapter(page, snap, 'Held close');
   await openBook(page, snap);
   await tap(page, 'Choose the chapters');

@@ -4,6 +4,7 @@ import { useJournal } from '../../contexts/JournalContext';
 import { BabyTools } from '../baby/BabyTools';
 import { TryingTools } from '../cycle/TryingTools';
 import { PregnancyTools } from '../pregnancy/PregnancyTools';
+import { RestingTree } from '../stages/RestOptions';
 
 /** The current stage's tools come first, and what earlier stages left behind follows. */
 export function LogScreen() {
@@ -20,6 +21,7 @@ export function LogScreen() {
           <BabyTools />
           <PregnancyTools />
           <TryingTools />
+          <RestingTree />
         </>
       )}
     </Screen>

@@ -8,7 +8,22 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useJournal } from '../../contexts/JournalContext';
 import { useAction } from '../../hooks/useAction';
 import { undoRest } from '../../services/family/rest';
+import { NameAndDatesRow } from './NameAndDatesRow';
 import { RestSheet } from './RestSheet';
+import { ToolSection } from './ToolSection';
+
+/** On the Log tab, so that a parent who didn't choose the rest finds the way back. */
+export function RestingTree() {
+  if (!useJournal().dates.restingSince) return null;
+  return (
+    <ToolSection
+      title="This tree is resting"
+      words="It can stay this way for as long as you like. You can undo it under Name and dates."
+    >
+      <NameAndDatesRow />
+    </ToolSection>
+  );
+}
 
 /** Says who rests, each with the way to undo it. */
 export function RestNotices() {

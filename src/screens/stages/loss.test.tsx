@@ -87,9 +87,10 @@ describe('a born child’s tree', () => {
   describe('while it rests', () => {
     beforeEach(() => letChildRest(phone.account, FIRST_CHILD_ID, today()));
 
-    it('grows again with Undo', async () => {
-      await phone.openScreen('NameAndDates');
+    it('grows again with an Undo that the Log tab leads to', async () => {
+      await phone.openTab('Log');
 
+      await tap(/^Name and dates/);
       await tap('Undo');
 
       expect(await screen.findByText('Let this tree rest')).toBeOnTheScreen();

@@ -97,6 +97,10 @@ describe('a birth saved while the other parent, offline, ended the pregnancy', (
     }
   });
 
+  it('keeps the birth story', async () => {
+    expect(await partner.all('birthStory')).toMatchObject([{ text: aBirthStory().text }]);
+  });
+
   it('keeps the pregnancy’s chapters as that child’s', async () => {
     const topics = (await phone.journal()).chapters.map(({ topic }) => topic);
 
