@@ -52,7 +52,9 @@ function useUpToEndedPregnancy(entries: TimelineEntry[] | undefined, hasJumped: 
 
   const isHeldBack = (entry: TimelineEntry) => belongsToEndedPregnancy(journals, entry);
   // A letter added to its chapter years later is skipped, so that it doesn't hide those years.
-  const end = entries.findIndex((entry) => dayOf(entry.happenedAt) <= lastDay && isHeldBack(entry));
+  const end = entries.findIndex(
+    (entry) => dayOf(entry.happenedAt ?? lastDay) <= lastDay && isHeldBack(entry),
+  );
   const shown = (end < 0 ? entries : entries.slice(0, end)).filter((entry) => !isHeldBack(entry));
   return { shown, showEarlier: shown.length < entries.length ? () => setAsked(true) : undefined };
 }
