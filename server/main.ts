@@ -1,7 +1,7 @@
 import { readSettings, SetupError } from './settings';
 import { startServer, type RunningServer } from './startServer';
 
-// Docker, the least patient of the usual supervisors, kills after ten seconds.
+// Docker kills after ten seconds, which is sooner than the other usual supervisors.
 const EXIT_WITHIN_MS = 9_000;
 
 function stopOnSignal({ app, stop }: RunningServer) {

@@ -15,7 +15,7 @@ export const passwordField = () => text(1024).required('Enter your password');
 export const newPasswordField = () =>
   text(1024).required('Choose a password').min(8, 'Use at least 8 characters');
 
-export const displayNameField = () => text(TEXT_LIMITS.name).trim().required('Enter your name');
+const displayNameField = () => text(TEXT_LIMITS.name).trim().required('Enter your name');
 
 /** A secret of one phone's, which outlasts signing out. */
 export const phoneKeyField = () => uuid();

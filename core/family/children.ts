@@ -24,7 +24,7 @@ export function childrenOf(records: { id: string; data: Child }[]): FamilyChild[
   const ids = [...all.keys()].sort();
 
   return ids
-    .filter((id) => keeperOf(id, all) === id)
+    .filter((id) => successorOf(id, all) === id)
     .map((id) => {
       const {
         journalId = id,
@@ -33,18 +33,18 @@ export function childrenOf(records: { id: string; data: Child }[]): FamilyChild[
         birthDate = null,
         restingSince = null,
       } = all.get(id) ?? {};
-      const movedIds = ids.filter((other) => other !== id && keeperOf(other, all) === id);
+      const movedIds = ids.filter((other) => other !== id && successorOf(other, all) === id);
       return { id, ids: [id, ...movedIds], journalId, name, birthDate, restingSince, position };
     })
     .sort((a, b) => a.position - b.position);
 }
 
 /** Follows removals to the child that has this one's entries now. */
-function keeperOf(id: string, all: Map<string, Child>, passed: string[] = []): string {
+function successorOf(id: string, all: Map<string, Child>, passed: string[] = []): string {
   const movedTo = all.get(id)?.movedTo;
   if (!movedTo) return id;
   if (!passed.includes(id))
-    return keeperOf(all.has(movedTo) ? movedTo : FIRST_CHILD_ID, all, [...passed, id]);
+    return successorOf(all.has(movedTo) ? movedTo : FIRST_CHILD_ID, all, [...passed, id]);
   // Each parent removed the other's copy of one child, so one of the copies has to stay.
   return passed.slice(passed.indexOf(id)).sort()[0] ?? id;
 }

@@ -5,12 +5,12 @@ import { ENDED_PREGNANCY } from './chapterOutlines';
 import { chapterOfMemory, chapterOn, isEndedOrBetween } from './chapters';
 import { journalOf, journalsOfMemory, type Journal } from './journals';
 
-type AnyRecord = { [K in Kind]: { kind: K; data: RecordData<K> } }[Kind];
+type TypedRecord = { [K in Kind]: { kind: K; data: RecordData<K> } }[Kind];
 
-type PlacedMemory = Pick<Memory, 'occurredAt' | 'childIds' | 'chapterId' | 'otherChapterIds'>;
+type DatedMemory = Pick<Memory, 'occurredAt' | 'childIds' | 'chapterId' | 'otherChapterIds'>;
 
 /** Such a record is shown only to a parent who asks for it. */
-export function belongsToEndedPregnancy(journals: Journal[], { kind, data }: AnyRecord): boolean {
+export function belongsToEndedPregnancy(journals: Journal[], { kind, data }: TypedRecord): boolean {
   switch (kind) {
     case 'memory':
       return isMemoryOfEndedPregnancy(journals, data);
@@ -34,7 +34,7 @@ export function belongsToEndedPregnancy(journals: Journal[], { kind, data }: Any
 }
 
 /** A memory or a draft in such a chapter, even if it is about a sibling too. */
-export const isMemoryOfEndedPregnancy = (journals: Journal[], memory: PlacedMemory) =>
+export const isMemoryOfEndedPregnancy = (journals: Journal[], memory: DatedMemory) =>
   journalsOfMemory(journals, memory).some(
     ({ chapters }) => chapterOfMemory(chapters, memory).topic === ENDED_PREGNANCY.topic,
   );

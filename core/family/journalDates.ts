@@ -25,7 +25,7 @@ export function journalDatesOf(
   }
 
   // One parent may have saved the birth while the other ended the pregnancy. Both stand: the child
-  // was born, and the tree rests. A wrong rest hurts less than a wrong welcome, and has an Undo.
+  // was born, and the tree rests. That hurts less than celebrating by mistake, and it has an Undo.
   const crossed = endedPregnancyThatLedTo(birthDate, pregnancies);
   const restDay = allRestSince ?? crossed?.endedOn;
   return {

@@ -1,7 +1,7 @@
 import { daysBetween, plusDays, type Day } from '../calendar/days';
 
 export const PREGNANCY_DAYS = 280;
-export const LAST_WEEK = 42;
+const LAST_WEEK = 42;
 
 export const firstDayOfWeek = (dueDate: Day, week: number): Day =>
   plusDays(dueDate, (week - 1) * 7 - PREGNANCY_DAYS);

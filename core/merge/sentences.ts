@@ -2,7 +2,7 @@ const SENTENCE = /([^.!?。！？\n]+)[.!?。！？]*\s*/g;
 
 /** What is left of `text` without the sentences that `earlier` had already. */
 export function sentencesAddedTo(earlier: string, text: string): string {
-  // Writing on from the end is the usual way, and may begin in mid-sentence.
+  // Most edits append, and may begin in mid-sentence.
   const rest = text.startsWith(earlier) ? text.slice(earlier.length).replace(/^[.,\s]+/, '') : text;
   const known = new Set([...earlier.matchAll(SENTENCE)].map(([, words]) => words?.trim()));
   return rest

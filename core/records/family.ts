@@ -12,7 +12,7 @@ export const childSchema = object({
   journalId: string().test('child', '${path} is not an id', (id) => id == null || isChildId(id)),
   /** Among twins. */
   position: number().integer(),
-  /** The last day that has an age. */
+  /** Set for a child who has died, which the screens call resting. Its age stops on this day. */
   restingSince: day().nullable(),
   /** Set on a child that was removed. Whatever names it, now or later, is this other child's. */
   movedTo: childId().nullable(),

@@ -14,7 +14,7 @@ import {
 } from './fields';
 
 export const CARE_KINDS = ['feed', 'diaper', 'sleep', 'nap'] as const;
-export const FEED_TYPES = ['breastL', 'breastR', 'bottle', 'solids'] as const;
+const FEED_TYPES = ['breastL', 'breastR', 'bottle', 'solids'] as const;
 export const DIAPER_TYPES = ['wet', 'dirty', 'both'] as const;
 
 const timeSpan = { start: instant().required('Choose a date and time'), end: endInstant() };

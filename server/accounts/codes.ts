@@ -9,7 +9,7 @@ import { Refusal } from '../http/refusals';
 import type { Job } from '../jobs/job';
 import { LIMITS } from './limits';
 
-/** The job that mails a code makes it, so that it never rests in the queue. */
+/** The job that mails a code makes it, so that the queue never stores it. */
 export const newCode = () =>
   String(randomInt(10 ** MAILED_CODE.digits)).padStart(MAILED_CODE.digits, '0');
 

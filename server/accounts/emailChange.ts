@@ -5,7 +5,7 @@ import { inTransaction, type Transaction } from '../database/transactions';
 import { countTry } from '../http/rateLimits';
 import { withFollowUps, type Operation, type Storage } from '../jobs/followUps';
 import { voidCodes } from './codes';
-import { checkEmailCode, sendEmailCode, spendEmailCode, userAsking } from './emailCodes';
+import { checkEmailCode, sendEmailCode, consumeEmailCode, userAsRequester } from './emailCodes';
 import { LIMITS } from './limits';
 import { addEmailToLedger } from './lostEmails';
 import { emailTaken, lockAccountsAt, lockUser } from './users';
@@ -28,7 +28,7 @@ export async function changeEmail(storage: Storage, userId: string, email: strin
     } else {
       await transaction.query('UPDATE users SET new_email = $2 WHERE id = $1', [userId, email]);
     }
-    await sendEmailCode(transaction, userAsking(userId), email);
+    await sendEmailCode(transaction, userAsRequester(userId), email);
   });
 }
 
@@ -43,16 +43,16 @@ export async function resendEmailCode(pool: Pool, user: User) {
   await countTry(pool, LIMITS.confirmationsByEmail, email);
   await inTransaction(pool, async (transaction) => {
     const isStillAwaited = emailToConfirm(await lockUser(transaction, user.id)) === email;
-    if (isStillAwaited) await sendEmailCode(transaction, userAsking(user.id), email);
+    if (isStillAwaited) await sendEmailCode(transaction, userAsRequester(user.id), email);
   });
 }
 
 export async function confirmEmail(storage: Storage, userId: string, code: string) {
-  const codeId = await checkEmailCode(storage.pool, userAsking(userId), code);
+  const codeId = await checkEmailCode(storage.pool, userAsRequester(userId), code);
   await withFollowUps(storage, async (operation) => {
     const { transaction } = operation;
     await lockUser(transaction, userId);
-    const email = await spendEmailCode(transaction, codeId);
+    const email = await consumeEmailCode(transaction, codeId);
     const holders = await lockAccountsAt(transaction, { email });
     if (holders.some((holder) => !holder.user.isUnconfirmed)) throw emailTaken();
     await setEmail(operation, { userId, email, isConfirmed: true });

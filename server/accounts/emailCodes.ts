@@ -13,27 +13,27 @@ import type { EmailOnPhone } from './knownPhones';
 import { hashSecret, matchesSecret } from './secrets';
 
 /** A code works only for the user or phone that asked, so a stranger who reads it can't use it. */
-interface Asker {
+interface Requester {
   id: string;
   userId: string | null;
 }
 
-export const userAsking = (userId: string): Asker => ({ id: userId, userId });
+export const userAsRequester = (userId: string): Requester => ({ id: userId, userId });
 
-export const phoneAsking = ({ email, phoneKey }: EmailOnPhone): Asker => ({
+export const phoneAsRequester = ({ email, phoneKey }: EmailOnPhone): Requester => ({
   id: idDerivedFrom('sign-up code', phoneKey, email),
   userId: null,
 });
 
-/** Replaces the asker's earlier code. */
-export async function sendEmailCode(database: Queryable, asker: Asker, email: string) {
+/** Replaces the requester's earlier code. */
+export async function sendEmailCode(database: Queryable, requester: Requester, email: string) {
   const codeId = randomUUID();
   await database.query(
     `INSERT INTO email_codes (id, asker_id, user_id, email, expires_at)
      VALUES ($1, $2, $3, $4, now() + make_interval(hours => $5))
      ON CONFLICT (asker_id) DO UPDATE
      SET id = $1, email = $4, expires_at = excluded.expires_at, code_hash = NULL, tries = 0`,
-    [codeId, asker.id, asker.userId, email, EMAIL_CODE_HOURS],
+    [codeId, requester.id, requester.userId, email, EMAIL_CODE_HOURS],
   );
   await enqueue(database, mailEmailCode, { codeId });
 }
@@ -51,12 +51,16 @@ export const mailEmailCode: Job<{ codeId: string }> = {
 };
 
 /** Counts a try, and returns the code's id if it was right. */
-export async function checkEmailCode(pool: Pool, asker: Asker, code: string): Promise<string> {
+export async function checkEmailCode(
+  pool: Pool,
+  requester: Requester,
+  code: string,
+): Promise<string> {
   const { rows } = await pool.query<{ id: string; codeHash: string }>(
     `UPDATE email_codes SET tries = tries + 1
      WHERE asker_id = $1 AND tries < $2 AND expires_at > now() AND code_hash IS NOT NULL
      RETURNING id, code_hash AS "codeHash"`,
-    [asker.id, MAILED_CODE.tries],
+    [requester.id, MAILED_CODE.tries],
   );
   const [sent] = rows;
   if (!sent || !(await matchesSecret(sent.codeHash, code))) throw wrongCode();
@@ -64,7 +68,7 @@ export async function checkEmailCode(pool: Pool, asker: Asker, code: string): Pr
 }
 
 /** Returns the address that a checked code was mailed to, unless the code was voided meanwhile. */
-export async function spendEmailCode(transaction: Transaction, codeId: string): Promise<string> {
+export async function consumeEmailCode(transaction: Transaction, codeId: string): Promise<string> {
   const { rows } = await transaction.query<{ email: string }>(
     'DELETE FROM email_codes WHERE id = $1 RETURNING email',
     [codeId],

@@ -7,10 +7,10 @@ import { countTry } from '../http/rateLimits';
 import { createSpace } from '../records/spaces';
 import {
   checkEmailCode,
-  phoneAsking,
+  phoneAsRequester,
   sendEmailCode,
-  spendEmailCode,
-  userAsking,
+  consumeEmailCode,
+  userAsRequester,
 } from './emailCodes';
 import { LIMITS } from './limits';
 import { idForAccount } from './lostAccounts';
@@ -38,16 +38,16 @@ async function registerUnconfirmed(pool: Pool, account: NewAccount) {
   return inTransaction(pool, async (transaction) => {
     if ((await lockAccountsAt(transaction, account)).length > 0) throw emailTaken();
     const user = await createUser(transaction, account, { isConfirmed: false });
-    await sendEmailCode(transaction, userAsking(user.id), user.email);
+    await sendEmailCode(transaction, userAsRequester(user.id), user.email);
     return { token: await startSession(transaction, user.id, account.phoneKey), user };
   });
 }
 
 /** For a mailbox's owner. An account that took their address by mistake stays just as it is. */
 async function registerConfirmed(pool: Pool, account: NewAccount, code: string) {
-  const codeId = await checkEmailCode(pool, phoneAsking(account), code);
+  const codeId = await checkEmailCode(pool, phoneAsRequester(account), code);
   return inTransaction(pool, async (transaction) => {
-    await spendEmailCode(transaction, codeId);
+    await consumeEmailCode(transaction, codeId);
     for (const held of await lockAccountsAt(transaction, account)) {
       // A second account would hide a parent's first at sign-in, or at a reset.
       const isTheirs =

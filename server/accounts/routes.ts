@@ -19,7 +19,7 @@ import { readInput } from '../http/readInput';
 import { withFollowUps } from '../jobs/followUps';
 import { countCodeRequest, wrongCode } from './codes';
 import { confirmPassword } from './confirmPassword';
-import { phoneAsking, sendEmailCode } from './emailCodes';
+import { phoneAsRequester, sendEmailCode } from './emailCodes';
 import { emailRoutes } from './emailRoutes';
 import { rememberPhone } from './knownPhones';
 import { applyReset, checkReset, requestReset, sendResetCode } from './passwordReset';
@@ -39,7 +39,7 @@ export function signInRoutes(app: FastifyInstance, dependencies: Dependencies) {
   app.post('/auth/sign-up-code', async (request) => {
     const asked = readInput(signUpCodeRequestSchema, request.body);
     await countCodeRequest(pool, asked.email, clientAddress(request));
-    await sendEmailCode(pool, phoneAsking(asked), asked.email);
+    await sendEmailCode(pool, phoneAsRequester(asked), asked.email);
     return {};
   });
 

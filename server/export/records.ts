@@ -46,7 +46,10 @@ async function bytesOfLargest(transaction: Transaction, kinds: Kind[]) {
 }
 
 /** For the kinds that a family has only a few dozen of. It stops far beyond that, to bound memory. */
-export async function fewRecords<K extends Kind>(transaction: Transaction, kinds: readonly K[]) {
+export async function readBoundedRecords<K extends Kind>(
+  transaction: Transaction,
+  kinds: readonly K[],
+) {
   const { rows } = await transaction.query<ExportedRecord<K>>(
     `SELECT ${PULLED_COLUMNS} FROM (
        SELECT *, sum(data_bytes) OVER (ORDER BY data_bytes, id) AS bytes_so_far FROM ${RECORDS_OF_KINDS}

@@ -1,7 +1,7 @@
 import type { Family } from '@plumlet/core/api/sync';
 
 import type { Queryable, Transaction } from '../database/transactions';
-import { holdUsers } from '../records/spaces';
+import { lockMemberships } from '../records/spaces';
 
 export async function familyOf(database: Queryable, userId: string): Promise<Family | null> {
   const { rows } = await database.query<Family>(
@@ -24,7 +24,7 @@ export const partnerOf = ({ members, ownerId }: Family) =>
 export async function lockFamily(transaction: Transaction, userId: string): Promise<Family | null> {
   const idsIn = (family: Family | null) => family?.members.map(({ id }) => id) ?? [userId];
   const locked = idsIn(await familyOf(transaction, userId));
-  await holdUsers(transaction, locked);
+  await lockMemberships(transaction, locked);
 
   const family = await familyOf(transaction, userId);
   const someoneJoinedMeanwhile = idsIn(family).some((id) => !locked.includes(id));

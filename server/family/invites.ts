@@ -10,7 +10,7 @@ import {
 import { storableText } from '../database/storableText';
 import type { Queryable, Transaction } from '../database/transactions';
 import { notFound, Refusal } from '../http/refusals';
-import { holdUsers } from '../records/spaces';
+import { lockMemberships } from '../records/spaces';
 import { familyOf, lockFamily, partnerOf } from './families';
 
 const newCode = () =>
@@ -51,7 +51,7 @@ export async function cancelInvite(database: Queryable, ownerId: string) {
 /** Uses up a code, and returns the id of the family that the user may now enter. */
 export async function consumeInvite(transaction: Transaction, userId: string, code: string) {
   const ownerId = await senderOf(transaction, code);
-  await holdUsers(transaction, [userId, ownerId]);
+  await lockMemberships(transaction, [userId, ownerId]);
   // Of several people with one code, all but the first find it gone by now.
   const { rows } = await transaction.query<{ family_id: string }>(
     'DELETE FROM invites WHERE code = $1 RETURNING family_id',

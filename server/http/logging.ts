@@ -3,7 +3,7 @@ import type { FastifyLoggerOptions, FastifyRequest } from 'fastify';
 export type LogOptions = Pick<FastifyLoggerOptions, 'level' | 'stream'>;
 
 /** An error without its message, which can quote a row, an address or what a parent typed. */
-export function describeError(error: Error & { code?: string }) {
+function describeError(error: Error & { code?: string }) {
   const lines = (error.stack ?? '').replace(error.message, '').split('\n');
   const frames = lines.filter((line) => line.startsWith('    at '));
   return { type: error.constructor.name, message: error.code ?? '', stack: frames.join('\n') };

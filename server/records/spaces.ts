@@ -29,7 +29,7 @@ export async function createSpace(
 }
 
 /** Keeps these users from pushing, joining or leaving until the transaction ends. */
-export async function holdUsers(transaction: Transaction, userIds: string[]) {
+export async function lockMemberships(transaction: Transaction, userIds: string[]) {
   for (const userId of userIds.toSorted()) {
     await transaction.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [userId]);
   }
@@ -41,7 +41,7 @@ export async function holdUsers(transaction: Transaction, userIds: string[]) {
  */
 export async function lockSpaces(transaction: Transaction, userId: string): Promise<SpaceIds> {
   // Waiting for a removal inside the next statement would return the family that the user just left.
-  await holdUsers(transaction, [userId]);
+  await lockMemberships(transaction, [userId]);
   const { rows } = await transaction.query<{ id: string; type: Space }>(
     `SELECT id, type FROM spaces
      WHERE id IN (SELECT space_id FROM members WHERE user_id = $1)

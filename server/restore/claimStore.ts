@@ -24,23 +24,24 @@ export function claimStore(storage: Storage): Promise<string> {
   return withFollowUps(storage, async (operation) => {
     const id = await storeIdOf(operation.transaction);
     if (id && id === (await readStoreId(files))) return id;
-    if (!id && (await contentsMatch(operation.transaction, files))) return tie(operation, files);
+    if (!id && (await contentsMatch(operation.transaction, files)))
+      return linkStore(operation, files);
     throw new WrongStoreError();
   });
 }
 
-/** Takes a store on the operator's word, unless it is plainly another database's. */
+/** Links a store because the operator says to, unless it clearly is another database's. */
 export function adoptStore(storage: Storage): Promise<string> {
   const { files } = storage;
   return withFollowUps(storage, async (operation) => {
-    if ((await shareFound(operation.transaction, files)) === 0 && !(await isUnused(files))) {
+    if ((await fractionFound(operation.transaction, files)) === 0 && !(await isUnused(files))) {
       throw new SetupError('The file store holds another database’s files.');
     }
-    return tie(operation, files);
+    return linkStore(operation, files);
   });
 }
 
-async function tie(operation: Operation, files: FileStore) {
+async function linkStore(operation: Operation, files: FileStore) {
   const id = (await readStoreId(files)) ?? randomUUID();
   await writeStoreId(files, id);
   await operation.transaction.query('UPDATE installation SET store_id = $1', [id]);
@@ -51,22 +52,22 @@ async function tie(operation: Operation, files: FileStore) {
 
 /** For a database that has no store id: a new one, or one of format 1. */
 async function contentsMatch(database: Queryable, files: FileStore) {
-  const share = await shareFound(database, files);
+  const fraction = await fractionFound(database, files);
   // A bare mount point that a server once ran on holds a few of the files.
-  return share === null ? isUnused(files) : share > 0.5;
+  return fraction === null ? isUnused(files) : fraction > 0.5;
 }
 
 /**
  * How much of the database's files or of its ledger the store holds, whichever is more, from 0 to 1.
  * Null if the database has neither.
  */
-async function shareFound(database: Queryable, files: FileStore) {
-  const shares = [];
+async function fractionFound(database: Queryable, files: FileStore) {
+  const fractions = [];
   for (const keys of [await someMediaKeys(database), await someLedgerKeys(database)]) {
     const found = await Promise.all(keys.map((key) => files.stat(key)));
-    if (keys.length > 0) shares.push(found.filter(Boolean).length / keys.length);
+    if (keys.length > 0) fractions.push(found.filter(Boolean).length / keys.length);
   }
-  return shares.length > 0 ? Math.max(...shares) : null;
+  return fractions.length > 0 ? Math.max(...fractions) : null;
 }
 
 async function someMediaKeys(database: Queryable) {

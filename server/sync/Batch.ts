@@ -35,7 +35,7 @@ export class Batch {
     return this.rows.get(keyOf(space, id));
   }
 
-  /** A record that has moved has a row in each space. This is the one that speaks for it. */
+  /** A record that has moved has a row in each space. This returns the one that counts. */
   current(id: string): RecordRow | undefined {
     const [personal, shared] = [this.inSpace('personal', id), this.inSpace('shared', id)];
     const rows = [personal, shared].filter((row) => row && !row.withdrawn);

@@ -10,7 +10,7 @@ export interface Change {
   updatedAt: string;
   base: ChangeData;
   baseUpdatedAt: string | null;
-  /** It says nothing of what it was made from, as the simplest clients send it. */
+  /** A blind write: it has no `base`, `baseUpdatedAt` or `editId`, as the simplest clients send it. */
   isBlind: boolean;
   editId: string;
   familyId: string | null;

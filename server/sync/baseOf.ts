@@ -6,7 +6,7 @@ import { digestOf, versionsOf } from '../records/history';
 import type { RecordRow } from '../records/RecordRow';
 import type { Change } from './Change';
 
-/** Stands for a value that neither the change nor the row has, which is all that a merge asks. */
+/** A base value that is unknown, but differs from both the change's and the row's. */
 const ANOTHER_VALUE = '?';
 
 /** The record as the sender of a change last saw it. */
@@ -50,7 +50,7 @@ function fromDigests(digests: Fields, candidates: Fields[]): Fields {
   return new Map([...digests].map(([key, digest]) => [key, valueOf(key, digest) ?? ANOTHER_VALUE]));
 }
 
-/** It means the whole record, so the later of the two wins every field in which they differ. */
+/** A blind write replaces the whole record, so the later of the two wins every field in which they differ. */
 function baseOfBlind(change: Change, current: RecordRow, sent: Fields, stored: Fields): Fields {
   const deletesWhateverIsThere = !change.data && change.updatedAt > current.updatedAt;
   if (current.editId === change.editId || deletesWhateverIsThere) return stored;

@@ -13,13 +13,13 @@ export const RECORD_QUOTA_BYTES = 500 * 1024 * 1024;
 const STORAGE_FULL = 'Your backup is full. Deleting some entries for good makes room.';
 
 type Apply = (change: Change, batch: Batch) => PushResult;
-type Measure = (row?: RecordRow) => number;
+type BytesOf = (row?: RecordRow) => number;
 
 const jsonBytes = (value: object | null | undefined) =>
   value ? Buffer.byteLength(JSON.stringify(value)) : 0;
 
 /** Without the marks that deleting a record or making it private adds. */
-const contentBytes: Measure = (row) =>
+const contentBytes: BytesOf = (row) =>
   jsonBytes(row?.data && { ...row.data, private: null, deletedAt: null, cameAlong: null });
 
 /** `apply` itself while there is room. In a full account, it rejects each change that would add more. */
@@ -61,10 +61,10 @@ function fits(after: Batch, before: Batch, usedBytes: number): boolean {
   return growthOf(after, before, stopsSharing ? contentBytes : jsonBytes) <= 0;
 }
 
-function growthOf(after: Batch, before: Batch, measure: Measure): number {
+function growthOf(after: Batch, before: Batch, bytesOf: BytesOf): number {
   const written = [...after.changedRows(), ...after.keptCopies.map(({ row }) => row)];
   return written.reduce(
-    (growth, row) => growth + measure(row) - measure(before.inSpace(row.space, row.id)),
+    (growth, row) => growth + bytesOf(row) - bytesOf(before.inSpace(row.space, row.id)),
     0,
   );
 }

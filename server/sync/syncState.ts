@@ -32,7 +32,7 @@ export async function syncStateOf(database: Queryable, userId: string) {
 
 /**
  * Whether the phone has seen a history that the database lacks, and must start afresh. A signed
- * cursor that is ahead proves a restore without its step. Any other speaks only for its own phone.
+ * cursor that is ahead proves a restore without its step. An unsigned one restarts only its phone.
  */
 export async function predatesRestore(database: Queryable, cursor: SentCursor, state: SyncState) {
   if (cursor.epoch !== state.epoch) return true;

@@ -1,5 +1,5 @@
 /**
- * A stretch of time that begins now. It reads the wall clock, since the steady one stops while a
+ * A stretch of time that begins now. It reads the wall clock, since the monotonic one stops while a
  * phone sleeps, and is over at once if that clock is set back to before it began.
  */
 export class Wait {

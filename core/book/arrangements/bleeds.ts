@@ -1,7 +1,7 @@
 import type { BookPhoto } from '../entries';
 import type { Size } from '../geometry';
 import { box, CONTENT, inMiddleOfPage, SPARSE_BELOW, stack, type Block } from '../layout/blocks';
-import { aspectOf, isSharpIn, photoItem, shareKept, sizeToFit } from '../layout/photos';
+import { aspectOf, isSharpIn, photoItem, fractionKept, sizeToFit } from '../layout/photos';
 import { fixedHeight, fullPage, type Candidate } from '../layout/segments';
 import { datedCaption } from '../layout/textBlocks';
 import { PRINT } from '../printProfile';
@@ -15,7 +15,7 @@ import { onCardInMeadow } from './meadowPage';
 const EDGE = -PRINT.bleed;
 const PAPER_SIZE = PRINT.pageSize + 2 * PRINT.bleed;
 const WHOLE_PAPER: Size = { width: PAPER_SIZE, height: PAPER_SIZE };
-const MIN_SHARE_KEPT = { fullBleed: 0.65, otherwise: 0.805 };
+const MIN_FRACTION_KEPT = { fullBleed: 0.65, otherwise: 0.805 };
 const PANORAMA_ASPECT = 2;
 const GAP_ABOVE_TEXT = 24;
 const SIDE_PHOTO_WIDTH = 384;
@@ -24,10 +24,10 @@ const SIDE_COLUMN_WIDTH = 138;
 export const isPanorama = (photo: Size) => aspectOf(photo) >= PANORAMA_ASPECT;
 
 export const suitsFullBleed = (photo: Size) =>
-  shareKept(photo, WHOLE_PAPER) >= MIN_SHARE_KEPT.fullBleed && isSharpIn(photo, WHOLE_PAPER);
+  fractionKept(photo, WHOLE_PAPER) >= MIN_FRACTION_KEPT.fullBleed && isSharpIn(photo, WHOLE_PAPER);
 
 const suitsFrame = (photo: Size, frame: Size) =>
-  shareKept(photo, frame) >= MIN_SHARE_KEPT.otherwise && isSharpIn(photo, frame);
+  fractionKept(photo, frame) >= MIN_FRACTION_KEPT.otherwise && isSharpIn(photo, frame);
 
 function uncroppedPage(photo: BookPhoto, caption: Block, theme: Theme): Candidate {
   const maxHeight = CONTENT.size - (caption.height > 0 ? caption.height + 12 : 0);
@@ -57,7 +57,7 @@ export function photoPage(photo: BookPhoto, label: string[], theme: Theme): Cand
     PAPER_SIZE,
     caption.height > 0 ? captionTop - 14 - EDGE : PAPER_SIZE,
   );
-  if (shareKept(photo, frame) < MIN_SHARE_KEPT.fullBleed)
+  if (fractionKept(photo, frame) < MIN_FRACTION_KEPT.fullBleed)
     return uncroppedPage(photo, caption, theme);
   return fullPage('fullBleed', 0, (x) => [photoItem(photo, frame), ...caption.draw(x, captionTop)]);
 }

@@ -3,7 +3,7 @@ import type { Candidate, PlacedSegment, Segment } from './segments';
 
 const COSTS = {
   page: 10,
-  /** Times the square of the share of the page that is left empty. */
+  /** Times the square of the fraction of the page that is left empty. */
   emptySpace: 70,
   emptySpaceMidText: 600,
   sparsePage: 400,
@@ -70,13 +70,13 @@ export const isSparse = (page: PageContents) =>
 
 /** `next` begins the following page, unless this one ends the chapter. */
 export function costOfPage(page: PageContents, next: Segment | undefined): number {
-  const emptyShare = 1 - stretchedHeight(page) / CONTENT.size;
+  const emptyFraction = 1 - stretchedHeight(page) / CONTENT.size;
   const emptyCost = next?.kind === 'text' ? COSTS.emptySpaceMidText : COSTS.emptySpace;
   const sparseCost = next ? COSTS.sparsePage : COSTS.sparseLastPage;
   return (
     COSTS.page +
     page.cost +
-    emptyCost * emptyShare * emptyShare +
+    emptyCost * emptyFraction * emptyFraction +
     (isSparse(page) ? sparseCost : 0) +
     COSTS.breakBefore[next?.kind ?? 'start']
   );

@@ -15,8 +15,8 @@ const MIN_SIDE = 0.01;
 
 export const aspectOf = ({ width, height }: Size) => width / height;
 
-/** The share of a photo that is left when it is cropped to fill `frame`. */
-export function shareKept(photo: Size, frame: Size): number {
+/** The fraction of a photo that is left when it is cropped to fill `frame`. */
+export function fractionKept(photo: Size, frame: Size): number {
   const ratio = aspectOf(photo) / aspectOf(frame);
   return Math.min(ratio, 1 / ratio);
 }

@@ -16,7 +16,7 @@ export interface UnfinishedBuild extends BuildKey {
 }
 
 /** SQL: the build's user is still in the family whose journal it holds. */
-export const USER_IS_IN_FAMILY = `EXISTS (
+const USER_IS_IN_FAMILY = `EXISTS (
   SELECT FROM members
   WHERE members.user_id = book_builds.user_id AND space_id = book_builds.family_id
 )`;

@@ -27,7 +27,7 @@ export interface LayoutTask {
 
 export interface PreviewedVolume {
   volume: Volume;
-  /** What the server must have before it can press the volume. */
+  /** What the server must have before it can make the volume's PDFs. */
   fileIds: string[];
   /** Those that have a code printed beside them. */
   recordings: NeededFile[];

@@ -10,7 +10,7 @@ import type { PressMessage, PressRequest, PressRun } from './types';
 const IDLE_TIMEOUT_MS = 10 * 60_000;
 
 /** Added to the press's nice value. It then gets a quarter of a core that the server wants too. */
-export const NICER_BY = 5;
+export const NICE_INCREMENT = 5;
 
 interface PressProcess {
   child: ChildProcess;
@@ -29,7 +29,7 @@ function startProcess(): PressProcess {
       MALLOC_ARENA_MAX: '2',
     },
   });
-  const priority = Math.min(getPriority() + NICER_BY, constants.priority.PRIORITY_LOW);
+  const priority = Math.min(getPriority() + NICE_INCREMENT, constants.priority.PRIORITY_LOW);
   if (child.pid) setPriority(child.pid, priority);
   return { child, exited: Promise.allSettled([once(child, 'exit'), once(child, 'disconnect')]) };
 }

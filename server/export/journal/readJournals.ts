@@ -4,7 +4,7 @@ import { JOURNAL_KINDS, journalsOf, type Journal } from '@plumlet/core/family/jo
 
 import type { Transaction } from '../../database/transactions';
 import type { ExportedFile } from '../listMedia';
-import { fewRecords } from '../records';
+import { readBoundedRecords } from '../records';
 
 export interface JournalSources {
   family: Family | null;
@@ -26,7 +26,7 @@ export async function readExportedJournals(
   { family, media, dateWords }: JournalSources,
 ): Promise<ExportedJournal[]> {
   const files = new Map(media.map((file) => [file.id, file]));
-  return journalsOf(await fewRecords(transaction, JOURNAL_KINDS)).map(
+  return journalsOf(await readBoundedRecords(transaction, JOURNAL_KINDS)).map(
     ({ chapters, ...journal }) => ({
       ...journal,
       parents: family?.members ?? [],

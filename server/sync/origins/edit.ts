@@ -28,7 +28,7 @@ export function applyEdit(change: Change, batch: Batch): PushResult {
   const base = baseOf(change, current);
   if (!current.withdrawn) return mergeIntoRecord(change, { current, base }, batch);
 
-  // The record has moved out of the sender's reach. Only its author may begin it again.
+  // The record has moved to a space that the sender can't see. Only its author may begin it again.
   if (current.authorId === batch.sender.userId) return createRecord(asPrivate(change), batch);
   keepLosses(change, { current, base, merged: null }, batch);
   return stale(current);

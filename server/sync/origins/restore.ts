@@ -45,7 +45,7 @@ function storeVersion(change: Change, marks: RestoreMarks, batch: Batch): PushRe
   if (!current || current.withdrawn) {
     return createRecord(change, batch, { ...marks, authorId: authorOf(change, batch.sender) });
   }
-  if (isContainedIn(current, change)) return stale(current);
+  if (alreadyIncludes(current, change)) return stale(current);
   if (current.isFromBeforeRestore) return replaceRecord(change, current, batch, marks);
 
   const base = baseOf({ ...change, baseUpdatedAt: current.restoredVersion }, current);
@@ -60,7 +60,7 @@ const restoreMarksOf = (change: Change): RestoreMarks =>
 
 function refusalOfVersion(change: Change, current: RecordRow | undefined, { sender }: Batch) {
   if (!current) return null;
-  return isOutOfReach(change, current, sender)
+  return wasWithdrawnByOtherParent(change, current, sender)
     ? stale(current)
     : refusalOf(change, current, sender.userId);
 }
@@ -69,13 +69,18 @@ function refusalOfVersion(change: Change, current: RecordRow | undefined, { send
 function refusalOfOthersMemory(change: Change, current: RecordRow | undefined, batch: Batch) {
   if (!mayBringBack(change, batch.sender))
     return stale(current ?? { ...change, authorId: change.firstAuthorId, data: null });
-  if (!current || (current.withdrawn && !isOutOfReach(change, current, batch.sender))) return null;
+  if (!current || (current.withdrawn && !wasWithdrawnByOtherParent(change, current, batch.sender)))
+    return null;
   keepNewerVersionForAuthor(change, current, batch);
   return stale(current);
 }
 
 /** The other parent took it out of the family's space, and it wasn't shared again after that. */
-function isOutOfReach(change: Change, current: RecordRow, { userId }: Sender): boolean {
+function wasWithdrawnByOtherParent(
+  change: Change,
+  current: RecordRow,
+  { userId }: Sender,
+): boolean {
   const wasSharedAgain = current.isFromBeforeRestore && change.updatedAt > current.updatedAt;
   return current.withdrawn && current.authorId !== userId && !wasSharedAgain;
 }
@@ -88,7 +93,7 @@ function wasWithdrawnLater(change: Change, batch: Batch): boolean {
   );
 }
 
-function isContainedIn(current: RecordRow, change: Change): boolean {
+function alreadyIncludes(current: RecordRow, change: Change): boolean {
   if (isImported(change) && !isImported(current)) return true;
   if (change.updatedAt < (current.restoredVersion ?? '')) return true;
   // An equal stamp isn't enough: the restore step's own edit of a row can have that of a lost one.

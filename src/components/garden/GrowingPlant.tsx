@@ -17,7 +17,7 @@ import Animated, {
 
 import { SceneLayer } from './SceneLayer';
 
-/** Lets the screen arrive first. */
+/** Waits for the screen's transition to end. */
 const DELAY_MS = 700;
 const LEAST_MS = 900;
 const MS_PER_STAGE = 800;

@@ -11,7 +11,7 @@ export const barsThatFit = (width: number) => Math.floor(width / BAR_STEP);
 interface Props {
   /** Each from 0 to 1. */
   bars: number[];
-  /** The share of the bars, from the left, that is highlighted. */
+  /** The fraction of the bars, from the left, that is highlighted. */
   filled: number;
   height: number;
 }

@@ -19,7 +19,7 @@ import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 
 /** A day's heading, or one of the entries beneath it. */
-type Line = { kind: 'day'; id: Day } | TimelineEntry;
+type DayListItem = { kind: 'day'; id: Day } | TimelineEntry;
 
 interface Props {
   /** The list opens on the first of these. Newest first. */
@@ -33,25 +33,25 @@ interface Props {
 }
 
 export function DayList({ earlier, later, onStartReached, onEndReached, onShowEarlier }: Props) {
-  const list = useRef<FlashListRef<Line>>(null);
+  const list = useRef<FlashListRef<DayListItem>>(null);
   useScrollToTop(list);
-  const { lines, headingIndices } = useMemo(
+  const { items, headingIndices } = useMemo(
     () => underDayHeadings([...later].reverse().concat(earlier)),
     [earlier, later],
   );
   const [firstLine] = useState(() =>
-    Math.min(underDayHeadings(later).lines.length, lines.length - 1),
+    Math.min(underDayHeadings(later).items.length, items.length - 1),
   );
 
   return (
     <AppList
       ref={list}
-      data={lines}
+      data={items}
       keyExtractor={({ id }) => id}
-      getItemType={(line) =>
-        line.kind !== 'day' && isStory(line) ? memoryOf(line).type : line.kind
+      getItemType={(item) =>
+        item.kind !== 'day' && isStory(item) ? memoryOf(item).type : item.kind
       }
-      renderItem={renderLine}
+      renderItem={renderItem}
       stickyHeaderIndices={headingIndices}
       initialScrollIndex={firstLine || undefined}
       maintainVisibleContentPosition={{ disabled: firstLine === 0 }}
@@ -64,22 +64,22 @@ export function DayList({ earlier, later, onStartReached, onEndReached, onShowEa
 }
 
 function underDayHeadings(entries: TimelineEntry[]) {
-  const lines: Line[] = [];
+  const items: DayListItem[] = [];
   const headingIndices: number[] = [];
   let lastDay: Day | undefined;
   for (const entry of entries) {
     const day = dayOf(entry.happenedAt ?? entry.updatedAt);
     if (day !== lastDay) {
-      headingIndices.push(lines.length);
-      lines.push({ kind: 'day', id: day });
+      headingIndices.push(items.length);
+      items.push({ kind: 'day', id: day });
     }
-    lines.push(entry);
+    items.push(entry);
     lastDay = day;
   }
-  return { lines, headingIndices };
+  return { items, headingIndices };
 }
 
-function renderLine({ item, target }: ListRenderItemInfo<Line>) {
+function renderItem({ item, target }: ListRenderItemInfo<DayListItem>) {
   if (item.kind === 'day') return <DayHeading day={item.id} isStuck={target === 'StickyHeader'} />;
   if (!isStory(item)) return <EntryRow entry={item} showsDay={false} />;
   return <StoryLine story={item} />;

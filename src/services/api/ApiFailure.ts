@@ -39,7 +39,7 @@ export const failedAs = (error: unknown, ...kinds: FailureKind[]): boolean =>
 export const failedWith = (error: unknown, code: string): boolean =>
   error instanceof ApiFailure && error.code === code;
 
-/** How long the server asked to be left alone, or 0. */
+/** The reply's Retry-After, or 0. */
 export const retryAfterMsOf = (error: unknown): number =>
   error instanceof ApiFailure ? error.retryAfterMs : 0;
 

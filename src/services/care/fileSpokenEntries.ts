@@ -90,7 +90,7 @@ function fileOnce(account: Account, { id, action, ml, spokenAt }: SpokenEntry, c
     const [isNew] = await transaction.query(MARK_FILED, [id, id]);
     if (!isNew) return null;
 
-    // Hours may have passed, and words can't stop a timer that began after them.
+    // Hours may have passed, and a spoken Stop can't end a timer that began after it.
     const timers = (await readRunningTimers(transaction, childId)).filter(
       ({ data }) => millisecondsBetween(data.start, spokenAt) >= 0,
     );

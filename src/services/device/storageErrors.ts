@@ -1,4 +1,4 @@
-// Expo's libraries pass on the words of SQLite, Android and iOS, and no code for these.
+// Expo's libraries pass on the error messages of SQLite, Android and iOS, with no error code.
 const FULL = /disk is full|ENOSPC|No space left|out of space|enough space/i;
 // A full disk can also fail a sync to it, or the making of SQLite's side files.
 const UNWRITABLE = /disk I\/O error|unable to open database file|readonly database/i;

@@ -16,7 +16,7 @@ export interface NewChildren {
   names: string[];
 }
 
-/** Plants a journal for one birth, and returns its id. */
+/** Creates a journal for one birth, and returns its id. */
 export async function addChildren(
   { records, newId }: Account,
   { stage, date, names }: NewChildren,

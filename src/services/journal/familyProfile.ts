@@ -4,7 +4,7 @@ import type { Settings } from '@plumlet/core/records/personal';
 import type { Account } from '../session/account';
 import type { Topic } from '../store/Database';
 import { openJournalId, readJournals } from '../store/journals';
-import { isPlanting, membership, type Membership } from '../store/membership';
+import { isSettingUp, membership, type Membership } from '../store/membership';
 
 /** The few facts that nearly every screen needs. */
 export interface FamilyProfile extends Omit<Membership, 'hasJournal'> {
@@ -21,7 +21,7 @@ export interface FamilyProfile extends Omit<Membership, 'hasJournal'> {
 
 export const FAMILY_PROFILE_TOPICS: Topic[] = [
   membership.topic,
-  isPlanting.topic,
+  isSettingUp.topic,
   ...JOURNAL_KINDS,
   'settings',
   'cycleDay',
@@ -38,8 +38,8 @@ export async function readFamilyProfile(account: Account): Promise<FamilyProfile
   if (!member?.hasJournal) return null;
 
   const { user, parting } = member;
-  const isBare = member.family?.ownerId === user.id && (await isPlanting.read(database));
-  const family = isBare ? null : member.family;
+  const isAwaitingSetup = member.family?.ownerId === user.id && (await isSettingUp.read(database));
+  const family = isAwaitingSetup ? null : member.family;
   const isOwner = family?.ownerId === user.id;
   const settings = (await records.get('settings', 'settings'))?.data ?? {};
   const hasCycleOrWeight = (await database.query(ANY_CYCLE_OR_WEIGHT)).length > 0;

@@ -4,7 +4,7 @@ import { cycleDayId, FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
 import type { Account } from '../session/account';
 import type { Transaction } from '../store/Database';
-import { isPlanting, membership } from '../store/membership';
+import { isSettingUp, membership } from '../store/membership';
 import { readRecord, type Write } from '../store/RecordStore';
 
 export interface GardenStart {
@@ -17,27 +17,27 @@ export interface GardenStart {
 
 /** Makes the family on the server. The answers are saved only once it has reached the phone. */
 export async function startGarden({ api, database, records, sync }: Account, start: GardenStart) {
-  await database.write((transaction) => isPlanting.write(transaction, true));
+  await database.write((transaction) => isSettingUp.write(transaction, true));
   await api.post('/family', {});
   await sync.records();
   await database.write(async (transaction) => {
     for (const write of await firstWrites(transaction, start))
       await records.saveIn(transaction, write);
-    await isPlanting.clear(transaction);
+    await isSettingUp.clear(transaction);
   });
   await sync.records();
 }
 
-const PLANTED = `
+const ANY_STAGE_RECORD = `
   SELECT 1 FROM records
   WHERE kind IN ('child', 'pregnancy') AND data IS NOT NULL AND space = 'shared' LIMIT 1`;
 
 async function firstWrites(transaction: Transaction, start: GardenStart) {
   const { stage, date, babyName, showsCycleAndWeight } = start;
   const { family, user } = (await membership.read(transaction)) ?? {};
-  // The family may be one that the user has joined, or planted on another phone.
-  const [isPlanted] = await transaction.query(PLANTED);
-  if (!family || family.ownerId !== user?.id || isPlanted) return [];
+  // The family may be one that the user has joined, or set up on another phone.
+  const [isSetUp] = await transaction.query(ANY_STAGE_RECORD);
+  if (!family || family.ownerId !== user?.id || isSetUp) return [];
 
   const writes: Write[] = [{ kind: 'settings', id: 'settings', data: { showsCycleAndWeight } }];
   const child = { name: babyName.trim(), birthDate: stage === 'baby' ? date : null };

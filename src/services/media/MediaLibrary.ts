@@ -95,7 +95,7 @@ export class MediaLibrary {
         bytes,
       ]);
     } catch (error) {
-      // No tidying would ever find it.
+      // No later cleanup would find it.
       await folder.remove(fileNameOf(id, kind));
       throw error;
     }
@@ -122,7 +122,7 @@ export class MediaLibrary {
     } catch (error) {
       throw failedWith(error, 'not_found') ? new NotUploadedYet() : error;
     }
-    // Its memory may have been deleted or made private meanwhile. The next tidying checks.
+    // Its memory may have been deleted or made private meanwhile. The next cleanup checks.
     await database.query('INSERT INTO released_files VALUES (?)', [id]).catch(ignoreStorageError);
   }
 }

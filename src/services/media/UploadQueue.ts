@@ -9,7 +9,7 @@ import { isOnServer, uploadFile, type MediaFile } from './uploadFile';
 export const ATTEMPTS_BEFORE_BADGE = 3;
 
 const RETRY_SOON_MS = 5_000;
-// The badge asks for help, but an irreplaceable photo isn't left waiting for a tap.
+// Retries go on after the badge shows, so that a photo's backup never depends on a tap.
 const RETRY_LATER_MS = 60 * 60_000;
 const RETRY_FOR_ROOM_MS = 5 * 60_000;
 
@@ -17,7 +17,7 @@ interface Upload extends MediaFile {
   attempts: number;
 }
 
-interface Setback {
+interface FailedAttempt {
   attempts: number;
   problem: string;
   waitMs: number;
@@ -110,7 +110,7 @@ export class UploadQueue {
     const problem = failedAs(error, 'unreachable')
       ? 'The upload stopped part-way. We’ll try it again.'
       : problemText(error);
-    await this.setBack([upload.id], { attempts, problem, waitMs });
+    await this.recordFailure([upload.id], { attempts, problem, waitMs });
   }
 
   /** The account is full, so the other files would only be sent to be refused. */
@@ -119,13 +119,13 @@ export class UploadQueue {
       `SELECT id FROM ${SAVED_UPLOADS_EXCEPT}`,
       [JSON.stringify(this.sent)],
     );
-    await this.setBack(
+    await this.recordFailure(
       waiting.map(({ id }) => id),
       { attempts: ATTEMPTS_BEFORE_BADGE, problem, waitMs: RETRY_FOR_ROOM_MS },
     );
   }
 
-  private async setBack(ids: string[], { attempts, problem, waitMs }: Setback) {
+  private async recordFailure(ids: string[], { attempts, problem, waitMs }: FailedAttempt) {
     for (const id of ids) this.waits.set(id, new Wait(waitMs));
     await this.parts.database
       .query(

@@ -5,8 +5,8 @@ import { Problem } from '../problemText';
 import { fileNameOf, type MediaParts } from './MediaLibrary';
 
 // How long an upload may make no progress. A slow link reports it in bursts, so each retry gets longer.
-const FIRST_PATIENCE_MS = 20_000;
-const LONGEST_PATIENCE_MS = 120_000;
+const FIRST_STALL_TIMEOUT_MS = 20_000;
+const MAX_STALL_TIMEOUT_MS = 120_000;
 // The system keeps this one, also where Android runs no timers.
 const TIMEOUT_MS = 10 * 60_000;
 
@@ -18,17 +18,24 @@ export interface MediaFile {
 /** An upload that hangs is given up, and rejects as `unreachable`. */
 export async function uploadFile(parts: MediaParts, file: MediaFile, earlierAttempts: number) {
   const form = await formOf(parts, file);
-  const patienceMs = Math.min(FIRST_PATIENCE_MS * 2 ** earlierAttempts, LONGEST_PATIENCE_MS);
-  const stopper = new AbortController();
+  const stallTimeoutMs = Math.min(
+    FIRST_STALL_TIMEOUT_MS * 2 ** earlierAttempts,
+    MAX_STALL_TIMEOUT_MS,
+  );
+  const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function restartTimer() {
     clearTimeout(timer);
-    timer = setTimeout(() => stopper.abort(), patienceMs);
+    timer = setTimeout(() => controller.abort(), stallTimeoutMs);
   }
 
   restartTimer();
-  const options = { timeout: TIMEOUT_MS, signal: stopper.signal, onUploadProgress: restartTimer };
+  const options = {
+    timeout: TIMEOUT_MS,
+    signal: controller.signal,
+    onUploadProgress: restartTimer,
+  };
   await parts.api.post('/media', form, options).finally(() => clearTimeout(timer));
 }
 

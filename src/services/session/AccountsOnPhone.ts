@@ -42,7 +42,7 @@ export class AccountsOnPhone {
     return key;
   }
 
-  /** True only when the server says so in as many words. */
+  /** True only when the server says so explicitly. */
   async isDeleted(userId: string): Promise<boolean> {
     const asking = this.api.get<{ isDeleted?: boolean }>(`/deleted-accounts/${userId}`);
     return asking.then(

@@ -16,7 +16,7 @@ export interface SavedSession {
   userId: string;
 }
 
-/** One user's journal on this phone, and their line to the server. */
+/** One user's journal on this phone, with their API client and sync. */
 export interface Account {
   userId: string;
   newId: () => string;

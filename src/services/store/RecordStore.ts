@@ -30,7 +30,7 @@ export type Write<K extends Kind = Kind> = { [Each in K]: WriteOf<Each, RecordDa
 
 export type PartialWrite<K extends Kind> = WriteOf<K, Partial<RecordData<K>>>;
 
-interface Writer {
+interface Author {
   userId: string;
   newId: () => string;
 }
@@ -39,7 +39,7 @@ interface Writer {
 export class RecordStore {
   constructor(
     private readonly database: Database,
-    private readonly writer: Writer,
+    private readonly author: Author,
   ) {}
 
   get<K extends Kind>(kind: K, id: string): Promise<StoredRecord<K> | null> {
@@ -83,7 +83,7 @@ export class RecordStore {
     const row = await readRawRecord(transaction, id);
     const current = fromJson(row?.data);
     const base = write.base ?? current ?? {};
-    const data: ChangeData = write.data && withoutStaleMark({ ...base, ...write.data });
+    const data: ChangeData = write.data && withoutCameAlongOnceShared({ ...base, ...write.data });
     const problem = problemWithRecord(kind, id, data);
     if (problem) throw new Problem(problem);
     if (current && !row?.rejection && isSameData(kind, base, data)) return;
@@ -100,7 +100,7 @@ export class RecordStore {
       id,
       kind,
       merged ? spaceFor(kind, merged) : (row?.space ?? 'personal'),
-      this.writer.userId,
+      this.author.userId,
       updatedAt,
       happenedAt,
       entryType,
@@ -108,7 +108,7 @@ export class RecordStore {
     ]);
     await queueSave(
       transaction,
-      { kind, id, editId: this.writer.newId(), updatedAt, base, data },
+      { kind, id, editId: this.author.newId(), updatedAt, base, data },
       row,
     );
     if (row?.rejection) await combineSaves(transaction, id);
@@ -134,7 +134,7 @@ const UPSERT = `
     entry_type = excluded.entry_type, data = excluded.data, rejection = NULL`;
 
 /** An entry that came along and has been shared is like any other, should it turn private again. */
-const withoutStaleMark = (data: AnyData) =>
+const withoutCameAlongOnceShared = (data: AnyData) =>
   data.private ? data : { ...data, cameAlong: undefined };
 
 /** An edit is always later than the version that it replaces, even on a phone whose clock is behind. */

@@ -21,4 +21,4 @@ export const departedPartner = new PhoneValue<{ name: string; familyId: string }
 );
 
 /** Set from a try at Stage setup until one succeeds. Meanwhile, the bare family doesn't count. */
-export const isPlanting = new PhoneValue<true>('isPlanting');
+export const isSettingUp = new PhoneValue<true>('isSettingUp');

@@ -104,7 +104,7 @@ function replacesLast({ kind, id, base, data }: Save, last: OutboxRow): boolean 
   return editedKeys(lastBase, lastData) === editedKeys(base, data);
 }
 
-/** Makes a record's saves into one, so that a later save can mend one that the server refused. */
+/** Makes a record's saves into one, so that a later save can correct one that the server refused. */
 export async function combineSaves(transaction: Transaction, id: string) {
   await transaction.query(
     `UPDATE outbox SET data = records.data,

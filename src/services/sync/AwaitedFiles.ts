@@ -18,7 +18,7 @@ export const awaitedFileIds = new PhoneValue<string[]>('awaitedFiles');
 export const fetchAwaitedFiles = async ({ api }: { api: Api }) =>
   (await api.get<{ ids: string[] }>('/book/awaited-files')).data.ids;
 
-/** Words travel ahead of their files, so these count as awaited until the server says otherwise. */
+/** Records sync before their files, so these count as awaited until the server says otherwise. */
 export async function awaitFilesOf(transaction: Transaction, rows: PulledChange[]) {
   const listed = rows.flatMap(({ kind, data }) => (isKind(kind) ? fileIdsOf({ kind, data }) : []));
   if (listed.length === 0) return;

@@ -78,7 +78,7 @@ export class Pusher {
   async countUnsent(): Promise<number> {
     const [row] = await this.parts.database.query<{ count: number }>(
       `SELECT count(DISTINCT record_id) AS count FROM ${OUTBOX_EXCEPT}`,
-      [JSON.stringify(this.answered().takenSaves)],
+      [JSON.stringify(this.answered().acceptedSaves)],
     );
     return row?.count ?? 0;
   }
@@ -92,11 +92,11 @@ export class Pusher {
   }
 
   private async nextBatch(): Promise<PushedChange[]> {
-    const { takenSaves, rejectedIds } = this.answered();
+    const { acceptedSaves, rejectedIds } = this.answered();
     const skippedIds = [...rejectedIds, ...this.heldBack.keys()];
     const rows = await this.parts.database.query<QueuedChange>(
       FIRST_OF_EACH_RECORD,
-      [takenSaves, skippedIds, [...this.dueIds]].map((list) => JSON.stringify(list)),
+      [acceptedSaves, skippedIds, [...this.dueIds]].map((list) => JSON.stringify(list)),
     );
     return rows.map((row) => ({ ...row, base: fromJson(row.base), data: fromJson(row.data) }));
   }
@@ -106,7 +106,7 @@ export class Pusher {
     const since = (await pullProgress.read(database))?.cursor;
     try {
       const { data } = await api.post<PushReply>('/sync/push', { changes, since });
-      await this.accept(verdictsOf(changes, data.results));
+      await this.receiveVerdicts(verdictsOf(changes, data.results));
     } catch (error) {
       if (!(error instanceof ApiFailure) || error.status !== 413) throw error;
       await this.handleTooLarge(changes, error);
@@ -121,14 +121,16 @@ export class Pusher {
       await this.push(changes.slice(0, half));
       await this.push(changes.slice(half));
     } else if (failure.kind === 'tooLarge') {
-      await this.accept([{ change, result: { id: change.id, status: 'rejected', ...TOO_LONG } }]);
+      await this.receiveVerdicts([
+        { change, result: { id: change.id, status: 'rejected', ...TOO_LONG } },
+      ]);
     } else {
       await checkServerAnswers(this.parts.api);
       this.heldBack.set(change.id, failure);
     }
   }
 
-  private async accept(verdicts: Verdict[]) {
+  private async receiveVerdicts(verdicts: Verdict[]) {
     this.unstored.push(verdicts);
     for (const { change } of verdicts) this.dueIds.delete(change.id);
     await this.storeVerdicts().catch(ignoreStorageError);
@@ -144,12 +146,12 @@ export class Pusher {
 
   /** What the server has answered, though the outbox doesn't show it yet. */
   private answered() {
-    const [takenSaves, rejectedIds]: [string[], string[]] = [[], []];
+    const [acceptedSaves, rejectedIds]: [string[], string[]] = [[], []];
     for (const { change, result } of this.unstored.flat()) {
       if (result.status === 'rejected') rejectedIds.push(change.id);
-      else takenSaves.push(change.id + change.updatedAt);
+      else acceptedSaves.push(change.id + change.updatedAt);
     }
-    return { takenSaves, rejectedIds };
+    return { acceptedSaves, rejectedIds };
   }
 }
 

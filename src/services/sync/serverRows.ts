@@ -6,7 +6,7 @@ import { indexChildren } from '../store/childIndex';
 import type { Transaction } from '../store/Database';
 import { indexColumnsOf } from '../store/indexColumns';
 
-// A tombstone speaks only for its own space: a record that left one may live on in the other.
+// A tombstone applies only to its own space: a record that left one may live on in the other.
 const UPSERT = `
   INSERT INTO records (id, kind, space, author_id, updated_at, is_indexed, happened_at, entry_type, data)
   SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6,

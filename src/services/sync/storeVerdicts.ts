@@ -8,8 +8,8 @@ import { toJson } from '../store/rawRecord';
 import { noteFilesToOffer } from './offerFiles';
 import { storeServerRows } from './serverRows';
 
-/** A change that the server has taken, with its own row if that is not what was sent. */
-interface Taken {
+/** A change that the server has accepted, with its own row if that is not what was sent. */
+interface Accepted {
   change: PushedChange;
   current?: PulledChange;
 }
@@ -20,12 +20,12 @@ export interface Verdict {
 }
 
 export async function storeVerdicts(transaction: Transaction, verdicts: Verdict[]) {
-  const taken: Taken[] = [];
+  const accepted: Accepted[] = [];
   for (const { change, result } of verdicts) {
     if (result.status === 'rejected') await markRejected(transaction, change, result);
-    else taken.push({ change, current: result.current });
+    else accepted.push({ change, current: result.current });
   }
-  await markTaken(transaction, taken);
+  await markAccepted(transaction, accepted);
   transaction.announce('queue');
 }
 
@@ -69,8 +69,10 @@ const CLEAR_REJECTIONS = `
 const STILL_UNSENT = `
   SELECT record_id AS id FROM json_each(?) AS sent CROSS JOIN outbox ON record_id = sent.value ->> 'id'`;
 
-async function markTaken(transaction: Transaction, taken: Taken[]) {
-  const sent = [JSON.stringify(taken.map(({ change: { id, updatedAt } }) => ({ id, updatedAt })))];
+async function markAccepted(transaction: Transaction, accepted: Accepted[]) {
+  const sent = [
+    JSON.stringify(accepted.map(({ change: { id, updatedAt } }) => ({ id, updatedAt }))),
+  ];
   await noteFilesToOffer(transaction, await transaction.query(FILES_UPLOADED_EARLIER, sent));
   await transaction.query(REMOVE_FROM_OUTBOX, sent);
   const cleared = await transaction.query<{ kind: Kind }>(CLEAR_REJECTIONS, sent);
@@ -79,11 +81,11 @@ async function markTaken(transaction: Transaction, taken: Taken[]) {
   const unsentIds = new Set(unsent.map(({ id }) => id));
 
   const serverRows: PulledChange[] = [];
-  for (const { change, current } of taken) {
+  for (const { change, current } of accepted) {
     if (unsentIds.has(change.id)) await noteSyncedVersion(transaction, current ?? change);
     else if (current) serverRows.push(current);
   }
-  // Unlike a pulled tombstone, one that answers a change speaks for the record in either space.
+  // Unlike a pulled tombstone, one that answers a change deletes the record from either space.
   await transaction.query(
     `UPDATE records SET space = value ->> 'space' FROM json_each(?) WHERE records.id = value ->> 'id'`,
     [JSON.stringify(serverRows.filter(({ data }) => !data))],

@@ -105,7 +105,7 @@ export class Takes {
   private async toRecording(files: TakeFiles, name: string): Promise<Recording | null> {
     const m4a = await files.toM4a(name);
     if (!m4a) return null;
-    // Once in the folder, a file that nothing holds is tidied away.
+    // Once in the folder, a file that nothing holds is deleted.
     const id = await this.parts.media.addRecording(m4a.uri);
     if (m4a.durationMs < SHORTEST_MS) return null;
     return { id, durationMs: Math.min(m4a.durationMs, MAX_RECORDING_MS), waveform: [] };

@@ -51,7 +51,7 @@ const firstChild = `
   WHERE record_id IN (SELECT id FROM records WHERE kind = 'birthDate');
   UPDATE records SET kind = 'child', data = ${asChild('data')} WHERE kind IN ('babyName', 'birthDate');`;
 
-// SQLite can't make a generated column a plain one, so the table is made anew, with all that hung on it.
+// SQLite can't make a generated column a plain one, so the table is made anew, with its indexes and triggers.
 const recordsTable = `
   CREATE TABLE new_records (
     id TEXT PRIMARY KEY,
