@@ -1,10 +1,4 @@
-import {
-  withAutomaticArrangement,
-  withChapter,
-  withCropFocus,
-  withListed,
-  withNextArrangement,
-} from './draftEdits';
+import { withChapter, withCropFocus, withListed, withNextArrangement } from './draftEdits';
 import { aBookMemory, aJournal, aPhoto, somePhotos } from './test/journals';
 import { itemsOf, memoryPagesOf } from './test/reading';
 
@@ -25,14 +19,6 @@ describe('choices made in the preview', () => {
       }
     },
   );
-
-  it('goes back to the book’s own arrangement', () => {
-    const memory = aBookMemory({ photos: somePhotos(3) });
-    const original = pagesWith(memory, {});
-    const changed = withNextArrangement({}, original[0].memories[0]);
-
-    expect(pagesWith(memory, withAutomaticArrangement(changed, memory.id))).toEqual(original);
-  });
 
   it('gives one photo of a collage a page to itself', () => {
     const photos = somePhotos(4);

@@ -24,11 +24,6 @@ export const withCropFocus = (draft: BookDraft, photoId: string, { x, y }: Point
   crops: [...without(photoId, draft.crops), { id: photoId, x, y }],
 });
 
-export const withAutomaticArrangement = (draft: BookDraft, memoryId: string): BookDraft => ({
-  ...draft,
-  arrangements: without(memoryId, draft.arrangements),
-});
-
 export function withNextArrangement(draft: BookDraft, placed: PlacedMemory): BookDraft {
   const { memoryId: id, nextVariant: variant } = placed;
   if (variant === null) return draft;

@@ -2,6 +2,7 @@ import {
   MAX_CHANGES_PER_PUSH,
   type PushedChange,
   type PushReply,
+  type PushRequest,
   type PushResult,
 } from '@plumlet/core/api/sync';
 
@@ -105,7 +106,10 @@ export class Pusher {
     const { database, api } = this.parts;
     const since = (await pullProgress.read(database))?.cursor;
     try {
-      const { data } = await api.post<PushReply>('/sync/push', { changes, since });
+      const { data } = await api.post<PushReply>('/sync/push', {
+        changes,
+        since,
+      } satisfies PushRequest);
       await this.receiveVerdicts(verdictsOf(changes, data.results));
     } catch (error) {
       if (!(error instanceof ApiFailure) || error.status !== 413) throw error;
