@@ -195,7 +195,8 @@ describe('with twins', () => {
   it('throws away one that the parent doesn’t want', async () => {
     await answer(inbox.say('wet'), null);
 
-    expect([await inbox.notes(), await phone.all('careEntry')]).toEqual([[], []]);
+    expect(await inbox.notes()).toEqual([]);
+    expect(await phone.all('careEntry')).toEqual([]);
   });
 
   it('holds a named stop until the start before it has a child', async () => {

@@ -1,9 +1,8 @@
-import { aMemory } from '@plumlet/core/test/builders';
-
 import { mediaFolder } from '../../../server/files/keys';
 import { restorableServer } from '../../../server/restore/test/restorableServer';
 import { isStored } from '../../../server/test/isStored';
 import { TestPhone } from '../test/TestPhone';
+import { aSyncedMemory, textsOn } from './test/restoreSteps';
 
 const server = restorableServer();
 
@@ -12,14 +11,6 @@ beforeEach(async () => {
   owner = await new TestPhone(server.url).startGarden();
   partner = await owner.addPartner();
 });
-
-const textsOn = async (phone) => (await phone.all('memory')).map(({ text }) => text).sort();
-
-async function aSyncedMemory(phone, fields) {
-  const id = await phone.save('memory', aMemory(fields));
-  await phone.sync();
-  return id;
-}
 
 it('sends a photo again that the server has lost, once the other phone misses it', async () => {
   const { id } = await owner.addPhoto();

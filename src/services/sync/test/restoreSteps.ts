@@ -1,0 +1,22 @@
+import { aMemory } from '@plumlet/core/test/builders';
+
+export const edit = (phone, id, fields) => phone.account.records.update('memory', id, fields);
+export const textsOn = async (phone) => (await phone.all('memory')).map(({ text }) => text).sort();
+
+export async function sync(...phones) {
+  for (const phone of phones) await phone.sync();
+}
+
+export async function signInAgain(...phones) {
+  for (const phone of phones) {
+    await phone.session.signOut();
+    await phone.session.signIn(phone.credentials);
+    await phone.sync();
+  }
+}
+
+export async function aSyncedMemory(phone, fields) {
+  const id = await phone.save('memory', aMemory(fields));
+  await phone.sync();
+  return id;
+}
