@@ -40,7 +40,7 @@ function mergeFields(kind: Kind, current: AnyData, edit: Edit<AnyData>, editedKe
   const rules = rulesOf(kind).merge;
   const winningKeys = new Set(
     editedKeys.filter((key) =>
-      rules[key] === 'stop' ? hasTrueEnd(edit, current, key) : edit.isLater(key),
+      rules[key] === 'stop' ? stopWins(edit, current, key) : edit.isLater(key),
     ),
   );
 
@@ -53,7 +53,7 @@ function mergeFields(kind: Kind, current: AnyData, edit: Edit<AnyData>, editedKe
 }
 
 /** Of two stops the earlier stands, whenever each was made, unless it left the length unknown. */
-function hasTrueEnd({ base, data, isLater }: Edit<AnyData>, current: AnyData, name: string) {
+function stopWins({ base, data, isLater }: Edit<AnyData>, current: AnyData, name: string) {
   const [editedEnd, currentEnd] = [data[name], current[name]] as (Instant | null | undefined)[];
   const isCorrection = base.has(name);
   if (isCorrection || !editedEnd) return isLater(name);
