@@ -19,6 +19,8 @@ const GENERATED_COLUMNS = ['data_bytes', 'stored_bytes'];
 export class World {
   witness = new Witness();
   editLog = new EditLog();
+  /** The records that a parent began. The server makes the others. */
+  createdIds = new Set();
   /** What happened, for reading when a seed fails. */
   story = [];
   /** Pushes that are still somewhere in the network. */
@@ -154,6 +156,8 @@ export class World {
     const relevant = rulesOf(kind).space === 'personal' ? edits.filter(isOwn) : edits;
     // A version that is sent again doesn't say when each of its fields was edited.
     if (this.hasRestore && relevant.length > 1) return [];
+    // A memory that was made of a former family's record also takes that record's unsent edits.
+    if (this.hasPartings && !this.createdIds.has(id)) return [];
     // An edit is kept aside if its record has left the editor's reach.
     const mayBeOutOfReach = this.hasPartings || this.witness.everHidden.has(id);
     const hasOneEditor = rulesOf(kind).space === 'personal' || rulesOf(kind).onlyAuthorEdits;

@@ -34,6 +34,7 @@ function mayEdit({ userId }, { kind, space, authorId }) {
 
 function create(phone, kind) {
   const { id = phone.world.dice.id(), data } = BLANKS[kind];
+  phone.world.createdIds.add(id);
   return edit(phone, { kind, id, data, authorId: phone.userId });
 }
 
