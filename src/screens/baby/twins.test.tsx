@@ -150,5 +150,6 @@ it('leaves only the ways to the logs on the Log tab when both rest', async () =>
   await phone.openTab('Log');
 
   await screen.findByText('Baby log');
-  expect([button(/^Wet/), screen.queryByText(/ old$|Hands full/)]).toEqual([null, null]);
+  expect(button(/^Wet/)).toBeNull();
+  expect(screen.queryByText(/ old$|Hands full/)).toBeNull();
 });
