@@ -14,6 +14,7 @@ import { array, object } from 'yup';
 
 import { DayField } from '../../components/DateFields';
 import { FormScreen } from '../../components/FormScreen';
+import { KeptCopyNotice } from '../../components/KeptCopyNotice';
 import { Notice } from '../../components/Notice';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { TextField } from '../../components/TextField';
@@ -81,6 +82,7 @@ export function NameAndDatesScreen({ navigation }: ScreenProps<'NameAndDates'>) 
         const { onChange: onChangeText, ...name } = form.itemField('children', index, 'name');
         return (
           <Fragment key={child.id}>
+            <KeptCopyNotice recordId={child.id} />
             <TextField
               label={`Name or nickname${whose}`}
               hint="Optional"

@@ -4,6 +4,7 @@ import { bookDraftId } from '@plumlet/core/records/ids';
 import { useNavigation } from '@react-navigation/native';
 
 import { FormScreen } from '../../../components/FormScreen';
+import { KeptCopyNotice } from '../../../components/KeptCopyNotice';
 import { Loaded } from '../../../components/Loaded';
 import { TextField } from '../../../components/TextField';
 import { useJournal } from '../../../contexts/JournalContext';
@@ -30,6 +31,7 @@ function WordsForm({ draft }: { draft: BookDraft }) {
 
   return (
     <FormScreen title="Your words" form={form}>
+      <KeptCopyNotice recordId={id} />
       <TextField
         label="Title"
         hint="On the cover and the first page"
