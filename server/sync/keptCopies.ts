@@ -20,26 +20,43 @@ interface Merge {
   merged: ChangeData;
 }
 
-/** Gives each parent a private memory of the words and files of theirs that a merge leaves out. */
-export function keepLosses(change: Change, merge: Merge, batch: Batch) {
-  const { userId } = batch.sender;
+/** The app deletes these only to move their words, into a record that counts as the sender's. */
+const MOVED_KINDS = ['birthStory', 'chapterDetails'];
 
-  function keepFrom(version: Change | RecordRow, writerOf: (key: string) => string) {
-    const lost = lossesOf(version.kind, version.data, merge);
+/** Gives each parent a private memory of the words and files of theirs that a merge leaves out. */
+export function keepLosses(change: Change, { current, base, merged }: Merge, batch: Batch) {
+  const { userId } = batch.sender;
+  const lastWriterOf = (key: string) => lastEditOf(current, key).by ?? userId;
+
+  function copiesFrom(
+    version: Change | RecordRow,
+    seen: Fields,
+    writerOf: (key: string) => string,
+  ) {
+    const lost = lossesOf(version.kind, version.data, { base: seen, merged });
     const ownerIds = lost.fileIds.flatMap((id) => batch.fileOwners.get(id) ?? []);
-    for (const keeperId of new Set([...lost.words.map(({ key }) => writerOf(key)), ...ownerIds])) {
+    const keeperIds = new Set([...lost.words.map(({ key }) => writerOf(key)), ...ownerIds]);
+    return [...keeperIds].map((keeperId) => {
       const words = lost.words.filter(({ key }) => writerOf(key) === keeperId);
       const fileIds = lost.fileIds.filter((id) => batch.fileOwners.get(id) === keeperId);
       const row = copyOf(version, { words: words.map(({ text }) => text), fileIds }, keeperId);
       const keys = words.map(({ key }) => key);
       const { id, updatedAt } = row;
       const inLedger = { id, updatedAt, keeperId, recordId: version.id, keys, fileIds };
-      batch.keptCopies.push({ keeperId, row, inLedger });
-    }
+      return { keeperId, row, inLedger };
+    });
   }
 
-  keepFrom(change, () => userId);
-  keepFrom(merge.current, (key) => lastEditOf(merge.current, key).by ?? userId);
+  batch.keptCopies.push(
+    ...copiesFrom(change, base, () => userId),
+    ...copiesFrom(current, base, lastWriterOf),
+  );
+  if (merged || !MOVED_KINDS.includes(change.kind)) return;
+  for (const { keeperId, row, inLedger } of copiesFrom(current, new Map(), lastWriterOf)) {
+    // No edits crossed, so the record gets no note that leads here.
+    const data = { ...row.data, keptFromId: undefined };
+    if (keeperId !== userId) batch.keptCopies.push({ keeperId, row: { ...row, data }, inLedger });
+  }
 }
 
 export function copyOf(version: Change | RecordRow, part: Part, keeperId: string): RecordRow {
