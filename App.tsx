@@ -3,17 +3,16 @@ import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ICON_FONT_FILES } from './src/components/Icon';
 import { SystemBars } from './src/components/SystemBars';
 import { ServicesContext } from './src/contexts/ServicesContext';
 import { SessionProvider } from './src/contexts/SessionContext';
+import { ThemeProvider } from './src/contexts/ThemeContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ErrorScreen } from './src/screens/account/ErrorScreen';
 import type { Services } from './src/services/Services';
-import { lightTheme } from './src/styles/theme';
 import { FONT_FILES } from './src/styles/typography';
 
 // The splash stays until the root navigator knows which screen comes first.
@@ -27,9 +26,9 @@ export function App({ services }: { services: Services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <PaperProvider theme={lightTheme}>
-            <SystemBars />
-            <ServicesContext value={services}>
+          <ServicesContext value={services}>
+            <ThemeProvider>
+              <SystemBars />
               <SessionProvider>
                 <ErrorBoundary
                   onError={() => hideSplash()}
@@ -40,8 +39,8 @@ export function App({ services }: { services: Services }) {
                   <RootNavigator />
                 </ErrorBoundary>
               </SessionProvider>
-            </ServicesContext>
-          </PaperProvider>
+            </ThemeProvider>
+          </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -7,6 +7,7 @@ if (isRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
 }
 
 const AQUA = '#96D2D3';
+const NIGHT = '#11181F';
 
 const microphonePermission = 'Plumlet uses the microphone when you record a voice note.';
 
@@ -71,7 +72,7 @@ const config: ExpoConfig = {
   version: '1.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'app.plumlet.journal',
@@ -90,7 +91,15 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: AQUA },
   },
   plugins: [
-    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: AQUA }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 240,
+        backgroundColor: AQUA,
+        dark: { image: './assets/mark.png', backgroundColor: NIGHT },
+      },
+    ],
     [
       '@kingstinct/react-native-healthkit',
       {

@@ -23,5 +23,6 @@ export default defineConfig({
     { name: 'journeys', testDir: 'e2e/journeys', use: atSize(390, 844) },
     { name: '390x844', testDir: 'e2e/screens', use: atSize(390, 844) },
     { name: '320x568', testDir: 'e2e/screens', use: atSize(320, 568) },
+    { name: 'dark', testDir: 'e2e/screens', use: { ...atSize(390, 844), colorScheme: 'dark' } },
   ],
 });

@@ -53,6 +53,12 @@ export const FLOWER_BED = [
   { x: 334, y: 230, color: '#A99DD9' },
 ];
 
+/** The colours of the large flowers that special memories grow. */
+export const MEMORY_FLOWER = {
+  petals: ['#F08EB7', '#FFFFFF', '#A99DD9', '#FFC211'],
+  centre: '#FFF4D1',
+};
+
 const FLOWER_COUNTS: Record<GardenStage, number> = {
   soil: 1,
   shoots: 2,

@@ -12,6 +12,7 @@ import { Session } from '../../src/services/session/Session';
 import { Playback } from '../../src/services/voice/Playback';
 import { FakeHealthSource, sampleReadings } from '../fakeHealthSource';
 import { VoiceInboxInMemory } from '../voiceInbox';
+import { appearance } from './appearance';
 import { CheckoutView } from './CheckoutView';
 import { databases } from './databases';
 import { DatePicker } from './DatePicker';
@@ -29,6 +30,7 @@ import './preview.css';
 /** The real adapter where its library runs in a browser, and a stand-in where it doesn't. */
 const adapters = {
   CheckoutView,
+  appearance,
   backgroundTask,
   biometrics,
   connectivity,

@@ -36,6 +36,7 @@ export class AppPhone extends TestPhone {
   /** Stand-ins for the phone's hardware. A test may replace one before `open`. */
   hardware = {
     CheckoutView,
+    appearance: { setTheme: jest.fn(), setBackground: jest.fn(async () => {}) },
     ...privacyStandIns(this.folder),
     connectivity: {
       onReconnect: (listener) => {

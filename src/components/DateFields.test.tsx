@@ -27,7 +27,7 @@ it.each([
 
   await pick(`Born ${part}`, text);
 
-  expect(onChange).toHaveBeenCalledWith(moved);
+  expect(onChange).toHaveBeenCalledWith(moved, expect.any(String));
 });
 
 it('follows the region and the clock of an American phone', async () => {

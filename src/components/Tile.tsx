@@ -1,7 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactNode } from 'react';
 
-import type { ColorRole } from '../styles/colors';
 import { useColors } from '../styles/theme';
 import { radius, space } from '../styles/tokens';
 import { fonts } from '../styles/typography';
@@ -9,26 +8,34 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
+const TILE_ROLES = {
+  lilacAccent: { fill: 'lilacTile', ink: 'onLilacTile' },
+  pinkAccent: { fill: 'pinkTile', ink: 'onPinkTile' },
+  yellowAccent: { fill: 'yellowTile', ink: 'onYellowTile' },
+  tealAccent: { fill: 'tealTile', ink: 'onTealTile' },
+  limeAccent: { fill: 'limeTile', ink: 'onLimeTile' },
+} as const;
+
 export interface TileProps {
   label: string;
   icon: IconName;
-  /** One of the accents. */
-  color: ColorRole;
+  color: keyof typeof TILE_ROLES;
   onPress: () => void;
 }
 
 export function Tile({ label, icon, color, onPress }: TileProps) {
   const colors = useColors();
+  const { fill, ink } = TILE_ROLES[color];
   // Four fit across the narrowest phone. With larger text they wrap.
   const flexBasis = 62 * useWindowDimensions().fontScale;
   return (
     <Tappable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.tile, { flexBasis, backgroundColor: colors[color] }]}
+      style={[styles.tile, { flexBasis, backgroundColor: colors[fill] }]}
     >
-      <Icon name={icon} size={24} color="onAccent" />
-      <AppText variant="caption" color="onAccent" align="center" style={styles.label}>
+      <Icon name={icon} size={24} color={ink} />
+      <AppText variant="caption" color={ink} align="center" style={styles.label}>
         {label}
       </AppText>
     </Tappable>

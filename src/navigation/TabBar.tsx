@@ -75,7 +75,7 @@ const themedStyles = (colors: Colors) =>
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radius.round,
-      backgroundColor: colors.surface,
+      backgroundColor: colors.barControl,
     },
     chosenDisc: { backgroundColor: colors.action },
     chosenLabel: { fontFamily: fonts.bold },

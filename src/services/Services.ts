@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 
+import type { Appearance } from './device/appearance';
 import type { BackgroundTask } from './device/backgroundTask';
 import type { Biometrics } from './device/biometrics';
 import type { CheckoutViewProps } from './device/CheckoutView';
@@ -25,6 +26,7 @@ import type { Playback } from './voice/Playback';
 /** Everything outside the app. An entry point builds these and hands them to `App`. */
 export interface Services extends StorageServices {
   CheckoutView: ComponentType<CheckoutViewProps>;
+  appearance: Appearance;
   backgroundTask: BackgroundTask;
   biometrics: Biometrics;
   connectivity: Connectivity;

@@ -8,6 +8,7 @@ import { Session } from './session/Session';
 import { workInBackground } from './session/workInBackground';
 import { Playback } from './voice/Playback';
 import { CheckoutView } from './device/CheckoutView';
+import { appearance } from './device/appearance';
 import { defineBackgroundTask } from './device/backgroundTask';
 import { biometrics } from './device/biometrics';
 import { connectivity } from './device/connectivity';
@@ -32,6 +33,7 @@ import { voiceInbox } from './device/voiceInbox';
 
 const adapters = {
   CheckoutView,
+  appearance,
   biometrics,
   connectivity,
   databases,

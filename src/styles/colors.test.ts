@@ -1,4 +1,5 @@
-import { lightColors as colors } from './colors';
+import { lightColors } from './colors';
+import { darkColors } from './darkColors';
 
 // The formulas and the two ratios are WCAG 2's, at level AA.
 const FOR_TEXT = 4.5;
@@ -17,26 +18,44 @@ function contrast(one, other) {
   return Math.max(...both) / Math.min(...both);
 }
 
-const rolesEnding = (suffix) => Object.keys(colors).filter((role) => role.endsWith(suffix));
-const surfaces = ['background', 'surface', 'field', 'letter', ...rolesEnding('Fill')];
-const accents = rolesEnding('Accent').filter((role) => role !== 'onAccent');
+const rolesEnding = (suffix) =>
+  Object.keys(lightColors).filter((role) => role.endsWith(suffix) && !role.startsWith('on'));
+const inkOn = (role) => `on${role[0].toUpperCase()}${role.slice(1)}`;
+const surfaces = ['background', 'surface', 'field', 'letter', 'sky', ...rolesEnding('Fill')];
 
-it.each([
-  ['ink', [...surfaces, 'bar', ...rolesEnding('Border')]],
-  ...[...rolesEnding('Ink'), 'action', 'danger'].map((role) => [role, surfaces]),
-  ['onAction', ['action']],
-  ['onAccent', accents],
-  ['onSnackbar', ['snackbar']],
-  ['snackbarAction', ['snackbar']],
-  ['onViewer', ['viewer']],
-  ['secondaryOnViewer', ['viewer']],
-  ['onBook', ['bookCover']],
-])('keeps %s readable on all that it is drawn on', (text, backgrounds) => {
-  const tooClose = backgrounds.filter((role) => contrast(colors[text], colors[role]) < FOR_TEXT);
+describe.each([
+  ['by day', lightColors],
+  ['at night', darkColors],
+])('%s', (_theme, colors) => {
+  const tooClose = (role, others, least) =>
+    others.filter((other) => contrast(colors[role], colors[other]) < least);
 
-  expect(tooClose).toEqual([]);
+  it.each([
+    ['ink', [...surfaces, 'bar', 'barControl', ...rolesEnding('Border')]],
+    ...[...rolesEnding('Ink'), 'action', 'danger'].map((role) => [role, surfaces]),
+    ...rolesEnding('Tile').map((role) => [inkOn(role), [role]]),
+    ['onAction', ['action']],
+    ['onAccent', rolesEnding('Accent')],
+    ['onSnackbar', ['snackbar']],
+    ['snackbarAction', ['snackbar']],
+    ['onViewer', ['viewer']],
+    ['secondaryOnViewer', ['viewer']],
+    ['onBook', ['bookCover', 'bookPaper']],
+  ])('keeps %s readable on all that it is drawn on', (text, backgrounds) => {
+    expect(tooClose(text, backgrounds, FOR_TEXT)).toEqual([]);
+  });
+
+  it.each([
+    ['muted', ['background', 'surface']],
+    ['action', ['bar']],
+    ['switchThumb', ['muted', 'action']],
+  ])('keeps a control in %s visible', (control, backgrounds) => {
+    expect(tooClose(control, backgrounds, FOR_CONTROLS)).toEqual([]);
+  });
 });
 
-it('keeps a control that is off visible', () => {
-  expect(contrast(colors.muted, colors.surface)).toBeGreaterThanOrEqual(FOR_CONTROLS);
+it('has no bright surface at night', () => {
+  const large = [...surfaces, 'bar', 'snackbar', ...rolesEnding('Tile'), ...rolesEnding('Accent')];
+
+  expect(large.filter((role) => luminance(darkColors[role]) > 0.15)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { EVENING_SKY_COLOR, GRASS_COLOR, SKY_COLOR } from '@plumlet/core/garden/scene';
+import { GRASS_COLOR, SKY_COLOR } from '@plumlet/core/garden/scene';
 
 /** Every colour of the app, by its role. Components read them with `useColors` or `useStyles`. */
 export const lightColors = {
@@ -9,6 +9,8 @@ export const lightColors = {
   field: '#FAFBFC',
   letter: '#FFFBF0',
   bar: '#96D2D3',
+  /** A tab's disc. */
+  barControl: '#FFFFFF',
 
   // Text, icons and lines
   ink: '#24323F',
@@ -40,13 +42,25 @@ export const lightColors = {
   yellowBorder: '#FFE08A',
   yellowInk: '#805900',
 
-  // Accents: the bright fills of tiles, avatars and marked days
+  // Accents: the strong fills of avatars, marked days and large pads
   lilacAccent: '#A99DD9',
   pinkAccent: '#F08EB7',
   yellowAccent: '#FFC211',
   tealAccent: '#59C6C0',
   limeAccent: '#B4C14B',
   onAccent: '#24323F',
+
+  // Tiles: by day an accent, and at night a dark fill with its colour as text
+  lilacTile: '#A99DD9',
+  pinkTile: '#F08EB7',
+  yellowTile: '#FFC211',
+  tealTile: '#59C6C0',
+  limeTile: '#B4C14B',
+  onLilacTile: '#24323F',
+  onPinkTile: '#24323F',
+  onYellowTile: '#24323F',
+  onTealTile: '#24323F',
+  onLimeTile: '#24323F',
 
   // The full-screen photo viewer
   viewer: '#11181F',
@@ -56,10 +70,7 @@ export const lightColors = {
 
   // The garden
   sky: SKY_COLOR,
-  restingSky: EVENING_SKY_COLOR,
   grass: GRASS_COLOR,
-  flowerPetal: '#FFFFFF',
-  flowerCentre: '#FFF4D1',
 
   // The book as an object. Its pages have their own colours, since they are printed.
   bookCover: SKY_COLOR,

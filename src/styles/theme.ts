@@ -1,20 +1,28 @@
 import { useMemo } from 'react';
-import { configureFonts, DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  useTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 
 import { lightColors, type Colors } from './colors';
+import { darkColors } from './darkColors';
 import { fonts } from './typography';
 
 type AppTheme = MD3Theme & { colors: Colors };
 
 function createTheme(colors: Colors, { isDark }: { isDark: boolean }): AppTheme {
+  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...DefaultTheme,
+    ...base,
     dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: fonts.medium, fontWeight: '400', letterSpacing: 0 },
     }),
     colors: {
-      ...DefaultTheme.colors,
+      ...base.colors,
       ...colors,
       // The names by which Paper's own components know our roles.
       primary: colors.action,
@@ -29,6 +37,9 @@ function createTheme(colors: Colors, { isDark }: { isDark: boolean }): AppTheme 
 }
 
 export const lightTheme = createTheme(lightColors, { isDark: false });
+export const darkTheme = createTheme(darkColors, { isDark: true });
+
+export const useIsNight = () => useTheme().dark;
 
 export const useColors = (): Colors => useTheme<AppTheme>().colors;
 

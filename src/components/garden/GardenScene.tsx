@@ -1,14 +1,14 @@
 import type { Journal } from '@plumlet/core/family/journals';
 import { describePlant, drawPlant } from '@plumlet/core/garden/drawPlant';
 import { layoutFor } from '@plumlet/core/garden/layout';
+import { skyOf } from '@plumlet/core/garden/night';
 import type { Plant } from '@plumlet/core/garden/plantOn';
 import * as scene from '@plumlet/core/garden/scene';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { StoredRecord } from '../../services/store/storedRecord';
-import type { Colors } from '../../styles/colors';
-import { useStyles } from '../../styles/theme';
+import { useIsNight } from '../../styles/theme';
 import { GrowingPlant } from './GrowingPlant';
 import { MemoryFlowers } from './MemoryFlowers';
 import { SceneLayer } from './SceneLayer';
@@ -26,7 +26,7 @@ interface Props {
 export function GardenScene({ plant, growsFromSeed, siblings = [], specialMemories = [] }: Props) {
   const { stage, resting } = plant;
   const { plantScale, plots, flowers } = layoutFor(siblings.length);
-  const styles = useStyles(themedStyles);
+  const sky = skyOf({ resting, isNight: useIsNight() });
   const sway = useSway();
   const floating = useAnimatedStyle(() => ({ transform: [{ translateY: sway.get() * 2 }] }));
   const drifting = useAnimatedStyle(() => ({ transform: [{ translateX: sway.get() * 7 }] }));
@@ -40,13 +40,13 @@ export function GardenScene({ plant, growsFromSeed, siblings = [], specialMemori
         accessible
         role="img"
         aria-label={describePlant(plant)}
-        style={[styles.scene, resting && styles.evening]}
+        style={[styles.scene, { backgroundColor: sky.color }]}
       >
         <Animated.View style={[StyleSheet.absoluteFill, floating]}>
-          <SceneLayer markup={resting ? scene.MOON : scene.SUN} />
+          <SceneLayer markup={sky.light} isSky />
         </Animated.View>
         <Animated.View style={[StyleSheet.absoluteFill, drifting]}>
-          <SceneLayer markup={resting ? scene.STARS : scene.CLOUDS} />
+          <SceneLayer markup={sky.drifting} isSky />
         </Animated.View>
         <SceneLayer markup={scene.LAND + scene.wildflowers(stage, plots)} />
         <Animated.View style={[StyleSheet.absoluteFill, styles.plant, swaying]}>
@@ -71,14 +71,11 @@ export function GardenScene({ plant, growsFromSeed, siblings = [], specialMemori
   );
 }
 
-const themedStyles = (colors: Colors) =>
-  StyleSheet.create({
-    scene: {
-      width: '100%',
-      aspectRatio: scene.SCENE.width / scene.SCENE.height,
-      overflow: 'hidden',
-      backgroundColor: colors.sky,
-    },
-    evening: { backgroundColor: colors.restingSky },
-    plant: { transformOrigin: '50% 86%' },
-  });
+const styles = StyleSheet.create({
+  scene: {
+    width: '100%',
+    aspectRatio: scene.SCENE.width / scene.SCENE.height,
+    overflow: 'hidden',
+  },
+  plant: { transformOrigin: '50% 86%' },
+});

@@ -1,26 +1,23 @@
 import type { FlowerSpot } from '@plumlet/core/garden/layout';
-import { SCENE } from '@plumlet/core/garden/scene';
+import { MEMORY_FLOWER, SCENE } from '@plumlet/core/garden/scene';
 import * as shapes from '@plumlet/core/garden/shapes';
 import { photosOf } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { SvgXml } from 'react-native-svg';
 
 import type { StoredRecord } from '../../services/store/storedRecord';
-import { useColors } from '../../styles/theme';
 import { radius, TOUCH_SIZE } from '../../styles/tokens';
 import { headlineOf } from '../entries/summarizeMemory';
 import { PhotoView } from '../PhotoView';
 import { Tappable } from '../Tappable';
-
-const PETALS = ['pinkAccent', 'flowerPetal', 'lilacAccent', 'yellowAccent'] as const;
+import { Drawing } from './Drawing';
 
 const HEIGHT = 66;
 const HEAD = { x: TOUCH_SIZE / 2, y: 22 };
 const CENTRE_RADIUS = 12;
 
-function flowerPicture(petals: string, centre: string): string {
+function flowerPicture(petals: string): string {
   const ring = [0, 45, 90, 135, 180, 225, 270, 315].map((turn) =>
     shapes.placed({ ...HEAD, turn }, shapes.disc(0, -14, 6.5, petals)),
   );
@@ -29,7 +26,7 @@ function flowerPicture(petals: string, centre: string): string {
     shapes.stroke(`M${HEAD.x} ${HEAD.y}V${HEIGHT - 2}`, shapes.STEM_GREEN, 3) +
       shapes.leaf({ x: HEAD.x, y: HEIGHT - 7, turn: 55, scale: 0.42 }, shapes.STEM_GREEN) +
       ring.join('') +
-      shapes.disc(HEAD.x, HEAD.y, CENTRE_RADIUS + 1, centre) +
+      shapes.disc(HEAD.x, HEAD.y, CENTRE_RADIUS + 1, MEMORY_FLOWER.centre) +
       shapes.sleepingFace({ x: HEAD.x, y: HEAD.y - 1, scale: 0.85 }),
   );
 }
@@ -44,11 +41,10 @@ interface Props {
 
 /** Special memories as flowers under the tree. Tapping one opens it. */
 export function MemoryFlowers({ memories, spots, showsPhotos, sway }: Props) {
-  const colors = useColors();
   const navigation = useNavigation();
   const swaying = useAnimatedStyle(() => ({ transform: [{ rotate: `${sway.get() * 3}deg` }] }));
 
-  return PETALS.map((petals, index) => {
+  return MEMORY_FLOWER.petals.map((petals, index) => {
     const [memory, spot] = [memories[index], spots[index]];
     if (!memory || !spot) return null;
     const { x, bottom, scale } = spot;
@@ -62,11 +58,7 @@ export function MemoryFlowers({ memories, spots, showsPhotos, sway }: Props) {
       >
         <View style={[styles.flower, { transform: [{ scale }] }]}>
           <Animated.View style={[styles.flower, swaying]}>
-            <SvgXml
-              xml={flowerPicture(colors[petals], colors.flowerCentre)}
-              width={TOUCH_SIZE}
-              height={HEIGHT}
-            />
+            <Drawing xml={flowerPicture(petals)} />
             {showsPhotos && photo && <PhotoView id={photo.id} style={styles.centre} />}
           </Animated.View>
         </View>

@@ -6,11 +6,11 @@ import type { Plot } from '@plumlet/core/garden/layout';
 import { plantOn } from '@plumlet/core/garden/plantOn';
 import { SCENE } from '@plumlet/core/garden/scene';
 import type { ViewStyle } from 'react-native';
-import { SvgXml } from 'react-native-svg';
 
 import { useFamily } from '../../contexts/FamilyContext';
 import { useOpenJournal } from '../../contexts/JournalContext';
 import { Tappable } from '../Tappable';
+import { Drawing } from './Drawing';
 
 function frameOf({ x, y, height }: Plot): ViewStyle {
   const width = height * PLOT_SHAPE;
@@ -34,7 +34,7 @@ export function SiblingPlant({ journal, plot }: { journal: Journal; plot: Plot }
       onPress={() => openJournal(journal.id)}
       style={frameOf(plot)}
     >
-      <SvgXml xml={plotPicture(plantOn(journal, today))} width="100%" height="100%" />
+      <Drawing xml={plotPicture(plantOn(journal, today))} />
     </Tappable>
   );
 }

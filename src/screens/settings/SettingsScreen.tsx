@@ -17,6 +17,7 @@ import { CycleAndWeightRow } from './CycleAndWeightRow';
 import { EmailRow } from './EmailRow';
 import { NotificationsRow } from './NotificationsRow';
 import { SignOutButton } from './SignOutButton';
+import { ThemeField } from './ThemeField';
 import { UnconfirmedEmailCard } from './UnconfirmedEmailCard';
 import { UnitsField } from './UnitsField';
 
@@ -53,6 +54,7 @@ export function SettingsScreen() {
         />
         <NotificationsRow />
         <UnitsField />
+        <ThemeField />
       </Section>
 
       <Section title="Private, and yours">
