@@ -1,4 +1,6 @@
-import { photoDate, type ExifDates, type PhotoDate } from './photoDate';
+import { dateInName } from './dateInName';
+import { dateInTags, type ExifDates } from './dateInTags';
+import type { PhotoDate } from './photoDate';
 
 /** A photo as the system's picker hands it over. */
 export interface PickedFile {
@@ -14,7 +16,8 @@ export interface PickedFile {
 export interface PickedPhoto {
   uri: string;
   name: string;
-  date: PhotoDate | null;
+  /** The camera's and then the name's, where it has them. `trustedDate` chooses. */
+  dates: PhotoDate[];
   fingerprint: string;
 }
 
@@ -28,7 +31,20 @@ export function pickedPhoto(file: PickedFile): PickedPhoto {
   return {
     uri,
     name,
-    date: photoDate(exif ?? {}, name),
+    dates: datesOf(exif ?? {}, name),
     fingerprint: `${fileSize}/${width * height}/${identity}`,
   };
+}
+
+/** Of a photo that was picked twice, the later copy takes the earlier one's place. */
+export const distinctPhotos = (photos: PickedPhoto[]) => [
+  ...new Map(photos.map((photo) => [photo.fingerprint, photo])).values(),
+];
+
+function datesOf(exif: ExifDates, name: string): PhotoDate[] {
+  const [tagged, named] = [dateInTags(exif), dateInName(name)];
+  const dates: PhotoDate[] = [];
+  if (tagged) dates.push({ takenAt: tagged, source: 'photo' });
+  if (named) dates.push({ takenAt: named, source: 'fileName' });
+  return dates;
 }

@@ -1,73 +1,94 @@
 import { dayOf, type Day, type Instant } from '../calendar/days';
-import { MAX_PHOTOS } from '../records/memory';
+import { groupBy } from '../groupBy';
 import type { PickedPhoto } from './pickedPhoto';
+import { trustedDate, type JournalSpan } from './trustedDate';
 
-export interface PlannedMemory {
-  occurredAt: Instant;
-  photos: PickedPhoto[];
+export interface PlannedPhoto extends PickedPhoto {
+  takenAt: Instant;
+  /** Ticked until the parent says otherwise. */
+  isOffered: boolean;
+  /** The shots of a burst share one. Any other photo has its own. */
+  sceneId: string;
+}
+
+export interface PlannedDay {
+  day: Day;
+  photos: PlannedPhoto[];
 }
 
 export interface CatchUpPlan {
   /** Oldest first. */
-  memories: PlannedMemory[];
+  days: PlannedDay[];
+  /** The photos whose date is the parent's to give, answered or not. */
+  askedAbout: PickedPhoto[];
   undated: PickedPhoto[];
-  /** How many of the photos the journal has already. */
+  /** How many of the photos the journal lacks, and how many it has already. */
+  newCount: number;
   duplicateCount: number;
 }
 
-interface DatedPhoto {
-  takenAt: Instant;
-  photo: PickedPhoto;
+interface Known {
+  journal: JournalSpan;
+  /** These two go by fingerprint. */
+  inJournal: ReadonlySet<string>;
+  givenDates: Record<string, Instant>;
 }
 
-/** Sorts photos into memories by their day. `inJournal` and `givenDates` go by fingerprint. */
-export function planCatchUp(
-  picked: PickedPhoto[],
-  inJournal: ReadonlySet<string>,
-  givenDates: ReadonlyMap<string, Instant>,
-): CatchUpPlan {
-  const distinct = [...new Map(picked.map((photo) => [photo.fingerprint, photo])).values()];
-  const added = distinct.filter(({ fingerprint }) => !inJournal.has(fingerprint));
+const BURST = { leastShots: 3, longestGapMs: 3_000 };
 
-  const dated: DatedPhoto[] = [];
-  const undated: PickedPhoto[] = [];
+/** Sorts the photos that the journal lacks into days. */
+export function planCatchUp(picked: PickedPhoto[], known: Known): CatchUpPlan {
+  const { journal, inJournal, givenDates } = known;
+  const added = picked.filter(({ fingerprint }) => !inJournal.has(fingerprint));
+  const leads = burstLeads(picked, known);
+
+  const dated: PlannedPhoto[] = [];
+  const askedAbout: PickedPhoto[] = [];
   for (const photo of added) {
-    const takenAt = givenDates.get(photo.fingerprint) ?? photo.date?.takenAt;
-    if (takenAt) dated.push({ takenAt, photo });
-    else undated.push(photo);
+    const ownDate = trustedDate(photo.dates, journal);
+    const takenAt = givenDates[photo.fingerprint] ?? ownDate?.takenAt;
+    const sceneId = leads.get(photo.fingerprint) ?? photo.fingerprint;
+    if (!ownDate) askedAbout.push(photo);
+    if (takenAt)
+      dated.push({ ...photo, takenAt, sceneId, isOffered: sceneId === photo.fingerprint });
   }
 
+  const days = groupBy(dated.sort(byTakenAt), ({ takenAt }) => dayOf(takenAt));
   return {
-    memories: groupByDay(dated).flatMap(memoriesOfDay),
-    undated,
-    duplicateCount: distinct.length - added.length,
+    days: [...days].map(([day, photos]) => ({ day, photos })),
+    askedAbout,
+    undated: askedAbout.filter(({ fingerprint }) => !givenDates[fingerprint]),
+    newCount: added.length,
+    duplicateCount: picked.length - added.length,
   };
 }
 
-const byTakenAt = (a: DatedPhoto, b: DatedPhoto) =>
-  Number(a.takenAt > b.takenAt) - Number(a.takenAt < b.takenAt);
-
-function groupByDay(photos: DatedPhoto[]): DatedPhoto[][] {
-  const days = new Map<Day, DatedPhoto[]>();
-  for (const photo of photos.sort(byTakenAt)) {
-    const sameDay = days.get(dayOf(photo.takenAt));
-    if (sameDay) sameDay.push(photo);
-    else days.set(dayOf(photo.takenAt), [photo]);
+/** For each shot of a burst, the one that stands for it: one that the journal has, or the first. */
+function burstLeads(photos: PickedPhoto[], { journal, inJournal }: Known) {
+  const leads = new Map<string, string | undefined>();
+  for (const burst of burstsAmong(photos, journal)) {
+    const lead = burst.find((fingerprint) => inJournal.has(fingerprint)) ?? burst[0];
+    for (const fingerprint of burst) leads.set(fingerprint, lead);
   }
-  return [...days.values()];
+  return leads;
 }
 
-/** A full day is shared out evenly: eleven photos make six and five, and leave none by itself. */
-function memoriesOfDay(photos: DatedPhoto[]): PlannedMemory[] {
-  const count = Math.ceil(photos.length / MAX_PHOTOS);
-  const memories: PlannedMemory[] = [];
-  photos.forEach(({ takenAt, photo }, index) => {
-    const memory = memories[Math.floor((index * count) / photos.length)];
-    if (memory) memory.photos.push(photo);
-    else memories.push({ occurredAt: takenAt, photos: [photo] });
+/** Only a camera's clock counts, since a messenger names a whole album within one second. */
+function burstsAmong(photos: PickedPhoto[], journal: JournalSpan): string[][] {
+  const shots = photos.flatMap(({ fingerprint, dates }) => {
+    const date = trustedDate(dates, journal);
+    return date?.source === 'photo' ? { fingerprint, time: Date.parse(date.takenAt) } : [];
   });
-  return memories;
+
+  const runs: string[][] = [];
+  let lastTime = -Infinity;
+  for (const { fingerprint, time } of shots.sort((a, b) => a.time - b.time)) {
+    if (time - lastTime > BURST.longestGapMs) runs.push([]);
+    runs.at(-1)?.push(fingerprint);
+    lastTime = time;
+  }
+  return runs.filter(({ length }) => length >= BURST.leastShots);
 }
 
-export const photoCountOf = (memories: PlannedMemory[]) =>
-  memories.reduce((count, { photos }) => count + photos.length, 0);
+const byTakenAt = (a: PlannedPhoto, b: PlannedPhoto) =>
+  Number(a.takenAt > b.takenAt) - Number(a.takenAt < b.takenAt);

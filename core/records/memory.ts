@@ -80,6 +80,18 @@ export function photosOf(record: WithMedia): Photo[] {
     .map((id) => record.photos?.find((photo) => photo.id === id) ?? { id, ...ASSUMED_PHOTO_SIZE });
 }
 
+interface WithLetterParts {
+  type: MemoryType;
+  greeting?: string | null;
+  signOff?: string | null;
+}
+
+/** Only a letter shows these. Another type keeps them unseen, in case it becomes a letter again. */
+export function letterPartsOf({ type, greeting, signOff }: WithLetterParts) {
+  if (type !== 'letter') return { greeting: '', signOff: '' };
+  return { greeting: greeting ?? '', signOff: signOff ?? '' };
+}
+
 /** For words or photos that the app keeps on their writer's behalf. */
 export const privateMemory = ({
   title = '',

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { plusDays } from '../calendar/days';
+import { chaptersOf } from '../family/chapters';
 import { journalOf, journalsOf } from '../family/journals';
 
 export const SEEDED = { seed: 20270107, numRuns: 200 };
@@ -21,6 +22,11 @@ export const familyDates = (fields = {}) => ({ birthDate: null, pregnancies: [],
 export const dueOn = (dueDate) => familyDates({ pregnancies: [aPregnancy(dueDate)] });
 
 export const bornOn = (birthDate) => familyDates({ birthDate });
+
+export const journalBornOn = (birthDate, fields = {}) => {
+  const dates = familyDates({ birthDate, ...fields });
+  return { dates, chapters: chaptersOf(dates) };
+};
 
 export const aMemory = (fields = {}) => ({
   type: 'moment',

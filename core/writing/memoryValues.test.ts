@@ -1,5 +1,5 @@
-import { chaptersOf } from '../family/chapters';
-import { aMemory, bornOn } from '../test/builders';
+import { letterPartsOf } from '../records/memory';
+import { aMemory, journalBornOn } from '../test/builders';
 import {
   blankValues,
   isBlank,
@@ -7,11 +7,12 @@ import {
   memoryOf,
   valuesOf,
   withDate,
-  withPhotoDate,
+  withPhotoDates,
   withPhotos,
 } from './memoryValues';
 
-const chapters = chaptersOf(bornOn('2025-03-14'));
+const journal = journalBornOn('2025-03-14');
+const { chapters } = journal;
 const firstMonth = chapters.find(({ id }) => id === 'month-1');
 const letterDefaults = letterDefaultsFor('Juno', 'Sam');
 const photo = { id: 'photo', width: 4, height: 3 };
@@ -52,27 +53,60 @@ it('adds no greeting to a saved letter that had none', () => {
   expect(memoryOf(opened, letterDefaults).greeting).toBe('');
 });
 
-it('takes the date from the first photo that has one', () => {
-  const dates = [null, bathTime, { ...bathTime, takenAt: '2025-06-01T10:00:00Z' }, null];
+describe('a saved letter that is switched to Moment', () => {
+  const letter = valuesOf(aMemory({ type: 'letter', greeting: 'Dearest,', signOff: 'Mama' }));
+  const moment = memoryOf({ ...letter, type: 'moment' }, letterDefaults);
 
-  const dated = dates.reduce(
-    (sofar, date) => withPhotoDate(sofar, chapters, date),
-    values('photo'),
-  );
+  it('shows no greeting or sign-off', () => {
+    expect(letterPartsOf(moment)).toEqual({ greeting: '', signOff: '' });
+  });
 
-  expect(dated).toMatchObject({ occurredAt: bathTime.takenAt, dateSource: 'photo' });
+  it('has them again when it is switched back', () => {
+    const again = memoryOf({ ...valuesOf(moment), type: 'letter' }, letterDefaults);
+
+    expect(letterPartsOf(again)).toEqual({ greeting: 'Dearest,', signOff: 'Mama' });
+  });
 });
 
-it('keeps a date chosen by hand when a photo is added', () => {
-  const chosen = values('photo', { dateSource: 'hand' });
+describe('the date of a memory with photos', () => {
+  const august = { takenAt: '2025-08-09T10:00:00Z', source: 'photo' };
+  const december = { takenAt: '2025-12-24T12:00:00Z', source: 'fileName' };
+  const reset = { takenAt: '2000-01-01T00:00:12Z', source: 'photo' };
 
-  expect(withPhotoDate(chosen, chapters, bathTime)).toEqual(chosen);
-});
+  function addPhoto(sofar, date, index) {
+    const id = `photo-${index}`;
+    const added = withPhotos(sofar, journal, [...sofar.photos, { ...photo, id }]);
+    return withPhotoDates(added, journal, id, date ? [date] : []);
+  }
+  const takenOn = (...dates) => dates.reduce(addPhoto, values('photo'));
+  const withoutFirst = (dated) => withPhotos(dated, journal, dated.photos.slice(1));
 
-it('lets go of a photo’s date when the last photo is removed', () => {
-  const dated = withPhotoDate(values('photo', { photos: [photo] }), chapters, bathTime);
+  it('comes from the first photo that has one to trust', () => {
+    expect(takenOn(null, reset, august, december, null).occurredAt).toBe(august.takenAt);
+  });
 
-  expect(withPhotos(dated, []).occurredAt).not.toBe(bathTime.takenAt);
+  it('comes from the next photo when the first is removed', () => {
+    expect(withoutFirst(takenOn(august, december))).toMatchObject({
+      occurredAt: december.takenAt,
+      dateSource: 'fileName',
+    });
+  });
+
+  it('is asked for when only an undated photo is left', () => {
+    expect(withoutFirst(takenOn(august, null)).dateSource).toBe('unknown');
+  });
+
+  it('goes with the last photo', () => {
+    expect(withoutFirst(takenOn(august)).occurredAt).not.toBe(august.takenAt);
+  });
+
+  it('stays as the parent chose it while photos come and go', () => {
+    const chosen = withDate(values('photo'), chapters, bathTime.takenAt, 'hand');
+
+    expect(withoutFirst([august, december].reduce(addPhoto, chosen)).occurredAt).toBe(
+      bathTime.takenAt,
+    );
+  });
 });
 
 it('starts in the past chapter that it was opened from, and asks for the date', () => {
@@ -89,7 +123,7 @@ it('stores no chapter once the date leads to the chosen one', () => {
 });
 
 it('still asks for the date in a past chapter after the last photo is removed', () => {
-  const withOne = withPhotos(blankValues('photo', firstMonth), [photo]);
+  const withOne = withPhotos(blankValues('photo', firstMonth), journal, [photo]);
 
-  expect(withPhotos(withOne, []).dateSource).toBe('unknown');
+  expect(withPhotos(withOne, journal, []).dateSource).toBe('unknown');
 });

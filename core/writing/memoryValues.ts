@@ -1,7 +1,9 @@
 import { dayOf, now, today, type Instant } from '../calendar/days';
 import { chapterOn, chooseChapter, chosenChapter, type Chapter } from '../family/chapters';
 import type { PhotoDate } from '../photos/photoDate';
+import { trustedDate, type JournalSpan } from '../photos/trustedDate';
 import {
+  letterPartsOf,
   photosOf,
   recordingOf,
   type Memory,
@@ -19,6 +21,8 @@ export interface MemoryValues extends Pick<
   'type' | 'title' | 'text' | 'occurredAt' | 'private' | 'special' | 'childIds' | 'otherChapterIds'
 > {
   photos: Photo[];
+  /** The dates that came with each photo, by its id. A saved memory doesn't keep them. */
+  photoDates?: Record<string, PhotoDate[]>;
   recording: Recording | null;
   /** Null while the suggested one is used, and likewise the sign-off. */
   greeting: string | null;
@@ -55,7 +59,7 @@ export function blankValues(
     occurredAt: now(),
     dateSource: isAnotherTime ? 'unknown' : 'clock',
     childIds,
-    chapterId: isAnotherTime ? chapter.id : null,
+    ...(isAnotherTime ? chooseChapter({}, [chapter], chapter.id) : { chapterId: null }),
     private: false,
     special: false,
   };
@@ -85,8 +89,9 @@ export const mediaIdsOf = ({ photos, recording }: MemoryValues) =>
   [...photos, ...(recording ? [recording] : [])].map(({ id }) => id);
 
 export function isBlank(values: MemoryValues): boolean {
-  const words = [values.title, values.text, values.greeting, values.signOff];
-  return mediaIdsOf(values).length === 0 && !words.some((typed) => typed?.trim());
+  const { greeting, signOff } = letterPartsOf(values);
+  const words = [values.title, values.text, greeting, signOff];
+  return mediaIdsOf(values).length === 0 && !words.some((typed) => typed.trim());
 }
 
 /** A chapter chosen by hand is cleared once the date alone leads there. */
@@ -101,23 +106,34 @@ export function withDate(
   return { ...values, occurredAt, dateSource, ...cleared };
 }
 
+export const datesOfPhotos = ({ photos, photoDates }: MemoryValues) =>
+  photos.map(({ id }) => photoDates?.[id] ?? []);
+
 /** The first photo that knows its date gives the memory's, unless the parent chose one. */
-export function withPhotoDate(
-  values: MemoryValues,
-  chapters: Chapter[],
-  date: PhotoDate | null,
-): MemoryValues {
-  if (values.dateSource !== 'clock' && values.dateSource !== 'unknown') return values;
-  return date
-    ? withDate(values, chapters, date.takenAt, date.source)
-    : { ...values, dateSource: 'unknown' };
+function datedByPhotos(values: MemoryValues, journal: JournalSpan): MemoryValues {
+  if (values.dateSource === 'hand') return values;
+  const [date] = datesOfPhotos(values).flatMap((dates) => trustedDate(dates, journal) ?? []);
+  if (date) return withDate(values, journal.chapters, date.takenAt, date.source);
+  const isInDoubt = values.photos.length > 0 || chosenChapter(journal.chapters, values);
+  return { ...values, occurredAt: now(), dateSource: isInDoubt ? 'unknown' : 'clock' };
 }
 
-/** A date that came from the photos goes with the last of them. */
-export function withPhotos(values: MemoryValues, photos: Photo[]): MemoryValues {
-  if (photos.length > 0 || values.dateSource === 'hand') return { ...values, photos };
-  const dateSource = values.chapterId ? 'unknown' : 'clock';
-  return { ...values, photos, occurredAt: now(), dateSource };
+/** Notes the dates of a photo that was just added. */
+export function withPhotoDates(
+  values: MemoryValues,
+  journal: JournalSpan,
+  photoId: string,
+  dates: PhotoDate[],
+): MemoryValues {
+  const noted = { ...values, photoDates: { ...values.photoDates, [photoId]: dates } };
+  const needsDate = values.dateSource === 'clock' || values.dateSource === 'unknown';
+  return needsDate ? datedByPhotos(noted, journal) : noted;
+}
+
+/** A date that came from a photo goes with it. */
+export function withPhotos(values: MemoryValues, journal: JournalSpan, photos: Photo[]) {
+  const changed = { ...values, photos };
+  return photos.length < values.photos.length ? datedByPhotos(changed, journal) : changed;
 }
 
 /** A photo memory with no photo, or a voice note with no voice, is saved as what it does hold. */

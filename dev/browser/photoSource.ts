@@ -43,5 +43,10 @@ export const photoSource: PhotoSource = {
     }
     return picked;
   },
+  hasCopy: ({ uri }) =>
+    fetch(uri).then(
+      ({ ok }) => ok,
+      () => false,
+    ),
   discard: async ({ uri }) => URL.revokeObjectURL(uri),
 };

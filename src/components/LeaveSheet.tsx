@@ -29,7 +29,7 @@ export function LeaveSheet({ opened, onClose }: { opened: Opened; onClose: () =>
       message={
         hasDraftFailed
           ? DRAFT_PROBLEM
-          : 'A draft stays on this phone, and opens when you come back.'
+          : 'A draft stays on this phone, ready for when you come back.'
       }
       confirmLabel={opened.saved ? 'Discard changes' : 'Discard'}
       cancelLabel="Carry on writing"

@@ -1,9 +1,11 @@
-import type { PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
+import { countOf } from '@plumlet/core/calendar/wording';
+import { distinctPhotos, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
 import { MAX_PHOTOS, type Photo } from '@plumlet/core/records/memory';
 import { useEffect, useRef, useState } from 'react';
 
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useAction } from '../../hooks/useAction';
 import { useOnMount } from '../../hooks/useOnMount';
 import { importPhoto, unreadableText } from '../../services/photos/importPhoto';
@@ -12,8 +14,8 @@ import { Problem } from '../../services/problemText';
 export interface PhotosFieldProps {
   value: Photo[];
   onChange: (photos: Photo[]) => void;
-  /** Called for each photo that was added, with the date that it carries. */
-  onAdded?: (picked: PickedPhoto) => void;
+  /** Called for each photo that was added, with the file that it came from. */
+  onAdded?: (photo: Photo, picked: PickedPhoto) => void;
   /** A draft form's `waitFor`, so that Save waits for pending photos. */
   waitFor?: (work: Promise<void>) => Promise<void>;
 }
@@ -22,6 +24,7 @@ export interface PhotosFieldProps {
 export function useAddPhotos({ value, onChange, onAdded, waitFor }: PhotosFieldProps) {
   const { media } = useAccount();
   const source = useServices().photos;
+  const showSnackbar = useSnackbar();
   const [pendingCount, setPendingCount] = useState(0);
   const [isCameraDenied, setCameraDenied] = useState(false);
 
@@ -34,13 +37,16 @@ export function useAddPhotos({ value, onChange, onAdded, waitFor }: PhotosFieldP
   function append(photo: Photo, picked: PickedPhoto) {
     latest.current = [...latest.current, photo];
     onChange(latest.current);
-    onAdded?.(picked);
+    onAdded?.(photo, picked);
   }
 
   async function importAll(picks: PickedPhoto[]) {
     const unreadable = [];
-    const waiting = [...picks];
-    for (const picked of picks) {
+    const fresh = distinctPhotos(picks).filter(
+      ({ fingerprint }) => !latest.current.some((photo) => photo.fingerprint === fingerprint),
+    );
+    const waiting = [...fresh];
+    for (const picked of fresh) {
       const room = MAX_PHOTOS - latest.current.length;
       if (room === 0) break;
       setPendingCount(Math.min(room, waiting.length));
@@ -50,6 +56,9 @@ export function useAddPhotos({ value, onChange, onAdded, waitFor }: PhotosFieldP
       waiting.shift();
     }
     await Promise.allSettled(picks.map(source.discard));
+
+    const repeatCount = picks.length - fresh.length;
+    if (repeatCount > 0) showSnackbar(`We skipped ${countOf(repeatCount, 'photo')} already here`);
 
     const problems = [
       unreadable.length > 0 && unreadableText(unreadable),

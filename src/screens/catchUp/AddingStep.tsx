@@ -1,6 +1,7 @@
 import { countOf } from '@plumlet/core/calendar/wording';
 import { childIdsOf } from '@plumlet/core/family/journals';
-import { photoCountOf } from '@plumlet/core/photos/planCatchUp';
+import { photoCountOf } from '@plumlet/core/photos/catchUpChoices';
+import { fullestDays } from '@plumlet/core/photos/fullestDays';
 import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,36 +20,37 @@ import { useOnMount } from '../../hooks/useOnMount';
 import { catchUp, NO_PROGRESS } from '../../services/photos/catchUp';
 import { unreadableText } from '../../services/photos/importPhoto';
 import { radius, space } from '../../styles/tokens';
+import { FullDayCard } from './FullDayCard';
 import { PhotoFan } from './PhotoFan';
 import type { Review } from './useReview';
 
 interface Props {
   bar: ReactNode;
   review: Review;
-  onReviewRest: () => void;
 }
 
 /** Adds the chosen memories as soon as it shows, then says how it went. */
-export function AddingStep({ bar, review, onReviewRest }: Props) {
+export function AddingStep({ bar, review }: Props) {
   const navigation = useNavigation();
   const account = useAccount();
-  const childIds = childIdsOf(useJournal());
+  const journal = useJournal();
   const source = useServices().photos;
   const [progress, setProgress] = useState(NO_PROGRESS);
-  const { run, abort, hasEnded, problem } = useAbortableAction((signal) =>
-    catchUp(account, source, {
+  const { run, abort, hasEnded, problem } = useAbortableAction(async (signal) => {
+    const outcome = await catchUp(account, source, {
       memories: review.chosen,
-      childIds,
-      isPrivate: review.isPrivate,
+      childIds: childIdsOf(journal),
+      isPrivate: review.choices.isPrivate,
       signal,
       onProgress: setProgress,
-    }),
-  );
+    });
+    if (outcome === 'finished' && review.plan.undated.length === 0) await review.finish();
+  });
   useOnMount(run);
   // Going back stops it first, so that the parent sees how far it got.
   usePreventRemove(!hasEnded, abort);
 
-  const { photosTried, photosKept, memoriesKept, unreadable } = progress;
+  const { photosTried, added, unreadable } = progress;
   const total = photoCountOf(review.chosen);
   if (!hasEnded) {
     return (
@@ -58,28 +60,40 @@ export function AddingStep({ bar, review, onReviewRest }: Props) {
     );
   }
 
+  const photosKept = photoCountOf(added);
+  const days = fullestDays(added, journal);
   const isUnfinished = photosKept + unreadable.length < total + review.plan.undated.length;
   return (
     <Screen bar={bar} footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
       <View style={styles.middle}>
-        <PhotoFan isDone={memoriesKept > 0} />
+        <PhotoFan isDone={added.length > 0} />
         <AppText variant="title" align="center" aria-live="polite">
-          {memoriesKept > 0
-            ? `${countOf(memoriesKept, 'memory', 'memories')} added`
+          {added.length > 0
+            ? `${countOf(added.length, 'memory', 'memories')} added`
             : 'Nothing added yet'}
         </AppText>
         {photosKept > 0 && (
           <AppText align="center" color="secondaryInk">
-            Your chapters have {countOf(photosKept, 'new photo')}. Open any memory to add a few
-            words.
+            Your chapters have {countOf(photosKept, 'new photo')}.
           </AppText>
         )}
-        <ProblemNotice problem={problem} />
+        <ProblemNotice problem={problem ?? review.problem} />
         {unreadable.length > 0 && <Notice tint="yellow">{unreadableText(unreadable)}</Notice>}
         {isUnfinished && (
-          <Button tone="soft" label="Carry on with the rest" onPress={onReviewRest} />
+          <Button tone="soft" label="Carry on with the rest" onPress={review.carryOn} />
         )}
       </View>
+      {days.length > 0 && (
+        <View style={styles.days}>
+          <View>
+            <AppText variant="eyebrow">{days.length > 1 ? 'The fullest days' : 'That day'}</AppText>
+            <AppText variant="heading">Add a line, if you like</AppText>
+          </View>
+          {days.map((day) => (
+            <FullDayCard key={day.memoryId} {...day} />
+          ))}
+        </View>
+      )}
     </Screen>
   );
 }
@@ -102,5 +116,6 @@ function AddingProgress({ done, total }: { done: number; total: number }) {
 
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+  days: { gap: space.md, paddingTop: space.sm },
   track: { height: 10, borderRadius: radius.round },
 });

@@ -1,3 +1,4 @@
+import { countOf } from '@plumlet/core/calendar/wording';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
@@ -6,18 +7,28 @@ import { ProblemNotice } from '../../components/ProblemNotice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScreenHeading } from '../../components/ScreenHeading';
+import { ClearedNotice } from './ClearedNotice';
 import { PhotoFan } from './PhotoFan';
 import type { Review } from './useReview';
 
 export function IntroStep({ bar, review }: { bar: ReactNode; review: Review }) {
+  const { newCount } = review.plan;
   const footer = (
     <>
       <ProblemNotice problem={review.problem} />
+      {newCount > 0 && (
+        <Button
+          label={`Carry on with ${countOf(newCount, 'photo')}`}
+          disabled={review.isBusy}
+          onPress={review.carryOn}
+        />
+      )}
       <Button
+        tone={newCount > 0 ? 'soft' : 'primary'}
         icon="images-outline"
-        label="Choose photos"
-        busy={review.isPicking}
-        onPress={review.pick}
+        label={newCount > 0 ? 'Choose other photos' : 'Choose photos'}
+        busy={review.isBusy}
+        onPress={review.pickAfresh}
       />
     </>
   );
@@ -27,6 +38,7 @@ export function IntroStep({ bar, review }: { bar: ReactNode; review: Review }) {
       <ScreenHeading eyebrow="From your photos" title="Bring in the story so far">
         Choose as many as you like, and each finds its own day and chapter.
       </ScreenHeading>
+      <ClearedNotice count={review.clearedCount} />
       <Card padding="rows">
         <Row
           icon="calendar-outline"

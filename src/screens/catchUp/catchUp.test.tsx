@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { AppPhone, pick, tap } from '../../../e2e/support/AppPhone';
+import { AppPhone, pick, tap, type } from '../../../e2e/support/AppPhone';
 import { Problem } from '../../services/problemText';
 
 const onMarch = (day, file = {}) => ({ taken: `2026:03:${day} 10:00:00`, ...file });
@@ -40,13 +40,46 @@ it('shows each day under its chapter before anything is added', async () => {
 it('leaves out a day that was unticked', async () => {
   const phone = await reviewing(onMarch(20), onMarch(21));
 
-  await tap('20 March 2026, 1 photo', 'checkbox');
+  await tap(/^20 March 2026/, 'checkbox');
 
   expect(daysOf(await add(phone))).toEqual(['2026-03-21']);
 });
 
-it('adds an undated photo on the day that the parent gives it', async () => {
+it('has the rest of a burst a tap away', async () => {
+  const phone = await reviewing(onMarch(20), onMarch(20), onMarch(20, { width: 200 }));
+
+  await tap('Show 2 similar shots');
+  await tap('Photo 3 of 20 March 2026', 'checkbox');
+
+  expect(await add(phone)).toMatchObject([{ photos: [{ width: 120 }, { width: 200 }] }]);
+});
+
+it('still has the photos and the choices after the app was closed', async () => {
+  const phone = await reviewing(onMarch(20), onMarch(21), { fileName: 'scan.jpg' });
+  await pick('scan.jpg', '2026-04-02');
+  await tap('Photo 1 of 20 March 2026', 'checkbox');
+
+  await phone.openScreen('CatchUp');
+  await tap('Carry on with 3 photos');
+
+  expect(daysOf(await add(phone))).toEqual(['2026-04-02', '2026-03-21']);
+});
+
+it('saves a line for a day that was brought in', async () => {
+  const phone = await reviewing(onMarch(20));
+  await add(phone);
+
+  await tap('Add a line');
+  await type('What happened?', 'You slept through it all.');
+  await tap('Save');
+
+  await screen.findByText('Change the line');
+  expect(await phone.all('memory')).toMatchObject([{ text: 'You slept through it all.' }]);
+});
+
+it('adds an undated photo on the day that the parent gave it last', async () => {
   const phone = await reviewing({ fileName: 'scan.jpg' });
+  await pick('scan.jpg', '2026-02-04');
 
   await pick('scan.jpg', '2026-04-02');
 

@@ -1,71 +1,75 @@
-import type { Day, Instant } from '@plumlet/core/calendar/days';
-import { defaultTimeOn } from '@plumlet/core/photos/photoDate';
+import { chosenMemories, type Choices } from '@plumlet/core/photos/catchUpChoices';
 import type { PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
-import { planCatchUp, type PlannedMemory } from '@plumlet/core/photos/planCatchUp';
+import { planCatchUp } from '@plumlet/core/photos/planCatchUp';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import { useAccount } from '../../contexts/AccountContext';
+import { useJournal } from '../../contexts/JournalContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
-import { fingerprintsInJournal } from '../../services/photos/catchUp';
+import { useOnMount } from '../../hooks/useOnMount';
+import { useQuickAction } from '../../hooks/useQuickAction';
+import type { KeptReview, PickedRoll } from '../../services/photos/KeptReview';
 
-/** The photos that were picked, and what the parent has decided about them. */
-export function useReview() {
-  const account = useAccount();
+export interface OpenedReview {
+  kept: KeptReview;
+  roll: PickedRoll;
+  choices: Choices;
+}
+
+/** The photos that were picked, and what the parent has decided about them. Both outlast the screen. */
+export function useReview({ kept, ...opened }: OpenedReview) {
+  const journal = useJournal();
   const source = useServices().photos;
-  const [picked, setPicked] = useState<PickedPhoto[]>([]);
-  const [kept, setKept] = useState(new Set<string>());
-  const [givenDates, setGivenDates] = useState(new Map<string, Instant>());
-  const [leftOut, setLeftOut] = useState(new Set<string>());
-  const [isPrivate, setPrivate] = useState(false);
-  const plan = useMemo(() => planCatchUp(picked, kept, givenDates), [picked, kept, givenDates]);
+  const [step, setStep] = useState<'intro' | 'review' | 'adding'>('intro');
+  const [{ photos, inJournal, clearedCount }, setRoll] = useState(opened.roll);
+  const [choices, choose] = useState(opened.choices);
 
-  const picking = useAction(async (pick: () => Promise<PickedPhoto[]>) => {
-    const more = await pick();
-    if (more.length === 0 && picked.length === 0) return;
-    setKept(await fingerprintsInJournal(account));
-    setPicked((earlier) => [...earlier, ...more]);
-  });
+  const { givenDates } = choices;
+  const plan = useMemo(
+    () => planCatchUp(photos, { journal, inJournal, givenDates }),
+    [photos, journal, inJournal, givenDates],
+  );
 
-  const recover = useEffectEvent(() => picking.run(source.recoverPicked));
-  const discardCopies = useEffectEvent(() => void Promise.allSettled(picked.map(source.discard)));
-  useEffect(() => {
-    recover();
-    return () => discardCopies();
-  }, []);
+  const keepChoices = useQuickAction((latest: Choices) => kept.keepChoices(latest));
+  const onChoice = useEffectEvent(keepChoices);
+  useEffect(() => onChoice(choices), [choices]);
 
-  const isChosen = ({ photos }: PlannedMemory) =>
-    !photos.some(({ fingerprint }) => leftOut.has(fingerprint));
+  const loading = useAction(async (load: () => Promise<void>) => load());
 
-  function toggle(memory: PlannedMemory) {
-    const changed = new Set(leftOut);
-    for (const { fingerprint } of memory.photos) {
-      if (isChosen(memory)) changed.add(fingerprint);
-      else changed.delete(fingerprint);
-    }
-    setLeftOut(changed);
+  async function showKept() {
+    setRoll(await kept.readRoll());
+    setStep('review');
   }
 
-  function giveDate(photos: PickedPhoto[], day: Day) {
-    const changed = new Map(givenDates);
-    for (const { fingerprint } of photos) changed.set(fingerprint, defaultTimeOn(day));
-    setGivenDates(changed);
+  async function add(picked: PickedPhoto[]) {
+    if (picked.length === 0) return;
+    await kept.addPhotos(picked);
+    await showKept();
   }
+
+  async function startWith(picked: PickedPhoto[]) {
+    if (picked.length === 0) return;
+    await kept.replacePhotos(picked);
+    await showKept();
+  }
+
+  useOnMount(() => loading.run(() => source.recoverPicked().then(add)));
 
   return {
-    hasPicked: picked.length > 0,
-    pick: () => picking.run(source.pickFromLibrary),
-    /** Drops from the plan what has reached the journal since. */
-    refresh: () => picking.run(async () => []),
-    isPicking: picking.isBusy,
-    problem: picking.problem,
+    step,
+    pickAfresh: () => loading.run(() => source.pickFromLibrary().then(startWith)),
+    pickMore: () => loading.run(() => source.pickFromLibrary().then(add)),
+    /** Shows what has yet to reach the journal. */
+    carryOn: () => loading.run(showKept),
+    startAdding: () => setStep('adding'),
+    finish: () => kept.clear(),
+    isBusy: loading.isBusy,
+    problem: loading.problem,
+    clearedCount,
     plan,
-    chosen: plan.memories.filter(isChosen),
-    isChosen,
-    toggle,
-    giveDate,
-    isPrivate,
-    setPrivate,
+    choices,
+    choose,
+    chosen: chosenMemories(plan.days, choices),
   };
 }
 

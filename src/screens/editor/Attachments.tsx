@@ -1,4 +1,4 @@
-import { withPhotoDate, withPhotos } from '@plumlet/core/writing/memoryValues';
+import { withPhotoDates, withPhotos } from '@plumlet/core/writing/memoryValues';
 
 import { PhotosField } from '../../components/photos/PhotosField';
 import type { MemoryForm } from './useMemoryForm';
@@ -6,7 +6,7 @@ import { VoiceField } from './VoiceField';
 
 /** The photos and the recording. Once added, each stays in view whatever the memory's type. */
 export function Attachments({ form }: { form: MemoryForm }) {
-  const { chapters } = form.journal;
+  const { journal } = form;
   const { type, photos, recording } = form.values;
   return (
     <>
@@ -14,8 +14,10 @@ export function Attachments({ form }: { form: MemoryForm }) {
       {(type === 'photo' || photos.length > 0) && (
         <PhotosField
           value={photos}
-          onChange={(changed) => form.change((values) => withPhotos(values, changed))}
-          onAdded={({ date }) => form.change((values) => withPhotoDate(values, chapters, date))}
+          onChange={(changed) => form.change((values) => withPhotos(values, journal, changed))}
+          onAdded={({ id }, { dates }) =>
+            form.change((values) => withPhotoDates(values, journal, id, dates))
+          }
           waitFor={form.waitFor}
         />
       )}

@@ -1,6 +1,7 @@
-import type { Day } from '@plumlet/core/calendar/days';
+import { dayOf, type Instant } from '@plumlet/core/calendar/days';
 import { defaultTimeOn } from '@plumlet/core/photos/photoDate';
-import { withDate } from '@plumlet/core/writing/memoryValues';
+import { dateToConfirm } from '@plumlet/core/photos/trustedDate';
+import { datesOfPhotos, withDate, type MemoryValues } from '@plumlet/core/writing/memoryValues';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -12,31 +13,45 @@ import type { MemoryForm } from './useMemoryForm';
 
 /** Shows while there is reason to doubt that the memory is from today. Saving waits for the answer. */
 export function DateQuestion({ form }: { form: MemoryForm }) {
-  const { today } = useFamily();
+  const { today, dateWords } = useFamily();
   const { chapters } = form.journal;
-  const { dateSource, photos } = form.values;
-  if (dateSource !== 'unknown') return null;
+  if (form.values.dateSource !== 'unknown') return null;
 
-  const answer = (day: Day) =>
-    form.change((values) => withDate(values, chapters, defaultTimeOn(day), 'hand'));
-  const hint = `${photos.length > 0 ? 'The photo doesn’t say. ' : ''}A guess is fine.`;
+  const answer = (occurredAt: Instant) =>
+    form.change((values) => withDate(values, chapters, occurredAt, 'hand'));
+  const doubted = dateToConfirm(datesOfPhotos(form.values).flat());
   return (
     <Card tint="yellow">
       <DayField
         label="When was this?"
-        hint={hint}
+        hint={hintFor(form.values)}
         error={form.field('dateSource').error}
         value={null}
-        onChange={answer}
+        onChange={(day) => answer(defaultTimeOn(day))}
       />
+      {doubted && (
+        <Button
+          tone="quiet"
+          label={`It was ${dateWords.fullDate(dayOf(doubted.takenAt))}`}
+          onPress={() => answer(doubted.takenAt)}
+          style={styles.answer}
+        />
+      )}
       <Button
         tone="quiet"
         label="It was today"
-        onPress={() => answer(today)}
-        style={styles.today}
+        onPress={() => answer(defaultTimeOn(today))}
+        style={styles.answer}
       />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ today: { marginBottom: -space.sm } });
+function hintFor(values: MemoryValues): string {
+  if (values.photos.length === 0) return 'A guess is fine.';
+  return datesOfPhotos(values).flat().length > 0
+    ? 'The camera’s clock may have been reset. A guess is fine.'
+    : 'The photo doesn’t say. A guess is fine.';
+}
+
+const styles = StyleSheet.create({ answer: { marginBottom: -space.sm } });

@@ -17,6 +17,7 @@ import type { Colors } from '../../styles/colors';
 import { useColors, useStyles } from '../../styles/theme';
 import { space, TOUCH_SIZE } from '../../styles/tokens';
 import { fonts, textStyles } from '../../styles/typography';
+import { DateNotice } from './DateNotice';
 import { LetterDetails } from './LetterDetails';
 import type { LayoutProps } from './NoteLayout';
 import { PromptOffer } from './PromptOffer';
@@ -36,6 +37,7 @@ export function LetterLayout({ form, bar, children }: LayoutProps) {
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={[styles.head, hiddenWhileTyping]}>
           {children}
+          <DateNotice form={form} />
           <LetterInput
             aria-label="Title"
             placeholder="A title, if you like"

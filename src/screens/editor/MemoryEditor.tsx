@@ -6,12 +6,12 @@ import { DraftNotice } from '../../components/DraftNotice';
 import { LeaveSheet } from '../../components/LeaveSheet';
 import { Segments, type Option } from '../../components/Segments';
 import { useAccount } from '../../contexts/AccountContext';
-import type { OpenedMemory } from '../../services/writing/openMemory';
+import type { NewMemoryDefaults, OpenedMemory } from '../../services/writing/openMemory';
 import { EditorBar } from './EditorBar';
 import { LetterLayout } from './LetterLayout';
 import { NoteLayout } from './NoteLayout';
 import { OtherDrafts } from './OtherDrafts';
-import { useMemoryForm, type NewMemoryDefaults } from './useMemoryForm';
+import { useMemoryForm } from './useMemoryForm';
 
 const TYPES: Option<MemoryType>[] = [
   { value: 'photo', label: 'Photo' },
@@ -53,7 +53,7 @@ export function MemoryEditor({ title, opened, defaults, onSwitchTo }: Props) {
           onChange={(type) => form.afterMedia(() => form.change({ type }))}
         />
         <DraftNotice resumed={form.resumed} action={opened.saved ? undefined : startAnother} />
-        <OtherDrafts drafts={opened.otherDrafts} onOpen={switchTo} />
+        <OtherDrafts drafts={opened.otherDrafts} offered={opened.offeredDraft} onOpen={switchTo} />
       </Layout>
       {isLeaving && <LeaveSheet opened={opened} onClose={() => setLeaving(false)} />}
     </>

@@ -5,6 +5,7 @@ import { DraftNote } from '../../components/DraftNote';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { Attachments } from './Attachments';
+import { DateNotice } from './DateNotice';
 import { DateQuestion } from './DateQuestion';
 import { FirstChips } from './FirstChips';
 import { MemoryDetails } from './MemoryDetails';
@@ -32,6 +33,7 @@ export function NoteLayout({ form, bar, children }: LayoutProps) {
       <Attachments form={form} />
       {/* After a try to save, the bar asks. */}
       {!form.field('dateSource').error && <DateQuestion form={form} />}
+      <DateNotice form={form} />
       {!isMoment && titleField}
       <TextField
         label={type === 'voice' ? 'What are we hearing?' : 'What happened?'}

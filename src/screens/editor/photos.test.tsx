@@ -45,6 +45,27 @@ it('takes one tap to say that a photo with no date is from today', async () => {
   expect(dayOf((await save(phone)).occurredAt)).toBe(today());
 });
 
+it('offers the chapter of a photo’s date, when it was added from another', async () => {
+  const phone = await new AppPhone().startGarden();
+  phone.library = [{ taken: '2026:11:20 10:00:00' }];
+  await phone.openScreen('MemoryEditor', { chapterId: 'month-1' });
+  await tap('Choose photos');
+
+  await tap('Move it to Month 9');
+
+  expect(screen.getByText('Suggested by the date')).toBeOnTheScreen();
+});
+
+it('adds the same photo only once', async () => {
+  await withPhotos({ taken, fileSize: 7 });
+
+  await tap('Add photos');
+  await tap('Choose photos');
+
+  await screen.findByText('We skipped 1 photo already here');
+  expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+});
+
 it('moves a photo together with its caption', async () => {
   const phone = await withPhotos({ taken, width: 100 }, { width: 200 });
   await tap('Photo 2');

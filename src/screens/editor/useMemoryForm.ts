@@ -22,7 +22,7 @@ import { useJournal } from '../../contexts/JournalContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import type { OpenedMemory } from '../../services/writing/openMemory';
+import type { NewMemoryDefaults, OpenedMemory } from '../../services/writing/openMemory';
 
 const WHEN_BLANK: Record<MemoryType, string> = {
   photo: 'Add a photo or a few words, then save.',
@@ -41,11 +41,6 @@ const schema = object({
     return !isBlank(values) || context.createError({ message: WHEN_BLANK[values.type] });
   }),
 });
-
-export interface NewMemoryDefaults {
-  type?: MemoryType;
-  chapterId?: string;
-}
 
 export function useMemoryForm({ id, saved, draft }: OpenedMemory, defaults: NewMemoryDefaults) {
   const navigation = useNavigation();
@@ -72,7 +67,7 @@ export function useMemoryForm({ id, saved, draft }: OpenedMemory, defaults: NewM
     toValues: (memory) =>
       memory
         ? valuesOf(memory)
-        : blankValues(defaults.type ?? 'photo', defaultChapter, childIdsOf(openJournal)),
+        : blankValues(defaults.type, defaultChapter, childIdsOf(openJournal)),
     toData: (values) => memoryOf(values, letterDefaultsOf(values)),
     schema,
     mediaIdsOf,
@@ -88,6 +83,7 @@ export function useMemoryForm({ id, saved, draft }: OpenedMemory, defaults: NewM
   return {
     ...form,
     memoryId: id,
+    saved,
     draft,
     journal,
     letterDefaults: letterDefaultsOf(form.values),

@@ -29,6 +29,8 @@ export interface PhotoSource {
   recoverPicked: () => Promise<PickedPhoto[]>;
   /** Null for a file that can't be decoded. */
   prepare: (photo: PickedPhoto) => Promise<PreparedPhoto | null>;
+  /** The picker's copy lies in the cache, which the system may empty. */
+  hasCopy: (photo: PickedPhoto) => Promise<boolean>;
   /** Deletes the picker's copy. The original stays in the library. */
   discard: (photo: PickedPhoto) => Promise<void>;
 }
@@ -59,7 +61,7 @@ export const photoSource: PhotoSource = {
     );
     return (assets ?? []).map((asset) => ({
       ...pickedPhoto(asset),
-      date: { takenAt: now(), source: 'photo' },
+      dates: [{ takenAt: now(), source: 'photo' }],
     }));
   },
 
@@ -81,6 +83,8 @@ export const photoSource: PhotoSource = {
       loading.release();
     }
   },
+
+  hasCopy: async ({ uri }) => new File(uri).exists,
 
   async discard({ uri }) {
     const copy = new File(uri);

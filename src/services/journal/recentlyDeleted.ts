@@ -1,6 +1,7 @@
 import { dayOf, now, plusDays, type Instant } from '@plumlet/core/calendar/days';
 import { DAYS_KEPT_AFTER_DELETION } from '@plumlet/core/records/memory';
 
+import { takeBackFromCopies } from '../photos/laterCopies';
 import { Problem } from '../problemText';
 import type { Account } from '../session/account';
 import type { Transaction } from '../store/Database';
@@ -17,22 +18,25 @@ export const readRecentlyDeleted = ({ database }: Account) =>
 export const keptUntil = (deletedAt: Instant) =>
   plusDays(dayOf(deletedAt), DAYS_KEPT_AFTER_DELETION);
 
-export const deleteMemory = (account: Account, id: string) =>
-  account.database.write((transaction) => setDeletedAt(account, transaction, id, now()));
+export const deleteMemory = ({ database, records }: Account, id: string) =>
+  database.write(async (transaction) => {
+    await requireMemory(transaction, id);
+    await records.saveIn(transaction, { kind: 'memory', id, data: { deletedAt: now() } });
+  });
 
 export const restoreMemory = (account: Account, id: string) =>
-  account.database.write((transaction) => setDeletedAt(account, transaction, id, null));
+  account.database.write(async (transaction) => {
+    const deleted = await requireMemory(transaction, id);
+    if (!deleted.data.deletedAt) return;
+    const data = { ...(await takeBackFromCopies(transaction, account, deleted)), deletedAt: null };
+    await account.records.saveIn(transaction, { kind: 'memory', id, data });
+  });
 
 export const deleteForGood = ({ records }: Account, id: string) =>
   records.save({ kind: 'memory', id, data: null });
 
-async function setDeletedAt(
-  { records }: Account,
-  transaction: Transaction,
-  id: string,
-  deletedAt: Instant | null,
-) {
+async function requireMemory(transaction: Transaction, id: string) {
   const memory = await readRecord(transaction, 'memory', id);
   if (!memory) throw new Problem('That memory was deleted for good.');
-  await records.saveIn(transaction, { kind: 'memory', id, data: { deletedAt } });
+  return memory;
 }

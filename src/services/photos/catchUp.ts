@@ -1,4 +1,5 @@
-import type { PlannedMemory } from '@plumlet/core/photos/planCatchUp';
+import type { PlannedMemory } from '@plumlet/core/photos/catchUpChoices';
+import type { AddedMemory } from '@plumlet/core/photos/fullestDays';
 import type { Photo } from '@plumlet/core/records/memory';
 
 import type { PhotoSource } from '../device/photoSource';
@@ -18,16 +19,14 @@ export async function fingerprintsInJournal({ database }: Account): Promise<Set<
 
 export interface CatchUpProgress {
   photosTried: number;
-  photosKept: number;
-  memoriesKept: number;
+  added: AddedMemory[];
   /** The names of the files that couldn't be decoded. */
   unreadable: string[];
 }
 
 export const NO_PROGRESS: CatchUpProgress = {
   photosTried: 0,
-  photosKept: 0,
-  memoriesKept: 0,
+  added: [],
   unreadable: [],
 };
 
@@ -53,7 +52,7 @@ export async function catchUp(
   for (const memory of memories) {
     const photos: Photo[] = [];
     for (const picked of memory.photos) {
-      if (signal.aborted) return;
+      if (signal.aborted) return 'stopped';
       const photo = await importPhoto(source, account.media, picked);
       if (photo) photos.push(photo);
       else progress.unreadable = [...progress.unreadable, picked.name];
@@ -62,15 +61,16 @@ export async function catchUp(
     }
     if (photos.length === 0) continue;
 
+    const id = account.newId();
     await account.records.save({
       kind: 'memory',
-      id: account.newId(),
+      id,
       data: {
         type: 'photo',
         title: '',
         text: '',
         photos,
-        mediaIds: photos.map(({ id }) => id),
+        mediaIds: photos.map((photo) => photo.id),
         occurredAt: memory.occurredAt,
         childIds,
         chapterId: null,
@@ -78,9 +78,9 @@ export async function catchUp(
         special: false,
       },
     });
-    progress.photosKept += photos.length;
-    progress.memoriesKept++;
+    progress.added = [...progress.added, { id, occurredAt: memory.occurredAt, photos }];
     onProgress({ ...progress });
     await Promise.allSettled(memory.photos.map(source.discard));
   }
+  return 'finished';
 }

@@ -22,6 +22,7 @@ export function photoStandIn(phone) {
     recoverPicked: async () => pick(phone.pickedWhileKilled?.splice(0)),
     prepare: async ({ name, file }) =>
       name.endsWith('.raw') ? null : phone.preparePhoto(file.width, file.height),
+    hasCopy: async () => true,
     discard: async () => {},
   };
 }

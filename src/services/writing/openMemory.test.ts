@@ -31,23 +31,27 @@ it('prefers the draft of the type that was asked for', async () => {
   const letter = await leaveDraft('letter');
   await leaveDraft('photo');
 
-  expect((await openNewMemory(phone.account, 'letter')).id).toBe(letter);
+  expect((await openNewMemory(phone.account, { type: 'letter' })).id).toBe(letter);
 });
 
-it('carries on with the newest draft when no type is asked for', async () => {
-  await leaveDraft('letter');
-  const newest = await leaveDraft('voice');
-
-  expect((await openNewMemory(phone.account)).id).toBe(newest);
-});
-
-it('starts a voice note at once, with an unfinished letter on offer', async () => {
+it('starts a photo memory at once, with an unfinished letter on offer', async () => {
   const letter = await leaveDraft('letter');
 
-  expect(await openNewMemory(phone.account, 'voice')).toMatchObject({
+  expect(await openNewMemory(phone.account, { type: 'photo' })).toMatchObject({
     draft: { restored: null },
-    otherDrafts: [{ id: letter }],
+    offeredDraft: { id: letter },
   });
+});
+
+it('starts afresh in a chapter, with another chapter’s draft on offer', async () => {
+  const id = await leaveDraft('photo');
+
+  expect(await openNewMemory(phone.account, { type: 'photo', chapterId: 'month-1' })).toMatchObject(
+    {
+      draft: { restored: null },
+      offeredDraft: { id },
+    },
+  );
 });
 
 it('doesn’t count an unfinished edit of a deleted memory', async () => {
@@ -63,7 +67,9 @@ it('offers an unfinished edit again once its memory is restored', async () => {
 
   await restoreMemory(phone.account, id);
 
-  expect((await openNewMemory(phone.account)).otherDrafts).toMatchObject([{ id }]);
+  expect((await openNewMemory(phone.account, { type: 'moment' })).otherDrafts).toMatchObject([
+    { id },
+  ]);
 });
 
 it('brings an unfinished edit back as private once its memory has turned private', async () => {
@@ -76,10 +82,21 @@ it('brings an unfinished edit back as private once its memory has turned private
   expect(values.private).toBe(true);
 });
 
+it('brings an unfinished edit back with Private unticked, as it was left', async () => {
+  const id = await phone.save('memory', aMemory({ private: true }));
+  const { saved, draft } = await openSavedMemory(phone.account, id);
+  await draft.keep({ base: saved, values: { ...valuesOf(saved), private: false }, mediaIds: [] });
+
+  const reopened = await openSavedMemory(phone.account, id);
+  const { values } = reopened.draft.resume(saved, { toValues: valuesOf, toData: memoryOf });
+
+  expect(values.private).toBe(false);
+});
+
 it('doesn’t offer an unfinished edit as a new memory', async () => {
   await leaveEdit();
 
-  expect((await openNewMemory(phone.account)).draft.restored).toBeNull();
+  expect((await openNewMemory(phone.account, { type: 'moment' })).draft.restored).toBeNull();
 });
 
 it('lets go of the photos in an unfinished edit once its memory is purged', async () => {

@@ -1,4 +1,5 @@
 import { dayOf } from '@plumlet/core/calendar/days';
+import { chapterOfMemory } from '@plumlet/core/family/chapters';
 import { isMemoryOfEndedPregnancy } from '@plumlet/core/family/endedPregnancy';
 import { journalsOfMemory, journalWithId } from '@plumlet/core/family/journals';
 import type { Memory, MemoryType } from '@plumlet/core/records/memory';
@@ -17,6 +18,14 @@ export interface OpenedMemory {
   saved: Memory | null;
   draft: Draft<Memory, MemoryValues>;
   otherDrafts: MemoryDraft[];
+  /** The one of those that a blank editor offers by name. */
+  offeredDraft?: MemoryDraft;
+}
+
+/** What the button that was tapped stands for. */
+export interface NewMemoryDefaults {
+  type: MemoryType;
+  chapterId?: string;
 }
 
 /** Opens whatever has this id: a saved memory, a draft, both, or neither yet. */
@@ -32,10 +41,10 @@ export async function openMemory(account: Account, id: string): Promise<OpenedMe
   };
 }
 
-/** Carries on with the journal's newest unsaved memory, of this type if one is given, or starts one. */
+/** Carries on with the journal's newest unsaved memory of this type and chapter, or starts one. */
 export async function openNewMemory(
   account: Account,
-  type?: MemoryType,
+  { type, chapterId }: NewMemoryDefaults,
   journalId?: string,
 ): Promise<OpenedMemory> {
   const journals = await readJournals(account.database);
@@ -45,14 +54,19 @@ export async function openNewMemory(
   const isFromBeforeLoss = (values: MemoryValues) =>
     isMemoryOfEndedPregnancy(journals, values) ||
     (restingSince && dayOf(values.occurredAt) <= restingSince);
-  const unsaved = (await readMemoryDrafts(account.database)).find(
+  const unsaved = (await readMemoryDrafts(account.database)).filter(
     ({ isOfSavedMemory, values }) =>
       !isOfSavedMemory &&
       !isFromBeforeLoss(values) &&
-      (!type || values.type === type) &&
       journalsOfMemory(journals, values).includes(journal),
   );
-  return openMemory(account, unsaved?.id ?? account.newId());
+  const fitting = unsaved.find(
+    ({ values }) =>
+      values.type === type &&
+      (!chapterId || chapterOfMemory(journal.chapters, values).id === chapterId),
+  );
+  if (fitting) return openMemory(account, fitting.id);
+  return { ...(await openMemory(account, account.newId())), offeredDraft: unsaved[0] };
 }
 
 /** Null unless the memory is here and is the user's own. */

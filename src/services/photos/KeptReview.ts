@@ -1,0 +1,73 @@
+import { NO_CHOICES, type Choices } from '@plumlet/core/photos/catchUpChoices';
+import { distinctPhotos, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
+
+import type { PhotoSource } from '../device/photoSource';
+import type { Account } from '../session/account';
+import { PhoneValue } from '../store/PhoneValue';
+import { fingerprintsInJournal } from './catchUp';
+
+export interface PickedRoll {
+  photos: PickedPhoto[];
+  inJournal: Set<string>;
+  /** How many the system has cleared from its cache. Their choices hold if they are picked again. */
+  clearedCount: number;
+}
+
+/** A journal's unfinished catching up, which waits on this phone. */
+export class KeptReview {
+  // Two values, so that a tick doesn't write the whole camera roll again.
+  private readonly photos: PhoneValue<PickedPhoto[]>;
+  private readonly choices: PhoneValue<Choices>;
+
+  constructor(
+    private readonly account: Account,
+    private readonly source: PhotoSource,
+    journalId: string,
+  ) {
+    this.photos = new PhoneValue(`catchUpPhotos:${journalId}`);
+    this.choices = new PhoneValue(`catchUpChoices:${journalId}`);
+  }
+
+  async readRoll(): Promise<PickedRoll> {
+    const picked = await this.readPhotos();
+    const inJournal = await fingerprintsInJournal(this.account);
+    const photos = [];
+    for (const photo of picked) {
+      if (inJournal.has(photo.fingerprint) || (await this.source.hasCopy(photo)))
+        photos.push(photo);
+    }
+    return { photos, inJournal, clearedCount: picked.length - photos.length };
+  }
+
+  async addPhotos(more: PickedPhoto[]) {
+    await this.replacePhotos([...(await this.readPhotos()), ...more]);
+  }
+
+  /** Deletes every copy of the picker's that is no longer needed. */
+  async replacePhotos(picked: PickedPhoto[]) {
+    const earlier = await this.readPhotos();
+    const photos = distinctPhotos(picked);
+    await this.account.database.write((transaction) => this.photos.write(transaction, photos));
+
+    const needed = new Set(photos.map(({ uri }) => uri));
+    const spare = [...earlier, ...picked].filter(({ uri }) => !needed.has(uri));
+    await Promise.allSettled(spare.map(this.source.discard));
+  }
+
+  async readChoices() {
+    return (await this.choices.read(this.account.database)) ?? NO_CHOICES;
+  }
+
+  keepChoices(choices: Choices) {
+    return this.account.database.write((transaction) => this.choices.write(transaction, choices));
+  }
+
+  async clear() {
+    await this.replacePhotos([]);
+    await this.keepChoices(NO_CHOICES);
+  }
+
+  private async readPhotos() {
+    return (await this.photos.read(this.account.database)) ?? [];
+  }
+}
