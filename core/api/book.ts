@@ -67,8 +67,9 @@ export const linkChangeSchema = object({ isOn: boolean().required() });
 /** What a QR code in a book leads to. */
 export interface ListeningLink {
   id: string;
-  /** The voice note's. */
+  /** These two are the voice note's. */
   title: string;
+  occurredAt: string;
   createdAt: string;
   isOn: boolean;
 }

@@ -4,7 +4,13 @@ import { ageLabel } from '../family/ageLabel';
 import { EARLIEST_DAY, LATEST_DAY, type Chapter } from '../family/chapters';
 import { memoize } from '../memoize';
 import type { BirthStory } from '../records/family';
-import { photosOf, recordingOf, type Memory, type Recording } from '../records/memory';
+import {
+  letterPartsOf,
+  photosOf,
+  recordingOf,
+  type Memory,
+  type Recording,
+} from '../records/memory';
 import type { Measure } from '../units/measures';
 import { measurementText } from '../units/wording';
 import type { Point, Size } from './geometry';
@@ -96,8 +102,7 @@ export function entryMaker({ dates, draft, birthStories, listeningLinks }: BookI
     const day = dayOf(memory.occurredAt);
     const story = birthStories.find((each) => each.id === id);
     const isLetter = memory.type === 'letter';
-    // A letter that became something else keeps these unseen, in case it is switched back.
-    const { greeting = '', signOff = '' } = isLetter ? memory : {};
+    const { greeting, signOff } = letterPartsOf(memory);
     const memoryForm = isLetter ? 'letter' : 'note';
     return {
       id,

@@ -92,6 +92,12 @@ export function letterPartsOf({ type, greeting, signOff }: WithLetterParts) {
   return { greeting: greeting ?? '', signOff: signOff ?? '' };
 }
 
+/** What is written beneath a memory's title, in the order that it is read. */
+export function proseOf(memory: WithLetterParts & Pick<Memory, 'text'>): string[] {
+  const { greeting, signOff } = letterPartsOf(memory);
+  return [greeting, memory.text, signOff];
+}
+
 /** For words or photos that the app keeps on their writer's behalf. */
 export const privateMemory = ({
   title = '',

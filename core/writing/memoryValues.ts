@@ -90,8 +90,9 @@ export const mediaIdsOf = ({ photos, recording }: MemoryValues) =>
 
 export function isBlank(values: MemoryValues): boolean {
   const { greeting, signOff } = letterPartsOf(values);
+  // Formik validates with undefined in place of an empty text.
   const words = [values.title, values.text, greeting, signOff];
-  return mediaIdsOf(values).length === 0 && !words.some((typed) => typed.trim());
+  return mediaIdsOf(values).length === 0 && !words.some((typed) => typed?.trim());
 }
 
 /** A chapter chosen by hand is cleared once the date alone leads there. */

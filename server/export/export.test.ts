@@ -142,7 +142,7 @@ describe('the journal', () => {
     const typed = '<b>&"';
     const owner = await server.anOwner();
     const photo = { id: await owner.uploadPhoto(), width: 120, height: 80, caption: typed };
-    const words = { title: typed, text: typed, greeting: typed, signOff: typed };
+    const words = { type: 'letter', title: typed, text: typed, greeting: typed, signOff: typed };
     await owner.post('/account/name', { displayName: typed });
     await owner.write('child', { name: typed }, { id: 'child' });
     await owner.write('chapterDetails', { title: typed, opening: typed }, { id: 'chapter:trying' });

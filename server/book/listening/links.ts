@@ -73,7 +73,8 @@ export function withLinks(volume: Volume, tokens: Map<string, string>, settings:
 /** The links that either parent made, in the journal's order. */
 export async function familyLinks(transaction: Transaction): Promise<ListeningLink[]> {
   const { rows } = await transaction.query<ListeningLink>(
-    `SELECT links.id, data ->> 'title' AS title, created_at AS "createdAt", is_on AS "isOn"
+    `SELECT links.id, data ->> 'title' AS title, data ->> 'occurredAt' AS "occurredAt",
+       created_at AS "createdAt", is_on AS "isOn"
      FROM ${LIVE_LINKS} WHERE family_id = ANY(${OWN_SPACES})
      ORDER BY data ->> 'occurredAt', created_at, links.id`,
   );

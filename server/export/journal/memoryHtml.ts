@@ -1,6 +1,12 @@
 import { dayOf } from '@plumlet/core/calendar/days';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
-import { photosOf, recordingOf, type Memory, type Photo } from '@plumlet/core/records/memory';
+import {
+  photosOf,
+  proseOf,
+  recordingOf,
+  type Memory,
+  type Photo,
+} from '@plumlet/core/records/memory';
 import escape from 'escape-html';
 
 import type { ExportedJournal } from './readJournals';
@@ -23,7 +29,7 @@ export function memoryHtml(memory: JournalMemory, journal: ExportedJournal): str
     words('p', 'note', memory.facts.join(' · ')),
     photos.length > 0 ? `<div class="photos">${photos.join('')}</div>` : '',
     recording ? recordingHtml(recording.id, journal) : '',
-    ...[memory.greeting, memory.text, memory.signOff].map((text) => words('p', 'prose', text)),
+    ...proseOf(memory).map((text) => words('p', 'prose', text)),
     '</article>\n',
   ].join('');
 }

@@ -10,7 +10,7 @@ import { useJournal } from '../../contexts/JournalContext';
 import type { TimelineEntry } from '../../services/journal/timeline';
 import { RetryBadge } from '../RetryBadge';
 import { Row } from '../Row';
-import { bylineOf, factLine, rejectionText, timeOfEntry, twinOf } from './byline';
+import { bylineOf, factLine, rejectionText, timeOfEntry, twinOf, whenBeneath } from './byline';
 import { EntryMarks } from './EntryMarks';
 import { EntryPicture } from './EntryPicture';
 import { summarize } from './summarize';
@@ -35,7 +35,7 @@ export function EntryRow({ entry, showsDay = true }: Props) {
   const journal = useJournal();
   const { title, special, note, open, ...picture } = summarize(
     asShown(entry, family.journals),
-    family.units,
+    family,
   );
   const happenedAt = entry.happenedAt ?? family.today;
   const day = dayOf(happenedAt);
@@ -43,7 +43,7 @@ export function EntryRow({ entry, showsDay = true }: Props) {
 
   const facts = factLine(
     twinOf(entry, journal),
-    showsDay && dateWords.friendlyDate(day, family.today),
+    showsDay && whenBeneath(title, happenedAt, family),
     showsDay && entry.kind === 'memory'
       ? ageLabel(journal.dates, day)
       : timeOfEntry(entry, dateWords),

@@ -1,6 +1,7 @@
 import { dayOf } from '@plumlet/core/calendar/days';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
-import { photosOf, recordingOf, type Memory } from '@plumlet/core/records/memory';
+import { letterPartsOf, photosOf, recordingOf, type Memory } from '@plumlet/core/records/memory';
+import { titleOf } from '@plumlet/core/writing/memoryTitle';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +21,6 @@ import { bylineOf, factLine, rejectionText, timeOfEntry, twinOf } from './byline
 import { Collage } from './Collage';
 import { EntryMarks } from './EntryMarks';
 import { summarize } from './summarize';
-import { MEMORY_APPEARANCE } from './summarizeMemory';
 
 interface Props {
   story: Story;
@@ -46,14 +46,13 @@ export function StoryCard({ story, showsDay = true }: Props) {
 
   return (
     <Card padding="none" style={backgrounds[memory.type]}>
-      <Tappable onPress={() => summarize(story, family.units).open(navigation)}>
+      <Tappable onPress={() => summarize(story, family).open(navigation)}>
         <Collage photos={photosOf(memory)} />
         <View style={styles.words}>
           <View style={styles.head}>
             <View style={styles.titles}>
               <AppText variant="button" numberOfLines={3}>
-                {title ||
-                  (showsDay ? dateWords.dayAndMonth(day) : MEMORY_APPEARANCE[memory.type].title)}
+                {titleOf(memory, dateWords)}
               </AppText>
               <AppText variant="caption">
                 {factLine(twinOf(story, journal), when, bylineOf(story, family))}
@@ -82,9 +81,9 @@ export function StoryCard({ story, showsDay = true }: Props) {
 }
 
 /** Enough to fill a card, so that a list never lays out a whole letter. */
-function excerptOf({ greeting, text }: Memory): string {
-  const firstWords = text.trimStart().slice(0, 500).replace(/\s+/g, ' ');
-  return [greeting, firstWords].join('\n').trim();
+function excerptOf(memory: Memory): string {
+  const firstWords = memory.text.trimStart().slice(0, 500).replace(/\s+/g, ' ');
+  return [letterPartsOf(memory).greeting, firstWords].join('\n').trim();
 }
 
 export const storyBackgrounds = (colors: Colors) =>

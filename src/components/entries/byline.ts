@@ -1,8 +1,9 @@
-import { timeOf } from '@plumlet/core/calendar/days';
+import { dayOf, timeOf, type Day, type Instant } from '@plumlet/core/calendar/days';
 import type { DateWords } from '@plumlet/core/calendar/wording';
 import type { Journal } from '@plumlet/core/family/journals';
 import { twinLabel } from '@plumlet/core/family/labels';
 import { hasBirthTime } from '@plumlet/core/records/family';
+import { dateTitle } from '@plumlet/core/writing/memoryTitle';
 
 import type { FamilyProfile } from '../../services/journal/familyProfile';
 import { KINDS_OF_ONE_TWIN } from '../../services/journal/timeline';
@@ -28,6 +29,17 @@ export const rejectionText = (reason: string) => `Only on this phone: ${reason}`
 /** Among twins, the name of the one whose entry it is. */
 export const twinOf = ({ kind, childId }: StoredRecord, journal: Journal) =>
   KINDS_OF_ONE_TWIN.includes(kind) && twinLabel(journal, childId);
+
+/** When it happened: the day, or the time beneath a title that is the date already. */
+export function whenBeneath(
+  title: string,
+  happenedAt: Instant,
+  { dateWords, today }: { dateWords: DateWords; today: Day },
+): string {
+  return title === dateTitle(happenedAt, dateWords)
+    ? dateWords.time(happenedAt)
+    : dateWords.friendlyDate(dayOf(happenedAt), today);
+}
 
 /** Null for an entry that has only a day. */
 export function timeOfEntry(entry: StoredRecord, dateWords: DateWords): string | null {

@@ -1,3 +1,4 @@
+import type { DateWords } from '@plumlet/core/calendar/wording';
 import type { UnitSystem } from '@plumlet/core/records/personal';
 
 import type { TimelineKind } from '../../services/journal/timeline';
@@ -11,11 +12,15 @@ import { summarizeKickSession } from './summarizeKickSession';
 import { summarizeMemory } from './summarizeMemory';
 
 type Summarizers = {
-  [K in TimelineKind]: (entry: StoredRecord<K>, units: UnitSystem) => EntrySummary;
+  [K in TimelineKind]: (
+    entry: StoredRecord<K>,
+    units: UnitSystem,
+    dateWords: DateWords,
+  ) => EntrySummary;
 };
 
 const SUMMARIZERS: Summarizers = {
-  memory: summarizeMemory,
+  memory: (entry, _units, dateWords) => summarizeMemory(entry, dateWords),
   birthStory: summarizeBirthStory,
   kickSession: summarizeKickSession,
   contraction: summarizeContraction,
@@ -23,6 +28,9 @@ const SUMMARIZERS: Summarizers = {
   growthEntry: summarizeGrowth,
 };
 
-export function summarize<K extends TimelineKind>(entry: StoredRecord<K>, units: UnitSystem) {
-  return SUMMARIZERS[entry.kind](entry, units);
+export function summarize<K extends TimelineKind>(
+  entry: StoredRecord<K>,
+  { units, dateWords }: { units: UnitSystem; dateWords: DateWords },
+) {
+  return SUMMARIZERS[entry.kind](entry, units, dateWords);
 }

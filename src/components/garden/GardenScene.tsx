@@ -61,12 +61,14 @@ export function GardenScene({ plant, growsFromSeed, siblings = [], specialMemori
         const journal = siblings[index];
         return journal && <SiblingPlant key={index} journal={journal} plot={plot} />;
       })}
-      <MemoryFlowers
-        memories={specialMemories}
-        spots={flowers}
-        showsPhotos={!resting}
-        sway={sway}
-      />
+      {specialMemories.length > 0 && (
+        <MemoryFlowers
+          memories={specialMemories}
+          spots={flowers}
+          showsPhotos={!resting}
+          sway={sway}
+        />
+      )}
     </View>
   );
 }

@@ -2,13 +2,14 @@ import type { FlowerSpot } from '@plumlet/core/garden/layout';
 import { MEMORY_FLOWER, SCENE } from '@plumlet/core/garden/scene';
 import * as shapes from '@plumlet/core/garden/shapes';
 import { photosOf } from '@plumlet/core/records/memory';
+import { headlineOf } from '@plumlet/core/writing/memoryTitle';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+import { useFamily } from '../../contexts/FamilyContext';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import { radius, TOUCH_SIZE } from '../../styles/tokens';
-import { headlineOf } from '../entries/summarizeMemory';
 import { PhotoView } from '../PhotoView';
 import { Tappable } from '../Tappable';
 import { Drawing } from './Drawing';
@@ -42,6 +43,7 @@ interface Props {
 /** Special memories as flowers under the tree. Tapping one opens it. */
 export function MemoryFlowers({ memories, spots, showsPhotos, sway }: Props) {
   const navigation = useNavigation();
+  const { dateWords } = useFamily();
   const swaying = useAnimatedStyle(() => ({ transform: [{ rotate: `${sway.get() * 3}deg` }] }));
 
   return MEMORY_FLOWER.petals.map((petals, index) => {
@@ -52,7 +54,7 @@ export function MemoryFlowers({ memories, spots, showsPhotos, sway }: Props) {
     return (
       <Tappable
         key={memory.id}
-        aria-label={`A flower for ${headlineOf(memory.data)}`}
+        aria-label={`A flower for ${headlineOf(memory.data, dateWords)}`}
         onPress={() => navigation.navigate('Memory', { id: memory.id })}
         style={[styles.target, { left: `${(100 * x) / SCENE.width}%`, bottom }]}
       >

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { PhotoView } from '../../components/PhotoView';
 import { Tappable } from '../../components/Tappable';
+import { TickMark } from '../../components/TickMark';
 import { radius, space } from '../../styles/tokens';
-import { TickMark } from './TickMark';
 
 interface Props {
   id: string;

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { tap, type } from '../../../e2e/support/AppPhone';
-import { inEditor, launchEditor, save } from './test/editor';
+import { inEditor, save } from './test/editor';
 
 async function recordingFor2m10() {
   const phone = await inEditor('Voice');
@@ -32,8 +32,7 @@ it('keeps the take in the draft when the parent leaves in the middle of it', asy
 
   await tap('Cancel');
   await tap('Keep draft');
-  await screen.findByRole('button', { name: 'Memory' });
-  await launchEditor(phone);
+  await tap('Voice');
 
   expect((await save(phone)).recording.durationMs).toBe(130_000);
 });
@@ -48,7 +47,7 @@ it('keeps the take in the draft when the session ends in the middle of it', asyn
   await type('Email', phone.credentials.email);
   await type('Password', phone.credentials.password);
   await tap('Sign in');
-  await tap('Memory');
+  await tap('Voice');
   expect((await save(phone)).recording.durationMs).toBe(130_000);
 });
 

@@ -19,8 +19,9 @@ it('brings 500 words back after the app is killed', async () => {
   await screen.findByText(/Draft kept/);
 
   await launchEditor(phone);
+  await tap(/Carry on with your letter/);
 
-  expect(screen.getByLabelText('Your letter')).toHaveProp('defaultValue', words);
+  expect(await screen.findByLabelText('Your letter')).toHaveProp('defaultValue', words);
 });
 
 it('starts blank again after a save', async () => {

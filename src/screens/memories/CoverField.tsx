@@ -1,14 +1,15 @@
 import type { JournalChapter } from '@plumlet/core/family/journals';
+import { headlineOf } from '@plumlet/core/writing/memoryTitle';
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
-import { headlineOf } from '../../components/entries/summarizeMemory';
 import { Field } from '../../components/Field';
 import { ChapterPicture } from '../../components/garden/ChapterPicture';
 import { Icon } from '../../components/Icon';
 import { Loaded } from '../../components/Loaded';
 import { PhotoView } from '../../components/PhotoView';
 import { Tappable } from '../../components/Tappable';
+import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { readCoverChoices } from '../../services/journal/chapterContents';
@@ -25,6 +26,7 @@ interface Props {
 
 export function CoverField({ chapter, value, onChange }: Props) {
   const styles = useStyles(themedStyles);
+  const { dateWords } = useFamily();
   const journal = useJournal();
   const query = useStoreQuery({
     key: ['coverChoices', chapter, journal],
@@ -62,7 +64,7 @@ export function CoverField({ chapter, value, onChange }: Props) {
                 renderItem={({ item: { photoId, memory }, index }) => (
                   <Choice
                     photoId={photoId}
-                    label={`Photo ${index + 1}, from ${headlineOf(memory)}`}
+                    label={`Photo ${index + 1}, from ${headlineOf(memory, dateWords)}`}
                     isChosen={photoId === value}
                     onPress={() => onChange(photoId === value ? null : photoId)}
                   />

@@ -2,13 +2,13 @@ import { dayOf } from '@plumlet/core/calendar/days';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
 import { agesIn } from '@plumlet/core/family/labels';
 import { photosOf, recordingOf } from '@plumlet/core/records/memory';
+import { titleOf } from '@plumlet/core/writing/memoryTitle';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { bylineOf, factLine } from '../../components/entries/byline';
 import { EntryMarks } from '../../components/entries/EntryMarks';
-import { MEMORY_APPEARANCE } from '../../components/entries/summarizeMemory';
 import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
 import { RetryBadge } from '../../components/RetryBadge';
@@ -72,12 +72,14 @@ function MemoryView({
       onPress={() => navigation.navigate('Photos', { id, photoId: photo.id })}
     />
   ));
+  // An untitled memory has its date for a heading.
+  const barTitle = memory.title.trim() ? dateWords.fullDate(day) : chapter.label;
   const edit = () => navigation.navigate('MemoryEditor', { id });
   const editButton = canChange && <IconButton icon="create-outline" label="Edit" onPress={edit} />;
 
   return (
     <Screen
-      bar={<TopBar title={dateWords.fullDate(day)} right={editButton} />}
+      bar={<TopBar title={barTitle} right={editButton} />}
       scrolls={false}
       footer={
         memory.deletedAt ? <DeletedActions id={id} onDeleted={() => navigation.goBack()} /> : null
@@ -91,7 +93,7 @@ function MemoryView({
             <View style={styles.titles}>
               <ScreenHeading
                 eyebrow={agesIn(family.journals, memory) || chapter.label}
-                title={memory.title.trim() || MEMORY_APPEARANCE[memory.type].title}
+                title={titleOf(memory, dateWords)}
               />
               <AppText variant="caption">
                 {factLine(dateWords.time(memory.occurredAt), bylineOf(record, family))}

@@ -1,4 +1,4 @@
-import type { Memory } from '@plumlet/core/records/memory';
+import { letterPartsOf, type Memory } from '@plumlet/core/records/memory';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -13,7 +13,8 @@ type Words = Pick<Memory, 'type' | 'text' | 'greeting' | 'signOff'>;
 /** What was written, in the book's serif. A letter or a moment is shown on a card. */
 export function MemoryWords({ memory }: { memory: Words }) {
   const backgrounds = useStyles(storyBackgrounds);
-  const { type, greeting, signOff } = memory;
+  const { type } = memory;
+  const { greeting, signOff } = letterPartsOf(memory);
   // One view for each paragraph: iOS draws nothing of a text that is taller than a layer can be.
   const paragraphs = memory.text
     .trim()

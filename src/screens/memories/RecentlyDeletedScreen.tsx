@@ -56,7 +56,7 @@ export function RecentlyDeletedScreen() {
 function DeletedMemory({ memory }: { memory: StoredRecord<'memory'> }) {
   const { dateWords } = useFamily();
   const navigation = useNavigation();
-  const summary = summarizeMemory(memory);
+  const summary = summarizeMemory(memory, dateWords);
   const { deletedAt } = memory.data;
   return (
     <View style={styles.item}>

@@ -1,16 +1,15 @@
-import { dayOf } from '@plumlet/core/calendar/days';
 import { agesIn } from '@plumlet/core/family/labels';
 import type { Memory } from '@plumlet/core/records/memory';
 import { excerptOf, type ExcerptPart } from '@plumlet/core/search/excerpt';
+import { titleOf } from '@plumlet/core/writing/memoryTitle';
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard, StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { factLine } from '../../components/entries/byline';
+import { factLine, whenBeneath } from '../../components/entries/byline';
 import { EntryMarks } from '../../components/entries/EntryMarks';
 import { EntryPicture } from '../../components/entries/EntryPicture';
 import { summarize } from '../../components/entries/summarize';
-import { MEMORY_APPEARANCE } from '../../components/entries/summarizeMemory';
 import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
 import { passagesOf } from '../../services/journal/search';
@@ -22,13 +21,12 @@ import { space } from '../../styles/tokens';
 export function SearchResult({ story, terms }: { story: Story; terms: string[] }) {
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
-  const { journals, today, units, dateWords } = useFamily();
+  const family = useFamily();
   const memory = memoryOf(story);
-  const summary = summarize(story, units);
-  const day = dayOf(memory.occurredAt);
+  const summary = summarize(story, family);
   const match = firstMatchIn(memory, terms);
   // An untitled memory's first words aren't repeated above an excerpt of them.
-  const title = match ? memory.title.trim() || MEMORY_APPEARANCE[memory.type].title : summary.title;
+  const title = match ? titleOf(memory, family.dateWords) : summary.title;
   const titleParts = excerptOf(memory.title, terms) ?? [{ text: title, isMatch: false }];
 
   function open() {
@@ -49,7 +47,7 @@ export function SearchResult({ story, terms }: { story: Story; terms: string[] }
           </AppText>
         )}
         <AppText variant="caption">
-          {factLine(dateWords.friendlyDate(day, today), agesIn(journals, memory))}
+          {factLine(whenBeneath(title, memory.occurredAt, family), agesIn(family.journals, memory))}
         </AppText>
       </View>
       <EntryMarks isSpecial={memory.special} isPrivate={story.space === 'personal'} />

@@ -39,7 +39,7 @@ it.each([
 });
 
 it.each(['title', 'text', 'greeting', 'signOff'])('looks in the %s', async (field) => {
-  const id = await save({ [field]: 'heron' });
+  const id = await save({ type: 'letter', [field]: 'heron' });
 
   expect(await search('heron')).toEqual([id]);
 });

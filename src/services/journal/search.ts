@@ -1,4 +1,4 @@
-import { photosOf, type Memory, type MemoryType } from '@plumlet/core/records/memory';
+import { photosOf, proseOf, type Memory, type MemoryType } from '@plumlet/core/records/memory';
 import { fold } from '@plumlet/core/search/fold';
 
 import { ignoreStorageError } from '../device/storageErrors';
@@ -31,7 +31,7 @@ export interface Passage {
 
 /** Everything that is written in a memory beneath its title. */
 export const passagesOf = (memory: Memory): Passage[] => [
-  { text: [memory.greeting, memory.text, memory.signOff].join('\n') },
+  { text: proseOf(memory).join('\n') },
   ...photosOf(memory).map(({ id, caption = '' }) => ({ text: caption, photoId: id })),
 ];
 

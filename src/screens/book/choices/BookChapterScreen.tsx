@@ -1,13 +1,14 @@
 import { withChapter, withListed } from '@plumlet/core/book/draftEdits';
 import type { BookInput, BookMemory } from '@plumlet/core/book/types';
-import { dayOf } from '@plumlet/core/calendar/days';
 import type { BookDraft } from '@plumlet/core/records/bookDraft';
 import { photosOf } from '@plumlet/core/records/memory';
+import { headlineOf } from '@plumlet/core/writing/memoryTitle';
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
-import { headlineOf, MEMORY_APPEARANCE } from '../../../components/entries/summarizeMemory';
+import { whenBeneath } from '../../../components/entries/byline';
+import { MEMORY_APPEARANCE } from '../../../components/entries/summarizeMemory';
 import { Icon } from '../../../components/Icon';
 import { Loaded } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
@@ -15,6 +16,7 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeading } from '../../../components/ScreenHeading';
 import { Tappable } from '../../../components/Tappable';
+import { TickMark } from '../../../components/TickMark';
 import { TopBar } from '../../../components/TopBar';
 import { useFamily } from '../../../contexts/FamilyContext';
 import { useJournal } from '../../../contexts/JournalContext';
@@ -24,7 +26,6 @@ import type { Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
 import { PhotoChoice, PhotoChoices } from '../PhotoChoice';
-import { TickMark } from '../TickMark';
 import { useBookInput, useEditDraft } from '../useBook';
 
 export function BookChapterScreen({ route }: ScreenProps<'BookChapter'>) {
@@ -71,11 +72,11 @@ function MemoryChoices({ chapterId, input }: { chapterId: string; input: BookInp
 }
 
 function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft }) {
-  const { dateWords } = useFamily();
+  const family = useFamily();
   const styles = useStyles(themedStyles);
   const editDraft = useEditDraft();
   const { data } = memory;
-  const title = headlineOf(data);
+  const title = headlineOf(data, family.dateWords);
   const isChosen = isMemoryChosen(draft, memory);
   const photos = isChosen ? photosOf(data) : [];
   const privacy = isChosen ? ' · private, and in the book' : ' · private';
@@ -91,7 +92,7 @@ function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft 
         <Row
           leading={<TickMark isTicked={isChosen} />}
           title={title}
-          detail={dateWords.fullDate(dayOf(data.occurredAt)) + (data.private ? privacy : '')}
+          detail={whenBeneath(title, data.occurredAt, family) + (data.private ? privacy : '')}
           lines={2}
           trailing={<Icon name={icon} size={18} color="secondaryInk" />}
         />

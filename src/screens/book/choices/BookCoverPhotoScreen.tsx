@@ -12,10 +12,10 @@ import { Loaded } from '../../../components/Loaded';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Tappable } from '../../../components/Tappable';
+import { TickMark } from '../../../components/TickMark';
 import { TopBar } from '../../../components/TopBar';
 import { space } from '../../../styles/tokens';
 import { PhotoChoice } from '../PhotoChoice';
-import { TickMark } from '../TickMark';
 import { useBookInput, useEditDraft } from '../useBook';
 
 const COLUMNS = 3;

@@ -11,10 +11,10 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Row } from '../../../components/Row';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Tappable } from '../../../components/Tappable';
+import { TickMark } from '../../../components/TickMark';
 import { useJournal } from '../../../contexts/JournalContext';
 import { chapterChoices, isMemoryChosen, type ChapterChoice } from '../../../services/book/choices';
 import { space, TOUCH_SIZE } from '../../../styles/tokens';
-import { TickMark } from '../TickMark';
 import { useEditDraft } from '../useBook';
 
 function summaryOf({ chapter, isTicked, memories }: ChapterChoice, draft: BookDraft): string {

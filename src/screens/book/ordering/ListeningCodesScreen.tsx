@@ -1,4 +1,5 @@
 import { toDay } from '@plumlet/core/calendar/days';
+import { titleOf } from '@plumlet/core/writing/memoryTitle';
 import { useQuery } from '@tanstack/react-query';
 
 import { AppText } from '../../../components/AppText';
@@ -49,11 +50,11 @@ export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes
                 plays nothing until you switch it on again.
               </AppText>
               <Card padding="rows">
-                {links.map(({ id, title, createdAt, isOn }) => (
+                {links.map(({ id, title, occurredAt, createdAt, isOn }) => (
                   <SwitchRow
                     key={id}
                     {...MEMORY_APPEARANCE.voice}
-                    title={title.trim() || MEMORY_APPEARANCE.voice.title}
+                    title={titleOf({ title, occurredAt }, dateWords)}
                     detail={`Code made on ${dateWords.fullDate(toDay(new Date(createdAt)))}`}
                     value={isOn}
                     disabled={change.isBusy}

@@ -7,13 +7,14 @@ import {
   type PlacedMemory,
 } from '@plumlet/core/book/types';
 import { isBirthStoryId } from '@plumlet/core/records/ids';
+import { headlineOf } from '@plumlet/core/writing/memoryTitle';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Chip, ChipGroup } from '../../../components/Chip';
-import { headlineOf } from '../../../components/entries/summarizeMemory';
 import { Sheet } from '../../../components/Sheet';
+import { useFamily } from '../../../contexts/FamilyContext';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
 import type { DraftEdit } from '../../../services/book/journal';
 import { placeName, type Subject } from '../../../services/book/spreads';
@@ -43,6 +44,7 @@ interface Props {
 export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose }: Props) {
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
+  const { dateWords } = useFamily();
   const editDraft = useEditDraft();
   const showSnackbar = useSnackbar();
 
@@ -56,7 +58,7 @@ export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose 
 
   function nameOf({ memoryId }: PlacedMemory) {
     const record = recordOf(memoryId);
-    const letters = [...(record ? headlineOf(record.data) : 'The birth story')];
+    const letters = [...(record ? headlineOf(record.data, dateWords) : 'The birth story')];
     return letters.slice(0, LONGEST_NAME).join('') + (letters.length > LONGEST_NAME ? '…' : '');
   }
 

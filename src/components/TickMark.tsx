@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import type { Colors } from '../../styles/colors';
-import { useStyles } from '../../styles/theme';
-import { radius } from '../../styles/tokens';
+import { Icon } from './Icon';
+import type { Colors } from '../styles/colors';
+import { useStyles } from '../styles/theme';
+import { radius } from '../styles/tokens';
 
 /** Only the picture. Whatever holds it is the control. */
 export function TickMark({ isTicked, size = 26 }: { isTicked: boolean; size?: number }) {
