@@ -4,6 +4,7 @@ import path from 'node:path';
 import { getConfig } from 'expo/config';
 import { XML } from 'expo/config-plugins';
 
+import { darkColors } from '../../src/styles/darkColors';
 import { expo, nativeLibraries, ROOT } from './expo';
 
 let generated;
@@ -48,6 +49,10 @@ describe('the iOS app', () => {
     expect(generated.ios.infoPlist.UIBackgroundModes).toEqual(['fetch', 'processing']);
   });
 
+  it('follows the phone into the dark', () => {
+    expect(generated.ios.infoPlist.UIUserInterfaceStyle).toBe('Automatic');
+  });
+
   it('allows plain HTTP only on the local network', () => {
     expect(generated.ios.infoPlist.NSAppTransportSecurity).toEqual({
       NSAllowsArbitraryLoads: false,
@@ -70,6 +75,13 @@ describe('the Android app', () => {
     const removed = requests.filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
     return new Set(requests.map(nameOf).filter((name) => !removed.includes(name)));
   }
+
+  it('has a splash in the night theme’s colour', () => {
+    expect(generated.android.colorsNight.resources.color).toContainEqual({
+      $: { name: 'splashscreen_background' },
+      _: darkColors.background,
+    });
+  });
 
   it('asks only for the permissions that its config gives a reason for', async () => {
     const { permissions } = getConfig(ROOT, { skipPlugins: true }).exp.android;

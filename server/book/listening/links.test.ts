@@ -179,3 +179,11 @@ it('stops when its maker is removed from the family', async () => {
 it.each(['mistyped', '%00'])('plays nothing at /listen/%s', async (token) => {
   expect(await answersAt(`/listen/${token}`)).toEqual(SILENT);
 });
+
+it('writes the date as the book’s maker chose, whoever recorded the note', async () => {
+  const { owner, partner, link } = await aLink({ occurredAt: '2026-08-14T23:30:00-07:00' });
+  await chooseVoices(owner, { dateOrder: 'monthFirst' });
+  await chooseVoices(partner, { dateOrder: 'dayFirst' });
+
+  expect(String((await visit(link)).body)).toContain('August 14, 2026');
+});

@@ -31,6 +31,12 @@ describe('Android’s dialog', () => {
     expect(onPick).toHaveBeenCalledWith(CHOSEN);
   });
 
+  it('has a 12-hour dial on a phone with that clock', async () => {
+    await renderAsync(<AndroidDialog {...props} mode="time" is24Hour={false} />);
+
+    expect(DateTimePickerAndroid.open.mock.lastCall[0].is24Hour).toBe(false);
+  });
+
   it('cancels when it is dismissed', async () => {
     const dialog = await openDialog();
 

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { tap, type } from '../../../../e2e/support/AppPhone';
+import { setRegion, UNITED_STATES } from '../../../../e2e/support/region';
 import { aPhoneWith, draftOn, openBook, savePhotoMemory } from '../test/openBook';
 
 it('empties the book when its only chapter is unticked', async () => {
@@ -52,4 +53,25 @@ it('carries the cover’s colours and photo to the parent’s other phone', asyn
     await other.sync();
     expect(await draftOn(other)).toMatchObject({ theme: 'sunshine', coverPhotoId });
   });
+});
+
+it('starts a book’s dates from the phone’s region', async () => {
+  setRegion(UNITED_STATES);
+  const phone = await aPhoneWith({});
+
+  await openBook(phone);
+
+  await waitFor(async () =>
+    expect(await draftOn(phone)).toEqual({ dateOrder: 'monthFirst', clock: '12h' }),
+  );
+});
+
+it('keeps the maker’s choice of dates on a phone of another region', async () => {
+  const phone = await aPhoneWith({});
+  await phone.save('bookDraft', { dateOrder: 'monthFirst', clock: '12h' }, 'bookDraft');
+  await openBook(phone);
+
+  await tap('Cover', 'radio');
+
+  expect(await screen.findByRole('radio', { name: 'March 23' })).toBeChecked();
 });
