@@ -8,6 +8,7 @@ import {
   type Journal,
   type LiveRecord,
 } from '../family/journals';
+import { plumletCount } from '../garden/plantOn';
 import { bookDraftId } from '../records/ids';
 import { recordingOf } from '../records/memory';
 import type { BookInput } from './types';
@@ -34,6 +35,7 @@ export function bookInputOf(records: LiveRecord[], makerId: string, journalId?: 
     journalId: journal.id,
     // A twin who was born stays in the book when they rest.
     babyName: namesOf(journal.children.filter((child) => child.birthDate || !child.restingSince)),
+    plumlets: plumletCount(journal),
     dates: journal.dates,
     chapters: journal.chapters,
     makerId,

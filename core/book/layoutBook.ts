@@ -7,7 +7,7 @@ import type { TitleDetails } from './pages/frontMatter';
 import { selectContents, type BookChapter } from './selection';
 import { oneLine, tidyText } from './text/lines';
 import { THEMES } from './themes';
-import type { Book, BookInput, Volume } from './types';
+import type { Book, BookInput, Canvas, Volume } from './types';
 import { splitIntoVolumes, type Section } from './volumes';
 
 export const DEFAULT_TITLE = 'The story of you';
@@ -44,6 +44,13 @@ function titleDetailsOf(
   };
 }
 
+/** Wherever a drawing has a plumlet, twins each get their own. */
+function withPlumlets<C extends Canvas>(canvas: C, { plumlets }: BookInput): C {
+  if (plumlets === 1) return canvas;
+  const items = canvas.items.map((item) => (item.kind === 'art' ? { ...item, plumlets } : item));
+  return { ...canvas, items };
+}
+
 /** `layoutBook` a chapter or a volume at a time. Before each, it yields its progress from 0 to 1. */
 export function* layoutSteps(input: BookInput, pagesOf = chapterPages): Generator<number, Book> {
   const theme = THEMES[input.draft.theme ?? 'garden'];
@@ -68,7 +75,12 @@ export function* layoutSteps(input: BookInput, pagesOf = chapterPages): Generato
     const ending = { isLast: number === split.length, holdsLoss };
     const pages = bindPages(contents, details, ending, theme);
     const cover = coverOf(details, coverPhoto, pages.length, theme);
-    volumes.push({ number, title: details.title, cover, pages });
+    volumes.push({
+      number,
+      title: details.title,
+      cover: withPlumlets(cover, input),
+      pages: pages.map((page) => withPlumlets(page, input)),
+    });
   }
   return { volumes };
 }

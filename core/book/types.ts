@@ -21,6 +21,8 @@ export interface BookBirthStory {
 /** All that a book is made from. Nothing else in the journal can reach a page. */
 export interface BookInput extends Pick<Journal, 'babyName' | 'dates' | 'chapters'> {
   journalId: string;
+  /** How many the drawings show: one for each child of the book. */
+  plumlets: number;
   /** The parent whose book this is: only their own private memories can be added to it. */
   makerId: string;
   memories: BookMemory[];
@@ -78,6 +80,8 @@ export interface ShapeItem extends BaseItem {
 export interface ArtItem extends BaseItem {
   kind: 'art';
   name: ArtName;
+  /** Given only in a book of twins. */
+  plumlets?: number;
   /** Cut to the circle that fits its box. */
   round: boolean;
 }

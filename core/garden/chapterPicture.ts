@@ -5,8 +5,8 @@ import {
   RESTING,
   type ChapterOutline,
 } from '../family/chapterOutlines';
-import type { GardenStage } from './gardenOn';
-import { PLANTS } from './plants';
+import type { Garden } from './gardenOn';
+import { plantMarkup } from './plants';
 import {
   CLOUDS,
   EVENING_SKY_COLOR,
@@ -18,7 +18,7 @@ import {
   STARS,
   SUN,
 } from './scene';
-import { flower, plumlet, svgDocument } from './shapes';
+import { flower, plumletGroup, svgDocument } from './shapes';
 
 const AFTER_BIRTH = [...MONTHS, ...QUARTERS].map(({ topic }) => topic);
 
@@ -37,18 +37,23 @@ const picture = (sky: string, markup: string) =>
     `<rect width="${SCENE.width}" height="${SCENE.height}" fill="${sky}"/>${markup}`,
   );
 
-export const restingPicture = (stage: GardenStage) =>
-  picture(EVENING_SKY_COLOR, MOON + STARS + LAND + PLANTS[stage]);
+export const gardenPicture = (
+  { stage, resting }: Pick<Garden, 'stage' | 'resting'>,
+  plumlets: number,
+) =>
+  resting
+    ? picture(EVENING_SKY_COLOR, MOON + STARS + LAND + plantMarkup(stage, plumlets))
+    : picture(SKY_COLOR, gardenMarkup(stage, plumlets));
 
-export const isPicturedResting = (topic: string) =>
+const isPicturedResting = (topic: string) =>
   topic === ENDED_PREGNANCY.topic || topic === RESTING.topic;
 
 /** The garden as it stood then, or from the first month on, a plum that grows with each chapter. */
-export function chapterPicture({ topic, garden }: ChapterOutline): string {
-  if (isPicturedResting(topic)) return restingPicture(garden);
+export function chapterPicture({ topic, garden }: ChapterOutline, plumlets: number): string {
   const position = AFTER_BIRTH.indexOf(topic);
   const backdrop = BACKDROPS[position % BACKDROPS.length];
-  if (!backdrop) return picture(SKY_COLOR, gardenMarkup(garden));
+  if (!backdrop)
+    return gardenPicture({ stage: garden, resting: isPicturedResting(topic) }, plumlets);
 
   return picture(
     backdrop.sky,
@@ -56,6 +61,6 @@ export function chapterPicture({ topic, garden }: ChapterOutline): string {
       `<ellipse cx="175" cy="268" rx="260" ry="92" fill="${backdrop.hill}"/>` +
       flower({ x: 72, y: 202, scale: 2.2 }, backdrop.petals) +
       flower({ x: 276, y: 208, scale: 1.7 }, backdrop.petals) +
-      plumlet({ x: 175, y: 152 - position, scale: 3.8 + position / 10 }),
+      plumletGroup({ x: 175, y: 152 - position, scale: 3.8 + position / 10 }, plumlets, 170),
   );
 }

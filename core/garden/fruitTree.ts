@@ -1,7 +1,7 @@
 import * as art from './ornaments';
 import type { FruitTree } from './plantOn';
-import { PLUMS, tree } from './plants';
-import { blossom, disc, plum, plumlet, stroke } from './shapes';
+import { plumletsInTree, PLUMS, tree } from './plants';
+import { blossom, disc, plum, stroke } from './shapes';
 
 interface Look {
   fromMonth: number;
@@ -76,24 +76,6 @@ const YEARLY_GROWTH = [
     stroke('M175 204v-40', '#8A6350', 14),
 ];
 
-const MAX_IN_A_ROW = 5;
-const ROW_WIDTH = 76;
-const PLUMLET_WIDTH = 20;
-
-/** They grow a little each month, and shrink to share the branch with a twin. */
-function plumletsIn({ months, plumlets }: FruitTree): string {
-  const perRow = Math.ceil(plumlets / Math.ceil(plumlets / MAX_IN_A_ROW));
-  const scale = Math.min(1.9 + Math.min(months, 24) / 80, ROW_WIDTH / PLUMLET_WIDTH / perRow);
-  const step = scale * PLUMLET_WIDTH;
-  return Array.from({ length: plumlets }, (_, index) =>
-    plumlet({
-      x: 178 + ((index % perRow) - (perRow - 1) / 2) * step,
-      y: 119 - (Math.floor(index / perRow) + 0.5) * step,
-      scale,
-    }),
-  ).join('');
-}
-
 const blossomsIn = ({ blossoms }: FruitTree) =>
   Array.from({ length: blossoms }, (_, index) =>
     blossom({ x: 122 - index * 14, y: 90 + index * 6, scale: 1.1 }, '#FFFFFF'),
@@ -106,7 +88,7 @@ export function drawFruitTree(fruitTree: FruitTree, resting: boolean): string {
     tree(1),
     ornaments.includes(art.DECK) ? PLUMS_BESIDE_DECK : PLUMS,
     ...ornaments,
-    plumletsIn(fruitTree),
+    plumletsInTree(fruitTree.plumlets, fruitTree.months),
     blossomsIn(fruitTree),
   ].join('');
 }

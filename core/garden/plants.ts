@@ -5,7 +5,7 @@ import {
   leaf,
   placed,
   plum,
-  plumlet,
+  plumletGroup,
   seed,
   sleepingFace,
   STEM_GREEN,
@@ -73,11 +73,22 @@ export const PLUMS = [
   .map((at) => plum({ ...at, scale: 0.95 }))
   .join('');
 
+/** They grow a little each month, to the second birthday. */
+export function plumletsInTree(count: number, months = 0): string {
+  const growth = Math.min(months, 24) / 80;
+  return plumletGroup({ x: 178, y: 100 - 10 * growth, scale: 1.9 + growth }, count, 76);
+}
+
+const inFruit = (plumlets: number) => tree(1) + PLUMS + plumletsInTree(plumlets);
+
 /** What grows from the mound at each stage. The book prints these, so a change alters its pages. */
 export const PLANTS: Record<GardenStage, string> = {
   soil: seeds.join(''),
   shoots: shoots.join(''),
   leaves: tree(0.8),
   bloom: tree(1) + BLOSSOMS,
-  fruit: tree(1) + PLUMS + plumlet({ x: 178, y: 100, scale: 1.9 }),
+  fruit: inFruit(1),
 };
+
+export const plantMarkup = (stage: GardenStage, plumlets: number) =>
+  stage === 'fruit' ? inFruit(plumlets) : PLANTS[stage];

@@ -1,5 +1,5 @@
 import type { GardenStage } from './gardenOn';
-import { PLANTS } from './plants';
+import { plantMarkup } from './plants';
 import { disc, flower, oval, sleepingFace, type Placement } from './shapes';
 
 // The garden as layers of SVG: Home animates them one by one, and the book prints them together.
@@ -77,5 +77,5 @@ export const wildflowers = (stage: GardenStage, plots: Placement[] = []) =>
     .join('');
 
 /** The whole garden by day, without its sky. */
-export const gardenMarkup = (stage: GardenStage) =>
-  SUN + CLOUDS + LAND + PLANTS[stage] + wildflowers(stage);
+export const gardenMarkup = (stage: GardenStage, plumlets = 1) =>
+  SUN + CLOUDS + LAND + plantMarkup(stage, plumlets) + wildflowers(stage);

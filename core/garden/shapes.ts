@@ -78,4 +78,22 @@ export const plum = (at: Placement) =>
 export const plumlet = (at: Placement) =>
   plumWith(at, '#887CBC', sleepingFace({ x: 0, y: 1, scale: 0.55 }, '#FFFFFF'));
 
+const PLUMLET_SIZE = 20;
+const MAX_IN_A_ROW = 5;
+
+/** Plumlets side by side, with their feet where one alone has its own. They shrink to fit `width`. */
+export function plumletGroup({ x, y, scale = 1, turn }: Placement, count: number, width: number) {
+  const perRow = Math.ceil(count / Math.ceil(count / MAX_IN_A_ROW));
+  const size = Math.min(scale * PLUMLET_SIZE, width / perRow);
+  const foot = y + (scale * PLUMLET_SIZE) / 2;
+  return Array.from({ length: count }, (_, index) =>
+    plumlet({
+      x: x + ((index % perRow) - (perRow - 1) / 2) * size,
+      y: foot - (Math.floor(index / perRow) + 0.5) * size,
+      scale: size / PLUMLET_SIZE,
+      turn,
+    }),
+  ).join('');
+}
+
 export const PLUMLET_MARK = svgDocument('-17 -21.5 34 34', plumlet({ x: 0, y: 0 }));

@@ -4,7 +4,7 @@ import { box, expanded, rounded } from '../layout/blocks';
 import { SPARE_ON_LEFT } from '../layout/textBlocks';
 import { FONT_NAMES } from '../text/styles';
 import type { Canvas, CodeItem, Item, PhotoItem, TextItem } from '../types';
-import { ART, type Drawing } from './art';
+import { drawingOf, type Drawing } from './art';
 import { CODE_COLOR, qrOutline } from './qrCode';
 
 // Keeps to what both react-native-svg and a browser draw. The former's parser decodes no entities,
@@ -95,7 +95,7 @@ function itemMarkup(item: Item, { photoUri }: SvgOptions, target: Target): strin
     case 'code':
       return codeMarkup(item);
     case 'art': {
-      const markup = drawingMarkup(ART[item.name], item.box);
+      const markup = drawingMarkup(drawingOf(item), item.box);
       return item.round ? clipped(clipId(item), item.box, item.box.width / 2, markup) : markup;
     }
   }

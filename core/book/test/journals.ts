@@ -40,6 +40,7 @@ export const aJournal = (
   makerId: MAKER,
   dates,
   babyName: 'Zoë',
+  plumlets: 1,
   chapters: chaptersOf(dates).map((chapter) => withDetails(chapter, chapterDetails[chapter.id])),
   memories,
   journalId: FIRST_CHILD_ID,

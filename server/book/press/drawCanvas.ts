@@ -1,4 +1,4 @@
-import { ART } from '@plumlet/core/book/draw/art';
+import { drawingOf } from '@plumlet/core/book/draw/art';
 import { CODE_COLOR, qrOutline } from '@plumlet/core/book/draw/qrCode';
 import type { Canvas, CodeItem, PhotoItem } from '@plumlet/core/book/types';
 
@@ -49,7 +49,7 @@ export async function drawCanvas(pdf: PDFKit.PDFDocument, canvas: Canvas, cropOf
       case 'art':
         pdf.save();
         if (item.round) pdf.circle(x + width / 2, y + height / 2, width / 2).clip();
-        drawVectors(pdf, ART[item.name], item.box);
+        drawVectors(pdf, drawingOf(item), item.box);
         pdf.restore();
         break;
     }

@@ -4,11 +4,9 @@ import { ENDED_PREGNANCY } from '@plumlet/core/family/chapterOutlines';
 import { chapterDates } from '@plumlet/core/family/chapters';
 import { namesOf } from '@plumlet/core/family/children';
 import type { JournalChapter } from '@plumlet/core/family/journals';
-import { isResting } from '@plumlet/core/family/stage';
-import { isPicturedResting, restingPicture } from '@plumlet/core/garden/chapterPicture';
-import { gardenOn, type GardenStage } from '@plumlet/core/garden/gardenOn';
-import { gardenMarkup, SCENE } from '@plumlet/core/garden/scene';
-import { svgDocument } from '@plumlet/core/garden/shapes';
+import { chapterPicture, gardenPicture } from '@plumlet/core/garden/chapterPicture';
+import { gardenOn } from '@plumlet/core/garden/gardenOn';
+import { plumletCount } from '@plumlet/core/garden/plantOn';
 import escape from 'escape-html';
 
 import { pathInZip, words } from './memoryHtml';
@@ -42,12 +40,7 @@ const pageStart = (title: string) => `<!DOCTYPE html>
 
 const PAGE_END = '</main>\n</body>\n</html>\n';
 
-function gardenPicture(stage: GardenStage, resting: boolean) {
-  const svg = resting
-    ? restingPicture(stage)
-    : svgDocument(`0 0 ${SCENE.width} ${SCENE.height}`, gardenMarkup(stage));
-  return `<div class="picture" aria-hidden="true">${svg}</div>`;
-}
+const drawing = (svg: string) => `<div class="picture" aria-hidden="true">${svg}</div>`;
 
 export function chapterStart(chapter: JournalChapter, journal: ExportedJournal): string {
   return [
@@ -81,7 +74,7 @@ function shelfHtml({ journal, pages }: Shelf): string {
   const parents = journal.parents.map(({ displayName }) => displayName).join(' and ');
   return [
     '<header class="cover">',
-    gardenPicture(gardenOn(journal.dates, today()).stage, isResting(journal.dates)),
+    drawing(gardenPicture(gardenOn(journal.dates, today()), plumletCount(journal))),
     words('h1', 'title', journalTitle(journal)),
     words('p', 'keepers', parents && `Kept by ${parents}`),
     '</header><section>',
@@ -116,7 +109,7 @@ function chapterCard(
     `<a href="${path}">`,
     coverId
       ? `<img class="picture" src="${escape(pathInZip(coverId, journal))}" alt="" loading="lazy">`
-      : gardenPicture(chapter.garden, isPicturedResting(chapter.topic)),
+      : drawing(chapterPicture(chapter, plumletCount(journal))),
     words('p', 'eyebrow', chapter.label),
     words('p', 'title', chapter.title),
     words('p', 'note', countOf(count, 'memory', 'memories')),

@@ -77,12 +77,14 @@ const inBothUnits = (measure: Measure, value: number | null | undefined) =>
   `${measurementText(measure, value, 'metric')} (${measurementText(measure, value, 'imperial')})`;
 
 function birthStoryWithFacts(story: BirthStory, journal: ExportedJournal): JournalMemory {
+  const memory = birthStoryAsMemory(story, journal.id);
+  const twin = twinLabel(journal, story.childId);
   return {
-    ...birthStoryAsMemory(story, journal.id),
+    ...memory,
+    title: twin ? `${twin}’s birth story` : memory.title,
     special: true,
     authorId: null,
     facts: [
-      twinLabel(journal, story.childId),
       hasBirthTime(story) && `Born at ${journal.dateWords.time(story.bornAt)}`,
       inBothUnits('babyWeightG', story.weightG),
       inBothUnits('lengthCm', story.lengthCm),

@@ -1,6 +1,7 @@
 import { countOf } from '@plumlet/core/calendar/wording';
 import { isResting, type JournalDates } from '@plumlet/core/family/stage';
 import { gardenOn } from '@plumlet/core/garden/gardenOn';
+import { plumletCount } from '@plumlet/core/garden/plantOn';
 import { gardenMarkup, SCENE } from '@plumlet/core/garden/scene';
 import { svgDocument } from '@plumlet/core/garden/shapes';
 import { useNavigation } from '@react-navigation/native';
@@ -40,7 +41,8 @@ export function BookBanner() {
     read: (account) => countMemoriesInBook(account, journal),
   });
 
-  const garden = svgDocument(AROUND_TREE, gardenMarkup(gardenOn(dates, today).stage));
+  const { stage } = gardenOn(dates, today);
+  const garden = svgDocument(AROUND_TREE, gardenMarkup(stage, plumletCount(journal)));
   return (
     <Card tint="violet" padding="rows">
       <Row
