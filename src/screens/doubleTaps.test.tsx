@@ -83,7 +83,7 @@ it('leaves the second twin’s birth story open after a double tap on the first 
   await type('The story', 'First out');
 
   await touch('Save');
-  await screen.findByText('Ben is here');
+  await screen.findByText('Baby 2 of 2');
   await touch('Save', { afterMs: 200 });
 
   expect(await stored(phone, 'birthStory')).toHaveLength(1);

@@ -1,4 +1,3 @@
-import { childLabel } from '@plumlet/core/family/labels';
 import { firstDayOfWeek } from '@plumlet/core/family/pregnancyWeek';
 import { currentPregnancy } from '@plumlet/core/family/stage';
 import { birthStoryId, partsOfId } from '@plumlet/core/records/ids';
@@ -14,7 +13,6 @@ import { PhotosField } from '../../components/photos/PhotosField';
 import { PickerField } from '../../components/PickerField';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
-import { ScreenHeading } from '../../components/ScreenHeading';
 import { TextField } from '../../components/TextField';
 import { FormBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
@@ -25,6 +23,7 @@ import { saveBirthStory, type NamedBirthStory } from '../../services/pregnancy/b
 import type { Draft } from '../../services/store/Draft';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import { useBigMoment } from '../stages/useBigMoment';
+import { BirthHeading } from './BirthHeading';
 import {
   birthStoryFormSchema,
   birthStoryFrom,
@@ -118,14 +117,7 @@ function Editor({ id, isNewBirth, saved, draft, onSaved }: Props) {
       footer={problem ? <ProblemNotice problem={problem} /> : null}
     >
       <DraftNotice resumed={form.resumed} />
-      {isNewBirth && (
-        <ScreenHeading
-          eyebrow={`${journal.children.length > 1 ? childLabel(child, journal) : 'Baby'} is here`}
-          title="Welcome, little one"
-        >
-          The day is enough for now. The rest can wait until you have a hand free.
-        </ScreenHeading>
-      )}
+      {isNewBirth && <BirthHeading child={child} journal={journal} />}
       <TextField
         label="Name"
         hint="Whenever you’ve chosen one"

@@ -18,6 +18,19 @@ import {
 } from '../../services/pregnancy/birthStory';
 import type { StoredRecord } from '../../services/store/storedRecord';
 
+const TAKE_BACK = {
+  one: {
+    message:
+      'If it was saved by mistake, the birth date goes with it and the garden goes back to the pregnancy. Any words and photos stay, as a memory.',
+    confirmLabel: 'Baby isn’t here yet',
+  },
+  twins: {
+    message:
+      'If the birth was saved by mistake, each baby’s story and birth date go, and the garden goes back to the pregnancy. Any words and photos stay, as memories.',
+    confirmLabel: 'They aren’t here yet',
+  },
+};
+
 /** Deletes an empty story. While the pregnancy could still be going on, it takes back the birth too. */
 export function DeleteStoryButton({ story }: { story: StoredRecord<'birthStory'> }) {
   const navigation = useNavigation();
@@ -42,6 +55,7 @@ export function DeleteStoryButton({ story }: { story: StoredRecord<'birthStory'>
   const isEmpty = !holdsWordsOrPhotos(story.data);
   if (!mayBePregnant && !isEmpty) return null;
 
+  const areTwins = journal.children.filter(({ birthDate }) => birthDate).length > 1;
   const sheet = {
     title: 'Delete the birth story?',
     cancelLabel: 'Keep it',
@@ -53,8 +67,7 @@ export function DeleteStoryButton({ story }: { story: StoredRecord<'birthStory'>
       {isAsking && mayBePregnant && (
         <ConfirmSheet
           {...sheet}
-          message="If it was saved by mistake, the birth date goes with it and the garden goes back to the pregnancy. Any words and photos stay, as a memory."
-          confirmLabel="Baby isn’t here yet"
+          {...(areTwins ? TAKE_BACK.twins : TAKE_BACK.one)}
           onConfirm={takeBack}
         >
           <ProblemNotice problem={onlyTheStory.problem} />

@@ -53,7 +53,7 @@ describe('the birth form', () => {
     await type('Weight in kg', '2,4');
     await tap('Save');
 
-    await screen.findByText('Ben is here');
+    await screen.findByText('Baby 2 of 2');
     await type('Weight in kg', '2,6');
     await tap('Save');
 
