@@ -22,6 +22,9 @@ import { useStyles } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
 import { bigMomentWords } from './bigMomentWords';
 
+/** In letters. A longer title is set smaller, to leave a small phone room for the plant. */
+const LONG_TITLE = 40;
+
 const MEMORY_TILES = [
   { type: 'photo', label: 'Photo', icon: 'camera-outline', color: 'lilacAccent' },
   { type: 'moment', label: 'Moment', icon: 'sunny-outline', color: 'yellowAccent' },
@@ -40,8 +43,11 @@ export function BigMomentScreen({ route, navigation }: ScreenProps<'BigMoment'>)
       journalWithId(await readJournals(database), route.params.journalId),
   });
 
+  // Until the family has a new journal, the editor would write into a sibling's.
+  const { journals, today } = useFamily();
+  const isInFamily = journals.some(({ id }) => id === query.data?.id);
+
   // This may be left open for days, while the other parent lets the garden rest.
-  const { today } = useFamily();
   const isResting = query.data && gardenOn(query.data.dates, today).resting;
   useEffect(() => {
     if (isResting) navigation.goBack();
@@ -49,7 +55,7 @@ export function BigMomentScreen({ route, navigation }: ScreenProps<'BigMoment'>)
 
   return (
     <View style={styles.screen}>
-      <Loaded query={query}>
+      <Loaded query={{ ...query, data: isInFamily ? query.data : undefined }}>
         {(journal) =>
           !isResting && (
             <Moment
@@ -79,34 +85,38 @@ function Moment({ journal, onWrite, onDone }: Props) {
   useOnMount(() => haptics.success());
 
   return (
-    <ScrollView bounces={false} style={{ marginTop: top }} contentContainerStyle={styles.content}>
-      <View style={styles.heading}>
-        <AppText variant="eyebrow" align="center">
-          {eyebrow}
-        </AppText>
-        <AppText variant="title" align="center">
-          {title}
-        </AppText>
-        <AppText color="secondaryInk" align="center">
-          {detail}
-        </AppText>
-      </View>
-      <GardenScene plant={plantOn(journal, today)} growsFromSeed />
-      <View style={styles.grass}>
-        <View style={[styles.offer, { paddingBottom: bottom + space.xs }]}>
-          <AppText variant="heading">Keep a first memory</AppText>
-          <AppText color="secondaryInk" style={styles.prompt}>
-            {prompt}
+    <>
+      <ScrollView bounces={false} style={{ marginTop: top }} contentContainerStyle={styles.content}>
+        <View style={styles.heading}>
+          <AppText variant="eyebrow" align="center">
+            {eyebrow}
           </AppText>
-          <TileGroup>
-            {MEMORY_TILES.map(({ type, ...tile }) => (
-              <Tile key={type} {...tile} onPress={() => onWrite(type)} />
-            ))}
-          </TileGroup>
-          <Button tone="quiet" label="Go to your garden" onPress={onDone} />
+          <AppText variant={title.length > LONG_TITLE ? 'heading' : 'title'} align="center">
+            {title}
+          </AppText>
+          <AppText color="secondaryInk" align="center">
+            {detail}
+          </AppText>
         </View>
+        <GardenScene plant={plantOn(journal, today)} growsFromSeed />
+        <View style={styles.grass}>
+          <View style={styles.offer}>
+            <AppText variant="heading">Keep a first memory</AppText>
+            <AppText color="secondaryInk" style={styles.prompt}>
+              {prompt}
+            </AppText>
+            <TileGroup>
+              {MEMORY_TILES.map(({ type, ...tile }) => (
+                <Tile key={type} {...tile} onPress={() => onWrite(type)} />
+              ))}
+            </TileGroup>
+          </View>
+        </View>
+      </ScrollView>
+      <View style={[styles.wayOut, { paddingBottom: bottom + space.xs }]}>
+        <Button tone="quiet" label="Go to your garden" onPress={onDone} />
       </View>
-    </ScrollView>
+    </>
   );
 }
 
@@ -126,9 +136,11 @@ const themedStyles = (colors: Colors) =>
     offer: {
       gap: space.xs,
       padding: space.gutter,
+      paddingBottom: space.xs,
       borderTopLeftRadius: radius.sheet,
       borderTopRightRadius: radius.sheet,
       backgroundColor: colors.surface,
     },
     prompt: { marginBottom: space.sm },
+    wayOut: { paddingHorizontal: space.gutter, backgroundColor: colors.surface },
   });

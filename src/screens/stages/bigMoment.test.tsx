@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { plusDays, today } from '@plumlet/core/calendar/days';
 import { screen } from '@testing-library/react-native';
 
@@ -5,6 +7,9 @@ import { AppPhone, pick, tap, type } from '../../../e2e/support/AppPhone';
 import { openFromLog, pregnantPhone, tryingPhone } from '../../../e2e/support/expecting';
 import { addTwin } from '../../services/family/children';
 import { endPregnancy } from '../../services/pregnancy/stages';
+import { openJournalId } from '../../services/store/journals';
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('saving a pregnancy', () => {
   let phone;
@@ -43,22 +48,23 @@ describe('saving a pregnancy', () => {
 it('greets twins together, after the last one’s birth story', async () => {
   const phone = await pregnantPhone(2);
   await addTwin(phone.account, await phone.journal(), 'Ben');
-  await openFromLog(phone, /is here|are here/);
+  await openFromLog(phone, /Baby is here/);
   await type('Name', 'Ada');
   await tap('Save');
-  await screen.findByText('Ben is here');
+  await screen.findByText('Baby 2 of 2');
 
   await tap('Save');
 
   expect(await screen.findByText('Hello, Ada and Ben')).toBeOnTheScreen();
 });
 
-it('keeps a new sibling’s first memory in their own journal', async () => {
+it('keeps a new sibling’s first memory in their own journal, however slowly the family is read', async () => {
   const phone = await new AppPhone().startGarden();
   await phone.open();
   await tap(/switch or add a child/);
   await tap(/Add a child/);
   await pick('Due date', plusDays(today(), 240));
+  jest.spyOn(openJournalId, 'read').mockImplementation(() => setTimeout(1000, null));
   await tap('Save');
 
   await tap('Moment');
