@@ -35,7 +35,8 @@ export function agesIn(
       // The journal's name may be the next baby's by now.
       const isOfLoss = isEndedOrBetween(chapterOfMemory(journal.chapters, memory));
       const name = journals.length > 1 && !isOfLoss && journalLabel(journal, journals);
-      return [name, ageLabel(journal.dates, dayOf(memory.occurredAt))].filter(Boolean).join(', ');
+      const age = ageLabel(journal.dates, dayOf(memory.occurredAt));
+      return name && age ? `${name}, ${age.toLowerCase()}` : name || age;
     })
     .filter(Boolean)
     .join(' · ');

@@ -81,12 +81,18 @@ const memoriesOf = (ada: string, ben: string): DemoMemory[] => [
   },
   {
     day: 58,
-    childIds: [ada],
+    childIds: [ada, ben],
     title: 'Ada smiled',
     pictures: [['smile', 'square']],
     text: 'At the lampshade. We are counting it.',
   },
-  { day: 97, childIds: [ben], type: 'moment', title: 'Ben found a foot', text: 'It was Ada’s.' },
+  {
+    day: 97,
+    childIds: [ada, ben],
+    type: 'moment',
+    title: 'Ben found a foot',
+    text: 'It was Ada’s.',
+  },
   {
     day: 126,
     childIds: [ada, ben],

@@ -7,6 +7,7 @@ import { array, object, string } from 'yup';
 
 import { Card } from '../../components/Card';
 import { DayField } from '../../components/DateFields';
+import { Field } from '../../components/Field';
 import { FormScreen } from '../../components/FormScreen';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { Segments } from '../../components/Segments';
@@ -88,19 +89,24 @@ export function AddChildScreen({ route }: ScreenProps<'AddChild'>) {
           <SwitchRow
             icon="people-outline"
             tint="violet"
-            title={journal.babyName ? `A twin of ${journal.babyName}` : 'A twin'}
+            title={`A twin of ${journal.babyName || 'your little one'}`}
             detail="From the same pregnancy"
             {...form.field('isTwin')}
           />
         </Card>
       )}
       {!isTwin && (
-        <Segments
-          label="Stage"
-          options={STAGE_OPTIONS}
-          value={stage}
-          onChange={(chosen) => chosen !== stage && form.change({ stage: chosen, date: null })}
-        />
+        <Field
+          label="Where does their story begin?"
+          hint={stage === 'trying' ? 'Seeds for now. A date and a name can come later.' : undefined}
+        >
+          <Segments
+            label="Stage"
+            options={STAGE_OPTIONS}
+            value={stage}
+            onChange={(chosen) => chosen !== stage && form.change({ stage: chosen, date: null })}
+          />
+        </Field>
       )}
       {!isTwin && stage !== 'trying' && (
         <>
@@ -110,7 +116,9 @@ export function AddChildScreen({ route }: ScreenProps<'AddChild'>) {
             latest={plusDays(today, daysAhead)}
             {...form.field('date')}
           />
-          <Segments label="How many" options={COUNTS} {...form.field('count')} />
+          <Field label="How many babies?">
+            <Segments label="How many" options={COUNTS} {...form.field('count')} />
+          </Field>
         </>
       )}
       {(isTwin || stage !== 'trying') &&

@@ -10,6 +10,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { GardenScene } from '../../components/garden/GardenScene';
 import { Icon } from '../../components/Icon';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
@@ -44,11 +45,8 @@ export function GardenCard() {
       />
       <Tappable onPress={openChapter} style={styles.caption}>
         <View style={styles.words}>
-          <View style={styles.topLine}>
-            <AppText variant="eyebrow">Your garden</AppText>
-            {news && <AppText variant="caption">{news}</AppText>}
-          </View>
-          <AppText variant="title">{caption}</AppText>
+          <ScreenHeading eyebrow="Your garden" title={caption} />
+          {news && <AppText variant="caption">{news}</AppText>}
         </View>
         <Icon name="chevron-forward" size={18} color="secondaryInk" />
       </Tappable>
@@ -64,5 +62,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   words: { flex: 1 },
-  topLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
 });
