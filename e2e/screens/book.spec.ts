@@ -6,12 +6,7 @@ import { aMemory } from '@plumlet/core/test/builders';
 
 import { DEMO_PEOPLE } from '../../dev/seed/demoPeople';
 import { aNewParent, openBook, payInShop, turnPages, writePhotos } from '../support/bookJournal';
-import { SERVER_URL, shoot, tap } from '../support/preview';
-
-async function shootWith(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await shoot(page, name);
-}
+import { SERVER_URL, shoot, shootWith, tap } from '../support/preview';
 
 test('a first year’s book', async ({ page }) => {
   await openBook(page, DEMO_PEOPLE.sam);

@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 import { plusDays, plusMonths, today } from '@plumlet/core/calendar/days';
 
 import { DEMO_PEOPLE } from '../../dev/seed/demoPeople';
-import { pick, shoot, signIn, startGarden, tap, type } from '../support/preview';
+import { pick, shoot, shootWith, signIn, startGarden, tap, type } from '../support/preview';
 
 async function beginAddingChild(page, stage) {
   await tap(page, /switch or add a child$/);
@@ -36,7 +36,7 @@ test('the big moments, and a garden that fills up', async ({ page }) => {
   await tap(page, /Add a due date/);
   await pick(page, 'Due date', plusDays(today(), 240));
   await tap(page, 'Save');
-  await shoot(page, 'moment-1-pregnant');
+  await shootWith(page, 'Go to your garden', 'moment-1-pregnant');
   await tap(page, 'Moment');
   await type(page, 'Title', 'Two lines');
   await tap(page, 'Special moment', 'switch');
@@ -50,7 +50,7 @@ test('the big moments, and a garden that fills up', async ({ page }) => {
   await type(page, 'Name or nickname, baby 1', 'Wilhelmina');
   await type(page, 'Name or nickname, baby 2', 'Bartholomew');
   await tap(page, 'Save');
-  await shoot(page, 'moment-3-twins');
+  await shootWith(page, 'Go to your garden', 'moment-3-twins');
   await tap(page, 'Go to your garden');
   await shoot(page, 'garden-4-three');
 
@@ -58,7 +58,7 @@ test('the big moments, and a garden that fills up', async ({ page }) => {
   await shoot(page, 'garden-5-four');
   await beginAddingChild(page, 'Trying');
   await tap(page, 'Save');
-  await shoot(page, 'moment-4-trying');
+  await shootWith(page, 'Go to your garden', 'moment-4-trying');
   await tap(page, 'Go to your garden');
   await tap(page, 'Otto: open this journal');
   await shoot(page, 'garden-6-five');

@@ -88,3 +88,8 @@ export async function shoot(page, name) {
     style: '.__expo_fast_refresh, #caught-mail { display: none !important }',
   });
 }
+
+export async function shootWith(page, text, name) {
+  await page.getByText(text).last().waitFor();
+  await shoot(page, name);
+}
