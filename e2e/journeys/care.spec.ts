@@ -12,6 +12,24 @@ const isUncovered = (control) =>
     return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
   });
 
+/** The second tap waits for `next` to appear. Both carry their own time, so a slow run changes nothing. */
+async function doubleTap(control, next) {
+  const browser = await control.page().context().newCDPSession(control.page());
+  await control.click({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  const place = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 };
+  async function tapAt(timestamp) {
+    for (const type of ['mousePressed', 'mouseReleased']) {
+      await browser.send('Input.dispatchMouseEvent', { ...place, type, timestamp });
+    }
+  }
+
+  const seconds = Date.now() / 1000;
+  await tapAt(seconds - 0.2);
+  await next.waitFor();
+  await tapAt(seconds);
+}
+
 test('a parent logs care with one thumb on a small phone', async ({ page }) => {
   const button = (name) => page.getByRole('button', { name, exact: true });
   await startGarden(page, 'Baby born', plusDays(today(), -9));
@@ -31,13 +49,15 @@ test('a parent logs care with one thumb on a small phone', async ({ page }) => {
   });
 
   await test.step('a double tap starts a feed, and doesn’t stop it', async () => {
-    await button('Left').dblclick({ delay: 80 });
-    await expect(page.getByText('Timer started: Left breast')).toBeVisible();
+    await doubleTap(button('Left'), button('Stop the feed'));
+    await tap(page, 'Both');
+    await page.getByText('Saved: Wet and dirty diaper').waitFor();
+    await expect(button('Stop the feed')).toBeVisible();
   });
 
   await test.step('a double tap opens a sheet, and only a later tap beside it closes it', async () => {
     await button('Bottle').evaluate((element) => element.scrollIntoView({ block: 'start' }));
-    await button('Bottle').dblclick({ delay: 120 });
+    await doubleTap(button('Bottle'), button('Dismiss'));
     await tap(page, 'Save');
     await expect(button('Save')).toHaveCount(0);
     await tap(page, 'Bottle');
