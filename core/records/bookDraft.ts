@@ -1,12 +1,11 @@
 import { array, boolean, number, object, string, type InferType } from 'yup';
 
 import { dateStyleSchema } from '../calendar/dateStyle';
-import { text, TEXT_LIMITS, uuid } from './fields';
+import { fraction, text, TEXT_LIMITS, uuid } from './fields';
 
 export const BOOK_THEMES = ['garden', 'plum', 'sunshine'] as const;
 
 const ids = () => array(string().max(100).required()).max(10_000);
-const fraction = () => number().min(0).max(1).required();
 
 /** The parent's choices for the book. Each is a departure from the default, so new memories join. */
 export const bookDraftSchema = object({
@@ -25,7 +24,7 @@ export const bookDraftSchema = object({
   arrangements: array(
     object({ id: string().max(100).required(), variant: number().integer().min(0).required() }),
   ),
-  /** Where a crop sits in its photo: 0.5 is centred. */
+  /** Where a crop sits in its photo: 0.5 is centred. In this book, it overrules the focal point. */
   crops: array(object({ id: uuid().required(), x: fraction(), y: fraction() })),
   voicesInPrint: boolean(),
 }).concat(dateStyleSchema);

@@ -3,7 +3,7 @@ import { array, boolean, number, object, string, type InferType } from 'yup';
 import { timeOf } from '../calendar/days';
 import { childId, day, instant, RANGES, text, TEXT_LIMITS, uuid, within } from './fields';
 import { FIRST_CHILD_ID, idFor, isChildId } from './ids';
-import { MAX_PHOTOS, photoSchema, type Memory } from './memory';
+import { focalPointsSchema, MAX_PHOTOS, photoSchema, type Memory } from './memory';
 
 export const childSchema = object({
   name: text(TEXT_LIMITS.name),
@@ -49,6 +49,7 @@ export const birthStorySchema = object({
   text: text(TEXT_LIMITS.story).defined(),
   mediaIds: array(uuid().required()).max(MAX_PHOTOS).required(),
   photos: array(photoSchema).max(MAX_PHOTOS),
+  focalPoints: focalPointsSchema,
 });
 
 export type Child = InferType<typeof childSchema>;
@@ -58,7 +59,7 @@ export type BirthStory = InferType<typeof birthStorySchema>;
 
 /** How chapters, search, the book and the export show the story among the memories. */
 export const birthStoryAsMemory = (
-  { childId = FIRST_CHILD_ID, bornAt, text, mediaIds, photos }: BirthStory,
+  { childId = FIRST_CHILD_ID, bornAt, text, mediaIds, photos, focalPoints }: BirthStory,
   journalId = childId,
 ): Memory => ({
   type: mediaIds.length > 0 ? 'photo' : 'moment',
@@ -66,6 +67,7 @@ export const birthStoryAsMemory = (
   text,
   mediaIds,
   photos,
+  focalPoints,
   childIds: [childId],
   chapterId: idFor('birth', journalId),
   private: false,

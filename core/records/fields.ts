@@ -35,6 +35,8 @@ export const childId = () => string().max(100);
 export const text = (limit: number) =>
   string().max(limit, `There is room for ${limit.toLocaleString('en')} characters here`);
 
+export const fraction = () => number().min(0).max(1).required();
+
 export const day = () =>
   string().test('day', 'Choose a date', (value) => value == null || isDay(value));
 

@@ -1,7 +1,8 @@
 import { array, boolean, number, object, string, type InferType } from 'yup';
 
+import type { Point } from '../book/geometry';
 import { now } from '../calendar/days';
-import { cameAlong, childId, instant, text, TEXT_LIMITS, uuid } from './fields';
+import { cameAlong, childId, fraction, instant, text, TEXT_LIMITS, uuid } from './fields';
 
 export const MEMORY_TYPES = ['photo', 'voice', 'letter', 'moment'] as const;
 export const MAX_PHOTOS = 10;
@@ -16,6 +17,11 @@ export const photoSchema = object({
   /** Identifies the original in the phone's library, so that it isn't imported twice. */
   fingerprint: string().max(200),
 });
+
+/** Those that were moved, by photo. Apart from `photos`, so that a move never replaces a caption. */
+export const focalPointsSchema = array(
+  object({ id: uuid().required(), x: fraction(), y: fraction() }),
+).max(MAX_PHOTOS);
 
 const recordingSchema = object({
   id: uuid().required(),
@@ -43,6 +49,7 @@ export const memorySchema = object({
   special: boolean().required(),
   occurredAt: instant().required('Choose a date'),
   photos: array(photoSchema).max(MAX_PHOTOS),
+  focalPoints: focalPointsSchema,
   recording: recordingSchema.nullable().optional().default(undefined),
   greeting: text(TEXT_LIMITS.title),
   signOff: text(TEXT_LIMITS.title),
@@ -58,10 +65,12 @@ export const memorySchema = object({
 
 export type MemoryType = (typeof MEMORY_TYPES)[number];
 export type Memory = InferType<typeof memorySchema>;
-export type Photo = InferType<typeof photoSchema>;
+export type Photo = InferType<typeof photoSchema> & { focalPoint?: Point };
 export type Recording = InferType<typeof recordingSchema>;
 
-type WithMedia = Pick<Memory, 'mediaIds' | 'photos' | 'recording'> & { type?: MemoryType };
+type WithMedia = Pick<Memory, 'mediaIds' | 'photos' | 'focalPoints' | 'recording'> & {
+  type?: MemoryType;
+};
 
 // The HTTP contract requires only `mediaIds`, so a file may come with no details beside it.
 const ASSUMED_PHOTO_SIZE = { width: 1600, height: 1200 };
@@ -77,7 +86,11 @@ export function photosOf(record: WithMedia): Photo[] {
   const recordingId = recordingOf(record)?.id;
   return record.mediaIds
     .filter((id) => id !== recordingId)
-    .map((id) => record.photos?.find((photo) => photo.id === id) ?? { id, ...ASSUMED_PHOTO_SIZE });
+    .map((id) => {
+      const photo = record.photos?.find((each) => each.id === id) ?? { id, ...ASSUMED_PHOTO_SIZE };
+      const moved = record.focalPoints?.find((each) => each.id === id);
+      return moved ? { ...photo, focalPoint: { x: moved.x, y: moved.y } } : photo;
+    });
 }
 
 interface WithLetterParts {
@@ -98,6 +111,12 @@ export function proseOf(memory: WithLetterParts & Pick<Memory, 'text'>): string[
   return [greeting, memory.text, signOff];
 }
 
+/** The fields in which a record stores what `photosOf` returns. */
+export const photoFields = (photos: Photo[]) => ({
+  photos: photos.map(({ focalPoint: _storedApart, ...photo }) => photo),
+  focalPoints: photos.flatMap(({ id, focalPoint }) => (focalPoint ? { id, ...focalPoint } : [])),
+});
+
 /** For words or photos that the app keeps on their writer's behalf. */
 export const privateMemory = ({
   title = '',
@@ -109,7 +128,7 @@ export const privateMemory = ({
   type: photos.length > 0 ? 'photo' : 'moment',
   title,
   text,
-  photos,
+  ...photoFields(photos),
   mediaIds: photos.map(({ id }) => id),
   occurredAt,
   chapterId: null,

@@ -20,17 +20,18 @@ export function reconcileCare(merged: CareEntry, later: CareEntry): CareEntry {
   return entry;
 }
 
-type Files = Pick<Memory, 'mediaIds' | 'photos' | 'recording'>;
+type Files = Pick<Memory, 'mediaIds' | 'photos' | 'focalPoints' | 'recording'>;
 
 /** Together, two edits may have added a second recording or too many photos. */
 function reconcileFiles<Data extends Files>(merged: Data, later: Data, earlier: Data): Data {
   const recordingIds = [later.recording?.id, earlier.recording?.id];
   const photoIds = merged.mediaIds.filter((id) => !recordingIds.includes(id)).slice(0, MAX_PHOTOS);
-  const { photos, recording } = merged;
+  const { photos, focalPoints, recording } = merged;
   return {
     ...merged,
     mediaIds: recording ? [...photoIds, recording.id] : photoIds,
     photos: photos && photoIds.flatMap((id) => photos.filter((photo) => photo.id === id)),
+    focalPoints: focalPoints?.filter(({ id }) => photoIds.includes(id)),
   };
 }
 

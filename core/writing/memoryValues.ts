@@ -4,6 +4,7 @@ import type { PhotoDate } from '../photos/photoDate';
 import { trustedDate, type JournalSpan } from '../photos/trustedDate';
 import {
   letterPartsOf,
+  photoFields,
   photosOf,
   recordingOf,
   type Memory,
@@ -151,7 +152,7 @@ export function memoryOf(values: MemoryValues, letterDefaults: LetterDefaults): 
     title: values.title.trim(),
     text: values.text.trimEnd(),
     mediaIds: mediaIdsOf(values),
-    photos: values.photos,
+    ...photoFields(values.photos),
     recording: values.recording,
     greeting: values.greeting?.trim() ?? suggested?.greeting,
     signOff: values.signOff?.trim() ?? suggested?.signOff,

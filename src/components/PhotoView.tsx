@@ -1,14 +1,19 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import type { Photo } from '@plumlet/core/records/memory';
+import type { ImageContentFit } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useMediaUri } from '../hooks/useMediaUri';
+import { useSavedPhoto } from '../hooks/useSavedPhoto';
 import type { Colors } from '../styles/colors';
 import { useStyles } from '../styles/theme';
+import { FramedImage } from './FramedImage';
 import { Icon } from './Icon';
 import { MissingPhoto } from './MissingPhoto';
 
-interface Props {
-  id: string;
+/** Given only an id, the view looks the photo up for its focal point. */
+type Subject = { photo: Photo; id?: never } | { id: string; photo?: never };
+
+type Props = Subject & {
   /** Leave out where the words beside the photo already describe it. */
   label?: string;
   /** Shows the thumbnail until the full photo is on the phone. */
@@ -16,27 +21,27 @@ interface Props {
   zoomable?: boolean;
   fit?: ImageContentFit;
   style?: StyleProp<ViewStyle>;
-}
+};
 
-export function PhotoView({ id, label, full, zoomable, fit = 'cover', style }: Props) {
+export function PhotoView({ label, full, zoomable, fit = 'cover', style, ...subject }: Props) {
   const styles = useStyles(themedStyles);
+  const id = subject.photo ? subject.photo.id : subject.id;
+  const saved = useSavedPhoto(subject.id);
   const { data: thumbUri, failureReason } = useMediaUri(id, 'thumb');
   const fullUri = useMediaUri(full ? id : null, 'photo').data;
   const uri = fullUri ?? thumbUri;
   return (
     <View style={[styles.frame, style]}>
-      {uri ? (
-        <Image
-          source={{ uri }}
+      {uri && !saved.isLoading ? (
+        <FramedImage
+          uri={uri}
+          framing={subject.photo ?? saved.data ?? null}
           contentFit={fit}
           recyclingKey={id}
           // Decoded at the size of its frame, a photo would blur when pinched.
           allowDownscaling={!zoomable}
-          // The disk cache would keep a copy after the photo is deleted or turns private.
-          cachePolicy="memory"
           accessible={Boolean(label)}
           accessibilityLabel={label}
-          style={StyleSheet.absoluteFill}
         />
       ) : failureReason ? (
         <MissingPhoto cause={failureReason} />

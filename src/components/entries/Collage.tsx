@@ -17,14 +17,14 @@ export function Collage({ photos }: { photos: Photo[] }) {
   const [first, second, third, ...rest] = photos;
   if (!first) return null;
   if (!second)
-    return <PhotoView id={first.id} style={{ aspectRatio: Math.max(1, aspectRatioOf(first)) }} />;
+    return <PhotoView photo={first} style={{ aspectRatio: Math.max(1, aspectRatioOf(first)) }} />;
 
   return (
     <View style={styles.collage}>
-      <PhotoView id={first.id} style={third ? styles.lead : styles.part} />
+      <PhotoView photo={first} style={third ? styles.lead : styles.part} />
       <View style={styles.part}>
-        <PhotoView id={second.id} style={styles.part} />
-        {third && <PhotoView id={third.id} style={styles.part} />}
+        <PhotoView photo={second} style={styles.part} />
+        {third && <PhotoView photo={third} style={styles.part} />}
       </View>
       {rest.length > 0 && (
         <View style={styles.more}>

@@ -37,7 +37,7 @@ export function PhotoThumbnail({ photo, label, onPress }: ThumbnailProps) {
       onPress={() => onPress()}
       style={styles.square}
     >
-      <PhotoView id={photo.id} style={StyleSheet.absoluteFill} />
+      <PhotoView photo={photo} style={StyleSheet.absoluteFill} />
       <View style={styles.badge}>
         <Icon name={photo.caption ? 'chatbox-ellipses' : 'pencil'} size={13} color="action" />
       </View>

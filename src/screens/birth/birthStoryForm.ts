@@ -2,7 +2,7 @@ import { type Day } from '@plumlet/core/calendar/days';
 import { notBeforeDay, pastInstant } from '@plumlet/core/family/dateRules';
 import { hasBirthTime, type BirthStory } from '@plumlet/core/records/family';
 import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
-import { photosOf } from '@plumlet/core/records/memory';
+import { photoFields, photosOf } from '@plumlet/core/records/memory';
 import type { UnitSystem } from '@plumlet/core/records/personal';
 import { measurement, measurementInput, storedValue } from '@plumlet/core/units/measurementInput';
 import { object, string } from 'yup';
@@ -61,6 +61,6 @@ export const birthStoryFrom = (values: BirthStoryValues): NamedBirthStory => ({
   weightG: storedValue(values.weightG),
   lengthCm: storedValue(values.lengthCm),
   text: values.text,
-  photos: values.photos,
+  ...photoFields(values.photos),
   mediaIds: values.photos.map(({ id }) => id),
 });

@@ -21,7 +21,7 @@ export function MemoryPhoto({ photo, label, isFullWidth, onPress }: Props) {
     <View>
       <Tappable aria-label={label} accessibilityHint="Fills the screen with it" onPress={onPress}>
         <PhotoView
-          id={photo.id}
+          photo={photo}
           full={isFullWidth}
           style={[{ aspectRatio: aspectRatioOf(photo) }, !isFullWidth && styles.rounded]}
         />

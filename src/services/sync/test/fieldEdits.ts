@@ -83,6 +83,12 @@ const photoEdits = {
     const captioned = { ...chosen, caption: witness.newWord() };
     return { photos: photos.map((photo) => (photo === chosen ? captioned : photo)) };
   },
+  focalPoints(_name, { photos = [], focalPoints = [] }, { world: { dice } }) {
+    if (photos.length === 0) return {};
+    const moved = { id: dice.pick(photos).id, x: dice.below(100) / 100, y: 0.2 };
+    const isOfAnother = ({ id }) => id !== moved.id && photos.some((photo) => photo.id === id);
+    return { focalPoints: [...focalPoints.filter(isOfAnother), moved] };
+  },
 };
 
 const careOf = (kind, fields) => ({ kind, feedType: null, ml: null, diaper: null, ...fields });
