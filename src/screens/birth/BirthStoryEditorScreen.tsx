@@ -1,5 +1,7 @@
+import { instantAt } from '@plumlet/core/calendar/days';
 import { firstDayOfWeek } from '@plumlet/core/family/pregnancyWeek';
 import { currentPregnancy } from '@plumlet/core/family/stage';
+import { UNKNOWN_BIRTH_TIME } from '@plumlet/core/records/family';
 import { birthStoryId, partsOfId } from '@plumlet/core/records/ids';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -77,7 +79,11 @@ function Editor({ id, isNewBirth, saved, draft, onSaved }: Props) {
   const { units, today } = useFamily();
   const { child, journal } = useBirthStory(id);
   const [isLeaving, setLeaving] = useState(false);
-  const current = { ...(saved?.data ?? blankBirthStory(partsOfId(id).childId)), name: child.name };
+  const birthDate = child.birthDate ?? journal.dates.birthDate;
+  // A new story starts on the birth date, so that giving only its time is no choice of a day.
+  const bornAt = birthDate ? instantAt(birthDate, UNKNOWN_BIRTH_TIME) : '';
+  const blank = { ...blankBirthStory(partsOfId(id).childId), bornAt };
+  const current = { ...(saved?.data ?? blank), name: child.name };
   const dueDate = isNewBirth && currentPregnancy(journal.dates)?.dueDate;
 
   const form = useDraftForm({
@@ -124,7 +130,7 @@ function Editor({ id, isNewBirth, saved, draft, onSaved }: Props) {
         autoCapitalize="words"
         {...form.textField('name')}
       />
-      <BornField form={form} suggestedDay={child.birthDate ?? journal.dates.birthDate ?? today} />
+      <BornField form={form} suggestedDay={birthDate ?? today} />
       <PickerField label="Place" options={PLACE_OPTIONS} {...form.field('placeType')} />
       <MeasurementField label="Weight" hint="Optional" {...form.field('weightG')} />
       <MeasurementField label="Length" hint="Optional" {...form.field('lengthCm')} />

@@ -1,10 +1,17 @@
 import { instantAt, now, today } from '@plumlet/core/calendar/days';
 import { aBirthStory, aMemory } from '@plumlet/core/test/builders';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { AppPhone, pick, tap, type } from '../../../e2e/support/AppPhone';
 import { openFromLog, pregnantPhone } from '../../../e2e/support/expecting';
 import { correctNameAndDates, nameAndDatesOf } from '../../services/pregnancy/stages';
+
+async function correctBirthDate(phone, birthDate) {
+  const journal = await phone.journal();
+  const before = nameAndDatesOf(journal);
+  const children = [{ ...before.children[0], birthDate }];
+  await correctNameAndDates(phone.account, journal, before, { ...before, children });
+}
 
 describe('a new birth story', () => {
   it('is back as a draft after the app was killed', async () => {
@@ -79,10 +86,7 @@ describe('a draft kept while the birth date is corrected', () => {
     await tap('Edit');
     await type('The story', 'As I remember it.');
     await screen.findByText('Draft kept on this phone');
-    const journal = await phone.journal();
-    const before = nameAndDatesOf(journal);
-    const children = [{ ...before.children[0], birthDate: '2026-03-13' }];
-    await correctNameAndDates(phone.account, journal, before, { ...before, children });
+    await correctBirthDate(phone, '2026-03-13');
     await openFromLog(phone, /Birth story/);
     await tap('Edit');
   });
@@ -96,6 +100,31 @@ describe('a draft kept while the birth date is corrected', () => {
 
     await screen.findByText('As I remember it.');
     expect(await phone.all('child')).toMatchObject([{ birthDate: '2026-03-13' }]);
+  });
+});
+
+describe('a first draft that gives the time, kept while the birth date is corrected', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await new AppPhone().startGarden({ stage: 'baby', date: '2026-03-14' });
+    await openFromLog(phone, /Birth story/);
+    await pick('Born time', '23:50');
+    await screen.findByText('Draft kept on this phone');
+    await correctBirthDate(phone, '2026-03-13');
+    await openFromLog(phone, /Birth story/);
+  });
+
+  it('says that the story has changed since', async () => {
+    expect(await screen.findByText(/has changed since you began your draft/)).toBeOnTheScreen();
+  });
+
+  it('is saved with its time, on the corrected date', async () => {
+    await tap('Save');
+
+    await waitFor(async () => expect(await phone.all('birthStory')).toHaveLength(1));
+    const [{ bornAt }] = await phone.all('birthStory');
+    expect(bornAt).toMatch(/^2026-03-13T23:50/);
   });
 });
 

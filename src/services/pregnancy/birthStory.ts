@@ -14,7 +14,7 @@ import { readJournals } from '../store/journals';
 import type { Write } from '../store/RecordStore';
 import { followBirthDate } from '../upkeep/followBirthDate';
 
-/** What the birth form edits. `bornAt` is empty until a parent chooses a day or a time. */
+/** What the birth form edits. `bornAt` is empty while there is no birth date and none is chosen. */
 export type NamedBirthStory = BirthStory & { name: string };
 
 /** The story's day becomes the birth date if the parent changed it, or if there is none yet. */

@@ -117,7 +117,9 @@ const birthDraft = `
   WHERE name = 'draft:birthStory';
 
   UPDATE phone_values SET value = json_set(
-    value, '$.base.bornAt', '', '$.base.isTimeUnknown', json('true'), '$.values.isTimeUnknown', json('false')
+    value, '$.base.bornAt',
+    coalesce((SELECT (data ->> 'birthDate') || 'T12:00:00Z' FROM records WHERE id = 'child'), ''),
+    '$.base.isTimeUnknown', json('true'), '$.values.isTimeUnknown', json('false')
   )
   WHERE name = 'draft:birthStory'
     AND NOT EXISTS (SELECT 1 FROM records WHERE id = 'birthStory' AND data IS NOT NULL)
