@@ -5,7 +5,6 @@ import { useJournal } from '../contexts/JournalContext';
 import { GardenScreen } from '../screens/garden/GardenScreen';
 import { LogScreen } from '../screens/log/LogScreen';
 import { ChapterScreen } from '../screens/memories/ChapterScreen';
-import { RecentlyDeletedScreen } from '../screens/memories/RecentlyDeletedScreen';
 import { ShelfScreen } from '../screens/memories/ShelfScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -20,6 +19,7 @@ const MemoriesStack = createStackNavigator<MemoriesTabRoutes>();
 export function TabNavigator() {
   return (
     <Tabs.Navigator
+      backBehavior="history"
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
@@ -42,7 +42,6 @@ function MemoriesTab() {
         component={ChapterScreen}
       />
       <MemoriesStack.Screen name="Search" component={SearchScreen} />
-      <MemoriesStack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
     </MemoriesStack.Navigator>
   );
 }

@@ -20,8 +20,10 @@ import { MemoryEditorScreen } from '../screens/editor/MemoryEditorScreen';
 import { CameAlongScreen } from '../screens/family/CameAlongScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { ChapterEditorScreen } from '../screens/memories/ChapterEditorScreen';
+import { ChapterScreen } from '../screens/memories/ChapterScreen';
 import { MemoryScreen } from '../screens/memories/MemoryScreen';
 import { PhotosScreen } from '../screens/memories/PhotosScreen';
+import { RecentlyDeletedScreen } from '../screens/memories/RecentlyDeletedScreen';
 import { ContractionTimerScreen } from '../screens/pregnancy/ContractionTimerScreen';
 import { KickCounterScreen } from '../screens/pregnancy/KickCounterScreen';
 import { PregnancyWeekScreen } from '../screens/pregnancy/PregnancyWeekScreen';
@@ -51,7 +53,9 @@ export const gardenScreens = (
         component={PhotosScreen}
         options={{ animation: 'fade', gestureEnabled: false }}
       />
+      <Stack.Screen name="Chapter" component={ChapterScreen} />
       <Stack.Screen name="ChapterEditor" component={ChapterEditorScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
 
       {/* The book */}
       <Stack.Screen name="Book" component={BookScreen} />

@@ -7,7 +7,6 @@ export type MemoriesTabRoutes = {
   Shelf: undefined;
   Chapter: { id: string };
   Search: undefined;
-  RecentlyDeleted: undefined;
 };
 
 export type TabRoutes = {
@@ -44,7 +43,10 @@ export type Routes = {
   // Reading
   Memory: { id: string };
   Photos: { id: string; photoId: string };
+  /** Also in the Memories tab. From anywhere else it opens here, so that Back returns there. */
+  Chapter: { id: string };
   ChapterEditor: { id: string };
+  RecentlyDeleted: undefined;
 
   // The book
   Book: undefined;

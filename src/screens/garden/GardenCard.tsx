@@ -15,7 +15,6 @@ import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { chapterRoute } from '../../navigation/chapterRoute';
 import { readLatestSpecial } from '../../services/journal/stories';
 import { space } from '../../styles/tokens';
 
@@ -33,8 +32,7 @@ export function GardenCard() {
     read: ({ database }) => readLatestSpecial(database, journals, MAX_FLOWERS),
   });
 
-  const openChapter = () =>
-    navigation.navigate('Tabs', chapterRoute(chapterOn(chapters, today).id));
+  const openChapter = () => navigation.navigate('Chapter', { id: chapterOn(chapters, today).id });
 
   return (
     <Card padding="none">

@@ -20,7 +20,6 @@ import { VoicePlayer } from '../../components/voice/VoicePlayer';
 import { useFamily } from '../../contexts/FamilyContext';
 import { JournalOf, useJournal } from '../../contexts/JournalContext';
 import { useRecord } from '../../hooks/useRecord';
-import { chapterRoute } from '../../navigation/chapterRoute';
 import type { ScreenProps } from '../../navigation/routes';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import { space } from '../../styles/tokens';
@@ -117,7 +116,7 @@ function MemoryView({
                 title={chapter.title}
                 detail={chapter.label}
                 lines={2}
-                onPress={() => navigation.popTo('Tabs', chapterRoute(chapter.id))}
+                onPress={() => navigation.navigate('Chapter', { id: chapter.id })}
               />
               {canChange && <DeleteRow id={id} onDeleted={() => navigation.goBack()} />}
             </Card>

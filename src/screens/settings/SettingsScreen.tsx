@@ -45,12 +45,7 @@ export function SettingsScreen() {
           tint="pink"
           title="Recently deleted"
           detail="Bring a memory back"
-          onPress={() =>
-            navigation.navigate('Tabs', {
-              screen: 'Memories',
-              params: { screen: 'RecentlyDeleted', initial: false },
-            })
-          }
+          onPress={() => navigation.navigate('RecentlyDeleted')}
         />
         <NotificationsRow />
         <UnitsField />
