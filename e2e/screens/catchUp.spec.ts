@@ -16,7 +16,7 @@ test('catching up', async ({ page }) => {
   await shoot(page, 'catch-up-01-intro');
   await choosePhotos(page, [
     ...several(12, (index) => atAge((index % 5) * 9, 10 + index)),
-    ...several(6, () => atAge(0, 12)),
+    ...several(6, (second) => aCameraFile({ taken: `${birthDate} 18:12:0${second}` })),
     ...several(4, () => aCameraFile()),
   ]);
   await page.getByText('22 new photos').waitFor();

@@ -44,7 +44,7 @@ export function AddingStep({ bar, review }: Props) {
       signal,
       onProgress: setProgress,
     });
-    if (outcome === 'finished' && review.plan.undated.length === 0) await review.finish();
+    if (outcome === 'finished') await review.finish();
   });
   useOnMount(run);
   // Going back stops it first, so that the parent sees how far it got.
@@ -106,7 +106,11 @@ function AddingProgress({ done, total }: { done: number; total: number }) {
       <AppText variant="title" align="center">
         {done} of {countOf(total, 'photo')}
       </AppText>
-      <ProgressBar aria-label="Adding photos" animatedValue={done / total} style={styles.track} />
+      <ProgressBar
+        aria-label="Adding photos"
+        animatedValue={total && done / total}
+        style={styles.track}
+      />
       <AppText align="center" color="secondaryInk">
         Keep Plumlet open for this. If you stop, every finished memory stays.
       </AppText>

@@ -38,7 +38,7 @@ export function DateQuestions({ review, isListed, onToggleList }: Props) {
       <View style={styles.heading}>
         <AppText variant="eyebrow">
           {undated.length > 0
-            ? `${countOf(undated.length, 'photo')} to date`
+            ? `${countOf(undated.length, 'photo')} with no date`
             : `${countOf(askedAbout.length, 'photo')} dated by you`}
         </AppText>
         <AppText variant="heading">When was this?</AppText>

@@ -28,7 +28,7 @@ export function DayHeading({ planned, review, onChangeDate }: Props) {
   const tickedCount = tickedOn(review.choices, planned).length;
   const isIn = tickedCount > 0;
   const detail = factLine(
-    isLongBefore(journal, day) ? 'Long before this journal' : ageLabel(journal.dates, day),
+    isLongBefore(journal, day) ? 'Is the year right?' : ageLabel(journal.dates, day),
     countText(tickedCount, photos.length),
   );
 

@@ -2,6 +2,7 @@ import { dayOf } from '@plumlet/core/calendar/days';
 import { countOf } from '@plumlet/core/calendar/wording';
 import { isTicked, togglePhoto } from '@plumlet/core/photos/catchUpChoices';
 import type { PlannedPhoto } from '@plumlet/core/photos/planCatchUp';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -29,7 +30,12 @@ export function PhotoRow({ cells, review, onToggleBurst }: Props) {
       {cells.map((cell, index) => (
         <View key={index} style={styles.cell}>
           {cell.kind === 'photo' ? (
-            <PhotoTile photo={cell.photo} number={cell.number} review={review} />
+            <PhotoTile
+              photo={cell.photo}
+              number={cell.number}
+              isIn={isTicked(review.choices, cell.photo)}
+              choose={review.choose}
+            />
           ) : (
             <BurstTile hiddenCount={cell.hiddenCount} onPress={() => onToggleBurst(cell.sceneId)} />
           )}
@@ -42,19 +48,20 @@ export function PhotoRow({ cells, review, onToggleBurst }: Props) {
 interface PhotoTileProps {
   photo: PlannedPhoto;
   number: number;
-  review: Review;
+  isIn: boolean;
+  choose: Review['choose'];
 }
 
-function PhotoTile({ photo, number, review }: PhotoTileProps) {
+// Memoized, so that a tick draws one tile again and not every one in sight.
+const PhotoTile = memo(function PhotoTile({ photo, number, isIn, choose }: PhotoTileProps) {
   const styles = useStyles(themedStyles);
   const { dateWords } = useFamily();
-  const isIn = isTicked(review.choices, photo);
   return (
     <Tappable
       role="checkbox"
       aria-label={`Photo ${number} of ${dateWords.fullDate(dayOf(photo.takenAt))}`}
       aria-checked={isIn}
-      onPress={() => review.choose((choices) => togglePhoto(choices, photo))}
+      onPress={() => choose((choices) => togglePhoto(choices, photo))}
     >
       <PhotoPreview photo={photo} style={!isIn && styles.leftOut} />
       <View style={styles.tick}>
@@ -62,7 +69,7 @@ function PhotoTile({ photo, number, review }: PhotoTileProps) {
       </View>
     </Tappable>
   );
-}
+});
 
 function BurstTile({ hiddenCount, onPress }: { hiddenCount: number; onPress: () => void }) {
   const styles = useStyles(themedStyles);
@@ -76,7 +83,7 @@ function BurstTile({ hiddenCount, onPress }: { hiddenCount: number; onPress: () 
     >
       <Icon name={isOpen ? 'chevron-up' : 'albums-outline'} size={22} color="violetInk" />
       <AppText variant="caption" color="violetInk" numberOfLines={1} adjustsFontSizeToFit>
-        {isOpen ? 'Hide' : `${hiddenCount} alike`}
+        {isOpen ? 'Hide' : `+${hiddenCount} alike`}
       </AppText>
     </Tappable>
   );

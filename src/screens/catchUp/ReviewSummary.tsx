@@ -15,7 +15,7 @@ export function ReviewSummary({ review }: { review: Review }) {
     <>
       {newCount > 0 ? (
         <ScreenHeading eyebrow="Look them over" title={countOf(newCount, 'new photo')}>
-          Tap any to leave it out. You can finish another time.
+          Tap one to leave it out. Your choices are kept.
         </ScreenHeading>
       ) : (
         <ScreenHeading eyebrow="Look them over" title="These are all here already" />

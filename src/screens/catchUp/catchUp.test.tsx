@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { aMemory } from '@plumlet/core/test/builders';
+import { act, screen } from '@testing-library/react-native';
 
 import { AppPhone, pick, tap, type } from '../../../e2e/support/AppPhone';
 import { Problem } from '../../services/problemText';
@@ -84,6 +85,15 @@ it('adds an undated photo on the day that the parent gave it last', async () => 
   await pick('scan.jpg', '2026-04-02');
 
   expect(daysOf(await add(phone))).toEqual(['2026-04-02']);
+});
+
+it('skips a photo that reached the journal while the review was open', async () => {
+  const phone = await reviewing(onMarch(20, { fileSize: 7 }), onMarch(21));
+  const [{ fingerprint }] = await phone.hardware.photos.pickFromLibrary();
+  const photo = { ...(await phone.addPhoto()), fingerprint };
+  await act(() => phone.save('memory', aMemory({ photos: [photo], mediaIds: [photo.id] })));
+
+  expect(daysOf(await add(phone))).not.toContain('2026-03-20');
 });
 
 it('keeps them all private when asked', async () => {

@@ -3,11 +3,13 @@ import type { PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
 import { planCatchUp } from '@plumlet/core/photos/planCatchUp';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
+import { useAccount } from '../../contexts/AccountContext';
 import { useJournal } from '../../contexts/JournalContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useOnMount } from '../../hooks/useOnMount';
 import { useQuickAction } from '../../hooks/useQuickAction';
+import { fingerprintsInJournal } from '../../services/photos/catchUp';
 import type { KeptReview, PickedRoll } from '../../services/photos/KeptReview';
 
 export interface OpenedReview {
@@ -18,6 +20,7 @@ export interface OpenedReview {
 
 /** The photos that were picked, and what the parent has decided about them. Both outlast the screen. */
 export function useReview({ kept, ...opened }: OpenedReview) {
+  const account = useAccount();
   const journal = useJournal();
   const source = useServices().photos;
   const [step, setStep] = useState<'intro' | 'review' | 'adding'>('intro');
@@ -53,6 +56,12 @@ export function useReview({ kept, ...opened }: OpenedReview) {
     await showKept();
   }
 
+  // The other parent may have added some of the same photos meanwhile.
+  async function startAdding() {
+    setRoll({ photos, clearedCount, inJournal: await fingerprintsInJournal(account) });
+    setStep('adding');
+  }
+
   useOnMount(() => loading.run(() => source.recoverPicked().then(add)));
 
   return {
@@ -61,8 +70,9 @@ export function useReview({ kept, ...opened }: OpenedReview) {
     pickMore: () => loading.run(() => source.pickFromLibrary().then(add)),
     /** Shows what has yet to reach the journal. */
     carryOn: () => loading.run(showKept),
-    startAdding: () => setStep('adding'),
-    finish: () => kept.clear(),
+    startAdding: () => loading.run(startAdding),
+    /** Only the photos that still need a date wait for another time. */
+    finish: () => (plan.undated.length > 0 ? kept.replacePhotos(plan.undated) : kept.clear()),
     isBusy: loading.isBusy,
     problem: loading.problem,
     clearedCount,

@@ -53,7 +53,11 @@ export function MemoryEditor({ title, opened, defaults, onSwitchTo }: Props) {
           onChange={(type) => form.afterMedia(() => form.change({ type }))}
         />
         <DraftNotice resumed={form.resumed} action={opened.saved ? undefined : startAnother} />
-        <OtherDrafts drafts={opened.otherDrafts} offered={opened.offeredDraft} onOpen={switchTo} />
+        <OtherDrafts
+          drafts={opened.otherDrafts}
+          offered={form.values.photos.length === 0 ? opened.offeredDraft : undefined}
+          onOpen={switchTo}
+        />
       </Layout>
       {isLeaving && <LeaveSheet opened={opened} onClose={() => setLeaving(false)} />}
     </>

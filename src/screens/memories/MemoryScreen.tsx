@@ -72,7 +72,7 @@ function MemoryView({
     />
   ));
   // An untitled memory has its date for a heading.
-  const barTitle = memory.title.trim() ? dateWords.fullDate(day) : chapter.label;
+  const barTitle = memory.title.trim() ? dateWords.fullDate(day) : chapter.title;
   const edit = () => navigation.navigate('MemoryEditor', { id });
   const editButton = canChange && <IconButton icon="create-outline" label="Edit" onPress={edit} />;
 
