@@ -48,6 +48,7 @@ export function PhotoView({ label, full, zoomable, fit = 'cover', style, ...subj
       ) : (
         <Icon name="image-outline" color="lilacAccent" />
       )}
+      {uri && !full && <View style={[StyleSheet.absoluteFill, styles.veil]} />}
     </View>
   );
 }
@@ -60,4 +61,5 @@ const themedStyles = (colors: Colors) =>
       overflow: 'hidden',
       backgroundColor: colors.violetFill,
     },
+    veil: { backgroundColor: colors.photoVeil, pointerEvents: 'none' },
   });

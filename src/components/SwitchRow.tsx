@@ -19,7 +19,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: Props) {
       <Switch
         value={value}
         thumbColor={colors.switchThumb}
-        trackColor={{ false: colors.muted, true: colors.action }}
+        trackColor={{ false: colors.muted, true: colors.switchTrack }}
         ios_backgroundColor={colors.muted}
       />
     </View>

@@ -34,6 +34,7 @@ describe.each([
     ['ink', [...surfaces, 'bar', 'barControl', ...rolesEnding('Border')]],
     ...[...rolesEnding('Ink'), 'action', 'danger'].map((role) => [role, surfaces]),
     ...rolesEnding('Tile').map((role) => [inkOn(role), [role]]),
+    ['secondaryInk', ['violetBorder']],
     ['onAction', ['action']],
     ['onAccent', rolesEnding('Accent')],
     ['onSnackbar', ['snackbar']],
@@ -48,7 +49,8 @@ describe.each([
   it.each([
     ['muted', ['background', 'surface']],
     ['action', ['bar']],
-    ['switchThumb', ['muted', 'action']],
+    ['switchTrack', ['background', 'surface']],
+    ['switchThumb', ['muted', 'switchTrack']],
   ])('keeps a control in %s visible', (control, backgrounds) => {
     expect(tooClose(control, backgrounds, FOR_CONTROLS)).toEqual([]);
   });

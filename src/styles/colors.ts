@@ -23,6 +23,7 @@ export const lightColors = {
   onAction: '#FFFFFF',
   /** The edge of a control that is off, such as a switch's track. */
   muted: '#8794A1',
+  switchTrack: '#6B5CA5',
   switchThumb: '#FFFFFF',
   snackbar: '#24323F',
   onSnackbar: '#FFFFFF',
@@ -80,6 +81,8 @@ export const lightColors = {
   onBook: '#24323F',
 
   // Dimming and shadows
+  /** Lies over a photo that hasn't been opened. */
+  photoVeil: 'transparent',
   sheetBackdrop: '#000000',
   cropMask: '#24323F',
   cardShadow: 'rgba(36, 50, 63, 0.05)',

@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { useJournal } from '../../contexts/JournalContext';
+import { useIsNight } from '../../styles/theme';
 import { PhotoView } from '../PhotoView';
 
 interface Props {
@@ -16,12 +17,13 @@ interface Props {
 /** A chapter's cover photo, or else a drawing from the garden. */
 export function ChapterPicture({ chapter, photoId, style }: Props) {
   const journal = useJournal();
+  const isNight = useIsNight();
   if (photoId) return <PhotoView id={photoId} style={style} />;
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <View style={StyleSheet.absoluteFill}>
         <SvgXml
-          xml={chapterPicture(chapter, plumletCount(journal))}
+          xml={chapterPicture(chapter, plumletCount(journal), { isNight })}
           width="100%"
           height="100%"
           preserveAspectRatio="xMidYMid slice"

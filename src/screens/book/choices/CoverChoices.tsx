@@ -113,7 +113,13 @@ const themedStyles = (colors: Colors) =>
       borderRadius: radius.tile,
       borderColor: colors.hairline,
     },
-    chosen: { borderColor: colors.action },
+    // Set apart, since at night the ring is as pale as the swatch.
+    chosen: {
+      outlineWidth: 2,
+      outlineOffset: 1,
+      outlineStyle: 'solid',
+      outlineColor: colors.action,
+    },
     dots: { flexDirection: 'row', gap: space.xs },
     dot: { width: 16, height: 16, borderRadius: radius.round },
   });
