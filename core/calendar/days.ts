@@ -39,6 +39,9 @@ export const dayOf = (instant: Instant): Day => instant.slice(0, 10);
 /** The time on the clock where it happened, `HH:mm`. */
 export const timeOf = (instant: Instant): string => instant.slice(11, 16);
 
+/** The same time on the same clock, on another day. */
+export const onDay = (instant: Instant, day: Day): Instant => day + instant.slice(10);
+
 // A plain date parses as midnight in UTC, where every day is as long as the next.
 export const plusDays = (day: Day, count: number): Day =>
   dayOf(new Date(Date.parse(day) + count * millisecondsInDay).toISOString());

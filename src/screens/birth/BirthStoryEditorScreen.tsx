@@ -1,7 +1,5 @@
-import { instantAt } from '@plumlet/core/calendar/days';
 import { firstDayOfWeek } from '@plumlet/core/family/pregnancyWeek';
 import { currentPregnancy } from '@plumlet/core/family/stage';
-import { UNKNOWN_BIRTH_TIME } from '@plumlet/core/records/family';
 import { birthStoryId, partsOfId } from '@plumlet/core/records/ids';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -80,9 +78,7 @@ function Editor({ id, isNewBirth, saved, draft, onSaved }: Props) {
   const { child, journal } = useBirthStory(id);
   const [isLeaving, setLeaving] = useState(false);
   const birthDate = child.birthDate ?? journal.dates.birthDate;
-  // A new story starts on the birth date, so that giving only its time is no choice of a day.
-  const bornAt = birthDate ? instantAt(birthDate, UNKNOWN_BIRTH_TIME) : '';
-  const blank = { ...blankBirthStory(partsOfId(id).childId), bornAt };
+  const blank = blankBirthStory(partsOfId(id).childId, birthDate);
   const current = { ...(saved?.data ?? blank), name: child.name };
   const dueDate = isNewBirth && currentPregnancy(journal.dates)?.dueDate;
 

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { InstantField } from '../../components/DateFields';
 import type { Form } from '../../hooks/useForm';
 import { space } from '../../styles/tokens';
-import type { BirthStoryValues } from './birthStoryForm';
+import { bornAtOf, type BirthStoryValues } from './birthStoryForm';
 
 /** `suggestedDay` shows until the parent chooses a day or a time. */
 export function BornField({
@@ -16,7 +16,8 @@ export function BornField({
   form: Pick<Form<BirthStoryValues>, 'values' | 'field' | 'change'>;
   suggestedDay: Day;
 }) {
-  const { bornAt, isTimeUnknown } = form.values;
+  const { isTimeUnknown } = form.values;
+  const bornAt = bornAtOf(form.values);
   const forgetTime = () =>
     form.change({ bornAt: instantAt(dayOf(bornAt), UNKNOWN_BIRTH_TIME), isTimeUnknown: true });
   return (
@@ -27,7 +28,11 @@ export function BornField({
         isTimeUnknown={isTimeUnknown}
         error={form.field('bornAt').error}
         onChange={(chosen, picked) =>
-          form.change({ bornAt: chosen, isTimeUnknown: isTimeUnknown && picked === 'day' })
+          form.change({
+            bornAt: chosen,
+            bornOn: dayOf(chosen),
+            isTimeUnknown: isTimeUnknown && picked === 'day',
+          })
         }
       />
       {!isTimeUnknown && (

@@ -119,6 +119,10 @@ describe('a first draft that gives the time, kept while the birth date is correc
     expect(await screen.findByText(/has changed since you began your draft/)).toBeOnTheScreen();
   });
 
+  it('shows the corrected date', async () => {
+    expect(await screen.findByLabelText('Born date: 13 March 2026')).toBeOnTheScreen();
+  });
+
   it('is saved with its time, on the corrected date', async () => {
     await tap('Save');
 

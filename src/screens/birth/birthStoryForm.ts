@@ -1,6 +1,6 @@
-import { type Day } from '@plumlet/core/calendar/days';
+import { dayOf, instantAt, onDay, type Day } from '@plumlet/core/calendar/days';
 import { notBeforeDay, pastInstant } from '@plumlet/core/family/dateRules';
-import { hasBirthTime, type BirthStory } from '@plumlet/core/records/family';
+import { hasBirthTime, UNKNOWN_BIRTH_TIME, type BirthStory } from '@plumlet/core/records/family';
 import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
 import { photoFields, photosOf } from '@plumlet/core/records/memory';
 import type { UnitSystem } from '@plumlet/core/records/personal';
@@ -31,9 +31,10 @@ export const birthStoryFormSchema = (firstDay: Day | null) =>
     text: text(TEXT_LIMITS.story),
   });
 
-export const blankBirthStory = (childId: string): BirthStory => ({
+/** It starts on the birth date, so that giving only its time is no choice of a day. */
+export const blankBirthStory = (childId: string, birthDate: Day | null): BirthStory => ({
   childId,
-  bornAt: '',
+  bornAt: birthDate ? instantAt(birthDate, UNKNOWN_BIRTH_TIME) : '',
   isTimeUnknown: true,
   placeType: '',
   text: '',
@@ -43,6 +44,8 @@ export const blankBirthStory = (childId: string): BirthStory => ({
 export const birthStoryValues = (story: NamedBirthStory, units: UnitSystem) => ({
   name: story.name,
   bornAt: story.bornAt,
+  /** Overrides the day in `bornAt`, so that a draft which set only the time follows a new date. */
+  bornOn: dayOf(story.bornAt),
   isTimeUnknown: !story.bornAt || !hasBirthTime(story),
   placeType: story.placeType,
   weightG: measurementInput('babyWeightG', story.weightG, units),
@@ -53,9 +56,13 @@ export const birthStoryValues = (story: NamedBirthStory, units: UnitSystem) => (
 
 export type BirthStoryValues = ReturnType<typeof birthStoryValues>;
 
+/** Empty until there is a day. */
+export const bornAtOf = ({ bornAt, bornOn }: BirthStoryValues) =>
+  onDay(bornAt, bornOn || dayOf(bornAt));
+
 export const birthStoryFrom = (values: BirthStoryValues): NamedBirthStory => ({
   name: values.name.trim(),
-  bornAt: values.bornAt,
+  bornAt: bornAtOf(values),
   isTimeUnknown: values.isTimeUnknown,
   placeType: values.placeType,
   weightG: storedValue(values.weightG),

@@ -1,10 +1,8 @@
-import { dayOf, type Day, type Instant } from '@plumlet/core/calendar/days';
+import { dayOf, onDay } from '@plumlet/core/calendar/days';
 
 import type { Transaction } from '../store/Database';
 import { readRecord, type RecordStore } from '../store/RecordStore';
 import { selectRecords } from '../store/storedRecord';
-
-const onDay = (instant: Instant, day: Day) => instant.replace(dayOf(instant), day);
 
 /** A child's record has the day of birth, and its story the time. This moves each story to that day. */
 export async function followBirthDate(transaction: Transaction, records: RecordStore) {

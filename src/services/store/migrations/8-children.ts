@@ -108,11 +108,12 @@ const stories = `
     ${forgetStory}
   END;`;
 
-// The birth form gains the name, and starts with no time. A draft's time may have been chosen, so it
-// stays if it fits the birth date.
+// The birth form gains the name and the day, and starts with no time. A draft's time may have been
+// chosen, so it stays if it fits the birth date.
 const birthDraft = `
   UPDATE phone_values SET value = json_set(
-    value, '$.base.name', coalesce((SELECT data ->> 'name' FROM records WHERE id = 'child'), '')
+    value, '$.base.name', coalesce((SELECT data ->> 'name' FROM records WHERE id = 'child'), ''),
+    '$.values.bornOn', substr(value ->> '$.values.bornAt', 1, 10)
   )
   WHERE name = 'draft:birthStory';
 
