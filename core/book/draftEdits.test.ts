@@ -1,4 +1,10 @@
-import { withChapter, withCropFocus, withListed, withNextArrangement } from './draftEdits';
+import {
+  withChapter,
+  withCropFocus,
+  withListed,
+  withNextArrangement,
+  withoutCrop,
+} from './draftEdits';
 import { aBookMemory, aJournal, aPhoto, somePhotos } from './test/journals';
 import { itemsOf, memoryPagesOf } from './test/reading';
 
@@ -30,13 +36,22 @@ describe('choices made in the preview', () => {
     expect(photoPage.items).toMatchObject([{ photoId: photos[2].id }]);
   });
 
-  it('moves a crop to the edge of its photo', () => {
+  describe('for a photo with its focal point on the left', () => {
     const photo = aPhoto({ width: 4000, height: 3000 });
-    const draft = withCropFocus({ fullPagePhotoIds: [photo.id] }, photo.id, { x: 1, y: 0.5 });
+    const memory = aBookMemory({
+      photos: [photo],
+      focalPoints: [{ id: photo.id, x: 0.1, y: 0.5 }],
+    });
+    const movedRight = withCropFocus({ fullPagePhotoIds: [photo.id] }, photo.id, { x: 1, y: 0.5 });
+    const cropWith = (draft) => itemsOf('photo', pagesWith(memory, draft))[0].crop;
 
-    const [placed] = itemsOf('photo', pagesWith(aBookMemory({ photos: [photo] }), draft));
+    it('keeps the crop where the book’s maker moved it', () => {
+      expect(cropWith(movedRight)).toEqual({ x: 0.25, y: 0, width: 0.75, height: 1 });
+    });
 
-    expect(placed.crop).toEqual({ x: 0.25, y: 0, width: 0.75, height: 1 });
+    it('follows the focal point once that choice is taken back', () => {
+      expect(cropWith(withoutCrop(movedRight, photo.id)).x).toBe(0);
+    });
   });
 
   it('puts back what was left out', () => {

@@ -24,6 +24,11 @@ export const withCropFocus = (draft: BookDraft, photoId: string, { x, y }: Point
   crops: [...without(photoId, draft.crops), { id: photoId, x, y }],
 });
 
+export const withoutCrop = (draft: BookDraft, photoId: string): BookDraft => ({
+  ...draft,
+  crops: without(photoId, draft.crops),
+});
+
 export function withNextArrangement(draft: BookDraft, placed: PlacedMemory): BookDraft {
   const { memoryId: id, nextVariant: variant } = placed;
   if (variant === null) return draft;

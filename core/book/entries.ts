@@ -3,6 +3,7 @@ import { dateWordsFor, type DateWords } from '../calendar/wording';
 import { ageLabel } from '../family/ageLabel';
 import { EARLIEST_DAY, LATEST_DAY, type Chapter } from '../family/chapters';
 import { memoize } from '../memoize';
+import type { Framing } from '../photos/focalPoint';
 import type { BirthStory } from '../records/family';
 import {
   letterPartsOf,
@@ -13,15 +14,16 @@ import {
 } from '../records/memory';
 import type { Measure } from '../units/measures';
 import { measurementText } from '../units/wording';
-import type { Point, Size } from './geometry';
+import type { Point } from './geometry';
 import { oneLine, tidyText } from './text/lines';
 import { type BookInput } from './types';
 
-export interface BookPhoto extends Size {
+export interface BookPhoto extends Framing {
   id: string;
   memoryId: string;
   caption: string;
-  focus: Point;
+  /** Where the book's maker put its crop, which overrules the focal point. */
+  chosenCrop?: Point;
   wholePage: boolean;
 }
 
@@ -52,9 +54,6 @@ export interface Entry {
   variant: number | null;
 }
 
-/** Faces are more often above the middle of a photo than below it. */
-const DEFAULT_FOCUS: Point = { x: 0.5, y: 0.4 };
-
 /** In both systems, since a book has readers beyond the parent who chose the app's units. */
 const measurementFact = (name: string, measure: Measure, stored: number): BirthFact => ({
   name,
@@ -84,17 +83,17 @@ export function entryMaker({ dates, draft, birthStories, listeningLinks }: BookI
   const withoutYear = memoize(dateWords.dayAndMonth);
   const ageOn = memoize((day) => ageLabel(dates, day) ?? '');
   const wholePageIds = new Set(draft.fullPagePhotoIds);
-  const focuses = new Map(draft.crops?.map(({ id, x, y }) => [id, { x, y }]));
+  const crops = new Map(draft.crops?.map(({ id, x, y }) => [id, { x, y }]));
   const variants = new Map(draft.arrangements?.map(({ id, variant }) => [id, variant]));
   // Two memories can list one photo, and the first to be made into an entry prints it.
   const skippedPhotoIds = new Set(draft.leftOutIds);
 
   function photosFor(memoryId: string, memory: Memory): BookPhoto[] {
-    return photosOf(memory).flatMap(({ id, width, height, caption = '' }) => {
+    return photosOf(memory).flatMap(({ id, width, height, focalPoint, caption = '' }) => {
       if (skippedPhotoIds.has(id)) return [];
       skippedPhotoIds.add(id);
-      const choices = { focus: focuses.get(id) ?? DEFAULT_FOCUS, wholePage: wholePageIds.has(id) };
-      return [{ id, memoryId, width, height, caption: oneLine(caption), ...choices }];
+      const choices = { chosenCrop: crops.get(id), wholePage: wholePageIds.has(id) };
+      return [{ id, memoryId, width, height, focalPoint, caption: oneLine(caption), ...choices }];
     });
   }
 

@@ -14,7 +14,7 @@ export function partKept(photo: Size, frame: Size): Size {
   return { width: Math.min(1, ratio), height: Math.min(1, 1 / ratio) };
 }
 
-export const clampFraction = (value: number) => Math.max(0, Math.min(1, value));
+const clampFraction = (value: number) => Math.max(0, Math.min(1, value));
 
 function positionAround(point: number, kept: number): number {
   const position = kept < 1 ? clampFraction((point - kept / 2) / (1 - kept)) : point;
@@ -30,3 +30,12 @@ export function cropPosition(photo: Framing, frame: Size): Point {
   const { width, height } = partKept(photo, frame);
   return { x: positionAround(x, width), y: positionAround(y, height) };
 }
+
+/** A fraction as CSS and expo-image take it. */
+export const percentage = (fraction: number) => `${Math.round(fraction * 1000) / 10}%` as const;
+
+/** The point as it is stored: inside the photo, to a hundredth of its size. */
+export const focalPointAt = ({ x, y }: Point): Point => ({
+  x: Math.round(clampFraction(x) * 100) / 100,
+  y: Math.round(clampFraction(y) * 100) / 100,
+});

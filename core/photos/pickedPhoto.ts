@@ -16,6 +16,8 @@ export interface PickedFile {
 export interface PickedPhoto {
   uri: string;
   name: string;
+  width: number;
+  height: number;
   /** The camera's and then the name's, where it has them. `trustedDate` chooses. */
   dates: PhotoDate[];
   fingerprint: string;
@@ -31,6 +33,8 @@ export function pickedPhoto(file: PickedFile): PickedPhoto {
   return {
     uri,
     name,
+    width,
+    height,
     dates: datesOf(exif ?? {}, name),
     fingerprint: `${fileSize}/${width * height}/${identity}`,
   };

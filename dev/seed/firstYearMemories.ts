@@ -104,7 +104,7 @@ I want to keep the small things: the creak you make before you wake, the way you
     day: 104,
     title: 'A real laugh',
     special: true,
-    pictures: [['laugh', 'square']],
+    pictures: [['onTheHip', 'tall']],
     text: 'Robin sneezed. We have been pretending to sneeze ever since.',
   },
   {
@@ -157,7 +157,7 @@ export const LATER_MONTHS: DemoMemory[] = [
     day: 221,
     title: 'The sea',
     special: true,
-    pictures: [['seaside'], ['sand', 'tall'], ['picnic', 'square'], ['smile', 'square']],
+    pictures: [['paddling', 'tall'], ['seaside'], ['sand', 'tall'], ['picnic', 'square']],
     text: 'You looked at it for a long time, then tried to eat the beach.',
   },
   {

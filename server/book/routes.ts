@@ -8,6 +8,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { actAs, asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
+import { formatOf } from '../http/appFormat';
 import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
 import { withFollowUps } from '../jobs/followUps';
@@ -30,8 +31,10 @@ export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
     ids: await asUser(pool, user.id, awaitedFileIds),
   }));
 
-  app.post('/book/builds', async ({ user, body }) => {
-    const build = await requestBuild(dependencies, user.id, readInput(buildRequestSchema, body));
+  app.post('/book/builds', async (request) => {
+    const { user, body } = request;
+    const wanted = { ...readInput(buildRequestSchema, body), format: formatOf(request) };
+    const build = await requestBuild(dependencies, user.id, wanted);
     await addNewLinksToLedger(dependencies, user.id);
     return build;
   });

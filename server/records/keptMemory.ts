@@ -20,7 +20,7 @@ export function keptMemory(
   // The rest of a shared record, a photo's caption included, may be the other parent's.
   const photos = (part.fileIds.length > 0 ? photosOf(version.data as Memory) : [])
     .filter(({ id }) => part.fileIds.includes(id))
-    .map(({ id, width, height }) => ({ id, width, height }));
+    .map(({ id, width, height, focalPoint }) => ({ id, width, height, focalPoint }));
   const date = dateOf(version) ?? version.updatedAt;
   return privateMemory({
     title: rulesOf(version.kind).keptAs,

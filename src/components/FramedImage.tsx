@@ -1,5 +1,10 @@
 import type { Size } from '@plumlet/core/book/geometry';
-import { cropPosition, UPPER_THIRD, type Framing } from '@plumlet/core/photos/focalPoint';
+import {
+  cropPosition,
+  percentage,
+  UPPER_THIRD,
+  type Framing,
+} from '@plumlet/core/photos/focalPoint';
 import { Image, type ImageProps } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +22,7 @@ export function FramedImage({ uri, framing, ...image }: Props) {
     framing && frame.width > 0 && frame.height > 0
       ? cropPosition(framing, frame)
       : (framing?.focalPoint ?? UPPER_THIRD);
-  const position = { left: `${(x * 100).toFixed(1)}%`, top: `${(y * 100).toFixed(1)}%` };
+  const position = { left: percentage(x), top: percentage(y) };
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={(event) => setFrame(event.nativeEvent.layout)}>

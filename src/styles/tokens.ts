@@ -5,5 +5,8 @@ export const radius = { field: 12, button: 14, tile: 16, card: 20, sheet: 24, ro
 /** The least width and height of anything that can be tapped. */
 export const TOUCH_SIZE = 48;
 
+/** Where a mark sits on a photo: over its lower corner, clear of faces. */
+export const PHOTO_CORNER = { position: 'absolute', right: -3, bottom: -3 } as const;
+
 /** Two taps that are this close in time and place count as one. */
 export const DOUBLE_TAP = { milliseconds: 500, distance: 32 };

@@ -1,3 +1,4 @@
+import { cropPosition, partKept } from '../../photos/focalPoint';
 import type { BookPhoto } from '../entries';
 import type { Box, Size } from '../geometry';
 import { POINTS_PER_INCH } from '../printProfile';
@@ -48,10 +49,9 @@ export function photoItem(photo: BookPhoto, at: Box): PhotoItem {
     width: Math.max(at.width, MIN_SIDE),
     height: Math.max(at.height, MIN_SIDE),
   };
-  const ratio = aspectOf(frame) / aspectOf(photo);
-  const width = fraction(Math.min(1, ratio));
-  const height = fraction(Math.min(1, 1 / ratio));
-  const { focus } = photo;
+  const kept = partKept(photo, frame);
+  const [width, height] = [fraction(kept.width), fraction(kept.height)];
+  const focus = photo.chosenCrop ?? cropPosition(photo, frame);
   return {
     kind: 'photo',
     box: frame,

@@ -91,17 +91,29 @@ const PARENTS = {
   },
 };
 
-export function parent(at: Placement, who: keyof typeof PARENTS, mood: Mood = 'smiling'): string {
+type Parent = keyof typeof PARENTS;
+
+/** From the waist up. By default the jumper runs off the bottom of the picture. */
+export function parent(at: Placement, who: Parent, mood: Mood = 'smiling', jumperLength = 170) {
   const { skin, jumper, hair, behind } = PARENTS[who];
   const fringe = shape('M-27 -4a27 26 0 0 1 54 0q-22 -2 -34 -15q-6 11 -20 15Z', hair);
   return placed(
     at,
     placed({ x: 0, y: -132 }, behind) +
-      box(-46, -104, 92, 170, jumper, 42) +
+      box(-46, -104, 92, jumperLength, jumper, 42) +
       box(-8, -112, 16, 18, skin, 8) +
       placed({ x: 0, y: -132 }, face(mood, skin) + fringe),
   );
 }
+
+export const standingParent = (at: Placement, who: Parent, mood: Mood) =>
+  placed(
+    at,
+    stroke('M-19 -124L-17 -18M19 -124L17 -18', '#33415C', 30) +
+      oval(-22, -4, 20, 8, '#FFFFFF') +
+      oval(22, -4, 20, 8, '#FFFFFF') +
+      parent({ x: 0, y: -106 }, who, mood, 112),
+  );
 
 export const cat = (at: Placement) =>
   placed(

@@ -20,6 +20,7 @@ import {
   NIGHT_ROOM,
   room,
 } from './places';
+import { PORTRAITS } from './portraits';
 
 const [PINK, YELLOW, TEAL, LILAC, WHITE] = ['#F08EB7', '#FFC211', '#59C6C0', '#A99DD9', '#FFFFFF'];
 const PEACH_ROOM = room('#FBE3D3', '#F6B9A3');
@@ -102,6 +103,7 @@ const sock = (x: number, fill: string) =>
   );
 
 export const SCENES = {
+  ...PORTRAITS,
   scan:
     blanket('#FBE3D3', '#F6CDB9') +
     placed(
@@ -121,12 +123,6 @@ export const SCENES = {
     sock(172, PINK) +
     sock(218, LILAC) +
     sock(262, YELLOW),
-  bump:
-    GREEN_PARK +
-    parent({ x: 190, y: 270, scale: 1.3 }, 'sam', 'asleep') +
-    disc(226, 236, 50, '#7B6CB8') +
-    stroke('M160 190q6 62 60 66', '#5B4D94', 20) +
-    disc(232, 256, 11, '#F3CDAA'),
   couple: GOLDEN_PARK + together(''),
   emptyCot: MINT_ROOM + cot(''),
   catInCot: MINT_ROOM + cot(cat({ x: 200, y: 226, scale: 1.25 })),
@@ -146,7 +142,6 @@ export const SCENES = {
     babySitting({ x: 196, y: 370, turn: 4, scale: 3.1 }, 'laughing', YELLOW),
   withSam: PEACH_ROOM + holding('sam', 'smiling'),
   withRobin: LILAC_ROOM + holding('robin', 'asleep'),
-  nightWatch: NIGHT_ROOM + holding('robin', 'smiling'),
   three:
     SUNNY_ROOM + together(babyWrapped({ x: 200, y: 240, turn: -12, scale: 0.95 }, 'asleep', PINK)),
   familyOutside:
@@ -177,14 +172,6 @@ export const SCENES = {
   seaside: BEACH + together(babySitting({ x: 200, y: 296, scale: 1.1 }, 'smiling', PINK, YELLOW)),
   crawling: PEACH_ROOM + babyCrawling({ x: 196, y: 268, scale: 1.6 }, 'laughing', TEAL),
   leaves: GOLDEN_PARK + babyCrawling({ x: 196, y: 272, scale: 1.5 }, 'smiling', '#6B5CA5'),
-  swing:
-    GREEN_PARK +
-    placed(
-      { x: 186, y: 0, turn: -6 },
-      stroke('M-48 -10v222M48 -10v222', '#8A6350', 4) +
-        box(-58, 206, 116, 12, '#8A6350', 6) +
-        babySitting({ x: 0, y: 208, scale: 1.2 }, 'laughing', LILAC, TEAL),
-    ),
   cake: MINT_ROOM + BUNTING + atTable('amazed', CAKE),
   party:
     SUNNY_ROOM + BUNTING + together(babySitting({ x: 200, y: 296, scale: 1.15 }, 'laughing', PINK)),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { withFormat1Crops } from '@plumlet/core/book/format1Crops';
 import { aMemory } from '@plumlet/core/test/builders';
 import { PDFDocument } from 'pdf-lib';
 
@@ -113,3 +114,12 @@ it.each([{}, { volume: 0, fingerprint: 'f'.repeat(64) }, { volume: 1, fingerprin
     expect((await owner.post('/book/builds', request)).status).toBe(400);
   },
 );
+
+it('takes the pages that a format 1 app previewed, which has no focal points', async () => {
+  const owner = await server.anOwner();
+  await writePhotoMemory(owner);
+  const previewed = await previewOf(owner, withFormat1Crops);
+  owner.format = null;
+
+  expect((await owner.post('/book/builds', previewed)).status).toBe(200);
+});

@@ -19,10 +19,13 @@ import { bytesOfBookInput } from '../readBookInput';
 const MAX_INPUT_BYTES = 50 * 1024 * 1024;
 const MAX_HEAP_MEGABYTES = 1024;
 
+/** With the format of the app that previewed the pages. */
+export type VolumeRequest = BuildRequest & { format: number };
+
 export interface LayoutTask {
   databaseUrl: string;
   userId: string;
-  request: BuildRequest;
+  request: VolumeRequest;
 }
 
 export interface PreviewedVolume {
@@ -50,7 +53,7 @@ const tooLongForBook = () =>
 export async function previewedVolume(
   { pool, settings: { databaseUrl } }: Dependencies,
   userId: string,
-  request: BuildRequest,
+  request: VolumeRequest,
 ): Promise<PreviewedVolume | null> {
   if ((await bytesOfBookInput(pool, userId)) > MAX_INPUT_BYTES) throw tooLongForBook();
   const family = await familyOf(pool, userId);

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import type { Build, BuildRequest } from '@plumlet/core/api/book';
+import type { Build } from '@plumlet/core/api/book';
 import type { Volume } from '@plumlet/core/book/types';
 
 import { actAs, inTransaction, type Transaction } from '../../database/transactions';
@@ -11,7 +11,7 @@ import { lockSpaces, type Member } from '../../records/spaces';
 import { noteHeldMemories } from '../lapses';
 import { linksTo, withLinks } from '../listening/links';
 import { queueBuild } from './buildBook';
-import { previewedVolume } from './previewedVolume';
+import { previewedVolume, type VolumeRequest } from './previewedVolume';
 import { requireStoredFiles } from './storedFiles';
 
 const REQUESTS_BY_USER: RateLimit = { name: 'book-build', tries: 30, minutes: 60 };
@@ -21,7 +21,7 @@ const MAX_UNFINISHED_BUILDS = 3;
 export async function requestBuild(
   dependencies: Dependencies,
   userId: string,
-  request: BuildRequest,
+  request: VolumeRequest,
 ): Promise<Build> {
   const { pool, settings } = dependencies;
   await countTry(pool, REQUESTS_BY_USER, userId);

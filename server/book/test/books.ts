@@ -25,10 +25,10 @@ export async function writePhotoMemory(author) {
 }
 
 /** What a phone would ask for, after previewing the journal as it is now. */
-export async function previewOf(parent) {
+export async function previewOf(parent, adjust = (input) => input) {
   const { changes } = await parent.pull();
   const records = changes.filter(({ kind, data }) => data && BOOK_KINDS.includes(kind));
-  const [volume] = layoutBook(bookInputOf(records, parent.id)).volumes;
+  const [volume] = layoutBook(adjust(bookInputOf(records, parent.id))).volumes;
   return { volume: 1, fingerprint: fingerprintOf(volume) };
 }
 

@@ -1,5 +1,7 @@
+import type { Size } from '@plumlet/core/book/geometry';
 import { dayOf } from '@plumlet/core/calendar/days';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { cropPosition, percentage } from '@plumlet/core/photos/focalPoint';
 import {
   photosOf,
   proseOf,
@@ -10,6 +12,7 @@ import {
 import escape from 'escape-html';
 
 import type { ExportedJournal } from './readJournals';
+import { FRAMES } from './styles';
 
 export type JournalMemory = Memory & { authorId: string | null; facts: string[] };
 
@@ -18,6 +21,12 @@ export const words = (tag: string, className: string, text: string | undefined) 
   text ? `<${tag} class="${className}" dir="auto">${escape(text)}</${tag}>` : '';
 
 export const pathInZip = (id: string, { files }: ExportedJournal) => files.get(id)?.entry?.name;
+
+/** The attribute that keeps a photo's focal point in a frame of this shape. */
+export function cropStyle(photo: Photo, frame: Size): string {
+  const { x, y } = cropPosition(photo, frame);
+  return `style="object-position: ${percentage(x)} ${percentage(y)}"`;
+}
 
 export function memoryHtml(memory: JournalMemory, journal: ExportedJournal): string {
   const photos = photosOf(memory).map((photo) => photoHtml(photo, memory, journal));
@@ -47,16 +56,13 @@ function byline(memory: JournalMemory, { dates, parents, dateWords }: ExportedJo
     .join(' · ');
 }
 
-function photoHtml(
-  { id, width, height, caption }: Photo,
-  { title }: Memory,
-  journal: ExportedJournal,
-) {
+function photoHtml(photo: Photo, { title }: Memory, journal: ExportedJournal) {
+  const { id, width, height, caption } = photo;
   const path = pathInZip(id, journal);
   const address = escape(`../${path}`);
   const picture = path
     ? `<a href="${address}"><img src="${address}" alt="${escape(caption || title || 'A photo')}" ` +
-      `width="${width}" height="${height}" loading="lazy"></a>`
+      `width="${width}" height="${height}" ${cropStyle(photo, FRAMES.square)} loading="lazy"></a>`
     : words('p', 'absent', 'This photo hadn’t reached the server.');
   return `<figure>${picture}${words('figcaption', 'note', caption)}</figure>`;
 }

@@ -7,18 +7,19 @@ import type { JournalChapter } from '@plumlet/core/family/journals';
 import { chapterPicture, gardenPicture } from '@plumlet/core/garden/chapterPicture';
 import { gardenOn } from '@plumlet/core/garden/gardenOn';
 import { plumletCount } from '@plumlet/core/garden/plantOn';
+import type { Photo } from '@plumlet/core/records/memory';
 import escape from 'escape-html';
 
-import { pathInZip, words } from './memoryHtml';
+import { cropStyle, pathInZip, words } from './memoryHtml';
 import type { ExportedJournal, JournalSources } from './readJournals';
-import { STYLES } from './styles';
+import { FRAMES, STYLES } from './styles';
 
 export interface WrittenChapter {
   chapter: JournalChapter;
   /** Inside the zip. */
   path: string;
   count: number;
-  photoIds: string[];
+  photos: Photo[];
 }
 
 function journalTitle(...journals: ExportedJournal[]) {
@@ -98,17 +99,17 @@ export function contentsPage(shelves: Shelf[], sources: JournalSources): string 
 }
 
 function chapterCard(
-  { chapter, path, count, photoIds }: WrittenChapter,
+  { chapter, path, count, photos }: WrittenChapter,
   journal: ExportedJournal,
 ): string {
-  const present = photoIds.filter((id) => pathInZip(id, journal));
+  const present = photos.filter(({ id }) => pathInZip(id, journal));
   // An ended pregnancy's chapter shows a photo only if the parents chose it.
-  const firstId = chapter.topic === ENDED_PREGNANCY.topic ? undefined : present[0];
-  const coverId = present.find((id) => id === chapter.coverPhotoId) ?? firstId;
+  const first = chapter.topic === ENDED_PREGNANCY.topic ? undefined : present[0];
+  const cover = present.find(({ id }) => id === chapter.coverPhotoId) ?? first;
   return [
     `<a href="${path}">`,
-    coverId
-      ? `<img class="picture" src="${escape(pathInZip(coverId, journal))}" alt="" loading="lazy">`
+    cover
+      ? `<img class="picture" src="${escape(pathInZip(cover.id, journal))}" alt="" ${cropStyle(cover, FRAMES.cover)} loading="lazy">`
       : drawing(chapterPicture(chapter, plumletCount(journal))),
     words('p', 'eyebrow', chapter.label),
     words('p', 'title', chapter.title),

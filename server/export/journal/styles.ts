@@ -1,3 +1,6 @@
+/** The shapes that these pages crop photos to. */
+export const FRAMES = { cover: { width: 35, height: 24 }, square: { width: 1, height: 1 } };
+
 /** The app's look, in fonts that the reader's computer already has. */
 export const STYLES = `
 * { box-sizing: border-box; margin: 0; }
@@ -13,7 +16,7 @@ main, section { display: grid; gap: 24px; max-width: 760px; margin: auto; paddin
 .bar a { display: block; max-width: 760px; margin: auto; padding: 16px 20px; font-weight: 700; }
 .cover { padding: 40px 20px 32px; text-align: center; }
 .cover .picture { max-width: 360px; margin: 0 auto 24px; border-radius: 20px; box-shadow: 0 0 0 6px #FFFFFF; }
-.picture { aspect-ratio: 35 / 24; object-fit: cover; overflow: hidden; background: #E9FAF8; }
+.picture { aspect-ratio: ${FRAMES.cover.width} / ${FRAMES.cover.height}; object-fit: cover; overflow: hidden; background: #E9FAF8; }
 
 h1 { font-size: 32px; }
 h2 { font-size: 21px; }

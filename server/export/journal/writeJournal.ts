@@ -31,7 +31,7 @@ export async function writeJournal(
       journals.length > 1 ? [journals.indexOf(journal) + 1, slugOf(journal.babyName)] : [];
     const number = String(journal.chapters.indexOf(chapter) + 1).padStart(2, '0');
     const name = [...whose, number, slugOf(chapter.label)].filter(Boolean).join('-');
-    const page = { chapter, path: `chapters/${name}.html`, count: 0, photoIds: [] };
+    const page = { chapter, path: `chapters/${name}.html`, count: 0, photos: [] };
     started.set(chapter, page);
     await folder.append(page.path, chapterStart(chapter, journal));
     return page;
@@ -41,7 +41,7 @@ export async function writeJournal(
     const chapter = chapterOfMemory(journal.chapters, memory);
     const page = started.get(chapter) ?? (await startPage(chapter, journal));
     page.count += 1;
-    page.photoIds.push(...photosOf(memory).map(({ id }) => id));
+    page.photos.push(...photosOf(memory));
     await folder.append(page.path, memoryHtml(memory, journal));
   }
 

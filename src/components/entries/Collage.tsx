@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
-import { radius, space } from '../../styles/tokens';
+import { fonts } from '../../styles/typography';
 import { AppText } from '../AppText';
 import { PhotoView } from '../PhotoView';
 
@@ -11,7 +11,7 @@ import { PhotoView } from '../PhotoView';
 export const aspectRatioOf = ({ width, height }: Photo) =>
   Math.min(2, Math.max(0.75, width / height));
 
-/** The first three photos of a memory, with a count of the rest. */
+/** The first three photos of a memory, with a count of the rest beneath them. */
 export function Collage({ photos }: { photos: Photo[] }) {
   const styles = useStyles(themedStyles);
   const [first, second, third, ...rest] = photos;
@@ -25,14 +25,19 @@ export function Collage({ photos }: { photos: Photo[] }) {
       <View style={styles.part}>
         <PhotoView photo={second} style={styles.part} />
         {third && <PhotoView photo={third} style={styles.part} />}
-      </View>
-      {rest.length > 0 && (
-        <View style={styles.more}>
-          <AppText variant="strong" aria-label={`${photos.length} photos`}>
+        {rest.length > 0 && (
+          <AppText
+            variant="caption"
+            color="violetInk"
+            align="center"
+            numberOfLines={1}
+            aria-label={`${photos.length} photos`}
+            style={styles.more}
+          >
             +{rest.length}
           </AppText>
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 }
@@ -44,13 +49,5 @@ const themedStyles = (colors: Colors) =>
     collage: { flexDirection: 'row', gap: GAP, aspectRatio: 1.6 },
     lead: { flex: 2 },
     part: { flex: 1, gap: GAP },
-    more: {
-      position: 'absolute',
-      right: space.sm,
-      bottom: space.sm,
-      paddingHorizontal: space.sm,
-      paddingVertical: 2,
-      borderRadius: radius.round,
-      backgroundColor: colors.surface,
-    },
+    more: { paddingVertical: 2, fontFamily: fonts.bold, backgroundColor: colors.violetFill },
   });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
-import { radius, space } from '../../styles/tokens';
+import { PHOTO_CORNER, radius, space } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { PhotoView } from '../PhotoView';
@@ -33,11 +33,11 @@ export function PhotoThumbnail({ photo, label, onPress }: ThumbnailProps) {
   return (
     <Tappable
       aria-label={photo.caption ? `${label}: ${photo.caption}` : label}
-      accessibilityHint="Caption, move or remove it"
+      accessibilityHint="Frame, caption, move or remove it"
       onPress={() => onPress()}
       style={styles.square}
     >
-      <PhotoView photo={photo} style={StyleSheet.absoluteFill} />
+      <PhotoView photo={photo} style={[StyleSheet.absoluteFill, styles.photo]} />
       <View style={styles.badge}>
         <Icon name={photo.caption ? 'chatbox-ellipses' : 'pencil'} size={13} color="action" />
       </View>
@@ -89,12 +89,10 @@ const themedStyles = (colors: Colors) =>
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radius.tile,
-      overflow: 'hidden',
     },
+    photo: { borderRadius: radius.tile },
     badge: {
-      position: 'absolute',
-      right: space.xs + 2,
-      bottom: space.xs + 2,
+      ...PHOTO_CORNER,
       width: space.xl,
       height: space.xl,
       alignItems: 'center',

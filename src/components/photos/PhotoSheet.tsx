@@ -1,12 +1,12 @@
 import { TEXT_LIMITS } from '@plumlet/core/records/fields';
 import type { Photo } from '@plumlet/core/records/memory';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { radius, space } from '../../styles/tokens';
+import { space } from '../../styles/tokens';
 import { Button } from '../Button';
-import { PhotoView } from '../PhotoView';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
+import { FocalPointField } from './FocalPointField';
 
 interface Props {
   photo: Photo;
@@ -15,9 +15,8 @@ interface Props {
   onClose: () => void;
 }
 
-/** Captions, moves or removes one of a field's photos. */
+/** Frames, captions, moves or removes one of a field's photos. */
 export function PhotoSheet({ photo, photos, onChange, onClose }: Props) {
-  const { height } = useWindowDimensions();
   const index = photos.indexOf(photo);
   const others = photos.filter((other) => other !== photo);
   const putAt = (placed: Photo, at: number) =>
@@ -25,7 +24,10 @@ export function PhotoSheet({ photo, photos, onChange, onClose }: Props) {
 
   return (
     <Sheet title={`Photo ${index + 1} of ${photos.length}`} onClose={onClose}>
-      <PhotoView id={photo.id} fit="contain" style={[styles.photo, { height: height * 0.28 }]} />
+      <FocalPointField
+        photo={photo}
+        onChange={(focalPoint) => putAt({ ...photo, focalPoint }, index)}
+      />
       <TextField
         label="Caption"
         defaultValue={photo.caption}
@@ -62,7 +64,6 @@ export function PhotoSheet({ photo, photos, onChange, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  photo: { borderRadius: radius.tile },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   half: { flexGrow: 1, minWidth: '48%' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PhotoView } from '../../components/PhotoView';
 import { Tappable } from '../../components/Tappable';
 import { TickMark } from '../../components/TickMark';
-import { radius, space } from '../../styles/tokens';
+import { PHOTO_CORNER, radius, space } from '../../styles/tokens';
 
 interface Props {
   id: string;
@@ -24,7 +24,7 @@ export function PhotoChoice({ id, role, label, isChosen, onPress, size = 60 }: P
         style={[styles.photo, { width: size, height: size }, isLeftOut && styles.leftOut]}
       />
       {(isChosen || isLeftOut) && (
-        <View style={styles.corner}>
+        <View style={PHOTO_CORNER}>
           <TickMark isTicked={isChosen} size={20} />
         </View>
       )}
@@ -40,5 +40,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   photo: { borderRadius: radius.field },
   leftOut: { opacity: 0.35 },
-  corner: { position: 'absolute', top: space.xs, left: space.xs },
 });

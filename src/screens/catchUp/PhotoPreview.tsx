@@ -1,31 +1,38 @@
 import type { PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
-import { Image, type ImageProps } from 'expo-image';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { FramedImage } from '../../components/FramedImage';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { radius } from '../../styles/tokens';
 
-interface Props extends Pick<ImageProps, 'style'> {
+interface Props {
   photo: PickedPhoto;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Decoded at the size that it is shown, and never cached, since there may be thousands. */
-export function PhotoPreview({ photo: { uri }, style }: Props) {
+export function PhotoPreview({ photo, style }: Props) {
   const styles = useStyles(themedStyles);
   return (
-    <Image
-      source={{ uri }}
-      recyclingKey={uri}
-      cachePolicy="none"
-      enforceEarlyResizing
-      contentPosition="top"
-      style={[styles.preview, style]}
-    />
+    <View style={[styles.preview, style]}>
+      <FramedImage
+        uri={photo.uri}
+        framing={photo}
+        recyclingKey={photo.uri}
+        cachePolicy="none"
+        enforceEarlyResizing
+      />
+    </View>
   );
 }
 
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
-    preview: { aspectRatio: 1, borderRadius: radius.field, backgroundColor: colors.violetFill },
+    preview: {
+      aspectRatio: 1,
+      overflow: 'hidden',
+      borderRadius: radius.field,
+      backgroundColor: colors.violetFill,
+    },
   });

@@ -1,5 +1,5 @@
 import { dayOf, today } from '@plumlet/core/calendar/days';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { AppPhone, pick, tap, type } from '../../../e2e/support/AppPhone';
 import { inEditor, launchEditor, save } from './test/editor';
@@ -122,4 +122,17 @@ it('disables only the camera when it is denied', async () => {
   await screen.findByText(/The camera is switched off/);
   expect(screen.getByLabelText('Take a photo')).toBeDisabled();
   expect(screen.getByLabelText('Choose photos')).toBeEnabled();
+});
+
+it('saves a focal point that was moved with a screen reader', async () => {
+  const phone = await withPhotos({ taken });
+  await tap('Photo 1');
+
+  const field = await screen.findByLabelText('Focal point');
+  await act(async () =>
+    fireEvent(field, 'accessibilityAction', { nativeEvent: { actionName: 'right' } }),
+  );
+  await tap('Done');
+
+  expect((await save(phone)).focalPoints).toMatchObject([{ x: 0.6, y: 0.33 }]);
 });

@@ -10,10 +10,7 @@ import { ChapterPicture } from '../../components/garden/ChapterPicture';
 import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
 import type { ShelvedChapter } from '../../services/journal/chapterContents';
-import type { Colors } from '../../styles/colors';
-import { useStyles } from '../../styles/theme';
-import { radius, space } from '../../styles/tokens';
-import { fonts } from '../../styles/typography';
+import { space } from '../../styles/tokens';
 
 export const CARD_MARGIN = space.md / 2;
 
@@ -28,7 +25,6 @@ interface Props extends ShelvedChapter {
 
 /** Memoised, so that a save redraws one card and not every drawing on the shelf. */
 export const ChapterCard = memo(function ChapterCard(props: Props) {
-  const styles = useStyles(themedStyles);
   const { chapter, count, photoId, isWide, onOpen } = props;
   const { today, dateWords } = useFamily();
   const isFullWidth = useWindowDimensions().fontScale > TWO_ACROSS_UP_TO || isWide;
@@ -46,12 +42,10 @@ export const ChapterCard = memo(function ChapterCard(props: Props) {
           photoId={photoId}
           style={{ aspectRatio: isFullWidth ? 1.7 : 1.35 }}
         />
-        <View style={[styles.tag, isNow && styles.nowTag]}>
-          <AppText variant="caption" color={isNow ? 'onAction' : 'ink'} style={styles.label}>
+        <View style={styles.words}>
+          <AppText variant="eyebrow" color={isNow ? 'violetInk' : 'tealInk'}>
             {chapter.label}
           </AppText>
-        </View>
-        <View style={styles.words}>
           <AppText variant="strong" numberOfLines={2}>
             {chapter.title}
           </AppText>
@@ -67,20 +61,8 @@ export const ChapterCard = memo(function ChapterCard(props: Props) {
   );
 });
 
-const themedStyles = (colors: Colors) =>
-  StyleSheet.create({
-    cell: { padding: CARD_MARGIN },
-    card: { flexGrow: 1 },
-    tag: {
-      position: 'absolute',
-      top: space.sm,
-      left: space.sm,
-      paddingHorizontal: space.sm,
-      paddingVertical: 2,
-      borderRadius: radius.round,
-      backgroundColor: colors.surface,
-    },
-    nowTag: { backgroundColor: colors.action },
-    label: { fontFamily: fonts.bold },
-    words: { gap: 2, padding: space.md },
-  });
+const styles = StyleSheet.create({
+  cell: { padding: CARD_MARGIN },
+  card: { flexGrow: 1 },
+  words: { gap: 2, padding: space.md },
+});

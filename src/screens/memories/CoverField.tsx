@@ -16,7 +16,7 @@ import { readCoverChoices } from '../../services/journal/chapterContents';
 import { STORY_KINDS } from '../../services/journal/stories';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
-import { radius, space } from '../../styles/tokens';
+import { PHOTO_CORNER, radius, space } from '../../styles/tokens';
 
 interface Props {
   chapter: JournalChapter;
@@ -121,9 +121,7 @@ const themedStyles = (colors: Colors) =>
     chosen: { borderColor: colors.action },
     photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radius.tile },
     tick: {
-      position: 'absolute',
-      top: space.sm,
-      right: space.sm,
+      ...PHOTO_CORNER,
       padding: space.xs,
       borderRadius: radius.round,
       backgroundColor: colors.action,

@@ -80,13 +80,13 @@ function Viewer({ photos, day, firstIndex, onClose }: ViewerProps) {
         ref={gallery}
         data={photos}
         keyExtractor={({ id }) => id}
-        renderItem={({ id, width, height }) => (
+        renderItem={(photo) => (
           <PhotoView
-            id={id}
+            photo={photo}
             full
             zoomable
             fit="contain"
-            style={[styles.photo, fitContainer(width / height, window)]}
+            style={[styles.photo, fitContainer(photo.width / photo.height, window)]}
           />
         )}
         initialIndex={firstIndex}

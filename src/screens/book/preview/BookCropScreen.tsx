@@ -1,10 +1,12 @@
-import { withCropFocus } from '@plumlet/core/book/draftEdits';
+import { withCropFocus, withoutCrop } from '@plumlet/core/book/draftEdits';
 import { wholePhotoBox } from '@plumlet/core/book/draw/svg';
+import { bookDraftId } from '@plumlet/core/records/ids';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { PhotoView } from '../../../components/PhotoView';
 import { ProblemNotice } from '../../../components/ProblemNotice';
@@ -13,8 +15,9 @@ import { FormBar } from '../../../components/TopBar';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useJournal } from '../../../contexts/JournalContext';
 import { useAction } from '../../../hooks/useAction';
+import { useRecord } from '../../../hooks/useRecord';
 import type { ScreenProps } from '../../../navigation/routes';
-import { editDraft } from '../../../services/book/journal';
+import { editDraft, type DraftEdit } from '../../../services/book/journal';
 import type { Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
@@ -52,9 +55,10 @@ export function BookCropScreen({ navigation, route }: ScreenProps<'BookCrop'>) {
     });
 
   const step = Math.round(position * STEPS);
-  const save = useAction(async () => {
-    const focus = { ...photo.focus, [axis]: step / STEPS };
-    await editDraft(account, journal.id, (draft) => withCropFocus(draft, photoId, focus));
+  const focus = { ...photo.focus, [axis]: step / STEPS };
+  const chosenCrops = useRecord('bookDraft', bookDraftId(journal.id)).data?.data.crops;
+  const save = useAction(async (edit: DraftEdit) => {
+    await editDraft(account, journal.id, edit);
     navigation.goBack();
   });
 
@@ -64,7 +68,7 @@ export function BookCropScreen({ navigation, route }: ScreenProps<'BookCrop'>) {
         <FormBar
           title="Crop"
           onCancel={() => navigation.goBack()}
-          onSave={save.run}
+          onSave={() => save.run((draft) => withCropFocus(draft, photoId, focus))}
           isSaving={save.isBusy}
         />
       }
@@ -86,7 +90,7 @@ export function BookCropScreen({ navigation, route }: ScreenProps<'BookCrop'>) {
         </GestureDetector>
       </View>
       <AppText align="center" color="secondaryInk">
-        Drag the frame to choose what the page shows.
+        Drag the frame to choose what this page of your book shows.
       </AppText>
       <View style={styles.slider}>
         <Icon name={isSideways ? 'arrow-back' : 'arrow-up'} color="secondaryInk" />
@@ -98,6 +102,13 @@ export function BookCropScreen({ navigation, route }: ScreenProps<'BookCrop'>) {
         />
         <Icon name={isSideways ? 'arrow-forward' : 'arrow-down'} color="secondaryInk" />
       </View>
+      {chosenCrops?.some(({ id }) => id === photoId) && (
+        <Button
+          tone="quiet"
+          label="Crop it as the journal does"
+          onPress={() => save.run((draft) => withoutCrop(draft, photoId))}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { changedKeys, fieldsOf } from '@plumlet/core/merge/fields';
 
 /** These have rules beyond "the later edit wins", which `core/merge` tests. */
 const WITH_OWN_RULES =
-  /^(private|cameAlong|deletedAt|endedOn|restingSince|start|end|feedType|ml|diaper|bornAt|mediaIds|photos)\b/;
+  /^(private|cameAlong|deletedAt|endedOn|restingSince|start|end|feedType|ml|diaper|bornAt|mediaIds|photos|focalPoints)\b/;
 
 /** Every edit of every field, to tell which value each field should end with. */
 export class EditLog {
