@@ -37,9 +37,9 @@ function frontPages(sections: Section[], details: TitleDetails, theme: Theme): U
   ];
 }
 
-function itemsOf(page: UnboundPage, number: number, pageCount: number): Item[] {
+function itemsOf(page: UnboundPage, number: number, gutter: number): Item[] {
   const isOnRight = number % 2 === 1;
-  const inner = MARGINS / 2 + gutterFor(pageCount) / 3;
+  const inner = MARGINS / 2 + gutter / 3;
   const left = isOnRight ? inner : MARGINS - inner;
   const items = page.draw(left, isOnRight);
 
@@ -57,6 +57,30 @@ function itemsOf(page: UnboundPage, number: number, pageCount: number): Item[] {
   ];
 }
 
+interface ChapterPage {
+  page: UnboundPage;
+  chapterId: string | null;
+}
+
+const inChapter = (chapterId: string | null, pages: UnboundPage[]): ChapterPage[] =>
+  pages.map((page) => ({ page, chapterId }));
+
+const numbered = (pages: ChapterPage[], gutter: number): Page[] =>
+  pages.map(({ page, chapterId }, index) => ({
+    number: index + 1,
+    kind: page.kind,
+    chapterId,
+    memories: page.memories,
+    width: PRINT.pageSize,
+    height: PRINT.pageSize,
+    bleed: PRINT.bleed,
+    items: itemsOf(page, index + 1, gutter),
+  }));
+
+/** A chapter's pages by themselves, with even margins. */
+export const loosePages = (chapterId: string, pages: UnboundPage[]) =>
+  numbered(inChapter(chapterId, pages), 0);
+
 /** A volume's pages: its sections between front and back matter, made up to a printable count. */
 export function bindPages(
   sections: Section[],
@@ -69,20 +93,10 @@ export function bindPages(
   const pageCount = Math.max(PRINT.minPages, usedCount + (usedCount % 2));
   const back = [...ruledPages(pageCount - usedCount, holdsLoss, theme), closingPage(isLast, theme)];
 
-  const inChapter = (chapterId: string | null, pages: UnboundPage[]) =>
-    pages.map((page) => ({ page, chapterId }));
-  return [
+  const inOrder = [
     ...inChapter(null, front),
     ...sections.flatMap(({ chapter, pages }) => inChapter(chapter.id, pages)),
     ...inChapter(null, back),
-  ].map(({ page, chapterId }, index) => ({
-    number: index + 1,
-    kind: page.kind,
-    chapterId,
-    memories: page.memories,
-    width: PRINT.pageSize,
-    height: PRINT.pageSize,
-    bleed: PRINT.bleed,
-    items: itemsOf(page, index + 1, pageCount),
-  }));
+  ];
+  return numbered(inOrder, gutterFor(pageCount));
 }

@@ -14,6 +14,14 @@ export function slugOf(title: string): string {
   return [...words.join('-')].slice(0, MAX_TITLE_CHARACTERS).join('').replace(/-$/, '');
 }
 
+/** "Juno - Month 3": a file's name for people to read, in characters that every disk takes. */
+export const readableName = (...parts: string[]) =>
+  parts
+    .map((part) => part.replace(/[^\p{L}\p{M}\p{N}-]+/gu, ' '))
+    .map((words) => [...words].slice(0, MAX_TITLE_CHARACTERS).join('').trim())
+    .filter(Boolean)
+    .join(' - ');
+
 interface NamedFile {
   id: string;
   kind: MediaKind;

@@ -3,7 +3,7 @@ import { FIRST_CHILD_ID } from '../records/ids';
 import type { Memory } from '../records/memory';
 import { ageLabel } from './ageLabel';
 import { ENDED_PREGNANCY } from './chapterOutlines';
-import { chapterOfMemory, isEndedOrBetween } from './chapters';
+import { chapterOfMemory, isEndedOrBetween, type Chapter } from './chapters';
 import type { FamilyChild } from './children';
 import { journalsOfMemory, type Journal } from './journals';
 import { isResting } from './stage';
@@ -46,4 +46,19 @@ export function agesIn(
 export function twinLabel(journal: Journal, childId = FIRST_CHILD_ID): string | null {
   const child = journal.children.find(({ ids }) => ids.includes(childId));
   return child && journal.children.length > 1 ? childLabel(child, journal) : null;
+}
+
+/** Whose chapter it is, or "". After a loss, the journal's name may be the next baby's. */
+export const nameIn = ({ babyName }: Journal, chapter: Chapter) =>
+  isEndedOrBetween(chapter) ? '' : babyName;
+
+/** "Juno, 9 days old", for a reader outside the family, who has no journal around the memory. */
+export function namesAndAgesIn(journals: Journal[], memory: Memory): string {
+  return journalsOfMemory(journals, memory)
+    .map((journal) => {
+      const name = nameIn(journal, chapterOfMemory(journal.chapters, memory));
+      return [name, ageLabel(journal.dates, dayOf(memory.occurredAt))].filter(Boolean).join(', ');
+    })
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -25,6 +25,7 @@ import { printer } from './printer';
 import { biometrics, privacyCover } from './privacyStandIns';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
+import { snapshots } from './snapshots';
 import './preview.css';
 
 /** The real adapter where its library runs in a browser, and a stand-in where it doesn't. */
@@ -52,6 +53,7 @@ const adapters = {
   privacyCover,
   secrets,
   sharing,
+  snapshots,
   // The sheet's own input calls `currentlyFocusedInput` on blur, which react-native-web lacks.
   SheetTextInput: TextInput,
   voiceInbox: new VoiceInboxInMemory(),

@@ -15,7 +15,13 @@ async function dataUriOf(uri: string): Promise<string> {
 
 /** Prints from a hidden frame. A page can't make a PDF, so sharing saves the HTML itself. */
 export const printer: Printer = {
-  inlinePhoto: dataUriOf,
+  async inlinePhoto(uri, width) {
+    const blob = await (await fetch(uri)).blob();
+    const image = await createImageBitmap(blob, { resizeWidth: width, resizeQuality: 'high' });
+    const canvas = Object.assign(document.createElement('canvas'), { width, height: image.height });
+    canvas.getContext('2d')?.drawImage(image, 0, 0);
+    return canvas.toDataURL('image/jpeg', 0.75);
+  },
   inlineFont: (name) =>
     dataUriOf(Asset.fromModule(FONT_FILES[name as keyof typeof FONT_FILES]).uri),
   async print(html) {

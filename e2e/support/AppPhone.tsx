@@ -65,6 +65,7 @@ export class AppPhone extends TestPhone {
       },
       clear: async () => {},
     },
+    snapshots: { share: jest.fn(async () => {}) },
     SheetTextInput: BottomSheetTextInput,
     voiceInbox: new VoiceInboxInMemory(),
     textSharing: {

@@ -31,6 +31,8 @@ import { WeightScreen } from '../screens/pregnancy/WeightScreen';
 import { ChangeNameScreen } from '../screens/settings/ChangeNameScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { ShareChapterScreen } from '../screens/share/ShareChapterScreen';
+import { ShareMemoryScreen } from '../screens/share/ShareMemoryScreen';
 import { BigMomentScreen } from '../screens/stages/BigMomentScreen';
 import { NameAndDatesScreen } from '../screens/stages/NameAndDatesScreen';
 import { Stack } from './stack';
@@ -56,6 +58,8 @@ export const gardenScreens = (
       <Stack.Screen name="Chapter" component={ChapterScreen} />
       <Stack.Screen name="ChapterEditor" component={ChapterEditorScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen name="ShareMemory" component={ShareMemoryScreen} />
+      <Stack.Screen name="ShareChapter" component={ShareChapterScreen} />
 
       {/* The book */}
       <Stack.Screen name="Book" component={BookScreen} />

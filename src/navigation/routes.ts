@@ -47,6 +47,8 @@ export type Routes = {
   Chapter: { id: string };
   ChapterEditor: { id: string };
   RecentlyDeleted: undefined;
+  ShareMemory: { id: string };
+  ShareChapter: { id: string };
 
   // The book
   Book: undefined;

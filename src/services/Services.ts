@@ -17,6 +17,7 @@ import type { PhotoSource } from './device/photoSource';
 import type { Printer } from './device/printer';
 import type { PrivacyCover } from './device/privacyCover';
 import type { Sharing } from './device/sharing';
+import type { Snapshots } from './device/snapshots';
 import type { StorageServices } from './device/StorageServices';
 import type { TextSharing } from './device/textSharing';
 import type { VoiceInbox } from './device/voiceInbox';
@@ -45,6 +46,7 @@ export interface Services extends StorageServices {
   privacyCover: PrivacyCover;
   session: Session;
   sharing: Sharing;
+  snapshots: Snapshots;
   /** The kind of input for which a sheet lifts itself above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
   voiceInbox: VoiceInbox;

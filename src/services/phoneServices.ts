@@ -27,6 +27,7 @@ import { printer } from './device/printer';
 import { privacyCover } from './device/privacyCover';
 import { secrets } from './device/secrets';
 import { sharing } from './device/sharing';
+import { snapshots } from './device/snapshots';
 import { textSharing } from './device/textSharing';
 import { speaker } from './device/speaker';
 import { voiceInbox } from './device/voiceInbox';
@@ -54,6 +55,7 @@ const adapters = {
   privacyCover,
   secrets,
   sharing,
+  snapshots,
   SheetTextInput: BottomSheetTextInput,
   voiceInbox,
   textSharing,

@@ -41,7 +41,7 @@ export const tidyText = (text: string) =>
 /** The blocks of the right-to-left scripts, and the right-to-left mark. */
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\u200F\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
-const readsRightToLeft = (paragraph: string) =>
+export const readsRightToLeft = (paragraph: string) =>
   RIGHT_TO_LEFT.test(paragraph) && bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level === 1;
 
 /** With the space after it. French puts a space inside « » and before ! ? : ; that mustn't break. */

@@ -24,11 +24,17 @@ export function BirthStoryScreen({ route, navigation }: ScreenProps<'BirthStory'
   const { id } = route.params;
   const { query, child } = useBirthStory(id);
   const edit = () => navigation.navigate('BirthStoryEditor', { id });
-  const editButton = query.data && <IconButton icon="create-outline" label="Edit" onPress={edit} />;
+  const share = () => navigation.navigate('ShareMemory', { id });
+  const buttons = query.data && (
+    <>
+      <IconButton icon="share-outline" label="Share as a picture" onPress={share} />
+      <IconButton icon="create-outline" label="Edit" onPress={edit} />
+    </>
+  );
 
   return (
     <JournalOf childIds={[child.id]}>
-      <Screen bar={<TopBar title="Birth story" right={editButton} />}>
+      <Screen bar={<TopBar title="Birth story" right={buttons} />}>
         <Loaded query={query}>
           {(record) =>
             record ? (

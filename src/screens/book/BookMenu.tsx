@@ -11,7 +11,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { pdfName } from '../../services/book/pressFiles';
-import { previewHtml } from '../../services/book/previewHtml';
+import { printableHtml } from '../../services/book/printableHtml';
 import { pagesOf, spreadName, spreadOf, type OpenPlace } from '../../services/book/spreads';
 
 /** `place` is the page that the preview is on, while it is in view. */
@@ -55,7 +55,7 @@ function PrintRows({ volume, page }: OpenPlace) {
   const { printer } = useServices();
   // The cover fits no paper at home, so the title page is printed instead.
   const spread = Math.max(1, spreadOf(page));
-  const html = () => previewHtml(account, printer, pagesOf(volume, spread));
+  const html = () => printableHtml(account, printer, pagesOf(volume, spread));
   const print = useAction(async () => printer.print(await html()));
   const share = useAction(async () => printer.share(await html(), pdfName(volume, 'preview')));
   const spinner = <Spinner />;

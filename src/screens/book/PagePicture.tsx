@@ -16,6 +16,11 @@ interface Props {
   width: number;
 }
 
+/** What a screen reader says of a page. */
+export const pageLabel = ({ items }: Canvas) =>
+  items.flatMap((item) => (item.kind === 'text' ? item.text : [])).join(' ') ||
+  'A page of pictures';
+
 /** A page or a cover. A photo that isn't on the phone yet is a tinted frame until it arrives. */
 export const PagePicture = memo(function PagePicture({ canvas, view, width }: Props) {
   const { media } = useAccount();

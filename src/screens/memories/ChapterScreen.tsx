@@ -35,15 +35,22 @@ export function ChapterScreen({ route, navigation }: MemoriesTabProps<'Chapter'>
   const chapter = useJournal().chapters.find((each) => each.id === id);
   if (!chapter) return <NotFound what="Chapter" />;
 
-  const edit = (
-    <IconButton
-      icon="create-outline"
-      label="Edit this chapter"
-      onPress={() => navigation.navigate('ChapterEditor', { id })}
-    />
+  const buttons = (
+    <>
+      <IconButton
+        icon="share-outline"
+        label="Share this chapter"
+        onPress={() => navigation.navigate('ShareChapter', { id })}
+      />
+      <IconButton
+        icon="create-outline"
+        label="Edit this chapter"
+        onPress={() => navigation.navigate('ChapterEditor', { id })}
+      />
+    </>
   );
   return (
-    <Screen bar={<TopBar title={chapter.label} right={edit} />} scrolls={false}>
+    <Screen bar={<TopBar title={chapter.label} right={buttons} />} scrolls={false}>
       <StoryList
         key={id}
         chapter={chapter}

@@ -74,11 +74,17 @@ function MemoryView({
   // An untitled memory has its date for a heading.
   const barTitle = memory.title.trim() ? dateWords.fullDate(day) : chapter.title;
   const edit = () => navigation.navigate('MemoryEditor', { id });
-  const editButton = canChange && <IconButton icon="create-outline" label="Edit" onPress={edit} />;
+  const share = () => navigation.navigate('ShareMemory', { id });
+  const buttons = !memory.deletedAt && (
+    <>
+      <IconButton icon="share-outline" label="Share as a picture" onPress={share} />
+      {canChange && <IconButton icon="create-outline" label="Edit" onPress={edit} />}
+    </>
+  );
 
   return (
     <Screen
-      bar={<TopBar title={barTitle} right={editButton} />}
+      bar={<TopBar title={barTitle} right={buttons} />}
       scrolls={false}
       footer={
         memory.deletedAt ? <DeletedActions id={id} onDeleted={() => navigation.goBack()} /> : null

@@ -1,10 +1,12 @@
 import { BOOK_KINDS, bookInputOf, type BookKind } from '@plumlet/core/book/bookInput';
 import { isChapterTicked } from '@plumlet/core/book/selection';
 import type { BookInput } from '@plumlet/core/book/types';
+import type { Chapter } from '@plumlet/core/family/chapters';
 import { JOURNAL_KINDS, type Journal } from '@plumlet/core/family/journals';
 import type { BookDraft } from '@plumlet/core/records/bookDraft';
 import { bookDraftId, FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
+import { readChapter } from '../journal/chapterContents';
 import type { Account } from '../session/account';
 import { countUnsent } from '../store/outbox';
 import { endOf, readRecord } from '../store/RecordStore';
@@ -14,22 +16,34 @@ export type DraftEdit = (draft: BookDraft) => BookDraft;
 
 const IN_BOOK = `WHERE kind IN (${BOOK_KINDS.map(() => '?').join()}) AND data IS NOT NULL`;
 
-const IN_JOURNALS_BOOK = `WHERE id IN (
-  SELECT id FROM journal_stories WHERE journal_id = ?
-  UNION ALL
-  SELECT id FROM records WHERE kind IN (SELECT value FROM json_each(?)) AND data IS NOT NULL
-)`;
-
-export async function readBookInput(
+/** `stories` selects the ids of the memories and birth stories to read. */
+async function readInput(
   { database, userId }: Account,
-  journalId = FIRST_CHILD_ID,
+  journalId: string,
+  stories: { sql: string; value: string },
 ): Promise<BookInput> {
-  const otherKinds = JSON.stringify([...JOURNAL_KINDS, 'bookDraft']);
-  const records = await selectRecords<BookKind>(database, IN_JOURNALS_BOOK, [
-    journalId,
-    otherKinds,
-  ]);
+  const records = await selectRecords<BookKind>(
+    database,
+    `WHERE id IN (
+      ${stories.sql}
+      UNION ALL
+      SELECT id FROM records WHERE kind IN (SELECT value FROM json_each(?)) AND data IS NOT NULL
+    )`,
+    [stories.value, JSON.stringify([...JOURNAL_KINDS, 'bookDraft'])],
+  );
   return bookInputOf(records, userId, journalId);
+}
+
+export function readBookInput(account: Account, journalId = FIRST_CHILD_ID) {
+  const sql = 'SELECT id FROM journal_stories WHERE journal_id = ?';
+  return readInput(account, journalId, { sql, value: journalId });
+}
+
+/** The book's input with only one chapter's memories. */
+export async function readChapterInput(account: Account, journal: Journal, chapter: Chapter) {
+  const stories = await readChapter(account.database, journal, chapter, { limit: -1 });
+  const value = JSON.stringify(stories.map(({ id }) => id));
+  return readInput(account, journal.id, { sql: 'SELECT value FROM json_each(?)', value });
 }
 
 /** Changes the draft as it is now, so that quick taps don't undo each other. */

@@ -3,6 +3,7 @@ import { checkVolume } from '@plumlet/core/book/checkVolume';
 import { fingerprintOf } from '@plumlet/core/book/fingerprint';
 import { neededFiles } from '@plumlet/core/book/neededFiles';
 import type { BookInput, Volume } from '@plumlet/core/book/types';
+import { readableName } from '@plumlet/core/export/names';
 
 import { failedAs, failedWith, retryAfterMsOf } from '../api/ApiFailure';
 import { download } from '../api/download';
@@ -140,8 +141,7 @@ async function pollBuild({ api }: Account, requested: Build, { onStep, signal }:
 
 /** "The story of you - cover.pdf", in characters that every file system takes. */
 export function pdfName({ title, number }: Volume, part: string): string {
-  const words = title.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ');
-  const name = [...words].slice(0, 50).join('').trim() || 'Keepsake book';
+  const name = readableName(title) || 'Keepsake book';
   return `${name}${number > 1 ? ` ${number}` : ''} - ${part}.pdf`;
 }
 

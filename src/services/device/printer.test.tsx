@@ -2,9 +2,11 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { printer } from './printer';
+import { KEPT_AFTER_SHARING_MS } from './sharing';
 
 const mockDeleted = [];
 
+jest.useFakeTimers();
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-file-system', () => {
@@ -12,6 +14,7 @@ jest.mock('expo-file-system', () => {
     constructor(...parts) {
       this.uri = parts.map((part) => part.uri ?? part).join('/');
     }
+    exists = true;
     create() {}
     async copy() {}
     delete() {
@@ -25,6 +28,7 @@ const failureWith = (code) => Object.assign(new Error(code), { code });
 
 beforeEach(() => {
   mockDeleted.length = 0;
+  shareAsync.mockClear();
   printToFileAsync.mockResolvedValue({ uri: 'cache/Print/made.pdf' });
 });
 
@@ -63,4 +67,21 @@ it('deletes its own copy of the PDF even when sharing fails', async () => {
   await expect(printer.share('<html>', 'Juno.pdf')).rejects.toThrow('No share sheet');
 
   expect(mockDeleted).toContain('cache/Print/made.pdf');
+});
+
+it('deletes the shared PDF once the other app has had time to read it', async () => {
+  jest.clearAllTimers();
+  await printer.share('<html>', 'Juno.pdf');
+  const folder = shareAsync.mock.lastCall[0].replace('/Juno.pdf', '');
+  expect(mockDeleted).not.toContain(folder);
+
+  jest.advanceTimersByTime(KEPT_AFTER_SHARING_MS);
+
+  expect(mockDeleted).toContain(folder);
+});
+
+it('opens no share sheet for a PDF that was cancelled', async () => {
+  await printer.share('<html>', 'Juno.pdf', AbortSignal.abort());
+
+  expect(shareAsync).not.toHaveBeenCalled();
 });

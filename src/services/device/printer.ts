@@ -5,7 +5,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { printAsync, printToFileAsync } from 'expo-print';
 
 import { FONT_FILES } from '../../styles/typography';
-import { sharing } from './sharing';
+import { shareNewFile } from './sharing';
 
 /** Prints pages of the book. A document can't load the phone's files, so they go inside it. */
 export interface Printer {
@@ -14,8 +14,8 @@ export interface Printer {
   inlineFont: (name: string) => Promise<string>;
   /** Opens the system's print dialog. Closing it without printing is no failure. */
   print: (html: string) => Promise<void>;
-  /** Offers the document to the share sheet, as a PDF of this name. */
-  share: (html: string, name: string) => Promise<void>;
+  /** Offers the document to the share sheet, as a PDF of this name, unless cancelled meanwhile. */
+  share: (html: string, name: string, signal?: AbortSignal) => Promise<void>;
 }
 
 const PAPER = { width: PRINT.pageSize, height: PRINT.pageSize };
@@ -26,7 +26,7 @@ export const printer: Printer = {
     const context = ImageManipulator.manipulate(uri).resize({ width });
     const image = await context.renderAsync();
     try {
-      const copy = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85, base64: true });
+      const copy = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.75, base64: true });
       new File(copy.uri).delete();
       return `data:image/jpeg;base64,${copy.base64}`;
     } finally {
@@ -46,10 +46,11 @@ export const printer: Printer = {
       if (error.code !== CLOSED_ON_IOS) throw error;
     }),
 
-  async share(html, name) {
+  async share(html, name, signal) {
     const { uri } = await printToFileAsync({ html, ...PAPER });
     try {
-      await sharing.share({ uri, name, contentType: 'application/pdf' });
+      if (signal?.aborted) return;
+      await shareNewFile(name, 'application/pdf', (file) => new File(uri).copy(file));
     } finally {
       new File(uri).delete();
     }

@@ -32,6 +32,27 @@ export function sharingFolder() {
   return folder;
 }
 
+/** The receiving app may go on reading a file after the share sheet has closed. */
+export const KEPT_AFTER_SHARING_MS = 10 * 60_000;
+
+/** Shares a file that `write` makes for this once, and deletes it afterwards. */
+export async function shareNewFile(name: string, mimeType: string, write: (file: File) => unknown) {
+  // A folder of its own, since the same name may be shared again meanwhile.
+  const folder = new Directory(sharingFolder(), String(Date.now()));
+  folder.create();
+  try {
+    const file = new File(folder, name);
+    await write(file);
+    await onSystemScreen(shareAsync(file.uri, { mimeType }));
+  } finally {
+    setTimeout(() => removeFolder(folder), KEPT_AFTER_SHARING_MS);
+  }
+}
+
+function removeFolder(folder: Directory) {
+  if (folder.exists) folder.delete();
+}
+
 export const sharing: Sharing = {
   async share({ uri, name, contentType }) {
     const named = new File(sharingFolder(), name);
@@ -48,5 +69,9 @@ export const sharing: Sharing = {
     return file.uri;
   },
 
-  clear: async () => sharingFolder().delete(),
+  async clear() {
+    sharingFolder().delete();
+    // Where expo-print leaves a PDF if the app is killed while making it.
+    removeFolder(new Directory(Paths.cache, 'Print'));
+  },
 };

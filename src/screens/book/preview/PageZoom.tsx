@@ -13,7 +13,7 @@ import { placeName, type OpenPlace } from '../../../services/book/spreads';
 import { shadows, type Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
-import { PagePicture } from '../PagePicture';
+import { pageLabel, PagePicture } from '../PagePicture';
 
 // A phone draws an SVG once, at the size of its view, and a pinch only stretches that picture. So
 // a page is drawn this many pixels wide, and shrunk to fit.
@@ -24,9 +24,6 @@ interface Props extends OpenPlace {
   onTurn: (page: Place) => void;
   onClose: () => void;
 }
-
-const wordsOn = ({ items }: Canvas) =>
-  items.flatMap((item) => (item.kind === 'text' ? item.text : [])).join(' ');
 
 /** One page at a time, over the whole screen. */
 export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Props) {
@@ -42,7 +39,7 @@ export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Pr
     <View
       accessible
       role="img"
-      aria-label={wordsOn(canvas) || 'A page of pictures'}
+      aria-label={pageLabel(canvas)}
       aria-hidden={at !== index}
       style={[styles.paper, { width: size, height: size }]}
     >
