@@ -8,6 +8,10 @@ import { daysBetween, timeOf, type Day, type Instant } from './days';
 export const countOf = (count: number, one: string, many = `${one}s`) =>
   `${count} ${count === 1 ? one : many}`;
 
+/** "Ada", "Ada and Ben" or "Ada, Ben and Cleo". */
+export const listText = (words: string[]) =>
+  [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
+
 const PATTERNS = {
   dayFirst: { full: 'd MMMM yyyy', brief: 'd MMM yyyy', withoutYear: 'd MMMM' },
   monthFirst: { full: 'MMMM d, yyyy', brief: 'MMM d, yyyy', withoutYear: 'MMMM d' },

@@ -1,5 +1,5 @@
 import { aCareEntry } from '../test/builders';
-import { isEndedBy } from './timers';
+import { isEndedBy, isRecent } from './timers';
 
 const at = (time) => time && `2026-03-23T${time}:00+01:00`;
 const aFeed = (start, end = null, feedType = 'breastL') =>
@@ -24,4 +24,12 @@ describe('a feed that has been running since 02:10', () => {
   ])('isn’t ended by one that %s', (_, other) => {
     expect(isEndedBy(running, other)).toBe(false);
   });
+});
+
+it.each([
+  ['a feed', '2026-03-24', true, aFeed('02:10', '02:30')],
+  ['a feed', '2026-03-25', false, aFeed('02:10', '02:30')],
+  ['a running timer', '2026-09-01', true, aFeed('02:10')],
+])('takes %s of 23 March for recent on %s: %s', (_, today, expected, entry) => {
+  expect(isRecent(entry, today)).toBe(expected);
 });

@@ -1,6 +1,13 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { millisecondsBetween, notBefore, type Instant } from '../calendar/days';
+import {
+  dayOf,
+  millisecondsBetween,
+  notBefore,
+  plusDays,
+  type Day,
+  type Instant,
+} from '../calendar/days';
 import type { CareEntry } from '../records/logs';
 
 /** A sleep and a nap are one topic: a baby has only one of them at a time. */
@@ -16,6 +23,10 @@ export function isTimed({ kind, feedType }: Pick<CareEntry, 'kind' | 'feedType'>
 }
 
 export const isRunning = (entry: CareEntry) => isTimed(entry) && !entry.end;
+
+/** Still running, or from today or yesterday. Anything older is no help with what comes next. */
+export const isRecent = (entry: CareEntry, today: Day) =>
+  isRunning(entry) || dayOf(entry.end ?? entry.start) >= plusDays(today, -1);
 
 export const stoppedAt = (entry: CareEntry, at: Instant): CareEntry => ({
   ...entry,

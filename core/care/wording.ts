@@ -1,10 +1,10 @@
 import { dayOf, millisecondsBetween, plusDays, type Day, type Instant } from '../calendar/days';
-import { durationText, type DateWords } from '../calendar/wording';
+import { durationText, listText, type DateWords } from '../calendar/wording';
 import type { CareEntry } from '../records/logs';
 import type { UnitSystem } from '../records/personal';
 import { measurementText } from '../units/wording';
 import { kindAddedBy, topicStoppedBy, type CareRequest } from './actions';
-import { hasNoLength, isRunning, isTimed } from './timers';
+import { hasNoLength, isRunning, isTimed, topicOf } from './timers';
 
 const NAMES = {
   feed: { title: 'Feed', brief: '' },
@@ -64,6 +64,14 @@ export function loggedText(entry: CareEntry, units: UnitSystem, name?: string): 
   return isRunning(entry)
     ? `Timer started${whose}: ${NAMES[careTypeOf(entry)].title}`
     : `Saved${whose}: ${careTitle(entry, units)}`;
+}
+
+const TOPIC_WORDS = { feed: 'feeds', diaper: 'diapers', sleep: 'sleep' };
+
+/** "Feeds, diapers and sleep": what a day holds, and never how much of it. */
+export function careKindsText(kinds: readonly CareEntry['kind'][]): string {
+  const text = listText([...new Set(kinds.map((kind) => TOPIC_WORDS[topicOf({ kind })]))]);
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** "Fed 02:10, left", "Asleep since 19:40" or "Woke yesterday 16:05". */

@@ -70,6 +70,8 @@ const startsFromBirth = memoize((birthDate: Day): ChapterStart[] => {
   ];
 });
 
+const dayBefore = memoize((day: Day) => plusDays(day, -1));
+
 /** A journal's chapters in order, those still to come included. Every day falls in exactly one. */
 export function chaptersOf(dates: JournalDates, journalId = FIRST_CHILD_ID): Chapter[] {
   const starts = [
@@ -85,7 +87,7 @@ export function chaptersOf(dates: JournalDates, journalId = FIRST_CHILD_ID): Cha
   for (const start of starts.reverse()) {
     const [next] = chapters;
     if (!next) chapters.unshift({ ...start, to: LATEST_DAY });
-    else if (start.from < next.from) chapters.unshift({ ...start, to: plusDays(next.from, -1) });
+    else if (start.from < next.from) chapters.unshift({ ...start, to: dayBefore(next.from) });
   }
   return chapters.map((chapter) => ({ ...chapter, id: idFor(chapter.id, journalId) }));
 }

@@ -1,4 +1,5 @@
 import type { Day } from '../calendar/days';
+import { listText } from '../calendar/wording';
 import type { Child } from '../records/family';
 import { birthStoryId, FIRST_CHILD_ID } from '../records/ids';
 
@@ -51,8 +52,7 @@ function successorOf(id: string, all: Map<string, Child>, passed: string[] = [])
 
 /** "Ada", "Ada and Ben" or "Ada, Ben and Cleo". Empty if none has a name. */
 export function namesOf(children: Pick<FamilyChild, 'name'>[]): string {
-  const names = children.map(({ name }) => name).filter(Boolean);
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+  return listText(children.map(({ name }) => name).filter(Boolean));
 }
 
 /** A child's birth story, then any that came from a child who was removed. */

@@ -30,6 +30,8 @@ export const weightEntrySchema = object({
 export const settingsSchema = object({
   units: string().oneOf(UNIT_SYSTEMS),
   notifications: boolean(),
+  /** Home looks back unless this is false. */
+  looksBack: boolean(),
   hasReadNotice: boolean(),
   /** Left out until the user has been asked. */
   showsCycleAndWeight: boolean(),

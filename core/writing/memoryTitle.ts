@@ -15,6 +15,10 @@ export function dateTitle(occurredAt: Instant, { dayAndMonth, fullDate }: DateWo
 export const titleOf = ({ title, occurredAt }: Omit<Named, 'text'>, dateWords: DateWords) =>
   title.trim() || dateTitle(occurredAt, dateWords);
 
+/** Enough to fill a card, so that a list never lays out a whole letter. */
+export const firstWordsOf = ({ text }: Pick<Memory, 'text'>) =>
+  text.trimStart().slice(0, 500).replace(/\s+/g, ' ');
+
 /** For a row that shows none of a memory's text, whose first words then stand in for a title. */
 export function headlineOf({ title, text, occurredAt }: Named, dateWords: DateWords): string {
   const firstWords = text.trim().split('\n', 1)[0]?.slice(0, HEADLINE_LENGTH);

@@ -26,7 +26,7 @@ it('saves the birth story’s draft, with the story’s photo', async () => {
 it('opens the draft of a new memory', async () => {
   await phone.open();
 
-  await tap('Memory');
+  await tap('Photo');
 
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
 });

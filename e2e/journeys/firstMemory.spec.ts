@@ -15,7 +15,7 @@ test('a memory saved offline reaches its chapter on a second phone, with its pho
   await test.step('save it while the server is unreachable', async () => {
     await page.route(`${SERVER_URL}/**`, (route) => route.abort());
     const failedCall = page.waitForEvent('requestfailed');
-    await tap(page, 'Memory');
+    await tap(page, 'Photo');
     await choosePhotos(page, sideways);
     await type(page, 'Title', 'The day we told the plum tree');
     await page.getByText('From the photo · Week 9').waitFor();

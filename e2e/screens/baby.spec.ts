@@ -34,9 +34,8 @@ test('a first day of baby logs', async ({ page }) => {
   await shoot(page, 'baby-home-timers');
   await tap(page, 'Settings', 'tab');
   await page.getByLabel('Units').selectOption('imperial');
-  await tap(page, 'Home', 'tab');
-  await page.getByText('Bottle, 4 fl oz').waitFor({ state: 'attached' });
-  await tap(page, 'Growth');
+  await tap(page, 'Log', 'tab');
+  await tap(page, /^Growth/);
   await tap(page, 'Add a measurement');
   await type(page, 'Weight in lb', '7');
   await type(page, 'Weight in oz', '8');
@@ -66,10 +65,10 @@ test('a feed whose timer ran for days', async ({ page }) => {
 test('a year of baby logs', async ({ page }) => {
   await signIn(page, DEMO_PEOPLE.sam);
   await shoot(page, 'baby-home');
-  await tap(page, 'Growth');
+  await tap(page, 'Log', 'tab');
+  await tap(page, /^Growth/);
   await shoot(page, 'baby-growth');
   await tap(page, 'Back');
-  await tap(page, 'Log', 'tab');
   await shoot(page, 'baby-tab');
   await tap(page, /Baby log/);
   await tap(page, 'The day before');

@@ -56,7 +56,7 @@ test('two journals', async ({ page }) => {
   await openJournals(page);
   await shoot(page, 'siblings-1-journals');
   await tap(page, 'Close');
-  await tap(page, 'Memory');
+  await tap(page, 'Photo');
   await shootAboutChips(page, 'siblings-2-about');
   await tap(page, 'Cancel');
   await openSearch(page);

@@ -81,7 +81,8 @@ test('joining with a garden of one’s own, then leaving', async ({
   const partner = await browser.newPage({ viewport });
   await startGarden(partner, 'Baby born', birthDate);
   await tap(partner, 'Wet');
-  await tap(partner, 'Growth');
+  await tap(partner, 'Log', 'tab');
+  await tap(partner, /^Growth/);
   await tap(partner, 'Add a measurement');
   await type(partner, /^Length in/, '51');
   await tap(partner, 'Save');

@@ -88,7 +88,7 @@ test('an empty journal, then a memory that fails to upload and is deleted', asyn
 
   await page.route('**/media', (route) => route.abort());
   await tap(page, 'Home', 'tab');
-  await tap(page, 'Memory');
+  await tap(page, 'Photo');
   const takenAt = (minute) => exifDate(plusDays(today(), -1), `18:${minute}`);
   await choosePhotos(
     page,

@@ -13,7 +13,7 @@ test.use({ permissions: ['microphone'] });
 test.beforeEach(({ page }) => startGarden(page, 'Baby born', birthDate));
 
 test('the four types of memory', async ({ page }) => {
-  await tap(page, 'Memory');
+  await tap(page, 'Photo');
   await tap(page, 'Save');
   await shoot(page, 'writing-01-empty');
   await choosePhotos(page, [atAge(9), atAge(9, 20)]);
@@ -32,7 +32,7 @@ test('the four types of memory', async ({ page }) => {
   await shoot(page, 'writing-05-leaving');
   await tap(page, 'Keep draft');
 
-  await tap(page, 'Memory');
+  await tap(page, 'Photo');
   await shoot(page, 'writing-06-draft');
   await tap(page, 'Keep it, and start another');
   await choosePhotos(page, [aCameraFile(), brokenFile]);

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
-    minHeight: 72,
+    minHeight: 64,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,

@@ -75,7 +75,7 @@ export type Routes = {
   BigMoment: { journalId: string };
 
   // Baby logs
-  CareLog: undefined;
+  CareLog: { day: string; childId?: string } | undefined;
   CareEditor: EntryTarget & { day?: string };
   GrowthLog: undefined;
   GrowthEditor: EntryTarget;

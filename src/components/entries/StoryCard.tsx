@@ -1,7 +1,7 @@
 import { dayOf } from '@plumlet/core/calendar/days';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { letterPartsOf, photosOf, recordingOf, type Memory } from '@plumlet/core/records/memory';
-import { titleOf } from '@plumlet/core/writing/memoryTitle';
+import { firstWordsOf, titleOf } from '@plumlet/core/writing/memoryTitle';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -80,11 +80,8 @@ export function StoryCard({ story, showsDay = true }: Props) {
   );
 }
 
-/** Enough to fill a card, so that a list never lays out a whole letter. */
-function excerptOf(memory: Memory): string {
-  const firstWords = memory.text.trimStart().slice(0, 500).replace(/\s+/g, ' ');
-  return [letterPartsOf(memory).greeting, firstWords].join('\n').trim();
-}
+const excerptOf = (memory: Memory) =>
+  [letterPartsOf(memory).greeting, firstWordsOf(memory)].join('\n').trim();
 
 export const storyBackgrounds = (colors: Colors) =>
   StyleSheet.create({

@@ -19,7 +19,7 @@ it('still has the draft after an unexpected error', async () => {
   await tap(/^Today, /);
   await tap(/^When date/);
   await tap('Back to the garden');
-  await tap('Memory');
+  await tap('Photo');
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('First bath');
 });

@@ -1,19 +1,19 @@
-import type { Instant } from '@plumlet/core/calendar/days';
 import type { CareType } from '@plumlet/core/care/wording';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { CareEntry } from '@plumlet/core/records/logs';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { CARE_APPEARANCE } from '../../components/entries/summarizeCare';
 import { Icon } from '../../components/Icon';
 import { Stopwatch } from '../../components/Stopwatch';
 import { Tappable } from '../../components/Tappable';
-import { tintRoles, type Colors } from '../../styles/colors';
-import { useColors, useStyles } from '../../styles/theme';
-import { radius, space, TOUCH_SIZE } from '../../styles/tokens';
+import { TintedButton, useButtonWidth } from '../../components/TintedButton';
+import type { Colors } from '../../styles/colors';
+import { useStyles } from '../../styles/theme';
+import { radius, TOUCH_SIZE } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
 
-/** A button's least width, which grows with the size of text. */
-export const useCareButtonWidth = () => TOUCH_SIZE * Math.max(1, useWindowDimensions().fontScale);
+/** The most that lets five buttons fit across the narrowest phone. */
+export const BUTTON_GAP = 5;
 
 const spokenLabel = (label: string, name?: string) => (name ? `${label}, ${name}` : label);
 
@@ -26,45 +26,36 @@ interface CareButtonProps {
 }
 
 export function CareButton({ label, name, careType, onPress }: CareButtonProps) {
-  const colors = useColors();
-  const styles = useStyles(themedStyles);
-  const { icon, tint } = CARE_APPEARANCE[careType];
-  const { fill, border, ink } = tintRoles(tint);
-  const flexBasis = useCareButtonWidth();
+  const { tint } = CARE_APPEARANCE[careType];
   return (
-    <Tappable
-      aria-label={spokenLabel(label, name)}
-      onPress={() => onPress()}
-      style={[
-        styles.button,
-        { flexBasis, backgroundColor: colors[fill], borderColor: colors[border] },
-      ]}
-    >
-      <Icon name={icon} color={ink} />
-      <AppText variant="caption" color="ink" style={styles.label}>
-        {label}
-      </AppText>
-    </Tappable>
+    <TintedButton
+      label={label}
+      spokenLabel={spokenLabel(label, name)}
+      tint={tint}
+      onPress={onPress}
+    />
   );
 }
 
-interface StopButtonProps extends Omit<CareButtonProps, 'careType'> {
-  since: Instant;
+interface StopButtonProps extends Pick<CareButtonProps, 'name' | 'onPress'> {
+  timer: CareEntry;
+  /** How many buttons' room it takes. */
+  span?: number;
 }
 
 /** Takes the place of the button that started the timer, so that nothing moves under the thumb. */
-export function StopButton({ label, name, since, onPress }: StopButtonProps) {
+export function StopButton({ timer, name, span = 1, onPress }: StopButtonProps) {
   const styles = useStyles(themedStyles);
-  const flexBasis = useCareButtonWidth();
+  const flexBasis = span * (useButtonWidth() + BUTTON_GAP) - BUTTON_GAP;
   return (
     <Tappable
-      aria-label={spokenLabel(label, name)}
+      aria-label={spokenLabel(`Stop the ${timer.kind}`, name)}
       onPress={() => onPress()}
-      style={[styles.button, styles.running, { flexBasis }]}
+      style={[styles.button, { flexGrow: span, flexBasis }]}
     >
-      <Icon name="stop-circle" color="onAction" />
+      <Icon name="stop-circle" size={20} color="onAction" />
       <Stopwatch
-        since={since}
+        since={timer.start}
         variant="caption"
         color="onAction"
         numberOfLines={1}
@@ -77,14 +68,11 @@ export function StopButton({ label, name, since, onPress }: StopButtonProps) {
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
     button: {
-      flexGrow: 1,
       minHeight: TOUCH_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingVertical: space.xs,
-      borderWidth: 1,
       borderRadius: radius.button,
+      backgroundColor: colors.action,
     },
-    running: { backgroundColor: colors.action, borderColor: colors.action },
     label: { fontFamily: fonts.semiBold },
   });

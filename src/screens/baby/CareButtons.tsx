@@ -1,20 +1,15 @@
 import { isRunning } from '@plumlet/core/care/timers';
-import { statusText } from '@plumlet/core/care/wording';
-import type { CareEntry } from '@plumlet/core/records/logs';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { useFamily } from '../../contexts/FamilyContext';
+import { IconButton } from '../../components/IconButton';
 import { useQuickAction } from '../../hooks/useQuickAction';
 import type { CareStatus } from '../../services/care/careStatus';
 import { space } from '../../styles/tokens';
-import { fonts } from '../../styles/typography';
 import { BottleSheet } from './BottleSheet';
-import { CareButton, StopButton, useCareButtonWidth } from './CareButton';
+import { BUTTON_GAP, CareButton, StopButton } from './CareButton';
+import { CareLine } from './CareLine';
 import { useQuickLog } from './useQuickLog';
-
-const BUTTON_GAP = space.xs;
 
 const SIDES = [
   { action: 'left', label: 'Left', careType: 'breastL' },
@@ -26,26 +21,34 @@ interface Props {
   /** Given for a twin. */
   name?: string;
   status: CareStatus;
+  onPutAway?: () => void;
 }
 
-/** One tap for each kind of care, under a line that tells of the last one. */
-export function CareButtons({ childId, name, status }: Props) {
+/** One tap for each kind of care, under a line that tells of the last ones. */
+export function CareButtons({ childId, name, status, onPutAway }: Props) {
   const { feed, diaper, sleep, lastBottleMl } = status;
   const log = useQuickAction(useQuickLog(childId));
   const [isAskingAmount, setAskingAmount] = useState(false);
 
   return (
     <>
-      <CareGroup entry={feed} emptyText="Feed" heading={name}>
+      <View style={styles.head}>
+        <CareLine name={name} entries={[feed, diaper, sleep]} />
+        {onPutAway && (
+          <IconButton
+            icon="chevron-up"
+            label="Put the care card away"
+            color="secondaryInk"
+            onPress={onPutAway}
+            style={styles.putAway}
+          />
+        )}
+      </View>
+
+      <View style={styles.buttons}>
         {SIDES.map(({ action, ...side }) =>
           feed && isRunning(feed) && feed.feedType === side.careType ? (
-            <StopButton
-              key={action}
-              name={name}
-              label="Stop the feed"
-              since={feed.start}
-              onPress={() => log('stopFeed')}
-            />
+            <StopButton key={action} name={name} timer={feed} onPress={() => log('stopFeed')} />
           ) : (
             <CareButton key={action} name={name} {...side} onPress={() => log(action)} />
           ),
@@ -57,29 +60,20 @@ export function CareButtons({ childId, name, status }: Props) {
           onPress={() => setAskingAmount(true)}
         />
         <CareButton name={name} label="Solids" careType="solids" onPress={() => log('solids')} />
-      </CareGroup>
+      </View>
 
-      <View style={styles.pair}>
-        <CareGroup entry={diaper} emptyText="Diaper" buttons={3}>
-          <CareButton name={name} label="Wet" careType="wet" onPress={() => log('wet')} />
-          <CareButton name={name} label="Dirty" careType="dirty" onPress={() => log('dirty')} />
-          <CareButton name={name} label="Both" careType="both" onPress={() => log('both')} />
-        </CareGroup>
-        <CareGroup entry={sleep} emptyText="Rest" buttons={2}>
-          {sleep && isRunning(sleep) ? (
-            <StopButton
-              name={name}
-              label={`Stop the ${sleep.kind}`}
-              since={sleep.start}
-              onPress={() => log('stopSleep')}
-            />
-          ) : (
-            <>
-              <CareButton name={name} label="Sleep" careType="sleep" onPress={() => log('sleep')} />
-              <CareButton name={name} label="Nap" careType="nap" onPress={() => log('nap')} />
-            </>
-          )}
-        </CareGroup>
+      <View style={styles.buttons}>
+        <CareButton name={name} label="Wet" careType="wet" onPress={() => log('wet')} />
+        <CareButton name={name} label="Dirty" careType="dirty" onPress={() => log('dirty')} />
+        <CareButton name={name} label="Both" careType="both" onPress={() => log('both')} />
+        {sleep && isRunning(sleep) ? (
+          <StopButton name={name} timer={sleep} span={2} onPress={() => log('stopSleep')} />
+        ) : (
+          <>
+            <CareButton name={name} label="Sleep" careType="sleep" onPress={() => log('sleep')} />
+            <CareButton name={name} label="Nap" careType="nap" onPress={() => log('nap')} />
+          </>
+        )}
       </View>
 
       {isAskingAmount && (
@@ -94,55 +88,8 @@ export function CareButtons({ childId, name, status }: Props) {
   );
 }
 
-interface CareGroupProps {
-  entry: CareEntry | null;
-  /** The line to show before the first entry. */
-  emptyText: string;
-  /** Shares that line, to save one. */
-  heading?: string;
-  /** How many buttons it makes room for, when it shares a row. */
-  buttons?: number;
-  children: ReactNode;
-}
-
-function CareGroup({ entry, emptyText, heading, buttons, children }: CareGroupProps) {
-  const { units, today, dateWords } = useFamily();
-  const buttonWidth = useCareButtonWidth();
-  const share = buttons
-    ? {
-        flexGrow: buttons,
-        flexShrink: 1,
-        flexBasis: buttons * (buttonWidth + BUTTON_GAP) - BUTTON_GAP,
-      }
-    : null;
-  return (
-    <View style={[styles.topic, share]}>
-      <View style={styles.line}>
-        {heading && (
-          <AppText variant="strong" role="heading" numberOfLines={1} style={styles.heading}>
-            {heading}
-          </AppText>
-        )}
-        <AppText variant="caption" color="ink" style={styles.status}>
-          {entry ? statusText(entry, units, today, dateWords) : emptyText}
-        </AppText>
-      </View>
-      <View style={styles.buttons}>{children}</View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  topic: { justifyContent: 'flex-end', gap: BUTTON_GAP },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    paddingHorizontal: space.xs,
-  },
-  heading: { flexShrink: 0, maxWidth: '50%' },
-  status: { flexShrink: 1, fontFamily: fonts.semiBold },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP },
+  head: { flexDirection: 'row', alignItems: 'center' },
+  putAway: { marginHorizontal: -space.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP, marginBottom: BUTTON_GAP },
 });

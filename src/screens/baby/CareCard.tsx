@@ -1,28 +1,31 @@
-import { babiesOf, isInCare } from '@plumlet/core/care/babies';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
 import { KeepInView } from '../../components/ScreenScroll';
-import { useJournal } from '../../contexts/JournalContext';
-import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { readCareStatus } from '../../services/care/careStatus';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
+import { BUTTON_GAP } from './CareButton';
 import { CareButtons } from './CareButtons';
+import { useBabiesInCare, useCareStatus, type BabyInCare } from './useBabiesInCare';
+
+interface Props {
+  /** Given on Home. The Log tab always has the card. */
+  onPutAway?: () => void;
+}
 
 /** Each twin has their own buttons, so that nothing takes a tap to choose one first. */
-export function CareCard() {
+export function CareCard({ onPutAway }: Props) {
   const styles = useStyles(themedStyles);
-  const babies = babiesOf([useJournal()]).filter(isInCare);
+  const babies = useBabiesInCare();
   if (babies.length === 0) return null;
   return (
     <KeepInView>
-      <Card padding="rows" style={styles.card}>
-        {babies.map(({ id, label }, index) => (
-          <View key={id} style={[styles.baby, index > 0 && styles.divided]}>
-            <BabyCare childId={id} name={babies.length > 1 ? label : undefined} />
+      <Card padding="none">
+        {babies.map((baby, index) => (
+          <View key={baby.childId} style={[styles.baby, index > 0 && styles.divided]}>
+            <BabyCare {...baby} onPutAway={index === 0 ? onPutAway : undefined} />
           </View>
         ))}
       </Card>
@@ -30,23 +33,13 @@ export function CareCard() {
   );
 }
 
-function BabyCare({ childId, name }: { childId: string; name?: string }) {
-  const query = useStoreQuery({
-    key: ['careStatus', childId],
-    topics: ['careEntry'],
-    read: ({ database }) => readCareStatus(database, childId),
-  });
-  return (
-    <Loaded query={query}>
-      {(status) => <CareButtons childId={childId} name={name} status={status} />}
-    </Loaded>
-  );
+function BabyCare(props: BabyInCare & Props) {
+  const query = useCareStatus(props.childId);
+  return <Loaded query={query}>{(status) => <CareButtons {...props} status={status} />}</Loaded>;
 }
 
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
-    // Five buttons have to fit across the narrowest phone.
-    card: { paddingHorizontal: space.sm, paddingVertical: 2 },
-    baby: { paddingVertical: space.sm, gap: space.xs + 2 },
+    baby: { paddingHorizontal: space.sm, paddingBottom: space.sm - BUTTON_GAP },
     divided: { borderTopWidth: 1, borderColor: colors.hairline },
   });

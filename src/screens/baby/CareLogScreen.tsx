@@ -18,18 +18,23 @@ import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
+import type { ScreenProps } from '../../navigation/routes';
 import { readCareOnDay } from '../../services/care/careOnDay';
 import { space } from '../../styles/tokens';
 import { ChosenBaby, type BabyLogProps } from './ChosenBaby';
 
-export function CareLogScreen() {
-  return <ChosenBaby>{(props) => <CareLog {...props} />}</ChosenBaby>;
+export function CareLogScreen({ route: { params } }: ScreenProps<'CareLog'>) {
+  return (
+    <ChosenBaby initialId={params?.childId}>
+      {(props) => <CareLog {...props} initialDay={params?.day} />}
+    </ChosenBaby>
+  );
 }
 
-function CareLog({ baby, choice }: BabyLogProps) {
+function CareLog({ baby, choice, initialDay }: BabyLogProps & { initialDay?: Day }) {
   const navigation = useNavigation();
   const { today } = useFamily();
-  const [chosenDay, setDay] = useState<Day>();
+  const [chosenDay, setDay] = useState(initialDay);
   const day = chosenDay ?? baby.restingSince ?? today;
   const care = useStoreQuery({
     key: ['careOnDay', baby.id, day],

@@ -13,10 +13,15 @@ export interface BabyLogProps {
   choice: ReactNode;
 }
 
+interface Props {
+  initialId?: string;
+  children: (props: BabyLogProps) => ReactNode;
+}
+
 /** Holds whose log a screen shows. A twin who rests is shown only when chosen. */
-export function ChosenBaby({ children }: { children: (props: BabyLogProps) => ReactNode }) {
+export function ChosenBaby({ initialId, children }: Props) {
   const babies = babiesOf([useJournal()]);
-  const [chosenId, choose] = useState<string>();
+  const [chosenId, choose] = useState(initialId);
   const baby = babies.find(({ id }) => id === chosenId) ?? babies.find(isInCare) ?? babies[0];
 
   // The other parent may take a birth back while its log is open.

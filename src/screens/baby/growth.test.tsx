@@ -5,8 +5,7 @@ import { tap, type } from '../../../e2e/support/AppPhone';
 import { phoneWithBaby } from './test/phoneWithBaby';
 
 async function addMeasurement(units, typed) {
-  const phone = await (await phoneWithBaby(units)).open();
-  await tap('Growth');
+  const phone = await (await phoneWithBaby(units)).openScreen('GrowthLog');
   await tap('Add a measurement');
   for (const [label, text] of Object.entries(typed)) await type(label, text);
   await tap('Save');
@@ -40,9 +39,8 @@ it('begins the line with the weight in the birth story', async () => {
   const phone = await phoneWithBaby();
   await phone.save('birthStory', aBirthStory({ weightG: 3450 }), 'birthStory');
   await phone.save('growthEntry', { date: '2026-04-14', weightG: 4250 });
-  await phone.open();
 
-  await tap('Growth');
+  await phone.openScreen('GrowthLog');
 
   expect(await screen.findByLabelText('A line between 3.45 kg and 4.25 kg')).toBeOnTheScreen();
 });

@@ -100,7 +100,7 @@ describe('the memory editor', () => {
   it('saves a memory about two children', async () => {
     const ben = await addBen();
     await phone.open();
-    await tap('Memory');
+    await tap('Photo');
     await type('Title', 'They met');
 
     await tap('Ben', 'checkbox');

@@ -4,35 +4,35 @@ import { MAX_FLOWERS } from '@plumlet/core/garden/layout';
 import { plantOn } from '@plumlet/core/garden/plantOn';
 import { siblingNews, siblingsBeside } from '@plumlet/core/garden/siblings';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { factLine } from '../../components/entries/byline';
 import { GardenScene } from '../../components/garden/GardenScene';
-import { Icon } from '../../components/Icon';
-import { ScreenHeading } from '../../components/ScreenHeading';
 import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { readLatestSpecial } from '../../services/journal/stories';
-import { space } from '../../styles/tokens';
+import { space, TOUCH_SIZE } from '../../styles/tokens';
 
 export function GardenCard() {
   const navigation = useNavigation();
   const { journals, today } = useFamily();
   const journal = useJournal();
   const { dates, chapters } = journal;
-  const { caption } = gardenOn(dates, today);
+  const { caption, resting } = gardenOn(dates, today);
   const siblings = siblingsBeside(journal, journals);
-  const news = siblingNews(siblings, today);
+  const chapter = chapterOn(chapters, today);
+  // Before a birth, the caption already says what the chapter's label would.
+  const namesChapter = journal.stage === 'baby' && !resting;
+  const aside = siblingNews(siblings, today) ?? (namesChapter ? chapter.label : null);
   const special = useStoreQuery({
     key: ['latestSpecial', journals],
     topics: ['memory'],
     read: ({ database }) => readLatestSpecial(database, journals, MAX_FLOWERS),
   });
-
-  const openChapter = () => navigation.navigate('Chapter', { id: chapterOn(chapters, today).id });
 
   return (
     <Card padding="none">
@@ -41,12 +41,14 @@ export function GardenCard() {
         siblings={siblings}
         specialMemories={special.data}
       />
-      <Tappable onPress={openChapter} style={styles.caption}>
-        <View style={styles.words}>
-          <ScreenHeading eyebrow="Your garden" title={caption} />
-          {news && <AppText variant="caption">{news}</AppText>}
-        </View>
-        <Icon name="chevron-forward" size={18} color="secondaryInk" />
+      <Tappable
+        aria-label={factLine('Your garden', caption, aside)}
+        accessibilityHint="Opens this chapter"
+        onPress={() => navigation.navigate('Chapter', { id: chapter.id })}
+        style={styles.caption}
+      >
+        <AppText variant="heading">{caption}</AppText>
+        {aside && <AppText variant="caption">{aside}</AppText>}
       </Tappable>
     </Card>
   );
@@ -54,10 +56,13 @@ export function GardenCard() {
 
 const styles = StyleSheet.create({
   caption: {
+    minHeight: TOUCH_SIZE,
     flexDirection: 'row',
-    alignItems: 'center',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  words: { flex: 1 },
 });

@@ -1,23 +1,48 @@
+import { photosOf } from '@plumlet/core/records/memory';
+
+import { Button } from '../../components/Button';
 import { FamilyBar } from '../../components/FamilyBar';
 import { Screen } from '../../components/Screen';
-import { useJournal } from '../../contexts/JournalContext';
 import { CareCard } from '../baby/CareCard';
+import { RunningTimers } from '../baby/RunningTimers';
+import { useBabiesInCare } from '../baby/useBabiesInCare';
 import { CutOffRecording } from './CutOffRecording';
 import { FamilyNews } from './FamilyNews';
 import { GardenCard } from './GardenCard';
 import { Lately } from './Lately';
-import { QuickTiles } from './QuickTiles';
+import { LookBackCard } from './LookBackCard';
+import { MemoryTiles } from './MemoryTiles';
+import { StageTools } from './StageTools';
+import { useCareCardAway } from './useCareCardAway';
+import { useLookBack } from './useLookBack';
 
 export function GardenScreen() {
-  const { stage } = useJournal();
+  const hasBabyInCare = useBabiesInCare().length > 0;
+  const careCard = useCareCardAway();
+  const lookBack = useLookBack();
+  // One that is words alone waits below Lately, so that it doesn't push the photos out of sight.
+  const looksBackFirst = lookBack && photosOf(lookBack.data).length > 0;
+
   return (
     <Screen bar={<FamilyBar />}>
       <CutOffRecording />
       <GardenCard />
       <FamilyNews />
-      {stage === 'baby' && <CareCard />}
-      <QuickTiles />
+      <MemoryTiles />
+      <StageTools />
+      {!careCard.isLoading &&
+        (careCard.isAway ? <RunningTimers /> : <CareCard onPutAway={careCard.putAway} />)}
+      {lookBack && looksBackFirst && <LookBackCard memory={lookBack} />}
       <Lately />
+      {lookBack && !looksBackFirst && <LookBackCard memory={lookBack} />}
+      {hasBabyInCare && careCard.isAway && (
+        <Button
+          tone="quiet"
+          icon="baby-bottle-outline"
+          label="Bring the care card back"
+          onPress={careCard.bringBack}
+        />
+      )}
     </Screen>
   );
 }

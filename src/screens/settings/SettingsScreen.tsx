@@ -15,6 +15,7 @@ import { NameAndDatesRow } from '../stages/NameAndDatesRow';
 import { AppLockRow } from './AppLockRow';
 import { CycleAndWeightRow } from './CycleAndWeightRow';
 import { EmailRow } from './EmailRow';
+import { LookingBackRow } from './LookingBackRow';
 import { NotificationsRow } from './NotificationsRow';
 import { SignOutButton } from './SignOutButton';
 import { ThemeField } from './ThemeField';
@@ -47,6 +48,7 @@ export function SettingsScreen() {
           detail="Bring a memory back"
           onPress={() => navigation.navigate('RecentlyDeleted')}
         />
+        <LookingBackRow />
         <NotificationsRow />
         <UnitsField />
         <ThemeField />

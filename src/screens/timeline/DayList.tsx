@@ -8,24 +8,25 @@ import { StyleSheet, View } from 'react-native';
 import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { EarlierButton } from '../../components/EarlierButton';
+import { CareDayRow } from '../../components/entries/CareDayRow';
 import { EntryRow } from '../../components/entries/EntryRow';
 import { StoryCard } from '../../components/entries/StoryCard';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
+import type { TimelineItem } from '../../services/journal/foldedTimeline';
 import { isStory, memoryOf, type Story } from '../../services/journal/stories';
-import type { TimelineEntry } from '../../services/journal/timeline';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 
 /** A day's heading, or one of the entries beneath it. */
-type DayListItem = { kind: 'day'; id: Day } | TimelineEntry;
+type DayListItem = { kind: 'day'; id: Day } | TimelineItem;
 
 interface Props {
   /** The list opens on the first of these. Newest first. */
-  earlier: TimelineEntry[];
+  earlier: TimelineItem[];
   /** After a jump, what lies above that place. Oldest first. */
-  later: TimelineEntry[];
+  later: TimelineItem[];
   onStartReached: () => void;
   onEndReached: () => void;
   /** Given while the list stops short of an ended pregnancy. */
@@ -63,12 +64,15 @@ export function DayList({ earlier, later, onStartReached, onEndReached, onShowEa
   );
 }
 
-function underDayHeadings(entries: TimelineEntry[]) {
+const dayOfItem = (item: TimelineItem) =>
+  dayOf(item.kind === 'careDay' ? item.happenedAt : (item.happenedAt ?? item.updatedAt));
+
+function underDayHeadings(entries: TimelineItem[]) {
   const items: DayListItem[] = [];
   const headingIndices: number[] = [];
   let lastDay: Day | undefined;
   for (const entry of entries) {
-    const day = dayOf(entry.happenedAt ?? entry.updatedAt);
+    const day = dayOfItem(entry);
     if (day !== lastDay) {
       headingIndices.push(items.length);
       items.push({ kind: 'day', id: day });
@@ -81,6 +85,7 @@ function underDayHeadings(entries: TimelineEntry[]) {
 
 function renderItem({ item, target }: ListRenderItemInfo<DayListItem>) {
   if (item.kind === 'day') return <DayHeading day={item.id} isStuck={target === 'StickyHeader'} />;
+  if (item.kind === 'careDay') return <CareDayRow careDay={item} showsDay={false} />;
   if (!isStory(item)) return <EntryRow entry={item} showsDay={false} />;
   return <StoryLine story={item} />;
 }

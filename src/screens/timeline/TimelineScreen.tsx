@@ -63,25 +63,52 @@ function Timeline() {
         </View>
       )}
       <Loaded query={timeline}>
-        {({ earlier, later }) =>
-          earlier.length + later.length > 0 ? (
-            <DayList
-              key={`${filter?.label} ${jump.count}`}
-              earlier={earlier}
-              later={later}
-              onStartReached={timeline.readLater}
-              onEndReached={timeline.readEarlier}
-              onShowEarlier={showEarlier}
-            />
-          ) : showEarlier ? (
-            <EarlierButton onPress={showEarlier} />
-          ) : (
-            <EmptyState icon="time-outline" message="It’s quiet here. Try another type." />
-          )
-        }
+        {({ earlier, later }) => {
+          // The list would open on some other chapter's days.
+          if (pastChapter && (earlier[0]?.happenedAt ?? '') < pastChapter.from) {
+            return (
+              <NoneInChapter
+                label={pastChapter.label}
+                filter={filter}
+                onShowAll={() => setFilter(null)}
+              />
+            );
+          }
+          if (earlier.length + later.length > 0) {
+            return (
+              <DayList
+                key={`${filter?.label} ${jump.count}`}
+                earlier={earlier}
+                later={later}
+                onStartReached={timeline.readLater}
+                onEndReached={timeline.readEarlier}
+                onShowEarlier={showEarlier}
+              />
+            );
+          }
+          if (showEarlier) return <EarlierButton onPress={showEarlier} />;
+          return <EmptyState icon="time-outline" message="It’s quiet here. Try another type." />;
+        }}
       </Loaded>
       {isJumping && <JumpSheet onJump={jumpTo} onClose={() => setJumping(false)} />}
     </Screen>
+  );
+}
+
+interface NoneInChapterProps {
+  label: string;
+  filter: TypeFilter | null;
+  onShowAll: () => void;
+}
+
+function NoneInChapter({ label, filter, onShowAll }: NoneInChapterProps) {
+  const noun = filter?.noun ?? filter?.label.toLowerCase() ?? 'entries';
+  return (
+    <EmptyState
+      icon="time-outline"
+      message={`There are no ${noun} from the days of “${label}”.`}
+      action={filter ? { label: 'Show all types', onPress: onShowAll } : undefined}
+    />
   );
 }
 

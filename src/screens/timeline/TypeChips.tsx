@@ -6,21 +6,28 @@ import { ChipStrip } from '../../components/ChipStrip';
 import { MEMORY_PLURALS } from '../../components/entries/summarizeMemory';
 import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { readTypesInUse, TIMELINE_KINDS, type EntryType } from '../../services/journal/timeline';
+import {
+  readTypesInUse,
+  STORY_TYPES,
+  TIMELINE_KINDS,
+  type EntryType,
+} from '../../services/journal/timeline';
 
 export interface TypeFilter {
   label: string;
+  /** What a chapter is said to hold none of, where the label wouldn't do. */
+  noun?: string;
   types: EntryType[];
 }
 
 const FILTERS: TypeFilter[] = [
-  { label: 'Memories', types: [...MEMORY_TYPES, 'birthStory'] },
+  { label: 'Memories', types: STORY_TYPES },
   { label: 'Feeds', types: ['feed'] },
-  { label: 'Sleep', types: ['sleep', 'nap'] },
+  { label: 'Sleep', noun: 'sleep entries', types: ['sleep', 'nap'] },
   { label: 'Diapers', types: ['diaper'] },
   ...MEMORY_TYPES.map((type) => ({ label: MEMORY_PLURALS[type], types: [type] })),
-  { label: 'Growth', types: ['growthEntry'] },
-  { label: 'Kicks', types: ['kickSession'] },
+  { label: 'Growth', noun: 'measurements', types: ['growthEntry'] },
+  { label: 'Kicks', noun: 'kick sessions', types: ['kickSession'] },
   { label: 'Contractions', types: ['contraction'] },
 ];
 

@@ -34,6 +34,16 @@ it('keeps later days within reach after a jump back to a chapter', async () => {
   expect(await screen.findByText('A smile')).toBeOnTheScreen();
 });
 
+it('says that a chapter has none of the chosen type, in place of another chapter’s', async () => {
+  await tap('Jump to a chapter');
+  await tap(/Month 2 /);
+
+  await tap('Feeds', 'checkbox');
+
+  expect(await screen.findByText(/no feeds from the days of “Month 2”/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Bottle/)).toBeNull();
+});
+
 it('shows a change on coming back to it', async () => {
   await tap(/A smile/);
 

@@ -7,29 +7,26 @@ import { useState } from 'react';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
 import { useInfiniteRecords } from '../../hooks/useInfiniteRecords';
+import type { Direction } from '../../services/care/careDays';
+import { readFoldedTimeline, type TimelineItem } from '../../services/journal/foldedTimeline';
 import {
   readTimeline,
   readTimelineOnwards,
   TIMELINE_KINDS,
   TIMELINE_PAGE_SIZE,
   type EntryType,
-  type TimelineEntry,
 } from '../../services/journal/timeline';
 
+interface View {
+  /** Left out for everything, with each day's care as one item. */
+  types?: EntryType[];
+  lastDay?: Day;
+}
+
 /** The timeline on both sides of the end of a day, each side loading more as it is scrolled. */
-export function useTimeline(view: { types?: EntryType[]; lastDay?: Day }) {
-  const journal = useJournal();
-  const bothSides = { topics: TIMELINE_KINDS, firstBatchSize: TIMELINE_PAGE_SIZE };
-  const earlier = useInfiniteRecords({
-    ...bothSides,
-    key: ['timeline', childIdsOf(journal), view],
-    read: ({ database }, batch) => readTimeline(database, journal, { ...batch, ...view }),
-  });
-  const later = useInfiniteRecords({
-    ...bothSides,
-    key: ['timelineOnwards', childIdsOf(journal), view],
-    read: ({ database }, batch) => readTimelineOnwards(database, journal, { ...batch, ...view }),
-  });
+export function useTimeline(view: View) {
+  const earlier = useSide('earlier', view);
+  const later = useSide('later', view);
   const { shown, showEarlier } = useUpToEndedPregnancy(earlier.data, Boolean(view.lastDay));
 
   return {
@@ -42,15 +39,30 @@ export function useTimeline(view: { types?: EntryType[]; lastDay?: Day }) {
   };
 }
 
+function useSide(direction: Direction, view: View) {
+  const journal = useJournal();
+  const readEntries = direction === 'earlier' ? readTimeline : readTimelineOnwards;
+  return useInfiniteRecords<TimelineItem>({
+    key: ['timeline', childIdsOf(journal), direction, view],
+    topics: TIMELINE_KINDS,
+    firstBatchSize: TIMELINE_PAGE_SIZE,
+    read: ({ database }, batch) =>
+      view.types
+        ? readEntries(database, journal, { ...batch, ...view })
+        : readFoldedTimeline(database, journal, { ...batch, ...view, direction }),
+  });
+}
+
 /** The list stops short of the journal's ended pregnancy, until the parent asks or jumps back. */
-function useUpToEndedPregnancy(entries: TimelineEntry[] | undefined, hasJumped: boolean) {
+function useUpToEndedPregnancy(entries: TimelineItem[] | undefined, hasJumped: boolean) {
   const { journals } = useFamily();
   const { dates } = useJournal();
   const [wasAsked, setAsked] = useState(false);
   const lastDay = endedPregnancies(dates).at(-1)?.endedOn;
   if (!entries || !lastDay || wasAsked || hasJumped) return { shown: entries };
 
-  const isHeldBack = (entry: TimelineEntry) => belongsToEndedPregnancy(journals, entry);
+  const isHeldBack = (entry: TimelineItem) =>
+    entry.kind !== 'careDay' && belongsToEndedPregnancy(journals, entry);
   // A letter added to its chapter years later is skipped, so that it doesn't hide those years.
   const end = entries.findIndex(
     (entry) => dayOf(entry.happenedAt ?? lastDay) <= lastDay && isHeldBack(entry),

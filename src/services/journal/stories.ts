@@ -14,7 +14,7 @@ export const STORY_KINDS = ['memory', 'birthStory'] as const;
 export type StoryKind = (typeof STORY_KINDS)[number];
 export type Story = StoredRecord<StoryKind>;
 
-export const isStory = (record: StoredRecord): record is Story =>
+export const isStory = (record: { kind: string }): record is Story =>
   STORY_KINDS.some((kind) => kind === record.kind);
 
 export const memoryOf = (story: Story): Memory =>

@@ -45,9 +45,14 @@ export type TimelineEntry = StoredRecord<TimelineKind>;
 
 const EVERY_TYPE = TIMELINE_KINDS.flatMap<EntryType>((kind) => ENTRY_TYPES[kind]);
 
-export const TIMELINE_PAGE_SIZE = 40;
+export const STORY_TYPES: EntryType[] = [...ENTRY_TYPES.memory, ...ENTRY_TYPES.birthStory];
+export const TYPES_OTHER_THAN_CARE = EVERY_TYPE.filter(
+  (type) => !CARE_KINDS.some((kind) => kind === type),
+);
 
-interface TimelinePage extends ListRange {
+export const TIMELINE_PAGE_SIZE = 20;
+
+export interface TimelinePage extends ListRange {
   /** Every type, if left out. */
   types?: readonly EntryType[];
   /** The day that the first page starts from. */

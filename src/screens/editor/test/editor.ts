@@ -5,7 +5,7 @@ import { AppPhone, tap } from '../../../../e2e/support/AppPhone';
 /** Launches the app, killing it first if it is running, and opens the editor from Home. */
 export async function launchEditor(phone) {
   await phone.open();
-  await tap('Memory');
+  await tap('Photo');
   await screen.findByLabelText('Kind of memory');
 }
 

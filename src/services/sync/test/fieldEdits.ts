@@ -178,6 +178,7 @@ export const FIELD_EDITS = {
   settings: {
     units: oneOf(personal.UNIT_SYSTEMS),
     notifications: flipped,
+    looksBack: flipped,
     hasReadNotice: flipped,
     showsCycleAndWeight: flipped,
   },

@@ -1,0 +1,48 @@
+import { isRecent } from '@plumlet/core/care/timers';
+import { careKindsText, statusText } from '@plumlet/core/care/wording';
+import { CARE_KINDS, type CareEntry } from '@plumlet/core/records/logs';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { factLine } from '../../components/entries/byline';
+import { useFamily } from '../../contexts/FamilyContext';
+import { space, TOUCH_SIZE } from '../../styles/tokens';
+
+interface Props {
+  /** Given for a twin. */
+  name?: string;
+  entries: (CareEntry | null)[];
+}
+
+/** Tells of the last entries. It has room for a second line, so that no button moves when it wraps. */
+export function CareLine({ name, entries }: Props) {
+  const { units, today, dateWords } = useFamily();
+  const facts = entries.map(
+    (entry) => entry && isRecent(entry, today) && statusText(entry, units, today, dateWords),
+  );
+  return (
+    <View style={styles.line}>
+      {name && (
+        <AppText variant="strong" role="heading" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+      )}
+      <AppText variant="caption" style={styles.facts}>
+        {factLine(...facts) || careKindsText(CARE_KINDS)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xs + 2,
+  },
+  name: { flexShrink: 0, maxWidth: '40%' },
+  facts: { flex: 1 },
+});
