@@ -1,8 +1,10 @@
 import { millisecondsBetween } from '@plumlet/core/calendar/days';
 import { isDuplicateTimer, isEndedBy, SAME_TIMER_MS, stoppedAt } from '@plumlet/core/care/timers';
+import { childOf } from '@plumlet/core/family/journals';
 import type { CareEntry } from '@plumlet/core/records/logs';
 
 import type { Queryable, Transaction } from '../store/Database';
+import { readJournals } from '../store/journals';
 import type { RecordStore } from '../store/RecordStore';
 import { selectRecords, type StoredRecord } from '../store/storedRecord';
 import { readRunningTimers } from './careStatus';
@@ -22,10 +24,14 @@ export function writesToStop(timers: Timer[], stop: (timer: CareEntry) => CareEn
   });
 }
 
-/** Ends a child's timers with no length, and no question. */
-export async function endTimersOf(transaction: Transaction, records: RecordStore, childId: string) {
-  for (const { kind, id, data } of await readRunningTimers(transaction, childId)) {
-    await records.saveIn(transaction, { kind, id, data: { end: data.start } });
+/** A child who rests has no button left to stop a timer. Theirs end with no length, and no question. */
+export async function endRestingTimers(transaction: Transaction, records: RecordStore) {
+  const timers = await readRunningTimers(transaction);
+  if (timers.length === 0) return;
+  const journals = await readJournals(transaction);
+  for (const { kind, id, childId, data } of timers) {
+    if (!childOf(journals, childId).restingSince) continue;
+    await records.saveIn(transaction, { kind, id, data: { end: data.start }, isAutomatic: true });
   }
 }
 

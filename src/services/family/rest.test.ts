@@ -2,6 +2,7 @@ import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 import { aBirthStory, aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
 import { sharedServer } from '../../../server/test/testServer';
+import { logCare } from '../care/logCare';
 import { readLately } from '../journal/lately';
 import { saveBirthStory } from '../pregnancy/birthStory';
 import { endPregnancy, undoPregnancyEnd } from '../pregnancy/stages';
@@ -39,6 +40,18 @@ it('shows in a resting tree’s Lately only what came afterwards', async () => {
   await letChildRest(phone.account, FIRST_CHILD_ID, '2026-04-01');
 
   expect(await lately()).toEqual([later]);
+});
+
+it('ends a timer that the other parent began offline, once it meets the rest', async () => {
+  const at = '2026-04-01T19:30:00+02:00';
+  await saveBirth();
+  const partner = await phone.addPartner();
+  await logCare(partner.account, { childId: FIRST_CHILD_ID, action: 'sleep', at });
+  await letChildRest(phone.account, FIRST_CHILD_ID, '2026-04-01');
+
+  for (const each of [phone, partner]) await each.sync();
+
+  expect(await partner.all('careEntry')).toMatchObject([{ end: at }]);
 });
 
 describe('a twin', () => {

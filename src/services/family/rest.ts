@@ -2,16 +2,15 @@ import type { Day } from '@plumlet/core/calendar/days';
 import type { Journal } from '@plumlet/core/family/journals';
 import { currentPregnancy } from '@plumlet/core/family/stage';
 
-import { endTimersOf } from '../care/stopTimers';
+import { endRestingTimers } from '../care/stopTimers';
 import { reopened } from '../pregnancy/stages';
 import type { Account } from '../session/account';
 import type { Write } from '../store/RecordStore';
 
-/** Their timers end too, since no button is left to stop them. */
 export const letChildRest = ({ database, records }: Account, childId: string, restingSince: Day) =>
   database.write(async (transaction) => {
     await records.saveIn(transaction, { kind: 'child', id: childId, data: { restingSince } });
-    await endTimersOf(transaction, records, childId);
+    await endRestingTimers(transaction, records);
   });
 
 /**

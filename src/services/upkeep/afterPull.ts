@@ -1,4 +1,4 @@
-import { endMissedTimers } from '../care/stopTimers';
+import { endMissedTimers, endRestingTimers } from '../care/stopTimers';
 import type { Transaction } from '../store/Database';
 import { retireEndedDrafts, type Writer } from './endedDrafts';
 import { followBirthDate } from './followBirthDate';
@@ -11,4 +11,5 @@ export async function afterPull(transaction: Transaction, writer: Writer) {
   // One parent may have begun the story while the other corrected the date.
   await followBirthDate(transaction, writer.records);
   await endMissedTimers(transaction, writer.records);
+  await endRestingTimers(transaction, writer.records);
 }
