@@ -24,8 +24,11 @@ const isSameName = (a: string, b: string) =>
 
 /** The one baby that the words can have meant, if there is one, and whom a parent may choose. */
 export function whoseEntry({ childName = '', spokenAt }: SpokenEntry, babies: Baby[]) {
-  const possible = babies.filter((baby) => wasInCareOn(baby, dayOf(spokenAt)));
+  const day = dayOf(spokenAt);
+  // A rest has no time of day, so the words may have come before it.
+  const possible = babies.filter((baby) => wasInCareOn(baby, day) || baby.restingSince === day);
   const name = childName.trim();
   const meant = name ? possible.filter(({ label }) => isSameName(label, name)) : possible;
-  return { baby: meant.length === 1 ? meant[0] : undefined, choices: possible.filter(isInCare) };
+  const baby = meant.length === 1 ? meant.find((only) => wasInCareOn(only, day)) : undefined;
+  return { baby, choices: possible.filter(isInCare) };
 }

@@ -218,6 +218,13 @@ describe('with twins', () => {
     expect(await phone.all('careEntry')).toMatchObject([{ childId: zoe }]);
   });
 
+  it('asks about one from the day that the other twin began to rest', async () => {
+    inbox.say('wet', { spokenAt: at('02:10') });
+    await restFirstTwin('2026-03-23');
+
+    expect((await file()).questions).toMatchObject([{ choices: [{ id: zoe }] }]);
+  });
+
   it('doesn’t guess about one that was spoken before the other twin rested', async () => {
     inbox.say('wet', { spokenAt: at('02:10') });
     await restFirstTwin('2026-03-25');
