@@ -55,7 +55,7 @@ export function EntryRow({ entry, showsDay = true }: Props) {
       <Row
         title={title}
         detail={entry.rejection ? rejectionText(entry.rejection) : facts}
-        lines={2}
+        lines={entry.rejection ? undefined : 2}
         leading={<EntryPicture {...picture} />}
         trailing={<EntryMarks isSpecial={special} isPrivate={isPrivate} />}
         onPress={() => open(navigation)}
