@@ -6,12 +6,13 @@ import {
   UNKNOWN_BIRTH_TIME,
   type BirthStory,
 } from '@plumlet/core/records/family';
+import { partsOfId } from '@plumlet/core/records/ids';
 
 import { Problem } from '../problemText';
 import type { Account } from '../session/account';
 import type { Transaction } from '../store/Database';
 import { readJournals } from '../store/journals';
-import type { Write } from '../store/RecordStore';
+import { readRecord, type Write } from '../store/RecordStore';
 import { followBirthDate } from '../upkeep/followBirthDate';
 
 /** What the birth form edits. `bornAt` is empty while there is no birth date and none is chosen. */
@@ -28,6 +29,14 @@ export async function saveBirthStory(
   const journals = await readJournals(transaction);
   const child = childOf(journals, data.childId);
   const journal = journalOf(journals, data.childId);
+
+  // A new story would rename the child who has a removed one's entries, and move their birth.
+  const wasRemoved = child.id !== partsOfId(edit.id).childId;
+  if (wasRemoved && child.birthDate && !(await readRecord(transaction, 'birthStory', edit.id))) {
+    throw new Problem(
+      'This child has been removed from the garden. Cancel and keep your draft, and it becomes a private memory.',
+    );
+  }
 
   // What nobody chose is in the base too, so that it can't replace what the other parent did choose.
   const unchosen = instantAt(

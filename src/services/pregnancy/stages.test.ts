@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import { today } from '@plumlet/core/calendar/days';
-import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
+import { birthStoryId, FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 import { aBirthStory, FIRST_JOURNAL } from '@plumlet/core/test/builders';
 
 import { sharedServer } from '../../../server/test/testServer';
+import { addChildren, removeChild } from '../family/children';
 import { TestPhone } from '../test/TestPhone';
 import { deleteEmptyBirthStory, saveBirthStory, takeBackBirth } from './birthStory';
 import {
   correctNameAndDates,
   endPregnancy,
+  nameAndDatesOf,
   removePregnancy,
   startPregnancy,
   tryAgain,
@@ -26,9 +28,9 @@ const formWith = ({ name = '', birthDate = null, dueDate = DUE_DATE }) => ({
 });
 const correct = async (fields) =>
   correctNameAndDates(phone.account, await phone.journal(), formWith({}), formWith(fields));
-const beginStory = (data) =>
+const beginStory = (data, id = 'birthStory') =>
   phone.account.database.write((transaction) =>
-    saveBirthStory(phone.account, transaction, { id: 'birthStory', base: {}, data }),
+    saveBirthStory(phone.account, transaction, { id, base: {}, data }),
   );
 
 beforeEach(async () => {
@@ -86,6 +88,37 @@ it('leaves the other parent’s due date standing when only the name was changed
   expect(await phone.journal()).toMatchObject({
     babyName: 'Bean',
     dates: { pregnancies: [{ dueDate: '2026-03-25' }] },
+  });
+});
+
+describe('a form left open while its child is removed', () => {
+  let childId, form;
+  beforeEach(async () => {
+    childId = await addChildren(phone.account, { stage: 'pregnant', date: DUE_DATE, names: [''] });
+    form = nameAndDatesOf(await phone.journal(childId));
+    await removeChild(phone.account, childId, FIRST_CHILD_ID);
+  });
+
+  const saveItsBirth = () => beginStory(aBirthStory({ childId }), birthStoryId(childId));
+
+  it('gives the sibling no due date', async () => {
+    const edited = { ...form, dueDate: '2026-05-01' };
+
+    const saving = correctNameAndDates(phone.account, await phone.journal(), form, edited);
+
+    await expect(saving).rejects.toThrow('has been removed');
+  });
+
+  it('gives a born sibling no second birth', async () => {
+    await correct({ birthDate: '2024-01-05' });
+
+    await expect(saveItsBirth()).rejects.toThrow('has been removed');
+  });
+
+  it('saves the birth for the copy that was kept of an expected baby', async () => {
+    await saveItsBirth();
+
+    expect((await dates()).birthDate).toBe('2026-03-14');
   });
 });
 

@@ -1,6 +1,6 @@
 import type { Day } from '@plumlet/core/calendar/days';
 import { namesOf, type FamilyChild } from '@plumlet/core/family/children';
-import type { Journal } from '@plumlet/core/family/journals';
+import { childIdsOf, type Journal } from '@plumlet/core/family/journals';
 import {
   currentPregnancy,
   type DatedPregnancy,
@@ -9,6 +9,7 @@ import {
 import { TEXT_LIMITS } from '@plumlet/core/records/fields';
 import type { Kind } from '@plumlet/core/records/kinds';
 
+import { Problem } from '../problemText';
 import type { Account } from '../session/account';
 import type { Write } from '../store/RecordStore';
 import { followBirthDate } from '../upkeep/followBirthDate';
@@ -115,12 +116,16 @@ export const nameAndDatesOf = ({ children, dates }: Journal): NameAndDates => ({
 });
 
 /** Writes only what differs from `before`, so that the other parent's corrections stand. */
-export function correctNameAndDates(
+export async function correctNameAndDates(
   { database, records, newId }: Account,
   journal: Journal,
   before: NameAndDates,
   after: NameAndDates,
 ) {
+  // The journal is then a sibling's, whose chapters mustn't follow this form's due date.
+  if (!after.children.some(({ id }) => childIdsOf(journal).includes(id))) {
+    throw new Problem('This child has been removed from the garden, so nothing was changed.');
+  }
   const writes: Write[] = [];
   for (const { id, name, birthDate } of after.children) {
     const shown = before.children.find((child) => child.id === id);
@@ -132,7 +137,7 @@ export function correctNameAndDates(
     const id = currentPregnancy(journal.dates)?.id ?? newId();
     writes.push({ kind: 'pregnancy', id, data: { journalId: journal.id, dueDate: after.dueDate } });
   }
-  return database.write(async (transaction) => {
+  await database.write(async (transaction) => {
     for (const write of writes) await records.saveIn<Kind>(transaction, write);
     await followBirthDate(transaction, records);
   });
