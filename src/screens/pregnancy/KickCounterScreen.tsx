@@ -1,4 +1,3 @@
-import { belongsToEndedPregnancy } from '@plumlet/core/family/endedPregnancy';
 import { kickSessionText, startText } from '@plumlet/core/pregnancy/wording';
 import { useState } from 'react';
 
@@ -14,6 +13,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import {
+  goesOnIn,
   readRunningKickSession,
   startKickSession,
   stopKickSession,
@@ -26,7 +26,7 @@ import { useLog } from './useLog';
 
 export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
   const account = useAccount();
-  const { journals, today, dateWords } = useFamily();
+  const { today, dateWords } = useFamily();
   const journal = useJournal();
   const log = useLog('kickSession');
   const [editingId, setEditingId] = useState(route.params?.id);
@@ -37,8 +37,7 @@ export function KickCounterScreen({ route }: ScreenProps<'KickCounter'>) {
     read: ({ database, userId }) => readRunningKickSession(database, userId),
   });
   const canCount = journal.stage === 'pregnant';
-  const running =
-    canCount && unfinished && !belongsToEndedPregnancy(journals, unfinished) ? unfinished : null;
+  const running = canCount && unfinished && goesOnIn(journal, unfinished) ? unfinished : null;
 
   const footer = canCount && (
     <TimerFooter

@@ -22,7 +22,9 @@ interface Props {
 
 export function WeightSheet({ entry, onClose }: Props) {
   const { today, units } = useFamily();
-  const pregnancyId = currentPregnancy(useJournal().dates)?.id;
+  const { stage, dates } = useJournal();
+  // In a born child's journal, the weight may be from a sibling's pregnancy. Its date decides.
+  const pregnancyId = stage === 'pregnant' ? currentPregnancy(dates)?.id : undefined;
   const form = useEntryEditor({
     kind: 'weightEntry',
     entry,

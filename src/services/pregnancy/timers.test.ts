@@ -2,6 +2,7 @@ import { plusDays, today, toInstant } from '@plumlet/core/calendar/days';
 import { FIRST_JOURNAL } from '@plumlet/core/test/builders';
 
 import { sharedServer } from '../../../server/test/testServer';
+import { addChildren } from '../family/children';
 import { TestPhone } from '../test/TestPhone';
 import {
   countKick,
@@ -49,6 +50,20 @@ describe('a kick session', () => {
     await countKick(phone.account, 1);
 
     expect(await phone.all('kickSession')).toMatchObject([{ kicks: 1 }, { kicks: 4 }]);
+  });
+
+  it('starts afresh for another pregnancy’s baby', async () => {
+    const childId = await addChildren(phone.account, {
+      stage: 'pregnant',
+      date: today(),
+      names: [''],
+    });
+    await phone.save('kickSession', { start: secondsAgo(60), end: null, kicks: 4 });
+
+    await startKickSession(phone.account, await phone.journal(childId));
+    await countKick(phone.account, 1);
+
+    expect(await phone.all('kickSession')).toMatchObject([{ childId, kicks: 1 }, { kicks: 4 }]);
   });
 
   it('takes no tap after it has stopped', async () => {

@@ -1,6 +1,6 @@
 import { notBefore, now, today } from '@plumlet/core/calendar/days';
 import { belongsToEndedPregnancy } from '@plumlet/core/family/endedPregnancy';
-import type { Journal } from '@plumlet/core/family/journals';
+import { childIdsOf, type Journal } from '@plumlet/core/family/journals';
 import { currentPregnancy } from '@plumlet/core/family/stage';
 import { openContraction, timeContractions } from '@plumlet/core/pregnancy/contractions';
 import { firstDayOfRunningTimers } from '@plumlet/core/pregnancy/timers';
@@ -9,9 +9,8 @@ import type { KickSession } from '@plumlet/core/records/logs';
 
 import type { Account } from '../session/account';
 import type { Queryable } from '../store/Database';
-import { readJournals } from '../store/journals';
 import { readRecord } from '../store/RecordStore';
-import { selectRecords } from '../store/storedRecord';
+import { selectRecords, type StoredRecord } from '../store/storedRecord';
 import { readLogPage } from './logPages';
 
 // A running timer is a record without an end. Each step reads and writes in one transaction, so
@@ -34,10 +33,14 @@ export async function readRunningKickSession(database: Queryable, userId: string
   return session ?? null;
 }
 
+/** An unfinished count may be from a pregnancy that ended, or from another that is under way. */
+export const goesOnIn = (journal: Journal, session: StoredRecord<'kickSession'>) =>
+  childIdsOf(journal).includes(session.childId) && !belongsToEndedPregnancy([journal], session);
+
 export function startKickSession({ database, records, userId, newId }: Account, journal: Journal) {
   return database.write(async (transaction) => {
     const unfinished = await readRunningKickSession(transaction, userId);
-    if (unfinished && !belongsToEndedPregnancy(await readJournals(transaction), unfinished)) return;
+    if (unfinished && goesOnIn(journal, unfinished)) return;
     const data = { ...belongingTo(journal), start: now(), end: null, kicks: 0 };
     await records.saveIn(transaction, { kind: 'kickSession', id: newId(), data });
   });
