@@ -6,7 +6,7 @@ import { PREGNANCY_DAYS } from './pregnancyWeek';
 
 export const MAX_DAYS_TO_DUE_DATE = 300;
 export const MAX_DAYS_OVERDUE = 28;
-const MAX_DAYS_EARLY = 20 * 7;
+export const MAX_DAYS_EARLY = 20 * 7;
 
 export const pastDay = () =>
   day()

@@ -1,6 +1,8 @@
 import type { FamilyChild } from '@plumlet/core/family/children';
 import { childIdsOf, journalOf } from '@plumlet/core/family/journals';
 import { childLabel } from '@plumlet/core/family/labels';
+import { likeliestChild } from '@plumlet/core/family/likeliestChild';
+import { gardenOn } from '@plumlet/core/garden/gardenOn';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -22,7 +24,7 @@ interface Props {
 /** For a child who was added by mistake, or by both parents. A family's only child can't be removed. */
 export function RemoveChildButton({ child, onRemoved }: Props) {
   const account = useAccount();
-  const { journals, dateWords } = useFamily();
+  const { journals, today, dateWords } = useFamily();
   const journal = journalOf(journals, child.id);
   const [isAsking, setAsking] = useState(false);
   const [chosenId, setChosenId] = useState<string | null>(null);
@@ -32,18 +34,16 @@ export function RemoveChildButton({ child, onRemoved }: Props) {
     read: ({ database }) => hasEntries(database, child, journal),
   });
 
-  // A twin comes first, as the likeliest home for an entry that this phone hasn't seen.
-  const others = [...new Set([journal, ...journals])]
-    .flatMap(({ children }) => children)
-    .filter(({ id }) => id !== child.id);
-  const [nearest] = others;
-  if (!nearest || mustMove === undefined) return null;
+  const others = journals.flatMap(({ children }) => children).filter(({ id }) => id !== child.id);
+  // With nothing to move here, the other parent may still have private or unsent entries.
+  const likeliest = likeliestChild(child, journals);
+  if (!likeliest || mustMove === undefined) return null;
   const name =
     child.name || (journal.children.length > 1 ? childLabel(child, journal) : 'this child');
 
   const remove = async () => {
     if (mustMove && !chosenId) throw new Problem('Choose whose they become.');
-    await removeChild(account, child.id, chosenId ?? nearest.id);
+    await removeChild(account, child.id, chosenId ?? likeliest.id);
     onRemoved();
   };
 
@@ -69,7 +69,9 @@ export function RemoveChildButton({ child, onRemoved }: Props) {
                   key={other.id}
                   title={childLabel(other, journalOf(journals, other.id))}
                   detail={
-                    other.birthDate ? `Born ${dateWords.fullDate(other.birthDate)}` : undefined
+                    other.birthDate
+                      ? `Born ${dateWords.fullDate(other.birthDate)}`
+                      : gardenOn(journalOf(journals, other.id).dates, today).caption
                   }
                   isChosen={other.id === chosenId}
                   onPress={() => setChosenId(other.id)}
