@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { utimes } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
-import { aBirthStory, aCareEntry, aMemory } from '@plumlet/core/test/builders';
+import { aBirthStory, aCareEntry } from '@plumlet/core/test/builders';
 
 import { mediaFolder } from '../../../server/files/keys';
 import { openFiles } from '../../../server/files/openFiles';
