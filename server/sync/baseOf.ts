@@ -9,7 +9,10 @@ import type { Change } from './Change';
 /** A base value that is unknown, but differs from both the change's and the row's. */
 const ANOTHER_VALUE = '?';
 
-/** The record as the sender of a change last saw it. */
+/**
+ * The record as the sender of a change last saw it. The app sends that along. It is worked out from
+ * the row's history for a repeat, whose base is out of date, and for clients that send none.
+ */
 export function baseOf(change: Change, current: RecordRow): Fields {
   const { kind, editId, base } = change;
   const wasSentBefore = [...current.history, current].some((version) => version.editId === editId);
@@ -17,10 +20,9 @@ export function baseOf(change: Change, current: RecordRow): Fields {
 
   const [sent, stored] = [fieldsOf(kind, change.data), fieldsOf(kind, current.data)];
   if (change.isBlind) {
-    const mayBeBeginningIt = !isUuid(change.id) && change.data && !wasSentBefore;
-    return mayBeBeginningIt
-      ? new Map<string, string>()
-      : baseOfBlind(change, current, sent, stored);
+    // Two clients can each create a record that has a fixed id, such as the birth story.
+    const mayBeCreating = !isUuid(change.id) && change.data && !wasSentBefore;
+    return mayBeCreating ? new Map<string, string>() : baseOfBlind(change, current, sent, stored);
   }
   const version = versionNamedBy(change, current);
   return version ? fromDigests(version.digests, [sent, stored]) : unknownBase(change, stored);
@@ -44,6 +46,7 @@ function unknownBase(change: Change, stored: Fields): Fields {
   return new Map(keys.map((key) => [key, ANOTHER_VALUE]));
 }
 
+/** History holds only digests, so each value is looked for in the versions at hand. */
 function fromDigests(digests: Fields, candidates: Fields[]): Fields {
   const valueOf = (key: string, digest: string) =>
     candidates.map((fields) => fields.get(key)).find((text) => text && digestOf(text) === digest);

@@ -8,7 +8,7 @@ import type { Transaction } from '../store/Database';
 import { readRecord } from '../store/RecordStore';
 import { selectRecords } from '../store/storedRecord';
 
-/** Most recently deleted first. The server ends their stay, by its own clock. */
+/** Most recently deleted first. The server purges them, by its own clock. */
 export const readRecentlyDeleted = ({ database }: Account) =>
   selectRecords<'memory'>(
     database,
