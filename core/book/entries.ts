@@ -1,7 +1,7 @@
 import { dayOf, type Day } from '../calendar/days';
 import { dateWordsFor, type DateWords } from '../calendar/wording';
 import { ageLabel } from '../family/ageLabel';
-import { EARLIEST_DAY, LATEST_DAY, type Chapter } from '../family/chapters';
+import { isYearKnown, type Chapter } from '../family/chapters';
 import { memoize } from '../memoize';
 import type { Framing } from '../photos/focalPoint';
 import type { BirthStory } from '../records/family';
@@ -73,10 +73,6 @@ function factsOf(
     ...(place ? [{ name: 'Place', value: place, otherUnits: '' }] : []),
   ];
 }
-
-/** The year is left out where the chapter's opening has given it. */
-const isYearKnown = ({ from, to }: Chapter, day: Day) =>
-  from !== EARLIEST_DAY && to !== LATEST_DAY && from <= day && day <= to;
 
 export function entryMaker({ dates, draft, birthStories, listeningLinks }: BookInput) {
   const dateWords = dateWordsFor(draft);

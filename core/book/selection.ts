@@ -1,4 +1,5 @@
 import { dateWordsFor } from '../calendar/wording';
+import { chosenCover } from '../family/chapterCover';
 import { ENDED_PREGNANCY } from '../family/chapterOutlines';
 import {
   chapterDates,
@@ -70,20 +71,24 @@ export function selectContents(input: BookInput): Selection {
   }
 
   const photos = [...entriesOf.values()].flat().flatMap((entry) => entry.photos);
-  const printedPhoto = (photoId?: string | null) => photos.find(({ id }) => id === photoId) ?? null;
   const withEntries = ([chapter, entries]: [JournalChapter, Entry[]]): BookChapter => ({
     ...chapter,
     // A parent's title can come out empty here, as the placeholder that dictation leaves does.
     title: oneLine(chapter.title) || chapterOn(chaptersOf(input.dates), chapter.from).title,
     dates: chapterDates(chapter, dateWordsFor(input.draft)),
     opening: tidyText(chapter.opening ?? ''),
-    coverPhoto: printedPhoto(chapter.coverPhotoId),
+    coverPhoto:
+      chosenCover(
+        chapters,
+        chapter,
+        entries.flatMap((entry) => entry.photos),
+      ) ?? null,
     entries,
   });
   return {
     chapters: [...entriesOf]
       .map(withEntries)
       .filter(({ entries, opening }) => entries.length > 0 || opening),
-    coverPhoto: printedPhoto(input.draft.coverPhotoId),
+    coverPhoto: photos.find(({ id }) => id === input.draft.coverPhotoId) ?? null,
   };
 }

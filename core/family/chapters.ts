@@ -146,3 +146,7 @@ export function chapterDates({ from, to }: Chapter, dateWords: DateWords): strin
   if (from === EARLIEST_DAY) return to === LATEST_DAY ? '' : `Until ${dateWords.fullDate(to)}`;
   return to === LATEST_DAY ? `From ${dateWords.fullDate(from)}` : dateWords.dateRange(from, to);
 }
+
+/** Whether `chapterDates` tells a day's year, which can then be left out beneath it. */
+export const isYearKnown = ({ from, to }: Chapter, day: Day) =>
+  from !== EARLIEST_DAY && from <= day && day <= to && to < plusMonths(from, 12);

@@ -1,8 +1,8 @@
-import type { ChapterDetails } from '../records/family';
-import { chapterIdIn, FIRST_CHILD_ID } from '../records/ids';
+import { chapterIdIn, FIRST_CHILD_ID, partsOfId } from '../records/ids';
 import type { Kind, RecordData, Space } from '../records/kinds';
 import type { Memory } from '../records/memory';
-import { chaptersOf, LATEST_DAY, replacedChapterIds, type Chapter } from './chapters';
+import { withOwnDetails, type JournalChapter } from './chapterDetails';
+import { chaptersOf, LATEST_DAY } from './chapters';
 import { childrenOf, namesOf, type FamilyChild } from './children';
 import { journalDatesOf } from './journalDates';
 import { currentPregnancy, stageOf, type JournalDates, type Stage } from './stage';
@@ -10,8 +10,7 @@ import { currentPregnancy, stageOf, type JournalDates, type Stage } from './stag
 /** The kinds that `journalsOf` needs. */
 export const JOURNAL_KINDS = ['child', 'pregnancy', 'chapterDetails'] as const;
 
-/** A chapter with the parents' own title, opening and cover, where they gave any. */
-export type JournalChapter = Chapter & Omit<ChapterDetails, 'title'>;
+export type { JournalChapter };
 
 /** There is one for each birth, from Trying onwards. Screens, the book and the export all read it. */
 export interface Journal {
@@ -65,22 +64,23 @@ function journalFor([first, ...twins]: Journal['children'], records: LiveRecord[
     babyName: namesOf(growing.length > 0 ? growing : children),
     stage: stageOf(dates),
     dates,
-    chapters: withOwnDetails(chaptersOf(dates, id), ofKind(records, 'chapterDetails')),
+    chapters: withOwnDetails(chaptersOf(dates, id), detailsOf(id, records)),
   };
 }
 
-function withOwnDetails(chapters: Chapter[], records: LiveRecord<'chapterDetails'>[]) {
-  const details = new Map(records.map(({ id, data }) => [chapterIdIn(id), data]));
+function detailsOf(journalId: string, records: LiveRecord[]) {
+  const details = ofKind(records, 'chapterDetails').map(
+    ({ id, data }) => [chapterIdIn(id), data] as const,
+  );
+  return new Map(details.filter(([chapterId]) => partsOfId(chapterId).childId === journalId));
+}
 
-  /** Words that were written for a chapter stay readable in the one that has taken its place. */
-  function inheritedBy(chapter: Chapter): ChapterDetails {
-    const words = replacedChapterIds(chapters, chapter)
-      .flatMap((id) => [details.get(id)?.title, details.get(id)?.opening])
-      .filter(Boolean);
-    return { opening: words.join('\n\n') || undefined };
-  }
-  return chapters.map((chapter) =>
-    withDetails(chapter, details.get(chapter.id) ?? inheritedBy(chapter)),
+/** Those that hold words of the parents' own, and so stay in sight even without a memory. */
+export function chaptersWithWords({ id, dates, chapters }: Journal) {
+  const untouched = chaptersOf(dates, id);
+  return chapters.filter(
+    ({ title, opening, strayWords }, index) =>
+      opening || strayWords || title !== untouched[index]?.title,
   );
 }
 
@@ -131,8 +131,3 @@ export function journalToShow(
 }
 
 export const childIdsOf = ({ children }: Journal) => children.map(({ id }) => id);
-
-export function withDetails(chapter: Chapter, details: ChapterDetails = {}): JournalChapter {
-  const { title, opening, coverPhotoId } = details;
-  return { ...chapter, title: title?.trim() || chapter.title, opening, coverPhotoId };
-}

@@ -47,6 +47,8 @@ export const memorySchema = object({
   private: boolean().required(),
   cameAlong: cameAlong(),
   special: boolean().required(),
+  /** Read it with `isFirst`. */
+  first: boolean(),
   occurredAt: instant().required('Choose a date'),
   photos: array(photoSchema).max(MAX_PHOTOS),
   focalPoints: focalPointsSchema,

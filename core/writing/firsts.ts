@@ -1,6 +1,9 @@
 import type { Chapter } from '../family/chapters';
+import type { Journal } from '../family/journals';
+import type { Memory } from '../records/memory';
 
 // In alphabetical order, since any other would hint at when each is expected.
+// The phone's `firsts` table knows them too, so a new one needs a migration.
 const WHILE_EXPECTING = [
   'craving',
   'flutter',
@@ -31,9 +34,54 @@ const AFTER_BIRTH = [
   'word',
 ];
 
-/** Titles that a moment in this chapter might take. */
+export const SUGGESTED_FIRSTS = [...WHILE_EXPECTING, ...AFTER_BIRTH].map(
+  (thing) => `First ${thing}`,
+);
+
+/** "First steps!" and " first  Steps" are the same words. */
+const wordsOf = (title: string) => title.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+const lettersOf = (title: string) => wordsOf(title).join('');
+
+const SUGGESTED_LETTERS = new Set(SUGGESTED_FIRSTS.map(lettersOf));
+
+type Marked = Partial<Pick<Memory, 'title' | 'first'>>;
+
+/** Until a parent says either way, a memory with a suggestion's title is one. */
+export const isFirst = ({ first, title = '' }: Marked) =>
+  first ?? SUGGESTED_LETTERS.has(lettersOf(title));
+
+/** A memory that was a first by its title stays one under a new title. */
+export const stillFirst = (before: Marked, after: Memory): Memory =>
+  isFirst(before) && !isFirst(after) ? { ...after, first: after.first ?? true } : after;
+
+/** True of "Juno’s first step" for "First steps". */
+function tellsOf(title: string, suggestion: string) {
+  const phrase = (text: string) => ` ${wordsOf(text).join(' ')} `.replaceAll('s ', ' ');
+  return lettersOf(title) === lettersOf(suggestion) || phrase(title).includes(phrase(suggestion));
+}
+
+/** Titles that a memory in this chapter might take. */
 export function firstsFor({ part, topic }: Chapter): string[] {
   if (part === 'earlier') return [];
   const beforeBirth = topic.startsWith('weeks-') ? WHILE_EXPECTING : [];
   return (part === 'waiting' ? beforeBirth : AFTER_BIRTH).map((thing) => `First ${thing}`);
+}
+
+type About = Pick<Memory, 'childIds'>;
+
+/** Leaves out those already kept. One twin's first smile leaves the other's still to keep. */
+export function firstsToOffer(
+  { children }: Journal,
+  chapter: Chapter,
+  memory: About,
+  kept: (About & Pick<Memory, 'title'>)[],
+): string[] {
+  function childrenIn({ childIds }: About) {
+    const named = children.filter(({ ids }) => ids.some((id) => childIds?.includes(id)));
+    return named.length > 0 ? named : children;
+  }
+  return firstsFor(chapter).filter((suggestion) => {
+    const haveIt = kept.filter(({ title }) => tellsOf(title, suggestion)).flatMap(childrenIn);
+    return childrenIn(memory).some((child) => !haveIt.includes(child));
+  });
 }

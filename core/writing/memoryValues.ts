@@ -12,6 +12,7 @@ import {
   type Photo,
   type Recording,
 } from '../records/memory';
+import { isFirst } from './firsts';
 
 /** Where a memory's date came from. While it is `unknown`, the editor asks. */
 export type DateSource = PhotoDate['source'] | 'clock' | 'hand' | 'unknown';
@@ -19,7 +20,15 @@ export type DateSource = PhotoDate['source'] | 'clock' | 'hand' | 'unknown';
 /** A memory while it is being written. It has the parts of every type, so switching loses none. */
 export interface MemoryValues extends Pick<
   Memory,
-  'type' | 'title' | 'text' | 'occurredAt' | 'private' | 'special' | 'childIds' | 'otherChapterIds'
+  | 'type'
+  | 'title'
+  | 'text'
+  | 'occurredAt'
+  | 'private'
+  | 'special'
+  | 'first'
+  | 'childIds'
+  | 'otherChapterIds'
 > {
   photos: Photo[];
   /** The dates that came with each photo, by its id. A saved memory doesn't keep them. */
@@ -83,6 +92,7 @@ export function valuesOf(memory: Memory): MemoryValues {
     otherChapterIds: memory.otherChapterIds,
     private: memory.private,
     special: memory.special,
+    first: isFirst(memory) || memory.first,
   };
 }
 
@@ -162,5 +172,6 @@ export function memoryOf(values: MemoryValues, letterDefaults: LetterDefaults): 
     otherChapterIds: values.otherChapterIds,
     private: values.private,
     special: values.special,
+    first: values.first,
   };
 }

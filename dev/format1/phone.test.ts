@@ -1,8 +1,12 @@
 import { journalOf } from '@plumlet/core/family/journals';
+import { photosOf } from '@plumlet/core/records/memory';
 import { FIRST_JOURNAL } from '@plumlet/core/test/builders';
 
+import { readPhotos } from '../../src/services/journal/allPhotos';
 import { readShelf } from '../../src/services/journal/chapterContents';
+import { readAllFirsts } from '../../src/services/journal/firsts';
 import { NO_FILTERS, searchStories } from '../../src/services/journal/search';
+import { isStory } from '../../src/services/journal/stories';
 import { readTimeline } from '../../src/services/journal/timeline';
 import { onlyOnThisPhone } from '../../src/services/session/onlyOnThisPhone';
 import { Draft } from '../../src/services/store/Draft';
@@ -45,6 +49,28 @@ describe('offline', () => {
     expect(shelf.map(({ chapter, ...rest }) => ({ ...chapter, ...rest }))).toMatchObject(
       seen.phone.shelf,
     );
+  });
+
+  it('has every photo in the grid', async () => {
+    const journals = await readJournals(account.database);
+    const scope = { journals, journal: journals[0], chapters: journals[0].chapters };
+    const stories = seen.phone.records.filter(
+      (record) => isStory(record) && !record.data.deletedAt,
+    );
+
+    const grid = await readPhotos(account.database, scope, { limit: 1000 });
+
+    expect(grid.map(({ photo }) => photo.id).sort()).toEqual(
+      stories.flatMap(({ data }) => photosOf(data).map(({ id }) => id)).sort(),
+    );
+  });
+
+  it('lists a memory with a suggestion’s title among the firsts', async () => {
+    const journals = await readJournals(account.database);
+
+    const firsts = await readAllFirsts(account.database, journals, journals[0]);
+
+    expect(firsts.map(({ data }) => data.title)).toContain('First bath');
   });
 
   it('shows the same timeline', async () => {

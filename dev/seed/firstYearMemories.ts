@@ -46,6 +46,7 @@ I want to keep the small things: the creak you make before you wake, the way you
   {
     day: 23,
     title: 'Round the block',
+    first: true,
     byPartner: true,
     pictures: [['firstWalk', 'square']],
     text: 'We packed for a week and were out for a quarter of an hour.',
@@ -69,6 +70,7 @@ I want to keep the small things: the creak you make before you wake, the way you
   {
     day: 43,
     title: 'That was a smile',
+    first: true,
     special: true,
     pictures: [['smile', 'square']],
     text: 'At the lampshade, but we are counting it.',
@@ -103,6 +105,7 @@ I want to keep the small things: the creak you make before you wake, the way you
   {
     day: 104,
     title: 'A real laugh',
+    first: true,
     special: true,
     pictures: [['onTheHip', 'tall']],
     text: 'Robin sneezed. We have been pretending to sneeze ever since.',
@@ -111,6 +114,7 @@ I want to keep the small things: the creak you make before you wake, the way you
     day: 117,
     type: 'moment',
     title: 'Over you go',
+    first: true,
     text: 'Front to back, by accident, and furious about it.',
   },
   {
@@ -136,6 +140,7 @@ I want to keep the small things: the creak you make before you wake, the way you
   {
     day: 180,
     title: 'Carrot',
+    first: true,
     byPartner: true,
     time: '12:10',
     pictures: [
@@ -156,6 +161,7 @@ export const LATER_MONTHS: DemoMemory[] = [
   {
     day: 221,
     title: 'The sea',
+    first: true,
     special: true,
     pictures: [['paddling', 'tall'], ['seaside'], ['sand', 'tall'], ['picnic', 'square']],
     text: 'You looked at it for a long time, then tried to eat the beach.',
@@ -167,7 +173,7 @@ export const LATER_MONTHS: DemoMemory[] = [
     pictures: [['shore', 'panorama']],
     text: 'Low tide, and nobody about but us.',
   },
-  { day: 250, type: 'moment', title: 'A tooth', text: 'Discovered by my finger.' },
+  { day: 250, type: 'moment', title: 'A tooth', first: true, text: 'Discovered by my finger.' },
   {
     day: 262,
     title: 'Higher',
@@ -200,6 +206,7 @@ export const LATER_MONTHS: DemoMemory[] = [
     type: 'moment',
     byPartner: true,
     title: '“Da”',
+    first: true,
     text: 'It means the cat, the door, the moon and, now and then, me.',
   },
   {
@@ -226,6 +233,7 @@ Thank you for a very good year. We would like to renew.`,
     day: 366,
     time: '15:00',
     title: 'One!',
+    first: true,
     special: true,
     pictures: [['cake'], ['party'], ['laugh', 'square']],
     text: 'You put your whole hand in the cake and then offered it round.',
@@ -236,6 +244,7 @@ Thank you for a very good year. We would like to renew.`,
     byPartner: true,
     time: '08:20',
     title: 'Three steps',
+    first: true,
     text: 'From the sofa to me, with a sock in each hand for balance.',
   },
   {

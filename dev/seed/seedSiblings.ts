@@ -20,6 +20,7 @@ const memoriesOf = (otto: string, bean: string): DemoMemory[] => [
     day: -243,
     childIds: [otto],
     title: 'One candle',
+    first: true,
     special: true,
     pictures: [['cake']],
     text: 'You studied the flame, and then you sat on the wrapping paper.',
@@ -29,6 +30,7 @@ const memoriesOf = (otto: string, bean: string): DemoMemory[] => [
     childIds: [otto],
     type: 'moment',
     title: '“Digger”',
+    first: true,
     text: 'Your first clear word. It also means bus, lorry and the vacuum cleaner.',
   },
   {

@@ -25,6 +25,7 @@ export const WAITING_MEMORIES: DemoMemory[] = [
   {
     day: -196,
     title: 'There you are',
+    first: true,
     special: true,
     pictures: [['scan', 'square', 'Waving, we decided']],
     text: 'You turned a somersault the moment anyone tried to measure you.',
@@ -40,6 +41,7 @@ export const WAITING_MEMORIES: DemoMemory[] = [
     day: -143,
     type: 'moment',
     title: 'A flutter',
+    first: true,
     special: true,
     text: 'On the number 14 bus, like a goldfish turning round. I rode past my stop.',
   },

@@ -52,5 +52,6 @@ function copyOfMemory(memory: Memory, { words, fileIds }: Part): Memory {
     cameAlong: undefined,
     private: true,
     special: false,
+    first: false,
   };
 }

@@ -5,7 +5,7 @@ import { useJournal } from '../contexts/JournalContext';
 import { GardenScreen } from '../screens/garden/GardenScreen';
 import { LogScreen } from '../screens/log/LogScreen';
 import { ChapterScreen } from '../screens/memories/ChapterScreen';
-import { ShelfScreen } from '../screens/memories/ShelfScreen';
+import { MemoriesScreen } from '../screens/memories/MemoriesScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen';
@@ -35,7 +35,7 @@ export function TabNavigator() {
 function MemoriesTab() {
   return (
     <MemoriesStack.Navigator screenOptions={useStackOptions()}>
-      <MemoriesStack.Screen name="Shelf" component={ShelfScreen} />
+      <MemoriesStack.Screen name="Shelf" component={MemoriesScreen} />
       <MemoriesStack.Screen
         name="Chapter"
         navigationKey={useJournal().id}

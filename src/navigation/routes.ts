@@ -37,12 +37,18 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   // Writing
-  MemoryEditor: { id?: string; draftId?: string; type?: MemoryType; chapterId?: string };
+  MemoryEditor: {
+    id?: string;
+    draftId?: string;
+    type?: MemoryType;
+    chapterId?: string;
+    first?: boolean;
+  };
   CatchUp: undefined;
 
   // Reading
   Memory: { id: string };
-  Photos: { id: string; photoId: string };
+  Photos: { id: string; photoId: string; offersMemory?: boolean };
   /** Also in the Memories tab. From anywhere else it opens here, so that Back returns there. */
   Chapter: { id: string };
   ChapterEditor: { id: string };

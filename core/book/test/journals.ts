@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { plusDays } from '../../calendar/days';
 import { chaptersOf } from '../../family/chapters';
-import { withDetails } from '../../family/journals';
+import { withDetails } from '../../family/chapterDetails';
 import { BOOK_THEMES } from '../../records/bookDraft';
 import { FIRST_CHILD_ID } from '../../records/ids';
 import { MEMORY_TYPES } from '../../records/memory';

@@ -9,6 +9,7 @@ import {
   type Memory,
   type Photo,
 } from '@plumlet/core/records/memory';
+import { isFirst } from '@plumlet/core/writing/firsts';
 import escape from 'escape-html';
 
 import type { ExportedJournal } from './readJournals';
@@ -49,6 +50,7 @@ function byline(memory: JournalMemory, { dates, parents, dateWords }: ExportedJo
   return [
     dateWords.fullDate(day),
     ageLabel(dates, day),
+    isFirst(memory) && 'A first',
     author?.displayName,
     memory.private && 'Private',
   ]

@@ -1,5 +1,6 @@
 import { today } from '@plumlet/core/calendar/days';
 import { countOf } from '@plumlet/core/calendar/wording';
+import { chosenCover } from '@plumlet/core/family/chapterCover';
 import { ENDED_PREGNANCY } from '@plumlet/core/family/chapterOutlines';
 import { chapterDates } from '@plumlet/core/family/chapters';
 import { namesOf } from '@plumlet/core/family/children';
@@ -55,6 +56,10 @@ export function chapterStart(chapter: JournalChapter, journal: ExportedJournal):
     ),
     words('h1', 'title', chapter.title),
     words('p', 'prose opening', chapter.opening),
+    ...(chapter.strayWords ?? []).flatMap(({ label, text }) => [
+      words('p', 'note', `Written for “${label}”`),
+      words('p', 'prose opening', text),
+    ]),
     '</header>\n',
   ].join('');
 }
@@ -105,7 +110,7 @@ function chapterCard(
   const present = photos.filter(({ id }) => pathInZip(id, journal));
   // An ended pregnancy's chapter shows a photo only if the parents chose it.
   const first = chapter.topic === ENDED_PREGNANCY.topic ? undefined : present[0];
-  const cover = present.find(({ id }) => id === chapter.coverPhotoId) ?? first;
+  const cover = chosenCover(journal.chapters, chapter, present) ?? first;
   return [
     `<a href="${path}">`,
     cover
@@ -113,7 +118,7 @@ function chapterCard(
       : drawing(chapterPicture(chapter, plumletCount(journal))),
     words('p', 'eyebrow', chapter.label),
     words('p', 'title', chapter.title),
-    words('p', 'note', countOf(count, 'memory', 'memories')),
+    count > 0 ? words('p', 'note', countOf(count, 'memory', 'memories')) : '',
     '</a>',
   ].join('');
 }

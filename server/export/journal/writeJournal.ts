@@ -1,6 +1,11 @@
 import { slugOf } from '@plumlet/core/export/names';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
-import { journalOf, journalsOfMemory, type JournalChapter } from '@plumlet/core/family/journals';
+import {
+  chaptersWithWords,
+  journalOf,
+  journalsOfMemory,
+  type JournalChapter,
+} from '@plumlet/core/family/journals';
 import { twinLabel } from '@plumlet/core/family/labels';
 import { birthStoryAsMemory, hasBirthTime, type BirthStory } from '@plumlet/core/records/family';
 import { photosOf } from '@plumlet/core/records/memory';
@@ -14,7 +19,7 @@ import { memoryHtml, type JournalMemory } from './memoryHtml';
 import { chapterEnd, chapterStart, contentsPage, type WrittenChapter } from './pages';
 import { readExportedJournals, type ExportedJournal, type JournalSources } from './readJournals';
 
-/** Writes `index.html`, and a page for each chapter that has a memory. */
+/** Writes `index.html`, and a page for each chapter that has a memory or words. */
 export async function writeJournal(
   transaction: Transaction,
   folder: ExportFolder,
@@ -43,6 +48,12 @@ export async function writeJournal(
     page.count += 1;
     page.photos.push(...photosOf(memory));
     await folder.append(page.path, memoryHtml(memory, journal));
+  }
+
+  for (const journal of journals) {
+    for (const chapter of chaptersWithWords(journal)) {
+      if (!started.has(chapter)) await startPage(chapter, journal);
+    }
   }
 
   const shelves = journals.map((journal) => ({

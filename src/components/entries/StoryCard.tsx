@@ -1,5 +1,6 @@
 import { dayOf } from '@plumlet/core/calendar/days';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
+import { chapterOfMemory, isYearKnown } from '@plumlet/core/family/chapters';
 import { letterPartsOf, photosOf, recordingOf, type Memory } from '@plumlet/core/records/memory';
 import { firstWordsOf, titleOf } from '@plumlet/core/writing/memoryTitle';
 import { useNavigation } from '@react-navigation/native';
@@ -40,8 +41,10 @@ export function StoryCard({ story, showsDay = true }: Props) {
   const day = dayOf(memory.occurredAt);
   const title = memory.title.trim();
   const excerpt = excerptOf(memory);
+  const hasKnownYear = isYearKnown(chapterOfMemory(journal.chapters, memory), day);
+  const date = hasKnownYear ? dateWords.dayAndMonth(day) : dateWords.fullDate(day);
   const when = showsDay
-    ? factLine(title && dateWords.dayAndMonth(day), ageLabel(journal.dates, day))
+    ? factLine(title && date, ageLabel(journal.dates, day))
     : timeOfEntry(story, dateWords);
 
   return (
@@ -52,7 +55,7 @@ export function StoryCard({ story, showsDay = true }: Props) {
           <View style={styles.head}>
             <View style={styles.titles}>
               <AppText variant="button" numberOfLines={3}>
-                {titleOf(memory, dateWords)}
+                {hasKnownYear ? titleOf(memory, dateWords) : title || date}
               </AppText>
               <AppText variant="caption">
                 {factLine(twinOf(story, journal), when, bylineOf(story, family))}

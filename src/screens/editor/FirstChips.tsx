@@ -1,14 +1,26 @@
-import { firstsFor } from '@plumlet/core/writing/firsts';
+import { firstsToOffer } from '@plumlet/core/writing/firsts';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { readAllFirsts } from '../../services/journal/firsts';
 import { space } from '../../styles/tokens';
 import type { MemoryForm } from './useMemoryForm';
 
 /** Offers "First…" titles, and never in place of one that the parent typed. */
 export function FirstChips({ form }: { form: MemoryForm }) {
   const { title } = form.values;
-  const firsts = firstsFor(form.chapter);
+  const { journals } = useFamily();
+  const kept = useStoreQuery({
+    key: ['allFirsts', form.journal.id, journals.map(({ dates }) => dates)],
+    topics: ['memory'],
+    read: ({ database }) => readAllFirsts(database, journals, form.journal),
+  }).data;
+  if (!kept) return null;
+
+  const others = kept.filter(({ id }) => id !== form.memoryId).map(({ data }) => data);
+  const firsts = firstsToOffer(form.journal, form.chapter, form.values, others);
   if (firsts.length === 0 || (title && !firsts.includes(title))) return null;
 
   return (
@@ -24,7 +36,13 @@ export function FirstChips({ form }: { form: MemoryForm }) {
           key={first}
           label={first}
           selected={first === title}
-          onPress={() => form.change({ title: first === title ? '' : first })}
+          onPress={() =>
+            form.change(
+              first === title
+                ? { title: '', first: form.isForFirst }
+                : { title: first, first: true },
+            )
+          }
         />
       ))}
     </ScrollView>

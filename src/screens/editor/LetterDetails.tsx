@@ -1,5 +1,6 @@
 import { dayOf } from '@plumlet/core/calendar/days';
 import { countOf } from '@plumlet/core/calendar/wording';
+import { isFirst } from '@plumlet/core/writing/firsts';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,6 +24,7 @@ export function LetterDetails({ form }: { form: MemoryForm }) {
   const { values, chapter } = form;
   const notes = [
     values.private ? 'Only you' : 'Shared',
+    isFirst(values) && 'A first',
     values.special && 'Special',
     values.photos.length > 0 && countOf(values.photos.length, 'photo'),
     values.recording && 'A recording',

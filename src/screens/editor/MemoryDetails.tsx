@@ -1,6 +1,7 @@
 import { dayOf } from '@plumlet/core/calendar/days';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { chosenChapter } from '@plumlet/core/family/chapters';
+import { isFirst } from '@plumlet/core/writing/firsts';
 import { withDate, type DateSource } from '@plumlet/core/writing/memoryValues';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +21,7 @@ const DATE_SOURCES: Partial<Record<DateSource, string>> = {
   fileName: 'From the photo’s name',
 };
 
-/** What every type of memory has: a date, a chapter and the two flags. */
+/** What every type of memory has: a date, a chapter and its flags. */
 export function MemoryDetails({ form }: { form: MemoryForm }) {
   const { family, today, dateWords } = useFamily();
   const { chapters, dates } = form.journal;
@@ -56,6 +57,14 @@ export function MemoryDetails({ form }: { form: MemoryForm }) {
         title={form.chapter.label}
         detail={chosenChapter(chapters, form.values) ? 'Chosen by you' : 'Suggested by the date'}
         onPress={() => setChoosingChapter(true)}
+      />
+      <SwitchRow
+        icon="star-outline"
+        tint="teal"
+        title="A first"
+        detail="It shows in Firsts"
+        value={isFirst(form.values)}
+        onChange={(first) => form.change({ first })}
       />
       <SwitchRow
         icon="sparkles-outline"

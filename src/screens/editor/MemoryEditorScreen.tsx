@@ -11,7 +11,7 @@ import { openMemory, openNewMemory, openSavedMemory } from '../../services/writi
 import { MemoryEditor } from './MemoryEditor';
 
 export function MemoryEditorScreen({ route }: ScreenProps<'MemoryEditor'>) {
-  const { id, type = 'photo', chapterId } = route.params;
+  const { id, type = 'photo', chapterId, first } = route.params;
   const journal = useJournal();
   const [switchedTo, setSwitchedTo] = useState(route.params.draftId);
   // It follows no topic: a sync mustn't change the form while the parent types.
@@ -22,7 +22,7 @@ export function MemoryEditorScreen({ route }: ScreenProps<'MemoryEditor'>) {
       if (id) return openSavedMemory(account, id);
       return switchedTo
         ? openMemory(account, switchedTo)
-        : openNewMemory(account, { type, chapterId }, journal.id);
+        : openNewMemory(account, { type, chapterId, first }, journal.id);
     },
   });
   const title = id || query.data?.saved ? 'Edit memory' : 'New memory';
@@ -41,7 +41,7 @@ export function MemoryEditorScreen({ route }: ScreenProps<'MemoryEditor'>) {
       key={query.data.id}
       title={title}
       opened={query.data}
-      defaults={{ type, chapterId }}
+      defaults={{ type, chapterId, first }}
       onSwitchTo={setSwitchedTo}
     />
   );

@@ -23,8 +23,12 @@ export interface LayoutProps {
 export function NoteLayout({ form, bar, children }: LayoutProps) {
   const { type, text } = form.values;
   const isMoment = type === 'moment';
+  const startsWithText = isMoment && !form.isForFirst;
   const titleField = (
-    <TextField label="Title" maxLength={TEXT_LIMITS.title} {...form.textField('title')} />
+    <>
+      <TextField label="Title" maxLength={TEXT_LIMITS.title} {...form.textField('title')} />
+      {form.offersIdeas && (isMoment || form.isForFirst) && <FirstChips form={form} />}
+    </>
   );
 
   return (
@@ -34,20 +38,15 @@ export function NoteLayout({ form, bar, children }: LayoutProps) {
       {/* After a try to save, the bar asks. */}
       {!form.field('dateSource').error && <DateQuestion form={form} />}
       <DateNotice form={form} />
-      {!isMoment && titleField}
+      {!startsWithText && titleField}
       <TextField
         label={type === 'voice' ? 'What are we hearing?' : 'What happened?'}
         multiline
-        autoFocus={isMoment && !text}
+        autoFocus={startsWithText && !text}
         placeholder={isMoment ? 'A line or two is plenty' : undefined}
         {...form.textField('text')}
       />
-      {isMoment && (
-        <>
-          {titleField}
-          {form.offersIdeas && <FirstChips form={form} />}
-        </>
-      )}
+      {startsWithText && titleField}
       {form.offersIdeas && <PromptOffer chapter={form.chapter} />}
       <MemoryDetails form={form} />
       <DraftNote draft={form.draft} />

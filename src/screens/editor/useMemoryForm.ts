@@ -4,6 +4,7 @@ import { pastInstant } from '@plumlet/core/family/dateRules';
 import { childIdsOf, journalsOfMemory, journalToShow } from '@plumlet/core/family/journals';
 import { text, TEXT_LIMITS } from '@plumlet/core/records/fields';
 import type { MemoryType } from '@plumlet/core/records/memory';
+import { stillFirst } from '@plumlet/core/writing/firsts';
 import {
   blankValues,
   isBlank,
@@ -67,12 +68,16 @@ export function useMemoryForm({ id, saved, draft }: OpenedMemory, defaults: NewM
     toValues: (memory) =>
       memory
         ? valuesOf(memory)
-        : blankValues(defaults.type, defaultChapter, childIdsOf(openJournal)),
+        : {
+            ...blankValues(defaults.type, defaultChapter, childIdsOf(openJournal)),
+            first: defaults.first,
+          },
     toData: (values) => memoryOf(values, letterDefaultsOf(values)),
     schema,
     mediaIdsOf,
     isBlank,
-    save: (transaction, edit) => records.saveIn(transaction, { kind: 'memory', id, ...edit }),
+    save: (transaction, { base, data }) =>
+      records.saveIn(transaction, { kind: 'memory', id, base, data: stillFirst(base, data) }),
     onSaved(values) {
       haptics.success();
       showSnackbar(`Kept in “${chapterOfMemory(journalFor(values).chapters, values).title}”`);
@@ -88,6 +93,8 @@ export function useMemoryForm({ id, saved, draft }: OpenedMemory, defaults: NewM
     journal,
     letterDefaults: letterDefaultsOf(form.values),
     chapter: chapterOfMemory(journal.chapters, form.values),
+    /** True when it was opened with “Keep a first”. */
+    isForFirst: defaults.first,
     offersIdeas: !journal.dates.restingSince,
   };
 }

@@ -119,6 +119,14 @@ function ChapterHeader({ chapter }: { chapter: JournalChapter }) {
           {chapter.opening}
         </AppText>
       ) : null}
+      {chapter.strayWords?.map(({ chapterId, label, text }) => (
+        <Card key={chapterId} tint="violet">
+          <AppText variant="caption">Written for “{label}”, before the dates changed</AppText>
+          <AppText variant="lead" selectable style={styles.opening}>
+            {text}
+          </AppText>
+        </Card>
+      ))}
       <KeptCopyNotice recordId={chapterDetailsId(chapter.id)} />
       {chapter.topic === BIRTH.topic && <BirthStoryCards />}
     </View>

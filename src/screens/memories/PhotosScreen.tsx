@@ -2,7 +2,7 @@ import { CONTENT_TYPES } from '@plumlet/core/api/media';
 import { dayOf, type Day } from '@plumlet/core/calendar/days';
 import { photosOf, type Photo } from '@plumlet/core/records/memory';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
@@ -21,13 +21,16 @@ import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
+import { MemoryLink } from './MemoryLink';
 import { NotFound } from './NotFound';
 import { useStory } from './useStory';
 
 /** A memory's photos, filling the screen: swipe between them, pinch to zoom, swipe down to close. */
 export function PhotosScreen({ route, navigation }: ScreenProps<'Photos'>) {
-  // The memory's own screen lies beneath this one, so the story is loaded already.
-  const story = useStory(route.params.id).data;
+  const styles = useStyles(themedStyles);
+  const { data: story, isPending } = useStory(route.params.id);
+  if (isPending) return <View style={styles.viewer} />;
+
   const photos = story ? photosOf(memoryOf(story)) : [];
   if (!story || photos.length === 0) return <NotFound what="Photo" />;
 
@@ -39,6 +42,7 @@ export function PhotosScreen({ route, navigation }: ScreenProps<'Photos'>) {
       photos={photos}
       day={dayOf(memoryOf(story).occurredAt)}
       firstIndex={Math.max(0, ids.indexOf(route.params.photoId))}
+      footer={route.params.offersMemory && <MemoryLink story={story} />}
       onClose={() => navigation.goBack()}
     />
   );
@@ -48,10 +52,11 @@ interface ViewerProps {
   photos: Photo[];
   day: Day;
   firstIndex: number;
+  footer: ReactNode;
   onClose: () => void;
 }
 
-function Viewer({ photos, day, firstIndex, onClose }: ViewerProps) {
+function Viewer({ photos, day, firstIndex, footer, onClose }: ViewerProps) {
   const styles = useStyles(themedStyles);
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -119,6 +124,7 @@ function Viewer({ photos, day, firstIndex, onClose }: ViewerProps) {
               <Caption photo={photo} />
               {stepButton(1)}
             </View>
+            {footer}
           </View>
         </>
       )}

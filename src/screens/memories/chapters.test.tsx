@@ -95,3 +95,51 @@ it('finds a memory as its words are typed, and shows where', async () => {
   expect(await screen.findByText('Zoë')).toBeOnTheScreen();
   expect(screen.getByText('Then Zoë came by.')).toBeOnTheScreen();
 });
+
+it('gives the year in a chapter whose dates don’t', async () => {
+  await phone.save('memory', aMemory({ occurredAt: '2024-05-02T10:00:00Z' }));
+
+  await openChapter('Hoping for you');
+
+  expect(await screen.findByText('2 May 2024 · by you')).toBeOnTheScreen();
+});
+
+it('leads from a photo in the grid to its memory', async () => {
+  const photo = await phone.addPhoto();
+  await phone.save(
+    'memory',
+    aMemory({ text: 'So much splashing.', photos: [photo], mediaIds: [photo.id] }),
+  );
+  await phone.openTab('Memories');
+
+  await tap('Photos', 'radio');
+  await tap('Photo: First bath');
+  await tap(/See memory/);
+
+  expect(await screen.findByText('So much splashing.')).toBeOnTheScreen();
+});
+
+it('keeps a first under the parent’s own title', async () => {
+  await phone.openTab('Memories');
+  await tap('Firsts', 'radio');
+
+  await tap('Keep a first');
+  await type('Title', 'The sea');
+  await tap('Save');
+
+  expect(await screen.findByRole('button', { name: /^The sea/ })).toBeOnTheScreen();
+});
+
+it('unmarks a memory that was a first by its title', async () => {
+  const id = await phone.save('memory', aMemory({ title: 'First bath' }));
+  await phone.openTab('Memories');
+  await tap('Firsts', 'radio');
+  await tap(/^First bath/);
+  await tap('Edit');
+
+  await tap(/^A first/, 'switch');
+  await tap('Save');
+
+  await screen.findByText(/^Kept in/);
+  expect((await phone.account.records.get('memory', id)).data.first).toBe(false);
+});

@@ -15,7 +15,7 @@ import fc from 'fast-check';
 import { sharedServer } from '../../../server/test/testServer';
 import { readJournals } from '../store/journals';
 import { TestPhone } from '../test/TestPhone';
-import { readChapter, readCoverChoices, readShelf } from './chapterContents';
+import { readChapter, readCoverChoices, readShelf, readShelfOn } from './chapterContents';
 
 const server = sharedServer();
 const chapters = chaptersOf(bornOn('2026-03-14'));
@@ -163,4 +163,36 @@ it('shows the partner neither the count nor the cover of a memory that turned pr
   await partner.sync();
 
   expect(await shelved('month-1', partner)).toMatchObject({ count: 0, photoId: null });
+});
+
+describe('after the birth date is moved a month later', () => {
+  const moveBirth = () =>
+    phone.account.records.update('child', 'child', { birthDate: '2026-04-14' });
+
+  it.each([{ title: 'The blur' }, { opening: 'Cold tea.' }])(
+    'a chapter with %o stays on the shelf, though it has yet to begin',
+    async (words) => {
+      await phone.save('chapterDetails', words, 'chapter:month-2');
+      await moveBirth();
+
+      const [newest] = await readShelfOn(
+        phone.account.database,
+        await phone.journal(),
+        '2026-04-20',
+      );
+
+      expect(newest.chapter).toMatchObject({ id: 'month-2', ...words });
+    },
+  );
+
+  it('a cover follows its memory', async () => {
+    const moved = await savePhotos({ occurredAt: '2026-03-20T10:00:00Z' });
+    const arrived = await savePhotos({ occurredAt: '2026-04-20T10:00:00Z' });
+    await chooseCover(moved.mediaIds[1]);
+
+    await moveBirth();
+
+    expect((await shelved('weeks-28')).photoId).toBe(moved.mediaIds[1]);
+    expect((await shelved('month-1')).photoId).toBe(arrived.mediaIds[0]);
+  });
 });

@@ -1,43 +1,31 @@
+import type { Day } from '@plumlet/core/calendar/days';
+import { chosenCover } from '@plumlet/core/family/chapterCover';
 import { ENDED_PREGNANCY } from '@plumlet/core/family/chapterOutlines';
-import type { Chapter } from '@plumlet/core/family/chapters';
-import type { Journal, JournalChapter } from '@plumlet/core/family/journals';
+import { chapterOfMemory, type Chapter } from '@plumlet/core/family/chapters';
+import {
+  chaptersWithWords,
+  type Journal,
+  type JournalChapter,
+} from '@plumlet/core/family/journals';
 import { photosOf } from '@plumlet/core/records/memory';
 
 import type { Queryable } from '../store/Database';
 import { OLDEST_FIRST, selectMerged, type ListRange } from '../store/pages';
-import { endOf } from '../store/RecordStore';
+import { chapterRanges, chapterValues, WITH_CHAPTERS } from './chapterRanges';
 import { memoryOf, type StoryKind } from './stories';
 
 /** Fills a tall phone even with the shortest cards. */
 export const CHAPTER_PAGE_SIZE = 12;
 
-// These queries follow `chapterOfMemory`: a chapter chosen by hand holds while the journal has it.
-
 /** A page of a chapter's memories, in the order that they happened. */
 export function readChapter(
   database: Queryable,
-  { id: journalId, chapters }: Journal,
+  journal: Journal,
   chapter: Chapter,
   { limit, after }: ListRange,
 ) {
-  const cursor = [after?.happenedAt ?? '', after?.id ?? ''];
-  const cursorInChapter = (after?.happenedAt ?? '') < chapter.from ? [chapter.from, ''] : cursor;
-  const placedByHand = {
-    from: `journal_stories INDEXED BY journal_placed_by_hand
-      WHERE journal_id = ? AND chosen_chapter = ? AND (happened_at, id) > (?, ?)`,
-    values: [journalId, chapter.id, ...cursor],
-  };
-  const placedByDate = {
-    from: `journal_stories WHERE journal_id = ? AND (happened_at, id) > (?, ?) AND happened_at < ?
-      AND (chosen_chapter IS NULL OR chosen_chapter NOT IN (SELECT value FROM json_each(?)))`,
-    values: [
-      journalId,
-      ...cursorInChapter,
-      endOf(chapter.to),
-      JSON.stringify(chapters.map(({ id }) => id)),
-    ],
-  };
-  return selectMerged<StoryKind>(database, [placedByHand, placedByDate], OLDEST_FIRST, limit);
+  const ranges = chapterRanges('journal_stories', journal, chapter, { after });
+  return selectMerged<StoryKind>(database, ranges, OLDEST_FIRST, limit);
 }
 
 /** The photos that a chapter's cover can be. Both parents see the cover, so none is private. */
@@ -54,55 +42,67 @@ export async function readCoverChoices(database: Queryable, journal: Journal, ch
 export interface ShelvedChapter {
   chapter: JournalChapter;
   count: number;
-  /** The chosen cover while it is shared, or else the first special photo, or else the first. */
+  /** The chosen cover while it is shared and here, or else the first special photo, or else the first. */
   photoId: string | null;
 }
 
 // With one `min` in a query, SQLite takes the other columns from the row that has the minimum.
-const SHELF = `
-  WITH chapters AS MATERIALIZED (
-    SELECT value ->> 0 AS chapter_id, value ->> 1 AS starts_at, value ->> 2 AS ends_at,
-      value ->> 3 AS chosen_cover, ? AS journal
-    FROM json_each(?)
-  ), placed AS (
-    SELECT chapter_id, chosen_cover, happened_at, special, cover_photo_id
+const SHELF = `${WITH_CHAPTERS}, placed AS (
+    SELECT chapter_id, happened_at, special, cover_photo_id
     FROM chapters CROSS JOIN journal_stories INDEXED BY journal_placed_by_hand
       ON journal_id = journal AND chosen_chapter = chapter_id
     UNION ALL
-    SELECT chapter_id, chosen_cover, happened_at, special, cover_photo_id
+    SELECT chapter_id, happened_at, special, cover_photo_id
     FROM chapters CROSS JOIN journal_stories
       ON journal_id = journal AND happened_at BETWEEN starts_at AND ends_at
     WHERE chosen_chapter IS NULL OR chosen_chapter NOT IN (SELECT chapter_id FROM chapters)
   )
-  SELECT chapter_id AS id, count(*) AS count,
-    min(iif(cover_photo_id IS NULL, NULL, (NOT special) || happened_at)),
-    coalesce(
-      (SELECT file_id FROM file_holders JOIN records ON records.id = holder
-       WHERE file_id = chosen_cover AND space = 'shared'),
-      cover_photo_id
-    ) AS photoId
+  SELECT chapter_id AS id, count(*) AS count, cover_photo_id AS photoId,
+    min(iif(cover_photo_id IS NULL, NULL, (NOT special) || happened_at))
   FROM placed GROUP BY chapter_id`;
 
-/** Every chapter with its count and cover. */
-export async function readShelf(
-  database: Queryable,
-  { id: journalId, chapters }: Journal,
-): Promise<ShelvedChapter[]> {
-  const spans = chapters.map(({ id, from, to, coverPhotoId }) => [
+const CHOSEN_COVERS = `
+  SELECT file_id AS id, journal_stories.happened_at AS occurredAt, chosen_chapter AS chapterId
+  FROM file_holders CROSS JOIN records ON records.id = holder
+    CROSS JOIN journal_stories ON journal_stories.id = holder AND journal_id = ?
+  WHERE file_id IN (SELECT value FROM json_each(?)) AND space = 'shared'`;
+
+/** The shared photos that were chosen as covers, each with the chapter that its memory is in now. */
+async function readChosenCovers(database: Queryable, { id, chapters }: Journal) {
+  const rows = await database.query<{
+    id: string;
+    occurredAt: string;
+    chapterId: string | null;
+  }>(CHOSEN_COVERS, [
     id,
-    from,
-    endOf(to),
-    coverPhotoId,
+    JSON.stringify(chapters.flatMap(({ coverPhotoId }) => coverPhotoId ?? [])),
   ]);
-  const rows = await database.query<{ id: string; count: number; photoId: string | null }>(SHELF, [
-    journalId,
-    JSON.stringify(spans),
-  ]);
-  return chapters.map((chapter) => {
+  return rows.map((row) => ({ id: row.id, chapter: chapterOfMemory(chapters, row) }));
+}
+
+/** Every chapter with its count and cover. */
+export async function readShelf(database: Queryable, journal: Journal): Promise<ShelvedChapter[]> {
+  const rows = await database.query<{ id: string; count: number; photoId: string | null }>(
+    SHELF,
+    chapterValues(journal),
+  );
+  const covers = await readChosenCovers(database, journal);
+  return journal.chapters.map((chapter) => {
     const row = rows.find(({ id }) => id === chapter.id);
-    const photoId = row?.photoId ?? null;
+    const own = covers.filter((cover) => cover.chapter === chapter);
     // An ended pregnancy's chapter shows a photo only if the parents chose it.
-    const isUnasked = chapter.topic === ENDED_PREGNANCY.topic && photoId !== chapter.coverPhotoId;
-    return { chapter, count: row?.count ?? 0, photoId: isUnasked ? null : photoId };
+    const unchosen = chapter.topic === ENDED_PREGNANCY.topic ? null : row?.photoId;
+    const photoId = chosenCover(journal.chapters, chapter, own)?.id ?? unchosen ?? null;
+    return { chapter, count: row?.count ?? 0, photoId };
   });
+}
+
+/** The chapters that have begun, or that hold a memory or words, newest first. */
+export async function readShelfOn(database: Queryable, journal: Journal, today: Day) {
+  const withWords = chaptersWithWords(journal);
+  return (await readShelf(database, journal))
+    .filter(
+      ({ chapter, count }) => chapter.from <= today || count > 0 || withWords.includes(chapter),
+    )
+    .reverse();
 }

@@ -12,9 +12,20 @@ import { cycle } from './migrations/5-cycle';
 import { outbox } from './migrations/6-outbox';
 import { retries } from './migrations/7-retries';
 import { children } from './migrations/8-children';
+import { photosAndFirsts } from './migrations/9-photosAndFirsts';
 
 /** A released migration never changes. Add the next one at the end. */
-const MIGRATIONS = [records, files, reading, care, cycle, outbox, retries, children];
+const MIGRATIONS = [
+  records,
+  files,
+  reading,
+  care,
+  cycle,
+  outbox,
+  retries,
+  children,
+  photosAndFirsts,
+];
 
 const NO_ROOM_TO_MIGRATE =
   'This phone is too full for Plumlet to finish updating. Your journal and your drafts are safe. Make some room, then try again.';

@@ -3,6 +3,7 @@ import { chapterOfMemory } from '@plumlet/core/family/chapters';
 import { isMemoryOfEndedPregnancy } from '@plumlet/core/family/endedPregnancy';
 import { journalsOfMemory, journalWithId } from '@plumlet/core/family/journals';
 import type { Memory, MemoryType } from '@plumlet/core/records/memory';
+import { isFirst } from '@plumlet/core/writing/firsts';
 import type { MemoryValues } from '@plumlet/core/writing/memoryValues';
 
 import type { Account } from '../session/account';
@@ -26,6 +27,7 @@ export interface OpenedMemory {
 export interface NewMemoryDefaults {
   type: MemoryType;
   chapterId?: string;
+  first?: boolean;
 }
 
 /** Opens whatever has this id: a saved memory, a draft, both, or neither yet. */
@@ -44,7 +46,7 @@ export async function openMemory(account: Account, id: string): Promise<OpenedMe
 /** Carries on with the journal's newest unsaved memory of this type and chapter, or starts one. */
 export async function openNewMemory(
   account: Account,
-  { type, chapterId }: NewMemoryDefaults,
+  { type, chapterId, first }: NewMemoryDefaults,
   journalId?: string,
 ): Promise<OpenedMemory> {
   const journals = await readJournals(account.database);
@@ -62,7 +64,7 @@ export async function openNewMemory(
   );
   const fitting = unsaved.find(
     ({ values }) =>
-      values.type === type &&
+      (first ? isFirst(values) : values.type === type) &&
       (!chapterId || chapterOfMemory(journal.chapters, values).id === chapterId),
   );
   if (fitting) return openMemory(account, fitting.id);

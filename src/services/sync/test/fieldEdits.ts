@@ -107,6 +107,7 @@ export const FIELD_EDITS = {
     chapterId: oneOf([null, 'birth', 'month-1', 'month-2']),
     ...privacy,
     special: flipped,
+    first: flipped,
     occurredAt: setTo((world) => `${someDay(world)}T12:00:00+01:00`),
     deletedAt: setTo((_world, deletedAt) => (deletedAt ? null : START)),
     async recording(_name, { photos = [] }, phone) {

@@ -6,10 +6,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/AddButton';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { FamilyBar } from '../../components/FamilyBar';
 import { Loaded } from '../../components/Loaded';
 import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
 import { useJournal } from '../../contexts/JournalContext';
 import { useShelf } from '../../hooks/useShelf';
 import type { MemoriesTabProps } from '../../navigation/routes';
@@ -19,7 +17,7 @@ import { BookBanner } from '../book/BookBanner';
 import { SearchButton } from '../search/SearchField';
 import { ChapterCard, CARD_MARGIN } from './ChapterCard';
 
-export function ShelfScreen({ navigation }: MemoriesTabProps<'Shelf'>) {
+export function Shelf({ navigation }: Pick<MemoriesTabProps<'Shelf'>, 'navigation'>) {
   const scrollView = useRef<ScrollView>(null);
   useScrollToTop(scrollView);
   const query = useShelf();
@@ -38,7 +36,7 @@ export function ShelfScreen({ navigation }: MemoriesTabProps<'Shelf'>) {
   );
 
   return (
-    <Screen bar={<FamilyBar />} scrolls={false}>
+    <>
       <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
         <SearchButton onPress={() => navigation.navigate('Search')} />
         <BookBanner />
@@ -55,7 +53,7 @@ export function ShelfScreen({ navigation }: MemoriesTabProps<'Shelf'>) {
         </Card>
       </ScrollView>
       <AddButton label="New memory" onPress={() => navigation.navigate('MemoryEditor', {})} />
-    </Screen>
+    </>
   );
 }
 
@@ -86,7 +84,7 @@ const styles = StyleSheet.create({
   content: {
     gap: space.md,
     paddingHorizontal: space.gutter,
-    paddingTop: space.lg,
+    paddingTop: space.sm,
     paddingBottom: ADD_BUTTON_CLEARANCE,
   },
   part: { gap: space.md, marginBottom: space.xs },

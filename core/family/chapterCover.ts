@@ -1,0 +1,17 @@
+import { ENDED_PREGNANCY } from './chapterOutlines';
+import type { JournalChapter } from './journals';
+
+/**
+ * The photo among a chapter's own that the parents chose as a cover. A cover goes with its memory,
+ * so one that was chosen in another chapter counts, unless this one has its own.
+ */
+export function chosenCover<P extends { id: string }>(
+  chapters: JournalChapter[],
+  chapter: JournalChapter,
+  photos: P[],
+) {
+  const choosers = chapter.topic === ENDED_PREGNANCY.topic ? [chapter] : [chapter, ...chapters];
+  return choosers
+    .map(({ coverPhotoId }) => photos.find(({ id }) => id === coverPhotoId))
+    .find(Boolean);
+}
