@@ -38,6 +38,15 @@ it('brings a caption along with its photo', () => {
   expect(restored.photos).toMatchObject([{ caption: 'Ducks' }]);
 });
 
+it('brings a focal point along with its photo', () => {
+  const [memory, copy] = [memoryWith(['a']), memoryWith(['a'])];
+  copy.focalPoints = [{ id: copy.mediaIds[0], x: 0.2, y: 0.8 }];
+
+  expect(takeBackPhotos(memory, copy).restored.focalPoints).toEqual([
+    { id: memory.mediaIds[0], x: 0.2, y: 0.8 },
+  ]);
+});
+
 it.each([
   [true, false],
   [false, true],

@@ -1,5 +1,5 @@
 import { FIRST_CHILD_ID } from '../records/ids';
-import { photosOf, type Memory, type Photo } from '../records/memory';
+import { photoFields, photosOf, type Memory, type Photo } from '../records/memory';
 
 const sameAs = (photo: Photo) => (other: Photo) =>
   Boolean(photo.fingerprint) && photo.fingerprint === other.fingerprint;
@@ -24,7 +24,8 @@ export function takeBackPhotos(memory: Memory, copy: Memory, mustStay = false) {
   if (photos.length === 0 && !mustStay) return { restored: foldedInto(restored, copy), copy: null };
 
   const type = photos.length > 0 ? copy.type : 'moment';
-  return { restored, copy: { ...copy, type, photos, mediaIds: photos.map(({ id }) => id) } };
+  const mediaIds = photos.map(({ id }) => id);
+  return { restored, copy: { ...copy, ...photoFields(photos), type, mediaIds } };
 }
 
 function childrenOfBoth(...memories: Memory[]): string[] {
@@ -41,7 +42,7 @@ function withCaptionsOf(copy: Memory, memory: Memory): Memory {
     if (repeat?.caption !== caption) text = withParagraph(text, repeat?.caption);
     return { ...repeat, ...photo, caption };
   });
-  return { ...memory, photos, text };
+  return { ...memory, ...photoFields(photos), text };
 }
 
 /** A second title joins the text. */
@@ -51,7 +52,13 @@ function foldedInto(memory: Memory, copy: Memory): Memory {
     withParagraph,
     memory.text,
   );
-  return { ...memory, title, text, special: memory.special || copy.special };
+  return {
+    ...memory,
+    title,
+    text,
+    special: memory.special || copy.special,
+    first: copy.first || memory.first,
+  };
 }
 
 const withParagraph = (text: string, more = '') =>
