@@ -23,27 +23,17 @@ async function keepPhoto(page, day, title, text) {
 for (const name of ['kim', 'alex', 'maya', 'jo']) {
   test(`Home for ${DEMO_PEOPLE[name].about}`, async ({ page }) => {
     await signIn(page, DEMO_PEOPLE[name]);
-    await shootFoot(page, `home-${name}-foot`);
-    await page
-      .getByRole('img')
-      .first()
-      .evaluate((garden) => garden.scrollIntoView(false));
     await shoot(page, `home-${name}`);
+    await shootFoot(page, `home-${name}-foot`);
   });
 }
 
 test('a first year, with care in use and put away', async ({ page }) => {
   await signIn(page, DEMO_PEOPLE.sam);
-  await tap(page, 'Left');
-  await tap(page, 'Put the care card away');
-  await shoot(page, 'home-sam-away');
-  await shootFoot(page, 'home-sam-foot');
-  await tap(page, 'Undo');
-  await page
-    .getByRole('img')
-    .first()
-    .evaluate((garden) => garden.scrollIntoView(false));
   await shoot(page, 'home-sam');
+  await tap(page, 'Put the care card away');
+  await shootWith(page, 'Bring the care card back', 'home-sam-away');
+  await shootFoot(page, 'home-sam-foot');
   await tap(page, 'Timeline', 'tab');
   await shoot(page, 'home-timeline');
   await tap(page, 'Jump to a chapter');
@@ -52,14 +42,14 @@ test('a first year, with care in use and put away', async ({ page }) => {
   await shootWith(page, 'There are no feeds', 'home-timeline-none');
 });
 
-test('looking back, and long titles', async ({ page }) => {
+test('looking back and long titles, during a nap', async ({ page }) => {
   await startGarden(page, 'Baby born', plusMonths(today(), -20));
+  await tap(page, 'Nap');
   await tap(page, 'Put the care card away');
   const long = 'The afternoon that you met the sea at Aberystwyth, and shouted at it';
   await keepPhoto(page, plusMonths(today(), -12), long, 'You ate some sand, and asked for more.');
   await keepPhoto(page, plusDays(today(), -4), '', '');
   await keepPhoto(page, plusDays(today(), -1), 'Higher!', '');
-  await page.getByText(/^Kept in/).waitFor({ state: 'hidden' });
   await shootWith(page, 'A year ago today', 'home-looking-back');
   await shootFoot(page, 'home-looking-back-foot');
 });

@@ -50,7 +50,11 @@ export function StoryTile({ story }: { story: Story }) {
       </AppText>
       <View style={styles.facts}>
         <EntryMarks isPrivate={story.space === 'personal'} />
-        <AppText variant="caption" numberOfLines={2} style={styles.shrinks}>
+        <AppText
+          variant="caption"
+          numberOfLines={story.rejection ? undefined : 2}
+          style={styles.shrinks}
+        >
           {story.rejection ? rejectionText(story.rejection) : facts}
         </AppText>
       </View>

@@ -85,13 +85,15 @@ describe('after a pregnancy has ended', () => {
 });
 
 it('lists a memory’s draft from that pregnancy, and doesn’t open it', async () => {
-  const { id, draft } = await openNewMemory(phone.account);
+  const { id, draft } = await openNewMemory(phone.account, { type: 'letter' });
   const values = { ...blankValues('letter'), occurredAt: daysAgo(100) };
   await draft.keep({ base: null, values, mediaIds: [] });
 
   await endPregnancyOn(phone);
 
-  expect((await openNewMemory(phone.account)).otherDrafts).toMatchObject([{ id }]);
+  expect((await openNewMemory(phone.account, { type: 'letter' })).otherDrafts).toMatchObject([
+    { id },
+  ]);
 });
 
 it('keeps the birth story’s draft in that pregnancy’s chapter', async () => {
