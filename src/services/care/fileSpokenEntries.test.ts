@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { dateWordsFor } from '@plumlet/core/calendar/wording';
+import { fullBabyLabel } from '@plumlet/core/care/babies';
 import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
 import { VoiceInboxInMemory } from '../../../dev/voiceInbox';
@@ -151,7 +153,7 @@ it('asks whose an entry is when siblings are both in care', async () => {
 
   const [{ choices }] = (await file()).questions;
 
-  expect(choices.map(({ label }) => label)).toEqual([
+  expect(choices.map((baby) => fullBabyLabel(baby, dateWordsFor({})))).toEqual([
     'Little one, born 1 May 2024',
     'Little one, born 14 March 2026',
   ]);
