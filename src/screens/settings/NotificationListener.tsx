@@ -1,15 +1,18 @@
 import type { PushMessage } from '@plumlet/core/api/notifications';
+import { journalToShow, journalWithId } from '@plumlet/core/family/journals';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAccount } from '../../contexts/AccountContext';
 import { useAppLock } from '../../contexts/AppLockContext';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useJournal, useOpenJournal } from '../../contexts/JournalContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useObservable } from '../../hooks/useObservable';
 import { useSyncWhileOpen } from '../../hooks/useSyncWhileOpen';
 import { collectNotifications } from '../../services/notifications/collectNotifications';
 import { askPermissionOnce, expectsNotifications } from '../../services/notifications/permission';
+import { readJournals } from '../../services/store/journals';
 import { RetryingLoop } from '../../services/sync/RetryingLoop';
 
 const COLLECT_EVERY_MS = 15_000;
@@ -20,6 +23,8 @@ export function NotificationListener() {
   const { database, records, sync } = account;
   const { notifications } = useServices();
   const navigation = useNavigation();
+  const openId = useJournal().id;
+  const openJournal = useOpenJournal();
   const wantsNotifications = expectsNotifications(useFamily());
   const lockState = useObservable(useAppLock().state);
   const mayAsk = wantsNotifications && (lockState === 'off' || lockState === 'open');
@@ -34,13 +39,22 @@ export function NotificationListener() {
     if (mayAsk) askPermissionOnce(database, notifications).catch(() => {});
   }, [mayAsk, database, notifications]);
 
+  async function openJournalOf(memoryId: string) {
+    const memory = await records.get('memory', memoryId);
+    if (!memory) return;
+    // Read afresh, since its child may have come with the same sync.
+    const journals = await readJournals(database);
+    openJournal(journalToShow(journals, memory.data, journalWithId(journals, openId)).id);
+  }
+
   const open = useEffectEvent(async ({ memoryIds: [id, ...others] }: PushMessage) => {
-    if (!id || others.length > 0) {
-      return navigation.navigate('Tabs', { screen: 'Timeline' }, { pop: true });
+    if (id) {
+      // A notification that was collected in the background arrives ahead of its memory.
+      if (!(await records.get('memory', id))) await sync.records().catch(() => {});
+      if (others.length === 0) return navigation.navigate('Memory', { id });
+      await openJournalOf(id);
     }
-    // A notification that was collected in the background arrives ahead of its memory.
-    if (!(await records.get('memory', id))) await sync.records().catch(() => {});
-    navigation.navigate('Memory', { id });
+    navigation.navigate('Tabs', { screen: 'Timeline' }, { pop: true });
   });
   useEffect(() => notifications.onTap((message) => void open(message)), [notifications]);
 

@@ -2,6 +2,7 @@ import { aMemory } from '@plumlet/core/test/builders';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { AppPhone, tap, type } from '../../../e2e/support/AppPhone';
+import { addChildren } from '../../services/family/children';
 import { Draft } from '../../services/store/Draft';
 import { answering, offline } from '../../services/test/TestPhone';
 
@@ -104,6 +105,21 @@ describe('notifications', () => {
     await partner.open();
 
     expect(await screen.findByText('A real smile, at the lamp.')).toBeOnTheScreen();
+  });
+
+  it('open a sibling’s journal for a batch of their moments', async () => {
+    const phone = await anOwner();
+    const ben = await addChildren(phone.account, {
+      stage: 'baby',
+      date: '2024-01-05',
+      names: ['Ben'],
+    });
+    const keep = () => phone.save('memory', aMemory({ childIds: [ben] }));
+    phone.hardware.notifications.launchedBy = { memoryIds: [await keep(), await keep()] };
+
+    await phone.open();
+
+    expect(await screen.findByLabelText('Ben: switch or add a child')).toBeOnTheScreen();
   });
 });
 
