@@ -45,9 +45,10 @@ export function BirthStoryEditorScreen({ route, navigation }: ScreenProps<'Birth
     if (!isNewBirth) return navigation.pop();
     const younger = journal.children.slice(journal.children.indexOf(child) + 1);
     const nextTwin = younger.find(({ restingSince }) => !restingSince);
+    // It waits behind the next twin's form, so that it comes whether that is saved or left.
+    showBigMoment(journal.id);
     if (nextTwin)
-      navigation.replace('BirthStoryEditor', { id: birthStoryId(nextTwin.id), isNewBirth });
-    else showBigMoment(journal.id);
+      navigation.push('BirthStoryEditor', { id: birthStoryId(nextTwin.id), isNewBirth });
   }
 
   return (

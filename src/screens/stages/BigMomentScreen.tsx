@@ -2,6 +2,7 @@ import { JOURNAL_KINDS, journalWithId, type Journal } from '@plumlet/core/family
 import { gardenOn } from '@plumlet/core/garden/gardenOn';
 import { plantOn } from '@plumlet/core/garden/plantOn';
 import type { MemoryType } from '@plumlet/core/records/memory';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,14 +50,16 @@ export function BigMomentScreen({ route, navigation }: ScreenProps<'BigMoment'>)
 
   // This may be left open for days, while the other parent lets the garden rest.
   const isResting = query.data && gardenOn(query.data.dates, today).resting;
+  const isInView = useIsFocused();
   useEffect(() => {
-    if (isResting) navigation.goBack();
-  }, [isResting, navigation]);
+    if (isInView && isResting) navigation.goBack();
+  }, [isInView, isResting, navigation]);
 
   return (
     <View style={styles.screen}>
       <Loaded query={{ ...query, data: isInFamily ? query.data : undefined }}>
         {(journal) =>
+          isInView &&
           !isResting && (
             <Moment
               journal={journal}

@@ -45,18 +45,21 @@ describe('saving a pregnancy', () => {
   });
 });
 
-it('greets twins together, after the last one’s birth story', async () => {
-  const phone = await pregnantPhone(2);
-  await addTwin(phone.account, await phone.journal(), 'Ben');
-  await openFromLog(phone, /Baby is here/);
-  await type('Name', 'Ada');
-  await tap('Save');
-  await screen.findByText('Baby 2 of 2');
+it.each(['Save', 'Cancel'])(
+  'greets twins together, after %s on the last one’s story',
+  async (label) => {
+    const phone = await pregnantPhone(2);
+    await addTwin(phone.account, await phone.journal(), 'Ben');
+    await openFromLog(phone, /Baby is here/);
+    await type('Name', 'Ada');
+    await tap('Save');
+    await screen.findByText('Baby 2 of 2');
 
-  await tap('Save');
+    await tap(label);
 
-  expect(await screen.findByText('Hello, Ada and Ben')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Hello, Ada and Ben')).toBeOnTheScreen();
+  },
+);
 
 it('keeps a new sibling’s first memory in their own journal, however slowly the family is read', async () => {
   const phone = await new AppPhone().startGarden();
