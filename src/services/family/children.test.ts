@@ -140,6 +140,15 @@ describe('with a sibling', () => {
     expect(await idsInTimeline(phone, ben)).toEqual([id]);
   });
 
+  it('keeps the chapter that was chosen for the child who stays', async () => {
+    const chosen = { chapterId: 'month-2', otherChapterIds: [idFor('birth', ben)] };
+    await phone.save('memory', aMemory({ childIds: [FIRST_CHILD_ID, ben], ...chosen }));
+
+    await removeChild(phone.account, FIRST_CHILD_ID, ben);
+
+    expect(await filledChapters(phone, ben)).toEqual(['Birth']);
+  });
+
   it('shows a memory of a former family’s sibling in the garden that its writer joins', async () => {
     const id = await phone.save('memory', aMemory({ childIds: [ben] }));
 
@@ -175,6 +184,15 @@ describe('a child whom both parents added while apart, and one copy of whom is r
     await syncBoth(partner, phone);
 
     expect(await idsInTimeline(phone, kept)).toEqual([id]);
+  });
+
+  it('keeps a memory in the chapter that was chosen for it', async () => {
+    const otherChapterIds = [idFor('birth', removed)];
+    await partner.save('memory', aMemory({ childIds: [removed], otherChapterIds }));
+
+    await syncBoth(phone, partner);
+
+    expect(await filledChapters(partner, kept)).toEqual(['Birth']);
   });
 
   it('takes the copy’s chapter titles', async () => {

@@ -1,3 +1,4 @@
+import { chapterFieldsFor } from '@plumlet/core/family/entryChildren';
 import { changesBetween } from '@plumlet/core/merge/fields';
 import { wordsIn } from '@plumlet/core/merge/losses';
 import type { ChapterDetails } from '@plumlet/core/records/family';
@@ -7,20 +8,49 @@ import { rulesOf } from '@plumlet/core/records/kinds';
 import { privateMemory } from '@plumlet/core/records/memory';
 
 import type { Transaction } from '../store/Database';
+import { membership } from '../store/membership';
 import { selectRecords } from '../store/storedRecord';
 import type { Writer } from './endedDrafts';
 
-/**
- * Moves the chapter titles and book choices of a journal whose children were all removed. Where the
- * other journal has its own, those stand. The words left over may be the other parent's, so they
- * stay as shared as they were: in the chapter's opening, or else in a memory.
- */
-export async function moveRemovedJournals(transaction: Transaction, { records, newId }: Writer) {
-  const moves = await transaction.query<{ from: string; to: string }>(
+type Move = { from: string; to: string };
+
+/** Once a journal's children are all removed, what was chosen in it follows their entries. */
+export async function moveRemovedJournals(transaction: Transaction, writer: Writer) {
+  const moves = await transaction.query<Move>(
     `SELECT named_id AS "from", journal_id AS "to" FROM children
      WHERE named_id <> child_id AND named_id NOT IN (SELECT journal_id FROM children)`,
   );
   if (moves.length === 0) return;
+  await moveChosenChapters(transaction, writer, moves);
+  await moveTitlesAndBook(transaction, writer, moves);
+}
+
+/** Only its author edits a memory, so each parent's phone moves their own. */
+async function moveChosenChapters(transaction: Transaction, { records }: Writer, moves: Move[]) {
+  const memories = await selectRecords<'memory'>(
+    transaction,
+    `INDEXED BY placed_by_hand WHERE kind = 'memory' AND author_id = ?
+       AND coalesce(data ->> 'chapterId', data ->> '$.otherChapterIds[0]') IS NOT NULL`,
+    [(await membership.read(transaction))?.user.id ?? null],
+  );
+  for (const { kind, id, data: memory } of memories) {
+    const data = chapterFieldsFor(
+      memory,
+      (journalId) => moves.find(({ from }) => from === journalId)?.to ?? journalId,
+    );
+    if (data) await records.saveIn(transaction, { kind, id, data, isAutomatic: true });
+  }
+}
+
+/**
+ * Where the other journal has its own, those stand. The words left over may be the other parent's,
+ * so they stay as shared as they were: in the chapter's opening, or else in a memory.
+ */
+async function moveTitlesAndBook(
+  transaction: Transaction,
+  { records, newId }: Writer,
+  moves: Move[],
+) {
   const all = await selectRecords<'chapterDetails' | 'bookDraft'>(
     transaction,
     `WHERE kind IN ('chapterDetails', 'bookDraft') AND data IS NOT NULL`,

@@ -55,7 +55,11 @@ const entries = `
   CREATE INDEX care_by_instant ON records (child_id, data ->> 'kind', unixepoch(happened_at), updated_at)
     WHERE kind = 'careEntry';
   CREATE INDEX bottles_by_instant ON records (child_id, unixepoch(happened_at), updated_at)
-    WHERE kind = 'careEntry' AND data ->> 'ml' IS NOT NULL;`;
+    WHERE kind = 'careEntry' AND data ->> 'ml' IS NOT NULL;
+  CREATE INDEX placed_by_hand ON records (author_id) WHERE kind = 'memory'
+    AND coalesce(data ->> 'chapterId', data ->> '$.otherChapterIds[0]') IS NOT NULL;
+  CREATE INDEX private_by_children ON records (coalesce(data -> 'childIds', data -> 'childId'))
+    WHERE space = 'personal' AND entry_type IS NOT NULL;`;
 
 const indexStory = `
   INSERT INTO stories (id, happened_at, type, author_id, special)
