@@ -21,14 +21,14 @@ import { decideOnCameAlong, readCameAlong } from '../../services/family/cameAlon
 import { TIMELINE_KINDS, TIMELINE_PAGE_SIZE } from '../../services/journal/timeline';
 import { space } from '../../styles/tokens';
 import { EarlierChildren } from './EarlierChildren';
-import { useCameAlongCount } from './useCameAlongCount';
+import { useCameAlong } from './useCameAlong';
 
 /** What turned private when the parent changed gardens, to share or keep in one step. */
 export function CameAlongScreen({ navigation }: ScreenProps<'CameAlong'>) {
   const account = useAccount();
   const { family, user } = useFamily();
   const showSnackbar = useSnackbar();
-  const count = useCameAlongCount() ?? 0;
+  const { count, isWaiting } = useCameAlong();
   const entries = useInfiniteRecords({
     key: ['cameAlong'],
     topics: TIMELINE_KINDS,
@@ -43,24 +43,35 @@ export function CameAlongScreen({ navigation }: ScreenProps<'CameAlong'>) {
   });
 
   const other = family?.members.find(({ id }) => id !== user.id);
-  const footer = count > 0 && (
+  const canShare = count > 0;
+  const footer = isWaiting && (
     <>
       <ProblemNotice problem={decision.problem} />
-      <Button
-        label={other ? `Share all with ${other.displayName}` : 'Share all with this garden'}
-        busy={decision.isBusy}
-        onPress={() => decision.run(true)}
-      />
-      <Button tone="quiet" label="Keep all private" onPress={() => decision.run(false)} />
+      {canShare ? (
+        <>
+          <Button
+            label={other ? `Share all with ${other.displayName}` : 'Share all with this garden'}
+            busy={decision.isBusy}
+            onPress={() => decision.run(true)}
+          />
+          <Button tone="quiet" label="Keep all private" onPress={() => decision.run(false)} />
+        </>
+      ) : (
+        <Button label="Save" busy={decision.isBusy} onPress={() => decision.run(false)} />
+      )}
     </>
   );
-  const heading = count > 0 && (
+  const heading = isWaiting && (
     <View style={styles.heading}>
       <ScreenHeading
         eyebrow="From your earlier garden"
-        title={`${countOf(count, 'entry', 'entries')} came along`}
+        title={
+          canShare ? `${countOf(count, 'entry', 'entries')} came along` : 'Your private entries'
+        }
       >
-        Only you can see them for now. What you had made private yourself stays private either way.
+        {canShare
+          ? 'Only you can see them for now. What you had made private yourself stays private either way.'
+          : 'They stay private. Say who they are about, and they go to that child’s journal.'}
       </ScreenHeading>
       <EarlierChildren chosenIds={chosenIds} onChange={setChosenIds} />
     </View>
@@ -76,7 +87,9 @@ export function CameAlongScreen({ navigation }: ScreenProps<'CameAlong'>) {
             onEndReached={entries.readMore}
             ListHeaderComponent={heading || null}
             ListEmptyComponent={
-              <EmptyState icon="leaf-outline" message="Nothing is waiting here." />
+              isWaiting ? null : (
+                <EmptyState icon="leaf-outline" message="Nothing is waiting here." />
+              )
             }
           />
         )}

@@ -35,7 +35,7 @@ export function EarlierChildren({ chosenIds, onChange }: Props) {
     <Field
       key={id}
       label={`Who is ${name || (earlier.length > 1 ? `child ${index + 1}` : 'your little one')} in this garden?`}
-      hint={`For ${countOf(entryCount, 'entry', 'entries')}, whether you share or not`}
+      hint={`For ${countOf(entryCount, 'entry', 'entries')}, shared or private`}
     >
       <ChipGroup>
         {choices.map((choice) => (

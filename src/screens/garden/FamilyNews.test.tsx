@@ -1,3 +1,5 @@
+import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
+import { aBirthStory } from '@plumlet/core/test/builders';
 import { screen } from '@testing-library/react-native';
 
 import { AppPhone, tap } from '../../../e2e/support/AppPhone';
@@ -45,4 +47,17 @@ it('gives what came along to the child that the parent chooses', async () => {
 
   await screen.findByText('Kept private');
   expect(await joiner.all('growthEntry')).toMatchObject([{ childId }]);
+});
+
+it('asks whose a birth story is that came along alone', async () => {
+  const joiner = await new AppPhone().startGarden();
+  await joiner.save('birthStory', aBirthStory(), 'birthStory');
+  await joiner.join(await new AppPhone().startGarden());
+  await joiner.open();
+
+  await tap('See what came along');
+  await tap('Save');
+
+  await screen.findByText('Kept private');
+  expect(await joiner.all('memory')).toMatchObject([{ childIds: [FIRST_CHILD_ID], private: true }]);
 });

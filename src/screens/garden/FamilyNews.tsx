@@ -6,7 +6,7 @@ import { useFamily } from '../../contexts/FamilyContext';
 import { useAction } from '../../hooks/useAction';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { departedPartner } from '../../services/store/membership';
-import { useCameAlongCount } from '../family/useCameAlongCount';
+import { useCameAlong } from '../family/useCameAlong';
 
 /** Explains what has come into the journal or gone from it with a change of family. */
 export function FamilyNews() {
@@ -44,8 +44,7 @@ function PartnerGone() {
 
 function CameAlong() {
   const navigation = useNavigation();
-  const count = useCameAlongCount();
-  if (!count) return null;
+  if (!useCameAlong().isWaiting) return null;
 
   const action = { label: 'See what came along', onPress: () => navigation.navigate('CameAlong') };
   return (

@@ -1,12 +1,19 @@
 import { LATEST_DAY } from '@plumlet/core/family/chapters';
 import { childFieldFor } from '@plumlet/core/family/entryChildren';
+import { journalOf } from '@plumlet/core/family/journals';
 
 import type { TimelineKind } from '../journal/timeline';
 import type { Account } from '../session/account';
 import type { Queryable } from '../store/Database';
+import { readJournals } from '../store/journals';
 import { NEWEST_FIRST, type ListRange } from '../store/pages';
 import { selectRecords } from '../store/storedRecord';
-import { hasComeAlong, readEarlierChildren, readEarlierEntries } from './earlierChildren';
+import {
+  chapterFieldsHere,
+  hasComeAlong,
+  readEarlierChildren,
+  readEarlierEntries,
+} from './earlierChildren';
 
 const CAME_ALONG = `INDEXED BY came_along
   WHERE space = 'personal' AND entry_type IS NOT NULL AND data ->> 'cameAlong'`;
@@ -37,13 +44,16 @@ export function decideOnCameAlong(
   { isShared, chosenIds }: Decision,
 ) {
   return database.write(async (transaction) => {
+    const journals = await readJournals(transaction);
     const children = await readEarlierChildren(transaction);
     const presentIdOf = (id: string) =>
       chosenIds?.[id] ?? children.find((child) => child.id === id)?.likelyId ?? id;
+    const journalIdOf = (id: string) => journalOf(journals, presentIdOf(id)).id;
 
     for (const entry of await readEarlierEntries(transaction)) {
       const privacy = hasComeAlong(entry) && { private: !isShared, cameAlong: undefined };
-      const data = { ...childFieldFor(entry, presentIdOf), ...privacy };
+      const chapters = chapterFieldsHere(entry, children, journalIdOf);
+      const data = { ...childFieldFor(entry, presentIdOf), ...chapters, ...privacy };
       await records.saveIn(transaction, { kind: entry.kind, id: entry.id, data });
     }
   });

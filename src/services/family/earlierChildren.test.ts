@@ -1,4 +1,4 @@
-import { birthStoryId, FIRST_CHILD_ID } from '@plumlet/core/records/ids';
+import { birthStoryId, FIRST_CHILD_ID, idFor } from '@plumlet/core/records/ids';
 import { aBirthStory, aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
 import { sharedServer } from '../../../server/test/testServer';
@@ -7,7 +7,7 @@ import { TestPhone } from '../test/TestPhone';
 import { decideOnCameAlong } from './cameAlong';
 import { endPartnership } from './changeFamily';
 import { addChildren, removeChild } from './children';
-import { readEarlierChildren } from './earlierChildren';
+import { hasUnknownChild, readEarlierChildren } from './earlierChildren';
 
 const server = sharedServer();
 
@@ -45,6 +45,44 @@ describe('joining a garden in which one’s baby is the second child', () => {
     await joinAndShare();
 
     expect(await joiner.all('memory')).toMatchObject([{ childIds: [benId], private: true }]);
+  });
+
+  it('takes a chapter that was chosen by hand to that child’s journal', async () => {
+    await joiner.save('memory', aMemory({ chapterId: 'birth' }));
+
+    await joinAndShare();
+
+    expect(await joiner.all('memory')).toMatchObject([
+      { chapterId: null, otherChapterIds: [idFor('birth', benId)] },
+    ]);
+  });
+
+  it('takes a sibling’s chosen chapter to the sibling’s journal', async () => {
+    const ada = await add(joiner, ADA);
+    await joiner.save(
+      'memory',
+      aMemory({ childIds: [ada], otherChapterIds: [idFor('birth', ada)] }),
+    );
+
+    await joinAndShare();
+
+    expect(await joiner.all('memory')).toMatchObject([{ chapterId: 'birth', otherChapterIds: [] }]);
+  });
+
+  it('asks whose an entry is that was private already', async () => {
+    await joiner.save('careEntry', aCareEntry({ private: true }));
+
+    await joiner.join(owner);
+
+    expect(await hasUnknownChild(joiner.account.database)).toBe(true);
+  });
+
+  it('asks no more once the parent has answered', async () => {
+    await joiner.save('memory', aMemory({ private: true }));
+
+    await joinAndShare();
+
+    expect(await hasUnknownChild(joiner.account.database)).toBe(false);
   });
 
   it('knows a child with another name by the birth date', async () => {
