@@ -77,9 +77,11 @@ const numbered = (pages: ChapterPage[], gutter: number): Page[] =>
     items: itemsOf(page, index + 1, gutter),
   }));
 
-/** A chapter's pages by themselves, with even margins. */
-export const loosePages = (chapterId: string, pages: UnboundPage[]) =>
-  numbered(inChapter(chapterId, pages), 0);
+/** A chapter's pages to read one at a time, so with no gutter and no note about a facing page. */
+export function loosePages(chapterId: string, pages: UnboundPage[]): Page[] {
+  const single = pages.map((page) => ({ ...page, footnote: undefined }));
+  return numbered(inChapter(chapterId, single), 0);
+}
 
 /** A volume's pages: its sections between front and back matter, made up to a printable count. */
 export function bindPages(

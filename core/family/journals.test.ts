@@ -1,7 +1,7 @@
 import { FIRST_CHILD_ID } from '../records/ids';
 import { chapterOfMemory, chooseChapter } from './chapters';
 import { journalsOf, journalsOfMemory } from './journals';
-import { agesIn } from './labels';
+import { agesIn, namesAndAgesIn } from './labels';
 
 const [BEN, CLEO] = [1, 2].map((number) => `00000000-0000-4000-8000-00000000000${number}`);
 
@@ -74,4 +74,14 @@ it('keeps one copy of a child when each parent removes the other’s', () => {
   const children = journalsOf([ada, ...copies]).flatMap((journal) => journal.children);
 
   expect(children.map(({ ids }) => ids)).toEqual([[FIRST_CHILD_ID], [BEN, CLEO]]);
+});
+
+it.each([
+  ['2025-05-04', 'Ada and Ben, 3 days old'],
+  ['2025-05-12', 'Ada, 11 days old'],
+])('names a twin who died on a picture only while they lived: %s', (day, label) => {
+  const twin = { ...ada.data, name: 'Ben', journalId: FIRST_CHILD_ID, position: 1 };
+  const journals = journalsOf([ada, child(BEN, { ...twin, restingSince: '2025-05-10' })]);
+
+  expect(namesAndAgesIn(journals, { occurredAt: `${day}T12:00:00+02:00` })).toBe(label);
 });

@@ -4,7 +4,7 @@ import type { Memory } from '../records/memory';
 import { ageLabel } from './ageLabel';
 import { ENDED_PREGNANCY } from './chapterOutlines';
 import { chapterOfMemory, isEndedOrBetween, type Chapter } from './chapters';
-import type { FamilyChild } from './children';
+import { namesOf, type FamilyChild } from './children';
 import { journalsOfMemory, type Journal } from './journals';
 import { isResting } from './stage';
 
@@ -48,16 +48,23 @@ export function twinLabel(journal: Journal, childId = FIRST_CHILD_ID): string | 
   return child && journal.children.length > 1 ? childLabel(child, journal) : null;
 }
 
-/** Whose chapter it is, or "". After a loss, the journal's name may be the next baby's. */
-export const nameIn = ({ babyName }: Journal, chapter: Chapter) =>
-  isEndedOrBetween(chapter) ? '' : babyName;
+/** Whose journal it was on a day of a chapter, or "". A twin who died is named while they lived. */
+export function nameIn(journal: Journal, chapter: Chapter, day = chapter.from): string {
+  // The journal's name may be the next baby's by now.
+  if (isEndedOrBetween(chapter)) return '';
+  const living = journal.children.filter(
+    ({ birthDate, restingSince }) => !restingSince || (birthDate && day <= restingSince),
+  );
+  return living.length > 0 ? namesOf(living) : journal.babyName;
+}
 
 /** "Juno, 9 days old", for a reader outside the family, who has no journal around the memory. */
 export function namesAndAgesIn(journals: Journal[], memory: Memory): string {
   return journalsOfMemory(journals, memory)
     .map((journal) => {
-      const name = nameIn(journal, chapterOfMemory(journal.chapters, memory));
-      return [name, ageLabel(journal.dates, dayOf(memory.occurredAt))].filter(Boolean).join(', ');
+      const day = dayOf(memory.occurredAt);
+      const name = nameIn(journal, chapterOfMemory(journal.chapters, memory), day);
+      return [name, ageLabel(journal.dates, day)].filter(Boolean).join(', ');
     })
     .filter(Boolean)
     .join(' · ');

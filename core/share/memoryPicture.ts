@@ -21,10 +21,15 @@ const ROWS = [
   [3, 3, 4],
 ];
 
+function rowLengths(photos: Size[]): number[] {
+  const isWidePair = photos.length === 2 && photos.every((photo) => aspectOf(photo) > 1);
+  return isWidePair ? [1, 1] : (ROWS[photos.length - 1] ?? []);
+}
+
 /** Rows that fill the picture's width. Photos keep their shapes, unless that would make it too tall. */
 export function photoRows<Photo extends Size>(photos: Photo[]) {
   const waiting = [...photos];
-  const rows = (ROWS[photos.length - 1] ?? []).map((count) => {
+  const rows = rowLengths(photos).map((count) => {
     const tiles = waiting
       .splice(0, count)
       .map((photo) => ({ photo, aspect: Math.min(3, Math.max(0.6, aspectOf(photo))) }));

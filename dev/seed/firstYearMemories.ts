@@ -155,7 +155,7 @@ export const LATER_MONTHS: DemoMemory[] = [
   {
     day: 198,
     title: 'Sitting up',
-    pictures: [['sitting', 'tall']],
+    pictures: [['sitting', 'square']],
     text: 'Like a small, pleased mayor.',
   },
   {

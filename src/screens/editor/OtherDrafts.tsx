@@ -92,7 +92,7 @@ function DraftRow({ draft, onPress }: { draft: MemoryDraft; onPress: () => void 
 }
 
 function DraftPicture({ draft: { values } }: { draft: MemoryDraft }) {
-  return <EntryPicture {...MEMORY_APPEARANCE[values.type]} photoId={values.photos[0]?.id} />;
+  return <EntryPicture {...MEMORY_APPEARANCE[values.type]} photo={values.photos[0]} />;
 }
 
 const styles = StyleSheet.create({ link: { marginVertical: -space.sm } });
