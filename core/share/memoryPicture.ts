@@ -61,7 +61,7 @@ function setText(text: string, { size, maxLines }: { size: number; maxLines: num
   for (const paragraph of text ? text.split('\n') : []) {
     const lines = breakParagraph(paragraph, style, PICTURE.width - 2 * PICTURE.margin);
     if (lines.length > room) {
-      paragraphs.push(`${textOf(paragraph, lines.slice(0, room))}…`);
+      paragraphs.push(textOf(paragraph, lines.slice(0, room)).replace(/[.,]*$/, '…'));
       return { paragraphs, style, isCut: true };
     }
     paragraphs.push(paragraph);
@@ -75,7 +75,8 @@ export function pictureText(text: string, photoCount: number) {
   const { large, small } = photoCount > 0 ? SETTINGS.underPhotos : SETTINGS.wordsAlone;
   const beginning = tidyText(text).slice(0, MAX_CHARACTERS);
   const setLarge = setText(beginning, large);
-  return setLarge.isCut ? setText(beginning, small) : setLarge;
+  const isBrief = !setLarge.isCut;
+  return { ...(isBrief ? setLarge : setText(beginning, small)), isBrief };
 }
 
 export type PictureText = ReturnType<typeof pictureText>;

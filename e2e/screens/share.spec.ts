@@ -35,9 +35,10 @@ test('sharing each type of memory', async ({ page }) => {
 test('sharing a chapter', async ({ page }) => {
   await signIn(page, DEMO_PEOPLE.sam);
   await tap(page, 'Memories', 'tab');
-  await tap(page, /^Month 7 /);
+  await tap(page, /^Month 8 /);
   await shoot(page, 'share-chapter');
   await tap(page, 'Share this chapter');
+  await page.getByRole('button', { name: 'Share the PDF' }).waitFor();
   await shoot(page, 'share-chapter-pages');
   await saveShared(page, 'Share the PDF', 'shared-chapter.html');
 });

@@ -27,7 +27,7 @@ interface Props {
 
 /** A memory as the picture that is sent. It is the same at night, and at any text size. */
 export function MemoryPicture({ ref, onPhotoReady, ...content }: Props) {
-  const { memory, photos } = content;
+  const { memory, photos, text } = content;
   const isLetter = memory.type === 'letter';
   const chapter = chapterOfMemory(useJournal().chapters, memory);
   return (
@@ -46,7 +46,7 @@ export function MemoryPicture({ ref, onPhotoReady, ...content }: Props) {
             ))}
           </View>
         ))}
-        {photos.length === 0 && !isLetter && (
+        {photos.length === 0 && text.isBrief && !isLetter && (
           <ChapterPicture chapter={chapter} style={styles.drawing} />
         )}
         <PictureWords {...content} />

@@ -45,6 +45,7 @@ function ChapterPreview({ chapter }: { chapter: Chapter }) {
   const query = useStoreQuery({
     key: ['chapterPages', journal, chapter, dateStyle],
     topics: BOOK_KINDS,
+    keepsPrevious: true,
     read: (account) => readChapterPages(account, journal, chapter, dateStyle),
   });
   const pages = query.data?.pages ?? [];
