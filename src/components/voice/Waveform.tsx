@@ -28,7 +28,7 @@ export function Waveform({ bars, filled, height }: Props) {
     <View aria-hidden style={styles.picture}>
       <Svg width={bars.length * BAR_STEP} height={height}>
         <Path d={strokes.slice(0, split).join('')} stroke={colors.action} {...pen} />
-        <Path d={strokes.slice(split).join('')} stroke={colors.violetBorder} {...pen} />
+        <Path d={strokes.slice(split).join('')} stroke={colors.lilacAccent} {...pen} />
       </Svg>
     </View>
   );
