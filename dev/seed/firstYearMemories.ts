@@ -163,7 +163,7 @@ export const LATER_MONTHS: DemoMemory[] = [
     title: 'The sea',
     first: true,
     special: true,
-    pictures: [['paddling', 'tall'], ['seaside'], ['sand', 'tall'], ['picnic', 'square']],
+    pictures: [['paddling', 'tall'], ['seaside'], ['sand', 'square'], ['picnic', 'square']],
     text: 'You looked at it for a long time, then tried to eat the beach.',
   },
   {
