@@ -1,11 +1,5 @@
 import { useMemo } from 'react';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { lightColors, type Colors } from './colors';
 import { darkColors } from './darkColors';
@@ -14,15 +8,14 @@ import { fonts } from './typography';
 type AppTheme = MD3Theme & { colors: Colors };
 
 function createTheme(colors: Colors, { isDark }: { isDark: boolean }): AppTheme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...DefaultTheme,
     dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: fonts.medium, fontWeight: '400', letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       ...colors,
       // The names by which Paper's own components know our roles.
       primary: colors.action,
