@@ -85,6 +85,7 @@ test('an empty journal, then a memory that fails to upload and is deleted', asyn
   await tap(page, 'Back');
   await tap(page, /Recently deleted/);
   await shoot(page, 'reading-23-deleted-empty');
+  await tap(page, 'Back');
 
   await page.route('**/media', (route) => route.abort());
   await tap(page, 'Home', 'tab');
