@@ -27,7 +27,7 @@ export interface Build {
 export const LAPSE_REASONS = {
   // The same words whichever it was, since that is its author's business.
   memory_gone:
-    'A memory on these pages has since been made private, been deleted or left with its author.',
+    'Something on these pages has since been made private, been deleted or left with its author.',
   left_family: 'These pages are from a garden that you’re no longer in.',
   files_gone: 'The files for these pages are no longer kept.',
 };

@@ -1,3 +1,4 @@
+import type { Family } from '../api/sync';
 import { namesOf, storiesOf } from '../family/children';
 import {
   JOURNAL_KINDS,
@@ -9,12 +10,20 @@ import {
   type LiveRecord,
 } from '../family/journals';
 import { plumletCount } from '../garden/plantOn';
+import { groupBy } from '../groupBy';
+import { byTimeWritten, headingOfLines } from '../records/addedLines';
 import { bookDraftId } from '../records/ids';
 import { recordingOf } from '../records/memory';
-import type { BookInput } from './types';
+import type { BookInput, BookMemory } from './types';
 
 /** The only kinds that are read for a book, on the phone and on the server. */
-export const BOOK_KINDS = [...JOURNAL_KINDS, 'memory', 'birthStory', 'bookDraft'] as const;
+export const BOOK_KINDS = [
+  ...JOURNAL_KINDS,
+  'memory',
+  'addedLines',
+  'birthStory',
+  'bookDraft',
+] as const;
 
 export type BookKind = (typeof BOOK_KINDS)[number];
 
@@ -22,7 +31,12 @@ export type BookKind = (typeof BOOK_KINDS)[number];
 export const CODE_IN_PREVIEW = 'In the finished book, this code plays the voice note.';
 
 /** Gathers the input for a journal's book from the live records that its maker may see. */
-export function bookInputOf(records: LiveRecord[], makerId: string, journalId?: string): BookInput {
+export function bookInputOf(
+  records: LiveRecord[],
+  makerId: string,
+  journalId?: string,
+  parents: Family['members'] = [],
+): BookInput {
   const journals = journalsOf(records);
   const journal = journalWithId(journals, journalId);
   const memories = ofKind(records, 'memory').filter(({ data }) =>
@@ -39,11 +53,30 @@ export function bookInputOf(records: LiveRecord[], makerId: string, journalId?: 
     dates: journal.dates,
     chapters: journal.chapters,
     makerId,
-    memories: memories.map(({ id, authorId, data }) => ({ id, authorId, data })),
+    memories: withAddedLines(memories, ofKind(records, 'addedLines'), parents),
     birthStories: birthStoriesIn(journal, ofKind(records, 'birthStory')),
     draft: draft?.data ?? {},
     listeningLinks: Object.fromEntries(voiceNotes.map(({ id }) => [id, CODE_IN_PREVIEW])),
   };
+}
+
+function withAddedLines(
+  memories: LiveRecord<'memory'>[],
+  allLines: LiveRecord<'addedLines'>[],
+  parents: Family['members'],
+): BookMemory[] {
+  const shared = allLines.filter(({ space }) => space === 'shared').sort(byTimeWritten);
+  const byMemory = groupBy(shared, ({ data }) => data.memoryId);
+  return memories.map(({ id, authorId, data }) => ({
+    id,
+    authorId,
+    data,
+    addedLines: byMemory.get(id)?.map((lines) => ({
+      id: lines.id,
+      heading: headingOfLines(lines.authorId, parents),
+      text: lines.data.text,
+    })),
+  }));
 }
 
 function birthStoriesIn({ children }: Journal, stories: LiveRecord<'birthStory'>[]) {

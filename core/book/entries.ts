@@ -16,7 +16,7 @@ import type { Measure } from '../units/measures';
 import { measurementText } from '../units/wording';
 import type { Point } from './geometry';
 import { oneLine, tidyText } from './text/lines';
-import { type BookInput } from './types';
+import type { BookInput, BookLines, BookMemory } from './types';
 
 export interface BookPhoto extends Framing {
   id: string;
@@ -45,6 +45,7 @@ export interface Entry {
   greeting: string;
   text: string;
   signOff: string;
+  addedLines: BookLines[];
   facts: BirthFact[];
   photos: BookPhoto[];
   recording: Recording | null;
@@ -74,6 +75,12 @@ function factsOf(
   ];
 }
 
+const tidyLines = ({ id, heading, text }: BookLines) => ({
+  id,
+  heading: oneLine(heading),
+  text: tidyText(text),
+});
+
 export function entryMaker({ dates, draft, birthStories, listeningLinks }: BookInput) {
   const dateWords = dateWordsFor(draft);
   const withoutYear = memoize(dateWords.dayAndMonth);
@@ -93,7 +100,10 @@ export function entryMaker({ dates, draft, birthStories, listeningLinks }: BookI
     });
   }
 
-  return function entryFor(id: string, memory: Memory, chapter: Chapter): Entry {
+  return function entryFor(
+    { id, data: memory, addedLines = [] }: BookMemory,
+    chapter: Chapter,
+  ): Entry {
     const day = dayOf(memory.occurredAt);
     const story = birthStories.find((each) => each.id === id);
     const isLetter = memory.type === 'letter';
@@ -109,6 +119,7 @@ export function entryMaker({ dates, draft, birthStories, listeningLinks }: BookI
       greeting: oneLine(greeting),
       text: tidyText(memory.text),
       signOff: oneLine(signOff),
+      addedLines: addedLines.map(tidyLines),
       facts: story ? factsOf(story.data, dateWords) : [],
       photos: photosFor(id, memory),
       recording: recordingOf(memory),
@@ -119,5 +130,5 @@ export function entryMaker({ dates, draft, birthStories, listeningLinks }: BookI
   };
 }
 
-export const isWordless = ({ title, greeting, text, signOff, recording }: Entry) =>
-  !title && !greeting && !text && !signOff && !recording;
+export const isWordless = ({ title, greeting, text, signOff, recording, addedLines }: Entry) =>
+  !title && !greeting && !text && !signOff && !recording && addedLines.length === 0;

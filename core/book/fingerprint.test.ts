@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import { SEEDED } from '../test/builders';
 import { fingerprintOf } from './fingerprint';
-import { withFormat1Crops } from './format1Crops';
+import { asFormat1 } from './format1';
 import { layoutBook } from './layoutBook';
 import { aBookMemory, aJournal, anyJournal } from './test/journals';
 import { MIXED_JOURNAL } from './test/mixedJournal';
@@ -20,7 +20,7 @@ describe('a book’s fingerprint', () => {
 
   // When this fails, installed apps can't make a PDF until they update.
   it('is the one that the released app sends', () => {
-    expect(fingerprintFor(withFormat1Crops(MIXED_JOURNAL))).toBe(
+    expect(fingerprintFor(asFormat1(MIXED_JOURNAL))).toBe(
       '0bf78dc3dd93a7db805a16d690c4ab544b81faff72db7b4096f71bc82130a48f',
     );
   });

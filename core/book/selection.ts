@@ -62,11 +62,11 @@ export function selectContents(input: BookInput): Selection {
   const entriesOf = new Map(ticked.map((chapter) => [chapter, [] as Entry[]]));
   const entryFor = entryMaker(input);
 
-  for (const { id, data } of chosenMemories(input)) {
-    const chapter = chapterOfMemory(chapters, data);
+  for (const memory of chosenMemories(input)) {
+    const chapter = chapterOfMemory(chapters, memory.data);
     const entries = entriesOf.get(chapter);
     if (!entries) continue;
-    const entry = entryFor(id, data, chapter);
+    const entry = entryFor(memory, chapter);
     if (entry.photos.length > 0 || !isWordless(entry)) entries.push(entry);
   }
 

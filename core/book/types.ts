@@ -5,10 +5,19 @@ import type { Memory } from '../records/memory';
 import type { ArtName } from './draw/art';
 import type { Box, Point, Size } from './geometry';
 
+/** What the other parent added to a memory. */
+export interface BookLines {
+  id: string;
+  /** "Robin adds". */
+  heading: string;
+  text: string;
+}
+
 export interface BookMemory {
   id: string;
   authorId: string | null;
   data: Memory;
+  addedLines?: BookLines[];
 }
 
 export interface BookBirthStory {

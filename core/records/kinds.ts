@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 
+import { addedLinesSchema } from './addedLines';
 import { bookDraftSchema } from './bookDraft';
 import { birthStorySchema, chapterDetailsSchema, childSchema, pregnancySchema } from './family';
 import { isUuid } from './fields';
@@ -33,6 +34,15 @@ const KINDS = {
       private: 'sticky',
     },
     reconcile: reconcileMemory,
+  }),
+  addedLines: defineKind({
+    schema: addedLinesSchema,
+    space: 'sharedUnlessPrivate',
+    isId: isUuid,
+    onlyAuthorEdits: true,
+    date: 'writtenAt',
+    merge: { text: 'words', private: 'sticky' },
+    keptAs: 'Lines that you added',
   }),
   child: defineKind({
     schema: childSchema,
@@ -154,3 +164,6 @@ export const ALL_KINDS = Object.keys(KINDS).filter(isKind);
 
 /** For code that treats every kind alike. It must hand the rules data that the schema accepts. */
 export const rulesOf = (kind: Kind) => KINDS[kind] as KindRules;
+
+/** These are one parent's own, and leave a family with them. */
+export const AUTHORS_KINDS = ALL_KINDS.filter((kind) => rulesOf(kind).onlyAuthorEdits);

@@ -1,5 +1,5 @@
 import { memoize } from '../memoize';
-import { fold } from './fold';
+import { fold, isApostropheOrHyphen, spellingsOf } from './fold';
 
 export interface ExcerptPart {
   text: string;
@@ -29,10 +29,12 @@ function matchedPositions(characters: string[], terms: string[]): Set<number> {
   // Folding changes lengths: ß becomes two letters, and a lone accent none.
   const positions = new Set<number>();
   let start = 0;
-  folded.forEach(({ length }, position) => {
+  characters.forEach((character, position) => {
+    const { length } = foldCharacter(character);
     const end = start + length;
     if (inMatch[end - 1] || (length > 1 && inMatch.subarray(start, end).includes(1))) {
-      positions.add(position);
+      const onlyFollowsMatch = !inMatch[end] && isApostropheOrHyphen(character);
+      if (!onlyFollowsMatch) positions.add(position);
     }
     start = end;
   });
@@ -60,8 +62,9 @@ function firstChunkWithMatch(text: string, terms: string[]): string {
 
 /** The text around its first match, as it was typed and on one line. Null if nothing matches. */
 export function excerptOf(text: string, terms: string[]): ExcerptPart[] | null {
-  const characters = [...firstChunkWithMatch(text, terms).trim().replace(/\s+/g, ' ')];
-  const matched = matchedPositions(characters, terms);
+  const spellings = terms.flatMap(spellingsOf);
+  const characters = [...firstChunkWithMatch(text, spellings).trim().replace(/\s+/g, ' ')];
+  const matched = matchedPositions(characters, spellings);
   const [firstMatch] = matched;
   if (firstMatch === undefined) return null;
 

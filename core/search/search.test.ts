@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { SEEDED } from '../test/builders';
 import { excerptOf } from './excerpt';
-import { fold, termsOf } from './fold';
+import { fold, holdsAll, termsOf } from './fold';
 
 const marked = (text, query) =>
   excerptOf(text, termsOf(query))
@@ -22,12 +22,36 @@ describe('folding', () => {
     ['Алёна', 'алена'],
     ['ＢＡＢＹ', 'baby'],
     ['❤️', '❤'],
+    ['جمـــيل', 'جميل'],
+    ['جَمِيلٌ', 'جميل'],
+    ['هٰذا', 'هذا'],
+    ['علي', 'علی'],
+    ['ليلى', 'لیلی'],
+    ['كتاب', 'کتاب'],
+    ['فاطمة', 'فاطمه'],
+    ['أحمد', 'احمد'],
+    ['بچه\u200cها', 'بچهها'],
+    ['٣ ۹', '3 9'],
+    ['ミルク', 'みるく'],
+    ['ﾐﾙｸ', 'みるく'],
+    ['ﾊﾟﾊﾟ', 'ぱぱ'],
   ])('takes %s for %s', (written, typed) => {
     expect(fold(written)).toBe(fold(typed));
   });
 
-  it('keeps the marks that spell a different word', () => {
-    expect(fold('दिन')).not.toBe(fold('दान'));
+  it.each([...`'’‘‛ʼʻ´′＇\``])('drops the apostrophe %s', (apostrophe) => {
+    expect(fold(`Nana${apostrophe}s`)).toBe('nanas');
+  });
+
+  it.each([...'-‐‑‒–—−－\u00ad'])('drops the hyphen %s', (hyphen) => {
+    expect(fold(`peek${hyphen}a${hyphen}boo`)).toBe('peekaboo');
+  });
+
+  it.each([
+    ['दिन', 'दान'],
+    ['パパ', 'ばば'],
+  ])('tells %s from %s, which is another word', (one, other) => {
+    expect(fold(one)).not.toBe(fold(other));
   });
 });
 
@@ -38,6 +62,16 @@ describe('an excerpt', () => {
     ['Große Füße im Bad', 'bad fusse', 'Große [Füße] im [Bad]'],
     ['👶🏽 亲爱的宝宝', '宝宝', '👶🏽 亲爱的[宝宝]'],
     ['우리 아기 첫 목욕', '목욕', '우리 아기 첫 [목욕]'],
+    ['At Nana’s house', 'nanas', 'At [Nana’s] house'],
+    ['At Nana’s house', 'nana', 'At [Nana]’s house'],
+    ['Both nanas came', "nana's", 'Both [nanas] came'],
+    ['A peek-a-boo game', 'peekaboo', 'A [peek-a-boo] game'],
+    ['A peekaboo game', 'peek-a-boo', 'A [peekaboo] game'],
+    ['A peek a boo game', 'peek-a-boo', 'A [peek a boo] game'],
+    ['يوم جمـــيل', 'جميل', 'يوم [جمـــيل]'],
+    ['مع علي', 'علی', 'مع [علي]'],
+    ['朝のミルクです', 'みるく', '朝の[ミルク]です'],
+    ['ﾊﾟﾊﾟと', 'ぱぱ', '[ﾊﾟﾊﾟ]と'],
     ['one\n\ntwo', 'two', 'one [two]'],
   ])('of “%s” marks “%s” as it was written', (text, query, expected) => {
     expect(marked(text, query)).toBe(expected);
@@ -58,12 +92,12 @@ describe('an excerpt', () => {
   });
 
   it('exists exactly when the folded text holds the term', () => {
-    const text = fc.string({ unit: fc.constantFrom(...'aeëßSİıςΣ’宝각👶 \u0301') });
+    const text = fc.string({ unit: fc.constantFrom(...'aeëßSİıςΣ’´-ミ宝각👶 \u0301') });
 
     fc.assert(
       fc.property(text, text, (written, typed) => {
         const terms = termsOf(typed);
-        const isFound = terms.some((term) => fold(written).includes(term));
+        const isFound = terms.some((term) => holdsAll(fold(written), [term]));
         expect(excerptOf(written, terms) !== null).toBe(isFound);
       }),
       SEEDED,

@@ -75,3 +75,10 @@ export const aBirthStory = (fields = {}) => ({
 
 /** The first child's, before anything is known of them. */
 export const FIRST_JOURNAL = journalOf(journalsOf([]));
+
+export const someLines = (memoryId, fields = {}) => ({
+  memoryId,
+  text: 'I held the towel.',
+  writtenAt: '2026-03-24T21:30:00+01:00',
+  ...fields,
+});

@@ -22,6 +22,19 @@ import { startStoredServer } from './test/storedServer';
 
 const apartFromChild = (records) => records.filter((record) => !isAboutChild(record));
 
+it('folds again what the old app had indexed for search', async () => {
+  const sql = `UPDATE stories SET search_text = 'only sam''s'`;
+  const { account } = await openStoredPhone(new TestPhone(), { sql });
+
+  const found = await searchStories(
+    account.database,
+    { ...NO_FILTERS, terms: ['sams'] },
+    { limit: 20 },
+  );
+
+  expect(found).toMatchObject([{ data: { title: 'Only Sam’s' } }]);
+});
+
 describe('offline', () => {
   let account;
   beforeEach(async () => {

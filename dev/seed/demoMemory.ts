@@ -7,5 +7,7 @@ export interface DemoMemory extends Partial<Memory> {
   day: number;
   time?: string;
   byPartner?: boolean;
+  /** What the other parent adds. */
+  addedLines?: string;
   pictures?: Picture[];
 }

@@ -165,6 +165,7 @@ export const LATER_MONTHS: DemoMemory[] = [
     special: true,
     pictures: [['paddling', 'tall'], ['seaside'], ['sand', 'square'], ['picnic', 'square']],
     text: 'You looked at it for a long time, then tried to eat the beach.',
+    addedLines: 'I carried you in up to my knees. You held on to my ear the whole way.',
   },
   {
     day: 222,

@@ -55,7 +55,7 @@ export async function writeAll(
   dayZero: Day,
   memories: DemoMemory[],
 ) {
-  for (const { day, time = '11:20', byPartner, pictures = [], ...fields } of memories) {
+  for (const { day, time = '11:20', byPartner, addedLines, pictures = [], ...fields } of memories) {
     const date = plusDays(dayZero, day);
     if (date > today()) continue;
     const author = byPartner ? partner : owner;
@@ -74,7 +74,13 @@ export async function writeAll(
       recording,
       mediaIds: (recording ? [recording] : photos).map(({ id }) => id),
     };
-    await author.records.save({ kind: 'memory', id: randomUUID(), data });
+    const memoryId = randomUUID();
+    await author.records.save({ kind: 'memory', id: memoryId, data });
+
+    const other = byPartner ? owner : partner;
+    if (!addedLines || other === author) continue;
+    const lines = { memoryId, text: addedLines, writtenAt: instantAt(date, '21:30') };
+    await other.records.save({ kind: 'addedLines', id: randomUUID(), data: lines });
   }
 }
 

@@ -1,4 +1,5 @@
-import { aBirthStory, aMemory } from '@plumlet/core/test/builders';
+import { volumeOf } from '@plumlet/core/book/test/reading';
+import { aBirthStory, aMemory, someLines } from '@plumlet/core/test/builders';
 
 import { handOffWith } from '../../dev/shop/handOff';
 import { inTransaction } from '../database/transactions';
@@ -6,7 +7,8 @@ import { buildFolder } from '../files/keys';
 import { anEdit, at } from '../test/Caller';
 import { PASSWORD, testServer } from '../test/testServer';
 import { clearBookFiles } from './clearBookFiles';
-import { noteHeldMemories } from './lapses';
+import { memoriesHeldBy, noteHeldMemories } from './lapses';
+import { readBookInput } from './readBookInput';
 import { aQuickBuild, askForBuild, PRINT_SHOP, writePhotoMemory } from './test/books';
 import { aBookHolding, untilFilesAreGone } from './test/heldMemories';
 
@@ -173,4 +175,32 @@ it('refuses pages whose memory turned private while they were laid out', async (
   );
 
   await expect(noting).rejects.toMatchObject({ code: 'pages_differ' });
+});
+
+describe('a book with lines that the partner added', () => {
+  let lines;
+  beforeEach(async () => {
+    const memory = await owner.write('memory', aMemory());
+    lines = await partner.write('addedLines', someLines(memory.id));
+  });
+
+  it('counts them among what it holds', async () => {
+    const input = await readBookInput(server.dependencies.pool, owner.id);
+
+    expect(memoriesHeldBy(volumeOf(input), input)).toContainEqual({
+      id: lines.id,
+      isPrivate: false,
+    });
+  });
+
+  it.each([
+    ['are removed', () => partner.push(anEdit(lines, null))],
+    ['leave with their writer', () => partner.delete('/family/partner')],
+  ])('lapses when they %s', async (_, withdraw) => {
+    await aBookHolding(server, owner, lines);
+
+    await withdraw();
+
+    expect(await ordersOf(owner)).toMatchObject([{ lapse: 'memory_gone' }]);
+  });
 });

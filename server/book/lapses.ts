@@ -18,14 +18,17 @@ export interface HeldMemory {
   isPrivate: boolean;
 }
 
-/** Includes a memory that has no place of its own, if the birth story prints one of its photos. */
+/** Includes added lines, and a memory with no place of its own if the birth story prints its photo. */
 export function memoriesHeldBy(volume: Volume, input: BookInput): HeldMemory[] {
   const placed = volume.pages.flatMap(({ memories }) => memories);
   const placedIds = new Set(placed.map(({ memoryId }) => memoryId));
   const photoIds = new Set(placedPhotos(volume).map(({ photoId }) => photoId));
   return printableMemories(input)
     .filter(({ id, data }) => placedIds.has(id) || data.mediaIds.some((file) => photoIds.has(file)))
-    .map(({ id, data }) => ({ id, isPrivate: data.private }));
+    .flatMap(({ id, data, addedLines = [] }) => [
+      { id, isPrivate: data.private },
+      ...addedLines.map((lines) => ({ id: lines.id, isPrivate: false })),
+    ]);
 }
 
 /** Refuses if one was withdrawn while the pages were laid out. The maker's spaces must be locked. */

@@ -4,6 +4,7 @@ import type { LiveRecord } from '@plumlet/core/family/journals';
 import type { Pool, QueryResultRow } from 'pg';
 
 import { asUser, OWN_SPACES } from '../database/transactions';
+import { familyOf } from '../family/families';
 
 async function selectForBook<Row extends QueryResultRow>(
   pool: Pool,
@@ -28,7 +29,8 @@ export async function readBookInput(
   journalId?: string,
 ): Promise<BookInput> {
   const columns = 'id, kind, space_type AS space, author_id AS "authorId", data';
-  return bookInputOf(await selectForBook<LiveRecord>(pool, userId, columns), userId, journalId);
+  const records = await selectForBook<LiveRecord>(pool, userId, columns);
+  return bookInputOf(records, userId, journalId, (await familyOf(pool, userId))?.members);
 }
 
 /** How much `readBookInput` would load. */

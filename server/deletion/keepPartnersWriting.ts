@@ -1,7 +1,7 @@
 import type { Family } from '@plumlet/core/api/sync';
 import { wordsIn } from '@plumlet/core/merge/losses';
 import { fileIdsOf } from '@plumlet/core/records/anyRecord';
-import { rulesOf } from '@plumlet/core/records/kinds';
+import { AUTHORS_KINDS, rulesOf } from '@plumlet/core/records/kinds';
 
 import { idDerivedFrom } from '../database/derivedId';
 import type { Transaction } from '../database/transactions';
@@ -17,9 +17,9 @@ import { firstVersion } from '../records/versions';
 export async function keepPartnersWriting(transaction: Transaction, family: Family) {
   const pages = selectPages(
     transaction,
-    `space_id = $1 AND kind <> 'memory' AND data IS NOT NULL
+    `space_id = $1 AND kind <> ALL($3) AND data IS NOT NULL
        AND (author_id <> $2 OR editor_id <> $2 OR field_edits <> '{}' OR kind = 'birthStory')`,
-    [family.id, family.ownerId],
+    [family.id, family.ownerId, AUTHORS_KINDS],
   );
   for await (const rows of pages) await keepWritingIn(transaction, family, rows);
 }

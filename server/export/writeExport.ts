@@ -4,6 +4,7 @@ import { ALL_KINDS, type Kind } from '@plumlet/core/records/kinds';
 import { actAs, inTransaction, type Transaction } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { familyOf } from '../family/families';
+import { addedLinesPages } from './addedLines';
 import { ExportFolder } from './ExportFolder';
 import { writeJournal } from './journal/writeJournal';
 import { listMedia } from './listMedia';
@@ -35,9 +36,13 @@ export function writeExport(
         media.map(({ entry, ...file }) => ({ ...file, path: entry?.name ?? null })),
       );
       for (const kind of ALL_KINDS) {
-        await writeRecords(transaction, folder, kind);
+        const pages =
+          kind === 'addedLines'
+            ? addedLinesPages(transaction, userId)
+            : recordPages(transaction, kind);
+        await writeRecords(folder, kind, pages);
       }
-      await writeJournal(transaction, folder, { family, media, dateWords });
+      await writeJournal(transaction, folder, { userId, family, media, dateWords });
 
       return [...folder.entries(), ...media.flatMap(({ entry }) => entry ?? [])];
     });
@@ -64,11 +69,11 @@ async function readBookOrders(transaction: Transaction, userId: string) {
 }
 
 /** A JSON array with a record on each line. */
-async function writeRecords(transaction: Transaction, folder: ExportFolder, kind: Kind) {
+async function writeRecords(folder: ExportFolder, kind: Kind, pages: AsyncIterable<object[]>) {
   const name = `data/${kind}.json`;
   let separator = '\n';
   await folder.append(name, '[');
-  for await (const page of recordPages(transaction, kind)) {
+  for await (const page of pages) {
     await folder.append(name, separator + page.map((record) => JSON.stringify(record)).join(',\n'));
     separator = ',\n';
   }

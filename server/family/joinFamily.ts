@@ -6,7 +6,7 @@ import type { Transaction } from '../database/transactions';
 import { idAfterLeaving, idOfOwnVersion, rowAfterLeaving } from '../records/afterLeaving';
 import { selectPages, selectRows, writeRows } from '../records/recordRows';
 import type { Member } from '../records/spaces';
-import { editedByServer, withdrawn } from '../records/versions';
+import { editedByServer, madePrivate, withdrawn } from '../records/versions';
 import { familyOf } from './families';
 import { makeOwnMemoriesPrivate } from './leaveFamily';
 
@@ -22,6 +22,25 @@ export async function joinFamily(transaction: Transaction, member: Member) {
     [userId, familyId],
   );
   await renameOwnVersions(transaction, member);
+  await hideLinesForFormerPartners(transaction, member);
+}
+
+/** What the owner added to an earlier partner's memories isn't for this one's phone. */
+async function hideLinesForFormerPartners(transaction: Transaction, { userId, familyId }: Member) {
+  const family = await familyOf(transaction, userId);
+  if (!family) return;
+  const pages = selectPages(
+    transaction,
+    `space_id = $1 AND kind = 'addedLines' AND data IS NOT NULL AND NOT EXISTS (
+       SELECT FROM records AS theirs
+       WHERE theirs.space_id = $2 AND theirs.id = records.data ->> 'memoryId'
+     )`,
+    [familyId, userId],
+  );
+  for await (const rows of pages) {
+    const hidden = rows.flatMap((row) => madePrivate(row));
+    await writeRows(transaction, { personal: family.ownerId, shared: familyId }, hidden);
+  }
 }
 
 /** A user who had started a family alone keeps all of its records, as private. */

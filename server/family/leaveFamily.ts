@@ -1,5 +1,6 @@
 import type { Parting } from '@plumlet/core/api/family';
 import { fileIdsOf } from '@plumlet/core/records/anyRecord';
+import { AUTHORS_KINDS } from '@plumlet/core/records/kinds';
 
 import type { Transaction } from '../database/transactions';
 import type { Withdrawal } from '../ledger/ledger';
@@ -27,7 +28,7 @@ export async function leaveFamily(transaction: Transaction, partner: Member, par
   return withdrawals;
 }
 
-/** Returns the tombstones that they leave behind. */
+/** The lines that they added to the other's go too. Returns the tombstones that are left behind. */
 export async function makeOwnMemoriesPrivate(
   transaction: Transaction,
   { userId, familyId }: Member,
@@ -35,8 +36,8 @@ export async function makeOwnMemoriesPrivate(
   // Recently deleted ones turn private too, or bringing one back would share it with a later family.
   const pages = selectPages(
     transaction,
-    `space_id IN ($1, $2) AND author_id = $2 AND kind = 'memory' AND data -> 'private' = 'false'`,
-    [familyId, userId],
+    `space_id IN ($1, $2) AND author_id = $2 AND kind = ANY($3) AND NOT data @> '{"private": true}'`,
+    [familyId, userId, AUTHORS_KINDS],
   );
   const fileIds: string[] = [];
   const withdrawals: Withdrawal[] = [];

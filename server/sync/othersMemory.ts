@@ -8,7 +8,7 @@ import { firstVersion } from '../records/versions';
 import type { Batch, Sender } from './Batch';
 import type { Change } from './Change';
 
-/** After a restore, the other parent's phone may hold the last copy of a memory. */
+/** After a restore, the other parent's phone may hold the last copy of a memory, or of added lines. */
 export const isOthersMemory = ({ kind, resentFrom, firstAuthorId }: Change, { userId }: Sender) =>
   resentFrom === 'shared' && rulesOf(kind).onlyAuthorEdits === true && firstAuthorId !== userId;
 
@@ -22,8 +22,8 @@ export const mayBringBack = ({ data, space, firstAuthorId }: Change, sender: Sen
 /** Words that the author added after the backup come back to them as a private memory. */
 export function keepNewerVersionForAuthor(change: Change, current: RecordRow, batch: Batch) {
   const { kind, authorId, restoredVersion } = current;
-  if (kind !== 'memory') return;
-  const words = lossesOf('memory', change.data, {
+  if (kind !== change.kind) return;
+  const words = lossesOf(kind, change.data, {
     base: new Map(),
     merged: current.data,
   }).words.map(({ text }) => text);
@@ -32,6 +32,6 @@ export function keepNewerVersionForAuthor(change: Change, current: RecordRow, ba
 
   const id = idDerivedFrom(change.id, authorId, words);
   const data = { ...keptMemory(change, { words, fileIds: [] }), keptFromId: change.id };
-  const row = firstVersion({ ...change, id, space: 'personal', data }, authorId);
+  const row = firstVersion({ ...change, kind: 'memory', id, space: 'personal', data }, authorId);
   batch.keptCopies.push({ keeperId: authorId, row });
 }

@@ -1,5 +1,6 @@
 import type { PushResult } from '@plumlet/core/api/sync';
 import { fileIdsOf } from '@plumlet/core/records/anyRecord';
+import { rulesOf } from '@plumlet/core/records/kinds';
 
 import { actAs, type Transaction } from '../database/transactions';
 import { familyOf } from '../family/families';
@@ -89,7 +90,7 @@ async function finishWithdrawals(operation: Operation, batch: Batch) {
     .changedRows()
     .filter(
       ({ kind, space, data, withdrawn }) =>
-        space === 'shared' && (withdrawn || (kind === 'memory' && !data)),
+        space === 'shared' && (withdrawn || (rulesOf(kind).onlyAuthorEdits && !data)),
     )
     .map(({ kind, id, updatedAt }) => ({ kind, id, updatedAt }));
   if (!familyId || records.length === 0) return;

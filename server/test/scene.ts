@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { aCycleDay, aMemory } from '@plumlet/core/test/builders';
+import { aCycleDay, aMemory, someLines } from '@plumlet/core/test/builders';
 
 import { aQuickBuild } from '../book/test/books';
 import { aListeningLink } from './listeningLinks';
@@ -34,6 +34,10 @@ async function belongingsOf(server, owner) {
     await owner.write('cycleDay', aCycleDay({ note: PRIVATE_WORDS }), {
       id: 'cycleDay:2025-05-01',
     }),
+    await owner.write(
+      'addedLines',
+      someLines(randomUUID(), { text: PRIVATE_WORDS, private: true }),
+    ),
   ];
   const build = await aQuickBuild(server, owner, PRIVATE_WORDS);
   const order = (await owner.post('/book/orders', { buildId: build.id })).body;

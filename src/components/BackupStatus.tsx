@@ -23,6 +23,7 @@ import { Row, type RowProps } from './Row';
 /** Where a parent changes the records that aren't in the timeline. */
 const WHERE_TO_EDIT: Partial<Record<Kind, { name: string; tab: keyof TabRoutes }>> = {
   memory: { name: 'A deleted memory', tab: 'Memories' },
+  addedLines: { name: 'Lines that you added to a memory', tab: 'Memories' },
   chapterDetails: { name: 'A chapter’s title or cover', tab: 'Memories' },
   bookDraft: { name: 'Your keepsake book', tab: 'Memories' },
   child: { name: 'The baby’s name or birth date', tab: 'Settings' },

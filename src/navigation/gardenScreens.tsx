@@ -21,6 +21,7 @@ import { CameAlongScreen } from '../screens/family/CameAlongScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { ChapterEditorScreen } from '../screens/memories/ChapterEditorScreen';
 import { ChapterScreen } from '../screens/memories/ChapterScreen';
+import { LinesEditorScreen } from '../screens/memories/LinesEditorScreen';
 import { MemoryScreen } from '../screens/memories/MemoryScreen';
 import { PhotosScreen } from '../screens/memories/PhotosScreen';
 import { RecentlyDeletedScreen } from '../screens/memories/RecentlyDeletedScreen';
@@ -50,6 +51,7 @@ export const gardenScreens = (
 
       {/* Reading */}
       <Stack.Screen name="Memory" component={MemoryScreen} />
+      <Stack.Screen name="LinesEditor" component={LinesEditorScreen} />
       <Stack.Screen
         name="Photos"
         component={PhotosScreen}

@@ -48,6 +48,7 @@ export type Routes = {
 
   // Reading
   Memory: { id: string };
+  LinesEditor: { memoryId: string; id?: string };
   Photos: { id: string; photoId: string; offersMemory?: boolean };
   /** Also in the Memories tab. From anywhere else it opens here, so that Back returns there. */
   Chapter: { id: string };

@@ -2,6 +2,7 @@ import { isWordless, type BookPhoto, type Entry } from '../entries';
 import { CONTENT } from '../layout/blocks';
 import { MEMORY_GAP, type Candidate, type Segment } from '../layout/segments';
 import type { Theme } from '../themes';
+import { addedLinesSegments } from './addedLines';
 import { albumCandidates, MAX_IN_ALBUM } from './albums';
 import { photoPage, suitsFullBleed } from './bleeds';
 import { entryTextOf, NO_TEXT, type EntryText } from './entryText';
@@ -84,7 +85,7 @@ function segmentsOfEntry(entry: Entry, theme: Theme): [Segment, ...Segment[]] {
     candidates: photoCandidates(group, NO_TEXT, false),
   }));
   const start = startSegment(entry, variantsOf(entry, text, firstGroup, theme));
-  return [start, ...text.rest, ...laterPhotos];
+  return [start, ...text.rest, ...addedLinesSegments(entry, theme), ...laterPhotos];
 }
 
 /** A chapter's memories, cut into segments for `paginate`. */

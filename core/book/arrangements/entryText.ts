@@ -63,7 +63,7 @@ function noteText(entry: Entry, theme: Theme, lineCount: number): EntryText {
     beside: (width) => note(STYLES.smallTitle, { width }),
     alone: () => momentCandidates(entry, theme),
     rest: [],
-    isDateOnly: isWordless(entry),
+    isDateOnly: isWordless({ ...entry, addedLines: [] }),
   };
 }
 

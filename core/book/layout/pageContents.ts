@@ -9,6 +9,7 @@ const COSTS = {
   sparsePage: 400,
   sparseLastPage: 20,
   breakBefore: { start: 0, text: 26, media: 10 },
+  partedFromAbove: 200,
   twoPanelsTogether: 14,
   photoPageNotFacing: 40,
   memoryBeforePhotoPage: 200,
@@ -78,6 +79,7 @@ export function costOfPage(page: PageContents, next: Segment | undefined): numbe
     page.cost +
     emptyCost * emptyFraction * emptyFraction +
     (isSparse(page) ? sparseCost : 0) +
+    (next?.staysWithAbove ? COSTS.partedFromAbove : 0) +
     COSTS.breakBefore[next?.kind ?? 'start']
   );
 }

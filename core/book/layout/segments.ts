@@ -13,6 +13,8 @@ export interface Segment {
   entry: Entry | null;
   /** Left out at the top of a page. */
   gapAbove: number;
+  /** A page begins with it only as a last resort. */
+  staysWithAbove?: true;
   candidates: Candidate[];
 }
 

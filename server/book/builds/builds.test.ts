@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { withFormat1Crops } from '@plumlet/core/book/format1Crops';
-import { aMemory } from '@plumlet/core/test/builders';
+import { asFormat1 } from '@plumlet/core/book/format1';
+import { aMemory, someLines } from '@plumlet/core/test/builders';
 import { PDFDocument } from 'pdf-lib';
 
 import { cropsFolder } from '../../files/keys';
@@ -118,7 +118,17 @@ it.each([{}, { volume: 0, fingerprint: 'f'.repeat(64) }, { volume: 1, fingerprin
 it('takes the pages that a format 1 app previewed, which has no focal points', async () => {
   const owner = await server.anOwner();
   await writePhotoMemory(owner);
-  const previewed = await previewOf(owner, withFormat1Crops);
+  const previewed = await previewOf(owner, asFormat1);
+  owner.format = null;
+
+  expect((await owner.post('/book/builds', previewed)).status).toBe(200);
+});
+
+it('takes a format 1 app’s pages, which lack the lines that the partner added', async () => {
+  const { owner, partner } = await server.aFamily();
+  const memory = await owner.write('memory', aMemory());
+  const previewed = await previewOf(owner);
+  await partner.write('addedLines', someLines(memory.id));
   owner.format = null;
 
   expect((await owner.post('/book/builds', previewed)).status).toBe(200);

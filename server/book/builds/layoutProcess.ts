@@ -1,5 +1,5 @@
 import { fingerprintOf } from '@plumlet/core/book/fingerprint';
-import { withFormat1Crops } from '@plumlet/core/book/format1Crops';
+import { asFormat1 } from '@plumlet/core/book/format1';
 import { layoutBook } from '@plumlet/core/book/layoutBook';
 import { codedRecordings, neededFiles } from '@plumlet/core/book/neededFiles';
 import { Pool } from 'pg';
@@ -15,7 +15,7 @@ async function layOut(task: LayoutTask): Promise<PreviewedVolume | null> {
   const pool = new Pool({ connectionString: databaseUrl });
   const input = await readBookInput(pool, userId, request.journalId).finally(() => pool.end());
 
-  const book = layoutBook(request.format === 1 ? withFormat1Crops(input) : input);
+  const book = layoutBook(request.format === 1 ? asFormat1(input) : input);
   const volume = book.volumes[request.volume - 1];
   if (!volume || fingerprintOf(volume) !== request.fingerprint) return null;
   return {

@@ -40,7 +40,7 @@ const pageStart = (title: string) => `<!DOCTYPE html>
 <body>
 `;
 
-const PAGE_END = '</main>\n</body>\n</html>\n';
+export const PAGE_END = '</main>\n</body>\n</html>\n';
 
 const drawing = (svg: string) => `<div class="picture" aria-hidden="true">${svg}</div>`;
 
@@ -71,6 +71,21 @@ export function chapterEnd(previous?: WrittenChapter, next?: WrittenChapter): st
   return `<nav class="turn">${links.join('')}</nav>\n${PAGE_END}`;
 }
 
+export const LOOSE_LINES_PATH = 'added-lines.html';
+const LOOSE_LINES_TITLE = 'Lines that you added';
+
+export const looseLinesStart = () =>
+  [
+    pageStart(LOOSE_LINES_TITLE),
+    '<nav class="bar"><a href="index.html">‹ Your journal</a></nav>',
+    '<main><header>',
+    words('h1', 'title', LOOSE_LINES_TITLE),
+    words('p', 'note', 'You wrote these for memories that aren’t in your journal any more.'),
+    '</header>\n',
+  ].join('');
+
+const LOOSE_LINES_LINK = `<nav class="turn"><a class="title" href="${LOOSE_LINES_PATH}">${LOOSE_LINES_TITLE}</a></nav>`;
+
 interface Shelf {
   journal: ExportedJournal;
   pages: WrittenChapter[];
@@ -91,11 +106,16 @@ function shelfHtml({ journal, pages }: Shelf): string {
   ].join('\n');
 }
 
-export function contentsPage(shelves: Shelf[], sources: JournalSources): string {
+export function contentsPage(
+  shelves: Shelf[],
+  sources: JournalSources,
+  hasLooseLines: boolean,
+): string {
   return [
     pageStart(journalTitle(...shelves.map(({ journal }) => journal))),
     ...shelves.map(shelfHtml),
     '<main>',
+    hasLooseLines ? LOOSE_LINES_LINK : '',
     absentFiles(sources),
     `<p class="note">Exported from Plumlet on ${sources.dateWords.fullDate(today())}. The photos and recordings are in
      the media folder. The data folder has every entry, logs included, as JSON.</p>`,

@@ -7,6 +7,7 @@ import type { ExportedFile } from '../listMedia';
 import { readBoundedRecords } from '../records';
 
 export interface JournalSources {
+  userId: string;
   family: Family | null;
   media: ExportedFile[];
   dateWords: DateWords;

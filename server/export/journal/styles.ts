@@ -40,6 +40,10 @@ article, .shelf a, .turn a { border: 1px solid #E9EEF2; border-radius: 20px; ove
 
 article { display: grid; gap: 12px; padding: clamp(16px, 4vw, 28px); }
 article h2 { margin-top: -8px; }
+.added { padding: 16px 20px; border-radius: 20px; background: #F1EEFA; }
+article ~ .added { margin: -14px 0 0 clamp(16px, 4vw, 28px); }
+.added .eyebrow { color: #6B5CA5; }
+.added .prose { font-style: italic; }
 .letter { border-color: #FFE08A; background: #FFFBF0; }
 .special .eyebrow::before { content: '✦ '; color: #805900; }
 .photos { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; }

@@ -13,11 +13,13 @@ import type { Measure } from '@plumlet/core/units/measures';
 import { measurementText } from '@plumlet/core/units/wording';
 
 import type { Transaction } from '../../database/transactions';
+import { addedLinesWithIds } from '../addedLines';
 import type { ExportFolder } from '../ExportFolder';
 import { recordPages } from '../records';
 import { memoryHtml, type JournalMemory } from './memoryHtml';
 import { chapterEnd, chapterStart, contentsPage, type WrittenChapter } from './pages';
 import { readExportedJournals, type ExportedJournal, type JournalSources } from './readJournals';
+import { addedLinesHtml, writeLooseLines } from './writeAddedLines';
 
 /** Writes `index.html`, and a page for each chapter that has a memory or words. */
 export async function writeJournal(
@@ -26,6 +28,7 @@ export async function writeJournal(
   sources: JournalSources,
 ) {
   const journals = await readExportedJournals(transaction, sources);
+  const { linesIdsByMemory, hasLooseLines } = await writeLooseLines(transaction, folder, sources);
   const started = new Map<JournalChapter, WrittenChapter>();
 
   async function startPage(
@@ -42,12 +45,15 @@ export async function writeJournal(
     return page;
   }
 
-  for await (const { journal, memory } of memoriesByJournal(transaction, journals)) {
+  for await (const { id, journal, memory } of memoriesByJournal(transaction, journals)) {
     const chapter = chapterOfMemory(journal.chapters, memory);
     const page = started.get(chapter) ?? (await startPage(chapter, journal));
     page.count += 1;
     page.photos.push(...photosOf(memory));
     await folder.append(page.path, memoryHtml(memory, journal));
+    for await (const lines of addedLinesWithIds(transaction, linesIdsByMemory.get(id) ?? [])) {
+      await folder.append(page.path, addedLinesHtml(lines, journal));
+    }
   }
 
   for (const journal of journals) {
@@ -65,19 +71,19 @@ export async function writeJournal(
       await folder.append(path, chapterEnd(pages[index - 1], pages[index + 1]));
     }
   }
-  await folder.append('index.html', contentsPage(shelves, sources));
+  await folder.append('index.html', contentsPage(shelves, sources, hasLooseLines));
 }
 
 /** A memory about several children comes once for each of their journals. */
 async function* memoriesByJournal(transaction: Transaction, journals: ExportedJournal[]) {
   for await (const page of recordPages(transaction, 'memory', 'birthStory')) {
-    for (const { kind, authorId, data } of page) {
+    for (const { id, kind, authorId, data } of page) {
       if (kind === 'birthStory') {
         const journal = journalOf(journals, data.childId);
-        yield { journal, memory: birthStoryWithFacts(data, journal) };
+        yield { id, journal, memory: birthStoryWithFacts(data, journal) };
       } else if (!data.deletedAt) {
         const memory = { ...data, authorId, facts: [] };
-        for (const journal of journalsOfMemory(journals, data)) yield { journal, memory };
+        for (const journal of journalsOfMemory(journals, data)) yield { id, journal, memory };
       }
     }
   }

@@ -14,12 +14,12 @@ export function PartingSheet({ otherName, onClose }: { otherName: string; onClos
   const wording = useFamily().isOwner
     ? {
         title: `Remove ${otherName}?`,
-        message: `Their access ends at once. The memories they added go with them, with their photos and voice notes, and leave your journal and book. ${WHAT_STAYS}`,
+        message: `Their access ends at once. The memories and lines they added go with them, with their photos and voice notes, and leave your journal and book. ${WHAT_STAYS}`,
         confirmLabel: 'Remove',
       }
     : {
         title: 'Leave this family?',
-        message: `Your access ends at once. The memories you added go with you as private ones, and ${otherName} no longer sees them. ${WHAT_STAYS}`,
+        message: `Your access ends at once. The memories and lines you added go with you as private ones, and ${otherName} no longer sees them. ${WHAT_STAYS}`,
         confirmLabel: 'Leave',
       };
 

@@ -42,6 +42,9 @@ function WhyItWasKept({ otherId }: { otherId: string }) {
   });
   const waysToOpen: Partial<Record<Kind, () => void>> = {
     memory: () => navigation.dispatch(StackActions.push('Memory', { id: otherId })),
+    addedLines: () =>
+      other?.kind === 'addedLines' &&
+      navigation.dispatch(StackActions.push('Memory', { id: other.data.memoryId })),
     birthStory: () => navigation.navigate('BirthStory', { id: otherId }),
     chapterDetails: () => navigation.navigate('ChapterEditor', { id: chapterIdIn(otherId) }),
     careEntry: () => navigation.navigate('CareEditor', { id: otherId }),

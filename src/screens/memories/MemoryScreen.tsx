@@ -23,6 +23,7 @@ import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import { space } from '../../styles/tokens';
+import { AddedLines } from './AddedLines';
 import { DeletedActions } from './DeletedActions';
 import { DeleteRow } from './DeleteRow';
 import { MemoryNotices } from './MemoryNotices';
@@ -113,6 +114,7 @@ function MemoryView({
             </Card>
           )}
           <MemoryWords memory={memory} />
+          {!memory.deletedAt && <AddedLines memory={record} />}
           {morePhotos}
           {!memory.deletedAt && (
             <Card padding="rows" style={styles.more}>

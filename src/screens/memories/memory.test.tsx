@@ -1,7 +1,8 @@
-import { aMemory } from '@plumlet/core/test/builders';
+import { aMemory, someLines } from '@plumlet/core/test/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { AppPhone, tap } from '../../../e2e/support/AppPhone';
+import { AppPhone, tap, type } from '../../../e2e/support/AppPhone';
+import { addChildren } from '../../services/family/children';
 
 let phone;
 beforeEach(async () => {
@@ -120,5 +121,73 @@ describe('deleting', () => {
 
     await screen.findByText(/Nothing here/);
     expect(await phone.all('memory')).toEqual([]);
+  });
+});
+
+it('opens a sibling’s chapter from words of its opening', async () => {
+  const ben = await addChildren(phone.account, {
+    stage: 'baby',
+    date: '2024-01-20',
+    names: ['Ben'],
+  });
+  await phone.save('chapterDetails', { opening: 'Cold tea' }, `chapter:month-1:${ben}`);
+  await phone.openTab('Memories');
+  await tap('Search your memories');
+
+  await type('Search your memories', 'cold tea');
+  await tap(/Month 1 · Ben/);
+
+  expect(await screen.findByRole('button', { name: 'Edit this chapter' })).toBeOnTheScreen();
+});
+
+describe('lines on the other parent’s memory', () => {
+  let robin, memoryId;
+  beforeEach(async () => {
+    memoryId = await phone.save('memory', aMemory());
+    robin = await phone.addPartner('Robin');
+  });
+
+  it('can be finished after a restart', async () => {
+    await robin.openScreen('LinesEditor', { memoryId });
+    await type('What do you remember?', 'I held the towel.');
+    await screen.findByText('Draft kept on this phone');
+
+    await robin.openScreen('Memory', { id: memoryId });
+    await tap('Finish your lines');
+    await tap('Save');
+
+    expect(await screen.findByText('Robin adds')).toBeOnTheScreen();
+  });
+
+  it('can be changed by their writer', async () => {
+    await robin.save('addedLines', someLines(memoryId));
+    await robin.openScreen('Memory', { id: memoryId });
+
+    await tap('Edit your lines');
+    await type('What do you remember?', 'I dropped the towel.');
+    await tap('Save');
+
+    await waitFor(async () =>
+      expect(await robin.all('addedLines')).toMatchObject([{ text: 'I dropped the towel.' }]),
+    );
+  });
+
+  it('are saved as one private memory if the memory goes while they are typed', async () => {
+    await robin.openScreen('Memory', { id: memoryId });
+    await tap('Add a few lines');
+    await type('What do you remember?', 'I held');
+    await phone.account.records.update('memory', memoryId, { private: true });
+    await phone.sync();
+    await robin.reconnect();
+    await screen.findByText(/kept as a private memory/);
+
+    await type('What do you remember?', 'I held the towel.');
+    await tap('Save');
+
+    await waitFor(async () =>
+      expect(await robin.all('memory')).toMatchObject([
+        { text: 'I held the towel.', private: true },
+      ]),
+    );
   });
 });

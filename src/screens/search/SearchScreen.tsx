@@ -1,7 +1,8 @@
 import { belongsToEndedPregnancy } from '@plumlet/core/family/endedPregnancy';
-import { termsOf } from '@plumlet/core/search/fold';
+import { searchableChapters, type SearchableChapter } from '@plumlet/core/search/chapters';
+import { holdsAll, termsOf } from '@plumlet/core/search/fold';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppList } from '../../components/AppList';
@@ -12,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { Bar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useOpenJournal } from '../../contexts/JournalContext';
 import { useInfiniteRecords } from '../../hooks/useInfiniteRecords';
 import type { MemoriesTabProps } from '../../navigation/routes';
 import {
@@ -19,9 +21,12 @@ import {
   prepareSearch,
   SEARCH_PAGE_SIZE,
   searchStories,
+  type FoundStory,
+  type SearchFilters,
 } from '../../services/journal/search';
-import { STORY_KINDS, type Story } from '../../services/journal/stories';
+import { STORY_KINDS } from '../../services/journal/stories';
 import { space } from '../../styles/tokens';
+import { ChapterResults } from './ChapterResults';
 import { FilterChips } from './FilterChips';
 import { SearchField } from './SearchField';
 import { SearchResult } from './SearchResult';
@@ -30,7 +35,8 @@ import { SearchResult } from './SearchResult';
 export function SearchScreen({ navigation }: MemoriesTabProps<'Search'>) {
   const { database } = useAccount();
   const { journals } = useFamily();
-  const list = useRef<FlashListRef<Story>>(null);
+  const openJournal = useOpenJournal();
+  const list = useRef<FlashListRef<FoundStory>>(null);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   // Typing never waits for a long letter's excerpt.
@@ -38,14 +44,14 @@ export function SearchScreen({ navigation }: MemoriesTabProps<'Search'>) {
 
   const found = useInfiniteRecords({
     key: ['search', query, filters],
-    topics: STORY_KINDS,
+    topics: [...STORY_KINDS, 'addedLines'],
     firstBatchSize: SEARCH_PAGE_SIZE,
     keepsPrevious: true,
     read: (_account, batch) =>
       searchStories(database, { ...filters, terms: termsOf(query) }, batch),
   });
   const renderResult = useCallback(
-    ({ item }: { item: Story }) => <SearchResult story={item} terms={termsOf(markedQuery)} />,
+    ({ item }: { item: FoundStory }) => <SearchResult story={item} terms={termsOf(markedQuery)} />,
     [markedQuery],
   );
 
@@ -53,7 +59,15 @@ export function SearchScreen({ navigation }: MemoriesTabProps<'Search'>) {
   useEffect(() => void prepareSearch(database).catch(() => {}), [database]);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [query, filters]);
 
+  const chapters = useMatchingChapters(termsOf(markedQuery), filters);
+  function openChapter({ journal, chapter }: SearchableChapter) {
+    openJournal(journal.id);
+    // Above the tabs, since this tab starts afresh when another journal opens.
+    navigation.getParent()?.navigate('Chapter', { id: chapter.id });
+  }
+
   const isFiltered = Object.values(filters).some(Boolean);
+  const isAsking = isFiltered || termsOf(query).length > 0;
   const clearFilters = { label: 'Clear the filters', onPress: () => setFilters(NO_FILTERS) };
   const bar = (
     <Bar>
@@ -71,7 +85,7 @@ export function SearchScreen({ navigation }: MemoriesTabProps<'Search'>) {
           <AppList
             ref={list}
             data={
-              query || isFiltered
+              isAsking
                 ? stories
                 : stories.filter((story) => !belongsToEndedPregnancy(journals, story))
             }
@@ -80,21 +94,42 @@ export function SearchScreen({ navigation }: MemoriesTabProps<'Search'>) {
             onEndReached={found.readMore}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            ListEmptyComponent={
-              <EmptyState
-                icon="search-outline"
-                message={
-                  query || isFiltered
-                    ? 'No memory matches that. A word or two is often enough.'
-                    : 'Any word in a memory that you’ve kept will find it.'
-                }
-                action={isFiltered ? clearFilters : undefined}
+            ListHeaderComponent={
+              <ChapterResults
+                key={markedQuery}
+                found={chapters}
+                terms={termsOf(markedQuery)}
+                onOpen={openChapter}
               />
+            }
+            ListEmptyComponent={
+              chapters.length > 0 ? null : (
+                <EmptyState
+                  icon="search-outline"
+                  message={
+                    isAsking
+                      ? 'No memory matches that. A word or two is often enough.'
+                      : 'Any word in a memory that you’ve kept will find it.'
+                  }
+                  action={isFiltered ? clearFilters : undefined}
+                />
+              )
             }
           />
         )}
       </Loaded>
     </Screen>
+  );
+}
+
+/** A chapter has no type, author or star, so those filters leave chapters out. */
+function useMatchingChapters(terms: string[], { journalId, ...others }: SearchFilters) {
+  const { journals, today } = useFamily();
+  const chapters = useMemo(() => searchableChapters(journals, today), [journals, today]);
+  if (terms.length === 0 || Object.values(others).some(Boolean)) return [];
+  return chapters.filter(
+    ({ journal, searchText }) =>
+      (!journalId || journal.id === journalId) && holdsAll(searchText, terms),
   );
 }
 

@@ -6,8 +6,10 @@ import { JOURNAL_KINDS, type Journal } from '@plumlet/core/family/journals';
 import type { BookDraft } from '@plumlet/core/records/bookDraft';
 import { bookDraftId, FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
+import { readAddedLines } from '../journal/addedLines';
 import { readChapter } from '../journal/chapterContents';
 import type { Account } from '../session/account';
+import { membership } from '../store/membership';
 import { countUnsent } from '../store/outbox';
 import { endOf, readRecord } from '../store/RecordStore';
 import { selectRecords } from '../store/storedRecord';
@@ -31,7 +33,12 @@ async function readInput(
     )`,
     [stories.value, JSON.stringify([...JOURNAL_KINDS, 'bookDraft'])],
   );
-  return bookInputOf(records, userId, journalId);
+  const lines = await readAddedLines(
+    database,
+    records.map(({ id }) => id),
+  );
+  const parents = (await membership.read(database))?.family?.members;
+  return bookInputOf([...records, ...lines], userId, journalId, parents);
 }
 
 export function readBookInput(account: Account, journalId = FIRST_CHILD_ID) {

@@ -4,9 +4,10 @@ import { journalOf } from '@plumlet/core/family/journals';
 
 import type { TimelineKind } from '../journal/timeline';
 import type { Account } from '../session/account';
-import type { Queryable } from '../store/Database';
+import type { Queryable, Transaction } from '../store/Database';
 import { readJournals } from '../store/journals';
 import { NEWEST_FIRST, type ListRange } from '../store/pages';
+import type { RecordStore } from '../store/RecordStore';
 import { selectRecords } from '../store/storedRecord';
 import {
   chapterFieldsHere,
@@ -56,5 +57,21 @@ export function decideOnCameAlong(
       const data = { ...childFieldFor(entry, presentIdOf), ...chapters, ...privacy };
       await records.saveIn(transaction, { kind: entry.kind, id: entry.id, data });
     }
+    await decideOnLines(transaction, records, isShared);
   });
+}
+
+/** A returning partner's lines rejoin the memories that are still here. */
+async function decideOnLines(transaction: Transaction, records: RecordStore, isShared: boolean) {
+  const returned = await selectRecords<'addedLines'>(
+    transaction,
+    `WHERE kind = 'addedLines' AND data ->> 'cameAlong' AND data ->> 'memoryId' IN (SELECT id FROM stories)`,
+  );
+  for (const { kind, id } of returned) {
+    await records.saveIn(transaction, {
+      kind,
+      id,
+      data: { private: !isShared, cameAlong: undefined },
+    });
+  }
 }

@@ -38,7 +38,7 @@ export async function readMemoryDrafts(database: Queryable): Promise<MemoryDraft
   }));
 }
 
-/** Counts those of the birth story and of chapters too. */
+/** Counts those of the birth story, chapters and added lines too. */
 export async function countDrafts(database: Queryable): Promise<number> {
   const [drafts] = await database.query<{ count: number }>(
     `SELECT count(*) AS count FROM phone_values

@@ -13,6 +13,7 @@ import { outbox } from './migrations/6-outbox';
 import { retries } from './migrations/7-retries';
 import { children } from './migrations/8-children';
 import { photosAndFirsts } from './migrations/9-photosAndFirsts';
+import { addedLines } from './migrations/10-addedLines';
 
 /** A released migration never changes. Add the next one at the end. */
 const MIGRATIONS = [
@@ -25,6 +26,7 @@ const MIGRATIONS = [
   retries,
   children,
   photosAndFirsts,
+  addedLines,
 ];
 
 const NO_ROOM_TO_MIGRATE =

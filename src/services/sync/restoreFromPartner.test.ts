@@ -1,3 +1,5 @@
+import { someLines } from '@plumlet/core/test/builders';
+
 import { restorableServer } from '../../../server/restore/test/restorableServer';
 import { endPartnership } from '../family/changeFamily';
 import { TestPhone } from '../test/TestPhone';
@@ -97,4 +99,16 @@ it('gives an author whose phone is lost the words that they added since the back
   await signInAgain(partner);
 
   expect(await textsOn(await owner.anotherPhone())).toEqual(['Draft', 'Edited']);
+});
+
+it('brings back added lines from the other parent’s phone as their writer’s', async () => {
+  await server.backUp();
+  const id = await partner.save('addedLines', someLines(await aSyncedMemory(owner)));
+  await sync(partner, owner);
+
+  await server.restore();
+  await signInAgain(owner);
+
+  const { account } = await partner.anotherPhone();
+  expect(await account.records.get('addedLines', id)).toMatchObject({ authorId: account.userId });
 });

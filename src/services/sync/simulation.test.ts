@@ -5,7 +5,7 @@ import { FIELD_EDITS } from './test/fieldEdits';
 import { World } from './test/World';
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
-const SEED_COUNT = Number(process.env.SIMULATION_SEEDS ?? 13);
+const SEED_COUNT = Number(process.env.SIMULATION_SEEDS ?? ALL_KINDS.length);
 const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
 
 const server = testServer();

@@ -9,6 +9,12 @@ import { privateMemory, type Photo } from '@plumlet/core/records/memory';
 import type { Transaction } from '../store/Database';
 import { DRAFT_PREFIX, type DraftContents } from '../store/Draft';
 import { readDraftScope } from '../store/draftScope';
+import {
+  isOutOfReach,
+  keepAsPrivateMemory,
+  LINES_DRAFT_PREFIX,
+  type LinesValues,
+} from '../store/linesDrafts';
 import { PhoneValue } from '../store/PhoneValue';
 import { readRecord, type RecordStore } from '../store/RecordStore';
 
@@ -19,7 +25,7 @@ export interface Writer {
   newId: () => string;
 }
 
-/** When a draft's family or pregnancy has ended, only what its writer added survives, privately. */
+/** When what a draft was for has ended or gone, only what its writer added survives, privately. */
 export async function retireEndedDrafts(transaction: Transaction, writer: Writer) {
   const drafts = await transaction.query<{ name: string; value: string }>(
     `SELECT name, value FROM phone_values WHERE name GLOB '${DRAFT_PREFIX}*'`,
@@ -29,6 +35,16 @@ export async function retireEndedDrafts(transaction: Transaction, writer: Writer
 
   for (const { name, value } of drafts) {
     const [stored, draft] = [new PhoneValue<AnyDraft>(name), JSON.parse(value) as AnyDraft];
+    if (name.startsWith(LINES_DRAFT_PREFIX)) {
+      const lines = draft.values as AnyData & LinesValues;
+      if (scope.hasFamilyEnded(draft.scope) || (await isOutOfReach(transaction, lines))) {
+        await keepAsPrivateMemory(transaction, writer.records, lines);
+        await stored.clear(transaction);
+        transaction.announce('drafts');
+      }
+      continue;
+    }
+
     const kind = kindOfDraft(name);
     const recordId = name.slice(DRAFT_PREFIX.length);
     const hasEnded =

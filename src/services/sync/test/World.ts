@@ -145,7 +145,7 @@ export class World {
   /** False for the family's records on the phone of a partner who may be removed at any time. */
   staysWith(userId, { kind, space, authorId }) {
     // The other parent's memory may leave with them, or be made private.
-    if (kind === 'memory') return authorId === userId;
+    if (rulesOf(kind).onlyAuthorEdits) return authorId === userId;
     const mayBeRemoved = this.hasPartings && userId !== this.phones[0].userId;
     return !mayBeRemoved || space === 'personal';
   }

@@ -12,6 +12,7 @@ const CHOICES = [1, 2, 3].map((number) => `00000000-0000-4000-8000-00000000000${
 /** Each kind as a new one starts, with its id if all phones use the same. */
 export const BLANKS = {
   memory: { data: aMemory({ title: '', text: '', photos: [] }) },
+  addedLines: { data: { memoryId: CHOICES[0], text: 'Me too', writtenAt: START } },
   child: { id: 'child', data: {} },
   pregnancy: { data: { dueDate: '2026-03-20' } },
   chapterDetails: { id: 'chapter:month-1', data: {} },
@@ -115,6 +116,13 @@ export const FIELD_EDITS = {
       return { recording, ...withFiles(photos, recording) };
     },
     keptFromId: null,
+  },
+  addedLines: {
+    memoryId: null,
+    text: setTo(({ witness }) => witness.newWord()),
+    writtenAt: null,
+    childId: null,
+    ...privacy,
   },
   child: {
     name: words,
