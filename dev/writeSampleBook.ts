@@ -7,7 +7,7 @@ import { layoutBook } from '@plumlet/core/book/layoutBook';
 import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
 import { SetupError } from '../server/settings';
-import { editDraft, readBookInput, sharedJournalStamp } from '../src/services/book/journal';
+import { editBookDraft, readBookInput, sharedJournalStamp } from '../src/services/book/journal';
 import { makePressFiles } from '../src/services/book/pressFiles';
 import type { Account } from '../src/services/session/account';
 import { Session } from '../src/services/session/Session';
@@ -19,7 +19,7 @@ import { startThrowawayServer } from './server/throwawayServer';
 /** What "Save the PDF" does on a phone, with voices in print switched on. */
 async function saveBook(account: Account, folder: string) {
   await account.sync.records();
-  await editDraft(account, FIRST_CHILD_ID, (draft) => ({ ...draft, voicesInPrint: true }));
+  await editBookDraft(account, FIRST_CHILD_ID, (draft) => ({ ...draft, voicesInPrint: true }));
   const input = await readBookInput(account);
   const journalStamp = await sharedJournalStamp(account);
   const [volume] = layoutBook(input).volumes;

@@ -19,7 +19,7 @@ import { RetryBadge } from '../RetryBadge';
 import { Tappable } from '../Tappable';
 import { VoicePlayer } from '../voice/VoicePlayer';
 import { bylineOf, factLine, rejectionText, timeOfEntry, twinOf } from './byline';
-import { Collage } from './Collage';
+import { CardPhotos } from './CardPhotos';
 import { EntryMarks } from './EntryMarks';
 import { summarize } from './summarize';
 
@@ -50,7 +50,7 @@ export function StoryCard({ story, showsDay = true }: Props) {
   return (
     <Card padding="none" style={backgrounds[memory.type]}>
       <Tappable onPress={() => summarize(story, family).open(navigation)}>
-        <Collage photos={photosOf(memory)} />
+        <CardPhotos photos={photosOf(memory)} />
         <View style={styles.words}>
           <View style={styles.head}>
             <View style={styles.titles}>

@@ -7,7 +7,7 @@ import { DayField } from '../../components/DateFields';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeading } from '../../components/ScreenHeading';
-import { Segments } from '../../components/Segments';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { TopBar } from '../../components/TopBar';
 import { useAccount } from '../../contexts/AccountContext';
@@ -58,7 +58,12 @@ export function StageSetupScreen({ navigation }: ScreenProps<'StageSetup'>) {
       <ScreenHeading eyebrow="Start a garden" title="Where are you now?">
         Either parent can start the garden. You can invite a partner afterwards.
       </ScreenHeading>
-      <Segments label="Stage" options={STAGE_OPTIONS} value={stage} onChange={chooseStage} />
+      <SegmentedControl
+        label="Stage"
+        options={STAGE_OPTIONS}
+        value={stage}
+        onChange={chooseStage}
+      />
       <Card padding="rows">
         <CycleAndWeightSwitch {...form.field('showsCycleAndWeight')} />
       </Card>

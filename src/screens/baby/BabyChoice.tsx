@@ -1,6 +1,6 @@
 import { fullBabyLabel, type Baby } from '@plumlet/core/care/babies';
 
-import { Segments } from '../../components/Segments';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { useFamily } from '../../contexts/FamilyContext';
 
 interface Props {
@@ -14,5 +14,5 @@ export function BabyChoice({ babies, value, onChange }: Props) {
   const { dateWords } = useFamily();
   if (babies.length < 2) return null;
   const options = babies.map((baby) => ({ value: baby.id, label: fullBabyLabel(baby, dateWords) }));
-  return <Segments label="Child" options={options} value={value} onChange={onChange} />;
+  return <SegmentedControl label="Child" options={options} value={value} onChange={onChange} />;
 }

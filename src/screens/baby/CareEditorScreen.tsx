@@ -8,7 +8,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { KeptCopyNotice } from '../../components/KeptCopyNotice';
 import { MeasurementField } from '../../components/MeasurementField';
 import { PrivateSwitch } from '../../components/PrivateSwitch';
-import { Segments } from '../../components/Segments';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../contexts/AccountContext';
@@ -87,12 +87,12 @@ function CareEditor({ entry, childId, day }: Props) {
     <FormScreen title={entry ? 'Edit entry' : 'New entry'} form={form} onDelete={form.remove}>
       {entry && <KeptCopyNotice recordId={entry.id} />}
       <BabyChoice babies={choices} {...form.field('childId')} />
-      <Segments label="Kind of entry" options={KINDS} {...form.field('kind')} />
+      <SegmentedControl label="Kind of entry" options={KINDS} {...form.field('kind')} />
       {values.kind === 'feed' && (
-        <Segments label="Kind of feed" options={FEEDS} {...form.field('feedType')} />
+        <SegmentedControl label="Kind of feed" options={FEEDS} {...form.field('feedType')} />
       )}
       {values.kind === 'diaper' && (
-        <Segments label="Kind of diaper" options={DIAPERS} {...form.field('diaper')} />
+        <SegmentedControl label="Kind of diaper" options={DIAPERS} {...form.field('diaper')} />
       )}
       {isBottle(values) && <MeasurementField label="Amount" {...form.field('amount')} />}
 

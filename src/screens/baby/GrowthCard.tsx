@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeading } from '../../components/ScreenHeading';
-import { Segments } from '../../components/Segments';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { useFamily } from '../../contexts/FamilyContext';
 import { space } from '../../styles/tokens';
 import { GrowthLine } from './GrowthLine';
@@ -28,7 +28,7 @@ export function GrowthCard({ entries, isInCare }: { entries: GrowthEntry[]; isIn
 
   return (
     <View style={styles.section}>
-      <Segments label="Measurement" options={OPTIONS} value={chosen} onChange={setChosen} />
+      <SegmentedControl label="Measurement" options={OPTIONS} value={chosen} onChange={setChosen} />
       <Card>
         {first && last ? (
           <>

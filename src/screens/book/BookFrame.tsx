@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { TopBar } from '../../components/TopBar';
 import { space } from '../../styles/tokens';
 
@@ -28,7 +28,7 @@ export function BookFrame({ tab, onTab, menu, hero, footer, children }: Props) {
   return (
     <Screen bar={<TopBar title="Keepsake book" right={menu} />} scrolls={false} footer={footer}>
       <View style={styles.tabs}>
-        <Segments label="Part of the book" options={TABS} value={tab} onChange={onTab} />
+        <SegmentedControl label="Part of the book" options={TABS} value={tab} onChange={onTab} />
       </View>
       <ScrollView key={tab} contentContainerStyle={styles.scrolled}>
         {hero}

@@ -9,7 +9,7 @@ import { useJournal } from '../../contexts/JournalContext';
 import { useQuickAction } from '../../hooks/useQuickAction';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { IncrementalLayout } from '../../services/book/IncrementalLayout';
-import { editDraft, readBookInput, type DraftEdit } from '../../services/book/journal';
+import { editBookDraft, readBookInput, type BookDraftEdit } from '../../services/book/journal';
 
 export function useBookInput() {
   const { id } = useJournal();
@@ -21,16 +21,16 @@ export function useBookInput() {
 }
 
 /** Saves a choice at once, and says so if that fails. */
-export function useEditDraft() {
+export function useEditBookDraft() {
   const account = useAccount();
   const { id } = useJournal();
-  return useQuickAction((edit: DraftEdit) => editDraft(account, id, edit));
+  return useQuickAction((edit: BookDraftEdit) => editBookDraft(account, id, edit));
 }
 
 /** A book takes its dates from the phone on which it is first opened, and then keeps them. */
 export function useStartingDateStyle(input: BookInput | undefined) {
   const { dateWords } = useFamily();
-  const edit = useEditDraft();
+  const edit = useEditBookDraft();
   const start = useEffectEvent(() => edit((latest) => ({ ...dateWords.style, ...latest })));
   const isMissing = input !== undefined && !input.draft.dateOrder;
   useEffect(() => {

@@ -10,7 +10,7 @@ import { DayField } from '../../components/DateFields';
 import { Field } from '../../components/Field';
 import { FormScreen } from '../../components/FormScreen';
 import { ScreenHeading } from '../../components/ScreenHeading';
-import { Segments } from '../../components/Segments';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../contexts/AccountContext';
@@ -100,7 +100,7 @@ export function AddChildScreen({ route }: ScreenProps<'AddChild'>) {
           label="Where does their story begin?"
           hint={stage === 'trying' ? 'Seeds for now. A date and a name can come later.' : undefined}
         >
-          <Segments
+          <SegmentedControl
             label="Stage"
             options={STAGE_OPTIONS}
             value={stage}
@@ -117,7 +117,7 @@ export function AddChildScreen({ route }: ScreenProps<'AddChild'>) {
             {...form.field('date')}
           />
           <Field label="How many babies?">
-            <Segments label="How many" options={COUNTS} {...form.field('count')} />
+            <SegmentedControl label="How many" options={COUNTS} {...form.field('count')} />
           </Field>
         </>
       )}

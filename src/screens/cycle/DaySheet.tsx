@@ -9,7 +9,7 @@ import { Field } from '../../components/Field';
 import { FormSheet } from '../../components/FormSheet';
 import { Loaded } from '../../components/Loaded';
 import { MeasurementField } from '../../components/MeasurementField';
-import { Segments } from '../../components/Segments';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useEntryEditor } from '../../hooks/useEntryEditor';
@@ -66,7 +66,7 @@ function DayForm({ date, logged, onClose }: Props & { logged: StoredRecord<'cycl
         <AppText variant="caption">From your health store. Changes here stay in Plumlet.</AppText>
       )}
       <Field label="Flow">
-        <Segments label="Flow" options={FLOW_OPTIONS} {...form.field('flow')} />
+        <SegmentedControl label="Flow" options={FLOW_OPTIONS} {...form.field('flow')} />
       </Field>
       <MeasurementField label="Basal temperature" hint="Taken on waking" {...form.field('bbtC')} />
       <OneOrNone label="Cervical mucus" options={MUCUS_OPTIONS} {...form.field('mucus')} />

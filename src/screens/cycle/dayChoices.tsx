@@ -1,6 +1,6 @@
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Field } from '../../components/Field';
-import type { Option } from '../../components/Segments';
+import type { Option } from '../../components/SegmentedControl';
 
 export const FLOW_OPTIONS = [
   { value: 'none', label: 'None' },

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { DraftNotice } from '../../components/DraftNotice';
 import { LeaveSheet } from '../../components/LeaveSheet';
-import { Segments, type Option } from '../../components/Segments';
+import { SegmentedControl, type Option } from '../../components/SegmentedControl';
 import { useAccount } from '../../contexts/AccountContext';
 import type { NewMemoryDefaults, OpenedMemory } from '../../services/writing/openMemory';
 import { EditorBar } from './EditorBar';
@@ -46,7 +46,7 @@ export function MemoryEditor({ title, opened, defaults, onSwitchTo }: Props) {
   return (
     <>
       <Layout form={form} bar={<EditorBar title={title} form={form} onCancel={cancel} />}>
-        <Segments
+        <SegmentedControl
           label="Kind of memory"
           options={TYPES}
           value={form.values.type}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FamilyBar } from '../../components/FamilyBar';
 import { Screen } from '../../components/Screen';
-import { Segments, type Option } from '../../components/Segments';
+import { SegmentedControl, type Option } from '../../components/SegmentedControl';
 import { useJournal } from '../../contexts/JournalContext';
 import type { MemoriesTabProps } from '../../navigation/routes';
 import { space } from '../../styles/tokens';
@@ -25,7 +25,7 @@ export function MemoriesScreen({ navigation }: MemoriesTabProps<'Shelf'>) {
   return (
     <Screen bar={<FamilyBar />} scrolls={false}>
       <View style={styles.views}>
-        <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
+        <SegmentedControl label="Show" options={VIEWS} value={view} onChange={setView} />
       </View>
       {view === 'chapters' && <Shelf navigation={navigation} />}
       {view === 'photos' && <AllPhotos key={id} />}

@@ -2,7 +2,7 @@ import type { Photo } from '@plumlet/core/records/memory';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { aspectRatioOf } from '../../components/entries/Collage';
+import { aspectRatioOf } from '../../components/entries/CardPhotos';
 import { PhotoView } from '../../components/PhotoView';
 import { Tappable } from '../../components/Tappable';
 import { radius, space } from '../../styles/tokens';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Field } from '../../components/Field';
-import { Segments } from '../../components/Segments';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { useThemeSetting } from '../../contexts/ThemeContext';
 import { useQuickAction } from '../../hooks/useQuickAction';
 import { space } from '../../styles/tokens';
@@ -24,7 +24,7 @@ export function ThemeField() {
   return (
     <View style={styles.field}>
       <Field label="Appearance" hint={HINTS[choice]}>
-        <Segments label="Appearance" options={OPTIONS} value={choice} onChange={change} />
+        <SegmentedControl label="Appearance" options={OPTIONS} value={choice} onChange={change} />
       </Field>
     </View>
   );

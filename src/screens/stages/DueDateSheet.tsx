@@ -7,7 +7,7 @@ import { object, string } from 'yup';
 
 import { DayField } from '../../components/DateFields';
 import { FormSheet } from '../../components/FormSheet';
-import { Segments } from '../../components/Segments';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFamily } from '../../contexts/FamilyContext';
@@ -63,7 +63,7 @@ export function DueDateSheet({ onClose }: { onClose: () => void }) {
   return (
     <FormSheet title="A new beginning" form={form} onClose={onClose}>
       {showsCycleAndWeight && (
-        <Segments
+        <SegmentedControl
           label="The date that you know"
           options={KNOWN_DATES}
           value={form.values.known}

@@ -14,7 +14,7 @@ import { countUnsent } from '../store/outbox';
 import { endOf, readRecord } from '../store/RecordStore';
 import { selectRecords } from '../store/storedRecord';
 
-export type DraftEdit = (draft: BookDraft) => BookDraft;
+export type BookDraftEdit = (draft: BookDraft) => BookDraft;
 
 const IN_BOOK = `WHERE kind IN (${BOOK_KINDS.map(() => '?').join()}) AND data IS NOT NULL`;
 
@@ -54,10 +54,10 @@ export async function readChapterInput(account: Account, journal: Journal, chapt
 }
 
 /** Changes the draft as it is now, so that quick taps don't undo each other. */
-export function editDraft(
+export function editBookDraft(
   { database, records }: Account,
   journalId: string,
-  edit: DraftEdit,
+  edit: BookDraftEdit,
 ): Promise<void> {
   const id = bookDraftId(journalId);
   return database.write(async (transaction) => {

@@ -8,7 +8,7 @@ import { readBookInput as readOnServer } from '../../../server/book/readBookInpu
 import { testServer } from '../../../server/test/testServer';
 import { offline, TestPhone } from '../test/TestPhone';
 import { IncrementalLayout } from './IncrementalLayout';
-import { editDraft, readBookInput, sharedJournalStamp } from './journal';
+import { editBookDraft, readBookInput, sharedJournalStamp } from './journal';
 import { makePressFiles, PagesChanged, pdfName } from './pressFiles';
 
 const server = testServer();
@@ -43,7 +43,7 @@ async function aPhoneWithEverything() {
   await phone.save('birthStory', aBirthStory(await withPhotos(phone, 1)), 'birthStory');
   await phone.save('pregnancy', { dueDate: '2026-03-20', endedOn: null });
   await phone.save('chapterDetails', { title: 'Ours', coverPhotoId: first }, 'chapter:month-1');
-  await editDraft(phone.account, FIRST_CHILD_ID, () => ({
+  await editBookDraft(phone.account, FIRST_CHILD_ID, () => ({
     title: '<b>&"',
     theme: 'plum',
     coverPhotoId: first,
@@ -69,7 +69,7 @@ it('lays out the same pages on the phone and on the server', async () => {
 it('previews a private memory that the parent added', async () => {
   const phone = await aPhone();
   const id = await phone.save('memory', aMemory({ title: 'Mine, added', private: true }));
-  await editDraft(phone.account, FIRST_CHILD_ID, () => ({ addedPrivateIds: [id] }));
+  await editBookDraft(phone.account, FIRST_CHILD_ID, () => ({ addedPrivateIds: [id] }));
 
   const { volume } = await previewOn(phone);
 
@@ -123,7 +123,7 @@ it('asks for another look when the choices changed on the parent’s other phone
   await phone.sync();
   const other = await phone.anotherPhone();
   const previewed = await previewOn(phone);
-  await editDraft(other.account, FIRST_CHILD_ID, () => ({ theme: 'plum' }));
+  await editBookDraft(other.account, FIRST_CHILD_ID, () => ({ theme: 'plum' }));
   await other.sync();
 
   await expect(makePressFiles(phone.account, previewed)).rejects.toThrow(PagesChanged);

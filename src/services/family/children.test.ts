@@ -4,7 +4,7 @@ import { birthStoryId, chapterDetailsId, FIRST_CHILD_ID, idFor } from '@plumlet/
 import { aBirthStory, aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
 import { sharedServer } from '../../../server/test/testServer';
-import { editDraft, readBookInput } from '../book/journal';
+import { editBookDraft, readBookInput } from '../book/journal';
 import { readShelf } from '../journal/chapterContents';
 import { NO_FILTERS, searchStories } from '../journal/search';
 import { readTimeline } from '../journal/timeline';
@@ -104,7 +104,7 @@ describe('with a sibling', () => {
   });
 
   it('keeps each book’s choices apart', async () => {
-    await editDraft(phone.account, ben, () => ({ theme: 'plum' }));
+    await editBookDraft(phone.account, ben, () => ({ theme: 'plum' }));
 
     expect((await readBookInput(phone.account)).draft).toEqual({});
   });

@@ -6,7 +6,7 @@ import { blankValues } from '@plumlet/core/writing/memoryValues';
 
 import { daysAgo, endPregnancyOn, expectAgain, expectBean } from '../../../e2e/support/loss';
 import { sharedServer } from '../../../server/test/testServer';
-import { countMemoriesInBook, editDraft } from '../book/journal';
+import { countMemoriesInBook, editBookDraft } from '../book/journal';
 import { readShelf } from '../journal/chapterContents';
 import { readLately } from '../journal/lately';
 import { readLatestSpecial } from '../journal/stories';
@@ -78,7 +78,9 @@ describe('after a pregnancy has ended', () => {
 
   it('the book counts them once the chapter is ticked', async () => {
     const journal = await phone.journal();
-    await editDraft(phone.account, journal.id, (draft) => withChapter(draft, 'pregnancy', true));
+    await editBookDraft(phone.account, journal.id, (draft) =>
+      withChapter(draft, 'pregnancy', true),
+    );
 
     expect(await countMemoriesInBook(phone.account, journal)).toBe(1);
   });

@@ -26,7 +26,7 @@ import type { Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
 import { PhotoChoice, PhotoChoices } from '../PhotoChoice';
-import { useBookInput, useEditDraft } from '../useBook';
+import { useBookInput, useEditBookDraft } from '../useBook';
 
 export function BookChapterScreen({ route }: ScreenProps<'BookChapter'>) {
   return (
@@ -40,14 +40,14 @@ export function BookChapterScreen({ route }: ScreenProps<'BookChapter'>) {
 
 function MemoryChoices({ chapterId, input }: { chapterId: string; input: BookInput }) {
   const styles = useStyles(themedStyles);
-  const editDraft = useEditDraft();
+  const editBookDraft = useEditBookDraft();
   const choices = chapterChoices(input, useJournal().chapters);
   const choice = choices.find(({ chapter }) => chapter.id === chapterId);
   if (!choice)
     return <EmptyState icon="book-outline" message="This chapter has no memories now." />;
 
   const { chapter, isTicked, memories } = choice;
-  const tickChapter = () => editDraft((draft) => withChapter(draft, chapterId, true));
+  const tickChapter = () => editBookDraft((draft) => withChapter(draft, chapterId, true));
   const heading = (
     <View style={styles.heading}>
       <ScreenHeading eyebrow={chapter.label} title={chapter.title}>
@@ -74,7 +74,7 @@ function MemoryChoices({ chapterId, input }: { chapterId: string; input: BookInp
 function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft }) {
   const family = useFamily();
   const styles = useStyles(themedStyles);
-  const editDraft = useEditDraft();
+  const editBookDraft = useEditBookDraft();
   const { data } = memory;
   const title = headlineOf(data, family.dateWords);
   const isChosen = isMemoryChosen(draft, memory);
@@ -87,7 +87,7 @@ function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft 
       <Tappable
         role="checkbox"
         aria-checked={isChosen}
-        onPress={() => editDraft((latest) => withMemory(latest, memory, !isChosen))}
+        onPress={() => editBookDraft((latest) => withMemory(latest, memory, !isChosen))}
       >
         <Row
           leading={<TickMark isTicked={isChosen} />}
@@ -109,7 +109,9 @@ function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft 
                   role="checkbox"
                   label={`Photo ${index + 1} of ${title}`}
                   isChosen={isIn}
-                  onPress={() => editDraft((latest) => withListed(latest, 'leftOutIds', id, isIn))}
+                  onPress={() =>
+                    editBookDraft((latest) => withListed(latest, 'leftOutIds', id, isIn))
+                  }
                 />
               );
             })}

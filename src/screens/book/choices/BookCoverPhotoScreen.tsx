@@ -16,7 +16,7 @@ import { TickMark } from '../../../components/TickMark';
 import { TopBar } from '../../../components/TopBar';
 import { space } from '../../../styles/tokens';
 import { PhotoChoice } from '../PhotoChoice';
-import { useBookInput, useEditDraft } from '../useBook';
+import { useBookInput, useEditBookDraft } from '../useBook';
 
 const COLUMNS = 3;
 
@@ -30,7 +30,7 @@ export function BookCoverPhotoScreen() {
 
 function Pictures({ input }: { input: BookInput }) {
   const navigation = useNavigation();
-  const editDraft = useEditDraft();
+  const editBookDraft = useEditBookDraft();
   const size = (useWindowDimensions().width - 2 * space.lg) / COLUMNS - 2 * space.xs;
   const { chapters, coverPhoto } = useMemo(() => selectContents(input), [input]);
   const photos = chapters
@@ -40,7 +40,7 @@ function Pictures({ input }: { input: BookInput }) {
     );
 
   function choose(coverPhotoId: string | null) {
-    editDraft((draft) => ({ ...draft, coverPhotoId }));
+    editBookDraft((draft) => ({ ...draft, coverPhotoId }));
     navigation.goBack();
   }
 

@@ -15,7 +15,7 @@ import { TickMark } from '../../../components/TickMark';
 import { useJournal } from '../../../contexts/JournalContext';
 import { chapterChoices, isMemoryChosen, type ChapterChoice } from '../../../services/book/choices';
 import { space, TOUCH_SIZE } from '../../../styles/tokens';
-import { useEditDraft } from '../useBook';
+import { useEditBookDraft } from '../useBook';
 
 function summaryOf({ chapter, isTicked, memories }: ChapterChoice, draft: BookDraft): string {
   if (!isTicked) return `${chapter.label} · left out`;
@@ -26,7 +26,7 @@ function summaryOf({ chapter, isTicked, memories }: ChapterChoice, draft: BookDr
 
 export function ChapterChoices({ input }: { input: BookInput }) {
   const navigation = useNavigation();
-  const editDraft = useEditDraft();
+  const editBookDraft = useEditBookDraft();
   const choices = chapterChoices(input, useJournal().chapters);
 
   if (choices.length === 0) {
@@ -47,7 +47,7 @@ export function ChapterChoices({ input }: { input: BookInput }) {
           title="Voices in print"
           detail="Anyone who scans a voice note’s code can hear it"
           value={input.draft.voicesInPrint ?? false}
-          onChange={(voicesInPrint) => editDraft((draft) => ({ ...draft, voicesInPrint }))}
+          onChange={(voicesInPrint) => editBookDraft((draft) => ({ ...draft, voicesInPrint }))}
         />
       </Card>
       <AppText color="secondaryInk">
@@ -62,7 +62,7 @@ export function ChapterChoices({ input }: { input: BookInput }) {
                 role="checkbox"
                 aria-label={chapter.title}
                 aria-checked={isTicked}
-                onPress={() => editDraft((draft) => withChapter(draft, chapter.id, !isTicked))}
+                onPress={() => editBookDraft((draft) => withChapter(draft, chapter.id, !isTicked))}
                 style={styles.tick}
               >
                 <TickMark isTicked={isTicked} />

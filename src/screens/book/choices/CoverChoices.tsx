@@ -15,7 +15,7 @@ import { shadows, type Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { radius, space } from '../../../styles/tokens';
 import { PagePicture } from '../PagePicture';
-import { useEditDraft } from '../useBook';
+import { useEditBookDraft } from '../useBook';
 
 const THEME_NAMES = { garden: 'Garden', plum: 'Plum', sunshine: 'Sunshine' };
 
@@ -34,7 +34,7 @@ export function FrontCover({ volume: { cover, title } }: { volume: Volume }) {
 export function CoverChoices({ volume, draft }: { volume: Volume; draft: BookDraft }) {
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
-  const editDraft = useEditDraft();
+  const editBookDraft = useEditBookDraft();
   const hasPhoto = photosOn(volume.cover).length > 0;
 
   return (
@@ -49,7 +49,7 @@ export function CoverChoices({ volume, draft }: { volume: Volume; draft: BookDra
                 key={theme}
                 role="radio"
                 aria-checked={isChosen}
-                onPress={() => editDraft((latest) => ({ ...latest, theme }))}
+                onPress={() => editBookDraft((latest) => ({ ...latest, theme }))}
                 style={[styles.theme, { backgroundColor: sky }, isChosen && styles.chosen]}
               >
                 <View style={styles.dots}>

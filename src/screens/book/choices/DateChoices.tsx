@@ -3,8 +3,8 @@ import { dateWordsFor } from '@plumlet/core/calendar/wording';
 import type { BookDraft } from '@plumlet/core/records/bookDraft';
 
 import { Field } from '../../../components/Field';
-import { Segments } from '../../../components/Segments';
-import { useEditDraft } from '../useBook';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useEditBookDraft } from '../useBook';
 
 const ORDER_OPTIONS = DATE_ORDERS.map((value) => ({
   value,
@@ -17,21 +17,21 @@ const CLOCK_OPTIONS = CLOCKS.map((value) => ({
 }));
 
 export function DateChoices({ draft }: { draft: BookDraft }) {
-  const editDraft = useEditDraft();
+  const editBookDraft = useEditBookDraft();
   const { style } = dateWordsFor(draft);
   return (
     <Field label="Dates and times in the book">
-      <Segments
+      <SegmentedControl
         label="Dates"
         options={ORDER_OPTIONS}
         value={style.dateOrder}
-        onChange={(dateOrder) => editDraft((latest) => ({ ...latest, dateOrder }))}
+        onChange={(dateOrder) => editBookDraft((latest) => ({ ...latest, dateOrder }))}
       />
-      <Segments
+      <SegmentedControl
         label="Times"
         options={CLOCK_OPTIONS}
         value={style.clock}
-        onChange={(clock) => editDraft((latest) => ({ ...latest, clock }))}
+        onChange={(clock) => editBookDraft((latest) => ({ ...latest, clock }))}
       />
     </Field>
   );

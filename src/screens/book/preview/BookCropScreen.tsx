@@ -17,7 +17,7 @@ import { useJournal } from '../../../contexts/JournalContext';
 import { useAction } from '../../../hooks/useAction';
 import { useRecord } from '../../../hooks/useRecord';
 import type { ScreenProps } from '../../../navigation/routes';
-import { editDraft, type DraftEdit } from '../../../services/book/journal';
+import { editBookDraft, type BookDraftEdit } from '../../../services/book/journal';
 import type { Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
@@ -57,8 +57,8 @@ export function BookCropScreen({ navigation, route }: ScreenProps<'BookCrop'>) {
   const step = Math.round(position * STEPS);
   const focus = { ...photo.focus, [axis]: step / STEPS };
   const chosenCrops = useRecord('bookDraft', bookDraftId(journal.id)).data?.data.crops;
-  const save = useAction(async (edit: DraftEdit) => {
-    await editDraft(account, journal.id, edit);
+  const save = useAction(async (edit: BookDraftEdit) => {
+    await editBookDraft(account, journal.id, edit);
     navigation.goBack();
   });
 

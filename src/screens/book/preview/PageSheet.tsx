@@ -16,14 +16,14 @@ import { Chip, ChipGroup } from '../../../components/Chip';
 import { Sheet } from '../../../components/Sheet';
 import { useFamily } from '../../../contexts/FamilyContext';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
-import type { DraftEdit } from '../../../services/book/journal';
+import type { BookDraftEdit } from '../../../services/book/journal';
 import { placeName, type Subject } from '../../../services/book/spreads';
 import { shadows, type Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
 import { PagePicture } from '../PagePicture';
 import { PhotoChoice, PhotoChoices } from '../PhotoChoice';
-import { useEditDraft } from '../useBook';
+import { useEditBookDraft } from '../useBook';
 import { PageActions, type PageAction } from './PageActions';
 
 const PICTURE_SIZE = 200;
@@ -45,7 +45,7 @@ export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose 
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
   const { dateWords } = useFamily();
-  const editDraft = useEditDraft();
+  const editBookDraft = useEditBookDraft();
   const showSnackbar = useSnackbar();
 
   const memory =
@@ -63,14 +63,14 @@ export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose 
   }
 
   /** The sheet stays with what was changed, to whichever page that moves. */
-  function change(changed: Subject, edit: DraftEdit) {
+  function change(changed: Subject, edit: BookDraftEdit) {
     onSubject(changed);
-    editDraft(edit);
+    editBookDraft(edit);
   }
 
   function leaveOut(id: string) {
     const setLeftOut = (isOut: boolean) =>
-      editDraft((draft) => withListed(draft, 'leftOutIds', id, isOut));
+      editBookDraft((draft) => withListed(draft, 'leftOutIds', id, isOut));
     onClose();
     setLeftOut(true);
     showSnackbar('Left out of the book. It’s still in your journal.', async () =>

@@ -19,7 +19,7 @@ interface Props<Value> {
 }
 
 /** One choice among a few, all in view. */
-export function Segments<Value>({ label, options, value, onChange }: Props<Value>) {
+export function SegmentedControl<Value>({ label, options, value, onChange }: Props<Value>) {
   const styles = useStyles(themedStyles);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>

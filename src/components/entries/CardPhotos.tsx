@@ -12,7 +12,7 @@ export const aspectRatioOf = ({ width, height }: Photo) =>
   Math.min(2, Math.max(0.75, width / height));
 
 /** The first three photos of a memory, with a count of the rest beneath them. */
-export function Collage({ photos }: { photos: Photo[] }) {
+export function CardPhotos({ photos }: { photos: Photo[] }) {
   const styles = useStyles(themedStyles);
   const [first, second, third, ...rest] = photos;
   if (!first) return null;
