@@ -79,9 +79,11 @@ async function readPage(database: Queryable, scope: PhotoScope, range: ListRange
     while (photos.length < range.limit) {
       const bounds = order === NEWEST_FIRST ? { before: cursor } : { after: cursor };
       const ranges = chapterRanges('photo_stories', scope.journal, chapter, bounds);
-      const stories = await selectEnough(database, ranges, order, range.limit - photos.length);
-      if (stories.length === 0) break;
+      const wanted = range.limit - photos.length;
+      const stories = await selectEnough(database, ranges, order, wanted);
       photos.push(...stories.flatMap((story) => shownPhotos(scope, chapter, story, order)));
+      const isChapterRead = stories.map(memoryOf).flatMap(photosOf).length < wanted;
+      if (isChapterRead) break;
       cursor = stories.at(-1);
     }
     cursor = undefined;
