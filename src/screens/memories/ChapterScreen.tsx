@@ -29,6 +29,7 @@ import { fonts } from '../../styles/typography';
 import { BirthStoryCards } from '../birth/BirthStoryCards';
 import { ChapterRow } from './ChapterRow';
 import { NotFound } from './NotFound';
+import { StrayWordsCard } from './StrayWordsCard';
 
 export function ChapterScreen({ route, navigation }: MemoriesTabProps<'Chapter'>) {
   const { id } = route.params;
@@ -119,13 +120,8 @@ function ChapterHeader({ chapter }: { chapter: JournalChapter }) {
           {chapter.opening}
         </AppText>
       ) : null}
-      {chapter.strayWords?.map(({ chapterId, label, text }) => (
-        <Card key={chapterId} tint="violet">
-          <AppText variant="caption">Written for “{label}”, before the dates changed</AppText>
-          <AppText variant="lead" selectable style={styles.opening}>
-            {text}
-          </AppText>
-        </Card>
+      {chapter.strayWords?.map((words) => (
+        <StrayWordsCard key={words.chapterId} {...words} />
       ))}
       <KeptCopyNotice recordId={chapterDetailsId(chapter.id)} />
       {chapter.topic === BIRTH.topic && <BirthStoryCards />}

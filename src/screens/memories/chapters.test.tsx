@@ -1,5 +1,5 @@
 import { aMemory } from '@plumlet/core/test/builders';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { AppPhone, tap, type } from '../../../e2e/support/AppPhone';
 
@@ -142,4 +142,15 @@ it('unmarks a memory that was a first by its title', async () => {
 
   await screen.findByText(/^Kept in/);
   expect((await phone.account.records.get('memory', id)).data.first).toBe(false);
+});
+
+it('removes the words of a chapter that is gone', async () => {
+  await phone.save('chapterDetails', { opening: 'Cold tea, mostly.' }, 'chapter:between');
+  await openChapter('Hoping for you');
+  await screen.findByText('Cold tea, mostly.');
+
+  await tap('Remove these words');
+  await tap('Remove');
+
+  await waitFor(() => expect(screen.queryByText('Cold tea, mostly.')).toBeNull());
 });
