@@ -2,6 +2,7 @@ import { aMemory } from '@plumlet/core/test/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { AppPhone, tap, type } from '../../../e2e/support/AppPhone';
+import { endPregnancyOn, expectBean } from '../../../e2e/support/loss';
 
 let phone;
 beforeEach(async () => {
@@ -153,4 +154,17 @@ it('removes the words of a chapter that is gone', async () => {
   await tap('Remove');
 
   await waitFor(() => expect(screen.queryByText('Cold tea, mostly.')).toBeNull());
+});
+
+it('shows an ended pregnancy’s photos only when asked', async () => {
+  phone = await expectBean(new AppPhone());
+  await endPregnancyOn(phone);
+  await phone.openTab('Memories');
+  await tap('Photos', 'radio');
+  await screen.findByText('Show earlier entries');
+  expect(screen.queryByLabelText('Photo: The scan')).toBeNull();
+
+  await tap('Show earlier entries');
+
+  expect(await screen.findByLabelText('Photo: The scan')).toBeOnTheScreen();
 });
