@@ -1,31 +1,40 @@
+import { dayOf } from '../calendar/days';
 import { FIRST_CHILD_ID } from '../records/ids';
 import { photoFields, photosOf, type Memory, type Photo } from '../records/memory';
 
 const sameAs = (photo: Photo) => (other: Photo) =>
   Boolean(photo.fingerprint) && photo.fingerprint === other.fingerprint;
 
-/** A letter or a voice note is a memory of its own, whichever photos it shows. */
-export const repeatsPhotosOf = (memory: Memory, other: Memory) =>
-  other.type === 'photo' &&
-  !other.recording &&
-  photosOf(other).some((photo) => photosOf(memory).some(sameAs(photo)));
+const photosOnlyIn = (memory: Memory, other: Memory) =>
+  photosOf(memory).filter((photo) => !photosOf(other).some(sameAs(photo)));
 
 /**
- * Leaves one of each photo, when a memory is restored after its photos were brought in again. A
- * copy that has no others is folded into it, words and all, and becomes null unless it `mustStay`.
+ * Whether `later` brought a deleted memory's photos in again, rather than putting one to a new use.
+ * Once a parent has written in it, that takes the same photos on the same day.
  */
-export function takeBackPhotos(memory: Memory, copy: Memory, mustStay = false) {
+export function isCopyOf(deleted: Memory, later: Memory): boolean {
+  const newCount = photosOnlyIn(later, deleted).length;
+  if (later.type !== 'photo' || later.recording || newCount === photosOf(later).length)
+    return false;
+
+  const hasSamePhotos = newCount === 0 && photosOnlyIn(deleted, later).length === 0;
+  const isSameDay = dayOf(later.occurredAt) === dayOf(deleted.occurredAt);
+  const hasWords = Boolean(later.title || later.text);
+  return hasWords ? hasSamePhotos && isSameDay : hasSamePhotos || isSameDay;
+}
+
+/** Leaves one of each photo. A copy that has no others is folded in, words and all, and becomes null. */
+export function takeBackPhotos(memory: Memory, copy: Memory) {
   const restored = withCaptionsOf(copy, {
     ...memory,
     childIds: childrenOfBoth(memory, copy),
     private: memory.private || copy.private,
   });
-  const photos = photosOf(copy).filter((photo) => !photosOf(memory).some(sameAs(photo)));
-  if (photos.length === 0 && !mustStay) return { restored: foldedInto(restored, copy), copy: null };
+  const photos = photosOnlyIn(copy, memory);
+  if (photos.length === 0) return { restored: foldedInto(restored, copy), copy: null };
 
-  const type = photos.length > 0 ? copy.type : 'moment';
   const mediaIds = photos.map(({ id }) => id);
-  return { restored, copy: { ...copy, ...photoFields(photos), type, mediaIds } };
+  return { restored, copy: { ...copy, ...photoFields(photos), mediaIds } };
 }
 
 function childrenOfBoth(...memories: Memory[]): string[] {

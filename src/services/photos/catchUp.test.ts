@@ -1,6 +1,6 @@
 import { chosenMemories, NO_CHOICES } from '@plumlet/core/photos/catchUpChoices';
 import { planCatchUp } from '@plumlet/core/photos/planCatchUp';
-import { FIRST_JOURNAL } from '@plumlet/core/test/builders';
+import { FIRST_JOURNAL, someLines } from '@plumlet/core/test/builders';
 
 import { sharedServer } from '../../../server/test/testServer';
 import { deleteMemory, restoreMemory } from '../journal/recentlyDeleted';
@@ -101,6 +101,18 @@ describe('a memory that was deleted and brought in again', () => {
       { mediaIds: deleted.data.mediaIds, text: 'At the lake.', deletedAt: null },
       { text: '' },
     ]);
+  });
+
+  it('leaves the copy whole if the other parent has added lines to it', async () => {
+    const partner = await phone.addPartner();
+    const [copy] = await partner.account.records.latest('memory');
+    await partner.save('addedLines', someLines(copy.id));
+    await partner.sync();
+    await phone.sync();
+
+    await restoreMemory(phone.account, deleted.id);
+
+    expect(await phone.account.records.get('memory', copy.id)).toMatchObject({ data: copy.data });
   });
 });
 
