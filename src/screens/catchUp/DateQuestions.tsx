@@ -33,18 +33,17 @@ interface Props {
 export function DateQuestions({ review, isListed, onToggleList }: Props) {
   const { askedAbout, undated } = review.plan;
   const together = undated.length > 0 ? undated : datedTogether(review.choices, askedAbout);
+  const isInDoubt = undated.some(({ dates }) => dates.length > 0);
   return (
     <>
       <View style={styles.heading}>
         <AppText variant="eyebrow">
           {undated.length > 0
-            ? `${countOf(undated.length, 'photo')} with no date`
+            ? `${countOf(undated.length, 'photo')} ${isInDoubt ? 'to check' : 'with no date'}`
             : `${countOf(askedAbout.length, 'photo')} dated by you`}
         </AppText>
         <AppText variant="heading">When was this?</AppText>
-        {undated.some(({ dates }) => dates.length > 0) && (
-          <AppText variant="caption">A camera’s clock may have been reset.</AppText>
-        )}
+        {isInDoubt && <AppText variant="caption">A camera’s clock may have been reset.</AppText>}
       </View>
       {together.length > 1 && <SharedQuestion photos={together} review={review} />}
       {onToggleList && (

@@ -2,7 +2,6 @@ import { countOf } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { tickedOn, toggleDay } from '@plumlet/core/photos/catchUpChoices';
 import type { PlannedDay } from '@plumlet/core/photos/planCatchUp';
-import { isLongBefore } from '@plumlet/core/photos/trustedDate';
 import { StyleSheet, View } from 'react-native';
 
 import { factLine } from '../../components/entries/byline';
@@ -27,10 +26,7 @@ export function DayHeading({ planned, review, onChangeDate }: Props) {
   const date = useFamily().dateWords.fullDate(day);
   const tickedCount = tickedOn(review.choices, planned).length;
   const isIn = tickedCount > 0;
-  const detail = factLine(
-    isLongBefore(journal, day) ? 'Is the year right?' : ageLabel(journal.dates, day),
-    countText(tickedCount, photos.length),
-  );
+  const detail = factLine(ageLabel(journal.dates, day), countText(tickedCount, photos.length));
 
   return (
     <View style={styles.heading}>
