@@ -1,5 +1,5 @@
 import { somePhotos } from '../book/test/journals';
-import { photoRows, PICTURE, pictureText } from './memoryPicture';
+import { photoRows, PICTURE, pictureLines, pictureText } from './memoryPicture';
 
 const shown = ({ paragraphs }) => paragraphs.join('\n');
 
@@ -36,4 +36,16 @@ it.each(['You watched the washing. ', '宝宝今天笑了', 'ลูกยิ้�
 
 it('never cuts an emoji apart', () => {
   expect(shown(pictureText('👨‍👩‍👧'.repeat(2000), 1)).replaceAll('👨‍👩‍👧', '')).toBe('…');
+});
+
+describe('added lines', () => {
+  const linesIn = (space, text) => pictureLines([{ space, data: { text } }], []);
+
+  it('are cut when they are long', () => {
+    expect(linesIn('shared', 'I held the towel. '.repeat(200))).toMatchObject([{ isCut: true }]);
+  });
+
+  it('stay out when they are private', () => {
+    expect(linesIn('personal', 'I held the towel.')).toEqual([]);
+  });
 });

@@ -1,8 +1,11 @@
+import type { Family } from '../api/sync';
 import type { Size } from '../book/geometry';
 import { sum } from '../book/layout/blocks';
 import { aspectOf } from '../book/layout/photos';
 import { breakParagraph, tidyText, type Line } from '../book/text/lines';
 import { resized, STYLES } from '../book/text/styles';
+import type { LiveRecord } from '../family/journals';
+import { headingOfLines } from '../records/addedLines';
 
 /** A shared picture's measures, in its own units. Its height follows what it holds. */
 export const PICTURE = { width: 400, margin: 28, gap: 3, maxPhotosHeight: 500 };
@@ -45,6 +48,8 @@ const SETTINGS = {
   underPhotos: { large: { size: 17, maxLines: 5 }, small: { size: 14, maxLines: 16 } },
 };
 
+const ADDED_LINES = { size: 14, maxLines: 8 };
+
 /** More than any setting holds, so that the rest of a long letter is never measured. */
 const MAX_CHARACTERS = 6000;
 
@@ -53,6 +58,8 @@ function textOf(paragraph: string, lines: Line[]): string {
   const end = lines.reduce((from, { text }) => paragraph.indexOf(text, from) + text.length, 0);
   return paragraph.slice(0, end);
 }
+
+const beginningOf = (text: string) => tidyText(text).slice(0, MAX_CHARACTERS);
 
 function setText(text: string, { size, maxLines }: { size: number; maxLines: number }) {
   const style = resized(STYLES.body, size);
@@ -73,10 +80,22 @@ function setText(text: string, { size, maxLines }: { size: number; maxLines: num
 /** As much of a memory's text as a picture holds. The phone breaks the lines, in any script. */
 export function pictureText(text: string, photoCount: number) {
   const { large, small } = photoCount > 0 ? SETTINGS.underPhotos : SETTINGS.wordsAlone;
-  const beginning = tidyText(text).slice(0, MAX_CHARACTERS);
+  const beginning = beginningOf(text);
   const setLarge = setText(beginning, large);
   const isBrief = !setLarge.isCut;
   return { ...(isBrief ? setLarge : setText(beginning, small)), isBrief };
 }
 
 export type PictureText = ReturnType<typeof pictureText>;
+
+/** What the other parent added, as much as a picture holds. Private lines stay out. */
+export const pictureLines = (added: LiveRecord<'addedLines'>[], parents: Family['members']) =>
+  added
+    .filter(({ space }) => space === 'shared')
+    .map(({ id, authorId, data }) => ({
+      id,
+      heading: headingOfLines(authorId, parents),
+      ...setText(beginningOf(data.text), ADDED_LINES),
+    }));
+
+export type PictureLines = ReturnType<typeof pictureLines>;

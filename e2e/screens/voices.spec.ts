@@ -15,6 +15,9 @@ test('two voices', async ({ page }) => {
   await shoot(page, 'voices-02-search-lines');
   await tap(page, /^The sea/);
   await shoot(page, 'voices-03-their-lines');
+  await tap(page, 'Share as a picture');
+  await shoot(page, 'voices-03-their-lines-shared');
+  await tap(page, 'Back');
   await tap(page, 'Back');
 
   await search(page, 'all that water');

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../components/Button';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useAddedLines } from '../../hooks/useAddedLines';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { readAddedLines } from '../../services/journal/addedLines';
 import { readLinesDraft } from '../../services/store/linesDrafts';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import { LinesCard } from './LinesCard';
@@ -12,11 +12,7 @@ import { LinesCard } from './LinesCard';
 export function AddedLines({ memory }: { memory: StoredRecord<'memory'> }) {
   const navigation = useNavigation();
   const { user } = useFamily();
-  const { data: added } = useStoreQuery({
-    key: ['addedLines', memory.id],
-    topics: ['addedLines'],
-    read: ({ database }) => readAddedLines(database, [memory.id]),
-  });
+  const { data: added } = useAddedLines(memory.id);
   const { data: draft } = useStoreQuery({
     key: ['linesDraft', memory.id],
     topics: ['drafts'],

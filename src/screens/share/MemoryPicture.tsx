@@ -1,7 +1,12 @@
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
 import { SCENE } from '@plumlet/core/garden/scene';
 import type { Memory } from '@plumlet/core/records/memory';
-import { photoRows, PICTURE, type PictureText } from '@plumlet/core/share/memoryPicture';
+import {
+  photoRows,
+  PICTURE,
+  type PictureLines,
+  type PictureText,
+} from '@plumlet/core/share/memoryPicture';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
@@ -21,6 +26,7 @@ interface Props {
   authorId: string | null;
   photos: PhotoFile[];
   text: PictureText;
+  addedLines: PictureLines;
   /** Called once a photo is drawn, or has failed to be. */
   onPhotoReady: (id: string) => void;
 }

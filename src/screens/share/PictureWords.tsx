@@ -9,7 +9,7 @@ import {
   type Photo,
   type Recording,
 } from '@plumlet/core/records/memory';
-import { PICTURE, type PictureText } from '@plumlet/core/share/memoryPicture';
+import { PICTURE, type PictureLines, type PictureText } from '@plumlet/core/share/memoryPicture';
 import { barsOf } from '@plumlet/core/voice/waveform';
 import { StyleSheet, Text, View, type StyleProp, type TextStyle } from 'react-native';
 
@@ -25,9 +25,10 @@ interface Props {
   authorId: string | null;
   photos: Photo[];
   text: PictureText;
+  addedLines: PictureLines;
 }
 
-export function PictureWords({ memory, authorId, photos, text }: Props) {
+export function PictureWords({ memory, authorId, photos, text, addedLines }: Props) {
   const { journals, family, dateWords } = useFamily();
   const author = family?.members.find(({ id }) => id === authorId);
   const { greeting, signOff } = letterPartsOf(memory);
@@ -45,18 +46,17 @@ export function PictureWords({ memory, authorId, photos, text }: Props) {
       </View>
       {recording && <VoiceNote recording={recording} />}
       <Words style={[prose, styles.italic]} text={greeting} />
-      {text.paragraphs.length > 0 && (
-        <View>
-          {text.paragraphs.map((paragraph, index) =>
-            paragraph ? (
-              <Words key={index} style={prose} text={paragraph} />
-            ) : (
-              <View key={index} style={styles.blankLine} />
-            ),
-          )}
-        </View>
-      )}
+      <Paragraphs style={prose} paragraphs={text.paragraphs} />
       <Words style={[prose, styles.italic]} text={signOff} />
+      {addedLines.map(({ id, heading, paragraphs, style }) => (
+        <View key={id} style={styles.added}>
+          <Words style={[styles.eyebrow, styles.addedBy]} text={oneLine(heading)} />
+          <Paragraphs
+            style={[styles.prose, styles.italic, sized(style.size, style.leading)]}
+            paragraphs={paragraphs}
+          />
+        </View>
+      ))}
       <View style={styles.foot}>
         <Words style={styles.date} text={factLine(date, author && `by ${author.displayName}`)} />
         <PlumletMark size={points(26)} />
@@ -81,6 +81,21 @@ function Words({ text, lines, style }: WordsProps) {
     >
       {text}
     </Text>
+  );
+}
+
+function Paragraphs({ paragraphs, style }: { paragraphs: string[]; style: StyleProp<TextStyle> }) {
+  if (paragraphs.length === 0) return null;
+  return (
+    <View>
+      {paragraphs.map((paragraph, index) =>
+        paragraph ? (
+          <Words key={index} style={style} text={paragraph} />
+        ) : (
+          <View key={index} style={styles.blankLine} />
+        ),
+      )}
+    </View>
   );
 }
 
@@ -128,6 +143,13 @@ const styles = StyleSheet.create({
   prose: { fontFamily: fonts.serif, color: colors.ink },
   italic: { fontFamily: fonts.serifItalic },
   blankLine: { height: points(12) },
+  added: {
+    gap: points(4),
+    padding: points(14),
+    borderRadius: points(16),
+    backgroundColor: colors.violetFill,
+  },
+  addedBy: { color: colors.violetInk },
   voice: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { dayOf } from '@plumlet/core/calendar/days';
 import { readableName } from '@plumlet/core/export/names';
 import { photosOf } from '@plumlet/core/records/memory';
-import { PICTURE, pictureText } from '@plumlet/core/share/memoryPicture';
+import { PICTURE, pictureLines, pictureText } from '@plumlet/core/share/memoryPicture';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, type View } from 'react-native';
 
@@ -12,8 +12,10 @@ import { Notice } from '../../components/Notice';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
+import { useFamily } from '../../contexts/FamilyContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useAddedLines } from '../../hooks/useAddedLines';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { memoryOf, type Story } from '../../services/journal/stories';
@@ -46,6 +48,7 @@ export function ShareMemoryScreen({ route }: ScreenProps<'ShareMemory'>) {
 
 function PicturePreview({ story }: { story: Story }) {
   const styles = useStyles(themedStyles);
+  const { family } = useFamily();
   const { snapshots } = useServices();
   const width = useWindowDimensions().width - 2 * space.gutter;
   const picture = useRef<View>(null);
@@ -60,6 +63,9 @@ function PicturePreview({ story }: { story: Story }) {
   });
   const photoCount = files.data?.photos.length ?? 0;
   const text = useMemo(() => pictureText(memory.text, photoCount), [memory.text, photoCount]);
+  const { data: added } = useAddedLines(story.id);
+  const addedLines = pictureLines(added ?? [], family?.members ?? []);
+  const isCut = text.isCut || addedLines.some((lines) => lines.isCut);
 
   async function sharePicture() {
     const name = readableName(dayOf(memory.occurredAt), memory.title);
@@ -74,7 +80,7 @@ function PicturePreview({ story }: { story: Story }) {
         icon="share-outline"
         label="Share the picture"
         busy={share.isBusy}
-        disabled={!files.data?.photos.every(({ id }) => readyIds.includes(id))}
+        disabled={!added || !files.data?.photos.every(({ id }) => readyIds.includes(id))}
         onPress={memory.private ? () => setAsking(true) : share.run}
       />
     </>
@@ -86,7 +92,7 @@ function PicturePreview({ story }: { story: Story }) {
         {({ photos, missing }) => (
           <>
             <MissingPhotosNotice missing={missing} onRetry={files.refetch} />
-            {text.isCut && <Notice>One picture holds only the beginning of these words.</Notice>}
+            {isCut && <Notice>One picture holds only the beginning of these words.</Notice>}
             <FitToWidth width={width} contentWidth={points(PICTURE.width)} style={styles.print}>
               <MemoryPicture
                 ref={picture}
@@ -94,6 +100,7 @@ function PicturePreview({ story }: { story: Story }) {
                 authorId={story.kind === 'memory' ? story.authorId : null}
                 photos={photos}
                 text={text}
+                addedLines={addedLines}
                 onPhotoReady={(id) => setReadyIds((ids) => [...ids, id])}
               />
             </FitToWidth>
