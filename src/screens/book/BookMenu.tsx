@@ -13,6 +13,7 @@ import { useAction } from '../../hooks/useAction';
 import { pdfName } from '../../services/book/pressFiles';
 import { printableHtml } from '../../services/book/printableHtml';
 import { pagesOf, spreadName, spreadOf, type OpenPlace } from '../../services/book/spreads';
+import { sharePdf } from '../../services/share/sharePdf';
 
 /** `place` is the page that the preview is on, while it is in view. */
 export function BookMenu({ place }: { place: OpenPlace | null }) {
@@ -55,9 +56,11 @@ function PrintRows({ volume, page }: OpenPlace) {
   const { printer } = useServices();
   // The cover fits no paper at home, so the title page is printed instead.
   const spread = Math.max(1, spreadOf(page));
-  const html = () => printableHtml(account, printer, pagesOf(volume, spread));
-  const print = useAction(async () => printer.print(await html()));
-  const share = useAction(async () => printer.share(await html(), pdfName(volume, 'preview')));
+  const pages = pagesOf(volume, spread);
+  const print = useAction(async () => printer.print(await printableHtml(account, printer, pages)));
+  const share = useAction(() =>
+    sharePdf(account, printer, { pages, name: pdfName(volume, 'preview') }),
+  );
   const spinner = <Spinner />;
 
   return (

@@ -4,12 +4,15 @@ import { countOf } from '@plumlet/core/calendar/wording';
 import { readableName } from '@plumlet/core/export/names';
 import type { Chapter } from '@plumlet/core/family/chapters';
 import { nameIn } from '@plumlet/core/family/labels';
+import { pdfParts } from '@plumlet/core/share/pdfParts';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { ChipStrip } from '../../components/ChipStrip';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { ProblemNotice } from '../../components/ProblemNotice';
@@ -22,8 +25,10 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useAbortableAction } from '../../hooks/useAbortableAction';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import type { ScreenProps } from '../../navigation/routes';
-import { Cancelled, MAX_PDF_MEGABYTES, printableHtml } from '../../services/book/printableHtml';
+import { Cancelled } from '../../services/book/printableHtml';
+import { MAX_PDF_MEGABYTES } from '../../services/device/pdfSize';
 import { readChapterPages } from '../../services/share/chapterPdf';
+import { sharePdf } from '../../services/share/sharePdf';
 import { shadows, type Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
@@ -48,17 +53,37 @@ function ChapterPreview({ chapter }: { chapter: Chapter }) {
     keepsPrevious: true,
     read: (account) => readChapterPages(account, journal, chapter, dateStyle),
   });
-  const pages = query.data?.pages ?? [];
+  const parts = pdfParts(query.data?.pages ?? []);
+  const [chosenIndex, setChosenIndex] = useState(0);
+  // A sync may leave fewer parts than there were.
+  const partIndex = Math.min(chosenIndex, parts.length - 1);
+  const pages = parts[partIndex] ?? [];
+  const partName = (index: number) =>
+    parts.length > 1 ? `Part ${index + 1} of ${parts.length}` : '';
+  const name = `${readableName(nameIn(journal, chapter), chapter.label, partName(partIndex))}.pdf`;
 
   return (
     <Screen
       bar={<TopBar title="Share this chapter" />}
       scrolls={false}
-      footer={pages.length > 0 && <SharePdfButton chapter={chapter} pages={pages} />}
+      footer={pages.length > 0 && <SharePdfButton key={partIndex} name={name} pages={pages} />}
     >
+      {parts.length > 1 && (
+        <ChipStrip>
+          {parts.map((_, index) => (
+            <Chip
+              key={index}
+              label={partName(index)}
+              selected={index === partIndex}
+              onPress={() => setChosenIndex(index)}
+            />
+          ))}
+        </ChipStrip>
+      )}
       <Loaded query={query}>
         {({ missing }) => (
           <AppList
+            key={partIndex}
             data={pages}
             keyExtractor={({ number }) => String(number)}
             ListHeaderComponent={
@@ -84,15 +109,13 @@ function ChapterPreview({ chapter }: { chapter: Chapter }) {
   );
 }
 
-function SharePdfButton({ chapter, pages }: { chapter: Chapter; pages: Page[] }) {
+function SharePdfButton({ name, pages }: { name: string; pages: Page[] }) {
   const account = useAccount();
   const { printer } = useServices();
-  const name = readableName(nameIn(useJournal(), chapter), chapter.label);
   const [progress, setProgress] = useState(0);
   const share = useAbortableAction(async (signal) => {
     setProgress(0);
-    const html = await printableHtml(account, printer, pages, { signal, onProgress: setProgress });
-    await printer.share(html, `${name}.pdf`, signal);
+    await sharePdf(account, printer, { pages, name }, { signal, onProgress: setProgress });
   });
 
   if (share.isBusy) {

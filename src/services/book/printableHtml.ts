@@ -12,9 +12,6 @@ import type { MediaLibrary } from '../media/MediaLibrary';
 import type { Account } from '../session/account';
 import { sharpestUri } from '../share/photoFiles';
 
-/** What a PDF made on the phone stays under. Messengers and mail take 25 MB or more. */
-export const MAX_PDF_MEGABYTES = 10;
-
 /** 7.5 MB of JPEG in base64. Android's web view refuses a document of over 15 million characters. */
 export const MAX_PHOTO_CHARACTERS = 10_000_000;
 const USUAL_CHARACTERS_PER_PIXEL = 0.25;
@@ -48,7 +45,7 @@ async function inlineWithin(media: MediaLibrary, printer: Printer, photo: PhotoI
   }
 }
 
-interface Observer {
+export interface Observer {
   /** From 0 to 1. */
   onProgress?: (progress: number) => void;
   signal?: AbortSignal;
@@ -62,10 +59,11 @@ export async function printableHtml(
   printer: Printer,
   pages: Page[],
   { onProgress, signal }: Observer = {},
+  photoCharacters = MAX_PHOTO_CHARACTERS,
 ) {
   const photos = pages.flatMap(photosOn);
   const addresses = new Map<PhotoItem, string | null>();
-  let charactersLeft = MAX_PHOTO_CHARACTERS;
+  let charactersLeft = photoCharacters;
   let areaLeft = sum(photos.map(areaOf));
   // One at a time, since a decoded photo takes tens of megabytes.
   for (const photo of photos) {

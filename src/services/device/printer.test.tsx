@@ -1,6 +1,7 @@
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { PdfTooLarge } from './pdfSize';
 import { printer } from './printer';
 import { KEPT_AFTER_SHARING_MS } from './sharing';
 
@@ -13,6 +14,7 @@ jest.mock('expo-file-system', () => {
   class Entry {
     constructor(...parts) {
       this.uri = parts.map((part) => part.uri ?? part).join('/');
+      this.size = this.uri.endsWith('large.pdf') ? 12_000_000 : 1_000_000;
     }
     exists = true;
     create() {}
@@ -84,4 +86,10 @@ it('opens no share sheet for a PDF that was cancelled', async () => {
   await printer.share('<html>', 'Juno.pdf', AbortSignal.abort());
 
   expect(shareAsync).not.toHaveBeenCalled();
+});
+
+it('refuses to share a PDF that came out too large', async () => {
+  printToFileAsync.mockResolvedValue({ uri: 'cache/Print/large.pdf' });
+
+  await expect(printer.share('<html>', 'Juno.pdf')).rejects.toThrow(PdfTooLarge);
 });

@@ -5,6 +5,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { printAsync, printToFileAsync } from 'expo-print';
 
 import { FONT_FILES } from '../../styles/typography';
+import { MAX_PDF_MEGABYTES, PdfTooLarge } from './pdfSize';
 import { shareNewFile } from './sharing';
 
 /** Prints pages of the book. A document can't load the phone's files, so they go inside it. */
@@ -14,7 +15,7 @@ export interface Printer {
   inlineFont: (name: string) => Promise<string>;
   /** Opens the system's print dialog. Closing it without printing is no failure. */
   print: (html: string) => Promise<void>;
-  /** Offers the document to the share sheet, as a PDF of this name, unless cancelled meanwhile. */
+  /** Shares the document as a PDF of this name, unless cancelled meanwhile. Can throw `PdfTooLarge`. */
   share: (html: string, name: string, signal?: AbortSignal) => Promise<void>;
 }
 
@@ -50,6 +51,7 @@ export const printer: Printer = {
     const { uri } = await printToFileAsync({ html, ...PAPER });
     try {
       if (signal?.aborted) return;
+      if (new File(uri).size >= MAX_PDF_MEGABYTES * 1_000_000) throw new PdfTooLarge();
       await shareNewFile(name, 'application/pdf', (file) => new File(uri).copy(file));
     } finally {
       new File(uri).delete();
