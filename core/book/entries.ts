@@ -14,6 +14,7 @@ import {
 } from '../records/memory';
 import type { Measure } from '../units/measures';
 import { measurementText } from '../units/wording';
+import { isYearKnownInFormat1 } from './format1';
 import type { Point } from './geometry';
 import { oneLine, tidyText } from './text/lines';
 import type { BookInput, BookLines, BookMemory } from './types';
@@ -81,7 +82,8 @@ const tidyLines = ({ id, heading, text }: BookLines) => ({
   text: tidyText(text),
 });
 
-export function entryMaker({ dates, draft, birthStories, listeningLinks }: BookInput) {
+export function entryMaker({ dates, draft, birthStories, listeningLinks, isFormat1 }: BookInput) {
+  const omitsYear = isFormat1 ? isYearKnownInFormat1 : isYearKnown;
   const dateWords = dateWordsFor(draft);
   const withoutYear = memoize(dateWords.dayAndMonth);
   const ageOn = memoize((day) => ageLabel(dates, day) ?? '');
@@ -113,7 +115,7 @@ export function entryMaker({ dates, draft, birthStories, listeningLinks }: BookI
       id,
       form: story ? 'story' : memoryForm,
       day,
-      date: isYearKnown(chapter, day) ? withoutYear(day) : dateWords.fullDate(day),
+      date: omitsYear(chapter, day) ? withoutYear(day) : dateWords.fullDate(day),
       age: ageOn(day),
       title: story ? `How ${oneLine(story.name) || 'you'} arrived` : oneLine(memory.title),
       greeting: oneLine(greeting),

@@ -25,14 +25,16 @@ function yearsOf(sections: Section[]): string {
 const isEndedPregnancy = ({ topic }: BookChapter) => topic === ENDED_PREGNANCY.topic;
 
 function titleDetailsOf(
-  { draft, babyName, dates }: BookInput,
+  { draft, babyName, dates, isFormat1 }: BookInput,
   sections: Section[],
   volume: string,
 ): TitleDetails {
   const title = oneLine(draft.title ?? '') || DEFAULT_TITLE;
   // The name from a pregnancy that ended comes into the book with its chapter.
   const isNamed =
-    !restingPregnancy(dates) || sections.some(({ chapter }) => isEndedPregnancy(chapter));
+    isFormat1 ||
+    !restingPregnancy(dates) ||
+    sections.some(({ chapter }) => isEndedPregnancy(chapter));
   const name = isNamed ? oneLine(babyName) : '';
   return {
     title,
@@ -65,7 +67,7 @@ export function* layoutSteps(input: BookInput, pagesOf = chapterPages): Generato
     pageNumber += pages.length;
   }
 
-  const holdsLoss = isResting(input.dates) || chapters.some(isEndedPregnancy);
+  const holdsLoss = !input.isFormat1 && (isResting(input.dates) || chapters.some(isEndedPregnancy));
   const volumes: Volume[] = [];
   const split = splitIntoVolumes(sections);
   for (const contents of split) {

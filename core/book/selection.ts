@@ -71,18 +71,18 @@ export function selectContents(input: BookInput): Selection {
   }
 
   const photos = [...entriesOf.values()].flat().flatMap((entry) => entry.photos);
+  function coverOf(chapter: JournalChapter, entries: Entry[]) {
+    if (input.isFormat1) return photos.find(({ id }) => id === chapter.coverPhotoId);
+    const own = entries.flatMap((entry) => entry.photos);
+    return chosenCover(chapters, chapter, own);
+  }
   const withEntries = ([chapter, entries]: [JournalChapter, Entry[]]): BookChapter => ({
     ...chapter,
     // A parent's title can come out empty here, as the placeholder that dictation leaves does.
     title: oneLine(chapter.title) || chapterOn(chaptersOf(input.dates), chapter.from).title,
     dates: chapterDates(chapter, dateWordsFor(input.draft)),
     opening: tidyText(chapter.opening ?? ''),
-    coverPhoto:
-      chosenCover(
-        chapters,
-        chapter,
-        entries.flatMap((entry) => entry.photos),
-      ) ?? null,
+    coverPhoto: coverOf(chapter, entries) ?? null,
     entries,
   });
   return {

@@ -39,6 +39,8 @@ export interface BookInput extends Pick<Journal, 'babyName' | 'dates' | 'chapter
   draft: BookDraft;
   /** Addresses by memory id, printed as QR codes when the draft asks for voices in print. */
   listeningLinks: Record<string, string>;
+  /** Keeps that format's rules for covers, years and a loss. Set by `asFormat1`. */
+  isFormat1?: true;
 }
 
 /** A typeface, by its use. */

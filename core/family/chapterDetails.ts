@@ -11,7 +11,7 @@ export interface StrayWords {
 
 /** A chapter with the parents' own title, opening and cover, where they gave any. */
 export type JournalChapter = Chapter &
-  Omit<ChapterDetails, 'title'> & { strayWords?: StrayWords[] };
+  Omit<ChapterDetails, 'title'> & { strayWords?: StrayWords[]; isOpeningInherited?: true };
 
 const OUTLINES_IN_ORDER = [
   outlines.TRYING,
@@ -57,6 +57,7 @@ export function withOwnDetails(chapters: Chapter[], details: Map<string, Chapter
   return chapters.map((chapter): JournalChapter => {
     const opening = wordsIn(...inheritedIds(chapter).map((id) => details.get(id))) || undefined;
     const shown = withDetails(chapter, details.get(chapter.id) ?? { opening });
+    if (opening) shown.isOpeningInherited = true;
     const strayWords = strays.filter(({ chapterId }) => nearestTo(chapters, chapterId) === chapter);
     return strayWords.length > 0 ? { ...shown, strayWords } : shown;
   });
