@@ -14,7 +14,7 @@ const topicsFor = (server: string): (RowProps & { paragraphs: string[] })[] => [
     paragraphs: [
       'A partner sees the garden, shared memories, the birth story, kicks, contractions and the baby’s logs.',
       'They never see your cycle, your own weight, your drafts or anything that you mark private.',
-      'A memory that you turn private leaves their phone when it next connects. An export or a book that they made earlier still has it.',
+      'A memory that you turn private leaves their phone when it next connects. An export, a book or a picture that they made earlier still has it.',
     ],
   },
   {
