@@ -20,7 +20,8 @@ function chaptersIn(journal: Journal, today: Day) {
     const isRenamed = chapter.title !== originals.find(({ id }) => id === chapter.id)?.title;
     // Our own words mustn't bring up a chapter that hasn't begun, or a loss.
     const countsTitle = isRenamed || (chapter.from <= today && !isEndedOrBetween(chapter));
-    const words = [countsTitle ? chapter.title : '', chapter.opening ?? ''];
+    const strays = (chapter.strayWords ?? []).map(({ text }) => text);
+    const words = [countsTitle ? chapter.title : '', chapter.opening ?? '', ...strays];
     return { journal, chapter, searchText: fold(words.join('\n')) };
   });
 }
