@@ -1,5 +1,4 @@
 import type { Chapter } from '../family/chapters';
-import type { Journal } from '../family/journals';
 import type { Memory } from '../records/memory';
 
 // In alphabetical order, since any other would hint at when each is expected.
@@ -60,28 +59,11 @@ function tellsOf(title: string, suggestion: string) {
   return lettersOf(title) === lettersOf(suggestion) || phrase(title).includes(phrase(suggestion));
 }
 
-/** Titles that a memory in this chapter might take. */
-export function firstsFor({ part, topic }: Chapter): string[] {
+/** Titles that a memory in this chapter might take, without the firsts that are kept already. */
+export function firstsFor({ part, topic }: Chapter, keptTitles: string[] = []): string[] {
   if (part === 'earlier') return [];
   const beforeBirth = topic.startsWith('weeks-') ? WHILE_EXPECTING : [];
-  return (part === 'waiting' ? beforeBirth : AFTER_BIRTH).map((thing) => `First ${thing}`);
-}
-
-type About = Pick<Memory, 'childIds'>;
-
-/** Leaves out those already kept. One twin's first smile leaves the other's still to keep. */
-export function firstsToOffer(
-  { children }: Journal,
-  chapter: Chapter,
-  memory: About,
-  kept: (About & Pick<Memory, 'title'>)[],
-): string[] {
-  function childrenIn({ childIds }: About) {
-    const named = children.filter(({ ids }) => ids.some((id) => childIds?.includes(id)));
-    return named.length > 0 ? named : children;
-  }
-  return firstsFor(chapter).filter((suggestion) => {
-    const haveIt = kept.filter(({ title }) => tellsOf(title, suggestion)).flatMap(childrenIn);
-    return childrenIn(memory).some((child) => !haveIt.includes(child));
-  });
+  return (part === 'waiting' ? beforeBirth : AFTER_BIRTH)
+    .map((thing) => `First ${thing}`)
+    .filter((suggestion) => !keptTitles.some((title) => tellsOf(title, suggestion)));
 }

@@ -1,4 +1,4 @@
-import { firstsToOffer } from '@plumlet/core/writing/firsts';
+import { firstsFor } from '@plumlet/core/writing/firsts';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
@@ -19,8 +19,8 @@ export function FirstChips({ form }: { form: MemoryForm }) {
   }).data;
   if (!kept) return null;
 
-  const others = kept.filter(({ id }) => id !== form.memoryId).map(({ data }) => data);
-  const firsts = firstsToOffer(form.journal, form.chapter, form.values, others);
+  const keptTitles = kept.filter(({ id }) => id !== form.memoryId).map(({ data }) => data.title);
+  const firsts = firstsFor(form.chapter, keptTitles);
   if (firsts.length === 0 || (title && !firsts.includes(title))) return null;
 
   return (

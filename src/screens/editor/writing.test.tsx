@@ -110,3 +110,13 @@ it('keeps both texts when another phone edits the memory meanwhile', async () =>
   const texts = async () => (await phone.all('memory')).map(({ text }) => text).sort();
   await waitFor(async () => expect(await texts()).toEqual(['From the phone', 'From the tablet']));
 });
+
+it('doesn’t suggest a first that is kept already', async () => {
+  const phone = await new AppPhone().startGarden();
+  await phone.save('memory', aMemory({ title: 'first  Steps!' }));
+
+  await phone.openScreen('MemoryEditor', { type: 'moment' });
+
+  expect(await screen.findByText('First bath')).toBeOnTheScreen();
+  expect(screen.queryByText('First steps')).toBeNull();
+});

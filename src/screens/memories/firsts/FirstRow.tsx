@@ -1,11 +1,9 @@
 import { dayOf } from '@plumlet/core/calendar/days';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
-import { twinLabel } from '@plumlet/core/family/labels';
 import { photosOf } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { factLine } from '../../../components/entries/byline';
 import { EntryMarks } from '../../../components/entries/EntryMarks';
 import { summarizeMemory } from '../../../components/entries/summarizeMemory';
 import { PhotoView } from '../../../components/PhotoView';
@@ -24,14 +22,10 @@ export function FirstRow({ first }: { first: StoredRecord<'memory'> }) {
   const { title, open, icon, tint } = summarizeMemory(first, dateWords);
   const [photo] = photosOf(first.data);
   const day = dayOf(first.data.occurredAt);
-  const twins = (first.data.childIds ?? []).flatMap((id) => twinLabel(journal, id) ?? []);
   return (
     <Row
       title={title}
-      detail={factLine(
-        twins.length === 1 && twins[0],
-        ageLabel(journal.dates, day) ?? dateWords.fullDate(day),
-      )}
+      detail={ageLabel(journal.dates, day) ?? dateWords.fullDate(day)}
       lines={2}
       leading={
         photo ? (
