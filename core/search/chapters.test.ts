@@ -1,4 +1,4 @@
-import { withDetails } from '../family/journals';
+import { withDetails } from '../family/chapterDetails';
 import { journalBornOn } from '../test/builders';
 import { searchableChapters } from './chapters';
 import { holdsAll, termsOf } from './fold';
