@@ -17,13 +17,15 @@ interface Props {
 }
 
 export function MemoryPhoto({ photo, label, isFullWidth, onPress }: Props) {
+  // The first is never taller than a square, so that the words beneath it are in sight.
+  const aspectRatio = isFullWidth ? Math.max(1, aspectRatioOf(photo)) : aspectRatioOf(photo);
   return (
     <View>
       <Tappable aria-label={label} accessibilityHint="Fills the screen with it" onPress={onPress}>
         <PhotoView
           photo={photo}
           full={isFullWidth}
-          style={[{ aspectRatio: aspectRatioOf(photo) }, !isFullWidth && styles.rounded]}
+          style={[{ aspectRatio }, !isFullWidth && styles.rounded]}
         />
       </Tappable>
       {photo.caption ? (
