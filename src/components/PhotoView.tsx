@@ -9,6 +9,7 @@ import { useStyles } from '../styles/theme';
 import { FramedImage } from './FramedImage';
 import { Icon } from './Icon';
 import { MissingPhoto } from './MissingPhoto';
+import { PhotoVeil } from './PhotoVeil';
 
 /** Given only an id, the view looks the photo up for its focal point. */
 type Subject = { photo: Photo; id?: never } | { id: string; photo?: never };
@@ -48,7 +49,7 @@ export function PhotoView({ label, full, zoomable, fit = 'cover', style, ...subj
       ) : (
         <Icon name="image-outline" color="lilacAccent" />
       )}
-      {uri && !full && <View style={[StyleSheet.absoluteFill, styles.veil]} />}
+      {uri && !full && <PhotoVeil />}
     </View>
   );
 }
@@ -61,5 +62,4 @@ const themedStyles = (colors: Colors) =>
       overflow: 'hidden',
       backgroundColor: colors.violetFill,
     },
-    veil: { backgroundColor: colors.photoVeil, pointerEvents: 'none' },
   });

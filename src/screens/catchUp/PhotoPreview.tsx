@@ -2,6 +2,7 @@ import type { PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { FramedImage } from '../../components/FramedImage';
+import { PhotoVeil } from '../../components/PhotoVeil';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
 import { radius } from '../../styles/tokens';
@@ -23,6 +24,7 @@ export function PhotoPreview({ photo, style }: Props) {
         cachePolicy="none"
         enforceEarlyResizing
       />
+      <PhotoVeil />
     </View>
   );
 }
