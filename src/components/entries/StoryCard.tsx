@@ -2,7 +2,7 @@ import { dayOf } from '@plumlet/core/calendar/days';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { chapterOfMemory, isYearKnown } from '@plumlet/core/family/chapters';
 import { letterPartsOf, photosOf, recordingOf, type Memory } from '@plumlet/core/records/memory';
-import { firstWordsOf, titleOf } from '@plumlet/core/writing/memoryTitle';
+import { firstWordsOf } from '@plumlet/core/writing/memoryTitle';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -43,9 +43,13 @@ export function StoryCard({ story, showsDay = true }: Props) {
   const excerpt = excerptOf(memory);
   const hasKnownYear = isYearKnown(chapterOfMemory(journal.chapters, memory), day);
   const date = hasKnownYear ? dateWords.dayAndMonth(day) : dateWords.fullDate(day);
-  const when = showsDay
-    ? factLine(title && date, ageLabel(journal.dates, day))
-    : timeOfEntry(story, dateWords);
+  const when = showsDay ? date : timeOfEntry(story, dateWords);
+  const facts = factLine(
+    twinOf(story, journal),
+    title && when,
+    showsDay && ageLabel(journal.dates, day),
+    bylineOf(story, family),
+  );
 
   return (
     <Card padding="none" style={backgrounds[memory.type]}>
@@ -55,11 +59,9 @@ export function StoryCard({ story, showsDay = true }: Props) {
           <View style={styles.head}>
             <View style={styles.titles}>
               <AppText variant="button" numberOfLines={3}>
-                {hasKnownYear ? titleOf(memory, dateWords) : title || date}
+                {title || when}
               </AppText>
-              <AppText variant="caption">
-                {factLine(twinOf(story, journal), when, bylineOf(story, family))}
-              </AppText>
+              <AppText variant="caption">{facts}</AppText>
             </View>
             <EntryMarks isSpecial={memory.special} isPrivate={story.space === 'personal'} />
           </View>

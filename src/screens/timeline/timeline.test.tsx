@@ -3,8 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { AppPhone, tap } from '../../../e2e/support/AppPhone';
 
+let phone;
 beforeEach(async () => {
-  const phone = await new AppPhone().startGarden({ date: '2026-03-14' });
+  phone = await new AppPhone().startGarden({ date: '2026-03-14' });
   await phone.save('careEntry', aCareEntry({ start: '2026-03-23T02:10:00+01:00' }));
   await phone.save(
     'memory',
@@ -16,6 +17,13 @@ beforeEach(async () => {
 
 it('shows a lock on what is private', async () => {
   expect(screen.getAllByLabelText('Private')).toHaveLength(1);
+});
+
+it('calls an untitled memory by its time, beneath its day’s heading', async () => {
+  await phone.save('memory', aMemory({ title: '', occurredAt: '2026-04-21T16:00:00+02:00' }));
+
+  expect(await screen.findByText('16:00')).toBeOnTheScreen();
+  expect(screen.getAllByText(/^21 April/)).toHaveLength(1);
 });
 
 it('narrows to one type', async () => {
