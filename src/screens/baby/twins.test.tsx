@@ -1,5 +1,5 @@
 import { now, today } from '@plumlet/core/calendar/days';
-import { aCareEntry } from '@plumlet/core/test/builders';
+import { aCareEntry, aMemory } from '@plumlet/core/test/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pick, tap, type } from '../../../e2e/support/AppPhone';
@@ -152,4 +152,13 @@ it('leaves only the ways to the logs on the Log tab when both rest', async () =>
   await screen.findByText('Baby log');
   expect(button(/^Wet/)).toBeNull();
   expect(screen.queryByText(/ old$|Hands full/)).toBeNull();
+});
+
+it('gives neither twin a first that was kept before the second was added', async () => {
+  await phone.save('memory', aMemory({ title: 'First scan', childIds: [ada] }));
+  await phone.openTab('Memories');
+
+  await tap('Firsts', 'radio');
+
+  expect(await screen.findByRole('button', { name: /^First scan/ })).not.toHaveTextContent(/Ada/);
 });

@@ -1,3 +1,4 @@
+import { isResting } from '@plumlet/core/family/stage';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
@@ -16,7 +17,6 @@ import type { Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { radius, space } from '../../../styles/tokens';
 import { FirstRow } from './FirstRow';
-import { isResting } from '@plumlet/core/family/stage';
 
 type First = StoredRecord<'memory'>;
 
