@@ -1,4 +1,5 @@
 import { plusDays, today } from '@plumlet/core/calendar/days';
+import { IN_BETWEEN } from '@plumlet/core/family/chapterOutlines';
 import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 import { aCareEntry, aMemory } from '@plumlet/core/test/builders';
 import { screen } from '@testing-library/react-native';
@@ -49,6 +50,18 @@ describe('what a pregnancy that ended left behind', () => {
     await phone.openTab('Timeline');
 
     expect(await screen.findByText('A walk')).toBeOnTheScreen();
+  });
+
+  it('stays out of the timeline after a jump to a later chapter', async () => {
+    await expectAgain(phone);
+    await phone.save('memory', aMemory({ occurredAt: daysAgo(70) }));
+    await phone.openTab('Timeline');
+
+    await tap('Jump to a chapter');
+    await tap(new RegExp(IN_BETWEEN.title));
+
+    await screen.findByText('Back to today');
+    expect(await countBeforeAndAfterAsking('The scan')).toEqual([0, 1]);
   });
 
   it('gives no name to a new letter', async () => {

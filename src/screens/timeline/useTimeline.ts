@@ -1,4 +1,5 @@
 import { dayOf, type Day } from '@plumlet/core/calendar/days';
+import { LATEST_DAY } from '@plumlet/core/family/chapters';
 import { belongsToEndedPregnancy } from '@plumlet/core/family/endedPregnancy';
 import { childIdsOf } from '@plumlet/core/family/journals';
 import { endedPregnancies } from '@plumlet/core/family/stage';
@@ -27,10 +28,11 @@ interface View {
 export function useTimeline(view: View) {
   const earlier = useSide('earlier', view);
   const later = useSide('later', view);
-  const { shown, showEarlier } = useUpToEndedPregnancy(earlier.data, Boolean(view.lastDay));
+  const sides = earlier.data && later.data && { earlier: earlier.data, later: later.data };
+  const { shown, showEarlier } = useUpToEndedPregnancy(sides, view.lastDay);
 
   return {
-    data: shown && later.data && { earlier: shown, later: later.data },
+    data: shown,
     showEarlier,
     error: earlier.error ?? later.error,
     refetch: () => Promise.all([earlier.refetch(), later.refetch()]),
@@ -53,20 +55,25 @@ function useSide(direction: Direction, view: View) {
   });
 }
 
-/** The list stops short of the journal's ended pregnancy, until the parent asks or jumps back. */
-function useUpToEndedPregnancy(entries: TimelineItem[] | undefined, hasJumped: boolean) {
+type Sides = Record<Direction, TimelineItem[]>;
+
+/** The list stops short of the journal's ended pregnancy, until the parent asks or jumps that far. */
+function useUpToEndedPregnancy(sides: Sides | undefined, jumpedTo: Day = LATEST_DAY) {
   const { journals } = useFamily();
   const { dates } = useJournal();
   const [wasAsked, setAsked] = useState(false);
   const lastDay = endedPregnancies(dates).at(-1)?.endedOn;
-  if (!entries || !lastDay || wasAsked || hasJumped) return { shown: entries };
+  if (!sides || !lastDay || wasAsked || jumpedTo <= lastDay) return { shown: sides };
 
-  const isHeldBack = (entry: TimelineItem) =>
-    entry.kind !== 'careDay' && belongsToEndedPregnancy(journals, entry);
+  const isShown = (entry: TimelineItem) =>
+    entry.kind === 'careDay' || !belongsToEndedPregnancy(journals, entry);
   // A letter added to its chapter years later is skipped, so that it doesn't hide those years.
-  const end = entries.findIndex(
-    (entry) => dayOf(entry.happenedAt ?? lastDay) <= lastDay && isHeldBack(entry),
+  const end = sides.earlier.findIndex(
+    (entry) => dayOf(entry.happenedAt ?? lastDay) <= lastDay && !isShown(entry),
   );
-  const shown = (end < 0 ? entries : entries.slice(0, end)).filter((entry) => !isHeldBack(entry));
-  return { shown, showEarlier: shown.length < entries.length ? () => setAsked(true) : undefined };
+  const earlier = (end < 0 ? sides.earlier : sides.earlier.slice(0, end)).filter(isShown);
+  return {
+    shown: { earlier, later: sides.later.filter(isShown) },
+    showEarlier: earlier.length < sides.earlier.length ? () => setAsked(true) : undefined,
+  };
 }
