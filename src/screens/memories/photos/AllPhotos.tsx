@@ -1,11 +1,10 @@
 import { ENDED_PREGNANCY } from '@plumlet/core/family/chapterOutlines';
-import type { JournalChapter } from '@plumlet/core/family/journals';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
+import { SHOW_EARLIER } from '../../../components/EarlierButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loaded } from '../../../components/Loaded';
-import { SHOW_EARLIER } from '../../../components/EarlierButton';
 import { useJournal } from '../../../contexts/JournalContext';
 import { useStoreQuery } from '../../../hooks/useStoreQuery';
 import { readChapterIdsWithPhotos } from '../../../services/journal/allPhotos';
@@ -29,15 +28,13 @@ function PhotosByChapter({ chapterIds }: { chapterIds: string[] }) {
   const { chapters } = useJournal();
   const [jump, setJump] = useState<{ count: number; chapterId?: string }>({ count: 0 });
   const [showsEnded, setShowsEnded] = useState(false);
-  const { shown, heldBack } = useMemo(() => {
-    const newestFirst = chapters.filter(({ id }) => chapterIds.includes(id)).reverse();
-    const isHeldBack = ({ topic }: JournalChapter) =>
-      topic === ENDED_PREGNANCY.topic && !showsEnded;
-    return {
-      shown: newestFirst.filter((chapter) => !isHeldBack(chapter)),
-      heldBack: newestFirst.find(isHeldBack),
-    };
-  }, [chapters, chapterIds, showsEnded]);
+  const newestFirst = useMemo(
+    () => chapters.filter(({ topic }) => showsEnded || topic !== ENDED_PREGNANCY.topic).reverse(),
+    [chapters, showsEnded],
+  );
+  const withPhotos = chapters.filter(({ id }) => chapterIds.includes(id)).reverse();
+  const shown = withPhotos.filter((chapter) => newestFirst.includes(chapter));
+  const heldBack = withPhotos.find((chapter) => !newestFirst.includes(chapter));
 
   const jumpTo = (chapterId: string) => setJump({ count: jump.count + 1, chapterId });
   const showEarlier =
@@ -62,7 +59,7 @@ function PhotosByChapter({ chapterIds }: { chapterIds: string[] }) {
     <>
       <Grid
         key={jump.count}
-        chapters={shown}
+        chapters={newestFirst}
         startId={jump.chapterId}
         onShowEarlier={showEarlier}
       />

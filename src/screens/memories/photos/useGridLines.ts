@@ -6,10 +6,12 @@ import { useJournal } from '../../../contexts/JournalContext';
 import { useInfiniteRecords } from '../../../hooks/useInfiniteRecords';
 import {
   PHOTOS_PAGE_SIZE,
+  readChapterIdsWithPhotos,
   readPhotos,
   readPhotosOnwards,
 } from '../../../services/journal/allPhotos';
 import { STORY_KINDS } from '../../../services/journal/stories';
+import type { Queryable } from '../../../services/store/Database';
 import { gridLines } from './gridLines';
 
 /** The grid on both sides of a chapter's heading, each side loading more as it is scrolled. */
@@ -20,8 +22,14 @@ export function useGridLines(newestFirst: JournalChapter[], startId?: string) {
     0,
     newestFirst.findIndex(({ id }) => id === startId),
   );
-  const below = { journals, journal, chapters: newestFirst.slice(start) };
-  const above = { journals, journal, chapters: newestFirst.slice(0, start).reverse() };
+  const below = newestFirst.slice(start);
+  const above = newestFirst.slice(0, start).reverse();
+
+  // Not part of the key, or a chapter's first photo would drop the pages that were scrolled through.
+  async function withPhotos(database: Queryable, chapters: JournalChapter[]) {
+    const ids = await readChapterIdsWithPhotos(database, journal);
+    return { journals, journal, chapters: chapters.filter(({ id }) => ids.includes(id)) };
+  }
 
   const key = [
     journal.id,
@@ -33,12 +41,14 @@ export function useGridLines(newestFirst: JournalChapter[], startId?: string) {
   const earlier = useInfiniteRecords({
     ...bothSides,
     key: ['photos', ...key],
-    read: ({ database }, batch) => readPhotos(database, below, batch),
+    read: async ({ database }, batch) =>
+      readPhotos(database, await withPhotos(database, below), batch),
   });
   const later = useInfiniteRecords({
     ...bothSides,
     key: ['photosOnwards', ...key],
-    read: ({ database }, batch) => readPhotosOnwards(database, above, batch),
+    read: async ({ database }, batch) =>
+      readPhotosOnwards(database, await withPhotos(database, above), batch),
   });
 
   const data = useMemo(
