@@ -17,11 +17,16 @@ import { useCareCardAway } from './useCareCardAway';
 import { useLookBack } from './useLookBack';
 
 export function GardenScreen() {
-  const hasBabyInCare = useBabiesInCare().length > 0;
+  const babies = useBabiesInCare();
   const careCard = useCareCardAway();
   const lookBack = useLookBack();
   // One that is words alone waits below Lately, so that it doesn't push the photos out of sight.
   const looksBackFirst = lookBack && photosOf(lookBack.data).length > 0;
+  // So do twins' buttons, which would fill the rest of the screen.
+  const isCareFirst = careCard.isAway || babies.length < 2;
+  const care =
+    !careCard.isLoading &&
+    (careCard.isAway ? <RunningTimers /> : <CareCard onPutAway={careCard.putAway} />);
 
   return (
     <Screen bar={<FamilyBar />}>
@@ -30,12 +35,11 @@ export function GardenScreen() {
       <FamilyNews />
       <MemoryTiles />
       <StageTools />
-      {!careCard.isLoading &&
-        (careCard.isAway ? <RunningTimers /> : <CareCard onPutAway={careCard.putAway} />)}
+      {isCareFirst && care}
       {lookBack && looksBackFirst && <LookBackCard memory={lookBack} />}
-      <Lately />
+      <Lately>{!isCareFirst && care}</Lately>
       {lookBack && !looksBackFirst && <LookBackCard memory={lookBack} />}
-      {hasBabyInCare && careCard.isAway && (
+      {babies.length > 0 && careCard.isAway && (
         <Button
           tone="quiet"
           icon="baby-bottle-outline"

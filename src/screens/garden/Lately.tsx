@@ -1,5 +1,6 @@
 import { dayOfLatestLoss } from '@plumlet/core/family/stage';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -14,7 +15,7 @@ import { useJournal } from '../../contexts/JournalContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import type { TimelineItem } from '../../services/journal/foldedTimeline';
 import { LATELY_COUNT, readLately } from '../../services/journal/lately';
-import { isStory } from '../../services/journal/stories';
+import { isStory, type Story } from '../../services/journal/stories';
 import { TIMELINE_KINDS } from '../../services/journal/timeline';
 import { space } from '../../styles/tokens';
 import { StoryTile } from './StoryTile';
@@ -22,7 +23,8 @@ import { StoryTile } from './StoryTile';
 /** With larger text, a word wouldn't fit under a square, so the memories are rows too. */
 const LARGEST_TEXT_IN_TILES = 1.3;
 
-export function Lately() {
+/** The latest memories as pictures, then `children`, then the latest log entries. */
+export function Lately({ children }: { children?: ReactNode }) {
   const { journals } = useFamily();
   const journal = useJournal();
   const latest = useStoreQuery({
@@ -30,49 +32,63 @@ export function Lately() {
     topics: TIMELINE_KINDS,
     read: ({ database }) => readLately(database, journals, journal),
   });
+  const stories = latest.data?.filter(isStory) ?? [];
+  const entries = latest.data?.filter((item) => !isStory(item)) ?? [];
 
   const hasHadLoss =
     dayOfLatestLoss(journal.dates) ?? journal.children.some(({ restingSince }) => restingSince);
-  if (hasHadLoss && latest.data?.length === 0) return null;
+  const isHidden = hasHadLoss && latest.data?.length === 0;
 
   return (
-    <View style={styles.lately}>
-      <AppText variant="heading">Lately</AppText>
-      <Loaded query={latest}>
-        {(items) => (items.length > 0 ? <Items items={items} /> : <FirstMemoryOffer />)}
-      </Loaded>
-    </View>
+    <>
+      {!isHidden && (
+        <View style={styles.lately}>
+          <AppText variant="heading">Lately</AppText>
+          <Loaded query={latest}>
+            {() =>
+              stories.length > 0 ? (
+                <Stories stories={stories} />
+              ) : (
+                !hasHadLoss && <FirstMemoryOffer />
+              )
+            }
+          </Loaded>
+        </View>
+      )}
+      {children}
+      {entries.length > 0 && <Rows items={entries} />}
+    </>
   );
 }
 
-function Items({ items }: { items: TimelineItem[] }) {
+function Stories({ stories }: { stories: Story[] }) {
   const hasRoomForTiles = useWindowDimensions().fontScale <= LARGEST_TEXT_IN_TILES;
-  const tiles = hasRoomForTiles ? items.filter(isStory) : [];
-  const rows = hasRoomForTiles ? items.filter((item) => !isStory(item)) : items;
+  if (!hasRoomForTiles) return <Rows items={stories} />;
   return (
     <>
-      {tiles.length > 0 && (
-        <View style={styles.tiles}>
-          {tiles.map((story) => (
-            <View key={story.id} style={styles.tile}>
-              <StoryTile story={story} />
-            </View>
-          ))}
-        </View>
-      )}
-      <RetryBadge mediaIds={tiles.flatMap(({ data }) => data.mediaIds)} />
-      {rows.length > 0 && (
-        <Card padding="rows">
-          {rows.map((item) =>
-            item.kind === 'careDay' ? (
-              <CareDayRow key={item.id} careDay={item} />
-            ) : (
-              <EntryRow key={item.id} entry={item} />
-            ),
-          )}
-        </Card>
-      )}
+      <View style={styles.tiles}>
+        {stories.map((story) => (
+          <View key={story.id} style={styles.tile}>
+            <StoryTile story={story} />
+          </View>
+        ))}
+      </View>
+      <RetryBadge mediaIds={stories.flatMap(({ data }) => data.mediaIds)} />
     </>
+  );
+}
+
+function Rows({ items }: { items: TimelineItem[] }) {
+  return (
+    <Card padding="rows">
+      {items.map((item) =>
+        item.kind === 'careDay' ? (
+          <CareDayRow key={item.id} careDay={item} />
+        ) : (
+          <EntryRow key={item.id} entry={item} />
+        ),
+      )}
+    </Card>
   );
 }
 
@@ -93,6 +109,6 @@ function FirstMemoryOffer() {
 
 const styles = StyleSheet.create({
   lately: { gap: space.sm },
-  tiles: { flexDirection: 'row', marginHorizontal: -space.xs, marginBottom: space.xs },
+  tiles: { flexDirection: 'row', marginHorizontal: -space.xs },
   tile: { width: `${100 / LATELY_COUNT}%`, paddingHorizontal: space.xs },
 });
