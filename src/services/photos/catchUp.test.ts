@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 async function bringInLibrary({ stopAfter = Infinity } = {}) {
   const inJournal = await fingerprintsInJournal(phone.account);
-  const known = { journal: FIRST_JOURNAL, inJournal, givenDates: {} };
+  const known = { journal: await phone.journal(), inJournal, givenDates: {} };
   const { days } = planCatchUp(await source.pickFromLibrary(), known);
   const stopper = new AbortController();
   const onProgress = ({ photosTried }) => photosTried >= stopAfter && stopper.abort();
