@@ -69,16 +69,18 @@ function ChapterPreview({ chapter }: { chapter: Chapter }) {
       footer={pages.length > 0 && <SharePdfButton key={partIndex} name={name} pages={pages} />}
     >
       {parts.length > 1 && (
-        <ChipStrip>
-          {parts.map((_, index) => (
-            <Chip
-              key={index}
-              label={partName(index)}
-              selected={index === partIndex}
-              onPress={() => setChosenIndex(index)}
-            />
-          ))}
-        </ChipStrip>
+        <View style={styles.parts}>
+          <ChipStrip>
+            {parts.map((_, index) => (
+              <Chip
+                key={index}
+                label={partName(index)}
+                selected={index === partIndex}
+                onPress={() => setChosenIndex(index)}
+              />
+            ))}
+          </ChipStrip>
+        </View>
       )}
       <Loaded query={query}>
         {({ missing }) => (
@@ -139,6 +141,7 @@ function SharePdfButton({ name, pages }: { name: string; pages: Page[] }) {
 
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
+    parts: { paddingTop: space.sm },
     head: { gap: space.md, paddingVertical: space.lg },
     page: { marginBottom: space.lg, boxShadow: shadows(colors).book },
   });
