@@ -20,7 +20,7 @@ test('the photos and firsts of a full year', async ({ page }) => {
   ).toBeInViewport();
   await shoot(page, 'looking-05-jumped');
   await page.getByRole('button', { name: 'Photo: Round the block' }).first().click();
-  await shoot(page, 'looking-06-photo');
+  await shootWith(page, 'See memory', 'looking-06-photo');
 });
 
 test('no photos or firsts yet, and then a first', async ({ page }) => {

@@ -115,6 +115,7 @@ test('an empty journal, then a memory that fails to upload and is deleted', asyn
   await page.getByText('What you keep will gather').waitFor();
   await shoot(page, 'reading-27-undo');
   await tap(page, 'Memories', 'tab');
+  await tap(page, /^Recently deleted/);
   await shoot(page, 'reading-28-deleted');
   await tap(page, /Kept until/);
   await page.getByText('You deleted this').waitFor();
