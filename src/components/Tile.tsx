@@ -13,7 +13,6 @@ const TILE_ROLES = {
   pinkAccent: { fill: 'pinkTile', ink: 'onPinkTile' },
   yellowAccent: { fill: 'yellowTile', ink: 'onYellowTile' },
   tealAccent: { fill: 'tealTile', ink: 'onTealTile' },
-  limeAccent: { fill: 'limeTile', ink: 'onLimeTile' },
 } as const;
 
 export interface TileProps {

@@ -48,7 +48,6 @@ export const lightColors = {
   pinkAccent: '#F08EB7',
   yellowAccent: '#FFC211',
   tealAccent: '#59C6C0',
-  limeAccent: '#B4C14B',
   onAccent: '#24323F',
 
   // Tiles: by day an accent, and at night a dark fill with its colour as text
@@ -56,12 +55,10 @@ export const lightColors = {
   pinkTile: '#F08EB7',
   yellowTile: '#FFC211',
   tealTile: '#59C6C0',
-  limeTile: '#B4C14B',
   onLilacTile: '#24323F',
   onPinkTile: '#24323F',
   onYellowTile: '#24323F',
   onTealTile: '#24323F',
-  onLimeTile: '#24323F',
 
   // The full-screen photo viewer
   viewer: '#11181F',
