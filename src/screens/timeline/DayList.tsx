@@ -1,16 +1,15 @@
 import { dayOf, type Day } from '@plumlet/core/calendar/days';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
-import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { EarlierButton } from '../../components/EarlierButton';
 import { CareDayRow } from '../../components/entries/CareDayRow';
 import { EntryRow } from '../../components/entries/EntryRow';
 import { StoryCard } from '../../components/entries/StoryCard';
+import { TwoWayList } from '../../components/TwoWayList';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
 import type { TimelineItem } from '../../services/journal/foldedTimeline';
@@ -34,19 +33,14 @@ interface Props {
 }
 
 export function DayList({ earlier, later, onStartReached, onEndReached, onShowEarlier }: Props) {
-  const list = useRef<FlashListRef<DayListItem>>(null);
-  useScrollToTop(list);
   const { items, headingIndices } = useMemo(
     () => underDayHeadings([...later].reverse().concat(earlier)),
     [earlier, later],
   );
-  const [firstLine] = useState(() =>
-    Math.min(underDayHeadings(later).items.length, items.length - 1),
-  );
+  const linesAbove = useMemo(() => underDayHeadings(later).items.length, [later]);
 
   return (
-    <AppList
-      ref={list}
+    <TwoWayList
       data={items}
       keyExtractor={({ id }) => id}
       getItemType={(item) =>
@@ -54,10 +48,8 @@ export function DayList({ earlier, later, onStartReached, onEndReached, onShowEa
       }
       renderItem={renderItem}
       stickyHeaderIndices={headingIndices}
-      initialScrollIndex={firstLine || undefined}
-      maintainVisibleContentPosition={{ disabled: firstLine === 0 }}
+      opensAt={linesAbove}
       onStartReached={onStartReached}
-      onStartReachedThreshold={1}
       onEndReached={onEndReached}
       ListFooterComponent={onShowEarlier && <EarlierButton onPress={onShowEarlier} />}
     />

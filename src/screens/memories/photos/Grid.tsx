@@ -1,15 +1,14 @@
 import { briefChapterDates } from '@plumlet/core/family/briefChapterDates';
 import type { JournalChapter } from '@plumlet/core/family/journals';
-import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_CLEARANCE } from '../../../components/AddButton';
-import { AppList } from '../../../components/AppList';
 import { AppText } from '../../../components/AppText';
 import { EarlierButton } from '../../../components/EarlierButton';
 import { Loaded } from '../../../components/Loaded';
+import { TwoWayList } from '../../../components/TwoWayList';
 import { useFamily } from '../../../contexts/FamilyContext';
 import type { Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
@@ -53,8 +52,6 @@ interface ListProps extends Pick<Props, 'onShowEarlier'> {
 
 function LineList({ later, earlier, onStartReached, onEndReached, onShowEarlier }: ListProps) {
   const styles = useStyles(themedStyles);
-  const list = useRef<FlashListRef<GridLine>>(null);
-  useScrollToTop(list);
   const { lines, headingIndices } = useMemo(() => {
     const lines = [...later, ...earlier];
     return {
@@ -62,20 +59,16 @@ function LineList({ later, earlier, onStartReached, onEndReached, onShowEarlier 
       headingIndices: lines.flatMap(({ kind }, index) => (kind === 'heading' ? index : [])),
     };
   }, [later, earlier]);
-  const [firstLine] = useState(Math.max(0, Math.min(later.length, lines.length - 1)));
 
   return (
-    <AppList
-      ref={list}
+    <TwoWayList
       data={lines}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={renderLine}
       stickyHeaderIndices={headingIndices}
-      initialScrollIndex={firstLine || undefined}
-      maintainVisibleContentPosition={{ disabled: firstLine === 0 }}
+      opensAt={later.length}
       onStartReached={onStartReached}
-      onStartReachedThreshold={1}
       onEndReached={onEndReached}
       contentContainerStyle={styles.content}
       ListFooterComponent={onShowEarlier && <EarlierButton onPress={onShowEarlier} />}
