@@ -41,27 +41,26 @@ export function withDetails(chapter: Chapter, details: ChapterDetails = {}): Jou
 
 /** Gives a journal's chapters its details, by chapter id. No words are left without a chapter. */
 export function withOwnDetails(chapters: Chapter[], details: Map<string, ChapterDetails>) {
-  // An ended pregnancy's chapter, or a resting tree's, opens with the words of those it replaced.
-  const inheritedIds = (chapter: Chapter) =>
-    details.has(chapter.id) ? [] : replacedChapterIds(chapters, chapter);
-  const placedIds = chapters.flatMap((chapter) => [
-    chapter.id,
-    ...replacedChapterIds(chapters, chapter),
-  ]);
+  const homeOf = (chapterId: string) =>
+    chapters.find((chapter) => replacedChapterIds(chapters, chapter).includes(chapterId)) ??
+    chapters.findLast(({ id }) => placeOf(id) <= placeOf(chapterId)) ??
+    chapters[0];
   const strays = [...details].flatMap(([chapterId, written]) => {
     const label = OUTLINES_IN_ORDER[placeOf(chapterId)]?.label;
     const text = wordsIn(written);
-    return label && text && !placedIds.includes(chapterId) ? { chapterId, label, text } : [];
+    const isGone = !chapters.some(({ id }) => id === chapterId);
+    return label && text && isGone ? { chapterId, label, text } : [];
   });
 
   return chapters.map((chapter): JournalChapter => {
-    const opening = wordsIn(...inheritedIds(chapter).map((id) => details.get(id))) || undefined;
+    // An ended pregnancy's chapter, or a resting tree's, opens with the words of those it replaced.
+    const inheritedIds = details.has(chapter.id) ? [] : replacedChapterIds(chapters, chapter);
+    const opening = wordsIn(...inheritedIds.map((id) => details.get(id))) || undefined;
     const shown = withDetails(chapter, details.get(chapter.id) ?? { opening });
     if (opening) shown.isOpeningInherited = true;
-    const strayWords = strays.filter(({ chapterId }) => nearestTo(chapters, chapterId) === chapter);
+    const strayWords = strays.filter(
+      ({ chapterId, text }) => homeOf(chapterId) === chapter && !shown.opening?.includes(text),
+    );
     return strayWords.length > 0 ? { ...shown, strayWords } : shown;
   });
 }
-
-const nearestTo = (chapters: Chapter[], chapterId: string) =>
-  chapters.findLast(({ id }) => placeOf(id) <= placeOf(chapterId)) ?? chapters[0];

@@ -82,6 +82,16 @@ describe('a sibling’s pregnancy from 1 January to 1 June 2026', () => {
 
     expect(chapterOn(chapters, '2026-03-01').opening).toBe('Our secret.');
   });
+
+  it('shows those words beside an opening of its own', () => {
+    const words = shared('chapterDetails', `chapter:weeks-1-13:${BEN}`, { opening: 'Our secret.' });
+    const { id } = chapterOn(journalsOf(family)[1].chapters, '2026-03-01');
+    const own = shared('chapterDetails', `chapter:${id}`, { opening: 'For you.' });
+
+    const [, { chapters }] = journalsOf([...family, words, own]);
+
+    expect(chapterOn(chapters, '2026-03-01').strayWords).toMatchObject([{ text: 'Our secret.' }]);
+  });
 });
 
 describe('a tree that has rested since 20 April 2026', () => {
