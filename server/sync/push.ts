@@ -11,6 +11,7 @@ import { reserveFiles } from '../records/fileRows';
 import { readRows, writeRows } from '../records/recordRows';
 import { lockSpaces, type SpaceIds } from '../records/spaces';
 import { withdrawFiles } from '../records/withdrawFiles';
+import { hiddenFromNewPartner, memoryIdsOf } from './amendChange';
 import { Batch } from './Batch';
 import type { Change } from './Change';
 import { wasRestored } from './cursor';
@@ -37,7 +38,9 @@ export function push(storage: Storage, userId: string, sent: unknown[]): Promise
     const batch = await readBatch(transaction, spaces, changes);
     const apply = await withinQuota(transaction, spaces, applyByOrigin);
 
-    const results = items.map((item) => ('kind' in item ? apply(item, batch) : item));
+    const results = items.map((item) =>
+      'kind' in item ? apply(hiddenFromNewPartner(item, batch), batch) : item,
+    );
 
     const written = batch.changedRows();
     await actAs(transaction, userId, () => writeRows(transaction, spaces, written));
@@ -67,6 +70,7 @@ async function readBatch(transaction: Transaction, spaces: SpaceIds, changes: Ch
   const sender = { userId, familyId, memberIds, isAfterRestore };
   const ids = changes.flatMap((change) => [
     change.id,
+    ...memoryIdsOf(change),
     ...(isFromFormerFamily(change, sender) ? [keptIdOf(change, userId)] : []),
     ...(change.space === 'personal' ? [renamedIdOf(change, userId)] : []),
   ]);

@@ -95,6 +95,24 @@ describe('lines that have reached the memory’s author', () => {
   });
 });
 
+it.each([
+  ['left', () => endPartnership(robin.account)],
+  [
+    'deleted their account',
+    () => robin.account.api.delete('/account', { data: robin.credentials }),
+  ],
+])('keeps unsent lines from the next partner once the memory’s author has %s', async (_, leave) => {
+  const robinsMemoryId = await aSyncedMemory(robin);
+  const tablet = await sam.anotherPhone();
+  await tablet.save('addedLines', someLines(robinsMemoryId));
+  await leave();
+  const kim = await sam.addPartner('Kim');
+
+  await sync(tablet, kim);
+
+  expect(await kim.all('addedLines')).toEqual([]);
+});
+
 describe('one parent’s two phones, apart', () => {
   it('both add their lines', async () => {
     const tablet = await robin.anotherPhone();
