@@ -17,16 +17,11 @@ import { useCareCardAway } from './useCareCardAway';
 import { useLookBack } from './useLookBack';
 
 export function GardenScreen() {
-  const babies = useBabiesInCare();
+  const hasBabyInCare = useBabiesInCare().length > 0;
   const careCard = useCareCardAway();
   const lookBack = useLookBack();
   // One that is words alone waits below Lately, so that it doesn't push the photos out of sight.
   const looksBackFirst = lookBack && photosOf(lookBack.data).length > 0;
-  // So do twins' buttons, which would fill the rest of the screen.
-  const isCareFirst = careCard.isAway || babies.length < 2;
-  const care =
-    !careCard.isLoading &&
-    (careCard.isAway ? <RunningTimers /> : <CareCard onPutAway={careCard.putAway} />);
 
   return (
     <Screen bar={<FamilyBar />}>
@@ -35,11 +30,12 @@ export function GardenScreen() {
       <FamilyNews />
       <MemoryTiles />
       <StageTools />
-      {isCareFirst && care}
+      {!careCard.isLoading &&
+        (careCard.isAway ? <RunningTimers /> : <CareCard onPutAway={careCard.putAway} />)}
       {lookBack && looksBackFirst && <LookBackCard memory={lookBack} />}
-      <Lately>{!isCareFirst && care}</Lately>
+      <Lately />
       {lookBack && !looksBackFirst && <LookBackCard memory={lookBack} />}
-      {babies.length > 0 && careCard.isAway && (
+      {hasBabyInCare && careCard.isAway && (
         <Button
           tone="quiet"
           icon="baby-bottle-outline"

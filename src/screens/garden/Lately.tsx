@@ -1,6 +1,5 @@
 import { dayOfLatestLoss } from '@plumlet/core/family/stage';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -23,8 +22,8 @@ import { StoryTile } from './StoryTile';
 /** With larger text, a word wouldn't fit under a square, so the memories are rows too. */
 const LARGEST_TEXT_IN_TILES = 1.3;
 
-/** The latest memories as pictures, then `children`, then the latest log entries. */
-export function Lately({ children }: { children?: ReactNode }) {
+/** The latest memories as pictures, then the latest log entries. */
+export function Lately() {
   const { journals } = useFamily();
   const journal = useJournal();
   const latest = useStoreQuery({
@@ -55,7 +54,6 @@ export function Lately({ children }: { children?: ReactNode }) {
           </Loaded>
         </View>
       )}
-      {children}
       {entries.length > 0 && <Rows items={entries} />}
     </>
   );
