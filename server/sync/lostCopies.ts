@@ -26,7 +26,7 @@ export async function remakeLostCopies(transaction: Transaction, changes: Change
     [userId],
   );
   for (const { id, recordId, updatedAt, keys, fileIds } of rows.map(({ copy }) => copy)) {
-    const version = changes.find((change) => change.id === recordId);
+    const version = changes.find((change) => change.id === recordId && change.data);
     if (!version) continue;
     const words = wordsIn(version.kind, version.data);
     const part = {

@@ -25,7 +25,7 @@ import { readChange } from './readChange';
 import { readLostTombstones } from './readLostTombstones';
 import { withinQuota } from './recordQuota';
 import { refuseHeavyPush } from './refuseHeavyPush';
-import { returnFilesToAuthor } from './returnFilesToAuthor';
+import { releaseUnlistedFiles, returnFilesToAuthor } from './resentFiles';
 
 /** Applies a phone's changes in one transaction, and gives a verdict on each. */
 export function push(storage: Storage, userId: string, sent: unknown[]): Promise<PushResult[]> {
@@ -47,6 +47,7 @@ export function push(storage: Storage, userId: string, sent: unknown[]): Promise
     await returnFilesToAuthor(transaction, batch);
     await remakeLostCopies(transaction, changes, batch);
     await storeKeptCopies(operation, batch);
+    await releaseUnlistedFiles(transaction, changes, batch);
     const edited = written.filter((row) => !row.isFromBeforeRestore);
     await queueSpecialMoments(transaction, userId, { before: batch.storedRows, after: edited });
     await finishWithdrawals(operation, batch);

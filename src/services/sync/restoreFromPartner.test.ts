@@ -101,6 +101,20 @@ it('gives an author whose phone is lost the words that they added since the back
   expect(await textsOn(await owner.anotherPhone())).toEqual(['Draft', 'Edited']);
 });
 
+it('keeps a photo added since the backup, though the other parent’s phone is back first', async () => {
+  const id = await aSyncedMemory(owner);
+  await server.backUp();
+  const photo = await owner.addPhoto();
+  await edit(owner, id, { mediaIds: [photo.id] });
+  await sync(owner, partner);
+
+  await server.restore();
+  await signInAgain(partner);
+  await signInAgain(owner);
+
+  expect(await owner.all('memory')).toMatchObject([{ mediaIds: [photo.id] }]);
+});
+
 it('brings back added lines from the other parent’s phone as their writer’s', async () => {
   await server.backUp();
   const id = await partner.save('addedLines', someLines(await aSyncedMemory(owner)));
