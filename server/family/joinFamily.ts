@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { childrenOf } from '@plumlet/core/family/children';
 import { childFieldFor } from '@plumlet/core/family/entryChildren';
 import { ALL_KINDS, rulesOf } from '@plumlet/core/records/kinds';
 
 import type { Transaction } from '../database/transactions';
 import { idAfterLeaving, idOfOwnVersion, rowAfterLeaving } from '../records/afterLeaving';
-import { selectPages, selectRows, writeRows } from '../records/recordRows';
+import { readRows, selectPages, selectRows, writeRows } from '../records/recordRows';
 import type { Member } from '../records/spaces';
 import { editedByServer, madePrivate, withdrawn } from '../records/versions';
 import { familyOf } from './families';
@@ -99,8 +101,16 @@ async function renameOwnVersions(transaction: Transaction, { userId, familyId }:
   const renamed = clashing
     .filter(({ data }) => data)
     .map((row) => ({ ...row, id: idOfOwnVersion(userId, row) }));
-  await writeRows(transaction, { personal: userId, shared: null }, [
-    ...renamed,
+  // A version with the same stamp may have been renamed at an earlier return.
+  const spaces = { personal: userId, shared: familyId };
+  const taken = await readRows(
+    transaction,
+    spaces,
+    renamed.map(({ id }) => id),
+  );
+  const takenIds = new Set(taken.map(({ id }) => id));
+  await writeRows(transaction, spaces, [
+    ...renamed.map((row) => (takenIds.has(row.id) ? { ...row, id: randomUUID() } : row)),
     ...clashing.map((row) => withdrawn(row, row.updatedAt)),
   ]);
 }

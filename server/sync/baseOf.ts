@@ -24,17 +24,22 @@ export function baseOf(change: Change, current: RecordRow): Fields {
     const mayBeCreating = !isUuid(change.id) && change.data && !wasSentBefore;
     return mayBeCreating ? new Map<string, string>() : baseOfBlind(change, current, sent, stored);
   }
-  const version = versionNamedBy(change, current);
-  return version ? fromDigests(version.digests, [sent, stored]) : unknownBase(change, stored);
+  const named = versionsNamedBy(change, current);
+  if (named[0] && named.length === 1) return fromDigests(named[0].digests, [sent, stored]);
+
+  // Two slow clocks can give two versions one stamp. A value that either had is no edit.
+  const unedited = [...sent].filter(([key, text]) =>
+    named.some(({ digests }) => digests.get(key) === digestOf(text)),
+  );
+  return new Map([...unknownBase(change, stored), ...unedited]);
 }
 
-function versionNamedBy({ editId, baseUpdatedAt }: Change, current: RecordRow) {
+function versionsNamedBy({ editId, baseUpdatedAt }: Change, current: RecordRow) {
   const versions = versionsOf(current);
   // After a lost reply, an edit goes on from its own earlier form.
   const earlierForm = versions.findLast((version) => version.editId === editId);
-  // Two slow clocks can give two versions one stamp, which then names neither.
-  const named = versions.filter(({ updatedAt }) => updatedAt === baseUpdatedAt);
-  return earlierForm ?? (named.length === 1 ? named[0] : undefined);
+  if (earlierForm) return [earlierForm];
+  return versions.filter(({ updatedAt }) => updatedAt === baseUpdatedAt);
 }
 
 /** Merging from nothing empties no field. A file that the row lacks may have been removed, though. */

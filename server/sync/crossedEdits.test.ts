@@ -165,3 +165,14 @@ it('holds nothing of words that were edited away', async () => {
 
   expect(JSON.stringify(rows)).not.toContain(memory.data.text);
 });
+
+it('undoes nothing when an edit’s base has the stamp of two versions', async () => {
+  const titled = anEdit(memory, { title: 'Splash' }, at(1));
+  await owner.push(titled, anEdit(memory, { special: true }, at(1)));
+
+  await owner.push(anEdit(titled, { text: 'Reworded' }, at(2)));
+
+  expect(await partner.sees('memory')).toMatchObject([
+    { data: { text: 'Reworded', special: true } },
+  ]);
+});

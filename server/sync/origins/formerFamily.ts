@@ -50,7 +50,7 @@ function asKept(change: Change, batch: Batch): Change {
   return {
     ...change,
     ...keep(change.data),
-    base: problemWithData(kind, base) ? {} : keep(base).data,
+    base: base && (problemWithData(kind, base) ? {} : (keep(base).data ?? {})),
     space: 'personal',
     isAmended: true,
   };

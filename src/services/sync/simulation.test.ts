@@ -57,9 +57,9 @@ it.each(ALL_KINDS)('has an edit for every field of a %s', (kind) => {
 it.each(SEEDS)('leaves all phones alike, with nothing lost or leaked, on seed %i', async (seed) => {
   const world = new World(server, seed);
 
-  await world.run();
+  const outcome = world.run().then(() => expectAllIsWell(world));
 
-  await expectAllIsWell(world).catch((failure) => {
+  await outcome.catch((failure) => {
     console.log([`What happened on seed ${seed}:`, ...world.story].join('\n'));
     throw failure;
   });

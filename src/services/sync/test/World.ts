@@ -1,3 +1,4 @@
+import { isUuid } from '@plumlet/core/records/fields';
 import { ALL_KINDS, rulesOf } from '@plumlet/core/records/kinds';
 
 import { inTransaction } from '../../../../server/database/transactions';
@@ -156,6 +157,8 @@ export class World {
     const relevant = rulesOf(kind).space === 'personal' ? edits.filter(isOwn) : edits;
     // A version that is sent again doesn't say when each of its fields was edited.
     if (this.hasRestore && relevant.length > 1) return [];
+    // Nor which are defaults, in a record that two phones can each begin.
+    if (this.hasRestore && !isUuid(id) && relevant[0]?.from) return [];
     // A memory that was made of a former family's record also takes that record's unsent edits.
     if (this.hasPartings && !this.createdIds.has(id)) return [];
     // An edit is kept aside if its record has left the editor's reach.
