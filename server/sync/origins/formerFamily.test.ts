@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { aCareEntry } from '@plumlet/core/test/builders';
+import { aBirthStory, aCareEntry } from '@plumlet/core/test/builders';
 
 import { aChange, anEdit, at } from '../../test/Caller';
 import { sharedServer } from '../../test/testServer';
@@ -37,4 +37,16 @@ it('keeps the versions from two times away, though they have one stamp', async (
 
   const own = (await partner.sees('careEntry')).filter(({ space }) => space === 'personal');
   expect(own.map(({ data }) => data.note).sort()).toEqual(['First', 'Second']);
+});
+
+it('keeps a former partner’s own photo that an earlier edit put in the birth story', async () => {
+  const inFamily = { familyId: owner.familyId };
+  await part();
+  await partner.write('birthStory', aBirthStory(), inFamily);
+  const base = aBirthStory({ mediaIds: [randomUUID()] });
+
+  const edit = aChange('birthStory', { ...base, text: 'More' }, { base, updatedAt: at(1) });
+  await partner.push({ ...edit, ...inFamily });
+
+  expect(await partner.sees('memory')).toMatchObject([{ data: { mediaIds: base.mediaIds } }]);
 });

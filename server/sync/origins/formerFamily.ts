@@ -1,8 +1,9 @@
 import type { ChangeData, PushResult } from '@plumlet/core/api/sync';
-import { problemWithData } from '@plumlet/core/records/anyRecord';
+import { fileIdsOf, problemWithData } from '@plumlet/core/records/anyRecord';
 import { rulesOf } from '@plumlet/core/records/kinds';
 
 import { recordAfterLeaving } from '../../records/afterLeaving';
+import { withoutFiles } from '../../records/withoutFiles';
 import type { Batch, Sender } from '../Batch';
 import type { Change } from '../Change';
 import { withoutHiddenPhotos } from '../amendChange';
@@ -50,10 +51,19 @@ function asKept(change: Change, batch: Batch): Change {
   return {
     ...change,
     ...keep(change.data),
-    base: base && (problemWithData(kind, base) ? {} : (keep(base).data ?? {})),
+    base:
+      base &&
+      (problemWithData(kind, base) ? {} : (keep(withoutOwnPhotos(base, change, batch)).data ?? {})),
     space: 'personal',
     isAmended: true,
   };
+}
+
+/** The sender's photos in a birth story count as added, so that the kept story has them all. */
+function withoutOwnPhotos(base: ChangeData, change: Change, { fileOwners, sender }: Batch) {
+  if (change.kind !== 'birthStory') return base;
+  const ownIds = fileIdsOf(change).filter((id) => fileOwners.get(id) === sender.userId);
+  return { ...withoutFiles({ kind: change.kind, data: base }, ownIds), text: base?.text };
 }
 
 /** Has the phone drop its row, or take the present family's under that id. */
@@ -62,6 +72,8 @@ export function storedElsewhere(change: Change, batch: Batch): PushResult {
     ...change,
     space: 'shared',
     authorId: batch.sender.userId,
+    // After a restore the phone may send it back, and it mustn't then delete the family's record.
+    updatedAt: new Date(0).toISOString(),
     data: null,
   } as const;
   return appliedAs(batch.current(change.id) ?? tombstone);

@@ -18,8 +18,8 @@ import { storeVerdicts, type Verdict } from './storeVerdicts';
 const RETRY_FOR_ROOM_MS = 60_000;
 const TOO_LONG = { code: 'too_large', message: 'This is too long to send in one piece' };
 
-/** The outbox without the given saves, each named by its record's id and its stamp. */
-const OUTBOX_EXCEPT = `outbox WHERE record_id || updated_at NOT IN (SELECT value FROM json_each(?))`;
+/** The outbox without the given saves, each named by its record, edit and stamp. */
+const OUTBOX_EXCEPT = `outbox WHERE record_id || edit_id || updated_at NOT IN (SELECT value FROM json_each(?))`;
 
 // CROSS JOIN has SQLite start from the outbox, and not from every record.
 const FIRST_OF_EACH_RECORD = `
@@ -153,7 +153,7 @@ export class Pusher {
     const [acceptedSaves, rejectedIds]: [string[], string[]] = [[], []];
     for (const { change, result } of this.unstored.flat()) {
       if (result.status === 'rejected') rejectedIds.push(change.id);
-      else acceptedSaves.push(change.id + change.updatedAt);
+      else acceptedSaves.push([change.id, change.editId, change.updatedAt].join(''));
     }
     return { acceptedSaves, rejectedIds };
   }

@@ -1,8 +1,8 @@
-import { someLines } from '@plumlet/core/test/builders';
+import { aBirthStory, someLines } from '@plumlet/core/test/builders';
 
 import { restorableServer } from '../../../server/restore/test/restorableServer';
 import { endPartnership } from '../family/changeFamily';
-import { TestPhone } from '../test/TestPhone';
+import { offline, onlyFor, TestPhone } from '../test/TestPhone';
 import { aSyncedMemory, edit, signInAgain, sync, textsOn } from './test/restoreSteps';
 
 const server = restorableServer();
@@ -125,4 +125,20 @@ it('brings back added lines from the other parent’s phone as their writer’s'
 
   const { account } = await partner.anotherPhone();
   expect(await account.records.get('addedLines', id)).toMatchObject({ authorId: account.userId });
+});
+
+it('keeps the birth story when a returning partner’s phone had edited it while away', async () => {
+  await owner.save('birthStory', aBirthStory(), 'birthStory');
+  await sync(owner, partner);
+  const tablet = await partner.anotherPhone();
+  await server.backUp();
+  await endPartnership(owner.account);
+  await partner.account.records.update('birthStory', 'birthStory', { text: 'From afar' });
+  await partner.trySync(onlyFor('/sync/pull', offline));
+  await tablet.join(owner);
+
+  await server.restore();
+  await signInAgain(partner, owner);
+
+  expect(await owner.all('birthStory')).toHaveLength(1);
 });

@@ -59,7 +59,8 @@ const FILES_UPLOADED_EARLIER = `
 const REMOVE_FROM_OUTBOX = `
   DELETE FROM outbox WHERE position IN (
     SELECT position FROM json_each(?) AS sent CROSS JOIN outbox
-    WHERE record_id = sent.value ->> 'id' AND updated_at = sent.value ->> 'updatedAt'
+    WHERE record_id = sent.value ->> 'id' AND edit_id = sent.value ->> 'editId'
+      AND updated_at = sent.value ->> 'updatedAt'
   )`;
 
 const CLEAR_REJECTIONS = `
@@ -71,7 +72,9 @@ const STILL_UNSENT = `
 
 async function markAccepted(transaction: Transaction, accepted: Accepted[]) {
   const sent = [
-    JSON.stringify(accepted.map(({ change: { id, updatedAt } }) => ({ id, updatedAt }))),
+    JSON.stringify(
+      accepted.map(({ change: { id, editId, updatedAt } }) => ({ id, editId, updatedAt })),
+    ),
   ];
   await noteFilesToOffer(transaction, await transaction.query(FILES_UPLOADED_EARLIER, sent));
   await transaction.query(REMOVE_FROM_OUTBOX, sent);
