@@ -82,9 +82,10 @@ export class AppPhone extends TestPhone {
   async open(route) {
     await cleanupAsync();
     const services = { ...this.services, ...this.hardware };
+    this.appSession = new Session(services);
     await renderAsync(
       <InitialRoute value={route}>
-        <App services={{ ...services, session: new Session(services) }} />
+        <App services={{ ...services, session: this.appSession }} />
       </InitialRoute>,
     );
     return this;
@@ -97,6 +98,12 @@ export class AppPhone extends TestPhone {
 
   openTab(screen) {
     return this.openScreen('Tabs', { screen });
+  }
+
+  async discard() {
+    // The app says that an account is deleted before it has finished wiping it.
+    await this.appSession?.tidying;
+    await super.discard();
   }
 
   async reconnect() {

@@ -20,10 +20,7 @@ const sendOverHttp = axios.getAdapter('http');
 const phones = [];
 
 afterEach(async () => {
-  for (const phone of phones.splice(0)) {
-    await phone.session.account?.close();
-    rmSync(phone.folder, { recursive: true, force: true, maxRetries: 3 });
-  }
+  for (const phone of phones.splice(0)) await phone.discard();
 });
 
 // Otherwise the next test file would inherit this one's open connections to the shared server.
@@ -124,6 +121,11 @@ export class TestPhone {
     this.network = network;
     await this.sync().catch(() => {});
     this.network = usual;
+  }
+
+  async discard() {
+    await this.account?.close();
+    rmSync(this.folder, { recursive: true, force: true, maxRetries: 3 });
   }
 
   async restart() {
