@@ -1,5 +1,5 @@
 import { pipeline, Transform, type Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 
 import pLimit from 'p-limit';
 
@@ -11,6 +11,9 @@ const inFamilysTurn = takeTurns();
 // Writing an export takes a connection for a second or so. Most of the pool stays free for sync.
 const threeAtATime = pLimit(3);
 
+// One download leaves gaps for other families while it waits for its client. Several would fill them.
+const SHARED_BYTES_PER_MS = 50_000;
+
 export const writeInTurn = <Result>(familyId: string, write: () => Promise<Result>) =>
   inFamilysTurn(familyId, () => threeAtATime(write));
 
@@ -18,7 +21,9 @@ export const writeInTurn = <Result>(familyId: string, write: () => Promise<Resul
 export function sendInTurns(familyId: string, zip: Readable): Readable {
   const paced = new Transform({
     transform(chunk: Buffer, _encoding, done) {
-      void inFamilysTurn(familyId, () => setImmediate()).then(() => done(null, chunk));
+      const pause = (isAlone: boolean) =>
+        isAlone ? setImmediate() : setTimeout(chunk.length / SHARED_BYTES_PER_MS);
+      void inFamilysTurn(familyId, pause).then(() => done(null, chunk));
     },
   });
   // Either stream's failure destroys the other, which is how the caller learns of it.
