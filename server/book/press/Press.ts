@@ -17,7 +17,7 @@ interface PressProcess {
   exited: Promise<unknown>;
 }
 
-function startProcess(): PressProcess {
+function startProcess(niceIncrement: number): PressProcess {
   const child = fork(path.join(__dirname, 'pressProcess.ts'), {
     // pdfkit loads first so that Node runs its ES modules as they are, which is faster than tsx's
     // translation of them.
@@ -29,7 +29,7 @@ function startProcess(): PressProcess {
       MALLOC_ARENA_MAX: '2',
     },
   });
-  const priority = Math.min(getPriority() + NICE_INCREMENT, constants.priority.PRIORITY_LOW);
+  const priority = Math.min(getPriority() + niceIncrement, constants.priority.PRIORITY_LOW);
   if (child.pid) setPriority(child.pid, priority);
   return { child, exited: Promise.allSettled([once(child, 'exit'), once(child, 'disconnect')]) };
 }
@@ -57,11 +57,14 @@ export class Press {
   private running?: PressProcess;
   private idleTimer?: NodeJS.Timeout;
 
-  constructor(private readonly fileSettings: FileSettings) {}
+  constructor(
+    private readonly fileSettings: FileSettings,
+    private readonly niceIncrement = NICE_INCREMENT,
+  ) {}
 
   /** Starts the process ahead of a run, or keeps it open a while longer. */
   open(): ChildProcess {
-    if (!this.running?.child.connected) this.running = startProcess();
+    if (!this.running?.child.connected) this.running = startProcess(this.niceIncrement);
     this.closeWhenIdle();
     return this.running.child;
   }

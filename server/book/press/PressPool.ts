@@ -1,29 +1,39 @@
 import type { FileSettings } from '../../files/openFiles';
-import { Press } from './Press';
+import { NICE_INCREMENT, Press } from './Press';
 import type { PressRun } from './types';
 
 /** A book of more pages keeps its press for longer than another takes to start. */
 const LONG_BOOK_PAGES = 50;
 
+/** A long book then gets a tenth of a core that a short one wants too. */
+const LONG_BOOK_NICE_INCREMENT = NICE_INCREMENT + 10;
+
 /** Presses several books at once. A press has a process only once it has been needed. */
 export class PressPool {
   private readonly all: Press[];
   /** The one that was used last is at the end, and is the likeliest to be open still. */
-  private readonly free: Press[];
+  private readonly free: Record<'forShort' | 'forLong', Press[]>;
 
   constructor(size: number, fileSettings: FileSettings) {
-    this.all = Array.from({ length: size }, () => new Press(fileSettings));
-    this.free = [...this.all];
+    const pressesAt = (niceIncrement: number) =>
+      Array.from({ length: size }, () => new Press(fileSettings, niceIncrement));
+    this.free = {
+      forShort: pressesAt(NICE_INCREMENT),
+      forLong: pressesAt(LONG_BOOK_NICE_INCREMENT),
+    };
+    this.all = Object.values(this.free).flat();
   }
 
   async print(run: PressRun): Promise<void> {
-    const press = this.free.pop();
+    const isLong = run.volume.pages.length > LONG_BOOK_PAGES;
+    const free = isLong ? this.free.forLong : this.free.forShort;
+    const press = free.pop();
     if (!press) throw new Error('Every press is in use');
     try {
-      if (run.volume.pages.length > LONG_BOOK_PAGES) this.free.at(-1)?.open();
+      if (isLong) this.free.forShort.at(-1)?.open();
       await press.print(run);
     } finally {
-      this.free.push(press);
+      free.push(press);
     }
   }
 
