@@ -10,6 +10,7 @@ const IS_ANOTHERS_OWN = `EXISTS (
   SELECT FROM record_files JOIN records USING (space_id)
   WHERE file_id = files.id AND records.id = record_id AND records.kind = 'memory'
     AND author_id <> $2 AND coalesce(data ->> 'keptFromId', '') NOT LIKE 'birthStory%'
+    AND NOT data ? 'bornAt'
 )`;
 
 /** SQL: the family's birth story lists the file, which a partner who has since left may have reserved. */
