@@ -1,7 +1,10 @@
 import { lossesOf } from '@plumlet/core/merge/losses';
+import { problemWithData } from '@plumlet/core/records/anyRecord';
 import { rulesOf } from '@plumlet/core/records/kinds';
+import { photosOf, type Memory } from '@plumlet/core/records/memory';
 
 import { idDerivedFrom } from '../database/derivedId';
+import { versionsOf, withHistory } from '../records/history';
 import { keptMemory } from '../records/keptMemory';
 import type { RecordRow } from '../records/RecordRow';
 import { firstVersion } from '../records/versions';
@@ -34,4 +37,26 @@ export function keepNewerVersionForAuthor(change: Change, current: RecordRow, ba
   const data = { ...keptMemory(change, { words, fileIds: [] }), keptFromId: change.id };
   const row = firstVersion({ ...change, kind: 'memory', id, space: 'personal', data }, authorId);
   batch.keptCopies.push({ keeperId: authorId, row });
+}
+
+/** Photos that the author added after the backup rejoin the memory, so that this phone can upload them. */
+export function addNewerPhotos(change: Change, current: RecordRow, batch: Batch): RecordRow {
+  const areMemories = [change, current].every(({ kind, data }) => kind === 'memory' && data);
+  const isNewer = current.isFromBeforeRestore && change.updatedAt > current.updatedAt;
+  if (!areMemories || !isNewer) return current;
+
+  const stored = current.data as Memory;
+  const added = photosOf(change.data as Memory)
+    .filter(({ id }) => !stored.mediaIds.includes(id) && batch.fileOwners.has(id))
+    .map(({ id, width, height }) => ({ id, width, height }));
+  const data = {
+    ...stored,
+    mediaIds: [...stored.mediaIds, ...added.map(({ id }) => id)],
+    photos: [...(stored.photos ?? []), ...added],
+  };
+  if (added.length === 0 || problemWithData('memory', data)) return current;
+
+  const row = withHistory({ ...current, data }, versionsOf(current));
+  batch.store(row);
+  return row;
 }

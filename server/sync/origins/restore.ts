@@ -8,7 +8,12 @@ import { withoutFiles } from '../../records/withoutFiles';
 import { baseOf } from '../baseOf';
 import type { Batch, Sender } from '../Batch';
 import type { Change } from '../Change';
-import { isOthersMemory, keepNewerVersionForAuthor, mayBringBack } from '../othersMemory';
+import {
+  addNewerPhotos,
+  isOthersMemory,
+  keepNewerVersionForAuthor,
+  mayBringBack,
+} from '../othersMemory';
 import { refusalOf } from '../refusalOf';
 import { asPrivate, hiddenFileIdsOf } from '../amendChange';
 import { createRecord, mergeIntoRecord, replaceRecord } from '../storeChange';
@@ -65,14 +70,14 @@ function refusalOfVersion(change: Change, current: RecordRow | undefined, { send
     : refusalOf(change, current, sender.userId);
 }
 
-/** The other parent can bring back a memory that is missing, but can't change one that is there. */
+/** The other parent can bring back a memory or a photo that is missing, but can't change what is there. */
 function refusalOfOthersMemory(change: Change, current: RecordRow | undefined, batch: Batch) {
   if (!mayBringBack(change, batch.sender))
     return stale(current ?? { ...change, authorId: change.firstAuthorId, data: null });
   if (!current || (current.withdrawn && !wasWithdrawnByOtherParent(change, current, batch.sender)))
     return null;
   keepNewerVersionForAuthor(change, current, batch);
-  return stale(current);
+  return stale(addNewerPhotos(change, current, batch));
 }
 
 /** The other parent took it out of the family's space, and it wasn't shared again after that. */

@@ -115,6 +115,20 @@ it('keeps a photo added since the backup, though the other parent’s phone is b
   expect(await owner.all('memory')).toMatchObject([{ mediaIds: [photo.id] }]);
 });
 
+it('gives an author whose phone is lost the photo that they added since the backup', async () => {
+  const id = await aSyncedMemory(owner);
+  await server.backUp();
+  const photo = await owner.addPhoto();
+  await edit(owner, id, { mediaIds: [photo.id] });
+  await sync(owner, partner);
+  await partner.account.media.uriOf(photo.id, 'photo');
+
+  await server.restore();
+  await signInAgain(partner);
+
+  expect((await owner.anotherPhone()).mediaFiles()).toEqual([`${photo.id}.thumb.jpg`]);
+});
+
 it('brings back added lines from the other parent’s phone as their writer’s', async () => {
   await server.backUp();
   const id = await partner.save('addedLines', someLines(await aSyncedMemory(owner)));
