@@ -1,7 +1,7 @@
 import type { MediaKind } from '../api/media';
 import type { Day } from '../calendar/days';
 
-const EXTENSIONS: Record<MediaKind, string> = { photo: 'jpg', audio: 'm4a' };
+const EXTENSIONS: Record<MediaKind, string> = { photo: 'jpg', audio: 'm4a', video: 'mp4' };
 
 // At four bytes each, these still leave a name within the 255 bytes that disks allow.
 const MAX_TITLE_CHARACTERS = 40;

@@ -12,8 +12,10 @@ export type Fields = Map<string, string>;
 
 export const isList = (rule: MergeRule | undefined) => rule === 'list' || rule === 'orderedList';
 
+/** A clip stays the same item of `photos` whichever still it has. */
 export function idOfItem(item: unknown): string {
-  const id = (item as { id?: unknown } | null)?.id ?? item;
+  const fields = item as { id?: unknown; clip?: { id?: unknown } | null } | null;
+  const id = fields?.clip?.id ?? fields?.id ?? item;
   return typeof id === 'string' ? id : stringify(id);
 }
 

@@ -1,7 +1,7 @@
 import { fileIdsOf } from '../records/anyRecord';
 import type { AnyData } from '../records/KindRules';
 import { rulesOf, type Kind } from '../records/kinds';
-import type { Photo } from '../records/memory';
+import { originalIdOf, type Memory, type Photo } from '../records/memory';
 import { changedKeys, fieldsOf, keyOfItem, type Fields } from './fields';
 
 /** What a parent typed into a record, by the key of the field that holds it. */
@@ -12,7 +12,9 @@ export function wordsIn(kind: Kind, data: AnyData | null): Map<string, string> {
     if (rule === 'words' && data?.[name]) words.set(name, data[name] as string);
   }
   const photos = (hasFiles && (data?.photos as Photo[] | undefined)) || [];
-  for (const { id, caption } of photos) if (caption) words.set(keyOfItem('photos', id), caption);
+  for (const photo of photos) {
+    if (photo.caption) words.set(keyOfItem('photos', originalIdOf(photo)), photo.caption);
+  }
   return words;
 }
 
@@ -34,8 +36,21 @@ export function lossesOf(kind: Kind, version: AnyData | null, { base, merged }: 
     words: [...wordsIn(kind, wanted)]
       .filter(([key, text]) => changed.has(key) && !keptWords.get(key)?.includes(text))
       .map(([key, text]) => ({ key, text })),
-    fileIds: fileIdsOf({ kind, data: wanted }).filter(
-      (id) => changed.has(keyOfItem('mediaIds', id)) && !keptFileIds.includes(id),
-    ),
+    fileIds: originalsIn(kind, wanted)
+      .filter(({ id, key }) => changed.has(key) && !keptFileIds.includes(id))
+      .map(({ id }) => id),
   };
+}
+
+/**
+ * The files that a parent added, each with the key of the field that lists it. A still isn't one:
+ * it goes wherever its clip does.
+ */
+export function originalsIn(kind: Kind, data: AnyData | null) {
+  if (!data || !rulesOf(kind).hasFiles) return [];
+  const { mediaIds, photos = [] } = data as Memory;
+  return mediaIds.map((id) => ({
+    id: originalIdOf(photos.find((photo) => photo.id === id) ?? { id }),
+    key: keyOfItem('mediaIds', id),
+  }));
 }

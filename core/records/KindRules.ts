@@ -24,7 +24,7 @@ export interface KindRules<Data = AnyData> {
   isId(this: void, id: string, data: Data | null): boolean;
   /** Otherwise either parent can change a shared one. */
   onlyAuthorEdits?: true;
-  /** It lists photos or a recording in `mediaIds`. */
+  /** It holds photos, clips or a recording, which `filesOf` lists. */
   hasFiles?: true;
   /** The field that says when it happened. */
   date?: keyof Data;

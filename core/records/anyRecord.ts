@@ -2,6 +2,7 @@ import { ValidationError } from 'yup';
 
 import type { AnyData } from './KindRules';
 import { rulesOf, type Kind, type Space } from './kinds';
+import { filesOf, type WithMedia } from './memory';
 
 /** A record of any kind. `data` is null for a tombstone. */
 export interface AnyRecord {
@@ -17,7 +18,7 @@ export function spaceFor(kind: Kind, data: AnyData): Space {
 }
 
 export const fileIdsOf = ({ kind, data }: AnyRecord): string[] =>
-  data && rulesOf(kind).hasFiles ? (data.mediaIds as string[]) : [];
+  data && rulesOf(kind).hasFiles ? filesOf(data as WithMedia).map(({ id }) => id) : [];
 
 /** Its instant or day, for kinds that have one. */
 export function dateOf({ kind, data }: AnyRecord): string | null {

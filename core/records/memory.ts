@@ -1,13 +1,20 @@
 import { array, boolean, number, object, string, type InferType } from 'yup';
 
+import type { MediaKind } from '../api/media';
 import type { Point } from '../book/geometry';
 import { now } from '../calendar/days';
+import { MAX_CLIP_MS } from '../clips/limits';
 import { cameAlong, childId, fraction, instant, text, TEXT_LIMITS, uuid } from './fields';
 
 export const MEMORY_TYPES = ['photo', 'voice', 'letter', 'moment'] as const;
 export const MAX_PHOTOS = 10;
 export const MAX_RECORDING_MS = 5 * 60_000;
 export const DAYS_KEPT_AFTER_DELETION = 30;
+
+const clipSchema = object({
+  id: uuid().required(),
+  durationMs: number().min(0).max(MAX_CLIP_MS).required(),
+});
 
 export const photoSchema = object({
   id: uuid().required(),
@@ -16,6 +23,8 @@ export const photoSchema = object({
   caption: text(TEXT_LIMITS.caption),
   /** Identifies the original in the phone's library, so that it isn't imported twice. */
   fingerprint: string().max(200),
+  /** Then the picture is this clip's still. A format 1 app shows only that, and keeps this with it. */
+  clip: clipSchema.optional().default(undefined),
 });
 
 /** Those that were moved, by photo. Apart from `photos`, so that a move never replaces a caption. */
@@ -34,7 +43,7 @@ export const memorySchema = object({
   type: string().oneOf(MEMORY_TYPES).required(),
   title: text(TEXT_LIMITS.title).defined(),
   text: text(TEXT_LIMITS.story).defined(),
-  /** Every file of the memory: its photos in order, and its recording. */
+  /** Its pictures in order, and its recording. `filesOf` gives every file. */
   mediaIds: array(uuid().required())
     .max(MAX_PHOTOS + 1)
     .required(),
@@ -68,9 +77,10 @@ export const memorySchema = object({
 export type MemoryType = (typeof MEMORY_TYPES)[number];
 export type Memory = InferType<typeof memorySchema>;
 export type Photo = InferType<typeof photoSchema> & { focalPoint?: Point };
+export type Clip = InferType<typeof clipSchema>;
 export type Recording = InferType<typeof recordingSchema>;
 
-type WithMedia = Pick<Memory, 'mediaIds' | 'photos' | 'focalPoints' | 'recording'> & {
+export type WithMedia = Pick<Memory, 'mediaIds' | 'photos' | 'focalPoints' | 'recording'> & {
   type?: MemoryType;
 };
 
@@ -93,6 +103,34 @@ export function photosOf(record: WithMedia): Photo[] {
       const moved = record.focalPoints?.find((each) => each.id === id);
       return moved ? { ...photo, focalPoint: { x: moved.x, y: moved.y } } : photo;
     });
+}
+
+/** The file that the parent added: the clip, or else the photo. Another still doesn't change it. */
+export const originalIdOf = ({ id, clip }: Pick<Photo, 'id' | 'clip'>) => clip?.id ?? id;
+
+export const withStill = (photo: Photo, { id, width, height }: Photo): Photo => ({
+  ...photo,
+  id,
+  width,
+  height,
+});
+
+export interface RecordFile {
+  id: string;
+  kind: MediaKind;
+}
+
+export function filesOfPhoto({ id, clip }: Photo): RecordFile[] {
+  const picture: RecordFile = { id, kind: 'photo' };
+  return clip ? [picture, { id: clip.id, kind: 'video' }] : [picture];
+}
+
+/** Every file of a memory or of the birth story. */
+export function filesOf(record: WithMedia): RecordFile[] {
+  const files = photosOf(record).flatMap(filesOfPhoto);
+  const recording = recordingOf(record);
+  const isListed = recording && record.mediaIds.includes(recording.id);
+  return isListed ? [...files, { id: recording.id, kind: 'audio' }] : files;
 }
 
 interface WithLetterParts {

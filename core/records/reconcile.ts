@@ -1,7 +1,7 @@
 import { millisecondsBetween } from '../calendar/days';
 import type { BirthStory } from './family';
 import type { CareEntry, Contraction } from './logs';
-import { MAX_PHOTOS, type Memory } from './memory';
+import { MAX_PHOTOS, withStill, type Memory } from './memory';
 
 // Each edit is sound by itself, but fields taken from two of them may disagree.
 
@@ -22,11 +22,26 @@ export function reconcileCare(merged: CareEntry, later: CareEntry): CareEntry {
 
 type Files = Pick<Memory, 'mediaIds' | 'photos' | 'focalPoints' | 'recording'>;
 
+/** One edit may have given a clip a new still while the other captioned it, chose one too or removed it. */
+function withOneStillEach(merged: Files, versions: Files[]) {
+  const stills = versions.flatMap(({ photos = [] }) => photos.filter(({ clip }) => clip));
+  const listedStills = stills.filter(({ id }) => merged.mediaIds.includes(id));
+  const photos = merged.photos?.map((photo) => {
+    const still = listedStills.find(({ clip }) => clip?.id === photo.clip?.id);
+    return still && !merged.mediaIds.includes(photo.id) ? withStill(photo, still) : photo;
+  });
+  const spareIds = stills
+    .map(({ id }) => id)
+    .filter((id) => !photos?.some((photo) => photo.id === id));
+  return { photos, mediaIds: merged.mediaIds.filter((id) => !spareIds.includes(id)) };
+}
+
 /** Together, two edits may have added a second recording or too many photos. */
 function reconcileFiles<Data extends Files>(merged: Data, later: Data, earlier: Data): Data {
+  const { photos, mediaIds } = withOneStillEach(merged, [later, earlier]);
   const recordingIds = [later.recording?.id, earlier.recording?.id];
-  const photoIds = merged.mediaIds.filter((id) => !recordingIds.includes(id)).slice(0, MAX_PHOTOS);
-  const { photos, focalPoints, recording } = merged;
+  const photoIds = mediaIds.filter((id) => !recordingIds.includes(id)).slice(0, MAX_PHOTOS);
+  const { focalPoints, recording } = merged;
   return {
     ...merged,
     mediaIds: recording ? [...photoIds, recording.id] : photoIds,

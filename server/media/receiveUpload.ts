@@ -1,6 +1,5 @@
 import path from 'node:path';
 
-import { MEDIA_KINDS } from '@plumlet/core/api/media';
 import { uuid } from '@plumlet/core/records/fields';
 import type { FastifyRequest } from 'fastify';
 import { object, string } from 'yup';
@@ -23,7 +22,9 @@ const PREPARERS = { photo: preparePhoto, audio: prepareAudio };
 
 const fieldsSchema = object({
   id: uuid().required(),
-  kind: string().oneOf(MEDIA_KINDS).required(),
+  kind: string()
+    .oneOf(['photo', 'audio'] as const)
+    .required(),
 });
 
 /** Stores an upload and returns its id. A repeat leaves the first copy as it is, unless that is lost. */

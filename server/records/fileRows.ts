@@ -1,5 +1,6 @@
 import type { MediaKind } from '@plumlet/core/api/media';
-import { rulesOf, type Kind } from '@plumlet/core/records/kinds';
+import { fileIdsOf, type AnyRecord } from '@plumlet/core/records/anyRecord';
+import { rulesOf } from '@plumlet/core/records/kinds';
 
 import type { Transaction } from '../database/transactions';
 
@@ -28,15 +29,16 @@ export async function reserveFiles(transaction: Transaction, ids: string[]): Pro
 export async function listFiles(
   transaction: Transaction,
   spaceId: string,
-  rows: { kind: Kind; id: string }[],
+  rows: (AnyRecord & { id: string })[],
 ) {
   const recordIds = rows.filter(({ kind }) => rulesOf(kind).hasFiles).map(({ id }) => id);
   if (recordIds.length === 0) return;
+  const listings = rows.flatMap((row) => fileIdsOf(row).map((fileId) => ({ id: row.id, fileId })));
   await transaction.query(
     `WITH listed AS (
-       SELECT records.id AS record_id, file_id::uuid, space_type = 'shared' AS is_shared
-       FROM records, jsonb_array_elements_text(data -> 'mediaIds') AS file_id
-       WHERE space_id = $1 AND records.id = ANY($2)
+       SELECT record_id, file_id, type = 'shared' AS is_shared
+       FROM spaces, unnest($3::text[], $4::uuid[]) AS listing (record_id, file_id)
+       WHERE spaces.id = $1
      ), unlisted AS (
        DELETE FROM record_files WHERE space_id = $1 AND record_id = ANY($2)
          AND (record_id, file_id) NOT IN (SELECT record_id, file_id FROM listed)
@@ -44,7 +46,7 @@ export async function listFiles(
      INSERT INTO record_files (space_id, record_id, file_id, is_shared)
      SELECT $1, listed.* FROM listed WHERE EXISTS (SELECT FROM files WHERE id = file_id)
      ON CONFLICT DO NOTHING`,
-    [spaceId, recordIds],
+    [spaceId, recordIds, listings.map(({ id }) => id), listings.map(({ fileId }) => fileId)],
   );
 }
 

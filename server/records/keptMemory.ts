@@ -2,7 +2,7 @@ import { isDay } from '@plumlet/core/calendar/days';
 import { dateOf, type AnyRecord } from '@plumlet/core/records/anyRecord';
 import { chapterIdIn, partsOfId } from '@plumlet/core/records/ids';
 import { rulesOf } from '@plumlet/core/records/kinds';
-import { photosOf, privateMemory, type Memory } from '@plumlet/core/records/memory';
+import { originalIdOf, photosOf, privateMemory, type Memory } from '@plumlet/core/records/memory';
 
 /** One parent's words and files in a version of a record. */
 export interface Part {
@@ -19,8 +19,8 @@ export function keptMemory(
 
   // The rest of a shared record, a photo's caption included, may be the other parent's.
   const photos = (part.fileIds.length > 0 ? photosOf(version.data as Memory) : [])
-    .filter(({ id }) => part.fileIds.includes(id))
-    .map(({ id, width, height, focalPoint }) => ({ id, width, height, focalPoint }));
+    .filter((photo) => part.fileIds.includes(originalIdOf(photo)))
+    .map(({ id, width, height, focalPoint, clip }) => ({ id, width, height, focalPoint, clip }));
   const date = dateOf(version) ?? version.updatedAt;
   return privateMemory({
     title: rulesOf(version.kind).keptAs,
@@ -39,9 +39,11 @@ function childIdOf({ kind, id, data }: AnyRecord & { id: string }) {
 
 /** A memory is all one parent's, so its copy keeps every word, and only the files that need it. */
 function copyOfMemory(memory: Memory, { words, fileIds }: Part): Memory {
-  const captioned = (memory.photos ?? []).filter(({ caption = '' }) => words.includes(caption));
+  const needed = photosOf(memory).filter(
+    (photo) => fileIds.includes(originalIdOf(photo)) || words.includes(photo.caption ?? ''),
+  );
   const mediaIds = memory.mediaIds.filter(
-    (id) => fileIds.includes(id) || captioned.some((photo) => photo.id === id),
+    (id) => fileIds.includes(id) || needed.some((photo) => photo.id === id),
   );
   return {
     ...memory,

@@ -1,4 +1,4 @@
-import { keyOfItem } from '@plumlet/core/merge/fields';
+import { originalsIn } from '@plumlet/core/merge/losses';
 
 import type { Transaction } from '../database/transactions';
 import { selectRows, writeRows } from './recordRows';
@@ -30,10 +30,10 @@ export async function withdrawFiles(
     recordIds,
   ]);
   const edited = holders.flatMap((row) => {
-    const borrowedIds = listings
-      .filter(({ recordId }) => recordId === row.id)
-      .map(({ fileId }) => fileId)
-      .filter((id) => lastEditOf(row, keyOfItem('mediaIds', id)).by !== userId);
+    const borrowedIds = originalsIn(row.kind, row.data)
+      .filter(({ id }) => listings.some(({ fileId }) => fileId === id))
+      .filter(({ key }) => lastEditOf(row, key).by !== userId)
+      .map(({ id }) => id);
     return borrowedIds.length > 0 ? editedByServer(row, withoutFiles(row, borrowedIds)) : [];
   });
   await writeRows(transaction, { personal: userId, shared: familyId }, edited);

@@ -1,5 +1,5 @@
-import { changedKeys, fieldsOf, keyOfItem, type Fields } from '@plumlet/core/merge/fields';
-import { fileIdsOf } from '@plumlet/core/records/anyRecord';
+import { changedKeys, fieldsOf, type Fields } from '@plumlet/core/merge/fields';
+import { originalsIn } from '@plumlet/core/merge/losses';
 import { isUuid } from '@plumlet/core/records/fields';
 
 import { digestOf, versionsOf } from '../records/history';
@@ -44,10 +44,9 @@ function versionsNamedBy({ editId, baseUpdatedAt }: Change, current: RecordRow) 
 
 /** Merging from nothing empties no field. A file that the row lacks may have been removed, though. */
 function unknownBase(change: Change, stored: Fields): Fields {
-  const mayBeRemoved = change.baseUpdatedAt && !change.resentFrom ? fileIdsOf(change) : [];
-  const keys = mayBeRemoved
-    .map((id) => keyOfItem('mediaIds', id))
-    .filter((key) => !stored.has(key));
+  const isEdit = change.baseUpdatedAt && !change.resentFrom;
+  const mayBeRemoved = isEdit ? originalsIn(change.kind, change.data) : [];
+  const keys = mayBeRemoved.map(({ key }) => key).filter((key) => !stored.has(key));
   return new Map(keys.map((key) => [key, ANOTHER_VALUE]));
 }
 

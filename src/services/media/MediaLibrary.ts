@@ -11,12 +11,22 @@ import { ignoreStorageError } from '../device/storageErrors';
 import { Problem } from '../problemText';
 import type { Database } from '../store/Database';
 
-/** A photo in full, a photo's thumbnail, or a recording. */
+/** A photo in full, a photo's thumbnail, a recording or a clip. */
 export type Rendition = MediaKind | 'thumb';
 
 // iOS picks its decoder by a file's extension.
-const ENDINGS: Record<Rendition, string> = { photo: '.jpg', thumb: '.thumb.jpg', audio: '.m4a' };
-const TYPES: Record<Rendition, FileType> = { photo: 'jpeg', thumb: 'jpeg', audio: 'm4a' };
+const ENDINGS: Record<Rendition, string> = {
+  photo: '.jpg',
+  thumb: '.thumb.jpg',
+  audio: '.m4a',
+  video: '.mp4',
+};
+const TYPES: Record<Rendition, FileType> = {
+  photo: 'jpeg',
+  thumb: 'jpeg',
+  audio: 'm4a',
+  video: 'm4a',
+};
 
 export const fileNameOf = (id: string, rendition: Rendition) => id + ENDINGS[rendition];
 

@@ -2,7 +2,7 @@ import type { Queryable, Topic, Transaction } from './Database';
 
 /**
  * A named value in an account's database that never syncs, such as a draft. A value with a
- * `mediaIds` list keeps those files on the phone.
+ * `mediaIds` list keeps those files on the phone, and a draft's photos keep their clips.
  */
 export class PhoneValue<Value> {
   readonly topic: Topic;

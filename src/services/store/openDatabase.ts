@@ -14,6 +14,7 @@ import { retries } from './migrations/7-retries';
 import { children } from './migrations/8-children';
 import { photosAndFirsts } from './migrations/9-photosAndFirsts';
 import { addedLines } from './migrations/10-addedLines';
+import { clips } from './migrations/11-clips';
 
 /** A released migration never changes. Add the next one at the end. */
 const MIGRATIONS = [
@@ -27,6 +28,7 @@ const MIGRATIONS = [
   children,
   photosAndFirsts,
   addedLines,
+  clips,
 ];
 
 const NO_ROOM_TO_MIGRATE =
