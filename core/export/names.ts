@@ -29,7 +29,7 @@ interface NamedFile {
   title?: string | null;
 }
 
-/** Sorts by day, says what it shows, and ends in the id that the records' `mediaIds` give. */
+/** Sorts by day, says what it shows, and ends in the id that the records give. */
 export function mediaPath({ id, kind, day, title }: NamedFile): string {
   const name = [day, slugOf(title ?? ''), id].filter(Boolean).join('-');
   return `media/${name}.${EXTENSIONS[kind]}`;

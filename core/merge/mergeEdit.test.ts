@@ -36,6 +36,39 @@ describe.each(['first', 'second'])('when the later of two edits arrives %s', (or
     expect(merged('careEntry', entry, { note: '' }, { ml: 90 }).note).toBe('');
   });
 
+  describe('of a clip', () => {
+    const clip = { id: randomUUID(), durationMs: 4_000 };
+    const memory = aMemory(withPhotos({ ...a, clip }));
+    const withStill = (still, fields) => withPhotos({ ...still, clip, ...fields });
+
+    it('keeps only the later of two new stills', () => {
+      expect(merged('memory', memory, withStill(b), withStill(c))).toMatchObject(withStill(c));
+    });
+
+    it('keeps a new still beside a later caption', () => {
+      const caption = 'Three steps';
+
+      const result = merged('memory', memory, withStill(b), withStill(a, { caption }));
+
+      expect(result).toMatchObject(withStill(b, { caption }));
+    });
+
+    it('keeps a new still beside a photo that the other added', () => {
+      const result = merged('memory', memory, withStill(b), withPhotos({ ...a, clip }, c));
+
+      expect(result.photos).toEqual(expect.arrayContaining([{ ...b, clip }, c]));
+      expect([...result.mediaIds].sort()).toEqual([b.id, c.id].sort());
+    });
+
+    it('leaves no still behind when the later one removed the clip', () => {
+      expect(merged('memory', memory, withStill(b), withPhotos())).toMatchObject(withPhotos());
+    });
+
+    it('keeps a clip that got a new still after the other removed it', () => {
+      expect(merged('memory', memory, withPhotos(), withStill(b))).toMatchObject(withStill(b));
+    });
+  });
+
   it('merges a list of choices item by item', () => {
     const day = aCycleDay({ symptoms: ['Cramps', 'Tired'] });
 

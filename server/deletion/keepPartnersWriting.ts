@@ -1,7 +1,9 @@
 import type { Family } from '@plumlet/core/api/sync';
-import { wordsIn } from '@plumlet/core/merge/losses';
+import { originalsIn, wordsIn } from '@plumlet/core/merge/losses';
 import { fileIdsOf } from '@plumlet/core/records/anyRecord';
+import type { BirthStory } from '@plumlet/core/records/family';
 import { AUTHORS_KINDS, rulesOf } from '@plumlet/core/records/kinds';
+import { originalIdOf, photosOf } from '@plumlet/core/records/memory';
 
 import { idDerivedFrom } from '../database/derivedId';
 import type { Transaction } from '../database/transactions';
@@ -25,6 +27,7 @@ export async function keepPartnersWriting(transaction: Transaction, family: Fami
 }
 
 async function keepWritingIn(transaction: Transaction, family: Family, rows: RecordRow[]) {
+  await giveStillsToClipOwners(transaction, family, rows);
   const { rows: files } = await transaction.query<{ id: string; ownerId: string }>(
     'SELECT id, owner_id AS "ownerId" FROM files WHERE id = ANY($1)',
     [rows.flatMap(fileIdsOf)],
@@ -59,10 +62,27 @@ async function keepWritingIn(transaction: Transaction, family: Family, rows: Rec
       const words = [...wordsIn(row.kind, row.data)]
         .filter(([key]) => wrote(row, key))
         .map(([, text]) => text);
-      return asPrivateMemory(row, { words, fileIds: fileIdsOf(row).filter(owns) }, userId);
+      const fileIds = originalsIn(row.kind, row.data)
+        .map(({ id }) => id)
+        .filter(owns);
+      return asPrivateMemory(row, { words, fileIds }, userId);
     });
     await writeRows(transaction, { personal: userId, shared: null }, kept);
   }
+}
+
+/** A still that the owner chose for a partner's clip would otherwise be erased with the owner's files. */
+async function giveStillsToClipOwners(transaction: Transaction, family: Family, rows: RecordRow[]) {
+  const stills = rows
+    .filter(({ kind }) => kind === 'birthStory')
+    .flatMap(({ data }) => photosOf(data as BirthStory))
+    .filter(({ clip }) => clip);
+  await transaction.query(
+    `UPDATE files SET owner_id = clip.owner_id
+     FROM unnest($2::uuid[], $3::uuid[]) AS pair (still_id, clip_id) JOIN files AS clip ON clip.id = clip_id
+     WHERE files.id = still_id AND files.owner_id = $1`,
+    [family.ownerId, stills.map(({ id }) => id), stills.map(originalIdOf)],
+  );
 }
 
 const keysOfWords = ({ kind, data }: RecordRow) => [...wordsIn(kind, data).keys()];

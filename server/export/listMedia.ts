@@ -18,16 +18,21 @@ export interface ExportedFile {
   entry: ZipEntry | null;
 }
 
+/** SQL for `filesOf`. A clip counts only beside a still that is listed. */
+const FILE_IDS = `jsonb_array_elements_text((data -> 'mediaIds') || jsonb_path_query_array(
+  data, '$.photos[*] ? (@.id == $.mediaIds[*]).clip.id'
+))`;
+
 // Only what the acting user's records list: the store keeps a removed photo a while longer.
 const FILES = `
   WITH wanted AS (
     SELECT file_id::uuid AS id, data ->> 'title' AS title,
       left(data ->> 'occurredAt', 10) AS day
-    FROM records, jsonb_array_elements_text(data -> 'mediaIds') AS file_id
+    FROM records, ${FILE_IDS} AS file_id
     WHERE space_id = ANY(${OWN_SPACES}) AND kind = 'memory'
     UNION ALL
     SELECT file_id::uuid, 'The birth story', left(data ->> 'bornAt', 10)
-    FROM records, jsonb_array_elements_text(data -> 'mediaIds') AS file_id
+    FROM records, ${FILE_IDS} AS file_id
     WHERE space_id = ANY(${OWN_SPACES}) AND kind = 'birthStory'
   )
   SELECT DISTINCT ON (id) id, title, day,

@@ -4,7 +4,7 @@ import type { MediaSize } from '@plumlet/core/api/media';
 // The layout of the store. Releases have stored files under these keys, so they can't change.
 
 export const MEDIA_ROOT = 'files';
-/** Holds a photo or a recording with all that is made from it, so that they are removed together. */
+/** Holds an upload with all that is made from it, so that they are removed together. */
 export const mediaFolder = (id: string) => `${MEDIA_ROOT}/${id.slice(0, 2)}/${id}`;
 export const mediaKey = (id: string, size: MediaSize) => `${mediaFolder(id)}/${size}`;
 export const cropsFolder = (photoId: string) => `${mediaFolder(photoId)}/crops`;

@@ -12,8 +12,8 @@ const MAX_DISCARDED_BYTES = 64 * 1024 * 1024;
 export const TIMEOUTS = {
   /** With no byte in either direction. */
   connectionTimeout: minutesToMilliseconds(2),
-  /** For a whole request to arrive. */
-  requestTimeout: minutesToMilliseconds(15),
+  /** For a whole request to arrive. The largest clip needs this long at 0.6 Mbit/s. */
+  requestTimeout: minutesToMilliseconds(120),
 };
 
 export const listen = (app: FastifyInstance, { host = '0.0.0.0', port }: Settings) =>

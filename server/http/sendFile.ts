@@ -8,7 +8,7 @@ import parseRange from 'range-parser';
 import type { ByteRange, FileInfo, FileStore } from '../files/FileStore';
 import { notFound, Refusal } from './refusals';
 
-/** Streams a stored file, honouring conditional requests, and Range as audio players need. */
+/** Streams a stored file, honouring conditional requests, and Range as players need. */
 export async function sendFile(
   reply: FastifyReply,
   files: FileStore,

@@ -19,7 +19,7 @@ export async function admitUpload(
     throw new Refusal(
       507,
       'storage_full',
-      'Your backup has no room for more photos or recordings, so this one is only on your phone for now. Deleting some for good makes room.',
+      'Your backup has no room for more photos, clips or recordings, so this one is only on your phone for now. Deleting some for good makes room.',
     );
   }
   return inUsersTurn(userId, prepare);

@@ -16,6 +16,7 @@ import {
 } from 'mediabunny';
 
 import { Refusal } from '../http/refusals';
+import { isWholeMp4 } from './isWholeMp4';
 import type { PreparedFile } from './PreparedFile';
 
 // An encoder pads both ends, and a busy phone stops a moment after it is told to.
@@ -23,10 +24,6 @@ const MAX_SECONDS = MAX_RECORDING_MS / 1000 + 10;
 // These bound the work for a broken index. AAC at 48 kHz has 47 packets a second.
 const MAX_PACKETS = MAX_SECONDS * 100;
 const MAX_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
-
-const BOX_HEADER = 8;
-const SIZE_RUNS_TO_END = 0;
-const SIZE_FOLLOWS_HEADER = 1;
 
 const notM4a = () =>
   new Refusal(
@@ -43,23 +40,11 @@ export async function prepareAudio(upload: string): Promise<PreparedFile> {
   const file = await readFile(upload);
   const input = new Input({ source: new BufferSource(file), formats: [MP4] });
   await input.getFormat().catch(() => Promise.reject(notM4a()));
-  if (!isComplete(file)) throw damaged();
+  if (!(await isWholeMp4(upload))) throw damaged();
   const bytes = await soundTrackOf(input)
     .then(copyIntoNewFile)
     .catch((error: unknown) => Promise.reject(error instanceof Refusal ? error : damaged()));
   return { full: bytes };
-}
-
-/** An MP4 is a series of boxes that state their sizes. The parser would accept a truncated one. */
-function isComplete(file: Buffer): boolean {
-  let end = 0;
-  while (end + BOX_HEADER <= file.length) {
-    const size = file.readUInt32BE(end);
-    if (size === SIZE_RUNS_TO_END) return true;
-    const isWide = size === SIZE_FOLLOWS_HEADER && end + 2 * BOX_HEADER <= file.length;
-    end += Math.max(BOX_HEADER, isWide ? Number(file.readBigUInt64BE(end + BOX_HEADER)) : size);
-  }
-  return end <= file.length;
 }
 
 async function soundTrackOf(input: Input): Promise<InputAudioTrack> {

@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import { MAX_UPLOAD_MEGABYTES, MEDIA_SIZES } from '@plumlet/core/api/media';
+import { MEDIA_SIZES } from '@plumlet/core/api/media';
 import { isUuid } from '@plumlet/core/records/fields';
 import type { FastifyInstance } from 'fastify';
 import { object, string } from 'yup';
@@ -19,7 +19,7 @@ export const UPLOADS_BY_USER: RateLimit = {
   name: 'upload',
   tries: 20_000,
   minutes: 60,
-  reason: 'That’s a lot of photos and recordings at once.',
+  reason: 'That’s a lot of photos, clips and recordings at once.',
 };
 /** Each waits in the scratch space until it is prepared. */
 const UPLOADS_AT_ONCE = 8;
@@ -30,7 +30,8 @@ export function mediaRoutes(app: FastifyInstance, dependencies: Dependencies) {
   const { pool } = dependencies;
 
   app.register(multipart, {
-    limits: { fileSize: MAX_UPLOAD_MEGABYTES * 1024 * 1024, files: 1, fields: 8, fieldSize: 200 },
+    // A file's limit depends on its kind, so `saveForm` applies it.
+    limits: { fileSize: Infinity, files: 1, fields: 8, fieldSize: 200 },
   });
 
   app.post('/media', fewAtATime(UPLOADS_AT_ONCE), async (request) => {

@@ -7,7 +7,7 @@ import { Refusal } from '../http/refusals';
 import { sendFile } from '../http/sendFile';
 import { checkFiles } from './lostFiles';
 
-/** Sends a photo or a recording. One that turns out to be missing is made anew or asked for again. */
+/** Sends a photo, a clip or a recording. One that turns out to be missing is made anew or asked for again. */
 export async function sendMedia(
   reply: FastifyReply,
   dependencies: Dependencies,

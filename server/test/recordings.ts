@@ -1,20 +1,5 @@
-import {
-  BufferTarget,
-  EncodedAudioPacketSource,
-  EncodedPacket,
-  Mp4OutputFormat,
-  Output,
-} from 'mediabunny';
-
-const SAMPLE_RATE = 8_000;
-const FRAME_SECONDS = 1024 / SAMPLE_RATE;
-const SILENT_FRAME = Uint8Array.of(0x01, 0x18, 0x20, 0x07);
-const decoderConfig = {
-  codec: 'mp4a.40.2',
-  sampleRate: SAMPLE_RATE,
-  numberOfChannels: 1,
-  description: Uint8Array.of(0x15, 0x88),
-};
+import { addSilence } from '@plumlet/core/test/silence';
+import { BufferTarget, EncodedAudioPacketSource, Mp4OutputFormat, Output } from 'mediabunny';
 
 /** Silence, as AAC in an M4A. A phone writes the index last, which is `fastStart: false`. */
 export async function anM4a({ seconds = 2, tags = {}, fastStart = false } = {}) {
@@ -26,10 +11,7 @@ export async function anM4a({ seconds = 2, tags = {}, fastStart = false } = {}) 
   output.addAudioTrack(source);
   output.setMetadataTags(tags);
   await output.start();
-  for (let frame = 0; frame * FRAME_SECONDS < seconds; frame++) {
-    const packet = new EncodedPacket(SILENT_FRAME, 'key', frame * FRAME_SECONDS, FRAME_SECONDS);
-    await source.add(packet, { decoderConfig });
-  }
+  await addSilence(source, seconds);
   await output.finalize();
   return Buffer.from(output.target.buffer);
 }

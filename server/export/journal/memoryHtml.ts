@@ -6,6 +6,7 @@ import {
   photosOf,
   proseOf,
   recordingOf,
+  type Clip,
   type Memory,
   type Photo,
 } from '@plumlet/core/records/memory';
@@ -30,7 +31,7 @@ export function cropStyle(photo: Photo, frame: Size): string {
 }
 
 export function memoryHtml(memory: JournalMemory, journal: ExportedJournal): string {
-  const photos = photosOf(memory).map((photo) => photoHtml(photo, memory, journal));
+  const photos = photosOf(memory).map((photo) => figureHtml(photo, memory, journal));
   const recording = recordingOf(memory);
   return [
     `<article class="${memory.type}${memory.special ? ' special' : ''}">`,
@@ -58,15 +59,35 @@ function byline(memory: JournalMemory, { dates, parents, dateWords }: ExportedJo
     .join(' · ');
 }
 
-function photoHtml(photo: Photo, { title }: Memory, journal: ExportedJournal) {
-  const { id, width, height, caption } = photo;
+function figureHtml(photo: Photo, { title }: Memory, journal: ExportedJournal) {
+  const label = photo.caption || title;
+  const picture = photo.clip
+    ? clipHtml(photo, photo.clip, label || 'A clip', journal)
+    : photoHtml(photo, label || 'A photo', journal);
+  return `<figure>${picture}${words('figcaption', 'note', photo.caption)}</figure>`;
+}
+
+function photoHtml(photo: Photo, label: string, journal: ExportedJournal) {
+  const { id, width, height } = photo;
   const path = pathInZip(id, journal);
   const address = escape(`../${path}`);
-  const picture = path
-    ? `<a href="${address}"><img src="${address}" alt="${escape(caption || title || 'A photo')}" ` +
-      `width="${width}" height="${height}" ${cropStyle(photo, FRAMES.square)} loading="lazy"></a>`
+  return path
+    ? `<a href="${address}"><img src="${address}" alt="${escape(label)}" ` +
+        `width="${width}" height="${height}" ${cropStyle(photo, FRAMES.square)} loading="lazy"></a>`
     : words('p', 'absent', 'This photo hadn’t reached the server.');
-  return `<figure>${picture}${words('figcaption', 'note', caption)}</figure>`;
+}
+
+function clipHtml(still: Photo, clip: Clip, label: string, journal: ExportedJournal) {
+  const [stillPath, clipPath] = [pathInZip(still.id, journal), pathInZip(clip.id, journal)];
+  if (!clipPath) {
+    const picture = stillPath ? photoHtml(still, label, journal) : '';
+    return picture + words('p', 'absent', 'This clip hadn’t reached the server.');
+  }
+  const poster = stillPath ? `poster="${escape(`../${stillPath}`)}" ` : '';
+  return (
+    `<video controls playsinline preload="none" ${poster}src="${escape(`../${clipPath}`)}" ` +
+    `width="${still.width}" height="${still.height}" aria-label="${escape(label)}"></video>`
+  );
 }
 
 function recordingHtml(id: string, journal: ExportedJournal): string {

@@ -117,7 +117,7 @@ export function contentsPage(
     '<main>',
     hasLooseLines ? LOOSE_LINES_LINK : '',
     absentFiles(sources),
-    `<p class="note">Exported from Plumlet on ${sources.dateWords.fullDate(today())}. The photos and recordings are in
+    `<p class="note">Exported from Plumlet on ${sources.dateWords.fullDate(today())}. The photos, clips and recordings are in
      the media folder. The data folder has every entry, logs included, as JSON.</p>`,
     PAGE_END,
   ].join('\n');

@@ -9,7 +9,7 @@ body {
   color: #24323F; background: #FFFFFF; overflow-wrap: anywhere;
 }
 a { color: inherit; text-decoration: none; }
-img, svg, audio { display: block; width: 100%; }
+img, svg, audio, video { display: block; width: 100%; }
 main, section { display: grid; gap: 24px; max-width: 760px; margin: auto; padding: 32px 20px 48px; }
 
 .bar, .cover { background: #96D2D3; }
@@ -48,8 +48,9 @@ article ~ .added { margin: -14px 0 0 clamp(16px, 4vw, 28px); }
 .special .eyebrow::before { content: '✦ '; color: #805900; }
 .photos { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; }
 .photos img { height: auto; aspect-ratio: 1; object-fit: cover; border-radius: 12px; }
+.photos video { height: auto; max-height: 80vh; aspect-ratio: 1; border-radius: 12px; background: #24323F; }
 .photos figure:first-child:nth-last-child(odd) { grid-column: span 2; }
-.photos figure:first-child:nth-last-child(odd) img { aspect-ratio: auto; }
+.photos figure:first-child:nth-last-child(odd) :is(img, video) { aspect-ratio: auto; }
 figcaption { padding: 4px 2px; }
 
 @media print { nav.bar, nav.turn, audio { display: none; } figure { break-inside: avoid; } }
