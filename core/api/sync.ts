@@ -54,6 +54,8 @@ export type PushResult =
 export interface PushReply {
   /** One for each change, in the same order. */
   results: PushResult[];
+  /** The user's private records that hold what a `current` replaces, ahead of the next pull. */
+  kept?: PulledChange[];
 }
 
 export interface Family {

@@ -43,8 +43,8 @@ export function lossesOf(kind: Kind, version: AnyData | null, { base, merged }: 
 }
 
 /**
- * The files that a parent added, each with the key of the field that lists it. A still isn't one:
- * it goes wherever its clip does.
+ * The files that a parent added, each with its id in `mediaIds` and that item's key. A still isn't
+ * one: it goes wherever its clip does.
  */
 export function originalsIn(kind: Kind, data: AnyData | null) {
   if (!data || !rulesOf(kind).hasFiles) return [];
@@ -52,5 +52,6 @@ export function originalsIn(kind: Kind, data: AnyData | null) {
   return mediaIds.map((id) => ({
     id: originalIdOf(photos.find((photo) => photo.id === id) ?? { id }),
     key: keyOfItem('mediaIds', id),
+    listedId: id,
   }));
 }

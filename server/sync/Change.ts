@@ -1,5 +1,5 @@
 import type { ChangeData } from '@plumlet/core/api/sync';
-import type { Kind, Space } from '@plumlet/core/records/kinds';
+import { rulesOf, type Kind, type Space } from '@plumlet/core/records/kinds';
 
 /** A `PushedChange` that is valid, and safe to hand to PostgreSQL. Its stamps compare as strings. */
 export interface Change {
@@ -20,3 +20,11 @@ export interface Change {
   /** The data is no longer what the client sent. */
   isAmended: boolean;
 }
+
+/** It is sent again after a restore, and is something that only the other parent may edit. */
+export const isOthersMemory = ({ kind, resentFrom, firstAuthorId }: Change, userId: string) =>
+  resentFrom === 'shared' && rulesOf(kind).onlyAuthorEdits === true && firstAuthorId !== userId;
+
+/** It is a memory or added lines, and the sender's own. */
+export const isOwnMemory = (change: Change, userId: string) =>
+  rulesOf(change.kind).onlyAuthorEdits === true && !isOthersMemory(change, userId);

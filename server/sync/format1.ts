@@ -50,7 +50,7 @@ export function pageForFormat1(page: PullReply): PullReply {
 }
 
 export async function pushFromFormat1(storage: Storage, userId: string, sent: unknown[]) {
-  return (await pushTranslated(storage, userId, sent)).map(withHowToRetry);
+  return { results: (await pushTranslated(storage, userId, sent)).map(withHowToRetry) };
 }
 
 /** Format 1 keeps a rejected change, but sends it again only once it is edited. */
@@ -60,7 +60,7 @@ const withHowToRetry = (result: PushResult): PushResult =>
     : result;
 
 async function pushTranslated(storage: Storage, userId: string, sent: unknown[]) {
-  if (!sent.some(isOfOldKind)) return push(storage, userId, sent);
+  if (!sent.some(isOfOldKind)) return (await push(storage, userId, sent)).results;
 
   const familyId = (await familyOf(storage.pool, userId))?.id ?? null;
   const [stored] = await asUser(storage.pool, userId, (transaction) =>
@@ -82,7 +82,7 @@ async function pushTranslated(storage: Storage, userId: string, sent: unknown[])
     return { ...change, kind: 'child', id: FIRST_CHILD_ID, editId, data: child };
   });
 
-  const results = await push(storage, userId, changes);
+  const { results } = await push(storage, userId, changes);
   return results.map((result, index) => asAnswerTo(sent[index], result));
 }
 

@@ -1,4 +1,4 @@
-import type { PushResult } from '@plumlet/core/api/sync';
+import type { PushReply, PushResult } from '@plumlet/core/api/sync';
 import { fileIdsOf } from '@plumlet/core/records/anyRecord';
 import { rulesOf } from '@plumlet/core/records/kinds';
 
@@ -12,13 +12,14 @@ import { readRows, writeRows } from '../records/recordRows';
 import { lockSpaces, type SpaceIds } from '../records/spaces';
 import { withdrawFiles } from '../records/withdrawFiles';
 import { hiddenFromNewPartner, memoryIdsOf } from './amendChange';
-import { Batch } from './Batch';
-import type { Change } from './Change';
-import { wasRestored } from './cursor';
+import { Batch, type Sender } from './Batch';
+import { isOthersMemory, type Change } from './Change';
+import { wasRestored, type Cursor } from './cursor';
 import { storeKeptCopies } from './keptCopies';
 import { remakeLostCopies } from './lostCopies';
 import { applyEdit } from './origins/edit';
 import { applyFromFormerFamily, isFromFormerFamily, keptIdOf } from './origins/formerFamily';
+import { applyOthersMemory } from './origins/othersMemory';
 import { applyToRenamed, isOfRenamed, renamedIdOf } from './origins/renamed';
 import { applyFromBeforeRestore, isFromBeforeRestore } from './origins/restore';
 import { readChange } from './readChange';
@@ -26,9 +27,15 @@ import { readLostTombstones } from './readLostTombstones';
 import { withinQuota } from './recordQuota';
 import { refuseHeavyPush } from './refuseHeavyPush';
 import { releaseUnlistedFiles, returnFilesToAuthor } from './resentFiles';
+import { readUnpulledCopies } from './unpulledCopies';
 
 /** Applies a phone's changes in one transaction, and gives a verdict on each. */
-export function push(storage: Storage, userId: string, sent: unknown[]): Promise<PushResult[]> {
+export function push(
+  storage: Storage,
+  userId: string,
+  sent: unknown[],
+  cursor: Cursor | null = null,
+): Promise<PushReply> {
   const items = sent.map((item) => readChange(item, userId));
   const changes = items.filter((item) => 'kind' in item);
 
@@ -51,7 +58,13 @@ export function push(storage: Storage, userId: string, sent: unknown[]): Promise
     const edited = written.filter((row) => !row.isFromBeforeRestore);
     await queueSpecialMoments(transaction, userId, { before: batch.storedRows, after: edited });
     await finishWithdrawals(operation, batch);
-    return results;
+
+    if (!cursor || !results.some((result) => 'current' in result)) return { results };
+    const newIds = changes.flatMap((change) => newIdsOf(change, batch.sender));
+    const kept = await actAs(transaction, userId, () =>
+      readUnpulledCopies(transaction, userId, { cursor, newIds }),
+    );
+    return { results, kept };
   });
 }
 
@@ -59,9 +72,16 @@ export function push(storage: Storage, userId: string, sent: unknown[]): Promise
 function applyByOrigin(change: Change, batch: Batch): PushResult {
   if (isOfRenamed(change, batch)) return applyToRenamed(change, batch);
   if (isFromFormerFamily(change, batch.sender)) return applyFromFormerFamily(change, batch);
+  if (isOthersMemory(change, batch.sender.userId)) return applyOthersMemory(change, batch);
   if (isFromBeforeRestore(change, batch)) return applyFromBeforeRestore(change, batch);
   return applyEdit(change, batch);
 }
+
+/** The ids that a change may be stored under, in place of its own. */
+const newIdsOf = (change: Change, sender: Sender) => [
+  ...(isFromFormerFamily(change, sender) ? [keptIdOf(change, sender.userId)] : []),
+  ...(change.space === 'personal' ? [renamedIdOf(change, sender.userId)] : []),
+];
 
 async function readBatch(transaction: Transaction, spaces: SpaceIds, changes: Change[]) {
   const { personal: userId, shared: familyId } = spaces;
@@ -72,8 +92,7 @@ async function readBatch(transaction: Transaction, spaces: SpaceIds, changes: Ch
   const ids = changes.flatMap((change) => [
     change.id,
     ...memoryIdsOf(change),
-    ...(isFromFormerFamily(change, sender) ? [keptIdOf(change, userId)] : []),
-    ...(change.space === 'personal' ? [renamedIdOf(change, userId)] : []),
+    ...newIdsOf(change, sender),
   ]);
   // Whatever its size, a record can be deleted.
   const isOneDeletion = changes.length === 1 && !changes[0]?.data;

@@ -14,6 +14,7 @@ import { formatOf } from '../http/appFormat';
 import { fewAtATime } from '../http/fewAtATime';
 import { readInput } from '../http/readInput';
 import { Refusal } from '../http/refusals';
+import { readCursor } from './cursor';
 import { pageForFormat1, pushFromFormat1 } from './format1';
 import { limitPushBodies } from './limitPushBodies';
 import { claimMissingFiles } from './missingFiles';
@@ -60,8 +61,11 @@ function pushRoute(app: FastifyInstance, dependencies: Dependencies) {
     if (changes.length > MAX_CHANGES_PER_PUSH) {
       throw new Refusal(413, 'too_large', `Send at most ${MAX_CHANGES_PER_PUSH} changes at once.`);
     }
-    await refuseCursorFromBeforeRestore(pool, request.user.id, since);
-    const apply = formatOf(request) === 1 ? pushFromFormat1 : push;
-    return { results: await apply(dependencies, request.user.id, changes) };
+    const userId = request.user.id;
+    const cursor = readCursor(since);
+    if (cursor) await refuseCursorFromBeforeRestore(pool, userId, cursor);
+    return formatOf(request) === 1
+      ? pushFromFormat1(dependencies, userId, changes)
+      : push(dependencies, userId, changes, cursor);
   });
 }

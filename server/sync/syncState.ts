@@ -3,7 +3,7 @@ import type { Parting } from '@plumlet/core/api/family';
 import type { Queryable } from '../database/transactions';
 import { notFound, Refusal } from '../http/refusals';
 import { askForRestoreStep, isAhead } from './checkpoints';
-import { isSigned, readCursor, type Cursor, type SentCursor } from './cursor';
+import { isSigned, type Cursor, type SentCursor } from './cursor';
 
 /** What a user's cursor is compared with. */
 interface SyncState extends Omit<Cursor, 'revisions'> {
@@ -52,10 +52,9 @@ const mayBeAhead = ({ checkpointAt, revisions }: Cursor, state: SyncState) =>
 export async function refuseCursorFromBeforeRestore(
   database: Queryable,
   userId: string,
-  since: string,
+  cursor: SentCursor,
 ) {
-  const cursor = readCursor(since);
-  if (cursor && (await predatesRestore(database, cursor, await syncStateOf(database, userId)))) {
+  if (await predatesRestore(database, cursor, await syncStateOf(database, userId))) {
     throw new Refusal(409, 'pull_first', 'The server was restored. Pull, then push.');
   }
 }

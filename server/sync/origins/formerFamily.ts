@@ -5,11 +5,10 @@ import { rulesOf } from '@plumlet/core/records/kinds';
 import { recordAfterLeaving } from '../../records/afterLeaving';
 import { withoutFiles } from '../../records/withoutFiles';
 import type { Batch, Sender } from '../Batch';
-import type { Change } from '../Change';
+import { isOwnMemory, type Change } from '../Change';
 import { withoutHiddenPhotos } from '../amendChange';
 import { appliedAs } from '../verdicts';
 import { applyEdit } from './edit';
-import { isOthersMemory } from '../othersMemory';
 import { applyFromBeforeRestore } from './restore';
 
 /** It was written for a family that the sender has since left. */
@@ -24,8 +23,9 @@ export const keptIdOf = (change: Change, userId: string) =>
 /** Stores it as private, for the sender alone. */
 export function applyFromFormerFamily(change: Change, batch: Batch): PushResult {
   // What was sent before a restore has stayed with that family, unless it left with its author.
-  const isOwnMemory = rulesOf(change.kind).onlyAuthorEdits && !isOthersMemory(change, batch.sender);
-  if (change.resentFrom && !isOwnMemory) return storedElsewhere(change, batch);
+  if (change.resentFrom && !isOwnMemory(change, batch.sender.userId)) {
+    return storedElsewhere(change, batch);
+  }
 
   const kept = asKept(change, batch);
   const result = change.resentFrom ? applyFromBeforeRestore(kept, batch) : applyEdit(kept, batch);

@@ -1,5 +1,6 @@
 import {
   MAX_CHANGES_PER_PUSH,
+  type PulledChange,
   type PushedChange,
   type PushReply,
   type PushRequest,
@@ -13,6 +14,7 @@ import type { Database } from '../store/Database';
 import { fromJson } from '../store/rawRecord';
 import { Wait } from '../Wait';
 import { pullProgress } from './pullProgress';
+import { storeServerRows } from './serverRows';
 import { storeVerdicts, type Verdict } from './storeVerdicts';
 
 const RETRY_FOR_ROOM_MS = 60_000;
@@ -36,7 +38,7 @@ type QueuedChange = Omit<PushedChange, 'base' | 'data'> & Record<'base' | 'data'
 /** Sends the outbox. It gets to the end of it even on a phone that can't write. */
 export class Pusher {
   /** Each push's verdicts, oldest first, until the phone has room to store them. */
-  private readonly unstored: Verdict[][] = [];
+  private readonly unstored: { verdicts: Verdict[]; kept: PulledChange[] }[] = [];
   /** Records that the account had no room for, and that are due another try. */
   private dueIds = new Set<string>();
   private roomWait = new Wait();
@@ -110,7 +112,7 @@ export class Pusher {
         changes,
         since,
       } satisfies PushRequest);
-      await this.receiveVerdicts(verdictsOf(changes, data.results));
+      await this.receiveVerdicts(verdictsOf(changes, data.results), data.kept);
     } catch (error) {
       if (!(error instanceof ApiFailure) || error.status !== 413) throw error;
       await this.handleTooLarge(changes, error);
@@ -134,16 +136,19 @@ export class Pusher {
     }
   }
 
-  private async receiveVerdicts(verdicts: Verdict[]) {
-    this.unstored.push(verdicts);
+  private async receiveVerdicts(verdicts: Verdict[], kept: PulledChange[] = []) {
+    this.unstored.push({ verdicts, kept });
     for (const { change } of verdicts) this.dueIds.delete(change.id);
     await this.storeVerdicts().catch(ignoreStorageError);
     if (this.unstored.length > 0) this.parts.database.announce('queue');
   }
 
   private async storeVerdicts() {
-    for (const verdicts of [...this.unstored]) {
-      await this.parts.database.write((transaction) => storeVerdicts(transaction, verdicts));
+    for (const { verdicts, kept } of [...this.unstored]) {
+      await this.parts.database.write(async (transaction) => {
+        await storeVerdicts(transaction, verdicts);
+        await storeServerRows(transaction, kept);
+      });
       this.unstored.shift();
     }
   }
@@ -151,7 +156,7 @@ export class Pusher {
   /** What the server has answered, though the outbox doesn't show it yet. */
   private answered() {
     const [acceptedSaves, rejectedIds]: [string[], string[]] = [[], []];
-    for (const { change, result } of this.unstored.flat()) {
+    for (const { change, result } of this.unstored.flatMap(({ verdicts }) => verdicts)) {
       if (result.status === 'rejected') rejectedIds.push(change.id);
       else acceptedSaves.push([change.id, change.editId, change.updatedAt].join(''));
     }

@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { aBirthStory, someLines } from '@plumlet/core/test/builders';
 
 import { restorableServer } from '../../../server/restore/test/restorableServer';
 import { endPartnership } from '../family/changeFamily';
 import { offline, onlyFor, TestPhone } from '../test/TestPhone';
-import { aSyncedMemory, edit, signInAgain, sync, textsOn } from './test/restoreSteps';
+import { addRecording, aSyncedMemory, edit, signInAgain, sync, textsOn } from './test/restoreSteps';
 
 const server = restorableServer();
 
@@ -115,18 +117,117 @@ it('keeps a photo added since the backup, though the other parent’s phone is b
   expect(await owner.all('memory')).toMatchObject([{ mediaIds: [photo.id] }]);
 });
 
-it('gives an author whose phone is lost the photo that they added since the backup', async () => {
-  const id = await aSyncedMemory(owner);
-  await server.backUp();
-  const photo = await owner.addPhoto();
-  await edit(owner, id, { mediaIds: [photo.id] });
-  await sync(owner, partner);
-  await partner.account.media.uriOf(photo.id, 'photo');
+describe('files added to an older memory, whose author’s phone is lost', () => {
+  const addPhotos = async (count) =>
+    (await Promise.all(Array.from({ length: count }, () => owner.addPhoto()))).map(({ id }) => id);
+  const withRecording = (recording) => ({ recording, mediaIds: [recording.id] });
+  const fileIdsOf = async (phone, id) =>
+    (await phone.account.records.get('memory', id)).data.mediaIds;
 
-  await server.restore();
-  await signInAgain(partner);
+  /** Backs up, changes the memory's files, and restores. The other parent has opened them all. */
+  async function changeAndRestore(id, fields) {
+    await server.backUp();
+    await edit(owner, id, fields);
+    await sync(owner, partner);
+    for (const fileId of fields.mediaIds) {
+      await partner.account.media.uriOf(fileId, fields.recording ? 'audio' : 'photo');
+    }
+    await server.restore();
+  }
 
-  expect((await owner.anotherPhone()).mediaFiles()).toEqual([`${photo.id}.thumb.jpg`]);
+  async function authorsNewPhone() {
+    await signInAgain(partner);
+    return owner.anotherPhone();
+  }
+
+  it('gets a photo back', async () => {
+    const mediaIds = await addPhotos(1);
+    await changeAndRestore(await aSyncedMemory(owner), { mediaIds });
+
+    expect((await authorsNewPhone()).mediaFiles()).toEqual([`${mediaIds[0]}.thumb.jpg`]);
+  });
+
+  it('gets a recording back', async () => {
+    const recording = await addRecording(owner);
+    await changeAndRestore(await aSyncedMemory(owner), withRecording(recording));
+
+    const newPhone = await authorsNewPhone();
+
+    const [memory] = await newPhone.all('memory');
+    expect(await newPhone.account.media.uriOf(memory.recording.id, 'audio')).toMatch(recording.id);
+  });
+
+  it('keeps the recording that a new one replaced in a private copy', async () => {
+    const [first, second] = [await addRecording(owner), await addRecording(owner)];
+    await changeAndRestore(await aSyncedMemory(owner, withRecording(first)), withRecording(second));
+
+    const memories = await (await authorsNewPhone()).all('memory');
+
+    expect(memories.toSorted((a, b) => a.private - b.private)).toMatchObject([
+      { recording: second, private: false },
+      { recording: first, private: true },
+    ]);
+  });
+
+  it('makes room for new photos by moving those that they replaced to a private copy', async () => {
+    const [replaced, added, ...others] = await addPhotos(11);
+    const id = await aSyncedMemory(owner, { mediaIds: [replaced, ...others] });
+    await changeAndRestore(id, { mediaIds: [...others, added] });
+
+    const memories = await (await authorsNewPhone()).all('memory');
+
+    expect(memories.toSorted((a, b) => a.private - b.private)).toMatchObject([
+      { mediaIds: [...others, added], private: false },
+      { mediaIds: [replaced], private: true },
+    ]);
+  });
+
+  describe('with a clip', () => {
+    let clip;
+    beforeEach(() => {
+      clip = { id: randomUUID(), durationMs: 4000 };
+    });
+    const withClip = (still) => ({ photos: [{ ...still, clip }], mediaIds: [still.id] });
+
+    it('gets it back with its still', async () => {
+      const fields = withClip(await owner.addPhoto());
+      await changeAndRestore(await aSyncedMemory(owner), fields);
+
+      expect(await (await authorsNewPhone()).all('memory')).toMatchObject([fields]);
+    });
+
+    it('doesn’t list it twice for having another still', async () => {
+      const id = await aSyncedMemory(owner, withClip(await owner.addPhoto()));
+      await changeAndRestore(id, withClip(await owner.addPhoto()));
+
+      expect(await fileIdsOf(await authorsNewPhone(), id)).toHaveLength(1);
+    });
+  });
+
+  it('adds a photo though the author has edited the memory since the restore', async () => {
+    const [id, mediaIds] = [await aSyncedMemory(owner), await addPhotos(1)];
+    await changeAndRestore(id, { mediaIds });
+    const newPhone = await owner.anotherPhone();
+    await edit(newPhone, id, { special: true });
+    await newPhone.sync();
+
+    await signInAgain(partner);
+
+    expect(await fileIdsOf(partner, id)).toEqual(mediaIds);
+  });
+
+  it('leaves out a photo that the author has removed since the restore', async () => {
+    const [removed, added] = await addPhotos(2);
+    const id = await aSyncedMemory(owner, { mediaIds: [removed] });
+    await changeAndRestore(id, { mediaIds: [removed, added] });
+    const newPhone = await owner.anotherPhone();
+    await edit(newPhone, id, { mediaIds: [] });
+    await newPhone.sync();
+
+    await signInAgain(partner);
+
+    expect(await fileIdsOf(partner, id)).toEqual([added]);
+  });
 });
 
 it('brings back added lines from the other parent’s phone as their writer’s', async () => {

@@ -1,15 +1,12 @@
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { changesBetween } from '@plumlet/core/merge/fields';
 
 import { startSession } from '../../../../server/accounts/sessions';
 import { Caller } from '../../../../server/test/Caller';
-import { anM4a } from '../../../../server/test/recordings';
 import { ApiFailure } from '../../api/ApiFailure';
 import { readRawRecord } from '../../store/rawRecord';
 import { selectRecords } from '../../store/storedRecord';
 import { answering, losingReplies, offline, online, TestPhone } from '../../test/TestPhone';
+import { addRecording } from './restoreSteps';
 import { writeSomething } from './writes';
 
 /** A phone with a wrong clock and a bad connection, whose saves and replies the witness sees. */
@@ -56,11 +53,7 @@ export class SimulatedPhone extends TestPhone {
     this.tell(`saves ${kind} ${id.slice(0, 8)} as ${what} at ${updatedAt}`);
   }
 
-  async addRecording() {
-    const file = path.join(this.folder, 'take.m4a');
-    writeFileSync(file, await anM4a({ seconds: 0.5 }));
-    return { id: await this.account.media.addRecording(file), durationMs: 500, waveform: [] };
-  }
+  addRecording = () => addRecording(this);
 
   async syncOver(network) {
     this.network = async (request, send) => {

@@ -132,7 +132,7 @@ export class World {
     this.story.push('the operator backs up');
   }
 
-  /** What only the server has got since the backup goes with it. No phone can bring that back. */
+  /** A removed partner's phone drops the family's records, so the server may have the only copy. */
   async writeOffWhatOnlyTheServerHas() {
     const elsewhere = JSON.parse(this.backup.records ?? '[]');
     for (const phone of this.phones) {
@@ -168,7 +168,7 @@ export class World {
   }
 
   async restore() {
-    await this.writeOffWhatOnlyTheServerHas();
+    if (this.hasPartings) await this.writeOffWhatOnlyTheServerHas();
     await this.empty();
     for (const [table, rows] of Object.entries(this.backup).filter(([, rows]) => rows)) {
       const columns = Object.keys(JSON.parse(rows)[0]).filter(
