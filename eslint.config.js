@@ -64,6 +64,12 @@ const mayNotImport = (files, folders) => ({
             allowTypeImports: true,
             message: 'Import each function alone: this loads all 250.',
           },
+          {
+            name: '@shopify/flash-list',
+            importNames: ['FlashList'],
+            allowTypeImports: true,
+            message: 'Use AppList or RecyclingList, which survive a list that shrinks.',
+          },
         ],
         patterns: [
           {

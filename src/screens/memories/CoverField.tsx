@@ -1,6 +1,5 @@
 import type { JournalChapter } from '@plumlet/core/family/journals';
 import { headlineOf } from '@plumlet/core/writing/memoryTitle';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { Field } from '../../components/Field';
@@ -8,6 +7,7 @@ import { ChapterPicture } from '../../components/garden/ChapterPicture';
 import { Icon } from '../../components/Icon';
 import { Loaded } from '../../components/Loaded';
 import { PhotoView } from '../../components/PhotoView';
+import { RecyclingList } from '../../components/RecyclingList';
 import { Tappable } from '../../components/Tappable';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
@@ -55,7 +55,7 @@ export function CoverField({ chapter, value, onChange }: Props) {
             }
           >
             <View style={styles.strip}>
-              <FlashList
+              <RecyclingList
                 horizontal
                 showsHorizontalScrollIndicator={false}
                 contentContainerStyle={styles.choices}

@@ -3,7 +3,6 @@ import type { BookInput, BookMemory } from '@plumlet/core/book/types';
 import type { BookDraft } from '@plumlet/core/records/bookDraft';
 import { photosOf } from '@plumlet/core/records/memory';
 import { headlineOf } from '@plumlet/core/writing/memoryTitle';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
@@ -12,6 +11,7 @@ import { MEMORY_APPEARANCE } from '../../../components/entries/summarizeMemory';
 import { Icon } from '../../../components/Icon';
 import { Loaded } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeading } from '../../../components/ScreenHeading';
@@ -61,7 +61,7 @@ function MemoryChoices({ chapterId, input }: { chapterId: string; input: BookInp
     </View>
   );
   return (
-    <FlashList
+    <RecyclingList
       data={memories}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <MemoryChoice memory={item} draft={input.draft} />}

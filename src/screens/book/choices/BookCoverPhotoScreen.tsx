@@ -1,7 +1,6 @@
 import { selectContents } from '@plumlet/core/book/selection';
 import type { BookInput } from '@plumlet/core/book/types';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loaded } from '../../../components/Loaded';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Tappable } from '../../../components/Tappable';
@@ -59,7 +59,7 @@ function Pictures({ input }: { input: BookInput }) {
     </View>
   );
   return (
-    <FlashList
+    <RecyclingList
       data={photos}
       numColumns={COLUMNS}
       keyExtractor={({ id }) => id}
