@@ -1,6 +1,7 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { PlaybackWatcher } from '../components/voice/PlaybackWatcher';
 import { AccountProvider } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
@@ -44,6 +45,7 @@ export function RootNavigator() {
           <LockGate>
             <SignedInNavigator />
           </LockGate>
+          <PlaybackWatcher />
         </AccountProvider>
       );
   }

@@ -6,11 +6,14 @@ jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn() },
   RecordingPresets: { HIGH_QUALITY: {} },
   requestRecordingPermissionsAsync: jest.fn(),
-  setAudioModeAsync: async () => {},
 }));
+
+const mockLetGoOfSession = jest.fn();
+jest.mock('./audioSession', () => ({ holdAudioSession: async () => mockLetGoOfSession }));
 
 let recorder;
 beforeEach(() => {
+  mockLetGoOfSession.mockClear();
   recorder = {
     uri: 'file:///documents/Audio/take.aac',
     isRecording: true,
@@ -74,4 +77,12 @@ it('releases a recorder that couldn’t start', async () => {
   await expect(microphone.start()).rejects.toThrow('wouldn’t start');
 
   expect(recorder.release).toHaveBeenCalled();
+});
+
+it('lets go of the audio session after a take', async () => {
+  const take = await microphone.start();
+
+  await take.stop();
+
+  expect(mockLetGoOfSession).toHaveBeenCalledTimes(1);
 });

@@ -3,13 +3,13 @@ import {
   AudioModule,
   RecordingPresets,
   requestRecordingPermissionsAsync,
-  setAudioModeAsync,
   type AudioRecorder,
   type RecordingOptions,
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import { Problem } from '../problemText';
+import { holdAudioSession } from './audioSession';
 import { isStorageError } from './storageErrors';
 import { onSystemScreen } from './systemScreens';
 import { takeFiles, type TakeFiles } from './takeFiles';
@@ -51,25 +51,30 @@ export const microphoneOn = (
     const { granted } = await onSystemScreen(requestRecordingPermissionsAsync());
     if (!granted) return 'denied';
 
-    await setAudioModeAsync({
-      allowsRecording: true,
-      playsInSilentMode: true,
-      interruptionMode: 'doNotMix',
-    });
+    const letGoOfSession = await holdAudioSession({ allowsRecording: true }).catch(failToStart);
     const recorder = newRecorder(OPTIONS);
+    function release() {
+      recorder.release();
+      letGoOfSession();
+    }
+
     try {
       await recorder.prepareToRecordAsync();
       recorder.record(TIME_LIMIT);
-      return controlsFor(recorder, files.nameOf(recorder));
+      return controlsFor(recorder, files.nameOf(recorder), release);
     } catch (error) {
-      recorder.release();
-      if (isStorageError(error)) throw error;
-      throw new Problem('The microphone wouldn’t start. A call or another app may be using it.', {
-        cause: error,
-      });
+      release();
+      failToStart(error);
     }
   },
 });
+
+function failToStart(error: unknown): never {
+  if (isStorageError(error)) throw error;
+  throw new Problem('The microphone wouldn’t start. A call or another app may be using it.', {
+    cause: error,
+  });
+}
 
 // `useAudioRecorder` would release its recorder on unmount, before the take is kept.
 export const microphone = microphoneOn((options) => {
@@ -77,7 +82,11 @@ export const microphone = microphoneOn((options) => {
   return new AudioModule.AudioRecorder({ ...options, ...format });
 }, takeFiles);
 
-function controlsFor(recorder: AudioRecorder, takeName: string): OpenMicrophone {
+function controlsFor(
+  recorder: AudioRecorder,
+  takeName: string,
+  release: () => void,
+): OpenMicrophone {
   let hasFailed = false;
   const subscription = recorder.addListener('recordingStatusUpdate', (status) => {
     if (status.hasError || status.mediaServicesDidReset) hasFailed = true;
@@ -98,7 +107,7 @@ function controlsFor(recorder: AudioRecorder, takeName: string): OpenMicrophone 
         await recorder.stop();
       } finally {
         subscription.remove();
-        recorder.release();
+        release();
       }
     },
   };

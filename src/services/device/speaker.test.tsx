@@ -2,10 +2,8 @@ import { createAudioPlayer } from 'expo-audio';
 
 import { speaker } from './speaker';
 
-jest.mock('expo-audio', () => ({
-  createAudioPlayer: jest.fn(),
-  setAudioModeAsync: async () => {},
-}));
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn() }));
+jest.mock('./audioSession', () => ({ holdAudioSession: async () => () => {} }));
 
 async function reportsFor(status) {
   const addListener = jest.fn();
@@ -28,4 +26,10 @@ it('reports nothing until the file has loaded', async () => {
 
 it('reports a file that won’t play', async () => {
   expect(await reportsFor({ error: 'Source error' })).toMatchObject([{ phase: 'failed' }]);
+});
+
+it('keeps the player from ending the audio session by itself', async () => {
+  await reportsFor({});
+
+  expect(createAudioPlayer.mock.lastCall[1]).toMatchObject({ keepAudioSessionActive: true });
 });

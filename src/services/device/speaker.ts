@@ -1,4 +1,6 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer } from 'expo-audio';
+
+import { holdAudioSession } from './audioSession';
 
 export interface SoundStatus {
   phase: 'playing' | 'paused' | 'ended' | 'failed';
@@ -17,12 +19,16 @@ export interface Speaker {
   open: (uri: string, onStatus: (status: SoundStatus) => void) => Promise<Sound>;
 }
 
-const STATUS_EVERY_MS = 100;
+const PLAYER_OPTIONS = {
+  updateInterval: 100,
+  // Otherwise iOS ends the session just after a pause, even under a recording that has begun.
+  keepAudioSessionActive: true,
+};
 
 export const speaker: Speaker = {
   async open(uri, onStatus) {
-    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
-    const player = createAudioPlayer({ uri }, { updateInterval: STATUS_EVERY_MS });
+    const letGoOfSession = await holdAudioSession();
+    const player = createAudioPlayer({ uri }, PLAYER_OPTIONS);
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
       const times = { positionMs: status.currentTime * 1000, durationMs: status.duration * 1000 };
       if (status.error) onStatus({ ...times, phase: 'failed' });
@@ -39,6 +45,7 @@ export const speaker: Speaker = {
         subscription.remove();
         player.pause();
         player.release();
+        letGoOfSession();
       },
     };
   },

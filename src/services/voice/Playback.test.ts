@@ -67,3 +67,23 @@ it('says that a file the phone can’t open has failed', async () => {
 
   expect(playback.now.get().phase).toBe('failed');
 });
+
+it('carries on from where it was suspended', async () => {
+  await play('hiccups', 12_000);
+  playback.suspend();
+
+  await play('hiccups');
+
+  expect(speaker.sounds).toMatchObject([{ phase: 'playing', positionMs: 12_000 }]);
+});
+
+it('stays silent when a file arrives after it was suspended', async () => {
+  let arrive;
+  const slow = playback.play('slow', () => new Promise((resolve) => (arrive = resolve)));
+  playback.suspend();
+
+  arrive('slow.m4a');
+  await slow;
+
+  expect(speaker.sounds).toEqual([]);
+});

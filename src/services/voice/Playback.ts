@@ -23,11 +23,14 @@ export class Playback {
 
   /** Without `fromMs`, a paused recording carries on and any other starts from its beginning. */
   async play(id: string, fetchFile: () => Promise<string>, fromMs?: number) {
-    const initial = { id, positionMs: fromMs ?? 0, durationMs: 0 };
+    const earlier = this.now.get()?.id === id ? this.now.get() : null;
+    const loaded = earlier && this.sound;
+    const startMs =
+      fromMs ?? (earlier?.phase === 'paused' && !loaded ? earlier.positionMs : undefined);
+    const initial = { id, positionMs: startMs ?? 0, durationMs: 0 };
     try {
-      const loaded = this.now.get()?.id === id ? this.sound : null;
       const sound = loaded ?? (await this.load(initial, fetchFile));
-      if (fromMs !== undefined) await sound?.seekTo(fromMs);
+      if (startMs !== undefined) await sound?.seekTo(startMs);
       if (sound === this.sound) sound?.play();
     } catch {
       if (this.now.get()?.id === id) this.onStatus(id, { ...initial, phase: 'failed' });
@@ -36,6 +39,14 @@ export class Playback {
 
   pause() {
     this.sound?.pause();
+  }
+
+  /** Pauses without keeping a player, which the system would start again when the app comes back. */
+  suspend() {
+    const now = this.now.get();
+    if (!now || now.phase === 'failed' || now.phase === 'unavailable') return;
+    this.stop();
+    this.now.set({ ...now, phase: 'paused' });
   }
 
   /** Given an id, stops only that recording. */
