@@ -7,6 +7,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { FONT_FILES } from '../../styles/typography';
 import { MAX_PDF_MEGABYTES, PdfTooLarge } from './pdfSize';
 import { shareNewFile } from './sharing';
+import { openSystemScreen } from './systemScreens';
 
 /** Prints pages of the book. A document can't load the phone's files, so they go inside it. */
 export interface Printer {
@@ -43,7 +44,7 @@ export const printer: Printer = {
   },
 
   print: (html) =>
-    printAsync({ html, ...PAPER }).catch((error: Error & { code?: string }) => {
+    openSystemScreen(printAsync({ html, ...PAPER })).catch((error: Error & { code?: string }) => {
       if (error.code !== CLOSED_ON_IOS) throw error;
     }),
 

@@ -1,6 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
+import { openSystemScreen } from './systemScreens';
+
 export interface TextSharing {
   /** Opens the system's share sheet. Closing it without sharing is no failure. */
   share: (message: string) => Promise<void>;
@@ -8,6 +10,6 @@ export interface TextSharing {
 }
 
 export const textSharing: TextSharing = {
-  share: async (message) => void (await Share.share({ message })),
+  share: async (message) => openSystemScreen(Share.share({ message })),
   copy: async (text) => void (await setStringAsync(text)),
 };
