@@ -1,33 +1,53 @@
-import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useId, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useHoldSnackbar } from '../contexts/SnackbarContext';
 
-const CountSheetContext = createContext((_change: 1 | -1) => {});
+/** The ids of the open sheets, with the front one last. */
+const OpenSheetsContext = createContext<string[]>([]);
+const SetOpenSheetsContext = createContext((_change: (ids: string[]) => string[]) => {});
 
-/** Keeps TalkBack off the screens while a sheet is open. On iOS the sheet's `aria-modal` does that. */
-export function BehindSheets({ children }: { children: ReactNode }) {
-  const [sheetCount, setSheetCount] = useState(0);
-  const count = useCallback((change: number) => setSheetCount((before) => before + change), []);
-  useHoldSnackbar(sheetCount > 0);
-  const isCovered = sheetCount > 0 && Platform.OS === 'android';
+export function OpenSheetsProvider({ children }: { children: ReactNode }) {
+  const [ids, setIds] = useState<string[]>([]);
+  useHoldSnackbar(ids.length > 0);
   return (
-    <View
-      collapsable={false}
-      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
-      style={styles.screens}
-    >
-      <CountSheetContext value={count}>{children}</CountSheetContext>
-    </View>
+    <SetOpenSheetsContext value={setIds}>
+      <OpenSheetsContext value={ids}>{children}</OpenSheetsContext>
+    </SetOpenSheetsContext>
   );
 }
 
-export function useCoverScreens() {
-  const count = use(CountSheetContext);
+/** Counts the caller as an open sheet while it is mounted, and returns its id. */
+export function useOpenSheetId() {
+  const id = useId();
+  const setIds = use(SetOpenSheetsContext);
   useEffect(() => {
-    count(1);
-    return () => count(-1);
-  }, [count]);
+    setIds((ids) => [...ids, id]);
+    return () => setIds((ids) => ids.filter((other) => other !== id));
+  }, [id, setIds]);
+  return id;
+}
+
+interface Props {
+  /** The sheet that the children belong to. Without it, they are the screens. */
+  sheetId?: string;
+  children: ReactNode;
+}
+
+/** Keeps screen readers off what a sheet covers. `aria-modal` would hide only its own siblings. */
+export function BehindSheets({ sheetId, children }: Props) {
+  const frontId = use(OpenSheetsContext).at(-1);
+  const isCovered = frontId !== undefined && frontId !== sheetId;
+  return (
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={isCovered}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={!sheetId && styles.screens}
+    >
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ screens: { flex: 1 } });

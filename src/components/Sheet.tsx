@@ -15,7 +15,7 @@ import type { Colors } from '../styles/colors';
 import { useStyles } from '../styles/theme';
 import { radius, space } from '../styles/tokens';
 import { AppText } from './AppText';
-import { useCoverScreens } from './BehindSheets';
+import { BehindSheets, useOpenSheetId } from './BehindSheets';
 import { IconButton } from './IconButton';
 import { MessageBar } from './Snackbar';
 import { Tappable } from './Tappable';
@@ -47,7 +47,7 @@ export function Sheet({ title, action, hasWheelPicker, onClose, children }: Prop
     sheet.current?.present();
   }, []);
   useAndroidBack(onClose);
-  useCoverScreens();
+  const sheetId = useOpenSheetId();
 
   return (
     <BottomSheetModal
@@ -65,17 +65,22 @@ export function Sheet({ title, action, hasWheelPicker, onClose, children }: Prop
       handleIndicatorStyle={styles.handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View aria-modal style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}>
-          <View style={styles.head}>
-            <AppText variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            {action}
-            <IconButton icon="close" label="Close" color="secondaryInk" onPress={onClose} />
+        <BehindSheets sheetId={sheetId}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}
+          >
+            <View style={styles.head}>
+              <AppText variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              {action}
+              <IconButton icon="close" label="Close" color="secondaryInk" onPress={onClose} />
+            </View>
+            {message && message !== earlierMessage && <MessageBar {...message} />}
+            <InSheetContext value>{children}</InSheetContext>
           </View>
-          {message && message !== earlierMessage && <MessageBar {...message} />}
-          <InSheetContext value>{children}</InSheetContext>
-        </View>
+        </BehindSheets>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
@@ -96,7 +101,14 @@ function Backdrop(props: BottomSheetBackdropProps) {
       accessibilityRole="none"
       style={[props.style, styles.backdrop]}
     >
-      <Tappable aria-label="Dismiss" onPress={close} style={StyleSheet.absoluteFill} />
+      {/* A screen reader has the Close button, and mustn't find this under another sheet. */}
+      <Tappable
+        aria-label="Dismiss"
+        accessibilityElementsHidden
+        importantForAccessibility="no-hide-descendants"
+        onPress={close}
+        style={StyleSheet.absoluteFill}
+      />
     </BottomSheetBackdrop>
   );
 }

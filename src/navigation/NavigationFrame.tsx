@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useTheme } from 'react-native-paper';
 
-import { BehindSheets } from '../components/BehindSheets';
+import { BehindSheets, OpenSheetsProvider } from '../components/BehindSheets';
 import { SnackbarProvider } from '../contexts/SnackbarContext';
 
 /** Sheets are drawn here, above every screen, so they see only the contexts around this frame. */
@@ -20,9 +20,11 @@ export function NavigationFrame({ children }: { children: ReactNode }) {
   return (
     <NavigationContainer theme={navigationTheme}>
       <SnackbarProvider>
-        <BottomSheetModalProvider>
-          <BehindSheets>{children}</BehindSheets>
-        </BottomSheetModalProvider>
+        <OpenSheetsProvider>
+          <BottomSheetModalProvider>
+            <BehindSheets>{children}</BehindSheets>
+          </BottomSheetModalProvider>
+        </OpenSheetsProvider>
       </SnackbarProvider>
     </NavigationContainer>
   );
