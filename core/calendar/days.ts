@@ -1,10 +1,11 @@
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+import { localOffset } from './localClock';
 
 /** A calendar day, `YYYY-MM-DD`. Days compare and sort as plain strings. */
 export type Day = string;
@@ -20,14 +21,32 @@ export const isDay = (text: string) => DAY_PATTERN.test(text) && isValid(parseIS
 
 export const isInstant = (text: string) => INSTANT_PATTERN.test(text) && isValid(parseISO(text));
 
-/** The day that `date` falls on in this device's time zone. */
-export const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
+/** The day that the moment `date` falls on in this device's time zone. */
+export const toDay = (date: Date): Day => dayOf(toInstant(date));
+
+/** The day that comes out of date-fns's calendar arithmetic, which stands for no moment. */
+export const calendarDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
 
 /** `date` with this device's UTC offset. */
-export const toInstant = (date: Date): Instant => format(date, "yyyy-MM-dd'T'HH:mm:ssxxx");
+export function toInstant(date: Date): Instant {
+  const offset = localOffset(date);
+  const onClock = new Date(date.getTime() + offset * millisecondsInMinute).toISOString();
+  const distance = new Date(Math.abs(offset) * millisecondsInMinute).toISOString();
+  return `${onClock.slice(0, 19)}${offset < 0 ? '-' : '+'}${timeOf(distance)}`;
+}
 
-/** A day and a clock time, `HH:mm` or `HH:mm:ss`, in this device's time zone. */
-export const instantAt = (day: Day, time: string): Instant => toInstant(parseISO(`${day}T${time}`));
+/**
+ * A day and a clock time, `HH:mm` or `HH:mm:ss`, in this device's time zone. When the clocks change, a
+ * time that comes twice is the first, and one that is skipped moves forward.
+ */
+export function instantAt(day: Day, time: string): Instant {
+  const onClock = parseISO(`${day}T${time}Z`).getTime();
+  const momentAt = (offset: number) => new Date(onClock - offset * millisecondsInMinute);
+  const before = localOffset(new Date(onClock - millisecondsInDay));
+  const after = localOffset(new Date(onClock + millisecondsInDay));
+  const offset = [before, after].find((each) => localOffset(momentAt(each)) === each);
+  return toInstant(momentAt(offset ?? before));
+}
 
 export const today = (): Day => toDay(new Date());
 
@@ -47,7 +66,8 @@ export const plusDays = (day: Day, count: number): Day =>
   dayOf(new Date(Date.parse(day) + count * millisecondsInDay).toISOString());
 
 /** Month ends clamp: 31 January plus one month is 28 February. */
-export const plusMonths = (day: Day, count: number): Day => toDay(addMonths(parseISO(day), count));
+export const plusMonths = (day: Day, count: number): Day =>
+  calendarDay(addMonths(parseISO(day), count));
 
 export const daysBetween = (from: Day, to: Day): number =>
   (Date.parse(to) - Date.parse(from)) / millisecondsInDay;

@@ -4,7 +4,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import type { Day as Weekday } from 'date-fns';
 
-import { toDay, type Day } from '../calendar/days';
+import { calendarDay, type Day } from '../calendar/days';
 
 export const firstOfMonth = (day: Day): Day => `${day.slice(0, 7)}-01`;
 
@@ -12,6 +12,6 @@ export const firstOfMonth = (day: Day): Day => `${day.slice(0, 7)}-01`;
 export function weeksOfMonth(firstDay: Day, weekStartsOn: Weekday): Day[][] {
   const start = parseISO(firstDay);
   return eachWeekOfInterval({ start, end: endOfMonth(start) }, { weekStartsOn }).map((week) =>
-    Array.from({ length: 7 }, (_, index) => toDay(addDays(week, index))),
+    Array.from({ length: 7 }, (_, index) => calendarDay(addDays(week, index))),
   );
 }

@@ -4,12 +4,11 @@ import {
   timeOf,
   toDay,
   today,
+  toInstant,
   type Day,
   type Instant,
 } from '@plumlet/core/calendar/days';
 import { onClockOf } from '@plumlet/core/calendar/pickedTimes';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -70,8 +69,8 @@ export function InstantField({ value, onChange, isTimeUnknown, ...field }: Insta
           title={`${field.label} time`}
           text={isTimeUnknown ? 'Add the time' : dateWords.time(value)}
           error={field.error}
-          value={parseISO(`${day}T${time}`)}
-          onPick={(picked) => onChange(movedTo(day, lightFormat(picked, 'HH:mm')), 'time')}
+          value={new Date(instantAt(day, time))}
+          onPick={(picked) => onChange(movedTo(day, timeOf(toInstant(picked))), 'time')}
         />
       </View>
     </Field>
@@ -86,8 +85,8 @@ function DayBox({ label, error, value, latest = today(), onChange }: DayFieldPro
       title={label}
       text={value ? dateWords.fullDate(value) : 'Choose a date'}
       error={error}
-      value={parseISO(value ?? today())}
-      maximumDate={parseISO(`${latest}T23:59`)}
+      value={new Date(instantAt(value ?? today(), '00:00'))}
+      maximumDate={new Date(instantAt(latest, '23:59'))}
       onPick={(picked) => onChange(toDay(picked))}
     />
   );

@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { setLocalOffset } from '@plumlet/core/calendar/localClock';
 import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
@@ -30,6 +31,7 @@ import { sharing } from './device/sharing';
 import { snapshots } from './device/snapshots';
 import { textSharing } from './device/textSharing';
 import { speaker } from './device/speaker';
+import { travellingOffset } from './device/timeZone';
 import { voiceInbox } from './device/voiceInbox';
 
 const adapters = {
@@ -62,6 +64,7 @@ const adapters = {
 };
 
 export function phoneServices(apiUrl: string): Services {
+  setLocalOffset(travellingOffset());
   const session = new Session({ ...adapters, apiUrl });
   const backgroundTask = defineBackgroundTask('background-sync', () =>
     workInBackground(session, notifications),

@@ -1,8 +1,7 @@
-import { plusDays, plusMonths, today, type Day } from '@plumlet/core/calendar/days';
+import { instantAt, plusDays, plusMonths, today, type Day } from '@plumlet/core/calendar/days';
 import { daysToImport } from '@plumlet/core/cycle/healthReadings';
 import { cycleDayId } from '@plumlet/core/records/ids';
 import type { CycleDay } from '@plumlet/core/records/personal';
-import { parseISO } from 'date-fns/parseISO';
 
 import type { HealthAccess, HealthSource } from '../device/health/HealthSource';
 import type { Account } from '../session/account';
@@ -52,7 +51,7 @@ export async function stopHealthImport({ database }: Account): Promise<'off'> {
 
 async function importSince({ database, records }: Account, health: HealthSource, since: Day) {
   const until = today();
-  const readings = (await health.read(parseISO(since))).filter(
+  const readings = (await health.read(new Date(instantAt(since, '00:00')))).filter(
     ({ date }) => since <= date && date <= until,
   );
 

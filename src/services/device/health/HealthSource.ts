@@ -1,6 +1,5 @@
-import { toDay, type Day } from '@plumlet/core/calendar/days';
+import { daysBetween, plusDays, toDay, type Day } from '@plumlet/core/calendar/days';
 import type { HealthReading } from '@plumlet/core/cycle/healthReadings';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { max } from 'date-fns/max';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 
@@ -20,8 +19,11 @@ export interface HealthSource {
 }
 
 /** The days that a sample covers. One that ends at midnight doesn't reach into the next day. */
-export const daysCovered = (start: Date, end: Date): Day[] =>
-  eachDayOfInterval({ start, end: max([start, subMilliseconds(end, 1)]) }).map(toDay);
+export function daysCovered(start: Date, end: Date): Day[] {
+  const first = toDay(start);
+  const last = toDay(max([start, subMilliseconds(end, 1)]));
+  return Array.from({ length: daysBetween(first, last) + 1 }, (_, index) => plusDays(first, index));
+}
 
 /** Both stores number these alike. 4 is "watery", for which egg white is our nearest word. */
 export const MUCUS_BY_CODE: Record<number, HealthReading['mucus']> = {
