@@ -2,10 +2,12 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { CheckoutViewProps } from '../../src/services/device/CheckoutView';
 
-export function CheckoutView({ url, onFailure }: CheckoutViewProps) {
+export function CheckoutView({ url, onLoad, onFailure, onAppLink }: CheckoutViewProps) {
   const fail = useEffectEvent(onFailure);
   // A frame doesn't say when its page fails to load.
   useEffect(() => void fetch(url, { mode: 'no-cors' }).catch(() => fail()), [url]);
+  // For tours, since a frame opens other apps by itself.
+  useEffect(() => void Object.assign(globalThis, { askForApp: onAppLink }), [onAppLink]);
 
-  return <iframe title="Checkout" src={url} style={{ flex: 1, border: 0 }} />;
+  return <iframe title="Checkout" src={url} onLoad={onLoad} style={{ flex: 1, border: 0 }} />;
 }

@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
-import { TextInput } from 'react-native';
+import { Linking, TextInput } from 'react-native';
 
 import { connectivity } from '../../src/services/device/connectivity';
 import { haptics } from '../../src/services/device/haptics';
@@ -44,6 +44,7 @@ const adapters = {
   newId: randomUUID,
   notifications,
   openSettings: async () => console.info('A phone would open its settings here.'),
+  openUrl: (url: string) => Linking.openURL(url),
   health: new FakeHealthSource(sampleReadings()),
   keepAwake,
   packing,

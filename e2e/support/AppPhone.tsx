@@ -48,6 +48,7 @@ export class AppPhone extends TestPhone {
     haptics: { tap: () => {}, success: () => {} },
     microphone: this.microphone,
     openSettings: jest.fn(async () => {}),
+    openUrl: jest.fn(async () => {}),
     health: new FakeHealthSource(),
     keepAwake: () => {
       this.isKeptAwake = true;

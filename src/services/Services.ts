@@ -37,6 +37,8 @@ export interface Services extends StorageServices {
   notifications: Notifications;
   /** Opens Plumlet's part of the system's settings. */
   openSettings: () => Promise<void>;
+  /** Hands an address to the browser, or to the app that takes it. Rejects if none does. */
+  openUrl: (url: string) => Promise<unknown>;
   health: HealthSource;
   keepAwake: KeepAwake;
   packing: Packing;

@@ -48,6 +48,7 @@ const adapters = {
   newId: randomUUID,
   notifications,
   openSettings: () => Linking.openSettings(),
+  openUrl: (url: string) => Linking.openURL(url),
   health: Platform.OS === 'ios' ? healthKit : healthConnect,
   keepAwake,
   packing,

@@ -3,14 +3,26 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { CheckoutView } from './CheckoutView';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('../../components/Button', () => ({ Button: 'Button' }));
 
 const SHOP = 'http://127.0.0.1/checkout?order=1';
 
-it('gives the page its address, with no headers and no line to the app', () => {
-  render(<CheckoutView url={SHOP} onFailure={() => {}} />);
+let onFailure, onAppLink, controls;
+beforeEach(() => {
+  [onFailure, onAppLink] = [jest.fn(), jest.fn()];
+  controls = { injectJavaScript: jest.fn(), goBack: jest.fn() };
+  render(<CheckoutView url={SHOP} onFailure={onFailure} onAppLink={onAppLink} />, {
+    createNodeMock: () => controls,
+  });
+});
 
-  expect(screen.root.props.source).toEqual({ uri: SHOP });
-  expect(screen.root.props.onMessage).toBeUndefined();
+const page = () => screen.UNSAFE_getByType('WebView');
+const loads = (url) => page().props.onShouldStartLoadWithRequest({ url });
+const openWindow = (targetUrl) => fireEvent(page(), 'openWindow', { nativeEvent: { targetUrl } });
+
+it('gives the page its address, with no headers and no line to the app', () => {
+  expect(page().props.source).toEqual({ uri: SHOP });
+  expect(page().props.onMessage).toBeUndefined();
 });
 
 it.each([
@@ -20,10 +32,55 @@ it.each([
   ['renderProcessGone', {}, 1],
   ['contentProcessDidTerminate', {}, 1],
 ])('counts %s %j as %i failures', (event, nativeEvent, count) => {
-  const onFailure = jest.fn();
-  render(<CheckoutView url={SHOP} onFailure={onFailure} />);
-
-  fireEvent(screen.root, event, { nativeEvent });
+  fireEvent(page(), event, { nativeEvent });
 
   expect(onFailure).toHaveBeenCalledTimes(count);
+});
+
+it.each(['https://bank.example/confirm', 'about:srcdoc'])('loads %s itself', (url) => {
+  expect(loads(url)).toBe(true);
+  expect(onAppLink).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['bankid:///?token=1', 'bankid:///?token=1'],
+  ['intent://pay?id=1#Intent;scheme=bank;component=a/.B;S.extra=1;end', 'bank://pay?id=1'],
+  ['intent://bank.example/pay#Intent;scheme=https;end', 'https://bank.example/pay'],
+])('offers %s to another app', (url, link) => {
+  expect(loads(url)).toBe(false);
+  expect(onAppLink).toHaveBeenCalledWith(link);
+});
+
+it.each([
+  'FILE:///data/journal.db',
+  'content://photos/1',
+  'plumlet://log?action=wet',
+  'intent://log?action=wet#Intent;scheme=plumlet;end',
+  'intent:#Intent;component=app.plumlet.journal/.MainActivity;end',
+])('refuses %s', (url) => {
+  expect(loads(url)).toBe(false);
+  expect(onAppLink).not.toHaveBeenCalled();
+});
+
+it('opens a popup in place, with its address as text', () => {
+  openWindow('https://bank.example/?q="1"');
+
+  expect(controls.injectJavaScript).toHaveBeenCalledWith(
+    'location.assign("https://bank.example/?q=\\"1\\""); true;',
+  );
+});
+
+it('runs no script that a popup has for an address', () => {
+  openWindow('javascript:alert(1)');
+
+  expect(controls.injectJavaScript).not.toHaveBeenCalled();
+});
+
+it('offers the way back from a popup', () => {
+  openWindow('https://shop.example/terms');
+  fireEvent(page(), 'navigationStateChange', { canGoBack: true });
+
+  fireEvent.press(screen.UNSAFE_getByType('Button'));
+
+  expect(controls.goBack).toHaveBeenCalled();
 });

@@ -1,22 +1,69 @@
+import { useRef, useState } from 'react';
 import { WebView } from 'react-native-webview';
+
+import { Button } from '../../components/Button';
+import { appLinkOf, isPage, isSecurePage } from './checkoutLinks';
 
 export interface CheckoutViewProps {
   url: string;
+  onLoad: () => void;
   onFailure: () => void;
+  /** The page asks for another app, such as a bank's. Nothing has been opened yet. */
+  onAppLink: (url: string) => void;
 }
 
+// The library's own list drops other addresses, since neither system says which apps are installed.
+const EVERY_ADDRESS = ['*'];
+
 /** The shop's own website. It is given its address and nothing else, and has no way to call the app. */
-export function CheckoutView({ url, onFailure }: CheckoutViewProps) {
+export function CheckoutView({ url, onLoad, onFailure, onAppLink }: CheckoutViewProps) {
+  const page = useRef<WebView>(null);
+  const [hasOpenedWindow, setHasOpenedWindow] = useState(false);
+  const [canGoBack, setCanGoBack] = useState(false);
+
+  function offerApp(target: string) {
+    const link = appLinkOf(target);
+    if (link) onAppLink(link);
+  }
+
+  function mayLoad(target: string) {
+    offerApp(target);
+    return isPage(target);
+  }
+
+  // A second web view, or the browser, would lack the shop's cookies.
+  function openInPlace(target: string) {
+    if (!isSecurePage(target)) return offerApp(target);
+    setHasOpenedWindow(true);
+    page.current?.injectJavaScript(`location.assign(${JSON.stringify(target)}); true;`);
+  }
+
   return (
-    <WebView
-      source={{ uri: url }}
-      incognito
-      startInLoadingState
-      onError={onFailure}
-      // Below 500 the shop shows its own error, as when a form has a mistake in it.
-      onHttpError={({ nativeEvent }) => nativeEvent.statusCode >= 500 && onFailure()}
-      onContentProcessDidTerminate={onFailure}
-      onRenderProcessGone={onFailure}
-    />
+    <>
+      <WebView
+        ref={page}
+        source={{ uri: url }}
+        incognito
+        startInLoadingState
+        originWhitelist={EVERY_ADDRESS}
+        onShouldStartLoadWithRequest={(request) => mayLoad(request.url)}
+        onOpenWindow={({ nativeEvent }) => openInPlace(nativeEvent.targetUrl)}
+        onNavigationStateChange={(state) => setCanGoBack(state.canGoBack)}
+        onLoad={onLoad}
+        onError={onFailure}
+        // Below 500 the shop shows its own error, as when a form has a mistake in it.
+        onHttpError={({ nativeEvent }) => nativeEvent.statusCode >= 500 && onFailure()}
+        onContentProcessDidTerminate={onFailure}
+        onRenderProcessGone={onFailure}
+      />
+      {hasOpenedWindow && canGoBack && (
+        <Button
+          tone="quiet"
+          icon="arrow-back"
+          label="Previous page"
+          onPress={() => page.current?.goBack()}
+        />
+      )}
+    </>
   );
 }

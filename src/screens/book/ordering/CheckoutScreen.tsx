@@ -7,18 +7,17 @@ import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
-import { useServices } from '../../../contexts/ServicesContext';
 import type { ScreenProps } from '../../../navigation/routes';
 import { appearanceOf } from './orderAppearance';
+import { ShopPage } from './ShopPage';
 import { useOrders } from './useOrders';
 
 export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
-  const { CheckoutView } = useServices();
   const { orderId, url } = route.params;
-  const [attempt, setAttempt] = useState({ number: 1, hasFailed: false });
+  const [attempt, setAttempt] = useState(1);
   const order = useOrders().data?.orders.find(({ id }) => id === orderId);
 
-  const reload = () => setAttempt({ number: attempt.number + 1, hasFailed: false });
+  const reload = () => setAttempt(attempt + 1);
   const reloadButton = <IconButton icon="refresh-outline" label="Reload" onPress={reload} />;
   const done = order && order.status !== 'unpaid' && (
     <Button label="See your orders" onPress={() => navigation.popTo('BookOrders')} />
@@ -42,19 +41,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
       style={styles.screen}
     >
       <Screen bar={<TopBar title="Checkout" right={reloadButton} />} scrolls={false} footer={done}>
-        {attempt.hasFailed ? (
-          <EmptyState
-            icon="cloud-offline-outline"
-            message="The shop’s page didn’t load. Your book is ready whenever you are."
-            action={{ label: 'Try again', onPress: reload }}
-          />
-        ) : (
-          <CheckoutView
-            key={attempt.number}
-            url={url}
-            onFailure={() => setAttempt({ ...attempt, hasFailed: true })}
-          />
-        )}
+        <ShopPage key={attempt} url={url} onRetry={reload} />
       </Screen>
     </KeyboardAvoidingView>
   );
