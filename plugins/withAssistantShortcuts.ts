@@ -1,4 +1,3 @@
-import { cp } from 'node:fs/promises';
 import path from 'node:path';
 
 import {
@@ -11,7 +10,11 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
+import { addToManifest, withKotlinClass } from './android';
+
 const ACTIVITY = 'app.plumlet.voice.SpokenEntryActivity';
+/** The assistant needs an exported way in. The system starts a launcher's shortcut as the app itself. */
+const EXPORTED_ALIAS = 'app.plumlet.voice.AssistantEntry';
 const CAPABILITY = 'actions.intent.OPEN_APP_FEATURE';
 const SHORTCUTS_KEY = 'android.app.shortcuts';
 const LINK = 'plumlet://log';
@@ -46,7 +49,7 @@ function shortcutsFor(appPackage: string | undefined) {
   const capability = {
     $: { 'android:name': CAPABILITY },
     intent: {
-      $: target,
+      $: { ...target, 'android:targetClass': EXPORTED_ALIAS },
       'url-template': { $: { 'android:value': `${LINK}{?action}` } },
       parameter: { $: { 'android:name': 'feature', 'android:key': 'action' } },
     },
@@ -67,15 +70,11 @@ function shortcutsFor(appPackage: string | undefined) {
   return { shortcuts: { $: namespace, capability, shortcut } };
 }
 
-const withFiles: ConfigPlugin = (config) =>
+const withShortcutsFile: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     'android',
     async (mod) => {
       const main = path.join(mod.modRequest.platformProjectRoot, 'app/src/main');
-      await cp(
-        path.join(__dirname, 'native/SpokenEntryActivity.kt'),
-        path.join(main, 'java', `${ACTIVITY.replaceAll('.', '/')}.kt`),
-      );
       await XML.writeXMLAsync({
         path: path.join(main, 'res/xml/shortcuts.xml'),
         xml: shortcutsFor(mod.android?.package),
@@ -93,22 +92,13 @@ const withLabels: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** Prebuild may run again over its own output. */
-function replacing<Item extends { $: { 'android:name': string } }>(
-  items: Item[] | undefined,
-  item: Item,
-) {
-  const others = items?.filter(({ $ }) => $['android:name'] !== item.$['android:name']) ?? [];
-  return [...others, item];
-}
-
 const withManifestEntries: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
-    application.activity = replacing(application.activity, {
+    addToManifest(application, 'activity', {
       $: {
         'android:name': ACTIVITY,
-        'android:exported': 'true',
+        'android:exported': 'false',
         'android:excludeFromRecents': 'true',
         'android:noHistory': 'true',
         // A shortcut clears the task that it opens in, which mustn't be the app's own.
@@ -117,10 +107,16 @@ const withManifestEntries: ConfigPlugin = (config) =>
       },
     });
 
-    const launcher: AndroidConfig.Manifest.ManifestActivity & {
-      'meta-data'?: AndroidConfig.Manifest.ManifestMetaData[];
-    } = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults);
-    launcher['meta-data'] = replacing(launcher['meta-data'], {
+    addToManifest(application, 'activity-alias', {
+      $: {
+        'android:name': EXPORTED_ALIAS,
+        'android:targetActivity': ACTIVITY,
+        'android:exported': 'true',
+      },
+    });
+
+    const launcher = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults);
+    addToManifest(launcher, 'meta-data', {
       $: { 'android:name': SHORTCUTS_KEY, 'android:resource': '@xml/shortcuts' },
     });
     return mod;
@@ -128,6 +124,11 @@ const withManifestEntries: ConfigPlugin = (config) =>
 
 /** Lets Android's assistant, and a long press on the app's icon, log care. */
 const withAssistantShortcuts: ConfigPlugin = (config) =>
-  withPlugins(config, [withFiles, withLabels, withManifestEntries]);
+  withPlugins(config, [
+    [withKotlinClass, ACTIVITY],
+    withShortcutsFile,
+    withLabels,
+    withManifestEntries,
+  ]);
 
 export default withAssistantShortcuts;

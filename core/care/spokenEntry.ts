@@ -1,4 +1,4 @@
-import { object, string, type InferType } from 'yup';
+import { boolean, object, string, type InferType } from 'yup';
 
 import { dayOf } from '../calendar/days';
 import { instant, RANGES, uuid, within } from '../records/fields';
@@ -15,6 +15,8 @@ export const spokenEntrySchema = object({
   /** As the parent said or typed it. The assistant is never told the children's names. */
   childName: string(),
   spokenAt: instant().required(),
+  /** It came by a link that any app on the phone can send. */
+  needsConfirming: boolean(),
 }).required();
 
 export type SpokenEntry = InferType<typeof spokenEntrySchema>;

@@ -86,3 +86,14 @@ test('Home and the Log tab in the last weeks before a birth', async ({ page }) =
   await tap(page, 'Log', 'tab');
   await shoot(page, 'log-tab-pregnant');
 });
+
+test('a link from Android’s assistant', async ({ page }) => {
+  await signIn(page, DEMO_PEOPLE.sam);
+  await page.waitForFunction(() => globalThis.standIns.voiceInbox.listener);
+  await page.evaluate(() => {
+    globalThis.standIns.voiceInbox.say('wet', { needsConfirming: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await page.getByText('Log this?').waitFor();
+  await shoot(page, 'baby-confirm-spoken');
+});

@@ -39,6 +39,8 @@ class SpokenEntryActivity : Activity() {
           .put("id", id)
           .put("userId", File(inbox, "listener").readText())
           .put("action", action)
+          // The assistant comes in by an exported alias, and so can any other app.
+          .put("needsConfirming", intent.component?.className != javaClass.name)
           .put("spokenAt", SimpleDateFormat("yyyy-MM-dd'T'HH:mm:ssXXX", Locale.US).format(Date()))
       val partial = File(inbox, "$id.partial")
       partial.writeText(note.toString())

@@ -19,13 +19,14 @@ interface Props {
   onClose: () => void;
 }
 
-/** Asks which child a spoken entry was for. Closing it leaves the question for next time. */
+/** Asks whether to log a spoken entry, and for whom. Closing it leaves the question for next time. */
 export function WhoseEntrySheet({ question, laterCount, onAnswer, onClose }: Props) {
   const { units, today, dateWords } = useFamily();
   const { spoken, choices } = question;
   const answer = useAction(onAnswer);
+  const isYesOrNo = spoken.needsConfirming && choices.length === 1;
   return (
-    <Sheet title="Who was this for?" onClose={onClose}>
+    <Sheet title={isYesOrNo ? 'Log this?' : 'Who was this for?'} onClose={onClose}>
       <Row
         icon="mic-outline"
         title={actionTitle(spoken, units)}
@@ -39,7 +40,7 @@ export function WhoseEntrySheet({ question, laterCount, onAnswer, onClose }: Pro
         <Button
           key={baby.id}
           tone="soft"
-          label={fullBabyLabel(baby, dateWords)}
+          label={isYesOrNo ? 'Log it' : fullBabyLabel(baby, dateWords)}
           onPress={() => answer.run(baby.id)}
         />
       ))}

@@ -34,6 +34,24 @@ it('files an entry at the time it was spoken', async () => {
   expect(await inbox.notes()).toEqual([]);
 });
 
+it('logs nothing unasked from a link that any app could have sent', async () => {
+  inbox.say('wet', { needsConfirming: true });
+
+  const { questions } = await file();
+
+  expect(questions).toHaveLength(1);
+  expect(await phone.all('careEntry')).toEqual([]);
+});
+
+it('logs that link’s entry once a parent confirms it', async () => {
+  inbox.say('wet', { needsConfirming: true });
+  const [{ name }] = (await file()).questions;
+
+  await fileSpokenEntries(phone.account, inbox, { name, childId: FIRST_CHILD_ID });
+
+  expect(await phone.all('careEntry')).toMatchObject([{ diaper: 'wet' }]);
+});
+
 it('makes one nap of a start and a stop, in whichever order they are listed', async () => {
   inbox.say('stopSleep', { spokenAt: at('13:50') });
   inbox.say('nap', { spokenAt: at('13:00') });

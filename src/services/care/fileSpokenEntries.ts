@@ -14,7 +14,7 @@ interface Note {
   spoken: SpokenEntry;
 }
 
-/** A note that stays in the inbox until a parent says whose it is. */
+/** A note that stays in the inbox until a parent confirms it, or says whose it is. */
 export interface Question extends Note {
   choices: Baby[];
 }
@@ -46,7 +46,8 @@ export async function fileSpokenEntries(
 
   for (const { name, spoken } of notes) {
     const { baby, choices } = whoseEntry(spoken, babies);
-    const childId = name === answer?.name ? answer.childId : baby?.id;
+    const unaskedId = spoken.needsConfirming ? undefined : baby?.id;
+    const childId = name === answer?.name ? answer.childId : unaskedId;
     if (!childId) {
       if (choices.length > 0) filing.questions.push({ name, spoken, choices });
     } else if (!filing.questions.some((earlier) => mayShareTimer(earlier.spoken, spoken))) {
