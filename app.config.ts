@@ -6,6 +6,9 @@ if (isRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
   throw new Error('Set EXPO_PUBLIC_API_URL to the server’s https address to build a release.');
 }
 
+/** Both stores want a higher one with each upload. */
+const BUILD_NUMBER = 2;
+
 const AQUA = '#96D2D3';
 const NIGHT = '#11181F';
 
@@ -65,6 +68,46 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
+/** What reaches the server, in Apple's terms. Pregnancy counts as sensitive. */
+const COLLECTED_DATA = [
+  'Name',
+  'EmailAddress',
+  'UserID',
+  'DeviceID',
+  'Health',
+  'SensitiveInfo',
+  'PhotosorVideos',
+  'AudioData',
+  'OtherUserContent',
+  'PurchaseHistory',
+];
+
+/** The system calls for which Apple wants a reason, with its codes. The libraries make them. */
+const API_REASONS = {
+  // The app's own files, and those that a parent picks.
+  FileTimestamp: ['C617.1', '3B52.1'],
+  // The app's own preferences.
+  UserDefaults: ['CA92.1'],
+  // Whether a file will fit.
+  DiskSpace: ['E174.1'],
+  // Timers.
+  SystemBootTime: ['35F9.1'],
+};
+
+const privacyManifests = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: COLLECTED_DATA.map((type) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+  NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+};
+
 const config: ExpoConfig = {
   name: 'Plumlet',
   slug: 'plumlet',
@@ -76,6 +119,10 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'app.plumlet.journal',
+    buildNumber: String(BUILD_NUMBER),
+    // TLS is the system's, and on iOS so is SQLCipher's cipher: expo-sqlite builds it on CommonCrypto.
+    config: { usesNonExemptEncryption: false },
+    privacyManifests,
     infoPlist: {
       // "Save Image" in the share sheet needs this.
       NSPhotoLibraryAddUsageDescription:
@@ -85,6 +132,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'app.plumlet.journal',
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     permissions: Object.keys(ANDROID_PERMISSIONS).map((name) => `android.permission.${name}`),
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
@@ -105,13 +153,17 @@ const config: ExpoConfig = {
       {
         background: false,
         NSHealthShareUsageDescription:
-          'Plumlet can copy your cycle data from Health into your cycle log, which only you see.',
+          'Plumlet copies your cycle data from Health into your cycle log. Those days are stored on Plumlet’s server with your account, and your partner can’t see them.',
         NSHealthUpdateUsageDescription: 'Plumlet only reads from Health, and never writes to it.',
       },
     ],
-    'react-native-health-connect',
-    // Health Connect needs Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    './plugins/withHealthRationale',
+    // Health Connect needs Android 8, and iOS 27 ends an app that has no scenes.
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } },
+    ],
+    './plugins/withLaunchInBackground',
     // The app is in English, and a mirrored layout would turn the book's pages the wrong way.
     ['expo-localization', { supportsRTL: false }],
     ['expo-sqlite', { useSQLCipher: true }],

@@ -29,6 +29,7 @@ const SERVER_ORDER = [
   'dependencies.ts',
   'jobs',
   'http',
+  'pages',
   'records',
   'ledger',
   'media',

@@ -18,6 +18,7 @@ import { markReply } from './http/markReply';
 import { notFound, replyWithRefusal } from './http/refusals';
 import { mediaRoutes } from './media/routes';
 import { notificationRoutes } from './notifications/routes';
+import { pageRoutes } from './pages/routes';
 import { syncRoutes } from './sync/routes';
 
 export function buildServer(dependencies: Dependencies, log?: LogOptions): FastifyInstance {
@@ -56,6 +57,7 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
     deletedAccountRoutes(open, dependencies);
     shopRoutes(open, dependencies);
     listeningRoutes(open, dependencies);
+    pageRoutes(open, dependencies);
     done();
   });
 

@@ -44,6 +44,8 @@ const environmentSchema = object({
     excludeEmptyString: true,
   }),
   MAIL_FROM: required(),
+  OPERATOR_NAME: string(),
+  OPERATOR_CONTACT: string(),
   PRINT_CHECKOUT_URL: string().matches(WEB_ADDRESS, NOT_A_WEB_ADDRESS),
   PRINT_SHOP_SECRET: string().when('PRINT_CHECKOUT_URL', { is: Boolean, then: required }),
   TRUSTED_PROXIES: string().test(
@@ -74,6 +76,9 @@ export interface Settings {
   storeId?: string;
   smtpUrl: string;
   mailFrom: string;
+  /** Who runs this server, and how to reach them, for the public pages. */
+  operatorName?: string;
+  operatorContact?: string;
   printShop: { checkoutUrl: string; secret: string } | null;
   /** The proxies whose X-Forwarded-For is trusted. */
   trustedProxies?: string[];
@@ -100,6 +105,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
         : undefined,
       smtpUrl: values.SMTP_URL,
       mailFrom: values.MAIL_FROM,
+      operatorName: values.OPERATOR_NAME || undefined,
+      operatorContact: values.OPERATOR_CONTACT || undefined,
       printShop: checkoutUrl && secret ? { checkoutUrl, secret } : null,
       trustedProxies: values.TRUSTED_PROXIES ? listIn(values.TRUSTED_PROXIES) : undefined,
     };

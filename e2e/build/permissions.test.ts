@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { getConfig } from 'expo/config';
@@ -47,6 +47,35 @@ describe('the iOS app', () => {
 
   it('runs in the background only for scheduled work', () => {
     expect(generated.ios.infoPlist.UIBackgroundModes).toEqual(['fetch', 'processing']);
+  });
+
+  it('has the scenes without which iOS 27 ends it at launch', () => {
+    expect(generated.ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+  });
+
+  it('declares only the system’s encryption, which is what SQLCipher is built on', () => {
+    const podspec = readFileSync(
+      path.join(ROOT, 'node_modules/expo-sqlite/ios/ExpoSQLite.podspec'),
+      'utf8',
+    );
+
+    expect(generated.ios.infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
+    expect(podspec).toContain('-DSQLCIPHER_CRYPTO_CC');
+  });
+
+  it('gives a reason for each system call that a library’s privacy manifest lists', async () => {
+    const { privacyManifests } = getConfig(ROOT, { skipPlugins: true }).exp.ios;
+    const listed = (await nativeLibraries())
+      .map((folder) => path.join(folder, 'ios/PrivacyInfo.xcprivacy'))
+      .filter(existsSync)
+      .flatMap(
+        (file) => readFileSync(file, 'utf8').match(/NSPrivacyAccessedAPICategory\w+/g) ?? [],
+      );
+
+    expect(listed).not.toEqual([]);
+    expect(
+      privacyManifests.NSPrivacyAccessedAPITypes.map((type) => type.NSPrivacyAccessedAPIType),
+    ).toEqual(expect.arrayContaining(listed));
   });
 
   it('follows the phone into the dark', () => {

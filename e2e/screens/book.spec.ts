@@ -75,8 +75,16 @@ test('changing a page, saving and ordering', async ({ page }) => {
   await tap(page, 'Continue to checkout');
   await shootWith(page, 'Try again', 'book-checkout-failed');
   await page.unrouteAll();
+  await page.route('**/pretend-press*', () => {});
+  await tap(page, 'Try again');
+  await page.getByText('The shop is slow').waitFor({ timeout: 20_000 });
+  await shoot(page, 'book-checkout-slow');
+  await page.unrouteAll();
   await tap(page, 'Try again');
   await shoot(page, 'book-checkout');
+  await page.evaluate(() => globalThis.askForApp('bank://pay'));
+  await shootWith(page, 'Open it', 'book-checkout-bank-app');
+  await tap(page, 'Not now');
   await payInShop(page);
   await shootWith(page, 'See your orders', 'book-checkout-paid');
   await tap(page, 'See your orders');

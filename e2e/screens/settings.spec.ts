@@ -32,7 +32,7 @@ test('a partner’s settings and export', async ({ page }) => {
   await shoot(page, 'settings-1-partner');
   await tap(page, /^Who can read what/);
   await shoot(page, 'settings-4-privacy');
-  await scrollTo(page, 'On the server');
+  await scrollTo(page, 'Privacy policy');
   await shoot(page, 'settings-5-privacy-end');
   await tap(page, 'Back');
 

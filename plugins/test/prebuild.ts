@@ -7,14 +7,14 @@ const ROOT = path.join(__dirname, '../..');
 const EXPO = path.join(ROOT, 'node_modules/expo');
 
 /** The native project that Expo generates for an empty app with one plugin. Nothing is compiled. */
-export function prebuildWith(plugin, platform) {
+export function prebuildWith(plugin, platform, { alongside = [], files = {} } = {}) {
   const folder = mkdtempSync(path.join(tmpdir(), 'plumlet-prebuild-'));
   const expo = {
     name: 'Sample',
     slug: 'sample',
     ios: { bundleIdentifier: 'org.example.sample' },
     android: { package: 'org.example.sample' },
-    plugins: [path.join(ROOT, 'plugins', plugin)],
+    plugins: [...alongside, path.join(ROOT, 'plugins', plugin)],
   };
 
   function run() {
@@ -33,6 +33,7 @@ export function prebuildWith(plugin, platform) {
   beforeAll(() => {
     writeFileSync(path.join(folder, 'package.json'), JSON.stringify({ name: 'sample' }));
     writeFileSync(path.join(folder, 'app.json'), JSON.stringify({ expo }));
+    for (const [name, text] of Object.entries(files)) writeFileSync(path.join(folder, name), text);
     symlinkSync(path.join(ROOT, 'node_modules'), path.join(folder, 'node_modules'));
     run();
   });

@@ -8,6 +8,7 @@ import { isStored } from '../test/isStored';
 import { aListeningLink } from '../test/listeningLinks';
 import { PASSWORD, testServer } from '../test/testServer';
 import { deleteAccount } from './deleteAccount';
+import { deleteByEmail } from './deleteForGood';
 
 const server = testServer({ printShop: PRINT_SHOP });
 
@@ -192,5 +193,24 @@ describe('when the partner deletes', () => {
     await deleteAccountOf(owner);
 
     expect(await isStored(server, photoId)).toBe(false);
+  });
+});
+
+describe('at the operator’s command', () => {
+  const setConfirmed = (isConfirmed) =>
+    query('UPDATE users SET is_email_confirmed = $2 WHERE id = $1', [partner.id, isConfirmed]);
+
+  it('deletes the account of a confirmed address', async () => {
+    await setConfirmed(true);
+
+    await deleteByEmail(server.dependencies, partner.email.toUpperCase());
+
+    expect((await query('SELECT FROM users WHERE id = $1', [partner.id])).rowCount).toBe(0);
+  });
+
+  it('refuses an unconfirmed address, which may be a stranger’s', async () => {
+    await setConfirmed(false);
+
+    await expect(deleteByEmail(server.dependencies, partner.email)).rejects.toThrow('No account');
   });
 });

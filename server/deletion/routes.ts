@@ -5,17 +5,12 @@ import { confirmPassword } from '../accounts/confirmPassword';
 import { wasDeleted } from '../accounts/deletedAccounts';
 import type { Dependencies } from '../dependencies';
 import { readInput } from '../http/readInput';
-import { withFollowUps } from '../jobs/followUps';
-import { addToLedger } from '../ledger/ledger';
-import { deleteAccount } from './deleteAccount';
+import { deleteForGood } from './deleteForGood';
 
 export function deletionRoutes(app: FastifyInstance, dependencies: Dependencies) {
   app.delete('/account', async ({ user, body }) => {
     await confirmPassword(dependencies.pool, user, readInput(deletionSchema, body).password);
-    await withFollowUps(dependencies, async (operation) => {
-      await deleteAccount(operation, user.id);
-      await addToLedger(operation, { type: 'deletedAccount', userId: user.id });
-    });
+    await deleteForGood(dependencies, user.id);
     return {};
   });
 }

@@ -33,6 +33,8 @@ const newAccount = () => ({
  */
 export const ACCESS_TABLE = [
   { route: 'GET /health', statuses: ANYONE },
+  { route: 'GET /privacy', statuses: ANYONE },
+  { route: 'GET /delete-account', statuses: ANYONE },
 
   // Accounts
   { route: 'POST /auth/register', statuses: ANYONE, body: newAccount },

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmailField } from '../../components/EmailField';
 import { PasswordField } from '../../components/PasswordField';
+import { PolicyButton } from '../../components/PolicyButton';
 import { ProblemNotice } from '../../components/ProblemNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeading } from '../../components/ScreenHeading';
@@ -50,6 +51,7 @@ export function CreateAccountScreen() {
         <TakenEmailCard email={takenEmail} codeField={form.textField('code')} />
       )}
       <Button label="Create account" busy={form.isSubmitting} onPress={form.submit} />
+      <PolicyButton />
     </Screen>
   );
 }

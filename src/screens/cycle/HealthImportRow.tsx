@@ -62,7 +62,7 @@ export function HealthImportRow() {
     <>
       <SwitchRow
         title="Import from health store"
-        detail={`Reads cycle data from ${health.name}, and never writes to it`}
+        detail={`Copies cycle days from ${health.name}. They are stored on the server, where no partner sees them`}
         icon="heart-outline"
         tint="pink"
         value={isOn}

@@ -61,7 +61,7 @@ export function SettingsScreen() {
         <Row
           icon="shield-checkmark-outline"
           title="Who can read what"
-          detail="What is stored, and where"
+          detail="What is stored, and the privacy policy"
           onPress={() => navigation.navigate('Privacy')}
         />
         <Row

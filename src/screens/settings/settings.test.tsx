@@ -31,6 +31,14 @@ it('saves the choice of units', async () => {
   );
 });
 
+it('links to the privacy policy of its own server', async () => {
+  const phone = await (await anOwner()).openScreen('Privacy');
+
+  await tap('Privacy policy');
+
+  expect(phone.hardware.openUrl).toHaveBeenCalledWith(`${phone.services.apiUrl}/privacy`);
+});
+
 it('shows a changed name', async () => {
   await inSettings(await anOwner());
 
