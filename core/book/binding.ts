@@ -1,104 +1,91 @@
-import { CONTENT, sum } from './layout/blocks';
-import { textBlock } from './layout/textBlocks';
-import { closingPage, ruledPages } from './pages/backMatter';
-import { contentsPageCount, contentsPages } from './pages/contents';
-import {
-  dedicationPage,
-  frontispiecePage,
-  titlePage,
-  type TitleDetails,
-} from './pages/frontMatter';
+import { isResting } from '../family/stage';
+import type { BookChapter } from './contents/chapters';
+import type { CoverPhotos } from './contents/coverPhotos';
+import { formatNameOf, type Design } from './design';
+import { numbered, withPlumlets } from './numbering';
+import { lastPage, ruledPages, withCredits } from './pages/backMatter';
+import { closingPageId, contentsPages, firstsPages, growthPages } from './pages/closingPages';
+import { coverOf } from './pages/cover';
+import { blankPage, titlePage } from './pages/frontMatter';
+import { monthsPages } from './pages/monthsPage';
+import { isEndedPregnancy, titlesOf, volumeName } from './pages/titles';
 import type { UnboundPage } from './pages/unboundPage';
-import { gutterFor, PRINT } from './printProfile';
-import { STYLES, type TextStyle } from './text/styles';
-import type { Theme } from './themes';
-import type { Item, Page, PageKind } from './types';
-import type { Section } from './volumes';
+import { gutterFor } from './printProfile';
+import { CLOSING_PAGES, type BookInput, type ClosingPage, type Volume } from './types';
+import { splitIntoVolumes, type Section } from './volumes';
 
-const NUMBERED: PageKind[] = ['memories', 'ruled'];
-const FOOTER_TOP = PRINT.pageSize - PRINT.safeMargin - STYLES.folio.leading;
-const MARGINS = PRINT.pageSize - CONTENT.size;
+/** What every volume of a book is made from. */
+export interface Makings {
+  input: BookInput;
+  chapters: BookChapter[];
+  photos: CoverPhotos;
+  design: Design;
+}
 
-function frontPages(sections: Section[], details: TitleDetails, theme: Theme): UnboundPage[] {
-  // Where the first chapter opens without a frontispiece: after the title, dedication and contents.
-  const usualStart = 3 + contentsPageCount(sections.length);
-  const needsFrontispiece = sections[0]?.startsOnRight !== (usualStart % 2 === 1);
-  let nextStart = usualStart + (needsFrontispiece ? 1 : 0);
-  const lines = sections.map(({ chapter: { label, title }, pages }) => {
-    const line = { label, title, page: nextStart };
-    nextStart += pages.length;
-    return line;
+type Place = Pick<Volume, 'number' | 'volumeCount'>;
+
+/** Puts pages between their covers. `chapters` are the volume's own. */
+export function volumeOf(
+  { input, photos, design }: Makings,
+  chapters: BookChapter[],
+  place: Place,
+  afterTitle: UnboundPage[],
+): Volume {
+  const titles = titlesOf(input, chapters, volumeName(place));
+  const pages = [titlePage(titles, photos.titlePage, design), ...afterTitle];
+  const cover = coverOf(titles, photos, pages.length, design);
+  const { plumlets } = input;
+  return {
+    ...place,
+    title: titles.title,
+    format: formatNameOf(input.draft),
+    cover: { ...cover, items: withPlumlets(cover.items, plumlets) },
+    pages: numbered(pages, { design, gutter: gutterFor(design.format, pages.length), plumlets }),
+  };
+}
+
+/** Ruled pages make a volume up to a count that can be bound. Its last page has the credits. */
+function withEnding(pages: UnboundPage[], isLast: boolean, { input, chapters, design }: Makings) {
+  const count = 1 + pages.length;
+  const ending = pages.at(-1);
+  const endsWithClosingPage = ending && CLOSING_PAGES.some((kind) => kind === ending.kind);
+  if (endsWithClosingPage && count % 2 === 0 && count >= design.format.minPages) {
+    return [...pages.slice(0, -1), withCredits(ending, design)];
+  }
+  const total = Math.max(design.format.minPages, count + 2 - (count % 2));
+  const holdsLoss = isResting(input.dates) || chapters.some(isEndedPregnancy);
+  const ruled = ruledPages(total - count - 1, holdsLoss, design);
+  return [...pages, ...ruled, withCredits(lastPage(isLast, design), design)];
+}
+
+/** Shares a book's sections among volumes, and gives each its first and last pages. */
+export function bind(sections: Section[], makings: Makings) {
+  const { input, chapters, design } = makings;
+  const available = new Set<ClosingPage>();
+  function ifTicked(kind: ClosingPage, pages: UnboundPage[]) {
+    if (pages.length > 0) available.add(kind);
+    return input.draft.leftOutIds?.includes(closingPageId(kind)) ? [] : pages;
+  }
+  const months = ifTicked('months', monthsPages(chapters, design));
+  const growth = ifTicked('growth', growthPages(input, design));
+
+  const split = splitIntoVolumes(sections, months.length + growth.length, design.format);
+  const volumes = split.map((own, index) => {
+    const isLast = index === split.length - 1;
+    const ownChapters = [...new Set(own.flatMap((section) => section.chapters))];
+    const body = [
+      ...(own[0]?.startsOnRight ? [blankPage(design)] : []),
+      ...own.flatMap(({ pages }) => pages),
+    ];
+    const pages = [
+      ...body,
+      ...(isLast ? months : []),
+      ...ifTicked('firsts', firstsPages(ownChapters, body, design)),
+      ...(isLast ? growth : []),
+      ...ifTicked('contents', contentsPages(ownChapters, body, design)),
+    ];
+    const place = { number: index + 1, volumeCount: split.length };
+    return volumeOf(makings, ownChapters, place, withEnding(pages, isLast, makings));
   });
-  return [
-    titlePage(details, theme),
-    ...(needsFrontispiece ? [frontispiecePage(details, theme)] : []),
-    dedicationPage(details),
-    ...contentsPages(lines, theme),
-  ];
-}
-
-function itemsOf(page: UnboundPage, number: number, gutter: number): Item[] {
-  const isOnRight = number % 2 === 1;
-  const inner = MARGINS / 2 + gutter / 3;
-  const left = isOnRight ? inner : MARGINS - inner;
-  const items = page.draw(left, isOnRight);
-
-  const coversFooter = items.some(({ box }) => box.y + box.height > FOOTER_TOP);
-  if (coversFooter || !NUMBERED.includes(page.kind)) return items;
-  const inFooter = (text: string, style: TextStyle, onRight: boolean) =>
-    textBlock(text, style, { width: CONTENT.size, align: onRight ? 'right' : 'left' }).draw(
-      left,
-      FOOTER_TOP,
-    );
-  return [
-    ...items,
-    ...inFooter(page.footnote ?? '', { ...STYLES.folio, face: 'italic' }, !isOnRight),
-    ...inFooter(String(number), STYLES.folio, isOnRight),
-  ];
-}
-
-interface ChapterPage {
-  page: UnboundPage;
-  chapterId: string | null;
-}
-
-const inChapter = (chapterId: string | null, pages: UnboundPage[]): ChapterPage[] =>
-  pages.map((page) => ({ page, chapterId }));
-
-const numbered = (pages: ChapterPage[], gutter: number): Page[] =>
-  pages.map(({ page, chapterId }, index) => ({
-    number: index + 1,
-    kind: page.kind,
-    chapterId,
-    memories: page.memories,
-    width: PRINT.pageSize,
-    height: PRINT.pageSize,
-    bleed: PRINT.bleed,
-    items: itemsOf(page, index + 1, gutter),
-  }));
-
-/** A chapter's pages to read one at a time, so with no gutter and no note about a facing page. */
-export function loosePages(chapterId: string, pages: UnboundPage[]): Page[] {
-  const single = pages.map((page) => ({ ...page, footnote: undefined }));
-  return numbered(inChapter(chapterId, single), 0);
-}
-
-/** A volume's pages: its sections between front and back matter, made up to a printable count. */
-export function bindPages(
-  sections: Section[],
-  details: TitleDetails,
-  { isLast, holdsLoss }: { isLast: boolean; holdsLoss: boolean },
-  theme: Theme,
-): Page[] {
-  const front = frontPages(sections, details, theme);
-  const usedCount = front.length + sum(sections.map(({ pages }) => pages.length)) + 1;
-  const pageCount = Math.max(PRINT.minPages, usedCount + (usedCount % 2));
-  const back = [...ruledPages(pageCount - usedCount, holdsLoss, theme), closingPage(isLast, theme)];
-
-  const inOrder = [
-    ...inChapter(null, front),
-    ...sections.flatMap(({ chapter, pages }) => inChapter(chapter.id, pages)),
-    ...inChapter(null, back),
-  ];
-  return numbered(inOrder, gutterFor(pageCount));
+  return { volumes, closingPages: CLOSING_PAGES.filter((kind) => available.has(kind)) };
 }

@@ -1,10 +1,9 @@
 import type { BookDraft } from '../records/bookDraft';
 import type { Point } from './geometry';
-import type { PlacedMemory } from './types';
 
 // What the preview's choices do to the draft. Each returns a new one.
 
-type IdList = 'leftOutIds' | 'addedPrivateIds' | 'fullPagePhotoIds';
+type IdList = 'leftOutIds' | 'addedPrivateIds' | 'fullPagePhotoIds' | 'keptPhotoIds';
 
 const without = <Value extends { id: string }>(id: string, values: Value[] = []) =>
   values.filter((value) => value.id !== id);
@@ -29,8 +28,8 @@ export const withoutCrop = (draft: BookDraft, photoId: string): BookDraft => ({
   crops: without(photoId, draft.crops),
 });
 
-export function withNextArrangement(draft: BookDraft, placed: PlacedMemory): BookDraft {
-  const { memoryId: id, nextVariant: variant } = placed;
-  if (variant === null) return draft;
-  return { ...draft, arrangements: [...without(id, draft.arrangements), { id, variant }] };
+/** A null `variant` leaves the layout to the book. */
+export function withLayout(draft: BookDraft, memoryId: string, variant: number | null): BookDraft {
+  const picked = variant === null ? [] : [{ id: memoryId, variant }];
+  return { ...draft, arrangements: [...without(memoryId, draft.arrangements), ...picked] };
 }

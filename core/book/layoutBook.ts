@@ -1,105 +1,133 @@
-import { ENDED_PREGNANCY } from '../family/chapterOutlines';
-import { isResting, restingPregnancy } from '../family/stage';
-import { bindPages } from './binding';
-import { chapterPages } from './pages/chapterPages';
-import { coverOf } from './pages/cover';
-import type { TitleDetails } from './pages/frontMatter';
-import { selectContents, type BookChapter } from './selection';
-import { oneLine, tidyText } from './text/lines';
-import { THEMES } from './themes';
-import type { Book, BookInput, Canvas, Volume } from './types';
-import { splitIntoVolumes, type Section } from './volumes';
+import { bind, type Makings } from './binding';
+import { bookChaptersOf, isPrinted, sortedMemoriesOf, type BookChapter } from './contents/chapters';
+import { coverPhotosOf } from './contents/coverPhotos';
+import { photoOrderOf, thinned } from './contents/thinning';
+import { designOf, styleOf } from './design';
+import { fitLength } from './fitLength';
+import { sum } from './layout/blocks';
+import { LayoutCache } from './LayoutCache';
+import { layoutChoicesOf } from './layoutChoices';
+import { layOutRuns, planRuns, sectionsOf, type LaidOutRun } from './runs';
+import type { Book, BookInput, ThinnedPhoto } from './types';
 
-export const DEFAULT_TITLE = 'The story of you';
-export const DEFAULT_DEDICATION = 'For you: these days, the way we saw them.';
+type Steps<Result> = Generator<number, Result>;
 
-/** On the left, facing its first memory. Binding may move it, but never to the other side. */
-const FIRST_OPENING_PAGE = 4;
-
-function yearsOf(sections: Section[]): string {
-  const days = sections.flatMap(({ chapter }) => chapter.entries.map(({ day }) => day));
-  const years = [...new Set(days.map((day) => day.slice(0, 4)))].sort();
-  return (years.length > 1 ? [years[0], years.at(-1)] : years).join(' – ');
+interface LaidOut extends Pick<Book, 'volumes' | 'closingPages' | 'layoutsOf' | 'thinnedPhotos'> {
+  pageCount: number;
 }
 
-const isEndedPregnancy = ({ topic }: BookChapter) => topic === ENDED_PREGNANCY.topic;
+/** Null as soon as it is known to take more than `maxPages`. */
+function* layOut(makings: Makings, cache: LayoutCache, maxPages: number): Steps<LaidOut | null> {
+  const { input, chapters, design } = makings;
+  const planned = planRuns(chapters, cache);
+  const runs: LaidOutRun[] = [];
+  let pagesSoFar = 0;
+  for (const run of layOutRuns(planned, design, cache)) {
+    runs.push(run);
+    pagesSoFar += run.pages.length;
+    if (pagesSoFar > maxPages) return null;
+    yield runs.length / planned.length;
+  }
 
-function titleDetailsOf(
-  { draft, babyName, dates, isFormat1 }: BookInput,
-  sections: Section[],
-  volume: string,
-): TitleDetails {
-  const title = oneLine(draft.title ?? '') || DEFAULT_TITLE;
-  // The name from a pregnancy that ended comes into the book with its chapter.
-  const isNamed =
-    isFormat1 ||
-    !restingPregnancy(dates) ||
-    sections.some(({ chapter }) => isEndedPregnancy(chapter));
-  const name = isNamed ? oneLine(babyName) : '';
+  const bound = bind(sectionsOf(runs), makings);
+  const pageCount = sum(bound.volumes.map(({ pages }) => pages.length));
+  if (pageCount > maxPages) return null;
+  const finish = { design, gutter: 0, plumlets: input.plumlets };
+  const layoutsOf = (memoryId: string) => layoutChoicesOf(memoryId, runs, finish);
+  return { ...bound, pageCount, layoutsOf, thinnedPhotos: [] };
+}
+
+function* atAnyLength(attempt: (maxPages: number) => Steps<LaidOut | null>): Steps<LaidOut> {
+  const laidOut = yield* attempt(Infinity);
+  if (!laidOut) throw new RangeError('A book has a finite number of pages');
+  return laidOut;
+}
+
+/** In a book too thin to bind, the photos spread out before ruled pages make up the rest. */
+function* filledOut(laidOut: LaidOut, makings: Makings, cache: LayoutCache): Steps<LaidOut> {
+  const { minPages } = makings.design.format;
+  if (laidOut.pageCount > minPages || laidOut.thinnedPhotos.length > 0) return laidOut;
+  const design = { ...makings.design, isRoomy: true };
+  return (yield* layOut({ ...makings, design }, cache, minPages)) ?? laidOut;
+}
+
+/** `all` includes chapters from which everything was left out, so that the photos' order holds. */
+function* shortened(length: number, all: BookChapter[], makings: Makings, cache: LayoutCache) {
+  const orderKey = JSON.stringify([
+    cache.versionOf(makings.input),
+    all.map(({ id, to }) => [id, to]),
+  ]);
+  const order = cache.get(orderKey, () => photoOrderOf(all));
+
+  function* attempt(photoCount: number, maxPages: number): Steps<LaidOut | null> {
+    const chapters = makings.chapters.map((chapter) => {
+      const key = `${photoCount} ${orderKey} ${chapter.key}`;
+      return cache.get(key, () => ({ ...thinned(chapter, order, photoCount), key }));
+    });
+    const laidOut = yield* layOut(
+      { ...makings, chapters: chapters.filter(isPrinted) },
+      cache,
+      maxPages,
+    );
+    const thinnedPhotos = ([] as ThinnedPhoto[]).concat(
+      ...chapters.map((each) => each.thinnedPhotos),
+    );
+    return laidOut && { ...laidOut, thinnedPhotos };
+  }
+  const fitted = yield* fitLength(length, order.size, attempt);
+  const laidOut = fitted ?? (yield* atAnyLength((maxPages) => attempt(0, maxPages)));
+  return { laidOut, isOverLength: !fitted };
+}
+
+export function makingsOf(input: BookInput, all: BookChapter[], cache: LayoutCache): Makings {
+  const design = designOf(input.draft, sortedMemoriesOf(input, cache).hasPhotos);
+  const chapters = all.filter(isPrinted);
   return {
-    title,
-    babyName: title.includes(name) ? '' : name,
-    dedication: tidyText(draft.dedication ?? '') || DEFAULT_DEDICATION,
-    volume,
-    years: yearsOf(sections),
-    garden: sections.at(-1)?.chapter.garden ?? 'shoots',
+    input,
+    chapters,
+    design,
+    photos: coverPhotosOf(chapters, input.draft.coverPhotoId, design),
   };
 }
 
-/** Wherever a drawing has a plumlet, twins each get their own. */
-function withPlumlets<C extends Canvas>(canvas: C, { plumlets }: BookInput): C {
-  if (plumlets === 1) return canvas;
-  const items = canvas.items.map((item) => (item.kind === 'art' ? { ...item, plumlets } : item));
-  return { ...canvas, items };
-}
-
-/** `layoutBook` a chapter or a volume at a time. Before each, it yields its progress from 0 to 1. */
-export function* layoutSteps(input: BookInput, pagesOf = chapterPages): Generator<number, Book> {
-  const theme = THEMES[input.draft.theme ?? 'garden'];
-  const { chapters, coverPhoto } = selectContents(input);
-
-  const sections: Section[] = [];
-  let pageNumber = FIRST_OPENING_PAGE;
-  for (const chapter of chapters) {
-    yield sections.length / chapters.length;
-    const pages = pagesOf(chapter, pageNumber, theme);
-    sections.push({ chapter, pages, startsOnRight: pageNumber % 2 === 1 });
-    pageNumber += pages.length;
+/** `layoutBook` a few pages at a time. After each, it yields its progress from 0 to 1. */
+export function* layoutSteps(input: BookInput, cache = new LayoutCache()): Steps<Book> {
+  const all: BookChapter[] = [];
+  for (const chapter of bookChaptersOf(input, cache)) {
+    all.push(chapter);
+    yield 0;
   }
+  const makings = makingsOf(input, all, cache);
+  const { length } = input.draft;
+  const { laidOut, isOverLength } = length
+    ? yield* shortened(length, all, makings, cache)
+    : {
+        laidOut: yield* atAnyLength((maxPages) => layOut(makings, cache, maxPages)),
+        isOverLength: false,
+      };
+  const { volumes, closingPages, layoutsOf, thinnedPhotos } = yield* filledOut(
+    laidOut,
+    makings,
+    cache,
+  );
 
-  const holdsLoss = !input.isFormat1 && (isResting(input.dates) || chapters.some(isEndedPregnancy));
-  const volumes: Volume[] = [];
-  const split = splitIntoVolumes(sections);
-  for (const contents of split) {
-    yield 1;
-    const number = volumes.length + 1;
-    const details = titleDetailsOf(input, contents, split.length > 1 ? `Volume ${number}` : '');
-    const ending = { isLast: number === split.length, holdsLoss };
-    const pages = bindPages(contents, details, ending, theme);
-    const cover = coverOf(details, coverPhoto, pages.length, theme);
-    volumes.push({
-      number,
-      title: details.title,
-      cover: withPlumlets(cover, input),
-      pages: pages.map((page) => withPlumlets(page, input)),
-    });
-  }
-  return { volumes };
+  const style = styleOf(input.draft, sortedMemoriesOf(input, cache).hasPhotos);
+  cache.layoutFinished();
+  return { volumes, style, thinnedPhotos, isOverLength, closingPages, layoutsOf };
 }
 
 /**
  * Turns a journal into pages:
  *
- * 1. `selection.ts` picks the chapters and the entries to print.
- * 2. `arrangements/` cuts each chapter into segments, and lists the candidates for each.
- * 3. `layout/paginate.ts` chooses the candidates and page breaks that cost least.
- * 4. `volumes.ts` and `binding.ts` share the pages among volumes, and number and draw them.
+ * 1. `contents/` picks the entries and photos to print, and cuts each chapter into parts.
+ * 2. `arrangements/` cuts each part into segments, and lists the candidates for each.
+ * 3. `layout/paginate.ts` chooses the candidates and page breaks that cost least, a run at a time.
+ * 4. `binding.ts` shares the pages among volumes, and adds their covers and closing pages.
  *
- * The phone and the server get the same pages from the same journal, since nothing here reads a
- * clock, a locale or a font, and every JavaScript engine must round its arithmetic alike.
+ * Given the `cache` of an earlier layout, it redoes only the runs that changed.
  */
-export function layoutBook(input: BookInput): Book {
-  const steps = layoutSteps(input);
+export function layoutBook(input: BookInput, cache?: LayoutCache): Book {
+  const steps = layoutSteps(input, cache);
   let step = steps.next();
   while (!step.done) step = steps.next();
   return step.value;

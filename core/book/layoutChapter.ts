@@ -1,18 +1,28 @@
-import { loosePages } from './binding';
-import { chapterPages } from './pages/chapterPages';
-import { selectContents } from './selection';
-import { THEMES } from './themes';
+import { bookChaptersOf } from './contents/chapters';
+import { makingsOf } from './layoutBook';
+import { LayoutCache } from './LayoutCache';
+import { numbered } from './numbering';
+import { layOutRuns, planRuns } from './runs';
+import type { BookDraft } from '../records/bookDraft';
 import type { BookInput, Page } from './types';
 
-/** One chapter of the book, to send to someone. It has no private memory and no listening code. */
+/** One chapter, whole, to send to someone. It has no private memory and no code. */
 export function layoutChapter(input: BookInput, chapterId: string): Page[] {
-  const draft = {
+  const draft: BookDraft = {
     ...input.draft,
+    format: 'hardcover',
+    span: 'everything',
     chapters: input.chapters.map(({ id }) => ({ id, included: id === chapterId })),
     addedPrivateIds: [],
     voicesInPrint: false,
   };
-  const [chapter] = selectContents({ ...input, draft }).chapters;
-  if (!chapter) return [];
-  return loosePages(chapterId, chapterPages(chapter, 1, THEMES[draft.theme ?? 'garden']));
+  const alone = { ...input, draft };
+  const cache = new LayoutCache();
+  const { chapters, design } = makingsOf(alone, [...bookChaptersOf(alone, cache)], cache);
+  // They are read one at a time, so nothing is blank or speaks of the page opposite.
+  const pages = [...layOutRuns(planRuns(chapters, cache), design, cache)]
+    .flatMap((run) => run.pages)
+    .filter(({ kind }) => kind !== 'blank')
+    .map((page) => ({ ...page, dateOfPhoto: undefined }));
+  return numbered(pages, { design, gutter: 0, plumlets: input.plumlets });
 }

@@ -1,6 +1,5 @@
-import { recordingOf } from '../records/memory';
 import { placedPhotos, type Place } from './checkVolume';
-import type { BookInput, Volume } from './types';
+import type { Volume } from './types';
 
 export interface NeededFile {
   fileId: string;
@@ -8,23 +7,20 @@ export interface NeededFile {
   page: Place;
 }
 
-/** The recordings that have a code printed beside them. */
-export function codedRecordings({ pages }: Volume, { memories }: BookInput): NeededFile[] {
-  const recordingIds = new Map(memories.map(({ id, data }) => [id, recordingOf(data)?.id]));
-  return pages.flatMap(({ number: page, items }) =>
-    items.flatMap(({ kind, memoryId = '' }) => {
-      const fileId = kind === 'code' && recordingIds.get(memoryId);
-      return fileId ? [{ fileId, memoryId, page }] : [];
-    }),
+/** The recordings and clips that have a code in print. */
+export const codedFiles = ({ pages }: Volume): NeededFile[] =>
+  pages.flatMap(({ number: page, items }) =>
+    items.flatMap((item) =>
+      item.kind === 'code' ? { fileId: item.fileId, memoryId: item.memoryId, page } : [],
+    ),
   );
-}
 
 /** What the server must have before it can make a volume's press files. */
-export const neededFiles = (volume: Volume, input: BookInput): NeededFile[] => [
+export const neededFiles = (volume: Volume): NeededFile[] => [
   ...placedPhotos(volume).map(({ photoId, memoryId, page }) => ({
     fileId: photoId,
     memoryId,
     page,
   })),
-  ...codedRecordings(volume, input),
+  ...codedFiles(volume),
 ];

@@ -5,15 +5,27 @@ export const SOFT_INK = '#526170';
 export const PAPER = '#FFFFFF';
 
 export interface Theme {
-  /** The cover and the illustrations' sky. */
+  /** The cover, and the drawings' sky. */
   sky: string;
   /** Dates and other small type. */
   accent: string;
   rule: string;
-  /** A voice note's card, and its waveform. */
+  /** Behind words that stand alone. */
   card: string;
   wave: string;
 }
+
+/** The lines that the other parent added. */
+export const SECOND_INK = '#6B5CA5';
+
+/** The photographic style leaves colour to the photos. */
+export const LINEN: Theme = {
+  sky: '#F2EFE8',
+  accent: '#5F6874',
+  rule: '#DAD6CC',
+  card: '#F5F2EC',
+  wave: '#A39DB3',
+};
 
 export const THEMES: Record<NonNullable<BookDraft['theme']>, Theme> = {
   garden: { sky: '#E9FAF8', accent: '#0F6F6A', rule: '#B2DEDC', card: '#F1EEFA', wave: '#887CBC' },

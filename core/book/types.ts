@@ -1,6 +1,8 @@
+import type { Day } from '../calendar/days';
 import type { Journal } from '../family/journals';
-import type { BookDraft } from '../records/bookDraft';
+import type { BookDraft, BookFormat, BookStyle } from '../records/bookDraft';
 import type { BirthStory } from '../records/family';
+import type { GrowthEntry } from '../records/logs';
 import type { Memory } from '../records/memory';
 import type { ArtName } from './draw/art';
 import type { Box, Point, Size } from './geometry';
@@ -8,8 +10,7 @@ import type { Box, Point, Size } from './geometry';
 /** What the other parent added to a memory. */
 export interface BookLines {
   id: string;
-  /** "Robin adds". */
-  heading: string;
+  authorId: string | null;
   text: string;
 }
 
@@ -20,11 +21,12 @@ export interface BookMemory {
   addedLines?: BookLines[];
 }
 
-export interface BookBirthStory {
+/** A record of which twins each have their own. */
+export interface ChildRecord<Data> {
   id: string;
-  /** Whose it is, where twins each have one. Otherwise empty. */
+  /** Empty unless the book is of twins. */
   name: string;
-  data: BirthStory;
+  data: Data;
 }
 
 /** All that a book is made from. Nothing else in the journal can reach a page. */
@@ -34,13 +36,12 @@ export interface BookInput extends Pick<Journal, 'babyName' | 'dates' | 'chapter
   plumlets: number;
   /** The parent whose book this is: only their own private memories can be added to it. */
   makerId: string;
+  parents: { id: string; displayName: string }[];
   memories: BookMemory[];
-  birthStories: BookBirthStory[];
+  birthStories: ChildRecord<BirthStory>[];
+  /** The shared entries, a list for each child. */
+  growth: ChildRecord<GrowthEntry>[][];
   draft: BookDraft;
-  /** Addresses by memory id, printed as QR codes when the draft asks for voices in print. */
-  listeningLinks: Record<string, string>;
-  /** Keeps that format's rules for covers, years and a loss. Set by `asFormat1`. */
-  isFormat1?: true;
 }
 
 /** A typeface, by its use. */
@@ -97,9 +98,12 @@ export interface ArtItem extends BaseItem {
   round: boolean;
 }
 
-/** A QR code. */
+/** A QR code that plays a recording or a clip. */
 export interface CodeItem extends BaseItem {
   kind: 'code';
+  memoryId: string;
+  fileId: string;
+  /** A sample, until the server puts a real link in its place. */
   url: string;
 }
 
@@ -112,44 +116,20 @@ export interface Canvas extends Size {
   items: Item[];
 }
 
-export type Arrangement =
-  | 'fullBleed' // One photo over a whole page.
-  | 'wholePage' // A page for one photo that a full bleed would crop too much.
-  | 'edgeToEdge' // One photo off three edges, with its text below or beside.
-  | 'panorama' // A photo at least twice as wide as it is high, uncropped.
-  | 'photoAbove' // One photo above its text.
-  | 'photoBeside' // Photos beside a column of text.
-  | 'collage' // Two to ten photos above their text.
-  | 'album' // Up to four wordless memories in one collage.
-  | 'moment' // A few words beside a large date.
-  | 'panel' // A few words, centred on a tint.
-  | 'letter' // Running text with a greeting and a sign-off.
-  | 'story' // Any other running text.
-  | 'voiceCard'; // A recording's waveform, with a QR code if voices are in print.
+export const CLOSING_PAGES = ['months', 'firsts', 'growth', 'contents'] as const;
+export type ClosingPage = (typeof CLOSING_PAGES)[number];
 
-export interface PlacedMemory {
-  memoryId: string;
-  arrangement: Arrangement;
-  /** What "try another arrangement" stores in the draft, or null when there is no other. */
-  nextVariant: number | null;
-}
+export type PageKind = 'title' | 'opening' | 'memories' | 'blank' | ClosingPage | 'ruled' | 'last';
 
-export type PageKind =
-  | 'title'
-  | 'frontispiece'
-  | 'dedication'
-  | 'contents'
-  | 'opening'
-  | 'memories'
-  | 'ruled'
-  | 'closing';
-
+/** Its `items` are drawn when they are first read, so ask its other fields first. */
 export interface Page extends Canvas {
   /** From 1. Odd pages are on the right. */
   number: number;
   kind: PageKind;
+  /** Of the first chapter on it. */
   chapterId: string | null;
-  memories: PlacedMemory[];
+  /** Those that have their own place here, which leaves out what a closing page repeats. */
+  memoryIds: string[];
 }
 
 /** The back, the spine and the front, side by side. */
@@ -160,12 +140,38 @@ export interface Cover extends Canvas {
 export interface Volume {
   /** From 1. */
   number: number;
+  volumeCount: number;
   title: string;
+  format: BookFormat;
   cover: Cover;
   pages: Page[];
+}
+
+/** One way to lay a memory out, with the page or two that it would then begin on. */
+export interface LayoutChoice {
+  /** What the draft stores. Null leaves it to the book. */
+  variant: number | null;
+  name: string;
+  pages: Page[];
+}
+
+export interface ThinnedPhoto {
+  photoId: string;
+  memoryId: string;
+  chapterId: string;
+  day: Day;
 }
 
 export interface Book {
   /** At least one. */
   volumes: Volume[];
+  style: BookStyle;
+  /** What was left out to reach the chosen length, in the book's order. */
+  thinnedPhotos: ThinnedPhoto[];
+  /** Whether the words, with the photos that are always kept, need more than the chosen length. */
+  isOverLength: boolean;
+  /** Those that there is enough for, ticked or not. */
+  closingPages: ClosingPage[];
+  /** "Automatic" comes first. Empty for a memory that can be laid out in only one way. */
+  layoutsOf: (memoryId: string) => LayoutChoice[];
 }

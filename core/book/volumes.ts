@@ -1,55 +1,83 @@
-import { contentsPageCount } from './pages/contents';
+import type { BookChapter } from './contents/chapters';
+import { sum } from './layout/blocks';
+import { ROWS_ON_PAGE } from './pages/listPages';
 import type { UnboundPage } from './pages/unboundPage';
-import { PRINT } from './printProfile';
-import type { BookChapter } from './selection';
+import type { Format } from './printProfile';
 
-/** A chapter's pages, or as many of them as one volume holds. */
+/** Pages that stay in one volume if they can: a chapter's, or those that thin chapters share. */
 export interface Section {
-  chapter: BookChapter;
+  chapters: BookChapter[];
   pages: UnboundPage[];
   /** It was laid out to begin on this side, so that photos face their words. */
   startsOnRight: boolean;
 }
 
-/** The title, frontispiece, dedication and closing pages. */
-const MAX_OTHER_PAGES = 4;
+/** The title page, a blank one, two of contents, a ruled one and the last. */
+const MAX_OTHER_PAGES = 6;
 
-const frontAndBackPages = (sectionCount: number) =>
-  MAX_OTHER_PAGES + contentsPageCount(sectionCount);
-
-/** A chapter is split only when no volume could hold it. */
-function splitIfTooLong({ chapter, pages, startsOnRight }: Section): Section[] {
-  const count = Math.ceil(pages.length / (PRINT.maxPages - frontAndBackPages(1)));
-  const length = Math.ceil(pages.length / count);
-  return Array.from({ length: count }, (_, index) => ({
-    chapter,
-    pages: pages.slice(index * length, (index + 1) * length),
-    startsOnRight: startsOnRight === ((index * length) % 2 === 0),
-  }));
+/** With its share of the pages that list the firsts. */
+function sizeOf({ chapters, pages }: Section): number {
+  const firsts = sum(
+    chapters.map(({ entries }) => entries.filter(({ isFirst }) => isFirst).length),
+  );
+  return pages.length + firsts / ROWS_ON_PAGE;
 }
 
-function fillVolumes(maxPages: number, sections: Section[]): Section[][] {
+interface Sized {
+  section: Section;
+  size: number;
+}
+
+/** A chapter is split only when no volume could hold it, and then between spreads. */
+function splitIfTooLong(section: Section, capacity: number): Sized[] {
+  const { chapters, pages, startsOnRight } = section;
+  const size = sizeOf(section);
+  if (size <= capacity) return [{ section, size }];
+  // Any part may hold all of the firsts, and each rounds up to a spread.
+  const count = Math.ceil(
+    pages.length / Math.max(capacity / 2, capacity - (size - pages.length) - 3),
+  );
+  const length = 2 * Math.ceil(pages.length / count / 2);
+  const cutAt = (index: number) => (index === 0 ? 0 : index * length + (startsOnRight ? 1 : 0));
+  return Array.from({ length: count }, (_, index) => ({
+    section: {
+      chapters,
+      pages: pages.slice(cutAt(index), cutAt(index + 1)),
+      startsOnRight: startsOnRight && index === 0,
+    },
+    size: capacity,
+  })).filter((part) => part.section.pages.length > 0);
+}
+
+function fillVolumes(capacity: number, parts: Sized[]): Section[][] {
   const volumes: Section[][] = [];
-  let pageCount = 0;
-  for (const section of sections) {
+  let filled = 0;
+  for (const { section, size } of parts) {
     const volume = volumes.at(-1);
-    pageCount += section.pages.length;
-    if (volume && pageCount + frontAndBackPages(volume.length + 1) <= maxPages) {
+    filled += size;
+    if (volume && filled <= capacity) {
       volume.push(section);
     } else {
       volumes.push([section]);
-      pageCount = section.pages.length;
+      filled = size;
     }
   }
   return volumes;
 }
 
 /** As few volumes as will hold the sections, as alike in thickness as the chapters allow. */
-export function splitIntoVolumes(sections: Section[]): Section[][] {
+export function splitIntoVolumes(
+  sections: Section[],
+  closingPages: number,
+  format: Format,
+): Section[][] {
   if (sections.length === 0) return [[]];
-  const parts = sections.flatMap(splitIfTooLong);
-  const fewest = fillVolumes(PRINT.maxPages, parts).length;
-  let maxPages = PRINT.minPages;
-  while (fillVolumes(maxPages, parts).length > fewest) maxPages += 2;
-  return fillVolumes(maxPages, parts);
+  // One more, since the firsts' share rounds up.
+  const most = format.maxPages - MAX_OTHER_PAGES - closingPages - 1;
+  const parts = sections.flatMap((section) => splitIfTooLong(section, most));
+  const fewest = fillVolumes(most, parts);
+  if (fewest.length === 1) return fewest;
+  let capacity = format.minPages;
+  while (capacity < most && fillVolumes(capacity, parts).length > fewest.length) capacity++;
+  return fillVolumes(capacity, parts);
 }

@@ -17,6 +17,9 @@ const PATTERNS = {
   monthFirst: { full: 'MMMM d, yyyy', brief: 'MMM d, yyyy', withoutYear: 'MMMM d' },
 };
 
+/** "March 2026". */
+export const monthAndYear = (day: Day) => format(parseISO(day), 'MMMM yyyy');
+
 const inSameYear = (a: Day, b: Day) => a.slice(0, 4) === b.slice(0, 4);
 
 function onTwelveHourClock(time: string) {

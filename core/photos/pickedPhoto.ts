@@ -40,6 +40,12 @@ export function pickedPhoto(file: PickedFile): PickedPhoto {
   };
 }
 
+/** When the camera took a photo, in milliseconds by its own clock, if its fingerprint says. */
+export function shotTimeIn(fingerprint = ''): number | null {
+  const [, year, month, day, time] = /\/(\d{4}):(\d\d):(\d\d) ([\d:]{8})$/.exec(fingerprint) ?? [];
+  return time ? Date.parse(`${year}-${month}-${day}T${time}Z`) : null;
+}
+
 /** Of a photo that was picked twice, the later copy takes the earlier one's place. */
 export const distinctPhotos = (photos: PickedPhoto[]) => [
   ...new Map(photos.map((photo) => [photo.fingerprint, photo])).values(),

@@ -3,6 +3,18 @@ import { array, boolean, number, object, string, type InferType } from 'yup';
 import { dateStyleSchema } from '../calendar/dateStyle';
 import { fraction, text, TEXT_LIMITS, uuid } from './fields';
 
+export const BOOK_STYLES = ['photographic', 'illustrated'] as const;
+export const BOOK_FORMATS = ['hardcover', 'softcover'] as const;
+export const BOOK_SPANS = [
+  'everything',
+  'pregnancy',
+  'firstYear',
+  'secondYear',
+  'thirdYear',
+] as const;
+/** In pages. */
+export const BOOK_LENGTHS = [40, 80, 120];
+/** The illustrated style's colours. */
 export const BOOK_THEMES = ['garden', 'plum', 'sunshine'] as const;
 
 const ids = () => array(string().max(100).required()).max(10_000);
@@ -11,16 +23,24 @@ const ids = () => array(string().max(100).required()).max(10_000);
 export const bookDraftSchema = object({
   title: text(TEXT_LIMITS.name),
   dedication: text(TEXT_LIMITS.caption),
+  /** Read it with `styleOf`. */
+  style: string().oneOf(BOOK_STYLES),
   theme: string().oneOf(BOOK_THEMES),
-  /** The garden is the cover when this is not set. */
+  format: string().oneOf(BOOK_FORMATS),
+  span: string().oneOf(BOOK_SPANS),
+  /** Null for as many pages as it takes. */
+  length: number().oneOf(BOOK_LENGTHS).nullable(),
+  /** The book picks a photo when this is not set. Null puts the garden on an illustrated cover. */
   coverPhotoId: uuid().nullable(),
   /** Chapters ticked or unticked by hand. */
   chapters: array(object({ id: string().max(100).required(), included: boolean().required() })),
-  /** Memories, photos or the birth story. */
+  /** Memories, photos, the birth story or closing pages. */
   leftOutIds: ids(),
+  /** Photos that were put back into a shortened book. */
+  keptPhotoIds: ids(),
   addedPrivateIds: ids(),
   fullPagePhotoIds: ids(),
-  /** Which of a memory’s arrangements was chosen with "try another arrangement". */
+  /** The layout that was picked for a memory, as its place in the list of layouts. */
   arrangements: array(
     object({ id: string().max(100).required(), variant: number().integer().min(0).required() }),
   ),
@@ -29,4 +49,7 @@ export const bookDraftSchema = object({
   voicesInPrint: boolean(),
 }).concat(dateStyleSchema);
 
+export type BookStyle = (typeof BOOK_STYLES)[number];
+export type BookFormat = (typeof BOOK_FORMATS)[number];
+export type BookSpan = (typeof BOOK_SPANS)[number];
 export type BookDraft = InferType<typeof bookDraftSchema>;

@@ -143,6 +143,7 @@ const KINDS = {
       dedication: 'words',
       chapters: 'list',
       leftOutIds: 'list',
+      keptPhotoIds: 'list',
       addedPrivateIds: 'list',
       fullPagePhotoIds: 'list',
       arrangements: 'list',

@@ -1,6 +1,6 @@
 import { LAPSE_REASONS, PRESS_FILES, type Build, type Lapse } from '@plumlet/core/api/book';
 import { placedPhotos } from '@plumlet/core/book/checkVolume';
-import { printableMemories } from '@plumlet/core/book/selection';
+import { printableMemories } from '@plumlet/core/book/contents/memories';
 import type { BookInput, Volume } from '@plumlet/core/book/types';
 import { isUuid } from '@plumlet/core/records/fields';
 
@@ -20,8 +20,7 @@ export interface HeldMemory {
 
 /** Includes added lines, and a memory with no place of its own if the birth story prints its photo. */
 export function memoriesHeldBy(volume: Volume, input: BookInput): HeldMemory[] {
-  const placed = volume.pages.flatMap(({ memories }) => memories);
-  const placedIds = new Set(placed.map(({ memoryId }) => memoryId));
+  const placedIds = new Set(volume.pages.flatMap(({ memoryIds }) => memoryIds));
   const photoIds = new Set(placedPhotos(volume).map(({ photoId }) => photoId));
   return printableMemories(input)
     .filter(({ id, data }) => placedIds.has(id) || data.mediaIds.some((file) => photoIds.has(file)))

@@ -1,48 +1,60 @@
-import { collageMaker, type CollagePhoto } from '../collage/collage';
-import { isWordless, type Entry } from '../entries';
-import { CONTENT } from '../layout/blocks';
+import { collageIn, forCollage, type CollagePhoto } from '../collage/collage';
+import { MAX_IN_COLLAGE } from '../collage/grids';
+import { isWordless, type Entry } from '../contents/entries';
+import type { Design } from '../design';
 import type { Candidate } from '../layout/segments';
 import { datedCaption } from '../layout/textBlocks';
-import type { Theme } from '../themes';
-import { NO_TEXT } from './entryText';
-import { hashOf } from './hash';
-import { collageAboveText, HALF_PAGE } from './photoCandidates';
+import { costOfCollage, halfPageOf } from './photoCandidates';
+import { MAX_CAPTION_HEIGHT } from './photoGroups';
 
-// An album is one collage of several memories, each photo above its own date.
+// An album is one collage of several wordless memories, as catching up makes them. Each photo is
+// above its own date.
 
-export const MAX_IN_ALBUM = 4;
+const MAX_PHOTOS_OF_ENTRY = 3;
+const MAX_ON_HALF_PAGE = 3;
+export const WORDLESS_SIZE_WEIGHT = 0.55;
 
-/** Only a memory that is one photo and a date, as an import makes them, can join an album. */
-function albumPhoto(entry: Entry, theme: Theme): CollagePhoto | null {
-  const [photo] = entry.photos;
-  if (!photo || entry.photos.length > 1 || photo.wholePage) return null;
-  if (!isWordless(entry) || entry.special || entry.variant !== null) return null;
-  return {
-    ...photo,
-    captionBlock: (bounds) => datedCaption([entry.date, entry.age], photo.caption, theme, bounds),
-  };
+/** An entry's photos with their dates, or null if it can't join an album. */
+export function albumPhotosOf(entry: Entry, { theme }: Design): CollagePhoto[] | null {
+  const { photos, date, age } = entry;
+  const isPlain = isWordless(entry) && !entry.isProminent && entry.variant === undefined;
+  if (!isPlain || photos.length > MAX_PHOTOS_OF_ENTRY) return null;
+  const dated = photos.map((photo) =>
+    forCollage(photo, (bounds) => datedCaption([date, age], photo.caption, theme, bounds)),
+  );
+  const fits = ({ photo, captionHeight }: CollagePhoto) =>
+    !photo.wholePage && captionHeight <= MAX_CAPTION_HEIGHT;
+  return dated.every(fits) ? dated : null;
 }
 
-/** Albums of the first two of `entries`, the first three, and so on. */
-export function albumCandidates(entries: Entry[], theme: Theme): Candidate[] {
-  const photos: CollagePhoto[] = [];
-  const candidates: Candidate[] = [];
-  for (const entry of entries) {
-    const photo = albumPhoto(entry, theme);
-    if (!photo) break;
-    photos.push(photo);
-    if (photos.length === 1) continue;
+export interface AlbumEntry {
+  entry: Entry;
+  photos: CollagePhoto[] | null;
+}
 
-    const collagesIn = collageMaker([...photos]);
-    const sizeWeight = (0.9 + hashOf(entry.id)) * Math.sqrt(photos.length);
-    for (const height of [CONTENT.size, HALF_PAGE]) {
-      for (const collage of collagesIn({ width: CONTENT.size, height })) {
-        candidates.push({
-          ...collageAboveText('album', collage, NO_TEXT, sizeWeight),
-          albumEntries: entries.slice(0, photos.length),
-          nextVariant: 0,
-        });
-      }
+/** Albums of the first two of `entries`, the first three, and so on, within `room`. */
+export function albumCandidates(entries: AlbumEntry[], room: number, design: Design): Candidate[] {
+  const width = design.contentSize;
+  const candidates: Candidate[] = [];
+  let photos: CollagePhoto[] = [];
+  for (const [index, next] of entries.entries()) {
+    if (!next.photos || photos.length + next.photos.length > MAX_IN_COLLAGE) break;
+    photos = [...photos, ...next.photos];
+    if (index === 0) continue;
+
+    const heights = photos.length <= MAX_ON_HALF_PAGE ? [room, halfPageOf(design)] : [room];
+    for (const height of heights) {
+      const collage = collageIn(photos, { width, height });
+      if (!collage) continue;
+      const spareWidth = width - collage.width;
+      candidates.push({
+        look: 'photos',
+        height: collage.height,
+        stretch: collage.stretch,
+        cost: costOfCollage(collage, WORDLESS_SIZE_WEIGHT, spareWidth * collage.height, design),
+        albumEntries: entries.slice(0, index + 1).map(({ entry }) => entry),
+        draw: (x, y, drawnHeight) => collage.draw(x + spareWidth / 2, y, drawnHeight),
+      });
     }
   }
   return candidates;

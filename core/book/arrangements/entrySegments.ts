@@ -1,98 +1,198 @@
-import { isWordless, type BookPhoto, type Entry } from '../entries';
-import { CONTENT } from '../layout/blocks';
-import { MEMORY_GAP, type Candidate, type Segment } from '../layout/segments';
-import type { Theme } from '../themes';
-import { addedLinesSegments } from './addedLines';
-import { albumCandidates, MAX_IN_ALBUM } from './albums';
-import { photoPage, suitsFullBleed } from './bleeds';
-import { entryTextOf, NO_TEXT, type EntryText } from './entryText';
-import { GAP_UNDER_PHOTOS, HALF_PAGE, photoCandidates } from './photoCandidates';
-import { groupOf, NO_PHOTOS, splitIntoGroups, type PhotoGroup } from './photoGroups';
+import { MAX_IN_COLLAGE } from '../collage/grids';
+import { isWordless, type BookPhoto, type Entry } from '../contents/entries';
+import type { Design } from '../design';
+import { EMPTY_BLOCK, inMiddleOf, type Block } from '../layout/blocks';
+import {
+  fixedHeight,
+  MEMORY_GAP,
+  wholePhotoPage,
+  type Candidate,
+  type Segment,
+} from '../layout/segments';
+import { WORDLESS_SIZE_WEIGHT } from './albums';
+import { photoPage } from './bleeds';
+import { hashOf } from './hash';
+import { labelOf, noteWords, withCaption, withLabel, type Words } from './notes';
+import { heightLeftAbove, type Subject } from './photoCandidates';
+import { firstGroupOf, groupOfOne, splitIntoGroups, type PhotoGroup } from './photoGroups';
+import {
+  automaticCandidates,
+  everydayCandidates,
+  PHOTO_LAYOUTS,
+  type Layout,
+} from './photoLayouts';
+import { proseOf } from './prose';
+import { automaticWordCandidates, WORD_LAYOUTS } from './wordLayouts';
 
-/** Of giving a special memory's first photo less than a full bleed. */
-const SPECIAL_COSTS = { edgeToEdge: 36, smaller: 80 };
+/** Longer words are set as prose. The share is of the content's height. */
+const MAX_NOTE = { characters: 700, share: 0.42 };
+/** Prose within this share of a page is never broken. */
+const MAX_UNBROKEN_SHARE = { alone: 0.6, underPhotos: 0.45 };
+/** With less than this above its words, a memory's photos follow them. */
+const MIN_HEIGHT_FOR_PHOTOS = 200;
+const PROMINENT_TITLE_SIZE = 28;
+const MAX_IN_GROUP = { birth: 3, prominent: 4, everyday: MAX_IN_COLLAGE };
 
-/** The ways to start a memory with `group` by its text, and `pagePhotos` on a page each. */
-function startCandidates(
+/** How a memory begins. */
+interface Start {
+  segments: Segment[];
+  /** The photos that it holds. The memory's others follow it. */
+  photos: BookPhoto[];
+  /** Those that the parent can pick from, each with its place in its list. */
+  layouts: () => { variant: number; name: string }[];
+}
+
+const segment = (kind: Segment['kind'], entry: Entry, candidates: Candidate[]): Segment => ({
+  kind,
+  entry,
+  gapAbove: kind === 'start' ? MEMORY_GAP : 16,
+  candidates,
+});
+
+function sizeWeightOf(entry: Entry, [{ photo }, ...others]: PhotoGroup): number {
+  if (entry.isProminent) return 3;
+  if (isWordless(entry)) return WORDLESS_SIZE_WEIGHT;
+  // Some everyday photos are drawn larger than others, so that the pages vary.
+  return others.length > 0 ? 0.9 : 1.2 + 2 * hashOf(photo.id);
+}
+
+/** The layout that the parent picked while it still suits, and otherwise the automatic ones. */
+function startFrom<Of>(
   entry: Entry,
-  text: EntryText,
-  group: PhotoGroup,
-  pagePhotos: BookPhoto[],
-  theme: Theme,
-): Candidate[] {
-  const photoPages = pagePhotos.map((photo) => photoPage(photo, [], theme));
-  const lastPhoto = pagePhotos.at(-1);
-  if (lastPhoto && group.photos.length === 0 && isWordless(entry)) {
-    // Only the date is left to print, so it goes under the last photo.
-    const dated = photoPage(lastPhoto, [entry.date, entry.age], theme);
-    return [{ ...dated, photoPages: photoPages.slice(0, -1) }];
+  subject: Of,
+  layouts: Layout<Of>[],
+  automatic: Layout<Of>['candidates'],
+) {
+  const picked = layouts[entry.variant ?? -1]?.candidates(subject, entry) ?? [];
+  return {
+    segments: [segment('start', entry, picked.length > 0 ? picked : automatic(subject, entry))],
+    layouts: () =>
+      layouts.flatMap(({ name, candidates }, variant) =>
+        candidates(subject, entry).length > 0 ? { variant, name } : [],
+      ),
+  };
+}
+
+/** The first photos above the words, or null if there are none or the words leave no room. */
+function startWithPhotos(entry: Entry, text: Words | Block, room: number, design: Design) {
+  const [first, ...others] = entry.photos.filter(
+    ({ wholePage }, index) => !wholePage || (entry.isProminent && index === 0),
+  );
+  if (!first) return null;
+  const width = design.contentSize;
+  const words = typeof text === 'function' ? text : () => text;
+  const plain = words({ width });
+  const space = { width, height: heightLeftAbove(plain, room) };
+  const group = entry.isProminent
+    ? groupOfOne(first)
+    : firstGroupOf([first, ...others], MAX_IN_GROUP.everyday, space);
+
+  const captioned = withCaption(group.length === 1 ? first.caption : '', words, design);
+  const under = captioned === words ? plain : captioned({ width });
+  if (heightLeftAbove(under, room) < MIN_HEIGHT_FOR_PHOTOS && !isWordless(entry)) return null;
+  const subject: Subject = {
+    ...{ group, under, room, design },
+    words: words === text ? captioned : null,
+    sizeWeight: sizeWeightOf(entry, group),
+  };
+  const photos = group.map(({ photo }) => photo);
+  return { ...startFrom(entry, subject, PHOTO_LAYOUTS, automaticCandidates), photos };
+}
+
+function noteStart(entry: Entry, room: number, design: Design): Start {
+  const titleSize = entry.isProminent ? PROMINENT_TITLE_SIZE : undefined;
+  const words = withLabel(labelOf(entry), noteWords(entry, design, titleSize), design);
+  const withPhotos = startWithPhotos(entry, words, room, design);
+  if (withPhotos) return withPhotos;
+
+  const [photo] = entry.photos;
+  if (photo && isWordless(entry)) {
+    const dated = wholePhotoPage(photoPage(photo, labelOf(entry), design), design.contentSize);
+    return { segments: [segment('start', entry, [dated])], photos: [photo], layouts: () => [] };
   }
-  const candidates =
-    group.photos.length > 0 ? photoCandidates(group, text, entry.special) : text.alone();
-  return candidates.map((candidate) => ({ ...candidate, photoPages }));
+  return {
+    ...startFrom(entry, { room, design }, WORD_LAYOUTS, automaticWordCandidates),
+    photos: [],
+  };
 }
 
-/** Shifts the costs until the lowest is `minCost`, so that unlike sets can be compared. */
-function withMinCost(minCost: number, candidates: Candidate[]): Candidate[] {
-  const lowest = Math.min(...candidates.map(({ cost }) => cost));
-  return candidates.map((candidate) => ({ ...candidate, cost: candidate.cost - lowest + minCost }));
+/** The photo on the left page, and the words on the right. */
+function spreadStart(entry: Entry, photo: BookPhoto, design: Design): Start {
+  const { contentSize } = design;
+  const { head, rest } = proseOf(entry, design, contentSize);
+  const picture = wholePhotoPage(photoPage(photo, [], design), contentSize);
+  const words = fixedHeight('prose', rest.length > 0 ? head : inMiddleOf(contentSize, head));
+  return {
+    segments: [
+      segment('start', entry, [{ ...picture, needsLeftPage: true }]),
+      segment('text', entry, [words]),
+      ...rest,
+    ],
+    photos: [photo],
+    layouts: () => [],
+  };
 }
 
-/** Every way to start a memory. A draft's `variant` is an index into these, so their order is kept. */
-function variantsOf(entry: Entry, text: EntryText, group: PhotoGroup, theme: Theme): Candidate[] {
-  const pagePhotos = entry.photos.filter(({ wholePage }) => wholePage);
-  const usual = startCandidates(entry, text, group, pagePhotos, theme);
-  const [first, ...others] = group.photos;
-  const prefersFullBleed =
-    entry.special && pagePhotos.length === 0 && first && suitsFullBleed(first);
-  if (!prefersFullBleed) return usual;
+function proseStart(entry: Entry, room: number, design: Design): Start {
+  const { contentSize } = design;
+  const [photo] = entry.photos;
+  if (photo && entry.isProminent && room === contentSize) return spreadStart(entry, photo, design);
 
-  const fullBleed = startCandidates(entry, text, groupOf(others), [first], theme);
-  const edgeToEdge = usual.filter(({ arrangement }) => arrangement === 'edgeToEdge');
-  const smaller = usual.filter(({ arrangement }) => arrangement !== 'edgeToEdge');
-  return [
-    ...withMinCost(0, fullBleed),
-    ...withMinCost(SPECIAL_COSTS.edgeToEdge, edgeToEdge),
-    ...withMinCost(SPECIAL_COSTS.smaller, smaller),
-  ];
+  const share = MAX_UNBROKEN_SHARE[photo ? 'underPhotos' : 'alone'];
+  const { head, rest } = proseOf(entry, design, share * contentSize);
+  const start = startWithPhotos(entry, head, room, design) ?? {
+    segments: [segment('start', entry, [fixedHeight('prose', head)])],
+    photos: [],
+    layouts: () => [],
+  };
+  return { ...start, segments: [...start.segments, ...rest] };
 }
 
-/** Offers every variant, or only the one that the parent chose. */
-function startSegment(entry: Entry, variants: Candidate[]): Segment {
-  const count = variants.length;
-  const candidates = variants
-    .map((variant, index) => ({
-      ...variant,
-      nextVariant: count > 1 ? (index + 1) % count : undefined,
-    }))
-    .filter((_, index) => entry.variant === null || index === entry.variant % count);
-  return { kind: 'start', entry, gapAbove: MEMORY_GAP, candidates };
+function isNote(entry: Entry, design: Design): boolean {
+  if (isWordless(entry)) return true;
+  const length = entry.addedLines.reduce((all, { text }) => all + text.length, entry.text.length);
+  if (entry.isLetter || entry.birth || length > MAX_NOTE.characters) return false;
+  const { contentSize } = design;
+  return noteWords(entry, design)({ width: contentSize }).height <= MAX_NOTE.share * contentSize;
 }
 
-function segmentsOfEntry(entry: Entry, theme: Theme): [Segment, ...Segment[]] {
-  const text = entryTextOf(entry, theme);
-  const photos = entry.photos.filter(({ wholePage }) => !wholePage);
-  const heightAboveText = CONTENT.size - text.under(false).height - GAP_UNDER_PHOTOS;
-  const [firstGroup = NO_PHOTOS, ...laterGroups] =
-    heightAboveText >= HALF_PAGE
-      ? splitIntoGroups(photos, heightAboveText)
-      : [NO_PHOTOS, ...splitIntoGroups(photos)];
+export const startOf = (entry: Entry, room: number, design: Design) =>
+  (isNote(entry, design) ? noteStart : proseStart)(entry, room, design);
 
-  const laterPhotos = laterGroups.map((group): Segment => ({
-    kind: 'media',
-    entry,
-    gapAbove: GAP_UNDER_PHOTOS,
-    candidates: photoCandidates(group, NO_TEXT, false),
-  }));
-  const start = startSegment(entry, variantsOf(entry, text, firstGroup, theme));
-  return [start, ...text.rest, ...addedLinesSegments(entry, theme), ...laterPhotos];
-}
+/** Those that follow a memory's words, each group with its date. */
+function laterPhotoSegments(entry: Entry, photos: BookPhoto[], design: Design): Segment[] {
+  const { contentSize: size } = design;
+  const wholePages = photos
+    .filter(({ wholePage }) => wholePage)
+    .map((photo) => ({ ...wholePhotoPage(photoPage(photo, [], design), size), isBare: true }))
+    .map((candidate) => segment('media', entry, [candidate]));
+  const others = photos.filter(({ wholePage }) => !wholePage);
+  if (others.length === 0) return wholePages;
 
-/** A chapter's memories, cut into segments for `paginate`. */
-export function segmentsOf(entries: Entry[], theme: Theme): Segment[] {
-  return entries.flatMap((entry, index) => {
-    const [start, ...rest] = segmentsOfEntry(entry, theme);
-    start.candidates.push(...albumCandidates(entries.slice(index, index + MAX_IN_ALBUM), theme));
-    return [start, ...rest];
+  const date = withLabel([entry.date], () => EMPTY_BLOCK, design);
+  const space = { width: size, height: heightLeftAbove(date({ width: size }), size) };
+  const prominentMax = entry.birth ? MAX_IN_GROUP.birth : MAX_IN_GROUP.prominent;
+  const groups = splitIntoGroups(
+    others,
+    entry.isProminent ? prominentMax : MAX_IN_GROUP.everyday,
+    space,
+  );
+  const collages = groups.map((group) => {
+    const words = withCaption(group.length === 1 ? group[0].photo.caption : '', date, design);
+    const under = words({ width: size });
+    const sizeWeight = sizeWeightOf(entry, group);
+    return segment(
+      'media',
+      entry,
+      everydayCandidates({ group, under, words, sizeWeight, room: size, design }),
+    );
   });
+  return [...wholePages, ...collages];
+}
+
+/** A memory cut into segments. Its first takes at most `room` if it can. */
+export function entrySegments(entry: Entry, room: number, design: Design): Segment[] {
+  const { segments, photos } = startOf(entry, room, design);
+  const later = entry.photos.filter((photo) => !photos.includes(photo));
+  return [...segments, ...laterPhotoSegments(entry, later, design)];
 }

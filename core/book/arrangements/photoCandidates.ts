@@ -1,156 +1,124 @@
-import type { Collage } from '../collage/collage';
-import { CONTENT, type Block } from '../layout/blocks';
+import { collageIn, shortSideOf, type Collage } from '../collage/collage';
+import type { Design } from '../design';
+import type { Size } from '../geometry';
+import type { Block } from '../layout/blocks';
+import { MIN_SHORT_SIDE } from '../layout/photos';
 import { MEMORY_GAP, type Candidate } from '../layout/segments';
-import type { Arrangement } from '../types';
-import { bleedCandidates, isPanorama } from './bleeds';
-import { withCaption, type EntryText } from './entryText';
-import { hashOf } from './hash';
+import type { Words } from './notes';
 import type { PhotoGroup } from './photoGroups';
 
-export const HALF_PAGE = (CONTENT.size - MEMORY_GAP) / 2;
-const THIRD_OF_PAGE = (CONTENT.size - 2 * MEMORY_GAP) / 3;
-/** Leaves room for one short moment. */
-const MOST_OF_PAGE = 372;
+const GAP_UNDER_PHOTOS = 12;
+const COLUMN = { gap: 22, minWidth: 150, maxWidth: 260 };
+/** Words under narrow photos keep to the photos' edges, unless that is narrower than this. */
+const MIN_WIDTH_OF_WORDS = 280;
+const ROOMY_SIZE_WEIGHT = 5;
 
-export const GAP_UNDER_PHOTOS = 18;
-const GAP_BESIDE_PHOTOS = 24;
-const MAX_COLUMN_WIDTH = 300;
-const MAX_COLUMN_HEIGHT_TO_WIDTH = 1.8;
-const MIN_PHOTO_HEIGHT = 90;
-const FULL_PAGE_GRID_COUNT = 3;
+/** Photos with their words, and what decides how they are set. */
+export interface Subject {
+  group: PhotoGroup;
+  /** At the full width of the content. */
+  under: Block;
+  /** Null for prose, which has only one width. */
+  words: Words | null;
+  /** How much it matters that the photos are large. */
+  sizeWeight: number;
+  /** The height that it may take, which is less under a chapter's heading. */
+  room: number;
+  design: Design;
+}
 
-// The spaces that photos are tried in.
-const HEIGHTS_ABOVE_TEXT = [CONTENT.size, MOST_OF_PAGE, 2 * THIRD_OF_PAGE, HALF_PAGE];
-const SPACES_BESIDE_TEXT = [
-  { width: 276, height: HALF_PAGE },
-  { width: 322, height: CONTENT.size },
-  { width: 290, height: MOST_OF_PAGE },
-  { width: 200, height: THIRD_OF_PAGE },
-];
+export const halfPageOf = ({ contentSize }: Design) => (contentSize - MEMORY_GAP) / 2;
 
-const costOfBlank = (width: number, height: number) =>
-  (22 * width * height) / CONTENT.size / CONTENT.size;
+export const heightLeftAbove = (words: Block, room: number) =>
+  room - (words.height > 0 ? GAP_UNDER_PHOTOS + words.height : 0);
 
-const heightWithGap = (text: Block) => (text.height > 0 ? GAP_UNDER_PHOTOS + text.height : 0);
-
-/** `sizeWeight` is how much it matters that the photos are large. */
-export function collageAboveText(
-  arrangement: Arrangement,
+export function costOfCollage(
   collage: Collage,
-  text: EntryText,
   sizeWeight: number,
-): Candidate {
-  const spareWidth = CONTENT.size - collage.width;
-  const under = text.under(spareWidth > 1);
-  const textHeight = heightWithGap(under);
-  return {
-    arrangement,
-    height: collage.height + textHeight,
-    stretch: collage.stretch,
-    cost: sizeWeight * collage.sizeCost + costOfBlank(spareWidth, collage.height),
-    draw: (x, y, height) => [
-      ...collage.draw(x + spareWidth / 2, y, height - textHeight),
-      ...under.draw(x, y + height - under.height),
-    ],
-  };
+  blankArea: number,
+  design: Design,
+) {
+  const contentArea = design.contentSize * design.contentSize;
+  const weight = design.isRoomy ? ROOMY_SIZE_WEIGHT * sizeWeight : sizeWeight;
+  return weight * contentArea * collage.smallness + (24 * blankArea) / contentArea;
 }
 
-function collageBesideText(
-  collage: Collage,
-  column: Block,
-  columnWidth: number,
-  cost: number,
-): Candidate {
-  const minHeight = Math.max(collage.height, column.height);
-  return {
-    arrangement: 'photoBeside',
-    height: minHeight,
-    stretch: Math.max(0, collage.height + collage.stretch - minHeight),
-    cost,
-    draw(x, y, height, photoOnRight) {
-      const photoHeight = Math.min(height, collage.height + collage.stretch);
-      const width = collage.width + GAP_BESIDE_PHOTOS + columnWidth;
-      const left = x + (CONTENT.size - width) / 2;
-      const [photoX, columnX] = photoOnRight
-        ? [left + width - collage.width, left]
-        : [left, left + width - columnWidth];
-      // Text lines up with the bottom of a tall photo, and with the middle of a short one.
-      const columnTop = (height - column.height) * (height > MOST_OF_PAGE + 1 ? 1 : 0.5);
-      return [
-        ...collage.draw(photoX, y + (height - photoHeight) / 2, photoHeight),
-        ...column.draw(columnX, y + columnTop),
-      ];
-    },
-  };
+/** A lone photo may be as small as its pixels or its shape make it, and always has one in all its room. */
+function collageOf({ group, design }: Subject, space: Size, rank: number, hasAllRoom: boolean) {
+  if (group.length > 1) return collageIn(group, space, { rank });
+  const minSide = Math.min(MIN_SHORT_SIDE, 0.98 * shortSideOf(group[0].photo, design.contentSize));
+  const collage = collageIn(group, space, { rank, minSide });
+  return collage ?? (hasAllRoom ? collageIn(group, space, { rank, minSide: 0 }) : null);
 }
 
-/** Small photos come out the same in spaces of several sizes. */
-const distinct = (collages: Collage[]) =>
-  collages.filter(
-    ({ sizeCost }, index) =>
-      collages.findIndex((other) => Math.abs(other.sizeCost / sizeCost - 1) < 0.01) === index,
-  );
+/** The photos above their words, in at most `height`. `rank` 1 takes the second best grid. */
+export function above(subject: Subject, height: number, rank = 0): Candidate[] {
+  const { under, words, sizeWeight, room, design } = subject;
+  const { contentSize } = design;
+  function withWords(text: Block, textWidth: number) {
+    const space = { width: contentSize, height: heightLeftAbove(text, height) };
+    const collage = space.height > 0 && collageOf(subject, space, rank, height === room);
+    return collage ? { collage, text, textWidth } : null;
+  }
+  const atFullWidth = withWords(under, contentSize);
+  if (!atFullWidth) return [];
 
-function candidatesAbove(
-  { photos, collagesIn }: PhotoGroup,
-  text: EntryText,
-  sizeWeight: number,
-): Candidate[] {
-  const arrangement = photos.length > 1 ? 'collage' : 'photoAbove';
-  const textHeight = heightWithGap(text.under(false));
-  const collages = HEIGHTS_ABOVE_TEXT.flatMap((height) => {
-    const space = { width: CONTENT.size, height: height - textHeight };
-    if (space.height < MIN_PHOTO_HEIGHT) return [];
-    return collagesIn(space, height === CONTENT.size ? FULL_PAGE_GRID_COUNT : 1);
-  });
-  const candidates = distinct(collages).map((collage) =>
-    collageAboveText(arrangement, collage, text, sizeWeight),
-  );
-  // `sizeCost` favours grids of equal photos, which mustn't undercut the grid that ranked first.
-  const firstCost = candidates[0]?.cost ?? 0;
-  return candidates.map((candidate, rank) => ({
-    ...candidate,
-    cost: Math.max(candidate.cost, firstCost + rank),
-  }));
-}
+  const photosWidth = atFullWidth.collage.width;
+  const width = Math.max(photosWidth, MIN_WIDTH_OF_WORDS);
+  const align = photosWidth < width ? 'center' : 'left';
+  const narrowed = photosWidth < contentSize && words && words({ width, align });
+  const fitsNarrowed = narrowed && narrowed.height <= under.height + 40;
+  const { collage, text, textWidth } = (fitsNarrowed && withWords(narrowed, width)) || atFullWidth;
 
-function candidatesBeside(
-  { collagesIn }: PhotoGroup,
-  text: EntryText,
-  sizeWeight: number,
-): Candidate[] {
-  const columnOf = text.beside;
-  if (!columnOf) return [];
-  return distinct(SPACES_BESIDE_TEXT.flatMap((space) => collagesIn(space))).flatMap((collage) => {
-    const width = Math.min(MAX_COLUMN_WIDTH, CONTENT.size - collage.width - GAP_BESIDE_PHOTOS);
-    const column = columnOf(width);
-    const photoHeight = collage.height + collage.stretch;
-    const isTooNarrow = column.height > MAX_COLUMN_HEIGHT_TO_WIDTH * width;
-    if (isTooNarrow || column.height > Math.max(photoHeight, THIRD_OF_PAGE)) return [];
-    const blankCost = costOfBlank(width, photoHeight - column.height) * (text.isDateOnly ? 3 : 0.7);
-    return [collageBesideText(collage, column, width, sizeWeight * collage.sizeCost + blankCost)];
-  });
-}
-
-/** Every way to put a group of photos on one page with their text. */
-export function photoCandidates(
-  group: PhotoGroup,
-  entryText: EntryText,
-  special: boolean,
-): Candidate[] {
-  const [first] = group.photos;
-  if (!first) return [];
-  const isSingle = group.photos.length === 1;
-  const text = isSingle ? withCaption(entryText, first.caption) : entryText;
-
-  // Some everyday photos are drawn larger than others, so that the pages vary.
-  const hash = hashOf(first.id);
-  const prefersLarge = special || isPanorama(first);
-  const sizeWeight = prefersLarge ? 6 : 0.9 + 2 * hash;
-  const bleedCost = prefersLarge || hash > 0.75 ? 1 : 12;
+  const spareWidth = contentSize - collage.width;
+  const textHeight = height - heightLeftAbove(text, height);
   return [
-    ...candidatesAbove(group, text, sizeWeight),
-    ...candidatesBeside(group, text, sizeWeight),
-    ...(isSingle ? bleedCandidates(first, text, bleedCost) : []),
+    {
+      look: 'photos',
+      height: collage.height + textHeight,
+      stretch: collage.stretch,
+      cost: costOfCollage(collage, sizeWeight, spareWidth * collage.height, design),
+      draw: (x, y, drawnHeight) => [
+        ...collage.draw(x + spareWidth / 2, y, drawnHeight - textHeight),
+        ...text.draw(x + (contentSize - textWidth) / 2, y + drawnHeight - text.height),
+      ],
+    },
+  ];
+}
+
+/** The photos beside a column of their words, in at most `height`. */
+export function beside(subject: Subject, height: number): Candidate[] {
+  const { words, sizeWeight, design } = subject;
+  const { contentSize } = design;
+  const space = { width: contentSize - COLUMN.gap - COLUMN.minWidth, height };
+  const collage = words && collageOf(subject, space, 0, false);
+  if (!collage) return [];
+
+  const columnWidth = Math.min(COLUMN.maxWidth, contentSize - collage.width - COLUMN.gap);
+  const column = words({ width: columnWidth });
+  const tallest = collage.height + collage.stretch;
+  if (column.height > Math.min(height, Math.max(tallest, MIN_SHORT_SIDE))) return [];
+
+  const minHeight = Math.max(collage.height, column.height);
+  const blankArea = (contentSize - collage.width) * tallest - columnWidth * column.height;
+  return [
+    {
+      look: 'photos',
+      height: minHeight,
+      stretch: Math.max(0, tallest - minHeight),
+      cost: costOfCollage(collage, sizeWeight, 0.7 * blankArea, design),
+      draw(x, y, drawnHeight, photoOnRight) {
+        const photoHeight = Math.min(drawnHeight, tallest);
+        const width = collage.width + COLUMN.gap + columnWidth;
+        const left = x + (contentSize - width) / 2;
+        const [photoX, columnX] = photoOnRight
+          ? [left + width - collage.width, left]
+          : [left, left + width - columnWidth];
+        return [
+          ...collage.draw(photoX, y + drawnHeight - photoHeight, photoHeight),
+          ...column.draw(columnX, y + drawnHeight - column.height),
+        ];
+      },
+    },
   ];
 }

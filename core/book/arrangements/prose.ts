@@ -1,36 +1,31 @@
-import type { BirthFact, Entry } from '../entries';
-import {
-  box,
-  EMPTY_BLOCK,
-  indented,
-  shape,
-  stack,
-  TEXT_INSET,
-  TEXT_WIDTH,
-  type Block,
-} from '../layout/blocks';
+import type { Birth, BirthFact } from '../contents/birth';
+import type { AddedLines, Entry } from '../contents/entries';
+import type { Design } from '../design';
+import { EMPTY_BLOCK, indented, row, rule, stack, type Block } from '../layout/blocks';
 import { fixedHeight, type Segment } from '../layout/segments';
 import { labelBlock, linesBlock, textBlock } from '../layout/textBlocks';
 import { breakParagraph, type Line } from '../text/lines';
-import { resized, STYLES } from '../text/styles';
-import type { Theme } from '../themes';
-import type { Arrangement } from '../types';
+import { resized, STYLES, type TextStyle } from '../text/styles';
+import { ADDED_LINES_INDENT, ADDED_LINES_STYLE, besideRule, labelOf, writerBlock } from './notes';
+import { recordingBlock } from './recording';
+
+// Prose is running text: a letter, a birth story, or any memory too long to be a note.
 
 /** Lines that stay on one page. */
 interface SpacedBlock extends Block {
   gapAbove: number;
 }
 
-/** A letter no taller than this stays on one page. */
-const MAX_UNBROKEN_HEIGHT = { alone: 300, underPhotos: 240 };
 const BLANK_LINE = 12;
 /** Shows where a paragraph of several lines ends when the writer left no blank line after it. */
 const PARAGRAPH_GAP = 6;
 
-/** A page never ends after a paragraph's first line or before its last. */
+/** In twos, and the last three, so that no line of a paragraph is alone on its page. */
 function unbreakableLines(lines: Line[]): Line[][] {
-  if (lines.length < 4) return [lines];
-  return [lines.slice(0, 2), ...lines.slice(2, -2).map((line) => [line]), lines.slice(-2)];
+  const count = Math.max(1, Math.floor(lines.length / 2));
+  return Array.from({ length: count }, (_, pair) =>
+    lines.slice(2 * pair, pair === count - 1 ? undefined : 2 * pair + 2),
+  );
 }
 
 const keepTogether = (blocks: SpacedBlock[]): SpacedBlock => ({
@@ -38,7 +33,7 @@ const keepTogether = (blocks: SpacedBlock[]): SpacedBlock => ({
   gapAbove: blocks[0]?.gapAbove ?? 0,
 });
 
-function blocksOf(text: string): SpacedBlock[] {
+function blocksOf(text: string, style: TextStyle, width: number): SpacedBlock[] {
   const blocks: SpacedBlock[] = [];
   let gap = 0;
   for (const paragraph of text.split('\n')) {
@@ -46,84 +41,108 @@ function blocksOf(text: string): SpacedBlock[] {
       gap = BLANK_LINE;
       continue;
     }
-    const lines = breakParagraph(paragraph, STYLES.body, TEXT_WIDTH);
+    const lines = breakParagraph(paragraph, style, width);
     unbreakableLines(lines).forEach((unbreakable, index) => {
-      const block = linesBlock(unbreakable, STYLES.body, TEXT_WIDTH);
-      blocks.push({ ...block, gapAbove: index === 0 ? gap : 0 });
+      blocks.push({ ...linesBlock(unbreakable, style, width), gapAbove: index === 0 ? gap : 0 });
     });
     gap = lines.length > 1 ? PARAGRAPH_GAP : 0;
   }
 
   // A first or last paragraph of one line stays with its neighbour.
-  const isOneLine = (block?: Block) => block?.height === STYLES.body.leading;
+  const isOneLine = (block?: Block) => block?.height === style.leading;
   if (isOneLine(blocks[0])) blocks.unshift(keepTogether(blocks.splice(0, 2)));
   if (isOneLine(blocks.at(-1))) blocks.push(keepTogether(blocks.splice(-2)));
   return blocks;
 }
 
-const asSegments = (
-  blocks: SpacedBlock[],
-  entry: Entry | null,
-  arrangement: Arrangement,
-): Segment[] =>
+/** The same blocks, with `ending` kept on the page of the last. */
+const endingWith = (blocks: SpacedBlock[], gapAbove: number, ending: Block) => [
+  ...blocks.slice(0, -1),
+  keepTogether([...blocks.slice(-1), { ...ending, gapAbove }]),
+];
+
+const asSegments = (blocks: SpacedBlock[], entry: Entry | null): Segment[] =>
   blocks.map((block) => ({
     kind: 'text',
     entry,
     gapAbove: block.gapAbove,
-    candidates: [fixedHeight(arrangement, indented(TEXT_INSET, block))],
+    candidates: [fixedHeight('prose', block)],
   }));
 
 /** A chapter's opening words, over as many pages as they need. */
-export const openingSegments = (text: string) => asSegments(blocksOf(text), null, 'story');
+export const openingSegments = (text: string, { textWidth }: Design) =>
+  asSegments(blocksOf(text, { ...STYLES.body, face: 'italic' }, textWidth), null);
 
-function factsTable(facts: BirthFact[], theme: Theme): Block {
-  if (facts.length === 0) return EMPTY_BLOCK;
-  const padding = 12;
-  const step = TEXT_WIDTH / facts.length;
-  const bounds = { width: step - 8, align: 'center' } as const;
-  const columns = facts.map(({ name, value, otherUnits }) =>
-    stack(
-      labelBlock([name], theme, bounds, STYLES.smallLabel),
-      textBlock(value, resized(STYLES.smallTitle, 14), { ...bounds, maxHeight: 48 }),
-      textBlock(otherUnits, STYLES.caption, bounds),
+function addedLinesBlocks({ writer, text }: AddedLines, design: Design): SpacedBlock[] {
+  const width = design.textWidth - ADDED_LINES_INDENT;
+  const signed = endingWith(
+    blocksOf(text, ADDED_LINES_STYLE, width),
+    2,
+    writerBlock(writer, { width }, design),
+  );
+  return signed.map((block, index) => ({
+    ...besideRule(block, design, index === 0 ? 0 : block.gapAbove),
+    gapAbove: index === 0 ? 16 : block.gapAbove,
+  }));
+}
+
+function factsTable(facts: BirthFact[], { textWidth, theme }: Design): Block {
+  const step = textWidth / Math.max(3, facts.length);
+  const width = step - 10;
+  const columns = facts.map(({ value, detail }, index) =>
+    indented(
+      index * step,
+      stack(
+        textBlock(value, STYLES.smallTitle, { width, maxHeight: 42 }),
+        textBlock(
+          detail,
+          { ...resized(STYLES.caption, 9.5), face: 'text' },
+          { width, maxHeight: 28 },
+        ),
+      ),
     ),
   );
-  const height = Math.max(...columns.map((column) => column.height)) + 2 * padding;
-  return {
-    height: height + 6,
-    draw: (x, y) => [
-      shape(box(x, y, TEXT_WIDTH, height), theme.sky, 10),
-      ...columns.flatMap((column, index) => column.draw(x + 4 + index * step, y + padding)),
-    ],
-  };
+  const line = rule(textWidth, theme.rule);
+  return stack(line, 11, row(...columns), 11, line);
 }
 
-function headingOf(entry: Entry, theme: Theme): Block {
-  const width = TEXT_WIDTH;
+const birthHeading = ({ label, title, facts }: Birth, design: Design) =>
+  stack(
+    labelBlock([label], design.theme, { width: design.textWidth }),
+    4,
+    textBlock(title, STYLES.display, { width: design.textWidth, maxHeight: 88 }),
+    14,
+    factsTable(facts, design),
+  );
+
+function headingOf(entry: Entry, design: Design): Block {
+  const { birth } = entry;
+  const width = design.textWidth;
   const [title, greeting] = entry.title ? [entry.title, entry.greeting] : [entry.greeting, ''];
+  const titleStyle = birth ? STYLES.smallTitle : resized(STYLES.title, entry.isProminent ? 26 : 21);
   return stack(
-    labelBlock([entry.date, entry.age], theme, { width }),
-    5,
-    textBlock(title, resized(STYLES.title, 24), { width, maxHeight: 96 }),
-    12,
-    factsTable(entry.facts, theme),
-    10,
-    textBlock(greeting, STYLES.lead, { width, maxHeight: 72 }),
+    birth ? birthHeading(birth, design) : EMPTY_BLOCK,
+    16,
+    labelBlock(birth ? [entry.writer] : labelOf(entry), design.theme, { width }),
+    4,
+    textBlock(title, titleStyle, { width, maxHeight: birth ? 42 : 90 }),
+    8,
+    textBlock(greeting, STYLES.lead, { width, maxHeight: 44 }),
   );
 }
 
-/** A letter or story: its heading with its first lines, and the rest, which can flow on. */
-export function proseOf(entry: Entry, arrangement: Arrangement, theme: Theme) {
-  const signOff = textBlock(entry.signOff, STYLES.lead, {
-    width: TEXT_WIDTH,
-    align: 'right',
-    maxHeight: 72,
-  });
-  const blocks = blocksOf(entry.text);
-  blocks.push(keepTogether([...blocks.splice(-1), { ...signOff, gapAbove: 14 }]));
-  const heading = headingOf(entry, theme);
-  const maxHeight = MAX_UNBROKEN_HEIGHT[entry.photos.length > 0 ? 'underPhotos' : 'alone'];
-  const isShort = heading.height + keepTogether(blocks).height <= maxHeight;
-  const head = stack(heading, 8, keepTogether(blocks.splice(0, isShort ? blocks.length : 1)));
-  return { head: indented(TEXT_INSET, head), rest: asSegments(blocks, entry, arrangement) };
+/** Its heading with its first lines, and the rest. All of it is the head if that is within `maxHeight`. */
+export function proseOf(entry: Entry, design: Design, maxHeight: number) {
+  const width = design.textWidth;
+  const signOff = textBlock(entry.signOff, STYLES.lead, { width, maxHeight: 66 });
+  const blocks = [
+    ...endingWith(blocksOf(entry.text, STYLES.body, width), 12, signOff),
+    { ...recordingBlock(entry, width, design), gapAbove: 16 },
+    ...entry.addedLines.flatMap((lines) => addedLinesBlocks(lines, design)),
+  ].filter(({ height }) => height > 0);
+  const heading = headingOf(entry, design);
+  const gap = entry.birth && !entry.title ? 16 : 8;
+  const isShort = heading.height + gap + keepTogether(blocks).height <= maxHeight;
+  const head = stack(heading, gap, keepTogether(blocks.splice(0, isShort ? blocks.length : 1)));
+  return { head, rest: asSegments(blocks, entry) };
 }

@@ -1,58 +1,87 @@
-import { MAX_PHOTOS } from '../../records/memory';
+import { memoize } from '../../memoize';
+import type { Box } from '../geometry';
+import { sum } from '../layout/blocks';
 
 /** One photo, by its index, or smaller grids that are side by side or stacked. It has no size. */
-export type Grid = number | { sideBySide: boolean; parts: Grid[] };
+type Grid = number | { sideBySide: boolean; parts: Grid[] };
 
-const beside = (...parts: Grid[]) => ({ sideBySide: true, parts });
-const stacked = (...parts: Grid[]) => ({ sideBySide: false, parts });
+const beside = (...parts: Grid[]): Grid => ({ sideBySide: true, parts });
+const stacked = (...parts: Grid[]): Grid => ({ sideBySide: false, parts });
 
-const MAX_PARTS = 3;
-const MAX_PHOTOS_IN_PART = 5;
+/** By the number of photos. Any more than six would be under two inches each. */
+const GRIDS: Grid[][] = [
+  [0],
+  [beside(0, 1), stacked(0, 1)],
+  [
+    beside(0, stacked(1, 2)),
+    stacked(0, beside(1, 2)),
+    stacked(beside(0, 1), 2),
+    beside(stacked(0, 1), 2),
+    beside(0, 1, 2),
+  ],
+  [
+    stacked(beside(0, 1), beside(2, 3)),
+    beside(stacked(0, 2), stacked(1, 3)),
+    stacked(0, beside(1, 2, 3)),
+    stacked(beside(0, 1, 2), 3),
+  ],
+  [stacked(beside(0, 1), beside(2, 3, 4)), stacked(beside(0, 1, 2), beside(3, 4))],
+  [stacked(beside(0, 1, 2), beside(3, 4, 5))],
+];
 
-/** The ways for `count` photos to span the width, beginning with photo `a`. */
-function fullWidthParts(a: number, count: number): Grid[] {
-  const [b, c, d, e] = [a + 1, a + 2, a + 3, a + 4];
-  const byCount = [
-    [a],
-    [beside(a, b)],
-    [beside(a, b, c), beside(a, stacked(b, c)), beside(stacked(a, b), c)],
-    [beside(a, b, c, d), beside(a, stacked(b, c, d)), beside(stacked(a, c), stacked(b, d))],
-    [beside(a, stacked(beside(b, c), beside(d, e))), beside(stacked(a, d), stacked(b, c, e))],
-  ];
-  return byCount[count - 1] ?? [];
+export const MAX_IN_COLLAGE = GRIDS.length;
+
+/** The least of a photo that a squarer cell keeps. It makes 4:3 a square. */
+const KEPT_WHEN_SQUARER = 0.75;
+
+/** A grid divided among photos of given shapes. */
+export interface Tiling {
+  /** Which of the grids it is. */
+  grid: number;
+  /** By photo, in fractions of the whole. */
+  cells: Box[];
 }
 
-/** By first photo, then by count. Grids share these objects, so each is measured only once. */
-const FULL_WIDTH_PARTS = Array.from({ length: MAX_PHOTOS }, (_, first) =>
-  Array.from({ length: MAX_PHOTOS_IN_PART + 1 }, (_, count) => fullWidthParts(first, count)),
-);
-
-/** Every way to share `count` photos, in order, among up to `maxParts` full-width parts. */
-function partitions(first: number, count: number, maxParts: number): Grid[][] {
-  if (count === 0) return [[]];
-  if (maxParts === 0) return [];
-  const sizes = Array.from(
-    { length: Math.min(count, MAX_PHOTOS_IN_PART) },
-    (_, index) => index + 1,
-  );
-  return sizes.flatMap((size) =>
-    partitions(first + size, count - size, maxParts - 1).flatMap((below) =>
-      (FULL_WIDTH_PARTS[first]?.[size] ?? []).map((top) => [top, ...below]),
-    ),
-  );
+function aspectOfGrid(grid: Grid, aspects: number[]): number {
+  if (typeof grid === 'number') return aspects[grid] ?? 1;
+  const parts = grid.parts.map((part) => aspectOfGrid(part, aspects));
+  return grid.sideBySide ? sum(parts) : 1 / sum(parts.map((aspect) => 1 / aspect));
 }
 
-const isNested = (grid: Grid) =>
-  typeof grid !== 'number' && grid.parts.some((part) => typeof part !== 'number');
+function addCells(grid: Grid, aspects: number[], area: Box, cells: Box[]): Box[] {
+  if (typeof grid === 'number') {
+    cells[grid] = area;
+    return cells;
+  }
+  const whole = aspectOfGrid(grid, aspects);
+  let { x, y } = area;
+  for (const part of grid.parts) {
+    const share = aspectOfGrid(part, aspects) / whole;
+    const width = grid.sideBySide ? area.width * share : area.width;
+    const height = grid.sideBySide ? area.height : area.height / share;
+    addCells(part, aspects, { x, y, width, height }, cells);
+    if (grid.sideBySide) x += width;
+    else y += height;
+  }
+  return cells;
+}
 
-const isTooComplex = (parts: Grid[]) =>
-  parts.length === MAX_PARTS && parts.filter(isNested).length > 1;
+const squarer = (aspect: number) =>
+  Math.max(aspect * KEPT_WHEN_SQUARER, Math.min(aspect / KEPT_WHEN_SQUARER, 1));
 
-const GRIDS = Array.from({ length: MAX_PHOTOS }, (_, index) =>
-  partitions(0, index + 1, MAX_PARTS)
-    .filter((parts) => !isTooComplex(parts))
-    .map((parts) => stacked(...parts)),
-);
+// A family's photos come in two or three shapes, so the same few lists are asked for all the time.
+const tilingsByShapes = memoize((shapes): Tiling[] => {
+  const own = shapes.split(' ').map((hundredths) => Math.max(1, Number(hundredths)) / 100);
+  // Where the shapes are alike, a change of height makes them squarer as it is.
+  const isMixed = own.some((aspect) => aspect !== own[0]);
+  return (isMixed ? [own, own.map(squarer)] : [own]).flatMap((aspects) =>
+    (GRIDS[own.length - 1] ?? []).map((grid, index) => ({
+      grid: index,
+      cells: addCells(grid, aspects, { x: 0, y: 0, width: 1, height: 1 }, []),
+    })),
+  );
+});
 
-/** Every grid that a collage of that many photos may use. Each is a stack of full-width parts. */
-export const gridsFor = (photoCount: number) => GRIDS[photoCount - 1] ?? [];
+/** Every way to divide a rectangle among photos of these shapes, in their order. */
+export const tilingsFor = (aspects: number[]) =>
+  tilingsByShapes(aspects.map((aspect) => Math.round(aspect * 100)).join(' '));

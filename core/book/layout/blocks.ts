@@ -1,21 +1,8 @@
 import { SCENE } from '../../garden/scene';
+import type { Design } from '../design';
 import { ART, type ArtName } from '../draw/art';
 import type { Box } from '../geometry';
-import { PRINT } from '../printProfile';
 import type { ArtItem, Item, ShapeItem } from '../types';
-
-/**
- * The square that a page's content fills. It fits inside the widest gutter, so a book's length
- * only slides it sideways and never changes what is on a page.
- */
-export const CONTENT = { size: 492, top: 54 };
-
-/** Content shorter than this leaves a page looking empty. */
-export const SPARSE_BELOW = 0.6 * CONTENT.size;
-
-/** The width of running text: about 70 characters. */
-export const TEXT_WIDTH = 408;
-export const TEXT_INSET = (CONTENT.size - TEXT_WIDTH) / 2;
 
 /** Something measured but not yet placed. Only the blocks that end up in the book are drawn. */
 export interface Block {
@@ -54,10 +41,18 @@ export const art = (name: ArtName, at: Box, round = false): ArtItem => ({
   round,
 });
 
-export const PAGE_BOX = box(0, 0, PRINT.pageSize, PRINT.pageSize);
+export const pageBox = ({ format }: Design) => box(0, 0, format.pageSize, format.pageSize);
 
-/** Colours a whole page. */
-export const background = (color: string) => shape(expanded(PAGE_BOX, PRINT.bleed), color);
+/** A page before it is trimmed. */
+export const paperBox = (design: Design) => expanded(pageBox(design), design.format.bleed);
+
+/** Colours a whole page as the cover is. */
+export const background = (design: Design) => shape(paperBox(design), design.theme.sky);
+
+export const rule = (width: number, color: string): Block => ({
+  height: 0.6,
+  draw: (x, y) => [shape(box(x, y, width, 0.6), color)],
+});
 
 /** A drawing of the garden, scaled so that its usual scene spans the bottom of `area`. */
 export function landscape(name: ArtName, area: Box): ArtItem {
@@ -73,9 +68,24 @@ export const centredArt = (name: ArtName, size: number, width: number): Block =>
   draw: (x, y) => [art(name, box(x + (width - size) / 2, y, size, size))],
 });
 
+/** A square drawing cut to a circle. */
+export const roundArt = (name: ArtName, size: number, sky: string): Block => ({
+  height: size,
+  draw(x, y) {
+    const at = box(x, y, size, size);
+    return [shape(at, sky, size / 2), art(name, at, true)];
+  },
+});
+
 export const indented = (by: number, { height, draw }: Block): Block => ({
   height,
   draw: (x, y) => draw(x + by, y),
+});
+
+/** Blocks that are each `indented` to their column, with their tops level. */
+export const row = (...blocks: Block[]): Block => ({
+  height: Math.max(0, ...blocks.map(({ height }) => height)),
+  draw: (x, y) => blocks.flatMap((block) => block.draw(x, y)),
 });
 
 /** Blocks from top to bottom. A number is the gap above the next block, if that one isn't empty. */
@@ -100,11 +110,16 @@ export function stack(...parts: (Block | number)[]): Block {
 }
 
 /** A little above the true middle, which looks centred. */
-export const inMiddleOfPage = (block: Block, left: number) =>
-  block.draw(left, CONTENT.top + (CONTENT.size - block.height) * 0.45);
+export const inMiddleOf = (height: number, block: Block): Block => ({
+  height,
+  draw: (x, y) => block.draw(x, y + (height - block.height) * 0.45),
+});
 
-/** Changes the items in place, so they must be newly drawn. */
+export const inMiddleOfPage = (block: Block, left: number, design: Design) =>
+  inMiddleOf(design.contentSize, block).draw(left, design.contentTop);
+
+/** Changes those that have no memory yet, in place, so they must be newly drawn. */
 export function tagWithMemory(memoryId: string, items: Item[]): Item[] {
-  for (const item of items) item.memoryId = memoryId;
+  for (const item of items) item.memoryId ??= memoryId;
   return items;
 }

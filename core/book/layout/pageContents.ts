@@ -1,89 +1,104 @@
-import { CONTENT, SPARSE_BELOW } from './blocks';
 import type { Candidate, PlacedSegment, Segment } from './segments';
 
 const COSTS = {
   page: 10,
+  pageWithoutPhoto: 30,
   /** Times the square of the fraction of the page that is left empty. */
   emptySpace: 70,
   emptySpaceMidText: 600,
-  sparsePage: 400,
-  sparseLastPage: 20,
-  breakBefore: { start: 0, text: 26, media: 10 },
+  sparsePage: 90,
+  sparseAtChapterEnd: 20,
+  breakBefore: { heading: 0, start: 0, text: 26, media: 4 },
   partedFromAbove: 200,
+  headingMidPage: 50,
+  headingOnItsOwnPage: 220,
+  headingAtFoot: 5000,
   twoPanelsTogether: 14,
-  photoPageNotFacing: 40,
-  memoryBeforePhotoPage: 200,
+  dayAcrossSpreads: 190,
+  blankPage: 300,
 };
 
-/** The segments on a page, with running totals of them. */
-export interface PageContents {
-  segments: PlacedSegment[];
+export const GAP_UNDER_HEADING = 16;
+/** Content shorter than this share of the page leaves it looking empty. */
+const SPARSE_BELOW = 0.55;
+
+/** The segments on a page, from the last upwards, with running totals of them. */
+export interface PageContents extends PlacedSegment {
+  above: PageContents | null;
   height: number;
   stretch: number;
-  /** The part of `height` that is gaps between memories. */
-  memoryGaps: number;
   /** Of the candidates, with penalties for those that go badly together. */
   cost: number;
-  /** The first segment's photo pages go before this page, and those of the others after it. */
-  photoPagesBefore: number;
-  photoPagesAfter: number;
+  hasPhoto: boolean;
 }
 
-export const EMPTY_PAGE: PageContents = {
-  segments: [],
-  height: 0,
-  stretch: 0,
-  memoryGaps: 0,
-  cost: 0,
-  photoPagesBefore: 0,
-  photoPagesAfter: 0,
-};
+export function gapAbove(segment: Segment, above: PageContents | null): number {
+  if (!above) return 0;
+  return above.segment.kind === 'heading' ? GAP_UNDER_HEADING : segment.gapAbove;
+}
 
 export function withSegment(
-  page: PageContents,
+  above: PageContents | null,
   segment: Segment,
   candidate: Candidate,
 ): PageContents {
-  const above = page.segments.at(-1)?.candidate;
-  const gap = above ? segment.gapAbove : 0;
-  const startsMemory = segment.kind === 'start';
-  const repeatsPanel = candidate.arrangement === 'panel' && above?.arrangement === 'panel';
+  const gap = gapAbove(segment, above);
+  const repeatsPanel = candidate.look === 'panel' && above?.candidate.look === 'panel';
   const penalty =
-    (startsMemory && page.photoPagesAfter > 0 ? COSTS.memoryBeforePhotoPage : 0) +
+    (above && segment.kind === 'heading' ? COSTS.headingMidPage : 0) +
     (repeatsPanel ? COSTS.twoPanelsTogether : 0);
-  const photoPages = candidate.photoPages?.length ?? 0;
   return {
-    segments: [...page.segments, { segment, candidate }],
-    height: page.height + gap + candidate.height,
-    stretch: page.stretch + candidate.stretch,
-    memoryGaps: page.memoryGaps + (startsMemory ? gap : 0),
-    cost: page.cost + candidate.cost + penalty,
-    photoPagesBefore: above ? page.photoPagesBefore : photoPages,
-    photoPagesAfter: above ? page.photoPagesAfter + photoPages : 0,
+    above,
+    segment,
+    candidate,
+    gap,
+    height: (above?.height ?? 0) + gap + candidate.height,
+    stretch: (above?.stretch ?? 0) + candidate.stretch,
+    cost: (above?.cost ?? 0) + candidate.cost + penalty,
+    hasPhoto: candidate.look === 'photos' || (above?.hasPhoto ?? false),
   };
 }
 
-const stretchedHeight = ({ height, stretch }: PageContents) =>
-  Math.min(CONTENT.size, height + stretch);
+export function segmentsOn(page: PageContents): PlacedSegment[] {
+  const segments: PlacedSegment[] = [];
+  for (let placed: PageContents | null = page; placed; placed = placed.above) segments.push(placed);
+  return segments.reverse();
+}
 
-export const isSparse = (page: PageContents) =>
-  stretchedHeight(page) - page.memoryGaps < SPARSE_BELOW;
+const fullnessOf = ({ height, stretch }: PageContents, contentSize: number) =>
+  Math.min(1, (height + stretch) / contentSize);
 
-/** `next` begins the following page, unless this one ends the chapter. */
-export function costOfPage(page: PageContents, next: Segment | undefined): number {
-  const emptyFraction = 1 - stretchedHeight(page) / CONTENT.size;
+export const isSparse = (page: PageContents, contentSize: number) =>
+  fullnessOf(page, contentSize) < SPARSE_BELOW;
+
+/** `next` begins the following page, unless this one is the last. */
+export function costOfPage(page: PageContents, next: Segment | undefined, contentSize: number) {
+  const endsChapter = !next || next.kind === 'heading';
+  if (page.segment.kind === 'heading' && !endsChapter) {
+    return page.above ? COSTS.headingAtFoot : COSTS.headingOnItsOwnPage;
+  }
+  const empty = 1 - fullnessOf(page, contentSize);
   const emptyCost = next?.kind === 'text' ? COSTS.emptySpaceMidText : COSTS.emptySpace;
-  const sparseCost = next ? COSTS.sparsePage : COSTS.sparseLastPage;
+  const sparseCost = endsChapter ? COSTS.sparseAtChapterEnd : COSTS.sparsePage;
   return (
-    COSTS.page +
+    COSTS.page * (page.candidate.opposite ? 2 : 1) +
     page.cost +
-    emptyCost * emptyFraction * emptyFraction +
-    (isSparse(page) ? sparseCost : 0) +
+    (page.hasPhoto ? 0 : COSTS.pageWithoutPhoto) +
+    emptyCost * empty * empty +
+    (1 - empty < SPARSE_BELOW ? sparseCost : 0) +
     (next?.staysWithAbove ? COSTS.partedFromAbove : 0) +
     COSTS.breakBefore[next?.kind ?? 'start']
   );
 }
 
-/** A photo page should face its words: before a right-hand page, or after a left-hand one. */
-export const costOfSide = (page: PageContents, isOnRight: boolean) =>
-  (isOnRight ? page.photoPagesAfter : page.photoPagesBefore) > 0 ? COSTS.photoPageNotFacing : 0;
+/** A spread that would begin on the right is moved on by a blank page. */
+export const needsBlankBefore = ({ candidate }: PageContents, isOnRight: boolean) =>
+  isOnRight && candidate.needsLeftPage === true;
+
+export function endsOnRight({ candidate }: PageContents, isOnRight: boolean): boolean {
+  return candidate.needsLeftPage ? candidate.opposite !== undefined : isOnRight;
+}
+
+export const costOfSide = (page: PageContents, isOnRight: boolean, next: Segment | undefined) =>
+  (needsBlankBefore(page, isOnRight) ? COSTS.blankPage : 0) +
+  (next?.continuesDay && endsOnRight(page, isOnRight) ? COSTS.dayAcrossSpreads : 0);

@@ -1,5 +1,11 @@
-import { CONTENT } from './blocks';
-import { costOfPage, costOfSide, EMPTY_PAGE, withSegment, type PageContents } from './pageContents';
+import {
+  costOfPage,
+  costOfSide,
+  endsOnRight,
+  gapAbove,
+  withSegment,
+  type PageContents,
+} from './pageContents';
 import type { Segment } from './segments';
 
 const MAX_MEMORIES_ON_PAGE = 4;
@@ -9,65 +15,71 @@ const ROUNDING_ERROR = 0.001;
 function forEachPossiblePage(
   segments: Segment[],
   start: number,
+  contentSize: number,
   visit: (page: PageContents, next: number) => void,
 ) {
-  function extend(page: PageContents, index: number, memoriesAbove: number) {
+  function extend(page: PageContents | null, index: number, memoriesAbove: number) {
     const segment = segments[index];
     if (!segment) return;
-    const memories = memoriesAbove + (segment.kind === 'text' ? 0 : 1);
+    const memories = memoriesAbove + (segment.kind === 'start' ? 1 : 0);
     if (memories > MAX_MEMORIES_ON_PAGE) return;
 
-    const heightLeft = CONTENT.size + ROUNDING_ERROR - page.height - segment.gapAbove;
+    const heightLeft = contentSize + ROUNDING_ERROR - (page?.height ?? 0) - gapAbove(segment, page);
     for (const candidate of segment.candidates) {
-      if (index > start && candidate.height > heightLeft) continue;
+      if (page && candidate.height > heightLeft) continue;
       const longer = withSegment(page, segment, candidate);
       const next = index + (candidate.albumEntries?.length ?? 1);
       visit(longer, next);
-      extend(longer, next, memories);
+      if (!candidate.needsLeftPage) extend(longer, next, memories);
     }
   }
-  extend(EMPTY_PAGE, start, 0);
+  extend(null, start, 0);
 }
 
-/** The pages from some segment to the end of the chapter, as a linked list. */
+/** The pages from some segment to the last, as a linked list. */
 interface PageList {
-  page: PageContents;
+  page: PageContents | null;
   rest: PageList | null;
   totalCost: number;
 }
 
+export interface Sides {
+  startsOnRight: boolean;
+  /** The penalty for a last page on the left, which leaves half of its spread to what follows. */
+  costOfEndingOnLeft: number;
+}
+
 /**
- * Chooses a candidate for each segment, and the page breaks, so that the chapter costs least.
+ * Chooses a candidate for each segment, and the page breaks, so that the whole costs least.
  *
  * This is dynamic programming, from the last segment to the first: the cheapest pages from a
  * segment on are some first page, then the cheapest pages from the segment after it. Only so many
- * pages can begin at one segment, so the time is linear in the length of the chapter.
+ * pages can begin at one segment, so the time is linear in the number of segments.
  */
-export function paginate(segments: Segment[], firstPageNumber: number): PageContents[] {
-  // By first segment, then by the side that it begins on: 0 for the left and 1 for the right.
-  const cheapest: PageList[][] = segments.map(() => []);
+export function paginate(segments: Segment[], contentSize: number, sides: Sides): PageContents[] {
+  // By first segment, for when it begins on the left and for when it begins on the right.
+  const fromLeft: PageList[] = [];
+  const fromRight: PageList[] = [];
+  fromLeft[segments.length] = { page: null, rest: null, totalCost: 0 };
+  fromRight[segments.length] = { page: null, rest: null, totalCost: sides.costOfEndingOnLeft };
 
   for (let start = segments.length - 1; start >= 0; start--) {
-    const bySide: PageList[] = [];
-    forEachPossiblePage(segments, start, (page, next) => {
-      const pageCost = costOfPage(page, segments[next]);
-      for (const side of [0, 1]) {
-        const isOnRight = (side + page.photoPagesBefore) % 2 === 1;
-        const nextSide = (side + page.photoPagesBefore + 1 + page.photoPagesAfter) % 2;
-        const rest = next === segments.length ? null : cheapest[next]?.[nextSide];
-        if (rest === undefined) throw new Error('A segment of the book has no candidates');
+    forEachPossiblePage(segments, start, contentSize, (page, next) => {
+      const pageCost = costOfPage(page, segments[next], contentSize);
+      for (const cheapest of [fromLeft, fromRight]) {
+        const isOnRight = cheapest === fromRight;
+        const rest = (endsOnRight(page, isOnRight) ? fromLeft : fromRight)[next];
+        if (!rest) throw new Error('A segment of the book has no candidates');
 
-        const totalCost = pageCost + costOfSide(page, isOnRight) + (rest?.totalCost ?? 0);
-        const costToBeat = bySide[side]?.totalCost ?? Infinity;
-        if (totalCost < costToBeat) bySide[side] = { page, rest, totalCost };
+        const totalCost = pageCost + costOfSide(page, isOnRight, segments[next]) + rest.totalCost;
+        const costToBeat = cheapest[start]?.totalCost ?? Infinity;
+        if (totalCost < costToBeat) cheapest[start] = { page, rest, totalCost };
       }
     });
-    cheapest[start] = bySide;
   }
 
   const pages: PageContents[] = [];
-  for (let list = cheapest[0]?.[firstPageNumber % 2] ?? null; list; list = list.rest) {
-    pages.push(list.page);
-  }
+  const first = (sides.startsOnRight ? fromRight : fromLeft)[0];
+  for (let list = first ?? null; list?.page; list = list.rest) pages.push(list.page);
   return pages;
 }

@@ -1,16 +1,20 @@
 import { cropPosition, partKept } from '../../photos/focalPoint';
-import type { BookPhoto } from '../entries';
+import type { BookPhoto } from '../contents/entries';
 import type { Box, Size } from '../geometry';
 import { POINTS_PER_INCH } from '../printProfile';
 import type { PhotoItem } from '../types';
-import { rounded } from './blocks';
+import { box, rounded, type Block } from './blocks';
 
 // A frame is the box that a photo is cropped to fill.
 
-/** The layout keeps near this or above, well clear of what prints soft. */
-const SHARP_PIXELS_PER_INCH = 200;
+/** The layout keeps near this or above, clear of what prints soft. */
+const SHARP_PIXELS_PER_INCH = 170;
 /** However few its pixels, a photo is drawn large enough to be seen. */
 const MIN_LONG_SIDE = 96;
+/** Two inches. Only a photo's pixels or its shape can make a side shorter. */
+export const MIN_SHORT_SIDE = 2 * POINTS_PER_INCH + 0.5;
+/** The least that a crop leaves of its photo. */
+export const MIN_KEPT = { inFrame: 0.74, offTheEdge: 0.65 };
 /** A side that rounded to zero would give the frame no aspect ratio. */
 const MIN_SIDE = 0.01;
 
@@ -35,10 +39,28 @@ export const maxFrameWidth = (photo: Size) =>
     MIN_LONG_SIDE * Math.min(1, aspectOf(photo)),
   );
 
+/** Whether a photo has the pixels and the shape to run off a page, above or beside some words. */
+export const suitsEdgeToEdge = (photo: Size) =>
+  Math.min(photo.width, photo.height) >= 1200 &&
+  Math.max(photo.width, photo.height) >= 1500 &&
+  aspectOf(photo) > 0.5 &&
+  aspectOf(photo) < 2;
+
 /** The size of the whole photo in `space`. */
 export function sizeToFit(photo: Size, space: Size): Size {
   const width = Math.min(space.width, space.height * aspectOf(photo));
   return { width, height: width / aspectOf(photo) };
+}
+
+/** The largest sharp frame in `space` that keeps at least `kept` of a photo. */
+export function largestFrame(photo: Size, space: Size, kept: number = MIN_KEPT.inFrame): Size {
+  const aspect = aspectOf(photo);
+  const width = Math.min(space.width, maxFrameWidth(photo));
+  const height = Math.min(space.height, maxFrameWidth(photo) / aspect);
+  return {
+    width: Math.min(width, (height * aspect) / kept),
+    height: Math.min(height, width / aspect / kept),
+  };
 }
 
 const fraction = (value: number) => rounded(value, 100_000);
@@ -67,3 +89,11 @@ export function photoItem(photo: BookPhoto, at: Box): PhotoItem {
     pixelsPerInch: Math.round(pixelsPerInch(photo, frame)),
   };
 }
+
+/** A photo in a frame of that size, centred in `width`. */
+export const centredPhoto = (photo: BookPhoto, frame: Size, width: number): Block => ({
+  height: frame.height,
+  draw: (x, y) => [
+    photoItem(photo, box(x + (width - frame.width) / 2, y, frame.width, frame.height)),
+  ],
+});

@@ -1,37 +1,47 @@
-import type { Entry } from '../entries';
-import type { Arrangement, Item } from '../types';
-import { CONTENT, type Block } from './blocks';
+import type { Entry } from '../contents/entries';
+import type { Item } from '../types';
+import type { Block } from './blocks';
 
 /** Between two memories on a page. */
-export const MEMORY_GAP = 32;
+export const MEMORY_GAP = 30;
 
-/** A part of a chapter that stays on one page. Pages break only between segments. */
+/** What stays on one page. Pages break only between segments. */
 export interface Segment {
-  /** A memory's `start` may be followed by more of its `text`, and its other `media`. */
-  kind: 'start' | 'text' | 'media';
-  /** Null for a chapter's opening words. */
+  /** After a chapter's `heading`, each memory has a `start`, then any more `text` and `media`. */
+  kind: 'heading' | 'start' | 'text' | 'media';
+  /** Null for a chapter's heading and opening words. */
   entry: Entry | null;
+  /** Given on a heading. */
+  chapterId?: string;
   /** Left out at the top of a page. */
   gapAbove: number;
   /** A page begins with it only as a last resort. */
-  staysWithAbove?: true;
+  staysWithAbove?: boolean;
+  /** It and what is above both belong to one day's photos, which keep to a spread if they can. */
+  continuesDay?: boolean;
   candidates: Candidate[];
 }
 
+/** `left` is the left edge of the content. */
+export type DrawPage = (left: number, isOnRight: boolean) => Item[];
+
 /** One way to arrange a segment, across the full width of the content. */
 export interface Candidate {
-  arrangement: Arrangement;
+  /** Running text begins at the top of its page, and two panels don't look well together. */
+  look: 'photos' | 'prose' | 'panel' | 'words';
   height: number;
   /** How much taller it can be drawn. */
   stretch: number;
   /** A penalty for looking worse than it might. For scale, one more page costs 10. */
   cost: number;
-  /** The memory's photos that have a page each, just before or after the page that this is on. */
-  photoPages?: Candidate[];
+  /** It is the left half of a spread. */
+  needsLeftPage?: boolean;
+  /** The right half, where it draws that too. */
+  opposite?: DrawPage;
+  /** It is a photo with no words, which the page opposite should give a date. */
+  isBare?: boolean;
   /** What an album shows: the entry of its own segment, and of the next ones, which it replaces. */
   albumEntries?: Entry[];
-  /** The variant that "try another arrangement" goes to from this one, if there is another. */
-  nextVariant?: number;
   draw: (x: number, y: number, height: number, photoOnRight: boolean) => Item[];
 }
 
@@ -39,24 +49,22 @@ export interface Candidate {
 export interface PlacedSegment {
   segment: Segment;
   candidate: Candidate;
+  /** The space above it. */
+  gap: number;
 }
 
-export const fixedHeight = (arrangement: Arrangement, block: Block, cost = 0): Candidate => ({
-  arrangement,
+export const fixedHeight = (look: Candidate['look'], block: Block, cost = 0): Candidate => ({
+  look,
   height: block.height,
   stretch: 0,
   cost,
   draw: block.draw,
 });
 
-export const fullPage = (
-  arrangement: Arrangement,
-  cost: number,
-  draw: Candidate['draw'],
-): Candidate => ({
-  arrangement,
-  height: CONTENT.size,
+export const wholePhotoPage = (draw: DrawPage, contentSize: number, cost = 0): Candidate => ({
+  look: 'photos',
+  height: contentSize,
   stretch: 0,
   cost,
-  draw,
+  draw: (x, _y, _height, isOnRight) => draw(x, isOnRight),
 });

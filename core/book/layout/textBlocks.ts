@@ -11,10 +11,14 @@ export const SPARE_ON_LEFT: Record<Align, number> = { left: 0, center: 0.5, righ
 
 const MIRRORED: Record<Align, Align> = { left: 'right', center: 'center', right: 'left' };
 const BASELINE_BELOW_MIDDLE = 0.33;
+const MIN_HEADING_SIZE = 15;
+const LONGEST_WORD = 24;
 
 export interface TextBlock extends Block {
   draw: (x: number, y: number) => TextItem[];
 }
+
+const NO_TEXT: TextBlock = { height: 0, draw: () => [] };
 
 function lineItems(lines: Line[], style: TextStyle, align: Align, at: Omit<Box, 'height'>) {
   return lines
@@ -59,6 +63,12 @@ function balanced(lines: Line[], text: string, style: TextStyle, width: number):
   return best;
 }
 
+/** A heading is set smaller before one of its words is broken, as long as it still looks like one. */
+const breaksHeadingWord = (text: string, style: TextStyle, width: number) =>
+  style.role === 'heading' &&
+  style.size > MIN_HEADING_SIZE &&
+  text.split(' ').some((word) => word.length <= LONGEST_WORD && widthOf(word, style) > width);
+
 export interface TextBounds {
   width: number;
   align?: Align;
@@ -67,9 +77,14 @@ export interface TextBounds {
 }
 
 export function textBlock(text: string, style: TextStyle, bounds: TextBounds): TextBlock {
+  if (!text) return NO_TEXT;
   const { width, align = 'left', maxHeight = Infinity } = bounds;
   const lines = breakLines(text, style, width);
-  if (lines.length * style.leading > maxHeight || lines.some((line) => line.width > width)) {
+  const isTooLarge =
+    lines.length * style.leading > maxHeight ||
+    lines.some((line) => line.width > width) ||
+    (lines.length > 1 && breaksHeadingWord(text, style, width));
+  if (isTooLarge) {
     return textBlock(text, resized(style, style.size * 0.9), bounds);
   }
   const isBalanced = align === 'center' || style.role === 'heading';

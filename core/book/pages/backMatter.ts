@@ -1,18 +1,16 @@
+import type { Design } from '../design';
 import {
   art,
   background,
   box,
   centredArt,
-  CONTENT,
+  EMPTY_BLOCK,
   inMiddleOfPage,
-  shape,
+  rule,
   stack,
-  TEXT_INSET,
-  TEXT_WIDTH,
 } from '../layout/blocks';
 import { textBlock } from '../layout/textBlocks';
 import { resized, STYLES } from '../text/styles';
-import type { Theme } from '../themes';
 import { unboundPage, type UnboundPage } from './unboundPage';
 
 const FIRST_HEADING = 'In our own hand';
@@ -29,41 +27,55 @@ const RULED_HEADINGS = [
   'One more thing to say',
 ];
 
-const RULES = { count: 15, step: 28, top: CONTENT.top + 84 };
+const RULES = { step: 28, top: 78 };
 
-const CREDITS = [
-  'Made with Plumlet. Set in Literata, Montserrat and Noto.',
-  'Emoji adapted from Twemoji, © Twitter, Inc. and other contributors, under CC BY 4.0.',
-].join('\n');
+const CREDITS =
+  'Made with Plumlet. Set in Literata, Montserrat and Noto. ' +
+  'Emoji adapted from Twemoji, © Twitter, Inc. and other contributors, under CC BY 4.0.';
 
 /** Pages to write on, with a heading for every two. After a loss, none suggests what to write. */
-export const ruledPages = (count: number, holdsLoss: boolean, theme: Theme): UnboundPage[] =>
-  Array.from({ length: count }, (_, index) =>
+export function ruledPages(count: number, holdsLoss: boolean, design: Design): UnboundPage[] {
+  const { contentSize: size, contentTop: top, hasDrawings, theme } = design;
+  const lineCount = Math.floor((size - RULES.top) / RULES.step) + 1;
+  return Array.from({ length: count }, (_, index) =>
     unboundPage('ruled', (left) => {
-      const x = left + TEXT_INSET;
       const heading = (holdsLoss ? [FIRST_HEADING] : RULED_HEADINGS)[index / 2] ?? '';
+      const drawing = art(heading ? 'sprig' : 'posy', box(left + size - 34, top, 34, 34));
       return [
-        ...textBlock(heading, STYLES.title, { width: TEXT_WIDTH - 50 }).draw(x, CONTENT.top + 16),
-        art(heading ? 'sprig' : 'posy', box(x + TEXT_WIDTH - 34, CONTENT.top + 12, 34, 34)),
-        ...Array.from({ length: RULES.count }, (_, line) =>
-          shape(box(x, RULES.top + line * RULES.step, TEXT_WIDTH, 0.6), theme.rule),
+        ...textBlock(heading, STYLES.title, { width: size - 50 }).draw(left, top),
+        ...(hasDrawings ? [drawing] : []),
+        ...Array.from({ length: lineCount }).flatMap((_, line) =>
+          rule(size, theme.rule).draw(left, top + RULES.top + line * RULES.step),
         ),
       ];
     }),
   );
-
-export function closingPage(isLastVolume: boolean, theme: Theme): UnboundPage {
-  const centred = { width: CONTENT.size, align: 'center' } as const;
-  const words = isLastVolume ? 'Kept with love.' : 'The story goes on in the next volume.';
-  const message = stack(
-    centredArt('plumlet', 56, CONTENT.size),
-    16,
-    textBlock(words, resized(STYLES.lead, 19), centred),
-  );
-  const credits = textBlock(CREDITS, resized(STYLES.caption, 8), centred);
-  return unboundPage('closing', (left) => [
-    background(theme.sky),
-    ...inMiddleOfPage(message, left),
-    ...credits.draw(left, CONTENT.top + CONTENT.size - credits.height),
-  ]);
 }
+
+/** Below the content, so that any closing page can be the last and carry them. */
+export function withCredits(page: UnboundPage, design: Design): UnboundPage {
+  const { contentSize, contentTop, format } = design;
+  const bottom = format.pageSize - format.safeMargin;
+  const bounds = {
+    width: contentSize,
+    align: 'center',
+    maxHeight: bottom - contentTop - contentSize - 8,
+  } as const;
+  const draw: UnboundPage['draw'] = (left, isOnRight) => {
+    const credits = textBlock(CREDITS, resized(STYLES.caption, 6.5), bounds);
+    return [...page.draw(left, isOnRight), ...credits.draw(left, bottom - credits.height)];
+  };
+  return { ...page, draw };
+}
+
+export const lastPage = (isLastVolume: boolean, design: Design) =>
+  unboundPage('last', (left) => {
+    const { contentSize, hasDrawings } = design;
+    const words = isLastVolume ? 'Kept with love.' : 'The story goes on in the next volume.';
+    const message = stack(
+      hasDrawings ? centredArt('plumlet', 56, contentSize) : EMPTY_BLOCK,
+      16,
+      textBlock(words, resized(STYLES.lead, 19), { width: contentSize, align: 'center' }),
+    );
+    return [background(design), ...inMiddleOfPage(message, left, design)];
+  });

@@ -1,82 +1,142 @@
-import type { BookPhoto } from '../entries';
+import type { CoverPhotos } from '../contents/coverPhotos';
+import type { BookPhoto } from '../contents/entries';
+import type { Design } from '../design';
 import type { Box } from '../geometry';
 import {
   box,
   centredArt,
-  CONTENT,
+  EMPTY_BLOCK,
   expanded,
+  inMiddleOf,
   landscape,
   rounded,
   shape,
   stack,
 } from '../layout/blocks';
-import { joinWithDots, textBlock } from '../layout/textBlocks';
-import { PRINT, spineFor } from '../printProfile';
+import { centredPhoto, fractionKept, isSharpIn, largestFrame, photoItem } from '../layout/photos';
+import { joinWithDots, labelBlock, textBlock } from '../layout/textBlocks';
+import { spineFor } from '../printProfile';
 import { widthOf } from '../text/characters';
 import { resized, STYLES } from '../text/styles';
-import type { Theme } from '../themes';
+import { PAPER } from '../themes';
 import type { Cover, Item } from '../types';
-import { dedicationBlock, titleBlock, type TitleDetails } from './frontMatter';
-import { borderedPhoto } from './ornaments';
+import { dedicationBlock, titleBlock, type Titles } from './titles';
 
-const { board } = PRINT;
-const MARGIN = (board.width - CONTENT.size) / 2;
-/** The part of the spine that is above the hills of the drawing. */
-const SPINE_TEXT = { middle: 262, length: 420 };
+/** Shares of the board's height. */
+const PHOTO_BOTTOM = 0.73;
+const GARDEN_TITLE_BOTTOM = 0.4;
+const SPINE_TEXT = { middle: 0.42, length: 0.66 };
 
-const gardenFront = (details: TitleDetails, front: Box, theme: Theme): Item[] => {
-  const title = titleBlock(details, 46, theme);
-  return [
-    landscape(`${details.garden}Cover`, front),
-    ...title.draw(front.x + MARGIN, 128 - title.height / 2),
-  ];
-};
+const MARGIN = 44;
+const BORDER = 8;
+const BACK_PHOTO_SIDE = 150;
+const NAME_SIZE = 50;
+/** A hardcover's wrap takes some more. */
+const MIN_KEPT_OFF_THE_EDGE = 0.72;
 
-function photoFront(details: TitleDetails, photo: BookPhoto, front: Box, theme: Theme): Item[] {
-  const title = titleBlock(details, 40, theme);
-  const maxHeight = 500;
-  const bordered = borderedPhoto(photo, {
-    width: CONTENT.size,
-    height: maxHeight - title.height - 20,
+const contentLeftOn = (board: Box, { contentSize }: Design) =>
+  board.x + (board.width - contentSize) / 2;
+
+/** The photo runs off the top and the side if its shape allows, above the name. */
+function plainFront(titles: Titles, photo: BookPhoto | null, front: Box, design: Design): Item[] {
+  const { coverBleed, safeMargin } = design.format;
+  const title = titleBlock(titles, NAME_SIZE, design);
+  const left = contentLeftOn(front, design);
+  if (!photo) return inMiddleOf(front.height, title).draw(left, 0);
+
+  const bottom = Math.min(
+    PHOTO_BOTTOM * front.height,
+    front.height - safeMargin - title.height - 14,
+  );
+  const frame = box(front.x, -coverBleed, front.width + coverBleed, bottom + coverBleed);
+  const bleeds = fractionKept(photo, frame) >= MIN_KEPT_OFF_THE_EDGE && isSharpIn(photo, frame);
+  const inset = largestFrame(photo, {
+    width: front.width - 2 * MARGIN,
+    height: bottom - MARGIN + 8,
   });
-  const content = stack(title, 20, bordered);
+  const picture = bleeds
+    ? [photoItem(photo, frame)]
+    : centredPhoto(photo, inset, front.width).draw(front.x, bottom + 8 - inset.height);
+  const titleTop = bottom + (front.height - safeMargin + 14 - bottom - title.height) / 2;
+  return [...picture, ...title.draw(left, titleTop)];
+}
+
+/** The name in the sky, above the garden or a photo that stands in a meadow. */
+function drawnFront(titles: Titles, photo: BookPhoto | null, front: Box, design: Design): Item[] {
+  const title = titleBlock(titles, NAME_SIZE, design);
+  const left = contentLeftOn(front, design);
+  if (!photo) {
+    const inSky = inMiddleOf(GARDEN_TITLE_BOTTOM * front.height, title);
+    return [landscape(`${titles.garden}Cover`, front), ...inSky.draw(left, 14)];
+  }
+  const titleTop = design.format.safeMargin;
+  const top = titleTop + title.height + 14 + BORDER;
+  const space = { width: design.contentSize, height: front.height - MARGIN - BORDER - top };
+  const { width, height } = largestFrame(photo, space);
+  const frame = box(
+    front.x + (front.width - width) / 2,
+    top + (space.height - height) / 2,
+    width,
+    height,
+  );
   return [
     landscape('meadowCover', front),
-    ...content.draw(front.x + MARGIN, 52 + (maxHeight - content.height) / 2),
+    ...title.draw(left, titleTop),
+    shape(expanded(frame, BORDER), PAPER),
+    photoItem(photo, frame),
   ];
 }
 
-function spineText({ title, volume }: TitleDetails, middle: number): Item[] {
-  const text = joinWithDots([title, volume]);
-  const size = Math.min(14, SPINE_TEXT.length / widthOf(text, resized(STYLES.smallTitle, 1)));
-  const line = textBlock(text, resized(STYLES.smallTitle, size), {
-    width: board.height,
-    align: 'center',
-  });
+function backItems({ dedication, dates }: Titles, photo: BookPhoto | null, design: Design): Item[] {
+  const { contentSize, format, hasDrawings, theme } = design;
+  const square = { width: BACK_PHOTO_SIDE, height: BACK_PHOTO_SIDE };
+  const drawing = hasDrawings ? centredArt('plumlet', 44, contentSize) : EMPTY_BLOCK;
+  const content = stack(
+    photo ? centredPhoto(photo, largestFrame(photo, square, 0.5), contentSize) : drawing,
+    14,
+    labelBlock([dates], theme, { width: contentSize, align: 'center' }),
+    18,
+    dedicationBlock(dedication, 0.24 * contentSize, design),
+  );
+  const board = { x: 0, y: 0, ...format.board };
+  const height = (hasDrawings ? 0.8 : 1) * board.height;
+  return inMiddleOf(height, content).draw(contentLeftOn(board, design), 10);
+}
+
+function spineText({ name, title, volume }: Titles, spine: Box): Item[] {
+  const text = joinWithDots([name, title, volume]);
+  const longest = (SPINE_TEXT.length * spine.height) / widthOf(text, resized(STYLES.smallTitle, 1));
+  const style = resized(STYLES.smallTitle, Math.min(14, spine.width / 2, longest));
+  const line = textBlock(text, style, { width: spine.height, align: 'center' });
   return line
-    .draw(middle - board.height / 2, SPINE_TEXT.middle - line.height / 2)
+    .draw(
+      spine.x + (spine.width - spine.height) / 2,
+      SPINE_TEXT.middle * spine.height - line.height / 2,
+    )
     .map((item) => ({ ...item, turned: true }));
 }
 
 export function coverOf(
-  details: TitleDetails,
-  photo: BookPhoto | null,
+  titles: Titles,
+  photos: CoverPhotos,
   pageCount: number,
-  theme: Theme,
+  design: Design,
 ): Cover {
-  const width = rounded(2 * board.width + spineFor(pageCount), 1000);
+  const { format, hasDrawings, theme } = design;
+  const { board, coverBleed } = format;
+  const spine = { x: board.width, y: 0, width: spineFor(format, pageCount), height: board.height };
+  const width = rounded(2 * board.width + spine.width, 1000);
   const front = box(width - board.width, 0, board.width, board.height);
-  const back = stack(dedicationBlock(details), 16, centredArt('plumlet', 40, CONTENT.size));
   return {
     width,
     height: board.height,
-    bleed: PRINT.coverWrap,
+    bleed: coverBleed,
     front,
     items: [
-      shape(expanded(box(0, 0, width, board.height), PRINT.coverWrap), theme.sky),
-      ...(photo ? photoFront(details, photo, front, theme) : gardenFront(details, front, theme)),
-      ...back.draw(MARGIN, 270 - back.height / 2),
-      ...(pageCount > PRINT.spineTextAbovePages ? spineText(details, width / 2) : []),
+      shape(expanded(box(0, 0, width, board.height), coverBleed), theme.sky),
+      ...(hasDrawings ? drawnFront : plainFront)(titles, photos.front, front, design),
+      ...backItems(titles, photos.back, design),
+      ...(pageCount > format.spineTextAbovePages ? spineText(titles, spine) : []),
     ],
   };
 }

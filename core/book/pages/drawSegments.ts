@@ -1,61 +1,65 @@
-import { onCardInMeadow } from '../arrangements/meadowPage';
+import { inMeadow, onCard } from '../arrangements/meadow';
+import type { Design } from '../design';
 import {
   centredArt,
-  CONTENT,
-  EMPTY_BLOCK,
-  stack,
+  indented,
+  inMiddleOfPage,
+  rule,
   sum,
   tagWithMemory,
   type Block,
 } from '../layout/blocks';
-import type { PlacedSegment } from '../layout/segments';
-import type { Theme } from '../themes';
-import type { Arrangement, Item } from '../types';
+import { isSparse, segmentsOn, type PageContents } from '../layout/pageContents';
+import { MEMORY_GAP, type PlacedSegment } from '../layout/segments';
+import type { Item } from '../types';
 
-const MAX_EXTRA_GAP = 30;
-const ORNAMENT_SIZE = { betweenLetters: 20, afterLetter: 44 };
-const PROSE: Arrangement[] = ['letter', 'story'];
+const MAX_EXTRA_GAP = 28;
+const DIVIDER = { drawing: 18, rule: 48 };
 
-const isProse = (placed?: PlacedSegment) =>
-  placed !== undefined && PROSE.includes(placed.candidate.arrangement);
+const isProse = (placed?: PlacedSegment) => placed?.candidate.look === 'prose';
 
-const startsMemory = ({ segment }: PlacedSegment) => segment.kind === 'start';
+const isBetweenMemories = ({ gap }: PlacedSegment) => gap >= MEMORY_GAP;
 
-/** Shares out the page's spare height: first to what can stretch, and then between memories. */
-function stackSegments(page: PlacedSegment[], maxExtraGap: number, isOnRight: boolean): Block {
-  const belowFirst = page.slice(1);
-  const minHeight =
-    sum(page.map(({ candidate }) => candidate.height)) +
-    sum(belowFirst.map(({ segment }) => segment.gapAbove));
-  const maxStretch = sum(page.map(({ candidate }) => candidate.stretch));
-  const stretch = Math.min(maxStretch, Math.max(0, CONTENT.size - minHeight));
-  const gapCount = belowFirst.filter(startsMemory).length;
-  const extraGap = Math.min(
-    maxExtraGap,
-    (CONTENT.size - minHeight - stretch) / Math.max(1, gapCount),
-  );
+const dividerOf = ({ hasDrawings, contentSize, theme }: Design) =>
+  hasDrawings
+    ? centredArt('sprig', DIVIDER.drawing, contentSize)
+    : indented((contentSize - DIVIDER.rule) / 2, rule(DIVIDER.rule, theme.rule));
+
+/** Shares out the page's spare height: first to photos, then to panels, and then between memories. */
+function stackSegments(page: PageContents, isOnRight: boolean, design: Design): Block {
+  const segments = segmentsOn(page);
+  let spare = Math.max(0, design.contentSize - page.height);
+  const [ofPhotos = 0, ofPanels = 0] = ['photos', 'panel'].map((look) => {
+    const most = sum(
+      segments.map(({ candidate }) => (candidate.look === look ? candidate.stretch : 0)),
+    );
+    const used = Math.min(most, spare);
+    spare -= used;
+    return most > 0 ? used / most : 0;
+  });
+  const gapCount = segments.filter(isBetweenMemories).length;
+  const extraGap = Math.min(MAX_EXTRA_GAP, spare / Math.max(1, gapCount));
 
   return {
-    height: minHeight + stretch + extraGap * gapCount,
+    height: design.contentSize - spare + extraGap * gapCount,
     draw(left, top) {
       const items: Item[] = [];
       let y = top;
       // Photos beside text alternate down the page, beginning at its outer edge.
       let photoOnRight = isOnRight;
-      page.forEach((placed, index) => {
+      segments.forEach((placed, index) => {
         const { segment, candidate } = placed;
-        const gap = index === 0 ? 0 : segment.gapAbove + (startsMemory(placed) ? extraGap : 0);
-        if (startsMemory(placed) && isProse(placed) && isProse(page[index - 1])) {
-          const divider = centredArt('sprig', ORNAMENT_SIZE.betweenLetters, CONTENT.size);
+        const gap = placed.gap + (isBetweenMemories(placed) ? extraGap : 0);
+        if (isBetweenMemories(placed) && isProse(placed) && isProse(segments[index - 1])) {
+          const divider = dividerOf(design);
           items.push(...divider.draw(left, y + (gap - divider.height) / 2));
         }
         const height =
-          candidate.height + (maxStretch > 0 ? (stretch * candidate.stretch) / maxStretch : 0);
+          candidate.height +
+          candidate.stretch * (candidate.look === 'photos' ? ofPhotos : ofPanels);
         const drawn = candidate.draw(left, y + gap, height, photoOnRight);
-        // An album tags its own items, since they belong to several memories.
-        if (segment.entry && !candidate.albumEntries) tagWithMemory(segment.entry.id, drawn);
-        items.push(...drawn);
-        if (candidate.arrangement === 'photoBeside') photoOnRight = !photoOnRight;
+        items.push(...(segment.entry ? tagWithMemory(segment.entry.id, drawn) : drawn));
+        if (candidate.look === 'photos') photoOnRight = !photoOnRight;
         y += gap + height;
       });
       return items;
@@ -63,20 +67,16 @@ function stackSegments(page: PlacedSegment[], maxExtraGap: number, isOnRight: bo
   };
 }
 
-/** Running text begins at the top of its page. Anything else sits a little above the middle. */
-export function drawSegments(page: PlacedSegment[], left: number, isOnRight: boolean): Item[] {
-  const content = stackSegments(page, MAX_EXTRA_GAP, isOnRight);
-  const spare = CONTENT.size - content.height;
-  if (!isProse(page[0])) return content.draw(left, CONTENT.top + spare * 0.42);
-
-  const size = ORNAMENT_SIZE.afterLetter;
-  const ornament = spare > 2.5 * size ? centredArt('posy', size, CONTENT.size) : EMPTY_BLOCK;
-  return stack(content, 36, ornament).draw(left, CONTENT.top);
+/** A heading or running text begins at the top of its page. Anything else sits near the middle. */
+export function drawSegments(page: PageContents, left: number, isOnRight: boolean, design: Design) {
+  const content = stackSegments(page, isOnRight, design);
+  const [first] = segmentsOn(page);
+  const goesOn = first?.segment.kind === 'text';
+  if (design.hasDrawings && isSparse(page, design.contentSize) && !goesOn) {
+    return inMeadow(onCard(content, design), left, design);
+  }
+  const isOnlyHeading = page.segment.kind === 'heading' && !page.above;
+  return isProse(first) && !isOnlyHeading
+    ? content.draw(left, design.contentTop)
+    : inMiddleOfPage(content, left, design);
 }
-
-export const drawSegmentsOnCard = (
-  page: PlacedSegment[],
-  left: number,
-  isOnRight: boolean,
-  theme: Theme,
-) => onCardInMeadow(stackSegments(page, 0, isOnRight), left, theme);

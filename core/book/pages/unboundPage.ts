@@ -1,15 +1,19 @@
-import type { Item, Page, PageKind } from '../types';
+import type { DrawPage } from '../layout/segments';
+import type { PageKind } from '../types';
 
 /** A page before it is bound into a volume, which gives it its number and its margins. */
-export interface UnboundPage extends Pick<Page, 'kind' | 'memories'> {
-  /** Printed across from the page number. */
-  footnote?: string;
-  /** `left` is the left edge of the content. */
-  draw: (left: number, isOnRight: boolean) => Item[];
+export interface UnboundPage {
+  kind: PageKind;
+  chapterIds: string[];
+  memoryIds: string[];
+  /** Given for a photo with no words, so that the page opposite can say it. */
+  dateOfPhoto?: string;
+  draw: DrawPage;
 }
 
-export const unboundPage = (kind: PageKind, draw: UnboundPage['draw']): UnboundPage => ({
+export const unboundPage = (kind: PageKind, draw: DrawPage): UnboundPage => ({
   kind,
-  memories: [],
+  chapterIds: [],
+  memoryIds: [],
   draw,
 });

@@ -3,13 +3,14 @@ import fc from 'fast-check';
 import { plusDays } from '../../calendar/days';
 import { chaptersOf } from '../../family/chapters';
 import { withDetails } from '../../family/chapterDetails';
-import { BOOK_THEMES } from '../../records/bookDraft';
+import { BOOK_FORMATS, BOOK_STYLES } from '../../records/bookDraft';
 import { FIRST_CHILD_ID } from '../../records/ids';
 import { MEMORY_TYPES } from '../../records/memory';
 import { aMemory, bornOn } from '../../test/builders';
 
 export const BIRTH_DATE = '2026-03-14';
 export const MAKER = 'maker';
+export const PARTNER = 'partner';
 
 let idCount = 0;
 
@@ -46,7 +47,11 @@ export const aJournal = (
   journalId: FIRST_CHILD_ID,
   birthStories: birthStory ? [{ id: 'birthStory', name: '', data: birthStory }] : [],
   draft: {},
-  listeningLinks: {},
+  parents: [
+    { id: MAKER, displayName: 'Sam' },
+    { id: PARTNER, displayName: 'Robin' },
+  ],
+  growth: [],
   ...fields,
 });
 
@@ -99,9 +104,9 @@ const anyMemory = fc.record({
 /** Matches each word of a random journal. No two are alike, so each can be counted in the book. */
 export const WORD = /qz[a-y]*\d+x/g;
 
-function journalFrom({ specs, theme }) {
+function journalFrom({ specs, look }) {
   const draft = {
-    theme,
+    ...look,
     voicesInPrint: true,
     leftOutIds: [],
     addedPrivateIds: [],
@@ -109,7 +114,6 @@ function journalFrom({ specs, theme }) {
     arrangements: [],
   };
   const chosen = { words: [], photoIds: [], memoryIds: [] };
-  const listeningLinks = {};
   let count = 0;
   const write = (length, breaks = []) =>
     Array.from(
@@ -131,7 +135,6 @@ function journalFrom({ specs, theme }) {
       return photo;
     });
     const recording = type === 'voice' ? aRecording() : null;
-    if (recording) listeningLinks[id] = `https://plumlet.example/listen/${id}`;
     if (status === 'added') draft.addedPrivateIds.push(id);
     if (status === 'leftOut') draft.leftOutIds.push(id);
     if (variant !== null) draft.arrangements.push({ id, variant });
@@ -152,13 +155,16 @@ function journalFrom({ specs, theme }) {
       deletedAt: status === 'deleted' ? onDay(100) : null,
     });
   });
-  return { input: aJournal(memories, { draft, listeningLinks }), chosen };
+  return { input: aJournal(memories, { draft }), chosen };
 }
 
 /** A random journal with its draft, and what of it belongs in the book. */
 export const anyJournal = fc
   .record({
     specs: fc.array(anyMemory, { maxLength: 70, size: 'max' }),
-    theme: fc.constantFrom(...BOOK_THEMES),
+    look: fc.record({
+      style: fc.constantFrom(...BOOK_STYLES),
+      format: fc.constantFrom(...BOOK_FORMATS),
+    }),
   })
   .map(journalFrom);

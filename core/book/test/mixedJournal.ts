@@ -22,7 +22,6 @@ const memories = [
 export const MIXED_JOURNAL = aJournal(memories, {
   birthStory: aBirthStory(),
   chapterDetails: { 'month-1': { title: 'The blur', opening: SENTENCE, coverPhotoId: 'photo-0' } },
-  listeningLinks: { voice: 'https://plumlet.example/listen/voice' },
   draft: {
     theme: 'plum',
     coverPhotoId: 'special-0',

@@ -1,6 +1,5 @@
-import { CONTENT } from '../layout/blocks';
 import { layoutBook } from '../layoutBook';
-import { gutterFor, PRINT } from '../printProfile';
+import { FORMATS, gutterFor } from '../printProfile';
 
 export const volumeOf = (input) => layoutBook(input).volumes[0];
 
@@ -15,12 +14,19 @@ export const linesOn = (canvases) => itemsOf('text', canvases).map(({ text }) =>
 
 export const textOn = (canvases) => linesOn(canvases).join(' ');
 
-export const memoryIdsOn = (pages) => [
-  ...new Set(pages.flatMap(({ memories }) => memories.map(({ memoryId }) => memoryId))),
-];
+export const memoryIdsOn = (pages) => [...new Set(pages.flatMap(({ memoryIds }) => memoryIds))];
 
-export const arrangementsOn = (pages) =>
-  pages.flatMap(({ memories }) => memories.map(({ arrangement }) => arrangement));
+export const spreadOf = ({ number }) => Math.floor(number / 2);
+
+export const pagesWith = (memoryId, pages) =>
+  pages.filter(({ memoryIds }) => memoryIds.includes(memoryId));
+
+/** Those that have their own place in a chapter, and aren't repeated on a title or closing page. */
+export const chapterPhotosOn = (pages) =>
+  itemsOf(
+    'photo',
+    pages.filter(({ chapterId }) => chapterId),
+  );
 
 export const isInMeadow = (page) => itemsOf('art', page).some(({ name }) => name === 'meadow');
 
@@ -46,22 +52,13 @@ export function overlapsOn(page) {
 
 /** Text and codes outside the safe area, in all the pages of a volume. */
 export function outsideSafeArea(pages) {
-  const [near, far] = [PRINT.safeMargin, PRINT.pageSize - PRINT.safeMargin];
-  const gutter = gutterFor(pages.length);
+  const format = Object.values(FORMATS).find(({ pageSize }) => pageSize === pages[0].width);
+  const [near, far] = [format.safeMargin, format.pageSize - format.safeMargin];
+  const gutter = gutterFor(format, pages.length);
   return pages.flatMap((page) => {
     const [left, right] = page.number % 2 ? [near + gutter, far] : [near, far - gutter];
     return [...itemsOf('text', page), ...itemsOf('code', page)].filter(
       ({ box }) => !isInside(box, { left, right, top: near, bottom: far }),
     );
   });
-}
-
-/** The share of the content's height at which a memory has something. Ornaments don't count. */
-export function fullnessOf({ items }) {
-  const boxes = items.filter(({ memoryId }) => memoryId).map(({ box }) => box);
-  const levels = Array.from({ length: CONTENT.size }, (_, level) => CONTENT.top + level + 0.5);
-  const taken = levels.filter((level) =>
-    boxes.some(({ y, height }) => y <= level && level <= y + height),
-  );
-  return taken.length / levels.length;
 }

@@ -24,13 +24,13 @@ const style = (role: TextItem['role'], face: Face, size: number, leading: number
 });
 
 export const STYLES = {
-  display: style('heading', 'heading', 38, 46),
-  title: style('heading', 'heading', 22, 29),
-  smallTitle: style('heading', 'heading', 17, 23),
-  lead: style('body', 'italic', 15, 24),
+  display: style('heading', 'text', 36, 44),
+  title: style('heading', 'text', 26, 33),
+  smallTitle: style('heading', 'heading', 15, 21),
+  lead: style('body', 'italic', 14, 22),
   body: style('body', 'text', 12, 19),
   caption: style('caption', 'italic', 10.5, 14),
-  label: style('label', 'label', 8.25, 13),
+  label: style('label', 'label', 7.75, 13),
   smallLabel: style('label', 'label', 7, 11),
   folio: style('folio', 'text', 8.5, 12),
 };

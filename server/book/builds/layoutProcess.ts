@@ -1,7 +1,6 @@
 import { fingerprintOf } from '@plumlet/core/book/fingerprint';
-import { asFormat1 } from '@plumlet/core/book/format1';
 import { layoutBook } from '@plumlet/core/book/layoutBook';
-import { codedRecordings, neededFiles } from '@plumlet/core/book/neededFiles';
+import { codedFiles, neededFiles } from '@plumlet/core/book/neededFiles';
 import { Pool } from 'pg';
 
 import { memoriesHeldBy } from '../lapses';
@@ -15,13 +14,13 @@ async function layOut(task: LayoutTask): Promise<PreviewedVolume | null> {
   const pool = new Pool({ connectionString: databaseUrl });
   const input = await readBookInput(pool, userId, request.journalId).finally(() => pool.end());
 
-  const book = layoutBook(request.format === 1 ? asFormat1(input) : input);
+  const book = layoutBook(input);
   const volume = book.volumes[request.volume - 1];
   if (!volume || fingerprintOf(volume) !== request.fingerprint) return null;
   return {
     volume,
-    fileIds: neededFiles(volume, input).map(({ fileId }) => fileId),
-    recordings: codedRecordings(volume, input),
+    fileIds: neededFiles(volume).map(({ fileId }) => fileId),
+    recordings: codedFiles(volume),
     heldMemories: memoriesHeldBy(volume, input),
   };
 }

@@ -1,5 +1,5 @@
 import { PRESS_FILES, SHOP_STATUSES } from '@plumlet/core/api/book';
-import { POINTS_PER_INCH, PRINT, spineFor } from '@plumlet/core/book/printProfile';
+import { FORMATS, POINTS_PER_INCH, spineFor } from '@plumlet/core/book/printProfile';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { string } from 'yup';
 
@@ -24,8 +24,8 @@ function toShopReply(order: OrderRow) {
     title,
     volume,
     pageCount,
-    trimInches: PRINT.pageSize / POINTS_PER_INCH,
-    spineInches: spineFor(pageCount) / POINTS_PER_INCH,
+    trimInches: FORMATS.hardcover.pageSize / POINTS_PER_INCH,
+    spineInches: spineFor(FORMATS.hardcover, pageCount) / POINTS_PER_INCH,
     files: printableBuild(order) && Object.fromEntries(paths),
   };
 }

@@ -1,5 +1,6 @@
+import { printableMemories } from '@plumlet/core/book/contents/memories';
+import { isChapterTicked } from '@plumlet/core/book/contents/spans';
 import { withListed } from '@plumlet/core/book/draftEdits';
-import { isChapterTicked, printableMemories } from '@plumlet/core/book/selection';
 import type { BookInput, BookMemory } from '@plumlet/core/book/types';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
 import type { JournalChapter } from '@plumlet/core/family/journals';

@@ -25,9 +25,9 @@ const countText = (count: number, one: string, many: string) =>
   count === 1 ? `One ${one}` : `${count} ${many}`;
 
 /** `awaitedIds` are the files that the server doesn't have yet. */
-export function concernsOf(volume: Volume, input: BookInput, awaitedIds: Set<string>): Concern[] {
+export function concernsOf(volume: Volume, _input: BookInput, awaitedIds: Set<string>): Concern[] {
   const { softPhotos, unprintable } = checkVolume(volume);
-  const awaited = neededFiles(volume, input).filter(({ fileId }) => awaitedIds.has(fileId));
+  const awaited = neededFiles(volume).filter(({ fileId }) => awaitedIds.has(fileId));
   const softCount = new Set(softPhotos.map(({ photoId }) => photoId)).size;
   const awaitedCount = new Set(awaited.map(({ fileId }) => fileId)).size;
   const characterCount = new Set(unprintable.flatMap(({ characters }) => characters)).size;
@@ -66,6 +66,6 @@ export function concernsOf(volume: Volume, input: BookInput, awaitedIds: Set<str
 }
 
 export function countPrivateMemories({ pages }: Volume, { memories }: BookInput): number {
-  const printed = new Set(pages.flatMap((page) => page.memories.map(({ memoryId }) => memoryId)));
+  const printed = new Set(pages.flatMap((page) => page.memoryIds));
   return memories.filter(({ id, data }) => data.private && printed.has(id)).length;
 }

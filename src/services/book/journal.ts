@@ -1,5 +1,5 @@
 import { BOOK_KINDS, bookInputOf, type BookKind } from '@plumlet/core/book/bookInput';
-import { isChapterTicked } from '@plumlet/core/book/selection';
+import { isChapterTicked } from '@plumlet/core/book/contents/spans';
 import type { BookInput } from '@plumlet/core/book/types';
 import type { Chapter } from '@plumlet/core/family/chapters';
 import { JOURNAL_KINDS, type Journal } from '@plumlet/core/family/journals';
@@ -31,7 +31,7 @@ async function readInput(
       UNION ALL
       SELECT id FROM records WHERE kind IN (SELECT value FROM json_each(?)) AND data IS NOT NULL
     )`,
-    [stories.value, JSON.stringify([...JOURNAL_KINDS, 'bookDraft'])],
+    [stories.value, JSON.stringify([...JOURNAL_KINDS, 'growthEntry', 'bookDraft'])],
   );
   const lines = await readAddedLines(
     database,

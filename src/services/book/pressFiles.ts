@@ -60,7 +60,7 @@ export async function makePressFiles(
   await syncAndCheckUnchanged(account, previewed);
 
   const unsent = new Set(await filesOnlyOnThisPhone(account));
-  if (neededFiles(previewed.volume, previewed.input).some(({ fileId }) => unsent.has(fileId))) {
+  if (neededFiles(previewed.volume).some(({ fileId }) => unsent.has(fileId))) {
     observer.onStep?.({ name: 'uploading', progress: 0 });
     await account.uploads.retryAll();
     await account.sync.backUp();

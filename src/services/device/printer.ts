@@ -1,4 +1,4 @@
-import { PRINT } from '@plumlet/core/book/printProfile';
+import { PAPER_SIZE } from '@plumlet/core/book/draw/html';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
@@ -20,7 +20,7 @@ export interface Printer {
   share: (html: string, name: string, signal?: AbortSignal) => Promise<void>;
 }
 
-const PAPER = { width: PRINT.pageSize, height: PRINT.pageSize };
+const PAPER = { width: PAPER_SIZE, height: PAPER_SIZE };
 const CLOSED_ON_IOS = 'ERR_PRINT_INCOMPLETE';
 
 export const printer: Printer = {

@@ -5,7 +5,7 @@ import { volumeOf } from '@plumlet/core/book/test/reading';
 import sharp from 'sharp';
 
 /** The page that a one-memory book has it on. */
-export const MEMORY_PAGE = 5;
+export const MEMORY_PAGE = 2;
 
 /** A run of the press for a book of one memory, into a folder of its own. */
 export function aPressRun(memoryFields = {}, journalFields = {}) {

@@ -1,4 +1,4 @@
-import { selectContents } from '@plumlet/core/book/selection';
+import { bookChaptersOf } from '@plumlet/core/book/contents/chapters';
 import type { BookInput } from '@plumlet/core/book/types';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -32,12 +32,14 @@ function Pictures({ input }: { input: BookInput }) {
   const navigation = useNavigation();
   const editBookDraft = useEditBookDraft();
   const size = (useWindowDimensions().width - 2 * space.lg) / COLUMNS - 2 * space.xs;
-  const { chapters, coverPhoto } = useMemo(() => selectContents(input), [input]);
+  const chapters = useMemo(() => [...bookChaptersOf(input)], [input]);
   const photos = chapters
     .flatMap(({ entries }) => entries)
     .flatMap(({ photos, title, date }) =>
       photos.map(({ id }, index) => ({ id, label: `Photo ${index + 1} of ${title || date}` })),
     );
+
+  const coverPhoto = photos.find(({ id }) => id === input.draft.coverPhotoId) ?? null;
 
   function choose(coverPhotoId: string | null) {
     editBookDraft((draft) => ({ ...draft, coverPhotoId }));

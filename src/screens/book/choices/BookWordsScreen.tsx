@@ -1,4 +1,4 @@
-import { DEFAULT_DEDICATION, DEFAULT_TITLE } from '@plumlet/core/book/layoutBook';
+import { DEFAULT_DEDICATION, defaultTitleOf } from '@plumlet/core/book/pages/titles';
 import { bookDraftSchema, type BookDraft } from '@plumlet/core/records/bookDraft';
 import { bookDraftId } from '@plumlet/core/records/ids';
 import { useNavigation } from '@react-navigation/native';
@@ -35,7 +35,7 @@ function WordsForm({ draft }: { draft: BookDraft }) {
       <TextField
         label="Title"
         hint="On the cover and the first page"
-        placeholder={DEFAULT_TITLE}
+        placeholder={defaultTitleOf({})}
         {...form.textField('title')}
       />
       <TextField

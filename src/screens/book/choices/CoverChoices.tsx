@@ -1,5 +1,5 @@
 import { photosOn } from '@plumlet/core/book/checkVolume';
-import { DEFAULT_DEDICATION } from '@plumlet/core/book/layoutBook';
+import { DEFAULT_DEDICATION } from '@plumlet/core/book/pages/titles';
 import { THEMES } from '@plumlet/core/book/themes';
 import type { Volume } from '@plumlet/core/book/types';
 import { BOOK_THEMES, type BookDraft } from '@plumlet/core/records/bookDraft';

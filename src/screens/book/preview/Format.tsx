@@ -1,4 +1,4 @@
-import { POINTS_PER_INCH, PRINT } from '@plumlet/core/book/printProfile';
+import { FORMATS, POINTS_PER_INCH } from '@plumlet/core/book/printProfile';
 import type { Book, BookInput, Volume } from '@plumlet/core/book/types';
 import { countOf } from '@plumlet/core/calendar/wording';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { countPrivateMemories } from '../../../services/book/concerns';
 
-const FORMAT = `Hardcover, ${PRINT.pageSize / POINTS_PER_INCH} in square`;
+const FORMAT = `Hardcover, ${FORMATS.hardcover.pageSize / POINTS_PER_INCH} in square`;
 
 const ruledCount = ({ pages }: Volume) => pages.filter(({ kind }) => kind === 'ruled').length;
 
@@ -54,7 +54,7 @@ export function FormatSheet({ book: { volumes }, volume, onClose }: SheetProps) 
             icon="library-outline"
             tint="violet"
             title={`Volume ${volume.number} of ${volumes.length}`}
-            detail={`A book holds up to ${PRINT.maxPages} pages. Each volume is saved or ordered by itself.`}
+            detail={`A book holds up to ${FORMATS.hardcover.maxPages} pages. Each volume is saved or ordered by itself.`}
           />
         )}
         {ruled > 0 && (
@@ -62,7 +62,7 @@ export function FormatSheet({ book: { volumes }, volume, onClose }: SheetProps) 
             icon="pencil-outline"
             tint="yellow"
             title={`${countOf(ruled, 'ruled page')} at the back`}
-            detail={`Binding takes an even number of pages, and at least ${PRINT.minPages}. The spare ones are yours to write on.`}
+            detail={`Binding takes an even number of pages, and at least ${FORMATS.hardcover.minPages}. The spare ones are yours to write on.`}
           />
         )}
         <Row

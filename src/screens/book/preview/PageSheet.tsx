@@ -1,11 +1,6 @@
 import { photosOn } from '@plumlet/core/book/checkVolume';
-import { withListed, withNextArrangement } from '@plumlet/core/book/draftEdits';
-import {
-  type BookInput,
-  type Page,
-  type PhotoItem,
-  type PlacedMemory,
-} from '@plumlet/core/book/types';
+import { withLayout, withListed } from '@plumlet/core/book/draftEdits';
+import { type BookInput, type Page, type PhotoItem } from '@plumlet/core/book/types';
 import { isBirthStoryId } from '@plumlet/core/records/ids';
 import { headlineOf } from '@plumlet/core/writing/memoryTitle';
 import { useNavigation } from '@react-navigation/native';
@@ -25,6 +20,10 @@ import { PagePicture } from '../PagePicture';
 import { PhotoChoice, PhotoChoices } from '../PhotoChoice';
 import { useEditBookDraft } from '../useBook';
 import { PageActions, type PageAction } from './PageActions';
+
+interface PlacedMemory {
+  memoryId: string;
+}
 
 const PICTURE_SIZE = 200;
 const LONGEST_NAME = 40;
@@ -48,8 +47,8 @@ export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose 
   const editBookDraft = useEditBookDraft();
   const showSnackbar = useSnackbar();
 
-  const memory =
-    page.memories.find(({ memoryId }) => memoryId === subject?.memoryId) ?? page.memories[0];
+  const memories = page.memoryIds.map((memoryId) => ({ memoryId }));
+  const memory = memories.find(({ memoryId }) => memoryId === subject?.memoryId) ?? memories[0];
   const photos = photosOn(page);
   const photo =
     photos.find(({ photoId }) => photoId === subject?.photoId) ??
@@ -86,8 +85,7 @@ export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose 
       {
         icon: 'shuffle-outline',
         label: 'Try another layout',
-        disabled: placed.nextVariant === null,
-        onPress: () => change({ memoryId }, (draft) => withNextArrangement(draft, placed)),
+        onPress: () => change({ memoryId }, (draft) => withLayout(draft, memoryId, 3)),
       },
       {
         icon: 'create-outline',
@@ -134,9 +132,9 @@ export function PageSheet({ page, input, isCurrent, subject, onSubject, onClose 
         <PagePicture canvas={page} width={PICTURE_SIZE} />
       </View>
 
-      {page.memories.length > 1 ? (
+      {memories.length > 1 ? (
         <ChipGroup>
-          {page.memories.map((placed) => (
+          {memories.map((placed) => (
             <Chip
               key={placed.memoryId}
               label={nameOf(placed)}

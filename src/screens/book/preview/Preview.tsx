@@ -47,7 +47,7 @@ export function Preview({ book, input, frame, isCurrent, place, subject, onTurn 
     close();
     if (kind === 'memories') setOverlay('page');
     else if (chapterId) navigation.navigate('BookChapter', { id: chapterId });
-    else if (kind === 'ruled' || kind === 'closing') setOverlay('format');
+    else if (kind === 'ruled' || kind === 'last') setOverlay('format');
     else frame.onTab(kind === 'contents' ? 'chapters' : 'cover');
   }
 

@@ -1,0 +1,66 @@
+import type { Design } from '../design';
+import { isSharpIn } from '../layout/photos';
+import type { BookChapter } from './chapters';
+import type { BookPhoto, Entry } from './entries';
+
+/** How many of the newest entries are looked at, so that a cover can be found without the rest. */
+export const COVER_CANDIDATES = 8;
+
+/** The first photos of the newest entries that `isWanted`, newest first. */
+function newestPhotos(chapters: BookChapter[], isWanted: (entry: Entry) => boolean): BookPhoto[] {
+  const photos: BookPhoto[] = [];
+  for (const { entries } of [...chapters].reverse()) {
+    for (const entry of [...entries].reverse()) {
+      if (entry.photos[0] && !entry.isPrivate && isWanted(entry)) photos.push(entry.photos[0]);
+      if (photos.length === COVER_CANDIDATES) return photos;
+    }
+  }
+  return photos;
+}
+
+function findPhoto(chapters: BookChapter[], isWanted: (photo: BookPhoto, entry: Entry) => boolean) {
+  for (const { entries } of chapters) {
+    for (const entry of entries) {
+      const photo = entry.photos.find((each) => isWanted(each, entry));
+      if (photo) return photo;
+    }
+  }
+  return null;
+}
+
+const pixelsOf = ({ width, height }: BookPhoto) => width * height;
+
+/** The newest special memory or first that is sharp enough, or else the newest photo that is. */
+function pickFront(chapters: BookChapter[], { format }: Design): BookPhoto | null {
+  const candidates = [
+    ...newestPhotos(chapters, ({ isSpecial, isFirst }) => isSpecial || isFirst),
+    ...newestPhotos(chapters, () => true),
+  ];
+  const frame = { width: format.board.width, height: (2 / 3) * format.board.height };
+  const sharp = candidates.find((photo) => isSharpIn(photo, frame));
+  return sharp ?? candidates.sort((a, b) => pixelsOf(b) - pixelsOf(a))[0] ?? null;
+}
+
+export interface CoverPhotos {
+  front: BookPhoto | null;
+  back: BookPhoto | null;
+  /** Inside, there is a photo even when the cover has the garden. */
+  titlePage: BookPhoto | null;
+}
+
+/** `chosenId` is the draft's. The cover shows a private photo only if it was chosen. */
+export function coverPhotosOf(
+  chapters: BookChapter[],
+  chosenId: string | null | undefined,
+  design: Design,
+): CoverPhotos {
+  const withChosen = chapters.filter(({ keptPhotoIds }) => chosenId && keptPhotoIds.has(chosenId));
+  const photo = findPhoto(withChosen, ({ id }) => id === chosenId) ?? pickFront(chapters, design);
+  if (chosenId === null && design.hasDrawings) return { front: null, back: null, titlePage: photo };
+
+  const isForBack = (other: BookPhoto, { isPrivate }: Entry) =>
+    !isPrivate && other !== photo && isSharpIn(other, { width: 150, height: 150 });
+  const fromBirth = chapters.filter(({ opensWithBirth }) => opensWithBirth);
+  const back = findPhoto([...fromBirth, ...chapters], isForBack);
+  return { front: photo, back, titlePage: photo };
+}

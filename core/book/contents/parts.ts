@@ -1,0 +1,108 @@
+import { daysBetween } from '../../calendar/days';
+import { EARLIEST_DAY } from '../../family/chapters';
+import { groupBy } from '../../groupBy';
+import { suitsEdgeToEdge } from '../layout/photos';
+import type { BookChapter } from './chapters';
+import { isWordless, photosIn, withoutPhoto, type BookPhoto, type Entry } from './entries';
+
+/** What a chapter's first page shows. */
+export interface ChapterStart extends Pick<
+  BookChapter,
+  'topic' | 'garden' | 'label' | 'dates' | 'title' | 'opening'
+> {
+  /** Null for a thin chapter, which takes a heading above its memories. */
+  photo: (BookPhoto & { date: string }) | null;
+}
+
+/** A stretch of one chapter. A long one has several, so that an edit redoes only its own. */
+export interface Part {
+  chapterId: string;
+  /** Null where the chapter goes on, or opens with the birth. */
+  start: ChapterStart | null;
+  entries: Entry[];
+}
+
+export const ENTRIES_IN_PART = { min: 8, max: 16 };
+
+/** The fewest photos for which a chapter has an opening page. */
+const MIN_PHOTOS = { coverChosen: 3, otherwise: 6 };
+/** As many entries as can share the page opposite an opening. */
+const ENTRIES_OPPOSITE = 6;
+const PHOTOS_ON_SPREAD = 10;
+
+/** The largest power of two that divides one of the days after `before`, up to `after`. */
+function roundnessOfCut(before: Entry | undefined, after: Entry | undefined): number {
+  if (!before || !after) return 0;
+  const differing = daysBetween(EARLIEST_DAY, before.day) ^ daysBetween(EARLIEST_DAY, after.day);
+  return 32 - Math.clz32(differing);
+}
+
+/** Cuts at the roundest day in reach, which seldom changes when an entry comes or goes. */
+function cutIntoStretches(entries: Entry[]): Entry[][] {
+  const { min, max } = ENTRIES_IN_PART;
+  const stretches: Entry[][] = [];
+  let start = 0;
+  while (entries.length - start >= min + max) {
+    let cut = start + min;
+    const roundness = (index: number) => roundnessOfCut(entries[index - 1], entries[index]);
+    for (let later = cut + 1; later <= start + max; later++) {
+      if (roundness(later) > roundness(cut)) cut = later;
+    }
+    while (cut < entries.length && roundness(cut) === 0) cut++;
+    stretches.push(entries.slice(start, cut));
+    start = cut;
+  }
+  return start === 0 || start < entries.length ? [...stretches, entries.slice(start)] : stretches;
+}
+
+/** Those that their entry can do without. */
+function sparePhotosOf(entry: Entry): BookPhoto[] {
+  const needsItsFirst = entry.isProminent || (!isWordless(entry) && entry.photos.length === 1);
+  if (entry.variant !== undefined && entry.photos.length === 1) return [];
+  return entry.photos
+    .slice(needsItsFirst ? 1 : 0)
+    .filter((photo) => !photo.wholePage && !photo.caption && suitsEdgeToEdge(photo));
+}
+
+/** Prefers one whose day it doesn't split: the day opposite, or one that has no spread to keep to. */
+function pickOpeningPhoto(entries: Entry[]): BookPhoto | undefined {
+  const days = [...groupBy(entries, ({ day }) => day).values()];
+  const unsplit = days.filter((day, index) => {
+    const count = photosIn(day).length;
+    return index === 0 || count === 1 || count > PHOTOS_ON_SPREAD;
+  });
+  return [...unsplit.flat(), ...entries].flatMap(sparePhotosOf)[0];
+}
+
+function openingPhotoOf({ coverPhoto, entries }: BookChapter, firstStretch: Entry[]) {
+  const count = photosIn(entries).length;
+  if (coverPhoto) return count >= MIN_PHOTOS.coverChosen ? coverPhoto : undefined;
+  return count >= MIN_PHOTOS.otherwise ? pickOpeningPhoto(firstStretch) : undefined;
+}
+
+export function partsOf(chapter: BookChapter): Part[] {
+  const { id: chapterId, topic, garden, label, dates, title, opening, entries } = chapter;
+  const stretches = cutIntoStretches(entries);
+  if (chapter.opensWithBirth) {
+    return stretches.map((stretch) => ({ chapterId, start: null, entries: stretch }));
+  }
+
+  const photo = openingPhotoOf(chapter, stretches[0] ?? []);
+  const ownerIndex = entries.findIndex(({ id }) => id === photo?.memoryId);
+  const owner = entries[ownerIndex];
+  // Words that are pages away would be left without their only photo.
+  const staysToo =
+    owner?.photos.length === 1 && !isWordless(owner) && ownerIndex >= ENTRIES_OPPOSITE;
+  const start: ChapterStart = {
+    ...{ topic, garden, label, dates, title, opening },
+    photo:
+      photo && owner
+        ? { ...photo, date: owner.date, ...(staysToo && { caption: '', hasCode: false }) }
+        : null,
+  };
+  return stretches.map((stretch, index) => ({
+    chapterId,
+    start: index === 0 ? start : null,
+    entries: photo && !staysToo ? withoutPhoto(stretch, photo) : stretch,
+  }));
+}
