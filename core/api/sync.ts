@@ -82,3 +82,19 @@ export interface PullReply {
 export interface FileIds {
   ids: string[];
 }
+
+/** Proxies usually give up on a reply after 60. */
+export const LONGEST_WAIT_SECONDS = 50;
+
+/**
+ * Each is an opaque text that changes when there is something to fetch. `GET /sync/news` takes those
+ * of its last reply, and answers once any is out of date.
+ */
+export interface NewsMarks {
+  /** For `GET /sync/pull`. */
+  journal: string;
+  /** For `GET /book/awaited-files`. */
+  files: string;
+  /** For `POST /notifications/collect`. */
+  notifications: string;
+}

@@ -22,6 +22,8 @@ const hashOf = (token: string) => createHash('sha256').update(token).digest();
 export const tokenHashOf = (request: FastifyRequest) =>
   hashOf(request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
 
+export const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in again.');
+
 export async function startSession(
   database: Queryable,
   userId: string,
@@ -47,7 +49,7 @@ export function requireSession(app: FastifyInstance, { pool }: Dependencies) {
       `SELECT ${USER_COLUMNS} FROM sessions JOIN users ON users.id = user_id WHERE token_hash = $1`,
       [tokenHashOf(request)],
     );
-    if (!rows[0]) throw new Refusal(401, 'signed_out', 'Please sign in again.');
+    if (!rows[0]) throw signedOut();
     request.user = rows[0];
     // A phone's HTTP cache would keep the journal outside its encrypted database.
     reply.header('Cache-Control', 'no-store');

@@ -18,6 +18,7 @@ import { readCursor } from './cursor';
 import { pageForFormat1, pushFromFormat1 } from './format1';
 import { limitPushBodies } from './limitPushBodies';
 import { claimMissingFiles } from './missingFiles';
+import { newsRoute } from './news/routes';
 import { pull } from './pull';
 import { push } from './push';
 import { refuseCursorFromBeforeRestore } from './syncState';
@@ -46,6 +47,8 @@ export function syncRoutes(app: FastifyInstance, dependencies: Dependencies) {
     const page = await pull(pool, request.user, readInput(pullQuery, request.query).since);
     return formatOf(request) === 1 ? pageForFormat1(page) : page;
   });
+
+  newsRoute(app, dependencies);
 
   app.post('/sync/files', async ({ user, body }): Promise<FileIds> => {
     return { ids: await claimMissingFiles(dependencies, user.id, readInput(filesBody, body).ids) };

@@ -1,5 +1,6 @@
 import type { Parting } from '@plumlet/core/api/family';
 
+import { signedOut } from '../accounts/sessions';
 import type { Queryable } from '../database/transactions';
 import { notFound, Refusal } from '../http/refusals';
 import { askForRestoreStep, isAhead } from './checkpoints';
@@ -40,7 +41,7 @@ export async function predatesRestore(database: Queryable, cursor: SentCursor, s
   if (!isSigned(cursor, state.cursorKey)) return true;
 
   await askForRestoreStep(database, cursor);
-  throw new Refusal(401, 'signed_out', 'Please sign in again.');
+  throw signedOut();
 }
 
 /** Spares nearly every pull a query. */

@@ -109,6 +109,7 @@ export const ACCESS_TABLE = [
 
   // Records and files
   { route: 'GET /sync/pull', statuses: SIGNED_IN },
+  { route: 'GET /sync/news', statuses: SIGNED_IN },
   {
     route: 'POST /sync/push',
     aim: 'with stale edits, which are answered with the server’s row',

@@ -13,9 +13,8 @@ import { useSyncWhileOpen } from '../../hooks/useSyncWhileOpen';
 import { collectNotifications } from '../../services/notifications/collectNotifications';
 import { askPermissionOnce, expectsNotifications } from '../../services/notifications/permission';
 import { readJournals } from '../../services/store/journals';
+import { CHECK_ANYWAY_MS } from '../../services/sync/News';
 import { RetryingLoop } from '../../services/sync/RetryingLoop';
-
-const COLLECT_EVERY_MS = 15_000;
 
 /** Draws nothing. It collects the partner's special moments, and opens the one that is tapped. */
 export function NotificationListener() {
@@ -30,9 +29,14 @@ export function NotificationListener() {
   const mayAsk = wantsNotifications && (lockState === 'off' || lockState === 'open');
 
   const [collecting] = useState(
-    () => new RetryingLoop(() => collectNotifications(account, notifications), COLLECT_EVERY_MS),
+    () =>
+      new RetryingLoop(
+        () => collectNotifications(account, notifications),
+        () => CHECK_ANYWAY_MS,
+      ),
   );
   useSyncWhileOpen(collecting);
+  useEffect(() => sync.news.on('notifications', () => collecting.runSoon()), [sync, collecting]);
 
   useEffect(() => {
     // If this fails, Settings still shows that notifications aren't allowed.

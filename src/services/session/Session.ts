@@ -32,6 +32,8 @@ export class Session {
   private tidying = Promise.resolve();
   private resuming = Promise.resolve();
   private holderCount = 0;
+  /** This phone is ending its own session. Sync may hear of that first, and it is no expiry. */
+  private isLeaving = false;
 
   constructor(private readonly services: SessionServices) {
     this.api = createApi(services);
@@ -110,6 +112,7 @@ export class Session {
 
   async signOut() {
     const phoneKey = await this.onPhone.phoneKey();
+    this.isLeaving = true;
     // Offline the server can't be told, and forgetting the token is enough.
     await this.account?.api.post('/auth/logout', { phoneKey }, { timeout: 5_000 }).catch(() => {});
     await this.end({ wasExpired: false });
@@ -119,9 +122,12 @@ export class Session {
   async deleteAccount(password: string) {
     if (!this.account) return;
     const { api, userId } = this.account;
+    this.isLeaving = true;
     await api.delete('/account', { data: { password } }).catch(async (error: unknown) => {
       // It may be only the reply that was lost.
-      if (!(await this.onPhone.isDeleted(userId))) throw error;
+      if (await this.onPhone.isDeleted(userId)) return;
+      this.isLeaving = false;
+      throw error;
     });
     await this.end({ wasExpired: false, wasDeleted: true });
     await this.wipeDeletedAccounts(userId);
@@ -155,7 +161,7 @@ export class Session {
   private async open(saved: SavedSession) {
     const account: Account = await openAccount(this.services, saved, () => {
       // A slow refusal of an earlier session mustn't end the one that followed it.
-      if (this.account !== account) return;
+      if (this.account !== account || this.isLeaving) return;
       void this.end({ wasExpired: true });
       void this.wipeDeletedAccounts();
     });
@@ -165,6 +171,7 @@ export class Session {
 
   private async end(how: { wasExpired: boolean; wasDeleted?: boolean }) {
     const { account } = this;
+    this.isLeaving = false;
     this.state.set({ status: 'signedOut', ...how });
     const closing = Promise.all([this.services.secrets.remove(SECRET_NAME), account?.close()]);
     this.tidying = Promise.allSettled([this.tidying, closing]).then(() => {});

@@ -7,9 +7,11 @@ import type { MediaParts } from '../media/MediaLibrary';
 import type { Queryable, Transaction } from '../store/Database';
 import { PhoneValue } from '../store/PhoneValue';
 import { Wait } from '../Wait';
+import { CHECK_ANYWAY_MS } from './News';
 
-const ASK_WHILE_AWAITED_MS = 15_000;
-const ASK_ANYWAY_MS = 10 * 60_000;
+// Each answer lists all that are still awaited, so a long list is asked for less often.
+const PAUSE_PER_FILE_MS = 250;
+const LONGEST_PAUSE_MS = 15_000;
 
 /** The journal's files that the server lacks, as far as this phone knows, other than its own uploads. */
 export const awaitedFileIds = new PhoneValue<string[]>('awaitedFiles');
@@ -36,10 +38,17 @@ export async function countAwaitedFiles(database: Queryable): Promise<number> {
 
 /** Keeps `awaitedFileIds` in step with the server. */
 export class AwaitedFiles {
+  /** The server's list has changed since it was last asked for. */
+  hasNews = false;
   private confirmed = new Set<string>();
   private wait = new Wait();
 
   constructor(private readonly parts: MediaParts) {}
+
+  /** When `refresh` will next have news to ask about. */
+  get dueInMs() {
+    return this.hasNews ? this.wait.remainingMs : Infinity;
+  }
 
   async refresh() {
     const { database } = this.parts;
@@ -48,10 +57,12 @@ export class AwaitedFiles {
 
     // Read first, since an upload may finish while the answer is on its way.
     const own = await ownUploads(database);
+    this.hasNews = false;
     const ids = (await fetchAwaitedFiles(this.parts)).filter((id) => !own.has(id));
     await database.write((transaction) => awaitedFileIds.write(transaction, ids));
     this.confirmed = new Set(ids);
-    this.wait = new Wait(ids.length > 0 ? ASK_WHILE_AWAITED_MS : ASK_ANYWAY_MS);
+    const pauseMs = Math.min(ids.length * PAUSE_PER_FILE_MS, LONGEST_PAUSE_MS);
+    this.wait = new Wait(ids.length > 0 ? pauseMs : CHECK_ANYWAY_MS);
   }
 }
 

@@ -42,6 +42,7 @@ export class Pusher {
   /** Records that the account had no room for, and that are due another try. */
   private dueIds = new Set<string>();
   private roomWait = new Wait();
+  private isAwaitingRoom = false;
   /** By record, the changes of the last push that were too large for a proxy. */
   private readonly heldBack = new Map<string, ApiFailure>();
 
@@ -72,6 +73,11 @@ export class Pusher {
     if (failure) throw failure;
   }
 
+  /** When a push will next have something to try again. */
+  get dueInMs() {
+    return this.isAwaitingRoom ? this.roomWait.remainingMs : Infinity;
+  }
+
   /** Has the next push include what the account had no room for. */
   retryAll() {
     this.roomWait = new Wait();
@@ -91,6 +97,7 @@ export class Pusher {
       'SELECT record_id AS id FROM outbox WHERE awaits_room',
     );
     this.dueIds = new Set(rows.map(({ id }) => id));
+    this.isAwaitingRoom = rows.length > 0;
     this.roomWait = new Wait(RETRY_FOR_ROOM_MS);
   }
 
@@ -138,7 +145,11 @@ export class Pusher {
 
   private async receiveVerdicts(verdicts: Verdict[], kept: PulledChange[] = []) {
     this.unstored.push({ verdicts, kept });
-    for (const { change } of verdicts) this.dueIds.delete(change.id);
+    for (const { change, result } of verdicts) {
+      this.dueIds.delete(change.id);
+      if (result.status === 'rejected' && result.code === 'storage_full')
+        this.isAwaitingRoom = true;
+    }
     await this.storeVerdicts().catch(ignoreStorageError);
     if (this.unstored.length > 0) this.parts.database.announce('queue');
   }

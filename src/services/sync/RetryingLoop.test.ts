@@ -5,10 +5,13 @@ afterEach(() => jest.useRealTimers());
 
 function aLoop(outcome) {
   const ranAtSeconds = [];
-  const loop = new RetryingLoop(() => {
-    ranAtSeconds.push(Date.now() / 1000);
-    return outcome();
-  }, 5000);
+  const loop = new RetryingLoop(
+    () => {
+      ranAtSeconds.push(Date.now() / 1000);
+      return outcome();
+    },
+    () => 5000,
+  );
   loop.start();
   return { loop, ranAtSeconds };
 }

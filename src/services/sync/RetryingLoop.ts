@@ -19,7 +19,7 @@ export class RetryingLoop {
 
   constructor(
     private readonly work: () => Promise<void>,
-    private readonly intervalMs: number,
+    private readonly intervalMs: () => number,
   ) {}
 
   start() {
@@ -72,6 +72,6 @@ export class RetryingLoop {
     if (!this.isStarted) return;
     const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
     const retryMs = Math.max(backoffMs, this.askedWait.remainingMs);
-    this.timer = setTimeout(() => void this.run(), failures > 0 ? retryMs : this.intervalMs);
+    this.timer = setTimeout(() => void this.run(), failures > 0 ? retryMs : this.intervalMs());
   }
 }

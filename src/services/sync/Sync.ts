@@ -4,13 +4,15 @@ import { ThumbnailQueue } from '../media/ThumbnailQueue';
 import type { UploadQueue } from '../media/UploadQueue';
 import type { RecordStore } from '../store/RecordStore';
 import { AwaitedFiles } from './AwaitedFiles';
+import { CHECK_ANYWAY_MS, News } from './News';
 import { queueMissingFiles } from './offerFiles';
 import { pullChanges } from './pullChanges';
 import type { Pusher } from './Pusher';
 import { RetryingLoop } from './RetryingLoop';
 
-const RECORDS_INTERVAL_MS = 5_000;
-const FILES_INTERVAL_MS = 30_000;
+// These two only look in the phone's own queues, unless a file is due another try.
+const UPLOADS_INTERVAL_MS = 5_000;
+const THUMBNAILS_INTERVAL_MS = 30_000;
 
 interface SyncParts extends MediaParts {
   records: RecordStore;
@@ -21,20 +23,21 @@ interface SyncParts extends MediaParts {
 
 /** Keeps the phone and the server in step. Files have their own loops, so words never wait on them. */
 export class Sync {
+  readonly news: News;
   private readonly awaitedFiles: AwaitedFiles;
   private readonly thumbnails: ThumbnailQueue;
 
   private readonly recordsLoop = new RetryingLoop(
     () => this.exchangeRecords(),
-    RECORDS_INTERVAL_MS,
+    () => Math.min(CHECK_ANYWAY_MS, this.awaitedFiles.dueInMs, this.parts.pusher.dueInMs),
   );
   private readonly uploadsLoop = new RetryingLoop(
     () => this.parts.uploads.sendAll(),
-    FILES_INTERVAL_MS,
+    () => UPLOADS_INTERVAL_MS,
   );
   private readonly thumbnailsLoop = new RetryingLoop(
     () => this.thumbnails.fetchAll(),
-    FILES_INTERVAL_MS,
+    () => THUMBNAILS_INTERVAL_MS,
   );
   private readonly loops = [this.recordsLoop, this.uploadsLoop, this.thumbnailsLoop];
 
@@ -46,18 +49,27 @@ export class Sync {
   constructor(private readonly parts: SyncParts) {
     this.awaitedFiles = new AwaitedFiles(parts);
     this.thumbnails = new ThumbnailQueue(parts);
+    this.news = new News(parts.api);
+    this.news.on('journal', () => this.recordsLoop.runSoon());
+    this.news.on('files', () => {
+      if (this.awaitedFiles.hasNews) return;
+      this.awaitedFiles.hasNews = true;
+      this.recordsLoop.runSoon();
+    });
     parts.database.onChange((topics) => {
       if (topics.has('queue')) this.recordsLoop.runSoon();
     });
   }
 
-  /** Syncs now, after each write and every few seconds, until stopped. Also ends any backoff. */
+  /** Syncs now, after each write and on any news, until stopped. Also ends any backoff. */
   start() {
     this.loops.forEach((loop) => loop.start());
+    this.news.start();
   }
 
   stop() {
     this.loops.forEach((loop) => loop.stop());
+    this.news.stop();
   }
 
   /** Sends and fetches records now. Rejects if the server can't be reached or the phone is full. */
