@@ -7,7 +7,7 @@ import { layoutBook } from '@plumlet/core/book/layoutBook';
 import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
 import { SetupError } from '../server/settings';
-import { editBookDraft, readBookInput, sharedJournalStamp } from '../src/services/book/journal';
+import { editBookDraft, readBookInput } from '../src/services/book/journal';
 import { makePressFiles } from '../src/services/book/pressFiles';
 import type { Account } from '../src/services/session/account';
 import { Session } from '../src/services/session/Session';
@@ -21,9 +21,8 @@ async function saveBook(account: Account, folder: string) {
   await account.sync.records();
   await editBookDraft(account, FIRST_CHILD_ID, (draft) => ({ ...draft, voicesInPrint: true }));
   const input = await readBookInput(account);
-  const journalStamp = await sharedJournalStamp(account);
   const [volume] = layoutBook(input).volumes;
-  const build = volume && (await makePressFiles(account, { volume, input, journalStamp }));
+  const build = volume && (await makePressFiles(account, { volume, input }));
   if (!build) throw new Error('The demo family has no book');
 
   await mkdir(folder, { recursive: true });

@@ -26,6 +26,8 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
     logger: { ...privateLogging, ...log },
     bodyLimit: 64 * 1024,
     ...TIMEOUTS,
+    // For a book's pages, which are taken as they are or refused.
+    ajv: { customOptions: { discriminator: true, coerceTypes: false, removeAdditional: false } },
     return503OnClosing: false,
     frameworkErrors: replyWithRefusal,
     trustProxy: dependencies.settings.trustedProxies,

@@ -1,19 +1,9 @@
-import { boolean, number, object, string, type InferType } from 'yup';
+import { boolean, object } from 'yup';
 
-import { childId, uuid } from '../records/fields';
+import { uuid } from '../records/fields';
 
 export const PRESS_FILES = ['interior', 'cover'] as const;
 export type PressFile = (typeof PRESS_FILES)[number];
-
-/** Names the pages that the parent saw. The server lays them out itself, and compares. */
-export const buildRequestSchema = object({
-  /** The first child's, if left out. */
-  journalId: childId(),
-  volume: number().integer().min(1).required(),
-  fingerprint: string().length(64).required(),
-});
-
-export type BuildRequest = InferType<typeof buildRequestSchema>;
 
 /** The making of one volume's press files. */
 export interface Build {

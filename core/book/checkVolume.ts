@@ -35,6 +35,9 @@ export const placedPhotos = (volume: Volume): PlacedPhoto[] =>
     })),
   );
 
+export const cannotPrint = (character: string, place: Place) =>
+  `We can’t print ${character} on ${place === 'cover' ? 'the cover' : `page ${place}`}. Change it or leave it out, then try again.`;
+
 /** What a parent is told before ordering. */
 export function checkVolume(volume: Volume): VolumeCheck {
   const unprintable = canvasesOf(volume).flatMap(({ page, canvas }) => {

@@ -23,7 +23,7 @@ export const RANGES = {
 /** In characters. */
 export const TEXT_LIMITS = { name: 80, title: 200, caption: 500, note: 5_000, story: 100_000 };
 
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 export const isUuid = (value: string) => UUID_PATTERN.test(value);
 

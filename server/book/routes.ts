@@ -1,23 +1,16 @@
-import {
-  buildRequestSchema,
-  linkChangeSchema,
-  orderRequestSchema,
-  type OrdersReply,
-} from '@plumlet/core/api/book';
+import { linkChangeSchema, orderRequestSchema, type OrdersReply } from '@plumlet/core/api/book';
 import type { FastifyInstance } from 'fastify';
 
 import { actAs, asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
-import { formatOf } from '../http/appFormat';
 import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
 import { withFollowUps } from '../jobs/followUps';
 import { addToLedger } from '../ledger/ledger';
-import { requestBuild } from './builds/requestBuild';
+import { buildRequestRoute } from './builds/requestRoute';
 import { awaitedFileIds } from './builds/storedFiles';
 import { findUnlapsedBuild } from './lapses';
 import { familyLinks, switchLink } from './listening/links';
-import { addNewLinksToLedger } from './listening/linksInLedger';
 import { ordersOf, placeOrder } from './orders/orders';
 import { sendPressFile } from './sendPressFile';
 
@@ -31,13 +24,7 @@ export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
     ids: await asUser(pool, user.id, awaitedFileIds),
   }));
 
-  app.post('/book/builds', async (request) => {
-    const { user, body } = request;
-    const wanted = { ...readInput(buildRequestSchema, body), format: formatOf(request) };
-    const build = await requestBuild(dependencies, user.id, wanted);
-    await addNewLinksToLedger(dependencies, user.id);
-    return build;
-  });
+  buildRequestRoute(app, dependencies);
 
   app.get<ById>('/book/builds/:id', ({ user, params }) =>
     findUnlapsedBuild(dependencies, { id: params.id, userId: user.id }),

@@ -69,7 +69,7 @@ describe('a limit of rate', () => {
   const signIn = () => owner.post('/auth/login', { email: owner.email, password: 'a guess' });
   const askForCode = () => owner.post('/auth/reset-code', anyAccount());
   const enterInvite = () => owner.post('/invites/redeem', { code: 'AAAAAAAA' });
-  const askForBook = () => owner.post('/book/builds', { volume: 1, fingerprint: '0'.repeat(64) });
+  const askForBook = () => owner.post('/book/builds', {});
 
   afterEach(() => query('DELETE FROM rate_limits'));
 

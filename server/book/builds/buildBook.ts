@@ -1,4 +1,4 @@
-import { placedPhotos } from '@plumlet/core/book/checkVolume';
+import { photosIn } from '@plumlet/core/api/bookPages';
 
 import { asUser, type Queryable } from '../../database/transactions';
 import { buildFolder, pressFileKey } from '../../files/keys';
@@ -61,7 +61,7 @@ async function printBuild(
   build: UnfinishedBuild,
   shutdown: AbortSignal,
 ) {
-  const photoIds = placedPhotos(build.layout).map(({ photoId }) => photoId);
+  const photoIds = photosIn(build.layout).map(({ photoId }) => photoId);
   // A photo may have turned private while the build waited its turn.
   await asUser(storage.pool, build.userId, (transaction) =>
     requireStoredFiles(transaction, photoIds),

@@ -1,9 +1,9 @@
 import type { Build } from '@plumlet/core/api/book';
-import type { Volume } from '@plumlet/core/book/types';
 import { isUuid } from '@plumlet/core/records/fields';
 
 import type { Queryable } from '../../database/transactions';
 import { notFound } from '../../http/refusals';
+import type { PressRun } from '../press/types';
 
 export interface BuildKey {
   id: string;
@@ -12,7 +12,7 @@ export interface BuildKey {
 
 export interface UnfinishedBuild extends BuildKey {
   familyId: string;
-  layout: Volume;
+  layout: PressRun['volume'];
 }
 
 /** SQL: the build's user is still in the family whose journal it holds. */

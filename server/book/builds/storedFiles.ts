@@ -1,18 +1,20 @@
 import { OWN_SPACES, type Transaction } from '../../database/transactions';
 import { Refusal } from '../../http/refusals';
 
+export const filesMissing = () =>
+  new Refusal(
+    409,
+    'files_missing',
+    'Some photos or recordings are still only on the phone that added them. Open Plumlet there, or leave them out.',
+  );
+
 /** Refuses unless each file has been uploaded, and the acting user may see it. */
 export async function requireStoredFiles(transaction: Transaction, ids: string[]) {
   const { rowCount } = await transaction.query(
     'SELECT FROM files WHERE id = ANY($1) AND stored_at IS NOT NULL',
     [ids],
   );
-  if (rowCount === new Set(ids).size) return;
-  throw new Refusal(
-    409,
-    'files_missing',
-    'Some photos or recordings are still only on the phone that added them. Open Plumlet there, or leave them out.',
-  );
+  if (rowCount !== new Set(ids).size) throw filesMissing();
 }
 
 /** The files that the acting user's journal lists, and that no phone has uploaded yet. */

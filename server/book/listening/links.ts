@@ -3,8 +3,7 @@ import type { Memory } from '@plumlet/core/records/memory';
 import { hash, randomBytes } from 'node:crypto';
 
 import type { ListeningLink } from '@plumlet/core/api/book';
-import type { NeededFile } from '@plumlet/core/book/neededFiles';
-import type { Item, Volume } from '@plumlet/core/book/types';
+import type { PressItem, PressVolume, PrintedFile } from '@plumlet/core/api/bookPages';
 import { isUuid } from '@plumlet/core/records/fields';
 import type { Pool } from 'pg';
 
@@ -30,7 +29,7 @@ const LIVE_LINKS = `listening_links AS links
 export async function linksTo(
   transaction: Transaction,
   familyId: string,
-  recordings: NeededFile[],
+  recordings: PrintedFile[],
 ): Promise<Map<string, string>> {
   const tokens = new Map<string, string>();
   for (const recording of recordings) {
@@ -39,7 +38,7 @@ export async function linksTo(
   return tokens;
 }
 
-async function tokenFor(transaction: Transaction, familyId: string, recording: NeededFile) {
+async function tokenFor(transaction: Transaction, familyId: string, recording: PrintedFile) {
   const { memoryId, fileId } = recording;
   const { rows } = await transaction.query<{ token: string }>(
     `SELECT token FROM listening_links
@@ -60,10 +59,14 @@ async function tokenFor(transaction: Transaction, familyId: string, recording: N
 }
 
 /** The same pages, with each code leading to its voice note. */
-export function withLinks(volume: Volume, tokens: Map<string, string>, settings: Settings): Volume {
-  function linked(item: Item): Item {
-    const token = tokens.get(item.memoryId ?? '');
-    if (item.kind !== 'code' || !token) return item;
+export function withLinks(
+  volume: PressVolume,
+  tokens: Map<string, string>,
+  settings: Settings,
+): PressVolume {
+  function linked(item: PressItem): PressItem {
+    const token = item.kind === 'code' && tokens.get(item.memoryId);
+    if (!token) return item;
     return { ...item, url: `${settings.publicUrl}/listen/${token}` };
   }
   const pages = volume.pages.map((page) => ({ ...page, items: page.items.map(linked) }));

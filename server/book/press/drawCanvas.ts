@@ -1,15 +1,15 @@
+import type { PressCanvas, PressCode, PressPhoto } from '@plumlet/core/api/bookPages';
 import { drawingOf } from '@plumlet/core/book/draw/art';
 import { CODE_COLOR, qrOutline } from '@plumlet/core/book/draw/qrCode';
-import type { Canvas, CodeItem, PhotoItem } from '@plumlet/core/book/types';
 
 import { drawVectors } from './drawing';
 import { drawLine } from './drawLine';
 
-type CropOf = (photo: PhotoItem) => Promise<Buffer>;
+type CropOf = (photo: PressPhoto) => Promise<Buffer>;
 
 const KANA = /[\u3041-\u30FA]/;
 
-function addPage(pdf: PDFKit.PDFDocument, { width, height, bleed }: Canvas) {
+function addPage(pdf: PDFKit.PDFDocument, { width, height, bleed }: PressCanvas) {
   const size = [width + 2 * bleed, height + 2 * bleed];
   pdf.addPage({ size, margin: 0 }).translate(bleed, bleed);
   Object.assign(pdf.page.dictionary.data, {
@@ -18,7 +18,8 @@ function addPage(pdf: PDFKit.PDFDocument, { width, height, bleed }: Canvas) {
   });
 }
 
-function drawCode(pdf: PDFKit.PDFDocument, { url, box }: CodeItem) {
+function drawCode(pdf: PDFKit.PDFDocument, { url, box }: PressCode) {
+  if (!url) throw new Error('A code has no link');
   const { size, path } = qrOutline(url);
   pdf
     .save()
@@ -27,7 +28,7 @@ function drawCode(pdf: PDFKit.PDFDocument, { url, box }: CodeItem) {
   pdf.fillColor(CODE_COLOR).path(path).fill().restore();
 }
 
-export async function drawCanvas(pdf: PDFKit.PDFDocument, canvas: Canvas, cropOf: CropOf) {
+export async function drawCanvas(pdf: PDFKit.PDFDocument, canvas: PressCanvas, cropOf: CropOf) {
   const japanese = canvas.items.some((item) => item.kind === 'text' && KANA.test(item.text));
   addPage(pdf, canvas);
 

@@ -1,7 +1,7 @@
+import type { PressText } from '@plumlet/core/api/bookPages';
 import { sum } from '@plumlet/core/book/layout/blocks';
 import { SPARE_ON_LEFT } from '@plumlet/core/book/layout/textBlocks';
 import { EMOJI_ADVANCE } from '@plumlet/core/book/text/characters';
-import type { TextItem } from '@plumlet/core/book/types';
 
 import { drawVectors } from './drawing';
 import { emojiDrawing } from './emoji';
@@ -17,14 +17,14 @@ function withFont(pdf: PDFKit.PDFDocument, font: string, size: number) {
   return pdf.font(openFont(font) as unknown as Buffer, size);
 }
 
-function advanceOf(pdf: PDFKit.PDFDocument, run: Run, { size, tracking }: TextItem): number {
+function advanceOf(pdf: PDFKit.PDFDocument, run: Run, { size, tracking }: PressText): number {
   if (run.kind === 'emoji') return size * EMOJI_ADVANCE;
   const features = featuresFor(run.text);
   const width = withFont(pdf, run.font, size).widthOfString(run.text, { features });
   return width + tracking * run.text.length;
 }
 
-function drawRun(pdf: PDFKit.PDFDocument, run: Run, x: number, line: TextItem) {
+function drawRun(pdf: PDFKit.PDFDocument, run: Run, x: number, line: PressText) {
   const { size, baseline } = line;
   if (run.kind === 'letters') {
     withFont(pdf, run.font, size).text(run.text, x, baseline, {
@@ -43,7 +43,7 @@ function drawRun(pdf: PDFKit.PDFDocument, run: Run, x: number, line: TextItem) {
   }
 }
 
-export function drawLine(pdf: PDFKit.PDFDocument, line: TextItem, japanese: boolean) {
+export function drawLine(pdf: PDFKit.PDFDocument, line: PressText, japanese: boolean) {
   const { box } = line;
   const runs = runsOf(line, japanese).map((run) => ({ run, advance: advanceOf(pdf, run, line) }));
   const width = sum(runs.map(({ advance }) => advance));

@@ -2,8 +2,7 @@ import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { photosOn } from '@plumlet/core/book/checkVolume';
-import type { Canvas } from '@plumlet/core/book/types';
+import { photosIn, type PressCanvas } from '@plumlet/core/api/bookPages';
 import PDFDocument from 'pdfkit';
 
 import type { FileStore } from '../../files/FileStore';
@@ -15,12 +14,12 @@ import type { PressRun } from './types';
 export async function pressVolume(files: FileStore, run: PressRun): Promise<void> {
   const { volume, onProgress, signal } = run;
   signal?.throwIfAborted();
-  const allCanvases = [...volume.pages, volume.cover];
-  const cropping = startCropping(files, allCanvases.flatMap(photosOn));
+  const total = volume.pages.length + 1;
+  const cropping = startCropping(files, photosIn(volume));
   let done = 0;
 
   /** Draws only as fast as the store takes the bytes, so memory stays level. */
-  async function* pdfBytes(canvases: Canvas[]) {
+  async function* pdfBytes(canvases: PressCanvas[]) {
     const info = { Title: volume.title, Creator: 'Plumlet' };
     const pdf = new PDFDocument({ autoFirstPage: false, font: '', info });
     // Taken as they come, since `pdf.read()` would copy each photo to join them.
@@ -29,7 +28,7 @@ export async function pressVolume(files: FileStore, run: PressRun): Promise<void
     for (const canvas of canvases) {
       signal?.throwIfAborted();
       await drawCanvas(pdf, canvas, cropping.cropOf);
-      onProgress?.({ done: ++done, total: allCanvases.length });
+      onProgress?.({ done: ++done, total });
       yield* chunks.splice(0);
       // Pages of text wait for nothing, so a cancellation would go unheard.
       await nextTurn();

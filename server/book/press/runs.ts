@@ -1,6 +1,6 @@
+import type { PressText } from '@plumlet/core/api/bookPages';
 import { isEmoji, isInvisible, isPlain } from '@plumlet/core/book/text/characters';
 import { bidi } from '@plumlet/core/book/text/lines';
-import type { TextItem } from '@plumlet/core/book/types';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { faceFont, fontFor, openFont } from './fonts';
@@ -11,7 +11,7 @@ export type Run = { text: string } & ({ kind: 'letters'; font: string } | { kind
 const JOINER = /\u200C|\u200D/;
 
 /** Each with where it starts in the line. */
-function runsInTypedOrder({ text, face }: TextItem, levels: Uint8Array, japanese: boolean) {
+function runsInTypedOrder({ text, face }: PressText, levels: Uint8Array, japanese: boolean) {
   const runs: (Run & { start: number })[] = [];
   let start = 0;
 
@@ -63,7 +63,7 @@ function inDirection(run: Run, rightToLeft: boolean): Run {
 }
 
 /** A line's runs from left to right. */
-export function runsOf(line: TextItem, japanese: boolean): Run[] {
+export function runsOf(line: PressText, japanese: boolean): Run[] {
   const { text, face, rightToLeft } = line;
   if (isPlain(text) && !rightToLeft) return [{ kind: 'letters', font: faceFont(face), text }];
 

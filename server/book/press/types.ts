@@ -1,4 +1,4 @@
-import type { Volume } from '@plumlet/core/book/types';
+import type { PressVolume } from '@plumlet/core/api/bookPages';
 
 import type { FileSettings } from '../../files/openFiles';
 
@@ -9,7 +9,8 @@ export interface PressProgress {
 }
 
 export interface PressRun {
-  volume: Volume;
+  /** A build that a format 1 server queued has no more than these. */
+  volume: Pick<PressVolume, 'title' | 'cover' | 'pages'>;
   /** Where the two PDFs go in the file store. */
   interiorKey: string;
   coverKey: string;

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import { BOOK_KINDS, bookInputOf } from '@plumlet/core/book/bookInput';
-import { fingerprintOf } from '@plumlet/core/book/fingerprint';
+import { buildRequestOf } from '@plumlet/core/book/buildRequest';
 import { layoutBook } from '@plumlet/core/book/layoutBook';
 import { aMemory } from '@plumlet/core/test/builders';
 
@@ -25,11 +25,11 @@ export async function writePhotoMemory(author) {
 }
 
 /** What a phone would ask for, after previewing the journal as it is now. */
-export async function previewOf(parent, adjust = (input) => input) {
+export async function previewOf(parent) {
   const { changes } = await parent.pull();
   const records = changes.filter(({ kind, data }) => data && BOOK_KINDS.includes(kind));
-  const [volume] = layoutBook(adjust(bookInputOf(records, parent.id))).volumes;
-  return { volume: 1, fingerprint: fingerprintOf(volume) };
+  const input = bookInputOf(records, parent.id);
+  return buildRequestOf(layoutBook(input).volumes[0], input);
 }
 
 export const askForBuild = async (parent) => parent.post('/book/builds', await previewOf(parent));

@@ -1,15 +1,13 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { inTransaction } from '../../database/transactions';
-import { noteHeldMemories } from '../lapses';
+import { noteContents } from '../lapses';
 import { aQuickBuild, bookFilesOf } from './books';
 
 /** A quick build that counts as printing `memory`, and its unpaid order. */
 export async function aBookHolding(server, maker, memory) {
   const build = await aQuickBuild(server, maker);
-  await inTransaction(server.dependencies.pool, (transaction) =>
-    noteHeldMemories(transaction, build.id, [{ id: memory.id, isPrivate: memory.data.private }]),
-  );
+  const contents = { recordIds: [memory.id], fileIds: memory.data.mediaIds ?? [] };
+  await noteContents(server.dependencies.pool, build.id, contents);
   const { body: order } = await maker.post('/book/orders', { buildId: build.id });
   return { build, order };
 }

@@ -16,8 +16,6 @@ import { selectRecords } from '../store/storedRecord';
 
 export type BookDraftEdit = (draft: BookDraft) => BookDraft;
 
-const IN_BOOK = `WHERE kind IN (${BOOK_KINDS.map(() => '?').join()}) AND data IS NOT NULL`;
-
 /** `stories` selects the ids of the memories and birth stories to read. */
 async function readInput(
   { database, userId }: Account,
@@ -65,15 +63,6 @@ export function editBookDraft(
     const data = edit(draft?.data ?? {});
     await records.saveIn(transaction, { kind: 'bookDraft', id, data });
   });
-}
-
-/** Differs after any change to the part of the book's input that both parents can write. */
-export async function sharedJournalStamp({ database }: Account): Promise<string> {
-  const [row] = await database.query<{ stamp: string | null }>(
-    `SELECT group_concat(updated_at) AS stamp FROM records ${IN_BOOK} AND space = 'shared'`,
-    [...BOOK_KINDS],
-  );
-  return row?.stamp ?? '';
 }
 
 export const MANY_MEMORIES = 300;

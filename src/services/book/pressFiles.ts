@@ -1,31 +1,29 @@
-import type { Build, BuildRequest, PressFile } from '@plumlet/core/api/book';
-import { checkVolume } from '@plumlet/core/book/checkVolume';
-import { fingerprintOf } from '@plumlet/core/book/fingerprint';
+import type { Build, PressFile } from '@plumlet/core/api/book';
+import { buildRequestOf } from '@plumlet/core/book/buildRequest';
+import { cannotPrint, checkVolume } from '@plumlet/core/book/checkVolume';
 import { neededFiles } from '@plumlet/core/book/neededFiles';
+import { volumeName } from '@plumlet/core/book/pages/titles';
 import type { BookInput, Volume } from '@plumlet/core/book/types';
 import { readableName } from '@plumlet/core/export/names';
 
 import { failedAs, failedWith, retryAfterMsOf } from '../api/ApiFailure';
 import { download } from '../api/download';
 import type { Sharing, Transfer } from '../device/sharing';
-import { Problem } from '../problemText';
+import { Problem, problemText } from '../problemText';
 import type { Account } from '../session/account';
-import { IncrementalLayout } from './IncrementalLayout';
-import {
-  filesOnlyOnThisPhone,
-  hasUnsentChanges,
-  readBookInput,
-  sharedJournalStamp,
-} from './journal';
+import { filesOnlyOnThisPhone, hasUnsentChanges } from './journal';
 import { sleep } from './sleep';
 
-const POLL_INTERVAL_MS = 500;
+/** The thickest book's pages are a few megabytes. */
+const REQUEST_TIMEOUT_MS = 120_000;
+const POLL_INTERVAL_MS = { shortest: 100, longest: 1_000 };
+/** Of the wait so far, so that polling adds little to a short build and asks little of a long one. */
+const POLL_INTERVAL_SHARE = 0.03;
 
-/** The pages that the parent looked at, and the journal as it was when they began to. */
+/** The pages that the parent looked at, and what they were laid out from. */
 export interface Previewed {
   volume: Volume;
   input: BookInput;
-  journalStamp: string;
 }
 
 export interface PressStep {
@@ -43,12 +41,6 @@ interface BuildObserver {
 /** Nothing was made, and the parent is asked to look at the book again. */
 export class NeedsAnotherLook extends Problem {}
 
-export class PagesChanged extends NeedsAnotherLook {
-  constructor() {
-    super('The journal changed while you were looking, so some pages may be different now.');
-  }
-}
-
 /** Has the server make press files of exactly the previewed pages. Null if the signal aborted. */
 export async function makePressFiles(
   account: Account,
@@ -57,7 +49,7 @@ export async function makePressFiles(
 ): Promise<Build | null> {
   checkPrintable(previewed.volume);
   observer.onStep?.({ name: 'syncing', progress: 0 });
-  await syncAndCheckUnchanged(account, previewed);
+  await account.sync.records();
 
   const unsent = new Set(await filesOnlyOnThisPhone(account));
   if (neededFiles(previewed.volume).some(({ fileId }) => unsent.has(fileId))) {
@@ -71,58 +63,42 @@ export async function makePressFiles(
 
 function checkPrintable(volume: Volume) {
   const [first] = checkVolume(volume).unprintable;
-  if (!first) return;
-  const place = first.page === 'cover' ? 'the cover' : `page ${first.page}`;
-  throw new NeedsAnotherLook(
-    `We can’t print ${first.characters[0]} on ${place}. Change it or leave it out, then try again.`,
-  );
+  if (first) throw new NeedsAnotherLook(cannotPrint(first.characters[0] ?? '', first.page));
 }
 
-async function syncAndCheckUnchanged(account: Account, { journalStamp }: Previewed) {
-  await account.sync.records();
-  if ((await sharedJournalStamp(account)) !== journalStamp) throw new PagesChanged();
-}
-
-async function requestBuild(account: Account, previewed: Previewed): Promise<Build> {
-  const { volume, input } = previewed;
-  const request: BuildRequest = {
-    journalId: input.journalId,
-    volume: volume.number,
-    fingerprint: fingerprintOf(volume),
-  };
+async function requestBuild(account: Account, { volume, input }: Previewed): Promise<Build> {
+  const request = buildRequestOf(volume, input);
   try {
-    return (await account.api.post<Build>('/book/builds', request)).data;
+    const options = { timeout: REQUEST_TIMEOUT_MS };
+    return (await account.api.post<Build>('/book/builds', request, options)).data;
   } catch (error) {
-    if (!failedWith(error, 'pages_differ')) throw error;
-    await syncAndCheckUnchanged(account, previewed);
-    throw await whyPagesDiffer(account, request);
+    throw await explained(account, error);
   }
 }
 
-/** Asked after a sync, when the server has laid out other pages than the phone did. */
-async function whyPagesDiffer(account: Account, request: BuildRequest): Promise<Problem> {
-  const book = await new IncrementalLayout().layOut(
-    await readBookInput(account, request.journalId),
-  );
-  const volume = book?.volumes[request.volume - 1];
-  if (!volume || fingerprintOf(volume) !== request.fingerprint) return new PagesChanged();
-  if (await hasUnsentChanges(account)) {
+async function explained(account: Account, error: unknown) {
+  const isGone = failedWith(error, 'contents_gone');
+  // After a sync, only what the server refused is still unsent.
+  if (isGone && (await hasUnsentChanges(account))) {
     return new Problem(
       'Part of the journal is only on this phone. Backup, in Settings, shows what is waiting.',
     );
   }
-  // The journal is the same on both, so their layout code isn't.
-  return new Problem(
-    'This version of Plumlet lays out pages differently from our press. Update the app, or if it ' +
-      'is up to date, try again another day. Your choices are saved.',
-  );
+  const needsChange = isGone || failedWith(error, 'unprintable') || failedAs(error, 'tooLarge');
+  return needsChange ? new NeedsAnotherLook(problemText(error)) : error;
+}
+
+function pollInterval(waitedMs: number) {
+  const { shortest, longest } = POLL_INTERVAL_MS;
+  return Math.min(longest, Math.max(shortest, waitedMs * POLL_INTERVAL_SHARE));
 }
 
 async function pollBuild({ api }: Account, requested: Build, { onStep, signal }: BuildObserver) {
+  const askedAt = performance.now();
   let build = requested;
   onStep?.({ name: 'building', progress: build.progress });
   while (build.status === 'building' && !signal?.aborted) {
-    await sleep(POLL_INTERVAL_MS);
+    await sleep(pollInterval(performance.now() - askedAt));
     try {
       build = (await api.get<Build>(`/book/builds/${build.id}`)).data;
       onStep?.({ name: 'building', progress: build.progress });
@@ -139,10 +115,10 @@ async function pollBuild({ api }: Account, requested: Build, { onStep, signal }:
   return signal?.aborted ? null : build;
 }
 
-/** "The story of you - cover.pdf", in characters that every file system takes. */
-export function pdfName({ title, number }: Volume, part: string): string {
-  const name = readableName(title) || 'Keepsake book';
-  return `${name}${number > 1 ? ` ${number}` : ''} - ${part}.pdf`;
+/** "The story of you - Volume 1 of 2 - cover.pdf", in characters that every file system takes. */
+export function pdfName(volume: Volume, part: string): string {
+  const title = readableName(volume.title) || 'Keepsake book';
+  return `${readableName(title, volumeName(volume), part)}.pdf`;
 }
 
 interface FileToShare {

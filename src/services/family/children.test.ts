@@ -1,4 +1,4 @@
-import { fingerprintOf } from '@plumlet/core/book/fingerprint';
+import { buildRequestOf } from '@plumlet/core/book/buildRequest';
 import { layoutBook } from '@plumlet/core/book/layoutBook';
 import { birthStoryId, chapterDetailsId, FIRST_CHILD_ID, idFor } from '@plumlet/core/records/ids';
 import { aBirthStory, aCareEntry, aMemory } from '@plumlet/core/test/builders';
@@ -109,13 +109,13 @@ describe('with a sibling', () => {
     expect((await readBookInput(phone.account)).draft).toEqual({});
   });
 
-  it('has the server lay out the same pages for the sibling', async () => {
+  it('has the server take the sibling’s pages', async () => {
     await phone.save('memory', aMemory());
     await phone.save('birthStory', aBirthStory({ childId: ben }), birthStoryId(ben));
     await syncBoth(phone, phone);
-    const [volume] = layoutBook(await readBookInput(phone.account, ben)).volumes;
+    const input = await readBookInput(phone.account, ben);
 
-    const request = { journalId: ben, volume: 1, fingerprint: fingerprintOf(volume) };
+    const request = buildRequestOf(layoutBook(input).volumes[0], input);
     const { data: build } = await phone.account.api.post('/book/builds', request);
 
     expect(build.status).toBe('building');

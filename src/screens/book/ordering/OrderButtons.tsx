@@ -1,13 +1,12 @@
 import type { BookInput, Volume } from '@plumlet/core/book/types';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { Button } from '../../../components/Button';
-import { Loaded } from '../../../components/Loaded';
 import { Sheet } from '../../../components/Sheet';
 import type { Concern } from '../../../services/book/concerns';
 import type { Previewed } from '../../../services/book/pressFiles';
 import { ConcernCards } from '../preview/Concerns';
+import { Progress } from '../Progress';
 import { BookBuild } from './BookBuild';
 import { Ordering } from './Ordering';
 import { PressFiles } from './PressFiles';
@@ -19,32 +18,19 @@ interface Props {
   input: BookInput;
   /** False while a change is still being laid out. */
   isCurrent: boolean;
-  seenJournal: UseQueryResult<string>;
   concerns: Concern[];
   onConcern: (concern: Concern) => void;
 }
 
-export function OrderButtons({
-  volume,
-  input,
-  isCurrent,
-  seenJournal,
-  concerns,
-  onConcern,
-}: Props) {
+export function OrderButtons({ volume, input, isCurrent, concerns, onConcern }: Props) {
   const [task, setTask] = useState<{ name: keyof typeof TITLES; previewed?: Previewed } | null>(
     null,
   );
   const close = () => setTask(null);
 
   // The pages are fixed once the parent's last change is laid out, and stay so whatever syncs in.
-  if (task && !task.previewed && isCurrent && seenJournal.isSuccess && !seenJournal.isFetching) {
-    setTask({ ...task, previewed: { volume, input, journalStamp: seenJournal.data } });
-  }
-
-  function lookAgain() {
-    void seenJournal.refetch();
-    close();
+  if (task && !task.previewed && isCurrent) {
+    setTask({ ...task, previewed: { volume, input } });
   }
 
   function showConcern(concern: Concern) {
@@ -53,12 +39,12 @@ export function OrderButtons({
   }
 
   const ordering = (previewed: Previewed) => (
-    <Ordering previewed={previewed} onLookAgain={lookAgain} onLeave={close}>
+    <Ordering previewed={previewed} onLookAgain={close} onLeave={close}>
       <ConcernCards concerns={concerns} onPress={showConcern} />
     </Ordering>
   );
   const saving = (previewed: Previewed) => (
-    <BookBuild previewed={previewed} onLookAgain={lookAgain}>
+    <BookBuild previewed={previewed} onLookAgain={close}>
       {(build, checkStillReady) => (
         <PressFiles volume={previewed.volume} build={build} beforeSave={checkStillReady} />
       )}
@@ -80,9 +66,11 @@ export function OrderButtons({
       />
       {task && (
         <Sheet title={TITLES[task.name]} onClose={close}>
-          <Loaded query={{ ...seenJournal, data: task.previewed }}>
-            {task.name === 'order' ? ordering : saving}
-          </Loaded>
+          {task.previewed ? (
+            (task.name === 'order' ? ordering : saving)(task.previewed)
+          ) : (
+            <Progress name="Checking your pages…" progress={0} />
+          )}
         </Sheet>
       )}
     </>

@@ -6,7 +6,6 @@ import type { Concern, Finding } from '../../../services/book/concerns';
 import type { Bookmark, OpenPlace, Subject } from '../../../services/book/spreads';
 import { BookFrame } from '../BookFrame';
 import { OrderButtons } from '../ordering/OrderButtons';
-import { useSeenJournal } from '../ordering/useSeenJournal';
 import type { LaidOut } from '../useBook';
 import { ConcernCards, FindingsSheet } from './Concerns';
 import { EmptyBookButton, EmptyBookNotice } from './EmptyBook';
@@ -33,7 +32,6 @@ export function Preview({ book, input, frame, isCurrent, place, subject, onTurn 
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const { volume } = place;
   const concerns = useConcerns(volume, input);
-  const seenJournal = useSeenJournal();
 
   const close = () => setOverlay(null);
   const pageAt = (page: Place) => (page === 'cover' ? undefined : volume.pages[page - 1]);
@@ -70,7 +68,6 @@ export function Preview({ book, input, frame, isCurrent, place, subject, onTurn 
       volume={volume}
       input={input}
       isCurrent={isCurrent}
-      seenJournal={seenJournal}
       concerns={concerns}
       onConcern={showConcern}
     />
