@@ -50,7 +50,6 @@ module.exports = {
   // One more than the cores, since a test often waits for PostgreSQL or a timer. Above five, their
   // servers could use up PostgreSQL's default 100 connections.
   maxWorkers: Math.min(availableParallelism() + 1, 5),
-  testSequencer: '<rootDir>/e2e/support/ExportFirst.js',
   workerIdleMemoryLimit: '1.5GB',
   projects: [
     onNode('core', ['core/**/*.test.ts']),

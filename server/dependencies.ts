@@ -12,6 +12,7 @@ export interface Dependencies {
   files: FileStore;
   scratch: ScratchSpace;
   pushGateway: PushGateway;
+  hashSecret: (secret: string) => Promise<string>;
   /** Resolves once the database is safe to use, which after a restore takes the restore step. */
   checkForRestore: () => Promise<void>;
 }

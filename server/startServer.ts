@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 
+import { hashSecret } from './accounts/secrets';
 import { startBackgroundWork } from './backgroundWork';
 import { buildServer } from './buildServer';
 import { openDatabase } from './database/openDatabase';
@@ -18,6 +19,7 @@ import type { Settings } from './settings';
 export interface StartOptions {
   log?: LogOptions;
   pushGateway?: PushGateway;
+  hashSecret?: Dependencies['hashSecret'];
   beforeListening?: (app: FastifyInstance) => void;
 }
 
@@ -41,6 +43,7 @@ async function serve(settings: Settings, pool: Pool, options: StartOptions) {
     files,
     scratch,
     pushGateway: options.pushGateway ?? outboxGateway(pool),
+    hashSecret: options.hashSecret ?? hashSecret,
     checkForRestore: restoreCheck({ pool, files }, settings.databaseUrl, () =>
       app.log.warn('finishing a restore'),
     ),

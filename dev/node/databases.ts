@@ -6,9 +6,9 @@ import Sqlite from 'libsql';
 import type { Databases, SqlValue } from '../../src/services/device/databases';
 
 /** Real SQLite files in a folder, unencrypted. */
-export const databasesIn = (folder: string): Databases => ({
+export const databasesIn = (folder: string, Driver = Sqlite): Databases => ({
   async open(name) {
-    const database = new Sqlite(path.join(folder, name));
+    const database = new Driver(path.join(folder, name));
     // libsql aborts the process on a closed connection, where the phone's library throws.
     let isOpen = true;
     const whileOpen = () => {

@@ -3,9 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { phoneWithBaby } from '../../src/screens/baby/test/phoneWithBaby';
 import { offline } from '../../src/services/test/TestPhone';
 import { tap, type } from '../support/AppPhone';
+import { mountDrawings } from '../support/drawings';
 import { inUnits } from '../support/inUnits';
 
-jest.unmock('react-native-svg');
+mountDrawings();
 
 async function logBottle(ml) {
   await tap('Bottle');

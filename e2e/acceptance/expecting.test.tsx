@@ -4,9 +4,10 @@ import { aCycleDay, aMemory } from '@plumlet/core/test/builders';
 import { screen } from '@testing-library/react-native';
 
 import { tap, type } from '../support/AppPhone';
+import { mountDrawings } from '../support/drawings';
 import { pregnantPhone, tryingPhone } from '../support/expecting';
 
-jest.unmock('react-native-svg');
+mountDrawings();
 
 afterEach(() => jest.useRealTimers());
 

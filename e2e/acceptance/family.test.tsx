@@ -4,8 +4,9 @@ import { Client } from 'pg';
 
 import { createInvite } from '../../src/services/family/invites';
 import { AppPhone, tap, type } from '../support/AppPhone';
+import { mountDrawings } from '../support/drawings';
 
-jest.unmock('react-native-svg');
+mountDrawings();
 
 async function makeSevenDaysOlder(code) {
   const database = new Client({ connectionString: process.env.TEST_DATABASE_URL });

@@ -3,8 +3,9 @@ import { aMemory } from '@plumlet/core/test/builders';
 import { screen } from '@testing-library/react-native';
 
 import { AppPhone, pick, tap, type } from '../support/AppPhone';
+import { mountDrawings } from '../support/drawings';
 
-jest.unmock('react-native-svg');
+mountDrawings();
 
 const LEAVES = 'A young plum tree full of leaves';
 

@@ -6,8 +6,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { jsonIn, namesIn, unzip } from '../../server/export/test/unzip';
 import { collectNotifications } from '../../src/services/notifications/collectNotifications';
 import { AppPhone, tap } from '../support/AppPhone';
+import { mountDrawings } from '../support/drawings';
 
-jest.unmock('react-native-svg');
+mountDrawings();
 
 describe('acceptance 9: of two special memories, one of them private, the partner', () => {
   let notifications, sharedId;

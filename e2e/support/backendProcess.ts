@@ -1,28 +1,60 @@
 import { once } from 'node:events';
+import { mkdtempSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
+import { nodeServices } from '../../dev/node/nodeServices';
 import { createDatabaseIfMissing, databaseUrlFor, dropDatabase } from '../../dev/server/databases';
 import { startThrowawayServer } from '../../dev/server/throwawayServer';
 import { PRINT_SHOP } from '../../server/book/test/books';
 import { openDatabase } from '../../server/database/openDatabase';
+import { removeFolder } from '../../server/files/removeFolder';
+import { hashQuickly } from '../../server/test/hashQuickly';
+import { openDatabase as openPhoneDatabase } from '../../src/services/store/openDatabase';
 
 const templateUrl = databaseUrlFor(`plumlet_template_${process.pid}`);
 const runEnded = Promise.race(['disconnect', 'SIGINT', 'SIGTERM'].map((end) => once(process, end)));
 
-async function serve() {
+/** An empty, migrated database for test phones to copy. */
+async function writePhoneTemplate(folder) {
+  const file = path.join(folder, 'phone-template.db');
+  const database = await openPhoneDatabase(nodeServices('', folder), 'nobody');
+  await database.query('VACUUM INTO ?', [file]);
+  await database.close();
+  return file;
+}
+
+async function serve(folder) {
   const migrated = await openDatabase(templateUrl);
   await migrated.end();
+  const phoneTemplate = await writePhoneTemplate(folder);
   const server = await startThrowawayServer(
     { printShop: PRINT_SHOP },
-    { templateUrl, beforeListening: (app) => app.get('/caught-mail', async () => server.mail) },
+    {
+      templateUrl,
+      hashSecret: hashQuickly,
+      beforeListening: (app) => app.get('/caught-mail', async () => server.mail),
+    },
   );
-  const { databaseUrl } = server.dependencies.settings;
   process.send({
     TEST_API_URL: server.url,
-    TEST_DATABASE_URL: databaseUrl,
+    TEST_DATABASE_URL: server.dependencies.settings.databaseUrl,
     TEST_TEMPLATE_URL: templateUrl,
+    TEST_PHONE_TEMPLATE: phoneTemplate,
+    TEST_FOLDER: folder,
   });
   await runEnded;
   await server.stop();
 }
 
-createDatabaseIfMissing(templateUrl).then(() => serve().finally(() => dropDatabase(templateUrl)));
+async function main() {
+  await createDatabaseIfMissing(templateUrl);
+  const folder = mkdtempSync(path.join(tmpdir(), 'plumlet-tests-'));
+  try {
+    await serve(folder);
+  } finally {
+    await Promise.all([dropDatabase(templateUrl), removeFolder(folder)]);
+  }
+}
+
+main();

@@ -13,13 +13,15 @@ jest.mock('@react-navigation/native', () => {
   return { ...navigation, NavigationContainer };
 });
 
-// The garden's drawings are most of a screen's views, and every query would walk them all. So they
-// are parsed and not mounted, except in files that call `jest.unmock('react-native-svg')`.
-jest.mock('react-native-svg', () => {
-  const svg = jest.requireActual('react-native-svg');
-  const SvgXml = ({ xml, ...props }) => <svg.Svg {...svg.parse(xml).props} {...props} />;
-  return { __esModule: true, ...svg, SvgXml };
-});
+jest.mock('react-native-svg', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-svg'),
+  SvgXml: jest.requireActual('./drawings').SvgXml,
+}));
 
-// React records a stack for every element that it makes, and Jest has them 100 frames deep.
+// React records a stack for every element that it makes, and Jest has them 100 frames deep. With
+// fewer than 10, jest-expo can't tell which package asks it for a native module.
 Error.stackTraceLimit = 10;
+
+// The preset's clock is a mock, which would keep each of React's million calls to it.
+performance.now = Date.now;

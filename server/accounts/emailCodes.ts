@@ -10,7 +10,7 @@ import { confirmationMail } from '../mail/accountMails';
 import { sendMail } from '../mail/sendMail';
 import { newCode, wrongCode } from './codes';
 import type { EmailOnPhone } from './knownPhones';
-import { hashSecret, matchesSecret } from './secrets';
+import { matchesSecret } from './secrets';
 
 /** A code works only for the user or phone that asked, so a stranger who reads it can't use it. */
 interface Requester {
@@ -40,7 +40,7 @@ export async function sendEmailCode(database: Queryable, requester: Requester, e
 
 export const mailEmailCode: Job<{ codeId: string }> = {
   name: 'mailEmailCode',
-  async run({ codeId }, { pool, settings }) {
+  async run({ codeId }, { pool, settings, hashSecret }) {
     const code = newCode();
     const { rows } = await pool.query<{ email: string }>(
       'UPDATE email_codes SET code_hash = $2 WHERE id = $1 AND expires_at > now() RETURNING email',

@@ -9,6 +9,7 @@ import {
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { Pool } from 'pg';
 
+import type { Dependencies } from '../dependencies';
 import { countTry } from '../http/rateLimits';
 import type { Operation } from '../jobs/followUps';
 import { enqueue, type Job } from '../jobs/job';
@@ -17,7 +18,7 @@ import { sendMail } from '../mail/sendMail';
 import { newCode, wrongCode } from './codes';
 import type { EmailOnPhone } from './knownPhones';
 import { LIMITS } from './limits';
-import { hashSecret, matchesSecret } from './secrets';
+import { matchesSecret } from './secrets';
 import { accountsAt, lockUser, replacePassword } from './users';
 
 interface CodeRequest {
@@ -47,7 +48,7 @@ export async function sendResetCode(pool: Pool, userId: string | null): Promise<
 
 export const mailResetCode: Job<CodeRequest> = {
   name: 'mailResetCode',
-  async run({ resetId, userId, requestedAt }, { pool, settings }) {
+  async run({ resetId, userId, requestedAt }, { pool, settings, hashSecret }) {
     const isStillAwaited = Date.now() - requestedAt < minutesToMilliseconds(RESET_CODE_MINUTES);
     if (!isStillAwaited) return;
 
@@ -77,7 +78,7 @@ interface CheckedReset {
 }
 
 export async function checkReset(
-  pool: Pool,
+  { pool, hashSecret }: Dependencies,
   { resetId, code, newPassword }: PasswordReset,
   network: string,
 ): Promise<CheckedReset> {

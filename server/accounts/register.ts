@@ -3,6 +3,7 @@ import type { Pool } from 'pg';
 
 import { storableText } from '../database/storableText';
 import { inTransaction, type Transaction } from '../database/transactions';
+import type { Dependencies } from '../dependencies';
 import { countTry } from '../http/rateLimits';
 import { createSpace } from '../records/spaces';
 import {
@@ -15,12 +16,12 @@ import {
 import { LIMITS } from './limits';
 import { idForAccount } from './lostAccounts';
 import { placeholderAt } from './lostEmails';
-import { hashSecret, matchesSecret } from './secrets';
+import { matchesSecret } from './secrets';
 import { startSession } from './sessions';
 import { emailTaken, lockAccountsAt, USER_COLUMNS } from './users';
 
 export async function register(
-  pool: Pool,
+  { pool, hashSecret }: Dependencies,
   registration: Registration,
   network: string,
 ): Promise<SessionReply> {

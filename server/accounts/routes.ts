@@ -24,7 +24,6 @@ import { emailRoutes } from './emailRoutes';
 import { rememberPhone } from './knownPhones';
 import { applyReset, checkReset, requestReset, sendResetCode } from './passwordReset';
 import { register } from './register';
-import { hashSecret } from './secrets';
 import { endSession, startSession, tokenHashOf } from './sessions';
 import { signIn } from './signIn';
 import { renameUser, replacePassword } from './users';
@@ -33,7 +32,7 @@ export function signInRoutes(app: FastifyInstance, dependencies: Dependencies) {
   const { pool } = dependencies;
 
   app.post('/auth/register', (request) =>
-    register(pool, readInput(registrationSchema, request.body), clientAddress(request)),
+    register(dependencies, readInput(registrationSchema, request.body), clientAddress(request)),
   );
 
   app.post('/auth/sign-up-code', async (request) => {
@@ -55,7 +54,7 @@ export function signInRoutes(app: FastifyInstance, dependencies: Dependencies) {
 
   app.post('/auth/reset', async (request): Promise<SessionReply> => {
     const sent = readInput(passwordResetSchema, request.body);
-    const reset = await checkReset(pool, sent, clientAddress(request));
+    const reset = await checkReset(dependencies, sent, clientAddress(request));
     return withFollowUps(dependencies, async (operation) => {
       const user = await applyReset(operation, reset);
       return { token: await startSession(operation.transaction, user.id, sent.phoneKey), user };
@@ -84,7 +83,7 @@ export function accountRoutes(app: FastifyInstance, dependencies: Dependencies) 
     await confirmPassword(pool, request.user, currentPassword);
     const change = {
       userId: request.user.id,
-      passwordHash: await hashSecret(newPassword),
+      passwordHash: await dependencies.hashSecret(newPassword),
       keptTokenHash: tokenHashOf(request),
     };
     await withFollowUps(dependencies, (operation) => replacePassword(operation, change));
@@ -98,7 +97,7 @@ export function accountRoutes(app: FastifyInstance, dependencies: Dependencies) 
 
   app.post('/account/reset', async (request) => {
     const sent = readInput(passwordResetSchema, request.body);
-    const reset = await checkReset(pool, sent, clientAddress(request));
+    const reset = await checkReset(dependencies, sent, clientAddress(request));
     if (reset.userId !== request.user.id) throw wrongCode();
     await withFollowUps(dependencies, (operation) =>
       applyReset(operation, reset, tokenHashOf(request)),

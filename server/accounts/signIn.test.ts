@@ -1,6 +1,6 @@
-import { PASSWORD, testServer } from '../test/testServer';
+import { FULL_HASHING, PASSWORD, testServer } from '../test/testServer';
 
-const server = testServer();
+const server = testServer({}, FULL_HASHING);
 
 const register = (fields) =>
   server.signedOut().post('/auth/register', { displayName: 'Sam', password: PASSWORD, ...fields });
@@ -37,12 +37,12 @@ it('answers a wrong password and an unknown address alike', async () => {
   expect(wrong.body).toEqual(unknown.body);
 });
 
-it('stores the password as an argon2id hash', async () => {
+it('stores the password as an argon2id hash, at the cost that OWASP advises', async () => {
   const { id } = await server.aUser();
 
   const user = await query('SELECT password_hash FROM users WHERE id = $1', [id]);
 
-  expect(user.password_hash).toMatch(/^\$argon2id\$/);
+  expect(user.password_hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
 });
 
 it('stores only a hash of the session token', async () => {

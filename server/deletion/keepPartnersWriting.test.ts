@@ -1,9 +1,9 @@
 import { aBirthStory, aCareEntry } from '@plumlet/core/test/builders';
 
 import { anEdit } from '../test/Caller';
-import { PASSWORD, testServer } from '../test/testServer';
+import { PASSWORD, sharedServer } from '../test/testServer';
 
-const server = testServer();
+const server = sharedServer();
 
 let owner, partner;
 beforeEach(async () => {

@@ -1,6 +1,6 @@
-import { testServer } from '../test/testServer';
+import { sharedServer } from '../test/testServer';
 
-const server = testServer();
+const server = sharedServer();
 
 it('makes one family however many times it is asked at once', async () => {
   const user = await server.aUser();

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { Caller } from './Caller';
+import { hashQuickly } from './hashQuickly';
 
 export const PASSWORD = 'plum blossom 2026';
+
+/** Options for a server that hashes passwords and codes as production does. */
+export const FULL_HASHING = { hashSecret: undefined };
 
 /** Makes the people who call a server, once it has been given that server's `url`. */
 export function serverWithPeople() {
@@ -43,8 +47,8 @@ export function testServer(settings = {}, options = {}) {
   beforeAll(async () => {
     // Imported here, so that files on the shared server don't load a second one.
     const { startThrowawayServer } = await import('../../dev/server/throwawayServer');
-    const templateUrl = process.env.TEST_TEMPLATE_URL;
-    Object.assign(server, await startThrowawayServer(settings, { templateUrl, ...options }));
+    const usual = { templateUrl: process.env.TEST_TEMPLATE_URL, hashSecret: hashQuickly };
+    Object.assign(server, await startThrowawayServer(settings, { ...usual, ...options }));
   });
   afterAll(() => server.stop());
   return server;

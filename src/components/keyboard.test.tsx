@@ -5,9 +5,7 @@ import { Keyboard } from 'react-native';
 import { Sheet } from './Sheet';
 import { FormBar } from './TopBar';
 
-const dismiss = jest.spyOn(Keyboard, 'dismiss');
-
-afterEach(() => dismiss.mockClear());
+beforeEach(() => void jest.spyOn(Keyboard, 'dismiss').mockClear());
 
 it('puts the keyboard away when a sheet opens', async () => {
   await renderAsync(<Sheet title="Chapter" onClose={() => {}} />, {
@@ -15,7 +13,7 @@ it('puts the keyboard away when a sheet opens', async () => {
   });
   await screen.findByText('Chapter');
 
-  expect(dismiss).toHaveBeenCalledTimes(1);
+  expect(Keyboard.dismiss).toHaveBeenCalledTimes(1);
 });
 
 it('puts the keyboard away on Save, so that a problem can be seen', async () => {
@@ -23,5 +21,5 @@ it('puts the keyboard away on Save, so that a problem can be seen', async () => 
 
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
-  expect(dismiss).toHaveBeenCalledTimes(1);
+  expect(Keyboard.dismiss).toHaveBeenCalledTimes(1);
 });

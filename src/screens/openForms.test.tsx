@@ -8,7 +8,7 @@ const at = (time) => instantAt('2026-03-23', time);
 const aNap = () => aCareEntry({ kind: 'nap', feedType: null, ml: null, start: at('12:00') });
 
 // Each form is mounted alone, so the navigator complains when it closes.
-jest.spyOn(console, 'error').mockImplementation(() => {});
+beforeAll(() => void jest.spyOn(console, 'error').mockImplementation(() => {}));
 
 let phone;
 beforeEach(async () => {

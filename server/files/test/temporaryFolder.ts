@@ -1,10 +1,5 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdtempSync } from 'node:fs';
 import path from 'node:path';
 
-const root = mkdtempSync(path.join(tmpdir(), 'plumlet-files-'));
-
-afterAll(() => rmSync(root, { recursive: true }));
-
-/** An empty folder that goes when the test file ends. */
-export const aTemporaryFolder = () => mkdtempSync(root + path.sep);
+/** An empty folder that goes when the run ends. */
+export const aTemporaryFolder = () => mkdtempSync(path.join(process.env.TEST_FOLDER, 'files-'));

@@ -2,8 +2,9 @@ import { aMemory } from '@plumlet/core/test/builders';
 import { screen } from '@testing-library/react-native';
 
 import { AppPhone } from '../../../e2e/support/AppPhone';
+import { mountDrawings } from '../../../e2e/support/drawings';
 
-jest.unmock('react-native-svg');
+mountDrawings();
 
 it.each([
   ['a memory’s flower', 'Home', 'A flower for First bath'],

@@ -2,9 +2,10 @@ import { plusDays, plusMonths, today } from '@plumlet/core/calendar/days';
 import { screen } from '@testing-library/react-native';
 
 import { AppPhone, tap } from '../../../e2e/support/AppPhone';
+import { mountDrawings } from '../../../e2e/support/drawings';
 import { addChildren } from '../../services/family/children';
 
-jest.unmock('react-native-svg');
+mountDrawings();
 
 it('opens a sibling’s journal from their plant', async () => {
   const phone = await new AppPhone().startGarden({ date: plusMonths(today(), -20) });

@@ -1,10 +1,10 @@
 import { aMemory } from '@plumlet/core/test/builders';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { TestPhone } from '../test/TestPhone';
 import { countCameAlong, decideOnCameAlong } from './cameAlong';
 
-const server = testServer();
+const server = sharedServer();
 
 let owner, joiner, sharedId;
 beforeEach(async () => {

@@ -1,10 +1,10 @@
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { createInvite } from '../family/invites';
 import { losingReplies, offline, online, onlyFor, TestPhone } from '../test/TestPhone';
 import { readFamilyProfile } from './familyProfile';
 import { startGarden } from './startGarden';
 
-const server = testServer();
+const server = sharedServer();
 
 const BORN = { stage: 'baby', date: '2026-03-14', babyName: 'Otto' };
 const PREGNANT = { stage: 'pregnant', date: '2026-10-01', babyName: '' };

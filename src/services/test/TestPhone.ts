@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { globalAgent } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
@@ -9,22 +8,17 @@ import { REPLY_HEADER } from '@plumlet/core/api/replies';
 import { journalOf } from '@plumlet/core/family/journals';
 import axios, { AxiosError } from 'axios';
 
+import { databasesIn } from '../../../dev/node/databases';
 import { nodeServices } from '../../../dev/node/nodeServices';
 import { aPicture } from '../../../server/test/pictures';
 import { createInvite, joinFamily } from '../family/invites';
 import { startGarden } from '../journal/startGarden';
 import { Session } from '../session/Session';
 import { readJournals } from '../store/journals';
+import { phonesInUse } from './phonesInUse';
+import { QuickSqlite } from './QuickSqlite';
 
 const sendOverHttp = axios.getAdapter('http');
-const phones = [];
-
-afterEach(async () => {
-  for (const phone of phones.splice(0)) await phone.discard();
-});
-
-// Otherwise the next test file would inherit this one's open connections to the shared server.
-afterAll(() => globalAgent.destroy());
 
 async function reply(request, response) {
   if (response.status < 300) return response;
@@ -48,16 +42,6 @@ export const proxyAnswering = (status) => (request) => {
 export const onlyFor = (route, network) => (request, send) =>
   request.url === route ? network(request, send) : send();
 
-/** No test cuts the power, so a commit needn't wait for the disk. */
-const withoutDiskWaits = (databases) => ({
-  ...databases,
-  async open(...details) {
-    const connection = await databases.open(...details);
-    await connection.execute('PRAGMA synchronous = OFF');
-    return connection;
-  },
-});
-
 /** The app's real store and sync, on real SQLite, with a network that a test can break. */
 export class TestPhone {
   network = online;
@@ -67,9 +51,9 @@ export class TestPhone {
   constructor(apiUrl) {
     const adapter = (request) => this.network(request, () => sendOverHttp(request));
     const services = nodeServices(apiUrl, this.folder, adapter);
-    this.services = { ...services, databases: withoutDiskWaits(services.databases) };
+    this.services = { ...services, databases: databasesIn(this.folder, QuickSqlite) };
     this.session = new Session(this.services);
-    phones.push(this);
+    phonesInUse.push(this);
   }
 
   get account() {

@@ -2,14 +2,14 @@ import { birthStoryId, FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 import { aBirthStory } from '@plumlet/core/test/builders';
 import { blankValues } from '@plumlet/core/writing/memoryValues';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { endPartnership } from '../family/changeFamily';
 import { addTwin, removeChild } from '../family/children';
 import { endPregnancy, startPregnancy } from '../pregnancy/stages';
 import { Draft } from '../store/Draft';
 import { TestPhone } from '../test/TestPhone';
 
-const server = testServer();
+const server = sharedServer();
 
 const aGarden = (garden) => new TestPhone(server.url).startGarden(garden);
 const open = (phone, name = 'birthStory') => Draft.open(phone.account.database, name);
