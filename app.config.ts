@@ -12,7 +12,7 @@ const BUILD_NUMBER = 2;
 const AQUA = '#96D2D3';
 const NIGHT = '#11181F';
 
-const microphonePermission = 'Plumlet uses the microphone when you record a voice note.';
+const microphonePermission = 'Plumlet uses the microphone when you record a voice note or a clip.';
 
 const faceIDPermission = 'Plumlet uses Face ID to unlock your journal, if you turn app lock on.';
 
@@ -20,7 +20,7 @@ const faceIDPermission = 'Plumlet uses Face ID to unlock your journal, if you tu
 const ANDROID_PERMISSIONS = {
   INTERNET: 'Reaches the server and the checkout.',
   ACCESS_NETWORK_STATE: 'Syncs as soon as the phone is back online.',
-  CAMERA: 'Takes a photo for a memory.',
+  CAMERA: 'Takes a photo or a clip for a memory.',
   WRITE_EXTERNAL_STORAGE: 'expo-image-picker opens no camera without it on Android 8 and 9.',
   RECORD_AUDIO: 'Records a voice note.',
   MODIFY_AUDIO_SETTINGS: 'Plays a voice note through the loudspeaker.',
@@ -126,7 +126,7 @@ const config: ExpoConfig = {
     infoPlist: {
       // "Save Image" in the share sheet needs this.
       NSPhotoLibraryAddUsageDescription:
-        'Plumlet saves a photo to your library when you ask it to.',
+        'Plumlet saves a photo or a clip to your library when you ask it to.',
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
@@ -175,12 +175,14 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Plumlet adds the photos that you choose to your journal.',
-        cameraPermission: 'Plumlet uses the camera when you take a photo for your journal.',
+        photosPermission: 'Plumlet adds the photos and clips that you choose to your journal.',
+        cameraPermission:
+          'Plumlet uses the camera when you take a photo or a clip for your journal.',
         microphonePermission,
       },
     ],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
     './plugins/withSiriIntents',
     './plugins/withAssistantShortcuts',
   ],

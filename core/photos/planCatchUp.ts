@@ -75,8 +75,8 @@ function burstLeads(photos: PickedPhoto[], { journal, inJournal }: Known) {
 
 /** Only a camera's clock counts, since a messenger names a whole album within one second. */
 function burstsAmong(photos: PickedPhoto[], journal: JournalSpan): string[][] {
-  const shots = photos.flatMap(({ fingerprint, dates }) => {
-    const date = trustedDate(dates, journal);
+  const shots = photos.flatMap(({ fingerprint, dates, clip }) => {
+    const date = clip ? null : trustedDate(dates, journal);
     return date?.source === 'photo' ? { fingerprint, time: Date.parse(date.takenAt) } : [];
   });
 

@@ -4,6 +4,7 @@ import type { PhotoDate } from '../photos/photoDate';
 import { trustedDate, type JournalSpan } from '../photos/trustedDate';
 import {
   letterPartsOf,
+  originalIdOf,
   photoFields,
   photosOf,
   recordingOf,
@@ -31,7 +32,7 @@ export interface MemoryValues extends Pick<
   | 'otherChapterIds'
 > {
   photos: Photo[];
-  /** The dates that came with each photo, by its id. A saved memory doesn't keep them. */
+  /** The dates that came with each photo, by `originalIdOf`. A saved memory doesn't keep them. */
   photoDates?: Record<string, PhotoDate[]>;
   recording: Recording | null;
   /** Null while the suggested one is used, and likewise the sign-off. */
@@ -119,7 +120,7 @@ export function withDate(
 }
 
 export const datesOfPhotos = ({ photos, photoDates }: MemoryValues) =>
-  photos.map(({ id }) => photoDates?.[id] ?? []);
+  photos.map((photo) => photoDates?.[originalIdOf(photo)] ?? []);
 
 /** The first photo that knows its date gives the memory's, unless the parent chose one. */
 function datedByPhotos(values: MemoryValues, journal: JournalSpan): MemoryValues {

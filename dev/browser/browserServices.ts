@@ -14,6 +14,7 @@ import { FakeHealthSource, sampleReadings } from '../fakeHealthSource';
 import { VoiceInboxInMemory } from '../voiceInbox';
 import { appearance } from './appearance';
 import { CheckoutView } from './CheckoutView';
+import { ClipView } from './ClipView';
 import { databases } from './databases';
 import { DatePicker } from './DatePicker';
 import { mediaFolderOf } from './mediaFolder';
@@ -34,6 +35,7 @@ const adapters = {
   appearance,
   backgroundTask,
   biometrics,
+  ClipView,
   connectivity,
   databases,
   DatePicker,

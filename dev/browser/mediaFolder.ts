@@ -1,6 +1,9 @@
+import axios from 'axios';
+
 import type { Download } from '../../src/services/api/downloadRequest';
 import type { MediaFolder } from '../../src/services/device/mediaFolder';
 import { fetchFile, firstBytesOf } from '../downloads';
+import { formDataOf } from '../uploads';
 
 export async function fetchBlob(from: Download) {
   const blob = await fetchFile<Blob>(from, { responseType: 'blob' });
@@ -36,10 +39,10 @@ export function mediaFolderOf(userId: string): MediaFolder {
     },
     adopt: async (url, name) => write(await (await fetch(url)).blob(), name),
     download: async (from, name) => void (await write(await fetchBlob(from), name)),
-    async formPart(name) {
-      const blob = await read(name);
+    async upload(request, form) {
+      const blob = await read(form.name);
       if (!blob) throw new Error('The file is gone');
-      return blob;
+      return axios.getAdapter('xhr')({ ...request, data: formDataOf(form, blob) });
     },
     remove: async (name) => void (await (await opened).delete(name)),
     removeAll: async () => void (await caches.delete(cacheName)),

@@ -2,11 +2,12 @@ import { pickedPhoto, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto'
 import ExifReader from 'exifreader';
 
 import { photoSource as onPhone, type PhotoSource } from '../../src/services/device/photoSource';
+import { describeClip, prepareClip, stillOf } from './clips';
 
-function chooseFiles(): Promise<File[]> {
+function chooseFiles(accept: string): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
-    accept: 'image/*',
+    accept,
     multiple: true,
   });
   return new Promise((resolve) => {
@@ -35,7 +36,11 @@ export const photoSource: PhotoSource = {
   ...onPhone,
   async pickFromLibrary() {
     const picked: PickedPhoto[] = [];
-    for (const file of await chooseFiles()) {
+    for (const file of await chooseFiles('image/*,video/*')) {
+      if (file.type.startsWith('video/')) {
+        picked.push(await describeClip(file));
+        continue;
+      }
       const uri = URL.createObjectURL(file);
       const exif = await exifOf(file).catch(() => null);
       const size = await sizeOf(uri);
@@ -43,6 +48,10 @@ export const photoSource: PhotoSource = {
     }
     return picked;
   },
+  // A computer has no camera app, so a file stands in for the recording.
+  recordClip: async () => Promise.all((await chooseFiles('video/*')).map(describeClip)),
+  prepare: (photo) => (photo.clip ? prepareClip(photo.uri, photo.clip) : onPhone.prepare(photo)),
+  stillOf,
   hasCopy: ({ uri }) =>
     fetch(uri).then(
       ({ ok }) => ok,

@@ -8,6 +8,7 @@ import type { AxiosAdapter } from 'axios';
 
 import type { MediaFolder } from '../../src/services/device/mediaFolder';
 import { fetchFile, firstBytesOf } from '../downloads';
+import { formDataOf } from '../uploads';
 
 /** A phone's media folder on this computer's disk. Its URIs are plain paths. */
 export function mediaFolderAt(folder: string, adapter: AxiosAdapter): MediaFolder {
@@ -36,7 +37,8 @@ export function mediaFolderAt(folder: string, adapter: AxiosAdapter): MediaFolde
         await rm(partial, { force: true });
       }
     },
-    formPart: async (name, type) => openAsBlob(pathOf(name), { type }),
+    upload: async (request, form) =>
+      adapter({ ...request, data: formDataOf(form, await openAsBlob(pathOf(form.name))) }),
     remove: (name) => rm(pathOf(name), { force: true }),
     removeAll: () => rm(folder, { recursive: true, force: true }),
   };

@@ -13,6 +13,7 @@ import { privacyStandIns } from '../../src/services/test/privacyStandIns';
 import { online, TestPhone } from '../../src/services/test/TestPhone';
 import { Playback } from '../../src/services/voice/Playback';
 import { aPrinter, CheckoutView } from './bookStandIns';
+import { ClipView } from './ClipView';
 import { InitialRoute } from './InitialRoute';
 
 function DatePicker({ mode, value, onPick }) {
@@ -36,6 +37,7 @@ export class AppPhone extends TestPhone {
   /** Stand-ins for the phone's hardware. A test may replace one before `open`. */
   hardware = {
     CheckoutView,
+    ClipView,
     appearance: { setTheme: jest.fn(), setBackground: jest.fn(async () => {}) },
     ...privacyStandIns(this.folder),
     connectivity: {

@@ -75,7 +75,7 @@ function backedUpText({ filesElsewhere, drafts }: Backup) {
   }
   return {
     title: drafts > 0 ? 'All that you’ve saved is backed up' : 'Everything is backed up',
-    detail: 'Your words, photos and voice notes are all safe.',
+    detail: 'Your words, photos, clips and voice notes are all safe.',
   };
 }
 
@@ -126,7 +126,7 @@ function ElsewhereRow({ count }: { count: number }) {
       icon="phone-portrait-outline"
       tint="yellow"
       title={`${countOf(count, 'file')} only on another phone`}
-      detail="Photos and voice notes are backed up by the phone that added them. Open Plumlet there, with a connection."
+      detail="Photos, clips and voice notes are backed up by the phone that added them. Open Plumlet there, with a connection."
     />
   );
 }

@@ -1,3 +1,4 @@
+import { filesOf } from '@plumlet/core/records/memory';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../contexts/AccountContext';
@@ -13,14 +14,21 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
-/** Shows only while the upload of one of these files keeps failing. */
-export function RetryBadge({ mediaIds }: { mediaIds: string[] }) {
+interface Props {
+  stories: Parameters<typeof filesOf>[0][];
+  /** For a story's own screen, which has room to say why. */
+  givesReason?: boolean;
+}
+
+/** Shows only while the upload of one of these stories' files keeps failing. */
+export function RetryBadge({ stories, givesReason }: Props) {
   const styles = useStyles(themedStyles);
   const account = useAccount();
   const showSnackbar = useSnackbar();
   const backUp = useQuickAction(() => backUpAgain(account));
   const failed = useFailedUploads(ATTEMPTS_BEFORE_BADGE);
-  if (!failed.some(({ id }) => mediaIds.includes(id))) return null;
+  const failure = failed.find(({ id }) => stories.flatMap(filesOf).some((file) => file.id === id));
+  if (!failure) return null;
 
   function retry() {
     showSnackbar('Trying again. It’s safe on this phone meanwhile.');
@@ -35,13 +43,20 @@ export function RetryBadge({ mediaIds }: { mediaIds: string[] }) {
           Not backed up yet · Retry
         </AppText>
       </View>
+      {givesReason && <AppText variant="caption">{failure.problem}</AppText>}
     </Tappable>
   );
 }
 
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
-    target: { minHeight: TOUCH_SIZE, alignSelf: 'flex-start', justifyContent: 'center' },
+    target: {
+      minHeight: TOUCH_SIZE,
+      alignSelf: 'flex-start',
+      alignItems: 'flex-start',
+      gap: space.xs,
+      justifyContent: 'center',
+    },
     badge: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -5,6 +5,7 @@ import type { Appearance } from './device/appearance';
 import type { BackgroundTask } from './device/backgroundTask';
 import type { Biometrics } from './device/biometrics';
 import type { CheckoutViewProps } from './device/CheckoutView';
+import type { ClipViewProps } from './device/ClipView';
 import type { Connectivity } from './device/connectivity';
 import type { DatePickerProps } from './device/DatePicker';
 import type { Haptics } from './device/haptics';
@@ -30,6 +31,7 @@ export interface Services extends StorageServices {
   appearance: Appearance;
   backgroundTask: BackgroundTask;
   biometrics: Biometrics;
+  ClipView: ComponentType<ClipViewProps>;
   connectivity: Connectivity;
   DatePicker: ComponentType<DatePickerProps>;
   haptics: Haptics;

@@ -12,6 +12,7 @@ import { CheckoutView } from './device/CheckoutView';
 import { appearance } from './device/appearance';
 import { defineBackgroundTask } from './device/backgroundTask';
 import { biometrics } from './device/biometrics';
+import { ClipView } from './device/ClipView';
 import { connectivity } from './device/connectivity';
 import { databases } from './device/databases';
 import { DatePicker } from './device/DatePicker';
@@ -38,6 +39,7 @@ const adapters = {
   CheckoutView,
   appearance,
   biometrics,
+  ClipView,
   connectivity,
   databases,
   DatePicker,

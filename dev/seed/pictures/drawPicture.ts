@@ -4,7 +4,7 @@ import path from 'node:path';
 import { PHOTO_EDGES } from '@plumlet/core/api/media';
 import sharp from 'sharp';
 
-import type { PreparedPhoto } from '../../../src/services/device/photoSource';
+import type { PreparedPhoto } from '../../../src/services/device/jpegs';
 import { SCENES, type SceneName } from './scenes';
 
 const SIZES = {

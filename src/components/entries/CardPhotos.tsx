@@ -1,3 +1,4 @@
+import { countOfPhotos } from '@plumlet/core/photos/wording';
 import type { Photo } from '@plumlet/core/records/memory';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,7 +32,7 @@ export function CardPhotos({ photos }: { photos: Photo[] }) {
             color="violetInk"
             align="center"
             numberOfLines={1}
-            aria-label={`${photos.length} photos`}
+            aria-label={countOfPhotos(photos)}
             style={styles.more}
           >
             +{rest.length}

@@ -60,7 +60,7 @@ export function EntryRow({ entry, showsDay = true }: Props) {
         trailing={<EntryMarks isSpecial={special} isPrivate={isPrivate} />}
         onPress={() => open(navigation)}
       />
-      {'mediaIds' in entry.data && <RetryBadge mediaIds={entry.data.mediaIds} />}
+      {'mediaIds' in entry.data && <RetryBadge stories={[entry.data]} />}
     </View>
   );
 }

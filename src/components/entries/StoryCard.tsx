@@ -79,7 +79,7 @@ export function StoryCard({ story, showsDay = true }: Props) {
       </Tappable>
       <View style={[styles.controls, recording && styles.player]}>
         {recording && <VoicePlayer recording={recording} />}
-        <RetryBadge mediaIds={memory.mediaIds} />
+        <RetryBadge stories={[memory]} />
       </View>
     </Card>
   );

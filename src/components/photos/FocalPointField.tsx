@@ -73,15 +73,15 @@ export function FocalPointField({ photo, onChange }: Props) {
             onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
             style={size}
           >
-            <PhotoView photo={photo} fit="contain" style={styles.whole} />
+            <PhotoView photo={photo} unmarked fit="contain" style={styles.whole} />
             <GestureDetector gesture={drag}>
               <View style={[styles.ring, { left, top }]} />
             </GestureDetector>
           </View>
         </GestureDetector>
         <View aria-hidden style={styles.samples}>
-          <PhotoView photo={{ ...photo, focalPoint }} style={styles.square} />
-          <PhotoView photo={{ ...photo, focalPoint }} style={styles.wide} />
+          <PhotoView photo={{ ...photo, focalPoint }} unmarked style={styles.square} />
+          <PhotoView photo={{ ...photo, focalPoint }} unmarked style={styles.wide} />
         </View>
       </View>
       <AppText variant="caption" align="center">

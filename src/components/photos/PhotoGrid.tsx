@@ -73,7 +73,13 @@ export function AddPhotoButton({ icon, text, label = text, disabled, onPress }: 
       style={[styles.square, styles.add]}
     >
       <Icon name={icon} size={26} color="tealInk" />
-      <AppText variant="label" align="center" color="tealInk" maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="label"
+        align="center"
+        color="tealInk"
+        maxFontSizeMultiplier={1.4}
+        style={styles.addText}
+      >
         {text}
       </AppText>
     </Tappable>
@@ -100,6 +106,8 @@ const themedStyles = (colors: Colors) =>
       borderRadius: radius.round,
       backgroundColor: colors.surface,
     },
+    // Narrow enough that the three labels all take two lines, and their icons line up.
+    addText: { maxWidth: 80 },
     pending: { backgroundColor: colors.violetFill },
     add: {
       gap: space.xs,

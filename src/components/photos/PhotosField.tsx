@@ -1,23 +1,28 @@
-import { MAX_PHOTOS } from '@plumlet/core/records/memory';
+import { nounOf } from '@plumlet/core/photos/wording';
+import { MAX_PHOTOS, originalIdOf } from '@plumlet/core/records/memory';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../styles/tokens';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { DeniedNotice } from '../DeniedNotice';
+import { Notice } from '../Notice';
 import { ProblemNotice } from '../ProblemNotice';
 import { Sheet } from '../Sheet';
 import { AddPhotoButton, PendingPhoto, PhotoGrid, PhotoThumbnail, GridCell } from './PhotoGrid';
 import { PhotoSheet } from './PhotoSheet';
 import { useAddPhotos, type PhotosFieldProps } from './useAddPhotos';
 
-/** Up to ten photos from the library or the camera. Tapping one captions, moves or removes it. */
+const WHAT_FITS = `Up to ${MAX_PHOTOS} photos or clips, each clip up to a minute.`;
+
+/** Up to ten photos or clips from the library or the camera. Tapping one captions, moves or removes it. */
 export function PhotosField(props: PhotosFieldProps) {
   const { value: photos, onChange } = props;
   const adding = useAddPhotos(props);
-  /** `sources`, or the id of a photo. */
+  /** `sources`, or the `originalIdOf` a photo. */
   const [sheet, setSheet] = useState<string | null>(null);
-  const openPhoto = photos.find(({ id }) => id === sheet);
+  const openPhoto = photos.find((photo) => originalIdOf(photo) === sheet);
   const count = photos.length + adding.pendingCount;
   const closeSheet = () => setSheet(null);
 
@@ -32,26 +37,37 @@ export function PhotosField(props: PhotosFieldProps) {
       icon: 'camera-outline',
       text: 'Take a photo',
       disabled: adding.isBusy || adding.isCameraDenied,
-      onPress: adding.fromCamera,
+      onPress: adding.takePhoto,
+    },
+    {
+      icon: 'videocam-outline',
+      text: 'Record a clip',
+      disabled: adding.isBusy || adding.isCameraDenied,
+      onPress: adding.recordClip,
     },
   ] as const;
 
   return (
     <>
       {count === 0 ? (
-        <View style={styles.sources}>
-          {sources.map((source) => (
-            <AddPhotoButton key={source.text} {...source} />
-          ))}
+        <View style={styles.empty}>
+          <View style={styles.sources}>
+            {sources.map((source) => (
+              <AddPhotoButton key={source.text} {...source} />
+            ))}
+          </View>
+          <AppText variant="caption" align="center">
+            {WHAT_FITS}
+          </AppText>
         </View>
       ) : (
         <PhotoGrid>
           {photos.map((photo, index) => (
-            <GridCell key={photo.id}>
+            <GridCell key={originalIdOf(photo)}>
               <PhotoThumbnail
                 photo={photo}
-                label={`Photo ${index + 1}`}
-                onPress={() => setSheet(photo.id)}
+                label={`${nounOf(photo)} ${index + 1}`}
+                onPress={() => setSheet(originalIdOf(photo))}
               />
             </GridCell>
           ))}
@@ -74,6 +90,14 @@ export function PhotosField(props: PhotosFieldProps) {
         </PhotoGrid>
       )}
       <ProblemNotice problem={adding.problem} />
+      {adding.saveRecorded && (
+        <Notice
+          tint="yellow"
+          action={{ label: 'Save it to my phone', onPress: adding.saveRecorded }}
+        >
+          The clip that you just recorded isn’t in your gallery yet.
+        </Notice>
+      )}
       {adding.isCameraDenied && (
         <DeniedNotice onOpenSettings={adding.offerCameraAgain}>
           The camera is switched off for Plumlet. You can allow it in your phone’s settings, or
@@ -82,6 +106,7 @@ export function PhotosField(props: PhotosFieldProps) {
       )}
       {sheet === 'sources' && (
         <Sheet title="Add photos" onClose={closeSheet}>
+          <AppText variant="caption">{WHAT_FITS}</AppText>
           {sources.map(({ text, onPress, ...button }) => (
             <Button
               key={text}
@@ -97,12 +122,19 @@ export function PhotosField(props: PhotosFieldProps) {
         </Sheet>
       )}
       {openPhoto && (
-        <PhotoSheet photo={openPhoto} photos={photos} onChange={onChange} onClose={closeSheet} />
+        <PhotoSheet
+          photo={openPhoto}
+          photos={photos}
+          onChange={onChange}
+          onChooseStill={adding.chooseStill}
+          onClose={closeSheet}
+        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  empty: { gap: space.sm },
   sources: { minHeight: 111, flexDirection: 'row', gap: space.sm },
 });

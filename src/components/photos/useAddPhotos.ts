@@ -1,6 +1,8 @@
-import { countOf } from '@plumlet/core/calendar/wording';
-import { distinctPhotos, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
-import { MAX_PHOTOS, type Photo } from '@plumlet/core/records/memory';
+import { CONTENT_TYPES } from '@plumlet/core/api/media';
+import { today } from '@plumlet/core/calendar/days';
+import { distinctPhotos, isOverLimit, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
+import { countOfPhotos, overLimitText, unreadableText } from '@plumlet/core/photos/wording';
+import { MAX_PHOTOS, withStill, type Photo } from '@plumlet/core/records/memory';
 import { useEffect, useRef, useState } from 'react';
 
 import { useAccount } from '../../contexts/AccountContext';
@@ -8,7 +10,8 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useAction } from '../../hooks/useAction';
 import { useOnMount } from '../../hooks/useOnMount';
-import { importPhoto, unreadableText } from '../../services/photos/importPhoto';
+import { useQuickAction } from '../../hooks/useQuickAction';
+import { importPhoto, importStill } from '../../services/photos/importPhoto';
 import { Problem } from '../../services/problemText';
 
 export interface PhotosFieldProps {
@@ -20,13 +23,20 @@ export interface PhotosFieldProps {
   waitFor?: (work: Promise<void>) => Promise<void>;
 }
 
-/** Adds photos one at a time, so that only one is ever decoded and each shows as it is ready. */
-export function useAddPhotos({ value, onChange, onAdded, waitFor }: PhotosFieldProps) {
+/** Adds photos and clips one at a time, so that only one is ever decoded and each shows as it is ready. */
+export function useAddPhotos({
+  value,
+  onChange,
+  onAdded,
+  waitFor = (work) => work,
+}: PhotosFieldProps) {
   const { media } = useAccount();
-  const source = useServices().photos;
+  const { photos: source, sharing } = useServices();
   const showSnackbar = useSnackbar();
   const [pendingCount, setPendingCount] = useState(0);
   const [isCameraDenied, setCameraDenied] = useState(false);
+  /** A clip from the camera that couldn't be added, and is nowhere else. */
+  const [recorded, setRecorded] = useState<PickedPhoto>();
 
   // The parent may caption or move a photo while the next is being prepared.
   const latest = useRef(value);
@@ -34,34 +44,40 @@ export function useAddPhotos({ value, onChange, onAdded, waitFor }: PhotosFieldP
     latest.current = value;
   }, [value]);
 
-  function append(photo: Photo, picked: PickedPhoto) {
-    latest.current = [...latest.current, photo];
-    onChange(latest.current);
-    onAdded?.(photo, picked);
+  function change(photos: Photo[]) {
+    latest.current = photos;
+    onChange(photos);
   }
+
+  const isHere = ({ fingerprint }: PickedPhoto) =>
+    latest.current.some((photo) => photo.fingerprint === fingerprint);
+  const isUnkept = (picked: PickedPhoto) => picked.clip?.isOnlyCopy && !isHere(picked);
 
   async function importAll(picks: PickedPhoto[]) {
     const unreadable = [];
-    const fresh = distinctPhotos(picks).filter(
-      ({ fingerprint }) => !latest.current.some((photo) => photo.fingerprint === fingerprint),
-    );
-    const waiting = [...fresh];
-    for (const picked of fresh) {
+    const distinct = distinctPhotos(picks).filter((picked) => !isHere(picked));
+    const overLimit = distinct.filter(isOverLimit);
+    const fitting = distinct.filter((picked) => !isOverLimit(picked));
+    const waiting = [...fitting];
+    for (const picked of fitting) {
       const room = MAX_PHOTOS - latest.current.length;
       if (room === 0) break;
       setPendingCount(Math.min(room, waiting.length));
       const photo = await importPhoto(source, media, picked);
-      if (photo) append(photo, picked);
-      else unreadable.push(picked.name);
+      if (photo) {
+        change([...latest.current, photo]);
+        onAdded?.(photo, picked);
+      } else unreadable.push(picked.name);
       waiting.shift();
     }
-    await Promise.allSettled(picks.map(source.discard));
+    await Promise.allSettled(picks.filter((picked) => !isUnkept(picked)).map(source.discard));
 
-    const repeatCount = picks.length - fresh.length;
-    if (repeatCount > 0) showSnackbar(`We skipped ${countOf(repeatCount, 'photo')} already here`);
+    const repeats = picks.filter((picked) => !distinct.includes(picked));
+    if (repeats.length > 0) showSnackbar(`We skipped ${countOfPhotos(repeats)} already here`);
 
     const problems = [
       unreadable.length > 0 && unreadableText(unreadable),
+      overLimit.length > 0 && overLimitText(overLimit),
       waiting.length > 0 && `There is room for ${MAX_PHOTOS} photos, so we added the first ones.`,
     ].filter(Boolean);
     if (problems.length > 0) throw new Problem(problems.join(' '));
@@ -71,15 +87,32 @@ export function useAddPhotos({ value, onChange, onAdded, waitFor }: PhotosFieldP
     const picks = await pick();
     if (picks === 'denied') return setCameraDenied(true);
     if (picks.length === 0) return;
-    const work = importAll(picks).finally(() => setPendingCount(0));
-    await (waitFor?.(work) ?? work);
+    const work = importAll(picks).finally(() => {
+      setPendingCount(0);
+      setRecorded((earlier) => picks.find(isUnkept) ?? earlier);
+    });
+    await waitFor(work);
   });
+
+  async function changeStill(clipId: string, atMs: number) {
+    const still = await importStill(source, media, clipId, atMs);
+    change(
+      latest.current.map((photo) => (photo.clip?.id === clipId ? withStill(photo, still) : photo)),
+    );
+  }
+
+  const save = useQuickAction(({ uri }: PickedPhoto) =>
+    sharing.share({ uri, name: `Plumlet ${today()}.mp4`, contentType: CONTENT_TYPES.video }),
+  );
 
   useOnMount(() => adding.run(source.recoverPicked));
 
   return {
     fromLibrary: () => adding.run(() => source.pickFromLibrary(MAX_PHOTOS - value.length)),
-    fromCamera: () => adding.run(source.takePhoto),
+    takePhoto: () => adding.run(source.takePhoto),
+    recordClip: () => adding.run(source.recordClip),
+    chooseStill: (clipId: string, atMs: number) => waitFor(changeStill(clipId, atMs)),
+    saveRecorded: recorded && (() => save(recorded)),
     isBusy: adding.isBusy,
     problem: adding.problem,
     pendingCount,

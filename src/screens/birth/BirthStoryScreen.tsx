@@ -1,4 +1,5 @@
 import { dayOf } from '@plumlet/core/calendar/days';
+import { nounOf } from '@plumlet/core/photos/wording';
 import { photosOf } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 
@@ -69,7 +70,7 @@ function Story({ record, name, onEdit }: Props) {
         {birthFacts(story, units, dateWords)}
       </ScreenHeading>
       <KeptCopyNotice recordId={id} />
-      <RetryBadge mediaIds={story.mediaIds} />
+      <RetryBadge stories={[story]} givesReason />
       {story.text ? (
         <MemoryWords memory={{ type: 'photo', text: story.text }} />
       ) : (
@@ -87,7 +88,7 @@ function Story({ record, name, onEdit }: Props) {
         <MemoryPhoto
           key={photo.id}
           photo={photo}
-          label={`Photo ${index + 1} of ${length}`}
+          label={`${nounOf(photo)} ${index + 1} of ${length}`}
           isFullWidth={false}
           onPress={() => navigation.navigate('Photos', { id, photoId: photo.id })}
         />

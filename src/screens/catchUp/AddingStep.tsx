@@ -2,6 +2,7 @@ import { countOf } from '@plumlet/core/calendar/wording';
 import { childIdsOf } from '@plumlet/core/family/journals';
 import { photoCountOf } from '@plumlet/core/photos/catchUpChoices';
 import { fullestDays } from '@plumlet/core/photos/fullestDays';
+import { countOfPhotos, unreadableText } from '@plumlet/core/photos/wording';
 import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +19,6 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useAbortableAction } from '../../hooks/useAbortableAction';
 import { useOnMount } from '../../hooks/useOnMount';
 import { catchUp, NO_PROGRESS } from '../../services/photos/catchUp';
-import { unreadableText } from '../../services/photos/importPhoto';
 import { radius, space } from '../../styles/tokens';
 import { FullDayCard } from './FullDayCard';
 import { PhotoFan } from './PhotoFan';
@@ -74,7 +74,12 @@ export function AddingStep({ bar, review }: Props) {
         </AppText>
         {photosKept > 0 && (
           <AppText align="center" color="secondaryInk">
-            Your chapters have {countOf(photosKept, 'new photo')}.
+            Your chapters have{' '}
+            {countOfPhotos(
+              added.flatMap(({ photos }) => photos),
+              'new',
+            )}
+            .
           </AppText>
         )}
         <ProblemNotice problem={problem ?? review.problem} />

@@ -1,5 +1,4 @@
 import { dayOf } from '@plumlet/core/calendar/days';
-import { countOf } from '@plumlet/core/calendar/wording';
 import {
   confirmDates,
   datedTogether,
@@ -8,6 +7,7 @@ import {
 } from '@plumlet/core/photos/catchUpChoices';
 import type { PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
 import { dateToConfirm } from '@plumlet/core/photos/trustedDate';
+import { countOfPhotos } from '@plumlet/core/photos/wording';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -39,8 +39,8 @@ export function DateQuestions({ review, isListed, onToggleList }: Props) {
       <View style={styles.heading}>
         <AppText variant="eyebrow">
           {undated.length > 0
-            ? `${countOf(undated.length, 'photo')} ${isInDoubt ? 'to check' : 'with no date'}`
-            : `${countOf(askedAbout.length, 'photo')} dated by you`}
+            ? `${countOfPhotos(undated)} ${isInDoubt ? 'to check' : 'with no date'}`
+            : `${countOfPhotos(askedAbout)} dated by you`}
         </AppText>
         <AppText variant="heading">When was this?</AppText>
         {isInDoubt && <AppText variant="caption">A camera’s clock may have been reset.</AppText>}

@@ -1,7 +1,7 @@
-import { countOf } from '@plumlet/core/calendar/wording';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { tickedOn, toggleDay } from '@plumlet/core/photos/catchUpChoices';
 import type { PlannedDay } from '@plumlet/core/photos/planCatchUp';
+import { countOfPhotos } from '@plumlet/core/photos/wording';
 import { StyleSheet, View } from 'react-native';
 
 import { factLine } from '../../components/entries/byline';
@@ -22,11 +22,11 @@ interface Props {
 
 export function DayHeading({ planned, review, onChangeDate }: Props) {
   const journal = useJournal();
-  const { day, photos } = planned;
+  const { day } = planned;
   const date = useFamily().dateWords.fullDate(day);
   const tickedCount = tickedOn(review.choices, planned).length;
   const isIn = tickedCount > 0;
-  const detail = factLine(ageLabel(journal.dates, day), countText(tickedCount, photos.length));
+  const detail = factLine(ageLabel(journal.dates, day), countText(tickedCount, planned));
 
   return (
     <View style={styles.heading}>
@@ -52,9 +52,9 @@ export function DayHeading({ planned, review, onChangeDate }: Props) {
   );
 }
 
-function countText(tickedCount: number, total: number): string {
+function countText(tickedCount: number, { photos }: PlannedDay): string {
   if (tickedCount === 0) return 'Left out';
-  return `${tickedCount < total ? `${tickedCount} of ` : ''}${countOf(total, 'photo')}`;
+  return `${tickedCount < photos.length ? `${tickedCount} of ` : ''}${countOfPhotos(photos)}`;
 }
 
 const styles = StyleSheet.create({

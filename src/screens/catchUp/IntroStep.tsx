@@ -1,4 +1,4 @@
-import { countOf } from '@plumlet/core/calendar/wording';
+import { countOfPhotos } from '@plumlet/core/photos/wording';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
@@ -18,7 +18,7 @@ export function IntroStep({ bar, review }: { bar: ReactNode; review: Review }) {
       <ProblemNotice problem={review.problem} />
       {newCount > 0 && (
         <Button
-          label={`Carry on with ${countOf(newCount, 'photo')}`}
+          label={`Carry on with ${countOfPhotos(review.newPhotos)}`}
           disabled={review.isBusy}
           onPress={review.carryOn}
         />
@@ -36,7 +36,7 @@ export function IntroStep({ bar, review }: { bar: ReactNode; review: Review }) {
     <Screen bar={bar} footer={footer}>
       <PhotoFan />
       <ScreenHeading eyebrow="From your photos" title="Bring in the story so far">
-        Choose as many as you like, and each finds its own day and chapter.
+        Choose photos, and clips of up to a minute. Each finds its own day and chapter.
       </ScreenHeading>
       <ClearedNotice count={review.clearedCount} />
       <Card padding="rows">
@@ -55,7 +55,7 @@ export function IntroStep({ bar, review }: { bar: ReactNode; review: Review }) {
           icon="location-outline"
           tint="pink"
           title="No locations"
-          detail="Where a photo was taken is left behind"
+          detail="Where each was taken is left behind"
         />
       </Card>
     </Screen>

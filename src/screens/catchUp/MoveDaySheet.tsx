@@ -1,7 +1,7 @@
 import type { Day } from '@plumlet/core/calendar/days';
-import { countOf } from '@plumlet/core/calendar/wording';
 import { clearDates, givenDayOf, moveDay } from '@plumlet/core/photos/catchUpChoices';
 import type { PlannedDay } from '@plumlet/core/photos/planCatchUp';
+import { countOfPhotos } from '@plumlet/core/photos/wording';
 
 import { Button } from '../../components/Button';
 import { DayField } from '../../components/DateFields';
@@ -37,7 +37,7 @@ export function MoveDaySheet({ planned, review, onClose }: Props) {
   return (
     <Sheet title="Change the date" onClose={onClose}>
       <DayField
-        label={`The date of ${countOf(planned.photos.length, 'photo')}`}
+        label={`The date of ${countOfPhotos(planned.photos)}`}
         value={planned.day}
         onChange={move}
       />

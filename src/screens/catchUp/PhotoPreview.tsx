@@ -1,6 +1,7 @@
 import type { PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { ClipMark } from '../../components/clips/ClipMark';
 import { FramedImage } from '../../components/FramedImage';
 import { PhotoVeil } from '../../components/PhotoVeil';
 import type { Colors } from '../../styles/colors';
@@ -18,13 +19,14 @@ export function PhotoPreview({ photo, style }: Props) {
   return (
     <View style={[styles.preview, style]}>
       <FramedImage
-        uri={photo.uri}
+        uri={photo.clip?.previewUri ?? photo.uri}
         framing={photo}
         recyclingKey={photo.uri}
         cachePolicy="none"
         enforceEarlyResizing
       />
       <PhotoVeil />
+      {photo.clip && <ClipMark durationMs={photo.clip.durationMs} atTop />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { dayOf } from '@plumlet/core/calendar/days';
 import { countOf } from '@plumlet/core/calendar/wording';
 import { isTicked, togglePhoto } from '@plumlet/core/photos/catchUpChoices';
 import type { PlannedPhoto } from '@plumlet/core/photos/planCatchUp';
+import { nounOf } from '@plumlet/core/photos/wording';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -59,7 +60,7 @@ const PhotoTile = memo(function PhotoTile({ photo, number, isIn, choose }: Photo
   return (
     <Tappable
       role="checkbox"
-      aria-label={`Photo ${number} of ${dateWords.fullDate(dayOf(photo.takenAt))}`}
+      aria-label={`${nounOf(photo)} ${number} of ${dateWords.fullDate(dayOf(photo.takenAt))}`}
       aria-checked={isIn}
       onPress={() => choose((choices) => togglePhoto(choices, photo))}
     >

@@ -1,5 +1,5 @@
 import { countOf } from '@plumlet/core/calendar/wording';
-import { photoCountOf } from '@plumlet/core/photos/catchUpChoices';
+import { countOfPhotos } from '@plumlet/core/photos/wording';
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
@@ -20,7 +20,7 @@ export function ReviewStep({ bar, review }: { bar: ReactNode; review: Review }) 
       />
       <AppText variant="caption" align="center">
         {factLine(
-          countOf(photoCountOf(chosen), 'photo'),
+          countOfPhotos(chosen.flatMap(({ photos }) => photos)),
           plan.undated.length > 0 && `leaves out ${plan.undated.length} with no date`,
         )}
       </AppText>

@@ -1,4 +1,4 @@
-import { countOf } from '@plumlet/core/calendar/wording';
+import { countOfPhotos } from '@plumlet/core/photos/wording';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -14,15 +14,16 @@ export function ReviewSummary({ review }: { review: Review }) {
   return (
     <>
       {newCount > 0 ? (
-        <ScreenHeading eyebrow="Look them over" title={countOf(newCount, 'new photo')}>
+        <ScreenHeading eyebrow="Look them over" title={countOfPhotos(review.newPhotos, 'new')}>
           Tap one to leave it out. Your choices are kept.
         </ScreenHeading>
       ) : (
         <ScreenHeading eyebrow="Look them over" title="These are all here already" />
       )}
       {duplicateCount > 0 && (
-        <Notice icon="checkmark-circle-outline">{`We skipped ${countOf(duplicateCount, 'photo')} already in your journal.`}</Notice>
+        <Notice icon="checkmark-circle-outline">{`We skipped ${countOfPhotos(review.duplicates)} already in your journal.`}</Notice>
       )}
+      <ProblemNotice problem={review.problem} />
       <ClearedNotice count={review.clearedCount} />
       <Card padding="rows">
         <SwitchRow
@@ -41,7 +42,6 @@ export function ReviewSummary({ review }: { review: Review }) {
         busy={review.isBusy}
         onPress={review.pickMore}
       />
-      <ProblemNotice problem={review.problem} />
     </>
   );
 }

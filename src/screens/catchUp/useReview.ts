@@ -1,6 +1,7 @@
 import { chosenMemories, type Choices } from '@plumlet/core/photos/catchUpChoices';
-import type { PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
+import { isOverLimit, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
 import { planCatchUp } from '@plumlet/core/photos/planCatchUp';
+import { overLimitText } from '@plumlet/core/photos/wording';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { useAccount } from '../../contexts/AccountContext';
@@ -11,6 +12,7 @@ import { useOnMount } from '../../hooks/useOnMount';
 import { useQuickAction } from '../../hooks/useQuickAction';
 import { fingerprintsInJournal } from '../../services/photos/catchUp';
 import type { KeptReview, PickedRoll } from '../../services/photos/KeptReview';
+import { Problem } from '../../services/problemText';
 
 export interface OpenedReview {
   kept: KeptReview;
@@ -44,17 +46,16 @@ export function useReview({ kept, ...opened }: OpenedReview) {
     setStep('review');
   }
 
-  async function add(picked: PickedPhoto[]) {
-    if (picked.length === 0) return;
-    await kept.addPhotos(picked);
-    await showKept();
+  async function take(picked: PickedPhoto[], keep: (picked: PickedPhoto[]) => Promise<void>) {
+    const overLimit = picked.filter(isOverLimit);
+    const fitting = picked.filter((photo) => !isOverLimit(photo));
+    await Promise.allSettled(overLimit.map(source.discard));
+    if (fitting.length > 0) await keep(fitting).then(showKept);
+    if (overLimit.length > 0) throw new Problem(overLimitText(overLimit));
   }
 
-  async function startWith(picked: PickedPhoto[]) {
-    if (picked.length === 0) return;
-    await kept.replacePhotos(picked);
-    await showKept();
-  }
+  const add = (picked: PickedPhoto[]) => take(picked, (more) => kept.addPhotos(more));
+  const startWith = (picked: PickedPhoto[]) => take(picked, (all) => kept.replacePhotos(all));
 
   // The other parent may have added some of the same photos meanwhile.
   async function startAdding() {
@@ -77,6 +78,8 @@ export function useReview({ kept, ...opened }: OpenedReview) {
     problem: loading.problem,
     clearedCount,
     plan,
+    newPhotos: photos.filter(({ fingerprint }) => !inJournal.has(fingerprint)),
+    duplicates: photos.filter(({ fingerprint }) => inJournal.has(fingerprint)),
     choices,
     choose,
     chosen: chosenMemories(plan.days, choices),

@@ -1,3 +1,4 @@
+import { originalIdOf } from '@plumlet/core/records/memory';
 import { withPhotoDates, withPhotos } from '@plumlet/core/writing/memoryValues';
 
 import { PhotosField } from '../../components/photos/PhotosField';
@@ -15,8 +16,8 @@ export function Attachments({ form }: { form: MemoryForm }) {
         <PhotosField
           value={photos}
           onChange={(changed) => form.change((values) => withPhotos(values, journal, changed))}
-          onAdded={({ id }, { dates }) =>
-            form.change((values) => withPhotoDates(values, journal, id, dates))
+          onAdded={(photo, { dates }) =>
+            form.change((values) => withPhotoDates(values, journal, originalIdOf(photo), dates))
           }
           waitFor={form.waitFor}
         />

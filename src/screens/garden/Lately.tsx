@@ -71,7 +71,7 @@ function Stories({ stories }: { stories: Story[] }) {
           </View>
         ))}
       </View>
-      <RetryBadge mediaIds={stories.flatMap(({ data }) => data.mediaIds)} />
+      <RetryBadge stories={stories.map(({ data }) => data)} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { dayOf } from '@plumlet/core/calendar/days';
 import { chapterOfMemory } from '@plumlet/core/family/chapters';
 import { agesIn } from '@plumlet/core/family/labels';
+import { nounOf } from '@plumlet/core/photos/wording';
 import { photosOf, recordingOf } from '@plumlet/core/records/memory';
 import { titleOf } from '@plumlet/core/writing/memoryTitle';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -67,7 +68,7 @@ function MemoryView({
     <MemoryPhoto
       key={photo.id}
       photo={photo}
-      label={`Photo ${index + 1} of ${length}`}
+      label={`${nounOf(photo)} ${index + 1} of ${length}`}
       isFullWidth={index === 0}
       onPress={() => navigation.navigate('Photos', { id, photoId: photo.id })}
     />
@@ -107,7 +108,7 @@ function MemoryView({
             </View>
             <EntryMarks isSpecial={memory.special} isPrivate={memory.private} />
           </View>
-          <RetryBadge mediaIds={memory.mediaIds} />
+          <RetryBadge stories={[memory]} givesReason />
           {recording && (
             <Card>
               <VoicePlayer recording={recording} />

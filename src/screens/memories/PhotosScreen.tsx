@@ -1,31 +1,37 @@
-import { CONTENT_TYPES } from '@plumlet/core/api/media';
 import { dayOf, type Day } from '@plumlet/core/calendar/days';
+import { nounOf } from '@plumlet/core/photos/wording';
 import { photosOf, type Photo } from '@plumlet/core/records/memory';
+import { useFocusEffect } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { AppText } from '../../components/AppText';
+import { ClipPicture } from '../../components/clips/ClipPicture';
+import { useClipPlayer } from '../../components/clips/useClipPlayer';
 import { IconButton } from '../../components/IconButton';
 import { PhotoView } from '../../components/PhotoView';
 import { ProblemNotice } from '../../components/ProblemNotice';
+import { Spinner } from '../../components/Spinner';
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useAction } from '../../hooks/useAction';
+import { useAbortableAction } from '../../hooks/useAbortableAction';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import type { ScreenProps } from '../../navigation/routes';
 import { memoryOf } from '../../services/journal/stories';
+import { shareOriginal } from '../../services/share/shareOriginal';
 import type { Colors } from '../../styles/colors';
 import { useStyles } from '../../styles/theme';
-import { space } from '../../styles/tokens';
+import { space, TOUCH_SIZE } from '../../styles/tokens';
 import { fonts } from '../../styles/typography';
+import { ClipControls, ClipStartButton } from './ClipControls';
 import { MemoryLink } from './MemoryLink';
 import { NotFound } from './NotFound';
 import { useStory } from './useStory';
 
-/** A memory's photos, filling the screen: swipe between them, pinch to zoom, swipe down to close. */
+/** A memory's photos and clips, filling the screen: swipe between them, pinch, or swipe down to close. */
 export function PhotosScreen({ route, navigation }: ScreenProps<'Photos'>) {
   const styles = useStyles(themedStyles);
   const { data: story, isPending } = useStory(route.params.id);
@@ -63,8 +69,16 @@ function Viewer({ photos, day, firstIndex, footer, onClose }: ViewerProps) {
   const gallery = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(firstIndex);
   const [showsControls, setShowsControls] = useState(true);
-  const share = useSharePhoto(day);
   const photo = photos[index];
+  const player = useClipPlayer(photo?.clip?.id);
+  useFocusEffect(useCallback(() => () => player?.close(), [player]));
+
+  const account = useAccount();
+  const { sharing } = useServices();
+  const share = useAbortableAction(async (signal) => {
+    player?.pause();
+    if (photo) await shareOriginal(account, sharing, { photo, day, signal });
+  });
 
   const stepButton = (step: -1 | 1) =>
     photos.length > 1 && (
@@ -86,13 +100,10 @@ function Viewer({ photos, day, firstIndex, footer, onClose }: ViewerProps) {
         data={photos}
         keyExtractor={({ id }) => id}
         renderItem={(photo) => (
-          <PhotoView
-            photo={photo}
-            full
-            zoomable
-            fit="contain"
-            style={[styles.photo, fitContainer(photo.width / photo.height, window)]}
-          />
+          <View style={fitContainer(photo.width / photo.height, window)}>
+            <PhotoView photo={photo} full zoomable unmarked fit="contain" style={styles.photo} />
+            {player && player.clipId === photo.clip?.id && <ClipPicture player={player} />}
+          </View>
         )}
         initialIndex={firstIndex}
         windowSize={3}
@@ -102,6 +113,7 @@ function Viewer({ photos, day, firstIndex, footer, onClose }: ViewerProps) {
         onTap={() => setShowsControls((shows) => !shows)}
         onSwipe={(direction) => direction === 'down' && onClose()}
       />
+      {player && <ClipStartButton player={player} />}
       {showsControls && photo && (
         <>
           <View style={[styles.band, styles.line, { top: 0, paddingTop: insets.top + space.xs }]}>
@@ -109,16 +121,24 @@ function Viewer({ photos, day, firstIndex, footer, onClose }: ViewerProps) {
             <AppText variant="label" color="onViewer" aria-live="polite">
               {photos.length > 1 && `${index + 1} of ${photos.length}`}
             </AppText>
-            <IconButton
-              icon="share-outline"
-              label="Share this photo"
-              color="onViewer"
-              disabled={share.isBusy}
-              onPress={() => share.run(photo)}
-            />
+            {share.isBusy ? (
+              <View style={styles.waiting}>
+                <Spinner color="onViewer" />
+              </View>
+            ) : (
+              <IconButton
+                icon="share-outline"
+                label={`Share this ${nounOf(photo).toLowerCase()}`}
+                color="onViewer"
+                onPress={share.run}
+              />
+            )}
           </View>
           <View style={[styles.band, { bottom: 0, paddingBottom: insets.bottom + space.sm }]}>
             <ProblemNotice problem={share.problem} />
+            {player && photo.clip && (
+              <ClipControls player={player} durationMs={photo.clip.durationMs} />
+            )}
             <View style={styles.line}>
               {stepButton(-1)}
               <Caption photo={photo} />
@@ -142,7 +162,7 @@ function Caption({ photo }: { photo: Photo }) {
           {photo.caption}
         </AppText>
       ) : null}
-      {full.failureCount > 0 && (
+      {full.failureCount > 0 && !photo.clip && (
         <AppText variant="caption" color="secondaryOnViewer" align="center">
           The full-size photo hasn’t reached this phone yet.
         </AppText>
@@ -151,20 +171,11 @@ function Caption({ photo }: { photo: Photo }) {
   );
 }
 
-function useSharePhoto(day: Day) {
-  const { media } = useAccount();
-  const { sharing } = useServices();
-  return useAction(async ({ id }: Photo) => {
-    const uri = await media.uriOf(id, 'photo');
-    const name = `Plumlet ${day} ${id.slice(0, 4)}.jpg`;
-    await sharing.share({ uri, name, contentType: CONTENT_TYPES.photo });
-  });
-}
-
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
     viewer: { flex: 1, backgroundColor: colors.viewer },
-    photo: { backgroundColor: colors.viewer },
+    photo: { flex: 1, backgroundColor: colors.viewer },
+    waiting: { width: TOUCH_SIZE, height: TOUCH_SIZE, justifyContent: 'center' },
     band: {
       position: 'absolute',
       left: 0,

@@ -7,6 +7,12 @@ import { isOfType, type FileType } from './fileTypes';
 // In place of Retry-After, which a download doesn't show.
 const RATE_WAIT_MS = 60_000;
 
+/** For the phone's own downloader or player to send. */
+export const signedRequest = (api: Api, route: string) => ({
+  url: api.getUri({ url: route }),
+  headers: { Authorization: api.defaults.headers.common.Authorization as string },
+});
+
 /**
  * Has `save` fetch a file, and rejects with the true cause if it can't. The phone's downloader
  * shows no headers, so a file counts as the server's when it begins as its type does.
@@ -18,8 +24,7 @@ export async function download<Saved>(
 ): Promise<Saved> {
   try {
     return await save({
-      url: api.getUri({ url: route }),
-      headers: { Authorization: api.defaults.headers.common.Authorization as string },
+      ...signedRequest(api, route),
       check(firstBytes) {
         if (!isOfType(firstBytes, type)) throw intercepted(200);
       },

@@ -1,7 +1,8 @@
 /** How each type of file that the server sends begins. */
 const SIGNATURES = {
   jpeg: { offset: 0, text: '\xff\xd8\xff' },
-  m4a: { offset: 4, text: 'ftyp' },
+  // An M4A and a QuickTime file too.
+  mp4: { offset: 4, text: 'ftyp' },
   pdf: { offset: 0, text: '%PDF-' },
   zip: { offset: 0, text: 'PK\x03\x04' },
 };

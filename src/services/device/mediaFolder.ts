@@ -2,8 +2,10 @@ import { Directory, File, FileMode, Paths, type DownloadOptions } from 'expo-fil
 
 import { DownloadRefused, type Download } from '../api/downloadRequest';
 import { FIRST_BYTES } from '../api/fileTypes';
+import type { Upload } from '../api/uploadRequest';
+import { uploadTask } from './uploadTask';
 
-/** One account's photos and recordings. Files go by name, since iOS moves the folder on update. */
+/** One account's photos, clips and recordings. Files go by name, since iOS moves the folder on update. */
 export interface MediaFolder {
   /** Where the file is today, or null if this phone doesn't have it. */
   uriOf: (name: string) => Promise<string | null>;
@@ -15,8 +17,7 @@ export interface MediaFolder {
   adopt: (sourceUri: string, name: string) => Promise<number>;
   /** The file appears whole or not at all. */
   download: (from: Download, name: string) => Promise<void>;
-  /** The file as a part of a multipart form. */
-  formPart: (name: string, contentType: string) => Promise<Blob>;
+  upload: Upload;
   remove: (name: string) => Promise<void>;
   removeAll: () => Promise<void>;
 }
@@ -70,8 +71,7 @@ export function mediaFolderOf(userId: string): MediaFolder {
       await downloadTo(partial, from);
       await adopt(partial.uri, name);
     },
-    // React Native takes this shape in place of a Blob, and reads the file outside JavaScript.
-    formPart: async (name, type) => ({ uri: fileNamed(name).uri, name, type }) as unknown as Blob,
+    upload: (request, form) => uploadTask(fileNamed(form.name), request, form),
     async sizeOf(name) {
       const file = fileNamed(name);
       return file.exists ? file.size : null;

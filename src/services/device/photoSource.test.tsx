@@ -4,6 +4,7 @@ import * as picker from 'expo-image-picker';
 import { photoSource } from './photoSource';
 
 jest.mock('expo-image-picker');
+jest.mock('./clipFiles', () => ({ captureDateOf: async () => '2026-03-23T14:05:09+01:00' }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -43,6 +44,14 @@ it('holds on to no location', async () => {
   const [photo] = await photoSource.pickFromLibrary();
 
   expect(JSON.stringify(photo)).not.toContain('52.52');
+});
+
+it('dates a clip by its own file, since the picker gives no date', async () => {
+  picker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ type: 'video', duration: 900 }] });
+
+  const [clip] = await photoSource.pickFromLibrary();
+
+  expect(clip.dates).toEqual([{ takenAt: '2026-03-23T14:05:09+01:00', source: 'photo' }]);
 });
 
 it('says when the camera is denied', async () => {

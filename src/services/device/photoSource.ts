@@ -1,38 +1,38 @@
-import { PHOTO_EDGES } from '@plumlet/core/api/media';
 import { now } from '@plumlet/core/calendar/days';
-import { pickedPhoto, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
+import { MAX_CLIP_SECONDS } from '@plumlet/core/clips/limits';
+import { pickedClip, pickedPhoto, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerAsset,
+  type ImagePickerOptions,
 } from 'expo-image-picker';
 
+import { captureDateOf, prepareClip, stillOf } from './clipFiles';
+import type { ClipSource } from './ClipView';
+import { saveJpegs, type PreparedPhoto } from './jpegs';
 import { onSystemScreen } from './systemScreens';
 
-/** Upright JPEGs with no metadata, still in the system's cache. */
-export interface PreparedPhoto {
-  uri: string;
-  thumbUri: string;
-  width: number;
-  height: number;
-}
-
+/** The phone's photos and clips. */
 export interface PhotoSource {
   /** Empty when the parent cancels. The system's picker needs no permission. */
   pickFromLibrary: (limit?: number) => Promise<PickedPhoto[]>;
   takePhoto: () => Promise<PickedPhoto[] | 'denied'>;
+  recordClip: () => Promise<PickedPhoto[] | 'denied'>;
   /** What was picked while Android had killed the app to make room for the picker. */
   recoverPicked: () => Promise<PickedPhoto[]>;
   /** Null for a file that can't be decoded. */
   prepare: (photo: PickedPhoto) => Promise<PreparedPhoto | null>;
+  /** Null for a clip that can't be read. */
+  stillOf: (clip: ClipSource, atMs: number) => Promise<PreparedPhoto | null>;
   /** The picker's copy lies in the cache, which the system may empty. */
   hasCopy: (photo: PickedPhoto) => Promise<boolean>;
   /** Deletes the picker's copy. The original stays in the library. */
-  discard: (photo: PickedPhoto) => Promise<void>;
+  discard: (photo: Pick<PickedPhoto, 'uri' | 'clip'>) => Promise<void>;
 }
 
 const UNLIMITED = 0;
@@ -41,7 +41,7 @@ export const photoSource: PhotoSource = {
   async pickFromLibrary(limit = UNLIMITED) {
     const { assets } = await onSystemScreen(
       launchImageLibraryAsync({
-        mediaTypes: 'images',
+        mediaTypes: ['images', 'videos'],
         exif: true,
         allowsMultipleSelection: true,
         orderedSelection: true,
@@ -50,59 +50,47 @@ export const photoSource: PhotoSource = {
         preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
       }),
     );
-    return (assets ?? []).map(pickedPhoto);
+    return describe(assets);
   },
 
-  async takePhoto() {
-    const { granted } = await onSystemScreen(requestCameraPermissionsAsync());
-    if (!granted) return 'denied';
-    const { assets } = await onSystemScreen(
-      launchCameraAsync({ mediaTypes: 'images', exif: true }),
-    );
-    return (assets ?? []).map((asset) => ({
-      ...pickedPhoto(asset),
-      dates: [{ takenAt: now(), source: 'photo' }],
-    }));
-  },
+  takePhoto: () => openCamera({ mediaTypes: 'images', exif: true }),
+
+  // Android's camera offers only one of the two at a time.
+  recordClip: () => openCamera({ mediaTypes: 'videos', videoMaxDuration: MAX_CLIP_SECONDS }),
 
   async recoverPicked() {
     const result = await getPendingResultAsync();
-    return result && 'assets' in result ? (result.assets ?? []).map(pickedPhoto) : [];
+    return result && 'assets' in result ? describe(result.assets) : [];
   },
 
-  async prepare(photo) {
-    const loading = ImageManipulator.manipulate(photo.uri);
-    const upright = await loading.renderAsync().catch(() => null);
-    try {
-      if (!upright) return null;
-      const { uri, width, height } = await saveWithin(upright, PHOTO_EDGES.full, 0.92);
-      const thumb = await saveWithin(upright, PHOTO_EDGES.thumb, 0.78);
-      return { uri, thumbUri: thumb.uri, width, height };
-    } finally {
-      upright?.release();
-      loading.release();
-    }
-  },
+  prepare: ({ uri, clip }) => (clip ? prepareClip(uri, clip) : saveJpegs(uri)),
+
+  stillOf,
 
   hasCopy: async ({ uri }) => new File(uri).exists,
 
-  async discard({ uri }) {
-    const copy = new File(uri);
-    if (copy.exists) copy.delete();
+  async discard({ uri, clip }) {
+    const copies = (clip?.previewUri ? [uri, clip.previewUri] : [uri]).map((at) => new File(at));
+    for (const copy of copies) if (copy.exists) copy.delete();
   },
 };
 
-async function saveWithin(image: ImageRef, edge: number, compress: number) {
-  const context = ImageManipulator.manipulate(image);
-  if (Math.max(image.width, image.height) > edge) {
-    context.resize(image.width > image.height ? { width: edge } : { height: edge });
+async function openCamera(options: ImagePickerOptions): Promise<PickedPhoto[] | 'denied'> {
+  const { granted } = await onSystemScreen(requestCameraPermissionsAsync());
+  if (!granted) return 'denied';
+  const { assets } = await onSystemScreen(launchCameraAsync(options));
+  return (assets ?? []).map((asset) => {
+    const picked = asset.type === 'video' ? pickedClip(asset, null) : pickedPhoto(asset);
+    const clip = picked.clip && { ...picked.clip, isOnlyCopy: true };
+    return { ...picked, clip, dates: [{ takenAt: now(), source: 'photo' }] };
+  });
+}
+
+async function describe(assets: ImagePickerAsset[] | null): Promise<PickedPhoto[]> {
+  const picks = [];
+  for (const asset of assets ?? []) {
+    const isClip = asset.type === 'video';
+    picks.push(isClip ? pickedClip(asset, await captureDateOf(asset.uri)) : pickedPhoto(asset));
   }
-  const resized = await context.renderAsync();
-  try {
-    return await resized.saveAsync({ format: SaveFormat.JPEG, compress });
-  } finally {
-    // A decoded photo is tens of megabytes that the garbage collector doesn't see.
-    resized.release();
-    context.release();
-  }
+  return picks;
 }

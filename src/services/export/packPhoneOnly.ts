@@ -9,11 +9,14 @@ import type { PhoneOnly } from './phoneOnly';
 
 // The library writes no zip64, so each zip stays well under 4 GB.
 const PART_BYTES = 2_000_000_000;
+// A clip is never in memory whole.
+const PIECE_BYTES = 1_000_000;
 
 interface ZipEntry {
   name: string;
   bytes: number;
-  read: () => Promise<Uint8Array>;
+  /** The piece that begins there, which is empty past the end. */
+  read: (start: number) => Promise<Uint8Array>;
 }
 
 interface Dependencies {
@@ -46,8 +49,10 @@ async function entriesOf(
   const listed = [];
   for (const file of phoneOnly.files) {
     const uri = await folder.uriOf(fileNameOf(file.id, file.kind));
-    if (uri)
-      media.push({ name: mediaPath(file), bytes: file.bytes, read: () => packing.read(uri) });
+    if (uri) {
+      const read = (start: number) => packing.read(uri, start, PIECE_BYTES);
+      media.push({ name: mediaPath(file), bytes: file.bytes, read });
+    }
     listed.push({ ...file, path: uri && mediaPath(file) });
   }
   return [
@@ -62,11 +67,11 @@ async function entriesOf(
 const textEntry = (name: string, text: string): ZipEntry => ({
   name,
   bytes: text.length,
-  read: async () => strToU8(text),
+  read: async (start) => strToU8(start === 0 ? text : ''),
 });
 
 const INTRODUCTION =
-  'These were only on your phone when you exported. Your words are below, photos and ' +
+  'These were only on your phone when you exported. Your words are below, photos, clips and ' +
   'recordings are in the media folder, and the data folder has every entry as JSON.';
 
 /** A parent's own words, readable without opening any JSON. */
@@ -99,10 +104,15 @@ async function writeZip(entries: ZipEntry[], append: Append, signal: AbortSignal
     append(bytes);
   });
   for (const { name, read } of entries) {
-    if (signal.aborted) throw new Error('The export was cancelled');
     const file = new ZipPassThrough(name);
     zip.add(file);
-    file.push(await read(), true);
+    for (let start = 0, isLast = false; !isLast;) {
+      if (signal.aborted) throw new Error('The export was cancelled');
+      const piece = await read(start);
+      start += piece.length;
+      isLast = piece.length === 0;
+      file.push(piece, isLast);
+    }
   }
   zip.end();
 }

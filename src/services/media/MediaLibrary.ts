@@ -1,12 +1,13 @@
 import type { MediaKind } from '@plumlet/core/api/media';
 import type { Photo } from '@plumlet/core/records/memory';
 
-import { failedWith } from '../api/ApiFailure';
+import { failedAs, failedWith } from '../api/ApiFailure';
 import type { Api } from '../api/client';
-import { download } from '../api/download';
+import { download, signedRequest } from '../api/download';
 import { isOfType, type FileType } from '../api/fileTypes';
+import type { ClipSource } from '../device/ClipView';
+import type { PreparedPhoto } from '../device/jpegs';
 import type { MediaFolder } from '../device/mediaFolder';
-import type { PreparedPhoto } from '../device/photoSource';
 import { ignoreStorageError } from '../device/storageErrors';
 import { Problem } from '../problemText';
 import type { Database } from '../store/Database';
@@ -24,8 +25,8 @@ const ENDINGS: Record<Rendition, string> = {
 const TYPES: Record<Rendition, FileType> = {
   photo: 'jpeg',
   thumb: 'jpeg',
-  audio: 'm4a',
-  video: 'm4a',
+  audio: 'mp4',
+  video: 'mp4',
 };
 
 export const fileNameOf = (id: string, rendition: Rendition) => id + ENDINGS[rendition];
@@ -33,7 +34,18 @@ export const fileNameOf = (id: string, rendition: Rendition) => id + ENDINGS[ren
 /** False too for a proxy's page that a format 1 app stored in the file's place. */
 export async function hasFile(folder: MediaFolder, id: string, rendition: Rendition) {
   const firstBytes = await folder.firstBytesOf(fileNameOf(id, rendition));
-  return firstBytes !== null && isOfType(firstBytes, TYPES[rendition]);
+  // A clip is never downloaded here, and an edited one from an iPhone can begin with any box.
+  return firstBytes !== null && (rendition === 'video' || isOfType(firstBytes, TYPES[rendition]));
+}
+
+export async function isOnServer(api: Api, id: string): Promise<boolean> {
+  try {
+    await api.head(`/media/${id}`);
+    return true;
+  } catch (error) {
+    if (failedAs(error, 'refused')) return false;
+    throw error;
+  }
 }
 
 export class NotUploadedYet extends Problem {
@@ -49,17 +61,19 @@ export interface MediaParts {
   newId: () => string;
 }
 
-/** The photos and recordings on this phone. */
+/** The photos, clips and recordings on this phone. */
 export class MediaLibrary {
   private readonly downloads = new Map<string, Promise<void>>();
 
   constructor(private readonly parts: MediaParts) {}
 
-  /** Keeps a photo on the phone. It is uploaded once a saved record lists it. */
-  async addPhoto({ uri, thumbUri, width, height }: PreparedPhoto): Promise<Photo> {
+  /** Keeps a photo, or a clip and its still, on the phone. It is uploaded once a saved record lists it. */
+  async addPhoto({ uri, thumbUri, width, height, clip }: PreparedPhoto): Promise<Photo> {
     const id = await this.add('photo', uri);
     await this.parts.folder.adopt(thumbUri, fileNameOf(id, 'thumb'));
-    return { id, width, height };
+    if (!clip) return { id, width, height };
+    const { durationMs } = clip;
+    return { id, width, height, clip: { id: await this.add('video', clip.uri), durationMs } };
   }
 
   /** Keeps a recording on the phone, and returns its id. */
@@ -72,6 +86,16 @@ export class MediaLibrary {
     const { folder } = this.parts;
     if (!(await hasFile(folder, id, rendition))) await this.downloadOnce(id, rendition);
     return (await folder.uriOf(fileNameOf(id, rendition))) ?? this.uriOf(id, rendition);
+  }
+
+  /** The clip on this phone, or else the server's to stream. Rejects if it can't be had. */
+  async sourceOfClip(id: string): Promise<ClipSource> {
+    const { api, folder } = this.parts;
+    const uri = await folder.uriOf(fileNameOf(id, 'video'));
+    if (uri) return { uri };
+    if (!(await isOnServer(api, id))) throw new NotUploadedYet();
+    const { url, headers } = signedRequest(api, `/media/${id}`);
+    return { uri: url, headers };
   }
 
   /** Marks what was added but never held, as when the app was killed in between. Call at launch. */

@@ -3,8 +3,8 @@ import { checkServerAnswers } from '../api/client';
 import { ignoreStorageError } from '../device/storageErrors';
 import { problemText } from '../problemText';
 import { Wait } from '../Wait';
-import type { MediaParts } from './MediaLibrary';
-import { isOnServer, uploadFile, type MediaFile } from './uploadFile';
+import { isOnServer, type MediaParts } from './MediaLibrary';
+import { uploadFile, type MediaFile } from './uploadFile';
 
 export const ATTEMPTS_BEFORE_BADGE = 3;
 
@@ -21,6 +21,8 @@ interface FailedAttempt {
   attempts: number;
   problem: string;
   waitMs: number;
+  /** It isn't sent again until the parent asks. */
+  isRefused?: boolean;
 }
 
 /** The uploads that a saved record lists, but for the given ids. A draft's files stay on the phone. */
@@ -66,13 +68,17 @@ export class UploadQueue {
   async retryAll() {
     const { database } = this.parts;
     this.waits.clear();
-    await database.query('UPDATE uploads SET attempts = 0').catch(ignoreStorageError);
+    await database
+      .query('UPDATE uploads SET attempts = 0, is_refused = false')
+      .catch(ignoreStorageError);
     database.announce('uploads');
   }
 
+  /** Clips come last, since one can take longer than a hundred photos. */
   private async next(): Promise<Upload | undefined> {
     const [upload] = await this.parts.database.query<Upload>(
-      `SELECT id, kind, attempts FROM ${SAVED_UPLOADS_EXCEPT} ORDER BY attempts, rowid LIMIT 1`,
+      `SELECT id, kind, attempts FROM ${SAVED_UPLOADS_EXCEPT} AND NOT is_refused
+       ORDER BY kind = 'video', attempts, rowid LIMIT 1`,
       [JSON.stringify([...this.sent, ...this.waits.keys()])],
     );
     return upload;
@@ -81,7 +87,9 @@ export class UploadQueue {
   private async attempt(upload: Upload) {
     try {
       // A phone that can't cross files off may have sent this one before it was last closed.
-      const wasSent = this.sent.length > 0 && (await isOnServer(this.parts, upload));
+      // A clip is always worth the question, since only its reply may have been lost.
+      const mayBeSent = this.sent.length > 0 || upload.kind === 'video';
+      const wasSent = mayBeSent && (await isOnServer(this.parts.api, upload.id));
       if (!wasSent) await uploadFile(this.parts, upload, upload.attempts);
     } catch (error) {
       return this.handleFailure(upload, error);
@@ -100,37 +108,41 @@ export class UploadQueue {
   }
 
   private async handleFailure(upload: Upload, error: unknown) {
-    if (failedWith(error, 'storage_full')) return this.waitForRoom(problemText(error));
+    if (failedWith(error, 'storage_full')) return this.waitForRoom(upload, problemText(error));
     if (failedAs(error, 'signedOut', 'outdated') || retryAfterMsOf(error) > 0) throw error;
     // If the server answers this, it was the upload that broke and not the connection.
     if (failedAs(error, 'unreachable', 'intercepted')) await checkServerAnswers(this.parts.api);
 
-    const attempts = upload.attempts + 1;
+    const isRefused = upload.kind === 'video' && failedAs(error, 'refused', 'tooLarge');
+    const attempts = isRefused ? ATTEMPTS_BEFORE_BADGE : upload.attempts + 1;
     const waitMs = attempts < ATTEMPTS_BEFORE_BADGE ? RETRY_SOON_MS * attempts : RETRY_LATER_MS;
     const problem = failedAs(error, 'unreachable')
       ? 'The upload stopped part-way. We’ll try it again.'
       : problemText(error);
-    await this.recordFailure([upload.id], { attempts, problem, waitMs });
+    await this.recordFailure([upload.id], { attempts, problem, waitMs, isRefused });
   }
 
   /** The account is full, so the other files would only be sent to be refused. */
-  private async waitForRoom(problem: string) {
+  private async waitForRoom({ kind }: Upload, problem: string) {
+    const waitMs = kind === 'video' ? RETRY_LATER_MS : RETRY_FOR_ROOM_MS;
     const waiting = await this.parts.database.query<{ id: string }>(
       `SELECT id FROM ${SAVED_UPLOADS_EXCEPT}`,
       [JSON.stringify(this.sent)],
     );
     await this.recordFailure(
       waiting.map(({ id }) => id),
-      { attempts: ATTEMPTS_BEFORE_BADGE, problem, waitMs: RETRY_FOR_ROOM_MS },
+      { attempts: ATTEMPTS_BEFORE_BADGE, problem, waitMs },
     );
   }
 
-  private async recordFailure(ids: string[], { attempts, problem, waitMs }: FailedAttempt) {
+  private async recordFailure(ids: string[], failure: FailedAttempt) {
+    const { attempts, problem, waitMs, isRefused = false } = failure;
     for (const id of ids) this.waits.set(id, new Wait(waitMs));
     await this.parts.database
       .query(
-        'UPDATE uploads SET attempts = ?, problem = ? WHERE id IN (SELECT value FROM json_each(?))',
-        [attempts, problem, JSON.stringify(ids)],
+        `UPDATE uploads SET attempts = ?, problem = ?, is_refused = is_refused OR ?
+         WHERE id IN (SELECT value FROM json_each(?))`,
+        [attempts, problem, Number(isRefused), JSON.stringify(ids)],
       )
       .catch(ignoreStorageError);
   }

@@ -1,5 +1,5 @@
 import { NO_CHOICES, type Choices } from '@plumlet/core/photos/catchUpChoices';
-import { distinctPhotos, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
+import { distinctPhotos, firstStillAt, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
 
 import type { PhotoSource } from '../device/photoSource';
 import type { Account } from '../session/account';
@@ -46,7 +46,8 @@ export class KeptReview {
   /** Deletes every copy of the picker's that is no longer needed. */
   async replacePhotos(picked: PickedPhoto[]) {
     const earlier = await this.readPhotos();
-    const photos = distinctPhotos(picked);
+    const photos: PickedPhoto[] = [];
+    for (const photo of distinctPhotos(picked)) photos.push(await this.withPreview(photo));
     await this.account.database.write((transaction) => this.photos.write(transaction, photos));
 
     const needed = new Set(photos.map(({ uri }) => uri));
@@ -65,6 +66,16 @@ export class KeptReview {
   async clear() {
     await this.replacePhotos([]);
     await this.keepChoices(NO_CHOICES);
+  }
+
+  /** An image view can't show a clip's own file. */
+  private async withPreview(photo: PickedPhoto): Promise<PickedPhoto> {
+    const { uri, clip } = photo;
+    if (!clip || clip.previewUri) return photo;
+    const still = await this.source.stillOf({ uri }, firstStillAt(clip));
+    if (!still) return photo;
+    await this.source.discard({ uri: still.uri });
+    return { ...photo, clip: { ...clip, previewUri: still.thumbUri } };
   }
 
   private async readPhotos() {

@@ -3,10 +3,9 @@ import type { Photo } from '@plumlet/core/records/memory';
 
 import type { PhotoSource } from '../device/photoSource';
 import type { MediaLibrary } from '../media/MediaLibrary';
+import { Problem } from '../problemText';
 
-const NAMES_SHOWN = 10;
-
-/** Brings a picked photo into the journal's own folder. Null for a file that can't be decoded. */
+/** Brings a picked photo or clip into the journal's own folder. Null if it can't be decoded. */
 export async function importPhoto(
   source: PhotoSource,
   media: MediaLibrary,
@@ -16,8 +15,14 @@ export async function importPhoto(
   return prepared && { ...(await media.addPhoto(prepared)), fingerprint: picked.fingerprint };
 }
 
-export function unreadableText(names: string[]): string {
-  const more = names.length > NAMES_SHOWN ? ` and ${names.length - NAMES_SHOWN} more` : '';
-  const list = names.slice(0, NAMES_SHOWN).join(', ') + more;
-  return `We couldn’t open ${list}, so ${names.length === 1 ? 'it was' : 'they were'} left out.`;
+/** Keeps one frame of a clip as a picture. Rejects if the clip is out of reach. */
+export async function importStill(
+  source: PhotoSource,
+  media: MediaLibrary,
+  clipId: string,
+  atMs: number,
+): Promise<Photo> {
+  const still = await source.stillOf(await media.sourceOfClip(clipId), atMs);
+  if (!still) throw new Problem('We couldn’t make a still just there. Please try another moment.');
+  return media.addPhoto(still);
 }

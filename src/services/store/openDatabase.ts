@@ -15,6 +15,7 @@ import { children } from './migrations/8-children';
 import { photosAndFirsts } from './migrations/9-photosAndFirsts';
 import { addedLines } from './migrations/10-addedLines';
 import { clips } from './migrations/11-clips';
+import { refusedClips } from './migrations/12-refusedClips';
 
 /** A released migration never changes. Add the next one at the end. */
 const MIGRATIONS = [
@@ -29,6 +30,7 @@ const MIGRATIONS = [
   photosAndFirsts,
   addedLines,
   clips,
+  refusedClips,
 ];
 
 const NO_ROOM_TO_MIGRATE =

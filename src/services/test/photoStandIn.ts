@@ -1,8 +1,13 @@
-import { pickedPhoto } from '@plumlet/core/photos/pickedPhoto';
+import { pickedClip, pickedPhoto } from '@plumlet/core/photos/pickedPhoto';
+
+import { prepareClip } from './clips';
 
 let photoCount = 0;
 
-/** A file in the phone's library. `taken` is its EXIF date, and a name ending `.raw` won't decode. */
+/**
+ * A file in the phone's library. `taken` is its EXIF date, and a name ending `.raw` won't decode.
+ * With a `duration` it is a clip, whose date is `takenAt`.
+ */
 export const aLibraryPhoto = ({ taken, ...file } = {}) => ({
   width: 120,
   height: 80,
@@ -14,14 +19,23 @@ export const aLibraryPhoto = ({ taken, ...file } = {}) => ({
 
 /** Picks `phone.library`, and takes `phone.camera`, which may be `'denied'`. */
 export function photoStandIn(phone) {
+  const describe = (file) => (file.duration ? pickedClip(file, file.takenAt) : pickedPhoto(file));
   const pick = (files = []) =>
-    files.map(aLibraryPhoto).map((file) => ({ ...pickedPhoto(file), file }));
+    files.map(aLibraryPhoto).map((file) => ({ ...describe(file), file }));
   return {
     pickFromLibrary: async () => pick(phone.library),
     takePhoto: async () => (phone.camera === 'denied' ? 'denied' : pick(phone.camera)),
+    recordClip: async () =>
+      pick(phone.camera).map((picked) => ({
+        ...picked,
+        clip: { ...picked.clip, isOnlyCopy: true },
+      })),
     recoverPicked: async () => pick(phone.pickedWhileKilled?.splice(0)),
-    prepare: async ({ name, file }) =>
-      name.endsWith('.raw') ? null : phone.preparePhoto(file.width, file.height),
+    async prepare({ name, file, clip }) {
+      if (name.endsWith('.raw')) return null;
+      return clip ? prepareClip(phone, clip) : phone.preparePhoto(file.width, file.height);
+    },
+    stillOf: () => phone.preparePhoto(),
     hasCopy: async () => true,
     discard: async () => {},
   };

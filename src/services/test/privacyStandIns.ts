@@ -20,7 +20,7 @@ export class TestNotifications {
 }
 
 export const packingIn = (folder) => ({
-  read: (uri) => readFile(uri),
+  read: async (uri, start, length) => (await readFile(uri)).subarray(start, start + length),
   async write(name, fill) {
     const file = path.join(folder, name);
     await writeFile(file, '');

@@ -81,6 +81,7 @@ export function BookCropScreen({ navigation, route }: ScreenProps<'BookCrop'>) {
               id={photoId}
               label="The photo to crop"
               full
+              unmarked
               style={StyleSheet.absoluteFill}
             />
             <View style={[styles.cutOff, { flex: position }]} />

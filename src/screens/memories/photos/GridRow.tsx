@@ -1,3 +1,4 @@
+import { nounOf } from '@plumlet/core/photos/wording';
 import { headlineOf } from '@plumlet/core/writing/memoryTitle';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -24,12 +25,13 @@ export function GridRow({ photos }: { photos: PlacedPhoto[] }) {
     <View style={styles.row}>
       {photos.map(({ photo, story }, column) => {
         const isPrivate = story.space === 'personal';
+        const noun = nounOf(photo);
         const subject = photo.caption || headlineOf(memoryOf(story), dateWords);
         return (
           <Tappable
             // By column, so that the list can recycle a row's views.
             key={column}
-            aria-label={`${isPrivate ? 'Private photo' : 'Photo'}: ${subject}`}
+            aria-label={`${isPrivate ? `Private ${noun.toLowerCase()}` : noun}: ${subject}`}
             onPress={() =>
               navigation.navigate('Photos', { id: story.id, photoId: photo.id, offersMemory: true })
             }

@@ -1,0 +1,80 @@
+import { expect, test } from '@playwright/test';
+import { plusDays, today } from '@plumlet/core/calendar/days';
+import { aClipFile } from '@plumlet/core/test/clips';
+import sharp from 'sharp';
+
+import { aCameraFile, choosePhotos, exifDate } from '../support/photos';
+import { shoot, shootWith, startGarden, tap, type } from '../support/preview';
+
+const birthDate = plusDays(today(), -380);
+const day = plusDays(today(), -3);
+const [width, height] = [144, 256];
+
+/** The sun crosses the sky, so that each frame differs. */
+const pictureAt = (seconds) =>
+  sharp(
+    Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+      <rect width="${width}" height="${height}" fill="#CFE8F5" />
+      <circle cx="${20 + seconds * 9}" cy="80" r="20" fill="#FFC211" />
+      <ellipse cx="90" cy="256" rx="150" ry="110" fill="#B4C14B" />
+    </svg>`),
+  )
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+
+async function aClip(name, options) {
+  const raw = { 'com.apple.quicktime.creationdate': `${day}T10:15:00+0000` };
+  const bytes = await aClipFile({ isQuickTime: true, tags: { raw }, ...options });
+  return { name, mimeType: 'video/quicktime', buffer: Buffer.from(bytes) };
+}
+
+const selection = () => [
+  aClip('IMG_4101.MOV', { seconds: 12, framesPerSecond: 2, width, height, pictureAt }),
+  aCameraFile({ taken: exifDate(day, '10:20') }),
+  aClip('IMG_4102.MOV', { seconds: 134, framesPerSecond: 1 }),
+];
+
+async function slideTo(page, fraction) {
+  const slider = page.getByLabel('Place in the clip');
+  const box = await slider.boundingBox();
+  await slider.click({ position: { x: box.width * fraction, y: box.height / 2 } });
+}
+
+test.beforeEach(({ page }) => startGarden(page, 'Baby born', birthDate));
+
+test('a clip in a memory', async ({ page }) => {
+  await tap(page, 'Photo');
+  await shoot(page, 'clips-01-empty');
+  await choosePhotos(page, selection());
+  await type(page, 'Title', 'First steps');
+  await shootWith(page, 'we left out', 'clips-02-added');
+  await tap(page, 'Clip 1');
+  await shoot(page, 'clips-03-sheet');
+  await tap(page, 'Choose another still');
+  await slideTo(page, 0.8);
+  await shoot(page, 'clips-04-still');
+  await tap(page, 'Use this still');
+  await tap(page, 'Done');
+  await tap(page, 'Save');
+  await shootWith(page, 'Kept in', 'clips-05-home');
+  await tap(page, 'Timeline', 'tab');
+  await shoot(page, 'clips-06-timeline');
+  await tap(page, /First steps/);
+  await shoot(page, 'clips-07-memory');
+  await tap(page, 'Clip 1 of 2');
+  await shoot(page, 'clips-08-viewer');
+  await tap(page, 'Play the clip');
+  await shootWith(page, /^0:0[3-9] \/ 0:12/, 'clips-09-playing');
+  await tap(page, 'Next photo');
+  await expect(page.locator('video')).toHaveCount(0);
+});
+
+test('clips while catching up', async ({ page }) => {
+  await tap(page, 'Memories', 'tab');
+  await tap(page, /Bring in earlier photos/);
+  await choosePhotos(page, selection());
+  await shootWith(page, 'we left out', 'clips-10-review');
+  await tap(page, 'Add 1 memory');
+  await shootWith(page, '1 memory added', 'clips-11-caught-up');
+});
