@@ -80,7 +80,7 @@ test('changing a page, saving and ordering', async ({ page }) => {
   await page.getByText('The shop is slow').waitFor({ timeout: 20_000 });
   await shoot(page, 'book-checkout-slow');
   await page.unrouteAll();
-  await tap(page, 'Try again');
+  await tap(page, 'Reload');
   await shoot(page, 'book-checkout');
   await page.evaluate(() => globalThis.askForApp('bank://pay'));
   await shootWith(page, 'Open it', 'book-checkout-bank-app');

@@ -34,6 +34,14 @@ test('a partner’s settings and export', async ({ page }) => {
   await shoot(page, 'settings-4-privacy');
   await scrollTo(page, 'Privacy policy');
   await shoot(page, 'settings-5-privacy-end');
+  const opened = page.context().waitForEvent('page');
+  await tap(page, 'Privacy policy');
+  const policy = await opened;
+  await policy.getByText('Who keeps your journal').waitFor();
+  await shoot(policy, 'settings-5-policy');
+  await policy.getByText('How to delete your account').click();
+  await shoot(policy, 'settings-5-policy-deletion');
+  await policy.close();
   await tap(page, 'Back');
 
   await tap(page, /^Export all/);
