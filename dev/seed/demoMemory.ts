@@ -1,5 +1,6 @@
 import type { Memory } from '@plumlet/core/records/memory';
 
+import type { ClipName } from './pictures/drawClip';
 import type { Picture } from './pictures/drawPicture';
 
 export interface DemoMemory extends Partial<Memory> {
@@ -10,4 +11,5 @@ export interface DemoMemory extends Partial<Memory> {
   /** What the other parent adds. */
   addedLines?: string;
   pictures?: Picture[];
+  clip?: ClipName;
 }

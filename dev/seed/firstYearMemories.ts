@@ -186,7 +186,7 @@ export const LATER_MONTHS: DemoMemory[] = [
     day: 281,
     title: 'And you’re off',
     special: true,
-    pictures: [['crawling']],
+    clip: 'crawling',
     text: 'Straight past every toy you own, to the cat’s bowl.',
   },
   {

@@ -10,6 +10,7 @@ import type { Account } from '../../src/services/session/account';
 import type { DemoMemory } from './demoMemory';
 import { BIRTH_STORY, EARLY_MONTHS, LATER_MONTHS } from './firstYearMemories';
 import musicBox from './musicBox.json';
+import { drawClip } from './pictures/drawClip';
 import { drawPicture, type Picture } from './pictures/drawPicture';
 import { WAITING_MEMORIES } from './waitingMemories';
 
@@ -55,11 +56,13 @@ export async function writeAll(
   dayZero: Day,
   memories: DemoMemory[],
 ) {
-  for (const { day, time = '11:20', byPartner, addedLines, pictures = [], ...fields } of memories) {
+  for (const memory of memories) {
+    const { day, time = '11:20', byPartner, addedLines, pictures = [], clip, ...fields } = memory;
     const date = plusDays(dayZero, day);
     if (date > today()) continue;
     const author = byPartner ? partner : owner;
     const photos = await addPictures(author, pictures, folder);
+    if (clip) photos.push(await author.media.addPhoto(await drawClip(clip, folder)));
     const recording = fields.type === 'voice' ? await addMusicBox(author, folder) : undefined;
     const data: Memory = {
       type: 'photo',

@@ -47,7 +47,7 @@ export async function prepareClip(upload: string): Promise<PreparedFile> {
   return { full: { path, byteLength: (await stat(path)).size } };
 }
 
-async function withTracksOf<Result>(path: string, use: (tracks: MeasuredTrack[]) => Result) {
+async function withTracksOf<Result>(path: string, work: (tracks: MeasuredTrack[]) => Result) {
   // A read that fails ahead of its use fails again when it is needed.
   const source = new FilePathSource(path, { handleUnhandledError: () => {} });
   const input = new Input({ source, formats: [MP4, QTFF] });
@@ -59,7 +59,7 @@ async function withTracksOf<Result>(path: string, use: (tracks: MeasuredTrack[])
     for (const track of await tracksToKeep(input)) measured.push(await measure(track, size));
     const [picture] = measured;
     if (!picture?.packetCount) throw damaged();
-    return await use(measured.filter(({ packetCount }) => packetCount > 0));
+    return await work(measured.filter(({ packetCount }) => packetCount > 0));
   } catch (error) {
     const isFaultOfDisk = (error as NodeJS.ErrnoException).syscall !== undefined;
     throw isFaultOfDisk || error instanceof Refusal ? error : damaged();

@@ -177,4 +177,13 @@ export const SCENES = {
     SUNNY_ROOM + BUNTING + together(babySitting({ x: 200, y: 296, scale: 1.15 }, 'laughing', PINK)),
 };
 
+/** Scenes that move, from a `progress` of 0 to one of 1. */
+export const MOVING_SCENES = {
+  crawling(progress: number) {
+    const bob = 3 * Math.abs(Math.sin(progress * 6 * Math.PI));
+    const place = { x: 136 + 120 * progress, y: 268 - bob, scale: 1.6 };
+    return PEACH_ROOM + babyCrawling(place, 'laughing', TEAL);
+  },
+};
+
 export type SceneName = keyof typeof SCENES;

@@ -1,4 +1,5 @@
 import { sharedServer } from '../../../server/test/testServer';
+import { prepareClip } from '../test/clips';
 import { TestPhone } from '../test/TestPhone';
 import { Draft } from './Draft';
 
@@ -27,6 +28,16 @@ it('holds on to its photos through a restart', async () => {
   await phone.sync();
 
   expect(phone.mediaFiles()).toContain(`${photo.id}.jpg`);
+});
+
+it('keeps the clip of a photo that it holds', async () => {
+  const photo = await phone.account.media.addPhoto(await prepareClip(phone));
+  await draft.keep(words({ photos: [photo] }, [photo.id]));
+
+  await phone.restart();
+  await phone.sync();
+
+  expect(phone.mediaFiles()).toContain(`${photo.clip.id}.mp4`);
 });
 
 it('lets go of its photos when it is discarded', async () => {

@@ -1,6 +1,8 @@
 import { ALL_KINDS, rulesOf } from '@plumlet/core/records/kinds';
+import { filesOfPhoto, originalIdOf, photosOf } from '@plumlet/core/records/memory';
 
 import { testServer } from '../../../server/test/testServer';
+import { fileNameOf } from '../media/MediaLibrary';
 import { FIELD_EDITS } from './test/fieldEdits';
 import { World } from './test/World';
 
@@ -15,12 +17,29 @@ async function serversRecordsFor({ caller }) {
   return changes.filter(({ data }) => data).sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
+/** A recording counts as one more photo here. */
+const placesIn = (data) => photosOf({ ...data, type: 'photo', recording: null });
+
+/** An item of `photos` and its id in `mediaIds` come and go together, and a clip is there once. */
+function hasSoundPhotos({ data: { mediaIds = [], photos = [], recording } }) {
+  const listedIds = mediaIds.filter((id) => id !== recording?.id);
+  return (
+    String(listedIds) === String(photos.map(({ id }) => id)) &&
+    new Set(photos.map(originalIdOf)).size === photos.length
+  );
+}
+
 async function photosThatWontOpen(phone, records) {
   const { hasRestore, witness } = phone.world;
   // A restore loses a photo unless a phone that still lists it has it whole.
-  const mayBeLost = (id) => hasRestore && !phone.mediaFiles().includes(`${id}.jpg`);
-  const isOwed = (id) => witness.wanted.has(id) && !mayBeLost(id);
-  const ids = records.flatMap(({ data }) => data.mediaIds ?? []).filter(isOwed);
+  const mayBeLost = ({ id, kind }) =>
+    hasRestore && !phone.mediaFiles().includes(fileNameOf(id, kind));
+  const ids = records
+    .flatMap(({ data }) => (data.mediaIds ? placesIn(data) : []))
+    .filter((photo) => witness.wanted.has(originalIdOf(photo)))
+    .flatMap(filesOfPhoto)
+    .filter((file) => !mayBeLost(file))
+    .map(({ id }) => id);
   const replies = await Promise.all(ids.map((id) => phone.caller.get(`/media/${id}`)));
   return ids.filter((_, index) => replies[index].status !== 200);
 }
@@ -39,6 +58,7 @@ async function expectAllIsWell(world) {
     const records = await phone.records();
     expect(records).toEqual(await serversRecordsFor(phone));
     expect(await photosThatWontOpen(phone, records)).toEqual([]);
+    expect(records.filter((record) => !hasSoundPhotos(record))).toEqual([]);
     expect(wrongFieldsOn(phone, records)).toEqual([]);
     everyonesRecords.push(...records);
   }

@@ -5,6 +5,7 @@ import { Caller } from '../../../../server/test/Caller';
 import { ApiFailure } from '../../api/ApiFailure';
 import { readRawRecord } from '../../store/rawRecord';
 import { selectRecords } from '../../store/storedRecord';
+import { prepareClip } from '../../test/clips';
 import { answering, losingReplies, offline, online, TestPhone } from '../../test/TestPhone';
 import { addRecording } from './restoreSteps';
 import { writeSomething } from './writes';
@@ -54,6 +55,8 @@ export class SimulatedPhone extends TestPhone {
   }
 
   addRecording = () => addRecording(this);
+
+  addClip = async () => this.account.media.addPhoto(await prepareClip(this));
 
   async syncOver(network) {
     this.network = async (request, send) => {

@@ -1,11 +1,12 @@
+import { originalsIn } from '@plumlet/core/merge/losses';
 import { spaceFor } from '@plumlet/core/records/anyRecord';
 
 const WORDS = /word-\d+-end/g;
 
-/** The words and the file ids in a record's data. */
+/** The words and the file ids in a record's data. A still may give way to another, so only its clip counts. */
 const partsOf = (data) => [
   ...(JSON.stringify(data ?? null).match(WORDS) ?? []),
-  ...(data?.mediaIds ?? []),
+  ...(data?.mediaIds ? originalsIn('memory', data).map(({ id }) => id) : []),
 ];
 
 /** Knows which words and files each parent added and meant to share, apart from anything sync does. */

@@ -2,7 +2,7 @@ import { CLOCKS, DATE_ORDERS } from '@plumlet/core/calendar/dateStyle';
 import { plusDays } from '@plumlet/core/calendar/days';
 import { BOOK_THEMES } from '@plumlet/core/records/bookDraft';
 import { DIAPER_TYPES } from '@plumlet/core/records/logs';
-import { MAX_PHOTOS } from '@plumlet/core/records/memory';
+import { MAX_PHOTOS, withStill } from '@plumlet/core/records/memory';
 import * as personal from '@plumlet/core/records/personal';
 import { aBirthStory, aCareEntry, aCycleDay, aMemory } from '@plumlet/core/test/builders';
 
@@ -64,20 +64,28 @@ const times = {
   }),
 };
 
-const withFiles = (photos, recording) => ({
+const withFiles = (photos, { recording, focalPoints }) => ({
   photos,
+  focalPoints: focalPoints?.filter(({ id }) => photos.some((photo) => photo.id === id)),
   mediaIds: [...photos, ...(recording ? [recording] : [])].map(({ id }) => id),
 });
 
 const photoEdits = {
-  async mediaIds(_name, { photos = [], recording }, phone) {
+  async mediaIds(_name, { photos = [], ...rest }, phone) {
     const { dice } = phone.world;
     const kept = photos.filter(() => !dice.oneIn(4));
-    if (dice.oneIn(3)) return withFiles(kept.reverse(), recording);
+    if (dice.oneIn(3)) return withFiles(kept.reverse(), rest);
+    if (kept.some(({ clip }) => clip) && dice.oneIn(2)) {
+      const chosen = dice.pick(kept.filter(({ clip }) => clip));
+      kept[kept.indexOf(chosen)] = withStill(chosen, await phone.addPhoto());
+      return withFiles(kept, rest);
+    }
     // Now and then enough that two phones' photos don't fit together.
     const count = Math.min(dice.oneIn(10) ? 6 : 1, MAX_PHOTOS - kept.length);
-    for (let added = 0; added < count; added++) kept.push(await phone.addPhoto());
-    return withFiles(kept, recording);
+    for (let added = 0; added < count; added++) {
+      kept.push(await (dice.oneIn(3) ? phone.addClip() : phone.addPhoto()));
+    }
+    return withFiles(kept, rest);
   },
   photos(_name, { photos = [] }, { world: { dice, witness } }) {
     const chosen = dice.pick(photos);
@@ -111,9 +119,9 @@ export const FIELD_EDITS = {
     first: flipped,
     occurredAt: setTo((world) => `${someDay(world)}T12:00:00+01:00`),
     deletedAt: setTo((_world, deletedAt) => (deletedAt ? null : START)),
-    async recording(_name, { photos = [] }, phone) {
+    async recording(_name, { photos = [], focalPoints }, phone) {
       const recording = await phone.addRecording();
-      return { recording, ...withFiles(photos, recording) };
+      return { recording, ...withFiles(photos, { recording, focalPoints }) };
     },
     keptFromId: null,
   },
