@@ -1,6 +1,12 @@
 import { CLOCKS, DATE_ORDERS } from '@plumlet/core/calendar/dateStyle';
 import { plusDays } from '@plumlet/core/calendar/days';
-import { BOOK_THEMES } from '@plumlet/core/records/bookDraft';
+import {
+  BOOK_FORMATS,
+  BOOK_LENGTHS,
+  BOOK_SPANS,
+  BOOK_STYLES,
+  BOOK_THEMES,
+} from '@plumlet/core/records/bookDraft';
 import { DIAPER_TYPES } from '@plumlet/core/records/logs';
 import { MAX_PHOTOS, withStill } from '@plumlet/core/records/memory';
 import * as personal from '@plumlet/core/records/personal';
@@ -202,10 +208,15 @@ export const FIELD_EDITS = {
   bookDraft: {
     title: words,
     dedication: words,
+    style: oneOf(BOOK_STYLES),
     theme: oneOf(BOOK_THEMES),
+    format: oneOf(BOOK_FORMATS),
+    span: oneOf(BOOK_SPANS),
+    length: oneOf([null, ...BOOK_LENGTHS]),
     coverPhotoId: oneOf([null, ...CHOICES]),
     chapters: toggled((id, dice) => ({ id, included: dice.oneIn(2) })),
     leftOutIds: toggled(),
+    keptPhotoIds: toggled(),
     addedPrivateIds: toggled(),
     fullPagePhotoIds: toggled(),
     arrangements: toggled((id, dice) => ({ id, variant: dice.below(9) })),
