@@ -23,6 +23,12 @@ it('asks for the shop’s secret once there is a checkout address', () => {
   expect(() => readSettings(environment)).toThrow('Set PRINT_SHOP_SECRET.');
 });
 
+it('refuses a format that no book has', () => {
+  const environment = { ...COMPLETE, PRINT_FORMATS: 'hardcover, paperback' };
+
+  expect(() => readSettings(environment)).toThrow('PRINT_FORMATS must list');
+});
+
 it('trusts no proxy unless told to', () => {
   expect(readSettings(COMPLETE).trustedProxies).toBeUndefined();
 });

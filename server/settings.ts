@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { BOOK_FORMATS, type BookFormat } from '@plumlet/core/records/bookDraft';
 import ipaddr from 'ipaddr.js';
 import { number, object, string, ValidationError } from 'yup';
 
@@ -22,6 +23,8 @@ const listIn = (text: string) => text.split(',').map((item) => item.trim());
 // The library would also take "1", which an operator means as a count of hops, for an address.
 const isAddressOrRange = (text: string) =>
   /[.:]/.test(text) && (ipaddr.isValid(text) || ipaddr.isValidCIDR(text));
+
+const isFormat = (text: string): text is BookFormat => BOOK_FORMATS.some((name) => name === text);
 
 const environmentSchema = object({
   DATABASE_URL: required(),
@@ -48,6 +51,12 @@ const environmentSchema = object({
   OPERATOR_CONTACT: string(),
   PRINT_CHECKOUT_URL: string().matches(WEB_ADDRESS, NOT_A_WEB_ADDRESS),
   PRINT_SHOP_SECRET: string().when('PRINT_CHECKOUT_URL', { is: Boolean, then: required }),
+  PRINT_PRICES_URL: string().matches(WEB_ADDRESS, NOT_A_WEB_ADDRESS),
+  PRINT_FORMATS: string().test(
+    'formats',
+    `PRINT_FORMATS must list some of ${BOOK_FORMATS.join()}.`,
+    (text) => !text || listIn(text).every(isFormat),
+  ),
   TRUSTED_PROXIES: string().test(
     'addresses',
     'TRUSTED_PROXIES must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8.',
@@ -61,6 +70,14 @@ export interface BucketSettings {
   region: string;
   accessKeyId: string;
   secretAccessKey: string;
+}
+
+export interface PrintShop {
+  checkoutUrl: string;
+  secret: string;
+  pricesUrl?: string;
+  /** What it prints, if that is not the hardcover alone. */
+  formats?: BookFormat[];
 }
 
 export interface Settings {
@@ -79,7 +96,7 @@ export interface Settings {
   /** Who runs this server, and how to reach them, for the public pages. */
   operatorName?: string;
   operatorContact?: string;
-  printShop: { checkoutUrl: string; secret: string } | null;
+  printShop: PrintShop | null;
   /** The proxies whose X-Forwarded-For is trusted. */
   trustedProxies?: string[];
 }
@@ -88,6 +105,10 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   try {
     const values = environmentSchema.validateSync({ ...environment }, { abortEarly: false });
     const { PRINT_CHECKOUT_URL: checkoutUrl, PRINT_SHOP_SECRET: secret } = values;
+    const pricesUrl = values.PRINT_PRICES_URL || undefined;
+    const formats = values.PRINT_FORMATS
+      ? listIn(values.PRINT_FORMATS).filter(isFormat)
+      : undefined;
     return {
       databaseUrl: values.DATABASE_URL,
       host: values.HOST || undefined,
@@ -107,7 +128,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
       mailFrom: values.MAIL_FROM,
       operatorName: values.OPERATOR_NAME || undefined,
       operatorContact: values.OPERATOR_CONTACT || undefined,
-      printShop: checkoutUrl && secret ? { checkoutUrl, secret } : null,
+      printShop: checkoutUrl && secret ? { checkoutUrl, secret, pricesUrl, formats } : null,
       trustedProxies: values.TRUSTED_PROXIES ? listIn(values.TRUSTED_PROXIES) : undefined,
     };
   } catch (error) {

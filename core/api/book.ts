@@ -54,12 +54,18 @@ export interface OrdersReply {
 
 export const linkChangeSchema = object({ isOn: boolean().required() });
 
-/** What a QR code in a book leads to. */
-export interface ListeningLink {
+/** A voice note or a clip that has a QR code in any of the family's books. */
+export interface PrintedCode {
+  /** Its file's. */
   id: string;
-  /** These two are the voice note's. */
+  kind: 'audio' | 'video';
+  durationMs: number;
+  /** The picture that a clip prints as. */
+  stillId: string | null;
+  /** These two are its memory's. */
   title: string;
   occurredAt: string;
+  /** When it was first printed. */
   createdAt: string;
   isOn: boolean;
 }

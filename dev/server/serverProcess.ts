@@ -20,6 +20,8 @@ const environmentFor = (settings: Settings) => ({
   MAIL_FROM: settings.mailFrom,
   PRINT_CHECKOUT_URL: settings.printShop?.checkoutUrl,
   PRINT_SHOP_SECRET: settings.printShop?.secret,
+  PRINT_PRICES_URL: settings.printShop?.pricesUrl,
+  PRINT_FORMATS: settings.printShop?.formats?.join(),
   TRUSTED_PROXIES: settings.trustedProxies?.join(),
 });
 

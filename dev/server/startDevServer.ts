@@ -24,7 +24,12 @@ export async function startDevServer(port: number) {
     databaseUrl: DEV_DATABASE_URL,
     mediaDir: path.resolve(process.env.MEDIA_DIR ?? '.data/media'),
     publicUrl: `http://localhost:${port}`,
-    printShop: { checkoutUrl: `http://localhost:${port}${DEV_SHOP.path}`, secret: DEV_SHOP.secret },
+    printShop: {
+      checkoutUrl: `http://localhost:${port}${DEV_SHOP.path}`,
+      secret: DEV_SHOP.secret,
+      pricesUrl: `http://127.0.0.1:${port}${DEV_SHOP.pricesPath}`,
+      formats: ['hardcover', 'softcover'],
+    },
     mailFrom: 'Plumlet <hello@example.com>',
     smtpUrl,
   };

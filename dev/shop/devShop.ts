@@ -4,8 +4,13 @@ import { number, object, string } from 'yup';
 
 import type { HandOff, ShopOrder } from './handOff';
 import { messagePage, MAX_COPIES, orderPage } from './pages';
+import { PRICE_LIST } from './prices';
 
-export const DEV_SHOP = { path: '/pretend-press', secret: 'for development only' };
+export const DEV_SHOP = {
+  path: '/pretend-press',
+  pricesPath: '/pretend-press/prices',
+  secret: 'for development only',
+};
 
 const HTML = 'text/html; charset=utf-8';
 
@@ -39,6 +44,8 @@ export async function devShop(app: FastifyInstance, { plumlet }: { plumlet: Hand
     }
     return plumlet.report(id, 'paid');
   }
+
+  app.get(DEV_SHOP.pricesPath, async () => PRICE_LIST);
 
   app.get(DEV_SHOP.path, async (request, reply) =>
     reply.type(HTML).send(orderPage(await orderOf(request))),

@@ -47,7 +47,7 @@ test('changing a page, saving and ordering', async ({ page }) => {
 
   await openBook(page, parent);
   await tap(page, 'Chapters', 'radio');
-  await tap(page, 'Voices in print', 'switch');
+  await tap(page, 'Voices and clips in print', 'switch');
   await tap(page, 'Cover', 'radio');
   await tap(page, 'Plum', 'radio');
   await tap(page, /^Picture/);
@@ -91,7 +91,7 @@ test('changing a page, saving and ordering', async ({ page }) => {
   await shoot(page, 'book-orders');
   await tap(page, 'Back');
   await tap(page, 'More');
-  await tap(page, 'Listening codes');
+  await tap(page, 'Printed codes');
   await shoot(page, 'book-codes');
 });
 
@@ -136,6 +136,6 @@ test('the book of an empty journal', async ({ page }) => {
   await shoot(page, 'book-orders-empty');
   await tap(page, 'Back');
   await tap(page, 'More');
-  await tap(page, 'Listening codes');
+  await tap(page, 'Printed codes');
   await shoot(page, 'book-codes-empty');
 });

@@ -1,13 +1,12 @@
 import { aMemory } from '@plumlet/core/test/builders';
 
 import { handOffWith } from '../../dev/shop/handOff';
-import { asUser } from '../database/transactions';
 import { LEDGER_ROOT, ledgerKey } from '../files/keys';
 import { restorableServer } from '../restore/test/restorableServer';
 import { anEdit } from '../test/Caller';
 import { PASSWORD } from '../test/testServer';
 import { clearBookFiles } from './clearBookFiles';
-import { linksTo } from './listening/links';
+import { tokenFor } from './listening/test/links';
 import { askForBuild, PRINT_SHOP, writeVoiceNote } from './test/books';
 import { aBookHolding } from './test/heldMemories';
 
@@ -18,19 +17,13 @@ const server = restorableServer({
 
 const tokens = {};
 const orders = {};
-let shop, owner, partner, newNote, newRecording, heldMemory;
+let shop, owner, partner, oldNotes, newNote, newRecording, heldMemory;
 
 const statusAt = async (token) => (await fetch(`${server.url}/listen/${token}/audio`)).status;
 
-async function tokenFor({ id, data }) {
-  const made = await asUser(server.dependencies.pool, owner.id, (transaction) =>
-    linksTo(transaction, owner.familyId, [{ memoryId: id, fileId: data.recording.id }]),
-  );
-  return made.get(id);
-}
-
 async function printCodes(notes) {
-  for (const [name, note] of Object.entries(notes)) tokens[name] = await tokenFor(note);
+  for (const [name, note] of Object.entries(notes))
+    tokens[name] = await tokenFor(server, owner, note);
   await askForBuild(owner);
 
   const { links } = (await owner.get('/book/links')).body;
@@ -53,7 +46,7 @@ beforeAll(async () => {
   shop = handOffWith(server.url, PRINT_SHOP.secret);
   ({ owner, partner } = await server.aFamily());
   heldMemory = await partner.write('memory', aMemory());
-  const oldNotes = {
+  oldNotes = {
     on: await writeVoiceNote(partner),
     off: await writeVoiceNote(partner, { title: 'Hiccups' }),
     private: await writeVoiceNote(partner),
@@ -85,6 +78,10 @@ describe('a code that was printed after the backup', () => {
 
   it.each(['off', 'private'])('stays silent if it was turned %s', async (name) => {
     expect(await statusAt(tokens[name])).toBe(404);
+  });
+
+  it('stays off in the next book', async () => {
+    expect(await statusAt(await tokenFor(server, owner, oldNotes.off))).toBe(404);
   });
 });
 

@@ -1,24 +1,22 @@
 import { linkChangeSchema, orderRequestSchema, type OrdersReply } from '@plumlet/core/api/book';
 import type { FastifyInstance } from 'fastify';
 
-import { actAs, asUser } from '../database/transactions';
+import { asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
-import { withFollowUps } from '../jobs/followUps';
-import { addToLedger } from '../ledger/ledger';
 import { buildRequestRoute } from './builds/requestRoute';
 import { awaitedFileIds } from './builds/storedFiles';
 import { findUnlapsedBuild } from './lapses';
-import { familyLinks, switchLink } from './listening/links';
-import { ordersOf, placeOrder } from './orders/orders';
+import { codeRoutes } from './listening/codeRoutes';
+import { orderRoutes } from './orders/routes';
 import { sendPressFile } from './sendPressFile';
 
 type ById = { Params: { id: string } };
 
 /** What a signed-in parent calls. */
 export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
-  const { pool, files, settings } = dependencies;
+  const { pool, files } = dependencies;
 
   app.get('/book/awaited-files', async ({ user }) => ({
     ids: await asUser(pool, user.id, awaitedFileIds),
@@ -40,25 +38,6 @@ export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
     },
   );
 
-  app.post('/book/orders', ({ user, body }) => {
-    const { buildId } = readInput(orderRequestSchema, body);
-    return placeOrder(dependencies, { id: buildId, userId: user.id });
-  });
-
-  app.get('/book/orders', async ({ user }): Promise<OrdersReply> => ({
-    hasShop: settings.printShop !== null,
-    orders: await ordersOf(dependencies, user.id),
-  }));
-
-  app.get('/book/links', async ({ user }) => ({ links: await asUser(pool, user.id, familyLinks) }));
-
-  app.put<ById>('/book/links/:id', async ({ user, params, body }) => {
-    const { isOn } = readInput(linkChangeSchema, body);
-    await withFollowUps(dependencies, async (operation) => {
-      const { transaction } = operation;
-      await actAs(transaction, user.id, () => switchLink(transaction, params.id, isOn));
-      await addToLedger(operation, { type: 'switchedLink', linkId: params.id, isOn });
-    });
-    return { isOn };
-  });
+  orderRoutes(app, dependencies);
+  codeRoutes(app, dependencies);
 }

@@ -21,9 +21,17 @@ export interface LinkInLedger {
   userId: string;
   familyId: string;
   memoryId: string;
+  /** The recording's file, or the clip's. */
   recordingId: string;
   isOn: boolean;
   createdAt: string;
+}
+
+/** Whether the printed codes of these voice notes and clips play. */
+export interface CodeSwitch {
+  familyId: string;
+  fileIds: string[];
+  isOn: boolean;
 }
 
 /** An order as it was placed, with the build that it holds. */
@@ -69,6 +77,8 @@ export type LedgerEvent =
   | { type: 'placedOrder'; order: OrderInLedger }
   | { type: 'advancedOrder'; orderId: string; status: ShopStatus }
   | { type: 'madeLinks'; links: LinkInLedger[] }
+  | ({ type: 'switchedCodes' } & CodeSwitch)
+  // Only a format 1 server wrote this.
   | { type: 'switchedLink'; linkId: string; isOn: boolean };
 
 export interface LedgerEntry {

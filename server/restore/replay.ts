@@ -4,7 +4,8 @@ import { wasDeleted } from '../accounts/deletedAccounts';
 import { addKnownPhones } from '../accounts/knownPhones';
 import { createPlaceholderUser } from '../accounts/lostAccounts';
 import { replayEmail } from '../accounts/lostEmails';
-import { restoreLinks } from '../book/listening/linksInLedger';
+import { restoreLinks, silenceLink } from '../book/listening/linksInLedger';
+import { storeSwitch } from '../book/listening/switches';
 import { advanceOrder } from '../book/orders/orders';
 import { restoreOrder } from '../book/orders/ordersInLedger';
 import type { Transaction } from '../database/transactions';
@@ -45,11 +46,10 @@ export async function replay(operation: Operation, event: LedgerEvent) {
       return;
     case 'madeLinks':
       return restoreLinks(transaction, event.links);
+    case 'switchedCodes':
+      return storeSwitch(transaction, event);
     case 'switchedLink':
-      await transaction.query('UPDATE listening_links SET is_on = $2 WHERE id = $1', [
-        event.linkId,
-        event.isOn,
-      ]);
+      if (!event.isOn) await silenceLink(transaction, event.linkId);
       return;
     default:
       return replayInFamily(transaction, event);

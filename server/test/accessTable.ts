@@ -158,7 +158,9 @@ export const ACCESS_TABLE = [
   },
   { route: 'POST /book/orders', statuses: OWNER, body: ({ build }) => ({ buildId: build.id }) },
   { route: 'GET /book/orders', statuses: SIGNED_IN },
+  { route: 'GET /book/shop', statuses: SIGNED_IN },
   { route: 'GET /book/links', statuses: SIGNED_IN },
+  { route: 'POST /book/links/silence', statuses: SIGNED_IN, changesPeople: true },
   {
     route: 'PUT /book/links/:id',
     statuses: FAMILY,
@@ -168,7 +170,11 @@ export const ACCESS_TABLE = [
 
   // A printed code is the only key to these.
   { route: 'GET /listen/:token', statuses: ANYONE, params: ({ link }) => [link.token] },
-  { route: 'GET /listen/:token/audio', statuses: ANYONE, params: ({ link }) => [link.token] },
+  {
+    route: 'GET /listen/:token/:file',
+    statuses: ANYONE,
+    params: ({ link }) => [link.token, 'audio'],
+  },
 
   // The print shop's signature is the only key to these.
   { route: 'GET /shop/orders/:id', statuses: NOBODY, params: ({ order }) => [order.id] },

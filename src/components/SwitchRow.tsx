@@ -5,7 +5,7 @@ import { useColors } from '../styles/theme';
 import { Row, type RowProps } from './Row';
 import { Tappable } from './Tappable';
 
-interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'tint'> {
+interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'tint' | 'leading'> {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;

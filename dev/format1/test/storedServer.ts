@@ -15,13 +15,14 @@ const AS_IF_DUMPED_TODAY = `
   UPDATE public.book_builds SET wanted_at = now();
   UPDATE public.book_orders SET status_at = now()`;
 
-/** Today's server, started on a copy of the stored database and media. */
-export async function startStoredServer() {
+/** Today's server, started on a copy of the stored database and media, which `sql` can alter first. */
+export async function startStoredServer(sql = '') {
   const { settings, remove } = await throwawaySurroundings({ printShop: PRINT_SHOP });
   cpSync(storedPath('server/media'), settings.mediaDir, { recursive: true });
   const client = new Client({ connectionString: settings.databaseUrl });
   await client.connect();
   await client.query(storedText('server/database.sql') + AS_IF_DUMPED_TODAY);
+  await client.query(sql);
   await client.end();
   const server = await startServer(settings, { log: { level: 'error' } });
 

@@ -1,29 +1,21 @@
+import { aBirthStory } from '@plumlet/core/test/builders';
 import jsQR from 'jsqr';
 
-import { asUser } from '../../database/transactions';
-import { anEdit } from '../../test/Caller';
+import { anEdit, at } from '../../test/Caller';
 import { testServer } from '../../test/testServer';
 import { renderPage, textOfPage } from '../press/test/readPdf';
 import { aBuild, askForBuild, writeVoiceNote } from '../test/books';
-import { linksTo } from './links';
+import { codesOf, tokenFor, writeClip } from './test/links';
 
 const server = testServer();
 
 const PLAYS = [200, 200];
 const SILENT = [404, 404];
 
-const linksOf = async (parent) => (await parent.get('/book/links')).body.links;
-
 const chooseVoices = (parent, draft = {}) =>
   parent.write('bookDraft', { voicesInPrint: true, ...draft }, { id: 'bookDraft' });
 
-async function linkTo(note, maker) {
-  const recordings = [{ memoryId: note.id, fileId: note.data.recording.id }];
-  const tokens = await asUser(server.dependencies.pool, maker.id, (transaction) =>
-    linksTo(transaction, maker.familyId, recordings),
-  );
-  return `/listen/${tokens.get(note.id)}`;
-}
+const linkTo = async (record, maker) => `/listen/${await tokenFor(server, maker, record)}`;
 
 /** A link in the owner's book, to the partner's voice note. */
 async function aLink(fields) {
@@ -33,15 +25,15 @@ async function aLink(fields) {
 }
 
 async function switchLinks(parent, isOn) {
-  for (const { id } of await linksOf(parent))
+  for (const { id } of await codesOf(parent))
     await parent.call('PUT', `/book/links/${id}`, { isOn });
 }
 
 const visit = (route, headers) => server.signedOut().get(route, headers);
 
-const answersAt = async (link) => [
+const answersAt = async (link, file = 'audio') => [
   (await visit(link)).status,
-  (await visit(`${link}/audio`)).status,
+  (await visit(`${link}/${file}`)).status,
 ];
 
 async function scanCodeIn(pdf) {
@@ -71,7 +63,7 @@ it('makes no link unless voices in print are chosen', async () => {
   const { status } = await askForBuild(owner);
 
   expect(status).toBe(200);
-  expect(await linksOf(owner)).toEqual([]);
+  expect(await codesOf(owner)).toEqual([]);
 });
 
 it('shows the title as typed', async () => {
@@ -116,7 +108,7 @@ it('plays again when it is switched back on', async () => {
 });
 
 it('cannot be switched by another family', async () => {
-  const [{ id }] = await linksOf((await aLink()).owner);
+  const [{ id }] = await codesOf((await aLink()).owner);
   const stranger = await server.anOwner();
 
   expect((await stranger.call('PUT', `/book/links/${id}`, { isOn: false })).status).toBe(404);
@@ -128,22 +120,57 @@ it('is the same link in the next book', async () => {
   expect(await linkTo(note, owner)).toBe(link);
 });
 
-it('stays off when the next book is made', async () => {
-  const { owner, note, link } = await aLink();
-  await switchLinks(owner, false);
+it('lists a note once, however many books print it', async () => {
+  const { owner, partner, note } = await aLink({ title: 'Hiccups' });
 
-  await linkTo(note, owner);
+  await linkTo(note, partner);
 
-  expect(await answersAt(link)).toEqual(SILENT);
+  expect(await codesOf(owner)).toMatchObject([
+    { kind: 'audio', title: 'Hiccups', occurredAt: note.data.occurredAt, isOn: true },
+  ]);
 });
 
-it('gives the next book a link that plays, after one was switched off', async () => {
-  const { owner, note } = await aLink();
+it.each(['owner', 'partner'])('stays off in the %s’s next book', async (who) => {
+  const family = await aLink();
+  await switchLinks(family.owner, false);
+
+  const next = await linkTo(family.note, family[who]);
+
+  expect(await answersAt(next)).toEqual(SILENT);
+});
+
+it('stays off once the parent who first printed it has left', async () => {
+  const { owner, partner } = await server.aFamily();
+  const note = await writeVoiceNote(owner);
+  await linkTo(note, partner);
   await switchLinks(owner, false);
+  await owner.delete('/family/partner');
 
-  const next = await linkTo(note, owner);
+  expect(await answersAt(await linkTo(note, owner))).toEqual(SILENT);
+});
 
-  expect(await answersAt(next)).toEqual(PLAYS);
+describe('silencing every code', () => {
+  const silenceAll = (parent) => parent.post('/book/links/silence');
+
+  it('covers a memory that is private just then', async () => {
+    const { owner, partner, note, link } = await aLink();
+    const hidden = anEdit(note, { private: true });
+    await partner.push(hidden);
+
+    await silenceAll(owner);
+    await partner.push(anEdit(hidden, { private: false }, at(2)));
+
+    expect(await codesOf(owner)).toMatchObject([{ isOn: false }]);
+    expect(await answersAt(link)).toEqual(SILENT);
+  });
+
+  it('leaves another family’s alone', async () => {
+    const { link } = await aLink();
+
+    await silenceAll((await aLink()).owner);
+
+    expect(await answersAt(link)).toEqual(PLAYS);
+  });
 });
 
 it.each([
@@ -186,4 +213,65 @@ it('writes the date as the book’s maker chose, whoever recorded the note', asy
   await chooseVoices(partner, { dateOrder: 'dayFirst' });
 
   expect(String((await visit(link)).body)).toContain('August 14, 2026');
+});
+
+describe('a clip’s code', () => {
+  async function aClipLink(...kind) {
+    const owner = await server.anOwner();
+    const record = await writeClip(owner, ...kind);
+    return { owner, record, link: await linkTo(record, owner) };
+  }
+
+  it('opens a player that waits to be started', async () => {
+    const page = String((await visit((await aClipLink()).link)).body);
+
+    expect(page).toMatch(/<video controls/);
+    expect(page).not.toContain('autoplay');
+  });
+
+  it('serves the clip in ranges', async () => {
+    const reply = await visit(`${(await aClipLink()).link}/video`, { range: 'bytes=4-7' });
+
+    expect(reply).toMatchObject({ status: 206, body: Buffer.from('ftyp') });
+  });
+
+  it.each(['video', 'still'])('lets nothing keep its %s', async (file) => {
+    const { status, headers } = await visit(`${(await aClipLink()).link}/${file}`);
+
+    expect([status, headers.get('cache-control')]).toEqual([200, 'no-store']);
+  });
+
+  it('plays from the birth story', async () => {
+    const { link } = await aClipLink('birthStory', aBirthStory);
+
+    expect(await answersAt(link, 'video')).toEqual(PLAYS);
+  });
+
+  it('is listed with its still', async () => {
+    const { owner, record } = await aClipLink();
+
+    expect(await codesOf(owner)).toMatchObject([
+      { kind: 'video', stillId: record.data.mediaIds[0] },
+    ]);
+  });
+
+  it('stops when it is switched off', async () => {
+    const { owner, link } = await aClipLink();
+
+    await switchLinks(owner, false);
+
+    expect(await answersAt(link, 'still')).toEqual(SILENT);
+  });
+
+  it.each([
+    ['turns private', { private: true }],
+    ['is deleted', { deletedAt: '2026-03-24T10:00:00+01:00' }],
+    ['loses the clip', { mediaIds: [], photos: [] }],
+  ])('stops when the memory %s', async (_, change) => {
+    const { owner, record, link } = await aClipLink();
+
+    await owner.push(anEdit(record, change));
+
+    expect(await answersAt(link, 'video')).toEqual(SILENT);
+  });
 });

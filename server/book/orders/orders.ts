@@ -1,4 +1,5 @@
 import { ORDER_STATUSES, type Order, type ShopStatus } from '@plumlet/core/api/book';
+import type { BookFormat } from '@plumlet/core/records/bookDraft';
 import { isUuid } from '@plumlet/core/records/fields';
 
 import type { Queryable, Transaction } from '../../database/transactions';
@@ -23,6 +24,10 @@ export interface OrderRow extends Omit<Order, 'checkoutUrl'> {
 const ORDER_ROW = `id, status, lapse, title, volume, page_count AS "pageCount",
   created_at AS "createdAt",
   CASE WHEN build_id IS NOT NULL THEN json_build_object('id', build_id, 'userId', user_id) END AS build`;
+
+/** A shop that knows only the first hand-off would bind any book as a hardcover. */
+export const formatsOnSale = ({ printShop }: Settings): BookFormat[] =>
+  printShop ? (printShop.formats ?? ['hardcover']) : [];
 
 function toParentReply({ build, ...order }: OrderRow, { printShop }: Settings): Order {
   const canBePaid = printShop && build && order.status === 'unpaid';

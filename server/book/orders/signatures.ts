@@ -2,9 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 
 import type { FastifyRequest } from 'fastify';
 
-import type { Settings } from '../../settings';
-
-type PrintShop = NonNullable<Settings['printShop']>;
+import type { PrintShop } from '../../settings';
 
 const AUTHORIZATION = /^Plumlet (\d{1,12})\.([0-9a-f]{64})$/;
 const MAX_CLOCK_DRIFT_SECONDS = 5 * 60;

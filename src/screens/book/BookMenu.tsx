@@ -41,7 +41,7 @@ export function BookMenu({ place }: { place: OpenPlace | null }) {
             <Row
               icon="qr-code-outline"
               tint="pink"
-              title="Listening codes"
+              title="Printed codes"
               onPress={() => goTo('ListeningCodes')}
             />
           </View>

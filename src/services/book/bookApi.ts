@@ -1,6 +1,9 @@
-import type { Build, ListeningLink, Order, OrdersReply } from '@plumlet/core/api/book';
+import type { Build, Order, OrdersReply, PrintedCode } from '@plumlet/core/api/book';
+import type { ShopReply } from '@plumlet/core/api/shop';
 
 import type { Account } from '../session/account';
+
+export const fetchShop = async ({ api }: Account) => (await api.get<ShopReply>('/book/shop')).data;
 
 export const placeOrder = async ({ api }: Account, build: Build) =>
   (await api.post<Order>('/book/orders', { buildId: build.id })).data;
@@ -8,8 +11,10 @@ export const placeOrder = async ({ api }: Account, build: Build) =>
 export const fetchOrders = async ({ api }: Account) =>
   (await api.get<OrdersReply>('/book/orders')).data;
 
-export const fetchLinks = async ({ api }: Account) =>
-  (await api.get<{ links: ListeningLink[] }>('/book/links')).data.links;
+export const fetchCodes = async ({ api }: Account) =>
+  (await api.get<{ links: PrintedCode[] }>('/book/links')).data.links;
 
-export const switchLink = ({ api }: Account, id: string, isOn: boolean) =>
+export const switchCode = ({ api }: Account, id: string, isOn: boolean) =>
   api.put(`/book/links/${id}`, { isOn });
+
+export const silenceCodes = ({ api }: Account) => api.post('/book/links/silence');

@@ -11,6 +11,7 @@ import { indexChildren } from './childIndex';
 import type { Database, Queryable, Transaction } from './Database';
 import { indexColumnsOf } from './indexColumns';
 import { combineSaves, queueSave } from './outbox';
+import { untick } from './privateTicks';
 import { fromJson, readRawRecord, toJson } from './rawRecord';
 import { selectRecords, type StoredRecord } from './storedRecord';
 
@@ -96,10 +97,11 @@ export class RecordStore {
     });
     const { happenedAt, entryType } = indexColumnsOf({ kind, data: merged });
     const updatedAt = stampAfter(row?.updated_at, write.isAutomatic ? 0 : Date.now());
+    const space = merged ? spaceFor(kind, merged) : (row?.space ?? 'personal');
     await transaction.query(UPSERT, [
       id,
       kind,
-      merged ? spaceFor(kind, merged) : (row?.space ?? 'personal'),
+      space,
       this.author.userId,
       updatedAt,
       happenedAt,
@@ -113,6 +115,9 @@ export class RecordStore {
     );
     if (row?.rejection) await combineSaves(transaction, id);
     if (kind === 'child') await indexChildren(transaction);
+    if (kind === 'memory' && row && row.space !== space) {
+      for (const edit of await untick(transaction, id)) await this.saveIn(transaction, edit);
+    }
     transaction.announce(kind);
   }
 }

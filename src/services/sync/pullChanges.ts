@@ -4,6 +4,7 @@ import { ALL_KINDS } from '@plumlet/core/records/kinds';
 import type { Api } from '../api/client';
 import type { Database, Transaction } from '../store/Database';
 import { departedPartner, membership, type Membership } from '../store/membership';
+import { untickPulled } from '../store/privateTicks';
 import type { RecordStore } from '../store/RecordStore';
 import { afterPull } from '../upkeep/afterPull';
 import { queueRowsAgain } from './afterRestore';
@@ -48,6 +49,9 @@ async function storePage(transaction: Transaction, page: PullReply, parts: Parts
   else await forgetFormerFamily(transaction, known?.family?.id ?? null, parts.newId());
 
   await storeServerRows(transaction, changes);
+  for (const edit of await untickPulled(transaction, changes)) {
+    await parts.records.saveIn(transaction, edit);
+  }
   await awaitFilesOf(transaction, changes);
   await noteFilesToOffer(transaction, page.lostFileIds?.map((id) => ({ id })) ?? []);
   await pullProgress.write(transaction, { cursor, hasMore });

@@ -9,12 +9,12 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Row } from '../../../components/Row';
-import { SwitchRow } from '../../../components/SwitchRow';
 import { Tappable } from '../../../components/Tappable';
 import { TickMark } from '../../../components/TickMark';
 import { useJournal } from '../../../contexts/JournalContext';
 import { chapterChoices, isMemoryChosen, type ChapterChoice } from '../../../services/book/choices';
 import { space, TOUCH_SIZE } from '../../../styles/tokens';
+import { CodesSwitch } from '../ordering/CodesSwitch';
 import { useEditBookDraft } from '../useBook';
 
 function summaryOf({ chapter, isTicked, memories }: ChapterChoice, draft: BookDraft): string {
@@ -40,16 +40,7 @@ export function ChapterChoices({ input }: { input: BookInput }) {
   }
   return (
     <>
-      <Card padding="rows">
-        <SwitchRow
-          icon="qr-code-outline"
-          tint="pink"
-          title="Voices in print"
-          detail="Anyone who scans a voice note’s code can hear it"
-          value={input.draft.voicesInPrint ?? false}
-          onChange={(voicesInPrint) => editBookDraft((draft) => ({ ...draft, voicesInPrint }))}
-        />
-      </Card>
+      <CodesSwitch draft={input.draft} />
       <AppText color="secondaryInk">
         Tick the chapters to print. Open one to choose among its memories and photos.
       </AppText>

@@ -1,28 +1,34 @@
-import { toDay } from '@plumlet/core/calendar/days';
-import { titleOf } from '@plumlet/core/writing/memoryTitle';
-import { useQuery } from '@tanstack/react-query';
+import type { PrintedCode } from '@plumlet/core/api/book';
+import { dayOf } from '@plumlet/core/calendar/days';
+import { minutesAndSeconds } from '@plumlet/core/pregnancy/contractions';
+import { StyleSheet } from 'react-native';
 
+import { AppList } from '../../../components/AppList';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { Loaded } from '../../../components/Loaded';
 import { MEMORY_APPEARANCE } from '../../../components/entries/summarizeMemory';
+import { Loaded } from '../../../components/Loaded';
+import { PhotoView } from '../../../components/PhotoView';
 import { ProblemNotice } from '../../../components/ProblemNotice';
 import { Screen } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { TINTED_ICON_SIZE } from '../../../components/TintedIcon';
 import { TopBar } from '../../../components/TopBar';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useFamily } from '../../../contexts/FamilyContext';
 import { useAction } from '../../../hooks/useAction';
 import type { ScreenProps } from '../../../navigation/routes';
-import { fetchLinks, switchLink } from '../../../services/book/bookApi';
+import { switchCode } from '../../../services/book/bookApi';
+import { radius, space } from '../../../styles/tokens';
+import { usePrintedCodes } from './usePrintedCodes';
+
+const KIND_NAMES = { audio: 'Voice note', video: 'Clip' };
 
 export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes'>) {
-  const { dateWords } = useFamily();
   const account = useAccount();
-  const query = useQuery({ queryKey: ['listeningLinks'], queryFn: () => fetchLinks(account) });
+  const query = usePrintedCodes();
   const change = useAction(async (id: string, isOn: boolean) => {
-    await switchLink(account, id, isOn);
+    await switchCode(account, id, isOn);
     await query.refetch({ throwOnError: true });
   });
 
@@ -30,42 +36,71 @@ export function ListeningCodesScreen({ navigation }: ScreenProps<'ListeningCodes
     <EmptyState
       icon="qr-code-outline"
       tint="pink"
-      message="Codes appear here once a book is saved or ordered with Voices in print."
+      message="Codes appear here once a book is saved or ordered with voices and clips in print."
       action={{ label: 'Back to the book', onPress: () => navigation.goBack() }}
     />
   );
+  const introduction = (
+    <AppText color="secondaryInk" style={styles.introduction}>
+      Anyone who scans a code can play its voice note or clip. Switch one off, and it is silent in
+      every book, new ones too, until one of you switches it on.
+    </AppText>
+  );
   return (
     <Screen
-      bar={<TopBar title="Listening codes" />}
+      bar={<TopBar title="Printed codes" />}
+      scrolls={!query.data?.length}
       footer={change.problem ? <ProblemNotice problem={change.problem} /> : null}
     >
       <Loaded query={query}>
-        {(links) =>
-          links.length === 0 ? (
+        {(codes) =>
+          codes.length === 0 ? (
             empty
           ) : (
-            <>
-              <AppText color="secondaryInk">
-                Anyone who scans a code in your book hears its voice note. Switch one off, and it
-                plays nothing until you switch it on again.
-              </AppText>
-              <Card padding="rows">
-                {links.map(({ id, title, occurredAt, createdAt, isOn }) => (
-                  <SwitchRow
-                    key={id}
-                    {...MEMORY_APPEARANCE.voice}
-                    title={titleOf({ title, occurredAt }, dateWords)}
-                    detail={`Code made on ${dateWords.fullDate(toDay(new Date(createdAt)))}`}
-                    value={isOn}
-                    disabled={change.isBusy}
-                    onChange={(next) => change.run(id, next)}
-                  />
-                ))}
-              </Card>
-            </>
+            <AppList
+              data={codes}
+              keyExtractor={({ id }) => id}
+              ListHeaderComponent={introduction}
+              renderItem={({ item }) => (
+                <CodeRow
+                  code={item}
+                  disabled={change.isBusy}
+                  onChange={(isOn) => change.run(item.id, isOn)}
+                />
+              )}
+            />
           )
         }
       </Loaded>
     </Screen>
   );
 }
+
+interface RowProps {
+  code: PrintedCode;
+  disabled: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+function CodeRow({ code, ...control }: RowProps) {
+  const { dateWords } = useFamily();
+  const { kind, durationMs, stillId, title, occurredAt, isOn } = code;
+  const date = dateWords.fullDate(dayOf(occurredAt));
+  const length = durationMs > 0 ? ` · ${minutesAndSeconds(durationMs)}` : '';
+  const when = title.trim() ? date : dateWords.time(occurredAt);
+  return (
+    <SwitchRow
+      {...MEMORY_APPEARANCE.voice}
+      {...control}
+      leading={stillId ? <PhotoView id={stillId} style={styles.still} /> : undefined}
+      title={title.trim() || date}
+      detail={`${when} · ${KIND_NAMES[kind]}${length}`}
+      value={isOn}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { marginVertical: space.lg },
+  still: { width: TINTED_ICON_SIZE, height: TINTED_ICON_SIZE, borderRadius: radius.field },
+});
