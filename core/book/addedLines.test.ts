@@ -1,4 +1,4 @@
-import { aBookMemory, aJournal, aRecording, onDay, somePhotos } from './test/journals';
+import { aBookMemory, aJournal, aRecording, onDay, PARTNER, somePhotos } from './test/journals';
 import {
   itemsOf,
   memoryPagesOf,
@@ -10,12 +10,12 @@ import {
 
 const withLines = (fields, text = 'I held the towel.') => ({
   ...aBookMemory(fields),
-  addedLines: [{ id: 'lines', heading: 'Robin adds', text }],
+  addedLines: [{ id: 'lines', authorId: PARTNER, text }],
 });
 
 const pageWithLines = (memories) =>
   memoryPagesOf(aJournal(memories)).find((page) =>
-    textOn(page).includes('ROBIN ADDS I held the towel.'),
+    textOn(page).includes('I held the towel. ROBIN'),
   );
 
 it.each([
@@ -24,7 +24,7 @@ it.each([
   ['a special memory', { type: 'photo', special: true, photos: somePhotos(4) }],
   ['a letter', { type: 'letter' }],
   ['a voice note', { type: 'voice', recording: aRecording() }],
-])('prints lines under their writer’s name, on the page of %s', (_, fields) => {
+])('prints lines with their writer’s name, on the page of %s', (_, fields) => {
   const page = pageWithLines([withLines({ ...fields, title: 'First bath' })]);
 
   expect(textOn(page)).toContain('First bath');

@@ -1,5 +1,4 @@
 import { aBirthStory } from '../test/builders';
-import { layoutBook } from './layoutBook';
 import { aBookMemory, aJournal } from './test/journals';
 import { pagesOf, textOn } from './test/reading';
 
@@ -24,5 +23,5 @@ it.each([
 it('puts the day first, on a 24-hour clock, for a draft without a choice', () => {
   const chosen = journalWith({ dateOrder: 'dayFirst', clock: '24h' });
 
-  expect(layoutBook(journalWith({}))).toEqual(layoutBook(chosen));
+  expect(pagesOf(journalWith({}))).toEqual(pagesOf(chosen));
 });

@@ -15,8 +15,8 @@ export interface Design {
   contentTop: number;
   /** Of running text. */
   textWidth: number;
-  /** Set for a book that would be too thin to bind, whose photos then spread out. */
-  isRoomy: boolean;
+  /** In a book too thin to bind, `roomy` enlarges the photos, and `lavish` also spends pages. */
+  spacing: 'usual' | 'roomy' | 'lavish';
 }
 
 /** Room beyond the safe margins, so that the content doesn't crowd them. */
@@ -42,6 +42,6 @@ export function designOf(draft: BookDraft, hasPhotos: boolean): Design {
     contentSize,
     contentTop: format.safeMargin + SPARE.above,
     textWidth: Math.min(MAX_TEXT_WIDTH, contentSize),
-    isRoomy: false,
+    spacing: 'usual',
   };
 }

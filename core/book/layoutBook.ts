@@ -47,8 +47,12 @@ function* atAnyLength(attempt: (maxPages: number) => Steps<LaidOut | null>): Ste
 function* filledOut(laidOut: LaidOut, makings: Makings, cache: LayoutCache): Steps<LaidOut> {
   const { minPages } = makings.design.format;
   if (laidOut.pageCount > minPages || laidOut.thinnedPhotos.length > 0) return laidOut;
-  const design = { ...makings.design, isRoomy: true };
-  return (yield* layOut({ ...makings, design }, cache, minPages)) ?? laidOut;
+  for (const spacing of ['lavish', 'roomy'] as const) {
+    const design = { ...makings.design, spacing };
+    const filled = yield* layOut({ ...makings, design }, cache, minPages);
+    if (filled) return filled;
+  }
+  return laidOut;
 }
 
 /** `all` includes chapters from which everything was left out, so that the photos' order holds. */

@@ -5,9 +5,7 @@ import { itemsOf } from './test/reading';
 const bath = aBookMemory({ id: 'bath', occurredAt: onDay(9) });
 
 const idsIn = (memories, draft = {}) =>
-  layoutChapter(aJournal(memories, { draft }), 'month-1').flatMap((page) =>
-    page.memories.map(({ memoryId }) => memoryId),
-  );
+  layoutChapter(aJournal(memories, { draft }), 'month-1').flatMap(({ memoryIds }) => memoryIds);
 
 it('has only the chapter’s own memories', () => {
   expect(idsIn([bath, aBookMemory({ occurredAt: onDay(50) })])).toEqual(['bath']);
@@ -29,8 +27,7 @@ it('lays out a chapter that is unticked in the book', () => {
 
 it('prints no listening code', () => {
   const voice = aBookMemory({ type: 'voice', recording: aRecording(), occurredAt: onDay(9) });
-  const listeningLinks = { [voice.id]: 'https://plumlet.example/listen/voice' };
-  const journal = aJournal([voice], { listeningLinks, draft: { voicesInPrint: true } });
+  const journal = aJournal([voice], { draft: { voicesInPrint: true } });
 
   expect(itemsOf('code', layoutChapter(journal, 'month-1'))).toEqual([]);
 });

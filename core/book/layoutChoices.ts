@@ -1,12 +1,31 @@
 import { startOf } from './arrangements/entrySegments';
 import { leadOf } from './arrangements/partSegments';
+import type { Entry } from './contents/entries';
 import type { Part } from './contents/parts';
 import { numbered, type Finish } from './numbering';
 import { runPages, type Run } from './pages/runPages';
 import type { LaidOutRun } from './runs';
-import type { LayoutChoice } from './types';
+import type { Item, LayoutChoice, Page } from './types';
 
-const holds = (memoryId: string) => (part: Part) => part.entries.some(({ id }) => id === memoryId);
+const spreadOf = (page?: Page) => Math.floor((page?.number ?? 0) / 2);
+
+const isFolio = (item: Item) => item.kind === 'text' && item.role === 'folio';
+
+/** The page or two that an entry would begin on, if it replaced the one with its id. */
+function pagesWith(entry: Entry, { parts, sides }: LaidOutRun, finish: Finish): Page[] {
+  const replaced = (part: Part) => ({
+    ...part,
+    entries: part.entries.map((each) => (each.id === entry.id ? entry : each)),
+  });
+  const unbound = runPages(parts.map(replaced) as Run, finish.design, sides);
+  const own = numbered(unbound, finish, sides.startsOnRight ? 1 : 2).filter(
+    ({ kind, memoryIds }) => kind === 'memories' && memoryIds.includes(entry.id),
+  );
+  // They are numbered only to give them their sides.
+  return own
+    .filter((page) => spreadOf(page) === spreadOf(own[0]))
+    .map((page) => ({ ...page, items: page.items.filter((item) => !isFolio(item)) }));
+}
 
 /** Lays a memory's run out once for each layout, so that every picture is of the real result. */
 export function layoutChoicesOf(
@@ -15,34 +34,22 @@ export function layoutChoicesOf(
   finish: Finish,
 ): LayoutChoice[] {
   const { design } = finish;
-  const run = runs.find(({ parts }) => parts.some(holds(memoryId)));
-  const part = run?.parts.find(holds(memoryId));
+  const holdsIt = ({ entries }: Part) => entries.some(({ id }) => id === memoryId);
+  const run = runs.find(({ parts }) => parts.some(holdsIt));
+  const part = run?.parts.find(holdsIt);
   const entry = part?.entries.find(({ id }) => id === memoryId);
   if (!run || !part || !entry) return [];
 
   const room = entry === part.entries[0] ? leadOf(part, design).room : design.contentSize;
-  const layouts = startOf(entry, room, design).layouts();
-  if (layouts.length === 0) return [];
-
-  return [{ variant: null, name: 'Automatic' }, ...layouts].map(({ variant, name }) => {
-    const changed = { ...entry, variant: variant ?? undefined };
-    const entries = part.entries.map((each) => (each === entry ? changed : each));
-    const parts = run.parts.map((each) => (each === part ? { ...part, entries } : each)) as Run;
-    const all = numbered(
-      runPages(parts, design, run.sides),
-      finish,
-      run.sides.startsOnRight ? 1 : 2,
-    );
-    const own = all.filter(
-      ({ kind, memoryIds }) => kind === 'memories' && memoryIds.includes(memoryId),
-    );
-    const spreadOf = (number = 0) => Math.floor(number / 2);
-    const pages = own
-      .filter(({ number }) => spreadOf(number) === spreadOf(own[0]?.number))
-      .map((page) => ({
-        ...page,
-        items: page.items.filter((item) => item.kind !== 'text' || item.role !== 'folio'),
-      }));
-    return { variant, name, pages };
-  });
+  // Two layouts can come out alike. The one that the parent picked then stands for both.
+  const byPicture = new Map<string, LayoutChoice>();
+  for (const { variant, name } of startOf(entry, room, design).layouts()) {
+    const pages = pagesWith({ ...entry, variant }, run, finish);
+    const picture = JSON.stringify(pages);
+    if (!byPicture.has(picture) || variant === entry.variant)
+      byPicture.set(picture, { variant, name, pages });
+  }
+  if (byPicture.size === 0) return [];
+  const pages = pagesWith({ ...entry, variant: undefined }, run, finish);
+  return [{ variant: null, name: 'Automatic', pages }, ...byPicture.values()];
 }

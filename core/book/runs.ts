@@ -11,7 +11,7 @@ import type { Section } from './volumes';
 // Each run tries to end with a whole spread. Then the next opens on the left, and an edit to one
 // run doesn't move the pages of the others to the other side.
 
-const COST_OF_ENDING_ON_LEFT = { usual: 30, beforeBirth: 290 };
+const COST_OF_ENDING_ON_LEFT = { usual: 40, beforeBirth: 290 };
 
 export interface PlannedRun {
   parts: Run;
@@ -69,7 +69,7 @@ export function* layOutRuns(
   design: Design,
   cache: LayoutCache,
 ): Generator<LaidOutRun> {
-  const designKey = JSON.stringify([design.theme, design.contentSize, design.isRoomy]);
+  const designKey = JSON.stringify([design.theme, design.contentSize, design.spacing]);
   let startsOnRight = false;
   for (const [index, run] of runs.entries()) {
     const isBeforeBirth = runs[index + 1]?.opensWithBirth;

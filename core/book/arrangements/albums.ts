@@ -52,6 +52,7 @@ export function albumCandidates(entries: AlbumEntry[], room: number, design: Des
         height: collage.height,
         stretch: collage.stretch,
         cost: costOfCollage(collage, WORDLESS_SIZE_WEIGHT, spareWidth * collage.height, design),
+        span: index + 1,
         albumEntries: entries.slice(0, index + 1).map(({ entry }) => entry),
         draw: (x, y, drawnHeight) => collage.draw(x + spareWidth / 2, y, drawnHeight),
       });

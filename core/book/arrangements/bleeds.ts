@@ -84,10 +84,11 @@ function downTheSide(photo: BookPhoto, words: Words, design: Design): DrawPage |
   const { contentSize, contentTop, format } = design;
   const paper = paperBox(design);
   const columnWidth = COLUMN.share * contentSize;
-  // The outer margin is at its narrowest beside the widest gutter, and the photo with it.
   const inContent = contentSize - columnWidth - COLUMN.gap;
-  const narrowest = { width: inContent + format.safeMargin + format.bleed, height: paper.height };
-  if (!suitsFrame(photo, narrowest)) return null;
+  // The photo also covers the outer margin, which a thick book's gutter narrows.
+  const margins = [format.safeMargin, (format.pageSize - contentSize) / 2];
+  const frames = margins.map((margin) => ({ ...paper, width: inContent + margin + format.bleed }));
+  if (!frames.every((frame) => suitsFrame(photo, frame))) return null;
   const column = words({ width: columnWidth });
   if (column.height > 0.8 * contentSize) return null;
 

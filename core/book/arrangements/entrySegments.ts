@@ -14,10 +14,11 @@ import { photoPage } from './bleeds';
 import { hashOf } from './hash';
 import { labelOf, noteWords, withCaption, withLabel, type Words } from './notes';
 import { heightLeftAbove, type Subject } from './photoCandidates';
-import { firstGroupOf, groupOfOne, splitIntoGroups, type PhotoGroup } from './photoGroups';
+import { firstGroupOf, splitIntoGroups, type PhotoGroup } from './photoGroups';
 import {
   automaticCandidates,
-  everydayCandidates,
+  laterCandidates,
+  onOnePage,
   PHOTO_LAYOUTS,
   type Layout,
 } from './photoLayouts';
@@ -30,7 +31,7 @@ const MAX_NOTE = { characters: 700, share: 0.42 };
 const MAX_UNBROKEN_SHARE = { alone: 0.6, underPhotos: 0.45 };
 /** With less than this above its words, a memory's photos follow them. */
 const MIN_HEIGHT_FOR_PHOTOS = 200;
-const PROMINENT_TITLE_SIZE = 28;
+const PROMINENT_TITLE_SIZE = { large: 28, modest: 21 };
 const MAX_IN_GROUP = { birth: 3, prominent: 4, everyday: MAX_IN_COLLAGE };
 
 /** How a memory begins. */
@@ -83,9 +84,11 @@ function startWithPhotos(entry: Entry, text: Words | Block, room: number, design
   const words = typeof text === 'function' ? text : () => text;
   const plain = words({ width });
   const space = { width, height: heightLeftAbove(plain, room) };
-  const group = entry.isProminent
-    ? groupOfOne(first)
-    : firstGroupOf([first, ...others], MAX_IN_GROUP.everyday, space);
+  // A prominent memory's first photo has the page, unless it is upright under a heading.
+  const isNarrow = room < width && first.width < first.height && !first.wholePage;
+  const prominentCount = isNarrow ? 2 : 1;
+  const maxCount = entry.isProminent ? prominentCount : MAX_IN_GROUP.everyday;
+  const group = firstGroupOf([first, ...others], maxCount, space);
 
   const captioned = withCaption(group.length === 1 ? first.caption : '', words, design);
   const under = captioned === words ? plain : captioned({ width });
@@ -99,9 +102,14 @@ function startWithPhotos(entry: Entry, text: Words | Block, room: number, design
   return { ...startFrom(entry, subject, PHOTO_LAYOUTS, automaticCandidates), photos };
 }
 
+function labelledNote(entry: Entry, size: 'large' | 'modest', design: Design): Words {
+  const titleSize = entry.isProminent ? PROMINENT_TITLE_SIZE[size] : undefined;
+  return withLabel(labelOf(entry), noteWords(entry, design, titleSize), design);
+}
+
 function noteStart(entry: Entry, room: number, design: Design): Start {
-  const titleSize = entry.isProminent ? PROMINENT_TITLE_SIZE : undefined;
-  const words = withLabel(labelOf(entry), noteWords(entry, design, titleSize), design);
+  // Under a chapter's heading, a title mustn't be the larger of the two.
+  const words = labelledNote(entry, room < design.contentSize ? 'modest' : 'large', design);
   const withPhotos = startWithPhotos(entry, words, room, design);
   if (withPhotos) return withPhotos;
 
@@ -184,15 +192,31 @@ function laterPhotoSegments(entry: Entry, photos: BookPhoto[], design: Design): 
     return segment(
       'media',
       entry,
-      everydayCandidates({ group, under, words, sizeWeight, room: size, design }),
+      laterCandidates({ group, under, words, sizeWeight, room: size, design }, entry),
     );
   });
   return [...wholePages, ...collages];
+}
+
+function allOnOnePage(entry: Entry, span: number, room: number, design: Design): Candidate[] {
+  const [first, ...others] = entry.photos;
+  const isAutomatic =
+    entry.variant === undefined && !entry.photos.some(({ wholePage }) => wholePage);
+  if (!first || !isAutomatic || !isNote(entry, design)) return [];
+  const words = labelledNote(entry, 'modest', design);
+  const under = words({ width: design.contentSize });
+  const space = { width: design.contentSize, height: heightLeftAbove(under, room) };
+  const group = firstGroupOf([first, ...others], MAX_IN_GROUP.prominent, space);
+  const holdsAll = group.length > 1 && group.length === entry.photos.length;
+  return holdsAll ? onOnePage({ group, under, words, sizeWeight: 0, room, design }, span) : [];
 }
 
 /** A memory cut into segments. Its first takes at most `room` if it can. */
 export function entrySegments(entry: Entry, room: number, design: Design): Segment[] {
   const { segments, photos } = startOf(entry, room, design);
   const later = entry.photos.filter((photo) => !photos.includes(photo));
-  return [...segments, ...laterPhotoSegments(entry, later, design)];
+  const all = [...segments, ...laterPhotoSegments(entry, later, design)];
+  if (entry.isProminent && later.length > 0)
+    all[0]?.candidates.push(...allOnOnePage(entry, all.length, room, design));
+  return all;
 }

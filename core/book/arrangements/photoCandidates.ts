@@ -39,7 +39,7 @@ export function costOfCollage(
   design: Design,
 ) {
   const contentArea = design.contentSize * design.contentSize;
-  const weight = design.isRoomy ? ROOMY_SIZE_WEIGHT * sizeWeight : sizeWeight;
+  const weight = design.spacing === 'usual' ? sizeWeight : ROOMY_SIZE_WEIGHT * sizeWeight;
   return weight * contentArea * collage.smallness + (24 * blankArea) / contentArea;
 }
 
@@ -55,22 +55,24 @@ function collageOf({ group, design }: Subject, space: Size, rank: number, hasAll
 export function above(subject: Subject, height: number, rank = 0): Candidate[] {
   const { under, words, sizeWeight, room, design } = subject;
   const { contentSize } = design;
-  function withWords(text: Block, textWidth: number) {
+  function withWords(text: Block, textWidth: number, hasAllRoom = false) {
     const space = { width: contentSize, height: heightLeftAbove(text, height) };
-    const collage = space.height > 0 && collageOf(subject, space, rank, height === room);
+    const collage = space.height > 0 && collageOf(subject, space, rank, hasAllRoom);
     return collage ? { collage, text, textWidth } : null;
   }
-  const atFullWidth = withWords(under, contentSize);
+  const atFullWidth = withWords(under, contentSize, height === room);
   if (!atFullWidth) return [];
 
   const photosWidth = atFullWidth.collage.width;
   const width = Math.max(photosWidth, MIN_WIDTH_OF_WORDS);
   const align = photosWidth < width ? 'center' : 'left';
   const narrowed = photosWidth < contentSize && words && words({ width, align });
-  const fitsNarrowed = narrowed && narrowed.height <= under.height + 40;
-  const { collage, text, textWidth } = (fitsNarrowed && withWords(narrowed, width)) || atFullWidth;
+  const fitsNarrowed = narrowed && narrowed.height <= under.height + 70;
+  const refit = fitsNarrowed && withWords(narrowed, width);
+  const { collage, text, textWidth } = refit && refit.collage.width <= width ? refit : atFullWidth;
 
   const spareWidth = contentSize - collage.width;
+  const textLeft = (contentSize - textWidth) / 2;
   const textHeight = height - heightLeftAbove(text, height);
   return [
     {
@@ -80,7 +82,7 @@ export function above(subject: Subject, height: number, rank = 0): Candidate[] {
       cost: costOfCollage(collage, sizeWeight, spareWidth * collage.height, design),
       draw: (x, y, drawnHeight) => [
         ...collage.draw(x + spareWidth / 2, y, drawnHeight - textHeight),
-        ...text.draw(x + (contentSize - textWidth) / 2, y + drawnHeight - text.height),
+        ...text.draw(x + textLeft, y + drawnHeight - text.height),
       ],
     },
   ];
@@ -107,16 +109,11 @@ export function beside(subject: Subject, height: number): Candidate[] {
       height: minHeight,
       stretch: Math.max(0, tallest - minHeight),
       cost: costOfCollage(collage, sizeWeight, 0.7 * blankArea, design),
-      draw(x, y, drawnHeight, photoOnRight) {
+      draw(x, y, drawnHeight) {
         const photoHeight = Math.min(drawnHeight, tallest);
-        const width = collage.width + COLUMN.gap + columnWidth;
-        const left = x + (contentSize - width) / 2;
-        const [photoX, columnX] = photoOnRight
-          ? [left + width - collage.width, left]
-          : [left, left + width - columnWidth];
         return [
-          ...collage.draw(photoX, y + drawnHeight - photoHeight, photoHeight),
-          ...column.draw(columnX, y + drawnHeight - column.height),
+          ...collage.draw(x, y + drawnHeight - photoHeight, photoHeight),
+          ...column.draw(x + collage.width + COLUMN.gap, y + drawnHeight - column.height),
         ];
       },
     },

@@ -14,7 +14,7 @@ const withCaption = (photo: BookPhoto) =>
   forCollage(photo, (bounds) => textBlock(photo.caption, STYLES.caption, bounds));
 
 /** A lone photo's caption is printed with the memory's words instead. */
-export const groupOfOne = (photo: BookPhoto): PhotoGroup => [forCollage(photo)];
+const groupOfOne = (photo: BookPhoto): PhotoGroup => [forCollage(photo)];
 
 /** As many of the first photos as make a collage in `space`, aiming for groups of like size. */
 export function firstGroupOf(

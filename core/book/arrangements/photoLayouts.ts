@@ -1,6 +1,7 @@
 import { isWordless, type Entry } from '../contents/entries';
 import { inMiddleOf, indented } from '../layout/blocks';
-import { wholePhotoPage, type Candidate } from '../layout/segments';
+import { suitsEdgeToEdge } from '../layout/photos';
+import { fixedHeight, wholePhotoPage, type Candidate, type DrawPage } from '../layout/segments';
 import { edgeToEdge, isPanorama, photoPage } from './bleeds';
 import { hashOf } from './hash';
 import { labelOf, noteWords, withLabel } from './notes';
@@ -14,14 +15,20 @@ export interface Layout<Of> {
 }
 
 const COSTS = {
-  wordlessPhotoOnItsOwnPage: 14,
+  wordlessPhotoOnItsOwnPage: 60,
   everydayBleed: 9,
   prominentInsideMargins: 14,
-  spread: 12,
+  // A spread is taken when it lets the next chapter open on the left, or the birth.
+  spreadOfPhotos: 8,
+  prominentSpread: 22,
+  everydaySpread: 120,
+  prominentOnOnePage: 70,
 };
 
 /** Leaves room on the page for one short moment. */
 const MOST_OF_PAGE = 0.74;
+/** The least that a photo beside its words can take. */
+const SMALL_HEIGHT = 162;
 const SPREAD = { titleSize: 36, margin: 30 };
 
 const costing = (extra: number, candidates: Candidate[]) =>
@@ -32,32 +39,34 @@ function offTheEdges({ group, words, design }: Subject): Candidate[] {
   return page ? [wholePhotoPage(page, design.contentSize)] : [];
 }
 
-/** The words alone on the left, and the photo on the right. */
-function spread({ group, words, room, design }: Subject, entry: Entry): Candidate[] {
-  if (group.length > 1 || !words || isWordless(entry)) return [];
+/** With nothing else on its page, so that its words can't be taken for another photo's. */
+function alone({ room, design }: Subject, candidate: Candidate): Candidate {
+  const height = candidate.height + candidate.stretch;
+  const isUnderHeading = room < design.contentSize;
+  const draw: Candidate['draw'] = (x, y, _room, isOnRight) =>
+    candidate.draw(x, y + (isUnderHeading ? 0 : (room - height) * 0.42), height, isOnRight);
+  return { ...candidate, height: room, stretch: 0, cost: 0, draw };
+}
+
+function wordsAlone({ room, design }: Subject, entry: Entry): Candidate[] {
   const width = design.contentSize - 2 * SPREAD.margin;
   const large = withLabel(labelOf(entry), noteWords(entry, design, SPREAD.titleSize), design);
   const centred = indented(SPREAD.margin, large({ width, align: 'center' }));
-  if (centred.height > room) return [];
-  const opposite = photoPage(group[0].photo, [], design);
-  return [
-    {
-      look: 'photos',
-      ...inMiddleOf(room, centred),
-      stretch: 0,
-      cost: 0,
-      needsLeftPage: true,
-      opposite,
-    },
-  ];
+  return isWordless(entry) || centred.height > room
+    ? []
+    : [fixedHeight('photos', inMiddleOf(room, centred))];
 }
 
-/** With nothing else on its page, so that its words can't be taken for another photo's. */
-function alone({ room }: Subject, candidate: Candidate): Candidate {
-  const height = candidate.height + candidate.stretch;
-  const draw: Candidate['draw'] = (x, y, _room, photoOnRight) =>
-    candidate.draw(x, y + (room - height) * 0.42, height, photoOnRight);
-  return { ...candidate, height: room, stretch: 0, draw };
+/** The first photo fills the right page, and the words have the left, under any other photos. */
+function spread(subject: Subject, entry: Entry): Candidate[] {
+  const { group, words, room, design } = subject;
+  const [{ photo }, second, ...others] = group;
+  if (!words || !(photo.wholePage || suitsEdgeToEdge(photo))) return [];
+  const onLeft = second
+    ? above({ ...subject, group: [second, ...others] }, room).map((each) => alone(subject, each))
+    : wordsAlone(subject, entry);
+  const opposite: DrawPage = (...place) => photoPage(photo, [], design)(...place);
+  return onLeft.map((each) => ({ ...each, needsLeftPage: true, opposite }));
 }
 
 /** A draft stores a place in this list, so add to its end. */
@@ -75,7 +84,7 @@ export const PHOTO_LAYOUTS: Layout<Subject>[] = [
 ];
 
 /** The sizes that photos may take among other memories. */
-export function everydayCandidates(subject: Subject): Candidate[] {
+function everydayCandidates(subject: Subject): Candidate[] {
   const { group, room, design } = subject;
   const halfPage = halfPageOf(design);
   const mostOfPage = MOST_OF_PAGE * design.contentSize;
@@ -84,38 +93,66 @@ export function everydayCandidates(subject: Subject): Candidate[] {
     ...(mostOfPage < room ? above(subject, mostOfPage) : []),
     ...(group.length <= 3 ? above(subject, halfPage) : []),
     ...(group.length <= 2 ? beside(subject, halfPage) : []),
+    ...(group.length === 1 ? beside(subject, SMALL_HEIGHT) : []),
   ];
 }
 
+/** For photos that follow their memory's words. */
+export function laterCandidates(subject: Subject, entry: Entry): Candidate[] {
+  const everyday = everydayCandidates(subject);
+  if (!entry.isProminent) return everyday;
+  const spreads = subject.group.length > 1 ? spread(subject, entry) : [];
+  return [...everyday, ...costing((everyday[0]?.cost ?? 0) + COSTS.spreadOfPhotos, spreads)];
+}
+
 function prominentCandidates(subject: Subject, entry: Entry): Candidate[] {
-  const onSpread = spread(subject, entry);
-  if (subject.group[0].photo.wholePage && onSpread.length > 0) return onSpread;
-  const inMargins = above(subject, subject.room).map((each) =>
-    alone(subject, { ...each, cost: 0 }),
-  );
+  const { group, room } = subject;
+  const spreads = spread(subject, entry);
+  if (group[0].photo.wholePage && spreads.length > 0) return spreads;
+  const inMargins = above(subject, room).map((each) => alone(subject, each));
+  // Any photos that it has no room for take the facing page instead.
+  const maySpread = entry.photos.length === group.length;
   return [
     ...offTheEdges(subject),
     ...costing(COSTS.prominentInsideMargins, inMargins),
-    // Its other photos take the facing page, if it has any.
-    ...(entry.photos.length === 1 ? costing(COSTS.spread, onSpread) : []),
+    ...(maySpread ? costing(COSTS.prominentSpread, spreads) : []),
   ];
+}
+
+/** All of a prominent memory on one page, for where it would otherwise cross to the next spread. */
+export const onOnePage = (subject: Subject, span: number) =>
+  above(subject, subject.room).map((each) => ({
+    ...alone(subject, each),
+    span,
+    cost: COSTS.prominentOnOnePage,
+  }));
+
+function wordlessCandidates(subject: Subject): Candidate[] {
+  const { group, room, design } = subject;
+  const everyday = everydayCandidates(subject);
+  const isUnderHeading = room < design.contentSize;
+  if (group.length > 1 || isUnderHeading) return everyday;
+  if (isPanorama(group[0].photo) || design.spacing !== 'usual')
+    return [...everyday, ...costing(COSTS.everydayBleed, offTheEdges(subject))];
+  return everyday.flatMap((each) =>
+    costing(each.height > halfPageOf(design) ? COSTS.wordlessPhotoOnItsOwnPage : 0, [each]),
+  );
 }
 
 /** What the book chooses among when the parent hasn't. Size follows meaning. */
 export function automaticCandidates(subject: Subject, entry: Entry): Candidate[] {
   if (entry.isProminent) return prominentCandidates(subject, entry);
-  const { group, design } = subject;
-  const everyday = everydayCandidates(subject);
-  if (group.length > 1) return everyday;
+  if (isWordless(entry)) return wordlessCandidates(subject);
 
-  const { photo } = group[0];
-  if (isWordless(entry) && !design.isRoomy && !isPanorama(photo)) {
-    const isLarge = ({ height }: Candidate) => height > halfPageOf(design);
-    return everyday.flatMap((each) =>
-      costing(isLarge(each) ? COSTS.wordlessPhotoOnItsOwnPage : 0, [each]),
-    );
-  }
+  const [{ photo }, second] = subject.group;
   // Some everyday photos run off the page, so that the pages vary.
   const prefersBleed = isPanorama(photo) || hashOf(photo.id) > 0.8;
-  return [...everyday, ...costing(prefersBleed ? 1 : COSTS.everydayBleed, offTheEdges(subject))];
+  const everyday = everydayCandidates(subject);
+  const spreadCost =
+    (everyday[0]?.cost ?? 0) + (second ? COSTS.spreadOfPhotos : COSTS.everydaySpread);
+  return [
+    ...everyday,
+    ...costing(prefersBleed ? 1 : COSTS.everydayBleed, offTheEdges(subject)),
+    ...costing(spreadCost, spread(subject, entry)),
+  ];
 }

@@ -61,9 +61,9 @@ function centred(entry: Entry, titleSize: number, design: Design): Block {
   );
 }
 
-function panel({ design }: Subject, entry: Entry): Candidate[] {
+function panel({ room, design }: Subject, entry: Entry): Candidate[] {
   const { contentSize, theme, hasDrawings } = design;
-  const words = centred(entry, entry.isProminent ? 28 : 20, design);
+  const words = centred(entry, entry.isProminent && room === contentSize ? 28 : 20, design);
   const least = entry.isProminent ? PANEL.minProminentHeight : 0;
   const height = Math.max(least, words.height + 2 * PANEL.padding);
   const color = hasDrawings && hashOf(entry.id) < 0.5 ? theme.sky : theme.card;

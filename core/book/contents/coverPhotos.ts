@@ -6,6 +6,8 @@ import type { BookPhoto, Entry } from './entries';
 /** How many of the newest entries are looked at, so that a cover can be found without the rest. */
 export const COVER_CANDIDATES = 8;
 
+const SMALLEST_FRAME = { width: 150, height: 150 };
+
 /** The first photos of the newest entries that `isWanted`, newest first. */
 function newestPhotos(chapters: BookChapter[], isWanted: (entry: Entry) => boolean): BookPhoto[] {
   const photos: BookPhoto[] = [];
@@ -38,7 +40,8 @@ function pickFront(chapters: BookChapter[], { format }: Design): BookPhoto | nul
   ];
   const frame = { width: format.board.width, height: (2 / 3) * format.board.height };
   const sharp = candidates.find((photo) => isSharpIn(photo, frame));
-  return sharp ?? candidates.sort((a, b) => pixelsOf(b) - pixelsOf(a))[0] ?? null;
+  const large = candidates.filter((photo) => isSharpIn(photo, SMALLEST_FRAME));
+  return sharp ?? large.sort((a, b) => pixelsOf(b) - pixelsOf(a))[0] ?? null;
 }
 
 export interface CoverPhotos {
@@ -59,7 +62,7 @@ export function coverPhotosOf(
   if (chosenId === null && design.hasDrawings) return { front: null, back: null, titlePage: photo };
 
   const isForBack = (other: BookPhoto, { isPrivate }: Entry) =>
-    !isPrivate && other !== photo && isSharpIn(other, { width: 150, height: 150 });
+    !isPrivate && other !== photo && isSharpIn(other, SMALLEST_FRAME);
   const fromBirth = chapters.filter(({ opensWithBirth }) => opensWithBirth);
   const back = findPhoto([...fromBirth, ...chapters], isForBack);
   return { front: photo, back, titlePage: photo };

@@ -5,7 +5,7 @@ import { memoryPagesOf } from '../test/reading';
 import { canvasSvg } from './svg';
 
 const pageWith = (fields, draft = {}) =>
-  memoryPagesOf(aJournal([aBookMemory(fields)], { draft }))[0];
+  memoryPagesOf(aJournal([aBookMemory(fields)], { draft })).at(-1);
 const NO_PHOTOS = { photoUri: () => null };
 
 describe('a page as SVG', () => {

@@ -1,11 +1,12 @@
+import type { Design } from '../design';
 import type { Candidate, PlacedSegment, Segment } from './segments';
 
 const COSTS = {
   page: 10,
-  pageWithoutPhoto: 30,
+  pageWithoutPhoto: 45,
   /** Times the square of the fraction of the page that is left empty. */
   emptySpace: 70,
-  emptySpaceMidText: 600,
+  emptySpaceMidText: 2000,
   sparsePage: 90,
   sparseAtChapterEnd: 20,
   breakBefore: { heading: 0, start: 0, text: 26, media: 4 },
@@ -17,6 +18,9 @@ const COSTS = {
   dayAcrossSpreads: 190,
   blankPage: 300,
 };
+
+/** Any page is better than the ruled one that would take its place. */
+const LAVISH_COSTS = { page: -45, pageWithoutPhoto: 0 };
 
 export const GAP_UNDER_HEADING = 16;
 /** Content shorter than this share of the page leaves it looking empty. */
@@ -34,7 +38,8 @@ export interface PageContents extends PlacedSegment {
 
 export function gapAbove(segment: Segment, above: PageContents | null): number {
   if (!above) return 0;
-  return above.segment.kind === 'heading' ? GAP_UNDER_HEADING : segment.gapAbove;
+  const isUnderHeading = above.segment.kind === 'heading' && segment.kind !== 'heading';
+  return isUnderHeading ? GAP_UNDER_HEADING : segment.gapAbove;
 }
 
 export function withSegment(
@@ -72,7 +77,9 @@ export const isSparse = (page: PageContents, contentSize: number) =>
   fullnessOf(page, contentSize) < SPARSE_BELOW;
 
 /** `next` begins the following page, unless this one is the last. */
-export function costOfPage(page: PageContents, next: Segment | undefined, contentSize: number) {
+export function costOfPage(page: PageContents, next: Segment | undefined, design: Design) {
+  const { contentSize, spacing } = design;
+  const costs = spacing === 'lavish' ? LAVISH_COSTS : COSTS;
   const endsChapter = !next || next.kind === 'heading';
   if (page.segment.kind === 'heading' && !endsChapter) {
     return page.above ? COSTS.headingAtFoot : COSTS.headingOnItsOwnPage;
@@ -81,9 +88,9 @@ export function costOfPage(page: PageContents, next: Segment | undefined, conten
   const emptyCost = next?.kind === 'text' ? COSTS.emptySpaceMidText : COSTS.emptySpace;
   const sparseCost = endsChapter ? COSTS.sparseAtChapterEnd : COSTS.sparsePage;
   return (
-    COSTS.page * (page.candidate.opposite ? 2 : 1) +
+    costs.page * (page.candidate.opposite ? 2 : 1) +
     page.cost +
-    (page.hasPhoto ? 0 : COSTS.pageWithoutPhoto) +
+    (page.hasPhoto ? 0 : costs.pageWithoutPhoto) +
     emptyCost * empty * empty +
     (1 - empty < SPARSE_BELOW ? sparseCost : 0) +
     (next?.staysWithAbove ? COSTS.partedFromAbove : 0) +

@@ -1,3 +1,4 @@
+import type { Design } from '../design';
 import {
   costOfPage,
   costOfSide,
@@ -28,7 +29,7 @@ function forEachPossiblePage(
     for (const candidate of segment.candidates) {
       if (page && candidate.height > heightLeft) continue;
       const longer = withSegment(page, segment, candidate);
-      const next = index + (candidate.albumEntries?.length ?? 1);
+      const next = index + (candidate.span ?? 1);
       visit(longer, next);
       if (!candidate.needsLeftPage) extend(longer, next, memories);
     }
@@ -56,7 +57,7 @@ export interface Sides {
  * segment on are some first page, then the cheapest pages from the segment after it. Only so many
  * pages can begin at one segment, so the time is linear in the number of segments.
  */
-export function paginate(segments: Segment[], contentSize: number, sides: Sides): PageContents[] {
+export function paginate(segments: Segment[], design: Design, sides: Sides): PageContents[] {
   // By first segment, for when it begins on the left and for when it begins on the right.
   const fromLeft: PageList[] = [];
   const fromRight: PageList[] = [];
@@ -64,8 +65,8 @@ export function paginate(segments: Segment[], contentSize: number, sides: Sides)
   fromRight[segments.length] = { page: null, rest: null, totalCost: sides.costOfEndingOnLeft };
 
   for (let start = segments.length - 1; start >= 0; start--) {
-    forEachPossiblePage(segments, start, contentSize, (page, next) => {
-      const pageCost = costOfPage(page, segments[next], contentSize);
+    forEachPossiblePage(segments, start, design.contentSize, (page, next) => {
+      const pageCost = costOfPage(page, segments[next], design);
       for (const cheapest of [fromLeft, fromRight]) {
         const isOnRight = cheapest === fromRight;
         const rest = (endsOnRight(page, isOnRight) ? fromLeft : fromRight)[next];

@@ -40,9 +40,11 @@ export interface Candidate {
   opposite?: DrawPage;
   /** It is a photo with no words, which the page opposite should give a date. */
   isBare?: boolean;
-  /** What an album shows: the entry of its own segment, and of the next ones, which it replaces. */
+  /** How many segments it stands for, if more than its own. */
+  span?: number;
+  /** What an album shows. */
   albumEntries?: Entry[];
-  draw: (x: number, y: number, height: number, photoOnRight: boolean) => Item[];
+  draw: (x: number, y: number, height: number, isOnRight: boolean) => Item[];
 }
 
 /** A segment on a page, with the candidate that was chosen for it. */

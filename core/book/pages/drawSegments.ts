@@ -45,8 +45,6 @@ function stackSegments(page: PageContents, isOnRight: boolean, design: Design): 
     draw(left, top) {
       const items: Item[] = [];
       let y = top;
-      // Photos beside text alternate down the page, beginning at its outer edge.
-      let photoOnRight = isOnRight;
       segments.forEach((placed, index) => {
         const { segment, candidate } = placed;
         const gap = placed.gap + (isBetweenMemories(placed) ? extraGap : 0);
@@ -57,9 +55,8 @@ function stackSegments(page: PageContents, isOnRight: boolean, design: Design): 
         const height =
           candidate.height +
           candidate.stretch * (candidate.look === 'photos' ? ofPhotos : ofPanels);
-        const drawn = candidate.draw(left, y + gap, height, photoOnRight);
+        const drawn = candidate.draw(left, y + gap, height, isOnRight);
         items.push(...(segment.entry ? tagWithMemory(segment.entry.id, drawn) : drawn));
-        if (candidate.look === 'photos') photoOnRight = !photoOnRight;
         y += gap + height;
       });
       return items;

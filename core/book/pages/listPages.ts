@@ -16,7 +16,7 @@ export interface ListRow {
 
 export const HEADING_HEIGHT = 48;
 export const ROWS_ON_PAGE = 15;
-const MAX_ROW_HEIGHT = 44;
+const MAX_ROW_HEIGHT = 52;
 /** Where each column ends, as a share of the content. */
 const COLUMN_ENDS = { title: 0.52, detail: 0.78 };
 
@@ -55,7 +55,7 @@ function rowBlock({ title, detail, mark, share }: ListRow, height: number, desig
     draw: (x, y) => [
       ...words.draw(x, y),
       ...rule(width, theme.rule).draw(x, y + height - 1),
-      ...(share ? [shape(box(x, y + height - 2, share * width, 2), theme.wave)] : []),
+      ...(share ? [shape(box(x, y + height - 3, share * width, 3), theme.wave)] : []),
     ],
   };
 }

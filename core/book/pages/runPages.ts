@@ -63,7 +63,7 @@ export function runPages(run: Run, design: Design, sides: Sides): UnboundPage[] 
   const pages = openingPage(run[0], design);
   let isOnRight = sides.startsOnRight !== pages.length > 0;
   const segments = run.flatMap((part) => partSegments(part, design));
-  for (const contents of paginate(segments, design.contentSize, {
+  for (const contents of paginate(segments, design, {
     ...sides,
     startsOnRight: isOnRight,
   })) {

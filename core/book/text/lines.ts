@@ -66,11 +66,14 @@ function unbreakablePartsOf(paragraph: string): string[] {
 
 const withoutSpace = (text: string) => (text.endsWith(' ') ? text.slice(0, -1) : text);
 
-/** Into syllables where its script shows them, and otherwise into letters. */
-const splitWideWord = (word: string, style: TextStyle, maxWidth: number) =>
-  splitAtSyllables(word).flatMap((syllable) =>
-    widthOf(withoutSpace(syllable), style) <= maxWidth ? syllable : [...splitGraphemes(syllable)],
-  );
+/** Into the words that were kept together, then into syllables, and as a last resort into letters. */
+function splitWidePart(part: string, style: TextStyle, maxWidth: number): string[] {
+  const ifTooWide = (split: (text: string) => string[]) => (text: string) =>
+    widthOf(withoutSpace(text), style) <= maxWidth ? text : split(text);
+  return (part.match(/[^ ]+ ?/g) ?? [])
+    .flatMap(ifTooWide(splitAtSyllables))
+    .flatMap(ifTooWide((text) => [...splitGraphemes(text)]));
+}
 
 /** Breaks a paragraph between words, and inside any word that is wider than a line. */
 export function breakParagraph(paragraph: string, style: TextStyle, maxWidth: number): Line[] {
@@ -97,7 +100,7 @@ export function breakParagraph(paragraph: string, style: TextStyle, maxWidth: nu
     if (width <= maxWidth) {
       append(part, width);
     } else {
-      for (const piece of splitWideWord(part, style, maxWidth))
+      for (const piece of splitWidePart(part, style, maxWidth))
         append(piece, widthOf(withoutSpace(piece), style));
     }
   }
