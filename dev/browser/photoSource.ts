@@ -1,7 +1,7 @@
 import { pickedPhoto, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
-import ExifReader from 'exifreader';
 
 import { photoSource as onPhone, type PhotoSource } from '../../src/services/device/photoSource';
+import { exifOf } from '../exifOf';
 import { describeClip, prepareClip, stillOf } from './clips';
 
 function chooseFiles(accept: string): Promise<File[]> {
@@ -14,12 +14,6 @@ function chooseFiles(accept: string): Promise<File[]> {
     input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
     input.click();
   });
-}
-
-async function exifOf(file: File) {
-  const { exif = {} } = await ExifReader.load(file, { expanded: true });
-  const tags = Object.entries(exif as Record<string, { description?: string }>);
-  return Object.fromEntries(tags.map(([name, tag]) => [name, tag.description]));
 }
 
 /** Zero by zero for a file that the browser can't decode. */
@@ -42,7 +36,7 @@ export const photoSource: PhotoSource = {
         continue;
       }
       const uri = URL.createObjectURL(file);
-      const exif = await exifOf(file).catch(() => null);
+      const exif = await exifOf(new Uint8Array(await file.arrayBuffer()));
       const size = await sizeOf(uri);
       picked.push(pickedPhoto({ uri, ...size, exif, fileName: file.name, fileSize: file.size }));
     }

@@ -6,6 +6,7 @@ import {
   aspectOf,
   centredPhoto,
   fractionKept,
+  isPanorama,
   isSharpIn,
   largestFrame,
   MIN_KEPT,
@@ -19,12 +20,9 @@ import type { Words } from './notes';
 
 // Pages on which a photo bleeds: it runs off the edge of the paper.
 
-const PANORAMA_ASPECT = 2;
 const GAP_ABOVE_WORDS = 22;
 /** The words beside an upright photo take this share of the content. */
 const COLUMN = { share: 0.31, gap: 22 };
-
-export const isPanorama = (photo: Size) => aspectOf(photo) >= PANORAMA_ASPECT;
 
 // A parent who gives a photo a page gets it, however soft it prints.
 const suitsFrame = (photo: BookPhoto, frame: Size) =>

@@ -1,8 +1,8 @@
 import { isWordless, type Entry } from '../contents/entries';
 import { inMiddleOf, indented } from '../layout/blocks';
-import { suitsEdgeToEdge } from '../layout/photos';
+import { isPanorama, suitsEdgeToEdge } from '../layout/photos';
 import { fixedHeight, wholePhotoPage, type Candidate, type DrawPage } from '../layout/segments';
-import { edgeToEdge, isPanorama, photoPage } from './bleeds';
+import { edgeToEdge, photoPage } from './bleeds';
 import { hashOf } from './hash';
 import { labelOf, noteWords, withLabel } from './notes';
 import { above, beside, halfPageOf, type Subject } from './photoCandidates';

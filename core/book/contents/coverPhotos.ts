@@ -1,5 +1,5 @@
 import type { Design } from '../design';
-import { isSharpIn } from '../layout/photos';
+import { isPanorama, isSharpIn } from '../layout/photos';
 import type { BookChapter } from './chapters';
 import type { BookPhoto, Entry } from './entries';
 
@@ -39,7 +39,7 @@ function pickFront(chapters: BookChapter[], { format }: Design): BookPhoto | nul
     ...newestPhotos(chapters, () => true),
   ];
   const frame = { width: format.board.width, height: (2 / 3) * format.board.height };
-  const sharp = candidates.find((photo) => isSharpIn(photo, frame));
+  const sharp = candidates.find((photo) => isSharpIn(photo, frame) && !isPanorama(photo));
   const large = candidates.filter((photo) => isSharpIn(photo, SMALLEST_FRAME));
   return sharp ?? large.sort((a, b) => pixelsOf(b) - pixelsOf(a))[0] ?? null;
 }

@@ -1,6 +1,7 @@
 import { plusMonths } from '../../calendar/days';
 import type { DateWords } from '../../calendar/wording';
 import { BIRTH } from '../../family/chapterOutlines';
+import { suitsEdgeToEdge } from '../layout/photos';
 import type { BookInput } from '../types';
 import { birthOf } from './birth';
 import type { BookChapter } from './chapters';
@@ -45,8 +46,9 @@ export function withBirthFirst(
   if (!lead) return chapter;
 
   const others = entries.filter((entry) => entry !== lead);
-  const ofNoTwin = photosIn(others.filter(({ birth }) => !birth));
-  const photo = chapter.coverPhoto ?? lead.photos[0] ?? ofNoTwin[0];
+  const photos =
+    lead.photos.length > 0 ? lead.photos : photosIn(others.filter(({ birth }) => !birth));
+  const photo = chapter.coverPhoto ?? photos.find(suitsEdgeToEdge) ?? photos[0];
   const first: Entry = {
     ...lead,
     birth: { ...(lead.birth ?? birthOf(babyName, from, dateWords)), label, title },

@@ -12,10 +12,10 @@ const COSTS = {
   breakBefore: { heading: 0, start: 0, text: 26, media: 4 },
   partedFromAbove: 200,
   headingMidPage: 50,
-  headingOnItsOwnPage: 220,
+  headingOnItsOwnPage: 270,
   headingAtFoot: 5000,
   twoPanelsTogether: 14,
-  dayAcrossSpreads: 190,
+  dayAcrossSpreads: 260,
   blankPage: 300,
 };
 

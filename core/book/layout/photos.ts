@@ -20,6 +20,8 @@ const MIN_SIDE = 0.01;
 
 export const aspectOf = ({ width, height }: Size) => width / height;
 
+export const isPanorama = (photo: Size) => aspectOf(photo) >= 2;
+
 /** The fraction of a photo that is left when it is cropped to fill `frame`. */
 export function fractionKept(photo: Size, frame: Size): number {
   const ratio = aspectOf(photo) / aspectOf(frame);
@@ -44,7 +46,7 @@ export const suitsEdgeToEdge = (photo: Size) =>
   Math.min(photo.width, photo.height) >= 1200 &&
   Math.max(photo.width, photo.height) >= 1500 &&
   aspectOf(photo) > 0.5 &&
-  aspectOf(photo) < 2;
+  !isPanorama(photo);
 
 /** The size of the whole photo in `space`. */
 export function sizeToFit(photo: Size, space: Size): Size {
@@ -61,6 +63,15 @@ export function largestFrame(photo: Size, space: Size, kept: number = MIN_KEPT.i
     width: Math.min(width, (height * aspect) / kept),
     height: Math.min(height, width / aspect / kept),
   };
+}
+
+/** A square of that side, or wider or taller for a photo that a square would crop too much. */
+export function smallFrame(photo: Size, side: number): Size {
+  const aspect = aspectOf(photo);
+  return largestFrame(photo, {
+    width: aspect * MIN_KEPT.inFrame > 1 ? 1.8 * side : side,
+    height: aspect < MIN_KEPT.inFrame ? Math.max(side, 200) : side,
+  });
 }
 
 const fraction = (value: number) => rounded(value, 100_000);

@@ -13,7 +13,14 @@ import {
   shape,
   stack,
 } from '../layout/blocks';
-import { centredPhoto, fractionKept, isSharpIn, largestFrame, photoItem } from '../layout/photos';
+import {
+  centredPhoto,
+  fractionKept,
+  isSharpIn,
+  largestFrame,
+  photoItem,
+  smallFrame,
+} from '../layout/photos';
 import { joinWithDots, labelBlock, textBlock } from '../layout/textBlocks';
 import { spineFor } from '../printProfile';
 import { widthOf } from '../text/characters';
@@ -89,10 +96,9 @@ function drawnFront(titles: Titles, photo: BookPhoto | null, front: Box, design:
 
 function backItems({ dedication, dates }: Titles, photo: BookPhoto | null, design: Design): Item[] {
   const { contentSize, format, hasDrawings, theme } = design;
-  const square = { width: BACK_PHOTO_SIDE, height: BACK_PHOTO_SIDE };
   const drawing = hasDrawings ? centredArt('plumlet', 44, contentSize) : EMPTY_BLOCK;
   const content = stack(
-    photo ? centredPhoto(photo, largestFrame(photo, square, 0.5), contentSize) : drawing,
+    photo ? centredPhoto(photo, smallFrame(photo, BACK_PHOTO_SIDE), contentSize) : drawing,
     14,
     labelBlock([dates], theme, { width: contentSize, align: 'center' }),
     18,

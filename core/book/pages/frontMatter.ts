@@ -9,7 +9,7 @@ import {
   rule,
   stack,
 } from '../layout/blocks';
-import { centredPhoto, largestFrame, MIN_SHORT_SIDE } from '../layout/photos';
+import { centredPhoto, smallFrame } from '../layout/photos';
 import { dedicationBlock, DEFAULT_DEDICATION, titleBlock, type Titles } from './titles';
 import { unboundPage } from './unboundPage';
 
@@ -19,17 +19,20 @@ const RULE_WIDTH = 48;
 export const titlePage = (titles: Titles, photo: BookPhoto | null, design: Design) =>
   unboundPage('title', (left) => {
     const { contentSize, hasDrawings, theme } = design;
-    const words = stack(
+    const heading = stack(
       titleBlock(titles, 40, design),
       18,
       indented((contentSize - RULE_WIDTH) / 2, rule(RULE_WIDTH, theme.rule)),
-      18,
-      dedicationBlock(titles.dedication || DEFAULT_DEDICATION, 0.24 * contentSize, design),
     );
-    const side = Math.max(MIN_SHORT_SIDE, Math.min(PHOTO_SIDE, contentSize - words.height - 24));
+    const room = contentSize - PHOTO_SIDE - 24 - heading.height - 18;
+    const words = stack(
+      heading,
+      18,
+      dedicationBlock(titles.dedication || DEFAULT_DEDICATION, room, design),
+    );
     const drawing = hasDrawings ? centredArt('plumlet', 76, contentSize) : EMPTY_BLOCK;
     const picture = photo
-      ? centredPhoto(photo, largestFrame(photo, { width: side, height: side }, 0.5), contentSize)
+      ? centredPhoto(photo, smallFrame(photo, PHOTO_SIDE), contentSize)
       : drawing;
     return inMiddleOfPage(stack(picture, 24, words), left, design);
   });

@@ -11,6 +11,14 @@ describe('breaking lines', () => {
     expect(broken('great-grandmother', 'grandmother')).toEqual(['great-', 'grandmother']);
   });
 
+  it('parts a short last word from the one before it rather than break either', () => {
+    expect(broken('Meeting Grandmother Jo', 'Grandmother')).toEqual([
+      'Meeting',
+      'Grandmother',
+      'Jo',
+    ]);
+  });
+
   it('keeps French punctuation with its word', () => {
     expect(broken('Tu es là ! Enfin arrivée', 'Tu es là')).toContain('là !');
   });

@@ -44,7 +44,7 @@ interface CatchUp {
  */
 export async function catchUp(
   account: Account,
-  source: PhotoSource,
+  source: Pick<PhotoSource, 'prepare' | 'discard'>,
   { memories, childIds, isPrivate, signal, onProgress }: CatchUp,
 ) {
   const progress = { ...NO_PROGRESS };

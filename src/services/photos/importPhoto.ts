@@ -7,7 +7,7 @@ import { Problem } from '../problemText';
 
 /** Brings a picked photo or clip into the journal's own folder. Null if it can't be decoded. */
 export async function importPhoto(
-  source: PhotoSource,
+  source: Pick<PhotoSource, 'prepare'>,
   media: MediaLibrary,
   picked: PickedPhoto,
 ): Promise<Photo | null> {
