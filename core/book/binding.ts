@@ -1,5 +1,5 @@
 import { isResting } from '../family/stage';
-import type { BookChapter } from './contents/chapters';
+import type { BookChapter } from './contents/BookChapter';
 import type { CoverPhotos } from './contents/coverPhotos';
 import { formatNameOf, type Design } from './design';
 import { numbered, withPlumlets } from './numbering';

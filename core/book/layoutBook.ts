@@ -1,5 +1,6 @@
 import { bind, type Makings } from './binding';
-import { bookChaptersOf, isPrinted, sortedMemoriesOf, type BookChapter } from './contents/chapters';
+import type { BookChapter } from './contents/BookChapter';
+import { bookChaptersOf, isPrinted, sortedMemoriesOf } from './contents/chapters';
 import { coverPhotosOf } from './contents/coverPhotos';
 import { photoOrderOf, thinned } from './contents/thinning';
 import { designOf, styleOf } from './design';

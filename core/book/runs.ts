@@ -1,4 +1,4 @@
-import type { BookChapter } from './contents/chapters';
+import type { BookChapter } from './contents/BookChapter';
 import { ENTRIES_IN_PART, partsOf, type Part } from './contents/parts';
 import type { Design } from './design';
 import { sum } from './layout/blocks';

@@ -1,4 +1,4 @@
-import type { BookChapter } from './contents/chapters';
+import type { BookChapter } from './contents/BookChapter';
 import { sum } from './layout/blocks';
 import { ROWS_ON_PAGE } from './pages/listPages';
 import type { UnboundPage } from './pages/unboundPage';

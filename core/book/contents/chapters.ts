@@ -1,32 +1,16 @@
 import { dayOf } from '../../calendar/days';
 import { dateWordsFor } from '../../calendar/wording';
 import { chosenCover } from '../../family/chapterCover';
-import { chapterDates, chapterOn, chaptersOf, type Chapter } from '../../family/chapters';
+import { chapterDates, chapterOn, chaptersOf } from '../../family/chapters';
 import { LayoutCache } from '../LayoutCache';
 import { oneLine, tidyText } from '../text/lines';
 import type { BookInput } from '../types';
+import type { BookChapter } from './BookChapter';
 import { choicesAbout, withChoices } from './choices';
-import { entriesOf, photosIn, type BookPhoto, type Entry } from './entries';
+import { entriesOf, photosIn } from './entries';
 import { sortMemories } from './memories';
 import { withBirthdays, withBirthFirst } from './occasions';
 import { chaptersInBook, type SpannedChapter } from './spans';
-
-export interface BookChapter extends Chapter {
-  /** Names it and all that went into it, for the cache. */
-  key: string;
-  /** "15 March – 13 April 2026". */
-  dates: string;
-  opening: string;
-  /** Only if a parent chose one. */
-  coverPhoto: BookPhoto | null;
-  /** Then its first entry has its heading. */
-  opensWithBirth?: true;
-  entries: Entry[];
-  /** Its entries before the parent's choices. */
-  allEntries: Entry[];
-  /** Photos that the parent chose by hand. */
-  keptPhotoIds: Set<string>;
-}
 
 export const sortedMemoriesOf = (input: BookInput, cache: LayoutCache) =>
   cache.get(`memories ${cache.versionOf(input)}`, () => sortMemories(input));

@@ -1,6 +1,6 @@
 import type { Design } from '../design';
 import { isPanorama, isSharpIn } from '../layout/photos';
-import type { BookChapter } from './chapters';
+import type { BookChapter } from './BookChapter';
 import type { BookPhoto, Entry } from './entries';
 
 /** How many of the newest entries are looked at, so that a cover can be found without the rest. */

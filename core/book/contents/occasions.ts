@@ -4,7 +4,7 @@ import { BIRTH } from '../../family/chapterOutlines';
 import { suitsEdgeToEdge } from '../layout/photos';
 import type { BookInput } from '../types';
 import { birthOf } from './birth';
-import type { BookChapter } from './chapters';
+import type { BookChapter } from './BookChapter';
 import { isWordless, photosIn, withoutPhoto, type Entry } from './entries';
 
 // The birth and the birthdays get their room whether or not a parent marked them.

@@ -2,7 +2,7 @@ import { daysBetween } from '../../calendar/days';
 import { EARLIEST_DAY } from '../../family/chapters';
 import { groupBy } from '../../groupBy';
 import { suitsEdgeToEdge } from '../layout/photos';
-import type { BookChapter } from './chapters';
+import type { BookChapter } from './BookChapter';
 import { isWordless, photosIn, withoutPhoto, type BookPhoto, type Entry } from './entries';
 
 /** What a chapter's first page shows. */

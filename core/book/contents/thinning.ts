@@ -2,7 +2,7 @@ import { daysBetween } from '../../calendar/days';
 import { EARLIEST_DAY } from '../../family/chapters';
 import { groupBy } from '../../groupBy';
 import type { ThinnedPhoto } from '../types';
-import type { BookChapter } from './chapters';
+import type { BookChapter } from './BookChapter';
 import { hasAnything, isWordless, photosIn, type BookPhoto, type Entry } from './entries';
 
 // A shorter book keeps the first so many of its photos, in an order that takes one from every day

@@ -4,7 +4,7 @@ import { babyAge } from '../../family/ageLabel';
 import type { GrowthEntry } from '../../records/logs';
 import type { Measure } from '../../units/measures';
 import { measurementFact } from '../contents/birth';
-import type { BookChapter } from '../contents/chapters';
+import type { BookChapter } from '../contents/BookChapter';
 import type { Entry } from '../contents/entries';
 import { chaptersInBook } from '../contents/spans';
 import type { Design } from '../design';

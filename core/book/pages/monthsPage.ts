@@ -1,5 +1,5 @@
 import { MONTHS } from '../../family/chapterOutlines';
-import type { BookChapter } from '../contents/chapters';
+import type { BookChapter } from '../contents/BookChapter';
 import { isWordless, type BookPhoto, type Entry } from '../contents/entries';
 import type { Design } from '../design';
 import { box } from '../layout/blocks';

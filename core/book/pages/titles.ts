@@ -3,7 +3,7 @@ import { ENDED_PREGNANCY } from '../../family/chapterOutlines';
 import { restingPregnancy } from '../../family/stage';
 import type { GardenStage } from '../../garden/gardenOn';
 import type { BookDraft } from '../../records/bookDraft';
-import type { BookChapter } from '../contents/chapters';
+import type { BookChapter } from '../contents/BookChapter';
 import { spanOf } from '../contents/spans';
 import type { Design } from '../design';
 import { indented, stack, type Block } from '../layout/blocks';
