@@ -1,6 +1,7 @@
-import { boolean, object } from 'yup';
+import { boolean, object, type InferType } from 'yup';
 
-import { uuid } from '../records/fields';
+import type { BookFormat } from '../records/bookDraft';
+import { childId, uuid } from '../records/fields';
 
 export const PRESS_FILES = ['interior', 'cover'] as const;
 export type PressFile = (typeof PRESS_FILES)[number];
@@ -32,14 +33,27 @@ export const ORDER_STATUSES = ['unpaid', 'abandoned', ...SHOP_STATUSES] as const
 export type ShopStatus = (typeof SHOP_STATUSES)[number];
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
-export const orderRequestSchema = object({ buildId: uuid().required() });
+export const orderRequestSchema = object({
+  buildId: uuid().required(),
+  /** Whose book it is. The first child's, if left out. */
+  journalId: childId(),
+});
+
+export type OrderRequest = InferType<typeof orderRequestSchema>;
 
 export interface Order {
   id: string;
   status: OrderStatus;
   title: string;
+  /** Null once the parent is no longer in that journal's family. */
+  journalId: string | null;
   volume: number;
+  /** Null for an order from before this was kept. */
+  volumeCount: number | null;
+  format: BookFormat;
   pageCount: number;
+  trimInches: number;
+  spineInches: number;
   createdAt: string;
   /** Set while the order can be paid for. */
   checkoutUrl: string | null;
@@ -49,6 +63,8 @@ export interface Order {
 
 export interface OrdersReply {
   hasShop: boolean;
+  /** Those that the shop prints. */
+  formats: BookFormat[];
   orders: Order[];
 }
 

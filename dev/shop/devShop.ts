@@ -35,9 +35,10 @@ export async function devShop(app: FastifyInstance, { plumlet }: { plumlet: Hand
     return plumlet.order(order);
   }
 
-  async function takePayment({ id, files }: ShopOrder, delivery: unknown) {
+  async function takePayment(order: ShopOrder, delivery: unknown) {
+    const { id, files } = order;
     deliverySchema.validateSync(delivery);
-    if (!files) throw new Error('This order has ended.');
+    if (!files) return order;
     for (const path of [files.interior, files.cover]) {
       const file = await plumlet.file(path);
       if (file.toString('latin1', 0, 5) !== '%PDF-') throw new Error('A press file isn’t a PDF.');

@@ -6,8 +6,12 @@ export interface ShopOrder {
   id: string;
   status: string;
   title: string;
+  volume: number;
+  volumeCount: number | null;
+  format: 'hardcover' | 'softcover';
   pageCount: number;
   trimInches: number;
+  spineInches: number;
   files: { interior: string; cover: string } | null;
 }
 

@@ -1,14 +1,22 @@
 import escapeHtml from 'escape-html';
 
 import type { ShopOrder } from './handOff';
+import { PRICE_LIST } from './prices';
 
 export const MAX_COPIES = 5;
 
-const PRICES = { cover: 19, page: 0.3, postage: 5 };
+const POSTAGE = 5;
+const BINDINGS = { hardcover: 'Hardcover', softcover: 'Softcover' };
 
-function priceOf({ pageCount }: ShopOrder, copies: number): string {
-  const total = copies * (PRICES.cover + pageCount * PRICES.page) + PRICES.postage;
-  return `€${total.toFixed(2)}`;
+function priceOf({ format, pageCount }: ShopOrder, copies: number): string {
+  const { base, perPage } = PRICE_LIST.formats[format];
+  return `$${(copies * (base + pageCount * perPage) + POSTAGE).toFixed(2)}`;
+}
+
+function descriptionOf(order: ShopOrder): string {
+  const { volume, volumeCount, format, trimInches, spineInches, pageCount } = order;
+  const part = volumeCount && volumeCount > 1 ? `Volume ${volume} of ${volumeCount}. ` : '';
+  return `${part}${BINDINGS[format]}, ${trimInches} in square, ${pageCount} pages, ${spineInches} in spine`;
 }
 
 const page = (content: string) => `<!DOCTYPE html>
@@ -43,7 +51,7 @@ function checkoutPage(order: ShopOrder): string {
   );
   return messagePage(
     order.title,
-    `Hardcover, ${order.trimInches} in square, ${order.pageCount} pages`,
+    descriptionOf(order),
     `<form method="post">
       <label for="copies">Copies</label>
       <select id="copies" name="copies">${options.join('')}</select>
@@ -65,7 +73,7 @@ const PRINTER_BUTTONS = `<form method="post">
 export function orderPage(order: ShopOrder): string {
   if (order.status === 'unpaid') return checkoutPage(order);
   const state = `This order is ${order.status}.`;
-  if (order.status !== 'paid' && order.status !== 'printing')
-    return messagePage(order.title, state);
+  if (!order.files) return messagePage(order.title, `${state} Any payment is refunded.`);
+  if (order.status === 'shipped') return messagePage(order.title, state);
   return messagePage('Thank you', `${state} From here you can play the printer.`, PRINTER_BUTTONS);
 }

@@ -113,7 +113,10 @@ test('a long book with things to check, offline and with no shop', async ({ page
   await shoot(page, 'book-check');
   await tap(page, 'Close');
   await page.route('**/book/orders', async (route) =>
-    route.fulfill({ response: await route.fetch(), json: { hasShop: false, orders: [] } }),
+    route.fulfill({
+      response: await route.fetch(),
+      json: { hasShop: false, formats: [], orders: [] },
+    }),
   );
   await tap(page, 'Order print');
   await shootWith(page, 'Make the press files', 'book-order-no-shop');

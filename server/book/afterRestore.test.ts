@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { aMemory } from '@plumlet/core/test/builders';
 
 import { handOffWith } from '../../dev/shop/handOff';
@@ -7,12 +9,14 @@ import { anEdit } from '../test/Caller';
 import { PASSWORD } from '../test/testServer';
 import { clearBookFiles } from './clearBookFiles';
 import { tokenFor } from './listening/test/links';
-import { askForBuild, PRINT_SHOP, writeVoiceNote } from './test/books';
+import { orderSoftcover } from './orders/test/softcover';
+import { anOrder, askForBuild, PRINT_SHOP, writeVoiceNote } from './test/books';
 import { aBookHolding } from './test/heldMemories';
 
 const server = restorableServer({
   PRINT_CHECKOUT_URL: PRINT_SHOP.checkoutUrl,
   PRINT_SHOP_SECRET: PRINT_SHOP.secret,
+  PRINT_FORMATS: 'hardcover,softcover',
 });
 
 const tokens = {};
@@ -37,6 +41,9 @@ async function placeOrders() {
   orders.unpaid = (await aBookHolding(server, owner, heldMemory)).order;
   orders.printing = (await aBookHolding(server, owner, withdrawn)).order;
   orders.lapsed = (await aBookHolding(server, owner, withdrawn)).order;
+  orders.softcover = await orderSoftcover(server, owner, { journalId: randomUUID() });
+  orders.discarded = await anOrder(server, owner);
+  await owner.delete(`/book/orders/${orders.discarded.id}`);
   await shop.report(orders.printing.id, 'printing');
   await partner.push(anEdit(withdrawn, { private: true }));
 }
@@ -101,6 +108,17 @@ describe('an order that was placed after the backup', () => {
     const { files } = await shop.order(orders.printing.id);
 
     expect(String(await shop.file(files.cover))).toBe('%PDF-cover');
+  });
+
+  it('keeps its format, volume and child', async () => {
+    expect(await asListed(orders.softcover)).toEqual({
+      ...orders.softcover,
+      title: 'Keepsake book',
+    });
+  });
+
+  it('stays discarded', async () => {
+    expect((await shop.order(orders.discarded.id)).status).toBe('cancelled');
   });
 
   it('stays lapsed', async () => {

@@ -4,7 +4,7 @@ import { BOOKS_ROOT, userBooksFolder } from '../files/keys';
 import type { Storage } from '../jobs/followUps';
 import type { Job } from '../jobs/job';
 import { IS_AVAILABLE_TO_USER } from './builds/buildRows';
-import { abandonUnpaidOrders } from './orders/orders';
+import { abandonUnpaidOrders } from './orders/orderRows';
 
 /** SQL. The longer time is for an order that the shop never reports the end of. */
 const IS_HELD_BY_ORDER = `EXISTS (

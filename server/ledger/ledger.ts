@@ -1,5 +1,6 @@
 import type { ShopStatus } from '@plumlet/core/api/book';
 import type { Parting } from '@plumlet/core/api/family';
+import type { BookFormat } from '@plumlet/core/records/bookDraft';
 import type { Kind } from '@plumlet/core/records/kinds';
 
 import type { Transaction } from '../database/transactions';
@@ -40,8 +41,13 @@ export interface OrderInLedger {
   userId: string;
   familyId: string;
   buildId: string;
+  journalId: string;
   memoryIds: string[];
+  fileIds: string[];
   volume: number;
+  volumeCount: number | null;
+  /** With the page count, it gives the trim and the spine. */
+  format: BookFormat;
   pageCount: number;
   createdAt: string;
 }
@@ -76,6 +82,7 @@ export type LedgerEvent =
   | ({ type: 'setEmail' } & EmailInLedger)
   | { type: 'placedOrder'; order: OrderInLedger }
   | { type: 'advancedOrder'; orderId: string; status: ShopStatus }
+  | { type: 'discardedOrder'; orderId: string }
   | { type: 'madeLinks'; links: LinkInLedger[] }
   | ({ type: 'switchedCodes' } & CodeSwitch)
   // Only a format 1 server wrote this.

@@ -6,7 +6,7 @@ import { createPlaceholderUser } from '../accounts/lostAccounts';
 import { replayEmail } from '../accounts/lostEmails';
 import { restoreLinks, silenceLink } from '../book/listening/linksInLedger';
 import { storeSwitch } from '../book/listening/switches';
-import { advanceOrder } from '../book/orders/orders';
+import { advanceOrder, markDiscarded } from '../book/orders/orderRows';
 import { restoreOrder } from '../book/orders/ordersInLedger';
 import type { Transaction } from '../database/transactions';
 import { deleteAccount } from '../deletion/deleteAccount';
@@ -43,6 +43,9 @@ export async function replay(operation: Operation, event: LedgerEvent) {
       return restoreOrder(transaction, event.order);
     case 'advancedOrder':
       await advanceOrder(transaction, event.orderId, event.status);
+      return;
+    case 'discardedOrder':
+      await markDiscarded(transaction, event.orderId);
       return;
     case 'madeLinks':
       return restoreLinks(transaction, event.links);

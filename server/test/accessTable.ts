@@ -158,6 +158,16 @@ export const ACCESS_TABLE = [
   },
   { route: 'POST /book/orders', statuses: OWNER, body: ({ build }) => ({ buildId: build.id }) },
   { route: 'GET /book/orders', statuses: SIGNED_IN },
+  {
+    route: 'GET /book/orders/:id/:file',
+    statuses: OWNER,
+    params: ({ order }) => [order.id, 'interior.pdf'],
+  },
+  {
+    route: 'DELETE /book/orders/:id',
+    statuses: [204, 404, 404, 404, 401],
+    params: ({ orderToDiscard }) => [orderToDiscard.id],
+  },
   { route: 'GET /book/shop', statuses: SIGNED_IN },
   { route: 'GET /book/links', statuses: SIGNED_IN },
   { route: 'POST /book/links/silence', statuses: SIGNED_IN, changesPeople: true },

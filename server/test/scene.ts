@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { aCycleDay, aMemory, someLines } from '@plumlet/core/test/builders';
 
-import { aQuickBuild } from '../book/test/books';
+import { anOrder, aQuickBuild } from '../book/test/books';
 import { aListeningLink } from './listeningLinks';
 
 export const [PRIVATE_WORDS, SHARED_WORDS] = ['For my eyes only', 'For the two of us'];
@@ -41,8 +41,18 @@ async function belongingsOf(server, owner) {
   ];
   const build = await aQuickBuild(server, owner, PRIVATE_WORDS);
   const order = (await owner.post('/book/orders', { buildId: build.id })).body;
+  const orderToDiscard = await anOrder(server, owner);
   const link = await aListeningLink(server, owner);
-  return { sharedPhoto, privatePhoto, awaitedPrivatePhoto, records, build, order, link };
+  return {
+    sharedPhoto,
+    privatePhoto,
+    awaitedPrivatePhoto,
+    records,
+    build,
+    order,
+    orderToDiscard,
+    link,
+  };
 }
 
 /** The people and the things that the rows of the access table are aimed at. */

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { handOffWith } from '../../../dev/shop/handOff';
 import { testServer } from '../../test/testServer';
 import { anOrder, aQuickBuild, PRINT_SHOP } from '../test/books';
+import { orderSoftcover } from './test/softcover';
 
 const server = testServer({ printShop: PRINT_SHOP });
 
@@ -58,6 +61,8 @@ it('tells the shop about the book and nothing about the parent', async () => {
     status: 'unpaid',
     title: 'Juno',
     volume: 1,
+    volumeCount: null,
+    format: 'hardcover',
     pageCount: 24,
     trimInches: 8.5,
     spineInches: 0.25,
@@ -117,13 +122,91 @@ it('still prints a book that was paid for before its maker left', async () => {
   expect(String(await shop.file(files.interior))).toBe('%PDF-interior');
 });
 
+it('takes no softcover order for a shop that isn’t known to print one', async () => {
+  expect((await orderSoftcover(server, owner)).code).toBe('not_on_sale');
+});
+
+it('offers such a shop’s hardcover with no price', async () => {
+  expect((await owner.get('/book/shop')).body).toEqual({ formats: ['hardcover'], prices: null });
+});
+
+it('remembers whose book an order is', async () => {
+  const [{ id: buildId }, journalId] = [await aQuickBuild(server, owner), randomUUID()];
+
+  await owner.post('/book/orders', { buildId, journalId });
+
+  expect(await ordersOf(owner)).toMatchObject([{ journalId }]);
+});
+
+it('names no journal once its maker is in another family', async () => {
+  const { partner } = await server.aFamily();
+  await anOrder(server, partner);
+
+  await partner.delete('/family/partner');
+  await partner.post('/family');
+
+  expect(await ordersOf(partner)).toMatchObject([{ journalId: null }]);
+});
+
+describe('an unpaid order', () => {
+  let id;
+  beforeEach(async () => ({ id } = await anOrder(server, owner)));
+
+  const pages = () => owner.get(`/book/orders/${id}/interior.pdf`);
+  const discard = () => owner.delete(`/book/orders/${id}`);
+
+  it('shows its pages days later', async () => {
+    await server.dependencies.pool.query(
+      `UPDATE book_builds SET wanted_at = now() - interval '3 days' WHERE user_id = $1`,
+      [owner.id],
+    );
+
+    expect(String((await pages()).body)).toBe('%PDF-interior');
+  });
+
+  it('stops showing them once it is paid for', async () => {
+    await shop.report(id, 'paid');
+
+    expect((await pages()).status).toBe(404);
+  });
+
+  it('leaves the list when it is discarded', async () => {
+    await discard();
+
+    expect(await ordersOf(owner)).toEqual([]);
+  });
+
+  it('can’t then be paid for at a checkout that was left open', async () => {
+    await discard();
+
+    expect(await shop.report(id, 'paid')).toMatchObject({ status: 'cancelled', files: null });
+  });
+
+  it('can be discarded twice', async () => {
+    await discard();
+
+    expect((await discard()).status).toBe(204);
+  });
+
+  it('stays if the payment came first', async () => {
+    await shop.report(id, 'paid');
+
+    expect((await discard()).body.code).toBe('with_shop');
+    expect(await ordersOf(owner)).toMatchObject([{ status: 'paid' }]);
+  });
+});
+
 describe('with no shop', () => {
   const shopless = testServer();
 
   it('says so', async () => {
     const parent = await shopless.anOwner();
 
-    expect((await parent.get('/book/orders')).body).toEqual({ hasShop: false, orders: [] });
+    expect((await parent.get('/book/orders')).body).toEqual({
+      hasShop: false,
+      formats: [],
+      orders: [],
+    });
   });
 
   it('takes no order', async () => {

@@ -1,8 +1,9 @@
-import { ORDER_STATUSES, type Order, type ShopStatus } from '@plumlet/core/api/book';
+import type { Order, OrderRequest, ShopStatus } from '@plumlet/core/api/book';
 import type { BookFormat } from '@plumlet/core/records/bookDraft';
 import { isUuid } from '@plumlet/core/records/fields';
+import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 
-import type { Queryable, Transaction } from '../../database/transactions';
+import type { Transaction } from '../../database/transactions';
 import type { Dependencies } from '../../dependencies';
 import { notFound, Refusal } from '../../http/refusals';
 import { withFollowUps, type Storage } from '../../jobs/followUps';
@@ -10,40 +11,53 @@ import { addToLedger } from '../../ledger/ledger';
 import type { Settings } from '../../settings';
 import type { BuildKey } from '../builds/buildRows';
 import { findUnlapsedBuild, lapseIfFilesAreGone } from '../lapses';
+import {
+  advanceOrder,
+  markDiscarded,
+  ORDER_ROW,
+  readOrder,
+  sizeOf,
+  type OrderRow,
+} from './orderRows';
 import { addOrderToLedger } from './ordersInLedger';
 import { checkoutUrlFor } from './signatures';
 
 /** Each holds press files that nobody has paid for. */
 const MAX_UNPAID_ORDERS = 25;
 
-export interface OrderRow extends Omit<Order, 'checkoutUrl'> {
-  /** Null once the frozen files are deleted. */
-  build: BuildKey | null;
-}
-
-const ORDER_ROW = `id, status, lapse, title, volume, page_count AS "pageCount",
-  created_at AS "createdAt",
-  CASE WHEN build_id IS NOT NULL THEN json_build_object('id', build_id, 'userId', user_id) END AS build`;
-
-/** A shop that knows only the first hand-off would bind any book as a hardcover. */
+/** A shop that doesn't read an order's format would bind any book as a hardcover. */
 export const formatsOnSale = ({ printShop }: Settings): BookFormat[] =>
   printShop ? (printShop.formats ?? ['hardcover']) : [];
 
-function toParentReply({ build, ...order }: OrderRow, { printShop }: Settings): Order {
-  const canBePaid = printShop && build && order.status === 'unpaid';
-  return { ...order, checkoutUrl: canBePaid ? checkoutUrlFor(printShop, order.id) : null };
+function toParentReply(row: OrderRow, settings: Settings): Order {
+  const { build, ...order } = row;
+  const { printShop } = settings;
+  const canBePaid =
+    printShop &&
+    build &&
+    order.status === 'unpaid' &&
+    formatsOnSale(settings).includes(order.format);
+  const checkoutUrl = canBePaid ? checkoutUrlFor(printShop, order.id) : null;
+  return { ...order, ...sizeOf(row), checkoutUrl };
 }
 
 /** Safe to repeat: a build has one unpaid order at a time. */
-export async function placeOrder(dependencies: Dependencies, build: BuildKey) {
+export async function placeOrder(
+  dependencies: Dependencies,
+  userId: string,
+  request: OrderRequest,
+) {
   const { settings } = dependencies;
   if (!settings.printShop)
     throw new Refusal(409, 'no_shop', 'There is no print shop to order from.');
-  await findUnlapsedBuild(dependencies, build);
+  await findUnlapsedBuild(dependencies, { id: request.buildId, userId });
 
   return withFollowUps(dependencies, async (operation) => {
-    await lockReadyBuild(operation.transaction, build.id);
-    const { isNew, ...order } = await findOrAddOrder(operation.transaction, build.id);
+    const { format } = await lockReadyBuild(operation.transaction, request.buildId);
+    if (!formatsOnSale(settings).includes(format)) {
+      throw new Refusal(409, 'not_on_sale', `The shop doesn’t print the ${format}.`);
+    }
+    const { isNew, ...order } = await findOrAddOrder(operation.transaction, request);
     if (isNew) await addOrderToLedger(operation, order.id);
     return toParentReply(order, settings);
   });
@@ -51,48 +65,70 @@ export async function placeOrder(dependencies: Dependencies, build: BuildKey) {
 
 /** A lapse then waits for the order, and cancels it. */
 async function lockReadyBuild(transaction: Transaction, buildId: string) {
-  const { rowCount } = await transaction.query(
-    `SELECT FROM book_builds WHERE id = $1 AND status = 'ready' FOR SHARE`,
+  const { rows } = await transaction.query<{ format: BookFormat }>(
+    `SELECT format FROM book_builds WHERE id = $1 AND status = 'ready' FOR SHARE`,
     [buildId],
   );
-  if (!rowCount) throw new Refusal(409, 'not_ready', 'The press files aren’t ready.');
+  if (!rows[0]) throw new Refusal(409, 'not_ready', 'The press files aren’t ready.');
+  return rows[0];
 }
 
-async function findOrAddOrder(transaction: Transaction, buildId: string) {
+async function findOrAddOrder(transaction: Transaction, { buildId, journalId }: OrderRequest) {
   const { rows } = await transaction.query<OrderRow & { isNew: boolean }>(
-    `INSERT INTO book_orders (user_id, build_id, title, volume, page_count)
-     SELECT user_id, id, title, volume, page_count FROM book_builds WHERE id = $1 AND $2 > (
+    `INSERT INTO book_orders (
+       user_id, family_id, build_id, title, volume, volume_count, format, page_count, journal_id
+     )
+     SELECT user_id, family_id, id, title, volume, volume_count, format, page_count, $2
+     FROM book_builds WHERE id = $1 AND $3 > (
        SELECT count(*) FROM book_orders
        WHERE user_id = book_builds.user_id AND status IN ('unpaid', 'abandoned') AND build_id <> $1
      )
      ON CONFLICT (build_id) WHERE status = 'unpaid' DO UPDATE SET status_at = now()
      RETURNING ${ORDER_ROW}, created_at = now() AS "isNew"`,
-    [buildId, MAX_UNPAID_ORDERS],
+    [buildId, journalId ?? FIRST_CHILD_ID, MAX_UNPAID_ORDERS],
   );
   if (rows[0]) return rows[0];
   throw new Refusal(
     429,
     'too_many_orders',
-    `There is room for ${MAX_UNPAID_ORDERS} unpaid orders. You can finish one from your orders, or save the PDF.`,
+    `There is room for ${MAX_UNPAID_ORDERS} unpaid orders. You can finish or discard one under Your orders, or save the PDF.`,
   );
 }
 
 export async function ordersOf({ pool, settings }: Dependencies, userId: string): Promise<Order[]> {
   const { rows } = await pool.query<OrderRow>(
-    `SELECT ${ORDER_ROW} FROM book_orders WHERE user_id = $1 ORDER BY created_at DESC`,
+    `SELECT ${ORDER_ROW} FROM book_orders WHERE user_id = $1 AND NOT is_discarded
+     ORDER BY created_at DESC`,
     [userId],
   );
   return rows.map((row) => toParentReply(row, settings));
 }
 
-async function readOrder(database: Queryable, id: string): Promise<OrderRow> {
+async function requireOwnOrder({ pool }: Storage, userId: string, id: string) {
   if (!isUuid(id)) throw notFound();
-  const { rows } = await database.query<OrderRow>(
-    `SELECT ${ORDER_ROW} FROM book_orders WHERE id = $1`,
-    [id],
-  );
-  if (!rows[0]) throw notFound();
-  return rows[0];
+  const { rowCount } = await pool.query('SELECT FROM book_orders WHERE id = $1 AND user_id = $2', [
+    id,
+    userId,
+  ]);
+  if (!rowCount) throw notFound();
+}
+
+/** Only while it is unpaid: a paid order's files may hold what has since been made private. */
+export async function filesToView(storage: Storage, userId: string, id: string): Promise<BuildKey> {
+  await requireOwnOrder(storage, userId, id);
+  const { status, build } = await readOrder(storage.pool, id);
+  if (status !== 'unpaid' || !build) throw notFound();
+  return build;
+}
+
+export async function discardOrder(storage: Storage, userId: string, id: string) {
+  await requireOwnOrder(storage, userId, id);
+  await withFollowUps(storage, async (operation) => {
+    if (!(await markDiscarded(operation.transaction, id))) {
+      throw new Refusal(409, 'with_shop', 'The shop has this order now, so ask them to change it.');
+    }
+    await addToLedger(operation, { type: 'discardedOrder', orderId: id });
+  });
 }
 
 /** An order as the shop sees it, which is cancelled if there are no files to pay for. */
@@ -116,21 +152,4 @@ export async function takeShopReport(storage: Storage, id: string, status: ShopS
     }
     return readOrder(operation.transaction, id);
   });
-}
-
-/** False if the order is that far already, so that reports may repeat or arrive in any order. */
-export async function advanceOrder(database: Queryable, id: string, status: ShopStatus) {
-  const { rowCount } = await database.query(
-    `UPDATE book_orders SET status = $2, status_at = now()
-     WHERE id = $1 AND array_position($3::text[], status) < array_position($3::text[], $2)`,
-    [id, status, ORDER_STATUSES],
-  );
-  return rowCount === 1;
-}
-
-export async function abandonUnpaidOrders(database: Queryable) {
-  await database.query(
-    `UPDATE book_orders SET status = 'abandoned', status_at = status_at + interval '7 days'
-     WHERE status = 'unpaid' AND status_at < now() - interval '7 days'`,
-  );
 }

@@ -1,5 +1,4 @@
 import { PRESS_FILES, SHOP_STATUSES } from '@plumlet/core/api/book';
-import { FORMATS, POINTS_PER_INCH, spineFor } from '@plumlet/core/book/printProfile';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { string } from 'yup';
 
@@ -7,7 +6,8 @@ import type { Dependencies } from '../../dependencies';
 import { readInput } from '../../http/readInput';
 import { notFound, Refusal } from '../../http/refusals';
 import { sendPressFile } from '../sendPressFile';
-import { findOrder, takeShopReport, type OrderRow } from './orders';
+import { sizeOf, type OrderRow } from './orderRows';
+import { findOrder, takeShopReport } from './orders';
 import { isSignedBy } from './signatures';
 
 const statusSchema = string().label('status').oneOf(SHOP_STATUSES).required();
@@ -16,16 +16,17 @@ const printableBuild = ({ status, build }: OrderRow) =>
   status === 'abandoned' || status === 'cancelled' ? null : build;
 
 function toShopReply(order: OrderRow) {
-  const { id, status, title, volume, pageCount } = order;
+  const { id, status, title, volume, volumeCount, format, pageCount } = order;
   const paths = PRESS_FILES.map((file) => [file, `/shop/orders/${id}/${file}.pdf`] as const);
   return {
     id,
     status,
     title,
     volume,
+    volumeCount,
+    format,
     pageCount,
-    trimInches: FORMATS.hardcover.pageSize / POINTS_PER_INCH,
-    spineInches: spineFor(FORMATS.hardcover, pageCount) / POINTS_PER_INCH,
+    ...sizeOf(order),
     files: printableBuild(order) && Object.fromEntries(paths),
   };
 }

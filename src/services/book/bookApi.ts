@@ -1,12 +1,14 @@
-import type { Build, Order, OrdersReply, PrintedCode } from '@plumlet/core/api/book';
+import type { Order, OrderRequest, OrdersReply, PrintedCode } from '@plumlet/core/api/book';
 import type { ShopReply } from '@plumlet/core/api/shop';
 
 import type { Account } from '../session/account';
 
 export const fetchShop = async ({ api }: Account) => (await api.get<ShopReply>('/book/shop')).data;
 
-export const placeOrder = async ({ api }: Account, build: Build) =>
-  (await api.post<Order>('/book/orders', { buildId: build.id })).data;
+export const placeOrder = async ({ api }: Account, request: OrderRequest) =>
+  (await api.post<Order>('/book/orders', request)).data;
+
+export const discardOrder = ({ api }: Account, id: string) => api.delete(`/book/orders/${id}`);
 
 export const fetchOrders = async ({ api }: Account) =>
   (await api.get<OrdersReply>('/book/orders')).data;

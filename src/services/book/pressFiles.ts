@@ -1,4 +1,4 @@
-import type { Build, PressFile } from '@plumlet/core/api/book';
+import type { Build, Order, PressFile } from '@plumlet/core/api/book';
 import { buildRequestOf } from '@plumlet/core/book/buildRequest';
 import { cannotPrint, checkVolume } from '@plumlet/core/book/checkVolume';
 import { neededFiles } from '@plumlet/core/book/neededFiles';
@@ -115,26 +115,26 @@ async function pollBuild({ api }: Account, requested: Build, { onStep, signal }:
   return signal?.aborted ? null : build;
 }
 
+type NamedVolume = Pick<Volume, 'title' | 'number' | 'volumeCount'>;
+
 /** "The story of you - Volume 1 of 2 - cover.pdf", in characters that every file system takes. */
-export function pdfName(volume: Volume, part: string): string {
+export function pdfName(volume: NamedVolume, part: string): string {
   const title = readableName(volume.title) || 'Keepsake book';
   return `${readableName(title, volumeName(volume), part)}.pdf`;
 }
 
-interface FileToShare {
-  volume: Volume;
-  build: Build;
-  file: PressFile;
-}
+/** A volume's press files are under the route of its build, or of its unpaid order. */
+export type FileSource = { volume: NamedVolume } & ({ build: Build } | { order: Order });
 
 export async function sharePressFile(
   { api }: Account,
   sharing: Sharing,
-  { volume, build, file }: FileToShare,
+  { volume, file, ...source }: FileSource & { file: PressFile },
   transfer?: Transfer,
 ) {
   const name = pdfName(volume, file === 'interior' ? 'pages' : file);
-  const route = `/book/builds/${build.id}/${file}.pdf`;
+  const holder = 'build' in source ? `builds/${source.build.id}` : `orders/${source.order.id}`;
+  const route = `/book/${holder}/${file}.pdf`;
   const uri = await download(api, { route, type: 'pdf' }, (from) =>
     sharing.download(from, name, transfer),
   );

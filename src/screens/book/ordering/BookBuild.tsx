@@ -8,7 +8,7 @@ import { ProblemNotice } from '../../../components/ProblemNotice';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useAbortableAction } from '../../../hooks/useAbortableAction';
 import { useOnMount } from '../../../hooks/useOnMount';
-import { failedWith } from '../../../services/api/ApiFailure';
+import { failedAs, failedWith } from '../../../services/api/ApiFailure';
 import {
   makePressFiles,
   NeedsAnotherLook,
@@ -27,10 +27,16 @@ const STEP_NAMES: Record<PressStep['name'], string> = {
 const needsAnotherLook = (error: Error) =>
   error instanceof NeedsAnotherLook || failedWith(error, 'lapsed');
 
+export interface ReadyBuild {
+  build: Build;
+  /** To be told of a failure to download or order it. */
+  onFailure: (error: unknown) => Promise<void>;
+}
+
 export interface BookBuildProps {
   previewed: Previewed;
   onLookAgain: () => void;
-  children: (build: Build, checkStillReady: () => Promise<void>) => ReactNode;
+  children: (ready: ReadyBuild) => ReactNode;
 }
 
 /** Makes the press files while it is mounted, and shows its children once they are ready. */
@@ -45,13 +51,17 @@ export function BookBuild({ previewed, onLookAgain, children }: BookBuildProps) 
   } = useAbortableAction((signal) => makePressFiles(account, previewed, { onStep, signal }));
   useOnMount(run);
   const [lapse, setLapse] = useState<Error | null>(null);
+  const [hasExpired, setExpired] = useState(false);
 
   // Files can lapse or expire while they are on offer, and a download can't say which.
-  async function checkStillReady({ id }: Build) {
-    await account.api.get(`/book/builds/${id}`).catch((failure: Error) => {
-      if (failedWith(failure, 'lapsed')) setLapse(failure);
-      if (failedWith(failure, 'not_found')) run();
-      throw failure;
+  async function findOutWhy({ id }: Build, failure: unknown) {
+    if (!failedAs(failure, 'refused')) return;
+    await account.api.get(`/book/builds/${id}`).catch((cause: Error) => {
+      if (failedWith(cause, 'lapsed')) setLapse(cause);
+      if (failedWith(cause, 'not_found')) {
+        setExpired(true);
+        run();
+      }
     });
   }
 
@@ -66,7 +76,7 @@ export function BookBuild({ previewed, onLookAgain, children }: BookBuildProps) 
       </>
     );
   }
-  if (build) return children(build, () => checkStillReady(build));
+  if (build) return children({ build, onFailure: (failure) => findOutWhy(build, failure) });
   if (problem) {
     return (
       <>
@@ -80,7 +90,9 @@ export function BookBuild({ previewed, onLookAgain, children }: BookBuildProps) 
     <>
       <Progress name={STEP_NAMES[step.name]} progress={step.progress} />
       <AppText color="secondaryInk">
-        A long book takes a minute or two. You can close this and come back to it.
+        {hasExpired
+          ? 'The files are kept for an hour, so we’re making them again.'
+          : 'A long book takes a minute or two. You can close this and come back to it.'}
       </AppText>
     </>
   );

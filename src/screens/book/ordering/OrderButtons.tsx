@@ -45,9 +45,7 @@ export function OrderButtons({ volume, input, isCurrent, concerns, onConcern }: 
   );
   const saving = (previewed: Previewed) => (
     <BookBuild previewed={previewed} onLookAgain={close}>
-      {(build, checkStillReady) => (
-        <PressFiles volume={previewed.volume} build={build} beforeSave={checkStillReady} />
-      )}
+      {(ready) => <PressFiles volume={previewed.volume} {...ready} />}
     </BookBuild>
   );
 

@@ -1,4 +1,5 @@
-import type { Build } from '@plumlet/core/api/book';
+import { codedFiles } from '@plumlet/core/book/neededFiles';
+import type { Volume } from '@plumlet/core/book/types';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
@@ -10,8 +11,8 @@ import { useAccount } from '../../../contexts/AccountContext';
 import { useAction } from '../../../hooks/useAction';
 import { useOnMount } from '../../../hooks/useOnMount';
 import { placeOrder } from '../../../services/book/bookApi';
-import { FormatCard } from '../preview/Format';
-import { BookBuild, type BookBuildProps } from './BookBuild';
+import { BookBuild, type BookBuildProps, type ReadyBuild } from './BookBuild';
+import { OrderSummary } from './OrderSummary';
 import { PressFiles } from './PressFiles';
 import { useOrders } from './useOrders';
 
@@ -26,36 +27,35 @@ export function Ordering({ onLeave, children, ...buildProps }: Props) {
   const orders = useOrders();
   const [hasAgreed, setAgreed] = useState(false);
   const { volume, input } = buildProps.previewed;
+  const isOnSale = orders.data?.formats.includes(volume.format);
 
   if (hasAgreed) {
     return (
       <BookBuild {...buildProps}>
-        {(build, checkStillReady) =>
-          orders.data?.hasShop ? (
-            <ToCheckout build={build} onLeave={onLeave} />
+        {(ready) =>
+          isOnSale ? (
+            <ToCheckout {...ready} journalId={input.journalId} onLeave={onLeave} />
           ) : (
-            <PressFiles volume={volume} build={build} beforeSave={checkStillReady} />
+            <PressFiles volume={volume} {...ready} />
           )
         }
       </BookBuild>
     );
   }
 
-  const hasCodes = volume.pages.some(({ items }) => items.some(({ kind }) => kind === 'code'));
-  const codes = hasCodes ? ', with their listening codes' : '';
   return (
     <Loaded query={orders}>
       {({ hasShop }) => (
         <>
-          <FormatCard volume={volume} input={input} />
+          <OrderSummary volume={volume} input={input} />
           {children}
-          <Notice icon={hasShop ? 'eye-outline' : 'print-outline'}>
-            {hasShop
-              ? `The printer will see these pages${codes}, and nothing else from your journal. You choose copies and pay on their own page.`
-              : 'There is no print shop to order from here. We can make the press files, free, for you to take to any printer.'}
-          </Notice>
+          {isOnSale ? (
+            <Notice icon="eye-outline">{whatThePrinterSees(volume)}</Notice>
+          ) : (
+            <Notice icon="print-outline">{whyNoCheckout(hasShop, volume)}</Notice>
+          )}
           <Button
-            label={hasShop ? 'Continue to checkout' : 'Make the press files'}
+            label={isOnSale ? 'Continue to checkout' : 'Make the press files'}
             onPress={() => setAgreed(true)}
           />
         </>
@@ -64,13 +64,35 @@ export function Ordering({ onLeave, children, ...buildProps }: Props) {
   );
 }
 
-function ToCheckout({ build, onLeave }: { build: Build; onLeave: () => void }) {
+function whatThePrinterSees(volume: Volume): string {
+  const codes = codedFiles(volume).length > 0 ? ', with their codes for voices and clips' : '';
+  return `The printer will see these pages${codes}, and nothing else from your journal. You choose copies and pay on their own page.`;
+}
+
+function whyNoCheckout(hasShop: boolean, { format }: Volume): string {
+  const reason = hasShop
+    ? `A ${format} can’t be ordered here.`
+    : 'There is no print shop to order from here.';
+  return `${reason} We can make the press files, free, for you to take to any printer.`;
+}
+
+interface CheckoutProps extends ReadyBuild {
+  journalId: string;
+  onLeave: () => void;
+}
+
+function ToCheckout({ build, onFailure, journalId, onLeave }: CheckoutProps) {
   const account = useAccount();
   const navigation = useNavigation();
   const open = useAction(async () => {
-    const { id, checkoutUrl } = await placeOrder(account, build);
-    onLeave();
-    if (checkoutUrl) navigation.navigate('Checkout', { orderId: id, url: checkoutUrl });
+    try {
+      const { id, checkoutUrl } = await placeOrder(account, { buildId: build.id, journalId });
+      onLeave();
+      if (checkoutUrl) navigation.navigate('Checkout', { orderId: id, url: checkoutUrl });
+    } catch (error) {
+      await onFailure(error);
+      throw error;
+    }
   });
   useOnMount(open.run);
 

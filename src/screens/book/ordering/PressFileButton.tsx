@@ -1,0 +1,48 @@
+import type { PressFile } from '@plumlet/core/api/book';
+import { useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { ProblemNotice } from '../../../components/ProblemNotice';
+import { useAccount } from '../../../contexts/AccountContext';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useAbortableAction } from '../../../hooks/useAbortableAction';
+import { sharePressFile, type FileSource } from '../../../services/book/pressFiles';
+
+interface Props {
+  label: string;
+  source: FileSource;
+  file: PressFile;
+  onFailure?: (error: unknown) => Promise<void>;
+}
+
+/** Downloads the pages or the cover, and offers the file to the share sheet. */
+export function PressFileButton({ label, source, file, onFailure }: Props) {
+  const account = useAccount();
+  const { sharing } = useServices();
+  const [megabytes, setMegabytes] = useState(0);
+
+  const save = useAbortableAction(async (signal) => {
+    const onProgress = (bytes: number) => setMegabytes(Math.floor(bytes / 1e6));
+    try {
+      await sharePressFile(account, sharing, { ...source, file }, { signal, onProgress });
+    } catch (error) {
+      await onFailure?.(error);
+      throw error;
+    } finally {
+      setMegabytes(0);
+    }
+  });
+
+  return (
+    <>
+      <ProblemNotice problem={save.problem} />
+      <Button
+        tone={file === 'interior' ? 'primary' : 'soft'}
+        icon="download-outline"
+        label={megabytes > 0 ? `${megabytes} MB so far` : label}
+        busy={save.isBusy}
+        onPress={save.run}
+      />
+    </>
+  );
+}
