@@ -10,6 +10,9 @@ export const CONTENT_TYPES: Record<MediaKind, string> = {
   video: 'video/mp4',
 };
 
+/** The content type of an upload that is only the file, with its fields in the query. */
+export const BARE_FILE = 'application/octet-stream';
+
 /** A stored photo's longest side, in pixels. */
 export const PHOTO_EDGES: Record<MediaSize, number> = { full: 4096, thumb: 800 };
 

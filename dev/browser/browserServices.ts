@@ -29,6 +29,8 @@ import { sharing } from './sharing';
 import { snapshots } from './snapshots';
 import './preview.css';
 
+const network = { isMobile: false };
+
 /** The real adapter where its library runs in a browser, and a stand-in where it doesn't. */
 const adapters = {
   CheckoutView,
@@ -41,6 +43,7 @@ const adapters = {
   DatePicker,
   haptics,
   httpAdapter: axios.getAdapter('xhr'),
+  isOnMobileData: async () => network.isMobile,
   mediaFolderOf,
   microphone,
   newId: randomUUID,
@@ -66,7 +69,7 @@ const adapters = {
 
 // For the console and for tours: `standIns.voiceInbox.say('wet')`, `standIns.health.access = 'denied'`.
 Object.assign(globalThis, {
-  standIns: { health: adapters.health, voiceInbox: adapters.voiceInbox },
+  standIns: { network, health: adapters.health, voiceInbox: adapters.voiceInbox },
 });
 
 export const browserServices = (apiUrl: string): Services => ({

@@ -3,7 +3,6 @@ import axios from 'axios';
 import type { Download } from '../../src/services/api/downloadRequest';
 import type { MediaFolder } from '../../src/services/device/mediaFolder';
 import { fetchFile, firstBytesOf } from '../downloads';
-import { formDataOf } from '../uploads';
 
 export async function fetchBlob(from: Download) {
   const blob = await fetchFile<Blob>(from, { responseType: 'blob' });
@@ -33,17 +32,21 @@ export function mediaFolderOf(userId: string): MediaFolder {
       return url;
     },
     sizeOf: async (name) => (await read(name))?.size ?? null,
+    async sizes() {
+      const sizes = new Map<string, number>();
+      for (const { url } of await (await opened).keys()) {
+        sizes.set(url.slice(url.lastIndexOf('/') + 1), (await read(url))?.size ?? 0);
+      }
+      return sizes;
+    },
     async firstBytesOf(name) {
       const blob = await read(name);
       return blob ? firstBytesOf(blob) : null;
     },
     adopt: async (url, name) => write(await (await fetch(url)).blob(), name),
     download: async (from, name) => void (await write(await fetchBlob(from), name)),
-    async upload(request, form) {
-      const blob = await read(form.name);
-      if (!blob) throw new Error('The file is gone');
-      return axios.getAdapter('xhr')({ ...request, data: formDataOf(form, blob) });
-    },
+    upload: async (request, name) =>
+      axios.getAdapter('xhr')({ ...request, data: await read(name) }),
     remove: async (name) => void (await (await opened).delete(name)),
     removeAll: async () => void (await caches.delete(cacheName)),
   };

@@ -1,4 +1,11 @@
-import { createWriteStream, existsSync, mkdirSync, openAsBlob, statSync } from 'node:fs';
+import {
+  createWriteStream,
+  existsSync,
+  mkdirSync,
+  openAsBlob,
+  readdirSync,
+  statSync,
+} from 'node:fs';
 import { rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
@@ -8,7 +15,6 @@ import type { AxiosAdapter } from 'axios';
 
 import type { MediaFolder } from '../../src/services/device/mediaFolder';
 import { fetchFile, firstBytesOf } from '../downloads';
-import { formDataOf } from '../uploads';
 
 /** A phone's media folder on this computer's disk. Its URIs are plain paths. */
 export function mediaFolderAt(folder: string, adapter: AxiosAdapter): MediaFolder {
@@ -24,6 +30,8 @@ export function mediaFolderAt(folder: string, adapter: AxiosAdapter): MediaFolde
     adopt,
     uriOf: async (name) => (existsSync(pathOf(name)) ? pathOf(name) : null),
     sizeOf: async (name) => statSync(pathOf(name), { throwIfNoEntry: false })?.size ?? null,
+    sizes: async () =>
+      new Map(readdirSync(folder).map((name) => [name, statSync(pathOf(name)).size])),
     firstBytesOf: async (name) =>
       existsSync(pathOf(name)) ? firstBytesOf(await openAsBlob(pathOf(name))) : null,
     async download(from, name) {
@@ -37,8 +45,7 @@ export function mediaFolderAt(folder: string, adapter: AxiosAdapter): MediaFolde
         await rm(partial, { force: true });
       }
     },
-    upload: async (request, form) =>
-      adapter({ ...request, data: formDataOf(form, await openAsBlob(pathOf(form.name))) }),
+    upload: async (request, name) => adapter({ ...request, data: await openAsBlob(pathOf(name)) }),
     remove: (name) => rm(pathOf(name), { force: true }),
     removeAll: () => rm(folder, { recursive: true, force: true }),
   };

@@ -26,6 +26,7 @@ export function nodeServices(
   return {
     apiUrl,
     httpAdapter,
+    isOnMobileData: async () => false,
     secrets: secretsInMemory(),
     databases: databasesIn(folder),
     mediaFolderOf: (userId) => mediaFolderAt(path.join(folder, 'media', userId), httpAdapter),

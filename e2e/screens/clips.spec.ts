@@ -78,3 +78,32 @@ test('clips while catching up', async ({ page }) => {
   await tap(page, 'Add 1 memory');
   await shootWith(page, '1 memory added', 'clips-11-caught-up');
 });
+
+test('a clip on mobile data, and the space that it takes', async ({ page }) => {
+  await page.evaluate(() => (globalThis.standIns.network.isMobile = true));
+  await tap(page, 'Photo');
+  await choosePhotos(page, selection().slice(0, 2));
+  await type(page, 'Title', 'First steps');
+  await page.getByLabel('Photo 2').waitFor();
+  await tap(page, 'Save');
+  await tap(page, 'Settings', 'tab');
+  await shootWith(page, 'Send now', 'clips-12-waiting-for-wifi');
+  await tap(page, 'Send now');
+  await page.getByText('Everything is backed up').waitFor();
+  await tap(page, /^Storage and data/);
+  await shoot(page, 'clips-13-storage');
+  await tap(page, /^Free up/);
+  await shootWith(page, 'freed', 'clips-14-freed');
+  await tap(page, 'Back');
+
+  await tap(page, 'Timeline', 'tab');
+  await tap(page, /First steps/);
+  await shoot(page, 'clips-15-fetched-again');
+  await tap(page, 'Clip 1 of 2');
+  await page.route('**/media/*', (route) => route.abort());
+  await tap(page, 'Play the clip');
+  await shootWith(page, 'We can’t reach Plumlet', 'clips-16-offline');
+  await page.unroute('**/media/*');
+  await tap(page, 'Play the clip');
+  await shootWith(page, /^0:0[2-9] \/ 0:12/, 'clips-17-streaming');
+});

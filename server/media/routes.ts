@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import { MEDIA_SIZES } from '@plumlet/core/api/media';
+import { BARE_FILE, MEDIA_SIZES } from '@plumlet/core/api/media';
 import { isUuid } from '@plumlet/core/records/fields';
 import type { FastifyInstance } from 'fastify';
 import { object, string } from 'yup';
@@ -33,6 +33,9 @@ export function mediaRoutes(app: FastifyInstance, dependencies: Dependencies) {
     // A file's limit depends on its kind, so `saveForm` applies it.
     limits: { fileSize: Infinity, files: 1, fields: 8, fieldSize: 200 },
   });
+
+  // `saveForm` streams it.
+  app.addContentTypeParser(BARE_FILE, (_request, _body, done) => done(null));
 
   app.post('/media', fewAtATime(UPLOADS_AT_ONCE), async (request) => {
     await countTry(pool, UPLOADS_BY_USER, request.user.id);

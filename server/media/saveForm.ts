@@ -1,8 +1,8 @@
 import { createWriteStream } from 'node:fs';
-import type { Readable } from 'node:stream';
+import { PassThrough, type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
-import { MAX_UPLOAD_MEGABYTES } from '@plumlet/core/api/media';
+import { BARE_FILE, MAX_UPLOAD_MEGABYTES } from '@plumlet/core/api/media';
 import { MAX_CLIP_MEGABYTES } from '@plumlet/core/clips/limits';
 import type { FastifyRequest } from 'fastify';
 
@@ -17,14 +17,30 @@ function refusalOfSize(bytes: number, kind: unknown = 'video') {
 }
 
 const brokenForm = () =>
-  new Refusal(400, 'invalid', 'An upload must be a whole multipart form with one file.');
+  new Refusal(
+    400,
+    'invalid',
+    'An upload must be one whole file, by itself or in a multipart form.',
+  );
 
-/** Streams a multipart form's one file to `destination`, and returns its other fields. */
+/** Streams an upload's one file to `destination`, and returns its other fields. */
 export function saveForm(request: FastifyRequest, destination: string) {
-  return saveParts(request, destination).catch((error: NodeJS.ErrnoException) => {
+  const save = request.isMultipart() ? saveParts : saveBareFile;
+  return save(request, destination).catch((error: NodeJS.ErrnoException) => {
     const isFaultOfDisk = error.syscall !== undefined;
     throw isFaultOfDisk || error instanceof Refusal ? error : brokenForm();
   });
+}
+
+/** The fields are in the query. An iPhone sends this with no room to spare, but must copy a form. */
+async function saveBareFile({ raw, query, headers }: FastifyRequest, destination: string) {
+  if (raw.destroyed || headers['content-type'] !== BARE_FILE) throw brokenForm();
+  const fields = query as Record<string, unknown>;
+  // A refusal ends this stream, and leaves the connection for the reply.
+  const file = raw.pipe(new PassThrough());
+  raw.on('error', (error) => file.destroy(error));
+  await saveFile(file, destination, fields.kind);
+  return fields;
 }
 
 async function saveParts(request: FastifyRequest, destination: string) {

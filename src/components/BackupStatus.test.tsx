@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { AppPhone, tap } from '../../e2e/support/AppPhone';
 import { Draft } from '../services/store/Draft';
+import { saveClipMemory } from '../services/test/clips';
 import { answering, offline, online, onlyFor } from '../services/test/TestPhone';
 
 let phone;
@@ -100,4 +101,25 @@ it('retries a failed upload from the badge on its memory', async () => {
   await tap(/Not backed up yet/);
 
   await waitFor(async () => expect((await phone.account.uploads.waiting()).count).toBe(0));
+});
+
+it('says that a clip waits for Wi-Fi, and sends it when asked', async () => {
+  phone.isOnMobileData = true;
+  await saveClipMemory(phone);
+  await openSettings();
+  await screen.findByText('Clips and large batches of photos wait for Wi-Fi.');
+
+  await tap('Send now');
+
+  expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
+});
+
+it('frees the space of what is backed up', async () => {
+  await phone.sync();
+  await phone.openScreen('Storage');
+
+  await tap('Free up 0.1 MB');
+
+  await screen.findByText('0.1 MB freed.');
+  expect(screen.queryByText(/^Free up/)).toBeNull();
 });

@@ -9,7 +9,14 @@ import { useFailedUploads } from '../hooks/useFailedUploads';
 import { useObservable } from '../hooks/useObservable';
 import { useStoreQuery } from '../hooks/useStoreQuery';
 import type { TabRoutes } from '../navigation/routes';
-import { backUpAgain, obstacleText, readBackup, type Backup } from '../services/journal/backup';
+import {
+  backUpAgain,
+  backUpOnAnyNetwork,
+  obstacleText,
+  readBackup,
+  type Backup,
+} from '../services/journal/backup';
+import { sizeText } from '../services/media/sizeText';
 import type { RejectedChange } from '../services/store/outbox';
 import { awaitedFileIds } from '../services/sync/AwaitedFiles';
 import { space } from '../styles/tokens';
@@ -85,19 +92,27 @@ function WaitingRows({ backup }: { backup: Backup }) {
   const uploadsFailure = useObservable(account.sync.uploadsFailure);
   const failed = useFailedUploads(1);
   const retry = useAction(() => backUpAgain(account));
+  const awaitsWifi = useObservable(account.uploads.awaitsWifi);
+  const sendNow = useAction(() => backUpOnAnyNetwork(account));
   const { rejectedEntries, otherRejections } = backup;
 
   const failure = recordsFailure ?? uploadsFailure;
   const isBlocked = failed.length + rejectedEntries.length + otherRejections.length > 0;
   const progress = isBlocked ? 'Nothing is lost. Here is what’s in the way.' : 'Backing up now.';
+  const status = awaitsWifi ? 'Clips and large batches of photos wait for Wi-Fi.' : progress;
   return (
     <>
       <Row
         icon={failure ? 'cloud-offline-outline' : 'cloud-upload-outline'}
         tint="yellow"
         title={`${amountOf(backup)} only on this phone`}
-        detail={failure ? obstacleText(failure) : progress}
+        detail={failure ? obstacleText(failure) : status}
       />
+      {awaitsWifi && !failure && (
+        <View style={styles.retry}>
+          <Button tone="soft" label="Send now" busy={sendNow.isBusy} onPress={sendNow.run} />
+        </View>
+      )}
       {rejectedEntries.map((entry) => (
         <EntryRow key={entry.id} entry={entry} />
       ))}
@@ -158,10 +173,9 @@ const ProblemRow = (row: RowProps) => <Row icon="alert-circle-outline" tint="pin
 
 /** "2 changes and 3 files (7.4 MB)". */
 function amountOf({ entries, files, bytes }: Backup): string {
-  const megabytes = Math.max(0.1, bytes / 1_000_000).toFixed(1);
   const amounts = [
     entries > 0 && countOf(entries, 'change'),
-    files > 0 && `${countOf(files, 'file')} (${megabytes} MB)`,
+    files > 0 && `${countOf(files, 'file')} (${sizeText(bytes)})`,
   ];
   return amounts.filter(Boolean).join(' and ');
 }

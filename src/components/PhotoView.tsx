@@ -46,6 +46,9 @@ export function PhotoView(props: Props) {
           recyclingKey={id}
           // Decoded at the size of its frame, a photo would blur when pinched.
           allowDownscaling={!zoomable}
+          // A full photo is 50 MB once decoded, so it is that only while zoomable, and never cached.
+          enforceEarlyResizing={full && !zoomable}
+          cachePolicy={zoomable ? 'none' : 'memory'}
           accessible={Boolean(label)}
           accessibilityLabel={label}
         />

@@ -17,6 +17,7 @@ import { ChangeEmailScreen } from '../screens/settings/ChangeEmailScreen';
 import { EmailScreen } from '../screens/settings/EmailScreen';
 import { ExportScreen } from '../screens/settings/ExportScreen';
 import { NotificationListener } from '../screens/settings/NotificationListener';
+import { StorageScreen } from '../screens/settings/StorageScreen';
 import {
   FAMILY_PROFILE_TOPICS,
   readFamilyProfile,
@@ -66,6 +67,7 @@ function screensFor({ user, settings, family }: FamilyProfile) {
       {/* With or without a garden */}
       <Stack.Screen name="JoinGarden" component={JoinGardenScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Storage" component={StorageScreen} />
       <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
       <Stack.Screen name="Email" component={EmailScreen} />
       <Stack.Screen name="EnterCode" component={EnterCodeScreen} />

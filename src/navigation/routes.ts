@@ -89,6 +89,7 @@ export type Routes = {
 
   // Settings
   Export: undefined;
+  Storage: undefined;
   Privacy: undefined;
   ChangeName: undefined;
   ChangeEmail: undefined;

@@ -13,13 +13,15 @@ import { appearance } from './device/appearance';
 import { defineBackgroundTask } from './device/backgroundTask';
 import { biometrics } from './device/biometrics';
 import { ClipView } from './device/ClipView';
-import { connectivity } from './device/connectivity';
+import { connectivity, isOnMobileData } from './device/connectivity';
 import { databases } from './device/databases';
 import { DatePicker } from './device/DatePicker';
 import { haptics } from './device/haptics';
 import { healthConnect } from './device/health/healthConnect';
 import { healthKit } from './device/health/healthKit';
+import { capImageCache } from './device/imageCache';
 import { keepAwake } from './device/keepAwake';
+import { leftovers } from './device/leftovers';
 import { mediaFolderOf } from './device/mediaFolder';
 import { microphone } from './device/microphone';
 import { notifications } from './device/notifications';
@@ -45,6 +47,8 @@ const adapters = {
   DatePicker,
   haptics,
   httpAdapter: axios.getAdapter('xhr'),
+  isOnMobileData,
+  leftovers,
   mediaFolderOf,
   microphone,
   newId: randomUUID,
@@ -68,6 +72,7 @@ const adapters = {
 
 export function phoneServices(apiUrl: string): Services {
   setLocalOffset(travellingOffset());
+  capImageCache();
   const session = new Session({ ...adapters, apiUrl });
   const backgroundTask = defineBackgroundTask('background-sync', () =>
     workInBackground(session, notifications),

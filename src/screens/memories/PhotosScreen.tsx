@@ -99,9 +99,16 @@ function Viewer({ photos, day, firstIndex, footer, onClose }: ViewerProps) {
         ref={gallery}
         data={photos}
         keyExtractor={({ id }) => id}
-        renderItem={(photo) => (
+        renderItem={(photo, position) => (
           <View style={fitContainer(photo.width / photo.height, window)}>
-            <PhotoView photo={photo} full zoomable unmarked fit="contain" style={styles.photo} />
+            <PhotoView
+              photo={photo}
+              full
+              zoomable={position === index}
+              unmarked
+              fit="contain"
+              style={styles.photo}
+            />
             {player && player.clipId === photo.clip?.id && <ClipPicture player={player} />}
           </View>
         )}

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useServices } from '../../contexts/ServicesContext';
 import type { ExportProgress } from '../../services/export/exportAll';
+import { sizeText } from '../../services/media/sizeText';
 import { radius, space } from '../../styles/tokens';
 
 const STEPS: Record<ExportProgress['step'], string> = {
@@ -16,9 +17,6 @@ const STEPS: Record<ExportProgress['step'], string> = {
   downloading: 'Downloading…',
   packing: 'Adding what’s only on this phone…',
 };
-
-const sizeText = (bytes: number) =>
-  bytes < 1e9 ? `${Math.ceil(bytes / 1e6)} MB` : `${(bytes / 1e9).toFixed(1)} GB`;
 
 export function ExportProgressCard({
   progress,

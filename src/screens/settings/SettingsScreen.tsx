@@ -65,6 +65,13 @@ export function SettingsScreen() {
           onPress={() => navigation.navigate('Privacy')}
         />
         <Row
+          icon="phone-portrait-outline"
+          tint="violet"
+          title="Storage and data"
+          detail="Free up space, and what waits for Wi-Fi"
+          onPress={() => navigation.navigate('Storage')}
+        />
+        <Row
           icon="download-outline"
           tint="yellow"
           title="Export all"

@@ -25,6 +25,7 @@ export async function download<Saved>(
   try {
     return await save({
       ...signedRequest(api, route),
+      checkServerAnswers: () => checkServerAnswers(api),
       check(firstBytes) {
         if (!isOfType(firstBytes, type)) throw intercepted(200);
       },

@@ -52,8 +52,10 @@ export async function makePressFiles(
   await account.sync.records();
 
   const unsent = new Set(await filesOnlyOnThisPhone(account));
-  if (neededFiles(previewed.volume).some(({ fileId }) => unsent.has(fileId))) {
+  const neededIds = neededFiles(previewed.volume).map(({ fileId }) => fileId);
+  if (neededIds.some((id) => unsent.has(id))) {
     observer.onStep?.({ name: 'uploading', progress: 0 });
+    await account.uploads.stopWaitingForWifi(neededIds);
     await account.uploads.retryAll();
     await account.sync.backUp();
   }

@@ -21,7 +21,7 @@ beforeEach(async () => {
 async function kindsSent() {
   const uploads = jest.fn(online);
   await phone.trySync(onlyFor('/media', uploads));
-  return uploads.mock.calls.map(([{ data }]) => data.get('kind'));
+  return uploads.mock.calls.map(([{ params }]) => params.kind);
 }
 
 describe('the partner’s phone', () => {

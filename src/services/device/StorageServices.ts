@@ -8,6 +8,7 @@ import type { Secrets } from './secrets';
 export interface StorageServices {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
+  isOnMobileData: () => Promise<boolean>;
   secrets: Secrets;
   databases: Databases;
   mediaFolderOf: (userId: string) => MediaFolder;

@@ -1,4 +1,4 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
 export interface Connectivity {
   /** Returns the function that stops listening. */
@@ -13,3 +13,6 @@ export const connectivity: Connectivity = {
     return () => subscription.remove();
   },
 };
+
+export const isOnMobileData = async () =>
+  (await getNetworkStateAsync()).type === NetworkStateType.CELLULAR;

@@ -1,4 +1,6 @@
 import { PHOTO_EDGES } from '@plumlet/core/api/media';
+import type { PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 /** Upright JPEGs with no metadata, still in the system's cache. */
@@ -12,6 +14,24 @@ export interface PreparedPhoto {
 }
 
 type Picture = Parameters<typeof ImageManipulator.manipulate>[0];
+
+/** Null for a file that can't be decoded. */
+export async function preparePhoto({ uri, width, height }: PickedPhoto) {
+  const edge = PHOTO_EDGES.full;
+  if (Math.max(width, height) <= edge) return saveJpegs(uri);
+
+  // The manipulator would decode every pixel, which is 800 MB for 200 megapixels.
+  const smaller = await Image.loadAsync({ uri }, { maxWidth: edge, maxHeight: edge }).catch(
+    () => null,
+  );
+  try {
+    return smaller && (await saveJpegs(smaller));
+  } finally {
+    smaller?.release();
+    // Loading has put a copy there, location and all.
+    await Image.clearDiskCache();
+  }
+}
 
 /** Null for a picture that can't be decoded. */
 export async function saveJpegs(picture: Picture): Promise<PreparedPhoto | null> {

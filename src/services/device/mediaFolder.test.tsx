@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 
 import { mediaFolderOf } from './mediaFolder';
-import { A_DOWNLOAD, breakNextDownload } from './test/downloads';
+import { A_DOWNLOAD, breakNextDownload, nextDownload } from './test/downloads';
 
 function leftByTheSystem(text) {
   const file = new File(Paths.cache, 'picked.jpg');
@@ -37,6 +37,7 @@ it('keeps one account’s files from another', async () => {
 
 it('has a file once it is downloaded', async () => {
   const folder = mediaFolderOf('sam');
+  nextDownload();
 
   await folder.download(A_DOWNLOAD, 'a.jpg');
 
@@ -55,6 +56,7 @@ it('leaves no part of a download that failed', async () => {
 
 it('leaves no file that fails its check', async () => {
   const folder = mediaFolderOf('sam');
+  nextDownload();
   const check = () => {
     throw new Error('Not a photo');
   };
@@ -64,10 +66,10 @@ it('leaves no file that fails its check', async () => {
   expect(await folder.uriOf('a.jpg')).toBeNull();
 });
 
-it.each(['response has status: 404', 'response has status 404'])(
+it.each(['server returned HTTP 404', 'Unable to download a file: HTTP 404'])(
   'reads the status in “%s”',
   async (words) => {
-    jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error(words));
+    breakNextDownload(words);
 
     const download = mediaFolderOf('sam').download(A_DOWNLOAD, 'a.jpg');
 

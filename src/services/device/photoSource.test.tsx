@@ -1,8 +1,10 @@
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as picker from 'expo-image-picker';
 
 import { photoSource } from './photoSource';
 
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock('expo-image-picker');
 jest.mock('./clipFiles', () => ({ captureDateOf: async () => '2026-03-23T14:05:09+01:00' }));
 jest.mock('expo-image-manipulator', () => ({
@@ -36,6 +38,18 @@ it('picks nothing when the parent cancels', async () => {
   picker.launchImageLibraryAsync.mockResolvedValue(CANCELLED);
 
   expect(await photoSource.pickFromLibrary(10)).toEqual([]);
+});
+
+it('points to the cloud when the picker can’t read one of the selection', async () => {
+  picker.launchImageLibraryAsync.mockRejectedValue(new Error('Failed to read picked image'));
+
+  await expect(photoSource.pickFromLibrary()).rejects.toThrow('only in the cloud');
+});
+
+it('doesn’t blame the cloud for a full phone', async () => {
+  picker.launchImageLibraryAsync.mockRejectedValue(new Error('write failed: ENOSPC'));
+
+  await expect(photoSource.pickFromLibrary()).rejects.toThrow('ENOSPC');
 });
 
 it('holds on to no location', async () => {
@@ -92,6 +106,18 @@ it.each([
   decodeAs(original);
 
   expect(await photoSource.prepare(asset)).toMatchObject(expected);
+});
+
+it('decodes a huge photo no larger than it is stored', async () => {
+  const smaller = { release: () => {} };
+  Image.loadAsync.mockResolvedValue(smaller);
+  decodeAs({ width: 4096, height: 3072 });
+  ImageManipulator.manipulate.mockClear();
+
+  await photoSource.prepare({ ...asset, width: 16_320, height: 12_240 });
+
+  expect(Image.loadAsync.mock.lastCall[1]).toEqual({ maxWidth: 4096, maxHeight: 4096 });
+  expect(ImageManipulator.manipulate).not.toHaveBeenCalledWith(asset.uri);
 });
 
 it('prepares nothing from a file that can’t be decoded', async () => {

@@ -11,10 +11,13 @@ import {
   type ImagePickerAsset,
   type ImagePickerOptions,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
+import { Problem } from '../problemText';
 import { captureDateOf, prepareClip, stillOf } from './clipFiles';
 import type { ClipSource } from './ClipView';
-import { saveJpegs, type PreparedPhoto } from './jpegs';
+import { preparePhoto, type PreparedPhoto } from './jpegs';
+import { isStorageError } from './storageErrors';
 import { onSystemScreen } from './systemScreens';
 
 /** The phone's photos and clips. */
@@ -35,10 +38,15 @@ export interface PhotoSource {
   discard: (photo: Pick<PickedPhoto, 'uri' | 'clip'>) => Promise<void>;
 }
 
-const UNLIMITED = 0;
+// One file that can't be had fails its whole trip. At 0, Android keeps to its own limit, commonly 100.
+const MOST_IN_A_TRIP = Platform.OS === 'ios' ? 100 : 0;
+
+const NOT_HANDED_OVER =
+  'Your phone couldn’t hand over one of those, so it gave us none of them. It may be stored only ' +
+  'in the cloud. Check your connection, or open it in your gallery first, then choose again.';
 
 export const photoSource: PhotoSource = {
-  async pickFromLibrary(limit = UNLIMITED) {
+  async pickFromLibrary(limit = MOST_IN_A_TRIP) {
     const { assets } = await onSystemScreen(
       launchImageLibraryAsync({
         mediaTypes: ['images', 'videos'],
@@ -49,7 +57,9 @@ export const photoSource: PhotoSource = {
         // iOS then copies each file, and decodes none.
         preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
       }),
-    );
+    ).catch((cause: unknown) => {
+      throw isStorageError(cause) ? cause : new Problem(NOT_HANDED_OVER, { cause });
+    });
     return describe(assets);
   },
 
@@ -63,7 +73,7 @@ export const photoSource: PhotoSource = {
     return result && 'assets' in result ? describe(result.assets) : [];
   },
 
-  prepare: ({ uri, clip }) => (clip ? prepareClip(uri, clip) : saveJpegs(uri)),
+  prepare: (photo) => (photo.clip ? prepareClip(photo.uri, photo.clip) : preparePhoto(photo)),
 
   stillOf,
 

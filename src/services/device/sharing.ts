@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { Download } from '../api/downloadRequest';
-import { downloadTo } from './mediaFolder';
+import { downloadTask } from './downloadTask';
 import { onSystemScreen } from './systemScreens';
 
 export interface SharedFile {
@@ -62,7 +62,10 @@ export const sharing: Sharing = {
 
   async download(from, name, { onProgress, signal } = {}) {
     const file = new File(sharingFolder(), name);
-    await downloadTo(file, from, {
+    // On iOS this goes on while the app is put away, but would wait for ever for a connection.
+    await from.checkServerAnswers();
+    await downloadTask(file, from, {
+      sessionType: 'background',
       signal,
       onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(bytesWritten, totalBytes),
     });

@@ -1,28 +1,37 @@
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
-import { UploadType, type File } from 'expo-file-system';
+import type { File } from 'expo-file-system';
+import { AppState } from 'react-native';
 
-import type { UploadForm } from '../api/uploadRequest';
+import { LeftTheApp } from '../api/LeftTheApp';
 
-/** Streams a file from disk. React Native's own requests would read all of it into memory on iOS. */
+/**
+ * Streams a file from disk as a request's body, and goes on while iOS suspends the app. React
+ * Native's own requests would read all of it into memory there, and end on leaving.
+ */
 export async function uploadTask(
   file: File,
   request: InternalAxiosRequestConfig,
-  { fields, contentType }: UploadForm,
 ): Promise<AxiosResponse> {
   const task = file.createUploadTask(axios.getUri(request), {
-    uploadType: UploadType.MULTIPART,
     headers: request.headers.toJSON(true),
-    parameters: fields,
-    fieldName: 'file',
-    mimeType: contentType,
     signal: request.signal as AbortSignal | undefined,
     onProgress: ({ bytesSent }) =>
       request.onUploadProgress?.({ loaded: bytesSent, bytes: 0, lengthComputable: false }),
   });
+  let hasLeft = AppState.currentState === 'background';
+  const watching = AppState.addEventListener('change', (appState) => {
+    hasLeft ||= appState === 'background';
+  });
+
   const { status, headers, body } = await task
     .uploadAsync()
-    .catch((error: unknown) => Promise.reject(AxiosError.from(error, AxiosError.ERR_NETWORK)))
-    .finally(() => task.release());
+    .catch((error: unknown) => {
+      throw hasLeft ? new LeftTheApp() : AxiosError.from(error, AxiosError.ERR_NETWORK);
+    })
+    .finally(() => {
+      watching.remove();
+      task.release();
+    });
 
   const response = {
     status,

@@ -4,6 +4,7 @@ import { exportName } from '@plumlet/core/export/names';
 
 import { download } from '../api/download';
 import type { SharedFile } from '../device/sharing';
+import { backUpOnAnyNetwork } from '../journal/backup';
 import { problemText } from '../problemText';
 import type { Services } from '../Services';
 import type { Account } from '../session/account';
@@ -41,7 +42,7 @@ export async function exportAll(
 ): Promise<ExportFiles> {
   options.onProgress({ step: 'syncing' });
   // Whatever this fails to send is packed on the phone.
-  await account.sync.backUp().catch(() => {});
+  await backUpOnAnyNetwork(account).catch(() => {});
 
   // Another export may have begun since, and its files have the same names.
   if (options.signal.aborted) throw new Error('The export was cancelled');

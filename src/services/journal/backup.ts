@@ -39,3 +39,9 @@ export async function backUpAgain({ pusher, uploads, sync }: Account) {
   await uploads.retryAll();
   await sync.backUp();
 }
+
+/** Sends what is waiting for Wi-Fi too. */
+export async function backUpOnAnyNetwork({ uploads, sync }: Account) {
+  await uploads.stopWaitingForWifi();
+  await sync.backUp();
+}

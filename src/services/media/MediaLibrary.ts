@@ -68,23 +68,27 @@ export class MediaLibrary {
   constructor(private readonly parts: MediaParts) {}
 
   /** Keeps a photo, or a clip and its still, on the phone. It is uploaded once a saved record lists it. */
-  async addPhoto({ uri, thumbUri, width, height, clip }: PreparedPhoto): Promise<Photo> {
-    const id = await this.add('photo', uri);
+  async addPhoto(
+    { uri, thumbUri, width, height, clip }: PreparedPhoto,
+    { isBulk = false } = {},
+  ): Promise<Photo> {
+    const id = await this.add('photo', uri, isBulk);
     await this.parts.folder.adopt(thumbUri, fileNameOf(id, 'thumb'));
     if (!clip) return { id, width, height };
     const { durationMs } = clip;
-    return { id, width, height, clip: { id: await this.add('video', clip.uri), durationMs } };
+    return { id, width, height, clip: { id: await this.add('video', clip.uri, true), durationMs } };
   }
 
   /** Keeps a recording on the phone, and returns its id. */
   addRecording(uri: string): Promise<string> {
-    return this.add('audio', uri);
+    return this.add('audio', uri, false);
   }
 
   /** Where a file is on this phone, downloading it first if need be. Rejects if it can't be had. */
   async uriOf(id: string, rendition: Rendition): Promise<string> {
     const { folder } = this.parts;
     if (!(await hasFile(folder, id, rendition))) await this.downloadOnce(id, rendition);
+    else if (rendition !== 'thumb') this.noteUse(id);
     return (await folder.uriOf(fileNameOf(id, rendition))) ?? this.uriOf(id, rendition);
   }
 
@@ -113,20 +117,22 @@ export class MediaLibrary {
       for (const { id } of released.filter(({ isHeld }) => !isHeld)) {
         for (const ending of Object.values(ENDINGS)) await this.parts.folder.remove(id + ending);
         await transaction.query('DELETE FROM uploads WHERE id = ?', [id]);
+        await transaction.query('DELETE FROM downloads WHERE id = ?', [id]);
         await transaction.query('DELETE FROM wanted_thumbnails WHERE id = ?', [id]);
       }
     });
   }
 
-  private async add(kind: MediaKind, uri: string): Promise<string> {
+  private async add(kind: MediaKind, uri: string, isBulk: boolean): Promise<string> {
     const { database, folder, newId } = this.parts;
     const id = newId();
     const bytes = await folder.adopt(uri, fileNameOf(id, kind));
     try {
-      await database.query('INSERT INTO uploads (id, kind, bytes) VALUES (?, ?, ?)', [
+      await database.query('INSERT INTO uploads (id, kind, bytes, is_bulk) VALUES (?, ?, ?, ?)', [
         id,
         kind,
         bytes,
+        Number(isBulk),
       ]);
     } catch (error) {
       // No later cleanup would find it.
@@ -135,6 +141,15 @@ export class MediaLibrary {
     }
     if (bytes === 0) throw new Problem('That came out empty. Please try once more.');
     return id;
+  }
+
+  /** Not awaited, so that a photo never waits for a long sync's write. It only orders the cache. */
+  private noteUse(id: string) {
+    this.parts.database
+      .query('REPLACE INTO downloads (id, bytes) SELECT id, bytes FROM downloads WHERE id = ?', [
+        id,
+      ])
+      .catch(() => {});
   }
 
   private downloadOnce(id: string, rendition: Rendition): Promise<void> {
@@ -155,6 +170,12 @@ export class MediaLibrary {
       );
     } catch (error) {
       throw failedWith(error, 'not_found') ? new NotUploadedYet() : error;
+    }
+    if (rendition !== 'thumb') {
+      const bytes = (await folder.sizeOf(fileNameOf(id, rendition))) ?? 0;
+      await database
+        .query('REPLACE INTO downloads (id, bytes) VALUES (?, ?)', [id, bytes])
+        .catch(ignoreStorageError);
     }
     // Its memory may have been deleted or made private meanwhile. The next cleanup checks.
     await database.query('INSERT INTO released_files VALUES (?)', [id]).catch(ignoreStorageError);

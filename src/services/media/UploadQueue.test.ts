@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 
 import { sharedServer } from '../../../server/test/testServer';
+import { LeftTheApp } from '../api/LeftTheApp';
 import { moveClock } from '../test/faults';
 import { savePhotoMemory } from '../test/photoMemory';
 import { answering, offline, online, onlyFor, TestPhone } from '../test/TestPhone';
@@ -51,6 +52,26 @@ it('stays with a slow upload that makes progress', async () => {
   });
 
   expect((await phone.account.uploads.waiting()).count).toBe(0);
+});
+
+it('stays with an upload that went on while the app slept', async () => {
+  await savePhotoMemory(phone);
+
+  await uploadFirstOver((request) => {
+    jest.setSystemTime(Date.now() + 600_000);
+    jest.advanceTimersByTime(20_000);
+    return answering(200)(request);
+  });
+
+  expect((await phone.account.uploads.waiting()).count).toBe(0);
+});
+
+it('counts leaving the app as no attempt', async () => {
+  await savePhotoMemory(phone);
+
+  await phone.trySync(onlyFor('/media', () => Promise.reject(new LeftTheApp())));
+
+  expect(await phone.account.uploads.failed(1)).toEqual([]);
 });
 
 it('retries an upload that failed while the clock was years ahead', async () => {

@@ -1,12 +1,18 @@
 import { failedAs, failedWith, retryAfterMsOf } from '../api/ApiFailure';
 import { checkServerAnswers } from '../api/client';
+import { LeftTheApp } from '../api/LeftTheApp';
 import { ignoreStorageError } from '../device/storageErrors';
+import { Observable } from '../Observable';
 import { problemText } from '../problemText';
+import { PhoneValue } from '../store/PhoneValue';
 import { Wait } from '../Wait';
 import { isOnServer, type MediaParts } from './MediaLibrary';
 import { uploadFile, type MediaFile } from './uploadFile';
 
 export const ATTEMPTS_BEFORE_BADGE = 3;
+
+/** Unless this is on, clips and bulk uploads wait for Wi-Fi. */
+export const usesMobileData = new PhoneValue<boolean>('usesMobileData');
 
 const RETRY_SOON_MS = 5_000;
 // Retries go on after the badge shows, so that a photo's backup never depends on a tap.
@@ -32,11 +38,18 @@ const SAVED_UPLOADS_EXCEPT = `uploads WHERE id NOT IN (SELECT value FROM json_ea
 
 /** Sends the files that exist only on this phone. It gets through them even if it can't write. */
 export class UploadQueue {
+  /** Whether files were held back when the queue last looked. */
+  readonly awaitsWifi = new Observable(false);
+  /** Files that the parent has asked for, on any network. */
+  private readonly urgent = new Set<string>();
   /** Files that the server has taken, until the phone has room to cross them off. */
   private sent: string[] = [];
   private readonly waits = new Map<string, Wait>();
 
-  constructor(private readonly parts: MediaParts) {}
+  constructor(
+    private readonly parts: MediaParts,
+    private readonly isOnMobileData: () => Promise<boolean>,
+  ) {}
 
   /** Tries each file that is due, once. Rejects when no file could be sent, which is no attempt. */
   async sendAll() {
@@ -64,9 +77,15 @@ export class UploadQueue {
     );
   }
 
+  /** Lets these files, or all that are waiting, go over mobile data from the next sync. */
+  async stopWaitingForWifi(ids?: string[]) {
+    for (const id of ids ?? (await this.waitingIds())) this.urgent.add(id);
+  }
+
   /** Gives every file a fresh set of attempts, starting with the next sync. */
   async retryAll() {
     const { database } = this.parts;
+    await this.stopWaitingForWifi((await this.failed(1)).map(({ id }) => id));
     this.waits.clear();
     await database
       .query('UPDATE uploads SET attempts = 0, is_refused = false')
@@ -79,9 +98,30 @@ export class UploadQueue {
     const [upload] = await this.parts.database.query<Upload>(
       `SELECT id, kind, attempts FROM ${SAVED_UPLOADS_EXCEPT} AND NOT is_refused
        ORDER BY kind = 'video', attempts, rowid LIMIT 1`,
-      [JSON.stringify([...this.sent, ...this.waits.keys()])],
+      [JSON.stringify([...this.sent, ...this.waits.keys(), ...(await this.heldForWifi())])],
     );
     return upload;
+  }
+
+  /** Asked before each file, since the parent may walk out of the house half-way. */
+  private async heldForWifi(): Promise<string[]> {
+    const { database } = this.parts;
+    const bulk = await database.query<{ id: string }>(
+      `SELECT id FROM ${SAVED_UPLOADS_EXCEPT} AND is_bulk AND NOT is_refused`,
+      [JSON.stringify([...this.sent, ...this.urgent])],
+    );
+    const mustWait =
+      bulk.length > 0 && !(await usesMobileData.read(database)) && (await this.isOnMobileData());
+    this.awaitsWifi.set(mustWait);
+    return mustWait ? bulk.map(({ id }) => id) : [];
+  }
+
+  private async waitingIds(): Promise<string[]> {
+    const waiting = await this.parts.database.query<{ id: string }>(
+      `SELECT id FROM ${SAVED_UPLOADS_EXCEPT}`,
+      [JSON.stringify(this.sent)],
+    );
+    return waiting.map(({ id }) => id);
   }
 
   private async attempt(upload: Upload) {
@@ -109,6 +149,7 @@ export class UploadQueue {
 
   private async handleFailure(upload: Upload, error: unknown) {
     if (failedWith(error, 'storage_full')) return this.waitForRoom(upload, problemText(error));
+    if (error instanceof LeftTheApp) throw error;
     if (failedAs(error, 'signedOut', 'outdated') || retryAfterMsOf(error) > 0) throw error;
     // If the server answers this, it was the upload that broke and not the connection.
     if (failedAs(error, 'unreachable', 'intercepted')) await checkServerAnswers(this.parts.api);
@@ -125,14 +166,11 @@ export class UploadQueue {
   /** The account is full, so the other files would only be sent to be refused. */
   private async waitForRoom({ kind }: Upload, problem: string) {
     const waitMs = kind === 'video' ? RETRY_LATER_MS : RETRY_FOR_ROOM_MS;
-    const waiting = await this.parts.database.query<{ id: string }>(
-      `SELECT id FROM ${SAVED_UPLOADS_EXCEPT}`,
-      [JSON.stringify(this.sent)],
-    );
-    await this.recordFailure(
-      waiting.map(({ id }) => id),
-      { attempts: ATTEMPTS_BEFORE_BADGE, problem, waitMs },
-    );
+    await this.recordFailure(await this.waitingIds(), {
+      attempts: ATTEMPTS_BEFORE_BADGE,
+      problem,
+      waitMs,
+    });
   }
 
   private async recordFailure(ids: string[], failure: FailedAttempt) {

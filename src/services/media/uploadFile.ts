@@ -1,12 +1,15 @@
-import { CONTENT_TYPES, type MediaKind } from '@plumlet/core/api/media';
+import { BARE_FILE, type MediaKind } from '@plumlet/core/api/media';
 
 import { Problem } from '../problemText';
+import { Wait } from '../Wait';
 import { fileNameOf, type MediaParts } from './MediaLibrary';
 
 // How long an upload may make no progress. A slow link reports it in bursts, so each retry gets longer.
 const FIRST_STALL_TIMEOUT_MS = 20_000;
 // A clip has this from the start, since the server copies it before it replies.
 const MAX_STALL_TIMEOUT_MS = 120_000;
+// A timer that is later than this was asleep with the app, and the upload may have gone on.
+const OVERSLEPT_MS = 2_000;
 
 export interface MediaFile {
   id: string;
@@ -17,13 +20,9 @@ export interface MediaFile {
 export async function uploadFile(parts: MediaParts, file: MediaFile, earlierAttempts: number) {
   const { api, folder } = parts;
   const { id, kind } = file;
-  const form = {
-    fields: { id, kind },
-    name: fileNameOf(id, kind),
-    contentType: CONTENT_TYPES[kind],
-  };
+  const name = fileNameOf(id, kind);
   // The phone would report this as a network error.
-  if (!(await folder.uriOf(form.name))) throw new Problem('The file is no longer on this phone.');
+  if (!(await folder.uriOf(name))) throw new Problem('The file is no longer on this phone.');
 
   const stallTimeoutMs =
     kind === 'video'
@@ -34,13 +33,16 @@ export async function uploadFile(parts: MediaParts, file: MediaFile, earlierAtte
 
   function restartTimer() {
     clearTimeout(timer);
-    timer = setTimeout(() => controller.abort(), stallTimeoutMs);
+    const awake = new Wait(stallTimeoutMs + OVERSLEPT_MS);
+    timer = setTimeout(() => (awake.isOver ? restartTimer() : controller.abort()), stallTimeoutMs);
   }
 
   restartTimer();
   await api
     .post('/media', undefined, {
-      adapter: (request) => folder.upload(request, form),
+      params: { id, kind },
+      headers: { 'Content-Type': BARE_FILE },
+      adapter: (request) => folder.upload(request, name),
       timeout: 0,
       signal: controller.signal,
       onUploadProgress: restartTimer,

@@ -3,6 +3,7 @@ import { distinctPhotos, firstStillAt, type PickedPhoto } from '@plumlet/core/ph
 
 import type { PhotoSource } from '../device/photoSource';
 import type { Account } from '../session/account';
+import type { Queryable } from '../store/Database';
 import { PhoneValue } from '../store/PhoneValue';
 import { fingerprintsInJournal } from './catchUp';
 
@@ -11,6 +12,18 @@ export interface PickedRoll {
   inJournal: Set<string>;
   /** How many the system has cleared from its cache. Their choices hold if they are picked again. */
   clearedCount: number;
+}
+
+const PHOTOS_PREFIX = 'catchUpPhotos:';
+
+/** The picker's copies that any journal's unfinished catching up still needs. */
+export async function urisInKeptReviews(database: Queryable): Promise<string[]> {
+  const rows = await database.query<{ value: string }>(
+    `SELECT value FROM phone_values WHERE name GLOB '${PHOTOS_PREFIX}*'`,
+  );
+  return rows
+    .flatMap(({ value }) => JSON.parse(value) as PickedPhoto[])
+    .flatMap(({ uri, clip }) => (clip?.previewUri ? [uri, clip.previewUri] : uri));
 }
 
 /** A journal's unfinished catching up, which waits on this phone. */
@@ -24,7 +37,7 @@ export class KeptReview {
     private readonly source: PhotoSource,
     journalId: string,
   ) {
-    this.photos = new PhoneValue(`catchUpPhotos:${journalId}`);
+    this.photos = new PhoneValue(PHOTOS_PREFIX + journalId);
     this.choices = new PhoneValue(`catchUpChoices:${journalId}`);
   }
 

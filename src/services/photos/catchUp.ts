@@ -1,6 +1,6 @@
-import type { PlannedMemory } from '@plumlet/core/photos/catchUpChoices';
+import { photoCountOf, type PlannedMemory } from '@plumlet/core/photos/catchUpChoices';
 import type { AddedMemory } from '@plumlet/core/photos/fullestDays';
-import type { Photo } from '@plumlet/core/records/memory';
+import { MAX_PHOTOS, type Photo } from '@plumlet/core/records/memory';
 
 import type { PhotoSource } from '../device/photoSource';
 import type { Account } from '../session/account';
@@ -48,12 +48,13 @@ export async function catchUp(
   { memories, childIds, isPrivate, signal, onProgress }: CatchUp,
 ) {
   const progress = { ...NO_PROGRESS };
+  const isBulk = photoCountOf(memories) > MAX_PHOTOS;
 
   for (const memory of memories) {
     const photos: Photo[] = [];
     for (const picked of memory.photos) {
       if (signal.aborted) return 'stopped';
-      const photo = await importPhoto(source, account.media, picked);
+      const photo = await importPhoto(source, account.media, picked, { isBulk });
       if (photo) photos.push(photo);
       else progress.unreadable = [...progress.unreadable, picked.name];
       progress.photosTried++;

@@ -10,9 +10,12 @@ export async function importPhoto(
   source: Pick<PhotoSource, 'prepare'>,
   media: MediaLibrary,
   picked: PickedPhoto,
+  upload?: { isBulk: boolean },
 ): Promise<Photo | null> {
   const prepared = await source.prepare(picked);
-  return prepared && { ...(await media.addPhoto(prepared)), fingerprint: picked.fingerprint };
+  return (
+    prepared && { ...(await media.addPhoto(prepared, upload)), fingerprint: picked.fingerprint }
+  );
 }
 
 /** Keeps one frame of a clip as a picture. Rejects if the clip is out of reach. */

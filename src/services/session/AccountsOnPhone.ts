@@ -1,16 +1,22 @@
 import type { Api } from '../api/client';
+import type { IsSpared, Leftovers } from '../device/leftovers';
 import type { Microphone } from '../device/microphone';
 import type { Sharing } from '../device/sharing';
 import type { StorageServices } from '../device/StorageServices';
 import type { VoiceInbox } from '../device/voiceInbox';
+import { urisInKeptReviews } from '../photos/KeptReview';
+import type { Queryable } from '../store/Database';
 import { openDatabase, removeDatabase } from '../store/openDatabase';
 import { readTakeNotes } from '../voice/Takes';
 
 const ACCOUNT_IDS = 'account-ids';
 const PHONE_KEY = 'phone-key';
+// A newer file may be in use, or be a photo that Android took while it had killed the app.
+const LEFT_OVER_AFTER_MS = 24 * 60 * 60_000;
 
 /** A session without screens has only the storage services. */
 export type SessionServices = StorageServices & {
+  leftovers?: Leftovers;
   microphone?: Microphone;
   sharing?: Sharing;
   voiceInbox?: VoiceInbox;
@@ -55,11 +61,32 @@ export class AccountsOnPhone {
   async wipe(userId: string) {
     await this.services.mediaFolderOf(userId).removeAll();
     await this.services.sharing?.clear();
+    await this.services.leftovers?.clearCaches();
     await this.removeSpokenNotes(userId);
     // A database that can't be read must still go.
     await this.removeTakes(userId).catch(console.warn);
+    if (await this.isAlone(userId)) await this.services.leftovers?.clearTakes();
     await removeDatabase(this.services, userId);
     await this.setIds((await this.ids()).filter((id) => id !== userId));
+  }
+
+  /** Deletes the old files in the libraries' folders that the signed-in account has no use for. */
+  async clearOldLeftovers(userId: string, database: Queryable) {
+    const { leftovers } = this.services;
+    if (!leftovers) return;
+    const takes = (await readTakeNotes(database)).map(({ name }) => name);
+    const needed = [...takes, ...(await urisInKeptReviews(database))];
+    const neededNames = new Set(needed.map((path) => path.split('/').at(-1)));
+    const isSpared: IsSpared = (name, changedAtMs) =>
+      neededNames.has(name) || changedAtMs > Date.now() - LEFT_OVER_AFTER_MS;
+
+    await leftovers.clearCaches(isSpared);
+    // Another account's take may be the only copy.
+    if (await this.isAlone(userId)) await leftovers.clearTakes(isSpared);
+  }
+
+  private async isAlone(userId: string) {
+    return (await this.ids()).every((id) => id === userId);
   }
 
   /** Every account records into one folder, and only its database says which takes are its own. */

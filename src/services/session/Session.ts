@@ -68,6 +68,7 @@ export class Session {
       if (saved) await this.open(saved);
       else this.state.set({ status: 'signedOut', wasExpired: false });
       void this.wipeDeletedAccounts();
+      this.clearOldLeftovers();
     } catch (error) {
       this.state.set({ status: 'failed', error });
     }
@@ -151,6 +152,13 @@ export class Session {
   get account(): Account | null {
     const state = this.state.get();
     return state.status === 'signedIn' ? state.account : null;
+  }
+
+  private clearOldLeftovers() {
+    const { account } = this;
+    if (!account) return;
+    const clearing = this.onPhone.clearOldLeftovers(account.userId, account.database);
+    this.tidying = Promise.all([this.tidying, clearing.catch(console.warn)]).then(() => {});
   }
 
   private async postAsPhone<Reply>(route: string, body: object): Promise<Reply> {

@@ -1,6 +1,7 @@
 import { createApi, type Api } from '../api/client';
 import { MediaLibrary } from '../media/MediaLibrary';
 import { UploadQueue } from '../media/UploadQueue';
+import type { MediaFolder } from '../device/mediaFolder';
 import { ignoreStorageError } from '../device/storageErrors';
 import type { StorageServices } from '../device/StorageServices';
 import type { Database } from '../store/Database';
@@ -23,6 +24,7 @@ export interface Account {
   api: Api;
   database: Database;
   records: RecordStore;
+  folder: MediaFolder;
   media: MediaLibrary;
   takes: Takes;
   pusher: Pusher;
@@ -46,7 +48,7 @@ export async function openAccount(
   const media = new MediaLibrary(mediaParts);
   const takes = new Takes({ database, media, newId });
   const pusher = new Pusher(mediaParts);
-  const uploads = new UploadQueue(mediaParts);
+  const uploads = new UploadQueue(mediaParts, services.isOnMobileData);
   await dropDraftsOfPurgedMemories(database).catch(ignoreStorageError);
   await media.releaseStrayFiles().catch(ignoreStorageError);
 
@@ -57,5 +59,5 @@ export async function openAccount(
     return database.close();
   }
 
-  return { userId, newId, api, database, records, media, takes, pusher, uploads, sync, close };
+  return { ...mediaParts, userId, records, media, takes, pusher, uploads, sync, close };
 }

@@ -16,6 +16,7 @@ import { photosAndFirsts } from './migrations/9-photosAndFirsts';
 import { addedLines } from './migrations/10-addedLines';
 import { clips } from './migrations/11-clips';
 import { refusedClips } from './migrations/12-refusedClips';
+import { dataAndSpace } from './migrations/13-dataAndSpace';
 
 /** A released migration never changes. Add the next one at the end. */
 const MIGRATIONS = [
@@ -31,6 +32,7 @@ const MIGRATIONS = [
   addedLines,
   clips,
   refusedClips,
+  dataAndSpace,
 ];
 
 const NO_ROOM_TO_MIGRATE =

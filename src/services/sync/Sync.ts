@@ -1,5 +1,6 @@
 import { ignoreStorageError } from '../device/storageErrors';
 import type { MediaLibrary, MediaParts } from '../media/MediaLibrary';
+import { trimDownloads } from '../media/space';
 import { ThumbnailQueue } from '../media/ThumbnailQueue';
 import type { UploadQueue } from '../media/UploadQueue';
 import type { RecordStore } from '../store/RecordStore';
@@ -36,7 +37,7 @@ export class Sync {
     () => UPLOADS_INTERVAL_MS,
   );
   private readonly thumbnailsLoop = new RetryingLoop(
-    () => this.thumbnails.fetchAll(),
+    () => this.thumbnails.fetchAll().then(() => trimDownloads(this.parts)),
     () => THUMBNAILS_INTERVAL_MS,
   );
   private readonly loops = [this.recordsLoop, this.uploadsLoop, this.thumbnailsLoop];

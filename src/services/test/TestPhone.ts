@@ -45,13 +45,18 @@ export const onlyFor = (route, network) => (request, send) =>
 /** The app's real store and sync, on real SQLite, with a network that a test can break. */
 export class TestPhone {
   network = online;
+  isOnMobileData = false;
   folder = mkdtempSync(path.join(tmpdir(), 'plumlet-phone-'));
   credentials = { email: `${randomUUID()}@example.com`, password: 'plum blossom 2026' };
 
   constructor(apiUrl) {
     const adapter = (request) => this.network(request, () => sendOverHttp(request));
     const services = nodeServices(apiUrl, this.folder, adapter);
-    this.services = { ...services, databases: databasesIn(this.folder, QuickSqlite) };
+    this.services = {
+      ...services,
+      isOnMobileData: async () => this.isOnMobileData,
+      databases: databasesIn(this.folder, QuickSqlite),
+    };
     this.session = new Session(this.services);
     phonesInUse.push(this);
   }
