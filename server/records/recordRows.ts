@@ -43,8 +43,15 @@ export async function* selectPages(transaction: Transaction, condition: string, 
   for (const { ids } of pages) yield selectRows(transaction, isInPage, [...values, ids]);
 }
 
-export function readRows(transaction: Transaction, { personal, shared }: SpaceIds, ids: string[]) {
-  return selectRows(transaction, 'space_id = ANY($1) AND id = ANY($2)', [[personal, shared], ids]);
+// One lookup for each id. With `= ANY`, PostgreSQL reads all of a space that it believes is small.
+const ROWS_BY_ID = `
+  SELECT found.* FROM unnest($1::uuid[]) AS wanted_space, unnest($2::text[]) AS wanted_id, LATERAL (
+    SELECT ${ROW_COLUMNS} FROM records WHERE space_id = wanted_space AND id = wanted_id LIMIT 1
+  ) AS found`;
+
+export async function readRows(transaction: Transaction, spaces: SpaceIds, ids: string[]) {
+  const values = [[spaces.personal, spaces.shared], [...new Set(ids)]];
+  return (await transaction.query<RecordRow>(ROWS_BY_ID, values)).rows;
 }
 
 /** Stores rows under new revisions. The spaces must be locked, and no row may be given twice. */

@@ -19,6 +19,7 @@ interface PageRow extends PulledChange {
 }
 
 // One statement reads both spaces, so a record that moves between them is never in neither.
+// `revision > 0` lets it use `records_by_revision`.
 const PAGE = `
   SELECT page.*, spaces.id AS "spaceId", spaces.revision AS "spaceRevision"
   FROM unnest($1::uuid[], $2::bigint[]) AS since (space_id, revision)
@@ -26,7 +27,7 @@ const PAGE = `
   LATERAL (
     SELECT ${PULLED_COLUMNS}, revision,
       sum(data_bytes) OVER (ORDER BY revision) - data_bytes AS bytes_before
-    FROM records WHERE space_id = spaces.id AND revision > since.revision
+    FROM records WHERE space_id = spaces.id AND revision > since.revision AND revision > 0
     ORDER BY revision LIMIT ${PAGE_ROWS}
   ) AS page
   WHERE bytes_before < ${PAGE_BYTES}

@@ -1,10 +1,10 @@
-import { isDeepStrictEqual } from 'node:util';
-
+import type { PushedChange } from '@plumlet/core/api/sync';
+import { isInstant } from '@plumlet/core/calendar/days';
 import { problemWithData, problemWithRecord, spaceFor } from '@plumlet/core/records/anyRecord';
-import { instant, isUuid, uuid } from '@plumlet/core/records/fields';
+import { isUuid } from '@plumlet/core/records/fields';
 import type { AnyData } from '@plumlet/core/records/KindRules';
-import { isKind, type Space } from '@plumlet/core/records/kinds';
-import { mixed, object, string, ValidationError } from 'yup';
+import { isKind } from '@plumlet/core/records/kinds';
+import { ValidationError } from 'yup';
 
 import { idDerivedFrom } from '../database/derivedId';
 import { storableText } from '../database/storableText';
@@ -14,30 +14,45 @@ import { rejected, type Rejection } from './verdicts';
 const MAX_RECORD_BYTES = 1024 * 1024;
 const MAX_NESTING = 16;
 
-const isObject = (value: unknown): value is AnyData => typeof value === 'object';
-
 export const TOO_LARGE = 'This is over the 1 MB that one entry can hold';
 
 export const fitsInRecord = (data: AnyData | null = null) =>
   Buffer.byteLength(JSON.stringify(data)) <= MAX_RECORD_BYTES;
 
-const recordData = () =>
-  mixed(isObject)
-    .nullable()
-    .test('size', TOO_LARGE, (data) => fitsInRecord(data));
+type Check = (value: unknown) => boolean;
 
-const envelopeSchema = object({
-  kind: string().required(),
-  id: string().required(),
-  updatedAt: instant().required(),
-  base: recordData(),
-  baseUpdatedAt: instant().nullable(),
-  editId: uuid().nullable(),
-  familyId: uuid().nullable(),
-  resentFrom: string<Space>().oneOf(['personal', 'shared']).nullable(),
-  firstAuthorId: uuid().nullable(),
-  data: recordData().defined(),
-}).required();
+const isText = (value: unknown): value is string => typeof value === 'string' && value !== '';
+const isId: Check = (value) => isText(value) && isUuid(value);
+const isStamp: Check = (value) => isText(value) && isInstant(value);
+const isData: Check = (value) => typeof value === 'object';
+const optional =
+  (check: Check): Check =>
+  (value) =>
+    value == null || check(value);
+
+// A schema for these took as long as checking the records themselves.
+const ENVELOPE_CHECKS: Record<keyof PushedChange, Check> = {
+  kind: isText,
+  id: isText,
+  updatedAt: isStamp,
+  base: optional(isData),
+  baseUpdatedAt: optional(isStamp),
+  editId: optional(isId),
+  familyId: optional(isId),
+  resentFrom: optional((value) => value === 'personal' || value === 'shared'),
+  firstAuthorId: optional(isId),
+  data: isData,
+};
+
+function readEnvelope(sent: unknown): PushedChange {
+  for (const [name, check] of Object.entries(ENVELOPE_CHECKS)) {
+    const value = (sent as Record<string, unknown> | null)?.[name];
+    if (!check(value)) throw new ValidationError(`${name} is missing or malformed`);
+  }
+  const envelope = sent as PushedChange;
+  if (![envelope.base, envelope.data].every(fitsInRecord)) throw new ValidationError(TOO_LARGE);
+  return envelope;
+}
 
 /** Never throws for what a phone sent: a bad item gets a verdict, and the batch goes on. */
 export function readChange(sent: unknown, userId: string): Change | Rejection {
@@ -51,8 +66,8 @@ export function readChange(sent: unknown, userId: string): Change | Rejection {
 }
 
 function validChange(sent: unknown, userId: string): Change {
-  const cleaned = storable(sent, 0);
-  const envelope = envelopeSchema.validateSync(cleaned, { strict: true });
+  const isAmended = !isStorable(sent, 0);
+  const envelope = readEnvelope(isAmended ? storable(sent, 0) : sent);
   const { kind, id, data, editId, base = null, resentFrom = null } = envelope;
   if (!isKind(kind)) throw new ValidationError('The server doesn’t know this kind of entry');
 
@@ -82,11 +97,21 @@ function validChange(sent: unknown, userId: string): Change {
     familyId: envelope.familyId ?? null,
     resentFrom,
     firstAuthorId: envelope.firstAuthorId === undefined ? userId : envelope.firstAuthorId,
-    isAmended: !isDeepStrictEqual(cleaned, sent),
+    isAmended,
   };
 }
 
 const inUtc = (stamp: string) => new Date(stamp).toISOString();
+
+/** Nearly everything is, and looking is far quicker than copying. */
+function isStorable(value: unknown, depth: number): boolean {
+  if (typeof value === 'string') return storableText(value) === value;
+  if (typeof value !== 'object' || value === null) return true;
+  const parts = [Object.keys(value), Object.values(value)];
+  return (
+    depth <= MAX_NESTING && parts.every((list) => list.every((part) => isStorable(part, depth + 1)))
+  );
+}
 
 function storable(value: unknown, depth: number): unknown {
   if (typeof value === 'string') return storableText(value);

@@ -13,9 +13,9 @@ export const tooMuchAtOnce = () =>
  */
 export async function refuseHeavyPush(transaction: Transaction, spaces: SpaceIds, ids: string[]) {
   const { rows } = await transaction.query<{ sum: string | null }>(
-    `SELECT sum(stored_bytes::bigint * cardinality(array_positions($3, id))) FROM records
-     WHERE space_id IN ($1, $2) AND id = ANY($3)`,
-    [spaces.personal, spaces.shared, ids],
+    `SELECT sum((SELECT stored_bytes FROM records WHERE space_id = wanted_space AND id = wanted_id))
+     FROM unnest($1::uuid[]) AS wanted_space, unnest($2::text[]) AS wanted_id`,
+    [[spaces.personal, spaces.shared], ids],
   );
   if (Number(rows[0]?.sum) > MAX_STORED_BYTES) throw tooMuchAtOnce();
 }

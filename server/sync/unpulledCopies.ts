@@ -11,7 +11,7 @@ const UNPULLED_COPIES = `
   SELECT * FROM (
     SELECT ${PULLED_COLUMNS}, sum(data_bytes) OVER (ORDER BY revision DESC) - data_bytes AS bytes_before
     FROM records
-    WHERE space_id = $1 AND data IS NOT NULL AND (edit_id IS NULL OR id = ANY($3))
+    WHERE space_id = $1 AND revision > 0 AND data IS NOT NULL AND (edit_id IS NULL OR id = ANY($3))
       AND revision > (SELECT ($2::jsonb ->> membership_id::text)::bigint FROM members WHERE space_id = $1)
   ) AS copies WHERE bytes_before < ${MAX_BYTES}`;
 

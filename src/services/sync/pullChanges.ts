@@ -27,14 +27,20 @@ interface Parts {
  */
 export async function pullChanges(parts: Parts) {
   const { database, api } = parts;
-  let [hasMore, startedAfresh] = [true, false];
-  while (hasMore) {
-    const params = { since: (await pullProgress.read(database))?.cursor };
-    const { data: page } = await api.get<PullReply>('/sync/pull', { params });
-    if (await database.write((transaction) => storePage(transaction, page, parts))) {
-      startedAfresh = true;
-    }
-    hasMore = page.hasMore;
+  const fetchPage = async (since?: string) =>
+    (await api.get<PullReply>('/sync/pull', { params: { since } })).data;
+
+  let startedAfresh = false;
+  let page: PullReply | null = await fetchPage((await pullProgress.read(database))?.cursor);
+  while (page) {
+    const fetched: PullReply = page;
+    // The next page travels while this one is stored.
+    const [nextPage, isAfresh] = await Promise.all([
+      fetched.hasMore ? fetchPage(fetched.cursor) : null,
+      database.write((transaction) => storePage(transaction, fetched, parts)),
+    ]);
+    startedAfresh ||= isAfresh;
+    page = nextPage;
   }
   return { startedAfresh };
 }

@@ -15,7 +15,7 @@ function holdClipsToo(table: string, key: string, json: string, photosPath: stri
     DROP TRIGGER ${table}_updated;
     CREATE TRIGGER ${table}_inserted AFTER INSERT ON ${table} BEGIN ${hold} END;
     CREATE TRIGGER ${table}_updated AFTER UPDATE OF ${json} ON ${table} BEGIN
-      DELETE FROM file_holders WHERE holder = old.${key};
+      DELETE FROM file_holders WHERE holder = CAST(old.${key} AS TEXT);
       ${hold}
     END;
 

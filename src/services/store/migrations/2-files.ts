@@ -1,6 +1,7 @@
 /** Keeps `file_holders` in step with the `mediaIds` in a table's JSON column. */
 export const holdFiles = (table: string, key: string, json: string) => {
-  const letGo = `DELETE FROM file_holders WHERE holder = old.${key};`;
+  // Compared with a number, the holders would all be scanned.
+  const letGo = `DELETE FROM file_holders WHERE holder = CAST(old.${key} AS TEXT);`;
   const hold = `
     INSERT INTO file_holders
     SELECT DISTINCT new.${key}, listed.value FROM json_each(new.${json}, '$.mediaIds') AS listed
