@@ -7,6 +7,10 @@ const ES_MODULES = '@noble|linebreak|unicode-trie|unicode-properties|fontkit|bro
 const NATIVE_MODULES =
   '@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|@shopify';
 
+// Looking up a global is slow in Jest's sandbox, so modules are handed the busiest ones. No
+// module may declare one of these names again, as readable-stream does with `Number`.
+const BUSY_GLOBALS = ['Array', 'JSON', 'Math', 'Object'];
+
 const allPackagesBut = (names) => `/node_modules/(?!(.*/node_modules/)?(${names}))`;
 
 const WITH_BACKEND = {
@@ -18,6 +22,7 @@ const onNode = (displayName, testMatch) => ({
   displayName,
   testEnvironment: 'node',
   testMatch: inRoot(testMatch),
+  sandboxInjectedGlobals: BUSY_GLOBALS,
   transform: { '\\.[cm]?[jt]sx?$': '@swc/jest' },
   transformIgnorePatterns: [allPackagesBut(ES_MODULES)],
   // fontkit's Unicode data: its Node loader needs `import.meta`, which Jest lacks.
@@ -28,6 +33,7 @@ const onPhone = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: inRoot(testMatch),
+  sandboxInjectedGlobals: BUSY_GLOBALS,
   transform: { '\\.[jt]sx?$': ['<rootDir>/e2e/support/phoneTransformer.js', { platform }] },
   resolver: 'react-native-worklets/jest/resolver',
   ...WITH_BACKEND,
