@@ -1,4 +1,5 @@
 import { mkdirSync, readFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { DEMO_PASSWORD, DEMO_PEOPLE } from '../../dev/seed/demoPeople';
@@ -8,6 +9,7 @@ const BACKEND = 'https://backend.example';
 const COLD_EXPORT_MS = 10 * 60_000;
 
 // Metro caches a file with the address already in it, so this export gets a cache of its own.
+const CACHE_FOLDER = path.join(tmpdir(), 'plumlet-bundle-test');
 const SCRATCH_FOLDER = path.join(ROOT, '.expo/bundle-test');
 const OUTPUT = path.join(SCRATCH_FOLDER, 'output');
 
@@ -15,13 +17,13 @@ const read = (file) => readFileSync(path.join(OUTPUT, file), 'utf8');
 
 /** Minifying and bytecode change nothing that these tests look at, and would take most of the time. */
 function exportRelease(apiUrl, output) {
-  mkdirSync(SCRATCH_FOLDER, { recursive: true });
+  mkdirSync(CACHE_FOLDER, { recursive: true });
   const options = ['--no-minify', '--no-bytecode', '--source-maps', '--dump-assetmap'];
   return expo(['export', ...options, '--output-dir', output], {
     NODE_ENV: 'production',
     EXPO_NO_DOTENV: '1',
     EXPO_PUBLIC_API_URL: apiUrl,
-    TMPDIR: SCRATCH_FOLDER,
+    TMPDIR: CACHE_FOLDER,
   });
 }
 
