@@ -103,6 +103,11 @@ export class AppPhone extends TestPhone {
     return this.openScreen('Tabs', { screen });
   }
 
+  /** Saves through the running app, whose screens hear of it at once. */
+  saveInApp(kind, data, id = this.services.newId()) {
+    return this.appSession.account.records.save({ kind, id, data });
+  }
+
   async discard() {
     // The app says that an account is deleted before it has finished wiping it.
     await this.appSession?.tidying;

@@ -81,7 +81,7 @@ it('keeps an opening that arrived while the title was being changed', async () =
 it('explains a chapter that went away while it was open', async () => {
   await openChapter('Getting to know you');
 
-  await phone.save('child', { birthDate: null }, 'child');
+  await phone.saveInApp('child', { birthDate: null }, 'child');
 
   expect(await screen.findByText(/Your dates have changed/)).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ it('keeps what was scrolled through when another chapter gets its first photos',
     expect(loadedPhotos()).toHaveLength(200);
   });
 
-  await phone.save('memory', tenPhotos('August', '2026-08-01T12:00:00Z'));
+  await phone.saveInApp('memory', tenPhotos('August', '2026-08-01T12:00:00Z'));
 
   await screen.findAllByLabelText('Photo: August');
   expect(loadedPhotos().length).toBeGreaterThanOrEqual(200);
