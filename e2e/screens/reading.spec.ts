@@ -3,7 +3,7 @@ import { plusDays, today } from '@plumlet/core/calendar/days';
 
 import { DEMO_PEOPLE } from '../../dev/seed/demoPeople';
 import { aCameraFile, choosePhotos, exifDate } from '../support/photos';
-import { shoot, signIn, startGarden, tap, type } from '../support/preview';
+import { openChapter, shoot, signIn, startGarden, tap, type } from '../support/preview';
 
 async function scroll(page, distance) {
   await page.mouse.move(160, 300);
@@ -21,8 +21,12 @@ test('a full first year', async ({ page }) => {
   await tap(page, 'Memories', 'tab');
   await shoot(page, 'reading-02-shelf');
   await scroll(page, 5000);
+  // The list grows as it measures what has come into view.
+  await page.waitForTimeout(1000);
+  await scroll(page, 5000);
   await shoot(page, 'reading-03-shelf-end');
-  await tap(page, /^Month 1 /);
+  await scroll(page, -9000);
+  await openChapter(page, /^Month 1 /);
   await shoot(page, 'reading-04-chapter');
   await scroll(page, 750);
   await shoot(page, 'reading-05-chapter-middle');
@@ -80,7 +84,7 @@ test('an empty journal, then a memory that fails to upload and is deleted', asyn
   await shoot(page, 'reading-20-timeline-empty');
   await tap(page, 'Memories', 'tab');
   await shoot(page, 'reading-21-shelf-empty');
-  await tap(page, /^Month 5 /);
+  await openChapter(page, /^Month 5 /);
   await shoot(page, 'reading-22-chapter-empty');
   await tap(page, 'Back');
   await tap(page, /Recently deleted/);

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { expect, test } from '@playwright/test';
 
 import { DEMO_PEOPLE } from '../../dev/seed/demoPeople';
-import { shoot, signIn, tap } from '../support/preview';
+import { openChapter, shoot, signIn, tap } from '../support/preview';
 
 /** Saves what reaches the share sheet beside the screenshots. */
 async function saveShared(page, button, name) {
@@ -35,7 +35,7 @@ test('sharing each type of memory', async ({ page }) => {
 test('sharing a chapter', async ({ page }) => {
   await signIn(page, DEMO_PEOPLE.sam);
   await tap(page, 'Memories', 'tab');
-  await tap(page, /^Month 8 /);
+  await openChapter(page, /^Month 8 /);
   await shoot(page, 'share-chapter');
   await tap(page, 'Share this chapter');
   await page.getByRole('button', { name: 'Share the PDF' }).waitFor();

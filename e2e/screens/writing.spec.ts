@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 import { plusDays, today } from '@plumlet/core/calendar/days';
 
 import { aCameraFile, choosePhotos, exifDate } from '../support/photos';
-import { shoot, startGarden, tap, type } from '../support/preview';
+import { openChapter, shoot, startGarden, tap, type } from '../support/preview';
 
 const birthDate = plusDays(today(), -70);
 const atAge = (days, minute = 15) =>
@@ -78,7 +78,7 @@ test('photos that disagree with the editor', async ({ page }) => {
   await tap(page, 'Cancel');
   await tap(page, 'Keep draft');
   await tap(page, 'Memories', 'tab');
-  await tap(page, /Month 1\b/);
+  await openChapter(page, /Month 1\b/);
   await tap(page, 'Add a memory to this chapter');
   await shoot(page, 'writing-15-draft-on-offer');
   await choosePhotos(page, [atAge(65), aCameraFile({ taken: '2015:01:01 00:00:12' })]);

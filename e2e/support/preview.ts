@@ -89,6 +89,17 @@ export async function shoot(page, name) {
   });
 }
 
+/** The shelf draws a chapter only once it is scrolled near. */
+export async function openChapter(page, name) {
+  await page.mouse.move(160, 300);
+  await expect(async () => {
+    if ((await page.getByRole('button', { name }).count()) > 0) return;
+    await page.mouse.wheel(0, 400);
+    throw new Error(`The shelf has no ${name} yet`);
+  }).toPass({ intervals: [300], timeout: 30_000 });
+  await tap(page, name);
+}
+
 export async function shootWith(page, text, name) {
   await page.getByText(text).last().waitFor();
   await shoot(page, name);

@@ -1,9 +1,10 @@
-import { CHAPTER_PARTS } from '@plumlet/core/family/chapterOutlines';
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/AddButton';
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
@@ -11,17 +12,23 @@ import { Row } from '../../components/Row';
 import { useJournal } from '../../contexts/JournalContext';
 import { useShelf } from '../../hooks/useShelf';
 import type { MemoriesTabProps } from '../../navigation/routes';
-import type { ShelvedChapter } from '../../services/journal/chapterContents';
 import { space } from '../../styles/tokens';
 import { BookBanner } from '../book/BookBanner';
 import { SearchButton } from '../search/SearchField';
 import { ChapterCard, CARD_MARGIN } from './ChapterCard';
+import { shelfLines, type ShelfLine } from './shelfLines';
 
 export function Shelf({ navigation }: Pick<MemoriesTabProps<'Shelf'>, 'navigation'>) {
-  const scrollView = useRef<ScrollView>(null);
-  useScrollToTop(scrollView);
+  const list = useRef<FlashListRef<ShelfLine>>(null);
+  useScrollToTop(list);
   const query = useShelf();
+  const isTrying = useJournal().stage === 'trying';
+  const lines = useMemo(() => shelfLines(query.data ?? [], isTrying), [query.data, isTrying]);
   const open = useCallback((id: string) => navigation.navigate('Chapter', { id }), [navigation]);
+  const renderLine = useCallback(
+    ({ item }: { item: ShelfLine }) => <Line line={item} onOpen={open} />,
+    [open],
+  );
 
   // While most chapters have no photo, catching up comes ahead of them.
   const shelved = query.data ?? [];
@@ -37,56 +44,60 @@ export function Shelf({ navigation }: Pick<MemoriesTabProps<'Shelf'>, 'navigatio
 
   return (
     <>
-      <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
-        <SearchButton onPress={() => navigation.navigate('Search')} />
-        <BookBanner />
-        {isSparse && <Card padding="rows">{catchUp}</Card>}
-        <Loaded query={query}>{(shelf) => <Parts shelf={shelf} onOpen={open} />}</Loaded>
-        <Card padding="rows">
-          {!isSparse && catchUp}
-          <Row
-            icon="trash-outline"
-            tint="violet"
-            title="Recently deleted"
-            onPress={() => navigation.navigate('RecentlyDeleted')}
-          />
-        </Card>
-      </ScrollView>
+      <AppList
+        ref={list}
+        data={lines}
+        keyExtractor={({ id }) => id}
+        getItemType={({ kind }) => kind}
+        renderItem={renderLine}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <SearchButton onPress={() => navigation.navigate('Search')} />
+            <BookBanner />
+            {isSparse && <Card padding="rows">{catchUp}</Card>}
+          </View>
+        }
+        ListEmptyComponent={<Loaded query={query}>{() => null}</Loaded>}
+        ListFooterComponent={
+          <Card padding="rows" style={styles.footer}>
+            {!isSparse && catchUp}
+            <Row
+              icon="trash-outline"
+              tint="violet"
+              title="Recently deleted"
+              onPress={() => navigation.navigate('RecentlyDeleted')}
+            />
+          </Card>
+        }
+      />
       <AddButton label="New memory" onPress={() => navigation.navigate('MemoryEditor', {})} />
     </>
   );
 }
 
-function Parts({ shelf, onOpen }: { shelf: ShelvedChapter[]; onOpen: (id: string) => void }) {
-  // While trying, and after a loss, no heading may say that someone is on the way.
-  const isTrying = useJournal().stage === 'trying';
-  const parts = new Set(shelf.map(({ chapter }) => chapter.part));
-  return [...parts].map((part) => (
-    <View key={part} style={styles.part}>
-      <AppText variant="heading">{isTrying ? 'Your chapters' : CHAPTER_PARTS[part]}</AppText>
-      <View style={styles.grid}>
-        {shelf
-          .filter(({ chapter }) => chapter.part === part)
-          .map((shelved, index, { length }) => (
-            <ChapterCard
-              key={shelved.chapter.id}
-              {...shelved}
-              isWide={index === 0 && length % 2 === 1}
-              onOpen={onOpen}
-            />
-          ))}
-      </View>
+function Line({ line, onOpen }: { line: ShelfLine; onOpen: (id: string) => void }) {
+  if (line.kind === 'heading') {
+    return (
+      <AppText variant="heading" style={styles.heading}>
+        {line.title}
+      </AppText>
+    );
+  }
+  return (
+    <View style={styles.cards}>
+      {line.chapters.map((shelved, index, { length }) => (
+        // Keyed by place, so that the list can reuse a card for another chapter.
+        <ChapterCard key={index} {...shelved} isWide={length === 1} onOpen={onOpen} />
+      ))}
     </View>
-  ));
+  );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: space.md,
-    paddingHorizontal: space.gutter,
-    paddingTop: space.sm,
-    paddingBottom: ADD_BUTTON_CLEARANCE,
-  },
-  part: { gap: space.md, marginBottom: space.xs },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CARD_MARGIN },
+  content: { paddingHorizontal: space.gutter, paddingBottom: ADD_BUTTON_CLEARANCE },
+  header: { gap: space.md, paddingTop: space.sm },
+  heading: { paddingTop: space.md, paddingBottom: CARD_MARGIN },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CARD_MARGIN },
+  footer: { marginTop: CARD_MARGIN + space.xs },
 });
