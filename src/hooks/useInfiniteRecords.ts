@@ -7,6 +7,7 @@ import type { Account } from '../services/session/account';
 import type { Topic } from '../services/store/Database';
 import type { ListRange } from '../services/store/pages';
 import type { StoredRecord } from '../services/store/storedRecord';
+import { shareRecords } from './shareRecords';
 
 const LATER_BATCH_SIZE = 40;
 const BATCHES_IN_A_SHORT_LIST = 3;
@@ -37,6 +38,7 @@ export function useInfiniteRecords<Item extends Pick<StoredRecord, 'happenedAt' 
     getNextPageParam: (records, _earlier, { limit }): ListRange | null =>
       records.length < limit ? null : { limit: LATER_BATCH_SIZE, after: records.at(-1) },
     placeholderData: keepsPrevious ? keepPreviousData : undefined,
+    structuralSharing: shareRecords,
     // A long list that is out of sight isn't read again at every save, but once on coming back.
     enabled: ({ state }) => isFocused || (state.data?.pages.length ?? 0) <= BATCHES_IN_A_SHORT_LIST,
   });
