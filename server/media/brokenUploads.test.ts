@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
+import { BARE_FILE } from '@plumlet/core/api/media';
 import { aMemory } from '@plumlet/core/test/builders';
 import sharp from 'sharp';
 
@@ -55,6 +56,18 @@ it('takes a phone that leaves halfway for no fault of its own', async () => {
   await until(() => isReceivingFile(settings));
 
   upload.hangUp();
+  await until(async () => (await scratchFiles(settings)).length === 0);
+  await owner.get('/health');
+
+  expect(errors).toEqual([]);
+});
+
+it('keeps nothing of a bare file whose phone leaves halfway', async () => {
+  const { request, send } = openRequest(owner, '/media?kind=photo', { 'content-type': BARE_FILE });
+  await send('the first bytes');
+  await until(() => isReceivingFile(settings));
+
+  request.destroy();
   await until(async () => (await scratchFiles(settings)).length === 0);
   await owner.get('/health');
 

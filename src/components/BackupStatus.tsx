@@ -141,7 +141,7 @@ function ElsewhereRow({ count }: { count: number }) {
       icon="phone-portrait-outline"
       tint="yellow"
       title={`${countOf(count, 'file')} only on another phone`}
-      detail="Photos, clips and voice notes are backed up by the phone that added them. Open Plumlet there, with a connection."
+      detail="Photos, clips and voice notes are backed up by the phone that added them. Open Plumlet there, on Wi-Fi."
     />
   );
 }

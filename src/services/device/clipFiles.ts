@@ -10,8 +10,8 @@ import { saveJpegs, type PreparedPhoto } from './jpegs';
 
 const LONGEST_LOAD_MS = 30_000;
 
-async function withOpen<Result>(file: File, work: (open: OpenFile) => Result) {
-  const handle = file.open(FileMode.ReadWrite);
+async function withOpen<Result>(file: File, mode: FileMode, work: (open: OpenFile) => Result) {
+  const handle = file.open(mode);
   try {
     return await work({
       size: file.size,
@@ -32,7 +32,7 @@ async function withOpen<Result>(file: File, work: (open: OpenFile) => Result) {
 export async function captureDateOf(uri: string): Promise<Instant | null> {
   // Its library is large, and most launches never need it.
   const { readClipDate } = await import('@plumlet/core/clips/clipDate');
-  return withOpen(new File(uri), readClipDate);
+  return withOpen(new File(uri), FileMode.ReadOnly, readClipDate);
 }
 
 /** Copies a picked clip without its tags, and makes its still. Null if it can't be played. */
@@ -41,7 +41,7 @@ export async function prepareClip(uri: string, clip: PickedClip): Promise<Prepar
   let still = null;
   try {
     await new File(uri).copy(copy, { overwrite: true });
-    const isWhole = await withOpen(copy, blankTags);
+    const isWhole = await withOpen(copy, FileMode.ReadWrite, blankTags);
     if (isWhole) still = await stillOf({ uri: copy.uri }, firstStillAt(clip));
     return still && { ...still, clip: { uri: copy.uri, durationMs: clip.durationMs } };
   } finally {
