@@ -29,9 +29,21 @@ test('a parent names the book', async ({ page }) => {
 test('a parent leafs to a memory', async ({ page }) => {
   await openBook(page, parent);
 
-  await turnPages(page, 3);
+  await turnPages(page, 2);
 
-  await expect(page.getByRole('button', { name: 'Page 5, First bath' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^Page 2, .*First bath/ })).toBeInViewport();
+});
+
+test('a parent changes a page and undoes it', async ({ page }) => {
+  await openBook(page, parent);
+  await turnPages(page, 2);
+  await tap(page, /^Page 2/);
+  await tap(page, 'Half a page', 'radio');
+  await page.getByRole('radio', { name: 'Half a page', checked: true }).waitFor();
+
+  await tap(page, 'Undo the last change');
+
+  await expect(page.getByRole('radio', { name: 'Automatic' })).toBeChecked();
 });
 
 test('a parent saves the whole book as a free PDF', async ({ page }) => {

@@ -39,7 +39,7 @@ export async function openBook(page, person) {
   await signIn(page, person);
   await tap(page, 'Memories', 'tab');
   await tap(page, /^Your keepsake book/);
-  await page.getByText('The cover · swipe to open').waitFor();
+  await page.getByText(/private memor/).waitFor();
 }
 
 export async function turnPages(page, spreads) {

@@ -1,5 +1,6 @@
 import type { User } from '@plumlet/core/api/account';
 
+import { BookProvider } from '../contexts/BookContext';
 import { FamilyProvider } from '../contexts/FamilyContext';
 import { JournalProvider } from '../contexts/JournalContext';
 import { useStoreQuery } from '../hooks/useStoreQuery';
@@ -47,12 +48,14 @@ export function SignedInNavigator() {
     <FamilyProvider profile={profile}>
       {/* No screen or sheet outlives the family that it was opened in. */}
       <JournalProvider key={profile.family?.id}>
-        <NavigationFrame>
-          <Stack.Navigator screenOptions={options}>{screensFor(profile)}</Stack.Navigator>
-          <SpokenEntries />
-          <ForgottenTimers />
-          {profile.family && profile.settings.hasReadNotice && <NotificationListener />}
-        </NavigationFrame>
+        <BookProvider>
+          <NavigationFrame>
+            <Stack.Navigator screenOptions={options}>{screensFor(profile)}</Stack.Navigator>
+            <SpokenEntries />
+            <ForgottenTimers />
+            {profile.family && profile.settings.hasReadNotice && <NotificationListener />}
+          </NavigationFrame>
+        </BookProvider>
       </JournalProvider>
     </FamilyProvider>
   );

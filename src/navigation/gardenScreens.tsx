@@ -8,11 +8,15 @@ import { BirthStoryScreen } from '../screens/birth/BirthStoryScreen';
 import { BookScreen } from '../screens/book/BookScreen';
 import { BookChapterScreen } from '../screens/book/choices/BookChapterScreen';
 import { BookCoverPhotoScreen } from '../screens/book/choices/BookCoverPhotoScreen';
+import { BookLeftOutScreen } from '../screens/book/choices/BookLeftOutScreen';
 import { BookWordsScreen } from '../screens/book/choices/BookWordsScreen';
 import { BookOrdersScreen } from '../screens/book/ordering/BookOrdersScreen';
 import { CheckoutScreen } from '../screens/book/ordering/CheckoutScreen';
 import { ListeningCodesScreen } from '../screens/book/ordering/ListeningCodesScreen';
-import { BookCropScreen } from '../screens/book/preview/BookCropScreen';
+import { BookCropScreen } from '../screens/book/page/BookCropScreen';
+import { BookPageScreen } from '../screens/book/page/BookPageScreen';
+import { BookSpreadsScreen } from '../screens/book/preview/BookSpreadsScreen';
+import { BookZoomScreen } from '../screens/book/preview/BookZoomScreen';
 import { CatchUpScreen } from '../screens/catchUp/CatchUpScreen';
 import { AddChildScreen } from '../screens/children/AddChildScreen';
 import { CycleScreen } from '../screens/cycle/CycleScreen';
@@ -65,6 +69,14 @@ export const gardenScreens = (
 
       {/* The book */}
       <Stack.Screen name="Book" component={BookScreen} />
+      <Stack.Screen name="BookSpreads" component={BookSpreadsScreen} />
+      <Stack.Screen name="BookPage" component={BookPageScreen} />
+      <Stack.Screen
+        name="BookZoom"
+        component={BookZoomScreen}
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
+      <Stack.Screen name="BookLeftOut" component={BookLeftOutScreen} />
       <Stack.Screen name="BookChapter" component={BookChapterScreen} />
       <Stack.Screen name="BookCoverPhoto" component={BookCoverPhotoScreen} />
       <Stack.Screen name="BookWords" component={BookWordsScreen} />

@@ -59,6 +59,10 @@ export type Routes = {
 
   // The book
   Book: undefined;
+  BookSpreads: undefined;
+  BookPage: undefined;
+  BookZoom: undefined;
+  BookLeftOut: undefined;
   BookChapter: { id: string };
   BookWords: undefined;
   BookCoverPhoto: undefined;

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TopBar } from '../../components/TopBar';
 import { space } from '../../styles/tokens';
+import { UndoButton } from './UndoButton';
 
 const TABS = [
   { value: 'chapters', label: 'Chapters' },
@@ -14,19 +15,25 @@ const TABS = [
 
 export type BookTab = (typeof TABS)[number]['value'];
 
-interface Props {
+export interface BookFrameProps {
   tab: BookTab;
   onTab: (tab: BookTab) => void;
   menu: ReactNode;
   /** Reaches both edges of the screen above the children, and takes any spare height. */
   hero?: ReactNode;
   footer?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-export function BookFrame({ tab, onTab, menu, hero, footer, children }: Props) {
+export function BookFrame({ tab, onTab, menu, hero, footer, children }: BookFrameProps) {
+  const buttons = (
+    <>
+      <UndoButton />
+      {menu}
+    </>
+  );
   return (
-    <Screen bar={<TopBar title="Keepsake book" right={menu} />} scrolls={false} footer={footer}>
+    <Screen bar={<TopBar title="Keepsake book" right={buttons} />} scrolls={false} footer={footer}>
       <View style={styles.tabs}>
         <SegmentedControl label="Part of the book" options={TABS} value={tab} onChange={onTab} />
       </View>

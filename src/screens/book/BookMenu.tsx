@@ -16,7 +16,7 @@ import { pagesOf, spreadName, spreadOf, type OpenPlace } from '../../services/bo
 import { sharePdf } from '../../services/share/sharePdf';
 
 /** `place` is the page that the preview is on, while it is in view. */
-export function BookMenu({ place }: { place: OpenPlace | null }) {
+export function BookMenu({ place }: { place?: OpenPlace }) {
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
 

@@ -1,73 +1,43 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Loaded } from '../../components/Loaded';
-import { openAt, type Bookmark } from '../../services/book/spreads';
-import { space } from '../../styles/tokens';
+import { openAt } from '../../services/book/spreads';
 import { BookFrame, type BookTab } from './BookFrame';
 import { BookMenu } from './BookMenu';
-import { ChapterChoices } from './choices/ChapterChoices';
-import { CoverChoices, FrontCover } from './choices/CoverChoices';
-import { DateChoices } from './choices/DateChoices';
+import { BookWait } from './BookWait';
+import { ChaptersTab } from './choices/ChaptersTab';
+import { CoverTab } from './choices/CoverTab';
+import { Summary } from './choices/Summary';
 import { Preview } from './preview/Preview';
-import { Progress } from './Progress';
-import { useBookInput, useLaidOutBook, useStartingDateStyle } from './useBook';
+import { useBook, useStartingDateStyle } from './useBook';
 
 export function BookScreen() {
   const [tab, setTab] = useState<BookTab>('preview');
-  const [bookmark, setBookmark] = useState<Bookmark>({ volume: 1, page: 'cover' });
-  const query = useBookInput();
-  const input = query.data;
-  useStartingDateStyle(input);
-  // Ticking chapters and memories shows no page, so it never waits for a layout.
-  const showsPages = useIsFocused() && tab !== 'chapters';
-  const { laidOut, progress } = useLaidOutBook(showsPages ? input : undefined);
+  useStartingDateStyle();
+  const state = useBook();
+  const { beginning, contents, laidOut, bookmark, error } = state;
   const place = laidOut && openAt(laidOut.book, bookmark);
-  const frame = { tab, onTab: setTab, menu: <BookMenu place={tab === 'preview' ? place : null} /> };
+  const menu = <BookMenu place={tab === 'preview' ? place : undefined} />;
+  const frame = { tab, onTab: setTab, menu };
 
-  if (tab === 'chapters' && input) {
+  const shown = place ?? (beginning && { volume: beginning, page: bookmark.page });
+  if (tab === 'preview' && shown && !error) {
+    return <Preview frame={frame} state={state} place={shown} />;
+  }
+  if (tab === 'preview' || !contents || error) {
     return (
       <BookFrame {...frame}>
-        <ChapterChoices input={input} />
+        <BookWait state={state} />
       </BookFrame>
     );
   }
-  if (!input || !laidOut || !place) {
-    return (
-      <BookFrame {...frame}>
-        <Loaded query={query}>{() => <LayingOut progress={progress} />}</Loaded>
-      </BookFrame>
-    );
-  }
+
+  const summary = <Summary state={state} />;
   if (tab === 'cover') {
-    return (
-      <BookFrame {...frame} hero={<FrontCover volume={place.volume} />}>
-        <CoverChoices volume={place.volume} draft={input.draft} />
-        <DateChoices draft={input.draft} />
-      </BookFrame>
-    );
+    return <CoverTab frame={{ ...frame, footer: summary }} contents={contents} />;
   }
   return (
-    <Preview
-      {...laidOut}
-      frame={frame}
-      isCurrent={laidOut.input === input}
-      place={place}
-      subject={bookmark.subject}
-      onTurn={setBookmark}
-    />
+    <BookFrame {...frame} footer={summary}>
+      <ChaptersTab contents={contents} laidOut={laidOut} />
+    </BookFrame>
   );
 }
-
-function LayingOut({ progress }: { progress: number }) {
-  return (
-    <View style={styles.waiting}>
-      <Progress name="Laying out your pages…" progress={progress} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  waiting: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
-});

@@ -1,7 +1,7 @@
 import { photosOn } from '@plumlet/core/book/checkVolume';
 import { canvasSvg } from '@plumlet/core/book/draw/svg';
 import type { Box } from '@plumlet/core/book/geometry';
-import type { Canvas } from '@plumlet/core/book/types';
+import type { Canvas, Item } from '@plumlet/core/book/types';
 import { useQueries } from '@tanstack/react-query';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +14,17 @@ interface Props {
   /** The part to show, such as a cover's front. */
   view?: Box;
   width: number;
+}
+
+/** In a picture narrower than this, type under this size can't be read, so a bar stands for it. */
+const THUMBNAIL = { width: 120, typeSize: 20 };
+
+/** A phone draws a bar much sooner than a line of letters. */
+function asBar(item: Item): Item {
+  if (item.kind !== 'text' || item.size >= THUMBNAIL.typeSize || item.turned) return item;
+  const height = item.size / 2;
+  const box = { ...item.box, y: item.baseline - height, height };
+  return { kind: 'shape', box, radius: height / 2, color: `${item.color}66` };
 }
 
 /** What a screen reader says of a page. */
@@ -33,7 +44,8 @@ export const PagePicture = memo(function PagePicture({ canvas, view, width }: Pr
     })),
   });
 
-  const xml = canvasSvg(canvas, {
+  const drawn = width < THUMBNAIL.width ? { ...canvas, items: canvas.items.map(asBar) } : canvas;
+  const xml = canvasSvg(drawn, {
     view,
     photoUri: ({ photoId }) => thumbs[ids.indexOf(photoId)]?.data,
   });

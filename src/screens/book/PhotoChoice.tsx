@@ -1,3 +1,4 @@
+import type { Photo } from '@plumlet/core/records/memory';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { TickMark } from '../../components/TickMark';
 import { PHOTO_CORNER, radius, space } from '../../styles/tokens';
 
 interface Props {
-  id: string;
+  photo: Photo;
   role: 'radio' | 'checkbox';
   label: string;
   isChosen: boolean;
@@ -15,12 +16,12 @@ interface Props {
   size?: number;
 }
 
-export function PhotoChoice({ id, role, label, isChosen, onPress, size = 60 }: Props) {
+export function PhotoChoice({ photo, role, label, isChosen, onPress, size = 60 }: Props) {
   const isLeftOut = role === 'checkbox' && !isChosen;
   return (
     <Tappable role={role} aria-label={label} aria-checked={isChosen} onPress={() => onPress()}>
       <PhotoView
-        id={id}
+        photo={photo}
         style={[styles.photo, { width: size, height: size }, isLeftOut && styles.leftOut]}
       />
       {(isChosen || isLeftOut) && (
@@ -39,5 +40,5 @@ export function PhotoChoices({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   photo: { borderRadius: radius.field },
-  leftOut: { opacity: 0.35 },
+  leftOut: { opacity: 0.55 },
 });

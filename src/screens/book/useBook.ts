@@ -1,68 +1,55 @@
 import { BOOK_KINDS } from '@plumlet/core/book/bookInput';
-import type { Book, BookInput } from '@plumlet/core/book/types';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
 import { useAccount } from '../../contexts/AccountContext';
+import { useOpenBook } from '../../contexts/BookContext';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
+import { useObservable } from '../../hooks/useObservable';
+import { useOnMount } from '../../hooks/useOnMount';
 import { useQuickAction } from '../../hooks/useQuickAction';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { IncrementalLayout } from '../../services/book/IncrementalLayout';
-import { editBookDraft, readBookInput, type BookDraftEdit } from '../../services/book/journal';
+import { editBookDraft, readBookDraft, type BookDraftEdit } from '../../services/book/journal';
+import type { BookState } from '../../services/book/OpenBook';
+import { readCoverSample } from '../../services/book/samples';
 
-export function useBookInput() {
-  const { id } = useJournal();
+/** A screen that is covered keeps what it last showed, so that an edit redraws only the one in front. */
+export function useBook(): BookState {
+  const openBook = useOpenBook();
+  useEffect(() => openBook.watch(), [openBook]);
+  const latest = useObservable(openBook.state);
+  const isFocused = useIsFocused();
+  const [lastShown, setLastShown] = useState<BookState | null>(null);
+  if (isFocused !== (lastShown === null)) setLastShown(isFocused ? null : latest);
+  return isFocused ? latest : (lastShown ?? latest);
+}
+
+/** Saves a choice at once, and says so if that fails. It can be undone. */
+export function useEditBookDraft() {
+  const openBook = useOpenBook();
+  return useQuickAction((edit: BookDraftEdit) => openBook.edit(edit));
+}
+
+/** The few memories that the front of the cover depends on. */
+export function useCoverSample() {
+  const journal = useJournal();
   return useStoreQuery({
-    key: ['bookInput', id],
+    key: ['coverSample', journal],
     topics: BOOK_KINDS,
-    read: (account) => readBookInput(account, id),
+    read: (account) => readCoverSample(account, journal),
+    isPaused: !useIsFocused(),
   });
 }
 
-/** Saves a choice at once, and says so if that fails. */
-export function useEditBookDraft() {
+/** A book takes its dates from the phone on which it is first opened, and then keeps them. */
+export function useStartingDateStyle() {
   const account = useAccount();
   const { id } = useJournal();
-  return useQuickAction((edit: BookDraftEdit) => editBookDraft(account, id, edit));
-}
-
-/** A book takes its dates from the phone on which it is first opened, and then keeps them. */
-export function useStartingDateStyle(input: BookInput | undefined) {
-  const { dateWords } = useFamily();
-  const edit = useEditBookDraft();
-  const start = useEffectEvent(() => edit((latest) => ({ ...dateWords.style, ...latest })));
-  const isMissing = input !== undefined && !input.draft.dateOrder;
-  useEffect(() => {
-    if (isMissing) start();
-  }, [isMissing]);
-}
-
-export interface LaidOut {
-  book: Book;
-  input: BookInput;
-}
-
-/**
- * The latest book that has been laid out, and the progress towards the first. A book stays while the
- * next is laid out, and while no input is given.
- */
-export function useLaidOutBook(input: BookInput | undefined) {
-  const { showBoundary } = useErrorBoundary();
-  const [incrementalLayout] = useState(() => new IncrementalLayout());
-  const [laidOut, setLaidOut] = useState<LaidOut | null>(null);
-  const [progress, setProgress] = useState(0);
-  const isCurrent = laidOut?.input === input;
-  const onProgress = laidOut ? undefined : setProgress;
-
-  useEffect(() => {
-    if (!input || isCurrent) return;
-    const superseded = new AbortController();
-    incrementalLayout
-      .layOut(input, superseded.signal, onProgress)
-      .then((book) => book && setLaidOut({ book, input }), showBoundary);
-    return () => superseded.abort();
-  }, [input, isCurrent, onProgress, showBoundary, incrementalLayout]);
-
-  return { laidOut, progress };
+  const { style } = useFamily().dateWords;
+  const start = useQuickAction(async () => {
+    if ((await readBookDraft(account.database, id)).dateOrder) return;
+    await editBookDraft(account, id, (latest) => ({ ...style, ...latest }));
+  });
+  useOnMount(start);
 }

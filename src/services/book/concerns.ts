@@ -1,6 +1,7 @@
-import { checkVolume, type Place } from '@plumlet/core/book/checkVolume';
+import { checkVolume, type Place, type PlacedPhoto } from '@plumlet/core/book/checkVolume';
 import { neededFiles } from '@plumlet/core/book/neededFiles';
 import type { BookInput, Volume } from '@plumlet/core/book/types';
+import type { BookDraft } from '@plumlet/core/records/bookDraft';
 
 import type { Subject } from './spreads';
 
@@ -24,9 +25,26 @@ const onePerPage = (findings: Finding[]) =>
 const countText = (count: number, one: string, many: string) =>
   count === 1 ? `One ${one}` : `${count} ${many}`;
 
-/** `awaitedIds` are the files that the server doesn't have yet. */
-export function concernsOf(volume: Volume, _input: BookInput, awaitedIds: Set<string>): Concern[] {
+/** The layout keeps a photo sharp or at its smallest, unless the parent gave it the whole page. */
+function adviceOnSoft({ page, photoId }: PlacedPhoto, { fullPagePhotoIds }: BookDraft): string {
+  if (page === 'cover' || page === 1) return 'a sharper picture can take its place';
+  return fullPagePhotoIds?.includes(photoId)
+    ? 'make it smaller or leave it out'
+    : 'it has few pixels, so keep it as it is or leave it out';
+}
+
+/** Draws every page, a step at a time. `awaitedIds` are the files that the server doesn't have yet. */
+export function* concernSteps(
+  volume: Volume,
+  draft: BookDraft,
+  awaitedIds: Set<string>,
+): Generator<number, Concern[]> {
+  for (const page of volume.pages) {
+    void page.items;
+    yield page.number / volume.pages.length;
+  }
   const { softPhotos, unprintable } = checkVolume(volume);
+  yield 1;
   const awaited = neededFiles(volume).filter(({ fileId }) => awaitedIds.has(fileId));
   const softCount = new Set(softPhotos.map(({ photoId }) => photoId)).size;
   const awaitedCount = new Set(awaited.map(({ fileId }) => fileId)).size;
@@ -36,10 +54,10 @@ export function concernsOf(volume: Volume, _input: BookInput, awaitedIds: Set<st
     {
       kind: 'soft',
       title: `${countText(softCount, 'photo', 'photos')} may print soft`,
-      findings: softPhotos.map(({ page, memoryId, photoId }) => ({
-        page,
-        advice: 'make it smaller or swap it',
-        subject: { memoryId, photoId },
+      findings: softPhotos.map((photo) => ({
+        page: photo.page,
+        advice: adviceOnSoft(photo, draft),
+        subject: { memoryId: photo.memoryId, photoId: photo.photoId },
       })),
     },
     {

@@ -1,5 +1,4 @@
 import { BOOK_KINDS, bookInputOf, type BookKind } from '@plumlet/core/book/bookInput';
-import { isChapterTicked } from '@plumlet/core/book/contents/spans';
 import type { BookInput } from '@plumlet/core/book/types';
 import type { Chapter } from '@plumlet/core/family/chapters';
 import { JOURNAL_KINDS, type Journal } from '@plumlet/core/family/journals';
@@ -9,10 +8,12 @@ import { bookDraftId, FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 import { readAddedLines } from '../journal/addedLines';
 import { readChapter } from '../journal/chapterContents';
 import type { Account } from '../session/account';
+import type { Queryable } from '../store/Database';
 import { membership } from '../store/membership';
 import { countUnsent } from '../store/outbox';
-import { endOf, readRecord } from '../store/RecordStore';
+import { readRecord } from '../store/RecordStore';
 import { selectRecords } from '../store/storedRecord';
+import type { DraftChange } from './draftChange';
 
 export type BookDraftEdit = (draft: BookDraft) => BookDraft;
 
@@ -44,59 +45,39 @@ export function readBookInput(account: Account, journalId = FIRST_CHILD_ID) {
   return readInput(account, journalId, { sql, value: journalId });
 }
 
-/** The book's input with only one chapter's memories. */
+/** The book's input with only these memories and birth stories. */
+export function readInputWith(account: Account, journalId: string, stories: { id: string }[]) {
+  const value = JSON.stringify(stories.map(({ id }) => id));
+  return readInput(account, journalId, { sql: 'SELECT value FROM json_each(?)', value });
+}
+
 export async function readChapterInput(account: Account, journal: Journal, chapter: Chapter) {
   const stories = await readChapter(account.database, journal, chapter, { limit: -1 });
-  const value = JSON.stringify(stories.map(({ id }) => id));
-  return readInput(account, journal.id, { sql: 'SELECT value FROM json_each(?)', value });
+  return readInputWith(account, journal.id, stories);
+}
+
+export async function readBookDraft(database: Queryable, journalId: string): Promise<BookDraft> {
+  return (await readRecord(database, 'bookDraft', bookDraftId(journalId)))?.data ?? {};
 }
 
 /** Changes the draft as it is now, so that quick taps don't undo each other. */
 export function editBookDraft(
-  { database, records }: Account,
+  { database, records, newId }: Account,
   journalId: string,
   edit: BookDraftEdit,
-): Promise<void> {
-  const id = bookDraftId(journalId);
+): Promise<DraftChange> {
   return database.write(async (transaction) => {
-    const draft = await readRecord(transaction, 'bookDraft', id);
-    const data = edit(draft?.data ?? {});
-    await records.saveIn(transaction, { kind: 'bookDraft', id, data });
+    const save = (data: BookDraft) =>
+      records.saveIn(transaction, { kind: 'bookDraft', id: bookDraftId(journalId), data });
+    const before = await readBookDraft(transaction, journalId);
+    const after = edit(before);
+    // To the store, the garden (null) and the automatic cover (nothing) are one value. It sees the
+    // change between them only by way of a third.
+    const covers = [before.coverPhotoId, after.coverPhotoId];
+    if (covers.includes(null) && covers.includes(undefined)) await save({ coverPhotoId: newId() });
+    await save({ coverPhotoId: undefined, ...after });
+    return { before, after };
   });
-}
-
-export const MANY_MEMORIES = 300;
-
-// This follows `selectContents`. Each unticked chapter is its id, its start and its end.
-const MEMORIES_IN_BOOK = `
-  SELECT 1 FROM journal_stories JOIN records USING (id)
-  WHERE journal_id = ? AND kind = 'memory'
-    AND (space = 'shared' OR records.id IN (SELECT value FROM json_each(?)))
-    AND records.id NOT IN (SELECT value FROM json_each(?))
-    AND NOT EXISTS (
-      SELECT 1 FROM json_each(?) AS unticked WHERE iif(
-        chosen_chapter IN (SELECT value FROM json_each(?)),
-        chosen_chapter = unticked.value ->> 0,
-        records.happened_at BETWEEN unticked.value ->> 1 AND unticked.value ->> 2
-      )
-    )`;
-
-/** Stops one past `MANY_MEMORIES`, so that it costs no more in the third year than in the first. */
-export async function countMemoriesInBook(
-  { database, records }: Account,
-  { id, chapters }: Journal,
-): Promise<number> {
-  const draft = (await records.get('bookDraft', bookDraftId(id)))?.data ?? {};
-  const unticked = chapters
-    .filter((chapter) => !isChapterTicked(draft, chapter))
-    .map((chapter) => [chapter.id, chapter.from, endOf(chapter.to)]);
-  const chapterIds = chapters.map((chapter) => chapter.id);
-  const lists = [draft.addedPrivateIds ?? [], draft.leftOutIds ?? [], unticked, chapterIds];
-  const [row] = await database.query<{ count: number }>(
-    `SELECT count(*) AS count FROM (${MEMORIES_IN_BOOK} LIMIT ?)`,
-    [id, ...lists.map((list) => JSON.stringify(list)), MANY_MEMORIES + 1],
-  );
-  return row?.count ?? 0;
 }
 
 export async function hasUnsentChanges({ database }: Account): Promise<boolean> {

@@ -26,7 +26,7 @@ it('shows every page on exactly one spread', () => {
 it('follows a memory to the page that it is on now', () => {
   const { page } = openAt(book, { volume: 1, page: 20, subject: { memoryId: memory.id } });
 
-  expect(volume.pages[page - 1].memories).toMatchObject([{ memoryId: memory.id }]);
+  expect(volume.pages[page - 1].memoryIds).toEqual([memory.id]);
 });
 
 it('stays on the page when its memory has left the book', () => {

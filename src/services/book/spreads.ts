@@ -1,5 +1,5 @@
-import type { Place } from '@plumlet/core/book/checkVolume';
-import type { Book, Item, Page, Volume } from '@plumlet/core/book/types';
+import { photosOn, type Place } from '@plumlet/core/book/checkVolume';
+import type { Book, Page, Volume } from '@plumlet/core/book/types';
 
 /** A memory, or one of its photos. */
 export interface Subject {
@@ -44,15 +44,15 @@ export function spreadName(volume: Volume, spread: number): string {
   return placeName(first?.number ?? 'cover');
 }
 
-const shows = (item: Item, { memoryId, photoId }: Subject) =>
-  photoId ? item.kind === 'photo' && item.photoId === photoId : item.memoryId === memoryId;
+// Reading a page's photos draws it, so only the memory's own pages are asked.
+const shows = (page: Page, { memoryId, photoId }: Subject) =>
+  page.memoryIds.includes(memoryId) &&
+  (!photoId || photosOn(page).some((photo) => photo.photoId === photoId));
 
 const placesOf = ({ volumes }: Book, subject: Subject): OpenPlace[] =>
   volumes.flatMap((volume) =>
     volume.pages
-      .filter(
-        ({ kind, items }) => kind === 'memories' && items.some((item) => shows(item, subject)),
-      )
+      .filter((page) => shows(page, subject))
       .map(({ number }) => ({ volume, page: number })),
   );
 

@@ -71,7 +71,7 @@ describe('lines that have reached the memory’s author', () => {
 
   it('are in the book under their writer’s name', async () => {
     expect(textOn(pagesOf(await readBookInput(sam.account)))).toContain(
-      'ROBIN ADDS A heron watched',
+      'A heron watched ROBIN',
     );
   });
 

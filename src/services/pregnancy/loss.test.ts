@@ -6,7 +6,8 @@ import { blankValues } from '@plumlet/core/writing/memoryValues';
 
 import { daysAgo, endPregnancyOn, expectAgain, expectBean } from '../../../e2e/support/loss';
 import { sharedServer } from '../../../server/test/testServer';
-import { countMemoriesInBook, editBookDraft } from '../book/journal';
+import { editBookDraft } from '../book/journal';
+import { countMemoriesInBook } from '../book/samples';
 import { readShelf } from '../journal/chapterContents';
 import { readLately } from '../journal/lately';
 import { readLatestSpecial } from '../journal/stories';

@@ -1,15 +1,15 @@
-import { withChapter, withListed } from '@plumlet/core/book/draftEdits';
-import type { BookInput, BookMemory } from '@plumlet/core/book/types';
-import type { BookDraft } from '@plumlet/core/records/bookDraft';
+import { withChapter } from '@plumlet/core/book/draftEdits';
+import type { Book, BookMemory } from '@plumlet/core/book/types';
+import { countOf } from '@plumlet/core/calendar/wording';
 import { photosOf } from '@plumlet/core/records/memory';
 import { headlineOf } from '@plumlet/core/writing/memoryTitle';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { whenBeneath } from '../../../components/entries/byline';
 import { MEMORY_APPEARANCE } from '../../../components/entries/summarizeMemory';
 import { Icon } from '../../../components/Icon';
-import { Loaded } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
 import { RecyclingList } from '../../../components/RecyclingList';
 import { Row } from '../../../components/Row';
@@ -19,35 +19,51 @@ import { Tappable } from '../../../components/Tappable';
 import { TickMark } from '../../../components/TickMark';
 import { TopBar } from '../../../components/TopBar';
 import { useFamily } from '../../../contexts/FamilyContext';
-import { useJournal } from '../../../contexts/JournalContext';
 import type { ScreenProps } from '../../../navigation/routes';
-import { chapterChoices, isMemoryChosen, withMemory } from '../../../services/book/choices';
+import { withMemory, withPhoto, type Contents } from '../../../services/book/choices';
+import { Selection } from '../../../services/book/Selection';
 import type { Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
+import { BookWait } from '../BookWait';
 import { PhotoChoice, PhotoChoices } from '../PhotoChoice';
-import { useBookInput, useEditBookDraft } from '../useBook';
+import { UndoButton } from '../UndoButton';
+import { useBook, useEditBookDraft } from '../useBook';
 
 export function BookChapterScreen({ route }: ScreenProps<'BookChapter'>) {
+  const state = useBook();
+  const { contents, laidOut, error } = state;
+  // Only the layout knows which photos a shortened book has.
+  const isKnown = contents && !error && (laidOut || !contents.input.draft.length);
   return (
-    <Screen bar={<TopBar title="In the book" />} scrolls={false}>
-      <Loaded query={useBookInput()}>
-        {(input) => <MemoryChoices chapterId={route.params.id} input={input} />}
-      </Loaded>
+    <Screen bar={<TopBar title="In the book" right={<UndoButton />} />} scrolls={false}>
+      {isKnown ? (
+        <MemoryChoices chapterId={route.params.id} contents={contents} book={laidOut?.book} />
+      ) : (
+        <BookWait state={state} />
+      )}
     </Screen>
   );
 }
 
-function MemoryChoices({ chapterId, input }: { chapterId: string; input: BookInput }) {
+interface Props {
+  chapterId: string;
+  contents: Contents;
+  book?: Book;
+}
+
+function MemoryChoices({ chapterId, contents, book }: Props) {
   const styles = useStyles(themedStyles);
   const editBookDraft = useEditBookDraft();
-  const choices = chapterChoices(input, useJournal().chapters);
-  const choice = choices.find(({ chapter }) => chapter.id === chapterId);
+  const { draft } = contents.input;
+  const selection = useMemo(() => new Selection(draft, book), [draft, book]);
+  const choice = contents.chapters.find(({ chapter }) => chapter.id === chapterId);
   if (!choice)
     return <EmptyState icon="book-outline" message="This chapter has no memories now." />;
 
   const { chapter, isTicked, memories } = choice;
-  const tickChapter = () => editBookDraft((draft) => withChapter(draft, chapterId, true));
+  const tickChapter = () => editBookDraft((latest) => withChapter(latest, chapterId, true));
+  const thinned = memories.flatMap((memory) => selection.thinnedPhotoIdsOf(memory)).length;
   const heading = (
     <View style={styles.heading}>
       <ScreenHeading eyebrow={chapter.label} title={chapter.title}>
@@ -58,37 +74,46 @@ function MemoryChoices({ chapterId, input }: { chapterId: string; input: BookInp
           This whole chapter is left out.
         </Notice>
       )}
+      {thinned > 0 && (
+        <Notice icon="images-outline">
+          {`For about ${draft.length} pages, the book leaves out ${countOf(thinned, 'photo')} here. Any that you tick will stay.`}
+        </Notice>
+      )}
     </View>
   );
   return (
     <RecyclingList
       data={memories}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <MemoryChoice memory={item} draft={input.draft} />}
+      renderItem={({ item }) => <MemoryChoice memory={item} selection={selection} />}
       ListHeaderComponent={heading}
       contentContainerStyle={styles.list}
     />
   );
 }
 
-function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft }) {
+function MemoryChoice({ memory, selection }: { memory: BookMemory; selection: Selection }) {
   const family = useFamily();
   const styles = useStyles(themedStyles);
   const editBookDraft = useEditBookDraft();
   const { data } = memory;
   const title = headlineOf(data, family.dateWords);
-  const isChosen = isMemoryChosen(draft, memory);
-  const photos = isChosen ? photosOf(data) : [];
+  const isChosen = selection.hasMemory(memory);
+  const photos = selection.isTicked(memory) ? photosOf(data) : [];
   const privacy = isChosen ? ' · private, and in the book' : ' · private';
   const icon = data.private ? 'lock-closed' : MEMORY_APPEARANCE[data.type].icon;
 
+  function toggle() {
+    // A memory that only the length keeps out comes back with its first photo.
+    const [photoId] = isChosen ? [] : selection.thinnedPhotoIdsOf(memory);
+    editBookDraft((latest) =>
+      photoId ? withPhoto(latest, photoId, true) : withMemory(latest, memory, !isChosen),
+    );
+  }
+
   return (
     <View style={styles.memory}>
-      <Tappable
-        role="checkbox"
-        aria-checked={isChosen}
-        onPress={() => editBookDraft((latest) => withMemory(latest, memory, !isChosen))}
-      >
+      <Tappable role="checkbox" aria-checked={isChosen} onPress={toggle}>
         <Row
           leading={<TickMark isTicked={isChosen} />}
           title={title}
@@ -100,18 +125,17 @@ function MemoryChoice({ memory, draft }: { memory: BookMemory; draft: BookDraft 
       {photos.length > 0 && (
         <View style={styles.photos}>
           <PhotoChoices>
-            {photos.map(({ id }, index) => {
-              const isIn = !draft.leftOutIds?.includes(id);
+            {photos.map((photo, index) => {
+              const { id } = photo;
+              const isIn = selection.hasPhoto(id);
               return (
                 <PhotoChoice
                   key={id}
-                  id={id}
+                  photo={photo}
                   role="checkbox"
                   label={`Photo ${index + 1} of ${title}`}
                   isChosen={isIn}
-                  onPress={() =>
-                    editBookDraft((latest) => withListed(latest, 'leftOutIds', id, isIn))
-                  }
+                  onPress={() => editBookDraft((latest) => withPhoto(latest, id, !isIn))}
                 />
               );
             })}

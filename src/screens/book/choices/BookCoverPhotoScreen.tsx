@@ -1,5 +1,4 @@
-import { bookChaptersOf } from '@plumlet/core/book/contents/chapters';
-import type { BookInput } from '@plumlet/core/book/types';
+import { headlineOf } from '@plumlet/core/writing/memoryTitle';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,55 +6,65 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { Loaded } from '../../../components/Loaded';
+import { RadioRow } from '../../../components/RadioRow';
 import { RecyclingList } from '../../../components/RecyclingList';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
-import { Tappable } from '../../../components/Tappable';
-import { TickMark } from '../../../components/TickMark';
+import { TintedIcon } from '../../../components/TintedIcon';
 import { TopBar } from '../../../components/TopBar';
+import { useFamily } from '../../../contexts/FamilyContext';
+import { coverChoicesOf, coverPictureOf, type Contents } from '../../../services/book/choices';
 import { space } from '../../../styles/tokens';
+import { BookWait } from '../BookWait';
 import { PhotoChoice } from '../PhotoChoice';
-import { useBookInput, useEditBookDraft } from '../useBook';
+import { useBook, useEditBookDraft } from '../useBook';
 
 const COLUMNS = 3;
 
 export function BookCoverPhotoScreen() {
+  const state = useBook();
   return (
     <Screen bar={<TopBar title="Cover picture" />} scrolls={false}>
-      <Loaded query={useBookInput()}>{(input) => <Pictures input={input} />}</Loaded>
+      {state.contents ? <Pictures contents={state.contents} /> : <BookWait state={state} />}
     </Screen>
   );
 }
 
-function Pictures({ input }: { input: BookInput }) {
+function Pictures({ contents }: { contents: Contents }) {
   const navigation = useNavigation();
+  const { dateWords } = useFamily();
   const editBookDraft = useEditBookDraft();
   const size = (useWindowDimensions().width - 2 * space.lg) / COLUMNS - 2 * space.xs;
-  const chapters = useMemo(() => [...bookChaptersOf(input)], [input]);
-  const photos = chapters
-    .flatMap(({ entries }) => entries)
-    .flatMap(({ photos, title, date }) =>
-      photos.map(({ id }, index) => ({ id, label: `Photo ${index + 1} of ${title || date}` })),
-    );
+  const photos = useMemo(() => coverChoicesOf(contents), [contents]);
+  const picture = coverPictureOf(contents);
 
-  const coverPhoto = photos.find(({ id }) => id === input.draft.coverPhotoId) ?? null;
-
-  function choose(coverPhotoId: string | null) {
+  function choose(coverPhotoId: string | null | undefined) {
     editBookDraft((draft) => ({ ...draft, coverPhotoId }));
     navigation.goBack();
   }
 
-  const garden = (
+  if (photos.length === 0) {
+    return (
+      <EmptyState icon="image-outline" message="Once the book has photos, any can be its cover." />
+    );
+  }
+  const heading = (
     <View style={styles.heading}>
       <Card padding="rows">
-        <Tappable role="radio" aria-checked={!coverPhoto} onPress={() => choose(null)}>
-          <Row
-            icon="leaf-outline"
+        <RadioRow
+          leading={<TintedIcon name="sparkles-outline" tint="violet" />}
+          title="Automatic"
+          detail="A recent photo, special ones first"
+          isChosen={picture === 'automatic'}
+          onPress={() => choose(undefined)}
+        />
+        {contents.style === 'illustrated' && (
+          <RadioRow
+            leading={<TintedIcon name="leaf-outline" />}
             title="Your garden"
-            trailing={<TickMark isTicked={!coverPhoto} />}
+            isChosen={picture === 'garden'}
+            onPress={() => choose(null)}
           />
-        </Tappable>
+        )}
       </Card>
       <AppText variant="heading">Or a photo</AppText>
     </View>
@@ -64,25 +73,20 @@ function Pictures({ input }: { input: BookInput }) {
     <RecyclingList
       data={photos}
       numColumns={COLUMNS}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
+      keyExtractor={({ photo }) => photo.id}
+      renderItem={({ item: { photo, index, memory } }) => (
         <View style={styles.cell}>
           <PhotoChoice
-            {...item}
+            photo={photo}
             role="radio"
+            label={`Photo ${index + 1} of ${headlineOf(memory.data, dateWords)}`}
             size={size}
-            isChosen={item.id === coverPhoto?.id}
-            onPress={() => choose(item.id)}
+            isChosen={photo.id === contents.input.draft.coverPhotoId}
+            onPress={() => choose(photo.id)}
           />
         </View>
       )}
-      ListHeaderComponent={garden}
-      ListEmptyComponent={
-        <EmptyState
-          icon="image-outline"
-          message="Once the book has photos, any can be its cover."
-        />
-      }
+      ListHeaderComponent={heading}
       contentContainerStyle={styles.list}
     />
   );

@@ -2,31 +2,47 @@ import { DEFAULT_DEDICATION, defaultTitleOf } from '@plumlet/core/book/pages/tit
 import { bookDraftSchema, type BookDraft } from '@plumlet/core/records/bookDraft';
 import { bookDraftId } from '@plumlet/core/records/ids';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { FormScreen } from '../../../components/FormScreen';
 import { KeptCopyNotice } from '../../../components/KeptCopyNotice';
 import { Loaded } from '../../../components/Loaded';
 import { TextField } from '../../../components/TextField';
+import { useOpenBook } from '../../../contexts/BookContext';
 import { useJournal } from '../../../contexts/JournalContext';
 import { useEntryEditor } from '../../../hooks/useEntryEditor';
-import { useBookInput } from '../useBook';
+import { useRecord } from '../../../hooks/useRecord';
 
 const schema = bookDraftSchema.pick(['title', 'dedication']);
 
+const wordsIn = (draft?: BookDraft) => ({
+  title: draft?.title?.trim() ?? '',
+  dedication: draft?.dedication?.trim() ?? '',
+});
+
 export function BookWordsScreen() {
-  return <Loaded query={useBookInput()}>{({ draft }) => <WordsForm draft={draft} />}</Loaded>;
+  const id = bookDraftId(useJournal().id);
+  return (
+    <Loaded query={useRecord('bookDraft', id)}>
+      {(record) => <WordsForm id={id} draft={record?.data ?? {}} />}
+    </Loaded>
+  );
 }
 
-function WordsForm({ draft }: { draft: BookDraft }) {
+function WordsForm({ id, draft }: { id: string; draft: BookDraft }) {
   const navigation = useNavigation();
-  const id = bookDraftId(useJournal().id);
+  const openBook = useOpenBook();
+  const [before] = useState(wordsIn(draft));
   const form = useEntryEditor({
     kind: 'bookDraft',
     entry: { id, data: draft },
     schema,
-    toValues: (data) => ({ title: data?.title ?? '', dedication: data?.dedication ?? '' }),
-    toData: ({ title, dedication }) => ({ title: title.trim(), dedication: dedication.trim() }),
-    onSaved: () => navigation.goBack(),
+    toValues: wordsIn,
+    toData: wordsIn,
+    onSaved(values) {
+      openBook.remember({ before, after: wordsIn(values) });
+      navigation.goBack();
+    },
   });
 
   return (
@@ -40,7 +56,7 @@ function WordsForm({ draft }: { draft: BookDraft }) {
       />
       <TextField
         label="Dedication"
-        hint="On a page of its own, and on the back"
+        hint="On the first page, and on the back"
         placeholder={DEFAULT_DEDICATION}
         multiline
         {...form.textField('dedication')}

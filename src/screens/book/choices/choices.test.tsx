@@ -38,6 +38,37 @@ it('puts a new title on the cover', async () => {
   expect(await screen.findByRole('img', { name: 'The cover, <b>&"' })).toBeOnTheScreen();
 });
 
+it('undoes a new title', async () => {
+  await openBook(await aPhoneWith({}));
+  await tap('Cover', 'radio');
+  await tap(/^Title/);
+  await type('Title', 'Juno');
+  await tap('Save');
+
+  await tap('Undo the last change');
+
+  expect(await screen.findByRole('img', { name: 'The cover, The story of you' })).toBeOnTheScreen();
+});
+
+it('follows the format with the page count', async () => {
+  await openBook(await aPhoneWith({}));
+  await tap('Cover', 'radio');
+
+  await tap('Softcover', 'radio');
+
+  expect(await screen.findByText('32 pages')).toBeOnTheScreen();
+});
+
+it('says so when the words alone need more than the chosen length', async () => {
+  const text = 'One day you will ask what you were like. '.repeat(2000);
+  await openBook(await aPhoneWith({ text }, { text }));
+  await tap('Chapters', 'radio');
+
+  await tap('40', 'radio');
+
+  expect(await screen.findByText(/^Your words.* need \d+ pages/)).toBeOnTheScreen();
+});
+
 it('carries the cover’s colours and photo to the parent’s other phone', async () => {
   const phone = await aPhoneWith();
   const coverPhotoId = await savePhotoMemory(phone);
@@ -45,6 +76,7 @@ it('carries the cover’s colours and photo to the parent’s other phone', asyn
   await openBook(phone);
 
   await tap('Cover', 'radio');
+  await tap('Illustrated', 'radio');
   await tap('Sunshine', 'radio');
   await tap(/^Picture/);
   await tap('Photo 1 of First bath', 'radio');

@@ -1,5 +1,6 @@
 import type { Place } from '@plumlet/core/book/checkVolume';
 import type { Page, Volume } from '@plumlet/core/book/types';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '../../../components/Tappable';
@@ -12,7 +13,8 @@ interface Props {
   volume: Volume;
   spread: number;
   width: number;
-  onPress: (page: Place) => void;
+  /** Without it, the spread is only a picture. */
+  onPress?: (page: Place) => void;
 }
 
 function labelOf({ number, items }: Page): string {
@@ -25,23 +27,36 @@ function labelOf({ number, items }: Page): string {
 /** The open book: two pages, or the back and front of its cover. */
 export function Spread({ volume, spread, width, onPress }: Props) {
   const styles = useStyles(themedStyles);
-  const cover = (
-    <Tappable aria-label={`The cover, ${volume.title}`} onPress={() => onPress('cover')}>
-      <PagePicture canvas={volume.cover} width={width} />
-    </Tappable>
-  );
-  const pages = sidesOf(volume, spread).map((page, side) =>
-    page ? (
-      <Tappable key={side} aria-label={labelOf(page)} onPress={() => onPress(page.number)}>
-        <PagePicture canvas={page} width={width / 2} />
+  const side = (place: Place, label: string, picture: ReactNode) =>
+    onPress ? (
+      <Tappable aria-label={label} onPress={() => onPress(place)}>
+        {picture}
       </Tappable>
     ) : (
-      <View key={side} style={styles.endpaper} />
-    ),
-  );
+      picture
+    );
+  const pageSide = (page?: Page) =>
+    page ? (
+      side(page.number, labelOf(page), <PagePicture canvas={page} width={width / 2} />)
+    ) : (
+      <View style={styles.endpaper} />
+    );
+  const [left, right] = sidesOf(volume, spread);
+
   return (
     <View style={[styles.book, { width }]}>
-      {spread === 0 ? cover : pages}
+      {spread === 0 ? (
+        side(
+          'cover',
+          `The cover, ${volume.title}`,
+          <PagePicture canvas={volume.cover} width={width} />,
+        )
+      ) : (
+        <>
+          {pageSide(left)}
+          {pageSide(right)}
+        </>
+      )}
       <View style={styles.fold} />
     </View>
   );

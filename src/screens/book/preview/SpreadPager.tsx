@@ -1,4 +1,5 @@
 import type { Place } from '@plumlet/core/book/checkVolume';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -18,14 +19,16 @@ import { Scrubber } from '../Scrubber';
 import { Spread } from './Spread';
 
 interface Props extends OpenPlace {
+  /** False while `volume` is only the book's beginning. */
+  isWhole: boolean;
   onTurn: (page: Place) => void;
   onPress: (page: Place) => void;
-  onZoom: () => void;
   /** Sits above the book. */
   children: ReactNode;
 }
 
-export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }: Props) {
+export function SpreadPager({ volume, page, isWhole, onTurn, onPress, children }: Props) {
+  const navigation = useNavigation();
   const styles = useStyles(themedStyles);
   const { width } = useWindowDimensions();
   const spread = spreadOf(page);
@@ -49,16 +52,17 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
 
   function followSwipe(offset: number) {
     const nearest = Math.max(0, Math.min(last, Math.round(offset / width)));
-    if (nearest === swipedTo.current) return;
+    if (nearest === swipedTo.current || !navigation.isFocused()) return;
     swipedTo.current = nearest;
     turnTo(nearest);
   }
 
   const named = scrubbedTo ?? spread;
+  const total = isWhole ? ` of ${volume.pages.length}` : '';
   const caption =
     named === 0
       ? 'The cover · swipe to open'
-      : `${spreadName(volume, named)} of ${volume.pages.length} · tap a page to change it`;
+      : `${spreadName(volume, named)}${total} · tap a page to change it`;
 
   return (
     <View style={styles.backdrop}>
@@ -110,7 +114,18 @@ export function SpreadPager({ volume, page, onTurn, onPress, onZoom, children }:
           disabled={spread === last}
           onPress={() => turnTo(spread + 1)}
         />
-        <IconButton icon="expand-outline" label="Zoom in" color="action" onPress={onZoom} />
+        <IconButton
+          icon="grid-outline"
+          label="All pages"
+          color="action"
+          onPress={() => navigation.navigate('BookSpreads')}
+        />
+        <IconButton
+          icon="expand-outline"
+          label="Zoom in"
+          color="action"
+          onPress={() => navigation.navigate('BookZoom')}
+        />
       </View>
     </View>
   );

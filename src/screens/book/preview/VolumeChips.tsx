@@ -1,16 +1,18 @@
+import { volumeName } from '@plumlet/core/book/pages/titles';
 import type { Book, Volume } from '@plumlet/core/book/types';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
+import { useOpenBook } from '../../../contexts/BookContext';
 import { space } from '../../../styles/tokens';
 
 interface Props {
   book: Book;
   chosen: Volume;
-  onChoose: (volume: Volume) => void;
 }
 
-export function VolumeChips({ book: { volumes }, chosen, onChoose }: Props) {
+export function VolumeChips({ book: { volumes }, chosen }: Props) {
+  const { turnTo } = useOpenBook();
   if (volumes.length === 1) return null;
   return (
     <ScrollView
@@ -22,9 +24,9 @@ export function VolumeChips({ book: { volumes }, chosen, onChoose }: Props) {
       {volumes.map((volume) => (
         <Chip
           key={volume.number}
-          label={`Volume ${volume.number}`}
+          label={volumeName(volume)}
           selected={volume === chosen}
-          onPress={() => onChoose(volume)}
+          onPress={() => turnTo({ volume: volume.number, page: 'cover' })}
         />
       ))}
     </ScrollView>
@@ -32,6 +34,6 @@ export function VolumeChips({ book: { volumes }, chosen, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
+  strip: { flexGrow: 0, flexShrink: 0 },
   row: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm },
 });

@@ -1,6 +1,5 @@
-import type { Place } from '@plumlet/core/book/checkVolume';
 import type { Canvas } from '@plumlet/core/book/types';
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
@@ -9,31 +8,40 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
-import { placeName, type OpenPlace } from '../../../services/book/spreads';
+import { useOpenBook } from '../../../contexts/BookContext';
+import { openAt, placeName, type OpenPlace } from '../../../services/book/spreads';
 import { shadows, type Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
+import { BookWait } from '../BookWait';
 import { pageLabel, PagePicture } from '../PagePicture';
+import { useBook } from '../useBook';
 
 // A phone draws an SVG once, at the size of its view, and a pinch only stretches that picture. So
 // a page is drawn this many pixels wide, and shrunk to fit.
 const DRAWN_PIXELS = 2000;
 const MAX_ZOOM = 3;
 
-interface Props extends OpenPlace {
-  onTurn: (page: Place) => void;
-  onClose: () => void;
+/** One page at a time, over the whole screen. */
+export function BookZoomScreen() {
+  const state = useBook();
+  if (state.laidOut) return <Pages {...openAt(state.laidOut.book, state.bookmark)} />;
+  return (
+    <Screen bar={<TopBar title="Keepsake book" />}>
+      <BookWait state={state} />
+    </Screen>
+  );
 }
 
-/** One page at a time, over the whole screen. */
-export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Props) {
+function Pages({ volume: { number, cover, pages }, page }: OpenPlace) {
+  const navigation = useNavigation();
+  const { turnTo } = useOpenBook();
   const styles = useStyles(themedStyles);
   const gallery = useRef<GalleryRefType>(null);
   const screen = useWindowDimensions();
   const size = screen.width - 2 * space.sm;
   const drawnSize = Math.max(size, DRAWN_PIXELS / screen.scale);
   const index = page === 'cover' ? 0 : page;
-  usePreventRemove(true, onClose);
 
   const renderPage = (canvas: Canvas, at: number) => (
     <View
@@ -73,7 +81,7 @@ export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Pr
     </View>
   );
 
-  const closeButton = <IconButton icon="close" label="Close" onPress={onClose} />;
+  const closeButton = <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />;
   return (
     <Screen
       bar={<TopBar title={placeName(page)} left={closeButton} />}
@@ -88,7 +96,9 @@ export function PageZoom({ volume: { cover, pages }, page, onTurn, onClose }: Pr
           initialIndex={index}
           windowSize={3}
           maxScale={MAX_ZOOM}
-          onIndexChange={(next) => onTurn(next === 0 ? 'cover' : next)}
+          onIndexChange={(next) =>
+            next !== index && turnTo({ volume: number, page: next === 0 ? 'cover' : next })
+          }
         />
       </View>
     </Screen>

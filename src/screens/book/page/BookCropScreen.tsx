@@ -12,12 +12,12 @@ import { PhotoView } from '../../../components/PhotoView';
 import { ProblemNotice } from '../../../components/ProblemNotice';
 import { Screen } from '../../../components/Screen';
 import { FormBar } from '../../../components/TopBar';
-import { useAccount } from '../../../contexts/AccountContext';
+import { useOpenBook } from '../../../contexts/BookContext';
 import { useJournal } from '../../../contexts/JournalContext';
 import { useAction } from '../../../hooks/useAction';
 import { useRecord } from '../../../hooks/useRecord';
 import type { ScreenProps } from '../../../navigation/routes';
-import { editBookDraft, type BookDraftEdit } from '../../../services/book/journal';
+import type { BookDraftEdit } from '../../../services/book/journal';
 import type { Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
@@ -28,7 +28,7 @@ const STEPS = 100;
 /** A crop fills its frame, so it has room to move in one direction only. */
 export function BookCropScreen({ navigation, route }: ScreenProps<'BookCrop'>) {
   const styles = useStyles(themedStyles);
-  const account = useAccount();
+  const openBook = useOpenBook();
   const journal = useJournal();
   const screen = useWindowDimensions();
   const { photo } = route.params;
@@ -58,7 +58,7 @@ export function BookCropScreen({ navigation, route }: ScreenProps<'BookCrop'>) {
   const focus = { ...photo.focus, [axis]: step / STEPS };
   const chosenCrops = useRecord('bookDraft', bookDraftId(journal.id)).data?.data.crops;
   const save = useAction(async (edit: BookDraftEdit) => {
-    await editBookDraft(account, journal.id, edit);
+    await openBook.edit(edit);
     navigation.goBack();
   });
 

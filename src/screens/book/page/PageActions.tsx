@@ -11,28 +11,34 @@ export interface PageAction {
   icon: IconName;
   label: string;
   onPress: () => void;
-  disabled?: boolean;
 }
 
-/** Small buttons side by side, so that the page that they change stays in view above them. */
-export function PageActions({ actions, tint }: { actions: PageAction[]; tint: Tint }) {
+interface Props {
+  /** False stands for one that would do nothing here. */
+  actions: (PageAction | false)[];
+  tint: Tint;
+}
+
+/** Small buttons side by side, so that the page that they change stays near. */
+export function PageActions({ actions, tint }: Props) {
   const colors = useColors();
   const { fill, ink } = tintRoles(tint);
   return (
     <View style={styles.row}>
-      {actions.map(({ icon, label, onPress, disabled }) => (
-        <Tappable
-          key={label}
-          disabled={disabled}
-          onPress={() => onPress()}
-          style={[styles.action, { backgroundColor: colors[fill] }]}
-        >
-          <Icon name={icon} color={ink} />
-          <AppText variant="caption" color="ink" align="center">
-            {label}
-          </AppText>
-        </Tappable>
-      ))}
+      {actions
+        .filter((action) => action !== false)
+        .map(({ icon, label, onPress }) => (
+          <Tappable
+            key={label}
+            onPress={() => onPress()}
+            style={[styles.action, { backgroundColor: colors[fill] }]}
+          >
+            <Icon name={icon} color={ink} />
+            <AppText variant="caption" color="ink" align="center">
+              {label}
+            </AppText>
+          </Tappable>
+        ))}
     </View>
   );
 }
