@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { aMemory } from '@plumlet/core/test/builders';
 import { Client } from 'pg';
 
@@ -106,6 +106,8 @@ test('codes for voices and clips', async ({ page }) => {
   await shoot(visitor, 'codes-voice-page');
   await visitor.goto(await linkTo(clip));
   await shoot(visitor, 'codes-clip-page');
+  await visitor.locator('video').evaluate((video) => video.play());
+  await expect(visitor.locator('video')).toHaveJSProperty('ended', true);
 
   await tap(page, 'Chapters', 'radio');
   await tap(page, 'Voices and clips in print', 'switch');

@@ -222,6 +222,16 @@ describe('a clip’s code', () => {
     return { owner, record, link: await linkTo(record, owner) };
   }
 
+  it('is made by a book with codes in print', async () => {
+    const owner = await server.anOwner();
+    await writeClip(owner);
+    await chooseVoices(owner);
+
+    await askForBuild(owner);
+
+    expect(await codesOf(owner)).toMatchObject([{ kind: 'video', isOn: true }]);
+  });
+
   it('opens a player that waits to be started', async () => {
     const page = String((await visit((await aClipLink()).link)).body);
 

@@ -86,7 +86,7 @@ function CodeRow({ code, ...control }: RowProps) {
   const { dateWords } = useFamily();
   const { kind, durationMs, stillId, title, occurredAt, isOn } = code;
   const date = dateWords.fullDate(dayOf(occurredAt));
-  const length = durationMs > 0 ? ` · ${minutesAndSeconds(durationMs)}` : '';
+  const length = durationMs > 0 ? `, ${minutesAndSeconds(durationMs)}` : '';
   const when = title.trim() ? date : dateWords.time(occurredAt);
   return (
     <SwitchRow
@@ -94,7 +94,7 @@ function CodeRow({ code, ...control }: RowProps) {
       {...control}
       leading={stillId ? <PhotoView id={stillId} style={styles.still} /> : undefined}
       title={title.trim() || date}
-      detail={`${when} · ${KIND_NAMES[kind]}${length}`}
+      detail={`${when}\n${KIND_NAMES[kind]}${length}`}
       value={isOn}
     />
   );

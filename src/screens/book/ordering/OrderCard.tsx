@@ -39,10 +39,8 @@ export function OrderCard({ order, onDiscarded }: Props) {
   const { id, status, lapse, title, format, pageCount, createdAt, checkoutUrl } = order;
   const { name, note, icon, tint } = appearanceOf(order);
   const whose = useWhoseBook(order.journalId);
-  const details = [
-    [whose, volumeNameOf(order)].filter(Boolean).join(' · '),
-    `${formatName(format)} · ${pageCount} pages`,
-  ];
+  const length = [volumeNameOf(order), `${pageCount} pages`].filter(Boolean).join(' · ');
+  const details = [whose, formatName(format), length];
   const isUnpaid = status === 'unpaid';
   const canDiscard = isUnpaid || status === 'abandoned' || Boolean(lapse);
   const close = () => setSheet(null);

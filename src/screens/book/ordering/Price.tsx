@@ -24,7 +24,7 @@ export function Price({ volume: { format, pages } }: { volume: Volume }) {
       icon="pricetag-outline"
       tint="violet"
       title={`${price.amount} plus postage`}
-      detail={`${price.paper} · arrives in ${price.delivery}`}
+      detail={`${price.paper}\nArrives in ${price.delivery}`}
     />
   );
 }

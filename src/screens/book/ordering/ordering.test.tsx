@@ -114,7 +114,7 @@ describe('the order sheet', () => {
     await openSheet(phone);
 
     expect(await screen.findAllByText(/15\.59 plus postage/)).not.toEqual([]);
-    expect(screen.getAllByText(/coated paper · arrives in 10 to 14 days/)).not.toEqual([]);
+    expect(screen.getAllByText(/coated paper\sArrives in 10 to 14 days/)).not.toEqual([]);
   });
 
   it('leads on to the checkout while the prices don’t come', async () => {

@@ -45,7 +45,7 @@ describe('your orders', () => {
   it('says which volume and format each is', async () => {
     await openOrders(await aPhoneWith());
 
-    expect(await screen.findByText(/^Volume 1 of 2\sSoftcover, 7\.5 in square/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Softcover, 7\.5 in square\sVolume 1 of 2/)).toBeOnTheScreen();
   });
 
   it('names the child when there are several', async () => {
@@ -97,7 +97,7 @@ describe('printed codes', () => {
 
     await phone.openScreen('ListeningCodes');
 
-    expect(await screen.findByText('12 April 2026 · Voice note · 4 s')).toBeOnTheScreen();
+    expect(await screen.findByText(/12 April 2026\sVoice note, 4 s/)).toBeOnTheScreen();
   });
 
   it('can be switched off one by one', async () => {
