@@ -1,9 +1,7 @@
-import { linkChangeSchema, orderRequestSchema, type OrdersReply } from '@plumlet/core/api/book';
 import type { FastifyInstance } from 'fastify';
 
 import { asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
-import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
 import { buildRequestRoute } from './builds/requestRoute';
 import { awaitedFileIds } from './builds/storedFiles';

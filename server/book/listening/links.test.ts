@@ -1,6 +1,7 @@
 import { aBirthStory } from '@plumlet/core/test/builders';
 import jsQR from 'jsqr';
 
+import { replay } from '../../restore/replay';
 import { anEdit, at } from '../../test/Caller';
 import { testServer } from '../../test/testServer';
 import { renderPage, textOfPage } from '../press/test/readPdf';
@@ -147,6 +148,19 @@ it('stays off once the parent who first printed it has left', async () => {
   await owner.delete('/family/partner');
 
   expect(await answersAt(await linkTo(note, owner))).toEqual(SILENT);
+});
+
+it('stays off when a restore repeats a format 1 server’s switching off of one link', async () => {
+  const { partner, note, link } = await aLink();
+  await linkTo(note, partner);
+  const { pool } = server.dependencies;
+  const { rows } = await pool.query('SELECT id FROM listening_links WHERE user_id = $1', [
+    partner.id,
+  ]);
+
+  await replay({ transaction: pool }, { type: 'switchedLink', linkId: rows[0].id, isOn: false });
+
+  expect(await answersAt(link)).toEqual(SILENT);
 });
 
 describe('silencing every code', () => {
