@@ -8,10 +8,11 @@ import { openDatabase } from '../../database/openDatabase';
 import { aTemporaryFolder } from '../../files/test/temporaryFolder';
 import { readSettings } from '../../settings';
 import { startServer } from '../../startServer';
+import { hashQuickly } from '../../test/hashQuickly';
 import { serverWithPeople } from '../../test/testServer';
 import { finishRestore } from '../finishRestore';
 
-const QUIET = { log: { level: 'error' } };
+const OPTIONS = { log: { level: 'error' }, hashSecret: hashQuickly };
 
 async function administer(statement) {
   const client = new Client({ connectionString: databaseUrlFor('postgres') });
@@ -41,7 +42,7 @@ export function restorableServer(moreEnvironment = {}) {
   });
 
   async function start() {
-    Object.assign(server, await startServer(settings, QUIET));
+    Object.assign(server, await startServer(settings, OPTIONS));
     settings.port = server.app.server.address().port;
   }
 
@@ -54,7 +55,7 @@ export function restorableServer(moreEnvironment = {}) {
   const server = Object.assign(serverWithPeople(), {
     environment,
 
-    anotherInstance: (overrides) => startServer({ ...settings, port: 0, ...overrides }, QUIET),
+    anotherInstance: (overrides) => startServer({ ...settings, port: 0, ...overrides }, OPTIONS),
 
     async backUp() {
       await server.stop();
