@@ -1,4 +1,3 @@
-import { readClipDate } from '@plumlet/core/clips/clipDate';
 import { firstStillAt, pickedClip, type PickedClip } from '@plumlet/core/photos/pickedPhoto';
 
 import { blankTags } from '../../src/services/clips/blankTags';
@@ -32,6 +31,8 @@ function videoAt(uri: string, atMs: number): Promise<HTMLVideoElement | null> {
 export async function describeClip(file: File) {
   const uri = URL.createObjectURL(file);
   const { videoWidth = 0, videoHeight = 0, duration = 0 } = (await videoAt(uri, 0)) ?? {};
+  // Its library would be a fifth of the preview's first bundle.
+  const { readClipDate } = await import('@plumlet/core/clips/clipDate');
   const takenAt = await readClipDate(openFile(new Uint8Array(await file.arrayBuffer())));
   const size = { width: videoWidth, height: videoHeight, fileSize: file.size };
   return pickedClip({ uri, ...size, fileName: file.name, duration: duration * 1000 }, takenAt);

@@ -29,7 +29,12 @@ async function visitOnce(port) {
   const browser = await chromium.launch({ executablePath: CHROMIUM_PATH });
   try {
     const page = await browser.newPage();
-    await page.goto(`http://localhost:${port}`, { timeout: COLD_BUNDLING_MS });
+    page.setDefaultTimeout(COLD_BUNDLING_MS);
+    const [bundle] = await Promise.all([
+      page.waitForResponse(/\.bundle/),
+      page.goto(`http://localhost:${port}`),
+    ]);
+    if (!bundle.ok()) throw new Error(`The preview can’t be bundled: ${await bundle.text()}`);
   } finally {
     await browser.close();
   }
