@@ -1,7 +1,7 @@
 import { isResting } from '../family/stage';
+import type { BookPlan } from './bookPlan';
 import type { BookChapter } from './contents/BookChapter';
-import type { CoverPhotos } from './contents/coverPhotos';
-import { formatNameOf, type Design } from './design';
+import { formatNameOf } from './design';
 import { numbered, withPlumlets } from './numbering';
 import { lastPage, ruledPages, withCredits } from './pages/backMatter';
 import { closingPageId, contentsPages, firstsPages, growthPages } from './pages/closingPages';
@@ -11,22 +11,14 @@ import { monthsPages } from './pages/monthsPage';
 import { isEndedPregnancy, titlesOf, volumeName } from './pages/titles';
 import type { UnboundPage } from './pages/unboundPage';
 import { gutterFor } from './printProfile';
-import { CLOSING_PAGES, type BookInput, type ClosingPage, type Volume } from './types';
+import { CLOSING_PAGES, type ClosingPage, type Volume } from './types';
 import { splitIntoVolumes, type Section } from './volumes';
-
-/** What every volume of a book is made from. */
-export interface Makings {
-  input: BookInput;
-  chapters: BookChapter[];
-  photos: CoverPhotos;
-  design: Design;
-}
 
 type Place = Pick<Volume, 'number' | 'volumeCount'>;
 
 /** Puts pages between their covers. `chapters` are the volume's own. */
 export function volumeOf(
-  { input, photos, design }: Makings,
+  { input, photos, design }: BookPlan,
   chapters: BookChapter[],
   place: Place,
   afterTitle: UnboundPage[],
@@ -45,7 +37,7 @@ export function volumeOf(
 }
 
 /** Ruled pages make a volume up to a count that can be bound. Its last page has the credits. */
-function withEnding(pages: UnboundPage[], isLast: boolean, { input, chapters, design }: Makings) {
+function withEnding(pages: UnboundPage[], isLast: boolean, { input, chapters, design }: BookPlan) {
   const count = 1 + pages.length;
   const ending = pages.at(-1);
   const endsWithClosingPage = ending && CLOSING_PAGES.some((kind) => kind === ending.kind);
@@ -59,8 +51,8 @@ function withEnding(pages: UnboundPage[], isLast: boolean, { input, chapters, de
 }
 
 /** Shares a book's sections among volumes, and gives each its first and last pages. */
-export function bind(sections: Section[], makings: Makings) {
-  const { input, chapters, design } = makings;
+export function bind(sections: Section[], plan: BookPlan) {
+  const { input, chapters, design } = plan;
   const available = new Set<ClosingPage>();
   function ifTicked(kind: ClosingPage, pages: UnboundPage[]) {
     if (pages.length > 0) available.add(kind);
@@ -85,7 +77,7 @@ export function bind(sections: Section[], makings: Makings) {
       ...ifTicked('contents', contentsPages(ownChapters, body, design)),
     ];
     const place = { number: index + 1, volumeCount: split.length };
-    return volumeOf(makings, ownChapters, place, withEnding(pages, isLast, makings));
+    return volumeOf(plan, ownChapters, place, withEnding(pages, isLast, plan));
   });
   return { volumes, closingPages: CLOSING_PAGES.filter((kind) => available.has(kind)) };
 }

@@ -12,6 +12,7 @@ import { plumletCount } from '../garden/plantOn';
 import { groupBy } from '../groupBy';
 import { byTimeWritten } from '../records/addedLines';
 import { bookDraftId } from '../records/ids';
+import { withStillIds } from './clipChoices';
 import type { BookInput, BookMemory } from './types';
 
 /** The only kinds that are read for a book. */
@@ -60,7 +61,7 @@ export function bookInputOf(
     memories: withAddedLines(memories, ofKind(records, 'addedLines').filter(isShared)),
     birthStories: children.flatMap((child) => named(child, storiesOf(child, stories))),
     growth: children.map((child) => named(child, growthOf(child))),
-    draft: draft?.data ?? {},
+    draft: withStillIds(draft?.data ?? {}, [...memories, ...stories]),
   };
 }
 

@@ -15,8 +15,8 @@ export interface Design {
   contentTop: number;
   /** Of running text. */
   textWidth: number;
-  /** In a book too thin to bind, `roomy` enlarges the photos, and `lavish` also spends pages. */
-  spacing: 'usual' | 'roomy' | 'lavish';
+  /** The last two are for a book too thin to bind. `morePages` has larger photos too. */
+  spacing: 'usual' | 'largerPhotos' | 'morePages';
 }
 
 /** Room beyond the safe margins, so that the content doesn't crowd them. */

@@ -13,6 +13,7 @@ import {
   memoryIdsOn,
   outsideSafeArea,
   overlapsOn,
+  pagesWith,
   textOn,
 } from './test/reading';
 
@@ -23,9 +24,9 @@ const books = fc.sample(anyJournal, { ...SEEDED, numRuns: 60 }).map(({ input, ch
 });
 const allPages = books.flatMap(({ pages }) => pages);
 
-/** Each chosen memory's day, and the small capitals that are printed with it. */
+/** Each chosen memory's day, and the small capitals on its pages. */
 function memoryLabelsIn({ input, chosen, pages }) {
-  const labels = itemsOf('text', pages).filter(({ role }) => role === 'label');
+  const labelsOn = (own) => itemsOf('text', own).filter(({ role }) => role === 'label');
   const inOpening = memoryIdsOn(pages.filter(({ kind }) => kind === 'opening'));
   // These have their dates in a chapter's heading.
   const isInHeading = ({ id, data }) =>
@@ -34,7 +35,7 @@ function memoryLabelsIn({ input, chosen, pages }) {
     .filter((memory) => chosen.memoryIds.includes(memory.id) && !isInHeading(memory))
     .map(({ id, data }) => ({
       day: dayOf(data.occurredAt),
-      label: textOn({ items: labels.filter(({ memoryId }) => memoryId === id) }),
+      label: textOn({ items: labelsOn(pagesWith(id, pages)) }),
     }));
 }
 

@@ -1,4 +1,3 @@
-import { BOOK_FORMATS, BOOK_STYLES } from '../records/bookDraft';
 import { aBirthStory } from '../test/builders';
 import { layoutBook } from './layoutBook';
 import {
@@ -6,6 +5,7 @@ import {
   aJournal,
   aJournalOfPages,
   aRecording,
+  LOOKS,
   onDay,
   somePhotos,
 } from './test/journals';
@@ -148,8 +148,6 @@ describe('a long journal', () => {
     expect(book.volumes.map(({ pages }) => chapterPhotosOn(pages).length)).toEqual([161, 159]);
   });
 });
-
-const LOOKS = BOOK_STYLES.flatMap((style) => BOOK_FORMATS.map((format) => [style, format]));
 
 describe.each(LOOKS)('a journal with every field at its longest, %s and %s', (style, format) => {
   const wide = (length) => '宝'.repeat(length);

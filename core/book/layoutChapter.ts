@@ -1,9 +1,9 @@
+import type { BookDraft } from '../records/bookDraft';
+import { bookPlanOf } from './bookPlan';
 import { bookChaptersOf } from './contents/chapters';
-import { makingsOf } from './layoutBook';
 import { LayoutCache } from './LayoutCache';
 import { numbered } from './numbering';
-import { layOutRuns, planRuns } from './runs';
-import type { BookDraft } from '../records/bookDraft';
+import { layoutRuns, planRuns } from './runs';
 import type { BookInput, Page } from './types';
 
 /** One chapter, whole, to send to someone. It has no private memory and no code. */
@@ -18,9 +18,9 @@ export function layoutChapter(input: BookInput, chapterId: string): Page[] {
   };
   const alone = { ...input, draft };
   const cache = new LayoutCache();
-  const { chapters, design } = makingsOf(alone, [...bookChaptersOf(alone, cache)], cache);
+  const { chapters, design } = bookPlanOf(alone, [...bookChaptersOf(alone, cache)], cache);
   // They are read one at a time, so nothing is blank or speaks of the page opposite.
-  const pages = [...layOutRuns(planRuns(chapters, cache), design, cache)]
+  const pages = [...layoutRuns(planRuns(chapters, cache), design, cache)]
     .flatMap((run) => run.pages)
     .filter(({ kind }) => kind !== 'blank')
     .map((page) => ({ ...page, dateOfPhoto: undefined }));

@@ -1,8 +1,8 @@
-import { startOf } from './arrangements/entrySegments';
+import { layoutsFor } from './arrangements/entryStart';
 import { leadOf } from './arrangements/partSegments';
 import type { Entry } from './contents/entries';
 import type { Part } from './contents/parts';
-import { numbered, type Finish } from './numbering';
+import { numbered, type PageSetup } from './numbering';
 import { runPages, type Run } from './pages/runPages';
 import type { LaidOutRun } from './runs';
 import type { Item, LayoutChoice, Page } from './types';
@@ -12,13 +12,13 @@ const spreadOf = (page?: Page) => Math.floor((page?.number ?? 0) / 2);
 const isFolio = (item: Item) => item.kind === 'text' && item.role === 'folio';
 
 /** The page or two that an entry would begin on, if it replaced the one with its id. */
-function pagesWith(entry: Entry, { parts, sides }: LaidOutRun, finish: Finish): Page[] {
+function pagesWith(entry: Entry, { parts, sides }: LaidOutRun, setup: PageSetup): Page[] {
   const replaced = (part: Part) => ({
     ...part,
     entries: part.entries.map((each) => (each.id === entry.id ? entry : each)),
   });
-  const unbound = runPages(parts.map(replaced) as Run, finish.design, sides);
-  const own = numbered(unbound, finish, sides.startsOnRight ? 1 : 2).filter(
+  const unbound = runPages(parts.map(replaced) as Run, setup.design, sides);
+  const own = numbered(unbound, setup, sides.startsOnRight ? 1 : 2).filter(
     ({ kind, memoryIds }) => kind === 'memories' && memoryIds.includes(entry.id),
   );
   // They are numbered only to give them their sides.
@@ -31,9 +31,9 @@ function pagesWith(entry: Entry, { parts, sides }: LaidOutRun, finish: Finish): 
 export function layoutChoicesOf(
   memoryId: string,
   runs: LaidOutRun[],
-  finish: Finish,
+  setup: PageSetup,
 ): LayoutChoice[] {
-  const { design } = finish;
+  const { design } = setup;
   const holdsIt = ({ entries }: Part) => entries.some(({ id }) => id === memoryId);
   const run = runs.find(({ parts }) => parts.some(holdsIt));
   const part = run?.parts.find(holdsIt);
@@ -43,13 +43,13 @@ export function layoutChoicesOf(
   const room = entry === part.entries[0] ? leadOf(part, design).room : design.contentSize;
   // Two layouts can come out alike. The one that the parent picked then stands for both.
   const byPicture = new Map<string, LayoutChoice>();
-  for (const { variant, name } of startOf(entry, room, design).layouts()) {
-    const pages = pagesWith({ ...entry, variant }, run, finish);
+  for (const { variant, name } of layoutsFor(entry, room, design)) {
+    const pages = pagesWith({ ...entry, variant }, run, setup);
     const picture = JSON.stringify(pages);
     if (!byPicture.has(picture) || variant === entry.variant)
       byPicture.set(picture, { variant, name, pages });
   }
   if (byPicture.size === 0) return [];
-  const pages = pagesWith({ ...entry, variant: undefined }, run, finish);
+  const pages = pagesWith({ ...entry, variant: undefined }, run, setup);
   return [{ variant: null, name: 'Automatic', pages }, ...byPicture.values()];
 }

@@ -4,8 +4,8 @@ import type { UnboundPage } from './pages/unboundPage';
 import { STYLES, type TextStyle } from './text/styles';
 import type { Item, Page } from './types';
 
-/** How the pages of one volume are finished. */
-export interface Finish {
+/** What all the pages of one volume share. */
+export interface PageSetup {
   design: Design;
   gutter: number;
   /** How many each drawing shows. */
@@ -18,13 +18,13 @@ export const withPlumlets = (items: Item[], plumlets: number) =>
     ? items
     : items.map((item) => (item.kind === 'art' ? { ...item, plumlets } : item));
 
-function itemsOf(page: UnboundPage, number: number, footnote: string, finish: Finish): Item[] {
-  const { contentSize: width, format } = finish.design;
+function itemsOf(page: UnboundPage, number: number, footnote: string, setup: PageSetup): Item[] {
+  const { contentSize: width, format } = setup.design;
   const isOnRight = number % 2 === 1;
   const margins = format.pageSize - width;
-  const inner = margins / 2 + finish.gutter / 3;
+  const inner = margins / 2 + setup.gutter / 3;
   const left = isOnRight ? inner : margins - inner;
-  const items = withPlumlets(page.draw(left, isOnRight), finish.plumlets);
+  const items = withPlumlets(page.draw(left, isOnRight), setup.plumlets);
 
   const footerTop = format.pageSize - format.safeMargin - STYLES.folio.leading;
   const coversFooter = items.some(({ box }) => box.y + box.height > footerTop);
@@ -39,8 +39,8 @@ function itemsOf(page: UnboundPage, number: number, footnote: string, finish: Fi
 }
 
 /** Gives pages their numbers and margins. Each is drawn only when its items are asked for. */
-export function numbered(pages: UnboundPage[], finish: Finish, firstNumber = 1): Page[] {
-  const { pageSize, bleed } = finish.design.format;
+export function numbered(pages: UnboundPage[], setup: PageSetup, firstNumber = 1): Page[] {
+  const { pageSize, bleed } = setup.design.format;
   return pages.map((page, index) => {
     const number = firstNumber + index;
     let items: Item[] | undefined;
@@ -54,7 +54,7 @@ export function numbered(pages: UnboundPage[], finish: Finish, firstNumber = 1):
       bleed,
       get items() {
         const date = pages[number % 2 === 1 ? index - 1 : index + 1]?.dateOfPhoto;
-        return (items ??= itemsOf(page, number, date ? `Opposite: ${date}` : '', finish));
+        return (items ??= itemsOf(page, number, date ? `Opposite: ${date}` : '', setup));
       },
     };
   });

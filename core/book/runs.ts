@@ -11,7 +11,7 @@ import type { Section } from './volumes';
 // Each run tries to end with a whole spread. Then the next opens on the left, and an edit to one
 // run doesn't move the pages of the others to the other side.
 
-const COST_OF_ENDING_ON_LEFT = { usual: 40, beforeBirth: 290 };
+const COST_OF_ENDING_ON_LEFT = { usual: 40, beforeBirth: 500 };
 
 export interface PlannedRun {
   parts: Run;
@@ -64,7 +64,7 @@ export function planRuns(chapters: BookChapter[], cache: LayoutCache): PlannedRu
 }
 
 /** Lays the runs out in turn, from page 2, as each is asked for. */
-export function* layOutRuns(
+export function* layoutRuns(
   runs: PlannedRun[],
   design: Design,
   cache: LayoutCache,
@@ -78,7 +78,7 @@ export function* layOutRuns(
     const key: string = `${designKey} ${startsOnRight} ${costOfEndingOnLeft} ${run.key}`;
     const pages = cache.get(key, () => runPages(run.parts, design, sides));
     yield { ...run, sides, pages };
-    startsOnRight = startsOnRight !== (pages.length % 2 === 1);
+    if (pages.length % 2 === 1) startsOnRight = !startsOnRight;
   }
 }
 

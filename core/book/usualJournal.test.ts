@@ -1,8 +1,6 @@
-import { BOOK_FORMATS, BOOK_STYLES } from '../records/bookDraft';
 import { aUsualJournal } from './test/families';
+import { LOOKS } from './test/journals';
 import { itemsOf, linesOn, pagesOf, pagesWith, spreadOf, textOn, volumeOf } from './test/reading';
-
-const LOOKS = BOOK_STYLES.flatMap((style) => BOOK_FORMATS.map((format) => [style, format]));
 
 const hasPhoto = (page) => itemsOf('photo', page).length > 0;
 
@@ -20,10 +18,16 @@ describe.each(LOOKS)('a usual journal, %s and %s', (style, format) => {
     expect(pages.filter(hasPhoto).length).toBeGreaterThanOrEqual(0.8 * pages.length);
   });
 
-  it('begins the birth with a photo over a whole left page', () => {
+  it('begins the birth on a left page', () => {
     const [page] = pagesWith('birthStory', pages);
 
-    expect([page.number % 2, page.items[0].box.width]).toEqual([0, page.width + 2 * page.bleed]);
+    expect(page.number % 2).toBe(0);
+  });
+
+  it('fills that page with its photo', () => {
+    const [page] = pagesWith('birthStory', pages);
+
+    expect(itemsOf('photo', page)[0].box.width).toBe(page.width + 2 * page.bleed);
   });
 
   it('names the child opposite that photo', () => {

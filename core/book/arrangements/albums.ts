@@ -2,60 +2,100 @@ import { collageIn, forCollage, type CollagePhoto } from '../collage/collage';
 import { MAX_IN_COLLAGE } from '../collage/grids';
 import { isWordless, type Entry } from '../contents/entries';
 import type { Design } from '../design';
-import type { Candidate } from '../layout/segments';
-import { datedCaption } from '../layout/textBlocks';
-import { costOfCollage, halfPageOf } from './photoCandidates';
-import { MAX_CAPTION_HEIGHT } from './photoGroups';
+import type { Candidate, Segment } from '../layout/segments';
+import { datedCaption, labelBlock } from '../layout/textBlocks';
+import type { Words } from './notes';
+import {
+  above,
+  costOfCollage,
+  halfPageOf,
+  heightsFor,
+  MAX_ON_HALF_PAGE,
+  SIZE_WEIGHTS,
+} from './photoCandidates';
+import { MAX_CAPTION_HEIGHT, withOwnCaption } from './photoGroups';
 
-// An album is one collage of several wordless memories, as catching up makes them. Each photo is
-// above its own date.
+// An album is one collage of neighbouring segments that have only photos, as catching up makes
+// them. One day's has its date underneath. In one of several days, each photo has its own.
 
-const MAX_PHOTOS_OF_ENTRY = 3;
-const MAX_ON_HALF_PAGE = 3;
-export const WORDLESS_SIZE_WEIGHT = 0.55;
-
-/** An entry's photos with their dates, or null if it can't join an album. */
-export function albumPhotosOf(entry: Entry, { theme }: Design): CollagePhoto[] | null {
-  const { photos, date, age } = entry;
-  const isPlain = isWordless(entry) && !entry.isProminent && entry.variant === undefined;
-  if (!isPlain || photos.length > MAX_PHOTOS_OF_ENTRY) return null;
-  const dated = photos.map((photo) =>
-    forCollage(photo, (bounds) => datedCaption([date, age], photo.caption, theme, bounds)),
-  );
-  const fits = ({ photo, captionHeight }: CollagePhoto) =>
-    !photo.wholePage && captionHeight <= MAX_CAPTION_HEIGHT;
-  return dated.every(fits) ? dated : null;
-}
-
-export interface AlbumEntry {
+/** A segment that can join an album. */
+export interface AlbumRow {
   entry: Entry;
-  photos: CollagePhoto[] | null;
+  /** Each above its date. */
+  photos: CollagePhoto[];
 }
 
-/** Albums of the first two of `entries`, the first three, and so on, within `room`. */
-export function albumCandidates(entries: AlbumEntry[], room: number, design: Design): Candidate[] {
+interface Album {
+  entries: [Entry, ...Entry[]];
+  photos: CollagePhoto[];
+  sizeWeight: number;
+}
+
+export function albumRowOf(
+  { kind, entry, albumPhotos }: Segment,
+  { theme }: Design,
+): AlbumRow | null {
+  if (!entry || !albumPhotos) return null;
+  const photos = albumPhotos.map((photo, index) => {
+    const label = kind === 'start' && index === 0 ? [entry.date, entry.age] : [entry.date];
+    return forCollage(photo, (bounds) => datedCaption(label, photo.caption, theme, bounds));
+  });
+  const hasShortCaptions = photos.every(({ captionHeight }) => captionHeight <= MAX_CAPTION_HEIGHT);
+  return hasShortCaptions ? { entry, photos } : null;
+}
+
+function ofOneDay(
+  { entries, photos, sizeWeight }: Album,
+  room: number,
+  design: Design,
+): Candidate[] {
+  const [{ date, age }] = entries;
+  const [first, ...others] = photos.map(({ photo }) => withOwnCaption(photo));
+  if (!first) return [];
+  const words: Words = (bounds) => labelBlock([date, age], design.theme, bounds);
+  const under = words({ width: design.contentSize });
+  return heightsFor(photos.length, room, design).flatMap((height) =>
+    above({ group: [first, ...others], under, words, sizeWeight, room, design }, height),
+  );
+}
+
+function ofSeveralDays({ photos, sizeWeight }: Album, room: number, design: Design): Candidate[] {
   const width = design.contentSize;
   const candidates: Candidate[] = [];
-  let photos: CollagePhoto[] = [];
-  for (const [index, next] of entries.entries()) {
-    if (!next.photos || photos.length + next.photos.length > MAX_IN_COLLAGE) break;
-    photos = [...photos, ...next.photos];
-    if (index === 0) continue;
+  for (const height of photos.length <= MAX_ON_HALF_PAGE ? [room, halfPageOf(design)] : [room]) {
+    const collage = collageIn(photos, { width, height });
+    if (!collage) continue;
+    const spareWidth = width - collage.width;
+    candidates.push({
+      look: 'photos',
+      height: collage.height,
+      stretch: collage.stretch,
+      cost: costOfCollage(collage, sizeWeight, spareWidth * collage.height, design),
+      draw: (x, y, drawnHeight) => collage.draw(x + spareWidth / 2, y, drawnHeight),
+    });
+  }
+  return candidates;
+}
 
-    const heights = photos.length <= MAX_ON_HALF_PAGE ? [room, halfPageOf(design)] : [room];
-    for (const height of heights) {
-      const collage = collageIn(photos, { width, height });
-      if (!collage) continue;
-      const spareWidth = width - collage.width;
-      candidates.push({
-        look: 'photos',
-        height: collage.height,
-        stretch: collage.stretch,
-        cost: costOfCollage(collage, WORDLESS_SIZE_WEIGHT, spareWidth * collage.height, design),
-        span: index + 1,
-        albumEntries: entries.slice(0, index + 1).map(({ entry }) => entry),
-        draw: (x, y, drawnHeight) => collage.draw(x + spareWidth / 2, y, drawnHeight),
-      });
+/** Albums of `first` and the next row, of it and the next two, and so on, within `room`. */
+export function albumCandidates(
+  first: AlbumRow,
+  next: (AlbumRow | null)[],
+  room: number,
+  design: Design,
+): Candidate[] {
+  const candidates: Candidate[] = [];
+  let entries: Album['entries'] = [first.entry];
+  let { photos } = first;
+  for (const row of next) {
+    if (!row || photos.length + row.photos.length > MAX_IN_COLLAGE) break;
+    entries = [...entries, row.entry];
+    photos = [...photos, ...row.photos];
+
+    const sizeWeight = entries.every(isWordless) ? SIZE_WEIGHTS.wordless : SIZE_WEIGHTS.everyday;
+    const arrange = entries.every(({ day }) => day === row.entry.day) ? ofOneDay : ofSeveralDays;
+    for (const candidate of arrange({ entries, photos, sizeWeight }, room, design)) {
+      candidates.push({ ...candidate, span: entries.length, albumEntries: entries });
     }
   }
   return candidates;

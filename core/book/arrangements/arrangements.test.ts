@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
 import { SEEDED } from '../../test/builders';
+import { photosShaped, wordless } from '../test/families';
 import { aBookMemory, aJournal, aPhoto, aRecording, onDay, somePhotos } from '../test/journals';
-import { isInMeadow, itemsOf, linesOn, memoryPagesOf } from '../test/reading';
+import { isInMeadow, itemsOf, linesOn, memoryPagesOf, pagesWith } from '../test/reading';
 
 const pagesFor = (...memories) => memoryPagesOf(aJournal(memories.map(aBookMemory)));
 
@@ -37,6 +38,36 @@ describe('photos', () => {
     const pages = pagesFor(...imported);
 
     expect(pages.length).toBeLessThan(45);
+  });
+});
+
+describe('days of untitled photos', () => {
+  const days = Array.from({ length: 90 }, (_, day) =>
+    wordless(day + 1, photosShaped(day % 2 ? 'W' : 'TWTWW')),
+  );
+  const pages = memoryPagesOf(aJournal(days));
+
+  it('give no photo a page to itself', () => {
+    expect(pages.filter((page) => itemsOf('photo', page).length === 1)).toEqual([]);
+  });
+
+  it('have more than four on a page, on average', () => {
+    expect(itemsOf('photo', pages).length).toBeGreaterThan(4 * pages.length);
+  });
+});
+
+describe('a first with no photo, off its panel', () => {
+  const snapshots = Array.from({ length: 90 }, (_, day) => wordless(day + 1, photosShaped('WW')));
+
+  it.each([
+    ['as a letter', { type: 'letter' }, []],
+    ['by the parent’s choice', {}, [{ id: 'first', variant: 0 }]],
+  ])('shares no page with another’s photo, %s', (_, fields, arrangements) => {
+    const first = aBookMemory({ id: 'first', first: true, occurredAt: onDay(9), ...fields });
+
+    const pages = memoryPagesOf(aJournal([...snapshots, first], { draft: { arrangements } }));
+
+    expect(itemsOf('photo', pagesWith('first', pages)[0])).toEqual([]);
   });
 });
 

@@ -4,7 +4,7 @@ import type { Design } from '../design';
 import { GAP_UNDER_HEADING } from '../layout/pageContents';
 import { fixedHeight, MEMORY_GAP, type Segment } from '../layout/segments';
 import { hasShortOpening, headingBlock } from '../pages/chapterStart';
-import { albumCandidates, albumPhotosOf } from './albums';
+import { albumCandidates, albumRowOf } from './albums';
 import { entrySegments } from './entrySegments';
 import { openingSegments } from './prose';
 
@@ -42,18 +42,17 @@ function markDays(segments: Segment[]) {
 
 /** A part cut into segments for `paginate`. */
 export function partSegments(part: Part, design: Design): Segment[] {
-  const { segments, room: firstRoom } = leadOf(part, design);
-  const roomFor = (index: number) => (index === 0 ? firstRoom : design.contentSize);
-  const cut = part.entries.map((entry, index) => {
-    const own = entrySegments(entry, roomFor(index), design);
-    // An album stands in for one segment of each of its entries.
-    return { entry, own, photos: own.length === 1 ? albumPhotosOf(entry, design) : null };
-  });
-  cut.forEach(({ own }, index) => {
-    const next = cut.slice(index, index + MAX_IN_COLLAGE);
-    own[0]?.candidates.push(...albumCandidates(next, roomFor(index), design));
-    segments.push(...own);
+  const lead = leadOf(part, design);
+  const roomAt = (index: number) => (index === 0 ? lead.room : design.contentSize);
+  const segments = part.entries.flatMap((entry, index) =>
+    entrySegments(entry, roomAt(index), design),
+  );
+
+  const rows = segments.map((segment) => albumRowOf(segment, design));
+  segments.forEach(({ candidates }, index) => {
+    const [row, ...next] = rows.slice(index, index + MAX_IN_COLLAGE);
+    if (row) candidates.push(...albumCandidates(row, next, roomAt(index), design));
   });
   markDays(segments);
-  return segments;
+  return [...lead.segments, ...segments];
 }

@@ -1,9 +1,11 @@
 import { collageIn, shortSideOf, type Collage } from '../collage/collage';
+import { isWordless, type Entry } from '../contents/entries';
 import type { Design } from '../design';
 import type { Size } from '../geometry';
 import type { Block } from '../layout/blocks';
 import { MIN_SHORT_SIDE } from '../layout/photos';
 import { MEMORY_GAP, type Candidate } from '../layout/segments';
+import { hashOf } from './hash';
 import type { Words } from './notes';
 import type { PhotoGroup } from './photoGroups';
 
@@ -11,7 +13,14 @@ const GAP_UNDER_PHOTOS = 12;
 const COLUMN = { gap: 22, minWidth: 150, maxWidth: 260 };
 /** Words under narrow photos keep to the photos' edges, unless that is narrower than this. */
 const MIN_WIDTH_OF_WORDS = 280;
-const ROOMY_SIZE_WEIGHT = 5;
+/** Leaves room on the page for one short moment. */
+const MOST_OF_PAGE = 0.74;
+export const MAX_ON_HALF_PAGE = 3;
+
+/** How much it matters that photos are large, by the kind of their memory. */
+export const SIZE_WEIGHTS = { wordless: 0.2, everyday: 0.9, prominent: 3 };
+/** It matters this many times as much in a book too thin to bind. */
+const WEIGHT_IN_THIN_BOOK = 5;
 
 /** Photos with their words, and what decides how they are set. */
 export interface Subject {
@@ -27,7 +36,22 @@ export interface Subject {
   design: Design;
 }
 
+export function sizeWeightOf(entry: Entry, [{ photo }, second]: PhotoGroup): number {
+  if (entry.isProminent) return SIZE_WEIGHTS.prominent;
+  if (isWordless(entry)) return SIZE_WEIGHTS.wordless;
+  // Some everyday photos are drawn larger than others, so that the pages vary.
+  return second ? SIZE_WEIGHTS.everyday : 1.2 + 2 * hashOf(photo.id);
+}
+
+export const mostOfPageOf = ({ contentSize }: Design) => MOST_OF_PAGE * contentSize;
+
 export const halfPageOf = ({ contentSize }: Design) => (contentSize - MEMORY_GAP) / 2;
+
+/** The heights that so many photos may take among other memories. */
+export function heightsFor(photoCount: number, room: number, design: Design): number[] {
+  const part = photoCount > MAX_ON_HALF_PAGE ? mostOfPageOf(design) : halfPageOf(design);
+  return part < room ? [room, part] : [room];
+}
 
 export const heightLeftAbove = (words: Block, room: number) =>
   room - (words.height > 0 ? GAP_UNDER_PHOTOS + words.height : 0);
@@ -39,7 +63,7 @@ export function costOfCollage(
   design: Design,
 ) {
   const contentArea = design.contentSize * design.contentSize;
-  const weight = design.spacing === 'usual' ? sizeWeight : ROOMY_SIZE_WEIGHT * sizeWeight;
+  const weight = design.spacing === 'usual' ? sizeWeight : WEIGHT_IN_THIN_BOOK * sizeWeight;
   return weight * contentArea * collage.smallness + (24 * blankArea) / contentArea;
 }
 

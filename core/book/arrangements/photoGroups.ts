@@ -1,6 +1,9 @@
 import { collageIn, forCollage, type CollagePhoto } from '../collage/collage';
+import { PHOTO_GAP } from '../collage/fitTilings';
 import type { BookPhoto } from '../contents/entries';
+import type { Design } from '../design';
 import type { Size } from '../geometry';
+import { MIN_SHORT_SIDE } from '../layout/photos';
 import { textBlock } from '../layout/textBlocks';
 import { STYLES } from '../text/styles';
 
@@ -10,8 +13,12 @@ export const MAX_CAPTION_HEIGHT = 62;
 /** Photos of one memory that share a page. */
 export type PhotoGroup = [CollagePhoto, ...CollagePhoto[]];
 
-const withCaption = (photo: BookPhoto) =>
+export const withOwnCaption = (photo: BookPhoto) =>
   forCollage(photo, (bounds) => textBlock(photo.caption, STYLES.caption, bounds));
+
+/** How many photos fit side by side, at two inches each. */
+export const photosInRow = ({ contentSize }: Design) =>
+  Math.floor((contentSize + PHOTO_GAP) / (MIN_SHORT_SIDE + PHOTO_GAP));
 
 /** A lone photo's caption is printed with the memory's words instead. */
 const groupOfOne = (photo: BookPhoto): PhotoGroup => [forCollage(photo)];
@@ -25,8 +32,8 @@ export function firstGroupOf(
   const count = others.length + 1;
   const evenShare = Math.ceil(count / Math.ceil(count / maxCount));
   const group: PhotoGroup = [
-    withCaption(first),
-    ...others.slice(0, evenShare - 1).map(withCaption),
+    withOwnCaption(first),
+    ...others.slice(0, evenShare - 1).map(withOwnCaption),
   ];
   for (; group.length > 1; group.pop()) {
     const hasShortCaptions = group.every(

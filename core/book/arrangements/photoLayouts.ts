@@ -1,11 +1,25 @@
 import { isWordless, type Entry } from '../contents/entries';
 import { inMiddleOf, indented } from '../layout/blocks';
 import { isPanorama, suitsEdgeToEdge } from '../layout/photos';
-import { fixedHeight, wholePhotoPage, type Candidate, type DrawPage } from '../layout/segments';
+import {
+  fixedHeight,
+  wholePhotoPage,
+  withExtraCost,
+  type Candidate,
+  type DrawPage,
+} from '../layout/segments';
 import { edgeToEdge, photoPage } from './bleeds';
 import { hashOf } from './hash';
 import { labelOf, noteWords, withLabel } from './notes';
-import { above, beside, halfPageOf, type Subject } from './photoCandidates';
+import {
+  above,
+  beside,
+  halfPageOf,
+  heightsFor,
+  MAX_ON_HALF_PAGE,
+  mostOfPageOf,
+  type Subject,
+} from './photoCandidates';
 
 /** A way to lay a memory out that a parent can pick. */
 export interface Layout<Of> {
@@ -15,24 +29,20 @@ export interface Layout<Of> {
 }
 
 const COSTS = {
-  wordlessPhotoOnItsOwnPage: 60,
+  wordlessPhotoOnItsOwnPage: 100,
+  wordlessPhotoOutOfAlbum: 12,
   everydayBleed: 9,
   prominentInsideMargins: 14,
   // A spread is taken when it lets the next chapter open on the left, or the birth.
   spreadOfPhotos: 8,
-  prominentSpread: 22,
+  prominentSpread: 35,
   everydaySpread: 120,
   prominentOnOnePage: 70,
 };
 
-/** Leaves room on the page for one short moment. */
-const MOST_OF_PAGE = 0.74;
-/** The least that a photo beside its words can take. */
-const SMALL_HEIGHT = 162;
+/** The least that one photo can take, beside its words or above its date. */
+const SMALL_HEIGHT = { beside: 162, above: 176 };
 const SPREAD = { titleSize: 36, margin: 30 };
-
-const costing = (extra: number, candidates: Candidate[]) =>
-  candidates.map((candidate) => ({ ...candidate, cost: candidate.cost + extra }));
 
 function offTheEdges({ group, words, design }: Subject): Candidate[] {
   const page = group.length === 1 && words && edgeToEdge(group[0].photo, words, design);
@@ -87,22 +97,32 @@ export const PHOTO_LAYOUTS: Layout<Subject>[] = [
 function everydayCandidates(subject: Subject): Candidate[] {
   const { group, room, design } = subject;
   const halfPage = halfPageOf(design);
-  const mostOfPage = MOST_OF_PAGE * design.contentSize;
+  const mostOfPage = mostOfPageOf(design);
   return [
     ...above(subject, room),
     ...(mostOfPage < room ? above(subject, mostOfPage) : []),
-    ...(group.length <= 3 ? above(subject, halfPage) : []),
+    ...(group.length <= MAX_ON_HALF_PAGE ? above(subject, halfPage) : []),
     ...(group.length <= 2 ? beside(subject, halfPage) : []),
-    ...(group.length === 1 ? beside(subject, SMALL_HEIGHT) : []),
+    ...(group.length === 1 ? beside(subject, SMALL_HEIGHT.beside) : []),
   ];
+}
+
+/** A date doesn't fill a column, so these are never beside it. */
+function aboveDate(subject: Subject): Candidate[] {
+  const { group, room, design } = subject;
+  const small = group.length === 1 ? [SMALL_HEIGHT.above] : [];
+  return [...heightsFor(group.length, room, design), ...small].flatMap((height) =>
+    above(subject, height),
+  );
 }
 
 /** For photos that follow their memory's words. */
 export function laterCandidates(subject: Subject, entry: Entry): Candidate[] {
-  const everyday = everydayCandidates(subject);
-  if (!entry.isProminent) return everyday;
+  if (isWordless(entry) && !entry.isProminent) return wordlessCandidates(subject);
+  const dated = aboveDate(subject);
+  if (!entry.isProminent) return dated;
   const spreads = subject.group.length > 1 ? spread(subject, entry) : [];
-  return [...everyday, ...costing((everyday[0]?.cost ?? 0) + COSTS.spreadOfPhotos, spreads)];
+  return [...dated, ...withExtraCost((dated[0]?.cost ?? 0) + COSTS.spreadOfPhotos, spreads)];
 }
 
 function prominentCandidates(subject: Subject, entry: Entry): Candidate[] {
@@ -114,8 +134,8 @@ function prominentCandidates(subject: Subject, entry: Entry): Candidate[] {
   const maySpread = entry.photos.length === group.length;
   return [
     ...offTheEdges(subject),
-    ...costing(COSTS.prominentInsideMargins, inMargins),
-    ...(maySpread ? costing(COSTS.prominentSpread, spreads) : []),
+    ...withExtraCost(COSTS.prominentInsideMargins, inMargins),
+    ...(maySpread ? withExtraCost(COSTS.prominentSpread, spreads) : []),
   ];
 }
 
@@ -129,14 +149,20 @@ export const onOnePage = (subject: Subject, span: number) =>
 
 function wordlessCandidates(subject: Subject): Candidate[] {
   const { group, room, design } = subject;
-  const everyday = everydayCandidates(subject);
+  const dated = aboveDate(subject);
   const isUnderHeading = room < design.contentSize;
-  if (group.length > 1 || isUnderHeading) return everyday;
-  if (isPanorama(group[0].photo) || design.spacing !== 'usual')
-    return [...everyday, ...costing(COSTS.everydayBleed, offTheEdges(subject))];
-  return everyday.flatMap((each) =>
-    costing(each.height > halfPageOf(design) ? COSTS.wordlessPhotoOnItsOwnPage : 0, [each]),
-  );
+  if (group.length > 1 || isUnderHeading) return dated;
+  if (isPanorama(group[0].photo) || design.spacing !== 'usual') {
+    return [...dated, ...withExtraCost(COSTS.everydayBleed, offTheEdges(subject))];
+  }
+  const isLarge = ({ height, stretch }: Candidate) => height + stretch > halfPageOf(design) + 1;
+  return [
+    ...withExtraCost(COSTS.wordlessPhotoOnItsOwnPage, dated.filter(isLarge)),
+    ...withExtraCost(
+      COSTS.wordlessPhotoOutOfAlbum,
+      dated.filter((each) => !isLarge(each)),
+    ),
+  ];
 }
 
 /** What the book chooses among when the parent hasn't. Size follows meaning. */
@@ -152,7 +178,7 @@ export function automaticCandidates(subject: Subject, entry: Entry): Candidate[]
     (everyday[0]?.cost ?? 0) + (second ? COSTS.spreadOfPhotos : COSTS.everydaySpread);
   return [
     ...everyday,
-    ...costing(prefersBleed ? 1 : COSTS.everydayBleed, offTheEdges(subject)),
-    ...costing(spreadCost, spread(subject, entry)),
+    ...withExtraCost(prefersBleed ? 1 : COSTS.everydayBleed, offTheEdges(subject)),
+    ...withExtraCost(spreadCost, spread(subject, entry)),
   ];
 }

@@ -12,7 +12,7 @@ import { recordingBlock } from './recording';
 // Prose is running text: a letter, a birth story, or any memory too long to be a note.
 
 /** Lines that stay on one page. */
-interface SpacedBlock extends Block {
+export interface SpacedBlock extends Block {
   gapAbove: number;
 }
 
@@ -61,7 +61,7 @@ const endingWith = (blocks: SpacedBlock[], gapAbove: number, ending: Block) => [
   keepTogether([...blocks.slice(-1), { ...ending, gapAbove }]),
 ];
 
-const asSegments = (blocks: SpacedBlock[], entry: Entry | null): Segment[] =>
+export const textSegments = (blocks: SpacedBlock[], entry: Entry | null): Segment[] =>
   blocks.map((block) => ({
     kind: 'text',
     entry,
@@ -71,7 +71,7 @@ const asSegments = (blocks: SpacedBlock[], entry: Entry | null): Segment[] =>
 
 /** A chapter's opening words, over as many pages as they need. */
 export const openingSegments = (text: string, { textWidth }: Design) =>
-  asSegments(blocksOf(text, { ...STYLES.body, face: 'italic' }, textWidth), null);
+  textSegments(blocksOf(text, { ...STYLES.body, face: 'italic' }, textWidth), null);
 
 function addedLinesBlocks({ writer, text }: AddedLines, design: Design): SpacedBlock[] {
   const width = design.textWidth - ADDED_LINES_INDENT;
@@ -144,5 +144,5 @@ export function proseOf(entry: Entry, design: Design, maxHeight: number) {
   const gap = entry.birth && !entry.title ? 16 : 8;
   const isShort = heading.height + gap + keepTogether(blocks).height <= maxHeight;
   const head = stack(heading, gap, keepTogether(blocks.splice(0, isShort ? blocks.length : 1)));
-  return { head, rest: asSegments(blocks, entry) };
+  return { head, rest: blocks };
 }

@@ -11,7 +11,7 @@ import {
   stack,
   type Block,
 } from '../layout/blocks';
-import { fixedHeight, type Candidate } from '../layout/segments';
+import { fixedHeight, withExtraCost, type Candidate } from '../layout/segments';
 import { labelBlock } from '../layout/textBlocks';
 import { hashOf } from './hash';
 import { inMeadow, SKY_SHARE } from './meadow';
@@ -20,7 +20,8 @@ import type { Layout } from './photoLayouts';
 
 // A note with no photo. Its date, a rule or a tint sets it apart from any photo on its page.
 
-interface Subject {
+interface Space {
+  /** The height that the note may take, which is less under a chapter's heading. */
   room: number;
   design: Design;
 }
@@ -30,7 +31,7 @@ const MARGIN = { width: 112, gap: 16 };
 const PANEL = { padding: 22, stretch: 110, minProminentHeight: 170 };
 
 /** As in a diary: the date in the margin, then a thin rule and the words. */
-function diary({ design }: Subject, entry: Entry): Candidate[] {
+function diary({ design }: Space, entry: Entry): Candidate[] {
   const { contentSize, theme } = design;
   const margin = { width: MARGIN.width, align: 'right' } as const;
   const date = stack(...labelOf(entry).map((part) => labelBlock([part], theme, margin)));
@@ -61,7 +62,7 @@ function centred(entry: Entry, titleSize: number, design: Design): Block {
   );
 }
 
-function panel({ room, design }: Subject, entry: Entry): Candidate[] {
+function panel({ room, design }: Space, entry: Entry): Candidate[] {
   const { contentSize, theme, hasDrawings } = design;
   const words = centred(entry, entry.isProminent && room === contentSize ? 28 : 20, design);
   const least = entry.isProminent ? PANEL.minProminentHeight : 0;
@@ -76,7 +77,7 @@ function panel({ room, design }: Subject, entry: Entry): Candidate[] {
     : [{ look: 'panel', height, stretch: PANEL.stretch, cost: 0, draw }];
 }
 
-function ownPage({ room, design }: Subject, entry: Entry): Candidate[] {
+function ownPage({ room, design }: Space, entry: Entry): Candidate[] {
   const words = centred(entry, 34, design);
   if (words.height > SKY_SHARE * room) return [];
   const isInMeadow = design.hasDrawings && room === design.contentSize;
@@ -87,23 +88,21 @@ function ownPage({ room, design }: Subject, entry: Entry): Candidate[] {
 }
 
 /** A draft stores a place in this list, so add to its end. */
-export const WORD_LAYOUTS: Layout<Subject>[] = [
+export const WORD_LAYOUTS: Layout<Space>[] = [
   { name: 'As in a diary', candidates: diary },
   { name: 'On a panel', candidates: panel },
   { name: 'Its own page', candidates: ownPage },
 ];
 
-export function automaticWordCandidates(subject: Subject, entry: Entry): Candidate[] {
-  const costing = (cost: number, candidates: Candidate[]) =>
-    candidates.map((candidate) => ({ ...candidate, cost }));
+export function automaticWordCandidates(space: Space, entry: Entry): Candidate[] {
   const prefersPanel = entry.isProminent || entry.recording !== null || hashOf(entry.id) < 0.2;
-  const onPanel = costing(prefersPanel ? 0 : 6, panel(subject, entry));
+  const onPanel = withExtraCost(prefersPanel ? 0 : 6, panel(space, entry));
   const needsPanel = entry.isProminent && onPanel.length > 0;
   // Only the meadow makes a page of a few words worth its price.
-  const mayHavePage = subject.design.hasDrawings;
+  const mayHavePage = space.design.hasDrawings;
   return [
-    ...(needsPanel ? [] : costing(prefersPanel ? 12 : 0, diary(subject, entry))),
+    ...(needsPanel ? [] : withExtraCost(prefersPanel ? 12 : 0, diary(space, entry))),
     ...onPanel,
-    ...(mayHavePage ? costing(entry.isProminent ? 20 : 40, ownPage(subject, entry)) : []),
+    ...(mayHavePage ? withExtraCost(entry.isProminent ? 20 : 40, ownPage(space, entry)) : []),
   ];
 }

@@ -4,7 +4,7 @@ import { box, tagWithMemory, type Block } from '../layout/blocks';
 import { aspectOf, largestFrame, maxFrameWidth, MIN_SHORT_SIDE, photoItem } from '../layout/photos';
 import type { TextBounds } from '../layout/textBlocks';
 import type { Item } from '../types';
-import { fitTilings, frameOf, type Fit, type Request } from './fitTilings';
+import { fitTilings, frameOf, type Fit, type FitRequest } from './fitTilings';
 
 const CAPTION_GAP = { above: 4, below: 3 };
 /** Wider than any content. Photos that are sharp at this width are all alike to a collage. */
@@ -12,7 +12,7 @@ const SHARP_EVERYWHERE = 700;
 
 export interface CollagePhoto {
   photo: BookPhoto;
-  shape: Request['shapes'][number];
+  shape: FitRequest['shapes'][number];
   /** Printed under its frame. */
   caption?: (bounds: TextBounds) => Block;
   /** Enough for the caption in the narrowest frame. */

@@ -3,14 +3,14 @@ import type { Box, Size } from '../geometry';
 import { MIN_KEPT, MIN_SHORT_SIDE } from '../layout/photos';
 import { tilingsFor, type Tiling } from './grids';
 
-const PHOTO_GAP = 7;
+export const PHOTO_GAP = 7;
 /** A collage that can't span its space is narrowed until its photos keep this much. */
 const KEPT_WHEN_NARROWED = 0.9;
 /** It grows to this multiple of its uncropped height, to fill a page. */
 const MAX_STRETCH = 1.16;
 
 /** All that a collage's size depends on. */
-export interface Request {
+export interface FitRequest {
   /** Each photo's width over its height, and the widest that it stays sharp. */
   shapes: [aspect: number, maxWidth: number][];
   space: Size;
@@ -42,7 +42,7 @@ export const frameOf = (cell: Box, { width, height }: Size, captionHeight: numbe
 });
 
 /** The widest at which every photo is sharp, and keeps `kept` within the height of the space. */
-function widest({ cells }: Tiling, { shapes, space, captionHeight }: Request, kept: number) {
+function widest({ cells }: Tiling, { shapes, space, captionHeight }: FitRequest, kept: number) {
   return cells.reduce((width, cell, index) => {
     const [aspect, maxWidth] = shapes[index] ?? [1, 0];
     const height = partOf(space.height, cell.height) - captionHeight;
@@ -51,7 +51,7 @@ function widest({ cells }: Tiling, { shapes, space, captionHeight }: Request, ke
 }
 
 /** Null if a photo would be too small, too soft or cropped too much. */
-function fitAt(tiling: Tiling, request: Request, width: number): Fit | null {
+function fitAt(tiling: Tiling, request: FitRequest, width: number): Fit | null {
   const { shapes, space, captionHeight, minSide } = request;
   let minHeight = 0;
   let heightLimit = space.height;
@@ -90,7 +90,7 @@ function fitAt(tiling: Tiling, request: Request, width: number): Fit | null {
   };
 }
 
-function fit(tiling: Tiling, request: Request): Fit | null {
+function fit(tiling: Tiling, request: FitRequest): Fit | null {
   const mostCropped = widest(tiling, request, MIN_KEPT.inFrame);
   const narrowed =
     mostCropped < request.space.width &&
@@ -99,7 +99,7 @@ function fit(tiling: Tiling, request: Request): Fit | null {
 }
 
 const fitsByRequest = memoize((json): Fit[] => {
-  const request = JSON.parse(json) as Request;
+  const request = JSON.parse(json) as FitRequest;
   const fits = tilingsFor(request.shapes.map(([aspect]) => aspect))
     .flatMap((tiling) => fit(tiling, request) ?? [])
     .sort((a, b) => b.score - a.score);
@@ -109,5 +109,5 @@ const fitsByRequest = memoize((json): Fit[] => {
 });
 
 /** The best fit of each grid that has one, best first. */
-export const fitTilings = (request: Omit<Request, 'minSide'>, minSide = MIN_SHORT_SIDE) =>
+export const fitTilings = (request: Omit<FitRequest, 'minSide'>, minSide = MIN_SHORT_SIDE) =>
   fitsByRequest(JSON.stringify({ ...request, minSide }));

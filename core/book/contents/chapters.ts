@@ -20,7 +20,7 @@ function bookChapterOf(chapter: SpannedChapter, input: BookInput, cache: LayoutC
   const { byChapter, haveBothWritten } = sortedMemoriesOf(input, cache);
   const dateWords = dateWordsFor(input.draft);
   const version = cache.versionOf(input);
-  const entriesKey = JSON.stringify([version, chapter.id, chapter.to, dateWords.style]);
+  const entriesKey = JSON.stringify([version, chapter.id, chapter.isFirstDayOnly, dateWords.style]);
   const { allEntries, ids } = cache.get(entriesKey, () => {
     const memories = (byChapter.get(chapter.id) ?? []).filter(
       ({ data }) => !chapter.isFirstDayOnly || dayOf(data.occurredAt) === chapter.from,

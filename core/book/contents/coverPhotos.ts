@@ -1,3 +1,5 @@
+import { RESTING } from '../../family/chapterOutlines';
+import { isEndedOrBetween, type Chapter } from '../../family/chapters';
 import type { Design } from '../design';
 import { isPanorama, isSharpIn } from '../layout/photos';
 import type { BookChapter } from './BookChapter';
@@ -8,22 +10,27 @@ export const COVER_CANDIDATES = 8;
 
 const SMALLEST_FRAME = { width: 150, height: 150 };
 
+/** Not a pregnancy that ended or the days after it, nor those since a child died. */
+export const suitsCover = (chapter: Chapter) =>
+  !isEndedOrBetween(chapter) && chapter.topic !== RESTING.topic;
+
 /** The first photos of the newest entries that `isWanted`, newest first. */
 function newestPhotos(chapters: BookChapter[], isWanted: (entry: Entry) => boolean): BookPhoto[] {
   const photos: BookPhoto[] = [];
   for (const { entries } of [...chapters].reverse()) {
     for (const entry of [...entries].reverse()) {
-      if (entry.photos[0] && !entry.isPrivate && isWanted(entry)) photos.push(entry.photos[0]);
+      const [first] = entry.photos;
+      if (first && !first.isPrivate && isWanted(entry)) photos.push(first);
       if (photos.length === COVER_CANDIDATES) return photos;
     }
   }
   return photos;
 }
 
-function findPhoto(chapters: BookChapter[], isWanted: (photo: BookPhoto, entry: Entry) => boolean) {
+function findPhoto(chapters: BookChapter[], isWanted: (photo: BookPhoto) => boolean) {
   for (const { entries } of chapters) {
     for (const entry of entries) {
-      const photo = entry.photos.find((each) => isWanted(each, entry));
+      const photo = entry.photos.find(isWanted);
       if (photo) return photo;
     }
   }
@@ -51,19 +58,20 @@ export interface CoverPhotos {
   titlePage: BookPhoto | null;
 }
 
-/** `chosenId` is the draft's. The cover shows a private photo only if it was chosen. */
+/** `chosenId` is the draft's. The cover shows a private photo, or one from a loss, only if it was chosen. */
 export function coverPhotosOf(
   chapters: BookChapter[],
   chosenId: string | null | undefined,
   design: Design,
 ): CoverPhotos {
+  const suitable = chapters.filter(suitsCover);
   const withChosen = chapters.filter(({ keptPhotoIds }) => chosenId && keptPhotoIds.has(chosenId));
-  const photo = findPhoto(withChosen, ({ id }) => id === chosenId) ?? pickFront(chapters, design);
+  const photo = findPhoto(withChosen, ({ id }) => id === chosenId) ?? pickFront(suitable, design);
   if (chosenId === null && design.hasDrawings) return { front: null, back: null, titlePage: photo };
 
-  const isForBack = (other: BookPhoto, { isPrivate }: Entry) =>
-    !isPrivate && other !== photo && isSharpIn(other, SMALLEST_FRAME);
+  const isForBack = (other: BookPhoto) =>
+    !other.isPrivate && other !== photo && isSharpIn(other, SMALLEST_FRAME);
   const fromBirth = chapters.filter(({ opensWithBirth }) => opensWithBirth);
-  const back = findPhoto([...fromBirth, ...chapters], isForBack);
+  const back = findPhoto([...fromBirth, ...suitable], isForBack);
   return { front: photo, back, titlePage: photo };
 }

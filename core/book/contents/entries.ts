@@ -17,6 +17,8 @@ export interface BookPhoto extends Framing {
   memoryId: string;
   caption: string;
   shotTime: number | null;
+  /** As its own memory is, also when the birth borrows it. */
+  isPrivate: boolean;
   /** Set if it is a clip's still. */
   clipId?: string;
   /** Whether that clip has a code in print. */
@@ -84,7 +86,7 @@ export function entriesOf(
     const title = story ? '' : oneLine(memory.title);
     const text = tidyText(memory.text);
     const recording = recordingOf(memory);
-    const isOwnFirst = isFirst(memory);
+    const isMarkedFirst = isFirst(memory);
     return {
       id,
       day,
@@ -106,15 +108,16 @@ export function entriesOf(
         focalPoint: photo.focalPoint,
         caption: oneLine(photo.caption ?? ''),
         shotTime: shotTimeIn(photo.fingerprint),
+        isPrivate: memory.private,
         clipId: photo.clip?.id,
       })),
       recording,
       birth: story ? birthOf(story.name || input.babyName, day, dateWords, story.data) : null,
       isLetter: memory.type === 'letter',
       isPrivate: memory.private,
-      isFirst: isOwnFirst,
+      isFirst: isMarkedFirst,
       isSpecial: memory.special,
-      isProminent: story !== undefined || memory.special || isOwnFirst || BIRTHDAY.test(title),
+      isProminent: story !== undefined || memory.special || isMarkedFirst || BIRTHDAY.test(title),
     };
   });
 }

@@ -26,8 +26,8 @@ export const ENTRIES_IN_PART = { min: 8, max: 16 };
 
 /** The fewest photos for which a chapter has an opening page. */
 const MIN_PHOTOS = { coverChosen: 3, otherwise: 6 };
-/** As many entries as can share the page opposite an opening. */
-const ENTRIES_OPPOSITE = 6;
+/** Of entries or of photos. */
+const MAX_ON_PAGE = 6;
 const PHOTOS_ON_SPREAD = 10;
 
 /** The largest power of two that divides one of the days after `before`, up to `after`. */
@@ -80,6 +80,16 @@ function openingPhotoOf({ coverPhoto, entries }: BookChapter, firstStretch: Entr
   return count >= MIN_PHOTOS.otherwise ? pickOpeningPhoto(firstStretch) : undefined;
 }
 
+/** Whether an entry is sure to begin after the page opposite its chapter's opening. */
+function isPagesAway(entry: Entry, entries: Entry[]): boolean {
+  const before = entries.slice(0, entries.indexOf(entry));
+  const takesPage = ({ isProminent, photos }: Entry) => isProminent && photos.length > 0;
+  return (
+    (before.length > 0 && [...before, entry].some(takesPage)) ||
+    Math.max(before.length, photosIn(before).length) >= MAX_ON_PAGE
+  );
+}
+
 export function partsOf(chapter: BookChapter): Part[] {
   const { id: chapterId, topic, garden, label, dates, title, opening, entries } = chapter;
   const stretches = cutIntoStretches(entries);
@@ -88,18 +98,12 @@ export function partsOf(chapter: BookChapter): Part[] {
   }
 
   const photo = openingPhotoOf(chapter, stretches[0] ?? []);
-  const ownerIndex = entries.findIndex(({ id }) => id === photo?.memoryId);
-  const owner = entries[ownerIndex];
+  const owner = entries.find(({ id }) => id === photo?.memoryId);
   // Words that are pages away would be left without their only photo.
-  const staysToo =
-    owner?.photos.length === 1 && !isWordless(owner) && ownerIndex >= ENTRIES_OPPOSITE;
-  const start: ChapterStart = {
-    ...{ topic, garden, label, dates, title, opening },
-    photo:
-      photo && owner
-        ? { ...photo, date: owner.date, ...(staysToo && { caption: '', hasCode: false }) }
-        : null,
-  };
+  const staysToo = owner?.photos.length === 1 && !isWordless(owner) && isPagesAway(owner, entries);
+  const shown = photo && staysToo ? { ...photo, caption: '', hasCode: false } : photo;
+  const dated = shown && owner ? { ...shown, date: owner.date } : null;
+  const start: ChapterStart = { topic, garden, label, dates, title, opening, photo: dated };
   return stretches.map((stretch, index) => ({
     chapterId,
     start: index === 0 ? start : null,

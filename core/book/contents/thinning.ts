@@ -14,6 +14,7 @@ const AFTER_ALL_OTHERS = 1e6;
 /** A memory with words is printed anyway, so its first photo comes early in the first round. */
 const WITH_WORDS = 0.1;
 const ALWAYS_KEPT = -1;
+const DAYS_IN_LONGEST_MONTH = 31;
 
 /** From 0 to 1. The numbers below any limit are evenly spaced, as the golden ratio's multiples are. */
 const scattered = (count: number) => (count * 0.618034 + 0.01) % 1;
@@ -59,9 +60,10 @@ function rankMonth(entries: Entry[]): RankedPhoto[] {
  * photo out or putting one back changes no other.
  */
 export function photoOrderOf(chapters: BookChapter[]): Map<string, number> {
-  const months = chapters.flatMap(({ allEntries }) => {
+  const months = chapters.flatMap(({ allEntries, from }) => {
     const shared = allEntries.filter(({ isPrivate }) => !isPrivate);
-    return [...groupBy(shared, ({ day }) => day.slice(0, 7)).values()];
+    const monthOf = ({ day }: Entry) => Math.floor(daysBetween(from, day) / DAYS_IN_LONGEST_MONTH);
+    return [...groupBy(shared, monthOf).values()];
   });
   const ranked = months.flatMap(rankMonth).sort(byRank);
   return new Map(ranked.map(({ id, rank }, place) => [id, rank === ALWAYS_KEPT ? rank : place]));

@@ -1,26 +1,28 @@
+import type { Entry } from '../contents/entries';
 import type { Design } from '../design';
 import type { Candidate, PlacedSegment, Segment } from './segments';
 
 const COSTS = {
   page: 10,
-  pageWithoutPhoto: 45,
+  pageWithoutPhoto: 70,
   /** Times the square of the fraction of the page that is left empty. */
   emptySpace: 70,
   emptySpaceMidText: 2000,
   sparsePage: 90,
   sparseAtChapterEnd: 20,
   breakBefore: { heading: 0, start: 0, text: 26, media: 4 },
-  partedFromAbove: 200,
+  prominentWordsByOthersPhoto: 700,
   headingMidPage: 50,
-  headingOnItsOwnPage: 270,
+  headingOnItsOwnPage: 480,
   headingAtFoot: 5000,
   twoPanelsTogether: 14,
+  twoCollagesOfOneMemory: 8,
   dayAcrossSpreads: 260,
-  blankPage: 300,
+  blankPage: 520,
 };
 
 /** Any page is better than the ruled one that would take its place. */
-const LAVISH_COSTS = { page: -45, pageWithoutPhoto: 0 };
+const COSTS_TO_FILL_PAGES = { page: -45, pageWithoutPhoto: 0 };
 
 export const GAP_UNDER_HEADING = 16;
 /** Content shorter than this share of the page leaves it looking empty. */
@@ -34,6 +36,8 @@ export interface PageContents extends PlacedSegment {
   /** Of the candidates, with penalties for those that go badly together. */
   cost: number;
   hasPhoto: boolean;
+  /** A prominent memory that begins here with neither a photo nor a panel of its own. */
+  bareProminent: Entry | null;
 }
 
 export function gapAbove(segment: Segment, above: PageContents | null): number {
@@ -42,16 +46,33 @@ export function gapAbove(segment: Segment, above: PageContents | null): number {
   return isUnderHeading ? GAP_UNDER_HEADING : segment.gapAbove;
 }
 
+const isBareProminent = ({ kind, entry }: Segment, { look }: Candidate) =>
+  kind === 'start' && entry?.isProminent === true && (look === 'words' || look === 'prose');
+
+/** Whether a prominent memory's words could then be taken for the caption of another's photo. */
+function readsAsCaption(above: PageContents, segment: Segment, candidate: Candidate): boolean {
+  if (candidate.look !== 'photos') return above.hasPhoto && isBareProminent(segment, candidate);
+  return above.bareProminent !== null && above.bareProminent !== segment.entry;
+}
+
+function costUnder(above: PageContents, segment: Segment, candidate: Candidate): number {
+  const repeatsPanel = candidate.look === 'panel' && above.candidate.look === 'panel';
+  const repeatsCollage = segment.kind === 'media' && above.candidate.look === 'photos';
+  return (
+    (segment.kind === 'heading' ? COSTS.headingMidPage : 0) +
+    (repeatsCollage ? COSTS.twoCollagesOfOneMemory : 0) +
+    (repeatsPanel ? COSTS.twoPanelsTogether : 0) +
+    (readsAsCaption(above, segment, candidate) ? COSTS.prominentWordsByOthersPhoto : 0)
+  );
+}
+
 export function withSegment(
   above: PageContents | null,
   segment: Segment,
   candidate: Candidate,
 ): PageContents {
   const gap = gapAbove(segment, above);
-  const repeatsPanel = candidate.look === 'panel' && above?.candidate.look === 'panel';
-  const penalty =
-    (above && segment.kind === 'heading' ? COSTS.headingMidPage : 0) +
-    (repeatsPanel ? COSTS.twoPanelsTogether : 0);
+  const penalty = above ? costUnder(above, segment, candidate) : 0;
   return {
     above,
     segment,
@@ -61,6 +82,9 @@ export function withSegment(
     stretch: (above?.stretch ?? 0) + candidate.stretch,
     cost: (above?.cost ?? 0) + candidate.cost + penalty,
     hasPhoto: candidate.look === 'photos' || (above?.hasPhoto ?? false),
+    bareProminent: isBareProminent(segment, candidate)
+      ? segment.entry
+      : (above?.bareProminent ?? null),
   };
 }
 
@@ -79,7 +103,7 @@ export const isSparse = (page: PageContents, contentSize: number) =>
 /** `next` begins the following page, unless this one is the last. */
 export function costOfPage(page: PageContents, next: Segment | undefined, design: Design) {
   const { contentSize, spacing } = design;
-  const costs = spacing === 'lavish' ? LAVISH_COSTS : COSTS;
+  const costs = spacing === 'morePages' ? COSTS_TO_FILL_PAGES : COSTS;
   const endsChapter = !next || next.kind === 'heading';
   if (page.segment.kind === 'heading' && !endsChapter) {
     return page.above ? COSTS.headingAtFoot : COSTS.headingOnItsOwnPage;
@@ -93,7 +117,6 @@ export function costOfPage(page: PageContents, next: Segment | undefined, design
     (page.hasPhoto ? 0 : costs.pageWithoutPhoto) +
     emptyCost * empty * empty +
     (1 - empty < SPARSE_BELOW ? sparseCost : 0) +
-    (next?.staysWithAbove ? COSTS.partedFromAbove : 0) +
     COSTS.breakBefore[next?.kind ?? 'start']
   );
 }

@@ -1,9 +1,10 @@
-import type { Entry } from '../contents/entries';
+import type { BookPhoto, Entry } from '../contents/entries';
 import type { Item } from '../types';
 import type { Block } from './blocks';
 
 /** Between two memories on a page. */
 export const MEMORY_GAP = 30;
+const GAP_IN_MEMORY = 16;
 
 /** What stays on one page. Pages break only between segments. */
 export interface Segment {
@@ -15,8 +16,8 @@ export interface Segment {
   chapterId?: string;
   /** Left out at the top of a page. */
   gapAbove: number;
-  /** A page begins with it only as a last resort. */
-  staysWithAbove?: boolean;
+  /** Given if it has only these and their date, so that it can join its neighbours in an album. */
+  albumPhotos?: BookPhoto[];
   /** It and what is above both belong to one day's photos, which keep to a spread if they can. */
   continuesDay?: boolean;
   candidates: Candidate[];
@@ -55,18 +56,32 @@ export interface PlacedSegment {
   gap: number;
 }
 
-export const fixedHeight = (look: Candidate['look'], block: Block, cost = 0): Candidate => ({
+export const entrySegment = (
+  kind: 'start' | 'media',
+  entry: Entry,
+  candidates: Candidate[],
+): Segment => ({
+  kind,
+  entry,
+  gapAbove: kind === 'start' ? MEMORY_GAP : GAP_IN_MEMORY,
+  candidates,
+});
+
+export const fixedHeight = (look: Candidate['look'], block: Block): Candidate => ({
   look,
   height: block.height,
   stretch: 0,
-  cost,
+  cost: 0,
   draw: block.draw,
 });
 
-export const wholePhotoPage = (draw: DrawPage, contentSize: number, cost = 0): Candidate => ({
+export const wholePhotoPage = (draw: DrawPage, contentSize: number): Candidate => ({
   look: 'photos',
   height: contentSize,
   stretch: 0,
-  cost,
+  cost: 0,
   draw: (x, _y, _height, isOnRight) => draw(x, isOnRight),
 });
+
+export const withExtraCost = (extra: number, candidates: Candidate[]) =>
+  candidates.map((candidate) => ({ ...candidate, cost: candidate.cost + extra }));

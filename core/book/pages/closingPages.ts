@@ -12,6 +12,7 @@ import { joinWithDots } from '../layout/textBlocks';
 import { oneLine } from '../text/lines';
 import type { BookInput, ChildRecord, ClosingPage } from '../types';
 import { listPages, ROWS_ON_PAGE, type ListRow } from './listPages';
+import { isEndedPregnancy } from './titles';
 import type { UnboundPage } from './unboundPage';
 
 /** What the draft's `leftOutIds` holds for a closing page that is unticked. */
@@ -37,7 +38,10 @@ function nameOfFirst({ title, text, date }: Entry): string {
 
 /** `pages` are those after a volume's title page. */
 export function firstsPages(chapters: BookChapter[], pages: UnboundPage[], design: Design) {
-  const firsts = chapters.flatMap(({ entries }) => entries.filter(({ isFirst }) => isFirst));
+  // Those of a pregnancy that ended aren't this child's.
+  const firsts = chapters
+    .filter((chapter) => !isEndedPregnancy(chapter))
+    .flatMap(({ entries }) => entries.filter(({ isFirst }) => isFirst));
   if (firsts.length < MIN_ROWS) return [];
   const numbers = new Map<string, number>();
   pages.forEach(({ kind, memoryIds }, index) => {

@@ -1,3 +1,4 @@
+import { aBirthStory } from '../../test/builders';
 import { layoutBook } from '../layoutBook';
 import { aBookMemory, aJournal, aPhoto, onDay } from '../test/journals';
 import { itemsOf, linesOn, volumeOf } from '../test/reading';
@@ -30,6 +31,15 @@ describe('the cover’s photo', () => {
     const memories = [withPhoto('shared', 5), withPhoto('own', 9, { id: 'secret', private: true })];
 
     expect(onFront(memories, { addedPrivateIds: ['secret'] }).photoId).toBe('shared');
+  });
+
+  it('is not a private one that the birth story borrows', () => {
+    const memories = [withPhoto('own', 0, { id: 'secret', private: true })];
+    const draft = { addedPrivateIds: ['secret'] };
+
+    const { cover } = volumeOf(aJournal(memories, { draft, birthStory: aBirthStory() }));
+
+    expect(itemsOf('photo', cover)).toEqual([]);
   });
 
   it('is the one that the parent chose', () => {

@@ -20,6 +20,10 @@ const isProse = (placed?: PlacedSegment) => placed?.candidate.look === 'prose';
 
 const isBetweenMemories = ({ gap }: PlacedSegment) => gap >= MEMORY_GAP;
 
+/** Without one, running text would seem to go on from the words or the photos above it. */
+const needsDivider = (placed: PlacedSegment, above?: PlacedSegment) =>
+  isBetweenMemories(placed) && isProse(placed) && above?.candidate.look !== 'panel';
+
 const dividerOf = ({ hasDrawings, contentSize, theme }: Design) =>
   hasDrawings
     ? centredArt('sprig', DIVIDER.drawing, contentSize)
@@ -48,7 +52,7 @@ function stackSegments(page: PageContents, isOnRight: boolean, design: Design): 
       segments.forEach((placed, index) => {
         const { segment, candidate } = placed;
         const gap = placed.gap + (isBetweenMemories(placed) ? extraGap : 0);
-        if (isBetweenMemories(placed) && isProse(placed) && isProse(segments[index - 1])) {
+        if (needsDivider(placed, segments[index - 1])) {
           const divider = dividerOf(design);
           items.push(...divider.draw(left, y + (gap - divider.height) / 2));
         }

@@ -43,14 +43,16 @@ export function runPages(run: Run, design: Design, sides: Sides): UnboundPage[] 
   let chapterId = run[0].chapterId;
   function pagesOf(contents: PageContents): UnboundPage[] {
     const placed = segmentsOn(contents);
-    const chapterIds = placed.map(({ segment }) => (chapterId = segment.chapterId ?? chapterId));
-    const {
-      segment: { entry },
-      candidate: { opposite, isBare },
-    } = contents;
+    const chapterIds = new Set<string>();
+    for (const { segment } of placed) {
+      chapterId = segment.chapterId ?? chapterId;
+      chapterIds.add(chapterId);
+    }
+    const { entry } = contents.segment;
+    const { opposite, isBare } = contents.candidate;
     const page: UnboundPage = {
       kind: 'memories',
-      chapterIds: [...new Set(chapterIds)],
+      chapterIds: [...chapterIds],
       memoryIds: [...new Set(placed.flatMap(memoryIdsIn))],
       dateOfPhoto: isBare ? entry?.date : undefined,
       draw: withCodes((left, isOnRight) => drawSegments(contents, left, isOnRight, design)),
@@ -61,12 +63,10 @@ export function runPages(run: Run, design: Design, sides: Sides): UnboundPage[] 
   }
 
   const pages = openingPage(run[0], design);
-  let isOnRight = sides.startsOnRight !== pages.length > 0;
+  let isOnRight = pages.length > 0 ? !sides.startsOnRight : sides.startsOnRight;
   const segments = run.flatMap((part) => partSegments(part, design));
-  for (const contents of paginate(segments, design, {
-    ...sides,
-    startsOnRight: isOnRight,
-  })) {
+  const paginated = paginate(segments, design, { ...sides, startsOnRight: isOnRight });
+  for (const contents of paginated) {
     if (needsBlankBefore(contents, isOnRight)) pages.push(blankPage(design));
     pages.push(...pagesOf(contents));
     isOnRight = !endsOnRight(contents, isOnRight);

@@ -12,6 +12,9 @@ export const BIRTH_DATE = '2026-03-14';
 export const MAKER = 'maker';
 export const PARTNER = 'partner';
 
+/** Each style with each format. */
+export const LOOKS = BOOK_STYLES.flatMap((style) => BOOK_FORMATS.map((format) => [style, format]));
+
 let idCount = 0;
 
 /** Counted rather than random, because the layout varies with the hash of an id. */
