@@ -10,14 +10,15 @@ import type { Book } from './types';
 /** How far from the chosen length a book may be. */
 const TOLERANCE = 0.05;
 /** Rows of photos on a page. The search begins with as many as a shortened book usually has. */
-const ROWS = { usual: 1.15, most: 2 };
+const ROWS = { usual: 1.1, most: 2 };
 
 /** Lays the book out with so many of its photos. Null if that takes more than `maxPages`. */
 type Attempt = (photoCount: number, maxPages: number) => Steps<Book | null>;
 
 /**
- * Finds by halving how many photos make a book of about `length` pages. It stops at the first count
- * that is near enough, so a small edit leads to the same one. Null if even none is too many.
+ * Finds how many photos make a book of about `length` pages, by growing steps from a likely count
+ * and then by halving. It stops at the first count that is near enough, so a small edit leads to
+ * the same one. Null if even none is too many.
  */
 function* searchPhotoCounts(
   length: number,
@@ -35,6 +36,7 @@ function* searchPhotoCounts(
   let fits = -1;
   let tooMany = Math.min(allPhotos, mostThatFit);
   let count = Math.min(Math.round(ROWS.usual * inRow * length), tooMany - 1);
+  let step = Math.ceil(2 * TOLERANCE * count) + 1;
   while (tooMany - fits > 1 && (!best || pageCountOf(best) < minPages)) {
     const book = yield* attempt(count, maxPages);
     if (book) {
@@ -43,7 +45,9 @@ function* searchPhotoCounts(
     } else {
       tooMany = count;
     }
-    count = Math.floor((fits + tooMany) / 2);
+    const middle = Math.floor((fits + tooMany) / 2);
+    count = book ? Math.min(middle, count + step) : Math.max(middle, count - step);
+    step *= 2;
   }
   return best;
 }

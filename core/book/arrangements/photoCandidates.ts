@@ -93,7 +93,9 @@ export function above(subject: Subject, height: number, rank = 0): Candidate[] {
   const narrowed = photosWidth < contentSize && words && words({ width, align });
   const fitsNarrowed = narrowed && narrowed.height <= under.height + 70;
   const refit = fitsNarrowed && withWords(narrowed, width);
-  const { collage, text, textWidth } = refit && refit.collage.width <= width ? refit : atFullWidth;
+  const keepsPhotos =
+    refit && refit.collage.width <= width && refit.collage.width >= 0.85 * photosWidth;
+  const { collage, text, textWidth } = keepsPhotos ? refit : atFullWidth;
 
   const spareWidth = contentSize - collage.width;
   const textLeft = (contentSize - textWidth) / 2;

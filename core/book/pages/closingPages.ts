@@ -66,7 +66,9 @@ function evenSample<Item>(items: Item[]): Item[] {
 }
 
 function inBothSystems(measure: Measure, stored?: number | null): string {
-  return stored ? joinWithDots(Object.values(measurementFact(measure, stored))) : '';
+  if (!stored) return '';
+  const { value, detail } = measurementFact(measure, stored);
+  return joinWithDots([value, detail]);
 }
 
 const byDate = (a: ChildRecord<GrowthEntry>, b: ChildRecord<GrowthEntry>) =>
