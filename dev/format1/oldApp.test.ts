@@ -80,6 +80,12 @@ it('changes the name and the birth date in one save', async () => {
   expect(await dataOf(robin, 'child')).toEqual([{ name: 'Juno', birthDate: '2026-03-15' }]);
 });
 
+it('is asked to update when it asks for a PDF', async () => {
+  const { body } = await sam.post('/book/builds', { volume: 1, fingerprint: '0'.repeat(64) });
+
+  expect(body.message).toContain('update the app to make a PDF');
+});
+
 describe('once an updated partner has added a child', () => {
   beforeEach(() => robin.write('child', { name: 'Ben' }));
 

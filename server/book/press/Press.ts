@@ -24,7 +24,8 @@ function startProcess(niceIncrement: number): PressProcess {
     execArgv: ['--require', require.resolve('pdfkit'), '--require', require.resolve('tsx/cjs')],
     env: {
       ...process.env,
-      UV_THREADPOOL_SIZE: '8',
+      // Six crop, and the rest read and write files.
+      UV_THREADPOOL_SIZE: '12',
       // With an arena for each of sharp's threads, glibc holds on to a third more memory.
       MALLOC_ARENA_MAX: '2',
     },

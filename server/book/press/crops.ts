@@ -9,11 +9,11 @@ import sharp from 'sharp';
 import type { FileStore } from '../../files/FileStore';
 import { cropsFolder, mediaKey } from '../../files/keys';
 
-/** Half of the threads that a `Press` gives its process. The rest read and write files. */
-const MAX_CROPS_AT_ONCE = 4;
+/** For up to four cores, with two more so that no core waits while an original is read. */
+const CROPS_AT_ONCE = Math.min(4, availableParallelism()) + 2;
 /** How many crops are loaded or made ahead of the one being drawn. They wait in memory. */
-const LOOK_AHEAD = 12;
-const JPEG_QUALITY = 90;
+const LOOK_AHEAD = 24;
+export const JPEG_QUALITY = 90;
 
 const atLeastOne = (pixels: number) => Math.max(1, Math.round(pixels));
 
@@ -55,7 +55,7 @@ async function makeCrop(files: FileStore, photo: PressPhoto): Promise<Buffer> {
     .toBuffer();
 }
 
-const limitCropping = pLimit(Math.min(MAX_CROPS_AT_ONCE, availableParallelism()));
+const limitCropping = pLimit(CROPS_AT_ONCE);
 
 async function cachedCrop(files: FileStore, photo: PressPhoto): Promise<Buffer> {
   const cached = await files.readBytes(cropKey(photo));

@@ -5,7 +5,7 @@ import { EMOJI_ADVANCE } from '@plumlet/core/book/text/characters';
 
 import { drawVectors } from './drawing';
 import { emojiDrawing } from './emoji';
-import { openFont } from './fonts';
+import { faceFont, openFont } from './fonts';
 import { runsOf, type Run } from './runs';
 import { featuresFor } from './shaping';
 
@@ -17,11 +17,16 @@ function withFont(pdf: PDFKit.PDFDocument, font: string, size: number) {
   return pdf.font(openFont(font) as unknown as Buffer, size);
 }
 
-function advanceOf(pdf: PDFKit.PDFDocument, run: Run, { size, tracking }: PressText): number {
+/** Spacing would pull apart the letters and marks of a script such as Arabic or Bengali. */
+const trackingOf = (font: string, { face, tracking }: PressText) =>
+  font === faceFont(face) ? tracking : 0;
+
+function advanceOf(pdf: PDFKit.PDFDocument, run: Run, line: PressText): number {
+  const { size } = line;
   if (run.kind === 'emoji') return size * EMOJI_ADVANCE;
   const features = featuresFor(run.text);
   const width = withFont(pdf, run.font, size).widthOfString(run.text, { features });
-  return width + tracking * run.text.length;
+  return width + trackingOf(run.font, line) * run.text.length;
 }
 
 function drawRun(pdf: PDFKit.PDFDocument, run: Run, x: number, line: PressText) {
@@ -29,7 +34,7 @@ function drawRun(pdf: PDFKit.PDFDocument, run: Run, x: number, line: PressText) 
   if (run.kind === 'letters') {
     withFont(pdf, run.font, size).text(run.text, x, baseline, {
       baseline: 'alphabetic',
-      characterSpacing: line.tracking,
+      characterSpacing: trackingOf(run.font, line),
       features: featuresFor(run.text),
       lineBreak: false,
     });

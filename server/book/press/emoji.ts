@@ -33,8 +33,10 @@ export function emojiDrawing(emoji: string): Drawing {
     readFileSync(require.resolve('@iconify-json/twemoji/icons.json'), 'utf8'),
   ) as IconSet;
   const name = nameOf(emoji.replaceAll('\uFE0F', '')) ?? nameOf(bareEmoji(emoji)) ?? '';
+  const icon = iconSet.icons[name];
+  if (!icon) throw new Error('The emoji set lacks one of the book’s emoji');
   return {
     view: { x: 0, y: 0, width: iconSet.width, height: iconSet.height },
-    markup: opaque(iconSet.icons[name]?.body ?? ''),
+    markup: opaque(icon.body),
   };
 }

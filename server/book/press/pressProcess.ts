@@ -28,5 +28,7 @@ async function handleRequest({ fileSettings, ...run }: PressRequest) {
 
 // Each photo is read once, so libvips's cache would only hold on to memory.
 sharp.cache(false);
+// Several photos at once keep the cores busy with less effort than several threads on each.
+sharp.concurrency(1);
 process.once('disconnect', () => cancellation.abort());
 process.on('message', (request: PressRequest) => void handleRequest(request));

@@ -71,8 +71,11 @@ export function runsOf(line: PressText, japanese: boolean): Run[] {
   const runs = runsInTypedOrder(line, embedding.levels, japanese);
   if (embedding.levels.every((level) => level === 0)) return runs;
 
-  const order = bidi.getReorderedIndices(text, embedding);
+  const places = new Map(
+    bidi.getReorderedIndices(text, embedding).map((typed, place) => [typed, place]),
+  );
+  const placeOf = ({ start }: { start: number }) => places.get(start) ?? 0;
   return runs
-    .sort((a, b) => order.indexOf(a.start) - order.indexOf(b.start))
+    .sort((a, b) => placeOf(a) - placeOf(b))
     .map((run) => inDirection(run, (embedding.levels[run.start] ?? 0) % 2 === 1));
 }

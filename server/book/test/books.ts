@@ -18,10 +18,10 @@ export async function writeVoiceNote(author, fields = {}) {
   return author.write('memory', aMemory({ type: 'voice', mediaIds: [id], recording, ...fields }));
 }
 
-export async function writePhotoMemory(author) {
+export async function writePhotoMemory(author, fields = {}) {
   const id = await author.uploadPhoto();
   const photos = [{ id, width: 120, height: 80 }];
-  return author.write('memory', aMemory({ type: 'photo', mediaIds: [id], photos }));
+  return author.write('memory', aMemory({ type: 'photo', mediaIds: [id], photos, ...fields }));
 }
 
 /** What a phone would ask for, after previewing the journal as it is now. */
