@@ -7,15 +7,25 @@ import { bareEmoji } from '@plumlet/core/book/text/characters';
 interface IconSet {
   width: number;
   height: number;
-  icons: Record<string, { body: string }>;
+  icons: Record<string, { body: string; width?: number; height?: number }>;
 }
 
 const NAMES: Record<string, string> = emojiNames;
 
 let iconSet: IconSet | undefined;
 
-const nameOf = (emoji: string) =>
-  NAMES[[...emoji].map((part) => part.codePointAt(0)?.toString(16).padStart(4, '0')).join('-')];
+const SKIN_TONES = /-1f3f[b-f]/g;
+
+const codeOf = (emoji: string) =>
+  [...emoji].map((part) => part.codePointAt(0)?.toString(16).padStart(4, '0')).join('-');
+
+function nameOf(emoji: string): string | undefined {
+  const bare = codeOf(bareEmoji(emoji));
+  // A few pairs of people are drawn only with skin tones.
+  const inAnyTones = () =>
+    Object.entries(NAMES).find(([code]) => code.replace(SKIN_TONES, '') === bare)?.[1];
+  return NAMES[codeOf(emoji.replaceAll('\uFE0F', ''))] ?? NAMES[bare] ?? inAnyTones();
+}
 
 /**
  * A press file may hold no transparency. Faint shading is dropped, and the rest is made solid.
@@ -32,11 +42,10 @@ export function emojiDrawing(emoji: string): Drawing {
   iconSet ??= JSON.parse(
     readFileSync(require.resolve('@iconify-json/twemoji/icons.json'), 'utf8'),
   ) as IconSet;
-  const name = nameOf(emoji.replaceAll('\uFE0F', '')) ?? nameOf(bareEmoji(emoji)) ?? '';
-  const icon = iconSet.icons[name];
+  const icon = iconSet.icons[nameOf(emoji) ?? ''];
   if (!icon) throw new Error('The emoji set lacks one of the book’s emoji');
   return {
-    view: { x: 0, y: 0, width: iconSet.width, height: iconSet.height },
+    view: { x: 0, y: 0, width: icon.width ?? iconSet.width, height: icon.height ?? iconSet.height },
     markup: opaque(icon.body),
   };
 }
