@@ -38,8 +38,8 @@ test('a parent changes a page and undoes it', async ({ page }) => {
   await openBook(page, parent);
   await turnPages(page, 2);
   await tap(page, /^Page 2/);
-  await tap(page, 'Half a page', 'radio');
-  await page.getByRole('radio', { name: 'Half a page', checked: true }).waitFor();
+  await tap(page, 'Large', 'radio');
+  await page.getByRole('radio', { name: 'Large', checked: true }).waitFor();
 
   await tap(page, 'Undo the last change');
 

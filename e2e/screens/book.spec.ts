@@ -55,7 +55,7 @@ test('changing the cover and a page', async ({ page }) => {
   await tap(page, /^Picture/);
   await shoot(page, 'book-cover-picture');
   await tap(page, 'Your garden', 'radio');
-  await scrollTo(page, 'Chapters');
+  await page.getByRole('img', { name: /^The cover/ }).scrollIntoViewIfNeeded();
   await shoot(page, 'book-cover-garden');
   await tap(page, 'Preview', 'radio');
   await turnPages(page, 1);
@@ -63,7 +63,7 @@ test('changing the cover and a page', async ({ page }) => {
   await shoot(page, 'book-page-title');
   await tap(page, 'Next page');
   await shoot(page, 'book-page');
-  await tap(page, 'Half a page', 'radio');
+  await tap(page, 'Large', 'radio');
   await shoot(page, 'book-page-another-layout');
   await tap(page, 'Give it the whole page');
   await shoot(page, 'book-page-whole');

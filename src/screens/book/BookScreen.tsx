@@ -31,7 +31,7 @@ export function BookScreen() {
     );
   }
 
-  const summary = <Summary state={state} />;
+  const summary = contents.chapters.length > 0 && <Summary state={state} />;
   if (tab === 'cover') {
     return <CoverTab frame={{ ...frame, footer: summary }} contents={contents} />;
   }

@@ -3,7 +3,7 @@ import { canvasSvg } from '@plumlet/core/book/draw/svg';
 import type { Box } from '@plumlet/core/book/geometry';
 import type { Canvas, Item } from '@plumlet/core/book/types';
 import { useQueries } from '@tanstack/react-query';
-import { memo, useMemo } from 'react';
+import { memo, useId, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parse, SvgAst, Text, TSpan, type TextProps, type XmlAST } from 'react-native-svg';
 
@@ -49,7 +49,11 @@ export const PagePicture = memo(function PagePicture({ canvas, view, width }: Pr
     view,
     photoUri: ({ photoId }) => thumbs[ids.indexOf(photoId)]?.data,
   });
-  const drawing = useMemo(() => parse(xml, withShapedLines), [xml]);
+  const id = useId().replace(/\W/g, '');
+  const drawing = useMemo(
+    () => parse(xml, (svg) => withOwnClips(withShapedLines(svg), id)),
+    [xml, id],
+  );
   const shown = view ?? canvas;
   const size = { width, height: (width * shown.height) / shown.width };
   return (
@@ -75,6 +79,15 @@ function withShapedLines(svg: XmlAST): XmlAST {
       child.Tag = ShapedLine as XmlAST['Tag'];
   }
   return svg;
+}
+
+/** One page can be in several pictures, and none may depend on a clip in another that is hidden. */
+function withOwnClips(node: XmlAST, prefix: string): XmlAST {
+  const { id, clipPath } = node.props;
+  if (node.tag === 'clipPath') node.props.id = `${prefix}${String(id)}`;
+  if (typeof clipPath === 'string') node.props.clipPath = clipPath.replace('#', `#${prefix}`);
+  for (const child of node.children) if (typeof child !== 'string') withOwnClips(child, prefix);
+  return node;
 }
 
 const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });

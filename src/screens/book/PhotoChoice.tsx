@@ -14,15 +14,29 @@ interface Props {
   isChosen: boolean;
   onPress: () => void;
   size?: number;
+  /** Keeps an unticked photo in full colour, for a list where most are. */
+  isUndimmed?: boolean;
 }
 
-export function PhotoChoice({ photo, role, label, isChosen, onPress, size = 60 }: Props) {
+export function PhotoChoice({
+  photo,
+  role,
+  label,
+  isChosen,
+  onPress,
+  size = 60,
+  isUndimmed,
+}: Props) {
   const isLeftOut = role === 'checkbox' && !isChosen;
   return (
     <Tappable role={role} aria-label={label} aria-checked={isChosen} onPress={() => onPress()}>
       <PhotoView
         photo={photo}
-        style={[styles.photo, { width: size, height: size }, isLeftOut && styles.leftOut]}
+        style={[
+          styles.photo,
+          { width: size, height: size },
+          isLeftOut && !isUndimmed && styles.leftOut,
+        ]}
       />
       {(isChosen || isLeftOut) && (
         <View style={PHOTO_CORNER}>

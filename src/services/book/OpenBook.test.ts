@@ -97,6 +97,15 @@ it('says why when the journal can’t be read, and then tries again', async () =
   expect((await stateWith('isCurrent')).error).toBeUndefined();
 });
 
+it('takes a choice away again when it can’t be saved', async () => {
+  await current();
+  jest.spyOn(phone.account.database, 'write').mockRejectedValueOnce(new Error('Disk full'));
+
+  await book.edit(choosing({ length: 40 })).catch(() => {});
+
+  expect((await stateWith('isCurrent')).contents.input.draft).toEqual({});
+});
+
 it('undoes its own change and not one that synced in', async () => {
   const change = await book.edit(choosing({ length: 40 }));
   await editBookDraft(phone.account, 'child', choosing({ format: 'softcover' }));

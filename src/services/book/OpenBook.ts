@@ -134,6 +134,10 @@ export class OpenBook {
     this.unsavedCount++;
     this.interrupt();
     try {
+      // A tick shows at once. If the save fails, the refresh below takes it away again.
+      const input = this.state.get().contents?.input;
+      if (input)
+        this.update({ contents: contentsOf({ ...input, draft: edit(input.draft) }, this.cache) });
       return await editBookDraft(this.account, this.journalId, edit);
     } finally {
       this.unsavedCount--;

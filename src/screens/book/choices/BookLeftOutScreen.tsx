@@ -107,6 +107,7 @@ function PhotoRow({ day, photos = [], start = 0, keptIds }: Line & { keptIds: st
             role="checkbox"
             label={`Photo ${start + column + 1} of ${dateWords.fullDate(day)}`}
             size={size}
+            isUndimmed
             isChosen={isKept}
             onPress={() =>
               editBookDraft((latest) => withListed(latest, 'keptPhotoIds', photo.id, !isKept))

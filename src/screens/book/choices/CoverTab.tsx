@@ -1,12 +1,16 @@
+import { photosOn } from '@plumlet/core/book/checkVolume';
 import { formatNameOf } from '@plumlet/core/book/design';
+import { layoutCover } from '@plumlet/core/book/layoutBeginning';
 import { DEFAULT_DEDICATION, defaultTitleOf } from '@plumlet/core/book/pages/titles';
 import { FORMATS } from '@plumlet/core/book/printProfile';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { coverPictureOf, type Contents } from '../../../services/book/choices';
+import { canMoveCrop } from '../../../services/book/photoRoom';
 import type { Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
@@ -34,6 +38,7 @@ export function CoverTab({ frame, contents }: Props) {
   const { draft } = contents.input;
   const title = draft.title || defaultTitleOf(draft);
   const picture = coverPictureOf(contents);
+  const photo = useMemo(() => sample && photosOn(layoutCover(sample))[0], [sample]);
 
   const height = COVER_SHARE * useWindowDimensions().height;
   const scale = FORMATS[formatNameOf(draft)].pageSize / FORMATS.hardcover.pageSize;
@@ -60,6 +65,13 @@ export function CoverTab({ frame, contents }: Props) {
           detail={PICTURES[picture]}
           onPress={() => navigation.navigate('BookCoverPhoto')}
         />
+        {photo && canMoveCrop(photo) && (
+          <Row
+            icon="crop-outline"
+            title="Move the crop"
+            onPress={() => navigation.navigate('BookCrop', { photo })}
+          />
+        )}
         <Row
           icon="text-outline"
           tint="violet"

@@ -4,6 +4,7 @@ import { BOOK_LENGTHS, type BookDraft, type BookSpan } from '@plumlet/core/recor
 import { useNavigation } from '@react-navigation/native';
 
 import { Card } from '../../../components/Card';
+import { Chip, ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
@@ -11,7 +12,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { LaidOut } from '../../../services/book/OpenBook';
 import { useEditBookDraft } from '../useBook';
 
-export const SPAN_NAMES: Record<BookSpan, string> = {
+const SPAN_NAMES: Record<BookSpan, string> = {
   everything: 'Everything',
   pregnancy: 'Pregnancy',
   firstYear: 'Year 1',
@@ -29,12 +30,16 @@ export function SpanChoices({ draft, spans }: { draft: BookDraft; spans: BookSpa
   if (spans.length === 1) return null;
   return (
     <Field label="Span">
-      <SegmentedControl
-        label="Span"
-        options={spans.map((value) => ({ value, label: SPAN_NAMES[value] }))}
-        value={draft.span ?? 'everything'}
-        onChange={(span) => editBookDraft((latest) => ({ ...latest, span }))}
-      />
+      <ChipGroup>
+        {spans.map((span) => (
+          <Chip
+            key={span}
+            label={SPAN_NAMES[span]}
+            selected={span === (draft.span ?? 'everything')}
+            onPress={() => editBookDraft((latest) => ({ ...latest, span }))}
+          />
+        ))}
+      </ChipGroup>
     </Field>
   );
 }
@@ -43,7 +48,7 @@ export function LengthChoices({ draft, laidOut }: { draft: BookDraft; laidOut?: 
   const editBookDraft = useEditBookDraft();
   const { length = null } = draft;
   const hint = length
-    ? `About ${length} pages at most. All words, firsts and special memories stay.`
+    ? `Up to about ${length} pages. All words, firsts and special memories stay.`
     : 'Every photo is printed. A shorter book keeps all of the words.';
   return (
     <>

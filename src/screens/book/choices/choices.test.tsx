@@ -50,6 +50,15 @@ it('undoes a new title', async () => {
   expect(await screen.findByRole('img', { name: 'The cover, The story of you' })).toBeOnTheScreen();
 });
 
+it('lists only the chapters of the chosen span', async () => {
+  await openBook(await aPhoneWith({}, { occurredAt: '2026-01-10T10:00:00+01:00' }));
+  await tap('Chapters', 'radio');
+
+  await tap('Pregnancy', 'checkbox');
+
+  await waitFor(() => expect(screen.queryByText('Getting to know you')).toBeNull());
+});
+
 it('follows the format with the page count', async () => {
   await openBook(await aPhoneWith({}));
   await tap('Cover', 'radio');

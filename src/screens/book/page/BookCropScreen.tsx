@@ -91,7 +91,7 @@ export function BookCropScreen({ navigation, route }: ScreenProps<'BookCrop'>) {
         </GestureDetector>
       </View>
       <AppText align="center" color="secondaryInk">
-        Drag the frame to choose what this page of your book shows.
+        Drag the frame to choose what your book shows.
       </AppText>
       <View style={styles.slider}>
         <Icon name={isSideways ? 'arrow-back' : 'arrow-up'} color="secondaryInk" />

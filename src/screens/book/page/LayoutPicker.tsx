@@ -3,6 +3,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Spinner } from '../../../components/Spinner';
 import { Tappable } from '../../../components/Tappable';
 import type { Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
@@ -25,7 +26,7 @@ export function LayoutPicker({ book, memoryId, variant, onChoose }: Props) {
   // The pictures take a layout each, so the page above is drawn first.
   const pictured = useDeferredValue<Book | null>(book, null);
   const choices = useMemo(() => pictured?.layoutsOf(memoryId), [pictured, memoryId]);
-  if (!choices) return <View style={styles.awaited} />;
+  if (!choices) return <Spinner aria-label="Loading" style={styles.awaited} />;
   if (choices.length === 0) return null;
 
   // One that no longer suits the memory has given way to the automatic one.

@@ -137,8 +137,7 @@ const themedStyles = (colors: Colors) =>
     place: {
       alignItems: 'center',
       justifyContent: 'center',
-      paddingTop: space.xl,
-      paddingBottom: space.lg,
+      paddingVertical: space.md,
     },
     spreads: { alignItems: 'center' },
     caption: { paddingHorizontal: space.md },
