@@ -44,7 +44,9 @@ test('a first year’s book', async ({ page }) => {
 
 test('changing the cover and a page', async ({ page }) => {
   const parent = await aNewParent({ name: 'Maximiliane', birthDate: '2026-03-14' });
-  await writePhotos(parent, ['withCat', 'sitting', 'smile'], { title: 'A slow Sunday' });
+  await writePhotos(parent, ['withCat'], { title: 'A slow Sunday' });
+  const occurredAt = '2026-05-20T10:00:00+02:00';
+  await writePhotos(parent, ['sitting', 'smile'], { title: 'Visitors', occurredAt });
 
   await openBook(page, parent);
   await tap(page, 'Cover', 'radio');
@@ -63,7 +65,7 @@ test('changing the cover and a page', async ({ page }) => {
   await shoot(page, 'book-page-title');
   await tap(page, 'Next page');
   await shoot(page, 'book-page');
-  await tap(page, 'Large', 'radio');
+  await tap(page, 'Half a page', 'radio');
   await shoot(page, 'book-page-another-layout');
   await tap(page, 'Give it the whole page');
   await shoot(page, 'book-page-whole');

@@ -84,7 +84,7 @@ function withShapedLines(svg: XmlAST): XmlAST {
 /** One page can be in several pictures, and none may depend on a clip in another that is hidden. */
 function withOwnClips(node: XmlAST, prefix: string): XmlAST {
   const { id, clipPath } = node.props;
-  if (node.tag === 'clipPath') node.props.id = `${prefix}${String(id)}`;
+  if (node.tag === 'clipPath' && typeof id === 'string') node.props.id = prefix + id;
   if (typeof clipPath === 'string') node.props.clipPath = clipPath.replace('#', `#${prefix}`);
   for (const child of node.children) if (typeof child !== 'string') withOwnClips(child, prefix);
   return node;

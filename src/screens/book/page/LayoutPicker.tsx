@@ -12,6 +12,8 @@ import { PagePicture } from '../PagePicture';
 
 const PAGE_SIZE = 84;
 
+const lookOf = ({ pages }: LayoutChoice) => JSON.stringify(pages.map(({ items }) => items));
+
 interface Props {
   book: Book;
   memoryId: string;
@@ -26,8 +28,11 @@ export function LayoutPicker({ book, memoryId, variant, onChoose }: Props) {
   // The pictures take a layout each, so the page above is drawn first.
   const pictured = useDeferredValue<Book | null>(book, null);
   const choices = useMemo(() => pictured?.layoutsOf(memoryId), [pictured, memoryId]);
+  const looks = useMemo(() => new Set(choices?.map(lookOf)), [choices]);
+  // A layout that was picked can always be given back.
+  const hasAlternative = looks.size > (variant === undefined ? 1 : 0);
   if (!choices) return <Spinner aria-label="Loading" style={styles.awaited} />;
-  if (choices.length === 0) return null;
+  if (!hasAlternative) return null;
 
   // One that no longer suits the memory has given way to the automatic one.
   const chosen = choices.find((choice) => choice.variant === variant) ?? choices[0];
