@@ -100,6 +100,9 @@ const fullnessOf = ({ height, stretch }: PageContents, contentSize: number) =>
 export const isSparse = (page: PageContents, contentSize: number) =>
   fullnessOf(page, contentSize) < SPARSE_BELOW;
 
+const isLonePhoto = ({ above, segment, candidate }: PageContents) =>
+  !above && !candidate.span && segment.albumPhotos?.length === 1;
+
 /** `next` begins the following page, unless this one is the last. */
 export function costOfPage(page: PageContents, next: Segment | undefined, design: Design) {
   const { contentSize, spacing } = design;
@@ -110,7 +113,8 @@ export function costOfPage(page: PageContents, next: Segment | undefined, design
   }
   const empty = 1 - fullnessOf(page, contentSize);
   const emptyCost = next?.kind === 'text' ? COSTS.emptySpaceMidText : COSTS.emptySpace;
-  const sparseCost = endsChapter ? COSTS.sparseAtChapterEnd : COSTS.sparsePage;
+  const sparseCost =
+    endsChapter && !isLonePhoto(page) ? COSTS.sparseAtChapterEnd : COSTS.sparsePage;
   return (
     costs.page * (page.candidate.opposite ? 2 : 1) +
     page.cost +
