@@ -68,7 +68,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-/** What reaches the server, in Apple's terms. Pregnancy counts as sensitive. */
+/** What leaves the phone, in Apple's terms. Pregnancy counts as sensitive. */
 const COLLECTED_DATA = [
   'Name',
   'EmailAddress',
@@ -80,6 +80,11 @@ const COLLECTED_DATA = [
   'AudioData',
   'OtherUserContent',
   'PurchaseHistory',
+  // The time zone.
+  'OtherDataTypes',
+  // Only the print shop gets these, but Apple counts what is typed into an app's web view.
+  'PhysicalAddress',
+  'PaymentInfo',
 ];
 
 /** The system calls for which Apple wants a reason, with its codes. The libraries make them. */

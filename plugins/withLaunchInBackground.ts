@@ -1,6 +1,7 @@
 import { CodeGenerator, withAppDelegate, type ConfigPlugin } from 'expo/config-plugins';
 
-// A development build's launcher chooses the bundle, so only a release can start it unasked.
+// A development build's launcher chooses the bundle, so only a release can start it unasked. The wait
+// lets an ordinary launch connect its scene first, and React Native never makes a second runtime.
 const START_WITHOUT_A_SCENE = `#if !DEBUG
     DispatchQueue.main.asyncAfter(deadline: .now() + 1) {
       guard application.connectedScenes.isEmpty else { return }

@@ -41,7 +41,7 @@ export const whoCanRead = (server: string): PrivacyTopic[] => [
     paragraphs: [
       'Plumlet has no ads, trackers or analytics, and your data is never sold. Notifications show nothing that you wrote.',
       'Once you have confirmed your email address, whoever can read that mailbox can choose a new password. Until then, they would also need one of your phones.',
-      'If you order a book, the print shop gets its pages. Anyone who holds the book can play the voice notes and clips whose codes are in it, until you switch those off.',
+      'If you order a book, the print shop gets its pages. Anyone who holds the book can play the voice notes and clips whose codes are in it, and see their titles and dates, until you switch those off.',
     ],
   },
 ];

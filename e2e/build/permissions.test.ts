@@ -4,6 +4,7 @@ import path from 'node:path';
 import { getConfig } from 'expo/config';
 import { XML } from 'expo/config-plugins';
 
+import { appLinkOf } from '../../src/services/device/checkoutLinks';
 import { darkColors } from '../../src/styles/darkColors';
 import { expo, nativeLibraries, ROOT } from './expo';
 
@@ -76,6 +77,15 @@ describe('the iOS app', () => {
     expect(
       privacyManifests.NSPrivacyAccessedAPITypes.map((type) => type.NSPrivacyAccessedAPIType),
     ).toEqual(expect.arrayContaining(listed));
+  });
+
+  it('has no scheme that a shop’s page could open', () => {
+    const schemes = generated.ios.infoPlist.CFBundleURLTypes.flatMap(
+      (type) => type.CFBundleURLSchemes,
+    );
+
+    expect(schemes).toContain('plumlet');
+    expect(schemes.filter((scheme) => appLinkOf(`${scheme}://log`))).toEqual([]);
   });
 
   it('follows the phone into the dark', () => {

@@ -22,7 +22,8 @@ class SpokenEntryActivity : Activity() {
     super.onCreate(savedInstanceState)
     val isRedelivered =
       savedInstanceState != null || (intent.flags and Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
-    val action = intent.data?.getQueryParameter("action")
+    // Any app can send a link, and one like "a:b" throws when asked for its query.
+    val action = intent.data?.takeIf { it.isHierarchical }?.getQueryParameter("action")
     if (action != null && !isRedelivered && !leaveNote(action)) {
       Toast.makeText(this, "Nothing was logged. Open your baby’s garden first.", Toast.LENGTH_LONG).show()
     }

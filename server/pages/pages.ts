@@ -1,4 +1,5 @@
 import { whoCanRead } from '@plumlet/core/privacy/whoCanRead';
+import { DAYS_KEPT_AFTER_DELETION } from '@plumlet/core/records/memory';
 
 import type { Settings } from '../settings';
 import type { Page, Section } from './plainPage';
@@ -23,8 +24,15 @@ const COLLECTED: Section = {
   paragraphs: [
     'Your name, email address and a hash of your password, to sign you in. A random key for each of your phones, so that it is known again. Your time zone, so that notifications come by day.',
     'What you put in your journal: words, photos, clips, voice notes, your children’s names and dates, cycle, pregnancy and baby logs, and your book orders. It is used only to back your journal up, share it with your partner and make your book.',
-    'Your network address is counted, as a digest, to slow down password guessing. The server’s logs hold no journal text, email address or network address.',
-    'The mail service that sends your codes sees your email address. A print shop takes your payment and delivery address itself, and Plumlet never sees them.',
+    'Your network address is counted, as a digest, to slow down guessing and abuse. The server’s logs hold no journal text, email address or network address.',
+  ],
+};
+
+const SUPPLIERS: Section = {
+  title: 'Who else handles it',
+  paragraphs: [
+    'Where a hosting company holds this server, its files or its backups, your data is stored with that company. The mail service that sends your codes sees your email address.',
+    'The checkout for a book is the print shop’s own website, under its own privacy policy. The shop takes your payment and delivery address itself, and Plumlet never sees them.',
   ],
 };
 
@@ -41,6 +49,7 @@ const CHOICES: Section = {
   title: 'Your choices',
   paragraphs: [
     'Your journal is kept until you delete it. In the app you can correct or delete what you wrote, take a copy of everything with Export all, and delete your account.',
+    `A deleted memory stays in your Recently deleted for ${DAYS_KEPT_AFTER_DELETION} days, unless you delete it for good.`,
   ],
 };
 
@@ -50,6 +59,7 @@ export const privacyPage = (settings: Settings): Page => ({
     operatorSection(settings),
     COLLECTED,
     ...whoCanRead(hostOf(settings)),
+    SUPPLIERS,
     HEALTH,
     CHOICES,
   ],
@@ -83,8 +93,9 @@ export const deletionPage = (settings: Settings): Page => ({
     {
       title: 'What stays',
       paragraphs: [
-        'A partner keeps what they wrote and logged. What you added to the logs or birth story of someone else’s garden stays there, without your name.',
-        'The server keeps the account’s random id, so that your phones and any restored backup learn of the deletion. Copies in the server’s backups last until those are replaced. A print shop keeps its own record of an order.',
+        'A partner keeps what they wrote and logged, and any export, book or picture that they made. What you added to the logs or birth story of someone else’s garden stays there, without your name.',
+        'So that a restored backup can’t undo the deletion, the server keeps a list of past changes to accounts, sharing and orders. It holds random ids, dates and digests, and none of your words or pictures. A digest doesn’t spell out your email address, but could confirm a guess at it.',
+        'Copies in the server’s backups last until those are replaced. A print shop keeps its own record of an order, and the pages that it was sent.',
       ],
     },
     operatorSection(settings),

@@ -55,6 +55,7 @@ it.each([
   'FILE:///data/journal.db',
   'content://photos/1',
   'plumlet://log?action=wet',
+  'intent://bank.example/pay#Intent;scheme=http;end',
   'intent://log?action=wet#Intent;scheme=plumlet;end',
   'intent:#Intent;component=app.plumlet.journal/.MainActivity;end',
 ])('refuses %s', (url) => {

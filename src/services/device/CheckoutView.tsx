@@ -26,12 +26,13 @@ export function CheckoutView({ url, onLoad, onFailure, onAppLink }: CheckoutView
     if (link) onAppLink(link);
   }
 
-  function mayLoad(target: string) {
+  function loadOrOfferApp(target: string) {
+    if (isPage(target)) return true;
     offerApp(target);
-    return isPage(target);
+    return false;
   }
 
-  // A second web view, or the browser, would lack the shop's cookies.
+  // The library never shows a real popup. A second web view, or the browser, would lack the shop's cookies.
   function openInPlace(target: string) {
     if (!isSecurePage(target)) return offerApp(target);
     setHasOpenedWindow(true);
@@ -46,7 +47,7 @@ export function CheckoutView({ url, onLoad, onFailure, onAppLink }: CheckoutView
         incognito
         startInLoadingState
         originWhitelist={EVERY_ADDRESS}
-        onShouldStartLoadWithRequest={(request) => mayLoad(request.url)}
+        onShouldStartLoadWithRequest={(request) => loadOrOfferApp(request.url)}
         onOpenWindow={({ nativeEvent }) => openInPlace(nativeEvent.targetUrl)}
         onNavigationStateChange={(state) => setCanGoBack(state.canGoBack)}
         onLoad={onLoad}

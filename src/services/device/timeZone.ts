@@ -31,6 +31,7 @@ function offsetOfSystemClock(): UtcOffset {
     const numbers = clock.format(date).match(/\d+/g) ?? [];
     const [month = NaN, day, year = NaN, hour, minute] = numbers.map(Number);
     const onClock = Date.UTC(year, month - 1, day, hour, minute);
+    // The clock leaves out the seconds, which rounding up puts back.
     return Math.ceil((onClock - date.getTime()) / millisecondsInMinute);
   };
 }
