@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { THEMES } from '@plumlet/core/book/themes';
 import { aMemory } from '@plumlet/core/test/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Client } from 'pg';
@@ -68,6 +69,21 @@ describe('the free PDF', () => {
     const file = await saveFile(phone, 'Save the pages');
 
     expect(file).toEqual({ name: 'The story of you - pages.pdf', start: '%PDF-' });
+  });
+
+  it('has the colours that were chosen just before', async () => {
+    const phone = await aPhoneWith({});
+    const send = jest.fn(offline);
+    phone.network = onlyFor('/book/builds', send);
+    await openBook(phone);
+    await tap('Cover', 'radio');
+
+    await tap('Plum', 'radio');
+    await tap('Preview', 'radio');
+    await tap('Save the PDF, free');
+
+    await waitFor(() => expect(send).toHaveBeenCalled());
+    expect(send.mock.lastCall[0].data).toContain(THEMES.plum.sky);
   });
 
   it('says why it has lapsed, when the parent goes to save it', async () => {
