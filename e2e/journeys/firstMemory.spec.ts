@@ -28,7 +28,7 @@ test('a memory saved offline reaches its chapter on a second phone, with its pho
     const uploads = [];
     page.on(
       'response',
-      (reply) => reply.url() === `${SERVER_URL}/media` && uploads.push(reply.status()),
+      (reply) => reply.url().startsWith(`${SERVER_URL}/media?`) && uploads.push(reply.status()),
     );
     await page.unrouteAll();
     await page.evaluate(() => window.dispatchEvent(new Event('online')));
