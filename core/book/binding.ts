@@ -37,7 +37,8 @@ export function volumeOf(
 }
 
 /** Ruled pages make a volume up to a count that can be bound. Its last page has the credits. */
-function withEnding(pages: UnboundPage[], isLast: boolean, { input, chapters, design }: BookPlan) {
+function withEnding(pages: UnboundPage[], isLast: boolean, plan: BookPlan) {
+  const { input, chapters, photos, design } = plan;
   const count = 1 + pages.length;
   const ending = pages.at(-1);
   const endsWithClosingPage = ending && CLOSING_PAGES.some((kind) => kind === ending.kind);
@@ -47,7 +48,7 @@ function withEnding(pages: UnboundPage[], isLast: boolean, { input, chapters, de
   const total = Math.max(design.format.minPages, count + 2 - (count % 2));
   const holdsLoss = isResting(input.dates) || chapters.some(isEndedPregnancy);
   const ruled = ruledPages(total - count - 1, holdsLoss, design);
-  return [...pages, ...ruled, withCredits(lastPage(isLast, design), design)];
+  return [...pages, ...ruled, withCredits(lastPage(isLast, photos.back, design), design)];
 }
 
 /** Shares a book's sections among volumes, and gives each its first and last pages. */

@@ -1,3 +1,4 @@
+import type { BookPhoto } from '../contents/entries';
 import type { Design } from '../design';
 import {
   art,
@@ -9,6 +10,7 @@ import {
   rule,
   stack,
 } from '../layout/blocks';
+import { centredPhoto, smallFrame } from '../layout/photos';
 import { textBlock } from '../layout/textBlocks';
 import { resized, STYLES } from '../text/styles';
 import { unboundPage, type UnboundPage } from './unboundPage';
@@ -27,6 +29,7 @@ const RULED_HEADINGS = [
   'One more thing to say',
 ];
 
+const LAST_PHOTO_SIDE = 180;
 const RULES = { step: 28, top: 78 };
 
 const CREDITS =
@@ -68,13 +71,14 @@ export function withCredits(page: UnboundPage, design: Design): UnboundPage {
   return { ...page, draw };
 }
 
-export const lastPage = (isLastVolume: boolean, design: Design) =>
+export const lastPage = (isLastVolume: boolean, photo: BookPhoto | null, design: Design) =>
   unboundPage('last', (left) => {
     const { contentSize, hasDrawings } = design;
     const words = isLastVolume ? 'Kept with love.' : 'The story goes on in the next volume.';
+    const drawing = hasDrawings ? centredArt('plumlet', 56, contentSize) : EMPTY_BLOCK;
     const message = stack(
-      hasDrawings ? centredArt('plumlet', 56, contentSize) : EMPTY_BLOCK,
-      16,
+      photo ? centredPhoto(photo, smallFrame(photo, LAST_PHOTO_SIDE), contentSize) : drawing,
+      20,
       textBlock(words, resized(STYLES.lead, 19), { width: contentSize, align: 'center' }),
     );
     return [background(design), ...inMiddleOfPage(message, left, design)];
