@@ -65,7 +65,7 @@ test('changing the cover and a page', async ({ page }) => {
   await shoot(page, 'book-page-title');
   await tap(page, 'Next page');
   await shoot(page, 'book-page');
-  await tap(page, 'Half a page', 'radio');
+  await tap(page, 'Large', 'radio');
   await shoot(page, 'book-page-another-layout');
   await tap(page, 'Give it the whole page');
   await shoot(page, 'book-page-whole');

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { layoutBook } from '@plumlet/core/book/layoutBook';
 import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 import { aCycleDay, aMemory } from '@plumlet/core/test/builders';
 
 import { testServer } from '../../../server/test/testServer';
 import { offline, TestPhone } from '../test/TestPhone';
-import { IncrementalLayout } from './IncrementalLayout';
 import { editBookDraft, readBookInput } from './journal';
 import { makePressFiles, NeedsAnotherLook, pdfName } from './pressFiles';
 
@@ -15,7 +15,7 @@ const aPhone = () => new TestPhone(server.url).startGarden({ babyName: 'Zoë' })
 
 async function previewOn({ account }) {
   const input = await readBookInput(account);
-  const [volume] = (await new IncrementalLayout().layOut(input)).volumes;
+  const [volume] = layoutBook(input).volumes;
   return { volume, input };
 }
 

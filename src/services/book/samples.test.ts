@@ -81,6 +81,16 @@ describe.each([
   });
 });
 
+it('finds the cover’s photo behind those taken since a tree began to rest', async () => {
+  const phone = await aPhoneHolding(aUsualJournal());
+  await phone.account.records.update('child', 'child', { restingSince: '2026-04-01' });
+
+  const sample = await readCoverSample(phone.account, await phone.journal());
+
+  const whole = volumeOf(await readBookInput(phone.account));
+  expect(frontOf(layoutCover(sample))).toEqual(frontOf(whole.cover));
+});
+
 it('reads a small part of a long journal', async () => {
   const phone = await aPhoneHolding(aCrowdedJournal());
 

@@ -1,4 +1,4 @@
-import { COVER_CANDIDATES } from '@plumlet/core/book/contents/coverPhotos';
+import { COVER_CANDIDATES, suitsCover } from '@plumlet/core/book/contents/coverPhotos';
 import { chaptersInBook } from '@plumlet/core/book/contents/spans';
 import { FIRST_MEMORIES } from '@plumlet/core/book/layoutBeginning';
 import type { Journal } from '@plumlet/core/family/journals';
@@ -18,7 +18,10 @@ const WITH_BOOK = `${WITH_CHAPTERS},
   all_chapters AS MATERIALIZED (SELECT value FROM json_each(?)),
   left_out AS MATERIALIZED (SELECT value FROM json_each(?)),
   added_private AS MATERIALIZED (SELECT value FROM json_each(?)),
-  chosen_covers AS (SELECT value FROM json_each(?))`;
+  chosen_covers AS (SELECT value FROM json_each(?)),
+  cover_chapters AS MATERIALIZED (
+    SELECT * FROM chapters WHERE chapter_id IN (SELECT value FROM json_each(?))
+  )`;
 
 async function selectFromBook<Row>({ database }: Account, journal: Journal, sql: string) {
   const draft = await readBookDraft(database, journal.id);
@@ -27,6 +30,7 @@ async function selectFromBook<Row>({ database }: Account, journal: Journal, sql:
     draft.leftOutIds ?? [],
     draft.addedPrivateIds ?? [],
     [draft, ...journal.chapters].flatMap(({ coverPhotoId }) => coverPhotoId ?? []),
+    journal.chapters.filter(suitsCover).map(({ id }) => id),
   ];
   return database.query<Row>(`${WITH_BOOK} ${sql}`, [
     ...chapterValues({ ...journal, chapters: chaptersInBook(journal.chapters, draft) }),
@@ -53,19 +57,19 @@ const SHOWS_SHARED_PHOTO = `${rowIn('photo_stories')} AND space = 'shared' AND $
  * The first or last stories in the book that meet a condition. Those whose chapter was chosen by
  * hand are out of their date's order, so as many of them are listed besides.
  */
-const inBook = (end: 'first' | 'last', limit: number, condition: string) => {
+const inBook = (end: 'first' | 'last', limit: number, condition: string, chapters = 'chapters') => {
   const direction = end === 'first' ? 'ASC' : 'DESC';
   const rest = `story.happened_at ${direction}, story.id ${direction} LIMIT ${limit}`;
   const byDate = `
     SELECT story.id FROM journal_stories AS story INDEXED BY journal_by_date ${WITH_RECORD}
     WHERE ${IN_JOURNAL} AND ${condition} AND ${IS_CHOSEN}
-      AND story.happened_at >= (SELECT min(starts_at) FROM chapters)
-      AND story.happened_at <= (SELECT max(ends_at) FROM chapters)
+      AND story.happened_at >= (SELECT min(starts_at) FROM ${chapters})
+      AND story.happened_at <= (SELECT max(ends_at) FROM ${chapters})
       AND (chosen_chapter IS NULL OR chosen_chapter NOT IN all_chapters)
-      AND EXISTS (SELECT 1 FROM chapters WHERE story.happened_at BETWEEN starts_at AND ends_at)
+      AND EXISTS (SELECT 1 FROM ${chapters} WHERE story.happened_at BETWEEN starts_at AND ends_at)
     ORDER BY ${rest}`;
   const byHand = `
-    SELECT story.id FROM chapters
+    SELECT story.id FROM ${chapters}
       CROSS JOIN journal_stories AS story INDEXED BY journal_placed_by_hand
         ON chosen_chapter = chapter_id AND story.journal_id = journal
       ${WITH_RECORD}
@@ -73,6 +77,9 @@ const inBook = (end: 'first' | 'last', limit: number, condition: string) => {
     ORDER BY starts_at ${direction}, ${rest}`;
   return `SELECT id FROM (${byDate}) UNION ALL SELECT id FROM (${byHand})`;
 };
+
+const newestForCover = (condition: string) =>
+  inBook('last', COVER_CANDIDATES, condition, 'cover_chapters');
 
 /** Stops soon after `MANY_MEMORIES`. */
 export async function countMemoriesInBook(account: Account, journal: Journal): Promise<number> {
@@ -88,8 +95,8 @@ const FOR_FRONT = [
   `SELECT id FROM journal_stories AS story INDEXED BY journal_placed_by_hand
    WHERE ${IN_JOURNAL} AND chosen_chapter IN ('birth', 'birth:' || (SELECT journal FROM book))`,
   'SELECT holder FROM file_holders WHERE file_id IN chosen_covers',
-  inBook('last', COVER_CANDIDATES, SHOWS_SHARED_PHOTO),
-  inBook('last', COVER_CANDIDATES, `(special OR ${rowIn('firsts')}) AND ${SHOWS_SHARED_PHOTO}`),
+  newestForCover(SHOWS_SHARED_PHOTO),
+  newestForCover(`(special OR ${rowIn('firsts')}) AND ${SHOWS_SHARED_PHOTO}`),
   // The garden on a cover is that of the last chapter.
   inBook('last', 1, 'true'),
   // One photo anywhere in the journal decides the style.
