@@ -111,8 +111,8 @@ test('codes for voices and clips', async ({ page }) => {
 
   await tap(page, 'Chapters', 'radio');
   await tap(page, 'Voices and clips in print', 'switch');
-  await shootWith(page, 'Silence printed codes', 'codes-still-play');
-  await tap(page, 'Silence printed codes');
+  await shootWith(page, 'Silence them all', 'codes-still-play');
+  await tap(page, 'Silence them all');
   await shootWith(page, /are silent/, 'codes-silenced');
   await visitor.reload();
   await shoot(visitor, 'codes-silent-page');

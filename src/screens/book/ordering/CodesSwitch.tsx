@@ -1,13 +1,13 @@
 import type { BookDraft } from '@plumlet/core/records/bookDraft';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Notice } from '../../../components/Notice';
-import { ProblemNotice } from '../../../components/ProblemNotice';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useAccount } from '../../../contexts/AccountContext';
-import { useAction } from '../../../hooks/useAction';
 import { silenceCodes } from '../../../services/book/bookApi';
 import { useEditBookDraft } from '../useBook';
 import { usePrintedCodes } from './usePrintedCodes';
@@ -15,7 +15,14 @@ import { usePrintedCodes } from './usePrintedCodes';
 /** Whether new books print a QR code for each voice note and clip. */
 export function CodesSwitch({ draft }: { draft: BookDraft }) {
   const editBookDraft = useEditBookDraft();
+  const [isAsking, setAsking] = useState(false);
   const wasTurnedOff = draft.voicesInPrint === false;
+
+  function change(voicesInPrint: boolean) {
+    editBookDraft((latest) => ({ ...latest, voicesInPrint }));
+    setAsking(!voicesInPrint);
+  }
+
   return (
     <>
       <Card padding="rows">
@@ -25,10 +32,10 @@ export function CodesSwitch({ draft }: { draft: BookDraft }) {
           title="Voices and clips in print"
           detail="Each gets a code that plays it for anyone who scans it"
           value={draft.voicesInPrint ?? false}
-          onChange={(voicesInPrint) => editBookDraft((latest) => ({ ...latest, voicesInPrint }))}
+          onChange={change}
         />
       </Card>
-      {wasTurnedOff && <EarlierCodes />}
+      {wasTurnedOff && <EarlierCodes isAsking={isAsking} setAsking={setAsking} />}
     </>
   );
 }
@@ -40,16 +47,27 @@ function stillPlaying(count: number | undefined): string {
     : `${count} codes in the family’s earlier books and PDFs still play.`;
 }
 
-function EarlierCodes() {
+interface EarlierProps {
+  /** The notice may be out of sight beneath the switch, so turning it off asks at once. */
+  isAsking: boolean;
+  setAsking: (isAsking: boolean) => void;
+}
+
+function EarlierCodes({ isAsking, setAsking }: EarlierProps) {
   const account = useAccount();
   const navigation = useNavigation();
   const codes = usePrintedCodes();
-  const silence = useAction(async () => {
+  const count = codes.data?.filter(({ isOn }) => isOn).length;
+
+  async function silence() {
     await silenceCodes(account);
     await codes.refetch({ throwOnError: true });
-  });
-  const count = codes.data?.filter(({ isOn }) => isOn).length;
-  const choose = () => navigation.navigate('ListeningCodes');
+  }
+
+  function choose() {
+    setAsking(false);
+    navigation.navigate('ListeningCodes');
+  }
 
   if (codes.isPending || codes.data?.length === 0) return null;
   if (count === 0) {
@@ -64,18 +82,22 @@ function EarlierCodes() {
       <Notice
         tint="yellow"
         icon="volume-high-outline"
-        action={{ label: 'Choose which play', onPress: choose }}
+        action={{ label: 'Silence printed codes', onPress: () => setAsking(true) }}
       >
         {stillPlaying(count)}
       </Notice>
-      <ProblemNotice problem={silence.problem} />
-      <Button
-        tone="soft"
-        icon="volume-mute-outline"
-        label="Silence printed codes"
-        busy={silence.isBusy}
-        onPress={silence.run}
-      />
+      {isAsking && (
+        <ConfirmSheet
+          title="Silence printed codes too?"
+          message={`New books will have no codes. ${stillPlaying(count)}`}
+          confirmLabel="Silence them all"
+          cancelLabel="Let them play"
+          onConfirm={silence}
+          onClose={() => setAsking(false)}
+        >
+          <Button tone="soft" label="Choose which play" onPress={choose} />
+        </ConfirmSheet>
+      )}
     </>
   );
 }
