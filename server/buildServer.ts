@@ -11,7 +11,7 @@ import type { Dependencies } from './dependencies';
 import { exportRoutes } from './export/routes';
 import { familyRoutes } from './family/routes';
 import { refuseOutdatedApp } from './http/appFormat';
-import { TIMEOUTS } from './http/connections';
+import { cutOffSlowSenders, TIMEOUTS } from './http/connections';
 import { ignoreTypeOfEmptyBody } from './http/emptyBodies';
 import { privateLogging, type LogOptions } from './http/logging';
 import { markReply } from './http/markReply';
@@ -35,6 +35,7 @@ export function buildServer(dependencies: Dependencies, log?: LogOptions): Fasti
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',
   });
+  cutOffSlowSenders(app.server);
   app.setErrorHandler(replyWithRefusal);
   app.setNotFoundHandler(() => {
     throw notFound();

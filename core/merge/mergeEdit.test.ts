@@ -53,6 +53,14 @@ describe.each(['first', 'second'])('when the later of two edits arrives %s', (or
       expect(result).toMatchObject(withStill(b, { caption }));
     });
 
+    it('keeps a caption beside a later still', () => {
+      const caption = 'Three steps';
+
+      const result = merged('memory', memory, withStill(a, { caption }), withStill(b));
+
+      expect(result).toMatchObject(withStill(b, { caption }));
+    });
+
     it('keeps a new still beside a photo that the other added', () => {
       const result = merged('memory', memory, withStill(b), withPhotos({ ...a, clip }, c));
 

@@ -1,4 +1,7 @@
+import stringify from 'fast-json-stable-stringify';
+
 import type { AnyData } from '../records/KindRules';
+import type { Photo } from '../records/memory';
 import { idOfItem, keyOfItem, orderIn, type Fields } from './fields';
 
 interface Versions {
@@ -23,8 +26,21 @@ export function mergeList(name: string, { base, data, current, winningKeys }: Ve
   const [first, second] = hasNewOrder ? [edited, stored] : [stored, edited];
 
   return [...new Set([...first.keys(), ...second.keys()])]
-    .map((id) => (winningKeys.has(keyOfItem(name, id)) ? edited : stored).get(id))
+    .map((id) => {
+      const key = keyOfItem(name, id);
+      const [winners, losers] = winningKeys.has(key) ? [edited, stored] : [stored, edited];
+      const item = winners.get(id);
+      return name === 'photos' ? withNewCaption(item, losers.get(id), base.get(key)) : item;
+    })
     .filter((item) => item !== undefined);
+}
+
+/** A clip's new still doesn't replace the caption that the other edit gave it. */
+function withNewCaption(winner: unknown, loser: unknown, baseText: string | undefined) {
+  const [won, lost] = [winner, loser] as (Photo | undefined)[];
+  if (!won || !lost || won.id === lost.id) return winner;
+  const onlyLoserCaptioned = stringify({ ...lost, caption: won.caption }) === baseText;
+  return onlyLoserCaptioned ? { ...won, caption: lost.caption } : winner;
 }
 
 /** Removing items, or adding some at the end, leaves the order as it was. */

@@ -21,8 +21,6 @@ export interface PickedClip {
   bytes: number;
   /** A small still, for looking it over. */
   previewUri?: string;
-  /** It was recorded just now, so the gallery doesn't have it. */
-  isOnlyCopy?: boolean;
 }
 
 /** Only what catching up needs, so that hundreds of photos take little memory. */
@@ -35,6 +33,8 @@ export interface PickedPhoto {
   dates: PhotoDate[];
   fingerprint: string;
   clip?: PickedClip;
+  /** It comes from the camera, so the gallery doesn't have it. */
+  isOnlyCopy?: boolean;
 }
 
 const MAX_IDENTITY_LENGTH = 60;

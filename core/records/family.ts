@@ -35,6 +35,7 @@ export const chapterDetailsSchema = object({
   title: text(TEXT_LIMITS.title),
   opening: text(TEXT_LIMITS.note),
   /** Shown only while a memory that the reader may see lists this photo. */
+  /** Its `originalIdOf`. */
   coverPhotoId: uuid().nullable(),
 });
 

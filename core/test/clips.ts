@@ -12,7 +12,7 @@ import {
 } from 'mediabunny';
 
 import { h264Config, h264Frame } from './h264';
-import { addSilence } from './silence';
+import { addRawSilence, addSilence } from './silence';
 
 interface ClipOptions {
   seconds?: number;
@@ -23,6 +23,8 @@ interface ClipOptions {
   /** The RGB pixels at a time in seconds. Without it, the clip is grey. */
   pictureAt?: (seconds: number) => Promise<Uint8Array>;
   hasSound?: boolean;
+  /** As in a Live Photo. */
+  isSoundUncompressed?: boolean;
   /** An iPhone writes QuickTime. */
   isQuickTime?: boolean;
   /** A phone writes the index last, which is `false`. */
@@ -40,7 +42,7 @@ export async function aClipFile(options: ClipOptions = {}): Promise<Uint8Array<A
   const output = new Output({ format, target: new BufferTarget() });
   const [picture, sound] = [
     new EncodedVideoPacketSource('avc'),
-    new EncodedAudioPacketSource('aac'),
+    new EncodedAudioPacketSource(options.isSoundUncompressed ? 'pcm-s16' : 'aac'),
   ];
   output.addVideoTrack(picture, options.track);
   if (hasSound) output.addAudioTrack(sound);
@@ -55,7 +57,7 @@ export async function aClipFile(options: ClipOptions = {}): Promise<Uint8Array<A
       decoderConfig,
     });
   }
-  if (hasSound) await addSilence(sound, seconds);
+  if (hasSound) await (options.isSoundUncompressed ? addRawSilence : addSilence)(sound, seconds);
   await output.finalize();
   return new Uint8Array(output.target.buffer!);
 }

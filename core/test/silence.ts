@@ -17,3 +17,11 @@ export async function addSilence(source: EncodedAudioPacketSource, seconds: numb
     await source.add(packet, { decoderConfig });
   }
 }
+
+/** Fills a track of 16-bit samples. */
+export function addRawSilence(source: EncodedAudioPacketSource, seconds: number) {
+  const packet = new EncodedPacket(new Uint8Array(2 * SAMPLE_RATE * seconds), 'key', 0, seconds);
+  return source.add(packet, {
+    decoderConfig: { codec: 'pcm-s16', sampleRate: SAMPLE_RATE, numberOfChannels: 1 },
+  });
+}

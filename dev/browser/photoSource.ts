@@ -43,7 +43,10 @@ export const photoSource: PhotoSource = {
     return picked;
   },
   // A computer has no camera app, so a file stands in for the recording.
-  recordClip: async () => Promise.all((await chooseFiles('video/*')).map(describeClip)),
+  async recordClip() {
+    const clips = await Promise.all((await chooseFiles('video/*')).map(describeClip));
+    return clips.map((clip) => ({ ...clip, isOnlyCopy: true }));
+  },
   prepare: (photo) => (photo.clip ? prepareClip(photo.uri, photo.clip) : onPhone.prepare(photo)),
   stillOf,
   hasCopy: ({ uri }) =>

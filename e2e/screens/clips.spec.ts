@@ -70,6 +70,20 @@ test('a clip in a memory', async ({ page }) => {
   await expect(page.locator('video')).toHaveCount(0);
 });
 
+test('a recording that ran too long', async ({ page }) => {
+  await tap(page, 'Photo');
+  const choosing = page.waitForEvent('filechooser');
+  await tap(page, 'Record a clip');
+  await (
+    await choosing
+  ).setFiles(await aClip('IMG_4102.MOV', { seconds: 134, framesPerSecond: 1 }));
+  await shootWith(page, 'Delete it', 'clips-18-waiting-shot');
+  await tap(page, 'Delete it');
+  await shoot(page, 'clips-19-delete-shot');
+  await tap(page, 'Delete the clip');
+  await expect(page.getByText('from the camera is waiting')).toHaveCount(0);
+});
+
 test('clips while catching up', async ({ page }) => {
   await tap(page, 'Memories', 'tab');
   await tap(page, /Bring in earlier photos/);
@@ -90,6 +104,8 @@ test('a clip on mobile data, and the space that it takes', async ({ page }) => {
   await shootWith(page, 'Send now', 'clips-12-waiting-for-wifi');
   await tap(page, 'Send now');
   await page.getByText('Everything is backed up').waitFor();
+  // What was only just sent stays on the phone.
+  await page.clock.setSystemTime(Date.now() + 4 * 86_400_000);
   await tap(page, /^Storage and data/);
   await shoot(page, 'clips-13-storage');
   await tap(page, /^Free up/);

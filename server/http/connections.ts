@@ -1,4 +1,4 @@
-import type { IncomingMessage } from 'node:http';
+import type { IncomingMessage, Server } from 'node:http';
 
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { FastifyInstance } from 'fastify';
@@ -12,9 +12,30 @@ const MAX_DISCARDED_BYTES = 64 * 1024 * 1024;
 export const TIMEOUTS = {
   /** With no byte in either direction. */
   connectionTimeout: minutesToMilliseconds(2),
-  /** For a whole request to arrive. The largest clip needs this long at 0.6 Mbit/s. */
+  /** For a clip to arrive. The largest needs this long at 0.6 Mbit/s. */
   requestTimeout: minutesToMilliseconds(120),
 };
+
+/** For any other request to arrive. Node has only the one limit for all. */
+export const USUAL_SENDING = { timeoutMs: minutesToMilliseconds(15) };
+
+const bringingClips = new WeakSet<IncomingMessage>();
+
+export function cutOffSlowSenders(server: Server) {
+  server.on('request', (request) => {
+    const timer = setTimeout(() => {
+      if (bringingClips.has(request)) timer.refresh();
+      else if (!request.complete) request.destroy();
+    }, USUAL_SENDING.timeoutMs).unref();
+    request.once('close', () => clearTimeout(timer));
+  });
+}
+
+/** Lets a request outlast the usual time, but only while its clip is being saved. */
+export function allowTimeForClip<Saved>(request: IncomingMessage, saving: Promise<Saved>) {
+  bringingClips.add(request);
+  return saving.finally(() => bringingClips.delete(request));
+}
 
 export const listen = (app: FastifyInstance, { host = '0.0.0.0', port }: Settings) =>
   app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {

@@ -48,6 +48,14 @@ it('keeps a picture whose frames the library can’t tell for key frames', async
   expect(await packetsIn(await storedCopyOf(clip))).toEqual(await packetsIn(clip));
 });
 
+it('keeps a Live Photo’s sound in the form that older phones play', async () => {
+  const clip = await aClipFile({ isQuickTime: true, isSoundUncompressed: true });
+
+  const sound = await opened(await storedCopyOf(clip)).getPrimaryAudioTrack();
+
+  expect(await sound.getInternalCodecId()).toBe('sowt');
+});
+
 it('keeps an upright clip upright', async () => {
   const stored = await storedCopyOf(await aClipFile({ track: { rotation: 90 } }));
 

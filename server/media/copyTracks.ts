@@ -3,6 +3,7 @@ import {
   EncodedPacketSink,
   EncodedVideoPacketSource,
   FilePathTarget,
+  MovOutputFormat,
   Mp4OutputFormat,
   Output,
   type EncodedPacket,
@@ -29,9 +30,10 @@ const WRITE_CHUNK_BYTES = 1024 * 1024;
 
 /** Copies these tracks' packets, and nothing else, into a new MP4. Their codecs must be known. */
 export async function copyTracks(tracks: MeasuredTrack[], destination: string) {
+  const Format = (await hasUncompressedSound(tracks)) ? MovOutputFormat : Mp4OutputFormat;
   const output = new Output({
     // With the index first, a player can start before the rest has arrived.
-    format: new Mp4OutputFormat({ fastStart: 'reserve' }),
+    format: new Format({ fastStart: 'reserve' }),
     target: new FilePathTarget(destination, { chunkSize: WRITE_CHUNK_BYTES }),
   });
   output.setMetadataTags({ creationTime: null });
@@ -53,6 +55,12 @@ export async function copyTracks(tracks: MeasuredTrack[], destination: string) {
     await output.cancel();
     throw error;
   }
+}
+
+/** As in a Live Photo. MP4 has held it only since 2020, and older players know just QuickTime's way. */
+async function hasUncompressedSound(tracks: MeasuredTrack[]) {
+  const codecs = await Promise.all(tracks.map(({ track }) => track.getCodec()));
+  return codecs.some((codec) => codec?.startsWith('pcm-'));
 }
 
 async function addTrack(output: Output, { track, packetCount }: MeasuredTrack) {

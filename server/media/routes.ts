@@ -12,6 +12,7 @@ import { countTry, type RateLimit } from '../http/rateLimits';
 import { readInput } from '../http/readInput';
 import { notFound } from '../http/refusals';
 import { kindOfStoredFile } from '../records/fileRows';
+import { checkFiles } from './lostFiles';
 import { receiveUpload } from './receiveUpload';
 import { sendMedia } from './sendMedia';
 
@@ -50,6 +51,10 @@ export function mediaRoutes(app: FastifyInstance, dependencies: Dependencies) {
       kindOfStoredFile(transaction, id),
     );
     if (!kind) throw notFound();
+    // A phone drops its own copy on this answer, so one that is cut short mustn't pass.
+    if (request.method === 'HEAD' && (await checkFiles(dependencies, [id])).length > 0) {
+      throw notFound();
+    }
     return sendMedia(reply, dependencies, { id, kind, size });
   });
 }

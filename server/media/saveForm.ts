@@ -1,4 +1,5 @@
 import { createWriteStream } from 'node:fs';
+import type { IncomingMessage } from 'node:http';
 import { PassThrough, type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
@@ -6,6 +7,7 @@ import { BARE_FILE, MAX_UPLOAD_MEGABYTES } from '@plumlet/core/api/media';
 import { MAX_CLIP_MEGABYTES } from '@plumlet/core/clips/limits';
 import type { FastifyRequest } from 'fastify';
 
+import { allowTimeForClip } from '../http/connections';
 import { Refusal } from '../http/refusals';
 
 /** Until the form has named its kind, the file may be a clip. */
@@ -39,7 +41,7 @@ async function saveBareFile({ raw, query, headers }: FastifyRequest, destination
   // A refusal ends this stream, and leaves the connection for the reply.
   const file = raw.pipe(new PassThrough());
   raw.on('error', (error) => file.destroy(error));
-  await saveFile(file, destination, fields.kind);
+  await saveFile(raw, file, destination, fields.kind);
   return fields;
 }
 
@@ -53,7 +55,7 @@ async function saveParts(request: FastifyRequest, destination: string) {
     if (part.type === 'field') {
       fields.set(part.fieldname, part.value);
     } else {
-      bytes = await saveFile(part.file, destination, fields.get('kind'));
+      bytes = await saveFile(request.raw, part.file, destination, fields.get('kind'));
     }
   }
   if (bytes === undefined) throw brokenForm();
@@ -63,7 +65,12 @@ async function saveParts(request: FastifyRequest, destination: string) {
 }
 
 /** Returns the file's size. It refuses one that is too large without waiting for the rest. */
-async function saveFile(file: Readable, destination: string, kind: unknown) {
+async function saveFile(
+  request: IncomingMessage,
+  file: Readable,
+  destination: string,
+  kind: unknown,
+) {
   // A pipeline would wait for ever on a file that was cut off already.
   if (file.destroyed) throw brokenForm();
   let bytes = 0;
@@ -73,6 +80,6 @@ async function saveFile(file: Readable, destination: string, kind: unknown) {
     const refusal = refusalOfSize(bytes, kind);
     if (refusal) file.destroy(refusal);
   });
-  await saved;
+  await (kind === 'video' ? allowTimeForClip(request, saved) : saved);
   return bytes;
 }

@@ -5,7 +5,7 @@ import { aBirthStory, aMemory } from '@plumlet/core/test/builders';
 import { aClipFile } from '@plumlet/core/test/clips';
 
 import { namesIn, unzip } from '../export/test/unzip';
-import { mediaFolder } from '../files/keys';
+import { mediaFolder, mediaKey } from '../files/keys';
 import { purgeAfterDays } from '../purge/test/purgeAfterDays';
 import { anEdit, at } from '../test/Caller';
 import { isStored } from '../test/isStored';
@@ -84,6 +84,17 @@ describe('a clip in a shared memory', () => {
     await server.dependencies.files.removeFolder(mediaFolder(clipId));
 
     expect((await partner.post('/sync/files', { ids: [clipId] })).body.ids).toEqual([clipId]);
+  });
+
+  it('isn’t confirmed to a phone that would drop its copy, once the store has only part', async () => {
+    await server.dependencies.files.put(mediaKey(clipId, 'full'), Buffer.from('cut'));
+
+    const reply = await fetch(`${server.url}/media/${clipId}`, {
+      method: 'HEAD',
+      headers: { Authorization: `Bearer ${partner.token}` },
+    });
+
+    expect(reply.status).toBe(404);
   });
 
   it('stays when a format 1 app captions its still', async () => {

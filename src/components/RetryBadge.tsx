@@ -25,9 +25,13 @@ export function RetryBadge({ stories, givesReason }: Props) {
   const styles = useStyles(themedStyles);
   const account = useAccount();
   const showSnackbar = useSnackbar();
-  const backUp = useQuickAction(() => backUpAgain(account));
+  const fileIds = () => stories.flatMap(filesOf).map(({ id }) => id);
+  const backUp = useQuickAction(async () => {
+    await account.uploads.stopWaitingForWifi(fileIds());
+    await backUpAgain(account);
+  });
   const failed = useFailedUploads(ATTEMPTS_BEFORE_BADGE);
-  const failure = failed.find(({ id }) => stories.flatMap(filesOf).some((file) => file.id === id));
+  const failure = failed.find(({ id }) => fileIds().includes(id));
   if (!failure) return null;
 
   function retry() {

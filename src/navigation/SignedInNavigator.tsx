@@ -1,5 +1,6 @@
 import type { User } from '@plumlet/core/api/account';
 
+import { ShotRecovery } from '../components/photos/ShotRecovery';
 import { BookProvider } from '../contexts/BookContext';
 import { FamilyProvider } from '../contexts/FamilyContext';
 import { JournalProvider } from '../contexts/JournalContext';
@@ -53,6 +54,7 @@ export function SignedInNavigator() {
             <Stack.Navigator screenOptions={options}>{screensFor(profile)}</Stack.Navigator>
             <SpokenEntries />
             <ForgottenTimers />
+            <ShotRecovery />
             {profile.family && profile.settings.hasReadNotice && <NotificationListener />}
           </NavigationFrame>
         </BookProvider>

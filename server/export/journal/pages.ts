@@ -127,7 +127,9 @@ function chapterCard(
   { chapter, path, count, photos }: WrittenChapter,
   journal: ExportedJournal,
 ): string {
-  const present = photos.filter(({ id }) => pathInZip(id, journal));
+  const present = photos
+    .filter(({ id }) => pathInZip(id, journal))
+    .map((photo) => ({ ...photo, clipId: photo.clip?.id }));
   // An ended pregnancy's chapter shows a photo only if the parents chose it.
   const first = chapter.topic === ENDED_PREGNANCY.topic ? undefined : present[0];
   const cover = chosenCover(journal.chapters, chapter, present) ?? first;

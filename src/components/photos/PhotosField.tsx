@@ -7,12 +7,12 @@ import { space } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { DeniedNotice } from '../DeniedNotice';
-import { Notice } from '../Notice';
 import { ProblemNotice } from '../ProblemNotice';
 import { Sheet } from '../Sheet';
 import { AddPhotoButton, PendingPhoto, PhotoGrid, PhotoThumbnail, GridCell } from './PhotoGrid';
 import { PhotoSheet } from './PhotoSheet';
 import { useAddPhotos, type PhotosFieldProps } from './useAddPhotos';
+import { WaitingShot } from './WaitingShot';
 
 const WHAT_FITS = `Up to ${MAX_PHOTOS} photos or clips, each clip up to a minute.`;
 
@@ -24,6 +24,7 @@ export function PhotosField(props: PhotosFieldProps) {
   const [sheet, setSheet] = useState<string | null>(null);
   const openPhoto = photos.find((photo) => originalIdOf(photo) === sheet);
   const count = photos.length + adding.pendingCount;
+  const shot = adding.waitingShot;
   const closeSheet = () => setSheet(null);
 
   const sources = [
@@ -90,13 +91,13 @@ export function PhotosField(props: PhotosFieldProps) {
         </PhotoGrid>
       )}
       <ProblemNotice problem={adding.problem} />
-      {adding.saveRecorded && (
-        <Notice
-          tint="yellow"
-          action={{ label: 'Save it to my phone', onPress: adding.saveRecorded }}
-        >
-          The clip that you just recorded isn’t in your gallery yet.
-        </Notice>
+      {shot && (
+        <WaitingShot
+          key={shot.keptAs}
+          shot={shot}
+          hasRoom={count < MAX_PHOTOS}
+          onAdd={() => adding.addShot(shot)}
+        />
       )}
       {adding.isCameraDenied && (
         <DeniedNotice onOpenSettings={adding.offerCameraAgain}>

@@ -1,5 +1,3 @@
-import { CONTENT_TYPES } from '@plumlet/core/api/media';
-import { today } from '@plumlet/core/calendar/days';
 import { distinctPhotos, isOverLimit, type PickedPhoto } from '@plumlet/core/photos/pickedPhoto';
 import { countOfPhotos, overLimitText, unreadableText } from '@plumlet/core/photos/wording';
 import { MAX_PHOTOS, withStill, type Photo } from '@plumlet/core/records/memory';
@@ -9,9 +7,10 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useAction } from '../../hooks/useAction';
+import { useObservable } from '../../hooks/useObservable';
 import { useOnMount } from '../../hooks/useOnMount';
-import { useQuickAction } from '../../hooks/useQuickAction';
 import { importPhoto, importStill } from '../../services/photos/importPhoto';
+import { isShot, type Shot } from '../../services/photos/Shots';
 import { Problem } from '../../services/problemText';
 
 export interface PhotosFieldProps {
@@ -30,13 +29,12 @@ export function useAddPhotos({
   onAdded,
   waitFor = (work) => work,
 }: PhotosFieldProps) {
-  const { media } = useAccount();
-  const { photos: source, sharing } = useServices();
+  const { media, shots } = useAccount();
+  const source = useServices().photos;
   const showSnackbar = useSnackbar();
   const [pendingCount, setPendingCount] = useState(0);
   const [isCameraDenied, setCameraDenied] = useState(false);
-  /** A clip from the camera that couldn't be added, and is nowhere else. */
-  const [recorded, setRecorded] = useState<PickedPhoto>();
+  const waitingShots = useObservable(shots.waiting);
 
   // The parent may caption or move a photo while the next is being prepared.
   const latest = useRef(value);
@@ -51,7 +49,12 @@ export function useAddPhotos({
 
   const isHere = ({ fingerprint }: PickedPhoto) =>
     latest.current.some((photo) => photo.fingerprint === fingerprint);
-  const isUnkept = (picked: PickedPhoto) => picked.clip?.isOnlyCopy && !isHere(picked);
+
+  /** The gallery has whatever was picked from it, but a shot that wasn't added goes on waiting. */
+  async function letGo(picked: PickedPhoto) {
+    if (!isShot(picked)) await source.discard(picked);
+    else if (isHere(picked)) await shots.remove(picked);
+  }
 
   async function importAll(picks: PickedPhoto[]) {
     const unreadable = [];
@@ -70,7 +73,7 @@ export function useAddPhotos({
       } else unreadable.push(picked.name);
       waiting.shift();
     }
-    await Promise.allSettled(picks.filter((picked) => !isUnkept(picked)).map(source.discard));
+    await Promise.allSettled(picks.map(letGo));
 
     const repeats = picks.filter((picked) => !distinct.includes(picked));
     if (repeats.length > 0) showSnackbar(`We skipped ${countOfPhotos(repeats)} already here`);
@@ -87,11 +90,8 @@ export function useAddPhotos({
     const picks = await pick();
     if (picks === 'denied') return setCameraDenied(true);
     if (picks.length === 0) return;
-    const work = importAll(picks).finally(() => {
-      setPendingCount(0);
-      setRecorded((earlier) => picks.find(isUnkept) ?? earlier);
-    });
-    await waitFor(work);
+    const work = shots.keepAmong(picks).then(importAll);
+    await waitFor(work.finally(() => setPendingCount(0)));
   });
 
   async function changeStill(clipId: string, atMs: number) {
@@ -101,18 +101,15 @@ export function useAddPhotos({
     );
   }
 
-  const save = useQuickAction(({ uri }: PickedPhoto) =>
-    sharing.share({ uri, name: `Plumlet ${today()}.mp4`, contentType: CONTENT_TYPES.video }),
-  );
-
-  useOnMount(() => adding.run(source.recoverPicked));
+  useOnMount(() => adding.run(() => shots.takeRecoveredPicks(source)));
 
   return {
     fromLibrary: () => adding.run(() => source.pickFromLibrary(MAX_PHOTOS - value.length)),
     takePhoto: () => adding.run(source.takePhoto),
     recordClip: () => adding.run(source.recordClip),
     chooseStill: (clipId: string, atMs: number) => waitFor(changeStill(clipId, atMs)),
-    saveRecorded: recorded && (() => save(recorded)),
+    waitingShot: adding.isBusy ? undefined : waitingShots.at(-1),
+    addShot: (shot: Shot) => adding.run(async () => [shot]),
     isBusy: adding.isBusy,
     problem: adding.problem,
     pendingCount,

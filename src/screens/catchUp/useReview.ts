@@ -63,7 +63,7 @@ export function useReview({ kept, ...opened }: OpenedReview) {
     setStep('adding');
   }
 
-  useOnMount(() => loading.run(() => source.recoverPicked().then(add)));
+  useOnMount(() => loading.run(() => account.shots.takeRecoveredPicks(source).then(add)));
 
   return {
     step,

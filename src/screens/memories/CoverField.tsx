@@ -21,7 +21,7 @@ import { PHOTO_CORNER, radius, space } from '../../styles/tokens';
 interface Props {
   chapter: JournalChapter;
   value: string | null;
-  onChange: (photoId: string | null) => void;
+  onChange: (coverId: string | null) => void;
 }
 
 export function CoverField({ chapter, value, onChange }: Props) {
@@ -49,7 +49,7 @@ export function CoverField({ chapter, value, onChange }: Props) {
           <Field
             label="Cover"
             hint={
-              choices.some(({ photoId }) => photoId === value)
+              choices.some(({ coverId }) => coverId === value)
                 ? 'Tap it again to leave the choice to us.'
                 : 'Tap a photo to choose it. Private photos aren’t offered.'
             }
@@ -60,13 +60,13 @@ export function CoverField({ chapter, value, onChange }: Props) {
                 showsHorizontalScrollIndicator={false}
                 contentContainerStyle={styles.choices}
                 data={choices}
-                keyExtractor={({ photoId }) => photoId}
-                renderItem={({ item: { photoId, memory }, index }) => (
+                keyExtractor={({ coverId }) => coverId}
+                renderItem={({ item: { coverId, photoId, memory }, index }) => (
                   <Choice
                     photoId={photoId}
                     label={`Photo ${index + 1}, from ${headlineOf(memory, dateWords)}`}
-                    isChosen={photoId === value}
-                    onPress={() => onChange(photoId === value ? null : photoId)}
+                    isChosen={coverId === value}
+                    onPress={() => onChange(coverId === value ? null : coverId)}
                   />
                 )}
               />

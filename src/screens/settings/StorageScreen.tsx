@@ -21,7 +21,12 @@ import { useAbortableAction } from '../../hooks/useAbortableAction';
 import { useQuickAction } from '../../hooks/useQuickAction';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { sizeText } from '../../services/media/sizeText';
-import { freeSpace, readSpace, type Space } from '../../services/media/space';
+import {
+  DAYS_KEPT_AFTER_SENDING,
+  freeSpace,
+  readSpace,
+  type Space,
+} from '../../services/media/space';
 import { usesMobileData } from '../../services/media/UploadQueue';
 import { radius, space as spacing } from '../../styles/tokens';
 
@@ -63,7 +68,7 @@ function SpaceCard({ space: { totalBytes, spareBytes, thumbnailBytes } }: { spac
         icon="phone-portrait-outline"
         tint="yellow"
         title="Needed here"
-        detail="Not backed up yet, in a draft, or recently deleted"
+        detail={`Unsent, sent in the last ${DAYS_KEPT_AFTER_SENDING} days, or recently deleted`}
         trailing={amount(totalBytes - spareBytes - thumbnailBytes)}
       />
       <Row

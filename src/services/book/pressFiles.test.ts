@@ -5,8 +5,9 @@ import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 import { aCycleDay, aMemory } from '@plumlet/core/test/builders';
 
 import { testServer } from '../../../server/test/testServer';
+import { saveClipMemory } from '../test/clips';
 import { offline, TestPhone } from '../test/TestPhone';
-import { editBookDraft, readBookInput } from './journal';
+import { editBookDraft, filesOnlyOnThisPhone, readBookInput } from './journal';
 import { makePressFiles, NeedsAnotherLook, pdfName } from './pressFiles';
 
 const server = testServer();
@@ -40,6 +41,18 @@ it('reads no cycle data for the book', async () => {
   await phone.sync();
 
   expect(JSON.stringify(await readBookInput(phone.account))).not.toContain('Cramps');
+});
+
+it('sends only the files that the book needs over mobile data', async () => {
+  const phone = await aPhone();
+  phone.isOnMobileData = true;
+  await saveClipMemory(phone);
+  await editBookDraft(phone.account, FIRST_CHILD_ID, () => ({ voicesInPrint: true }));
+  const unprinted = await saveClipMemory(phone, {}, { private: true });
+
+  await makePressFiles(phone.account, await previewOn(phone));
+
+  expect(await filesOnlyOnThisPhone(phone.account)).toEqual([unprinted.clipId]);
 });
 
 describe('with a memory and its photo only on the phone', () => {

@@ -1,8 +1,14 @@
-import { addNetworkStateListener } from 'expo-network';
+import { requireNativeModule } from 'expo';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
-import { connectivity } from './connectivity';
+import { connectivity, isOnMobileData } from './connectivity';
 
-jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
+jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+  NetworkStateType: { CELLULAR: 'CELLULAR' },
+}));
 
 function listening() {
   const subscription = { remove: jest.fn() };
@@ -35,4 +41,15 @@ it('lets go of the system’s subscription', () => {
   stop();
 
   expect(subscription.remove).toHaveBeenCalled();
+});
+
+it.each([
+  ['an unlimited plan', 'CELLULAR', false, true],
+  ['a hotspot', 'WIFI', true, true],
+  ['the Wi-Fi at home', 'WIFI', false, false],
+])('tells whether %s is mobile data', async (_, type, isMetered, expected) => {
+  getNetworkStateAsync.mockResolvedValue({ type });
+  requireNativeModule.mockReturnValue({ isMetered: async () => isMetered });
+
+  expect(await isOnMobileData()).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
 export interface Connectivity {
@@ -14,5 +15,8 @@ export const connectivity: Connectivity = {
   },
 };
 
-export const isOnMobileData = async () =>
-  (await getNetworkStateAsync()).type === NetworkStateType.CELLULAR;
+/** Another phone's hotspot counts too, which expo-network takes for any other Wi-Fi. */
+export async function isOnMobileData() {
+  if ((await getNetworkStateAsync()).type === NetworkStateType.CELLULAR) return true;
+  return requireNativeModule<{ isMetered: () => Promise<boolean> }>('MeteredNetwork').isMetered();
+}

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 
 import { leftovers } from './leftovers';
 
@@ -9,7 +10,7 @@ jest.mock('expo-image', () => ({
 
 function aFile(root, folderName, name) {
   const folder = new Directory(root, folderName);
-  folder.create({ idempotent: true });
+  folder.create({ idempotent: true, intermediates: true });
   const file = new File(folder, name);
   file.write('contents');
   return file;
@@ -21,6 +22,14 @@ it.each(['ImagePicker', 'ImageManipulator'])('empties the cache’s %s', async (
   await leftovers.clearCaches();
 
   expect(file.exists).toBe(false);
+});
+
+it('deletes the recordings that an iPhone’s camera leaves in tmp', async () => {
+  const file = aFile(Paths.document.parentDirectory, 'tmp/capture', 'capturedvideo.MOV');
+
+  await leftovers.clearCaches();
+
+  expect(file.exists).toBe(Platform.OS !== 'ios');
 });
 
 it('empties the image library’s disk cache', async () => {

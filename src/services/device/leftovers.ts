@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 
 /** Given a file's name and when it last changed. */
 export type IsSpared = (name: string, changedAtMs: number) => boolean;
@@ -25,11 +26,25 @@ function clear(folder: Directory, isSpared?: IsSpared) {
   }
 }
 
+/** The camera leaves each recording here, in a folder of its choosing, and the picker only copies it. */
+function clearTmp(folder: Directory, isSpared?: IsSpared) {
+  if (!folder.exists) return;
+  try {
+    for (const inner of folder.list()) if (inner instanceof Directory) clearTmp(inner, isSpared);
+    clear(folder, isSpared);
+  } catch (error) {
+    // iOS keeps files of its own here, and one that is in use mustn't hold up a wipe.
+    console.warn(error);
+  }
+}
+
 export const leftovers: Leftovers = {
   // expo-video has a cache too, but only for a source that asks for it.
   async clearCaches(isSpared) {
     for (const name of CACHE_FOLDERS) clear(new Directory(Paths.cache, name), isSpared);
     clear(Paths.cache, (name, at) => !LOOSE_IN_CACHE.test(name) || Boolean(isSpared?.(name, at)));
+    if (Platform.OS === 'ios')
+      clearTmp(new Directory(Paths.document.parentDirectory, 'tmp'), isSpared);
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 

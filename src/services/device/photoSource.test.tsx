@@ -87,6 +87,15 @@ it('recovers a photo that was picked while the app was killed', async () => {
   expect(await photoSource.recoverPicked()).toMatchObject([{ uri: asset.uri }]);
 });
 
+it.each([
+  ['the camera', '3f2b8c1e-5d4a-4f6b-9c7d-0a1b2c3d4e5f.jpg', true],
+  ['the library', '1000004321.jpg', undefined],
+])('tells that a recovered photo is from %s', async (_, fileName, isOnlyCopy) => {
+  picker.getPendingResultAsync.mockResolvedValue({ assets: [{ ...asset, fileName }] });
+
+  expect((await photoSource.recoverPicked())[0].isOnlyCopy).toBe(isOnlyCopy);
+});
+
 it('recovers nothing from a picker that failed', async () => {
   picker.getPendingResultAsync.mockResolvedValue({ code: 'E_FAILED', message: 'Failed' });
 

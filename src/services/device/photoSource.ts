@@ -41,6 +41,9 @@ export interface PhotoSource {
 // One file that can't be had fails its whole trip. At 0, Android keeps to its own limit, commonly 100.
 const MOST_IN_A_TRIP = Platform.OS === 'ios' ? 100 : 0;
 
+/** A recovered result doesn't say where it is from, but the picker names the camera's file by a UUID. */
+const CAMERA_NAME = /^[0-9a-f-]{36}\.\w+$/;
+
 const NOT_HANDED_OVER =
   'Your phone couldn’t hand over one of those, so it gave us none of them. It may be stored only ' +
   'in the cloud. Check your connection, or open it in your gallery first, then choose again.';
@@ -70,7 +73,9 @@ export const photoSource: PhotoSource = {
 
   async recoverPicked() {
     const result = await getPendingResultAsync();
-    return result && 'assets' in result ? describe(result.assets) : [];
+    const assets = (result && 'assets' in result && result.assets) || [];
+    const isFromCamera = assets.length === 1 && CAMERA_NAME.test(assets[0]?.fileName ?? '');
+    return isFromCamera ? assets.map(describeShot) : describe(assets);
   },
 
   prepare: (photo) => (photo.clip ? prepareClip(photo.uri, photo.clip) : preparePhoto(photo)),
@@ -89,12 +94,15 @@ async function openCamera(options: ImagePickerOptions): Promise<PickedPhoto[] | 
   const { granted } = await onSystemScreen(requestCameraPermissionsAsync());
   if (!granted) return 'denied';
   const { assets } = await onSystemScreen(launchCameraAsync(options));
-  return (assets ?? []).map((asset) => {
-    const picked = asset.type === 'video' ? pickedClip(asset, null) : pickedPhoto(asset);
-    const clip = picked.clip && { ...picked.clip, isOnlyCopy: true };
-    return { ...picked, clip, dates: [{ takenAt: now(), source: 'photo' }] };
-  });
+  return (assets ?? []).map(describeShot);
 }
+
+const describeShot = (asset: ImagePickerAsset): PickedPhoto => ({
+  ...(asset.type === 'video' ? pickedClip(asset, null) : pickedPhoto(asset)),
+  name: asset.type === 'video' ? 'your recording' : 'your photo',
+  dates: [{ takenAt: now(), source: 'photo' }],
+  isOnlyCopy: true,
+});
 
 async function describe(assets: ImagePickerAsset[] | null): Promise<PickedPhoto[]> {
   const picks = [];

@@ -129,6 +129,19 @@ describe('a cover', () => {
     expect((await shelved('month-1')).photoId).toBe(mediaIds[1]);
   });
 
+  it('stays a chosen clip that gets another still', async () => {
+    await savePhotos({ special: true });
+    const clip = { id: randomUUID(), durationMs: 1_000 };
+    const withStill = (id) => ({ mediaIds: [id], photos: [{ id, width: 4, height: 3, clip }] });
+    const { id } = await savePhotos(withStill(randomUUID()));
+    await chooseCover(clip.id);
+
+    const stillId = randomUUID();
+    await phone.account.records.update('memory', id, withStill(stillId));
+
+    expect((await shelved('month-1')).photoId).toBe(stillId);
+  });
+
   it('gives way when its memory turns private', async () => {
     const [hidden, shared] = [await savePhotos({ special: true }), await savePhotos()];
     await chooseCover(hidden.mediaIds[1]);

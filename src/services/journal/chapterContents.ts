@@ -7,7 +7,7 @@ import {
   type Journal,
   type JournalChapter,
 } from '@plumlet/core/family/journals';
-import { photosOf } from '@plumlet/core/records/memory';
+import { originalIdOf, photosOf } from '@plumlet/core/records/memory';
 
 import type { Queryable } from '../store/Database';
 import { OLDEST_FIRST, selectMerged, type ListRange } from '../store/pages';
@@ -33,10 +33,10 @@ export async function readCoverChoices(database: Queryable, journal: Journal, ch
   const stories = await readChapter(database, journal, chapter, { limit: -1 });
   const shared = stories.filter(({ space }) => space === 'shared').map(memoryOf);
   // Two memories can list one photo.
-  const memoriesByPhoto = new Map(
-    shared.flatMap((memory) => photosOf(memory).map(({ id }) => [id, memory] as const)),
+  const choices = shared.flatMap((memory) =>
+    photosOf(memory).map((photo) => ({ coverId: originalIdOf(photo), photoId: photo.id, memory })),
   );
-  return [...memoriesByPhoto].map(([photoId, memory]) => ({ photoId, memory }));
+  return [...new Map(choices.map((choice) => [choice.coverId, choice])).values()];
 }
 
 export interface ShelvedChapter {
@@ -62,7 +62,10 @@ const SHELF = `${WITH_CHAPTERS}, placed AS (
   FROM placed GROUP BY chapter_id`;
 
 const CHOSEN_COVERS = `
-  SELECT file_id AS id, journal_stories.happened_at AS occurredAt, chosen_chapter AS chapterId
+  SELECT file_id AS fileId, journal_stories.happened_at AS occurredAt, chosen_chapter AS chapterId, (
+      SELECT photo.value ->> 'id' FROM json_each(records.data, '$.photos') AS photo
+      WHERE photo.value ->> '$.clip.id' = file_id
+    ) AS stillId
   FROM file_holders CROSS JOIN records ON records.id = holder
     CROSS JOIN journal_stories ON journal_stories.id = holder AND journal_id = ?
   WHERE file_id IN (SELECT value FROM json_each(?)) AND space = 'shared'`;
@@ -70,14 +73,18 @@ const CHOSEN_COVERS = `
 /** The shared photos that were chosen as covers, each with the chapter that its memory is in now. */
 async function readChosenCovers(database: Queryable, { id, chapters }: Journal) {
   const rows = await database.query<{
-    id: string;
+    fileId: string;
+    stillId: string | null;
     occurredAt: string;
     chapterId: string | null;
   }>(CHOSEN_COVERS, [
     id,
     JSON.stringify(chapters.flatMap(({ coverPhotoId }) => coverPhotoId ?? [])),
   ]);
-  return rows.map((row) => ({ id: row.id, chapter: chapterOfMemory(chapters, row) }));
+  return rows.map(({ fileId, stillId, ...memory }) => ({
+    ...(stillId ? { id: stillId, clipId: fileId } : { id: fileId }),
+    chapter: chapterOfMemory(chapters, memory),
+  }));
 }
 
 /** Every chapter with its count and cover. */

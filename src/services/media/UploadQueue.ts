@@ -7,6 +7,7 @@ import { problemText } from '../problemText';
 import { PhoneValue } from '../store/PhoneValue';
 import { Wait } from '../Wait';
 import { isOnServer, type MediaParts } from './MediaLibrary';
+import { noteJustSent } from './space';
 import { uploadFile, type MediaFile } from './uploadFile';
 
 export const ATTEMPTS_BEFORE_BADGE = 3;
@@ -40,7 +41,7 @@ const SAVED_UPLOADS_EXCEPT = `uploads WHERE id NOT IN (SELECT value FROM json_ea
 export class UploadQueue {
   /** Whether files were held back when the queue last looked. */
   readonly awaitsWifi = new Observable(false);
-  /** Files that the parent has asked for, on any network. */
+  /** Files that the parent has asked for, on any network, until they keep failing. */
   private readonly urgent = new Set<string>();
   /** Files that the server has taken, until the phone has room to cross them off. */
   private sent: string[] = [];
@@ -85,7 +86,6 @@ export class UploadQueue {
   /** Gives every file a fresh set of attempts, starting with the next sync. */
   async retryAll() {
     const { database } = this.parts;
-    await this.stopWaitingForWifi((await this.failed(1)).map(({ id }) => id));
     this.waits.clear();
     await database
       .query('UPDATE uploads SET attempts = 0, is_refused = false')
@@ -141,9 +141,13 @@ export class UploadQueue {
   private async crossOffSent() {
     if (this.sent.length === 0) return;
     await this.parts.database
-      .query('DELETE FROM uploads WHERE id IN (SELECT value FROM json_each(?))', [
-        JSON.stringify(this.sent),
-      ])
+      .write(async (transaction) => {
+        await transaction.query(
+          'DELETE FROM uploads WHERE id IN (SELECT value FROM json_each(?))',
+          [JSON.stringify(this.sent)],
+        );
+        await noteJustSent(transaction, this.sent);
+      })
       .then(() => (this.sent = []), ignoreStorageError);
   }
 
@@ -175,7 +179,10 @@ export class UploadQueue {
 
   private async recordFailure(ids: string[], failure: FailedAttempt) {
     const { attempts, problem, waitMs, isRefused = false } = failure;
-    for (const id of ids) this.waits.set(id, new Wait(waitMs));
+    for (const id of ids) {
+      this.waits.set(id, new Wait(waitMs));
+      if (attempts >= ATTEMPTS_BEFORE_BADGE) this.urgent.delete(id);
+    }
     await this.parts.database
       .query(
         `UPDATE uploads SET attempts = ?, problem = ?, is_refused = is_refused OR ?

@@ -1,11 +1,11 @@
 import { sharedServer } from '../../../server/test/testServer';
-import { backUpOnAnyNetwork } from '../journal/backup';
+import { backUpAgain, backUpOnAnyNetwork } from '../journal/backup';
 import { catchUp } from '../photos/catchUp';
 import { saveClipMemory } from '../test/clips';
 import { exportFrom } from '../test/exportFrom';
 import { savePhotoMemory } from '../test/photoMemory';
 import { photoStandIn } from '../test/photoStandIn';
-import { onlyFor, TestPhone } from '../test/TestPhone';
+import { answering, online, onlyFor, TestPhone } from '../test/TestPhone';
 import { usesMobileData } from './UploadQueue';
 
 const server = sharedServer();
@@ -84,6 +84,25 @@ describe('a clip', () => {
 
   it('goes for an export', async () => {
     expect((await exportFrom(phone)).fromPhone).toEqual([]);
+  });
+
+  it('still waits when the backup is retried', async () => {
+    phone.isOnMobileData = false;
+    await phone.trySync(onlyFor('/media', answering(500)));
+    Object.assign(phone, { isOnMobileData: true, network: online });
+
+    await backUpAgain(phone.account);
+
+    expect(await countLeftAfterSync()).toBe(1);
+  });
+
+  it('waits again once “Send now” has kept failing', async () => {
+    await phone.account.uploads.stopWaitingForWifi();
+    await phone.trySync(onlyFor('/media', answering(507, { code: 'storage_full' })));
+
+    await phone.sync();
+
+    expect(phone.account.uploads.awaitsWifi.get()).toBe(true);
   });
 
   it('still waits if it was added after “Send now”', async () => {

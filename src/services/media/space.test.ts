@@ -1,9 +1,10 @@
 import { sharedServer } from '../../../server/test/testServer';
 import { PhoneValue } from '../store/PhoneValue';
 import { saveClipMemory } from '../test/clips';
+import { moveClock } from '../test/faults';
 import { savePhotoMemory } from '../test/photoMemory';
 import { answering, offline, proxyAnswering, TestPhone } from '../test/TestPhone';
-import { freeSpace, readSpace, trimDownloads } from './space';
+import { DAYS_KEPT_AFTER_SENDING, freeSpace, readSpace, trimDownloads } from './space';
 
 const server = sharedServer();
 
@@ -14,12 +15,25 @@ beforeEach(async () => {
   await phone.sync();
 });
 
+afterEach(() => jest.restoreAllMocks());
+
+const letDaysPass = () => moveClock(DAYS_KEPT_AFTER_SENDING * 86_400_000);
+
 const hasInFull = (owner, id) => owner.mediaFiles().includes(`${id}.jpg`);
 
+it('keeps what was only just sent, which the server’s last backup lacks', async () => {
+  await freeSpace(phone.account);
+
+  expect(hasInFull(phone, photoId)).toBe(true);
+});
+
 describe('freeing space', () => {
+  beforeEach(letDaysPass);
+
   it('leaves only the thumbnails of what is backed up', async () => {
     await saveClipMemory(phone);
     await phone.sync();
+    letDaysPass();
 
     await freeSpace(phone.account);
 
@@ -70,6 +84,7 @@ describe('freeing space', () => {
   it('doesn’t offer a recently deleted memory’s file', async () => {
     await saveClipMemory(phone, {}, { deletedAt: new Date().toISOString() });
     await phone.sync();
+    letDaysPass();
 
     expect((await readSpace(phone.account)).spare).toMatchObject([{ id: photoId }]);
   });
@@ -89,6 +104,7 @@ describe('full-size downloads', () => {
 
   it('never include the phone’s own photos', async () => {
     await phone.account.media.uriOf(photoId, 'photo');
+    letDaysPass();
 
     await trimDownloads(phone.account, 0);
 

@@ -1,13 +1,26 @@
 import { MEDIA_KINDS } from '@plumlet/core/api/media';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { ignoreStorageError } from '../device/storageErrors';
-import type { Queryable } from '../store/Database';
+import type { Queryable, Transaction } from '../store/Database';
 import { fileNameOf, isOnServer, type MediaParts } from './MediaLibrary';
 
 export const DOWNLOADS_LIMIT_BYTES = 500_000_000;
+/** Until the server has backed a file up, the phone's copy is what a restore would need. */
+export const DAYS_KEPT_AFTER_SENDING = 3;
 const CHECKS_AT_A_TIME = 6;
 
 type Parts = Omit<MediaParts, 'newId'>;
+
+const justSentSince = () => Date.now() - DAYS_KEPT_AFTER_SENDING * millisecondsInDay;
+
+export async function noteJustSent(transaction: Transaction, ids: string[]) {
+  await transaction.query('DELETE FROM just_sent WHERE sent_at <= ?', [justSentSince()]);
+  await transaction.query('REPLACE INTO just_sent SELECT value, ? FROM json_each(?)', [
+    Date.now(),
+    JSON.stringify(ids),
+  ]);
+}
 
 /**
  * The files that the server should have and will keep. It keeps none for long for a draft, an
@@ -17,11 +30,13 @@ async function backedUpIds(database: Queryable): Promise<Set<string>> {
   const rows = await database.query<{ id: string }>(
     `SELECT file_id AS id FROM file_holders LEFT JOIN records ON records.id = holder
      WHERE file_id NOT IN (SELECT id FROM uploads)
+       AND file_id NOT IN (SELECT id FROM just_sent WHERE sent_at > ?)
      GROUP BY file_id
      HAVING min(
        records.id IS NOT NULL AND data ->> 'deletedAt' IS NULL
        AND holder NOT IN (SELECT record_id FROM outbox)
      )`,
+    [justSentSince()],
   );
   return new Set(rows.map(({ id }) => id));
 }

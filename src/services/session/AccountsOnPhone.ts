@@ -11,7 +11,7 @@ import { readTakeNotes } from '../voice/Takes';
 
 const ACCOUNT_IDS = 'account-ids';
 const PHONE_KEY = 'phone-key';
-// A newer file may be in use, or be a photo that Android took while it had killed the app.
+// A newer file may be in use, or be what was picked while Android had killed the app.
 const LEFT_OVER_AFTER_MS = 24 * 60 * 60_000;
 
 /** A session without screens has only the storage services. */

@@ -4,6 +4,7 @@ import { UploadQueue } from '../media/UploadQueue';
 import type { MediaFolder } from '../device/mediaFolder';
 import { ignoreStorageError } from '../device/storageErrors';
 import type { StorageServices } from '../device/StorageServices';
+import { Shots } from '../photos/Shots';
 import type { Database } from '../store/Database';
 import { openDatabase } from '../store/openDatabase';
 import { RecordStore } from '../store/RecordStore';
@@ -26,6 +27,7 @@ export interface Account {
   records: RecordStore;
   folder: MediaFolder;
   media: MediaLibrary;
+  shots: Shots;
   takes: Takes;
   pusher: Pusher;
   uploads: UploadQueue;
@@ -46,9 +48,11 @@ export async function openAccount(
 
   const mediaParts = { database, api, newId, folder: services.mediaFolderOf(userId) };
   const media = new MediaLibrary(mediaParts);
+  const shots = new Shots(mediaParts);
   const takes = new Takes({ database, media, newId });
   const pusher = new Pusher(mediaParts);
   const uploads = new UploadQueue(mediaParts, services.isOnMobileData);
+  await shots.load();
   await dropDraftsOfPurgedMemories(database).catch(ignoreStorageError);
   await media.releaseStrayFiles().catch(ignoreStorageError);
 
@@ -59,5 +63,5 @@ export async function openAccount(
     return database.close();
   }
 
-  return { ...mediaParts, userId, records, media, takes, pusher, uploads, sync, close };
+  return { ...mediaParts, userId, records, media, shots, takes, pusher, uploads, sync, close };
 }

@@ -17,6 +17,7 @@ import { addedLines } from './migrations/10-addedLines';
 import { clips } from './migrations/11-clips';
 import { refusedClips } from './migrations/12-refusedClips';
 import { dataAndSpace } from './migrations/13-dataAndSpace';
+import { justSent } from './migrations/14-justSent';
 
 /** A released migration never changes. Add the next one at the end. */
 const MIGRATIONS = [
@@ -33,6 +34,7 @@ const MIGRATIONS = [
   clips,
   refusedClips,
   dataAndSpace,
+  justSent,
 ];
 
 const NO_ROOM_TO_MIGRATE =

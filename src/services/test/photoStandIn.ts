@@ -22,15 +22,23 @@ export function photoStandIn(phone) {
   const describe = (file) => (file.duration ? pickedClip(file, file.takenAt) : pickedPhoto(file));
   const pick = (files = []) =>
     files.map(aLibraryPhoto).map((file) => ({ ...describe(file), file }));
+  const shoot = (files) =>
+    Promise.all(
+      pick(files).map(async (picked) => ({
+        ...picked,
+        uri: (await phone.preparePhoto()).uri,
+        isOnlyCopy: true,
+      })),
+    );
+  const openCamera = async () => (phone.camera === 'denied' ? 'denied' : shoot(phone.camera));
   return {
     pickFromLibrary: async () => pick(phone.library),
-    takePhoto: async () => (phone.camera === 'denied' ? 'denied' : pick(phone.camera)),
-    recordClip: async () =>
-      pick(phone.camera).map((picked) => ({
-        ...picked,
-        clip: { ...picked.clip, isOnlyCopy: true },
-      })),
-    recoverPicked: async () => pick(phone.pickedWhileKilled?.splice(0)),
+    takePhoto: openCamera,
+    recordClip: openCamera,
+    recoverPicked: async () => [
+      ...pick(phone.pickedWhileKilled?.splice(0)),
+      ...(await shoot(phone.shotWhileKilled?.splice(0))),
+    ],
     async prepare({ name, file, clip }) {
       if (name.endsWith('.raw')) return null;
       return clip ? prepareClip(phone, clip) : phone.preparePhoto(file.width, file.height);
