@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AppPhone, tap } from '../../e2e/support/AppPhone';
 import { Draft } from '../services/store/Draft';
 import { saveClipMemory } from '../services/test/clips';
+import { moveClock } from '../services/test/faults';
 import { answering, offline, online, onlyFor } from '../services/test/TestPhone';
 
 let phone;
@@ -114,8 +115,10 @@ it('says that a clip waits for Wi-Fi, and sends it when asked', async () => {
   expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
 });
 
-it('frees the space of what is backed up', async () => {
+it('frees the space of what was backed up last week', async () => {
+  const clock = moveClock(-7 * 86_400_000);
   await phone.sync();
+  clock.mockRestore();
   await phone.openScreen('Storage');
 
   await tap('Free up 0.1 MB');
