@@ -97,6 +97,13 @@ it('refuses a clip whose index is damaged', async () => {
   expect(blankTags(opened(clip))).toBe(false);
 });
 
+it('refuses a clip in fragments with a track that it can’t blank', async () => {
+  const clip = await aClip({ fastStart: 'fragmented' });
+  clip.write('meta', clip.indexOf('soun'));
+
+  expect(blankTags(opened(clip))).toBe(false);
+});
+
 it('refuses a clip that was cut off', async () => {
   const clip = await aClip({ fastStart: 'in-memory' });
 

@@ -13,7 +13,8 @@ const ZEROS = new Uint8Array(65_536);
 
 /**
  * Overwrites all but a clip's picture and sound, so that no copy of it says where it was taken.
- * Nothing moves, so it is quick at any size. False for a file that isn't a whole MP4 or MOV.
+ * Nothing moves, so it is quick at any size. False for a file that isn't a whole MP4 or MOV,
+ * or can't be blanked.
  */
 export function blankTags(file: OpenFile): boolean {
   const boxes = boxesIn(file, { start: 0, end: file.size });
@@ -27,9 +28,10 @@ export function blankTags(file: OpenFile): boolean {
   const chunks = played.map((track) => chunksOf(file, track));
   if (!chunks.every((ofTrack) => ofTrack !== null)) return false;
 
-  // An iPhone leaves an earlier index, location and all, among the samples. A file that is written
-  // in fragments has none there, and lists its samples elsewhere.
+  // A file that is written in fragments lists its samples elsewhere, so a track of positions would stay.
   const isFragmented = inMovie.some(({ type }) => type === 'mvex');
+  if (isFragmented && played.length < tracks.length) return false;
+  // An iPhone leaves an earlier index, location and all, among the samples.
   if (!isFragmented) for (const box of media) zeroAround(file, box, chunks.flat());
 
   for (const track of tracks) {
