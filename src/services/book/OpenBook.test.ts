@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { withListed } from '@plumlet/core/book/draftEdits';
 import { textOn, volumeOf } from '@plumlet/core/book/test/reading';
 import { aMemory } from '@plumlet/core/test/builders';
@@ -133,4 +135,16 @@ it.each([
 
   const [draft] = await (await phone.anotherPhone()).all('bookDraft');
   expect(draft.coverPhotoId).toBe(to);
+});
+
+it('keeps a clip out of the book when it gets another still', async () => {
+  const clip = { id: randomUUID(), durationMs: 9000 };
+  const withStill = (still) => aMemory({ photos: [{ ...still, clip }], mediaIds: [still.id] });
+  const [first, second] = [await phone.addPhoto(), await phone.addPhoto()];
+  await phone.save('memory', withStill(first), memoryId);
+  await book.edit((draft) => withListed(draft, 'leftOutIds', first.id, true));
+
+  await phone.save('memory', withStill(second), memoryId);
+
+  expect((await current()).input.draft.leftOutIds).toEqual([second.id]);
 });

@@ -1,4 +1,5 @@
 import { BOOK_KINDS, bookInputOf, type BookKind } from '@plumlet/core/book/bookInput';
+import { chosenFileIds, withClipIds, withStillIds } from '@plumlet/core/book/clipChoices';
 import type { BookInput } from '@plumlet/core/book/types';
 import type { Chapter } from '@plumlet/core/family/chapters';
 import { JOURNAL_KINDS, type Journal } from '@plumlet/core/family/journals';
@@ -56,8 +57,18 @@ export async function readChapterInput(account: Account, journal: Journal, chapt
   return readInputWith(account, journal.id, stories);
 }
 
+/** The memories and birth stories with clips, among those whose files the draft names. */
+const readChosenClips = (database: Queryable, draft: BookDraft) =>
+  selectRecords<'memory' | 'birthStory'>(
+    database,
+    `WHERE id IN (SELECT holder FROM file_holders WHERE file_id IN (SELECT value FROM json_each(?)))
+      AND data LIKE '%"clip":%'`,
+    [JSON.stringify(chosenFileIds(draft))],
+  );
+
 export async function readBookDraft(database: Queryable, journalId: string): Promise<BookDraft> {
-  return (await readRecord(database, 'bookDraft', bookDraftId(journalId)))?.data ?? {};
+  const stored = (await readRecord(database, 'bookDraft', bookDraftId(journalId)))?.data ?? {};
+  return withStillIds(stored, await readChosenClips(database, stored));
 }
 
 /** Changes the draft as it is now, so that quick taps don't undo each other. */
@@ -75,7 +86,8 @@ export function editBookDraft(
     // change between them only by way of a third.
     const covers = [before.coverPhotoId, after.coverPhotoId];
     if (covers.includes(null) && covers.includes(undefined)) await save({ coverPhotoId: newId() });
-    await save({ coverPhotoId: undefined, ...after });
+    const stored = withClipIds(after, await readChosenClips(transaction, after));
+    await save({ coverPhotoId: undefined, ...stored });
     return { before, after };
   });
 }
