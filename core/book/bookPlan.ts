@@ -17,6 +17,6 @@ export interface BookPlan {
 export function bookPlanOf(input: BookInput, ticked: BookChapter[], cache: LayoutCache): BookPlan {
   const design = designOf(input.draft, sortedMemoriesOf(input, cache).hasPhotos);
   const chapters = ticked.filter(isPrinted);
-  const photos = coverPhotosOf(chapters, input.draft.coverPhotoId, design);
+  const photos = coverPhotosOf(chapters, input.draft, design);
   return { input, chapters, design, photos };
 }

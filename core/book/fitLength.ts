@@ -32,12 +32,15 @@ function* searchPhotoCounts(
   const whole = allPhotos <= mostThatFit ? yield* attempt(allPhotos, maxPages) : null;
   if (whole) return whole;
 
-  let best: Book | null = null;
-  let fits = -1;
+  const shortest = yield* attempt(0, maxPages);
+  if (!shortest) return null;
+
+  let best = shortest;
+  let fits = 0;
   let tooMany = Math.min(allPhotos, mostThatFit);
   let count = Math.min(Math.round(ROWS.usual * inRow * length), tooMany - 1);
   let step = Math.ceil(2 * TOLERANCE * count) + 1;
-  while (tooMany - fits > 1 && (!best || pageCountOf(best) < minPages)) {
+  while (tooMany - fits > 1 && pageCountOf(best) < minPages) {
     const book = yield* attempt(count, maxPages);
     if (book) {
       best = book;
@@ -72,19 +75,22 @@ export function* fitLength(
     });
     return {
       shorter: { ...plan, chapters: chapters.filter(isPrinted) },
-      thinnedPhotos: chapters.flatMap(({ thinnedPhotos }) => thinnedPhotos),
+      withThinned: (book: Book): Book => ({
+        ...book,
+        thinnedPhotos: chapters.flatMap(({ thinnedPhotos }) => thinnedPhotos),
+      }),
     };
   }
 
   function* attempt(photoCount: number, maxPages: number) {
-    const { shorter, thinnedPhotos } = thinnedTo(photoCount);
+    const { shorter, withThinned } = thinnedTo(photoCount);
     const book = yield* layoutWithin(maxPages, shorter, cache);
-    return book && { ...book, thinnedPhotos };
+    return book && withThinned(book);
   }
 
   const fitted = yield* searchPhotoCounts(length, order.size, photosInRow(plan.design), attempt);
   if (fitted) return fitted;
 
-  const { shorter, thinnedPhotos } = thinnedTo(0);
-  return { ...(yield* layoutPlan(shorter, cache)), thinnedPhotos, isOverLength: true };
+  const { shorter, withThinned } = thinnedTo(0);
+  return { ...withThinned(yield* layoutPlan(shorter, cache)), isOverLength: true };
 }

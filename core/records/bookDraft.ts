@@ -30,8 +30,10 @@ export const bookDraftSchema = object({
   span: string().oneOf(BOOK_SPANS),
   /** Null for as many pages as it takes. */
   length: number().oneOf(BOOK_LENGTHS).nullable(),
-  /** The book picks a photo when this is not set. Null puts the garden on an illustrated cover. */
+  /** The book picks a photo when this is not set. */
   coverPhotoId: uuid().nullable(),
+  /** Read it with `wantsGardenCover`. */
+  gardenOnCover: boolean(),
   /** Chapters ticked or unticked by hand. */
   chapters: array(object({ id: string().max(100).required(), included: boolean().required() })),
   /** Memories, photos, the birth story or closing pages. */
@@ -53,3 +55,7 @@ export type BookStyle = (typeof BOOK_STYLES)[number];
 export type BookFormat = (typeof BOOK_FORMATS)[number];
 export type BookSpan = (typeof BOOK_SPANS)[number];
 export type BookDraft = InferType<typeof bookDraftSchema>;
+
+/** In place of a photo, on an illustrated cover. Format 1 stored that choice as a null photo. */
+export const wantsGardenCover = ({ coverPhotoId, gardenOnCover }: BookDraft) =>
+  !coverPhotoId && (gardenOnCover ?? coverPhotoId === null);

@@ -25,6 +25,8 @@ const MAX_UNBROKEN_SHARE = { alone: 0.6, underPhotos: 0.45 };
 /** With less than this above its words, a memory's photos follow them. */
 const MIN_HEIGHT_FOR_PHOTOS = { usual: 150, prominentOrUpright: 200 };
 const PROMINENT_TITLE_SIZE = { large: 28, modest: 21 };
+/** Where the variants for words begin when their memory has photos too, clear of those for photos. */
+const WORDS_BEFORE_PHOTOS = 100;
 
 /** How a memory begins. */
 interface Start {
@@ -45,15 +47,16 @@ function startFrom<Of>(
   subject: Of,
   layouts: Layout<Of>[],
   automatic: Layout<Of>['candidates'],
+  firstVariant = 0,
 ) {
-  const picked = layouts[entry.variant ?? -1]?.candidates(subject, entry) ?? [];
+  const picked = layouts[(entry.variant ?? -1) - firstVariant]?.candidates(subject, entry) ?? [];
   return {
     segments: [
       entrySegment('start', entry, picked.length > 0 ? picked : automatic(subject, entry)),
     ],
     layouts: () =>
-      layouts.flatMap(({ name, candidates }, variant) =>
-        candidates(subject, entry).length > 0 ? { variant, name } : [],
+      layouts.flatMap(({ name, candidates }, index) =>
+        candidates(subject, entry).length > 0 ? { variant: firstVariant + index, name } : [],
       ),
   };
 }
@@ -117,7 +120,13 @@ function noteStart(entry: Entry, room: number, design: Design): Start {
     };
   }
   return {
-    ...startFrom(entry, { room, design }, WORD_LAYOUTS, automaticWordCandidates),
+    ...startFrom(
+      entry,
+      { room, design },
+      WORD_LAYOUTS,
+      automaticWordCandidates,
+      photo ? WORDS_BEFORE_PHOTOS : 0,
+    ),
     photos: [],
   };
 }

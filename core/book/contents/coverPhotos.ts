@@ -1,5 +1,6 @@
 import { RESTING } from '../../family/chapterOutlines';
 import { isEndedOrBetween, type Chapter } from '../../family/chapters';
+import { wantsGardenCover, type BookDraft } from '../../records/bookDraft';
 import type { Design } from '../design';
 import { isPanorama, isSharpIn } from '../layout/photos';
 import type { BookChapter } from './BookChapter';
@@ -58,16 +59,18 @@ export interface CoverPhotos {
   titlePage: BookPhoto | null;
 }
 
-/** `chosenId` is the draft's. The cover shows a private photo, or one from a loss, only if it was chosen. */
+/** The cover shows a private photo, or one from a loss, only if it was chosen. */
 export function coverPhotosOf(
   chapters: BookChapter[],
-  chosenId: string | null | undefined,
+  draft: BookDraft,
   design: Design,
 ): CoverPhotos {
+  const chosenId = draft.coverPhotoId;
   const suitable = chapters.filter(suitsCover);
   const withChosen = chapters.filter(({ keptPhotoIds }) => chosenId && keptPhotoIds.has(chosenId));
   const photo = findPhoto(withChosen, ({ id }) => id === chosenId) ?? pickFront(suitable, design);
-  if (chosenId === null && design.hasDrawings) return { front: null, back: null, titlePage: photo };
+  if (wantsGardenCover(draft) && design.hasDrawings)
+    return { front: null, back: null, titlePage: photo };
 
   const isForBack = (other: BookPhoto) =>
     !other.isPrivate && other !== photo && isSharpIn(other, SMALLEST_FRAME);

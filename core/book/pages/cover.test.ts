@@ -57,8 +57,11 @@ describe('the cover’s photo', () => {
     expect(onFront(memories, { coverPhotoId: 'a', ...draft }).photoId).toBe('b');
   });
 
-  it('gives way to the garden for a parent who chose that', () => {
-    expect(onFront([withPhoto('a', 5)], { theme: 'plum', coverPhotoId: null })).toBeUndefined();
+  it.each([
+    ['now', { gardenOnCover: true }],
+    ['in format 1', { coverPhotoId: null }],
+  ])('gives way to the garden for a parent who chose that %s', (_, choice) => {
+    expect(onFront([withPhoto('a', 5)], { theme: 'plum', ...choice })).toBeUndefined();
   });
 
   it.each(['photographic', 'illustrated'])('takes half of a %s front', (style) => {

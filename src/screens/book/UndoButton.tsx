@@ -17,6 +17,7 @@ const NAMES: Record<keyof BookDraft, string> = {
   span: 'the span',
   length: 'the length',
   coverPhotoId: 'the cover’s picture',
+  gardenOnCover: 'the cover’s picture',
   chapters: 'a chapter’s tick',
   leftOutIds: 'what is left out',
   keptPhotoIds: 'what is left out',

@@ -123,20 +123,6 @@ it('has nothing to undo after a choice that changed nothing', async () => {
   expect(book.state.get().changes).toEqual([]);
 });
 
-it.each([
-  ['the garden', undefined, null],
-  ['the automatic photo', null, undefined],
-])('carries %s on the cover to the parent’s other phone', async (_name, from, to) => {
-  await book.edit(choosing({ theme: 'plum', coverPhotoId: from }));
-  await phone.sync();
-
-  await book.edit(choosing({ coverPhotoId: to }));
-  await phone.sync();
-
-  const [draft] = await (await phone.anotherPhone()).all('bookDraft');
-  expect(draft.coverPhotoId).toBe(to);
-});
-
 it('keeps a clip out of the book when it gets another still', async () => {
   const clip = { id: randomUUID(), durationMs: 9000 };
   const withStill = (still) => aMemory({ photos: [{ ...still, clip }], mediaIds: [still.id] });

@@ -91,7 +91,7 @@ export function coverChoicesOf(contents: Contents) {
 /** A chosen photo that has left the book gives way to the automatic one. */
 export function coverPictureOf(contents: Contents): 'automatic' | 'garden' | 'chosen' {
   const { coverPhotoId, leftOutIds } = contents.input.draft;
-  if (coverPhotoId === null && contents.style === 'illustrated') return 'garden';
+  if (wantsGardenCover(contents.input.draft) && contents.style === 'illustrated') return 'garden';
   const isInBook =
     coverPhotoId &&
     !leftOutIds?.includes(coverPhotoId) &&

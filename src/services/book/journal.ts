@@ -73,21 +73,15 @@ export async function readBookDraft(database: Queryable, journalId: string): Pro
 
 /** Changes the draft as it is now, so that quick taps don't undo each other. */
 export function editBookDraft(
-  { database, records, newId }: Account,
+  { database, records }: Account,
   journalId: string,
   edit: BookDraftEdit,
 ): Promise<DraftChange> {
   return database.write(async (transaction) => {
-    const save = (data: BookDraft) =>
-      records.saveIn(transaction, { kind: 'bookDraft', id: bookDraftId(journalId), data });
     const before = await readBookDraft(transaction, journalId);
     const after = edit(before);
-    // To the store, the garden (null) and the automatic cover (nothing) are one value. It sees the
-    // change between them only by way of a third.
-    const covers = [before.coverPhotoId, after.coverPhotoId];
-    if (covers.includes(null) && covers.includes(undefined)) await save({ coverPhotoId: newId() });
-    const stored = withClipIds(after, await readChosenClips(transaction, after));
-    await save({ coverPhotoId: undefined, ...stored });
+    const data = withClipIds(after, await readChosenClips(transaction, after));
+    await records.saveIn(transaction, { kind: 'bookDraft', id: bookDraftId(journalId), data });
     return { before, after };
   });
 }

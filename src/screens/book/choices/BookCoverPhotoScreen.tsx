@@ -37,8 +37,8 @@ function Pictures({ contents }: { contents: Contents }) {
   const photos = useMemo(() => coverChoicesOf(contents), [contents]);
   const picture = coverPictureOf(contents);
 
-  function choose(coverPhotoId: string | null | undefined) {
-    editBookDraft((draft) => ({ ...draft, coverPhotoId }));
+  function choose(coverPhotoId: string | null, gardenOnCover = false) {
+    editBookDraft((draft) => ({ ...draft, coverPhotoId, gardenOnCover }));
     navigation.goBack();
   }
 
@@ -55,14 +55,14 @@ function Pictures({ contents }: { contents: Contents }) {
           title="Automatic"
           detail="A recent photo, special ones first"
           isChosen={picture === 'automatic'}
-          onPress={() => choose(undefined)}
+          onPress={() => choose(null)}
         />
         {contents.style === 'illustrated' && (
           <RadioRow
             leading={<TintedIcon name="leaf-outline" />}
             title="Your garden"
             isChosen={picture === 'garden'}
-            onPress={() => choose(null)}
+            onPress={() => choose(null, true)}
           />
         )}
       </Card>

@@ -214,6 +214,7 @@ export const FIELD_EDITS = {
     span: oneOf(BOOK_SPANS),
     length: oneOf([null, ...BOOK_LENGTHS]),
     coverPhotoId: oneOf([null, ...CHOICES]),
+    gardenOnCover: flipped,
     chapters: toggled((id, dice) => ({ id, included: dice.oneIn(2) })),
     leftOutIds: toggled(),
     keptPhotoIds: toggled(),
