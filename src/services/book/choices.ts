@@ -12,6 +12,7 @@ import { dayOf } from '@plumlet/core/calendar/days';
 import { TRIMESTERS } from '@plumlet/core/family/chapterOutlines';
 import {
   BOOK_SPANS,
+  wantsGardenCover,
   type BookDraft,
   type BookSpan,
   type BookStyle,
