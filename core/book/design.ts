@@ -1,4 +1,4 @@
-import type { BookDraft, BookStyle } from '../records/bookDraft';
+import { wantsGardenCover, type BookDraft, type BookStyle } from '../records/bookDraft';
 import { FORMATS, type Format } from './printProfile';
 import { LINEN, THEMES, type Theme } from './themes';
 
@@ -24,9 +24,11 @@ const SPARE = { across: 12, above: 18 };
 /** About 75 characters. */
 const MAX_TEXT_WIDTH = 444;
 
-/** A parent who chose one of the illustrated style's colours has chosen that style. */
-export const styleOf = ({ style, theme }: BookDraft, hasPhotos: boolean): BookStyle =>
-  style ?? (theme || !hasPhotos ? 'illustrated' : 'photographic');
+/** A parent who chose one of the illustrated style's colours, or its garden, has chosen that style. */
+export function styleOf(draft: BookDraft, hasPhotos: boolean): BookStyle {
+  const isIllustrated = draft.theme !== undefined || wantsGardenCover(draft) || !hasPhotos;
+  return draft.style ?? (isIllustrated ? 'illustrated' : 'photographic');
+}
 
 export const formatNameOf = ({ format }: BookDraft) => format ?? 'hardcover';
 

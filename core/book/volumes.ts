@@ -77,7 +77,7 @@ export function splitIntoVolumes(
   const parts = sections.flatMap((section) => splitIfTooLong(section, most));
   const fewest = fillVolumes(most, parts);
   if (fewest.length === 1) return fewest;
-  let capacity = format.minPages;
+  let capacity = Math.floor(sum(parts.map(({ size }) => size)) / fewest.length);
   while (capacity < most && fillVolumes(capacity, parts).length > fewest.length) capacity++;
   return fillVolumes(capacity, parts);
 }

@@ -43,10 +43,11 @@ export function firstsPages(chapters: BookChapter[], pages: UnboundPage[], desig
     .filter((chapter) => !isEndedPregnancy(chapter))
     .flatMap(({ entries }) => entries.filter(({ isFirst }) => isFirst));
   if (firsts.length < MIN_ROWS) return [];
+  const unplaced = new Set(firsts.map(({ id }) => id));
   const numbers = new Map<string, number>();
   pages.forEach(({ kind, memoryIds }, index) => {
-    for (const id of kind === 'opening' ? [] : memoryIds)
-      if (!numbers.has(id)) numbers.set(id, FIRST_NUMBER + index);
+    if (kind === 'opening') return;
+    for (const id of memoryIds) if (unplaced.delete(id)) numbers.set(id, FIRST_NUMBER + index);
   });
   const rows = firsts
     .filter(({ id }) => numbers.has(id))

@@ -95,7 +95,10 @@ describe('the style', () => {
     expect(styleOf([withPhoto('a', 5)])).toBe('photographic');
   });
 
-  it('stays illustrated for a parent who chose one of its colours', () => {
-    expect(styleOf([withPhoto('a', 5)], { theme: 'garden' })).toBe('illustrated');
+  it.each([
+    ['one of its colours', { theme: 'garden' }],
+    ['its garden', { coverPhotoId: null }],
+  ])('stays illustrated for a parent who chose %s', (_, draft) => {
+    expect(styleOf([withPhoto('a', 5)], draft)).toBe('illustrated');
   });
 });
