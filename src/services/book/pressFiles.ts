@@ -63,6 +63,17 @@ export async function makePressFiles(
   return pollBuild(account, await requestBuild(account, previewed), observer);
 }
 
+/** Rejects with the reason if the build has lapsed. The server keeps one for only an hour. */
+export async function hasExpired({ api }: Account, { id }: Build): Promise<boolean> {
+  try {
+    await api.get(`/book/builds/${id}`);
+    return false;
+  } catch (error) {
+    if (failedWith(error, 'not_found')) return true;
+    throw error;
+  }
+}
+
 function checkPrintable(volume: Volume) {
   const [first] = checkVolume(volume).unprintable;
   if (first) throw new NeedsAnotherLook(cannotPrint(first.characters[0] ?? '', first.page));

@@ -8,8 +8,9 @@ import { ProblemNotice } from '../../../components/ProblemNotice';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useAbortableAction } from '../../../hooks/useAbortableAction';
 import { useOnMount } from '../../../hooks/useOnMount';
-import { failedAs, failedWith } from '../../../services/api/ApiFailure';
+import { failedWith } from '../../../services/api/ApiFailure';
 import {
+  hasExpired,
   makePressFiles,
   NeedsAnotherLook,
   type PressStep,
@@ -24,49 +25,45 @@ const STEP_NAMES: Record<PressStep['name'], string> = {
   reconnecting: 'Waiting to hear from Plumlet…',
 };
 
-const needsAnotherLook = (error: Error) =>
+const needsAnotherLook = (error: unknown): error is Error =>
   error instanceof NeedsAnotherLook || failedWith(error, 'lapsed');
 
-export interface ReadyBuild {
-  build: Build;
-  /** To be told of a failure to download or order it. */
-  onFailure: (error: unknown) => Promise<void>;
-}
+/** Gives a build that the server has now, making it again if need be. Null if the signal aborted. */
+export type GetBuild = (signal: AbortSignal) => Promise<Build | null>;
 
 export interface BookBuildProps {
   previewed: Previewed;
   onLookAgain: () => void;
-  children: (ready: ReadyBuild) => ReactNode;
+  children: (getBuild: GetBuild) => ReactNode;
 }
 
 /** Makes the press files while it is mounted, and shows its children once they are ready. */
 export function BookBuild({ previewed, onLookAgain, children }: BookBuildProps) {
   const account = useAccount();
   const [step, onStep] = useState<PressStep>({ name: 'syncing', progress: 0 });
-  const {
-    run,
-    result: build,
-    error,
-    problem,
-  } = useAbortableAction((signal) => makePressFiles(account, previewed, { onStep, signal }));
-  useOnMount(run);
-  const [lapse, setLapse] = useState<Error | null>(null);
-  const [hasExpired, setExpired] = useState(false);
+  const [build, setBuild] = useState<Build | null>(null);
+  const [isRemaking, setRemaking] = useState(false);
+  const [obstacle, setObstacle] = useState<Error | null>(null);
 
-  // Files can lapse or expire while they are on offer, and a download can't say which.
-  async function findOutWhy({ id }: Build, failure: unknown) {
-    if (!failedAs(failure, 'refused')) return;
-    await account.api.get(`/book/builds/${id}`).catch((cause: Error) => {
-      if (failedWith(cause, 'lapsed')) setLapse(cause);
-      if (failedWith(cause, 'not_found')) {
-        setExpired(true);
-        run();
-      }
-    });
+  async function getBuild(signal: AbortSignal) {
+    try {
+      if (build && !(await hasExpired(account, build))) return build;
+      setRemaking(build !== null);
+      const made = await makePressFiles(account, previewed, { onStep, signal });
+      setBuild(made);
+      return made;
+    } catch (error) {
+      if (needsAnotherLook(error)) setObstacle(error);
+      throw error;
+    } finally {
+      setRemaking(false);
+    }
   }
 
-  const obstacle = lapse ?? error;
-  if (obstacle && needsAnotherLook(obstacle)) {
+  const { run, problem } = useAbortableAction(getBuild);
+  useOnMount(run);
+
+  if (obstacle) {
     return (
       <>
         <Notice tint="yellow" icon="sparkles-outline">
@@ -76,7 +73,6 @@ export function BookBuild({ previewed, onLookAgain, children }: BookBuildProps) 
       </>
     );
   }
-  if (build) return children({ build, onFailure: (failure) => findOutWhy(build, failure) });
   if (problem) {
     return (
       <>
@@ -88,12 +84,17 @@ export function BookBuild({ previewed, onLookAgain, children }: BookBuildProps) 
 
   return (
     <>
-      <Progress name={STEP_NAMES[step.name]} progress={step.progress} />
-      <AppText color="secondaryInk">
-        {hasExpired
-          ? 'The files are kept for an hour, so we’re making them again.'
-          : 'A long book takes a minute or two. You can close this and come back to it.'}
-      </AppText>
+      {(!build || isRemaking) && (
+        <>
+          <Progress name={STEP_NAMES[step.name]} progress={step.progress} />
+          <AppText color="secondaryInk">
+            {isRemaking
+              ? 'The files are kept for an hour, so we’re making them again.'
+              : 'A long book takes a minute or two. You can close this and come back to it.'}
+          </AppText>
+        </>
+      )}
+      {build && children(getBuild)}
     </>
   );
 }

@@ -45,7 +45,7 @@ export function OrderButtons({ volume, input, isCurrent, concerns, onConcern }: 
   );
   const saving = (previewed: Previewed) => (
     <BookBuild previewed={previewed} onLookAgain={close}>
-      {(ready) => <PressFiles volume={previewed.volume} {...ready} />}
+      {(getBuild) => <PressFiles volume={previewed.volume} getBuild={getBuild} />}
     </BookBuild>
   );
 

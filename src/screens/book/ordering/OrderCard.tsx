@@ -93,8 +93,8 @@ function PagesSheet({ order, onClose }: { order: Order; onClose: () => void }) {
         These are the two PDFs that the printer gets. Open one in any app that shows PDFs, or save
         it to your files.
       </AppText>
-      <PressFileButton source={source} file="interior" label="Open the pages" />
-      <PressFileButton source={source} file="cover" label="Open the cover" />
+      <PressFileButton getSource={() => source} file="interior" label="Open the pages" />
+      <PressFileButton getSource={() => source} file="cover" label="Open the cover" />
     </Sheet>
   );
 }

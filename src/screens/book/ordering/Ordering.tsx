@@ -8,10 +8,10 @@ import { Loaded } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
 import { ProblemNotice } from '../../../components/ProblemNotice';
 import { useAccount } from '../../../contexts/AccountContext';
-import { useAction } from '../../../hooks/useAction';
+import { useAbortableAction } from '../../../hooks/useAbortableAction';
 import { useOnMount } from '../../../hooks/useOnMount';
 import { placeOrder } from '../../../services/book/bookApi';
-import { BookBuild, type BookBuildProps, type ReadyBuild } from './BookBuild';
+import { BookBuild, type BookBuildProps, type GetBuild } from './BookBuild';
 import { OrderSummary } from './OrderSummary';
 import { PressFiles } from './PressFiles';
 import { useOrders } from './useOrders';
@@ -32,11 +32,11 @@ export function Ordering({ onLeave, children, ...buildProps }: Props) {
   if (hasAgreed) {
     return (
       <BookBuild {...buildProps}>
-        {(ready) =>
+        {(getBuild) =>
           isOnSale ? (
-            <ToCheckout {...ready} journalId={input.journalId} onLeave={onLeave} />
+            <ToCheckout getBuild={getBuild} journalId={input.journalId} onLeave={onLeave} />
           ) : (
-            <PressFiles volume={volume} {...ready} />
+            <PressFiles volume={volume} getBuild={getBuild} />
           )
         }
       </BookBuild>
@@ -76,23 +76,21 @@ function whyNoCheckout(hasShop: boolean, { format }: Volume): string {
   return `${reason} We can make the press files, free, for you to take to any printer.`;
 }
 
-interface CheckoutProps extends ReadyBuild {
+interface CheckoutProps {
+  getBuild: GetBuild;
   journalId: string;
   onLeave: () => void;
 }
 
-function ToCheckout({ build, onFailure, journalId, onLeave }: CheckoutProps) {
+function ToCheckout({ getBuild, journalId, onLeave }: CheckoutProps) {
   const account = useAccount();
   const navigation = useNavigation();
-  const open = useAction(async () => {
-    try {
-      const { id, checkoutUrl } = await placeOrder(account, { buildId: build.id, journalId });
-      onLeave();
-      if (checkoutUrl) navigation.navigate('Checkout', { orderId: id, url: checkoutUrl });
-    } catch (error) {
-      await onFailure(error);
-      throw error;
-    }
+  const open = useAbortableAction(async (signal) => {
+    const build = await getBuild(signal);
+    if (!build || signal.aborted) return;
+    const { id, checkoutUrl } = await placeOrder(account, { buildId: build.id, journalId });
+    onLeave();
+    if (checkoutUrl) navigation.navigate('Checkout', { orderId: id, url: checkoutUrl });
   });
   useOnMount(open.run);
 

@@ -10,24 +10,23 @@ import { sharePressFile, type FileSource } from '../../../services/book/pressFil
 
 interface Props {
   label: string;
-  source: FileSource;
+  /** Null if the signal aborted. */
+  getSource: (signal: AbortSignal) => Promise<FileSource | null> | FileSource;
   file: PressFile;
-  onFailure?: (error: unknown) => Promise<void>;
 }
 
 /** Downloads the pages or the cover, and offers the file to the share sheet. */
-export function PressFileButton({ label, source, file, onFailure }: Props) {
+export function PressFileButton({ label, getSource, file }: Props) {
   const account = useAccount();
   const { sharing } = useServices();
   const [megabytes, setMegabytes] = useState(0);
 
   const save = useAbortableAction(async (signal) => {
+    const source = await getSource(signal);
+    if (!source) return;
     const onProgress = (bytes: number) => setMegabytes(Math.floor(bytes / 1e6));
     try {
       await sharePressFile(account, sharing, { ...source, file }, { signal, onProgress });
-    } catch (error) {
-      await onFailure?.(error);
-      throw error;
     } finally {
       setMegabytes(0);
     }
