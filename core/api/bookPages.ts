@@ -14,7 +14,7 @@ export const PAGES_VERSION = 1;
 export const PAGE_LIMITS = {
   bytes: 8 * 1024 * 1024,
   records: 20_000,
-  items: { text: 30_000, shape: 60_000, photo: 4_000, code: 3_000, art: 2_000 },
+  items: { text: 30_000, shape: 70_000, photo: 4_000, code: 3_000, art: 2_000 },
   itemsOnPage: 2_000,
   characters: 1_500_000,
   charactersOnPage: 20_000,

@@ -3,6 +3,7 @@ import { aMemory, someLines } from '@plumlet/core/test/builders';
 
 import { anEdit } from '../../test/Caller';
 import { sharedServer } from '../../test/testServer';
+import { writeClip } from '../listening/test/links';
 import { previewOf, writePhotoMemory, writeVoiceNote } from '../test/books';
 
 const server = sharedServer();
@@ -82,4 +83,12 @@ it('refuses a code that would lead to a photo', async () => {
   });
 
   expect(await refusalOf(withCode)).toBe('invalid');
+});
+
+it('refuses a clip’s video in place of its still', async () => {
+  const { id, data } = await writeClip(owner, 'memory', aMemory);
+
+  Object.assign(photosIn(previewed.volume)[0], { memoryId: id, photoId: data.photos[0].clip.id });
+
+  expect(await refusalOf(previewed)).toBe('invalid');
 });

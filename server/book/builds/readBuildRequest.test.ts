@@ -4,7 +4,13 @@ import { PAGE_LIMITS, PAGES_VERSION, photosIn } from '@plumlet/core/api/bookPage
 import { buildRequestOf } from '@plumlet/core/book/buildRequest';
 import { layoutBook } from '@plumlet/core/book/layoutBook';
 import { aCrowdedJournal, aUsualJournal } from '@plumlet/core/book/test/families';
-import { aJournal, anyJournal } from '@plumlet/core/book/test/journals';
+import {
+  aBookMemory,
+  aJournal,
+  anyJournal,
+  aRecording,
+  onDay,
+} from '@plumlet/core/book/test/journals';
 import { SEEDED } from '@plumlet/core/test/builders';
 import fc from 'fast-check';
 
@@ -45,11 +51,21 @@ const onPage2 =
 const onEveryPage = (item, count) => (volume) =>
   volume.pages.forEach((page) => (page.items = Array(count).fill(item)));
 
+/** Each bar of a waveform is a shape, so these make the largest request. */
+function aDailyVoiceNote() {
+  const note = { type: 'voice', title: '', text: '' };
+  const notes = Array.from({ length: 1_100 }, (_, day) =>
+    aBookMemory({ ...note, recording: aRecording(), occurredAt: onDay(1 + (day % 900)) }),
+  );
+  return aJournal(notes, { draft: { style: 'photographic' } });
+}
+
 // These journals' records aren't on the server, which is checked once the pages have been taken.
 it.each([
   ['an illustrated softcover', () => aUsualJournal({ style: 'illustrated', format: 'softcover' })],
   ['a book with codes', () => aUsualJournal({ voicesInPrint: true })],
   ['a thick book of photos', aCrowdedJournal],
+  ['three years of daily voice notes', aDailyVoiceNote],
 ])('takes the pages of %s', async (_, journal) => {
   const { body } = await owner.post('/book/builds', requestFor(journal()));
 
