@@ -109,6 +109,7 @@ test('codes for voices and clips', async ({ page }) => {
   await visitor.locator('video').evaluate((video) => video.play());
   await expect(visitor.locator('video')).toHaveJSProperty('ended', true);
 
+  await page.bringToFront();
   await tap(page, 'Chapters', 'radio');
   await tap(page, 'Voices and clips in print', 'switch');
   await shootWith(page, 'Silence them all', 'codes-still-play');

@@ -89,7 +89,19 @@ describe('a shortened book', () => {
     expect(layOut(withPhoto(draft, photoId, true)).printedIds).toContain(photoId);
   });
 
-  it('still lists that photo under its day', () => {
+  it('prints a memory without words that is ticked back in', () => {
+    const memory = memories.find((each) => !selection.hasMemory(each));
+
+    expect(memoryIdsOn(layOut(withMemory(draft, memory, true)).pages)).toContain(memory.id);
+  });
+
+  it('doesn’t list a photo as put back once it is left out by hand', () => {
+    const days = leftOutByDay(layOut({ ...draft, keptPhotoIds: [photoId], leftOutIds: [photoId] }));
+
+    expect(days.flatMap(({ photos }) => photos.map(({ id }) => id))).not.toContain(photoId);
+  });
+
+  it('lists a photo that is put back under its day', () => {
     const days = leftOutByDay(layOut(withPhoto(draft, photoId, true)));
 
     expect(days.find((each) => each.day === day).photos.map(({ id }) => id)).toContain(photoId);

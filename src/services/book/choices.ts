@@ -100,9 +100,12 @@ export function coverPictureOf(contents: Contents): 'automatic' | 'garden' | 'ch
   return isInBook ? 'chosen' : 'automatic';
 }
 
+/** A memory that is ticked into a book of a chosen length keeps a photo, which may be all it has. */
 export function withMemory(draft: BookDraft, { id, data }: BookMemory, isChosen: boolean) {
   const added = withListed(draft, 'addedPrivateIds', id, isChosen && data.private);
-  return withListed(added, 'leftOutIds', id, !isChosen);
+  const ticked = withListed(added, 'leftOutIds', id, !isChosen);
+  const photo = photosOf(data).find((each) => !draft.leftOutIds?.includes(each.id));
+  return isChosen && draft.length && photo ? withPhoto(ticked, photo.id, true) : ticked;
 }
 
 /** A photo that is ticked into a book of a chosen length is kept, whatever else has to go. */

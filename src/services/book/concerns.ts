@@ -1,6 +1,12 @@
-import { checkVolume, type Place, type PlacedPhoto } from '@plumlet/core/book/checkVolume';
+import {
+  checkVolume,
+  photosOn,
+  type Place,
+  type PlacedPhoto,
+} from '@plumlet/core/book/checkVolume';
 import { neededFiles } from '@plumlet/core/book/neededFiles';
 import type { BookInput, Volume } from '@plumlet/core/book/types';
+import { countOf } from '@plumlet/core/calendar/wording';
 import type { BookDraft } from '@plumlet/core/records/bookDraft';
 
 import type { Subject } from './spreads';
@@ -83,7 +89,16 @@ export function* concernSteps(
     .map((concern) => ({ ...concern, findings: onePerPage(concern.findings) }));
 }
 
-export function countPrivateMemories({ pages }: Volume, { memories }: BookInput): number {
-  const printed = new Set(pages.flatMap((page) => page.memoryIds));
-  return memories.filter(({ id, data }) => data.private && printed.has(id)).length;
+/** Says whether anything private is in a volume. It draws only the pages that repeat photos. */
+export function privacyOf({ cover, pages }: Volume, { memories }: BookInput): string {
+  // These can show a photo from another volume.
+  const repeated = [cover, ...pages.filter(({ kind }) => kind === 'months')].flatMap(photosOn);
+  const printed = new Set([
+    ...pages.flatMap(({ memoryIds }) => memoryIds),
+    ...repeated.map(({ memoryId }) => memoryId),
+  ]);
+  const count = memories.filter(({ id, data }) => data.private && printed.has(id)).length;
+  return count > 0
+    ? `with ${countOf(count, 'private memory', 'private memories')}`
+    : 'private memories left out';
 }

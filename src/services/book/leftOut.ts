@@ -14,10 +14,10 @@ export interface LeftOutDay {
 /** The photos that a shortened book left out. Those that were put back keep their place. */
 export function leftOutByDay(laidOut: LaidOut): LeftOutDay[] {
   const { book, input } = laidOut;
-  const unlisted = new Set([
-    ...book.thinnedPhotos.map(({ photoId }) => photoId),
-    ...(input.draft.keptPhotoIds ?? []),
-  ]);
+  const { keptPhotoIds = [], leftOutIds = [] } = input.draft;
+  const unlisted = new Set([...book.thinnedPhotos.map(({ photoId }) => photoId), ...keptPhotoIds]);
+  // One that was put back can since have been left out by hand.
+  for (const id of leftOutIds) unlisted.delete(id);
   // Two memories can list one photo, and the first has it.
   const takePhotosOf = ({ data }: BookMemory) =>
     photosOf(data)

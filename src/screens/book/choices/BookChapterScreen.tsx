@@ -103,13 +103,7 @@ function MemoryChoice({ memory, selection }: { memory: BookMemory; selection: Se
   const privacy = isChosen ? ' · private, and in the book' : ' · private';
   const icon = data.private ? 'lock-closed' : MEMORY_APPEARANCE[data.type].icon;
 
-  function toggle() {
-    // A memory that only the length keeps out comes back with its first photo.
-    const [photoId] = isChosen ? [] : selection.thinnedPhotoIdsOf(memory);
-    editBookDraft((latest) =>
-      photoId ? withPhoto(latest, photoId, true) : withMemory(latest, memory, !isChosen),
-    );
-  }
+  const toggle = () => editBookDraft((latest) => withMemory(latest, memory, !isChosen));
 
   return (
     <View style={styles.memory}>

@@ -51,7 +51,7 @@ function WordsForm({ id, draft }: { id: string; draft: BookDraft }) {
       <TextField
         label="Title"
         hint="On the cover and the first page"
-        placeholder={defaultTitleOf({})}
+        placeholder={defaultTitleOf(draft)}
         {...form.textField('title')}
       />
       <TextField

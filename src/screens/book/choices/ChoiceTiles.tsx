@@ -13,10 +13,9 @@ const MAX_SCALE_SIDE_BY_SIDE = 1.2;
 
 export function ChoiceTiles({ label, children }: { label: string; children: ReactNode }) {
   const styles = useStyles(themedStyles);
-  const isSideBySide = useWindowDimensions().fontScale <= MAX_SCALE_SIDE_BY_SIDE;
   return (
     <Field label={label}>
-      <View role="radiogroup" aria-label={label} style={[styles.tiles, isSideBySide && styles.row]}>
+      <View role="radiogroup" aria-label={label} style={styles.tiles}>
         {children}
       </View>
     </Field>
@@ -35,6 +34,7 @@ interface Props {
 /** One of a few choices that are easier shown than named. */
 export function ChoiceTile({ name, detail, isChosen, onPress, children }: Props) {
   const styles = useStyles(themedStyles);
+  const isSideBySide = useWindowDimensions().fontScale <= MAX_SCALE_SIDE_BY_SIDE;
   return (
     <Tappable
       role="radio"
@@ -42,7 +42,7 @@ export function ChoiceTile({ name, detail, isChosen, onPress, children }: Props)
       aria-checked={isChosen}
       accessibilityHint={detail}
       onPress={() => onPress()}
-      style={[styles.tile, isChosen && styles.chosen]}
+      style={[styles.tile, !isSideBySide && styles.wholeWidth, isChosen && styles.chosen]}
     >
       {children}
       <View>
@@ -61,8 +61,7 @@ export function ChoiceTile({ name, detail, isChosen, onPress, children }: Props)
 
 const themedStyles = (colors: Colors) =>
   StyleSheet.create({
-    tiles: { gap: space.sm },
-    row: { flexDirection: 'row' },
+    tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
     tile: {
       flexGrow: 1,
       flexBasis: 0,
@@ -75,5 +74,6 @@ const themedStyles = (colors: Colors) =>
       borderColor: colors.hairline,
       backgroundColor: colors.surface,
     },
+    wholeWidth: { flexBasis: '100%' },
     chosen: { borderColor: colors.action, backgroundColor: colors.violetFill },
   });

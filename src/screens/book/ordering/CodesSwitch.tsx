@@ -16,7 +16,6 @@ import { usePrintedCodes } from './usePrintedCodes';
 export function CodesSwitch({ draft }: { draft: BookDraft }) {
   const editBookDraft = useEditBookDraft();
   const [isAsking, setAsking] = useState(false);
-  const wasTurnedOff = draft.voicesInPrint === false;
 
   function change(voicesInPrint: boolean) {
     editBookDraft((latest) => ({ ...latest, voicesInPrint }));
@@ -35,7 +34,13 @@ export function CodesSwitch({ draft }: { draft: BookDraft }) {
           onChange={change}
         />
       </Card>
-      {wasTurnedOff && <EarlierCodes isAsking={isAsking} setAsking={setAsking} />}
+      {!draft.voicesInPrint && (
+        <EarlierCodes
+          wasTurnedOff={draft.voicesInPrint === false}
+          isAsking={isAsking}
+          setAsking={setAsking}
+        />
+      )}
     </>
   );
 }
@@ -48,12 +53,14 @@ function stillPlaying(count: number | undefined): string {
 }
 
 interface EarlierProps {
+  /** By hand. Otherwise there may never have been a code, so it speaks only of those it knows. */
+  wasTurnedOff: boolean;
   /** The notice may be out of sight beneath the switch, so turning it off asks at once. */
   isAsking: boolean;
   setAsking: (isAsking: boolean) => void;
 }
 
-function EarlierCodes({ isAsking, setAsking }: EarlierProps) {
+function EarlierCodes({ wasTurnedOff, isAsking, setAsking }: EarlierProps) {
   const account = useAccount();
   const navigation = useNavigation();
   const codes = usePrintedCodes();
@@ -70,6 +77,7 @@ function EarlierCodes({ isAsking, setAsking }: EarlierProps) {
   }
 
   if (codes.isPending || codes.data?.length === 0) return null;
+  if (!wasTurnedOff && !count) return null;
   if (count === 0) {
     return (
       <Notice icon="volume-mute-outline" action={{ label: 'See the codes', onPress: choose }}>

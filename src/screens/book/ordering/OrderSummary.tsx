@@ -1,11 +1,10 @@
 import { codedFiles } from '@plumlet/core/book/neededFiles';
 import { volumeName } from '@plumlet/core/book/pages/titles';
-import { countOf } from '@plumlet/core/calendar/wording';
 
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
-import { countPrivateMemories } from '../../../services/book/concerns';
+import { privacyOf } from '../../../services/book/concerns';
 import type { Previewed } from '../../../services/book/pressFiles';
 import { formatName } from './formatName';
 import { Price } from './Price';
@@ -15,11 +14,7 @@ import { useWhoseBook } from './useWhoseBook';
 /** What the parent is about to pay for. */
 export function OrderSummary({ volume, input }: Previewed) {
   const whose = useWhoseBook(input.journalId);
-  const privateCount = countPrivateMemories(volume, input);
-  const privacy =
-    privateCount > 0
-      ? `with ${countOf(privateCount, 'private memory', 'private memories')}`
-      : 'private memories left out';
+  const privacy = privacyOf(volume, input);
   const codedIds = codedFiles(volume).map(({ fileId }) => fileId);
   return (
     <>

@@ -119,6 +119,19 @@ describe('printed codes', () => {
     expect(await screen.findByText(/are silent/)).toBeOnTheScreen();
   });
 
+  it('are said to play on when it is Undo that turns the switch off', async () => {
+    const phone = await aPhoneWith({});
+    phone.network = silencedBy();
+    await openBook(phone);
+    await tap('Chapters', 'radio');
+    await tap('Voices and clips in print', 'switch');
+    await screen.findByRole('switch', { checked: true });
+
+    await tap('Undo the last change');
+
+    expect(await screen.findByText(/^One code .* still plays/)).toBeOnTheScreen();
+  });
+
   it('are said to play on, even offline', async () => {
     await turnOffInPrint(onlyFor('/book/links', offline));
 

@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Spinner } from '../../../components/Spinner';
-import { countPrivateMemories } from '../../../services/book/concerns';
+import { privacyOf } from '../../../services/book/concerns';
 import type { BookTab } from '../BookFrame';
 import { formatName } from '../ordering/formatName';
 import { Price } from '../ordering/Price';
@@ -29,13 +29,10 @@ interface CardProps {
 
 export function FormatCard({ volume, input, isCurrent, hasPrice, onPress }: CardProps) {
   const ruled = ruledCount(volume);
-  const privateCount = countPrivateMemories(volume, input);
   const details = [
     volumeName(volume),
     `${volume.pages.length} pages${ruled > 0 ? `, ${ruled} ruled to write on` : ''}`,
-    privateCount > 0
-      ? `with ${countOf(privateCount, 'private memory', 'private memories')}`
-      : 'private memories left out',
+    privacyOf(volume, input),
   ];
   return (
     <Card padding="rows">
