@@ -20,7 +20,7 @@ const MARKS = `
       )
     )::text) AS journal,
     (
-      SELECT count(*)::text FROM files
+      SELECT md5(coalesce(string_agg(id::text, '' ORDER BY id), '')) FROM files
       WHERE owner_id = ANY(ARRAY(SELECT user_id FROM members WHERE space_id = ANY(space_ids)))
         AND stored_at IS NULL
         AND EXISTS (SELECT FROM record_files WHERE file_id = files.id AND space_id = ANY(space_ids))

@@ -55,6 +55,17 @@ it('tells of a photo that has arrived', async () => {
   expect(await newsOf(partner, async () => owner.upload(await aJpeg(), { id }))).toEqual(['files']);
 });
 
+it('tells of a photo that has arrived, though another is now awaited', async () => {
+  const id = crypto.randomUUID();
+  await owner.write('memory', aMemory({ mediaIds: [id] }));
+  const { body: known } = await askForNews(partner);
+
+  await owner.upload(await aJpeg(), { id });
+  await partner.write('memory', aMemory({ mediaIds: [crypto.randomUUID()] }));
+
+  expect((await askForNews(partner)).body.files).not.toBe(known.files);
+});
+
 it('tells of a notification', async () => {
   await partner.post('/notifications/collect', {});
   const send = () => server.dependencies.pushGateway.send(partner.id, { memoryIds: ['any'] });

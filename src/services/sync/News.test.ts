@@ -108,3 +108,16 @@ describe('its request for news', () => {
     expect(areOpen()).toEqual([false, true]);
   });
 });
+
+it('asks for shorter waits once a proxy has cut one off', async () => {
+  jest.useFakeTimers();
+  const get = jest.fn(() => new Promise((_resolve, reject) => setTimeout(reject, 30_000)));
+  const news = new News({ get });
+
+  news.start();
+  await jest.advanceTimersByTimeAsync(40_000);
+  news.stop();
+  jest.useRealTimers();
+
+  expect(get.mock.calls.map(([, { params }]) => params.seconds)).toEqual([50, 25]);
+});

@@ -63,3 +63,14 @@ it('answers many calls during a run with one more run', async () => {
 
   expect(ranAtSeconds).toEqual([0, 1]);
 });
+
+it('answers a call during the run that ends a backoff', async () => {
+  const outcome = jest.fn(() => new Promise((done) => setTimeout(done, 1000)));
+  const { loop, ranAtSeconds } = aLoop(outcome.mockImplementationOnce(failing));
+  await jest.advanceTimersByTimeAsync(2_500);
+
+  loop.runSoon();
+  await jest.advanceTimersByTimeAsync(3_000);
+
+  expect(ranAtSeconds.map(Math.round)).toEqual([0, 2, 3]);
+});

@@ -13,6 +13,8 @@ export class RetryingLoop {
   private askedWait = new Wait();
   private isStarted = false;
   private failures = 0;
+  /** `runSoon` was called after the last run began. */
+  private isWanted = false;
   private timer?: ReturnType<typeof setTimeout>;
   private lastRun: Promise<void> = Promise.resolve();
   private waitingRun: Promise<void> | null = null;
@@ -36,6 +38,7 @@ export class RetryingLoop {
 
   /** Runs without waiting for the interval, unless the loop is stopped or backing off. */
   runSoon() {
+    this.isWanted = true;
     if (this.isStarted && this.failures === 0) void this.run();
   }
 
@@ -44,6 +47,7 @@ export class RetryingLoop {
     if (this.waitingRun) return this.waitingRun;
     const run = this.lastRun.then(() => {
       this.waitingRun = null;
+      this.isWanted = false;
       clearTimeout(this.timer);
       return this.attempt();
     });
@@ -72,6 +76,7 @@ export class RetryingLoop {
     if (!this.isStarted) return;
     const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
     const retryMs = Math.max(backoffMs, this.askedWait.remainingMs);
-    this.timer = setTimeout(() => void this.run(), failures > 0 ? retryMs : this.intervalMs());
+    const restMs = this.isWanted ? 0 : this.intervalMs();
+    this.timer = setTimeout(() => void this.run(), failures > 0 ? retryMs : restMs);
   }
 }
