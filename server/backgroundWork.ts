@@ -19,6 +19,7 @@ import { announceSpecialMoments, sendLeftOverMoments } from './notifications/spe
 import { purgeDeletedMemories } from './purge/purgeDeletedMemories';
 import { removeUnlistedFiles } from './purge/removeUnlistedFiles';
 import { eraseUnclaimedFiles } from './restore/reconcileFiles';
+import { adoptStoredFiles } from './sync/adoptStoredFiles';
 
 const BOOKS_AT_ONCE = 3;
 
@@ -29,6 +30,7 @@ const SMALL_JOBS: Job<never>[] = [
   writeLedgerEntry,
   eraseAccountFiles,
   eraseUnclaimedFiles,
+  adoptStoredFiles,
   findLostFiles,
   clearBookFiles,
   clearExpiredRateLimits,

@@ -7,6 +7,7 @@ export const MEDIA_ROOT = 'files';
 /** Holds an upload with all that is made from it, so that they are removed together. */
 export const mediaFolder = (id: string) => `${MEDIA_ROOT}/${id.slice(0, 2)}/${id}`;
 export const mediaKey = (id: string, size: MediaSize) => `${mediaFolder(id)}/${size}`;
+export const receiptKey = (id: string) => `${mediaFolder(id)}/receipt.json`;
 export const cropsFolder = (photoId: string) => `${mediaFolder(photoId)}/crops`;
 
 export const BOOKS_ROOT = 'books';

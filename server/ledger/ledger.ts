@@ -75,7 +75,13 @@ export type LedgerEvent =
   | { type: 'restored' | 'tookStore' }
   | { type: 'started' | 'joined'; userId: string; familyId: string }
   | { type: 'parted'; userId: string; familyId: string; parting: Parting }
-  | { type: 'withdrew'; userId: string; familyId: string; records: Withdrawal[] }
+  | {
+      type: 'withdrew';
+      userId: string;
+      familyId: string;
+      records: Withdrawal[];
+      fileIds?: string[];
+    }
   | { type: 'keptCopies'; copies: CopyInLedger[] }
   | { type: 'deletedAccount'; userId: string }
   | { type: 'changedPassword'; userId: string; knownPhones?: string[] }

@@ -21,6 +21,7 @@ import { prepareAudio } from './prepareAudio';
 import { prepareClip } from './prepareClip';
 import type { PreparedFile } from './PreparedFile';
 import { preparePhoto } from './preparePhoto';
+import { writeReceipt } from './receipts';
 import { saveForm } from './saveForm';
 
 const PREPARERS = { photo: preparePhoto, audio: prepareAudio, video: prepareClip };
@@ -62,13 +63,17 @@ async function storeUpload(dependencies: Dependencies, { userId, id, kind, file 
     // A bucket may need more than the usual minute for a clip.
     await transaction.query(`SET LOCAL idle_in_transaction_session_timeout = '10min'`);
     await reserveFiles(transaction, [id]);
-    const claim = await transaction.query(
+    const bytes = prepared.full.byteLength;
+    const claim = await transaction.query<{ ownerId: string }>(
       `UPDATE files SET kind = $2, bytes = $3, stored_at = now(), is_lost = false
-       WHERE id = $1 AND stored_at IS NULL`,
-      [id, kind, prepared.full.byteLength],
+       WHERE id = $1 AND stored_at IS NULL RETURNING owner_id AS "ownerId"`,
+      [id, kind, bytes],
     );
-    if (claim.rowCount) await storeFile(files, id, prepared);
-    else if (!(await kindOfStoredFile(transaction, id))) throw notFound();
+    const [claimed] = claim.rows;
+    if (claimed) {
+      await storeFile(files, id, prepared);
+      await writeReceipt(files, id, { ownerId: claimed.ownerId, kind, bytes });
+    } else if (!(await kindOfStoredFile(transaction, id))) throw notFound();
   });
 }
 

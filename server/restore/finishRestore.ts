@@ -4,6 +4,7 @@ import { withFollowUps, type Operation, type Storage } from '../jobs/followUps';
 import { enqueue } from '../jobs/job';
 import { addToLedger, entriesToReplay, hasLedger, markReplayed } from '../ledger/ledger';
 import { findLostFiles } from '../media/lostFiles';
+import { markWithdrawn } from '../media/receipts';
 import { SetupError } from '../settings';
 import { eraseUnclaimedFiles } from './reconcileFiles';
 import { replay } from './replay';
@@ -38,6 +39,7 @@ export async function runRestoreStep(storage: Storage) {
 
   let replayedCount = 0;
   for await (const { name, event } of entriesToReplay(storage)) {
+    if (event.type === 'withdrew') await markWithdrawn(storage.files, event.fileIds ?? []);
     await withFollowUps(storage, async (operation) => {
       await markReplayed(operation.transaction, name);
       await replay(operation, event);

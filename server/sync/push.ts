@@ -26,7 +26,7 @@ import { readChange } from './readChange';
 import { readLostTombstones } from './readLostTombstones';
 import { withinQuota } from './recordQuota';
 import { refuseHeavyPush } from './refuseHeavyPush';
-import { releaseUnlistedFiles, returnFilesToAuthor } from './resentFiles';
+import { lookForFilesInStore, releaseUnlistedFiles, returnFilesToAuthor } from './resentFiles';
 import { readUnpulledCopies } from './unpulledCopies';
 
 /** Applies a phone's changes in one transaction, and gives a verdict on each. */
@@ -55,6 +55,7 @@ export function push(
     await remakeLostCopies(transaction, changes, batch);
     await storeKeptCopies(operation, batch);
     await releaseUnlistedFiles(transaction, changes, batch);
+    await lookForFilesInStore(operation, changes, batch);
     const edited = written.filter((row) => !row.isFromBeforeRestore);
     await queueSpecialMoments(transaction, userId, { before: batch.storedRows, after: edited });
     await finishWithdrawals(operation, batch);
@@ -122,6 +123,7 @@ async function finishWithdrawals(operation: Operation, batch: Batch) {
   const versions = records.flatMap(({ id }) =>
     batch.storedRows.filter((row) => row.id === id).concat(batch.current(id) ?? []),
   );
-  await withdrawFiles(operation.transaction, { userId, familyId }, versions.flatMap(fileIdsOf));
-  await addToLedger(operation, { type: 'withdrew', userId, familyId, records });
+  const fileIds = [...new Set(versions.flatMap(fileIdsOf))];
+  await withdrawFiles(operation.transaction, { userId, familyId }, fileIds);
+  await addToLedger(operation, { type: 'withdrew', userId, familyId, records, fileIds });
 }

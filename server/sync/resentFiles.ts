@@ -1,6 +1,8 @@
 import { fileIdsOf } from '@plumlet/core/records/anyRecord';
 
 import type { Transaction } from '../database/transactions';
+import type { Operation } from '../jobs/followUps';
+import { adoptStoredFiles } from './adoptStoredFiles';
 import type { Batch } from './Batch';
 import type { Change } from './Change';
 
@@ -32,4 +34,10 @@ export async function releaseUnlistedFiles(
        AND NOT EXISTS (SELECT FROM record_files WHERE file_id = files.id)`,
     [ids, batch.sender.userId],
   );
+}
+
+export async function lookForFilesInStore(operation: Operation, changes: Change[], batch: Batch) {
+  const { userId, isAfterRestore } = batch.sender;
+  const ids = isAfterRestore ? changes.flatMap(fileIdsOf) : [];
+  if (ids.length > 0) await operation.followWith(adoptStoredFiles, { userId, ids });
 }
