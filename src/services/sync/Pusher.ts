@@ -29,7 +29,7 @@ const FIRST_OF_EACH_RECORD = `
     family_id AS familyId, outbox.updated_at AS updatedAt, synced_at AS baseUpdatedAt, base, outbox.data
   FROM outbox CROSS JOIN records ON id = record_id
   WHERE position = (SELECT min(position) FROM ${OUTBOX_EXCEPT} AND record_id = records.id)
-    AND id NOT IN (SELECT value FROM json_each(?))
+    AND record_id NOT IN (SELECT value FROM json_each(?))
     AND (rejection IS NULL OR id IN (SELECT value FROM json_each(?)))
   ORDER BY position LIMIT ${MAX_CHANGES_PER_PUSH}`;
 
@@ -37,7 +37,7 @@ type QueuedChange = Omit<PushedChange, 'base' | 'data'> & Record<'base' | 'data'
 
 /** Sends the outbox. It gets to the end of it even on a phone that can't write. */
 export class Pusher {
-  /** Each push's verdicts, oldest first, until the phone has room to store them. */
+  /** Each push's verdicts, oldest first, until they are stored. A full phone keeps them here. */
   private readonly unstored: { verdicts: Verdict[]; kept: PulledChange[] }[] = [];
   /** Records that the account had no room for, and that are due another try. */
   private dueIds = new Set<string>();
@@ -58,9 +58,13 @@ export class Pusher {
     if (this.roomWait.isOver) await this.findRecordsAwaitingRoom();
     try {
       for (let batch = await this.nextBatch(); batch.length > 0; batch = await this.nextBatch()) {
-        await this.push(batch);
+        // The batch travels while the last one's verdicts are stored. Both end before either throws.
+        const steps = [this.push(batch), this.storeVerdictsIfRoom()];
+        await Promise.allSettled(steps);
+        await Promise.all(steps);
       }
     } catch (error) {
+      await this.storeVerdictsIfRoom();
       // The pull that follows learns of the restore, and pushing then starts again.
       if (!failedWith(error, 'pull_first')) throw error;
     }
@@ -101,12 +105,25 @@ export class Pusher {
     this.roomWait = new Wait(RETRY_FOR_ROOM_MS);
   }
 
+  /** After a full batch, other records needn't wait for its verdicts to be stored. */
   private async nextBatch(): Promise<PushedChange[]> {
+    const answeredIds = this.unstored.flatMap(({ verdicts }) =>
+      verdicts.map(({ change }) => change.id),
+    );
+    if (answeredIds.length === MAX_CHANGES_PER_PUSH) {
+      const others = await this.readBatch([], answeredIds);
+      if (others.length > 0) return others;
+    }
+    await this.storeVerdictsIfRoom();
     const { acceptedSaves, rejectedIds } = this.answered();
-    const skippedIds = [...rejectedIds, ...this.heldBack.keys()];
+    return this.readBatch(acceptedSaves, rejectedIds);
+  }
+
+  private async readBatch(skippedSaves: string[], leftOutIds: string[]): Promise<PushedChange[]> {
+    const skippedIds = [...leftOutIds, ...this.heldBack.keys()];
     const rows = await this.parts.database.query<QueuedChange>(
       FIRST_OF_EACH_RECORD,
-      [acceptedSaves, skippedIds, [...this.dueIds]].map((list) => JSON.stringify(list)),
+      [skippedSaves, skippedIds, [...this.dueIds]].map((list) => JSON.stringify(list)),
     );
     return rows.map((row) => ({ ...row, base: fromJson(row.base), data: fromJson(row.data) }));
   }
@@ -119,7 +136,7 @@ export class Pusher {
         changes,
         since,
       } satisfies PushRequest);
-      await this.receiveVerdicts(verdictsOf(changes, data.results), data.kept);
+      this.receiveVerdicts(verdictsOf(changes, data.results), data.kept);
     } catch (error) {
       if (!(error instanceof ApiFailure) || error.status !== 413) throw error;
       await this.handleTooLarge(changes, error);
@@ -134,7 +151,7 @@ export class Pusher {
       await this.push(changes.slice(0, half));
       await this.push(changes.slice(half));
     } else if (failure.kind === 'tooLarge') {
-      await this.receiveVerdicts([
+      this.receiveVerdicts([
         { change, result: { id: change.id, status: 'rejected', ...TOO_LONG } },
       ]);
     } else {
@@ -143,13 +160,16 @@ export class Pusher {
     }
   }
 
-  private async receiveVerdicts(verdicts: Verdict[], kept: PulledChange[] = []) {
+  private receiveVerdicts(verdicts: Verdict[], kept: PulledChange[] = []) {
     this.unstored.push({ verdicts, kept });
     for (const { change, result } of verdicts) {
       this.dueIds.delete(change.id);
       if (result.status === 'rejected' && result.code === 'storage_full')
         this.isAwaitingRoom = true;
     }
+  }
+
+  private async storeVerdictsIfRoom() {
     await this.storeVerdicts().catch(ignoreStorageError);
     if (this.unstored.length > 0) this.parts.database.announce('queue');
   }

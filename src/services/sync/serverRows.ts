@@ -6,6 +6,14 @@ import { indexChildren } from '../store/childIndex';
 import type { Transaction } from '../store/Database';
 import { indexColumnsOf } from '../store/indexColumns';
 
+// A pull brings back what this phone sent, with its keys in another order. A restore can change data
+// under one stamp, so that is compared too: patching either with the other must change nothing.
+const IS_UNCHANGED = `
+  (records.kind, records.space, records.author_id, records.updated_at, records.is_indexed)
+    = (excluded.kind, excluded.space, excluded.author_id, excluded.updated_at, excluded.is_indexed)
+  AND json_patch(records.data, excluded.data) = json_patch(records.data, records.data)
+  AND json_patch(excluded.data, records.data) = json_patch(excluded.data, excluded.data)`;
+
 // A tombstone applies only to its own space: a record that left one may live on in the other.
 const UPSERT = `
   INSERT INTO records (id, kind, space, author_id, updated_at, is_indexed, happened_at, entry_type, data)
@@ -17,7 +25,8 @@ const UPSERT = `
     updated_at = excluded.updated_at, is_indexed = excluded.is_indexed,
     happened_at = excluded.happened_at, entry_type = excluded.entry_type, data = excluded.data
   WHERE NOT EXISTS (SELECT 1 FROM outbox WHERE record_id = records.id)
-    AND (excluded.data IS NOT NULL OR excluded.space = records.space)`;
+    AND (excluded.data IS NOT NULL OR excluded.space = records.space)
+    AND (${IS_UNCHANGED}) IS NOT TRUE`;
 
 function columnsOf(row: PulledChange) {
   const { id, kind, space, authorId, updatedAt, data } = row;
