@@ -1,4 +1,5 @@
 import { aBirthStory, aMemory } from '@plumlet/core/test/builders';
+import { aClipFile } from '@plumlet/core/test/clips';
 
 import { aChange, anEdit, Caller } from '../test/Caller';
 import { aJpeg } from '../test/pictures';
@@ -37,6 +38,17 @@ describe('a file that is newer than the backup, and only in the store', () => {
     const change = { ...memory, firstAuthorId: owner.id };
 
     expect(await statusFor(await resend(partner, change))).toBe(200);
+  });
+
+  it('comes back from the other parent’s phone if it is a clip', async () => {
+    const clip = { id: crypto.randomUUID(), durationMs: 1000 };
+    const change = anEdit(memory, { photos: [{ id, width: 4, height: 3, clip }] });
+    await owner.push(change);
+    await owner.upload(await aClipFile(), { id: clip.id, kind: 'video' });
+
+    const caller = await resend(partner, { ...change, firstAuthorId: owner.id });
+
+    expect((await caller.get(`/media/${clip.id}`)).headers.get('content-type')).toBe('video/mp4');
   });
 
   it('comes back with the birth story from the other parent’s phone', async () => {
