@@ -35,7 +35,14 @@ it.each([
   ['Slept 13:00', 'nap', '2026-03-23T13:00:00+01:00', '2026-03-23T13:00:00+01:00'],
   ['Woke 06:00', 'sleep', '2026-03-22T19:30:00+01:00', '2026-03-23T06:00:00+01:00'],
 ])('tells of the last entry as "%s"', (text, action, start, end) => {
-  expect(statusText(entry(action, start, end), 'metric', '2026-03-23', dateWordsFor({}))).toBe(
-    text,
-  );
+  const now = '2026-03-23T14:00:00+01:00';
+
+  expect(statusText(entry(action, start, end), 'metric', now, dateWordsFor({}))).toBe(text);
+});
+
+it('doesn’t call the same night yesterday', () => {
+  const diaper = entry('wet', '2026-03-22T23:40:00+01:00', null);
+  const now = '2026-03-23T01:00:00+01:00';
+
+  expect(statusText(diaper, 'metric', now, dateWordsFor({}))).toBe('Changed 23:40, wet');
 });

@@ -1,4 +1,4 @@
-import { dayOf, millisecondsBetween, plusDays, type Day, type Instant } from '../calendar/days';
+import { dayOf, millisecondsBetween, plusDays, type Instant } from '../calendar/days';
 import { durationText, listText, type DateWords } from '../calendar/wording';
 import type { CareEntry } from '../records/logs';
 import type { UnitSystem } from '../records/personal';
@@ -78,10 +78,10 @@ export function careKindsText(kinds: readonly CareEntry['kind'][]): string {
 export function statusText(
   entry: CareEntry,
   units: UnitSystem,
-  today: Day,
+  now: Instant,
   dateWords: DateWords,
 ): string {
-  const start = whenText(entry.start, today, dateWords);
+  const start = whenText(entry.start, now, dateWords);
   const detail = amountText(entry, units) || NAMES[careTypeOf(entry)].brief;
   switch (entry.kind) {
     case 'feed':
@@ -90,12 +90,15 @@ export function statusText(
       return withDetail(`Changed ${start}`, detail);
     default:
       if (hasNoLength(entry)) return `Slept ${start}`;
-      return entry.end ? `Woke ${whenText(entry.end, today, dateWords)}` : `Asleep since ${start}`;
+      return entry.end ? `Woke ${whenText(entry.end, now, dateWords)}` : `Asleep since ${start}`;
   }
 }
 
-function whenText(instant: Instant, today: Day, dateWords: DateWords): string {
-  const [day, time] = [dayOf(instant), dateWords.time(instant)];
-  if (day === today) return time;
+/** At one in the morning, "23:40" needs no "yesterday". */
+const SAME_NIGHT_MS = 12 * 60 * 60_000;
+
+function whenText(instant: Instant, now: Instant, dateWords: DateWords): string {
+  const [day, today, time] = [dayOf(instant), dayOf(now), dateWords.time(instant)];
+  if (day === today || Math.abs(millisecondsBetween(instant, now)) < SAME_NIGHT_MS) return time;
   return `${day === plusDays(today, -1) ? 'yesterday' : dateWords.friendlyDate(day, today)} ${time}`;
 }

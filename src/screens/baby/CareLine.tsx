@@ -1,3 +1,4 @@
+import { toInstant } from '@plumlet/core/calendar/days';
 import { isRecent } from '@plumlet/core/care/timers';
 import { careKindsText, statusText } from '@plumlet/core/care/wording';
 import { CARE_KINDS, type CareEntry } from '@plumlet/core/records/logs';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { factLine } from '../../components/entries/byline';
 import { useFamily } from '../../contexts/FamilyContext';
+import { useMinute } from '../../hooks/useNow';
 import { space, TOUCH_SIZE } from '../../styles/tokens';
 
 interface Props {
@@ -14,11 +16,15 @@ interface Props {
   entries: (CareEntry | null)[];
 }
 
+/** Keeps the last two words together, so that no time stands alone on a line. */
+const withoutWidow = (text: string) => text.replace(/ (?=[^ ]+$)/, '\u00A0');
+
 /** Tells of the last entries. It has room for a second line, so that no button moves when it wraps. */
 export function CareLine({ name, entries }: Props) {
   const { units, today, dateWords } = useFamily();
+  const now = toInstant(new Date(useMinute()));
   const facts = entries.map(
-    (entry) => entry && isRecent(entry, today) && statusText(entry, units, today, dateWords),
+    (entry) => entry && isRecent(entry, today) && statusText(entry, units, now, dateWords),
   );
   return (
     <View style={styles.line}>
@@ -28,7 +34,7 @@ export function CareLine({ name, entries }: Props) {
         </AppText>
       )}
       <AppText variant="caption" style={styles.facts}>
-        {factLine(...facts) || careKindsText(CARE_KINDS)}
+        {withoutWidow(factLine(...facts)) || careKindsText(CARE_KINDS)}
       </AppText>
     </View>
   );
