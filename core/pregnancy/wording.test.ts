@@ -16,3 +16,9 @@ it('times a kick session across a change of clocks', () => {
 
   expect(kickSessionText({ kicks: 12, start, end })).toBe('12 kicks in 20 min');
 });
+
+it('gives no number for a count that was only started', () => {
+  const start = '2026-11-01T21:00:00+01:00';
+
+  expect(kickSessionText({ kicks: 0, start, end: null })).toBe('Kick count started');
+});

@@ -11,6 +11,8 @@ export function weeksAndDays(dueDate: Day, day: Day): string {
 
 /** "12 kicks in 18 min", or "12 kicks" for a session with no end. */
 export function kickSessionText({ kicks, start, end }: KickSession): string {
+  // "0 kicks" would alarm a partner, when all that happened is that the count was opened.
+  if (!end && kicks === 0) return 'Kick count started';
   const count = countOf(kicks, 'kick');
   return end ? `${count} in ${durationText(millisecondsBetween(start, end))}` : count;
 }
