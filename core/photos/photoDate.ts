@@ -1,13 +1,18 @@
-import { instantAt, isInstant, now, today, type Day, type Instant } from '../calendar/days';
+import { dayOf, instantAt, isInstant, now, today, type Day, type Instant } from '../calendar/days';
 
 export interface PhotoDate {
   takenAt: Instant;
   source: 'photo' | 'fileName';
 }
 
+const MIDDAY = '12:00:00';
+
 /** For a photo of which only the day is known. Today's midday may not have come yet. */
 export const defaultTimeOn = (day: Day): Instant =>
-  day === today() ? now() : instantAt(day, '12:00:00');
+  day === today() ? now() : instantAt(day, MIDDAY);
+
+/** False for the midday that stands in where only the day is known. */
+export const hasOwnTime = (instant: Instant) => !instant.startsWith(`${dayOf(instant)}T${MIDDAY}`);
 
 /**
  * Null for a time that doesn't exist or hasn't come. With no offset, the clock is read as this

@@ -1,6 +1,7 @@
 import { dayOf } from '@plumlet/core/calendar/days';
 import { ageLabel } from '@plumlet/core/family/ageLabel';
 import { chapterOfMemory, isYearKnown } from '@plumlet/core/family/chapters';
+import { countOfPhotos } from '@plumlet/core/photos/wording';
 import { letterPartsOf, photosOf, recordingOf, type Memory } from '@plumlet/core/records/memory';
 import { firstWordsOf } from '@plumlet/core/writing/memoryTitle';
 import { useNavigation } from '@react-navigation/native';
@@ -37,6 +38,7 @@ export function StoryCard({ story, showsDay = true }: Props) {
   const { dateWords } = family;
   const journal = useJournal();
   const memory = memoryOf(story);
+  const photos = photosOf(memory);
   const recording = recordingOf(memory);
   const day = dayOf(memory.occurredAt);
   const title = memory.title.trim();
@@ -54,12 +56,12 @@ export function StoryCard({ story, showsDay = true }: Props) {
   return (
     <Card padding="none" style={backgrounds[memory.type]}>
       <Tappable onPress={() => summarize(story, family).open(navigation)}>
-        <CardPhotos photos={photosOf(memory)} />
+        <CardPhotos photos={photos} />
         <View style={styles.words}>
           <View style={styles.head}>
             <View style={styles.titles}>
               <AppText variant="button" numberOfLines={3}>
-                {title || when}
+                {title || when || (photos.length > 0 ? countOfPhotos(photos) : date)}
               </AppText>
               <AppText variant="caption">{facts}</AppText>
             </View>

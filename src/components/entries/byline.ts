@@ -2,6 +2,7 @@ import { dayOf, timeOf, type Day, type Instant } from '@plumlet/core/calendar/da
 import type { DateWords } from '@plumlet/core/calendar/wording';
 import type { Journal } from '@plumlet/core/family/journals';
 import { twinLabel } from '@plumlet/core/family/labels';
+import { hasOwnTime } from '@plumlet/core/photos/photoDate';
 import { hasBirthTime } from '@plumlet/core/records/family';
 import { dateTitle } from '@plumlet/core/writing/memoryTitle';
 
@@ -30,19 +31,24 @@ export const rejectionText = (reason: string) => `Only on this phone: ${reason}`
 export const twinOf = ({ kind, childId }: StoredRecord, journal: Journal) =>
   KINDS_OF_ONE_TWIN.includes(kind) && twinLabel(journal, childId);
 
+/** Null for a memory that was given only a day. */
+export const timeOfMemory = (occurredAt: Instant, dateWords: DateWords) =>
+  hasOwnTime(occurredAt) ? dateWords.time(occurredAt) : null;
+
 /** When it happened: the day, or the time beneath a title that is the date already. */
 export function whenBeneath(
   title: string,
   happenedAt: Instant,
   { dateWords, today }: { dateWords: DateWords; today: Day },
-): string {
+): string | null {
   return title === dateTitle(happenedAt, dateWords)
-    ? dateWords.time(happenedAt)
+    ? timeOfMemory(happenedAt, dateWords)
     : dateWords.friendlyDate(dayOf(happenedAt), today);
 }
 
 /** Null for an entry that has only a day. */
 export function timeOfEntry(entry: StoredRecord, dateWords: DateWords): string | null {
+  if (entry.kind === 'memory') return timeOfMemory(entry.data.occurredAt, dateWords);
   if (entry.kind === 'birthStory' && !hasBirthTime(entry.data)) return null;
   return entry.happenedAt && timeOf(entry.happenedAt) ? dateWords.time(entry.happenedAt) : null;
 }

@@ -1,4 +1,5 @@
 import { dayOf } from '@plumlet/core/calendar/days';
+import type { DateWords } from '@plumlet/core/calendar/wording';
 import {
   confirmDates,
   datedTogether,
@@ -60,8 +61,10 @@ export function DateQuestions({ review, isListed, onToggleList }: Props) {
 }
 
 function SharedQuestion({ photos, review }: { photos: PickedPhoto[]; review: Review }) {
+  const { dateWords } = useFamily();
   const [first] = photos;
   const value = first ? givenDayOf(review.choices, first) : null;
+  const cameraSays = value ? undefined : cameraDatesText(photos, dateWords);
   return (
     <Card tint={value ? undefined : 'yellow'}>
       <View style={styles.strip}>
@@ -71,10 +74,11 @@ function SharedQuestion({ photos, review }: { photos: PickedPhoto[]; review: Rev
       </View>
       <DayField
         label={`One date for these ${photos.length}`}
+        hint={cameraSays}
         value={value}
         onChange={(day) => review.choose((choices) => giveDate(choices, photos, day))}
       />
-      {!value && photos.some(({ dates }) => dateToConfirm(dates)) && (
+      {cameraSays && (
         <Button
           tone="quiet"
           label="The camera’s dates are right"
@@ -83,6 +87,18 @@ function SharedQuestion({ photos, review }: { photos: PickedPhoto[]; review: Rev
         />
       )}
     </Card>
+  );
+}
+
+/** The dates that one tap would confirm, if there are any. */
+function cameraDatesText(photos: PickedPhoto[], dateWords: DateWords) {
+  const days = photos
+    .flatMap(({ dates }) => dateToConfirm(dates) ?? [])
+    .map(({ takenAt }) => dayOf(takenAt))
+    .sort();
+  const [earliest, latest] = [days[0], days.at(-1)].map((day) => day && dateWords.briefDate(day));
+  return (
+    earliest && `The camera says ${earliest === latest ? earliest : `${earliest} to ${latest}`}`
   );
 }
 

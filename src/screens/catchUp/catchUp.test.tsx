@@ -38,6 +38,12 @@ it('shows each day under its chapter before anything is added', async () => {
   expect(screen.getByText('9 days old · 2 photos')).toBeOnTheScreen();
 });
 
+it('says which dates it asks to have confirmed', async () => {
+  await reviewing({ taken: '2015:04:10 20:12:00' }, { taken: '2008:10:22 16:28:00' });
+
+  expect(await screen.findByText('The camera says 22 Oct 2008 to 10 Apr 2015')).toBeOnTheScreen();
+});
+
 it('leaves out a day that was unticked', async () => {
   const phone = await reviewing(onMarch(20), onMarch(21));
 

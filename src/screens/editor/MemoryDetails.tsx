@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { InstantField } from '../../components/DateFields';
+import { factLine, timeOfMemory } from '../../components/entries/byline';
 import { Row } from '../../components/Row';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useFamily } from '../../contexts/FamilyContext';
@@ -29,6 +30,8 @@ export function MemoryDetails({ form }: { form: MemoryForm }) {
   const [isChoosingChapter, setChoosingChapter] = useState(false);
   const { occurredAt, dateSource } = form.values;
   const day = dayOf(occurredAt);
+  const isDated = dateSource !== 'unknown';
+  const when = [dateWords.friendlyDate(day, today), timeOfMemory(occurredAt, dateWords)];
   const tellsPartner = family?.members.length === 2 && !form.values.private;
 
   return (
@@ -36,8 +39,8 @@ export function MemoryDetails({ form }: { form: MemoryForm }) {
       <AboutChips form={form} />
       <Row
         icon="calendar-outline"
-        title={`${dateWords.friendlyDate(day, today)}, ${dateWords.time(occurredAt)}`}
-        detail={[DATE_SOURCES[dateSource], ageLabel(dates, day)].filter(Boolean).join(' · ')}
+        title={isDated ? when.filter(Boolean).join(', ') : 'No day chosen yet'}
+        detail={factLine(DATE_SOURCES[dateSource], isDated && ageLabel(dates, day))}
         onPress={() => setDateOpen(!isDateOpen)}
       />
       {isDateOpen && (

@@ -28,6 +28,13 @@ it('asks when a photo with no date was taken', async () => {
   expect((await save(phone)).occurredAt).toMatch(/^2026-04-02/);
 });
 
+it('doesn’t say today while it asks when', async () => {
+  await withPhotos({});
+
+  await screen.findByText('No day chosen yet');
+  expect(screen.queryByText(/^Today, /)).toBeNull();
+});
+
 it('saves nothing until a photo with no date is given one', async () => {
   const phone = await withPhotos({});
 

@@ -8,7 +8,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { bylineOf, factLine } from '../../components/entries/byline';
+import { bylineOf, factLine, timeOfMemory } from '../../components/entries/byline';
 import { EntryMarks } from '../../components/entries/EntryMarks';
 import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
@@ -103,7 +103,7 @@ function MemoryView({
                 title={titleOf(memory, dateWords)}
               />
               <AppText variant="caption">
-                {factLine(dateWords.time(memory.occurredAt), bylineOf(record, family))}
+                {factLine(timeOfMemory(memory.occurredAt, dateWords), bylineOf(record, family))}
               </AppText>
             </View>
             <EntryMarks isSpecial={memory.special} isPrivate={memory.private} />

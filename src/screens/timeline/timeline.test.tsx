@@ -1,3 +1,4 @@
+import { defaultTimeOn } from '@plumlet/core/photos/photoDate';
 import { aCareEntry, aMemory } from '@plumlet/core/test/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -24,6 +25,16 @@ it('calls an untitled memory by its time, beneath its day’s heading', async ()
 
   expect(await screen.findByText('16:00')).toBeOnTheScreen();
   expect(screen.getAllByText(/^21 April/)).toHaveLength(1);
+});
+
+it('makes up no time for a memory that was given only a day', async () => {
+  await phone.save(
+    'memory',
+    aMemory({ title: 'Tickles', occurredAt: defaultTimeOn('2026-04-21') }),
+  );
+
+  await screen.findByText('Tickles');
+  expect(screen.queryByText(/12:00/)).toBeNull();
 });
 
 it('narrows to one type', async () => {

@@ -7,7 +7,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
-import { whenBeneath } from '../../../components/entries/byline';
+import { factLine, whenBeneath } from '../../../components/entries/byline';
 import { MEMORY_APPEARANCE } from '../../../components/entries/summarizeMemory';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
@@ -100,7 +100,7 @@ function MemoryChoice({ memory, selection }: { memory: BookMemory; selection: Se
   const title = headlineOf(data, family.dateWords);
   const isChosen = selection.hasMemory(memory);
   const photos = selection.isTicked(memory) ? photosOf(data) : [];
-  const privacy = isChosen ? ' · private, and in the book' : ' · private';
+  const privacy = isChosen ? 'private, and in the book' : 'private';
   const icon = data.private ? 'lock-closed' : MEMORY_APPEARANCE[data.type].icon;
 
   const toggle = () => editBookDraft((latest) => withMemory(latest, memory, !isChosen));
@@ -111,7 +111,7 @@ function MemoryChoice({ memory, selection }: { memory: BookMemory; selection: Se
         <Row
           leading={<TickMark isTicked={isChosen} />}
           title={title}
-          detail={whenBeneath(title, data.occurredAt, family) + (data.private ? privacy : '')}
+          detail={factLine(whenBeneath(title, data.occurredAt, family), data.private && privacy)}
           lines={2}
           trailing={<Icon name={icon} size={18} color="secondaryInk" />}
         />
