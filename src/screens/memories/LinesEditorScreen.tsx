@@ -76,6 +76,9 @@ function LinesForm({ memoryId, id, saved, draft }: Props) {
     onSaved: () => navigation.goBack(),
   });
 
+  const isMemoryGone = useRecord('memory', memoryId).data === null;
+  const isShared = !form.values.private && !isMemoryGone;
+
   async function remove(savedId: string) {
     const undo = await deleteEntries(account, 'addedLines', [savedId]);
     await draft.close();
@@ -93,9 +96,7 @@ function LinesForm({ memoryId, id, saved, draft }: Props) {
       <DraftNotice resumed={form.resumed} />
       <TextField
         label="What do you remember?"
-        hint={
-          form.values.private ? undefined : 'You’ll both see this with the memory, and in the book.'
-        }
+        hint={isShared ? 'You’ll both see this with the memory, and in the book.' : undefined}
         multiline
         autoFocus
         // Past the form's own limit, so that a long paste isn't cut, but within a private memory's.

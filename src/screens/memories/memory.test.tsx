@@ -172,6 +172,18 @@ describe('lines on the other parent’s memory', () => {
     );
   });
 
+  it('aren’t promised to both parents once the memory has gone', async () => {
+    await robin.openScreen('LinesEditor', { memoryId });
+    await screen.findByText(/You’ll both see this/);
+    await phone.account.records.update('memory', memoryId, { private: true });
+    await phone.sync();
+
+    await robin.reconnect();
+
+    await screen.findByText(/kept as a private memory/);
+    await waitFor(() => expect(screen.queryByText(/You’ll both see this/)).toBeNull());
+  });
+
   it('are saved as one private memory if the memory goes while they are typed', async () => {
     await robin.openScreen('Memory', { id: memoryId });
     await tap('Add a few lines');
