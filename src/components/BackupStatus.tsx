@@ -175,7 +175,7 @@ const ProblemRow = (row: RowProps) => <Row icon="alert-circle-outline" tint="pin
 function amountOf({ entries, files, bytes }: Backup): string {
   const amounts = [
     entries > 0 && countOf(entries, 'change'),
-    files > 0 && `${countOf(files, 'file')} (${sizeText(bytes)})`,
+    files > 0 && `${countOf(files, 'file')} (${sizeText(bytes).replace(' ', '\u00A0')})`,
   ];
   return amounts.filter(Boolean).join(' and ');
 }

@@ -21,7 +21,7 @@ type Props = Subject & {
   /** Shows the thumbnail until the full photo is on the phone. */
   full?: boolean;
   zoomable?: boolean;
-  /** Leaves out a clip's length, where its still is being framed or has controls beside it. */
+  /** Leaves out a clip's length, where its still is tiny, being framed, or has controls beside it. */
   unmarked?: boolean;
   fit?: ImageContentFit;
   style?: StyleProp<ViewStyle>;

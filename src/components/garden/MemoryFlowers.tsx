@@ -61,7 +61,7 @@ export function MemoryFlowers({ memories, spots, showsPhotos, sway }: Props) {
         <View style={[styles.flower, { transform: [{ scale }] }]}>
           <Animated.View style={[styles.flower, swaying]}>
             <Drawing xml={flowerPicture(petals)} />
-            {showsPhotos && photo && <PhotoView photo={photo} style={styles.centre} />}
+            {showsPhotos && photo && <PhotoView photo={photo} unmarked style={styles.centre} />}
           </Animated.View>
         </View>
       </Tappable>

@@ -32,11 +32,7 @@ export function StoryTile({ story }: { story: Story }) {
   const partner = family.family?.members.find(
     ({ id }) => id === story.authorId && id !== family.user.id,
   );
-  const facts = factLine(
-    twinOf(story, journal),
-    whenBeneath(title, memory.occurredAt, family),
-    partner?.displayName,
-  );
+  const facts = factLine(twinOf(story, journal), whenBeneath(title, memory.occurredAt, family));
 
   return (
     <Tappable onPress={() => summary.open(navigation)}>
@@ -58,6 +54,11 @@ export function StoryTile({ story }: { story: Story }) {
           {story.rejection ? rejectionText(story.rejection) : facts}
         </AppText>
       </View>
+      {partner && (
+        <AppText variant="caption" numberOfLines={1}>
+          by {partner.displayName}
+        </AppText>
+      )}
     </Tappable>
   );
 }

@@ -143,7 +143,7 @@ function MobileDataRow() {
       icon="cellular-outline"
       tint="pink"
       title="Send everything on mobile data"
-      detail={isOn ? 'Nothing waits for Wi-Fi' : 'Clips and large batches of photos wait for Wi-Fi'}
+      detail={isOn ? 'Nothing waits for Wi-Fi' : 'Clips and large batches wait for Wi-Fi'}
       value={isOn ?? false}
       onChange={choose}
     />
