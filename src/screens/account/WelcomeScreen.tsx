@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
@@ -15,14 +15,18 @@ import { useStyles } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 import { AwaitedCodeNotice } from './AwaitedCodeNotice';
 
+/** On a shorter screen the mark goes beside the name, or the buttons would cover the words. */
+const LEAST_HEIGHT_FOR_LARGE_MARK = 740;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const styles = useStyles(themedStyles);
   const state = useObservable(useSession().state);
+  const isShort = useWindowDimensions().height < LEAST_HEIGHT_FOR_LARGE_MARK;
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.brand}>
-          <PlumletMark size={72} />
+      <ScrollView contentContainerStyle={[styles.content, isShort && styles.tight]}>
+        <View style={[styles.brand, isShort && styles.inRow]}>
+          <PlumletMark size={isShort ? 40 : 72} />
           <AppText variant="title" style={styles.name}>
             Plumlet
           </AppText>
@@ -61,7 +65,9 @@ const themedStyles = (colors: Colors) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.bar },
     content: { flexGrow: 1, justifyContent: 'center', gap: space.gutter, padding: space.gutter },
+    tight: { gap: space.sm, paddingVertical: space.sm },
     brand: { alignItems: 'center' },
+    inRow: { flexDirection: 'row', justifyContent: 'center', gap: space.xs },
     name: { fontSize: 32, lineHeight: 42 },
     intro: { padding: space.lg, gap: space.xs },
     actions: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },
