@@ -14,7 +14,7 @@ export function PartingSheet({ otherName, onClose }: { otherName: string; onClos
   const wording = useFamily().isOwner
     ? {
         title: `Remove ${otherName}?`,
-        message: `Their access ends at once. The memories and lines they added go with them, with their photos and voice notes, and leave your journal and book. ${WHAT_STAYS}`,
+        message: `Their access ends at once. The memories and lines they added go with them, with their photos, clips and voice notes, and leave your journal and book. ${WHAT_STAYS}`,
         confirmLabel: 'Remove',
       }
     : {

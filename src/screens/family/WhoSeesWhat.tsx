@@ -10,7 +10,7 @@ const SHARED: Fact[] = [
 const BODY: Fact = ['moon-outline', 'Your cycle and your weight'];
 const PRIVATE: Fact = [
   'lock-closed-outline',
-  'Anything you mark private, with its photos and voice',
+  'Anything you mark private, with its photos, clips and voice',
 ];
 
 export function WhoSeesWhat({ sharedTitle }: { sharedTitle: string }) {

@@ -72,7 +72,7 @@ function Contents() {
         <Row
           icon="images-outline"
           tint="pink"
-          title="Photos and voice notes"
+          title="Photos, clips and voice notes"
           detail="In full, named by day and title"
         />
         <Row
