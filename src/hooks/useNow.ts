@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 function clock({ stepMs, pollMs }: { stepMs: number; pollMs: number }) {
   return {
     read: () => Math.floor(Date.now() / stepMs) * stepMs,
-    onTick(check: () => void) {
+    onTick: (check: () => void) => {
       const timer = setInterval(check, pollMs);
       return () => clearInterval(timer);
     },
