@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.xs + 2,
+    paddingVertical: space.xs,
   },
   name: { flexShrink: 0, maxWidth: '40%' },
   facts: { flex: 1 },
