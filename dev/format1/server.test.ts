@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { aBuild } from '../../server/book/test/books';
 import { unzip } from '../../server/export/test/unzip';
 import { checkFilesAfter } from '../../server/media/lostFiles';
 import { startStoredServer } from './test/storedServer';
@@ -59,6 +60,10 @@ it('serves the ordered book’s pages', async () => {
   const stored = storedPath('server/media/books', sam.id, id, 'finished/interior.pdf');
   expect(body.equals(readFileSync(stored))).toBe(true);
 });
+
+it('presses the journal again with its stored choices', async () => {
+  expect((await aBuild(sam)).status).toBe('ready');
+}, 120_000);
 
 it('plays the voice note behind a printed code', async () => {
   const { body } = await sam.get(`/listen/${seen.listeningToken}/audio`);
