@@ -5,6 +5,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
+import { memoize } from '../memoize';
 import { localOffset } from './localClock';
 
 /** A calendar day, `YYYY-MM-DD`. Days compare and sort as plain strings. */
@@ -15,11 +16,15 @@ export type Instant = string;
 
 const DAY_PATTERN = /^[12]\d{3}-\d\d-\d\d$/;
 const INSTANT_PATTERN =
-  /^[12]\d{3}-\d\d-\d\dT([01]\d|2[0-3]):\d\d:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
+  /^[12]\d{3}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
-export const isDay = (text: string) => DAY_PATTERN.test(text) && isValid(parseISO(text));
+// A push holds thousands of instants from a few days.
+const isInCalendar = memoize((day) => isValid(parseISO(day)));
 
-export const isInstant = (text: string) => INSTANT_PATTERN.test(text) && isValid(parseISO(text));
+export const isDay = (text: string) => DAY_PATTERN.test(text) && isInCalendar(text);
+
+export const isInstant = (text: string) =>
+  INSTANT_PATTERN.test(text) && isInCalendar(text.slice(0, 10));
 
 /** The day that the moment `date` falls on in this device's time zone. */
 export const toDay = (date: Date): Day => dayOf(toInstant(date));

@@ -19,6 +19,7 @@ beforeAll(async () => {
   owner = await server.anOwner();
   id = await owner.uploadPhoto();
   await server.dependencies.files.put(mediaKey(id, 'full'), Buffer.from('0123456789'));
+  await server.dependencies.pool.query('UPDATE files SET bytes = 10 WHERE id = $1', [id]);
   ({ etag, 'last-modified': lastModified } = (await download()).headers);
 });
 
