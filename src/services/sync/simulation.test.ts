@@ -30,15 +30,17 @@ function hasSoundPhotos({ data: { mediaIds = [], photos = [], recording } }) {
 }
 
 async function photosThatWontOpen(phone, records) {
-  const { hasRestore, witness } = phone.world;
+  const { hasPartings, hasRestore, witness } = phone.world;
   // A restore loses a photo unless a phone that still lists it has it whole.
   const mayBeLost = ({ id, kind }) =>
     hasRestore && !phone.mediaFiles().includes(fileNameOf(id, kind));
+  // Like a removed photo, a replaced still isn't sent, though a former family's copy may list it.
+  const wasGivenUp = ({ id }) => hasPartings && witness.replacedStills.has(id);
   const ids = records
     .flatMap(({ data }) => (data.mediaIds ? placesIn(data) : []))
     .filter((photo) => witness.wanted.has(originalIdOf(photo)))
     .flatMap(filesOfPhoto)
-    .filter((file) => !mayBeLost(file))
+    .filter((file) => !mayBeLost(file) && !wasGivenUp(file))
     .map(({ id }) => id);
   const replies = await Promise.all(ids.map((id) => phone.caller.get(`/media/${id}`)));
   return ids.filter((_, index) => replies[index].status !== 200);

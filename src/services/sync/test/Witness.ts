@@ -13,6 +13,8 @@ const partsOf = (data) => [
 export class Witness {
   /** Words and files that nobody has knowingly removed or deleted. */
   wanted = new Set();
+  /** The stills that a parent chose another in place of. */
+  replacedStills = new Set();
   /** The writer of each word or file that was never shared. */
   secrets = new Map();
   /** The records that their author turned private. */

@@ -83,6 +83,7 @@ const photoEdits = {
     if (dice.oneIn(3)) return withFiles(kept.reverse(), rest);
     if (kept.some(({ clip }) => clip) && dice.oneIn(2)) {
       const chosen = dice.pick(kept.filter(({ clip }) => clip));
+      phone.world.witness.replacedStills.add(chosen.id);
       kept[kept.indexOf(chosen)] = withStill(chosen, await phone.addPhoto());
       return withFiles(kept, rest);
     }
