@@ -52,6 +52,20 @@ it('takes it out when that happens on a phone that had yet to hear of the tick',
   expect(await ticksOn(phone)).toEqual([]);
 });
 
+it('takes it out when the book was edited on this phone before the news came', async () => {
+  const other = await phone.anotherPhone();
+  await tick(phone);
+  for (const isPrivate of [false, true]) {
+    await other.account.records.update('memory', id, { private: isPrivate });
+    await other.sync();
+  }
+
+  await phone.account.records.update('bookDraft', 'bookDraft', { format: 'softcover' });
+  await phone.sync();
+
+  expect(await ticksOn(phone)).toEqual([]);
+});
+
 it('takes it out when that happens in an app that leaves ticks alone', async () => {
   await tick(phone);
   await phone.sync();

@@ -4,7 +4,7 @@ import { ALL_KINDS } from '@plumlet/core/records/kinds';
 import type { Api } from '../api/client';
 import type { Database, Transaction } from '../store/Database';
 import { departedPartner, membership, type Membership } from '../store/membership';
-import { untickPulled } from '../store/privateTicks';
+import { ticksOvertakenBy, untickPulled } from '../store/privateTicks';
 import type { RecordStore } from '../store/RecordStore';
 import { afterPull } from '../upkeep/afterPull';
 import { queueRowsAgain } from './afterRestore';
@@ -54,8 +54,9 @@ async function storePage(transaction: Transaction, page: PullReply, parts: Parts
   if (isSameFamily) await noteDeparture(transaction, known, page);
   else await forgetFormerFamily(transaction, known?.family?.id ?? null, parts.newId());
 
+  const overtakenIds = await ticksOvertakenBy(transaction, changes);
   await storeServerRows(transaction, changes);
-  for (const edit of await untickPulled(transaction, changes)) {
+  for (const edit of await untickPulled(transaction, changes, overtakenIds)) {
     await parts.records.saveIn(transaction, edit);
   }
   await awaitFilesOf(transaction, changes);
