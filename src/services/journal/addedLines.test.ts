@@ -70,9 +70,7 @@ describe('lines that have reached the memory’s author', () => {
   });
 
   it('are in the book under their writer’s name', async () => {
-    expect(textOn(pagesOf(await readBookInput(sam.account)))).toContain(
-      'A heron watched ROBIN',
-    );
+    expect(textOn(pagesOf(await readBookInput(sam.account)))).toContain('A heron watched ROBIN');
   });
 
   it('come back when their writer returns and shares what came along', async () => {
