@@ -5,6 +5,7 @@ import { clearExpiredCodes } from './accounts/codes';
 import { mailEmailCode } from './accounts/emailCodes';
 import { mailNoReset, mailResetCode } from './accounts/passwordReset';
 import { buildBookJob } from './book/builds/buildBook';
+import { clearCrops, cropAheadJob } from './book/builds/cropJobs';
 import { clearBookFiles } from './book/clearBookFiles';
 import { PressPool } from './book/press/PressPool';
 import { eraseAccountFiles } from './deletion/eraseAccountFiles';
@@ -22,6 +23,8 @@ import { eraseUnclaimedFiles } from './restore/reconcileFiles';
 import { adoptStoredFiles } from './sync/adoptStoredFiles';
 
 const BOOKS_AT_ONCE = 3;
+/** Nothing wakes a runner when a family's job ends and its next can start. */
+const BOOK_POLL_MS = 250;
 
 const SMALL_JOBS: Job<never>[] = [
   freeAbandonedJobs,
@@ -33,6 +36,7 @@ const SMALL_JOBS: Job<never>[] = [
   adoptStoredFiles,
   findLostFiles,
   clearBookFiles,
+  clearCrops,
   clearExpiredRateLimits,
   mailEmailCode,
   mailResetCode,
@@ -49,7 +53,11 @@ export function startBackgroundWork(dependencies: Dependencies, log: FastifyBase
     startJobRunner({ jobs: SMALL_JOBS, concurrency: 3 }, dependencies, log),
     // Builds have a runner of their own, so that mail never waits behind a book.
     startJobRunner(
-      { jobs: [buildBookJob(presses)], concurrency: BOOKS_AT_ONCE },
+      {
+        jobs: [buildBookJob(presses), cropAheadJob(presses)],
+        concurrency: BOOKS_AT_ONCE,
+        pollInterval: BOOK_POLL_MS,
+      },
       dependencies,
       log,
     ),

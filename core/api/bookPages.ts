@@ -66,6 +66,15 @@ export interface BuildRequest {
   records: PrintedRecord[];
 }
 
+/** As much of a placed photo as is needed to crop it. */
+export interface Crop extends Pick<PressPhoto, 'photoId' | 'focus'> {
+  box: Size;
+}
+
+export interface CropsRequest {
+  crops: Crop[];
+}
+
 /** A file, and the memory or birth story that it is printed from. */
 export interface PrintedFile {
   fileId: string;

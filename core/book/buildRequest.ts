@@ -1,6 +1,7 @@
 import {
   PAGES_VERSION,
   type BuildRequest,
+  type Crop,
   type PressCanvas,
   type PressItem,
   type PrintedRecord,
@@ -30,6 +31,12 @@ function pressItemOf(item: Item): PressItem {
       return { kind: item.kind, box, memoryId: item.memoryId, fileId: item.fileId };
   }
 }
+
+export const cropOf = ({ photoId, box, focus }: Crop): Crop => ({
+  photoId,
+  box: { width: box.width, height: box.height },
+  focus: { x: focus.x, y: focus.y },
+});
 
 const pressCanvasOf = ({ width, height, bleed, items }: Canvas): PressCanvas => ({
   width,

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { asUser } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { notFound } from '../http/refusals';
+import { cropsRoute } from './builds/cropsRoute';
 import { buildRequestRoute } from './builds/requestRoute';
 import { awaitedFileIds } from './builds/storedFiles';
 import { findUnlapsedBuild } from './lapses';
@@ -20,6 +21,7 @@ export function bookRoutes(app: FastifyInstance, dependencies: Dependencies) {
     ids: await asUser(pool, user.id, awaitedFileIds),
   }));
 
+  cropsRoute(app, dependencies);
   buildRequestRoute(app, dependencies);
 
   app.get<ById>('/book/builds/:id', ({ user, params }) =>

@@ -14,6 +14,8 @@ const RESTART_AFTER_MS = 1_000;
 interface RunnerOptions {
   jobs: Job<never>[];
   concurrency: number;
+  /** Milliseconds between looks at the queue. Adding a job wakes a runner at once. */
+  pollInterval?: number;
 }
 
 /** Takes these jobs from the queue until it is stopped. */
@@ -57,7 +59,7 @@ export function startJobRunner(
 }
 
 function startRunner(
-  { jobs, concurrency }: RunnerOptions,
+  { jobs, concurrency, pollInterval }: RunnerOptions,
   dependencies: Dependencies,
   log: FastifyBaseLogger,
 ) {
@@ -84,6 +86,7 @@ function startRunner(
       jobs.flatMap(({ name, schedule }) => (schedule ? { task: name, match: schedule } : [])),
     ),
     concurrency,
+    pollInterval,
     // A job's `abortSignal` fires as soon as the runner stops.
     gracefulShutdownAbortTimeout: 0,
     noHandleSignals: true,

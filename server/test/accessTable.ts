@@ -145,6 +145,12 @@ export const ACCESS_TABLE = [
   // The book
   { route: 'GET /book/awaited-files', statuses: SIGNED_IN },
   {
+    route: 'POST /book/crops',
+    aim: 'with no crops',
+    statuses: [400, 400, 400, 400, 401],
+    body: () => ({ crops: [] }),
+  },
+  {
     route: 'POST /book/builds',
     aim: 'with no pages',
     statuses: [400, 400, 400, 400, 401],

@@ -4,7 +4,7 @@ import { FONT_NAMES } from '@plumlet/core/book/text/styles';
 import { BOOK_FORMATS } from '@plumlet/core/records/bookDraft';
 import { TEXT_LIMITS, UUID_PATTERN } from '@plumlet/core/records/fields';
 
-// A `BuildRequest` in JSON Schema, which Fastify compiles. yup would take seconds over a long book.
+// The book's requests in JSON Schema, which Fastify compiles. yup would take seconds over a long book.
 
 type Fields = Record<string, object>;
 
@@ -28,14 +28,14 @@ const recordId = matching(/^[\w:-]{1,100}$/);
 const coordinate = between(-PAGE_LIMITS.length, PAGE_LIMITS.length);
 const length = between(0, PAGE_LIMITS.length);
 
-function boxWithSides(atLeast: number) {
-  const side = between(atLeast, PAGE_LIMITS.length);
-  return objectOf({ x: coordinate, y: coordinate, width: side, height: side });
-}
+const boxWithSides = (side: object) =>
+  objectOf({ x: coordinate, y: coordinate, width: side, height: side });
 
-const box = boxWithSides(0);
+const box = boxWithSides(length);
 /** For what is scaled to fit. */
-const frame = boxWithSides(0.01);
+const frameSide = between(0.01, PAGE_LIMITS.length);
+const frame = boxWithSides(frameSide);
+const focus = objectOf({ x: between(0, 1), y: between(0, 1) });
 
 const itemOf = (kind: PressItem['kind'], required: Fields, optional?: Fields) =>
   objectOf({ kind: { const: kind }, ...required }, optional);
@@ -55,12 +55,7 @@ const text = itemOf(
   },
   { turned: boolean },
 );
-const photo = itemOf('photo', {
-  box: frame,
-  memoryId: recordId,
-  photoId: fileId,
-  focus: objectOf({ x: between(0, 1), y: between(0, 1) }),
-});
+const photo = itemOf('photo', { box: frame, memoryId: recordId, photoId: fileId, focus });
 const shape = itemOf('shape', { box, color, radius: length });
 const art = itemOf(
   'art',
@@ -94,5 +89,18 @@ export const buildRequestSchema = objectOf({
     type: 'array',
     maxItems: PAGE_LIMITS.records,
     items: objectOf({ id: recordId, isPrivate: boolean }),
+  },
+});
+
+export const cropsRequestSchema = objectOf({
+  crops: {
+    type: 'array',
+    minItems: 1,
+    maxItems: PAGE_LIMITS.items.photo,
+    items: objectOf({
+      photoId: fileId,
+      box: objectOf({ width: frameSide, height: frameSide }),
+      focus,
+    }),
   },
 });

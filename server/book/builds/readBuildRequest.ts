@@ -30,15 +30,17 @@ const TOLERANCE_POINTS = 0.01;
 const invalid = (problem: string) =>
   new Refusal(400, 'invalid', `Our press can’t take these pages: ${problem}.`);
 
+export function readWithSchema<Body>(request: FastifyRequest, schema: object): Body {
+  const validate = request.compileValidationSchema(schema);
+  if (validate(request.body)) return request.body as Body;
+  const [first] = validate.errors ?? [];
+  throw invalid(`${first?.instancePath} ${first?.message}`.trim());
+}
+
 /** The pages that a phone sent, once they are known to be printable and within every limit. */
 export async function readBuildRequest(request: FastifyRequest): Promise<BuildRequest> {
   checkVersion(request);
-  const validate = request.compileValidationSchema(buildRequestSchema);
-  if (!validate(request.body)) {
-    const [first] = validate.errors ?? [];
-    throw invalid(`${first?.instancePath} ${first?.message}`.trim());
-  }
-  const sent = request.body as BuildRequest;
+  const sent = readWithSchema<BuildRequest>(request, buildRequestSchema);
   checkFormat(sent.volume);
   checkAmounts(sent.volume);
   await checkCharacters(sent.volume);

@@ -1,7 +1,12 @@
 import { hash } from 'node:crypto';
 
 import type { Build } from '@plumlet/core/api/book';
-import { codesIn, type BuildRequest, type PressVolume } from '@plumlet/core/api/bookPages';
+import {
+  codesIn,
+  photosIn,
+  type BuildRequest,
+  type PressVolume,
+} from '@plumlet/core/api/bookPages';
 
 import { actAs, inTransaction, type Transaction } from '../../database/transactions';
 import type { Dependencies } from '../../dependencies';
@@ -11,6 +16,7 @@ import { noteContents } from '../lapses';
 import { linksTo, withLinks } from '../listening/links';
 import { queueBuild } from './buildBook';
 import { checkContents } from './checkContents';
+import { clearCropsLater } from './cropJobs';
 
 const MAX_UNFINISHED_BUILDS = 3;
 
@@ -63,6 +69,7 @@ async function findOrQueueBuild(
   const [build] = inserted.rows;
   if (!build) throw tooManyBuilds();
   await queueBuild(transaction, { id: build.id, familyId });
+  await clearCropsLater(transaction, familyId, photosIn(volume));
   return build;
 }
 

@@ -8,13 +8,18 @@ export const filesMissing = () =>
     'Some photos or recordings are still only on the phone that added them. Open Plumlet there, or leave them out.',
   );
 
-/** Refuses unless each file has been uploaded, and the acting user may see it. */
-export async function requireStoredFiles(transaction: Transaction, ids: string[]) {
-  const { rowCount } = await transaction.query(
-    'SELECT FROM files WHERE id = ANY($1) AND stored_at IS NOT NULL',
+/** Those that have been uploaded, and that the acting user may see. */
+export async function storedFileIds(transaction: Transaction, ids: string[]) {
+  const { rows } = await transaction.query<{ id: string }>(
+    'SELECT id FROM files WHERE id = ANY($1) AND stored_at IS NOT NULL',
     [ids],
   );
-  if (rowCount !== new Set(ids).size) throw filesMissing();
+  return new Set(rows.map(({ id }) => id));
+}
+
+export async function requireStoredFiles(transaction: Transaction, ids: string[]) {
+  const stored = await storedFileIds(transaction, ids);
+  if (stored.size !== new Set(ids).size) throw filesMissing();
 }
 
 /** The files that the acting user's journal lists, and that no phone has uploaded yet. */

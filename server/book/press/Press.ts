@@ -3,8 +3,10 @@ import { on, once } from 'node:events';
 import { constants, getPriority, setPriority } from 'node:os';
 import path from 'node:path';
 
+import type { Crop } from '@plumlet/core/api/bookPages';
+
 import type { FileSettings } from '../../files/openFiles';
-import type { PressMessage, PressRequest, PressRun } from './types';
+import type { PressMessage, PressRequest, PressRun, PressTask } from './types';
 
 /** Long enough for a parent to look through a PDF, change something and ask again. */
 const IDLE_TIMEOUT_MS = 10 * 60_000;
@@ -35,17 +37,18 @@ function startProcess(niceIncrement: number): PressProcess {
   return { child, exited: Promise.allSettled([once(child, 'exit'), once(child, 'disconnect')]) };
 }
 
-async function runInProcess(child: ChildProcess, run: PressRun, fileSettings: FileSettings) {
-  const { volume, interiorKey, coverKey } = run;
-  const request: PressRequest = { volume, interiorKey, coverKey, fileSettings };
-  const messages = on(child, 'message', { signal: run.signal, close: ['disconnect'] });
+type Observer = Pick<PressRun, 'onProgress' | 'signal'>;
+
+async function runInProcess(child: ChildProcess, request: PressRequest, observer: Observer) {
+  const { onProgress, signal } = observer;
+  const messages = on(child, 'message', { signal, close: ['disconnect'] });
   // A request that can't be delivered shows as the channel closing.
   child.send(request, () => undefined);
   for await (const [message] of messages as AsyncIterable<[PressMessage]>) {
-    run.signal?.throwIfAborted();
+    signal?.throwIfAborted();
     if (message === 'finished') return;
     if ('failure' in message) throw new Error(message.failure);
-    run.onProgress?.(message.progress);
+    onProgress?.(message.progress);
   }
   throw new Error('The press stopped unexpectedly');
 }
@@ -71,17 +74,13 @@ export class Press {
   }
 
   /** One run at a time. One that fails or is cancelled leaves no process and no partial PDF. */
-  async print(run: PressRun): Promise<void> {
-    run.signal?.throwIfAborted();
-    const child = this.open();
-    clearTimeout(this.idleTimer);
-    try {
-      await runInProcess(child, run, this.fileSettings);
-      this.closeWhenIdle();
-    } catch (error) {
-      await this.close();
-      throw error;
-    }
+  print({ volume, interiorKey, coverKey, ...observer }: PressRun): Promise<void> {
+    return this.run({ volume, interiorKey, coverKey }, observer);
+  }
+
+  /** Stores crops for a later run to find. It counts as a run. */
+  crop(crops: Crop[]): Promise<void> {
+    return this.run({ crops }, {});
   }
 
   /** Resolves once the process has exited. The next run starts another. */
@@ -89,6 +88,19 @@ export class Press {
     clearTimeout(this.idleTimer);
     if (this.running?.child.connected) this.running.child.disconnect();
     await this.running?.exited;
+  }
+
+  private async run(task: PressTask, observer: Observer) {
+    observer.signal?.throwIfAborted();
+    const child = this.open();
+    clearTimeout(this.idleTimer);
+    try {
+      await runInProcess(child, { task, fileSettings: this.fileSettings }, observer);
+      this.closeWhenIdle();
+    } catch (error) {
+      await this.close();
+      throw error;
+    }
   }
 
   private closeWhenIdle() {

@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 
 import { POINTS_PER_INCH, PRINT } from '@plumlet/core/book/printProfile';
 import type { Size } from '@plumlet/core/book/geometry';
-import type { PressPhoto } from '@plumlet/core/api/bookPages';
+import type { Crop } from '@plumlet/core/api/bookPages';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
@@ -20,13 +20,13 @@ const atLeastOne = (pixels: number) => Math.max(1, Math.round(pixels));
 const printPixels = (points: number) =>
   atLeastOne((points * PRINT.pixelsPerInch) / POINTS_PER_INCH);
 
-export function cropKey({ photoId, box, focus }: PressPhoto) {
+export function cropKey({ photoId, box, focus }: Crop) {
   const parts = [photoId, printPixels(box.width), printPixels(box.height), focus.x, focus.y];
   return `${cropsFolder(photoId)}/${parts.join('_')}.jpg`;
 }
 
 /** Works from the file's own size, so a photo whose record is wrong about it isn't distorted. */
-function cropGeometry({ box, focus }: PressPhoto, original: Size) {
+function cropGeometry({ box, focus }: Crop, original: Size) {
   const pixelsPerPoint = Math.min(original.width / box.width, original.height / box.height);
   const scale = Math.min(1, PRINT.pixelsPerInch / POINTS_PER_INCH / pixelsPerPoint);
   const scaled = {
@@ -42,7 +42,7 @@ function cropGeometry({ box, focus }: PressPhoto, original: Size) {
 
 // sharp converts to sRGB and drops all metadata unless told otherwise. Scaling before cutting lets
 // it decode a JPEG at a fraction of its size.
-async function makeCrop(files: FileStore, photo: PressPhoto): Promise<Buffer> {
+async function makeCrop(files: FileStore, photo: Crop): Promise<Buffer> {
   const original = await files.readBytes(mediaKey(photo.photoId, 'full'));
   if (!original) throw new Error('Its file is missing');
   const image = sharp(original).autoOrient();
@@ -57,7 +57,7 @@ async function makeCrop(files: FileStore, photo: PressPhoto): Promise<Buffer> {
 
 const limitCropping = pLimit(CROPS_AT_ONCE);
 
-async function cachedCrop(files: FileStore, photo: PressPhoto): Promise<Buffer> {
+async function cachedCrop(files: FileStore, photo: Crop): Promise<Buffer> {
   const cached = await files.readBytes(cropKey(photo));
   if (cached) return cached;
   const crop = await limitCropping(() => makeCrop(files, photo)).catch((cause: Error) => {
@@ -67,10 +67,17 @@ async function cachedCrop(files: FileStore, photo: PressPhoto): Promise<Buffer> 
   return crop;
 }
 
+/** Stores the crops that are missing. One that can't be made is left for a build to report. */
+export async function storeCrops(files: FileStore, crops: Crop[]) {
+  await Promise.allSettled(
+    crops.map(async (crop) => (await files.stat(cropKey(crop))) ?? cachedCrop(files, crop)),
+  );
+}
+
 /** Gets crops ready a little before they are drawn. `photos` is in the order of drawing. */
-export function startCropping(files: FileStore, photos: PressPhoto[]) {
+export function startCropping(files: FileStore, photos: Crop[]) {
   const notStarted = [...photos];
-  const started = new Map<PressPhoto, Promise<Buffer>>();
+  const started = new Map<Crop, Promise<Buffer>>();
 
   function startMore() {
     for (const photo of notStarted.splice(0, LOOK_AHEAD - started.size)) {
@@ -81,7 +88,7 @@ export function startCropping(files: FileStore, photos: PressPhoto[]) {
     }
   }
 
-  function cropOf(photo: PressPhoto): Promise<Buffer> {
+  function cropOf(photo: Crop): Promise<Buffer> {
     const crop = started.get(photo) ?? cachedCrop(files, photo);
     started.delete(photo);
     startMore();

@@ -1,8 +1,9 @@
 import sharp from 'sharp';
 
 import { openFiles } from '../../files/openFiles';
+import { storeCrops } from './crops';
 import { pressVolume } from './pressVolume';
-import type { PressMessage, PressRequest } from './types';
+import type { PressMessage, PressProgress, PressRequest } from './types';
 
 // The process that a `Press` starts. When its channel closes, whether the server cancelled a run or
 // died, it discards any half-written file and exits.
@@ -12,14 +13,13 @@ const cancellation = new AbortController();
 const send = (message: PressMessage) =>
   new Promise((resolve) => process.send?.(message, undefined, {}, resolve));
 
-async function handleRequest({ fileSettings, ...run }: PressRequest) {
+const onProgress = (progress: PressProgress) => void send({ progress });
+
+async function handleRequest({ task, fileSettings }: PressRequest) {
   try {
     const { files } = await openFiles(fileSettings);
-    await pressVolume(files, {
-      ...run,
-      onProgress: (progress) => void send({ progress }),
-      signal: cancellation.signal,
-    });
+    if ('crops' in task) await storeCrops(files, task.crops);
+    else await pressVolume(files, { ...task, onProgress, signal: cancellation.signal });
     await send('finished');
   } catch (error) {
     await send({ failure: error instanceof Error ? error.message : String(error) });

@@ -1,4 +1,4 @@
-import type { PressVolume } from '@plumlet/core/api/bookPages';
+import type { Crop, PressVolume } from '@plumlet/core/api/bookPages';
 
 import type { FileSettings } from '../../files/openFiles';
 
@@ -18,8 +18,11 @@ export interface PressRun {
   signal?: AbortSignal;
 }
 
-/** A run as plain data, which can be sent to another process. */
-export interface PressRequest extends Pick<PressRun, 'volume' | 'interiorKey' | 'coverKey'> {
+/** Plain data, which can be sent to another process. */
+export type PressTask = Pick<PressRun, 'volume' | 'interiorKey' | 'coverKey'> | { crops: Crop[] };
+
+export interface PressRequest {
+  task: PressTask;
   fileSettings: FileSettings;
 }
 

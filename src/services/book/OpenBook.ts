@@ -12,12 +12,13 @@ import type { Topic } from '../store/Database';
 import { readJournals } from '../store/journals';
 import { membership } from '../store/membership';
 import { contentsOf, type Contents } from './choices';
+import { CropRequests } from './CropRequests';
 import { changedFields, withoutChange, type DraftChange } from './draftChange';
 import { inSlices } from './inSlices';
 import { editBookDraft, readBookDraft, readBookInput, type BookDraftEdit } from './journal';
 import { readBeginningSample } from './samples';
 import { sleep } from './sleep';
-import type { Bookmark } from './spreads';
+import { openAt, type Bookmark } from './spreads';
 
 const JOURNAL_TOPICS: Topic[] = [
   ...BOOK_KINDS.filter((kind) => kind !== 'bookDraft'),
@@ -66,6 +67,7 @@ export class OpenBook {
   private unsavedCount = 0;
   private work = new AbortController();
   private cache = new LayoutCache();
+  private cropRequests?: CropRequests;
   /** Kept between edits, since the cache knows an unchanged journal by its identity. */
   private journal: Promise<BookInput> | null = null;
 
@@ -78,6 +80,7 @@ export class OpenBook {
   watch(): () => void {
     if (this.watcherCount++ === 0) {
       this.stopListening = this.account.database.onChange((topics) => this.follow(topics));
+      this.cropRequests = new CropRequests(this.account);
       this.refresh();
     }
     return () => {
@@ -121,6 +124,8 @@ export class OpenBook {
 
   private update(changed: Partial<BookState>) {
     this.state.set({ ...this.state.get(), ...changed });
+    const { laidOut, bookmark } = this.state.get();
+    this.cropRequests?.show(laidOut && openAt(laidOut.book, bookmark).volume);
   }
 
   private interrupt() {
@@ -184,6 +189,7 @@ export class OpenBook {
 
   private close() {
     this.stopListening?.();
+    this.cropRequests?.show(undefined);
     this.work.abort();
     this.cache = new LayoutCache();
     this.journal = null;

@@ -1,9 +1,12 @@
 import type { Order, OrderRequest, OrdersReply, PrintedCode } from '@plumlet/core/api/book';
+import type { Crop } from '@plumlet/core/api/bookPages';
 import type { ShopReply } from '@plumlet/core/api/shop';
 
 import type { Account } from '../session/account';
 
 export const fetchShop = async ({ api }: Account) => (await api.get<ShopReply>('/book/shop')).data;
+
+export const askForCrops = ({ api }: Account, crops: Crop[]) => api.post('/book/crops', { crops });
 
 export const placeOrder = async ({ api }: Account, request: OrderRequest) =>
   (await api.post<Order>('/book/orders', request)).data;
