@@ -1,11 +1,11 @@
 import type { CropsRequest } from '@plumlet/core/api/bookPages';
 import type { FastifyInstance } from 'fastify';
 
-import { actAs, inTransaction } from '../../database/transactions';
+import { asUser } from '../../database/transactions';
 import type { Dependencies } from '../../dependencies';
+import { familyOf } from '../../family/families';
 import { countTry, type RateLimit } from '../../http/rateLimits';
 import { notFound } from '../../http/refusals';
-import { lockSpaces } from '../../records/spaces';
 import { queueCrops } from './cropJobs';
 import { cropsRequestSchema } from './pagesSchema';
 import { readWithSchema } from './readBuildRequest';
@@ -21,14 +21,14 @@ export function cropsRoute(app: FastifyInstance, { pool }: Dependencies) {
     const { crops } = readWithSchema<CropsRequest>(request, cropsRequestSchema);
     await countTry(pool, CROPS_BY_USER, userId, crops.length);
 
-    await inTransaction(pool, async (transaction) => {
-      const { shared: familyId } = await lockSpaces(transaction, userId);
-      if (!familyId) throw notFound();
-      const photoIds = crops.map(({ photoId }) => photoId);
-      const stored = await actAs(transaction, userId, () => storedFileIds(transaction, photoIds));
-      const wanted = crops.filter(({ photoId }) => stored.has(photoId));
-      await queueCrops(transaction, familyId, wanted);
-    });
+    const family = await familyOf(pool, userId);
+    if (!family) throw notFound();
+    const photoIds = crops.map(({ photoId }) => photoId);
+    const stored = await asUser(pool, userId, (transaction) =>
+      storedFileIds(transaction, photoIds),
+    );
+    const wanted = crops.filter(({ photoId }) => stored.has(photoId));
+    await queueCrops(pool, family.id, wanted);
     return reply.code(204).send();
   });
 }
