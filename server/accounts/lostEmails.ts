@@ -1,3 +1,4 @@
+import { prepared } from '../database/prepared';
 import type { Queryable, Transaction } from '../database/transactions';
 import type { Operation } from '../jobs/followUps';
 import { addToLedger, type EmailInLedger } from '../ledger/ledger';
@@ -52,19 +53,23 @@ export async function replayEmail(transaction: Transaction, event: EmailInLedger
 /** Gives this address back to the account that lost it in a restore, if there is one. */
 export async function recoverEmail(database: Queryable, email: string) {
   await database.query(
-    `UPDATE users SET email = $1, lost_email_digest = NULL
+    prepared(
+      `UPDATE users SET email = $1, lost_email_digest = NULL
      WHERE email IS NULL AND lost_email_digest = ${digestOf('$1')}
        AND ${isFree('$1', 'users.is_email_confirmed')}`,
-    [email],
+      [email],
+    ),
   );
 }
 
 /** The id of an account newer than the backup, which had this address and knew this phone. */
 export async function placeholderAt(transaction: Transaction, { email, phoneKey }: EmailOnPhone) {
   const { rows } = await transaction.query<{ id: string }>(
-    `SELECT id FROM users JOIN known_phones ON user_id = id
+    prepared(
+      `SELECT id FROM users JOIN known_phones ON user_id = id
      WHERE email = id::text AND lost_email_digest = ${digestOf('$1')} AND key_hash = $2`,
-    [email, phoneKeyHash(phoneKey)],
+      [email, phoneKeyHash(phoneKey)],
+    ),
   );
   return rows[0]?.id;
 }

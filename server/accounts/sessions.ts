@@ -3,6 +3,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { User } from '@plumlet/core/api/account';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { prepared } from '../database/prepared';
 import type { Queryable } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { Refusal } from '../http/refusals';
@@ -46,8 +47,10 @@ export function requireSession(app: FastifyInstance, { pool }: Dependencies) {
   app.decorateRequest('user');
   app.addHook('onRequest', async (request, reply) => {
     const { rows } = await pool.query<User>(
-      `SELECT ${USER_COLUMNS} FROM sessions JOIN users ON users.id = user_id WHERE token_hash = $1`,
-      [tokenHashOf(request)],
+      prepared(
+        `SELECT ${USER_COLUMNS} FROM sessions JOIN users ON users.id = user_id WHERE token_hash = $1`,
+        [tokenHashOf(request)],
+      ),
     );
     if (!rows[0]) throw signedOut();
     request.user = rows[0];

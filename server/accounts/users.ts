@@ -1,5 +1,6 @@
 import type { User } from '@plumlet/core/api/account';
 
+import { prepared } from '../database/prepared';
 import { storableText } from '../database/storableText';
 import type { Queryable, Transaction } from '../database/transactions';
 import { notFound, Refusal } from '../http/refusals';
@@ -18,10 +19,12 @@ export const emailTaken = (message = 'This email address already has an account.
 export async function accountsAt(database: Queryable, { email, phoneKey }: EmailOnPhone) {
   await recoverEmail(database, email);
   const { rows } = await database.query<User & { passwordHash: string; knowsPhone: boolean }>(
-    `SELECT ${USER_COLUMNS}, password_hash AS "passwordHash",
+    prepared(
+      `SELECT ${USER_COLUMNS}, password_hash AS "passwordHash",
        EXISTS (SELECT FROM known_phones WHERE user_id = id AND key_hash = $2) AS "knowsPhone"
      FROM users WHERE email = $1 ORDER BY "knowsPhone" DESC, is_email_confirmed DESC`,
-    [email, phoneKeyHash(phoneKey)],
+      [email, phoneKeyHash(phoneKey)],
+    ),
   );
   return rows.map(({ passwordHash, knowsPhone, ...user }) => ({ user, passwordHash, knowsPhone }));
 }

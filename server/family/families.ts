@@ -1,17 +1,20 @@
 import type { Family } from '@plumlet/core/api/sync';
 
+import { prepared } from '../database/prepared';
 import type { Queryable, Transaction } from '../database/transactions';
 import { lockMemberships } from '../records/spaces';
 
 export async function familyOf(database: Queryable, userId: string): Promise<Family | null> {
   const { rows } = await database.query<Family>(
-    `SELECT spaces.id, owner_id AS "ownerId", (
+    prepared(
+      `SELECT spaces.id, owner_id AS "ownerId", (
        SELECT json_agg(json_build_object('id', id, 'displayName', display_name) ORDER BY created_at)
        FROM members JOIN users ON users.id = user_id WHERE space_id = spaces.id
      ) AS members
      FROM members JOIN spaces ON spaces.id = space_id
      WHERE user_id = $1 AND space_type = 'shared'`,
-    [userId],
+      [userId],
+    ),
   );
   return rows[0] ?? null;
 }

@@ -1,5 +1,6 @@
 import type { Space } from '@plumlet/core/records/kinds';
 
+import { prepared } from '../database/prepared';
 import type { Transaction } from '../database/transactions';
 
 /** A user's spaces: their own, and their family's if they have one. */
@@ -43,10 +44,12 @@ export async function lockSpaces(transaction: Transaction, userId: string): Prom
   // Waiting for a removal inside the next statement would return the family that the user just left.
   await lockMemberships(transaction, [userId]);
   const { rows } = await transaction.query<{ id: string; type: Space }>(
-    `SELECT id, type FROM spaces
+    prepared(
+      `SELECT id, type FROM spaces
      WHERE id IN (SELECT space_id FROM members WHERE user_id = $1)
      ORDER BY type = 'personal' FOR NO KEY UPDATE`,
-    [userId],
+      [userId],
+    ),
   );
   return { personal: userId, shared: rows.find(({ type }) => type === 'shared')?.id ?? null };
 }

@@ -1,4 +1,5 @@
 import { openDatabase } from '../database/openDatabase';
+import { prepared } from '../database/prepared';
 import type { Queryable } from '../database/transactions';
 import type { Storage } from '../jobs/followUps';
 import { isLedgerAhead } from '../ledger/ledger';
@@ -15,8 +16,7 @@ const FINGERPRINT = `
   FROM epoch WHERE has_table_privilege('pg_database_owner', tableoid, 'SELECT')`;
 
 async function fingerprintOf(database: Queryable) {
-  const query = { name: 'fingerprint', text: FINGERPRINT };
-  const [row] = (await database.query<{ fingerprint: string }>(query)).rows;
+  const [row] = (await database.query<{ fingerprint: string }>(prepared(FINGERPRINT))).rows;
   if (!row) throw new SetupError('The dump is still loading, or was loaded without its grants.');
   return row.fingerprint;
 }
