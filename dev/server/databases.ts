@@ -20,11 +20,12 @@ export function databaseUrlFor(name: string): string {
 const nameIn = (url: string) => decodeURIComponent(new URL(url).pathname.slice(1));
 const quotedNameIn = (url: string) => escapeIdentifier(nameIn(url));
 
-async function runOn(url: string, sql: string) {
+/** One after another on one connection, which costs more to open than most statements to run. */
+async function runOn(url: string, ...statements: string[]) {
   const client = new Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   try {
     await client.connect();
-    await client.query(sql);
+    for (const sql of statements) await client.query(sql);
   } finally {
     await client.end();
   }
@@ -47,9 +48,11 @@ export async function createDatabaseIfMissing(url: string) {
 
 /** For tests: a copy whose commits don't wait for the disk. Nobody may be connected to the template. */
 export async function cloneDatabase(templateUrl: string, url: string) {
-  const [postgres, name] = [databaseUrlFor('postgres'), quotedNameIn(url)];
-  await runOn(postgres, `CREATE DATABASE ${name} TEMPLATE ${quotedNameIn(templateUrl)}`);
-  await runOn(postgres, `ALTER DATABASE ${name} SET synchronous_commit = off`);
+  await runOn(
+    databaseUrlFor('postgres'),
+    `CREATE DATABASE ${quotedNameIn(url)} TEMPLATE ${quotedNameIn(templateUrl)}`,
+    `ALTER DATABASE ${quotedNameIn(url)} SET synchronous_commit = off`,
+  );
 }
 
 export async function dropDatabase(url: string) {
@@ -58,6 +61,6 @@ export async function dropDatabase(url: string) {
     databaseUrlFor('postgres'),
     `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
      WHERE datname = ${escapeLiteral(nameIn(url))} AND backend_type = 'client backend'`,
+    `DROP DATABASE ${quotedNameIn(url)}`,
   );
-  await runOn(databaseUrlFor('postgres'), `DROP DATABASE ${quotedNameIn(url)}`);
 }
