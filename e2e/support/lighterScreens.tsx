@@ -19,8 +19,20 @@ jest.mock('react-native-svg', () => ({
   SvgXml: jest.requireActual('./drawings').SvgXml,
 }));
 
-// React records a stack for every element that it makes, and Jest has them 100 frames deep. With
-// fewer than 10, jest-expo can't tell which package asks it for a native module.
+// React records a stack for every element that it makes, only to say who made it in a warning.
+jest.mock('react', () => {
+  const { withoutStack } = jest.requireActual('./withoutStack');
+  const react = jest.requireActual('react');
+  return { ...react, createElement: withoutStack(react.createElement) };
+});
+jest.mock('react/jsx-runtime', () => {
+  const { withoutStack } = jest.requireActual('./withoutStack');
+  const runtime = jest.requireActual('react/jsx-runtime');
+  return { ...runtime, jsx: withoutStack(runtime.jsx), jsxs: withoutStack(runtime.jsxs) };
+});
+
+// Jest has stacks 100 frames deep, and each look for a missing control throws. With fewer than 10,
+// jest-expo can't tell which package asks it for a native module.
 Error.stackTraceLimit = 10;
 
 // The preset's clock is a mock, which would keep each of React's million calls to it.
