@@ -6,9 +6,12 @@ import path from 'node:path';
 import { nodeServices } from '../../dev/node/nodeServices';
 import { createDatabaseIfMissing, databaseUrlFor, dropDatabase } from '../../dev/server/databases';
 import { startThrowawayServer } from '../../dev/server/throwawayServer';
+import { LIMITS } from '../../server/accounts/limits';
 import { PRINT_SHOP } from '../../server/book/test/books';
 import { openDatabase } from '../../server/database/openDatabase';
+import { CODES_PER_ADDRESS } from '../../server/family/routes';
 import { removeFolder } from '../../server/files/removeFolder';
+import { forgetTries } from '../../server/http/rateLimits';
 import { hashQuickly } from '../../server/test/hashQuickly';
 import { openDatabase as openPhoneDatabase } from '../../src/services/store/openDatabase';
 
@@ -22,6 +25,13 @@ async function writePhoneTemplate(folder) {
   await database.query('VACUUM INTO ?', [file]);
   await database.close();
   return file;
+}
+
+/** A run makes more accounts and families than one address is allowed. */
+async function forgetAddress(pool) {
+  for (const limit of [LIMITS.signUpsByNetwork, CODES_PER_ADDRESS]) {
+    await forgetTries(pool, limit, '127.0.0.1');
+  }
 }
 
 async function serve(folder) {
@@ -38,12 +48,15 @@ async function serve(folder) {
   );
   process.send({
     TEST_API_URL: server.url,
+    TEST_SETTINGS: JSON.stringify(server.dependencies.settings),
     TEST_DATABASE_URL: server.dependencies.settings.databaseUrl,
     TEST_TEMPLATE_URL: templateUrl,
     TEST_PHONE_TEMPLATE: phoneTemplate,
     TEST_FOLDER: folder,
   });
+  const timer = setInterval(() => forgetAddress(server.dependencies.pool), 2_000);
   await runEnded;
+  clearInterval(timer);
   await server.stop();
 }
 

@@ -1,9 +1,9 @@
 import { aCycleDay, aMemory } from '@plumlet/core/test/builders';
 
-import { testServer } from '../test/testServer';
+import { sharedServer } from '../test/testServer';
 import { asUser } from './transactions';
 
-const server = testServer();
+const server = sharedServer();
 
 const queryAs = (user, sql, values) =>
   asUser(server.dependencies.pool, user.id, (transaction) => transaction.query(sql, values));

@@ -1,9 +1,9 @@
 import { aMemory } from '@plumlet/core/test/builders';
 
-import { testServer } from '../test/testServer';
+import { sharedServer } from '../test/testServer';
 import { namesIn, unzip } from './test/unzip';
 
-const server = testServer();
+const server = sharedServer();
 
 async function firstChapterOf(owner) {
   const files = await unzip((await owner.get('/export')).body);

@@ -4,10 +4,10 @@ import { aBirthStory, aCareEntry, aCycleDay, aMemory } from '@plumlet/core/test/
 
 import { mediaFolder } from '../files/keys';
 import { aChange } from '../test/Caller';
-import { testServer } from '../test/testServer';
+import { sharedServer } from '../test/testServer';
 import { jsonIn, namesIn, unzip } from './test/unzip';
 
-const server = testServer();
+const server = sharedServer();
 
 const exportOf = async (user) => unzip((await user.get('/export')).body);
 const everythingIn = (files) => Object.entries(files).flat().join('\n');

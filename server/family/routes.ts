@@ -11,7 +11,11 @@ import { endPartnership, redeemInvite, startFamily } from './membership';
 
 const INVITES_PER_USER: RateLimit = { name: 'invites', tries: 30, minutes: 60 };
 const CODES_PER_USER: RateLimit = { name: 'invite-codes', tries: 10, minutes: 15 };
-const CODES_PER_ADDRESS: RateLimit = { name: 'invite-codes-address', tries: 300, minutes: 15 };
+export const CODES_PER_ADDRESS: RateLimit = {
+  name: 'invite-codes-address',
+  tries: 300,
+  minutes: 15,
+};
 
 export function familyRoutes(app: FastifyInstance, dependencies: Dependencies) {
   const { pool } = dependencies;

@@ -5,7 +5,7 @@ import { PRINT_SHOP } from '../book/test/books';
 import { ACCESS_TABLE } from '../test/accessTable';
 import { aChange, at } from '../test/Caller';
 import { aScene, send } from '../test/scene';
-import { testServer } from '../test/testServer';
+import { sharedServer } from '../test/testServer';
 
 const ODD_VALUES = [
   null,
@@ -21,7 +21,7 @@ const ODD_VALUES = [
 const ODD_PARAMETERS = ['%00', '%ff', '..%2F..', "'", 'constructor', '%F0%9F%8C%B8'];
 const ODD_QUERIES = ['since=%00&size=%00', 'since=a&since=b&size=a&size=b', 'constructor=1'];
 
-const server = testServer({ printShop: PRINT_SHOP });
+const server = sharedServer();
 let scene;
 
 beforeAll(async () => {

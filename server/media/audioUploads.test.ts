@@ -2,9 +2,9 @@ import { BufferSource, Input, MP4 } from 'mediabunny';
 
 import { aJpeg } from '../test/pictures';
 import { anM4a } from '../test/recordings';
-import { testServer } from '../test/testServer';
+import { sharedServer } from '../test/testServer';
 
-const server = testServer();
+const server = sharedServer();
 
 let owner;
 beforeAll(async () => {

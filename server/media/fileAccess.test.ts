@@ -4,9 +4,9 @@ import { aMemory } from '@plumlet/core/test/builders';
 
 import { aChange, anEdit } from '../test/Caller';
 import { aJpeg } from '../test/pictures';
-import { testServer } from '../test/testServer';
+import { sharedServer } from '../test/testServer';
 
-const server = testServer();
+const server = sharedServer();
 
 let owner, partner, photoId;
 beforeEach(async () => {

@@ -3,9 +3,9 @@ import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 
 import { aGeotaggedJpeg, aJpeg, aPicture } from '../test/pictures';
-import { testServer } from '../test/testServer';
+import { sharedServer } from '../test/testServer';
 
-const server = testServer();
+const server = sharedServer();
 
 let owner;
 beforeAll(async () => {

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { aBirthStory, aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
 import { anEdit, at } from '../test/Caller';
-import { testServer } from '../test/testServer';
+import { sharedServer } from '../test/testServer';
 
-const server = testServer();
+const server = sharedServer();
 
 let owner, partner, memory;
 beforeEach(async () => {

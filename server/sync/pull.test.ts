@@ -1,9 +1,9 @@
 import { aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
 import { aChange } from '../test/Caller';
-import { testServer } from '../test/testServer';
+import { sharedServer } from '../test/testServer';
 
-const server = testServer();
+const server = sharedServer();
 
 const many = (count, make) => Array.from({ length: count }, make);
 

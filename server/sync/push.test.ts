@@ -1,9 +1,9 @@
 import { aCareEntry, aCycleDay, aMemory } from '@plumlet/core/test/builders';
 
 import { aChange, anEdit, at } from '../test/Caller';
-import { testServer } from '../test/testServer';
+import { sharedServer } from '../test/testServer';
 
-const server = testServer();
+const server = sharedServer();
 
 let owner, partner;
 beforeEach(async () => {

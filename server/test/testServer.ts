@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { Pool } from 'pg';
+
+import { openFiles } from '../files/openFiles';
 import { Caller } from './Caller';
 import { hashQuickly } from './hashQuickly';
 
@@ -37,9 +40,20 @@ export function serverWithPeople() {
   return server;
 }
 
-/** The real server that the whole run shares. It suits a file that only calls the HTTP API. */
-export const sharedServer = () =>
-  Object.assign(serverWithPeople(), { url: process.env.TEST_API_URL });
+/**
+ * The real server that the whole run shares. Other files use it at the same time, so with its
+ * `dependencies` a test may read and change only its own people's rows and files.
+ */
+export function sharedServer() {
+  const server = Object.assign(serverWithPeople(), { url: process.env.TEST_API_URL });
+  beforeAll(async () => {
+    const settings = JSON.parse(process.env.TEST_SETTINGS);
+    const pool = new Pool({ connectionString: settings.databaseUrl });
+    server.dependencies = { settings, pool, ...(await openFiles(settings)) };
+  });
+  afterAll(() => server.dependencies.pool.end());
+  return server;
+}
 
 /** Runs the real server for a file that needs its own settings, database, mail or jobs. */
 export function testServer(settings = {}, options = {}) {

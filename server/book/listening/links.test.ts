@@ -3,12 +3,12 @@ import jsQR from 'jsqr';
 
 import { replay } from '../../restore/replay';
 import { anEdit, at } from '../../test/Caller';
-import { testServer } from '../../test/testServer';
+import { sharedServer } from '../../test/testServer';
 import { renderPage, textOfPage } from '../press/test/readPdf';
 import { aBuild, askForBuild, writeVoiceNote } from '../test/books';
 import { codesOf, tokenFor, writeClip } from './test/links';
 
-const server = testServer();
+const server = sharedServer();
 
 const PLAYS = [200, 200];
 const SILENT = [404, 404];

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { handOffWith } from '../../../dev/shop/handOff';
-import { testServer } from '../../test/testServer';
+import { sharedServer, testServer } from '../../test/testServer';
 import { anOrder, aQuickBuild, PRINT_SHOP } from '../test/books';
 import { orderSoftcover } from './test/softcover';
 
-const server = testServer({ printShop: PRINT_SHOP });
+const server = sharedServer();
 
 let shop, owner;
 

@@ -4,13 +4,13 @@ import { layoutBook } from '@plumlet/core/book/layoutBook';
 import { FIRST_CHILD_ID } from '@plumlet/core/records/ids';
 import { aCycleDay, aMemory } from '@plumlet/core/test/builders';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { saveClipMemory } from '../test/clips';
 import { offline, TestPhone } from '../test/TestPhone';
 import { editBookDraft, filesOnlyOnThisPhone, readBookInput } from './journal';
 import { makePressFiles, NeedsAnotherLook, pdfName } from './pressFiles';
 
-const server = testServer();
+const server = sharedServer();
 
 const aPhone = () => new TestPhone(server.url).startGarden({ babyName: 'Zoë' });
 

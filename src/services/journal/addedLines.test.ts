@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { pagesOf, textOn } from '@plumlet/core/book/test/reading';
 import { someLines } from '@plumlet/core/test/builders';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { readBookInput } from '../book/journal';
 import { decideOnCameAlong } from '../family/cameAlong';
 import { endPartnership } from '../family/changeFamily';
@@ -14,7 +14,7 @@ import { TestPhone } from '../test/TestPhone';
 import { readAddedLines } from './addedLines';
 import { NO_FILTERS, searchStories } from './search';
 
-const server = testServer();
+const server = sharedServer();
 
 let sam, robin, memoryId;
 beforeEach(async () => {

@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { withChapter } from '@plumlet/core/book/draftEdits';
 import { aBirthStory, aCareEntry } from '@plumlet/core/test/builders';
 
-import { testServer } from '../../../server/test/testServer';
+import { sharedServer } from '../../../server/test/testServer';
 import { saveBirthStory } from '../pregnancy/birthStory';
 import { TestPhone } from '../test/TestPhone';
 
-const server = testServer();
+const server = sharedServer();
 
 const at = (time) => `2026-03-23T${time}:00+01:00`;
 const aNap = () => aCareEntry({ kind: 'nap', feedType: null, ml: null, start: at('12:00') });
