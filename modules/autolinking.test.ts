@@ -1,9 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
+function autolinking(task, platform) {
+  const command = [require.resolve('expo/bin/autolinking'), task, '-p', platform, '--json'];
+  return JSON.parse(execFileSync(process.execPath, command, { encoding: 'utf8' }));
+}
+
 function modulesOn(platform) {
-  const command = [require.resolve('expo/bin/autolinking'), 'resolve', '-p', platform, '--json'];
-  const { modules } = JSON.parse(execFileSync(process.execPath, command, { encoding: 'utf8' }));
+  const { modules } = autolinking('resolve', platform);
   return Object.fromEntries(modules.map((linked) => [linked.packageName, linked]));
 }
 
@@ -35,4 +39,12 @@ it('links the module that tells a metered network into the Android app', () => {
   const path = modules[0].classifier.replaceAll('.', '/');
 
   expect(readFileSync(`${sourceDir}/src/main/java/${path}.kt`, 'utf8')).toContain(': Module()');
+});
+
+it('links the checkout’s web view into the Android app', () => {
+  const { dependencies } = autolinking('react-native-config', 'android');
+
+  expect(dependencies['checkout-web-view'].platforms.android.packageImportPath).toBe(
+    'import app.plumlet.checkoutwebview.CheckoutWebViewPackage;',
+  );
 });

@@ -45,6 +45,8 @@ test('one softcover volume of two, for one child of two', async ({ page }) => {
   await shootWith(page, 'Continue to checkout', 'orders-sheet');
   await goToCheckout(page);
   await shoot(page, 'orders-shop');
+  await page.evaluate(() => globalThis.askForPopup());
+  await shoot(page, 'orders-shop-popup');
   await parent.push(anEdit(first, { private: true }));
   await shootWith(page, 'See your orders', 'orders-checkout-lapsed');
   await tap(page, 'Back');

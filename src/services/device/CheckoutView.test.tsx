@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { CheckoutView } from './CheckoutView';
 
@@ -7,11 +8,11 @@ jest.mock('../../components/Button', () => ({ Button: 'Button' }));
 
 const SHOP = 'http://127.0.0.1/checkout?order=1';
 
-let onFailure, onAppLink, controls;
+let onFailure, onAppLink, onPopup, controls;
 beforeEach(() => {
-  [onFailure, onAppLink] = [jest.fn(), jest.fn()];
+  [onFailure, onAppLink, onPopup] = [jest.fn(), jest.fn(), jest.fn()];
   controls = { injectJavaScript: jest.fn(), goBack: jest.fn() };
-  render(<CheckoutView url={SHOP} onFailure={onFailure} onAppLink={onAppLink} />, {
+  render(<CheckoutView url={SHOP} {...{ onFailure, onAppLink, onPopup }} />, {
     createNodeMock: () => controls,
   });
 });
@@ -23,6 +24,15 @@ const openWindow = (targetUrl) => fireEvent(page(), 'openWindow', { nativeEvent:
 it('gives the page its address, with no headers and no line to the app', () => {
   expect(page().props.source).toEqual({ uri: SHOP });
   expect(page().props.onMessage).toBeUndefined();
+});
+
+it('keeps the page from the camera and the microphone', () => {
+  const [prop, value] = Platform.select({
+    ios: ['mediaCapturePermissionGrantType', 'deny'],
+    android: ['nativeConfig.component.displayName', 'CheckoutWebView'],
+  });
+
+  expect(page().props).toHaveProperty(prop, value);
 });
 
 it.each([
@@ -69,6 +79,12 @@ it('opens a popup in place, with its address as text', () => {
   expect(controls.injectJavaScript).toHaveBeenCalledWith(
     'location.assign("https://bank.example/?q=\\"1\\""); true;',
   );
+});
+
+it.each(['https://bank.example/confirm', 'about:blank'])('tells of a popup at %s', (url) => {
+  openWindow(url);
+
+  expect(onPopup).toHaveBeenCalled();
 });
 
 it('runs no script that a popup has for an address', () => {

@@ -3,6 +3,7 @@ import { WebView } from 'react-native-webview';
 
 import { Button } from '../../components/Button';
 import { appLinkOf, isPage, isSecurePage } from './checkoutLinks';
+import { NO_PERMISSIONS } from './noPermissions';
 
 export interface CheckoutViewProps {
   url: string;
@@ -10,13 +11,15 @@ export interface CheckoutViewProps {
   onFailure: () => void;
   /** The page asks for another app, such as a bank's. Nothing has been opened yet. */
   onAppLink: (url: string) => void;
+  /** The page asked for a window of its own, which a web view can't give it. */
+  onPopup: () => void;
 }
 
 // The library's own list drops other addresses, since neither system says which apps are installed.
 const EVERY_ADDRESS = ['*'];
 
 /** The shop's own website. It is given its address and nothing else, and has no way to call the app. */
-export function CheckoutView({ url, onLoad, onFailure, onAppLink }: CheckoutViewProps) {
+export function CheckoutView({ url, onLoad, onFailure, onAppLink, onPopup }: CheckoutViewProps) {
   const page = useRef<WebView>(null);
   const [hasOpenedWindow, setHasOpenedWindow] = useState(false);
   const [canGoBack, setCanGoBack] = useState(false);
@@ -34,7 +37,9 @@ export function CheckoutView({ url, onLoad, onFailure, onAppLink }: CheckoutView
 
   // The library never shows a real popup. A second web view, or the browser, would lack the shop's cookies.
   function openInPlace(target: string) {
-    if (!isSecurePage(target)) return offerApp(target);
+    if (!isPage(target)) return offerApp(target);
+    onPopup();
+    if (!isSecurePage(target)) return;
     setHasOpenedWindow(true);
     page.current?.injectJavaScript(`location.assign(${JSON.stringify(target)}); true;`);
   }
@@ -44,6 +49,7 @@ export function CheckoutView({ url, onLoad, onFailure, onAppLink }: CheckoutView
       <WebView
         ref={page}
         source={{ uri: url }}
+        {...NO_PERMISSIONS}
         incognito
         startInLoadingState
         originWhitelist={EVERY_ADDRESS}

@@ -14,12 +14,20 @@ import { space } from '../../../styles/tokens';
 
 export const SLOW_AFTER_MS = 10_000;
 
+interface Props {
+  url: string;
+  onRetry: () => void;
+  /** Given while there is something to pay. */
+  onOpenInBrowser?: () => void;
+}
+
 /** One attempt at the shop's page. A slow one goes on loading under the offer of another. */
-export function ShopPage({ url, onRetry }: { url: string; onRetry: () => void }) {
+export function ShopPage({ url, onRetry, onOpenInBrowser }: Props) {
   const { CheckoutView } = useServices();
   const [phase, setPhase] = useState<'loading' | 'slow' | 'loaded'>('loading');
   const [hasFailed, setFailed] = useState(false);
   const [appLink, setAppLink] = useState<string | null>(null);
+  const [hasMetPopup, setMetPopup] = useState(false);
   const retry = { label: 'Try again', onPress: onRetry };
 
   useEffect(() => {
@@ -47,12 +55,21 @@ export function ShopPage({ url, onRetry }: { url: string; onRetry: () => void })
           </Notice>
         </View>
       )}
+      {hasMetPopup && onOpenInBrowser && (
+        <Button
+          tone="quiet"
+          icon="open-outline"
+          label="Stuck? Pay in your browser"
+          onPress={onOpenInBrowser}
+        />
+      )}
       <CheckoutView
         url={url}
         onLoad={() => setPhase('loaded')}
         onFailure={() => setFailed(true)}
         // A page mustn't swap the link that a parent is being asked about.
         onAppLink={(link) => setAppLink((asked) => asked ?? link)}
+        onPopup={() => setMetPopup(true)}
       />
       {appLink && <OpenAppSheet url={appLink} onClose={() => setAppLink(null)} />}
     </>

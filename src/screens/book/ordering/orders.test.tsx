@@ -76,6 +76,17 @@ describe('your orders', () => {
 
     expect(await screen.findByLabelText('The shop’s page')).toHaveProp('url', ORDER.checkoutUrl);
   });
+
+  it('offers the same checkout in the browser once a bank wants a popup', async () => {
+    const phone = await aPhoneWith();
+    await openOrders(phone);
+    await tap('Continue to checkout');
+
+    fireEvent(await screen.findByLabelText('The shop’s page'), 'popup');
+    await tap(/Pay in your browser/);
+
+    expect(phone.hardware.openUrl).toHaveBeenCalledWith(ORDER.checkoutUrl);
+  });
 });
 
 describe('printed codes', () => {
