@@ -59,6 +59,8 @@ export const photoSource: PhotoSource = {
         selectionLimit: limit,
         // iOS then copies each file, and decodes none.
         preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+        // Where the app may read the library, a clip in iCloud would otherwise fail even online.
+        shouldDownloadFromNetwork: true,
       }),
     ).catch((cause: unknown) => {
       throw isStorageError(cause) ? cause : new Problem(NOT_HANDED_OVER, { cause });
