@@ -15,6 +15,7 @@ import type { Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
 import { BookWait } from '../BookWait';
+import { TurnButtons } from '../TurnButtons';
 import { UndoButton } from '../UndoButton';
 import { useBook } from '../useBook';
 import { LargePage } from './LargePage';
@@ -80,25 +81,17 @@ function Editor({ laidOut, volume, page, subject }: Props) {
           onPhoto={page.kind === 'months' ? editMonth : hasPhotosToChoose ? choosePhoto : undefined}
         />
         <View style={styles.controls}>
-          <IconButton
-            icon="chevron-back"
-            label="Earlier page"
-            repeats
-            color="action"
-            disabled={page.number === 1}
-            onPress={() => turnTo(page.number - 1)}
-          />
-          <AppText variant="caption" align="center" style={styles.hint}>
-            {hint.filter(Boolean).join('\n')}
-          </AppText>
-          <IconButton
-            icon="chevron-forward"
-            label="Next page"
-            repeats
-            color="action"
-            disabled={page.number === volume.pages.length}
-            onPress={() => turnTo(page.number + 1)}
-          />
+          <TurnButtons
+            turns="page"
+            at={page.number}
+            first={1}
+            last={volume.pages.length}
+            onTurn={turnTo}
+          >
+            <AppText variant="caption" align="center" style={styles.hint}>
+              {hint.filter(Boolean).join('\n')}
+            </AppText>
+          </TurnButtons>
           <IconButton
             icon="expand-outline"
             label="Zoom in"

@@ -15,6 +15,7 @@ import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
 import { BookWait } from '../BookWait';
 import { pageLabel, PagePicture } from '../PagePicture';
+import { TurnButtons } from '../TurnButtons';
 import { useBook } from '../useBook';
 
 // A phone draws an SVG once, at the size of its view, and a pinch only stretches that picture. So
@@ -58,27 +59,16 @@ function Pages({ volume: { number, cover, pages }, page }: OpenPlace) {
   );
 
   const controls = (
-    <View style={styles.controls}>
-      <IconButton
-        icon="chevron-back"
-        label="Earlier page"
-        repeats
-        color="action"
-        disabled={index === 0}
-        onPress={() => gallery.current?.setIndex(index - 1)}
-      />
+    <TurnButtons
+      turns="page"
+      at={index}
+      last={pages.length}
+      onTurn={(to) => gallery.current?.setIndex(to)}
+    >
       <AppText variant="caption" align="center" style={styles.hint}>
         Pinch to zoom. Photos print sharper than they show here.
       </AppText>
-      <IconButton
-        icon="chevron-forward"
-        label="Next page"
-        repeats
-        color="action"
-        disabled={index === pages.length}
-        onPress={() => gallery.current?.setIndex(index + 1)}
-      />
-    </View>
+    </TurnButtons>
   );
 
   const closeButton = <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />;
@@ -109,6 +99,5 @@ const themedStyles = (colors: Colors) =>
   StyleSheet.create({
     backdrop: { flex: 1, backgroundColor: colors.violetFill },
     paper: { alignItems: 'center', justifyContent: 'center', boxShadow: shadows(colors).book },
-    controls: { flexDirection: 'row', alignItems: 'center' },
     hint: { flex: 1 },
   });

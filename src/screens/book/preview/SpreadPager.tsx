@@ -16,6 +16,7 @@ import type { Colors } from '../../../styles/colors';
 import { useStyles } from '../../../styles/theme';
 import { space } from '../../../styles/tokens';
 import { Scrubber } from '../Scrubber';
+import { TurnButtons } from '../TurnButtons';
 import { Spread } from './Spread';
 
 interface Props extends OpenPlace {
@@ -91,29 +92,15 @@ export function SpreadPager({ volume, page, isWhole, onTurn, onPress, children }
         {caption}
       </AppText>
       <View style={styles.controls}>
-        <IconButton
-          icon="chevron-back"
-          label="Earlier pages"
-          repeats
-          color="action"
-          disabled={spread === 0}
-          onPress={() => turnTo(spread - 1)}
-        />
-        <Scrubber
-          label="Place in the book"
-          last={last}
-          value={spread}
-          onValueChange={setScrubbedTo}
-          onSlidingComplete={turnTo}
-        />
-        <IconButton
-          icon="chevron-forward"
-          label="Next pages"
-          repeats
-          color="action"
-          disabled={spread === last}
-          onPress={() => turnTo(spread + 1)}
-        />
+        <TurnButtons turns="pages" at={spread} last={last} onTurn={turnTo}>
+          <Scrubber
+            label="Place in the book"
+            last={last}
+            value={spread}
+            onValueChange={setScrubbedTo}
+            onSlidingComplete={turnTo}
+          />
+        </TurnButtons>
         <IconButton
           icon="grid-outline"
           label="All pages"
