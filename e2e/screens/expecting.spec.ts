@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 import { plusDays, today } from '@plumlet/core/calendar/days';
 
 import { DEMO_PEOPLE } from '../../dev/seed/demoPeople';
-import { shoot, signIn, startGarden, tap, type } from '../support/preview';
+import { shoot, shootWith, signIn, startGarden, tap, type } from '../support/preview';
 
 const scrollTo = (page, text) => page.getByText(text).last().scrollIntoViewIfNeeded();
 
@@ -69,14 +69,26 @@ test('the pregnancy tools, through to the birth', async ({ page }) => {
   await type(page, 'The story', 'It began in the bakery queue.');
   await scrollTo(page, 'Draft kept on this phone');
   await shoot(page, 'birth-2-draft');
+  await page.reload();
+  await shootWith(page, 'Carry on with the birth story', 'birth-2-draft-on-home');
+  await tap(page, 'Log', 'tab');
+  await scrollTo(page, 'Baby is here');
+  await shoot(page, 'birth-2-draft-in-log');
+  await tap(page, /Baby is here/);
   await tap(page, 'Save');
-  await page.getByText('Keep a first memory').waitFor();
+  await page.getByRole('heading', { name: 'Keep a first memory' }).waitFor();
   await shoot(page, 'birth-3-big-moment');
   await tap(page, 'Go to your garden');
   await shoot(page, 'birth-3-home');
   await tap(page, /^Your garden/);
   await scrollTo(page, 'It began in the bakery queue.');
   await shoot(page, 'birth-3-in-chapter');
+  await tap(page, /It began in the bakery queue/);
+  await tap(page, 'Edit');
+  await type(page, 'The story', 'It began in the rain.');
+  await tap(page, 'Cancel');
+  await tap(page, 'Keep draft');
+  await shootWith(page, 'Finish your changes', 'birth-3-unfinished-edit');
 });
 
 test('a pregnancy that ends', async ({ page }) => {

@@ -3,6 +3,7 @@ import { nounOf } from '@plumlet/core/photos/wording';
 import { photosOf } from '@plumlet/core/records/memory';
 import { useNavigation } from '@react-navigation/native';
 
+import { DraftOffer } from '../../components/DraftOffer';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { KeptCopyNotice } from '../../components/KeptCopyNotice';
@@ -69,6 +70,7 @@ function Story({ record, name, onEdit }: Props) {
       >
         {birthFacts(story, units, dateWords)}
       </ScreenHeading>
+      <DraftOffer name={id} title="Finish your changes" onPress={onEdit} />
       <KeptCopyNotice recordId={id} />
       <RetryBadge stories={[story]} givesReason />
       {story.text ? (

@@ -25,6 +25,18 @@ describe('a new birth story', () => {
     expect(await screen.findByDisplayValue('It began in the bakery queue.')).toBeOnTheScreen();
   });
 
+  it('is offered on Home while it is only a draft', async () => {
+    const phone = await pregnantPhone(2);
+    await openFromLog(phone, /Baby is here/);
+    await type('The story', 'It began in the bakery queue.');
+    await screen.findByText('Draft kept on this phone');
+    await phone.open();
+
+    await tap(/Carry on with the birth story/);
+
+    expect(await screen.findByDisplayValue('It began in the bakery queue.')).toBeOnTheScreen();
+  });
+
   it('is saved with its measurements and photos', async () => {
     const phone = await pregnantPhone(2);
     phone.library = [{ width: 120, height: 80 }];
@@ -88,7 +100,7 @@ describe('a draft kept while the birth date is corrected', () => {
     await screen.findByText('Draft kept on this phone');
     await correctBirthDate(phone, '2026-03-13');
     await openFromLog(phone, /Birth story/);
-    await tap('Edit');
+    await tap(/Finish your changes/);
   });
 
   it('says that the story has changed since', async () => {

@@ -38,11 +38,11 @@ export function useBirthStories() {
   });
 }
 
-/** Opens the birth form for the journal's baby, or for the first of twins. */
-export function useBeginBirthStory() {
+/** The birth form for the journal's baby, or for the first of twins. */
+export function useNewBirthStory() {
   const navigation = useNavigation();
   const { children } = useJournal();
   const child = children.find(({ restingSince }) => !restingSince) ?? children[0];
-  return () =>
-    navigation.navigate('BirthStoryEditor', { id: birthStoryId(child.id), isNewBirth: true });
+  const id = birthStoryId(child.id);
+  return { id, begin: () => navigation.navigate('BirthStoryEditor', { id, isNewBirth: true }) };
 }

@@ -3,6 +3,7 @@ import { chapterDates } from '@plumlet/core/family/chapters';
 import type { JournalChapter } from '@plumlet/core/family/journals';
 import { SCENE } from '@plumlet/core/garden/scene';
 import { chapterDetailsId } from '@plumlet/core/records/ids';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/AddButton';
@@ -11,6 +12,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { StoryCard } from '../../components/entries/StoryCard';
 import { ChapterPicture } from '../../components/garden/ChapterPicture';
+import { DraftOffer } from '../../components/DraftOffer';
 import { IconButton } from '../../components/IconButton';
 import { KeptCopyNotice } from '../../components/KeptCopyNotice';
 import { Loaded } from '../../components/Loaded';
@@ -108,6 +110,7 @@ const renderCard = ({ item }: { item: Story }) => (
 );
 
 function ChapterHeader({ chapter }: { chapter: JournalChapter }) {
+  const navigation = useNavigation();
   const { dateWords } = useFamily();
   return (
     <View style={styles.head}>
@@ -123,6 +126,11 @@ function ChapterHeader({ chapter }: { chapter: JournalChapter }) {
       {chapter.strayWords?.map((words) => (
         <StrayWordsCard key={words.chapterId} {...words} />
       ))}
+      <DraftOffer
+        name={chapterDetailsId(chapter.id)}
+        title="Finish your changes"
+        onPress={() => navigation.navigate('ChapterEditor', { id: chapter.id })}
+      />
       <KeptCopyNotice recordId={chapterDetailsId(chapter.id)} />
       {chapter.topic === BIRTH.topic && <BirthStoryCards />}
     </View>

@@ -8,6 +8,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { DraftOffer } from '../../components/DraftOffer';
 import { bylineOf, factLine, timeOfMemory } from '../../components/entries/byline';
 import { EntryMarks } from '../../components/entries/EntryMarks';
 import { IconButton } from '../../components/IconButton';
@@ -22,6 +23,7 @@ import { useFamily } from '../../contexts/FamilyContext';
 import { JournalOf, useJournal } from '../../contexts/JournalContext';
 import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/routes';
+import { memoryDraftName } from '../../services/store/memoryDrafts';
 import type { StoredRecord } from '../../services/store/storedRecord';
 import { space } from '../../styles/tokens';
 import { AddedLines } from './AddedLines';
@@ -108,6 +110,9 @@ function MemoryView({
             </View>
             <EntryMarks isSpecial={memory.special} isPrivate={memory.private} />
           </View>
+          {canChange && (
+            <DraftOffer name={memoryDraftName(id)} title="Finish your changes" onPress={edit} />
+          )}
           <RetryBadge stories={[memory]} givesReason />
           {recording && (
             <Card>

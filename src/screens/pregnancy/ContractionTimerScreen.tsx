@@ -20,7 +20,7 @@ import { useJournal } from '../../contexts/JournalContext';
 import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import { startContraction, stopContraction } from '../../services/pregnancy/timers';
-import { useBeginBirthStory } from '../birth/useBirthStory';
+import { useNewBirthStory } from '../birth/useBirthStory';
 import { BreathingCircle } from './BreathingCircle';
 import { ContractionSheet } from './ContractionSheet';
 import { LastHour } from './LastHour';
@@ -32,7 +32,7 @@ export function ContractionTimerScreen({ navigation, route }: ScreenProps<'Contr
   const account = useAccount();
   const { today, dateWords } = useFamily();
   const journal = useJournal();
-  const beginBirthStory = useBeginBirthStory();
+  const beginBirthStory = useNewBirthStory().begin;
   const log = useLog('contraction');
   const contractions = timeContractions(log.data ?? []);
   const canTime = journal.stage === 'pregnant';

@@ -4,11 +4,13 @@ import { weeksAndDays, weekTitle } from '@plumlet/core/pregnancy/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { DRAFT_WAITS } from '../../components/DraftOffer';
 import { EarlierButton } from '../../components/EarlierButton';
 import { Row } from '../../components/Row';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useJournal } from '../../contexts/JournalContext';
-import { useBeginBirthStory, useBirthStories } from '../birth/useBirthStory';
+import { useHasDraft } from '../../hooks/useHasDraft';
+import { useBirthStories, useNewBirthStory } from '../birth/useBirthStory';
 import { NameAndDatesRow } from '../stages/NameAndDatesRow';
 import { PregnancyEndedSheet } from '../stages/PregnancyEndedSheet';
 import { ToolSection } from '../stages/ToolSection';
@@ -29,7 +31,8 @@ function CurrentTools({ dueDate }: { dueDate: Day }) {
   const navigation = useNavigation();
   const { today } = useFamily();
   const logs = usePregnancyLogs();
-  const beginBirthStory = useBeginBirthStory();
+  const birthStory = useNewBirthStory();
+  const hasDraft = useHasDraft();
   const [isEnding, setEnding] = useState(false);
   return (
     <>
@@ -47,10 +50,10 @@ function CurrentTools({ dueDate }: { dueDate: Day }) {
       <ToolSection title="When things change">
         <Row
           title="Baby is here"
-          detail="Begin the birth story"
+          detail={hasDraft(birthStory.id) ? DRAFT_WAITS : 'Begin the birth story'}
           icon="sunny-outline"
           tint="yellow"
-          onPress={beginBirthStory}
+          onPress={birthStory.begin}
         />
         <NameAndDatesRow />
         <Row
@@ -72,6 +75,7 @@ function History() {
   const [wasAsked, setAsked] = useState(false);
   const logs = usePregnancyLogs().filter(({ hasEntries }) => hasEntries);
   const stories = useBirthStories();
+  const hasDraft = useHasDraft();
   if (logs.length + stories.length === 0) return null;
   if (stage === 'trying' && dayOfLatestLoss(dates) && !wasAsked) {
     return <EarlierButton onPress={() => setAsked(true)} />;
@@ -83,7 +87,7 @@ function History() {
         <Row
           key={id}
           title={name ? `${name}’s birth story` : 'Birth story'}
-          detail={story ? undefined : 'Tell it whenever you like'}
+          detail={hasDraft(id) ? DRAFT_WAITS : story ? undefined : 'Tell it whenever you like'}
           icon="sunny-outline"
           tint="yellow"
           onPress={() => navigation.navigate(story ? 'BirthStory' : 'BirthStoryEditor', { id })}

@@ -11,7 +11,7 @@ import { countMemoriesInBook } from '../book/samples';
 import { readShelf } from '../journal/chapterContents';
 import { readLately } from '../journal/lately';
 import { readLatestSpecial } from '../journal/stories';
-import { Draft } from '../store/Draft';
+import { Draft, readDraftsToOffer } from '../store/Draft';
 import { TestPhone } from '../test/TestPhone';
 import { openNewMemory } from '../writing/openMemory';
 import { readRecentContractions, startContraction, startKickSession } from './timers';
@@ -134,4 +134,14 @@ describe('a timer left running by a pregnancy that ended today', () => {
     expect(data.pregnancyId).toBe(currentPregnancy(journal.dates).id);
     expect(others).toEqual([]);
   });
+});
+
+it('doesn’t offer the birth story’s draft in the next pregnancy', async () => {
+  const draft = await Draft.open(phone.account.database, 'birthStory');
+  await draft.keep({ base: { text: '' }, values: { bornAt: '', text: 'Too soon' }, mediaIds: [] });
+  await endPregnancyOn(phone);
+
+  await expectAgain(phone);
+
+  expect(await readDraftsToOffer(phone.account.database)).toEqual([]);
 });

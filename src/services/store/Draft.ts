@@ -2,7 +2,7 @@ import { changesBetween } from '@plumlet/core/merge/fields';
 import { updatedDraft, type FormMapping, type FormState } from '@plumlet/core/merge/forms';
 
 import { Observable } from '../Observable';
-import type { Database, Transaction } from './Database';
+import type { Database, Queryable, Transaction } from './Database';
 import { readDraftScope, type DraftScope } from './draftScope';
 import { PhoneValue } from './PhoneValue';
 
@@ -15,6 +15,19 @@ interface Contents<Data, Values> extends FormState<Data | null, Values> {
 }
 
 export type DraftContents<Data, Values> = Contents<Data, Values> & { scope: DraftScope };
+
+/** The names of the drafts, less any from a pregnancy or a family that has ended since. */
+export async function readDraftsToOffer(database: Queryable): Promise<string[]> {
+  const drafts = await database.query<{ name: string; json: string }>(
+    `SELECT name, value ->> 'scope' AS json FROM phone_values WHERE name GLOB '${DRAFT_PREFIX}*'`,
+  );
+  if (drafts.length === 0) return [];
+  const { hasFamilyEnded, hasPregnancyEnded } = await readDraftScope(database);
+  return drafts.flatMap(({ name, json }) => {
+    const scope = JSON.parse(json) as DraftScope;
+    return hasFamilyEnded(scope) || hasPregnancyEnded(scope) ? [] : name.slice(DRAFT_PREFIX.length);
+  });
+}
 
 /** A form's unsaved values, written to the phone on every change. */
 export class Draft<Data extends object, Values extends object> {

@@ -22,8 +22,10 @@ const itsMemory = (condition: string) =>
 // Such a draft waits out of sight, in case the memory is restored.
 const EDITS_DELETED_MEMORY = itsMemory('entry_type IS NULL');
 
+export const memoryDraftName = (id: string) => DRAFT_NAME + id;
+
 export const openMemoryDraft = (database: Database, id: string) =>
-  Draft.open<Memory, MemoryValues>(database, DRAFT_NAME + id);
+  Draft.open<Memory, MemoryValues>(database, memoryDraftName(id));
 
 /** Unsaved memories and unfinished edits, the last begun first. */
 export async function readMemoryDrafts(database: Queryable): Promise<MemoryDraft[]> {
