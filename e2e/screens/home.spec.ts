@@ -6,8 +6,8 @@ import { aCameraFile, choosePhotos, exifDate } from '../support/photos';
 import { shoot, shootWith, signIn, startGarden, tap, type } from '../support/preview';
 
 async function shootFoot(page, name) {
-  const heading = page.getByRole('heading', { name: 'Lately' });
-  await heading.evaluate((element) => element.scrollIntoView());
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 2000);
   await shoot(page, name);
 }
 
@@ -52,4 +52,23 @@ test('looking back and long titles, during a nap', async ({ page }) => {
   await keepPhoto(page, plusDays(today(), -1), 'Higher!', '');
   await shootWith(page, 'A year ago today', 'home-looking-back');
   await shootFoot(page, 'home-looking-back-foot');
+});
+
+test('edits that were left unfinished', async ({ page }) => {
+  await startGarden(page, 'Baby born', plusDays(today(), -20));
+  await keepPhoto(page, today(), 'Higher!', '');
+  await tap(page, /^Higher!/);
+  await tap(page, 'Edit');
+  await type(page, 'What happened?', 'You wanted to go again.');
+  await tap(page, 'Cancel');
+  await tap(page, 'Keep draft');
+  await shootWith(page, 'Finish your changes', 'home-draft-of-memory');
+  await tap(page, 'Back');
+  await tap(page, /^Your garden/);
+  await tap(page, 'Edit this chapter');
+  await type(page, 'Title', 'Small hours');
+  await page.waitForTimeout(500);
+  await page.reload();
+  await tap(page, /^Your garden/);
+  await shootWith(page, 'Finish your changes', 'home-draft-of-chapter');
 });

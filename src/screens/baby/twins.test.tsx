@@ -27,6 +27,16 @@ it('logs the second twin’s diaper with one tap', async () => {
   await expectStored('careEntry', [{ childId: ben, diaper: 'wet' }]);
 });
 
+it('shows the latest memories on Home before the twins’ buttons', async () => {
+  await phone.save('memory', aMemory({ title: 'Both asleep', occurredAt: now() }));
+  await phone.open();
+
+  await screen.findByLabelText('Wet, Ben');
+  await screen.findByText('Both asleep');
+
+  expect(screen.getAllByText(/^(Both asleep|Wet)$/)[0]).toHaveTextContent('Both asleep');
+});
+
 it('gives a triplet their own buttons too', async () => {
   await addTwin(phone.account, await phone.journal(), 'Cleo');
   await phone.open();

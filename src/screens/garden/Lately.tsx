@@ -22,41 +22,39 @@ import { StoryTile } from './StoryTile';
 /** With larger text, a word wouldn't fit under a square, so the memories are rows too. */
 const LARGEST_TEXT_IN_TILES = 1.3;
 
-/** The latest memories as pictures, then the latest log entries. */
-export function Lately() {
+function useLately() {
   const { journals } = useFamily();
   const journal = useJournal();
-  const latest = useStoreQuery({
+  return useStoreQuery({
     key: ['lately', journals, journal.id],
     topics: TIMELINE_KINDS,
     read: ({ database }) => readLately(database, journals, journal),
   });
+}
+
+/** The latest memories, as pictures. */
+export function LatelyMemories({ hasHeading }: { hasHeading: boolean }) {
+  const journal = useJournal();
+  const latest = useLately();
   const stories = latest.data?.filter(isStory) ?? [];
-  const entries = latest.data?.filter((item) => !isStory(item)) ?? [];
 
   const hasHadLoss =
     dayOfLatestLoss(journal.dates) ?? journal.children.some(({ restingSince }) => restingSince);
-  const isHidden = hasHadLoss && latest.data?.length === 0;
+  if (hasHadLoss && latest.data && stories.length === 0) return null;
 
   return (
-    <>
-      {!isHidden && (
-        <View style={styles.lately}>
-          <AppText variant="heading">Lately</AppText>
-          <Loaded query={latest}>
-            {() =>
-              stories.length > 0 ? (
-                <Stories stories={stories} />
-              ) : (
-                !hasHadLoss && <FirstMemoryOffer />
-              )
-            }
-          </Loaded>
-        </View>
-      )}
-      {entries.length > 0 && <Rows items={entries} />}
-    </>
+    <View style={styles.lately}>
+      {hasHeading && <AppText variant="heading">Lately</AppText>}
+      <Loaded query={latest}>
+        {() => (stories.length > 0 ? <Stories stories={stories} /> : <FirstMemoryOffer />)}
+      </Loaded>
+    </View>
   );
+}
+
+export function LatelyLogs() {
+  const entries = useLately().data?.filter((item) => !isStory(item)) ?? [];
+  return entries.length > 0 && <Rows items={entries} />;
 }
 
 function Stories({ stories }: { stories: Story[] }) {
