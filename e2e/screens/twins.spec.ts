@@ -7,6 +7,11 @@ import { pick, say, shoot, signIn, tap, type } from '../support/preview';
 test('the logs of twins', async ({ page }) => {
   await signIn(page, DEMO_PEOPLE.jo);
   await shoot(page, 'twins-1-home');
+  // At some hours of the day, the demo twins are in the middle of a feed.
+  for (const name of ['Ada', 'Ben']) {
+    const stop = `Stop the feed, ${name}`;
+    if (await page.getByRole('button', { name: stop }).isVisible()) await tap(page, stop);
+  }
   for (const button of ['Left, Ada', 'Right, Ben']) await tap(page, button);
   await shoot(page, 'twins-2-tandem-feed');
   for (const name of ['Ada', 'Ben']) await tap(page, `Stop the feed, ${name}`);
