@@ -145,3 +145,13 @@ it('doesn’t offer the birth story’s draft in the next pregnancy', async () =
 
   expect(await readDraftsToOffer(phone.account.database)).toEqual([]);
 });
+
+it('still offers a chapter’s draft in the next pregnancy', async () => {
+  const draft = await Draft.open(phone.account.database, 'chapter:trying');
+  await draft.keep({ base: { title: '' }, values: { title: 'Hoping' }, mediaIds: [] });
+  await endPregnancyOn(phone);
+
+  await expectAgain(phone);
+
+  expect(await readDraftsToOffer(phone.account.database)).toEqual(['chapter:trying']);
+});

@@ -1,5 +1,6 @@
 import { changesBetween } from '@plumlet/core/merge/fields';
 import { updatedDraft, type FormMapping, type FormState } from '@plumlet/core/merge/forms';
+import { isBirthStoryId } from '@plumlet/core/records/ids';
 
 import { Observable } from '../Observable';
 import type { Database, Queryable, Transaction } from './Database';
@@ -16,16 +17,18 @@ interface Contents<Data, Values> extends FormState<Data | null, Values> {
 
 export type DraftContents<Data, Values> = Contents<Data, Values> & { scope: DraftScope };
 
-/** The names of the drafts, less any from a pregnancy or a family that has ended since. */
+/** The names of the drafts, less those of an ended family and an ended pregnancy's birth story. */
 export async function readDraftsToOffer(database: Queryable): Promise<string[]> {
   const drafts = await database.query<{ name: string; json: string }>(
     `SELECT name, value ->> 'scope' AS json FROM phone_values WHERE name GLOB '${DRAFT_PREFIX}*'`,
   );
   if (drafts.length === 0) return [];
   const { hasFamilyEnded, hasPregnancyEnded } = await readDraftScope(database);
-  return drafts.flatMap(({ name, json }) => {
-    const scope = JSON.parse(json) as DraftScope;
-    return hasFamilyEnded(scope) || hasPregnancyEnded(scope) ? [] : name.slice(DRAFT_PREFIX.length);
+  return drafts.flatMap((draft) => {
+    const name = draft.name.slice(DRAFT_PREFIX.length);
+    const scope = JSON.parse(draft.json) as DraftScope;
+    const hasEnded = hasFamilyEnded(scope) || (isBirthStoryId(name) && hasPregnancyEnded(scope));
+    return hasEnded ? [] : name;
   });
 }
 
