@@ -11,7 +11,7 @@ import { queueNameOf } from './buildBook';
 // These join the family's queue of builds, so that no two jobs work on one crop at once.
 
 const CROP_AHEAD = 'cropAhead';
-/** About a second's work, which is the longest that a build then waits. */
+/** About a second's work on four cores, which is the longest that a build then waits. */
 const CROPS_IN_A_JOB = 48;
 /** Builds have 0, and the lowest number goes first. */
 const AFTER_BUILDS = 1;
@@ -36,9 +36,9 @@ export async function queueCrops(database: Queryable, familyId: string, crops: C
 /** Shares its runner with the builds, since it takes a press. */
 export const cropAheadJob = (presses: PressPool): Job<{ crops: Crop[] }> => ({
   name: CROP_AHEAD,
-  async run({ crops }, storage) {
-    // A build makes whatever is missing, so a press that crashed needs no second attempt.
-    await presses.crop(crops).catch(() => {});
+  async run({ crops }, storage, { abortSignal: shutdown }) {
+    // A build makes whatever is missing, so a crash or a shutdown needs no second attempt.
+    await presses.crop(crops, shutdown).catch(() => {});
     // The press may have stored a crop of a photo that was deleted meanwhile.
     await eraseFilesWithoutRows(storage, photoIdsOf(crops));
   },

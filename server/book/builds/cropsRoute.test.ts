@@ -6,9 +6,12 @@ import { cropOf } from '@plumlet/core/book/buildRequest';
 import { cropsFolder } from '../../files/keys';
 import { jobsDone } from '../../test/jobsDone';
 import { testServer } from '../../test/testServer';
+import { until } from '../../test/until';
 import { cropKey } from '../press/crops';
 import { Press } from '../press/Press';
+import { PressPool } from '../press/PressPool';
 import { askForBuild, previewOf, writePhotoMemory } from '../test/books';
+import { cropAheadJob } from './cropJobs';
 
 const server = testServer({}, { log: { level: 'silent' } });
 
@@ -59,6 +62,39 @@ it('crops the rest when one photo isn’t uploaded yet', async () => {
   await crop(owner, [aCrop(randomUUID()), aCrop(photoId)]);
 
   expect(await cropsOf(photoId)).toHaveLength(1);
+});
+
+it('keeps no crop of a photo that was deleted while it was being made', async () => {
+  const { owner, photoId } = await aParentWithAPhoto();
+  const { pool, files } = server.dependencies;
+  jest.spyOn(Press.prototype, 'crop').mockImplementation(async ([wanted]) => {
+    await pool.query('DELETE FROM record_files WHERE file_id = $1', [photoId]);
+    await pool.query('DELETE FROM files WHERE id = $1', [photoId]);
+    await files.put(cropKey(wanted), Buffer.from('a crop'));
+  });
+
+  await crop(owner, [aCrop(photoId)]);
+
+  expect(await cropsOf(photoId)).toEqual([]);
+});
+
+it('stops cropping at a shutdown', async () => {
+  const { photoId } = await aParentWithAPhoto();
+  const presses = new PressPool(1, server.dependencies.settings);
+  const shutdown = new AbortController();
+  const crops = Array.from({ length: 300 }, (_, index) => ({
+    ...aCrop(photoId),
+    focus: { x: index / 300, y: 0 },
+  }));
+  const helpers = { abortSignal: shutdown.signal };
+  const job = cropAheadJob(presses).run({ crops }, server.dependencies, helpers);
+  await until(async () => (await cropsOf(photoId)).length > 0);
+
+  shutdown.abort();
+  await job;
+  await presses.close();
+
+  expect((await cropsOf(photoId)).length).toBeLessThan(crops.length);
 });
 
 it('removes a crop after a week', async () => {

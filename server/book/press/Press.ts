@@ -79,8 +79,8 @@ export class Press {
   }
 
   /** Stores crops for a later run to find. It counts as a run. */
-  crop(crops: Crop[]): Promise<void> {
-    return this.run({ crops }, {});
+  crop(crops: Crop[], signal: AbortSignal): Promise<void> {
+    return this.run({ crops }, { signal });
   }
 
   /** Resolves once the process has exited. The next run starts another. */

@@ -34,8 +34,8 @@ export class PressPool {
   }
 
   /** Nobody is waiting for these yet, so they get the lower priority. */
-  crop(crops: Crop[]): Promise<void> {
-    return this.withPress('forLong', (press) => press.crop(crops));
+  crop(crops: Crop[], signal: AbortSignal): Promise<void> {
+    return this.withPress('forLong', (press) => press.crop(crops, signal));
   }
 
   async close(): Promise<void> {

@@ -57,10 +57,13 @@ async function makeCrop(files: FileStore, photo: Crop): Promise<Buffer> {
 
 const limitCropping = pLimit(CROPS_AT_ONCE);
 
-async function cachedCrop(files: FileStore, photo: Crop): Promise<Buffer> {
+async function cachedCrop(files: FileStore, photo: Crop, signal?: AbortSignal): Promise<Buffer> {
   const cached = await files.readBytes(cropKey(photo));
   if (cached) return cached;
-  const crop = await limitCropping(() => makeCrop(files, photo)).catch((cause: Error) => {
+  const crop = await limitCropping(() => {
+    signal?.throwIfAborted();
+    return makeCrop(files, photo);
+  }).catch((cause: Error) => {
     throw new Error(`Photo ${photo.photoId} couldn’t be cropped: ${cause.message}`, { cause });
   });
   await files.put(cropKey(photo), crop);
@@ -68,9 +71,9 @@ async function cachedCrop(files: FileStore, photo: Crop): Promise<Buffer> {
 }
 
 /** Stores the crops that are missing. One that can't be made is left for a build to report. */
-export async function storeCrops(files: FileStore, crops: Crop[]) {
+export async function storeCrops(files: FileStore, crops: Crop[], signal: AbortSignal) {
   await Promise.allSettled(
-    crops.map(async (crop) => (await files.stat(cropKey(crop))) ?? cachedCrop(files, crop)),
+    crops.map(async (crop) => (await files.stat(cropKey(crop))) ?? cachedCrop(files, crop, signal)),
   );
 }
 

@@ -18,7 +18,7 @@ const onProgress = (progress: PressProgress) => void send({ progress });
 async function handleRequest({ task, fileSettings }: PressRequest) {
   try {
     const { files } = await openFiles(fileSettings);
-    if ('crops' in task) await storeCrops(files, task.crops);
+    if ('crops' in task) await storeCrops(files, task.crops, cancellation.signal);
     else await pressVolume(files, { ...task, onProgress, signal: cancellation.signal });
     await send('finished');
   } catch (error) {

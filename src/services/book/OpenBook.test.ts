@@ -6,6 +6,7 @@ import { aMemory } from '@plumlet/core/test/builders';
 
 import { sharedServer } from '../../../server/test/testServer';
 import { TestPhone } from '../test/TestPhone';
+import { CropRequests } from './CropRequests';
 import { editBookDraft, readBookInput } from './journal';
 import { OpenBook } from './OpenBook';
 
@@ -133,4 +134,24 @@ it('keeps a clip out of the book when it gets another still', async () => {
   await phone.save('memory', withStill(second), memoryId);
 
   expect((await current()).input.draft.leftOutIds).toEqual([second.id]);
+});
+
+describe('its crops', () => {
+  let show;
+  beforeEach(() => void (show = jest.spyOn(CropRequests.prototype, 'show')));
+  afterEach(() => show.mockRestore());
+
+  it('are those of the volume on the screen', async () => {
+    const laidOut = await current();
+
+    expect(show.mock.lastCall[0]).toBe(laidOut.book.volumes[0]);
+  });
+
+  it('are no longer asked for once it is closed', async () => {
+    await current();
+
+    close();
+
+    expect(show).toHaveBeenLastCalledWith(undefined);
+  });
 });
