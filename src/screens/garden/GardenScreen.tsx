@@ -34,10 +34,10 @@ export function GardenScreen() {
       <FamilyNews />
       <BirthDraft />
       <MemoryTiles />
+      {careCard.isAway && <RunningTimers />}
       {isLatelyFirst && lately}
       <StageTools />
-      {!careCard.isLoading &&
-        (careCard.isAway ? <RunningTimers /> : <CareCard onPutAway={careCard.putAway} />)}
+      {!careCard.isLoading && !careCard.isAway && <CareCard onPutAway={careCard.putAway} />}
       {lookBack && looksBackFirst && <LookBackCard memory={lookBack} />}
       {!isLatelyFirst && lately}
       <LatelyLogs />

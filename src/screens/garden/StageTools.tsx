@@ -21,10 +21,12 @@ const TOOLS = {
 
 type Tool = keyof typeof TOOLS;
 
+export const useStageTools = () => toolsFor(useJournal(), useFamily());
+
 /** One tap to each log of the months before a birth. */
 export function StageTools() {
   const navigation = useNavigation();
-  const tools = toolsFor(useJournal(), useFamily());
+  const tools = useStageTools();
   if (tools.length === 0) return null;
   return (
     <TileGroup>

@@ -1,6 +1,7 @@
 import { instantAt, now, plusDays, plusMonths, today } from '@plumlet/core/calendar/days';
 import { aCareEntry, aMemory } from '@plumlet/core/test/builders';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { AppPhone, tap } from '../../../e2e/support/AppPhone';
 
@@ -99,5 +100,24 @@ describe('with a baby', () => {
     await tap('Back');
 
     expect(await screen.findByRole('tab', { name: tab, selected: true })).toBeOnTheScreen();
+  });
+});
+
+describe('on a small phone', () => {
+  const usual = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...usual, width: 320, height: 568 } }));
+  afterAll(() => Dimensions.set({ window: usual }));
+
+  it.each([
+    [100, 'A flutter'],
+    [20, 'Kicks'],
+  ])('with %d days to go, %s comes first', async (days, first) => {
+    const phone = await aGarden('pregnant', days);
+    await phone.save('memory', aMemory({ title: 'A flutter', occurredAt: now() }));
+    await phone.open();
+
+    await screen.findByText('A flutter');
+
+    expect(screen.getAllByText(/^(A flutter|Kicks)$/)[0]).toHaveTextContent(first);
   });
 });
