@@ -19,7 +19,7 @@ function aTest(name, source = '') {
 const filesIn = (batch) => JSON.parse(/\[.*\]/.exec(readFileSync(batch.path, 'utf8'))[0]);
 
 it('puts every test file into exactly one batch', () => {
-  const names = Array.from({ length: 30 }, (_, index) => `${index}.test.ts`);
+  const names = Array.from({ length: 101 }, (_, index) => `${index}.test.ts`);
 
   const batches = new InBatches().sort(names.map((name) => aTest(name)));
 

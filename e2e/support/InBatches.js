@@ -3,7 +3,7 @@ const path = require('node:path');
 
 const { default: Sequencer } = require('@jest/test-sequencer');
 
-const BATCH_SIZE = 20;
+const MOST_IN_A_BATCH = 45;
 const FOLDER = path.join(__dirname, '../../.expo/test-batches');
 
 // What these do would reach the other files of a batch.
@@ -26,10 +26,11 @@ function canShare(test) {
 /** Writes one project's tests into batch files, neighbours together. */
 function batchesOf(tests) {
   const files = tests.map((test) => path.relative(test.context.config.rootDir, test.path)).sort();
+  const size = Math.ceil(files.length / Math.ceil(files.length / MOST_IN_A_BATCH));
   const batches = [];
   while (files.length > 0) {
     const batch = path.join(FOLDER, `${projectOf(tests[0])}-${batches.length + 1}.js`);
-    const list = JSON.stringify(files.splice(0, BATCH_SIZE));
+    const list = JSON.stringify(files.splice(0, size));
     writeFileSync(batch, `require('../../e2e/support/runFiles').runFiles(${list});`);
     batches.push({ context: tests[0].context, path: batch });
   }

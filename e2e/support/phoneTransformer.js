@@ -40,7 +40,11 @@ function createTransformer({ platform }) {
 
   return {
     getCacheKey: (...job) => compilerFor(...job).getCacheKey(...job),
-    process: (...job) => compilerFor(...job).process(...job),
+    process(source, file, options) {
+      const { code, map } = compilerFor(source, file).process(source, file, options);
+      // Each map is one more file for Jest's cache to write.
+      return file.includes('/node_modules/') ? { code } : { code, map };
+    },
   };
 }
 
