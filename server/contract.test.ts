@@ -2,11 +2,11 @@ import { aBirthStory, aMemory } from '@plumlet/core/test/builders';
 
 import { aChange, anEdit, at } from './test/Caller';
 import { aPicture } from './test/pictures';
-import { sharedServer } from './test/testServer';
+import { sharedServer, withSignUps } from './test/testServer';
 
 // These tests call the server as a client other than the app would, with only the required fields.
 
-const server = sharedServer();
+const server = withSignUps(sharedServer());
 
 const [START, END] = ['2026-03-23T09:00:00+01:00', '2026-03-23T08:10:00.000Z'];
 

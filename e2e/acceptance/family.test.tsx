@@ -19,7 +19,7 @@ async function makeSevenDaysOlder(code) {
 }
 
 it('acceptance 11: a code older than 7 days shows "invite no longer valid"', async () => {
-  const { code } = await createInvite((await new AppPhone().startGarden()).account);
+  const { code } = await createInvite((await new AppPhone().registerWithGarden()).account);
   await makeSevenDaysOlder(code);
   await (await new AppPhone().register('Robin')).open();
 
@@ -31,7 +31,7 @@ it('acceptance 11: a code older than 7 days shows "invite no longer valid"', asy
 });
 
 it('acceptance 12: after deleting the account, the same email starts empty at Stage setup', async () => {
-  const phone = await new AppPhone().startGarden();
+  const phone = await new AppPhone().registerWithGarden();
   await phone.save('memory', aMemory());
   await phone.sync();
   await phone.open();

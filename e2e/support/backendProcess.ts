@@ -13,6 +13,7 @@ import { CODES_PER_ADDRESS } from '../../server/family/routes';
 import { removeFolder } from '../../server/files/removeFolder';
 import { forgetTries } from '../../server/http/rateLimits';
 import { hashQuickly } from '../../server/test/hashQuickly';
+import { seedParent } from '../../server/test/seedParent';
 import { openDatabase as openPhoneDatabase } from '../../src/services/store/openDatabase';
 
 const templateUrl = databaseUrlFor(`plumlet_template_${process.pid}`);
@@ -43,7 +44,10 @@ async function serve(folder) {
     {
       templateUrl,
       hashSecret: hashQuickly,
-      beforeListening: (app) => app.get('/caught-mail', async () => server.mail),
+      beforeListening(app) {
+        app.get('/caught-mail', async () => server.mail);
+        app.post('/seeded-parent', ({ body }) => seedParent(server.dependencies.pool, body));
+      },
     },
   );
   process.send({

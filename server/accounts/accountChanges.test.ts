@@ -1,7 +1,7 @@
 import { Caller } from '../test/Caller';
-import { PASSWORD, sharedServer } from '../test/testServer';
+import { PASSWORD, sharedServer, withSignUps } from '../test/testServer';
 
-const server = sharedServer();
+const server = withSignUps(sharedServer());
 
 const logIn = ({ email }, password) => server.signedOut().post('/auth/login', { email, password });
 const changePassword = (user, currentPassword = PASSWORD) =>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { PASSWORD, testServer } from '../test/testServer';
+import { PASSWORD, testServer, withSignUps } from '../test/testServer';
 import { aParent, askForReset, NEW_PASSWORD } from './test/parents';
 
 const HOME = '192.0.2.1';
@@ -15,7 +15,7 @@ const mistypeTenTimes = (post, email) =>
   times(10, () => post('/auth/login', { email, password: 'not this one' }));
 
 describe('behind the operator’s proxy', () => {
-  const server = testServer({ trustedProxies: ['127.0.0.1'] });
+  const server = withSignUps(testServer({ trustedProxies: ['127.0.0.1'] }));
   const [fromHome, fromElsewhere] = [HOME, ELSEWHERE].map((address) => callerAt(server, address));
 
   it('pauses sign-in after ten wrong passwords, and says for how long', async () => {
@@ -77,7 +77,7 @@ describe('behind the operator’s proxy', () => {
 });
 
 describe('with no proxy', () => {
-  const server = testServer();
+  const server = withSignUps(testServer());
 
   it('ignores a forwarded address', async () => {
     const { email } = await server.aUser();

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { jobsDone } from '../test/jobsDone';
-import { FULL_HASHING, PASSWORD, testServer } from '../test/testServer';
+import { PASSWORD, testServer, withSignUps } from '../test/testServer';
 import { aConfirmedParent, lastCodeTo } from './test/parents';
 
-const server = testServer({}, FULL_HASHING);
+const server = withSignUps(testServer());
 
 const NEW_PASSWORD = 'a ripe plum';
 

@@ -1,6 +1,6 @@
-import { FULL_HASHING, PASSWORD, testServer } from '../test/testServer';
+import { FULL_HASHING, PASSWORD, testServer, withSignUps } from '../test/testServer';
 
-const server = testServer({}, FULL_HASHING);
+const server = withSignUps(testServer({}, FULL_HASHING));
 
 const register = (fields) =>
   server.signedOut().post('/auth/register', { displayName: 'Sam', password: PASSWORD, ...fields });

@@ -1,5 +1,5 @@
 import { Caller } from '../test/Caller';
-import { PASSWORD, testServer } from '../test/testServer';
+import { PASSWORD, testServer, withSignUps } from '../test/testServer';
 import {
   aConfirmedParent,
   aParent,
@@ -14,7 +14,7 @@ import {
   signIn,
 } from './test/parents';
 
-const server = testServer();
+const server = withSignUps(testServer());
 
 let parent;
 beforeEach(async () => {

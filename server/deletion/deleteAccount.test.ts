@@ -6,11 +6,11 @@ import { anOrder, bookFilesOf, PRINT_SHOP } from '../book/test/books';
 import { withFollowUps } from '../jobs/followUps';
 import { isStored } from '../test/isStored';
 import { aListeningLink } from '../test/listeningLinks';
-import { PASSWORD, testServer } from '../test/testServer';
+import { PASSWORD, testServer, withSignUps } from '../test/testServer';
 import { deleteAccount } from './deleteAccount';
 import { deleteByEmail } from './deleteForGood';
 
-const server = testServer({ printShop: PRINT_SHOP });
+const server = withSignUps(testServer({ printShop: PRINT_SHOP }));
 
 let owner, partner;
 beforeEach(async () => {

@@ -1,8 +1,8 @@
 import { INVITE_ALPHABET } from '@plumlet/core/api/family';
 
-import { sharedServer } from '../test/testServer';
+import { sharedServer, withSignUps } from '../test/testServer';
 
-const server = sharedServer();
+const server = withSignUps(sharedServer());
 
 const DAY_MS = 86_400_000;
 const NO_LONGER_VALID = {

@@ -4,10 +4,10 @@ import { aBirthStory, aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
 import { withFollowUps } from '../jobs/followUps';
 import { anEdit, at } from '../test/Caller';
-import { testServer } from '../test/testServer';
+import { testServer, withSignUps } from '../test/testServer';
 import { endPartnership } from './membership';
 
-const server = testServer();
+const server = withSignUps(testServer());
 
 const PRIVATE = { space: 'personal', data: { private: true } };
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { openRequest } from '../test/slowUpload';
-import { PASSWORD, testServer } from '../test/testServer';
+import { PASSWORD, testServer, withSignUps } from '../test/testServer';
 
-const server = testServer();
+const server = withSignUps(testServer());
 let owner;
 
 beforeEach(async () => {

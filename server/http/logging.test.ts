@@ -1,10 +1,10 @@
 import { aMemory } from '@plumlet/core/test/builders';
 
 import { aChange } from '../test/Caller';
-import { testServer } from '../test/testServer';
+import { testServer, withSignUps } from '../test/testServer';
 
 let log = '';
-const server = testServer({}, { log: { stream: { write: (line) => (log += line) } } });
+const server = withSignUps(testServer({}, { log: { stream: { write: (line) => (log += line) } } }));
 
 it.each(['email', 'token'])('logs a sign-up without its %s', async (field) => {
   const user = await server.aUser();

@@ -4,10 +4,10 @@ import { ledgerKey, mediaKey } from '../files/keys';
 import { openFiles } from '../files/openFiles';
 import { readStoreId, writeStoreId } from '../files/storeId';
 import { aTemporaryFolder } from '../files/test/temporaryFolder';
-import { testServer } from '../test/testServer';
+import { testServer, withSignUps } from '../test/testServer';
 import { adoptStore, claimStore } from './claimStore';
 
-const server = testServer();
+const server = withSignUps(testServer());
 
 let photoIds, storage;
 beforeAll(async () => {

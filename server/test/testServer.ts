@@ -5,22 +5,26 @@ import { Pool } from 'pg';
 import { openFiles } from '../files/openFiles';
 import { Caller } from './Caller';
 import { hashQuickly } from './hashQuickly';
+import { seedParent } from './seedParent';
 
 export const PASSWORD = 'plum blossom 2026';
 
 /** Options for a server that hashes passwords and codes as production does. */
 export const FULL_HASHING = { hashSecret: undefined };
 
-/** Makes the people who call a server, once it has been given that server's `url`. */
-export function serverWithPeople() {
-  const server = {
+const anAccount = (displayName) => ({
+  email: `${randomUUID()}@example.com`,
+  password: PASSWORD,
+  displayName,
+});
+
+/** Has a server's people sign up, start a family and join it through the routes. */
+export function withSignUps(server) {
+  return Object.assign(server, {
     signedOut: () => new Caller(server.url),
 
     async aUser(displayName = 'Sam') {
-      const email = `${randomUUID()}@example.com`;
-      const { body } = await server
-        .signedOut()
-        .post('/auth/register', { email, password: PASSWORD, displayName });
+      const { body } = await server.signedOut().post('/auth/register', anAccount(displayName));
       return new Caller(server.url, body);
     },
 
@@ -36,6 +40,27 @@ export function serverWithPeople() {
       partner.familyId = (await partner.post('/invites/redeem', { code })).body.id;
       return { owner, partner };
     },
+  });
+}
+
+/** The same people, written straight into the database of the server's `dependencies`. */
+function serverWithSeededPeople() {
+  async function seed(displayName, family) {
+    const parent = { ...anAccount(displayName), ...family };
+    const session = await seedParent(server.dependencies.pool, parent);
+    const familyId = family?.starts ?? family?.joins;
+    return Object.assign(new Caller(server.url, session), { familyId });
+  }
+
+  const server = {
+    signedOut: () => new Caller(server.url),
+    aUser: (displayName = 'Sam') => seed(displayName),
+    anOwner: () => seed('Sam', { starts: randomUUID() }),
+
+    async aFamily() {
+      const owner = await server.anOwner();
+      return { owner, partner: await seed('Robin', { joins: owner.familyId }) };
+    },
   };
   return server;
 }
@@ -45,7 +70,7 @@ export function serverWithPeople() {
  * `dependencies` a test may read and change only its own people's rows and files.
  */
 export function sharedServer() {
-  const server = Object.assign(serverWithPeople(), { url: process.env.TEST_API_URL });
+  const server = Object.assign(serverWithSeededPeople(), { url: process.env.TEST_API_URL });
   beforeAll(async () => {
     const settings = JSON.parse(process.env.TEST_SETTINGS);
     const pool = new Pool({ connectionString: settings.databaseUrl });
@@ -57,7 +82,7 @@ export function sharedServer() {
 
 /** Runs the real server for a file that needs its own settings, database, mail or jobs. */
 export function testServer(settings = {}, options = {}) {
-  const server = serverWithPeople();
+  const server = serverWithSeededPeople();
   beforeAll(async () => {
     // Imported here, so that files on the shared server don't load a second one.
     const { startThrowawayServer } = await import('../../dev/server/throwawayServer');

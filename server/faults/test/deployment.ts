@@ -3,7 +3,7 @@ import { Client } from 'pg';
 import { databaseUrlFor } from '../../../dev/server/databases';
 import { startServerProcess } from '../../../dev/server/serverProcess';
 import { throwawaySurroundings } from '../../../dev/server/throwawayServer';
-import { serverWithPeople } from '../../test/testServer';
+import { withSignUps } from '../../test/testServer';
 import { until } from '../../test/until';
 
 const RESET_SUBJECT = 'Your Plumlet code';
@@ -20,7 +20,7 @@ export function testDeployment() {
     async start(overrides = {}, command) {
       const instance = await startServerProcess({ ...deployment.settings, ...overrides }, command);
       instances.push(instance);
-      return Object.assign(serverWithPeople(), instance);
+      return withSignUps(instance);
     },
 
     query: (sql, values) => operator.query(sql, values),

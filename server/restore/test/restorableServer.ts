@@ -9,7 +9,7 @@ import { aTemporaryFolder } from '../../files/test/temporaryFolder';
 import { readSettings } from '../../settings';
 import { startServer } from '../../startServer';
 import { hashQuickly } from '../../test/hashQuickly';
-import { serverWithPeople } from '../../test/testServer';
+import { withSignUps } from '../../test/testServer';
 import { finishRestore } from '../finishRestore';
 
 const OPTIONS = { log: { level: 'error' }, hashSecret: hashQuickly };
@@ -52,7 +52,7 @@ export function restorableServer(moreEnvironment = {}) {
     await pool.end();
   }
 
-  const server = Object.assign(serverWithPeople(), {
+  const server = withSignUps({
     environment,
 
     anotherInstance: (overrides) => startServer({ ...settings, port: 0, ...overrides }, OPTIONS),

@@ -14,7 +14,7 @@ async function signIn({ email, password }) {
 }
 
 it('takes a returning parent straight to the garden', async () => {
-  const { credentials } = await new AppPhone().startGarden({ babyName: 'Juno' });
+  const { credentials } = await new AppPhone().registerWithGarden({ babyName: 'Juno' });
   await new AppPhone().open();
 
   await signIn(credentials);
@@ -55,7 +55,7 @@ it('stores the last period as the owner’s own cycle day', async () => {
 describe('with a memory that is only on this phone', () => {
   let phone;
   beforeEach(async () => {
-    phone = await new AppPhone().startGarden();
+    phone = await new AppPhone().registerWithGarden();
     await phone.save('memory', aMemory({ title: 'First bath' }));
     phone.network = offline;
   });

@@ -45,7 +45,7 @@ it('makes an account for the owner of an address that another took by mistake', 
 });
 
 it('says beside the backup what an unconfirmed address means', async () => {
-  const phone = await new AppPhone().startGarden();
+  const phone = await new AppPhone().registerWithGarden();
 
   await phone.openTab('Settings');
 
@@ -53,7 +53,7 @@ it('says beside the backup what an unconfirmed address means', async () => {
 });
 
 it('says that a confirmed address still signs in while the new one waits', async () => {
-  const phone = await new AppPhone().startGarden();
+  const phone = await new AppPhone().registerWithGarden();
   await confirmEmail(phone);
   await phone.openScreen('Email');
 

@@ -7,7 +7,7 @@ const NEW_PASSWORD = 'a ripe plum';
 
 let phone;
 beforeEach(async () => {
-  phone = await new AppPhone().startGarden({ babyName: 'Juno' });
+  phone = await new AppPhone().registerWithGarden({ babyName: 'Juno' });
 });
 
 async function enterFirstCode(button) {

@@ -5,7 +5,7 @@ import { confirmEmail, resetCode } from './test/mailedCode';
 
 /** Asks for a code on a new phone, and returns a way to read the codes that were mailed. */
 async function askForCode() {
-  const phone = await new AppPhone().startGarden({ babyName: 'Juno' });
+  const phone = await new AppPhone().registerWithGarden({ babyName: 'Juno' });
   await confirmEmail(phone);
   await new AppPhone().open();
   await tap('I have an account');

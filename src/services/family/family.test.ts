@@ -10,7 +10,7 @@ const server = sharedServer();
 
 let owner, partner;
 beforeEach(async () => {
-  owner = await new TestPhone(server.url).startGarden({ babyName: 'Juno' });
+  owner = await new TestPhone(server.url).registerWithGarden({ babyName: 'Juno' });
   partner = await owner.addPartner();
 });
 
@@ -73,7 +73,7 @@ it('leaves the family though the reply was lost', async () => {
 
 it('joins, in place of a garden started alone, though the reply was lost', async () => {
   await endPartnership(owner.account);
-  const guest = await new TestPhone(server.url).startGarden({ babyName: 'Otto' });
+  const guest = await new TestPhone(server.url).registerWithGarden({ babyName: 'Otto' });
   guest.network = onlyFor('/invites/redeem', losingReplies);
 
   await guest.join(owner);

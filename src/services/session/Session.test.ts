@@ -7,7 +7,7 @@ const server = sharedServer();
 
 let phone;
 beforeEach(async () => {
-  phone = await new TestPhone(server.url).startGarden();
+  phone = await new TestPhone(server.url).registerWithGarden();
   await phone.save('memory', aMemory());
 });
 

@@ -11,6 +11,7 @@ import axios, { AxiosError } from 'axios';
 import { databasesIn } from '../../../dev/node/databases';
 import { nodeServices } from '../../../dev/node/nodeServices';
 import { aPicture } from '../../../server/test/pictures';
+import { presentFamily } from '../family/changeFamily';
 import { createInvite, joinFamily } from '../family/invites';
 import { startGarden } from '../journal/startGarden';
 import { Session } from '../session/Session';
@@ -18,7 +19,11 @@ import { readJournals } from '../store/journals';
 import { phonesInUse } from './phonesInUse';
 import { QuickSqlite } from './QuickSqlite';
 
-const sendOverHttp = axios.getAdapter('http');
+const USUAL_GARDEN = { stage: 'baby', date: '2026-03-14', babyName: '' };
+
+const httpAdapter = axios.getAdapter('http');
+// The server never redirects, and being ready for it slows every request.
+const sendOverHttp = (request) => httpAdapter({ ...request, maxRedirects: 0 });
 
 async function reply(request, response) {
   if (response.status < 300) return response;
@@ -46,6 +51,7 @@ export const onlyFor = (route, network) => (request, send) =>
 export class TestPhone {
   network = online;
   isOnMobileData = false;
+  isSeeded = false;
   folder = mkdtempSync(path.join(tmpdir(), 'plumlet-phone-'));
   credentials = { email: `${randomUUID()}@example.com`, password: 'plum blossom 2026' };
 
@@ -72,16 +78,39 @@ export class TestPhone {
     return this;
   }
 
-  async startGarden(garden = {}) {
-    await this.register();
-    await startGarden(this.account, { stage: 'baby', date: '2026-03-14', babyName: '', ...garden });
+  /** Signs in as a parent whom the shared server has made with `seedParent`. */
+  async seed(fields) {
+    this.isSeeded = true;
+    const parent = { ...this.credentials, ...fields };
+    await this.session.begin(await this.session.postAsPhone('/seeded-parent', parent));
+    await this.account.records.update('settings', 'settings', { hasReadNotice: true });
+  }
+
+  async startGarden(garden) {
+    if (this.services.apiUrl !== process.env.TEST_API_URL) return this.registerWithGarden(garden);
+    await this.seed({ displayName: 'Sam', starts: randomUUID() });
+    await startGarden(this.account, { ...USUAL_GARDEN, ...garden });
     return this;
   }
 
-  /** Invites a new user into this garden, and returns their phone. Both phones end up synced. */
+  /** `startGarden` through the routes, for a test of accounts or one that needs the mailed code. */
+  async registerWithGarden(garden) {
+    await this.register();
+    await startGarden(this.account, { ...USUAL_GARDEN, ...garden });
+    return this;
+  }
+
+  /** Brings a new user into this garden, and returns their phone. Both phones end up synced. */
   async addPartner(displayName = 'Robin') {
-    const partner = await new this.constructor(this.services.apiUrl).register(displayName);
-    await partner.join(this);
+    const partner = new this.constructor(this.services.apiUrl);
+    if (this.isSeeded) {
+      await partner.seed({ displayName, joins: (await presentFamily(this.account)).id });
+      await this.sync();
+      await partner.sync();
+    } else {
+      await partner.register(displayName);
+      await partner.join(this);
+    }
     return partner;
   }
 
