@@ -15,11 +15,13 @@ const IS_UNCHANGED = `
   AND json_patch(excluded.data, records.data) = json_patch(excluded.data, excluded.data)`;
 
 // A tombstone applies only to its own space: a record that left one may live on in the other.
+// Without MATERIALIZED, SQLite would write each row's JSON out again for each of its columns.
 const UPSERT = `
+  WITH pulled AS MATERIALIZED (SELECT value FROM json_each(?))
   INSERT INTO records (id, kind, space, author_id, updated_at, is_indexed, happened_at, entry_type, data)
   SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6,
     value ->> 7, value ->> 8
-  FROM json_each(?) WHERE true
+  FROM pulled WHERE true
   ON CONFLICT DO UPDATE SET
     kind = excluded.kind, space = excluded.space, author_id = excluded.author_id,
     updated_at = excluded.updated_at, is_indexed = excluded.is_indexed,
