@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { aBirthStory, someLines } from '@plumlet/core/test/builders';
 
+import { mediaFolder } from '../../../server/files/keys';
 import { restorableServer } from '../../../server/restore/test/restorableServer';
 import { endPartnership } from '../family/changeFamily';
 import { offline, onlyFor, TestPhone } from '../test/TestPhone';
@@ -143,6 +144,14 @@ describe('files added to an older memory, whose author’s phone is lost', () =>
   it('gets a photo back', async () => {
     const mediaIds = await addPhotos(1);
     await changeAndRestore(await aSyncedMemory(owner), { mediaIds });
+
+    expect((await authorsNewPhone()).mediaFiles()).toEqual([`${mediaIds[0]}.thumb.jpg`]);
+  });
+
+  it('gets a photo back that the store has lost too, with its receipt', async () => {
+    const mediaIds = await addPhotos(1);
+    await changeAndRestore(await aSyncedMemory(owner), { mediaIds });
+    await server.dependencies.files.removeFolder(mediaFolder(mediaIds[0]));
 
     expect((await authorsNewPhone()).mediaFiles()).toEqual([`${mediaIds[0]}.thumb.jpg`]);
   });
