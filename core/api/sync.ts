@@ -33,6 +33,8 @@ export interface PushRequest {
   changes: PushedChange[];
   /** The cursor of the last pull. One from before a restore has the push refused with `pull_first`. */
   since?: string;
+  /** A random id for the pushes of one sync. Its pull names it too, so as not to get them back. */
+  syncId?: string;
 }
 
 export interface PulledChange {

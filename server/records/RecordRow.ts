@@ -32,4 +32,6 @@ export interface RecordRow extends PulledChange {
   isFromBeforeRestore: boolean;
   /** The stamp of the newest version from before the last restore that went into this one. */
   restoredVersion: string | null;
+  /** The sync that needn't pull this version. It is never read back, so no later version keeps it. */
+  syncId?: string;
 }

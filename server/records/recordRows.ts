@@ -73,18 +73,19 @@ const UPSERT = `
   )
   INSERT INTO records (
     space_id, space_type, revision, id, kind, author_id, editor_id, updated_at, data, edit_id,
-    withdrawn, field_edits, history, restored_version, epoch_id
+    withdrawn, field_edits, history, restored_version, sync_id, epoch_id
   )
   SELECT space.id, space.type, previous_revision + row_number() OVER (), incoming.id, kind,
     "authorId", "editorId", "updatedAt", data, "editId", withdrawn, "fieldEdits", history,
-    "restoredVersion", CASE WHEN NOT "isFromBeforeRestore" THEN (SELECT id FROM epoch) END
+    "restoredVersion", "syncId", CASE WHEN NOT "isFromBeforeRestore" THEN (SELECT id FROM epoch) END
   FROM space, jsonb_to_recordset($2) AS incoming (
     id text, kind text, "authorId" uuid, "editorId" uuid, "updatedAt" timestamptz, data jsonb,
     "editId" uuid, withdrawn boolean, "fieldEdits" jsonb, history jsonb,
-    "restoredVersion" timestamptz, "isFromBeforeRestore" boolean
+    "restoredVersion" timestamptz, "syncId" uuid, "isFromBeforeRestore" boolean
   )
   ON CONFLICT (space_id, id) DO UPDATE SET
     revision = excluded.revision, author_id = excluded.author_id, editor_id = excluded.editor_id,
     updated_at = excluded.updated_at, data = excluded.data, edit_id = excluded.edit_id,
     withdrawn = excluded.withdrawn, field_edits = excluded.field_edits, history = excluded.history,
-    restored_version = excluded.restored_version, epoch_id = excluded.epoch_id`;
+    restored_version = excluded.restored_version, sync_id = excluded.sync_id,
+    epoch_id = excluded.epoch_id`;

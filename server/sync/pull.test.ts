@@ -1,6 +1,6 @@
 import { aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
-import { aChange } from '../test/Caller';
+import { aChange, anEdit } from '../test/Caller';
 import { sharedServer } from '../test/testServer';
 
 const server = sharedServer();
@@ -65,6 +65,66 @@ it('skips no row while both parents write at once', async () => {
   await pullOnce();
 
   expect(seen.size).toBe(60);
+});
+
+describe('a pull that names the sync which pushed', () => {
+  const syncId = crypto.randomUUID();
+  let owner, partner, cursor, entry, last;
+  beforeEach(async () => {
+    ({ owner, partner } = await server.aFamily());
+    ({ cursor } = await owner.pull());
+    [entry, last] = many(2, () => aChange('careEntry', aCareEntry()));
+  });
+
+  const push = (...changes) => owner.post('/sync/push', { changes: [...changes, last], syncId });
+  const pull = async (since) =>
+    (await owner.get(`/sync/pull?since=${since}&syncId=${syncId}`)).body;
+  const pulledIds = async (since = cursor) => (await pull(since)).changes.map(({ id }) => id);
+
+  it('leaves out its new records, but not what the partner wrote meanwhile', async () => {
+    const theirs = await partner.write('careEntry', aCareEntry());
+    await push(entry);
+
+    expect(await pulledIds()).toEqual([theirs.id, last.id]);
+  });
+
+  it('moves the cursor past them', async () => {
+    await push(entry);
+
+    expect((await owner.pull((await pull(cursor)).cursor)).changes).toEqual([]);
+  });
+
+  it('has one that the partner has edited since', async () => {
+    await push(entry);
+    await partner.push(anEdit(entry, { note: 'Theirs' }), anEdit(last, { note: 'Theirs' }));
+
+    expect(await pulledIds()).toContain(entry.id);
+  });
+
+  it('has one that the server amended', async () => {
+    await push({ ...entry, data: aCareEntry({ note: 'No\0' }) });
+
+    expect(await pulledIds()).toContain(entry.id);
+  });
+
+  it('has one whose author the phone doesn’t know', async () => {
+    await push({ ...entry, firstAuthorId: partner.id });
+
+    expect(await pulledIds()).toContain(entry.id);
+  });
+
+  it('has them all for a phone that hasn’t pulled this family before', async () => {
+    await push(entry);
+
+    expect(await pulledIds('')).toContain(entry.id);
+  });
+
+  it('has them all after a restore', async () => {
+    await push(entry);
+    const ofAnotherEpoch = crypto.randomUUID() + cursor.slice(36);
+
+    expect(await pulledIds(ofAnotherEpoch)).toContain(entry.id);
+  });
 });
 
 it('refuses a cursor that it didn’t write', async () => {

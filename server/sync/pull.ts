@@ -19,7 +19,7 @@ interface PageRow extends PulledChange {
 }
 
 // One statement reads both spaces, so a record that moves between them is never in neither.
-// `revision > 0` lets it use `records_by_revision`.
+// `revision > 0` lets it use `records_by_revision`. A space's last row always comes, for the cursor.
 const PAGE = `
   SELECT page.*, spaces.id AS "spaceId", spaces.revision AS "spaceRevision"
   FROM unnest($1::uuid[], $2::bigint[]) AS since (space_id, revision)
@@ -28,12 +28,23 @@ const PAGE = `
     SELECT ${PULLED_COLUMNS}, revision,
       sum(data_bytes) OVER (ORDER BY revision) - data_bytes AS bytes_before
     FROM records WHERE space_id = spaces.id AND revision > since.revision AND revision > 0
+      AND ((sync_id = $3) IS NOT TRUE OR revision = spaces.revision)
     ORDER BY revision LIMIT ${PAGE_ROWS}
   ) AS page
   WHERE bytes_before < ${PAGE_BYTES}
   ORDER BY page.revision`;
 
-export async function pull(pool: Pool, user: User, since: string): Promise<PullReply> {
+interface PullQuery {
+  since: string;
+  /** The phone has the new records that it pushed under this id. */
+  syncId?: string;
+}
+
+export async function pull(
+  pool: Pool,
+  user: User,
+  { since, syncId }: PullQuery,
+): Promise<PullReply> {
   const known = readCursor(since);
   const family = await familyOf(pool, user.id);
   const state = await syncStateOf(pool, user.id);
@@ -48,8 +59,10 @@ export async function pull(pool: Pool, user: User, since: string): Promise<PullR
       ...each,
       since: restored ? 0 : (known?.revisions.get(each.membershipId) ?? 0),
     }));
+  // A phone that starts afresh may drop what it has.
+  const goesOn = !restored && positions.every((each) => known?.revisions.has(each.membershipId));
   const rows = positions.some(({ revision, since }) => revision > since)
-    ? await readPage(pool, user.id, positions)
+    ? await readPage(pool, user.id, positions, goesOn ? syncId : undefined)
     : [];
 
   const lastRows = new Map(rows.map((row) => [row.spaceId, row]));
@@ -71,8 +84,13 @@ export async function pull(pool: Pool, user: User, since: string): Promise<PullR
   };
 }
 
-async function readPage(pool: Pool, userId: string, from: { spaceId: string; since: number }[]) {
-  const values = [from.map(({ spaceId }) => spaceId), from.map(({ since }) => since)];
+async function readPage(
+  pool: Pool,
+  userId: string,
+  from: { spaceId: string; since: number }[],
+  syncId?: string,
+) {
+  const values = [from.map(({ spaceId }) => spaceId), from.map(({ since }) => since), syncId];
   const { rows } = await asUser(pool, userId, (transaction) =>
     transaction.query<PageRow>(PAGE, values),
   );

@@ -28,13 +28,14 @@ import { withinQuota } from './recordQuota';
 import { refuseHeavyPush } from './refuseHeavyPush';
 import { lookForFilesInStore, releaseUnlistedFiles, returnFilesToAuthor } from './resentFiles';
 import { readUnpulledCopies } from './unpulledCopies';
+import { withSyncId } from './withSyncId';
 
 /** Applies a phone's changes in one transaction, and gives a verdict on each. */
 export function push(
   storage: Storage,
   userId: string,
   sent: unknown[],
-  cursor: Cursor | null = null,
+  { cursor, syncId }: { cursor?: Cursor | null; syncId?: string } = {},
 ): Promise<PushReply> {
   const items = sent.map((item) => readChange(item, userId));
   const changes = items.filter((item) => 'kind' in item);
@@ -49,7 +50,7 @@ export function push(
       'kind' in item ? apply(hiddenFromNewPartner(item, batch), batch) : item,
     );
 
-    const written = batch.changedRows();
+    const written = withSyncId(batch, changes, syncId);
     await actAs(transaction, userId, () => writeRows(transaction, spaces, written));
     await returnFilesToAuthor(transaction, batch);
     await remakeLostCopies(transaction, changes, batch);

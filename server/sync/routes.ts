@@ -24,14 +24,15 @@ import { push } from './push';
 import { refuseCursorFromBeforeRestore } from './syncState';
 
 const MAX_PUSH_BYTES = 8 * 1024 * 1024;
-/** For a user's pushes, and for their pulls. Each phone sends one at a time. */
+/** For a user's pushes, and for their pulls. A phone sends at most two at a time. */
 const REQUESTS_AT_ONCE = 4;
 
 const pushBody = object({
   changes: array().typeError('changes must be a list').required(),
   since: string(),
+  syncId: uuid(),
 });
-const pullQuery = object({ since: string().default('') });
+const pullQuery = object({ since: string().default(''), syncId: uuid() });
 const filesBody = object({ ids: array(uuid().required()).max(MAX_FILES_PER_OFFER).required() });
 
 export function syncRoutes(app: FastifyInstance, dependencies: Dependencies) {
@@ -44,7 +45,7 @@ export function syncRoutes(app: FastifyInstance, dependencies: Dependencies) {
   });
 
   app.get('/sync/pull', fewAtATime(REQUESTS_AT_ONCE), async (request): Promise<PullReply> => {
-    const page = await pull(pool, request.user, readInput(pullQuery, request.query).since);
+    const page = await pull(pool, request.user, readInput(pullQuery, request.query));
     return formatOf(request) === 1 ? pageForFormat1(page) : page;
   });
 
@@ -60,7 +61,8 @@ function pushRoute(app: FastifyInstance, dependencies: Dependencies) {
   const options = { bodyLimit: MAX_PUSH_BYTES, ...fewAtATime(REQUESTS_AT_ONCE) };
 
   app.post('/sync/push', options, async (request): Promise<PushReply> => {
-    const { changes, since = '' } = readInput(pushBody.required(), request.body, { strict: true });
+    const body = readInput(pushBody.required(), request.body, { strict: true });
+    const { changes, since = '', syncId } = body;
     if (changes.length > MAX_CHANGES_PER_PUSH) {
       throw new Refusal(413, 'too_large', `Send at most ${MAX_CHANGES_PER_PUSH} changes at once.`);
     }
@@ -69,6 +71,6 @@ function pushRoute(app: FastifyInstance, dependencies: Dependencies) {
     if (cursor) await refuseCursorFromBeforeRestore(pool, userId, cursor);
     return formatOf(request) === 1
       ? pushFromFormat1(dependencies, userId, changes)
-      : push(dependencies, userId, changes, cursor);
+      : push(dependencies, userId, changes, { cursor, syncId });
   });
 }

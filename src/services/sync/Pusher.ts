@@ -6,6 +6,7 @@ import {
   type PushRequest,
   type PushResult,
 } from '@plumlet/core/api/sync';
+import { isKind, rulesOf } from '@plumlet/core/records/kinds';
 
 import { ApiFailure, failedWith } from '../api/ApiFailure';
 import { checkServerAnswers, type Api } from '../api/client';
@@ -35,6 +36,11 @@ const FIRST_OF_EACH_RECORD = `
 
 type QueuedChange = Omit<PushedChange, 'base' | 'data'> & Record<'base' | 'data', string | null>;
 
+/** A full batch of dated entries. Two can arrive in either order, as a child and its entries mustn't. */
+const isBulk = (batch: PushedChange[]) =>
+  batch.length === MAX_CHANGES_PER_PUSH &&
+  batch.every(({ kind }) => isKind(kind) && rulesOf(kind).date);
+
 /** Sends the outbox. It gets to the end of it even on a phone that can't write. */
 export class Pusher {
   /** Each push's verdicts, oldest first, until they are stored. A full phone keeps them here. */
@@ -52,16 +58,15 @@ export class Pusher {
    * A failure leaves what wasn't answered for next time. It also rejects while a verdict is
    * unstored, since a pull mustn't overtake that.
    */
-  async pushAll() {
+  async pushAll(syncId: string) {
     this.heldBack.clear();
     await this.storeVerdicts().catch(ignoreStorageError);
     if (this.roomWait.isOver) await this.findRecordsAwaitingRoom();
     try {
       for (let batch = await this.nextBatch(); batch.length > 0; batch = await this.nextBatch()) {
-        // The batch travels while the last one's verdicts are stored. Both end before either throws.
-        const steps = [this.push(batch), this.storeVerdictsIfRoom()];
-        await Promise.allSettled(steps);
-        await Promise.all(steps);
+        // One goes alone first, so that a line too slow for two still gets somewhere.
+        await this.push(batch, syncId);
+        if (isBulk(batch)) await this.pushBacklog(syncId);
       }
     } catch (error) {
       await this.storeVerdictsIfRoom();
@@ -105,51 +110,58 @@ export class Pusher {
     this.roomWait = new Wait(RETRY_FOR_ROOM_MS);
   }
 
-  /** After a full batch, other records needn't wait for its verdicts to be stored. */
-  private async nextBatch(): Promise<PushedChange[]> {
-    const answeredIds = this.unstored.flatMap(({ verdicts }) =>
-      verdicts.map(({ change }) => change.id),
-    );
-    if (answeredIds.length === MAX_CHANGES_PER_PUSH) {
-      const others = await this.readBatch([], answeredIds);
-      if (others.length > 0) return others;
+  /** Keeps two pushes on their way, so that the server checks one while it stores the other. */
+  private async pushBacklog(syncId: string) {
+    const pushes: Promise<void>[] = [];
+    try {
+      for (let batch = await this.nextBatch(); isBulk(batch); batch = await this.nextBatch(batch)) {
+        const push = this.push(batch, syncId);
+        // Its failure is thrown when its turn comes.
+        push.catch(() => {});
+        pushes.push(push);
+        await pushes.at(-2);
+      }
+      await pushes.at(-1);
+    } finally {
+      await Promise.allSettled(pushes);
     }
-    await this.storeVerdictsIfRoom();
-    const { acceptedSaves, rejectedIds } = this.answered();
-    return this.readBatch(acceptedSaves, rejectedIds);
   }
 
-  private async readBatch(skippedSaves: string[], leftOutIds: string[]): Promise<PushedChange[]> {
-    const skippedIds = [...leftOutIds, ...this.heldBack.keys()];
+  /** A record's next save waits for the verdict on the one that is `travelling`. */
+  private async nextBatch(travelling: PushedChange[] = []): Promise<PushedChange[]> {
+    await this.storeVerdictsIfRoom();
+    const { acceptedSaves, rejectedIds } = this.answered();
+    const skippedIds = [...travelling.map(({ id }) => id), ...rejectedIds, ...this.heldBack.keys()];
     const rows = await this.parts.database.query<QueuedChange>(
       FIRST_OF_EACH_RECORD,
-      [skippedSaves, skippedIds, [...this.dueIds]].map((list) => JSON.stringify(list)),
+      [acceptedSaves, skippedIds, [...this.dueIds]].map((list) => JSON.stringify(list)),
     );
     return rows.map((row) => ({ ...row, base: fromJson(row.base), data: fromJson(row.data) }));
   }
 
-  private async push(changes: PushedChange[]): Promise<void> {
+  private async push(changes: PushedChange[], syncId: string): Promise<void> {
     const { database, api } = this.parts;
     const since = (await pullProgress.read(database))?.cursor;
     try {
       const { data } = await api.post<PushReply>('/sync/push', {
         changes,
         since,
+        syncId,
       } satisfies PushRequest);
       this.receiveVerdicts(verdictsOf(changes, data.results), data.kept);
     } catch (error) {
       if (!(error instanceof ApiFailure) || error.status !== 413) throw error;
-      await this.handleTooLarge(changes, error);
+      await this.handleTooLarge(changes, syncId, error);
     }
   }
 
   /** A proxy may pass on less than the server takes, but only the server can reject a change. */
-  private async handleTooLarge(changes: PushedChange[], failure: ApiFailure) {
+  private async handleTooLarge(changes: PushedChange[], syncId: string, failure: ApiFailure) {
     const [change] = changes;
     if (!change || changes.length > 1) {
       const half = Math.ceil(changes.length / 2);
-      await this.push(changes.slice(0, half));
-      await this.push(changes.slice(half));
+      await this.push(changes.slice(0, half), syncId);
+      await this.push(changes.slice(half), syncId);
     } else if (failure.kind === 'tooLarge') {
       this.receiveVerdicts([
         { change, result: { id: change.id, status: 'rejected', ...TOO_LONG } },

@@ -102,8 +102,9 @@ export class Sync {
   }
 
   private async pushAndPull(): Promise<void> {
-    await this.parts.pusher.pushAll();
-    const { startedAfresh } = await pullChanges(this.parts);
+    const syncId = this.parts.newId();
+    await this.parts.pusher.pushAll(syncId);
+    const { startedAfresh } = await pullChanges(this.parts, syncId);
     if (startedAfresh) await this.pushAndPull();
   }
 }

@@ -25,18 +25,20 @@ interface Parts {
  * Fetches pages until the phone has everything. Each page commits together with its cursor. A
  * restore or a change of family starts the journal afresh, and may leave more to push.
  */
-export async function pullChanges(parts: Parts) {
+export async function pullChanges(parts: Parts, syncId: string) {
   const { database, api } = parts;
-  const fetchPage = async (since?: string) =>
-    (await api.get<PullReply>('/sync/pull', { params: { since } })).data;
+  const fetchPage = async (params: { since?: string; syncId?: string }) =>
+    (await api.get<PullReply>('/sync/pull', { params })).data;
 
   let startedAfresh = false;
-  let page: PullReply | null = await fetchPage((await pullProgress.read(database))?.cursor);
+  const since = (await pullProgress.read(database))?.cursor;
+  // Only the first page leaves out what was just pushed, since storing it may drop a family's rows.
+  let page: PullReply | null = await fetchPage({ since, syncId });
   while (page) {
     const fetched: PullReply = page;
     // The next page travels while this one is stored.
     const [nextPage, isAfresh] = await Promise.all([
-      fetched.hasMore ? fetchPage(fetched.cursor) : null,
+      fetched.hasMore ? fetchPage({ since: fetched.cursor }) : null,
       database.write((transaction) => storePage(transaction, fetched, parts)),
     ]);
     startedAfresh ||= isAfresh;
