@@ -4,6 +4,7 @@ import type { User } from './account';
 import type { Parting } from './family';
 
 export const MAX_CHANGES_PER_PUSH = 500;
+export const MAX_ROWS_PER_PULL = 5000;
 export const MAX_FILES_PER_OFFER = 1000;
 
 /** A record's fields, or null for a tombstone. */
@@ -64,6 +65,15 @@ export interface Family {
   id: string;
   ownerId: string;
   members: { id: string; displayName: string }[];
+}
+
+export interface PullQuery {
+  /** The cursor of the last pull. */
+  since?: string;
+  /** The phone has the new records that it pushed under this id, so they may be left out. */
+  syncId?: string;
+  /** The most rows to take from each space. */
+  limit?: number;
 }
 
 export interface PullReply {

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 
 import { countTry, type RateLimit } from '../http/rateLimits';
-import { tooMuchAtOnce } from './refuseHeavyPush';
+import { tooMuchAtOnce } from './idsToLoad';
 
 /** A push counts as one try for each 5 KB that it begins, so the limit is also 150 MB. */
 const BYTES_IN_A_TRY = 5_000;

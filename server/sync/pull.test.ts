@@ -49,6 +49,15 @@ it('splits long letters over pages of a bounded size', async () => {
   expect(first.changes.length + second.changes.length).toBe(60);
 });
 
+it('gives no more rows than were asked for', async () => {
+  const owner = await server.anOwner();
+  await owner.push(...many(3, () => aChange('careEntry', aCareEntry())));
+
+  const { body } = await owner.get('/sync/pull?limit=2');
+
+  expect(body).toMatchObject({ changes: { length: 2 }, hasMore: true });
+});
+
 it('skips no row while both parents write at once', async () => {
   const { owner, partner } = await server.aFamily();
   const seen = new Set();

@@ -1,5 +1,10 @@
 import type { User } from '@plumlet/core/api/account';
-import type { PulledChange, PullReply } from '@plumlet/core/api/sync';
+import {
+  MAX_ROWS_PER_PULL,
+  type PulledChange,
+  type PullQuery,
+  type PullReply,
+} from '@plumlet/core/api/sync';
 import type { Pool } from 'pg';
 
 import { asUser } from '../database/transactions';
@@ -9,7 +14,6 @@ import { readCursor, writeCursor } from './cursor';
 import { lostFileIdsOf } from './missingFiles';
 import { predatesRestore, syncStateOf } from './syncState';
 
-const PAGE_ROWS = 5000;
 const PAGE_BYTES = 4 * 1024 * 1024;
 
 interface PageRow extends PulledChange {
@@ -29,21 +33,15 @@ const PAGE = `
       sum(data_bytes) OVER (ORDER BY revision) - data_bytes AS bytes_before
     FROM records WHERE space_id = spaces.id AND revision > since.revision AND revision > 0
       AND ((sync_id = $3) IS NOT TRUE OR revision = spaces.revision)
-    ORDER BY revision LIMIT ${PAGE_ROWS}
+    ORDER BY revision LIMIT $4
   ) AS page
   WHERE bytes_before < ${PAGE_BYTES}
   ORDER BY page.revision`;
 
-interface PullQuery {
-  since: string;
-  /** The phone has the new records that it pushed under this id. */
-  syncId?: string;
-}
-
 export async function pull(
   pool: Pool,
   user: User,
-  { since, syncId }: PullQuery,
+  { since = '', syncId, limit }: PullQuery,
 ): Promise<PullReply> {
   const known = readCursor(since);
   const family = await familyOf(pool, user.id);
@@ -62,7 +60,7 @@ export async function pull(
   // A phone that starts afresh may drop what it has.
   const goesOn = !restored && positions.every((each) => known?.revisions.has(each.membershipId));
   const rows = positions.some(({ revision, since }) => revision > since)
-    ? await readPage(pool, user.id, positions, goesOn ? syncId : undefined)
+    ? await readPage(pool, user.id, positions, { syncId: goesOn ? syncId : undefined, limit })
     : [];
 
   const lastRows = new Map(rows.map((row) => [row.spaceId, row]));
@@ -88,9 +86,14 @@ async function readPage(
   pool: Pool,
   userId: string,
   from: { spaceId: string; since: number }[],
-  syncId?: string,
+  { syncId, limit = MAX_ROWS_PER_PULL }: PullQuery,
 ) {
-  const values = [from.map(({ spaceId }) => spaceId), from.map(({ since }) => since), syncId];
+  const values = [
+    from.map(({ spaceId }) => spaceId),
+    from.map(({ since }) => since),
+    syncId,
+    limit,
+  ];
   const { rows } = await asUser(pool, userId, (transaction) =>
     transaction.query<PageRow>(PAGE, values),
   );

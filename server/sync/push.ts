@@ -15,6 +15,7 @@ import { hiddenFromNewPartner, memoryIdsOf } from './amendChange';
 import { Batch, type Sender } from './Batch';
 import { isOthersMemory, type Change } from './Change';
 import { wasRestored, type Cursor } from './cursor';
+import { idsToLoad } from './idsToLoad';
 import { storeKeptCopies } from './keptCopies';
 import { remakeLostCopies } from './lostCopies';
 import { applyEdit } from './origins/edit';
@@ -25,7 +26,6 @@ import { applyFromBeforeRestore, isFromBeforeRestore } from './origins/restore';
 import { readChange } from './readChange';
 import { readLostTombstones } from './readLostTombstones';
 import { withinQuota } from './recordQuota';
-import { refuseHeavyPush } from './refuseHeavyPush';
 import { lookForFilesInStore, releaseUnlistedFiles, returnFilesToAuthor } from './resentFiles';
 import { readUnpulledCopies } from './unpulledCopies';
 import { withSyncId } from './withSyncId';
@@ -98,10 +98,10 @@ async function readBatch(transaction: Transaction, spaces: SpaceIds, changes: Ch
   ]);
   // Whatever its size, a record can be deleted.
   const isOneDeletion = changes.length === 1 && !changes[0]?.data;
-  if (!isOneDeletion) await refuseHeavyPush(transaction, spaces, ids);
+  const storedIds = isOneDeletion ? ids : await idsToLoad(transaction, spaces, ids);
 
   const { rows, fileOwners } = await actAs(transaction, userId, async () => {
-    const rows = await readRows(transaction, spaces, ids);
+    const rows = await readRows(transaction, spaces, storedIds);
     const fileOwners = await reserveFiles(transaction, [...changes, ...rows].flatMap(fileIdsOf));
     return { rows, fileOwners };
   });

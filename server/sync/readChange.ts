@@ -7,7 +7,7 @@ import { isKind } from '@plumlet/core/records/kinds';
 import { ValidationError } from 'yup';
 
 import { idDerivedFrom } from '../database/derivedId';
-import { storableText } from '../database/storableText';
+import { isStorableText, storableText } from '../database/storableText';
 import type { Change } from './Change';
 import { rejected, type Rejection } from './verdicts';
 
@@ -105,11 +105,12 @@ const inUtc = (stamp: string) => new Date(stamp).toISOString();
 
 /** Nearly everything is, and looking is far quicker than copying. */
 function isStorable(value: unknown, depth: number): boolean {
-  if (typeof value === 'string') return storableText(value) === value;
+  if (typeof value === 'string') return isStorableText(value);
   if (typeof value !== 'object' || value === null) return true;
-  const parts = [Object.keys(value), Object.values(value)];
   return (
-    depth <= MAX_NESTING && parts.every((list) => list.every((part) => isStorable(part, depth + 1)))
+    depth <= MAX_NESTING &&
+    Object.keys(value).every(isStorableText) &&
+    Object.values(value).every((part) => isStorable(part, depth + 1))
   );
 }
 

@@ -1,13 +1,14 @@
 import {
   MAX_CHANGES_PER_PUSH,
   MAX_FILES_PER_OFFER,
+  MAX_ROWS_PER_PULL,
   type FileIds,
   type PullReply,
   type PushReply,
 } from '@plumlet/core/api/sync';
 import { uuid } from '@plumlet/core/records/fields';
 import type { FastifyInstance } from 'fastify';
-import { array, object, string } from 'yup';
+import { array, number, object, string } from 'yup';
 
 import type { Dependencies } from '../dependencies';
 import { formatOf } from '../http/appFormat';
@@ -32,7 +33,11 @@ const pushBody = object({
   since: string(),
   syncId: uuid(),
 });
-const pullQuery = object({ since: string().default(''), syncId: uuid() });
+const pullQuery = object({
+  since: string(),
+  syncId: uuid(),
+  limit: number().integer().min(1).max(MAX_ROWS_PER_PULL),
+});
 const filesBody = object({ ids: array(uuid().required()).max(MAX_FILES_PER_OFFER).required() });
 
 export function syncRoutes(app: FastifyInstance, dependencies: Dependencies) {

@@ -1,4 +1,4 @@
-import type { PullReply } from '@plumlet/core/api/sync';
+import type { PullQuery, PullReply } from '@plumlet/core/api/sync';
 import { ALL_KINDS } from '@plumlet/core/records/kinds';
 
 import type { Api } from '../api/client';
@@ -14,6 +14,9 @@ import { noteFilesToOffer } from './offerFiles';
 import { pullProgress } from './pullProgress';
 import { storeServerRows } from './serverRows';
 
+/** A new phone has nothing to store until its first page comes, so that one is short. */
+const FIRST_PAGE_ROWS = 1000;
+
 interface Parts {
   database: Database;
   records: RecordStore;
@@ -27,13 +30,15 @@ interface Parts {
  */
 export async function pullChanges(parts: Parts, syncId: string) {
   const { database, api } = parts;
-  const fetchPage = async (params: { since?: string; syncId?: string }) =>
+  const fetchPage = async (params: PullQuery) =>
     (await api.get<PullReply>('/sync/pull', { params })).data;
 
   let startedAfresh = false;
   const since = (await pullProgress.read(database))?.cursor;
   // Only the first page leaves out what was just pushed, since storing it may drop a family's rows.
-  let page: PullReply | null = await fetchPage({ since, syncId });
+  let page: PullReply | null = await fetchPage(
+    since ? { since, syncId } : { limit: FIRST_PAGE_ROWS },
+  );
   while (page) {
     const fetched: PullReply = page;
     // The next page travels while this one is stored.
