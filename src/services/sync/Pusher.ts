@@ -36,7 +36,7 @@ const FIRST_OF_EACH_RECORD = `
 
 type QueuedChange = Omit<PushedChange, 'base' | 'data'> & Record<'base' | 'data', string | null>;
 
-/** A full batch of dated entries. Two can arrive in either order, as a child and its entries mustn't. */
+/** A full batch of dated entries, which can arrive in any order. A child mustn't be overtaken. */
 const isBulk = (batch: PushedChange[]) =>
   batch.length === MAX_CHANGES_PER_PUSH &&
   batch.every(({ kind }) => isKind(kind) && rulesOf(kind).date);
@@ -114,12 +114,15 @@ export class Pusher {
   private async pushBacklog(syncId: string) {
     const pushes: Promise<void>[] = [];
     try {
-      for (let batch = await this.nextBatch(); isBulk(batch); batch = await this.nextBatch(batch)) {
+      let batch = await this.nextBatch();
+      while (isBulk(batch)) {
         const push = this.push(batch, syncId);
         // Its failure is thrown when its turn comes.
         push.catch(() => {});
         pushes.push(push);
+        await this.storeVerdictsIfRoom();
         await pushes.at(-2);
+        batch = await this.batchBeside(batch);
       }
       await pushes.at(-1);
     } finally {
@@ -127,14 +130,24 @@ export class Pusher {
     }
   }
 
-  /** A record's next save waits for the verdict on the one that is `travelling`. */
-  private async nextBatch(travelling: PushedChange[] = []): Promise<PushedChange[]> {
+  private async nextBatch(): Promise<PushedChange[]> {
     await this.storeVerdictsIfRoom();
     const { acceptedSaves, rejectedIds } = this.answered();
-    const skippedIds = [...travelling.map(({ id }) => id), ...rejectedIds, ...this.heldBack.keys()];
+    return this.readBatch(acceptedSaves, rejectedIds);
+  }
+
+  /** Other records needn't wait for a verdict to come and be stored. */
+  private batchBeside(travelling: PushedChange[]): Promise<PushedChange[]> {
+    const answered = this.unstored.flatMap(({ verdicts }) => verdicts.map(({ change }) => change));
+    const busyIds = [...answered, ...travelling].map(({ id }) => id);
+    return this.readBatch([], busyIds);
+  }
+
+  private async readBatch(skippedSaves: string[], leftOutIds: string[]): Promise<PushedChange[]> {
+    const skippedIds = [...leftOutIds, ...this.heldBack.keys()];
     const rows = await this.parts.database.query<QueuedChange>(
       FIRST_OF_EACH_RECORD,
-      [acceptedSaves, skippedIds, [...this.dueIds]].map((list) => JSON.stringify(list)),
+      [skippedSaves, skippedIds, [...this.dueIds]].map((list) => JSON.stringify(list)),
     );
     return rows.map((row) => ({ ...row, base: fromJson(row.base), data: fromJson(row.data) }));
   }
