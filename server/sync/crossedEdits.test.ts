@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { aBirthStory, aCareEntry, aMemory } from '@plumlet/core/test/builders';
 
-import { anEdit, at } from '../test/Caller';
+import { aChange, anEdit, at } from '../test/Caller';
 import { sharedServer } from '../test/testServer';
 
 const server = sharedServer();
@@ -154,6 +154,23 @@ it('keeps a note for its writer when the entry has turned private', async () => 
   await partner.push(anEdit(entry, { note: 'Took it all' }, at(2)));
 
   expect(await copiesOf(partner)).toMatchObject([{ text: 'Took it all' }]);
+});
+
+describe('when two phones each begin a record with the same value, and one then changes it', () => {
+  const [shown, hidden] = [{ showsCycleAndWeight: true }, { showsCycleAndWeight: false }];
+  const aSave = (base, data, minutes) =>
+    aChange('settings', data, { id: 'settings', base, updatedAt: at(minutes) });
+
+  it.each([
+    ['keeps the other’s later choice', {}, shown],
+    ['takes the change over the other’s later default', shown, hidden],
+  ])('%s', async (_, othersBase, expected) => {
+    await owner.push(aSave(othersBase, shown, 3));
+
+    await owner.push(aSave({}, shown, 1), aSave(shown, hidden, 2));
+
+    expect(await owner.sees('settings')).toMatchObject([{ data: expected }]);
+  });
 });
 
 it('holds nothing of words that were edited away', async () => {

@@ -2,6 +2,7 @@ import type { ChangeData, PushResult } from '@plumlet/core/api/sync';
 import { changedKeys, fieldsOf, isSameData, type Fields } from '@plumlet/core/merge/fields';
 import { mergeEdit, WHOLE_RECORD } from '@plumlet/core/merge/mergeEdit';
 import { spaceFor } from '@plumlet/core/records/anyRecord';
+import { isUuid } from '@plumlet/core/records/fields';
 import { rulesOf } from '@plumlet/core/records/kinds';
 
 import { fieldEditsAfter, lastEditOf, ownEditOf } from '../records/fieldEdits';
@@ -26,10 +27,20 @@ export function createRecord(
   const row = {
     ...firstVersion({ ...change, data }, batch.sender.userId),
     editId: change.editId,
-    ...(change.resentFrom && { fieldEdits: { [WHOLE_RECORD]: fieldEditOf(change, batch) } }),
+    fieldEdits: firstFieldEdits(change, batch),
     ...marks,
   };
   return store(row, change, batch);
+}
+
+function firstFieldEdits(change: Change, batch: Batch): RecordRow['fieldEdits'] {
+  const { kind, id, base, data } = change;
+  const edit = fieldEditOf(change, batch);
+  if (change.resentFrom) return { [WHOLE_RECORD]: edit };
+  if (isUuid(id) || !base || !data) return {};
+  // Another phone can begin it too, and a value that was chosen counts for more than a default.
+  const chosenKeys = changedKeys(fieldsOf(kind, base), fieldsOf(kind, data));
+  return Object.fromEntries(chosenKeys.map((key) => [key, edit]));
 }
 
 /** The change becomes the whole record. */
