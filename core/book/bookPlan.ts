@@ -12,6 +12,8 @@ export interface BookPlan {
   chapters: BookChapter[];
   photos: CoverPhotos;
   design: Design;
+  /** How many of its last runs spread their photos over more pages. */
+  roomyRuns?: number;
 }
 
 export function bookPlanOf(input: BookInput, ticked: BookChapter[], cache: LayoutCache): BookPlan {

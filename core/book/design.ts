@@ -1,5 +1,6 @@
 import { wantsGardenCover, type BookDraft, type BookStyle } from '../records/bookDraft';
 import { FORMATS, type Format } from './printProfile';
+import { resized, STYLES, type TextStyle } from './text/styles';
 import { LINEN, THEMES, type Theme } from './themes';
 
 /** All that the layout knows about how a book looks. Lengths are in points. */
@@ -13,10 +14,15 @@ export interface Design {
    */
   contentSize: number;
   contentTop: number;
+  /** Of a memory's words. */
+  body: TextStyle;
   /** Of running text. */
   textWidth: number;
-  /** The last two are for a book too thin to bind. `morePages` has larger photos too. */
-  spacing: 'usual' | 'largerPhotos' | 'morePages';
+  /**
+   * `morePhotoPages` is for a book with too many pages of words, and the last two for one that is too
+   * thin to bind. All three have larger photos.
+   */
+  spacing: 'usual' | 'morePhotoPages' | 'largerPhotos' | 'morePages';
 }
 
 /** Room beyond the safe margins, so that the content doesn't crowd them. */
@@ -43,6 +49,7 @@ export function designOf(draft: BookDraft, hasPhotos: boolean): Design {
     hasDrawings,
     contentSize,
     contentTop: format.safeMargin + SPARE.above,
+    body: resized(STYLES.body, format.bodySize),
     textWidth: Math.min(MAX_TEXT_WIDTH, contentSize),
     spacing: 'usual',
   };

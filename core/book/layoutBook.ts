@@ -4,6 +4,7 @@ import { bookChaptersOf } from './contents/chapters';
 import { fitLength } from './fitLength';
 import { layoutPlan, layoutWithin, pageCountOf, type Steps } from './layoutPlan';
 import { LayoutCache } from './LayoutCache';
+import { withEnoughPhotoPages } from './photoPages';
 import type { Book, BookInput } from './types';
 
 /** In a book too thin to bind, the photos spread out before ruled pages make up the rest. */
@@ -28,7 +29,8 @@ export function* layoutSteps(input: BookInput, cache = new LayoutCache()): Steps
   const plan = bookPlanOf(input, ticked, cache);
   const { length } = input.draft;
   const laidOut = yield* length ? fitLength(length, ticked, plan, cache) : layoutPlan(plan, cache);
-  const book = yield* filledOut(laidOut, plan, cache);
+  const filled = yield* filledOut(laidOut, plan, cache);
+  const book = yield* withEnoughPhotoPages(filled, plan, cache);
   cache.layoutFinished();
   return book;
 }

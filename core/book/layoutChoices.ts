@@ -3,7 +3,8 @@ import { leadOf } from './arrangements/partSegments';
 import type { Entry } from './contents/entries';
 import type { Part } from './contents/parts';
 import { numbered, type PageSetup } from './numbering';
-import { runPages, type Run } from './pages/runPages';
+import type { Run } from './pages/paginateRun';
+import { runPages } from './pages/runPages';
 import type { LaidOutRun } from './runs';
 import type { Item, LayoutChoice, Page } from './types';
 
@@ -12,13 +13,17 @@ const spreadOf = (page?: Page) => Math.floor((page?.number ?? 0) / 2);
 const isFolio = (item: Item) => item.kind === 'text' && item.role === 'folio';
 
 /** The page or two that an entry would begin on, if it replaced the one with its id. */
-function pagesWith(entry: Entry, { parts, sides }: LaidOutRun, setup: PageSetup): Page[] {
+function pagesWith(
+  entry: Entry,
+  { parts, design, startsOnRight }: LaidOutRun,
+  setup: PageSetup,
+): Page[] {
   const replaced = (part: Part) => ({
     ...part,
     entries: part.entries.map((each) => (each.id === entry.id ? entry : each)),
   });
-  const unbound = runPages(parts.map(replaced) as Run, setup.design, sides);
-  const own = numbered(unbound, setup, sides.startsOnRight ? 1 : 2).filter(
+  const unbound = runPages(parts.map(replaced) as Run, design, startsOnRight);
+  const own = numbered(unbound, setup, startsOnRight ? 1 : 2).filter(
     ({ kind, memoryIds }) => kind === 'memories' && memoryIds.includes(entry.id),
   );
   // They are numbered only to give them their sides.
@@ -33,13 +38,13 @@ export function layoutChoicesOf(
   runs: LaidOutRun[],
   setup: PageSetup,
 ): LayoutChoice[] {
-  const { design } = setup;
   const holdsIt = ({ entries }: Part) => entries.some(({ id }) => id === memoryId);
   const run = runs.find(({ parts }) => parts.some(holdsIt));
   const part = run?.parts.find(holdsIt);
   const entry = part?.entries.find(({ id }) => id === memoryId);
   if (!run || !part || !entry) return [];
 
+  const { design } = run;
   const room = entry === part.entries[0] ? leadOf(part, design).room : design.contentSize;
   // Two layouts can come out alike. The one that the parent picked then stands for both.
   const byPicture = new Map<string, LayoutChoice>();

@@ -28,7 +28,7 @@ function* runsUpTo(maxPages: number, plan: BookPlan, cache: LayoutCache): Steps<
   const planned = planRuns(plan.chapters, cache);
   const runs: LaidOutRun[] = [];
   let pageCount = 0;
-  for (const run of layoutRuns(planned, plan.design, cache)) {
+  for (const run of layoutRuns(planned, plan.design, cache, plan.roomyRuns)) {
     runs.push(run);
     pageCount += run.pages.length;
     if (pageCount > maxPages) break;

@@ -49,6 +49,7 @@ export function numbered(pages: UnboundPage[], setup: PageSetup, firstNumber = 1
       kind: page.kind,
       chapterId: page.chapterIds[0] ?? null,
       memoryIds: page.memoryIds,
+      hasPhoto: page.hasPhoto,
       width: pageSize,
       height: pageSize,
       bleed,

@@ -18,6 +18,8 @@ export interface Format {
   pageSize: number;
   bleed: number;
   safeMargin: number;
+  /** Of the type that a memory's words are set in. */
+  bodySize: number;
   minPages: number;
   maxPages: number;
   /** Added to the safe margin at the gutter. */
@@ -46,6 +48,7 @@ export const FORMATS: Record<BookFormat, Format> = {
   hardcover: {
     ...EVERY_FORMAT,
     pageSize: inches(8.5),
+    bodySize: 12,
     minPages: 24,
     board: { width: inches(8.625), height: inches(8.75) },
     coverBleed: inches(0.75),
@@ -63,6 +66,7 @@ export const FORMATS: Record<BookFormat, Format> = {
   softcover: {
     ...EVERY_FORMAT,
     pageSize: inches(7.5),
+    bodySize: 11,
     minPages: 32,
     board: { width: inches(7.5), height: inches(7.5) },
     coverBleed: inches(0.125),

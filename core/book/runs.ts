@@ -2,93 +2,97 @@ import type { BookChapter } from './contents/BookChapter';
 import { ENTRIES_IN_PART, partsOf, type Part } from './contents/parts';
 import type { Design } from './design';
 import { sum } from './layout/blocks';
-import type { Sides } from './layout/paginate';
 import type { LayoutCache } from './LayoutCache';
-import { runPages, type Run } from './pages/runPages';
+import type { Run } from './pages/paginateRun';
+import { runPages } from './pages/runPages';
 import type { UnboundPage } from './pages/unboundPage';
 import type { Section } from './volumes';
 
 // Each run tries to end with a whole spread. Then the next opens on the left, and an edit to one
 // run doesn't move the pages of the others to the other side.
 
-const COST_OF_ENDING_ON_LEFT = { usual: 40, beforeBirth: 500 };
-
 export interface PlannedRun {
   parts: Run;
   chapters: BookChapter[];
   /** Names all that is in its parts, for the cache. */
   key: string;
-  opensWithBirth: boolean;
-  isThin: boolean;
 }
 
 export interface LaidOutRun extends PlannedRun {
-  sides: Sides;
+  design: Design;
+  startsOnRight: boolean;
   pages: UnboundPage[];
 }
 
-function runsOfChapter(chapter: BookChapter): PlannedRun[] {
-  return partsOf(chapter).map((part, index, all) => ({
+const runsOfChapter = (chapter: BookChapter): PlannedRun[] =>
+  partsOf(chapter).map((part) => ({
     parts: [part],
     chapters: [chapter],
     key: JSON.stringify(part),
-    opensWithBirth: index === 0 && chapter.opensWithBirth === true,
-    isThin: all.length === 1 && part.start?.photo === null,
   }));
-}
 
 const entryCount = (parts: Part[]) => sum(parts.map(({ entries }) => entries.length));
 
+/** The birth and a chapter with no memories always join, since the pages before must make way. */
+const joins = ({ parts }: PlannedRun, { opensWithBirth, entries }: BookChapter) =>
+  opensWithBirth ||
+  entries.length === 0 ||
+  entryCount(parts) + entries.length <= ENTRIES_IN_PART.max;
+
+/** A run for each part, except that a short chapter joins the run before it. */
 export function planRuns(chapters: BookChapter[], cache: LayoutCache): PlannedRun[] {
   const runs: PlannedRun[] = [];
   for (const chapter of chapters) {
-    for (const run of cache.get(`runs ${chapter.key}`, () => runsOfChapter(chapter))) {
-      const before = runs.at(-1);
-      if (
-        before?.isThin &&
-        run.isThin &&
-        entryCount([...before.parts, ...run.parts]) <= ENTRIES_IN_PART.max
-      ) {
-        runs[runs.length - 1] = {
-          ...before,
-          parts: [...before.parts, ...run.parts],
-          chapters: [...before.chapters, chapter],
-          key: before.key + run.key,
-        };
-      } else {
-        runs.push(run);
-      }
+    const own = cache.get(`runs ${chapter.key}`, () => runsOfChapter(chapter));
+    const before = runs.at(-1);
+    const [first, ...others] = own;
+    if (before && first && joins(before, chapter)) {
+      runs[runs.length - 1] = {
+        parts: [...before.parts, ...first.parts],
+        chapters: [...before.chapters, chapter],
+        key: before.key + first.key,
+      };
+      runs.push(...others);
+    } else {
+      runs.push(...own);
     }
   }
   return runs;
 }
 
-/** Lays the runs out in turn, from page 2, as each is asked for. */
+/**
+ * Lays the runs out in turn, from page 2, as each is asked for. The last `roomyRuns` of them spread
+ * their photos over more pages.
+ */
 export function* layoutRuns(
   runs: PlannedRun[],
-  design: Design,
+  usual: Design,
   cache: LayoutCache,
+  roomyRuns = 0,
 ): Generator<LaidOutRun> {
-  const designKey = JSON.stringify([design.theme, design.contentSize, design.spacing]);
+  const roomy: Design = { ...usual, spacing: 'morePhotoPages' };
+  const designKey = JSON.stringify([usual.theme, usual.contentSize]);
   let startsOnRight = false;
   for (const [index, run] of runs.entries()) {
-    const isBeforeBirth = runs[index + 1]?.opensWithBirth;
-    const costOfEndingOnLeft = COST_OF_ENDING_ON_LEFT[isBeforeBirth ? 'beforeBirth' : 'usual'];
-    const sides: Sides = { startsOnRight, costOfEndingOnLeft };
-    const key: string = `${designKey} ${startsOnRight} ${costOfEndingOnLeft} ${run.key}`;
-    const pages = cache.get(key, () => runPages(run.parts, design, sides));
-    yield { ...run, sides, pages };
+    const design = index < runs.length - roomyRuns ? usual : roomy;
+    const key: string = `${designKey} ${design.spacing} ${startsOnRight} ${run.key}`;
+    const pages = cache.get(key, () => runPages(run.parts, design, startsOnRight));
+    yield { ...run, design, startsOnRight, pages };
     if (pages.length % 2 === 1) startsOnRight = !startsOnRight;
   }
 }
 
-/** Joins the runs of each chapter. */
+/** Joins the runs that share a chapter. */
 export function sectionsOf(runs: LaidOutRun[]): Section[] {
   const sections: Section[] = [];
-  for (const { chapters, pages, sides } of runs) {
+  for (const { chapters, pages, startsOnRight } of runs) {
     const before = sections.at(-1);
-    if (before && before.chapters[0] === chapters[0]) before.pages.push(...pages);
-    else sections.push({ chapters, pages: [...pages], startsOnRight: sides.startsOnRight });
+    if (before && before.chapters.at(-1) === chapters[0]) {
+      before.chapters.push(...chapters.slice(1));
+      before.pages.push(...pages);
+    } else {
+      sections.push({ chapters: [...chapters], pages: [...pages], startsOnRight });
+    }
   }
   return sections;
 }

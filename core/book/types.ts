@@ -38,7 +38,7 @@ export interface BookInput extends Pick<Journal, 'babyName' | 'dates' | 'chapter
   makerId: string;
   parents: { id: string; displayName: string }[];
   memories: BookMemory[];
-  birthStories: ChildRecord<BirthStory>[];
+  birthStories: (ChildRecord<BirthStory> & Pick<BookMemory, 'authorId'>)[];
   /** The shared entries, a list for each child. */
   growth: ChildRecord<GrowthEntry>[][];
   draft: BookDraft;
@@ -130,6 +130,7 @@ export interface Page extends Canvas {
   chapterId: string | null;
   /** Those that have their own place here, which leaves out what a closing page repeats. */
   memoryIds: string[];
+  hasPhoto: boolean;
 }
 
 /** The back, the spine and the front, side by side. */

@@ -89,10 +89,13 @@ export function albumCandidates(
   let { photos } = first;
   for (const row of next) {
     if (!row || photos.length + row.photos.length > MAX_IN_COLLAGE) break;
+    // A prominent memory's photos keep to themselves.
+    if (row.entry !== first.entry && (row.entry.isProminent || first.entry.isProminent)) break;
     entries = [...entries, row.entry];
     photos = [...photos, ...row.photos];
 
-    const sizeWeight = entries.every(isWordless) ? SIZE_WEIGHTS.wordless : SIZE_WEIGHTS.everyday;
+    const kind = entries.every(isWordless) ? 'wordless' : 'everyday';
+    const sizeWeight = SIZE_WEIGHTS[first.entry.isProminent ? 'prominent' : kind];
     const arrange = entries.every(({ day }) => day === row.entry.day) ? ofOneDay : ofSeveralDays;
     for (const candidate of arrange({ entries, photos, sizeWeight }, room, design)) {
       candidates.push({ ...candidate, span: entries.length, albumEntries: entries });

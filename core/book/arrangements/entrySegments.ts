@@ -1,14 +1,14 @@
-import { MAX_IN_COLLAGE } from '../collage/grids';
 import type { BookPhoto, Entry } from '../contents/entries';
 import type { Design } from '../design';
 import { EMPTY_BLOCK } from '../layout/blocks';
-import { entrySegment, wholePhotoPage, type Candidate, type Segment } from '../layout/segments';
+import { entrySegment, GAP_IN_MEMORY, wholePhotoPage, type Segment } from '../layout/segments';
 import { photoPage } from './bleeds';
-import { isForAlbums, isNote, labelledNote, startOf } from './entryStart';
+import { isForAlbums, startOf, type Place, type Start } from './entryStart';
+import { looseStartOf } from './looseStart';
 import { withCaption, withLabel } from './notes';
 import { heightLeftAbove, sizeWeightOf } from './photoCandidates';
-import { firstGroupOf, photosInRow, splitIntoGroups } from './photoGroups';
-import { laterCandidates, onOnePage } from './photoLayouts';
+import { photosInRow, splitIntoGroups } from './photoGroups';
+import { laterCandidates } from './photoLayouts';
 
 const MAX_IN_GROUP = { birth: 3, prominent: 4 };
 
@@ -17,15 +17,22 @@ function wholePageSegment(entry: Entry, photo: BookPhoto, design: Design): Segme
   return entrySegment('media', entry, [{ ...page, isBare: true }]);
 }
 
-/** For the photos that follow a memory's words, each group with its date. */
-function groupSegments(entry: Entry, photos: BookPhoto[], design: Design): Segment[] {
+interface Grouping {
+  maxCount: number;
+  /** Groups between paragraphs need no date, and join no album. */
+  isInText?: boolean;
+}
+
+function groupSegments(
+  entry: Entry,
+  photos: BookPhoto[],
+  { maxCount, isInText }: Grouping,
+  design: Design,
+): Segment[] {
   if (photos.length === 0) return [];
   const { contentSize: size } = design;
-  const date = withLabel([entry.date], () => EMPTY_BLOCK, design);
+  const date = withLabel(isInText ? [] : [entry.date], () => EMPTY_BLOCK, design);
   const space = { width: size, height: heightLeftAbove(date({ width: size }), size) };
-  const maxCount = entry.isProminent
-    ? MAX_IN_GROUP[entry.birth ? 'birth' : 'prominent']
-    : photosInRow(design);
   return splitIntoGroups(photos, maxCount, space).map((group) => {
     const words = withCaption(group.length === 1 ? group[0].photo.caption : '', date, design);
     const under = words({ width: size });
@@ -39,43 +46,64 @@ function groupSegments(entry: Entry, photos: BookPhoto[], design: Design): Segme
     };
     return {
       ...entrySegment('media', entry, laterCandidates(subject, entry)),
-      albumPhotos: entry.isProminent ? undefined : group.map(({ photo }) => photo),
+      albumPhotos: isInText ? undefined : group.map(({ photo }) => photo),
     };
   });
 }
 
-function allOnOnePage(entry: Entry, span: number, room: number, design: Design): Candidate[] {
-  const [first, ...others] = entry.photos;
-  const isAutomatic =
-    entry.variant === undefined && !entry.photos.some(({ wholePage }) => wholePage);
-  if (!first || !isAutomatic || !isNote(entry, design)) return [];
-  const words = labelledNote(entry, 'modest', design);
-  const under = words({ width: design.contentSize });
-  const space = { width: design.contentSize, height: heightLeftAbove(under, room) };
-  const group = firstGroupOf([first, ...others], MAX_IN_COLLAGE, space);
-  const holdsAll = group.length > 1 && group.length === entry.photos.length;
-  return holdsAll ? onOnePage({ group, under, words, sizeWeight: 0, room, design }, span) : [];
+function maxInGroup({ isProminent, birth }: Entry, design: Design): number {
+  return isProminent ? MAX_IN_GROUP[birth ? 'birth' : 'prominent'] : photosInRow(design);
 }
 
-/** A memory cut into segments. Its first takes at most `room` if it can. */
-export function entrySegments(entry: Entry, room: number, design: Design): Segment[] {
-  const start = startOf(entry, room, design);
+/** Shares photos evenly among the paragraphs of a start that runs on. The last share is `left` for its end. */
+function withPhotosInText(
+  { segments, laterPlaces = 0 }: Start,
+  entry: Entry,
+  photos: BookPhoto[],
+  design: Design,
+) {
+  const shares = Math.min(laterPlaces, photos.length);
+  if (shares < 2) return { segments, left: photos };
+  const grouping = { maxCount: maxInGroup(entry, design), isInText: true };
+  // Nothing may come between the segments that one candidate stands for.
+  const earliest = Math.max(...(segments[0]?.candidates ?? []).map(({ span = 1 }) => span));
+
+  const mixed: Segment[] = [];
+  let placed = 0;
+  for (const [index, segment] of segments.entries()) {
+    const sharesDue = Math.floor((shares * index) / segments.length);
+    const due = Math.floor((photos.length * sharesDue) / shares);
+    const beginsParagraph = segment.gapAbove > 0;
+    if (index >= earliest && beginsParagraph && due > placed) {
+      mixed.push(...groupSegments(entry, photos.slice(placed, due), grouping, design));
+      mixed.push({ ...segment, gapAbove: GAP_IN_MEMORY });
+      placed = due;
+    } else {
+      mixed.push(segment);
+    }
+  }
+  return { segments: mixed, left: photos.slice(placed) };
+}
+
+/**
+ * A memory cut into segments. Its photos are in even groups, unless it `isLoose`: then each is a
+ * segment, and a page can end after any of them.
+ */
+export function entrySegments(entry: Entry, place: Place, isLoose: boolean): Segment[] {
+  const { design } = place;
+  const start = (isLoose ? looseStartOf : startOf)(entry, place);
   const later = entry.photos.filter((photo) => !start.photos.includes(photo));
+  const grouped = later.filter(({ wholePage }) => !wholePage);
+  const words = withPhotosInText(start, entry, grouped, design);
+  const maxCount = isLoose ? 1 : maxInGroup(entry, design);
   const segments = [
-    ...start.segments,
+    ...words.segments,
     ...later
       .filter(({ wholePage }) => wholePage)
       .map((photo) => wholePageSegment(entry, photo, design)),
-    ...groupSegments(
-      entry,
-      later.filter(({ wholePage }) => !wholePage),
-      design,
-    ),
+    ...groupSegments(entry, words.left, { maxCount }, design),
   ];
   const [first] = segments;
   if (first && isForAlbums(entry) && !start.photos[0]?.wholePage) first.albumPhotos = start.photos;
-  if (first && entry.isProminent && later.length > 0) {
-    first.candidates.push(...allOnOnePage(entry, segments.length, room, design));
-  }
   return segments;
 }

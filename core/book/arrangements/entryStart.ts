@@ -6,6 +6,7 @@ import {
   entrySegment,
   fixedHeight,
   wholePhotoPage,
+  withExtraCost,
   type Candidate,
   type Segment,
 } from '../layout/segments';
@@ -14,7 +15,7 @@ import { labelOf, noteWords, withCaption, withLabel, type Words } from './notes'
 import { heightLeftAbove, sizeWeightOf, type Subject } from './photoCandidates';
 import { firstGroupOf, photosInRow } from './photoGroups';
 import { automaticCandidates, PHOTO_LAYOUTS, type Layout } from './photoLayouts';
-import { proseOf, textSegments } from './prose';
+import { keepTogether, laterPlacesIn, proseOf, textSegments, type Prose } from './prose';
 import { proseSpread } from './proseSpread';
 import { automaticWordCandidates, WORD_LAYOUTS } from './wordLayouts';
 
@@ -27,15 +28,34 @@ const MIN_HEIGHT_FOR_PHOTOS = { usual: 150, prominentOrUpright: 200 };
 const PROMINENT_TITLE_SIZE = { large: 28, modest: 21 };
 /** Where the variants for words begin when their memory has photos too, clear of those for photos. */
 const WORDS_BEFORE_PHOTOS = 100;
+/** A second twin has a spread too, unless that would leave a blank page after the first's story. */
+const COST_OF_TWIN_ON_ONE_PAGE = 900;
+
+/** Where a memory begins. */
+export interface Place {
+  /** The height that its first segment takes at most, if it can. */
+  room: number;
+  design: Design;
+  /** How many photos to begin with if they fit, in place of the usual number. */
+  photoCount?: number;
+}
 
 /** How a memory begins. */
-interface Start {
+export interface Start {
   segments: Segment[];
   /** The photos that it holds. The memory's others follow it. */
   photos: BookPhoto[];
+  /** How many groups those others are best shared among, where its words run on. */
+  laterPlaces?: number;
   /** Those that the parent can pick from, each with its place in its list. */
   layouts: () => { variant: number; name: string }[];
 }
+
+const candidatesOf = ({ segments }: Start) => segments[0]?.candidates ?? [];
+
+/** Its first segment's candidates, each standing for so many segments. */
+export const spanning = (span: number, start: Start): Candidate[] =>
+  candidatesOf(start).map((candidate) => ({ ...candidate, span }));
 
 /** Its photos are cut into rows, which albums then gather. */
 export const isForAlbums = (entry: Entry) =>
@@ -70,16 +90,16 @@ function maxInFirstGroup(entry: Entry, first: BookPhoto, room: number, design: D
 }
 
 /** The first photos above the words, or null if there are none or the words leave no room. */
-function startWithPhotos(entry: Entry, text: Words | Block, room: number, design: Design) {
-  const [first, ...others] = entry.photos.filter(
-    ({ wholePage }, index) => !wholePage || (entry.isProminent && index === 0),
-  );
+function startWithPhotos(entry: Entry, text: Words | Block, { room, design, photoCount }: Place) {
+  const [first, ...others] = entry.photos
+    .filter(({ wholePage }, index) => !wholePage || (entry.isProminent && index === 0))
+    .slice(0, photoCount);
   if (!first) return null;
   const width = design.contentSize;
   const words = typeof text === 'function' ? text : () => text;
   const plain = words({ width });
   const space = { width, height: heightLeftAbove(plain, room) };
-  const maxCount = maxInFirstGroup(entry, first, room, design);
+  const maxCount = photoCount ?? maxInFirstGroup(entry, first, room, design);
   const group = firstGroupOf([first, ...others], maxCount, space);
 
   const captioned = withCaption(group.length === 1 ? first.caption : '', words, design);
@@ -99,15 +119,13 @@ function startWithPhotos(entry: Entry, text: Words | Block, room: number, design
   return { ...startFrom(entry, subject, PHOTO_LAYOUTS, automaticCandidates), photos };
 }
 
-export function labelledNote(entry: Entry, size: 'large' | 'modest', design: Design): Words {
-  const titleSize = entry.isProminent ? PROMINENT_TITLE_SIZE[size] : undefined;
-  return withLabel(labelOf(entry), noteWords(entry, design, titleSize), design);
-}
-
-function noteStart(entry: Entry, room: number, design: Design): Start {
+function noteStart(entry: Entry, place: Place): Start {
+  const { room, design, photoCount = 1 } = place;
   // Under a chapter's heading, a title mustn't be the larger of the two.
-  const words = labelledNote(entry, room < design.contentSize ? 'modest' : 'large', design);
-  const withPhotos = startWithPhotos(entry, words, room, design);
+  const size = room < design.contentSize || photoCount > 1 ? 'modest' : 'large';
+  const titleSize = entry.isProminent ? PROMINENT_TITLE_SIZE[size] : undefined;
+  const words = withLabel(labelOf(entry), noteWords(entry, design, titleSize), design);
+  const withPhotos = startWithPhotos(entry, words, place);
   if (withPhotos) return withPhotos;
 
   const [photo] = entry.photos;
@@ -131,25 +149,63 @@ function noteStart(entry: Entry, room: number, design: Design): Start {
   };
 }
 
-function proseStart(entry: Entry, room: number, design: Design): Start {
-  const { contentSize } = design;
+/** The birth has a spread. A second twin may take one page instead. */
+function birthCandidates(entry: Entry, photo: BookPhoto, { head, rest }: Prose, place: Place) {
+  const isSecondTwin = !entry.birth?.label;
+  const onOnePage = isSecondTwin ? startWithPhotos(entry, head, place) : null;
+  return [
+    proseSpread(photo, head, rest, place.design),
+    ...withExtraCost(COST_OF_TWIN_ON_ONE_PAGE, onOnePage ? candidatesOf(onOnePage) : []),
+  ];
+}
+
+/** Other ways to begin with the same photos: above all of the words, or opposite them. */
+function otherProseCandidates(
+  entry: Entry,
+  photos: BookPhoto[],
+  { head, rest }: Prose,
+  place: Place,
+) {
+  const { room, design } = place;
+  const whole = keepTogether([{ ...head, gapAbove: 0 }, ...rest]);
+  const aboveAll =
+    rest.length > 0 && startWithPhotos(entry, whole, { ...place, photoCount: photos.length });
+  const [first, second] = photos;
+  const maySpread = first && !second && entry.isProminent && room === design.contentSize;
+  return [
+    ...(aboveAll && aboveAll.photos.length === photos.length
+      ? spanning(1 + rest.length, aboveAll)
+      : []),
+    ...(maySpread ? [proseSpread(first, head, rest, design)] : []),
+  ];
+}
+
+function proseStart(entry: Entry, place: Place): Start {
+  const { design } = place;
   const [photo] = entry.photos;
   const share = MAX_UNBROKEN_SHARE[photo ? 'underPhotos' : 'alone'];
-  const { head, rest } = proseOf(entry, design, share * contentSize);
-  const startingWith = (candidate: Candidate, photos: BookPhoto[]): Start => ({
-    segments: [entrySegment('start', entry, [candidate]), ...textSegments(rest, entry)],
+  const prose = proseOf(entry, design, share * design.contentSize);
+  const laterPlaces = laterPlacesIn(prose.rest, design);
+  const startingWith = (candidates: Candidate[], photos: BookPhoto[]): Start => ({
+    segments: [entrySegment('start', entry, candidates), ...textSegments(prose.rest, entry)],
     photos,
+    laterPlaces,
     layouts: () => [],
   });
-  if (photo && entry.birth) return startingWith(proseSpread(photo, head, rest, design), [photo]);
+  if (photo && entry.birth)
+    return startingWith(birthCandidates(entry, photo, prose, place), [photo]);
 
-  const start = startWithPhotos(entry, head, room, design);
-  if (!start) return startingWith(fixedHeight('prose', head), []);
-  const [first] = start.photos;
-  if (first && entry.isProminent && entry.variant === undefined && room === contentSize) {
-    start.segments[0]?.candidates.push(proseSpread(first, head, rest, design));
-  }
-  return { ...start, segments: [...start.segments, ...textSegments(rest, entry)] };
+  // Prose that runs on keeps photos back for its later pages.
+  const ownShare = Math.min(MAX_IN_COLLAGE, Math.ceil(entry.photos.length / (1 + laterPlaces)));
+  const usualCount = laterPlaces > 0 && !entry.isProminent ? ownShare : undefined;
+  const start = startWithPhotos(entry, prose.head, { photoCount: usualCount, ...place });
+  if (!start) return startingWith([fixedHeight('prose', prose.head)], []);
+  const others =
+    entry.variant === undefined ? otherProseCandidates(entry, start.photos, prose, place) : [];
+  return {
+    ...startingWith([...candidatesOf(start), ...others], start.photos),
+    layouts: start.layouts,
+  };
 }
 
 export function isNote(entry: Entry, design: Design): boolean {
@@ -160,9 +216,9 @@ export function isNote(entry: Entry, design: Design): boolean {
   return noteWords(entry, design)({ width: contentSize }).height <= MAX_NOTE.share * contentSize;
 }
 
-export const startOf = (entry: Entry, room: number, design: Design) =>
-  (isNote(entry, design) ? noteStart : proseStart)(entry, room, design);
+export const startOf = (entry: Entry, place: Place) =>
+  (isNote(entry, place.design) ? noteStart : proseStart)(entry, place);
 
 /** Those that a parent can pick. Any pick takes a memory out of albums, which changes its first group. */
 export const layoutsFor = (entry: Entry, room: number, design: Design) =>
-  startOf({ ...entry, variant: 0 }, room, design).layouts();
+  startOf({ ...entry, variant: 0 }, { room, design }).layouts();

@@ -10,7 +10,12 @@ import { recordingBlock } from './recording';
 
 export type Words = (bounds: TextBounds) => Block;
 
-export const ADDED_LINES_STYLE: TextStyle = { ...STYLES.body, face: 'italic', color: SECOND_INK };
+export const addedLinesStyle = ({ body }: Design): TextStyle => ({
+  ...body,
+  face: 'italic',
+  color: SECOND_INK,
+});
+
 export const ADDED_LINES_INDENT = 12;
 /** Added lines as short as this go in a column of their own, where there is room for one. */
 const ASIDE = { maxLength: 80, width: 140, gap: 22, minFullWidth: 400 };
@@ -35,7 +40,7 @@ function addedLinesBlock({ writer, text }: AddedLines, bounds: TextBounds, desig
   const isCentred = bounds.align === 'center';
   const inner = isCentred ? bounds : { width: bounds.width - ADDED_LINES_INDENT };
   const signed = stack(
-    textBlock(text, ADDED_LINES_STYLE, inner),
+    textBlock(text, addedLinesStyle(design), inner),
     2,
     writerBlock(writer, inner, design),
   );
@@ -46,7 +51,7 @@ function addedLinesBlock({ writer, text }: AddedLines, bounds: TextBounds, desig
 export function noteWords(entry: Entry, design: Design, titleSize?: number): Words {
   const { title, text, addedLines } = entry;
   const titleStyle = titleSize ? resized(STYLES.title, titleSize) : STYLES.smallTitle;
-  const textStyle = titleSize && text.length <= MAX_LEAD_LENGTH ? STYLES.lead : STYLES.body;
+  const textStyle = titleSize && text.length <= MAX_LEAD_LENGTH ? STYLES.lead : design.body;
   const ownWords = (bounds: TextBounds) =>
     stack(
       textBlock(title, titleStyle, { ...bounds, maxHeight: 3 * titleStyle.leading }),

@@ -1,51 +1,71 @@
+import { groupBy } from '../../groupBy';
 import { MAX_IN_COLLAGE } from '../collage/grids';
+import { photosIn, type Entry } from '../contents/entries';
 import type { Part } from '../contents/parts';
 import type { Design } from '../design';
+import { sum } from '../layout/blocks';
 import { GAP_UNDER_HEADING } from '../layout/pageContents';
-import { fixedHeight, MEMORY_GAP, type Segment } from '../layout/segments';
-import { hasShortOpening, headingBlock } from '../pages/chapterStart';
+import { MIN_SHORT_SIDE } from '../layout/photos';
+import { fixedHeight, MEMORY_GAP, wholePhotoPage, type Segment } from '../layout/segments';
+import { drawOpening, hasShortOpening, headingBlock } from '../pages/chapterStart';
 import { albumCandidates, albumRowOf } from './albums';
 import { entrySegments } from './entrySegments';
+import { photosInRow } from './photoGroups';
 import { openingSegments } from './prose';
 
 const ABOVE_HEADING = 1.4 * MEMORY_GAP;
+const ROWS_ON_SPREAD = 4;
 
 /** What comes before a part's memories, and the room that it leaves the first of them. */
-export function leadOf({ chapterId, start }: Part, design: Design) {
-  const flowing = start && !hasShortOpening(start) ? openingSegments(start.opening, design) : [];
-  if (!start || start.photo) return { segments: flowing, room: design.contentSize };
+export function leadOf({ start }: Part, design: Design) {
+  const { contentSize } = design;
+  if (!start) return { segments: [], room: contentSize };
+  const flowing = hasShortOpening(start) ? [] : openingSegments(start.opening, design);
+  const drawPage = drawOpening(start, design);
+  if (drawPage) {
+    const candidates = [wholePhotoPage(drawPage, contentSize)];
+    const opening: Segment = { kind: 'opening', entry: null, gapAbove: 0, candidates };
+    return { segments: [opening, ...flowing], room: contentSize };
+  }
 
   const block = headingBlock(start, design);
   const candidates = [fixedHeight('prose', block)];
-  const heading: Segment = {
-    kind: 'heading',
-    entry: null,
-    chapterId,
-    gapAbove: ABOVE_HEADING,
-    candidates,
-  };
+  const heading: Segment = { kind: 'heading', entry: null, gapAbove: ABOVE_HEADING, candidates };
   const taken = flowing.length > 0 ? 0 : block.height + GAP_UNDER_HEADING;
-  return { segments: [heading, ...flowing], room: design.contentSize - taken };
+  return { segments: [heading, ...flowing], room: contentSize - taken };
 }
 
-/** Marks the segments from the second with a day's photos to the last. */
-function markDays(segments: Segment[]) {
-  let previous = -1;
-  segments.forEach(({ kind, entry }, index) => {
-    if (kind === 'text' || !entry?.photos.length) return;
-    if (segments[previous]?.entry?.day === entry.day) {
-      for (const between of segments.slice(previous + 1, index + 1)) between.continuesDay = true;
-    }
-    previous = index;
-  });
+/** Whether these could share a spread, going by their running text and their photos at two inches. */
+function mayFitSpread(segments: Segment[], design: Design): boolean {
+  const photos = photosIn([...new Set(segments.flatMap(({ entry }) => entry ?? []))]);
+  const rows = Math.ceil(photos.length / photosInRow(design));
+  const text = segments
+    .filter(({ kind }) => kind === 'text')
+    .map(({ candidates }) => candidates[0]?.height ?? 0);
+  return rows <= ROWS_ON_SPREAD && rows * MIN_SHORT_SIDE + sum(text) <= 2 * design.contentSize;
+}
+
+/** Marks each day's segments, from the second with its photos to the last. */
+function markDays(segments: Segment[], design: Design) {
+  const showsPhotos = ({ kind, entry }: Segment) =>
+    kind !== 'text' && Boolean(entry?.photos.length);
+  for (const ofDay of groupBy(segments, ({ entry }) => entry?.day).values()) {
+    const together = ofDay.slice(
+      ofDay.findIndex(showsPhotos),
+      ofDay.findLastIndex(showsPhotos) + 1,
+    );
+    if (together.length < 2) continue;
+    const length = mayFitSpread(together, design) ? 'ofOneSpread' : 'ofMore';
+    for (const segment of together.slice(1)) segment.continuesDay = length;
+  }
 }
 
 /** A part cut into segments for `paginate`. */
-export function partSegments(part: Part, design: Design): Segment[] {
+export function partSegments(part: Part, design: Design, loose: Set<Entry>): Segment[] {
   const lead = leadOf(part, design);
   const roomAt = (index: number) => (index === 0 ? lead.room : design.contentSize);
   const segments = part.entries.flatMap((entry, index) =>
-    entrySegments(entry, roomAt(index), design),
+    entrySegments(entry, { room: roomAt(index), design }, loose.has(entry)),
   );
 
   const rows = segments.map((segment) => albumRowOf(segment, design));
@@ -53,6 +73,8 @@ export function partSegments(part: Part, design: Design): Segment[] {
     const [row, ...next] = rows.slice(index, index + MAX_IN_COLLAGE);
     if (row) candidates.push(...albumCandidates(row, next, roomAt(index), design));
   });
-  markDays(segments);
-  return [...lead.segments, ...segments];
+  markDays(segments, design);
+  const all = [...lead.segments, ...segments];
+  if (all[0] && (part.start || part.entries[0]?.birth)) all[0].chapterId = part.chapterId;
+  return all;
 }

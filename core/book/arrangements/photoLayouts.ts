@@ -35,14 +35,12 @@ const COSTS = {
   prominentInsideMargins: 14,
   // A spread is taken when it lets the next chapter open on the left, or the birth.
   spreadOfPhotos: 8,
-  prominentSpread: 35,
-  everydaySpread: 120,
-  prominentOnOnePage: 70,
+  everydaySpread: 50,
 };
 
 /** The least that one photo can take, beside its words or above its date. */
 const SMALL_HEIGHT = { beside: 162, above: 176 };
-const SPREAD = { titleSize: 36, margin: 30 };
+const SPREAD = { titleSize: 36, titleSizeUnderHeading: 24, margin: 30 };
 
 function offTheEdges({ group, words, design }: Subject): Candidate[] {
   const page = group.length === 1 && words && edgeToEdge(group[0].photo, words, design);
@@ -60,7 +58,8 @@ function alone({ room, design }: Subject, candidate: Candidate): Candidate {
 
 function wordsAlone({ room, design }: Subject, entry: Entry): Candidate[] {
   const width = design.contentSize - 2 * SPREAD.margin;
-  const large = withLabel(labelOf(entry), noteWords(entry, design, SPREAD.titleSize), design);
+  const titleSize = room < design.contentSize ? SPREAD.titleSizeUnderHeading : SPREAD.titleSize;
+  const large = withLabel(labelOf(entry), noteWords(entry, design, titleSize), design);
   const centred = indented(SPREAD.margin, large({ width, align: 'center' }));
   return isWordless(entry) || centred.height > room
     ? []
@@ -76,7 +75,12 @@ function spread(subject: Subject, entry: Entry): Candidate[] {
     ? above({ ...subject, group: [second, ...others] }, room).map((each) => alone(subject, each))
     : wordsAlone(subject, entry);
   const opposite: DrawPage = (...place) => photoPage(photo, [], design)(...place);
-  return onLeft.map((each) => ({ ...each, needsLeftPage: true, opposite }));
+  return onLeft.map((each) => ({
+    ...each,
+    needsLeftPage: true,
+    opposite,
+    pageOfWords: second ? undefined : 'left',
+  }));
 }
 
 /** A draft stores a place in this list, so add to its end. */
@@ -95,13 +99,16 @@ export const PHOTO_LAYOUTS: Layout<Subject>[] = [
 
 /** The sizes that photos may take among other memories. */
 function everydayCandidates(subject: Subject): Candidate[] {
-  const { group, room, design } = subject;
+  const { group, under, words, room, design } = subject;
+  // Prose can't go beside its photos, so it gets a low row of them instead.
+  const aboveProse = under.height + SMALL_HEIGHT.above;
   const halfPage = halfPageOf(design);
   const mostOfPage = mostOfPageOf(design);
   return [
     ...above(subject, room),
     ...(mostOfPage < room ? above(subject, mostOfPage) : []),
     ...(group.length <= MAX_ON_HALF_PAGE ? above(subject, halfPage) : []),
+    ...(!words && aboveProse < room ? above(subject, aboveProse) : []),
     ...(group.length <= 2 ? beside(subject, halfPage) : []),
     ...(group.length === 1 ? beside(subject, SMALL_HEIGHT.beside) : []),
   ];
@@ -134,18 +141,10 @@ function prominentCandidates(subject: Subject, entry: Entry): Candidate[] {
   const maySpread = entry.photos.length === group.length;
   return [
     ...offTheEdges(subject),
-    ...withExtraCost(COSTS.prominentInsideMargins, inMargins),
-    ...(maySpread ? withExtraCost(COSTS.prominentSpread, spreads) : []),
+    ...withExtraCost(COSTS.prominentInsideMargins * group.length ** 2, inMargins),
+    ...(maySpread ? spreads : []),
   ];
 }
-
-/** All of a prominent memory on one page, for where it would otherwise cross to the next spread. */
-export const onOnePage = (subject: Subject, span: number) =>
-  above(subject, subject.room).map((each) => ({
-    ...alone(subject, each),
-    span,
-    cost: COSTS.prominentOnOnePage,
-  }));
 
 function wordlessCandidates(subject: Subject): Candidate[] {
   const { group, room, design } = subject;

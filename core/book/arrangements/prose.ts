@@ -1,12 +1,12 @@
 import type { Birth, BirthFact } from '../contents/birth';
 import type { AddedLines, Entry } from '../contents/entries';
 import type { Design } from '../design';
-import { EMPTY_BLOCK, indented, row, rule, stack, type Block } from '../layout/blocks';
+import { EMPTY_BLOCK, indented, row, rule, stack, sum, type Block } from '../layout/blocks';
 import { fixedHeight, type Segment } from '../layout/segments';
 import { labelBlock, linesBlock, textBlock } from '../layout/textBlocks';
 import { breakParagraph, type Line } from '../text/lines';
 import { resized, STYLES, type TextStyle } from '../text/styles';
-import { ADDED_LINES_INDENT, ADDED_LINES_STYLE, besideRule, labelOf, writerBlock } from './notes';
+import { ADDED_LINES_INDENT, addedLinesStyle, besideRule, labelOf, writerBlock } from './notes';
 import { recordingBlock } from './recording';
 
 // Prose is running text: a letter, a birth story, or any memory too long to be a note.
@@ -19,6 +19,8 @@ export interface SpacedBlock extends Block {
 const BLANK_LINE = 12;
 /** Shows where a paragraph of several lines ends when the writer left no blank line after it. */
 const PARAGRAPH_GAP = 6;
+/** The share of a page that words may fill and leave room for photos. */
+const WORDS_BETWEEN_PHOTOS = 0.55;
 
 /** In twos, and the last three, so that no line of a paragraph is alone on its page. */
 function unbreakableLines(lines: Line[]): Line[][] {
@@ -28,7 +30,7 @@ function unbreakableLines(lines: Line[]): Line[][] {
   );
 }
 
-const keepTogether = (blocks: SpacedBlock[]): SpacedBlock => ({
+export const keepTogether = (blocks: SpacedBlock[]): SpacedBlock => ({
   ...stack(...blocks.flatMap((block) => [block.gapAbove, block])),
   gapAbove: blocks[0]?.gapAbove ?? 0,
 });
@@ -69,14 +71,21 @@ export const textSegments = (blocks: SpacedBlock[], entry: Entry | null): Segmen
     candidates: [fixedHeight('prose', block)],
   }));
 
+/** How many more groups of photos it takes for each page of this text to have one. */
+export const laterPlacesIn = (text: SpacedBlock[], { contentSize }: Design) =>
+  Math.ceil(
+    sum(text.map(({ height, gapAbove }) => height + gapAbove)) /
+      (WORDS_BETWEEN_PHOTOS * contentSize),
+  );
+
 /** A chapter's opening words, over as many pages as they need. */
-export const openingSegments = (text: string, { textWidth }: Design) =>
-  textSegments(blocksOf(text, { ...STYLES.body, face: 'italic' }, textWidth), null);
+export const openingSegments = (text: string, { body, textWidth }: Design) =>
+  textSegments(blocksOf(text, { ...body, face: 'italic' }, textWidth), null);
 
 function addedLinesBlocks({ writer, text }: AddedLines, design: Design): SpacedBlock[] {
   const width = design.textWidth - ADDED_LINES_INDENT;
   const signed = endingWith(
-    blocksOf(text, ADDED_LINES_STYLE, width),
+    blocksOf(text, addedLinesStyle(design), width),
     2,
     writerBlock(writer, { width }, design),
   );
@@ -123,7 +132,7 @@ function headingOf(entry: Entry, design: Design): Block {
   return stack(
     birth ? birthHeading(birth, design) : EMPTY_BLOCK,
     16,
-    labelBlock(birth ? [entry.writer] : labelOf(entry), design.theme, { width }),
+    labelBlock(birth ? [] : labelOf(entry), design.theme, { width }),
     4,
     textBlock(title, titleStyle, { width, maxHeight: birth ? 42 : 90 }),
     8,
@@ -131,12 +140,20 @@ function headingOf(entry: Entry, design: Design): Block {
   );
 }
 
-/** Its heading with its first lines, and the rest. All of it is the head if that is within `maxHeight`. */
-export function proseOf(entry: Entry, design: Design, maxHeight: number) {
+export interface Prose {
+  /** Its heading with its first lines. */
+  head: Block;
+  rest: SpacedBlock[];
+}
+
+/** All of it is the head if that is within `maxHeight`. */
+export function proseOf(entry: Entry, design: Design, maxHeight: number): Prose {
   const width = design.textWidth;
-  const signOff = textBlock(entry.signOff, STYLES.lead, { width, maxHeight: 66 });
+  // The birth has no date line to name its writer, so it is signed.
+  const closing = [entry.signOff, entry.birth ? entry.writer : ''].filter(Boolean).join('\n');
+  const signOff = textBlock(closing, STYLES.lead, { width, maxHeight: 66 });
   const blocks = [
-    ...endingWith(blocksOf(entry.text, STYLES.body, width), 12, signOff),
+    ...endingWith(blocksOf(entry.text, design.body, width), 12, signOff),
     { ...recordingBlock(entry, width, design), gapAbove: 16 },
     ...entry.addedLines.flatMap((lines) => addedLinesBlocks(lines, design)),
   ].filter(({ height }) => height > 0);

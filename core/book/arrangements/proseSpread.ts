@@ -5,9 +5,6 @@ import { wholePhotoPage, type Candidate } from '../layout/segments';
 import { photoPage } from './bleeds';
 import type { SpacedBlock } from './prose';
 
-/** So that words which fit under their photo stay there. */
-const COST_OF_PAGE_OF_WORDS = 40;
-
 /** A photo on the left page, facing `head` and as much of the `rest` of its words as fits. */
 export function proseSpread(
   photo: BookPhoto,
@@ -27,7 +24,7 @@ export function proseSpread(
   const page = taken === rest.length ? inMiddleOf(contentSize, words) : words;
   return {
     ...wholePhotoPage(photoPage(photo, [], design), contentSize),
-    cost: COST_OF_PAGE_OF_WORDS,
+    pageOfWords: 'right',
     needsLeftPage: true,
     span: 1 + taken,
     opposite: (left) => page.draw(left, contentTop),

@@ -74,7 +74,10 @@ const tilingsByShapes = memoize((shapes): Tiling[] => {
   const own = shapes.split(' ').map((hundredths) => Math.max(1, Number(hundredths)) / 100);
   // Where the shapes are alike, a change of height makes them squarer as it is.
   const isMixed = own.some((aspect) => aspect !== own[0]);
-  return (isMixed ? [own, own.map(squarer)] : [own]).flatMap((aspects) =>
+  // Three upright photos fit a softcover's page only with the two small ones squarer.
+  const withSquarerPair =
+    own.length === 3 ? [own.map((aspect, index) => (index > 0 ? squarer(aspect) : aspect))] : [];
+  return [own, ...(isMixed ? [own.map(squarer)] : []), ...withSquarerPair].flatMap((aspects) =>
     (GRIDS[own.length - 1] ?? []).map((grid, index) => ({
       grid: index,
       cells: addCells(grid, aspects, { x: 0, y: 0, width: 1, height: 1 }, []),

@@ -12,6 +12,7 @@ export interface BirthFact {
 
 /** What heads the words of a birth. */
 export interface Birth {
+  /** The chapter's, which only the first of twins has. */
   label: string;
   title: string;
   facts: BirthFact[];

@@ -30,7 +30,7 @@ function bookChapterOf(chapter: SpannedChapter, input: BookInput, cache: LayoutC
   });
 
   const choices = choicesAbout(ids, input.draft);
-  const key = entriesKey + JSON.stringify(choices);
+  const key = entriesKey + JSON.stringify([choices, chapter.opening]);
   return cache.get(key, () => {
     const entries = withBirthdays(withChoices(allEntries, choices), input);
     const coverPhoto = chosenCover(input.chapters, chapter, photosIn(entries)) ?? null;

@@ -64,12 +64,11 @@ function sparePhotosOf(entry: Entry): BookPhoto[] {
     .filter((photo) => !photo.wholePage && !photo.caption && suitsEdgeToEdge(photo));
 }
 
-/** Prefers one whose day it doesn't split: the day opposite, or one that has no spread to keep to. */
+/** Prefers one whose day it doesn't split: one that has no spread to keep to, or else the day opposite. */
 function pickOpeningPhoto(entries: Entry[]): BookPhoto | undefined {
-  const days = [...groupBy(entries, ({ day }) => day).values()];
-  const unsplit = days.filter((day, index) => {
+  const unsplit = [...groupBy(entries, ({ day }) => day).values()].filter((day) => {
     const count = photosIn(day).length;
-    return index === 0 || count === 1 || count > PHOTOS_ON_SPREAD;
+    return count === 1 || count > PHOTOS_ON_SPREAD;
   });
   return [...unsplit.flat(), ...entries].flatMap(sparePhotosOf)[0];
 }

@@ -41,19 +41,28 @@ export interface SpannedChapter extends JournalChapter {
   isFirstDayOnly?: true;
 }
 
+export const isChapterTicked = (draft: BookDraft, chapter: Pick<Chapter, 'id' | 'topic'>) =>
+  draft.chapters?.find(({ id }) => id === chapter.id)?.included ??
+  chapter.topic !== ENDED_PREGNANCY.topic;
+
+/** Words for a chapter that the dates took away follow the opening, unless that one is unticked. */
+function withStrayWords(chapter: JournalChapter, draft: BookDraft): JournalChapter {
+  if (!chapter.strayWords) return chapter;
+  const strays = chapter.strayWords
+    .filter(({ chapterId: id }) => isChapterTicked(draft, { id, topic: id.split(':')[0] ?? '' }))
+    .map(({ label, text }) => `Written for “${label}”\n${text}`);
+  return { ...chapter, opening: [chapter.opening, ...strays].filter(Boolean).join('\n\n') };
+}
+
 /** The chapters of the draft's span, ticked or not. A year ends with its birthday. */
 export function chaptersInSpan(chapters: JournalChapter[], draft: BookDraft): SpannedChapter[] {
   const { includes, birthdayTopic } = spanOf(draft);
   return chapters.flatMap((chapter): SpannedChapter[] => {
-    if (includes(chapter)) return [chapter];
+    if (includes(chapter)) return [withStrayWords(chapter, draft)];
     if (chapter.topic !== birthdayTopic) return [];
     return [{ ...chapter, label: 'Birthday', opening: '', to: chapter.from, isFirstDayOnly: true }];
   });
 }
-
-export const isChapterTicked = (draft: BookDraft, chapter: Pick<Chapter, 'id' | 'topic'>) =>
-  draft.chapters?.find(({ id }) => id === chapter.id)?.included ??
-  chapter.topic !== ENDED_PREGNANCY.topic;
 
 export const chaptersInBook = (chapters: JournalChapter[], draft: BookDraft) =>
   chaptersInSpan(chapters, draft).filter((chapter) => isChapterTicked(draft, chapter));

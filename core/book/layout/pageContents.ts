@@ -3,26 +3,30 @@ import type { Design } from '../design';
 import type { Candidate, PlacedSegment, Segment } from './segments';
 
 const COSTS = {
-  page: 10,
-  pageWithoutPhoto: 70,
   /** Times the square of the fraction of the page that is left empty. */
   emptySpace: 70,
   emptySpaceMidText: 2000,
   sparsePage: 90,
   sparseAtChapterEnd: 20,
-  breakBefore: { heading: 0, start: 0, text: 26, media: 4 },
+  breakBefore: { opening: 0, heading: 0, start: 0, text: 26, media: 4 },
   prominentWordsByOthersPhoto: 700,
   headingMidPage: 50,
-  headingOnItsOwnPage: 480,
+  headingOnItsOwnPage: 1600,
   headingAtFoot: 5000,
   twoPanelsTogether: 14,
   twoCollagesOfOneMemory: 8,
-  dayAcrossSpreads: 260,
-  blankPage: 520,
+  openingOnRight: 70,
+  dayAcrossSpreads: { ofOneSpread: 600, ofMore: 260 },
+  blankPage: 1500,
 };
 
-/** Any page is better than the ruled one that would take its place. */
-const COSTS_TO_FILL_PAGES = { page: -45, pageWithoutPhoto: 0 };
+/** Of one more page, by the book's spacing. Any page is better than a ruled one in its place. */
+const PAGE_COSTS: Record<Design['spacing'], { withPhoto: number; without: number }> = {
+  usual: { withPhoto: 10, without: 110 },
+  morePhotoPages: { withPhoto: -120, without: 640 },
+  largerPhotos: { withPhoto: 10, without: 110 },
+  morePages: { withPhoto: -45, without: -45 },
+};
 
 export const GAP_UNDER_HEADING = 16;
 /** Content shorter than this share of the page leaves it looking empty. */
@@ -103,22 +107,25 @@ export const isSparse = (page: PageContents, contentSize: number) =>
 const isLonePhoto = ({ above, segment, candidate }: PageContents) =>
   !above && !candidate.span && segment.albumPhotos?.length === 1;
 
+export const hasOnlyHeadings = (page: PageContents | null): boolean =>
+  !page || (page.segment.kind === 'heading' && hasOnlyHeadings(page.above));
+
 /** `next` begins the following page, unless this one is the last. */
 export function costOfPage(page: PageContents, next: Segment | undefined, design: Design) {
   const { contentSize, spacing } = design;
-  const costs = spacing === 'morePages' ? COSTS_TO_FILL_PAGES : COSTS;
-  const endsChapter = !next || next.kind === 'heading';
-  if (page.segment.kind === 'heading' && !endsChapter) {
-    return page.above ? COSTS.headingAtFoot : COSTS.headingOnItsOwnPage;
-  }
+  const { withPhoto, without } = PAGE_COSTS[spacing];
+  const { opposite, pageOfWords } = page.candidate;
+  const endsChapter = !next || next.chapterId !== undefined;
+  if (hasOnlyHeadings(page)) return COSTS.headingOnItsOwnPage;
+  if (page.segment.kind === 'heading' && !endsChapter) return COSTS.headingAtFoot;
   const empty = 1 - fullnessOf(page, contentSize);
   const emptyCost = next?.kind === 'text' ? COSTS.emptySpaceMidText : COSTS.emptySpace;
   const sparseCost =
     endsChapter && !isLonePhoto(page) ? COSTS.sparseAtChapterEnd : COSTS.sparsePage;
   return (
-    costs.page * (page.candidate.opposite ? 2 : 1) +
+    (page.hasPhoto ? withPhoto : without) +
+    (opposite ? (pageOfWords ? without : withPhoto) : 0) +
     page.cost +
-    (page.hasPhoto ? 0 : costs.pageWithoutPhoto) +
     emptyCost * empty * empty +
     (1 - empty < SPARSE_BELOW ? sparseCost : 0) +
     COSTS.breakBefore[next?.kind ?? 'start']
@@ -133,6 +140,12 @@ export function endsOnRight({ candidate }: PageContents, isOnRight: boolean): bo
   return candidate.needsLeftPage ? candidate.opposite !== undefined : isOnRight;
 }
 
+export const splitsDay = (page: PageContents, isOnRight: boolean, next: Segment | undefined) =>
+  next?.continuesDay === 'ofOneSpread' && endsOnRight(page, isOnRight);
+
 export const costOfSide = (page: PageContents, isOnRight: boolean, next: Segment | undefined) =>
   (needsBlankBefore(page, isOnRight) ? COSTS.blankPage : 0) +
-  (next?.continuesDay && endsOnRight(page, isOnRight) ? COSTS.dayAcrossSpreads : 0);
+  (isOnRight && page.segment.kind === 'opening' ? COSTS.openingOnRight : 0) +
+  (next?.continuesDay && endsOnRight(page, isOnRight)
+    ? COSTS.dayAcrossSpreads[next.continuesDay]
+    : 0);

@@ -10,6 +10,8 @@ import {
 import type { Segment } from './segments';
 
 const MAX_MEMORIES_ON_PAGE = 4;
+/** A last page on the left leaves half of its spread to what follows. */
+const COST_OF_ENDING_ON_LEFT = 70;
 const ROUNDING_ERROR = 0.001;
 
 /** Calls `visit` with each page that could begin at `start`, and the index of the segment after it. */
@@ -21,7 +23,7 @@ function forEachPossiblePage(
 ) {
   function extend(page: PageContents | null, index: number, memoriesAbove: number) {
     const segment = segments[index];
-    if (!segment) return;
+    if (!segment || (page && segment.beginsPage)) return;
     const memories = memoriesAbove + (segment.kind === 'start' ? 1 : 0);
     if (memories > MAX_MEMORIES_ON_PAGE) return;
 
@@ -37,17 +39,24 @@ function forEachPossiblePage(
   extend(null, start, 0);
 }
 
-/** The pages from some segment to the last, as a linked list. */
-interface PageList {
-  page: PageContents | null;
-  rest: PageList | null;
-  totalCost: number;
+export interface ChosenPage {
+  contents: PageContents;
+  /** Before any blank page moves it on. */
+  isOnRight: boolean;
+  /** What begins the following page. */
+  next: Segment | undefined;
 }
 
-export interface Sides {
-  startsOnRight: boolean;
-  /** The penalty for a last page on the left, which leaves half of its spread to what follows. */
-  costOfEndingOnLeft: number;
+export interface Pagination {
+  pages: ChosenPage[];
+  cost: number;
+}
+
+/** The pages from some segment to the last, as a linked list. */
+interface PageList {
+  page: ChosenPage | null;
+  rest: PageList | null;
+  totalCost: number;
 }
 
 /**
@@ -57,30 +66,32 @@ export interface Sides {
  * segment on are some first page, then the cheapest pages from the segment after it. Only so many
  * pages can begin at one segment, so the time is linear in the number of segments.
  */
-export function paginate(segments: Segment[], design: Design, sides: Sides): PageContents[] {
+export function paginate(segments: Segment[], design: Design, startsOnRight: boolean): Pagination {
   // By first segment, for when it begins on the left and for when it begins on the right.
   const fromLeft: PageList[] = [];
   const fromRight: PageList[] = [];
   fromLeft[segments.length] = { page: null, rest: null, totalCost: 0 };
-  fromRight[segments.length] = { page: null, rest: null, totalCost: sides.costOfEndingOnLeft };
+  fromRight[segments.length] = { page: null, rest: null, totalCost: COST_OF_ENDING_ON_LEFT };
 
   for (let start = segments.length - 1; start >= 0; start--) {
-    forEachPossiblePage(segments, start, design.contentSize, (page, next) => {
-      const pageCost = costOfPage(page, segments[next], design);
+    forEachPossiblePage(segments, start, design.contentSize, (contents, nextIndex) => {
+      const next = segments[nextIndex];
+      const pageCost = costOfPage(contents, next, design);
       for (const cheapest of [fromLeft, fromRight]) {
         const isOnRight = cheapest === fromRight;
-        const rest = (endsOnRight(page, isOnRight) ? fromLeft : fromRight)[next];
+        const rest = (endsOnRight(contents, isOnRight) ? fromLeft : fromRight)[nextIndex];
         if (!rest) throw new Error('A segment of the book has no candidates');
 
-        const totalCost = pageCost + costOfSide(page, isOnRight, segments[next]) + rest.totalCost;
+        const totalCost = pageCost + costOfSide(contents, isOnRight, next) + rest.totalCost;
         const costToBeat = cheapest[start]?.totalCost ?? Infinity;
-        if (totalCost < costToBeat) cheapest[start] = { page, rest, totalCost };
+        if (totalCost < costToBeat)
+          cheapest[start] = { page: { contents, isOnRight, next }, rest, totalCost };
       }
     });
   }
 
-  const pages: PageContents[] = [];
-  const first = (sides.startsOnRight ? fromRight : fromLeft)[0];
+  const pages: ChosenPage[] = [];
+  const first = (startsOnRight ? fromRight : fromLeft)[0];
   for (let list = first ?? null; list?.page; list = list.rest) pages.push(list.page);
-  return pages;
+  return { pages, cost: first?.totalCost ?? 0 };
 }

@@ -4,22 +4,26 @@ import type { Block } from './blocks';
 
 /** Between two memories on a page. */
 export const MEMORY_GAP = 30;
-const GAP_IN_MEMORY = 16;
+export const GAP_IN_MEMORY = 16;
 
 /** What stays on one page. Pages break only between segments. */
 export interface Segment {
-  /** After a chapter's `heading`, each memory has a `start`, then any more `text` and `media`. */
-  kind: 'heading' | 'start' | 'text' | 'media';
-  /** Null for a chapter's heading and opening words. */
+  /**
+   * A chapter begins with its `opening` page or a `heading`. Then each memory has a `start`, and any
+   * more `text` and `media`.
+   */
+  kind: 'opening' | 'heading' | 'start' | 'text' | 'media';
+  /** Null for a chapter's opening page, heading and opening words. */
   entry: Entry | null;
-  /** Given on a heading. */
+  /** Given on the first of a chapter. */
   chapterId?: string;
   /** Left out at the top of a page. */
   gapAbove: number;
+  beginsPage?: boolean;
   /** Given if it has only these and their date, so that it can join its neighbours in an album. */
   albumPhotos?: BookPhoto[];
-  /** It and what is above both belong to one day's photos, which keep to a spread if they can. */
-  continuesDay?: boolean;
+  /** It and what is above both belong to one day's photos, which may fit a spread or need more. */
+  continuesDay?: 'ofOneSpread' | 'ofMore';
   candidates: Candidate[];
 }
 
@@ -39,6 +43,8 @@ export interface Candidate {
   needsLeftPage?: boolean;
   /** The right half, where it draws that too. */
   opposite?: DrawPage;
+  /** The half that has only words, if either does. */
+  pageOfWords?: 'left' | 'right';
   /** It is a photo with no words, which the page opposite should give a date. */
   isBare?: boolean;
   /** How many segments it stands for, if more than its own. */
@@ -64,6 +70,7 @@ export const entrySegment = (
   kind,
   entry,
   gapAbove: kind === 'start' ? MEMORY_GAP : GAP_IN_MEMORY,
+  beginsPage: kind === 'start' && entry.birth !== null,
   candidates,
 });
 

@@ -72,14 +72,18 @@ export function withCredits(page: UnboundPage, design: Design): UnboundPage {
 }
 
 export const lastPage = (isLastVolume: boolean, photo: BookPhoto | null, design: Design) =>
-  unboundPage('last', (left) => {
-    const { contentSize, hasDrawings } = design;
-    const words = isLastVolume ? 'Kept with love.' : 'The story goes on in the next volume.';
-    const drawing = hasDrawings ? centredArt('plumlet', 56, contentSize) : EMPTY_BLOCK;
-    const message = stack(
-      photo ? centredPhoto(photo, smallFrame(photo, LAST_PHOTO_SIDE), contentSize) : drawing,
-      20,
-      textBlock(words, resized(STYLES.lead, 19), { width: contentSize, align: 'center' }),
-    );
-    return [background(design), ...inMiddleOfPage(message, left, design)];
-  });
+  unboundPage(
+    'last',
+    (left) => {
+      const { contentSize, hasDrawings } = design;
+      const words = isLastVolume ? 'Kept with love.' : 'The story goes on in the next volume.';
+      const drawing = hasDrawings ? centredArt('plumlet', 56, contentSize) : EMPTY_BLOCK;
+      const message = stack(
+        photo ? centredPhoto(photo, smallFrame(photo, LAST_PHOTO_SIDE), contentSize) : drawing,
+        20,
+        textBlock(words, resized(STYLES.lead, 19), { width: contentSize, align: 'center' }),
+      );
+      return [background(design), ...inMiddleOfPage(message, left, design)];
+    },
+    photo !== null,
+  );

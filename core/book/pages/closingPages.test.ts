@@ -37,6 +37,15 @@ it('gives the page that a first is on', () => {
   );
 });
 
+it('shows photos of the firsts under their list', () => {
+  const journal = aUsualJournal();
+  const titleOf = ({ memoryId }) => journal.memories.find(({ id }) => id === memoryId).data.title;
+
+  const photos = itemsOf('photo', ofKind('firsts', journal));
+
+  expect(photos.map(titleOf)).toEqual(['First scan', 'First bath', 'First smile']);
+});
+
 it('lists no first that was left out', () => {
   const journal = aUsualJournal();
   const leftOutIds = [journal.memories.find(({ data }) => data.title === 'First steps').id];

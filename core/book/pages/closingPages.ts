@@ -55,6 +55,8 @@ export function firstsPages(chapters: BookChapter[], pages: UnboundPage[], desig
       title: nameOfFirst(entry),
       detail: withoutOld(entry.age) || entry.date,
       mark: `Page ${numbers.get(entry.id)}`,
+      // Month by month, which is often opposite, shows its first photo.
+      photo: entry.photos.at(-1),
     }));
   return rows.length < MIN_ROWS ? [] : listPages('firsts', 'Your firsts', rows, design);
 }

@@ -17,25 +17,29 @@ const PHOTO_SIDE = 200;
 const RULE_WIDTH = 48;
 
 export const titlePage = (titles: Titles, photo: BookPhoto | null, design: Design) =>
-  unboundPage('title', (left) => {
-    const { contentSize, hasDrawings, theme } = design;
-    const heading = stack(
-      titleBlock(titles, 40, design),
-      18,
-      indented((contentSize - RULE_WIDTH) / 2, rule(RULE_WIDTH, theme.rule)),
-    );
-    const room = contentSize - PHOTO_SIDE - 24 - heading.height - 18;
-    const words = stack(
-      heading,
-      18,
-      dedicationBlock(titles.dedication || DEFAULT_DEDICATION, room, design),
-    );
-    const drawing = hasDrawings ? centredArt('plumlet', 76, contentSize) : EMPTY_BLOCK;
-    const picture = photo
-      ? centredPhoto(photo, smallFrame(photo, PHOTO_SIDE), contentSize)
-      : drawing;
-    return inMiddleOfPage(stack(picture, 24, words), left, design);
-  });
+  unboundPage(
+    'title',
+    (left) => {
+      const { contentSize, hasDrawings, theme } = design;
+      const heading = stack(
+        titleBlock(titles, 40, design),
+        18,
+        indented((contentSize - RULE_WIDTH) / 2, rule(RULE_WIDTH, theme.rule)),
+      );
+      const room = contentSize - PHOTO_SIDE - 24 - heading.height - 18;
+      const words = stack(
+        heading,
+        18,
+        dedicationBlock(titles.dedication || DEFAULT_DEDICATION, room, design),
+      );
+      const drawing = hasDrawings ? centredArt('plumlet', 76, contentSize) : EMPTY_BLOCK;
+      const picture = photo
+        ? centredPhoto(photo, smallFrame(photo, PHOTO_SIDE), contentSize)
+        : drawing;
+      return inMiddleOfPage(stack(picture, 24, words), left, design);
+    },
+    photo !== null,
+  );
 
 /** Moves the next page to the other side of its spread. */
 export const blankPage = (design: Design) =>

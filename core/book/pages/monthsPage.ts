@@ -51,5 +51,5 @@ export function monthsPages(chapters: BookChapter[], design: Design): UnboundPag
       return [photoItem(photo, box(x, y, side, side)), ...name.draw(x, y + side + 4)];
     }),
   ]);
-  return [page];
+  return [{ ...page, hasPhoto: true }];
 }

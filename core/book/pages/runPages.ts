@@ -1,24 +1,13 @@
 import { withClipCodes } from '../arrangements/codes';
-import { partSegments } from '../arrangements/partSegments';
 import { photosIn } from '../contents/entries';
-import type { Part } from '../contents/parts';
 import type { Design } from '../design';
 import { tagWithMemory } from '../layout/blocks';
-import {
-  endsOnRight,
-  needsBlankBefore,
-  segmentsOn,
-  type PageContents,
-} from '../layout/pageContents';
-import { paginate, type Sides } from '../layout/paginate';
+import { needsBlankBefore, segmentsOn, type PageContents } from '../layout/pageContents';
 import type { DrawPage, PlacedSegment } from '../layout/segments';
-import { drawOpening } from './chapterStart';
+import { ruledPages } from './backMatter';
 import { drawSegments } from './drawSegments';
-import { blankPage } from './frontMatter';
+import { paginateRun, type Run } from './paginateRun';
 import type { UnboundPage } from './unboundPage';
-
-/** Parts that are paginated together: one, or several thin chapters that may share pages. */
-export type Run = [Part, ...Part[]];
 
 function memoryIdsIn({ segment: { kind, entry }, candidate }: PlacedSegment): string[] {
   if (!entry) return [];
@@ -27,13 +16,11 @@ function memoryIdsIn({ segment: { kind, entry }, candidate }: PlacedSegment): st
   return [...(candidate.albumEntries ?? [entry]).map(({ id }) => id), lenderId ?? entry.id];
 }
 
-function openingPage({ chapterId, start }: Part, design: Design): UnboundPage[] {
-  const draw = start && drawOpening(start, design);
-  if (!draw || !start.photo) return [];
-  return [{ kind: 'opening', chapterIds: [chapterId], memoryIds: [start.photo.memoryId], draw }];
-}
+/** The page that moves a spread on is ruled, so that it is of some use. */
+const fillerPages = (design: Design) =>
+  ruledPages(1, true, design).map((page): UnboundPage => ({ ...page, kind: 'blank' }));
 
-export function runPages(run: Run, design: Design, sides: Sides): UnboundPage[] {
+export function runPages(run: Run, design: Design, startsOnRight: boolean): UnboundPage[] {
   const stills = photosIn(run.flatMap(({ entries }) => entries)).filter(({ hasCode }) => hasCode);
   const withCodes =
     (draw: DrawPage): DrawPage =>
@@ -48,28 +35,45 @@ export function runPages(run: Run, design: Design, sides: Sides): UnboundPage[] 
       chapterId = segment.chapterId ?? chapterId;
       chapterIds.add(chapterId);
     }
-    const { entry } = contents.segment;
-    const { opposite, isBare } = contents.candidate;
+    const { kind, entry } = contents.segment;
+    const { opposite, isBare, pageOfWords } = contents.candidate;
+    const draw: DrawPage = (left, isOnRight) => drawSegments(contents, left, isOnRight, design);
+    const photo =
+      kind === 'opening' && run.find((part) => part.chapterId === chapterId)?.start?.photo;
+    if (photo) {
+      return [
+        {
+          kind: 'opening',
+          chapterIds: [chapterId],
+          memoryIds: [photo.memoryId],
+          hasPhoto: true,
+          draw,
+        },
+      ];
+    }
     const page: UnboundPage = {
       kind: 'memories',
       chapterIds: [...chapterIds],
       memoryIds: [...new Set(placed.flatMap(memoryIdsIn))],
+      hasPhoto: contents.hasPhoto && pageOfWords !== 'left',
       dateOfPhoto: isBare ? entry?.date : undefined,
-      draw: withCodes((left, isOnRight) => drawSegments(contents, left, isOnRight, design)),
+      draw: withCodes(draw),
     };
     if (!opposite || !entry) return [page];
     const drawOpposite: DrawPage = (...place) => tagWithMemory(entry.id, opposite(...place));
-    return [page, { ...page, memoryIds: [entry.id], draw: withCodes(drawOpposite) }];
+    return [
+      page,
+      {
+        ...page,
+        memoryIds: [entry.id],
+        hasPhoto: pageOfWords !== 'right',
+        draw: withCodes(drawOpposite),
+      },
+    ];
   }
 
-  const pages = openingPage(run[0], design);
-  let isOnRight = pages.length > 0 ? !sides.startsOnRight : sides.startsOnRight;
-  const segments = run.flatMap((part) => partSegments(part, design));
-  const paginated = paginate(segments, design, { ...sides, startsOnRight: isOnRight });
-  for (const contents of paginated) {
-    if (needsBlankBefore(contents, isOnRight)) pages.push(blankPage(design));
-    pages.push(...pagesOf(contents));
-    isOnRight = !endsOnRight(contents, isOnRight);
-  }
-  return pages;
+  return paginateRun(run, design, startsOnRight).flatMap(({ contents, isOnRight }) => [
+    ...(needsBlankBefore(contents, isOnRight) ? fillerPages(design) : []),
+    ...pagesOf(contents),
+  ]);
 }

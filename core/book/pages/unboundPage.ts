@@ -6,14 +6,16 @@ export interface UnboundPage {
   kind: PageKind;
   chapterIds: string[];
   memoryIds: string[];
+  hasPhoto: boolean;
   /** Given for a photo with no words, so that the page opposite can say it. */
   dateOfPhoto?: string;
   draw: DrawPage;
 }
 
-export const unboundPage = (kind: PageKind, draw: DrawPage): UnboundPage => ({
+export const unboundPage = (kind: PageKind, draw: DrawPage, hasPhoto = false): UnboundPage => ({
   kind,
   chapterIds: [],
   memoryIds: [],
+  hasPhoto,
   draw,
 });

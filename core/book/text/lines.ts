@@ -17,6 +17,7 @@ export interface Line {
 export const bidi = bidiFactory();
 
 const SHORT_WORD = 5;
+const MIN_LENGTH_TO_CACHE = 80;
 const LINE_ENDS = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 /** Every kind of space, control characters, and the placeholder that dictation leaves behind. */
 const BLANKS = /([^!-~\u00A0-\uFFFB\uFFFD]|[\u1680\u2000-\u200A\u2028\u2029\u205F])+/g;
@@ -75,8 +76,7 @@ function splitWidePart(part: string, style: TextStyle, maxWidth: number): string
     .flatMap(ifTooWide((text) => [...splitGraphemes(text)]));
 }
 
-/** Breaks a paragraph between words, and inside any word that is wider than a line. */
-export function breakParagraph(paragraph: string, style: TextStyle, maxWidth: number): Line[] {
+function linesOf(paragraph: string, style: TextStyle, maxWidth: number): Line[] {
   const rightToLeft = readsRightToLeft(paragraph);
   const wholeWidth = widthOf(paragraph, style);
   if (wholeWidth <= maxWidth) return [{ text: paragraph, width: wholeWidth, rightToLeft }];
@@ -107,6 +107,17 @@ export function breakParagraph(paragraph: string, style: TextStyle, maxWidth: nu
   for (const line of lines) line.text = withoutSpace(line.text);
   return lines;
 }
+
+// The layout tries the same words in many arrangements.
+const linesByRequest = memoize((json) =>
+  linesOf(...(JSON.parse(json) as Parameters<typeof linesOf>)),
+);
+
+/** Breaks a paragraph between words, and inside any word that is wider than a line. */
+export const breakParagraph: typeof linesOf = (paragraph, style, maxWidth) =>
+  paragraph.length < MIN_LENGTH_TO_CACHE
+    ? linesOf(paragraph, style, maxWidth)
+    : linesByRequest(JSON.stringify([paragraph, style, maxWidth]));
 
 /** `text` has been through `oneLine` or `tidyText`. */
 export function breakLines(text: string, style: TextStyle, maxWidth: number): Line[] {
