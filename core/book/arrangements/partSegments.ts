@@ -9,7 +9,7 @@ import { MIN_SHORT_SIDE } from '../layout/photos';
 import { fixedHeight, MEMORY_GAP, wholePhotoPage, type Segment } from '../layout/segments';
 import { drawOpening, hasShortOpening, headingBlock } from '../pages/chapterStart';
 import { albumCandidates, albumRowOf } from './albums';
-import { entrySegments } from './entrySegments';
+import type { Place } from './entryStart';
 import { photosInRow } from './photoGroups';
 import { openingSegments } from './prose';
 
@@ -60,18 +60,23 @@ function markDays(segments: Segment[], design: Design) {
   }
 }
 
-/** A part cut into segments for `paginate`. */
-export function partSegments(part: Part, design: Design, loose: Set<Entry>): Segment[] {
+/** A part cut into segments for `paginate`. Those that `segmentsOf` gives are left unchanged. */
+export function partSegments(
+  part: Part,
+  design: Design,
+  segmentsOf: (entry: Entry, place: Place) => Segment[],
+): Segment[] {
   const lead = leadOf(part, design);
   const roomAt = (index: number) => (index === 0 ? lead.room : design.contentSize);
-  const segments = part.entries.flatMap((entry, index) =>
-    entrySegments(entry, { room: roomAt(index), design }, loose.has(entry)),
+  const own = part.entries.flatMap((entry, index) =>
+    segmentsOf(entry, { room: roomAt(index), design }),
   );
 
-  const rows = segments.map((segment) => albumRowOf(segment, design));
-  segments.forEach(({ candidates }, index) => {
+  const rows = own.map((segment) => albumRowOf(segment, design));
+  const segments = own.map((segment, index) => {
     const [row, ...next] = rows.slice(index, index + MAX_IN_COLLAGE);
-    if (row) candidates.push(...albumCandidates(row, next, roomAt(index), design));
+    const albums = row ? albumCandidates(row, next, roomAt(index), design) : [];
+    return { ...segment, candidates: [...segment.candidates, ...albums] };
   });
   markDays(segments, design);
   const all = [...lead.segments, ...segments];

@@ -1,9 +1,12 @@
-import { isNote } from '../arrangements/entryStart';
+import { entrySegments } from '../arrangements/entrySegments';
+import { isNote, type Place } from '../arrangements/entryStart';
 import { partSegments } from '../arrangements/partSegments';
+import type { Entry } from '../contents/entries';
 import type { Part } from '../contents/parts';
 import type { Design } from '../design';
 import { hasOnlyHeadings, needsBlankBefore, segmentsOn, splitsDay } from '../layout/pageContents';
 import { paginate, type ChosenPage } from '../layout/paginate';
+import type { Segment } from '../layout/segments';
 
 /** Parts that are paginated together. */
 export type Run = [Part, ...Part[]];
@@ -27,7 +30,8 @@ const entriesNearFlaws = (pages: ChosenPage[]) =>
     .flatMap((page, index) =>
       isFlawed(page) ? pages.slice(Math.max(0, index - REACH.before), index + 1 + REACH.after) : [],
     )
-    .flatMap(entriesOn);
+    .flatMap(entriesOn)
+    .filter(({ photos }) => photos.length > 1);
 
 /**
  * Paginates with each memory's photos in even groups, which is quick. If that splits a day or leaves
@@ -39,9 +43,15 @@ export function paginateRun(run: Run, design: Design, startsOnRight: boolean): C
   const loose = new Set(
     isRoomy ? run.flatMap(({ entries }) => entries.filter((entry) => isNote(entry, design))) : [],
   );
+  const alreadyCut = new Map<Entry, Segment[]>();
+  function segmentsOf(entry: Entry, place: Place) {
+    const segments = alreadyCut.get(entry) ?? entrySegments(entry, place, loose.has(entry));
+    alreadyCut.set(entry, segments);
+    return segments;
+  }
   const attempt = () =>
     paginate(
-      run.flatMap((part) => partSegments(part, design, loose)),
+      run.flatMap((part) => partSegments(part, design, segmentsOf)),
       design,
       startsOnRight,
     );
@@ -51,7 +61,10 @@ export function paginateRun(run: Run, design: Design, startsOnRight: boolean): C
   for (let retries = 0; retries < MAX_RETRIES; retries++) {
     const inTheWay = entriesNearFlaws(latest.pages).filter((entry) => !loose.has(entry));
     if (inTheWay.length === 0) break;
-    for (const entry of inTheWay) loose.add(entry);
+    for (const entry of inTheWay) {
+      loose.add(entry);
+      alreadyCut.delete(entry);
+    }
     latest = attempt();
     if (latest.cost < best.cost) best = latest;
   }
