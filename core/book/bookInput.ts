@@ -45,16 +45,8 @@ export function bookInputOf(
   const growth = ofKind(records, 'growthEntry').filter(isShared);
   const growthOf = (child: FamilyChild) =>
     growth.filter(({ data }) => childOf(journals, data.childId).id === child.id);
-  const named = <Data>(
-    child: FamilyChild,
-    own: { id: string; authorId: string | null; data: Data }[],
-  ) =>
-    own.map(({ id, authorId, data }) => ({
-      id,
-      authorId,
-      name: children.length > 1 ? child.name : '',
-      data,
-    }));
+  const named = <Data>(child: FamilyChild, own: { id: string; data: Data }[]) =>
+    own.map(({ id, data }) => ({ id, name: children.length > 1 ? child.name : '', data }));
   const stories = ofKind(records, 'birthStory');
   const draft = ofKind(records, 'bookDraft').find(({ id }) => id === bookDraftId(journal.id));
   return {

@@ -38,7 +38,7 @@ export interface BookInput extends Pick<Journal, 'babyName' | 'dates' | 'chapter
   makerId: string;
   parents: { id: string; displayName: string }[];
   memories: BookMemory[];
-  birthStories: (ChildRecord<BirthStory> & Pick<BookMemory, 'authorId'>)[];
+  birthStories: ChildRecord<BirthStory>[];
   /** The shared entries, a list for each child. */
   growth: ChildRecord<GrowthEntry>[][];
   draft: BookDraft;

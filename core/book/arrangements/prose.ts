@@ -149,9 +149,7 @@ export interface Prose {
 /** All of it is the head if that is within `maxHeight`. */
 export function proseOf(entry: Entry, design: Design, maxHeight: number): Prose {
   const width = design.textWidth;
-  // The birth has no date line to name its writer, so it is signed.
-  const closing = [entry.signOff, entry.birth ? entry.writer : ''].filter(Boolean).join('\n');
-  const signOff = textBlock(closing, STYLES.lead, { width, maxHeight: 66 });
+  const signOff = textBlock(entry.signOff, STYLES.lead, { width, maxHeight: 66 });
   const blocks = [
     ...endingWith(blocksOf(entry.text, design.body, width), 12, signOff),
     { ...recordingBlock(entry, width, design), gapAbove: 16 },

@@ -12,10 +12,9 @@ function byTime(a: BookMemory, b: BookMemory) {
 
 /** All that could be printed, in the book's order: the birth story leads its chapter's memories. */
 export function printableMemories(input: BookInput): BookMemory[] {
-  const stories = input.birthStories.map(({ id, authorId, data }) => ({
+  const stories = input.birthStories.map(({ id, data }) => ({
     id,
-    // Its title is the app's, so one with no words has no writer.
-    authorId: data.text.trim() ? authorId : null,
+    authorId: null,
     data: birthStoryAsMemory(data, input.journalId),
   }));
   const memories = input.memories.filter(

@@ -44,7 +44,7 @@ function storyFrom({ shapes, length }, name) {
   const photos = photosShaped(shapes);
   const mediaIds = photos.map(({ id }) => id);
   const data = aBirthStory({ text: paragraphs(length), photos, mediaIds });
-  return { id: `birthStory${name}`, name, authorId: MAKER, data };
+  return { id: `birthStory${name}`, name, data };
 }
 
 /** 34 memories and about 80 photos, of one child or of twins, in any style and format. */

@@ -48,9 +48,7 @@ export const aJournal = (
   chapters: chaptersOf(dates).map((chapter) => withDetails(chapter, chapterDetails[chapter.id])),
   memories,
   journalId: FIRST_CHILD_ID,
-  birthStories: birthStory
-    ? [{ id: 'birthStory', name: '', authorId: MAKER, data: birthStory }]
-    : [],
+  birthStories: birthStory ? [{ id: 'birthStory', name: '', data: birthStory }] : [],
   draft: {},
   parents: [
     { id: MAKER, displayName: 'Sam' },
