@@ -37,3 +37,10 @@ Error.stackTraceLimit = 10;
 
 // The preset's clock is a mock, which would keep each of React's million calls to it.
 performance.now = Date.now;
+
+// React Native's index calls `require` at each use of an export, and Jest's is slow.
+const reactNative = jest.requireActual('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value;
+  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}

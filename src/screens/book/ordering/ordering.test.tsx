@@ -12,7 +12,6 @@ import { aPhoneWith, openBook } from '../test/openBook';
 
 // The press gives way to other work, so it is slow on a busy machine.
 const AFTER_BUILD = { timeout: 120_000 };
-jest.setTimeout(180_000);
 
 async function makePdf(phone) {
   await openBook(phone);
