@@ -64,6 +64,24 @@ describe('a day from the health store', () => {
 
     expect(await owner.sees('cycleDay')).toMatchObject([{ data: { source: 'manual' } }]);
   });
+
+  it('gives way to that phone’s correction too', async () => {
+    const imported = { ...day('health', at(2)), base: {} };
+    const typed = { ...day('manual', at(0)), base: {} };
+    const corrected = { ...anEdit(typed, { flow: 'heavy' }, at(1)), base: typed.data };
+
+    await owner.push(imported, typed, corrected);
+
+    expect(await owner.sees('cycleDay')).toMatchObject([{ data: { flow: 'heavy' } }]);
+  });
+
+  it('gives way to one typed earlier that is sent again after a restore', async () => {
+    const resent = (change) => ({ ...change, resentFrom: 'personal' });
+
+    await owner.push(resent(day('health', at(1))), resent(day('manual', at(0))));
+
+    expect(await owner.sees('cycleDay')).toMatchObject([{ data: { source: 'manual' } }]);
+  });
 });
 
 describe('a batch', () => {

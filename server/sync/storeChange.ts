@@ -16,7 +16,7 @@ import { keepLosses } from './keptCopies';
 import { fitsInRecord, TOO_LARGE } from './readChange';
 import { appliedAs, appliedAsSent, rejected, stale } from './verdicts';
 
-// The three things that a change can do to its record. Its origin's handler picks one.
+// What a change can do to its record. Its origin's handler picks one.
 
 export function createRecord(
   change: Change,
@@ -60,6 +60,17 @@ export function replaceRecord(
     ...marks,
   };
   return store(withHistory(row, versionsOf(current)), change, batch);
+}
+
+/** What was typed or deleted beats an import whatever the clocks say, so the import's dates go too. */
+export function replaceImport(
+  change: Change,
+  current: RecordRow,
+  batch: Batch,
+  marks: Partial<RecordRow> = {},
+): PushResult {
+  const fieldEdits = firstFieldEdits(change, batch);
+  return replaceRecord(change, current, batch, { fieldEdits, ...marks });
 }
 
 /** The fields that the change edited are merged into the record. */

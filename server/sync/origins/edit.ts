@@ -8,7 +8,7 @@ import type { Change } from '../Change';
 import { keepLosses } from '../keptCopies';
 import { refusalOf } from '../refusalOf';
 import { asPrivate } from '../amendChange';
-import { createRecord, mergeIntoRecord, replaceRecord } from '../storeChange';
+import { createRecord, mergeIntoRecord, replaceImport } from '../storeChange';
 import { stale } from '../verdicts';
 
 /** A parent saved something, in the family that they are in now. */
@@ -21,7 +21,7 @@ export function applyEdit(change: Change, batch: Batch): PushResult {
 
   // What was typed or deleted beats an import, whatever the clocks say.
   if (isImported(change) && !isImported(current)) return stale(current);
-  if (isImported(current) && !isImported(change)) return replaceRecord(change, current, batch);
+  if (isImported(current) && !isImported(change)) return replaceImport(change, current, batch);
 
   if (isRepeat(change, current)) return stale(current);
 

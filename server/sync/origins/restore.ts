@@ -9,7 +9,7 @@ import { baseOf } from '../baseOf';
 import type { Batch, Sender } from '../Batch';
 import { isOwnMemory, type Change } from '../Change';
 import { refusalOf } from '../refusalOf';
-import { createRecord, mergeIntoRecord, replaceRecord } from '../storeChange';
+import { createRecord, mergeIntoRecord, replaceImport, replaceRecord } from '../storeChange';
 import { stale } from '../verdicts';
 
 // After a restore from backup, phones hold versions that the server once accepted and has lost.
@@ -41,6 +41,9 @@ export function storeLostVersion(sent: Change, batch: Batch): PushResult {
 
   if (!current || current.withdrawn) {
     return createRecord(change, batch, { ...marks, authorId: authorOf(change, batch.sender) });
+  }
+  if (isImported(current) && !isImported(change)) {
+    return replaceImport(change, current, batch, marks);
   }
   if (alreadyIncludes(current, change)) return stale(current);
   if (current.isFromBeforeRestore) return replaceRecord(change, current, batch, marks);
