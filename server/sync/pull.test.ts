@@ -110,6 +110,13 @@ describe('a pull that names the sync which pushed', () => {
     expect(await pulledIds()).toContain(entry.id);
   });
 
+  it('has one that the partner pushed under the same id', async () => {
+    await partner.post('/sync/push', { changes: [entry], syncId });
+    await push();
+
+    expect(await pulledIds()).toContain(entry.id);
+  });
+
   it('has one that the server amended', async () => {
     await push({ ...entry, data: aCareEntry({ note: 'No\0' }) });
 

@@ -23,7 +23,8 @@ interface PageRow extends PulledChange {
 }
 
 // One statement reads both spaces, so a record that moves between them is never in neither.
-// `revision > 0` lets it use `records_by_revision`. A space's last row always comes, for the cursor.
+// `revision > 0` lets it use `records_by_revision`. What the user's own sync pushed is left out, but
+// for a space's last row, which moves the cursor.
 const PAGE = `
   SELECT page.*, spaces.id AS "spaceId", spaces.revision AS "spaceRevision"
   FROM unnest($1::uuid[], $2::bigint[]) AS since (space_id, revision)
@@ -32,8 +33,8 @@ const PAGE = `
     SELECT ${PULLED_COLUMNS}, revision,
       sum(data_bytes) OVER (ORDER BY revision) - data_bytes AS bytes_before
     FROM records WHERE space_id = spaces.id AND revision > since.revision AND revision > 0
-      AND ((sync_id = $3) IS NOT TRUE OR revision = spaces.revision)
-    ORDER BY revision LIMIT $4
+      AND ((sync_id = $3 AND author_id = $4) IS NOT TRUE OR revision = spaces.revision)
+    ORDER BY revision LIMIT $5
   ) AS page
   WHERE bytes_before < ${PAGE_BYTES}
   ORDER BY page.revision`;
@@ -57,10 +58,11 @@ export async function pull(
       ...each,
       since: restored ? 0 : (known?.revisions.get(each.membershipId) ?? 0),
     }));
-  // A phone that starts afresh may drop what it has.
-  const goesOn = !restored && positions.every((each) => known?.revisions.has(each.membershipId));
+  // A phone that starts afresh may drop what it has just pushed, so nothing is left out for it.
+  const startsAfresh =
+    restored || positions.some((each) => !known?.revisions.has(each.membershipId));
   const rows = positions.some(({ revision, since }) => revision > since)
-    ? await readPage(pool, user.id, positions, { syncId: goesOn ? syncId : undefined, limit })
+    ? await readPage(pool, user.id, positions, { syncId: startsAfresh ? undefined : syncId, limit })
     : [];
 
   const lastRows = new Map(rows.map((row) => [row.spaceId, row]));
@@ -92,6 +94,7 @@ async function readPage(
     from.map(({ spaceId }) => spaceId),
     from.map(({ since }) => since),
     syncId,
+    userId,
     limit,
   ];
   const { rows } = await asUser(pool, userId, (transaction) =>

@@ -6,8 +6,8 @@ import { indexChildren } from '../store/childIndex';
 import type { Transaction } from '../store/Database';
 import { indexColumnsOf } from '../store/indexColumns';
 
-// A pull brings back what this phone sent, with its keys in another order. A restore can change data
-// under one stamp, so that is compared too: patching either with the other must change nothing.
+// A pull can bring back what this phone sent, with its keys in another order. A restore can change
+// data under one stamp, so that is compared too: patching either with the other must change nothing.
 const IS_UNCHANGED = `
   (records.kind, records.space, records.author_id, records.updated_at, records.is_indexed)
     = (excluded.kind, excluded.space, excluded.author_id, excluded.updated_at, excluded.is_indexed)
