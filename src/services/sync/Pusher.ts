@@ -36,10 +36,15 @@ const FIRST_OF_EACH_RECORD = `
 
 type QueuedChange = Omit<PushedChange, 'base' | 'data'> & Record<'base' | 'data', string | null>;
 
-/** A full batch of dated entries, which can arrive in any order. A child mustn't be overtaken. */
+/**
+ * Dated entries stand alone. Others must keep their place: entries name a child, and a birth story's
+ * deletion hides the photos that a memory is to take over.
+ */
+const canArriveInAnyOrder = ({ kind }: PushedChange) =>
+  isKind(kind) && rulesOf(kind).date !== undefined && kind !== 'birthStory';
+
 const isBulk = (batch: PushedChange[]) =>
-  batch.length === MAX_CHANGES_PER_PUSH &&
-  batch.every(({ kind }) => isKind(kind) && rulesOf(kind).date);
+  batch.length === MAX_CHANGES_PER_PUSH && batch.every(canArriveInAnyOrder);
 
 /** Sends the outbox. It gets to the end of it even on a phone that can't write. */
 export class Pusher {

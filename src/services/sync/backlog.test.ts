@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_CHANGES_PER_PUSH } from '@plumlet/core/api/sync';
-import { aCareEntry } from '@plumlet/core/test/builders';
+import { aBirthStory, aCareEntry } from '@plumlet/core/test/builders';
 
+import { takeBackBirth } from '../pregnancy/birthStory';
 import { countUnsent } from '../store/outbox';
 import { losingReplies, offline, online, onlyFor, TestPhone } from '../test/TestPhone';
 
@@ -84,6 +85,25 @@ it('lets no batch overtake one that holds a child', async () => {
   await saveEntries(2 * MAX_CHANGES_PER_PUSH);
 
   expect(await syncOver(online, offline)).toHaveLength(2);
+});
+
+it('deletes no birth story ahead of the memory that takes over its photos', async () => {
+  const partner = await phone.addPartner();
+  const photo = await partner.addPhoto();
+  const story = aBirthStory({ mediaIds: [photo.id], photos: [photo] });
+  await partner.save('birthStory', story, 'birthStory');
+  await partner.save('child', { birthDate: null }, 'child');
+  await partner.sync();
+  await phone.sync();
+  // The memory ends the second batch, and the story's deletion begins the third.
+  await saveEntries(2 * MAX_CHANGES_PER_PUSH - 1);
+  await takeBackBirth(phone.account, await phone.journal());
+  await saveEntries(MAX_CHANGES_PER_PUSH - 1);
+
+  await syncOver(online, offline);
+  await phone.sync();
+
+  expect(await countUnsent(phone.account.database, ['memory'])).toBe(0);
 });
 
 describe('the pull after a push', () => {
