@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
@@ -10,7 +10,7 @@ import axios, { AxiosError } from 'axios';
 
 import { databasesIn } from '../../../dev/node/databases';
 import { nodeServices } from '../../../dev/node/nodeServices';
-import { aPicture } from '../../../server/test/pictures';
+import { aJpeg } from '../../../server/test/pictures';
 import { presentFamily } from '../family/changeFamily';
 import { createInvite, joinFamily } from '../family/invites';
 import { startGarden } from '../journal/startGarden';
@@ -171,7 +171,8 @@ export class TestPhone {
   /** A drawn photo, as the picker leaves one in the cache. */
   async preparePhoto(width = 120, height = 80) {
     const [uri, thumbUri] = [1, 2].map(() => path.join(this.folder, `${randomUUID()}.jpg`));
-    await Promise.all([uri, thumbUri].map((file) => aPicture(width, height).toFile(file)));
+    const jpeg = await aJpeg(width, height);
+    for (const file of [uri, thumbUri]) writeFileSync(file, jpeg);
     return { uri, thumbUri, width, height };
   }
 
