@@ -1,5 +1,5 @@
-import { BIRTH, ENDED_PREGNANCY } from '../../family/chapterOutlines';
-import type { Chapter } from '../../family/chapters';
+import { BIRTH, ENDED_PREGNANCY, IN_BETWEEN, RESTING } from '../../family/chapterOutlines';
+import { replacedChapterIds, type Chapter } from '../../family/chapters';
 import type { JournalChapter } from '../../family/journals';
 import type { BookDraft, BookSpan } from '../../records/bookDraft';
 
@@ -45,20 +45,35 @@ export const isChapterTicked = (draft: BookDraft, chapter: Pick<Chapter, 'id' | 
   draft.chapters?.find(({ id }) => id === chapter.id)?.included ??
   chapter.topic !== ENDED_PREGNANCY.topic;
 
-/** Words for a chapter that the dates took away follow the opening, unless that one is unticked. */
-function withStrayWords(chapter: JournalChapter, draft: BookDraft): JournalChapter {
-  if (!chapter.strayWords) return chapter;
-  const strays = chapter.strayWords
-    .filter(({ chapterId: id }) => isChapterTicked(draft, { id, topic: id.split(':')[0] ?? '' }))
+const isUnticked = ({ chapters = [] }: BookDraft, chapterId: string) =>
+  chapters.some(({ id, included }) => id === chapterId && !included);
+
+const TOPICS_OF_LOSS = [ENDED_PREGNANCY, IN_BETWEEN, RESTING].map(({ topic }) => topic);
+
+/** Whether words for a chapter that is gone may be printed in `home`. They have no tick of their own. */
+function suitsHome(goneId: string, home: Chapter): boolean {
+  // After its topic, an id says which pregnancy and which child it is of.
+  const [topic = ''] = goneId.split(':');
+  return !TOPICS_OF_LOSS.includes(topic) && goneId.replace(topic, home.topic) === home.id;
+}
+
+/** A chapter's opening, and then the words of those that the dates took away. */
+function printedOpening(chapter: JournalChapter, chapters: Chapter[], draft: BookDraft): string {
+  const { opening, isOpeningInherited, strayWords = [] } = chapter;
+  const inheritsUnticked =
+    isOpeningInherited && replacedChapterIds(chapters, chapter).some((id) => isUnticked(draft, id));
+  const strays = strayWords
+    .filter(({ chapterId }) => suitsHome(chapterId, chapter) && !isUnticked(draft, chapterId))
     .map(({ label, text }) => `Written for “${label}”\n${text}`);
-  return { ...chapter, opening: [chapter.opening, ...strays].filter(Boolean).join('\n\n') };
+  return [inheritsUnticked ? '' : opening, ...strays].filter(Boolean).join('\n\n');
 }
 
 /** The chapters of the draft's span, ticked or not. A year ends with its birthday. */
 export function chaptersInSpan(chapters: JournalChapter[], draft: BookDraft): SpannedChapter[] {
   const { includes, birthdayTopic } = spanOf(draft);
   return chapters.flatMap((chapter): SpannedChapter[] => {
-    if (includes(chapter)) return [withStrayWords(chapter, draft)];
+    if (includes(chapter))
+      return [{ ...chapter, opening: printedOpening(chapter, chapters, draft) }];
     if (chapter.topic !== birthdayTopic) return [];
     return [{ ...chapter, label: 'Birthday', opening: '', to: chapter.from, isFirstDayOnly: true }];
   });
