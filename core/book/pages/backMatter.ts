@@ -36,13 +36,15 @@ const CREDITS =
   'Made with Plumlet. Set in Literata, Montserrat and Noto. ' +
   'Emoji adapted from Twemoji, © Twitter, Inc. and other contributors, under CC BY 4.0.';
 
-/** Pages to write on, with a heading for every two. After a loss, none suggests what to write. */
+/** Pages to write on, with a heading for each spread. After a loss, none suggests what to write. */
 export function ruledPages(count: number, holdsLoss: boolean, design: Design): UnboundPage[] {
   const { contentSize: size, contentTop: top, hasDrawings, theme } = design;
+  const headings = holdsLoss ? [FIRST_HEADING] : RULED_HEADINGS;
   const lineCount = Math.floor((size - RULES.top) / RULES.step) + 1;
   return Array.from({ length: count }, (_, index) =>
-    unboundPage('ruled', (left) => {
-      const heading = (holdsLoss ? [FIRST_HEADING] : RULED_HEADINGS)[index / 2] ?? '';
+    unboundPage('ruled', (left, isOnRight) => {
+      const beginsSpread = index === 0 || !isOnRight;
+      const heading = beginsSpread ? (headings[Math.ceil(index / 2)] ?? '') : '';
       const drawing = art(heading ? 'sprig' : 'posy', box(left + size - 34, top, 34, 34));
       return [
         ...textBlock(heading, STYLES.title, { width: size - 50 }).draw(left, top),

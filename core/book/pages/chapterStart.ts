@@ -30,9 +30,15 @@ export const hasShortOpening = ({ opening }: ChapterStart) =>
   opening.split('\n').length <= MAX_SHORT_OPENING.paragraphs;
 
 function headingWords(start: ChapterStart, titleSize: number, sky: string, design: Design): Words {
+  // Otherwise a line could end between a day and its month.
+  const datesInColumn = start.dates.replace(' – ', ' –\n');
   const words = (bounds: TextBounds) =>
     stack(
-      labelBlock([start.label, start.dates], design.theme, bounds),
+      labelBlock(
+        [start.label, bounds.width < NARROW ? datesInColumn : start.dates],
+        design.theme,
+        bounds,
+      ),
       3,
       textBlock(start.title, resized(STYLES.title, bounds.width < NARROW ? 24 : titleSize), {
         ...bounds,
