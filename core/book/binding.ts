@@ -6,15 +6,24 @@ import { numbered, withPlumlets } from './numbering';
 import { lastPage, ruledPages, withCredits } from './pages/backMatter';
 import { closingPageId, contentsPages, firstsPages, growthPages } from './pages/closingPages';
 import { coverOf } from './pages/cover';
-import { blankPage, titlePage } from './pages/frontMatter';
+import { dedicationPage, titlePage } from './pages/frontMatter';
 import { monthsPages } from './pages/monthsPage';
-import { isEndedPregnancy, titlesOf, volumeName } from './pages/titles';
+import { dedicationOf, isEndedPregnancy, titlesOf, volumeName } from './pages/titles';
 import type { UnboundPage } from './pages/unboundPage';
 import { gutterFor } from './printProfile';
 import { CLOSING_PAGES, type ClosingPage, type Volume } from './types';
 import { splitIntoVolumes, type Section } from './volumes';
 
 type Place = Pick<Volume, 'number' | 'volumeCount'>;
+
+/** Where the first chapter begins on the right, the dedication takes the page before it. */
+export const pagesAfterTitle = (
+  sections: Pick<Section, 'pages' | 'startsOnRight'>[],
+  { input, design }: BookPlan,
+) => [
+  ...(sections[0]?.startsOnRight ? [dedicationPage(dedicationOf(input.draft), design)] : []),
+  ...sections.flatMap(({ pages }) => pages),
+];
 
 /** Puts pages between their covers. `chapters` are the volume's own. */
 export function volumeOf(
@@ -24,7 +33,8 @@ export function volumeOf(
   afterTitle: UnboundPage[],
 ): Volume {
   const titles = titlesOf(input, chapters, volumeName(place));
-  const pages = [titlePage(titles, photos.titlePage, design), ...afterTitle];
+  const dedication = afterTitle[0]?.kind === 'dedication' ? '' : dedicationOf(input.draft);
+  const pages = [titlePage(titles, dedication, photos.titlePage, design), ...afterTitle];
   const cover = coverOf(titles, photos, pages.length, design);
   const { plumlets } = input;
   return {
@@ -66,10 +76,7 @@ export function bind(sections: Section[], plan: BookPlan) {
   const volumes = split.map((own, index) => {
     const isLast = index === split.length - 1;
     const ownChapters = [...new Set(own.flatMap((section) => section.chapters))];
-    const body = [
-      ...(own[0]?.startsOnRight ? [blankPage(design)] : []),
-      ...own.flatMap(({ pages }) => pages),
-    ];
+    const body = pagesAfterTitle(own, plan);
     const pages = [
       ...body,
       ...(isLast ? months : []),

@@ -1,9 +1,9 @@
-import { volumeOf } from './binding';
+import { pagesAfterTitle, volumeOf } from './binding';
 import { bookPlanOf } from './bookPlan';
 import { bookChaptersOf } from './contents/chapters';
 import { ENTRIES_IN_PART } from './contents/parts';
 import { LayoutCache } from './LayoutCache';
-import { layoutRuns, planRuns } from './runs';
+import { layoutRuns, planRuns, type LaidOutRun } from './runs';
 import type { BookInput, Cover, Volume } from './types';
 
 // A book's cover and first pages depend on only a few of its memories, so they can be shown before
@@ -29,10 +29,10 @@ export function layoutCover(input: BookInput): Cover {
 export function layoutBeginning(input: BookInput, cache = new LayoutCache()): Volume {
   const plan = bookPlanOf(input, [...bookChaptersOf(input, cache)], cache);
   const runs = input.draft.length ? [] : planRuns(plan.chapters, cache);
-  const pages = [];
+  const first: LaidOutRun[] = [];
   for (const run of layoutRuns(runs, plan.design, cache)) {
-    pages.push(...run.pages);
-    if (pages.length >= 2) break;
+    first.push(run);
+    if (first.flatMap(({ pages }) => pages).length >= 2) break;
   }
-  return volumeOf(plan, plan.chapters, ONLY_VOLUME, pages.slice(0, 2));
+  return volumeOf(plan, plan.chapters, ONLY_VOLUME, pagesAfterTitle(first, plan).slice(0, 2));
 }

@@ -122,10 +122,10 @@ describe('a book laid out from any journal', () => {
     expect(softened).toEqual([]);
   });
 
-  it('seldom needs a blank page', () => {
-    const blank = allPages.filter(({ kind }) => kind === 'blank');
+  it('seldom needs a filler page', () => {
+    const fillers = allPages.filter(({ kind }) => kind === 'filler');
 
-    expect(blank.length).toBeLessThanOrEqual(0.01 * allPages.length);
+    expect(fillers.length).toBeLessThanOrEqual(0.01 * allPages.length);
   });
 
   it('has an even number of pages, from 24 to 300', () => {

@@ -19,10 +19,10 @@ export function layoutChapter(input: BookInput, chapterId: string): Page[] {
   const alone = { ...input, draft };
   const cache = new LayoutCache();
   const { chapters, design } = bookPlanOf(alone, [...bookChaptersOf(alone, cache)], cache);
-  // They are read one at a time, so nothing is blank or speaks of the page opposite.
+  // They are read one at a time, so none is a filler or speaks of the page opposite.
   const pages = [...layoutRuns(planRuns(chapters, cache), design, cache)]
     .flatMap((run) => run.pages)
-    .filter(({ kind }) => kind !== 'blank')
+    .filter(({ kind }) => kind !== 'filler')
     .map((page) => ({ ...page, dateOfPhoto: undefined }));
   return numbered(pages, { design, gutter: 0, plumlets: input.plumlets });
 }

@@ -12,18 +12,22 @@ const spreadOf = (page?: Page) => Math.floor((page?.number ?? 0) / 2);
 
 const isFolio = (item: Item) => item.kind === 'text' && item.role === 'folio';
 
-/** The page or two that an entry would begin on, if it replaced the one with its id. */
+const withVariant = (part: Part, entry: Entry): Part => ({
+  ...part,
+  entries: part.entries.map((each) =>
+    each.id === entry.id ? { ...each, variant: entry.variant } : each,
+  ),
+  underHeading: part.underHeading && withVariant(part.underHeading, entry),
+});
+
+/** The page or two that an entry would begin on, with its variant. */
 function pagesWith(
   entry: Entry,
   { parts, design, startsOnRight }: LaidOutRun,
   setup: PageSetup,
 ): Page[] {
-  const replaced = (part: Part) => ({
-    ...part,
-    entries: part.entries.map((each) => (each.id === entry.id ? entry : each)),
-  });
-  const unbound = runPages(parts.map(replaced) as Run, design, startsOnRight);
-  const own = numbered(unbound, setup, startsOnRight ? 1 : 2).filter(
+  const run = parts.map((part) => withVariant(part, entry)) as Run;
+  const own = numbered(runPages(run, design, startsOnRight), setup, startsOnRight ? 1 : 2).filter(
     ({ kind, memoryIds }) => kind === 'memories' && memoryIds.includes(entry.id),
   );
   // They are numbered only to give them their sides.

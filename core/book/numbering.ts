@@ -28,7 +28,7 @@ function itemsOf(page: UnboundPage, number: number, footnote: string, setup: Pag
 
   const footerTop = format.pageSize - format.safeMargin - STYLES.folio.leading;
   const coversFooter = items.some(({ box }) => box.y + box.height > footerTop);
-  if (coversFooter || page.kind === 'title') return items;
+  if (coversFooter || page.kind === 'title' || page.kind === 'dedication') return items;
   const inFooter = (text: string, style: TextStyle, onRight: boolean) =>
     textBlock(text, style, { width, align: onRight ? 'right' : 'left' }).draw(left, footerTop);
   return [

@@ -60,9 +60,11 @@ export function planRuns(chapters: BookChapter[], cache: LayoutCache): PlannedRu
   return runs;
 }
 
+const hasFiller = (pages: UnboundPage[]) => pages.some(({ kind }) => kind === 'filler');
+
 /**
- * Lays the runs out in turn, from page 2, as each is asked for. The last `roomyRuns` of them spread
- * their photos over more pages.
+ * Lays the runs out in turn, as each is asked for. They begin on page 2, or on page 3 if that saves a
+ * filler. The last `roomyRuns` of them spread their photos over more pages.
  */
 export function* layoutRuns(
   runs: PlannedRun[],
@@ -75,8 +77,12 @@ export function* layoutRuns(
   let startsOnRight = false;
   for (const [index, run] of runs.entries()) {
     const design = index < runs.length - roomyRuns ? usual : roomy;
-    const key: string = `${designKey} ${design.spacing} ${startsOnRight} ${run.key}`;
-    const pages = cache.get(key, () => runPages(run.parts, design, startsOnRight));
+    const pagesFrom = (isOnRight: boolean) =>
+      cache.get(`${designKey} ${design.spacing} ${isOnRight} ${run.key}`, () =>
+        runPages(run.parts, design, isOnRight),
+      );
+    if (index === 0) startsOnRight = hasFiller(pagesFrom(false)) && !hasFiller(pagesFrom(true));
+    const pages = pagesFrom(startsOnRight);
     yield { ...run, design, startsOnRight, pages };
     if (pages.length % 2 === 1) startsOnRight = !startsOnRight;
   }

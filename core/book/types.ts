@@ -119,7 +119,9 @@ export interface Canvas extends Size {
 export const CLOSING_PAGES = ['months', 'firsts', 'growth', 'contents'] as const;
 export type ClosingPage = (typeof CLOSING_PAGES)[number];
 
-export type PageKind = 'title' | 'opening' | 'memories' | 'blank' | ClosingPage | 'ruled' | 'last';
+/** A `filler` moves the next page to the left. `ruled` ones make up a count that can be bound. */
+export type PageKind =
+  'title' | 'dedication' | 'opening' | 'memories' | 'filler' | ClosingPage | 'ruled' | 'last';
 
 /** Its `items` are drawn when they are first read, so ask its other fields first. */
 export interface Page extends Canvas {

@@ -12,7 +12,7 @@ export interface Section {
   startsOnRight: boolean;
 }
 
-/** The title page, a blank one, two of contents, a ruled one and the last. */
+/** The title page, the dedication's, two of contents, a ruled one and the last. */
 const MAX_OTHER_PAGES = 6;
 
 /** With its share of the pages that list the firsts. */

@@ -28,7 +28,7 @@ const MIN_HEIGHT_FOR_PHOTOS = { usual: 150, prominentOrUpright: 200 };
 const PROMINENT_TITLE_SIZE = { large: 28, modest: 21 };
 /** Where the variants for words begin when their memory has photos too, clear of those for photos. */
 const WORDS_BEFORE_PHOTOS = 100;
-/** A second twin has a spread too, unless that would leave a blank page after the first's story. */
+/** A second twin has a spread too, unless that would need a filler page after the first's story. */
 const COST_OF_TWIN_ON_ONE_PAGE = 900;
 
 /** Where a memory begins. */
@@ -151,6 +151,7 @@ function noteStart(entry: Entry, place: Place): Start {
 
 /** The birth has a spread. A second twin may take one page instead. */
 function birthCandidates(entry: Entry, photo: BookPhoto, { head, rest }: Prose, place: Place) {
+  // Only the first story takes the chapter's label.
   const isSecondTwin = !entry.birth?.label;
   const onOnePage = isSecondTwin ? startWithPhotos(entry, head, place) : null;
   return [

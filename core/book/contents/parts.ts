@@ -20,6 +20,8 @@ export interface Part {
   /** Null where the chapter goes on, or opens with the birth. */
   start: ChapterStart | null;
   entries: Entry[];
+  /** The same part with a heading for its opening page, whose photo is back in its memory. */
+  underHeading?: Part;
 }
 
 export const ENTRIES_IN_PART = { min: 8, max: 16 };
@@ -64,7 +66,7 @@ function sparePhotosOf(entry: Entry): BookPhoto[] {
     .filter((photo) => !photo.wholePage && !photo.caption && suitsEdgeToEdge(photo));
 }
 
-/** Prefers one whose day it doesn't split: one that has no spread to keep to, or else the day opposite. */
+/** Prefers one whose day it doesn't split: one that has no spread to keep to, or else the earliest. */
 function pickOpeningPhoto(entries: Entry[]): BookPhoto | undefined {
   const unsplit = [...groupBy(entries, ({ day }) => day).values()].filter((day) => {
     const count = photosIn(day).length;
@@ -96,16 +98,23 @@ export function partsOf(chapter: BookChapter): Part[] {
     return stretches.map((stretch) => ({ chapterId, start: null, entries: stretch }));
   }
 
-  const photo = openingPhotoOf(chapter, stretches[0] ?? []);
+  const [firstStretch = []] = stretches;
+  const photo = openingPhotoOf(chapter, firstStretch);
   const owner = entries.find(({ id }) => id === photo?.memoryId);
   // Words that are pages away would be left without their only photo.
   const staysToo = owner?.photos.length === 1 && !isWordless(owner) && isPagesAway(owner, entries);
   const shown = photo && staysToo ? { ...photo, caption: '', hasCode: false } : photo;
   const dated = shown && owner ? { ...shown, date: owner.date } : null;
   const start: ChapterStart = { topic, garden, label, dates, title, opening, photo: dated };
+  // A cover that a parent chose always has its page.
+  const underHeading =
+    photo && !chapter.coverPhoto
+      ? { chapterId, start: { ...start, photo: null }, entries: firstStretch }
+      : undefined;
   return stretches.map((stretch, index) => ({
     chapterId,
-    start: index === 0 ? start : null,
+    start: null,
+    ...(index === 0 && { start, underHeading }),
     entries: photo && !staysToo ? withoutPhoto(stretch, photo) : stretch,
   }));
 }

@@ -5,19 +5,21 @@ import type { Candidate, PlacedSegment, Segment } from './segments';
 const COSTS = {
   /** Times the square of the fraction of the page that is left empty. */
   emptySpace: 70,
-  emptySpaceMidText: 2000,
+  emptySpaceMidText: 12000,
   sparsePage: 90,
   sparseAtChapterEnd: 20,
   breakBefore: { opening: 0, heading: 0, start: 0, text: 26, media: 4 },
-  prominentWordsByOthersPhoto: 700,
+  prominentWordsByOthersPhoto: 1200,
   headingMidPage: 50,
-  headingOnItsOwnPage: 1600,
+  headingOnItsOwnPage: 2400,
+  fewChapterWordsAlone: 800,
+  lastLinesAlone: 300,
   headingAtFoot: 5000,
   twoPanelsTogether: 14,
   twoCollagesOfOneMemory: 8,
-  openingOnRight: 70,
-  dayAcrossSpreads: { ofOneSpread: 600, ofMore: 260 },
-  blankPage: 1500,
+  openingOnRight: 200,
+  dayAcrossSpreads: { ofOneSpread: 900, ofMore: 260 },
+  fillerPage: 2300,
 };
 
 /** Of one more page, by the book's spacing. Any page is better than a ruled one in its place. */
@@ -31,6 +33,8 @@ const PAGE_COSTS: Record<Design['spacing'], { withPhoto: number; without: number
 export const GAP_UNDER_HEADING = 16;
 /** Content shorter than this share of the page leaves it looking empty. */
 const SPARSE_BELOW = 0.55;
+/** Running text shorter than this share is only a few lines. */
+const FEW_LINES_BELOW = 0.25;
 
 /** The segments on a page, from the last upwards, with running totals of them. */
 export interface PageContents extends PlacedSegment {
@@ -107,8 +111,23 @@ export const isSparse = (page: PageContents, contentSize: number) =>
 const isLonePhoto = ({ above, segment, candidate }: PageContents) =>
   !above && !candidate.span && segment.albumPhotos?.length === 1;
 
-export const hasOnlyHeadings = (page: PageContents | null): boolean =>
+const hasOnlyHeadings = (page: PageContents | null): boolean =>
   !page || (page.segment.kind === 'heading' && hasOnlyHeadings(page.above));
+
+const hasOnlyChapterWords = (page: PageContents | null): boolean =>
+  !page || (!page.hasPhoto && !page.segment.entry && hasOnlyChapterWords(page.above));
+
+/** It has a chapter's heading or opening words, which are too few for a page, and nothing else. */
+export const isNearlyEmpty = (page: PageContents, contentSize: number) =>
+  hasOnlyChapterWords(page) && isSparse(page, contentSize);
+
+/** It has a few lines that ran over from the page before, and nothing else. */
+function hasOnlyLastLines(page: PageContents, contentSize: number): boolean {
+  return (
+    page.height < FEW_LINES_BELOW * contentSize &&
+    segmentsOn(page).every(({ segment }) => segment.kind === 'text')
+  );
+}
 
 /** `next` begins the following page, unless this one is the last. */
 export function costOfPage(page: PageContents, next: Segment | undefined, design: Design) {
@@ -128,12 +147,14 @@ export function costOfPage(page: PageContents, next: Segment | undefined, design
     page.cost +
     emptyCost * empty * empty +
     (1 - empty < SPARSE_BELOW ? sparseCost : 0) +
+    (isNearlyEmpty(page, contentSize) ? COSTS.fewChapterWordsAlone : 0) +
+    (hasOnlyLastLines(page, contentSize) ? COSTS.lastLinesAlone : 0) +
     COSTS.breakBefore[next?.kind ?? 'start']
   );
 }
 
-/** A spread that would begin on the right is moved on by a blank page. */
-export const needsBlankBefore = ({ candidate }: PageContents, isOnRight: boolean) =>
+/** A spread that would begin on the right is moved on by a filler page. */
+export const needsFillerBefore = ({ candidate }: PageContents, isOnRight: boolean) =>
   isOnRight && candidate.needsLeftPage === true;
 
 export function endsOnRight({ candidate }: PageContents, isOnRight: boolean): boolean {
@@ -144,7 +165,7 @@ export const splitsDay = (page: PageContents, isOnRight: boolean, next: Segment 
   next?.continuesDay === 'ofOneSpread' && endsOnRight(page, isOnRight);
 
 export const costOfSide = (page: PageContents, isOnRight: boolean, next: Segment | undefined) =>
-  (needsBlankBefore(page, isOnRight) ? COSTS.blankPage : 0) +
+  (needsFillerBefore(page, isOnRight) ? COSTS.fillerPage : 0) +
   (isOnRight && page.segment.kind === 'opening' ? COSTS.openingOnRight : 0) +
   (next?.continuesDay && endsOnRight(page, isOnRight)
     ? COSTS.dayAcrossSpreads[next.continuesDay]

@@ -41,7 +41,7 @@ function forEachPossiblePage(
 
 export interface ChosenPage {
   contents: PageContents;
-  /** Before any blank page moves it on. */
+  /** Before any filler page moves it on. */
   isOnRight: boolean;
   /** What begins the following page. */
   next: Segment | undefined;

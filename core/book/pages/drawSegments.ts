@@ -1,6 +1,7 @@
 import { inMeadow, onCard } from '../arrangements/meadow';
 import type { Design } from '../design';
 import {
+  background,
   centredArt,
   indented,
   inMiddleOfPage,
@@ -9,7 +10,7 @@ import {
   tagWithMemory,
   type Block,
 } from '../layout/blocks';
-import { isSparse, segmentsOn, type PageContents } from '../layout/pageContents';
+import { isNearlyEmpty, isSparse, segmentsOn, type PageContents } from '../layout/pageContents';
 import { MEMORY_GAP, type PlacedSegment } from '../layout/segments';
 import type { Item } from '../types';
 
@@ -76,8 +77,11 @@ export function drawSegments(page: PageContents, left: number, isOnRight: boolea
   if (design.hasDrawings && isSparse(page, design.contentSize) && !goesOn) {
     return inMeadow(onCard(content, design), left, design);
   }
-  const isOnlyHeading = page.segment.kind === 'heading' && !page.above;
-  return isProse(first) && !isOnlyHeading
+  // With so few words, only a tint shows that the page was meant.
+  if (isNearlyEmpty(page, design.contentSize)) {
+    return [background(design), ...inMiddleOfPage(content, left, design)];
+  }
+  return isProse(first)
     ? content.draw(left, design.contentTop)
     : inMiddleOfPage(content, left, design);
 }

@@ -10,13 +10,18 @@ import {
   stack,
 } from '../layout/blocks';
 import { centredPhoto, smallFrame } from '../layout/photos';
-import { dedicationBlock, DEFAULT_DEDICATION, titleBlock, type Titles } from './titles';
+import { dedicationBlock, titleBlock, type Titles } from './titles';
 import { unboundPage } from './unboundPage';
 
 const PHOTO_SIDE = 200;
 const RULE_WIDTH = 48;
 
-export const titlePage = (titles: Titles, photo: BookPhoto | null, design: Design) =>
+export const titlePage = (
+  titles: Titles,
+  dedication: string,
+  photo: BookPhoto | null,
+  design: Design,
+) =>
   unboundPage(
     'title',
     (left) => {
@@ -24,14 +29,12 @@ export const titlePage = (titles: Titles, photo: BookPhoto | null, design: Desig
       const heading = stack(
         titleBlock(titles, 40, design),
         18,
-        indented((contentSize - RULE_WIDTH) / 2, rule(RULE_WIDTH, theme.rule)),
+        dedication
+          ? indented((contentSize - RULE_WIDTH) / 2, rule(RULE_WIDTH, theme.rule))
+          : EMPTY_BLOCK,
       );
       const room = contentSize - PHOTO_SIDE - 24 - heading.height - 18;
-      const words = stack(
-        heading,
-        18,
-        dedicationBlock(titles.dedication || DEFAULT_DEDICATION, room, design),
-      );
+      const words = stack(heading, 18, dedicationBlock(dedication, room, design));
       const drawing = hasDrawings ? centredArt('plumlet', 76, contentSize) : EMPTY_BLOCK;
       const picture = photo
         ? centredPhoto(photo, smallFrame(photo, PHOTO_SIDE), contentSize)
@@ -41,9 +44,10 @@ export const titlePage = (titles: Titles, photo: BookPhoto | null, design: Desig
     photo !== null,
   );
 
-/** Moves the next page to the other side of its spread. */
-export const blankPage = (design: Design) =>
-  unboundPage('blank', (left) => {
-    const drawing = design.hasDrawings ? centredArt('posy', 64, design.contentSize) : EMPTY_BLOCK;
-    return [background(design), ...inMiddleOfPage(drawing, left, design)];
+export const dedicationPage = (dedication: string, design: Design) =>
+  unboundPage('dedication', (left) => {
+    const { contentSize, hasDrawings } = design;
+    const drawing = hasDrawings ? centredArt('posy', 64, contentSize) : EMPTY_BLOCK;
+    const words = dedicationBlock(dedication, contentSize - drawing.height - 20, design);
+    return [background(design), ...inMiddleOfPage(stack(drawing, 20, words), left, design)];
   });

@@ -2,7 +2,7 @@ import { withClipCodes } from '../arrangements/codes';
 import { photosIn } from '../contents/entries';
 import type { Design } from '../design';
 import { tagWithMemory } from '../layout/blocks';
-import { needsBlankBefore, segmentsOn, type PageContents } from '../layout/pageContents';
+import { needsFillerBefore, segmentsOn, type PageContents } from '../layout/pageContents';
 import type { DrawPage, PlacedSegment } from '../layout/segments';
 import { ruledPages } from './backMatter';
 import { drawSegments } from './drawSegments';
@@ -18,10 +18,11 @@ function memoryIdsIn({ segment: { kind, entry }, candidate }: PlacedSegment): st
 
 /** The page that moves a spread on is ruled, so that it is of some use. */
 const fillerPages = (design: Design) =>
-  ruledPages(1, true, design).map((page): UnboundPage => ({ ...page, kind: 'blank' }));
+  ruledPages(1, true, design).map((page): UnboundPage => ({ ...page, kind: 'filler' }));
 
 export function runPages(run: Run, design: Design, startsOnRight: boolean): UnboundPage[] {
-  const stills = photosIn(run.flatMap(({ entries }) => entries)).filter(({ hasCode }) => hasCode);
+  const { parts, pages } = paginateRun(run, design, startsOnRight);
+  const stills = photosIn(parts.flatMap(({ entries }) => entries)).filter(({ hasCode }) => hasCode);
   const withCodes =
     (draw: DrawPage): DrawPage =>
     (left, isOnRight) =>
@@ -39,7 +40,7 @@ export function runPages(run: Run, design: Design, startsOnRight: boolean): Unbo
     const { opposite, isBare, pageOfWords } = contents.candidate;
     const draw: DrawPage = (left, isOnRight) => drawSegments(contents, left, isOnRight, design);
     const photo =
-      kind === 'opening' && run.find((part) => part.chapterId === chapterId)?.start?.photo;
+      kind === 'opening' && parts.find((part) => part.chapterId === chapterId)?.start?.photo;
     if (photo) {
       return [
         {
@@ -72,8 +73,8 @@ export function runPages(run: Run, design: Design, startsOnRight: boolean): Unbo
     ];
   }
 
-  return paginateRun(run, design, startsOnRight).flatMap(({ contents, isOnRight }) => [
-    ...(needsBlankBefore(contents, isOnRight) ? fillerPages(design) : []),
+  return pages.flatMap(({ contents, isOnRight }) => [
+    ...(needsFillerBefore(contents, isOnRight) ? fillerPages(design) : []),
     ...pagesOf(contents),
   ]);
 }

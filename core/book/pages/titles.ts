@@ -14,6 +14,9 @@ import type { BookInput } from '../types';
 
 export const DEFAULT_DEDICATION = 'For you: these days, the way we saw them.';
 
+export const dedicationOf = (draft: BookDraft) =>
+  tidyText(draft.dedication ?? '') || DEFAULT_DEDICATION;
+
 export const defaultTitleOf = (draft: BookDraft) => spanOf(draft).title;
 
 /** "Volume 1 of 2", or "" for a book in one volume. */

@@ -20,16 +20,17 @@ interface Props {
 export function PageLinks({ volume, page: { kind, chapterId }, chapters }: Props) {
   const choice = chapters.find(({ chapter }) => chapter.id === chapterId);
   if (choice) return <ChapterLinks {...choice} />;
-  if (kind === 'title') return <TitleLinks />;
+  if (kind === 'title' || kind === 'dedication') return <TitleLinks />;
   if (isClosingPage(kind)) return <ClosingLinks kind={kind} />;
   if (kind === 'ruled') return <Notice icon="pencil-outline">{whyRuled(volume)}</Notice>;
-  return (
-    <Notice>
-      {kind === 'blank'
-        ? 'This page is left empty, so that the next photo faces its words.'
-        : 'This page closes the book, and credits its typefaces.'}
-    </Notice>
-  );
+  if (kind === 'filler') {
+    return (
+      <Notice icon="pencil-outline">
+        This page is yours to write on. It is here so that the next photo faces its words.
+      </Notice>
+    );
+  }
+  return <Notice>This page closes the book, and credits its typefaces.</Notice>;
 }
 
 function ChapterLinks({ chapter: { id, label } }: ChapterChoice) {
