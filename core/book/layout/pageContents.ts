@@ -25,7 +25,7 @@ const COSTS = {
 /** Of one more page, by the book's spacing. Any page is better than a ruled one in its place. */
 const PAGE_COSTS: Record<Design['spacing'], { withPhoto: number; without: number }> = {
   usual: { withPhoto: 10, without: 110 },
-  morePhotoPages: { withPhoto: -120, without: 640 },
+  morePhotoPages: { withPhoto: -300, without: 1400 },
   largerPhotos: { withPhoto: 10, without: 110 },
   morePages: { withPhoto: -45, without: -45 },
 };
@@ -135,7 +135,7 @@ export function costOfPage(page: PageContents, next: Segment | undefined, design
   const { withPhoto, without } = PAGE_COSTS[spacing];
   const { opposite, pageOfWords } = page.candidate;
   const endsChapter = !next || next.chapterId !== undefined;
-  if (hasOnlyHeadings(page)) return COSTS.headingOnItsOwnPage;
+  if (hasOnlyHeadings(page)) return without + COSTS.headingOnItsOwnPage;
   if (page.segment.kind === 'heading' && !endsChapter) return COSTS.headingAtFoot;
   const empty = 1 - fullnessOf(page, contentSize);
   const emptyCost = next?.kind === 'text' ? COSTS.emptySpaceMidText : COSTS.emptySpace;
