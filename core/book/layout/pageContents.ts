@@ -11,7 +11,7 @@ const COSTS = {
   breakBefore: { opening: 0, heading: 0, start: 0, text: 26, media: 4 },
   prominentWordsByOthersPhoto: 1200,
   headingMidPage: 50,
-  headingOnItsOwnPage: 2400,
+  headingOnItsOwnPage: 3600,
   fewChapterWordsAlone: 800,
   lastLinesAlone: 300,
   headingAtFoot: 5000,
