@@ -7,7 +7,9 @@ const ES_MODULES = '@noble|linebreak|unicode-trie|unicode-properties|fontkit|bro
 const NATIVE_MODULES =
   '@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|@shopify';
 
-const ENVIRONMENT = '<rootDir>/e2e/support/QuickEnvironment.js';
+// Looking up a global is slow in Jest's sandbox, so modules are handed the busiest ones. No
+// module may declare one of these names again, as readable-stream does with `Number`.
+const BUSY_GLOBALS = ['Array', 'JSON', 'Math', 'Object'];
 
 const allPackagesBut = (names) => `/node_modules/(?!(.*/node_modules/)?(${names}))`;
 
@@ -18,8 +20,9 @@ const WITH_BACKEND = {
 
 const onNode = (displayName, testMatch) => ({
   displayName,
-  testEnvironment: ENVIRONMENT,
+  testEnvironment: 'node',
   testMatch: inRoot(testMatch),
+  sandboxInjectedGlobals: BUSY_GLOBALS,
   transform: { '\\.[cm]?[jt]sx?$': '@swc/jest' },
   transformIgnorePatterns: [allPackagesBut(ES_MODULES)],
   // fontkit's Unicode data: its Node loader needs `import.meta`, which Jest lacks.
@@ -29,10 +32,8 @@ const onNode = (displayName, testMatch) => ({
 const onPhone = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testEnvironment: ENVIRONMENT,
-  // All that the preset's own environment adds to Node's.
-  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   testMatch: inRoot(testMatch),
+  sandboxInjectedGlobals: BUSY_GLOBALS,
   transform: { '\\.[jt]sx?$': ['<rootDir>/e2e/support/phoneTransformer.js', { platform }] },
   resolver: 'react-native-worklets/jest/resolver',
   ...WITH_BACKEND,
